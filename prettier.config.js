@@ -1,0 +1,6 @@
+module.exports = {
+  printWidth: 100,
+  singleQuote: true,
+  bracketSameLine: true,
+  trailingComma: 'es5',
+};
