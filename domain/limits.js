@@ -1,0 +1,11 @@
+export const MAX_LINE_LENGTH = 200;
+export const MAX_TEXT_LENGTH = 10_000;
+export const MIN_PASSWORD_LENGTH = 12;
+export const MAX_PASSWORD_LENGTH = 128;
+export const MIN_SEARCH_LENGTH = 2;
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 500;
+export const MIN_GEOFENCE_RADIUS_M = 50;
+export const MAX_GEOFENCE_RADIUS_M = 2000;
+export const MAX_GRACE_MINUTES = 1440;
+export const MAX_AMOUNT_MINOR = 100_000_000;

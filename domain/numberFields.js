@@ -1,0 +1,8 @@
+/**
+ * An inclusive range with one message for every failure.
+ *
+ * @param createNumberSchema `z.number` or `z.int`.
+ */
+export function createNumberRange(createNumberSchema, minimum, maximum, message) {
+  return createNumberSchema(message).min(minimum, message).max(maximum, message);
+}

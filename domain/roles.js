@@ -1,0 +1,11 @@
+/** In ascending order of permissions: each role can do all that the previous one can. */
+export const ROLES = ['guard', 'supervisor', 'admin'];
+
+export function hasRole(user, minimumRole) {
+  if (!ROLES.includes(minimumRole)) throw new Error(`Unknown minimumRole: "${minimumRole}"`);
+  return ROLES.indexOf(user.role) >= ROLES.indexOf(minimumRole);
+}
+
+export function isSiteMember(user, siteId) {
+  return user.siteIds.includes(siteId);
+}

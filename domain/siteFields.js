@@ -1,0 +1,20 @@
+import { MAX_GEOFENCE_RADIUS_M, MIN_GEOFENCE_RADIUS_M } from './limits.js';
+import { createNumberRange } from './numberFields.js';
+
+/**
+ * The geofence rules of both the app's forms and the server's requests.
+ *
+ * @param z The caller's zod.
+ */
+export function createGeofenceShape(z) {
+  return {
+    geofenceLat: createNumberRange(z.number, -90, 90, 'Enter a latitude from -90 to 90'),
+    geofenceLng: createNumberRange(z.number, -180, 180, 'Enter a longitude from -180 to 180'),
+    geofenceRadiusM: createNumberRange(
+      z.int,
+      MIN_GEOFENCE_RADIUS_M,
+      MAX_GEOFENCE_RADIUS_M,
+      `Enter a radius from ${MIN_GEOFENCE_RADIUS_M} to ${MAX_GEOFENCE_RADIUS_M} m`
+    ),
+  };
+}

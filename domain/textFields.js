@@ -1,0 +1,76 @@
+import {
+  MAX_LINE_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MAX_TEXT_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from './limits.js';
+
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+const PHONE_PATTERN = /^[\p{Nd}\s+()./\p{Pd}]+((x|ext\.?|#) ?\d+)?$/iu;
+const MIN_PHONE_DIGIT_COUNT = 3;
+
+/** PostgreSQL can store neither NUL nor an unpaired surrogate. */
+export function isStorableText(text) {
+  return !text.includes('\0') && !/\p{Surrogate}/u.test(text);
+}
+
+function isValidPhone(phone) {
+  const digitCount = phone.match(/\p{Nd}/gu)?.length ?? 0;
+  return PHONE_PATTERN.test(phone) && digitCount >= MIN_PHONE_DIGIT_COUNT;
+}
+
+/**
+ * The text rules of both the app's forms and the server's requests. Text is trimmed, and a blank
+ * optional field becomes null.
+ *
+ * @param z The caller's zod, since this package has no dependencies.
+ */
+export function createTextFields(z) {
+  function createText(maxLength, typeMessage = 'Enter text') {
+    return z
+      .string(typeMessage)
+      .trim()
+      .max(maxLength, {
+        error: `Use at most ${maxLength.toLocaleString('en')} characters`,
+        abort: true,
+      })
+      .refine(isStorableText, 'Remove the character that cannot be saved');
+  }
+
+  function makeOptional(schema) {
+    return schema.transform((text) => text || null).nullish();
+  }
+
+  function requireLine(message) {
+    return createText(MAX_LINE_LENGTH, message).min(1, message);
+  }
+
+  function requireText(message) {
+    return createText(MAX_TEXT_LENGTH, message).min(1, message);
+  }
+
+  function refineEmail(schema) {
+    return schema.refine((email) => !email || EMAIL_PATTERN.test(email), 'Enter a valid email');
+  }
+
+  const line = createText(MAX_LINE_LENGTH);
+  const passwordMessage = `Use ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters`;
+
+  return {
+    makeOptional,
+    requireLine,
+    requireText,
+    line,
+    optionalLine: makeOptional(line),
+    optionalText: makeOptional(createText(MAX_TEXT_LENGTH)),
+    optionalEmail: makeOptional(refineEmail(line)),
+    optionalPhone: makeOptional(
+      line.refine((phone) => !phone || isValidPhone(phone), 'Enter a valid phone number')
+    ),
+    accountEmail: refineEmail(requireLine('Enter an email').toLowerCase()),
+    newPassword: z
+      .string(passwordMessage)
+      .min(MIN_PASSWORD_LENGTH, passwordMessage)
+      .max(MAX_PASSWORD_LENGTH, passwordMessage),
+  };
+}

@@ -1,0 +1,12 @@
+export const VEHICLE_TYPES = ['car', 'motorcycle', 'truck', 'van', 'other'];
+
+const PLATE_PATTERN = /^[\p{L}\p{M}\p{Nd} -]{2,10}$/u;
+const ALPHANUMERIC_PATTERN = /[\p{L}\p{Nd}]/u;
+
+export function normalizePlate(plate) {
+  return plate.trim().toUpperCase().normalize('NFC');
+}
+
+export function isValidPlate(normalizedPlate) {
+  return PLATE_PATTERN.test(normalizedPlate) && ALPHANUMERIC_PATTERN.test(normalizedPlate);
+}
