@@ -1,0 +1,41 @@
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import pinoHttp from 'pino-http';
+
+import { handleError } from './http/errorHandler.js';
+import { ApiError } from './http/errors.js';
+import { createRouter } from './http/router.js';
+import { logSerializers } from './logger.js';
+import { routes } from './routes.js';
+
+function disableHttpCache(_request, response, next) {
+  // Responses hold personal data. The app revalidates with ETags by itself.
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+function rejectUnknownPath() {
+  throw new ApiError('not_found');
+}
+
+/** @param dependencies Become part of the context that every route handler receives. */
+export function createApp(dependencies) {
+  const { config, logger } = dependencies;
+  const app = express();
+  app.set('trust proxy', config.trustProxy);
+  app.use(pinoHttp({ logger, serializers: logSerializers, wrapSerializers: false }));
+  app.use(helmet());
+  app.use(
+    cors({
+      origin: config.corsOrigins,
+      exposedHeaders: ['Content-Disposition', 'Date', 'ETag'],
+      maxAge: 600,
+    })
+  );
+  app.use(disableHttpCache);
+  app.use(createRouter(routes, dependencies));
+  app.use(rejectUnknownPath);
+  app.use(handleError);
+  return app;
+}

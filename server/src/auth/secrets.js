@@ -1,0 +1,22 @@
+import { hash, verify } from '@node-rs/argon2';
+import { createHash, randomBytes } from 'node:crypto';
+
+export function generateToken() {
+  return randomBytes(32).toString('base64url');
+}
+
+export function hashSha256(data) {
+  return createHash('sha256').update(data).digest();
+}
+
+/** Argon2id. Keyboards differ in how they encode accents, so passwords are normalized first. */
+export function hashPassword(password) {
+  return hash(password.normalize('NFKC'));
+}
+
+/** Takes as long without `passwordHash`, so that timing does not reveal which emails exist. */
+export async function verifyPassword(passwordHash, password) {
+  if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
+  await hashPassword(password);
+  return false;
+}

@@ -1,0 +1,54 @@
+import { existsSync } from 'node:fs';
+import { z } from 'zod';
+
+const ENVIRONMENT_FILE_URL = new URL('../.env', import.meta.url);
+
+function splitList(text) {
+  return text
+    .split(',')
+    .map((item) => item.trim())
+    .filter(Boolean);
+}
+
+/** Express takes a hop count as a number, and proxy addresses as a list. */
+function parseTrustProxy(text) {
+  return /^\d+$/.test(text) ? Number(text) : splitList(text);
+}
+
+const environmentSchema = z.object({
+  DATABASE_URL: z
+    .string('is required, for example postgres://user:password@localhost:5432/gatebook')
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  HOST: z.string().min(1).default('127.0.0.1'),
+  CORS_ORIGINS: z.string().default('').transform(splitList).pipe(z.array(z.url())),
+  TRUST_PROXY: z
+    .string()
+    .refine((text) => !/^(true|false)$/i.test(text), 'must be a hop count or proxy addresses')
+    .default('0')
+    .transform(parseTrustProxy),
+  LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']).default('info'),
+  ACCESS_CONTROL_ALLOW_LOOPBACK: z.stringbool().default(false),
+});
+
+/** Variables that are already set take precedence over the file's. */
+export function loadEnvironmentFile() {
+  if (existsSync(ENVIRONMENT_FILE_URL)) process.loadEnvFile(ENVIRONMENT_FILE_URL);
+}
+
+export function parseConfig(environment) {
+  const { data, error } = environmentSchema.safeParse(environment);
+  if (error) {
+    const descriptions = error.issues.map((issue) => `${issue.path[0]}: ${issue.message}`);
+    throw new Error(`Invalid configuration. ${descriptions.join('; ')}`);
+  }
+  return {
+    databaseUrl: data.DATABASE_URL,
+    port: data.PORT,
+    host: data.HOST,
+    corsOrigins: data.CORS_ORIGINS,
+    trustProxy: data.TRUST_PROXY,
+    logLevel: data.LOG_LEVEL,
+    accessControlAllowLoopback: data.ACCESS_CONTROL_ALLOW_LOOPBACK,
+  };
+}

@@ -1,0 +1,36 @@
+import pg from 'pg';
+
+// Counts and fees are bigint in SQL, and stay far below Number.MAX_SAFE_INTEGER.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+// A date has no timezone, so it stays YYYY-MM-DD text.
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+
+export function createPool(databaseUrl, logger, poolOptions) {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    ...poolOptions,
+  });
+  // Without listeners, a dropped connection is an uncaught exception. The pool emits the errors of
+  // idle clients; a checked-out client emits its own and also rejects its query.
+  const logConnectionError = (error) => logger.warn({ err: error }, 'Database connection lost');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export async function runInTransaction(pool, callback) {
+  const client = await pool.connect();
+  try {
+    await client.query('BEGIN');
+    const result = await callback(client);
+    await client.query('COMMIT');
+    client.release();
+    return result;
+  } catch (error) {
+    // release(error) destroys the connection instead of reusing it.
+    await client.query('ROLLBACK').then(() => client.release(), client.release);
+    throw error;
+  }
+}

@@ -1,0 +1,41 @@
+import { OpenApiGeneratorV31, OpenAPIRegistry } from '@asteasolutions/zod-to-openapi';
+
+import { getSuccessStatus, writeHeadersSchema } from './router.js';
+import { errorSchema } from './schemas.js';
+
+function describeJson(schema) {
+  return schema && { 'application/json': { schema } };
+}
+
+function describeRoute(route) {
+  const isAnonymous = route.role === 'anonymous';
+  const acceptsIdempotencyKey = route.method !== 'get' && !route.path.startsWith('/auth/');
+  return {
+    operationId: route.operationId,
+    summary: route.summary,
+    description: `Minimum role: ${route.role}.`,
+    method: route.method,
+    path: route.path.replace(/:(\w+)/g, '{$1}'),
+    security: isAnonymous ? [] : [{ bearerToken: [] }],
+    request: {
+      params: route.params,
+      query: route.query,
+      headers: acceptsIdempotencyKey ? writeHeadersSchema : undefined,
+      body: route.body && { content: describeJson(route.body) },
+    },
+    responses: {
+      [getSuccessStatus(route)]: { description: 'Success', content: describeJson(route.response) },
+      default: { description: 'Error', content: describeJson(errorSchema) },
+    },
+  };
+}
+
+export function buildOpenApiDocument(routes) {
+  const registry = new OpenAPIRegistry();
+  registry.registerComponent('securitySchemes', 'bearerToken', { type: 'http', scheme: 'bearer' });
+  for (const route of routes) registry.registerPath(describeRoute(route));
+  return new OpenApiGeneratorV31(registry.definitions).generateDocument({
+    openapi: '3.1.0',
+    info: { title: 'Gatebook API', version: '1.0.0' },
+  });
+}

@@ -1,0 +1,37 @@
+import { createTextFields } from '@gatebook/domain/textFields';
+import { z } from 'zod';
+
+const SUPPORTED_YEAR_PATTERN = /^(19|2\d)/;
+const SUPPORTED_YEAR_MESSAGE = 'Use a year from 1900 to 2999';
+
+function hasSupportedYear(isoText) {
+  return SUPPORTED_YEAR_PATTERN.test(isoText);
+}
+
+export const textFields = createTextFields(z);
+
+export const idSchema = z.guid('This is not a valid ID').toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** Accepts any offset, and yields a Date. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true, error: 'Enter a valid date and time' })
+  .refine(hasSupportedYear, SUPPORTED_YEAR_MESSAGE)
+  .transform((text) => new Date(text));
+
+export const dateSchema = z.iso
+  .date('Enter a date as YYYY-MM-DD')
+  .refine(hasSupportedYear, SUPPORTED_YEAR_MESSAGE);
+
+/** Inclusive site-local dates. `resolveDateRange` converts them to instants. */
+export const dateRangeShape = { from: dateSchema.optional(), to: dateSchema.optional() };
+
+export const errorSchema = z
+  .object({ code: z.string(), field: z.string().nullable(), message: z.string() })
+  .meta({ id: 'ApiError' });
+
+/** A PATCH body: every field is optional, and any other field is refused rather than ignored. */
+export function createPatchSchema(shape) {
+  return z.strictObject(shape, 'This cannot be changed').partial();
+}

@@ -1,0 +1,36 @@
+import { createGeofenceShape } from '@gatebook/domain/siteFields';
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+
+import { createPageSchema, namePageShape } from '../http/pagination.js';
+import { createPatchSchema, idSchema, textFields } from '../http/schemas.js';
+
+const siteShape = {
+  name: textFields.requireLine('Enter the site name'),
+  timezone: textFields
+    .requireLine('Choose a timezone')
+    .refine(IANAZone.isValidZone, 'Choose a timezone from the list'),
+  ...createGeofenceShape(z),
+};
+
+export const siteSchema = z
+  .object({
+    id: z.guid(),
+    name: z.string(),
+    timezone: z.string(),
+    geofenceLat: z.number(),
+    geofenceLng: z.number(),
+    geofenceRadiusM: z.int(),
+    accessControlRef: z.string().nullish().meta({ description: 'Absent for guards.' }),
+  })
+  .meta({ id: 'Site' });
+
+export const sitePageSchema = createPageSchema(siteSchema);
+
+export const listSitesSchema = z.object(namePageShape);
+
+export const createSiteSchema = z
+  .object({ id: idSchema.optional(), ...siteShape })
+  .meta({ id: 'NewSite' });
+
+export const updateSiteSchema = createPatchSchema(siteShape).meta({ id: 'SiteChanges' });

@@ -1,0 +1,68 @@
+import { hasRole, isSiteMember } from '@gatebook/domain/roles';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { isForeignKeyViolation } from '../db/errors.js';
+import { requireRole } from '../http/authorization.js';
+import { ApiError } from '../http/errors.js';
+import { insertMemberships } from '../users/queries.js';
+import { deleteSiteRow, findSite, insertSite, lockSite, updateSiteRow } from './queries.js';
+
+const ADMIN_FIELDS = ['name', 'timezone'];
+
+function requireOwnSite(user, site) {
+  if (!site || !isSiteMember(user, site.id)) throw new ApiError('not_found');
+  return site;
+}
+
+function getAuditValues(site) {
+  return { ...site, siteId: site.id };
+}
+
+/** Only supervisors read the access-control link. */
+export function redactSite(user, site) {
+  const { accessControlRef, ...publicFields } = site;
+  return hasRole(user, 'supervisor') ? site : publicFields;
+}
+
+export async function getSite(db, user, id) {
+  return redactSite(user, requireOwnSite(user, await findSite(db, id)));
+}
+
+export async function createSite(db, user, id, fields) {
+  const site = { ...fields, id };
+  await insertSite(db, site);
+  await insertMemberships(db, user.id, [site.id]);
+  await recordAudit(db, user, {
+    recordType: 'site',
+    action: 'create',
+    newValues: getAuditValues(site),
+  });
+}
+
+export async function updateSite(db, user, id, changes) {
+  const site = requireOwnSite(user, await lockSite(db, id));
+  const updatedSite = { ...site, ...changes };
+  if (ADMIN_FIELDS.some((field) => updatedSite[field] !== site[field])) requireRole(user, 'admin');
+  await updateSiteRow(db, updatedSite);
+  await recordAudit(db, user, {
+    recordType: 'site',
+    action: 'update',
+    oldValues: getAuditValues(site),
+    newValues: changes,
+  });
+}
+
+/** Settings cascade with the site. The foreign keys of operational records refuse the delete. */
+export async function deleteSite(db, user, id) {
+  const site = requireOwnSite(user, await lockSite(db, id));
+  try {
+    await deleteSiteRow(db, id);
+  } catch (error) {
+    throw isForeignKeyViolation(error) ? new ApiError('site_has_records') : error;
+  }
+  await recordAudit(db, user, {
+    recordType: 'site',
+    action: 'delete',
+    oldValues: getAuditValues(site),
+  });
+}

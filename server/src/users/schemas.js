@@ -1,0 +1,36 @@
+import { ROLES } from '@gatebook/domain/roles';
+import { z } from 'zod';
+
+import { createPageSchema, namePageShape } from '../http/pagination.js';
+import { createPatchSchema, idSchema, textFields } from '../http/schemas.js';
+
+const userShape = {
+  displayName: textFields.requireLine('Enter a name'),
+  email: textFields.accountEmail,
+  role: z.enum(ROLES, 'Choose a role'),
+  siteIds: z.array(idSchema, 'Choose the sites').transform((ids) => [...new Set(ids)].sort()),
+  password: textFields.newPassword,
+};
+
+export const userSchema = z
+  .object({
+    id: z.guid(),
+    displayName: z.string(),
+    email: z.string(),
+    role: z.enum(ROLES),
+    siteIds: z.array(z.guid()),
+    isActive: z.boolean(),
+  })
+  .meta({ id: 'User' });
+
+export const userPageSchema = createPageSchema(userSchema);
+
+export const listUsersSchema = z.object({ siteId: idSchema.optional(), ...namePageShape });
+
+export const createUserSchema = z
+  .object({ id: idSchema.optional(), ...userShape })
+  .meta({ id: 'NewUser' });
+
+export const updateUserSchema = createPatchSchema({ ...userShape, isActive: z.boolean() }).meta({
+  id: 'UserChanges',
+});

@@ -1,0 +1,104 @@
+import { isSiteMember } from '@gatebook/domain/roles';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { deleteUserTokens } from '../auth/queries.js';
+import { hashPassword } from '../auth/secrets.js';
+import { ApiError } from '../http/errors.js';
+import * as queries from './queries.js';
+
+const ACCOUNT_WIDE_FIELDS = ['email', 'password', 'role', 'isActive'];
+
+/** An account belongs to several sites, so each of them gets the audit row. */
+async function recordUserAudit(db, actor, { action, oldValues, newValues }) {
+  const siteIds = new Set([...(oldValues?.siteIds ?? []), ...(newValues?.siteIds ?? [])]);
+  for (const siteId of siteIds.size > 0 ? siteIds : [null]) {
+    await recordAudit(db, actor, {
+      recordType: 'user',
+      action,
+      oldValues: oldValues && { ...oldValues, siteId },
+      newValues: newValues && { ...newValues, siteId },
+    });
+  }
+}
+
+function requireOwnSites(admin, siteIds) {
+  if (!siteIds.every((siteId) => isSiteMember(admin, siteId))) {
+    throw new ApiError('site_not_allowed', { field: 'siteIds' });
+  }
+}
+
+function requireAllAccountSites(admin, account, field) {
+  if (!account.siteIds.every((siteId) => isSiteMember(admin, siteId))) {
+    throw new ApiError('account_not_administered', { field });
+  }
+}
+
+async function requireRemainingAdmin(db, previousAccount) {
+  if (previousAccount.role !== 'admin') return;
+  const site = await queries.findSiteWithoutAdmin(db, previousAccount.siteIds);
+  if (site) throw new ApiError('last_admin', { message: `${site.name} needs another admin first` });
+}
+
+/** Memberships of sites that `admin` does not administer stay as they are. */
+function mergeSiteIds(admin, account, requestedSiteIds) {
+  const addedSiteIds = requestedSiteIds.filter((siteId) => !isSiteMember(account, siteId));
+  requireOwnSites(admin, addedSiteIds);
+  const otherSiteIds = account.siteIds.filter((siteId) => !isSiteMember(admin, siteId));
+  return [...new Set([...otherSiteIds, ...requestedSiteIds])].sort();
+}
+
+/** An admin sees the members of their sites, and accounts without a site. */
+export async function getUser(db, admin, id) {
+  const account = await queries.findUser(db, id);
+  const isVisible =
+    account?.siteIds.length === 0 || account?.siteIds.some((siteId) => isSiteMember(admin, siteId));
+  if (!isVisible) throw new ApiError('not_found');
+  return account;
+}
+
+export async function createUser(db, admin, id, { password, ...fields }) {
+  const account = { ...fields, id };
+  requireOwnSites(admin, account.siteIds);
+  await queries.insertUser(db, account, await hashPassword(password));
+  await queries.insertMemberships(db, account.id, account.siteIds);
+  await recordUserAudit(db, admin, { action: 'create', newValues: account });
+}
+
+export async function updateUser(db, admin, id, changes) {
+  await queries.lockAccounts(db);
+  const account = await getUser(db, admin, id);
+  const accountWideField = ACCOUNT_WIDE_FIELDS.find(
+    (field) => field in changes && changes[field] !== account[field]
+  );
+  if (accountWideField) requireAllAccountSites(admin, account, accountWideField);
+
+  const { password, siteIds = account.siteIds, ...fields } = changes;
+  const updated = { ...account, ...fields, siteIds: mergeSiteIds(admin, account, siteIds) };
+  // An active admin without a site could create one and so regain access.
+  const losesLastSite = account.siteIds.length > 0 && updated.siteIds.length === 0;
+  if (updated.role === 'admin' && losesLastSite) updated.isActive = false;
+
+  await queries.updateUserRow(db, updated);
+  await queries.replaceMemberships(db, id, updated.siteIds);
+  await requireRemainingAdmin(db, account);
+  if (password) await queries.updatePasswordHash(db, id, await hashPassword(password));
+  if (password || !updated.isActive) await deleteUserTokens(db, id);
+
+  const action = password ? 'reset_password' : 'update';
+  await recordUserAudit(db, admin, { action, oldValues: account, newValues: updated });
+}
+
+/** An account with history is deactivated instead, so that its records keep their author. */
+export async function deleteUser(db, admin, id) {
+  await queries.lockAccounts(db);
+  const account = await getUser(db, admin, id);
+  requireAllAccountSites(admin, account);
+
+  const isDeleted = id !== admin.id && (await queries.deleteUnreferencedUser(db, id));
+  if (!isDeleted) {
+    await updateUser(db, admin, id, { isActive: false });
+    return;
+  }
+  await requireRemainingAdmin(db, account);
+  await recordUserAudit(db, admin, { action: 'delete', oldValues: account });
+}

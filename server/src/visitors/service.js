@@ -1,0 +1,68 @@
+import { hasContact } from '@gatebook/domain/visitFields';
+import { isDeepStrictEqual } from 'node:util';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { requireSiteRecord } from '../http/authorization.js';
+import { ApiError } from '../http/errors.js';
+import * as queries from './queries.js';
+
+const recordType = 'visitor';
+
+async function createVisitorIfAbsent(db, user, visitor) {
+  const isInserted = await queries.insertVisitor(db, visitor);
+  if (isInserted) await recordAudit(db, user, { recordType, action: 'create', newValues: visitor });
+  return isInserted;
+}
+
+async function applyVisitorChanges(db, user, visitor, changes) {
+  const updatedVisitor = { ...visitor, ...changes };
+  if (isDeepStrictEqual(updatedVisitor, visitor)) return;
+  if (!hasContact(updatedVisitor)) {
+    const { walkInCount } = await queries.countVisitorVisits(db, visitor.id);
+    if (walkInCount > 0) throw new ApiError('contact_required');
+  }
+  await queries.updateVisitorRow(db, updatedVisitor);
+  if (updatedVisitor.fullName !== visitor.fullName) {
+    await queries.updateVisitSearchNames(db, updatedVisitor);
+  }
+  await recordAudit(db, user, {
+    recordType,
+    action: 'update',
+    oldValues: visitor,
+    newValues: changes,
+  });
+}
+
+export async function getVisitor(db, user, id) {
+  return requireSiteRecord(user, await queries.findVisitor(db, id));
+}
+
+export async function lockSiteVisitor(db, siteId, id) {
+  const visitor = await queries.lockVisitor(db, id);
+  if (visitor?.siteId !== siteId) throw new ApiError('not_found', { field: 'visitorId' });
+  return visitor;
+}
+
+export async function createVisitor(db, user, id, fields) {
+  const isCreated = await createVisitorIfAbsent(db, user, { ...fields, id });
+  if (!isCreated) throw new ApiError('duplicate_id');
+}
+
+export async function upsertVisitor(db, user, visitor) {
+  if (await createVisitorIfAbsent(db, user, visitor)) return;
+  const storedVisitor = await lockSiteVisitor(db, visitor.siteId, visitor.id);
+  await applyVisitorChanges(db, user, storedVisitor, visitor);
+}
+
+export async function updateVisitor(db, user, id, changes) {
+  const visitor = requireSiteRecord(user, await queries.lockVisitor(db, id));
+  await applyVisitorChanges(db, user, visitor, changes);
+}
+
+export async function deleteVisitor(db, user, id) {
+  const visitor = requireSiteRecord(user, await queries.lockVisitor(db, id));
+  const { visitCount } = await queries.countVisitorVisits(db, id);
+  if (visitCount > 0) throw new ApiError('visitor_has_visits');
+  await queries.deleteVisitorRow(db, id);
+  await recordAudit(db, user, { recordType, action: 'delete', oldValues: visitor });
+}

@@ -1,0 +1,116 @@
+import { MIN_SEARCH_LENGTH } from '@gatebook/domain/limits';
+import { VEHICLE_TYPES } from '@gatebook/domain/vehicles';
+import { createVisitFields } from '@gatebook/domain/visitFields';
+import { VISIT_STATUSES } from '@gatebook/domain/visits';
+import { z } from 'zod';
+
+import { createPageSchema, createPageShape, cursorTimestampSchema } from '../http/pagination.js';
+import {
+  createPatchSchema,
+  dateRangeShape,
+  idSchema,
+  textFields,
+  timestampSchema,
+} from '../http/schemas.js';
+import { parkingRuleVersionSchema } from '../parkingRules/schemas.js';
+import { visitorSchema } from '../visitors/schemas.js';
+
+const { visitorShape, visitShape, bookingCode } = createVisitFields(z);
+
+export const visitSchema = z
+  .object({
+    id: z.guid(),
+    siteId: z.guid(),
+    visitorId: z.guid(),
+    visitor: visitorSchema,
+    bookingCode: z.string().nullable(),
+    hostName: z.string(),
+    purpose: z.string(),
+    destination: z.string(),
+    scheduledAt: z.iso.datetime().nullable(),
+    status: z.enum(VISIT_STATUSES),
+    checkInAt: z.iso.datetime().nullable(),
+    checkInBy: z.guid().nullable(),
+    checkInByName: z.string().nullable(),
+    checkOutAt: z.iso.datetime().nullable(),
+    checkOutBy: z.guid().nullable(),
+    checkOutByName: z.string().nullable(),
+    vehicle: z
+      .object({ plate: z.string(), type: z.enum(VEHICLE_TYPES), colour: z.string().nullable() })
+      .nullable(),
+    parkingFeeMinor: z.int().nullable(),
+    parkingCurrency: z.string().nullable(),
+    parkingRuleVersionId: z.guid().nullable(),
+    parkingRule: parkingRuleVersionSchema
+      .nullable()
+      .meta({ description: 'The version that priced the check-out.' }),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({ id: 'Visit' });
+
+export const visitPageSchema = createPageSchema(visitSchema);
+
+export const listVisitsSchema = z.object({
+  siteId: idSchema,
+  q: textFields.line
+    .min(MIN_SEARCH_LENGTH, `Type at least ${MIN_SEARCH_LENGTH} characters`)
+    .optional(),
+  status: z.enum(VISIT_STATUSES, 'Choose a visit status').optional(),
+  visitorId: idSchema.optional(),
+  ...dateRangeShape,
+  ...createPageShape({
+    timestamp: cursorTimestampSchema,
+    id: idSchema,
+    status: z.enum(VISIT_STATUSES),
+    firstPageAt: cursorTimestampSchema.optional(),
+  }),
+});
+
+export const createVisitSchema = z
+  .object({
+    id: idSchema.optional(),
+    siteId: idSchema,
+    status: z.enum(['on_site', 'expected'], 'A new visit is a walk-in or a booking'),
+    visitor: z
+      .object({ id: idSchema.optional(), ...visitorShape })
+      .optional()
+      .meta({ description: 'Creates the visitor, or updates the one that has this `id`.' }),
+    visitorId: idSchema.optional(),
+    ...visitShape,
+    scheduledAt: timestampSchema.nullish(),
+    bookingCode,
+    checkInAt: timestampSchema.nullish(),
+  })
+  .refine((visit) => Boolean(visit.visitor) !== Boolean(visit.visitorId), {
+    path: ['visitor'],
+    error: 'Enter a new visitor or choose an earlier one',
+  })
+  .refine((visit) => visit.status === 'on_site' || !visit.checkInAt, {
+    path: ['checkInAt'],
+    error: 'A booking has no check-in time',
+  })
+  .meta({ id: 'NewVisit' });
+
+export const updateVisitSchema = createPatchSchema({
+  visitor: createPatchSchema(visitorShape),
+  ...visitShape,
+  scheduledAt: timestampSchema,
+  bookingCode,
+}).meta({ id: 'VisitChanges' });
+
+export const checkInSchema = z
+  .object({
+    checkInAt: timestampSchema.optional(),
+    destination: visitShape.destination.optional(),
+    vehicle: visitShape.vehicle,
+  })
+  .meta({ id: 'CheckIn' });
+
+export const checkOutSchema = z
+  .object({
+    checkOutAt: timestampSchema.optional(),
+    parkingRuleVersionId: idSchema.nullish().meta({
+      description: 'The version that the device quoted. Without one, the current version applies.',
+    }),
+  })
+  .meta({ id: 'CheckOut' });

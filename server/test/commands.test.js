@@ -1,0 +1,113 @@
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import supertest from 'supertest';
+import { describe, expect, onTestFinished, vi } from 'vitest';
+
+import { PASSWORD } from './support/fixtures.js';
+import { test } from './support/siteTest.js';
+import { createClient, database, db } from './support/testServer.js';
+import { createBooking } from './support/visitFixtures.js';
+
+function buildEnvironment(variables) {
+  return {
+    ...process.env,
+    DATABASE_URL: database.url,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'info',
+    ...variables,
+  };
+}
+
+function runCommand(commandName, commandArguments, variables) {
+  return spawnSync(process.execPath, [`src/commands/${commandName}.js`, ...commandArguments], {
+    env: buildEnvironment(variables),
+    encoding: 'utf8',
+  });
+}
+
+async function spawnServer(variables) {
+  const child = spawn(process.execPath, ['src/commands/start.js'], {
+    env: buildEnvironment(variables),
+  });
+  onTestFinished(() => child.kill('SIGKILL'));
+  for await (const line of createInterface({ input: child.stdout })) {
+    const { port } = JSON.parse(line);
+    if (port) return { child, client: supertest(`http://127.0.0.1:${port}`) };
+  }
+  throw new Error('The server exited before it logged its port');
+}
+
+async function isAnyQueryBlocked() {
+  const { rowCount } = await db.query(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
+  );
+  return rowCount > 0;
+}
+
+describe('start', () => {
+  test('names an invalid variable and exits with status 1', () => {
+    const result = runCommand('start', [], { PORT: 'eighty' });
+
+    expect(result.status).toBe(1);
+    expect(result.stderr).toMatch(/^Invalid configuration\. PORT: /);
+  });
+
+  test('answers 503 while the database is unavailable', async () => {
+    const databaseUrl = new URL(database.url);
+    databaseUrl.pathname = 'gatebook_missing';
+    const { client } = await spawnServer({ DATABASE_URL: databaseUrl.href });
+
+    const response = await client.get('/health');
+
+    expect(response.status).toBe(503);
+  });
+
+  test('finishes a request in progress after SIGTERM', async ({ guard }) => {
+    const booking = await createBooking(guard);
+    const { child, client } = await spawnServer();
+    const exitPromise = once(child, 'exit');
+    const lockHolder = await db.connect();
+    await lockHolder.query('BEGIN; LOCK TABLE visits');
+    const statusPromise = client
+      .post(`/visits/${booking.id}/check-in`)
+      .auth(guard.token, { type: 'bearer' })
+      .then(({ status }) => status);
+    await vi.waitUntil(isAnyQueryBlocked, { timeout: 30_000 });
+
+    child.kill('SIGTERM');
+    await lockHolder.query('COMMIT');
+    lockHolder.release();
+
+    expect(await statusPromise).toBe(200);
+    expect(await exitPromise).toEqual([0, null]);
+  });
+});
+
+describe('create-admin', () => {
+  test('creates an admin who can sign in', async () => {
+    runCommand('createAdmin', ['--email', 'First@example.com', '--name', 'First Admin'], {
+      ADMIN_PASSWORD: PASSWORD,
+    });
+
+    const response = await createClient().post('/auth/login', {
+      email: 'first@example.com',
+      password: PASSWORD,
+    });
+
+    expect(response.body.user).toMatchObject({
+      displayName: 'First Admin',
+      role: 'admin',
+      siteIds: [],
+    });
+  });
+
+  test('names the argument that is invalid', () => {
+    const result = runCommand('createAdmin', ['--email', 'a@example.com', '--name', 'A'], {
+      ADMIN_PASSWORD: 'short',
+    });
+
+    expect(result.stderr).toBe('ADMIN_PASSWORD: Use 12 to 128 characters\n');
+  });
+});

@@ -1,0 +1,47 @@
+import { expect, vi } from 'vitest';
+
+import { test } from './support/siteTest.js';
+import { createClient, logLines } from './support/testServer.js';
+
+test('GET /health needs no token', async () => {
+  const response = await createClient().get('/health');
+
+  expect(response.body).toEqual({ status: 'ok' });
+});
+
+test('malformed JSON returns 400', async ({ guard }) => {
+  const response = await guard.post('/visits', '{"siteId":').type('json');
+
+  expect(response).toMatchObject({ status: 400, body: { code: 'malformed_request' } });
+});
+
+test('a body over 100 kB returns 413', async ({ guard }) => {
+  const response = await guard.post('/visits', { purpose: 'x'.repeat(100_000) });
+
+  expect(response).toMatchObject({
+    status: 413,
+    body: { message: 'The request is larger than 100 kB' },
+  });
+});
+
+test('a malformed ID returns 404', async ({ guard }) => {
+  const response = await guard.get('/visits/1');
+
+  expect(response.status).toBe(404);
+});
+
+test('no cross-origin request is allowed by default', async () => {
+  const response = await createClient().get('/health').set('Origin', 'https://example.com');
+
+  expect(response.headers).not.toHaveProperty('access-control-allow-origin');
+});
+
+test('the request log holds neither the token nor the search text', async ({ guard, site }) => {
+  logLines.length = 0;
+
+  await guard.get('/visits', { siteId: site.id, q: 'confidential' });
+
+  await vi.waitFor(() => expect(logLines.join('')).toContain('"path":"/visits"'));
+  expect(logLines.join('')).not.toContain(guard.token);
+  expect(logLines.join('')).not.toContain('confidential');
+});

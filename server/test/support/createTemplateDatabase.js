@@ -1,0 +1,10 @@
+import { migrateDatabase } from '../../src/db/migrate.js';
+import { createTemporaryDatabase } from './databases.js';
+
+/** Vitest's global setup: migrates once, and each test file copies the result. */
+export default async function createTemplateDatabase(project) {
+  const template = await createTemporaryDatabase();
+  await migrateDatabase(template.url);
+  project.provide('templateDatabaseName', template.name);
+  return template.dropDatabase;
+}

@@ -1,0 +1,43 @@
+import supertest from 'supertest';
+import { afterAll, inject } from 'vitest';
+
+import { parseConfig } from '../../src/config.js';
+import { createPool } from '../../src/db/pool.js';
+import { createLogger } from '../../src/logger.js';
+import { startServer } from '../../src/server.js';
+import { createTemporaryDatabase } from './databases.js';
+import { assertMatchesOpenApi } from './openApiAssertions.js';
+
+// Vitest loads this module once per test file, so each file has its own server and database.
+
+export const database = await createTemporaryDatabase(inject('templateDatabaseName'));
+export const logLines = [];
+
+const logger = createLogger('info', { write: (line) => logLines.push(line) });
+const config = parseConfig({ DATABASE_URL: database.url, PORT: '0', TRUST_PROXY: 'loopback' });
+const { port, stopServer } = await startServer(config, logger);
+
+export const baseUrl = `http://127.0.0.1:${port}`;
+export const db = createPool(database.url, logger, { max: 2 });
+
+afterAll(async () => {
+  await stopServer();
+  await db.end();
+  await database.dropDatabase();
+});
+
+/** A supertest client that checks every JSON response against the OpenAPI document. */
+export function createClient(token) {
+  function createRequest(method, path) {
+    const request = supertest(baseUrl)[method](path);
+    if (token) request.set('Authorization', `Bearer ${token}`);
+    return request.expect((response) => assertMatchesOpenApi(method, path, response));
+  }
+
+  return {
+    get: (path, query = {}) => createRequest('get', path).query(query),
+    post: (path, body) => createRequest('post', path).send(body),
+    patch: (path, body) => createRequest('patch', path).send(body),
+    delete: (path, query = {}) => createRequest('delete', path).query(query),
+  };
+}

@@ -1,0 +1,60 @@
+import { getSuccessBody } from './fixtures.js';
+
+export function buildWalkIn(user, fields) {
+  return {
+    siteId: user.siteIds[0],
+    status: 'on_site',
+    visitor: { fullName: 'Jonas Berg', phone: '+60 12-555 0142' },
+    hostName: 'Priya Nair',
+    purpose: 'Delivery',
+    destination: 'Lobby',
+    ...fields,
+  };
+}
+
+export function createWalkIn(user, fields) {
+  return getSuccessBody(user.post('/visits', buildWalkIn(user, fields)));
+}
+
+export function createBooking(user, fields) {
+  return createWalkIn(user, { status: 'expected', scheduledAt: new Date(), ...fields });
+}
+
+export async function createCompletedVisit(user, fields) {
+  const visit = await createWalkIn(user, fields);
+  return getSuccessBody(user.post(`/visits/${visit.id}/check-out`));
+}
+
+export function buildParkingRule(supervisor, fields) {
+  return {
+    siteId: supervisor.siteIds[0],
+    vehicleType: 'car',
+    graceMinutes: 15,
+    ratePerHourMinor: 2000,
+    dailyCapMinor: 10000,
+    currency: 'MYR',
+    ...fields,
+  };
+}
+
+export function createParkingRule(supervisor, fields) {
+  return getSuccessBody(supervisor.post('/parking-rules', buildParkingRule(supervisor, fields)));
+}
+
+/** Returns the visitor names of every page of `GET /visits`, in order. */
+export async function listVisitorNames(user, query) {
+  const names = [];
+  let cursor;
+  do {
+    const page = await getSuccessBody(
+      user.get('/visits', { siteId: user.siteIds[0], ...query, cursor })
+    );
+    names.push(...page.items.map((visit) => visit.visitor.fullName));
+    cursor = page.nextCursor;
+  } while (cursor);
+  return names;
+}
+
+export function buildVisitor(fullName) {
+  return { fullName, phone: '555 0100' };
+}

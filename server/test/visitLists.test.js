@@ -1,0 +1,127 @@
+import { describe, expect } from 'vitest';
+
+import { test } from './support/siteTest.js';
+import {
+  buildVisitor,
+  createBooking,
+  createCompletedVisit,
+  createWalkIn,
+  listVisitorNames,
+} from './support/visitFixtures.js';
+
+function addHoursToNow(hourCount) {
+  return new Date(Date.now() + hourCount * 3_600_000);
+}
+
+async function createVisitsAt(createVisit, user, checkInTimesByName) {
+  for (const [name, checkInAt] of Object.entries(checkInTimesByName)) {
+    await createVisit(user, { visitor: buildVisitor(name), checkInAt });
+  }
+}
+
+describe('GET /visits', () => {
+  const CHECK_IN_TIMES = {
+    Second: '2026-03-01T09:00:00Z',
+    First: '2026-03-01T08:00:00Z',
+    Third: '2026-03-01T10:00:00Z',
+  };
+
+  test('pages on-site visits by oldest check-in', async ({ guard }) => {
+    await createVisitsAt(createWalkIn, guard, CHECK_IN_TIMES);
+
+    const names = await listVisitorNames(guard, { status: 'on_site', limit: 2 });
+
+    expect(names).toEqual(['First', 'Second', 'Third']);
+  });
+
+  test('pages completed visits by newest check-in', async ({ guard }) => {
+    await createVisitsAt(createCompletedVisit, guard, CHECK_IN_TIMES);
+
+    const names = await listVisitorNames(guard, { status: 'completed', limit: 2 });
+
+    expect(names).toEqual(['Third', 'Second', 'First']);
+  });
+
+  test("reads from and to as dates in the site's timezone", async ({ guard }) => {
+    await createVisitsAt(createWalkIn, guard, {
+      Before: '2026-02-28T23:59:59+08:00',
+      Start: '2026-03-01T00:00:00+08:00',
+      End: '2026-03-01T23:59:59+08:00',
+      After: '2026-03-02T00:00:00+08:00',
+    });
+
+    const names = await listVisitorNames(guard, { from: '2026-03-01', to: '2026-03-01' });
+
+    expect(names).toEqual(['End', 'Start']);
+  });
+
+  test('returns 304 for a current ETag', async ({ guard, site }) => {
+    const { headers } = await guard.get('/visits', { siteId: site.id });
+
+    const response = await guard
+      .get('/visits', { siteId: site.id })
+      .set('If-None-Match', headers.etag);
+
+    expect(response.status).toBe(304);
+  });
+
+  test.for([
+    ['limit', { limit: 501 }],
+    ['cursor', { cursor: 'invalid' }],
+    ['q', { q: 'a' }],
+    ['to', { from: '2026-03-02', to: '2026-03-01' }],
+  ])('returns 400 for an invalid %s', async ([field, query], { guard, site }) => {
+    const response = await guard.get('/visits', { siteId: site.id, ...query });
+
+    expect(response).toMatchObject({ status: 400, body: { field } });
+  });
+});
+
+describe.for([
+  ['an open visit', createWalkIn],
+  ['a completed visit', createCompletedVisit],
+])('a search for %s', ([, createVisit]) => {
+  const VISIT_FIELDS = {
+    visitor: buildVisitor('Noemí Díaz 王小明'),
+    bookingCode: 'K7M2QD',
+    vehicle: { plate: 'WXY 4821', type: 'car' },
+  };
+
+  test.for(['diaz', 'NOEMI DIAZ', 'az', 'wxy4821', 'xy-48', 'k7m2qd', '小明', '王小明'])(
+    'matches %s',
+    async (q, { guard }) => {
+      await createVisit(guard, VISIT_FIELDS);
+
+      expect(await listVisitorNames(guard, { q })).toEqual(['Noemí Díaz 王小明']);
+    }
+  );
+
+  test.for(['%%', 'd_az', '--', 'qdwxy', 'berg'])('does not match %s', async (q, { guard }) => {
+    await createVisit(guard, VISIT_FIELDS);
+
+    expect(await listVisitorNames(guard, { q })).toEqual([]);
+  });
+});
+
+test.for([1, 50])(
+  'search orders on site, expected, then history, at page size %i',
+  async (limit, { guard }) => {
+    await createVisitsAt(createCompletedVisit, guard, {
+      'Lee older': addHoursToNow(-9),
+      'Lee newer': addHoursToNow(-2),
+    });
+    await createBooking(guard, {
+      visitor: buildVisitor('Lee distant'),
+      scheduledAt: addHoursToNow(-5),
+    });
+    await createBooking(guard, {
+      visitor: buildVisitor('Lee near'),
+      scheduledAt: addHoursToNow(1),
+    });
+    await createVisitsAt(createWalkIn, guard, { 'Lee on site': addHoursToNow(-30) });
+
+    const names = await listVisitorNames(guard, { q: 'lee', limit });
+
+    expect(names).toEqual(['Lee on site', 'Lee near', 'Lee distant', 'Lee newer', 'Lee older']);
+  }
+);
