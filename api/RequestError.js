@@ -1,0 +1,24 @@
+import { UserFacingError } from '../utils/errors';
+
+/** A failed request. `status` is null when no response came from the Gatebook server. */
+export class RequestError extends UserFacingError {
+  constructor({
+    status = null,
+    code = 'no_response',
+    field,
+    message = 'No answer from the server',
+  } = {}) {
+    super(message, { field });
+    this.status = status;
+    this.code = code;
+  }
+
+  get isServerUnavailable() {
+    return this.status === null || this.status >= 500;
+  }
+
+  /** True when the server refused the request's content, so that a repeat would fail again. */
+  get isRejection() {
+    return !this.isServerUnavailable && this.status !== 401 && this.status !== 429;
+  }
+}

@@ -1,0 +1,59 @@
+import { create as createHttpClient } from 'axios';
+
+import { RequestError } from './RequestError';
+import { enableEtagCache } from './etagCache';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+/** A captive portal or proxy answers with HTML, which is neither a success nor a rejection. */
+function isApiResponse({ status, data }) {
+  if (status === 204 || status === 304) return true;
+  return status < 300 ? typeof data === 'object' : typeof data?.code === 'string';
+}
+
+/**
+ * Returns an axios instance whose every failure is a RequestError.
+ *
+ * @param {string} options.baseUrl
+ * @param {() => string | undefined} [options.getToken]
+ * @param {() => void} [options.onUnauthorized] Called for a 401.
+ * @param {(isReachable: boolean) => void} [options.onReachability] Called after each request.
+ * @param {(dateHeader: string, roundTripMs: number) => void} [options.onServerDate]
+ */
+export function createApiClient({
+  baseUrl,
+  getToken,
+  onUnauthorized,
+  onReachability,
+  onServerDate,
+}) {
+  const client = createHttpClient({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: null,
+  });
+
+  function failRequest(error) {
+    onReachability?.(!error.isServerUnavailable);
+    if (error.status === 401) onUnauthorized?.();
+    throw error;
+  }
+
+  function handleResponse(response) {
+    const { config, status, headers, data } = response;
+    if (!isApiResponse(response)) failRequest(new RequestError());
+    if (headers.date) onServerDate?.(headers.date, Date.now() - config.startTime);
+    if (status >= 400) failRequest(new RequestError({ ...data, status }));
+    onReachability?.(true);
+    return response;
+  }
+
+  client.interceptors.request.use((config) => {
+    const token = getToken?.();
+    if (token) config.headers.setAuthorization(`Bearer ${token}`);
+    return { ...config, startTime: Date.now() };
+  });
+  client.interceptors.response.use(handleResponse, () => failRequest(new RequestError()));
+  enableEtagCache(client);
+  return client;
+}

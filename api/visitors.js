@@ -1,0 +1,27 @@
+/**
+ * @param {import('./schema').operations['listVisitors']['parameters']['query']} params
+ * @returns {Promise<import('./schema').VisitorPage>}
+ */
+export async function listVisitors(client, params) {
+  const { data } = await client.get('/visitors', { params });
+  return data;
+}
+
+/** @returns {Promise<import('./schema').Visitor>} */
+export async function getVisitor(client, id) {
+  const { data } = await client.get(`/visitors/${id}`);
+  return data;
+}
+
+/**
+ * @param {import('./schema').VisitorChanges} changes
+ * @returns {Promise<import('./schema').Visitor>}
+ */
+export async function updateVisitor(client, id, changes) {
+  const { data } = await client.patch(`/visitors/${id}`, changes);
+  return data;
+}
+
+export async function deleteVisitor(client, id) {
+  await client.delete(`/visitors/${id}`);
+}

@@ -1,0 +1,119 @@
+import { compareEvictionOrder } from './retention';
+import { createMutex, ignoreError } from '../utils/async';
+
+const KEY_PREFIX = 'cache/';
+// Increment when a cached record's shape changes. Entries of other versions are removed on load.
+const FORMAT_VERSION = 1;
+const MAX_CACHE_BYTES = 2_000_000;
+
+const textEncoder = new TextEncoder();
+
+function getUserPrefix(userId) {
+  return `${KEY_PREFIX}${FORMAT_VERSION}/${userId}/`;
+}
+
+/**
+ * Persists cached records, one per key, within MAX_CACHE_BYTES. Every failure is ignored: the
+ * server can send the records again.
+ */
+export function createCacheStorage(storage, clock) {
+  const runExclusively = createMutex();
+  const entryInfoByKey = new Map();
+  let totalBytes = 0;
+
+  function untrackEntry(key) {
+    totalBytes -= entryInfoByKey.get(key)?.byteCount ?? 0;
+    entryInfoByKey.delete(key);
+  }
+
+  function trackEntry(key, json, retention) {
+    const byteCount = key.length + textEncoder.encode(json).length;
+    untrackEntry(key);
+    entryInfoByKey.set(key, { key, byteCount, retention });
+    totalBytes += byteCount;
+  }
+
+  /** Untracks entries until the rest fit, and returns their keys. */
+  function evictEntries() {
+    if (totalBytes <= MAX_CACHE_BYTES) return [];
+    const nowMs = Date.parse(clock.getTimestamp());
+    const candidates = [...entryInfoByKey.values()].sort((first, second) =>
+      compareEvictionOrder(first.retention, second.retention, nowMs)
+    );
+    const evictedKeys = [];
+    for (const { key } of candidates) {
+      if (totalBytes <= MAX_CACHE_BYTES) break;
+      untrackEntry(key);
+      evictedKeys.push(key);
+    }
+    return evictedKeys;
+  }
+
+  async function removeKeys(keys) {
+    if (keys.length > 0) await storage.multiRemove(keys);
+  }
+
+  async function getCacheKeys() {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  }
+
+  async function readEntries(userId) {
+    const prefix = getUserPrefix(userId);
+    const keys = await getCacheKeys();
+    await removeKeys(keys.filter((key) => !key.startsWith(prefix)));
+    const pairs = await storage.multiGet(keys.filter((key) => key.startsWith(prefix)));
+    return pairs.map(([key, json]) => {
+      const { record, retention } = JSON.parse(json);
+      trackEntry(key, json, retention);
+      return { collectionKey: key.slice(prefix.length, key.lastIndexOf('/')), record };
+    });
+  }
+
+  async function writeEntries(userId, entries) {
+    const removedKeys = [];
+    const pairs = [];
+    for (const { collectionKey, id, record, retention } of entries) {
+      const key = `${getUserPrefix(userId)}${collectionKey}/${id}`;
+      if (record) {
+        const json = JSON.stringify({ record, retention });
+        trackEntry(key, json, retention);
+        pairs.push([key, json]);
+      } else {
+        untrackEntry(key);
+        removedKeys.push(key);
+      }
+    }
+    await removeKeys([...removedKeys, ...evictEntries()]);
+    const retainedPairs = pairs.filter(([key]) => entryInfoByKey.has(key));
+    if (retainedPairs.length > 0) await storage.multiSet(retainedPairs);
+  }
+
+  async function removeAllEntries() {
+    entryInfoByKey.clear();
+    totalBytes = 0;
+    await removeKeys(await getCacheKeys());
+  }
+
+  function clearEntries() {
+    return runExclusively(removeAllEntries).catch(ignoreError);
+  }
+
+  return {
+    clearEntries,
+
+    /** Returns the entries of `userId`, and removes those of any other user. */
+    async loadEntries(userId) {
+      try {
+        return await runExclusively(() => readEntries(userId));
+      } catch {
+        await clearEntries();
+        return [];
+      }
+    },
+
+    /** An entry whose `record` is null is removed. */
+    saveEntries(userId, entries) {
+      return runExclusively(() => writeEntries(userId, entries)).catch(ignoreError);
+    },
+  };
+}

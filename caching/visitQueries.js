@@ -1,0 +1,76 @@
+import { buildVisitSearchText, normalizeSearchText } from '@gatebook/domain/search';
+import { getVisitTimestamp } from '@gatebook/domain/visits';
+
+import { createRecordQuery } from './recordQuery';
+import { retainAsEssential, retainAsHistory, retainAsUpcoming } from './retention';
+import { getVisit, listVisits } from '../api/visits';
+import { compareAscending, compareDescending } from '../utils/comparators';
+import { addDays, createDateRangeFilter } from '../utils/dates';
+import { memoizeByIdentity } from '../utils/memoize';
+
+const SEARCH_RANKS = { on_site: 2, expected: 1, completed: 0, cancelled: 0 };
+
+const compareOldestFirst = compareAscending(getVisitTimestamp);
+const compareNewestFirst = compareDescending(getVisitTimestamp);
+const getSearchText = memoizeByIdentity(buildVisitSearchText);
+
+export const visitCollection = {
+  name: 'visits',
+  isSharedWithSite: true,
+  getRetention(visit) {
+    if (visit.status === 'on_site') return retainAsEssential();
+    const timestamp = getVisitTimestamp(visit);
+    return visit.status === 'expected' ? retainAsUpcoming(timestamp) : retainAsHistory(timestamp);
+  },
+};
+
+/** @param {{status?: string, visitorId?: string, from?: string, to?: string}} filter */
+export function createVisitListQuery(site, filter) {
+  const { status, visitorId, from } = filter;
+  const isInDateRange = from ? createDateRangeFilter(filter, site.timezone) : () => true;
+  return {
+    key: JSON.stringify(filter),
+    siteId: site.id,
+    collection: visitCollection,
+    fetchPage: (client, page) => listVisits(client, { siteId: site.id, ...filter, ...page }),
+    matchesRecord: (visit) =>
+      (!status || visit.status === status) &&
+      (!visitorId || visit.visitorId === visitorId) &&
+      isInDateRange(getVisitTimestamp(visit)),
+    compareRecords:
+      status === 'on_site' || status === 'expected' ? compareOldestFirst : compareNewestFirst,
+  };
+}
+
+export function createOnSiteVisitsQuery(site) {
+  return { ...createVisitListQuery(site, { status: 'on_site' }), isWorkingSet: true };
+}
+
+/** Bookings from yesterday to tomorrow. */
+export function createCurrentBookingsQuery(site, today) {
+  const filter = { status: 'expected', from: addDays(today, -1), to: addDays(today, 1) };
+  return { ...createVisitListQuery(site, filter), isWorkingSet: true };
+}
+
+export function createVisitSearchQuery(site, text, now) {
+  const term = normalizeSearchText(text);
+  const nowMs = Date.parse(now);
+  const compareNearestFirst = compareDescending(
+    (visit) => -Math.abs(Date.parse(getVisitTimestamp(visit)) - nowMs)
+  );
+  return {
+    ...createVisitListQuery(site, { q: text }),
+    matchesRecord: (visit) => term !== '' && getSearchText(visit).includes(term),
+    compareRecords(first, second) {
+      const compareWithinRank =
+        first.status === 'expected' ? compareNearestFirst : compareNewestFirst;
+      return (
+        SEARCH_RANKS[second.status] - SEARCH_RANKS[first.status] || compareWithinRank(first, second)
+      );
+    },
+  };
+}
+
+export function createVisitQuery(site, visitId) {
+  return createRecordQuery(site, visitCollection, visitId, getVisit);
+}

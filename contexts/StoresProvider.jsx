@@ -1,0 +1,29 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { StoresContext } from './storesContext';
+import { createStores } from '../stores/createStores';
+
+export default function StoresProvider({ services, children }) {
+  const [stores] = useState(() => createStores(services));
+  const [loadStatus, setLoadStatus] = useState('loading');
+
+  useEffect(() => {
+    if (loadStatus !== 'loading') return;
+    stores.loadStores().then(
+      () => setLoadStatus('loaded'),
+      () => setLoadStatus('failed')
+    );
+  }, [stores, loadStatus]);
+
+  useEffect(
+    () => (loadStatus === 'loaded' ? stores.sync.startSync() : undefined),
+    [stores, loadStatus]
+  );
+
+  const value = useMemo(
+    () => ({ services, stores, loadStatus, retryLoad: () => setLoadStatus('loading') }),
+    [services, stores, loadStatus]
+  );
+
+  return <StoresContext value={value}>{children}</StoresContext>;
+}

@@ -1,0 +1,35 @@
+import { isSiteMember } from '@gatebook/domain/roles';
+
+import { getActionType } from './actionTypes';
+
+/** Whether the records that `user` sees include the effect of `action`. */
+export function isActionVisible(action, user) {
+  if (!isSiteMember(user, action.siteId)) return false;
+  return (
+    action.userId === user.id || Boolean(getActionType(action.type).collection.isSharedWithSite)
+  );
+}
+
+/** The pending actions that do not follow a rejected create of their record. */
+export function selectUnblockedActions(actions) {
+  const blockedRecordIds = new Set();
+  const unblockedActions = [];
+  for (const action of actions) {
+    if (action.status === 'rejected') {
+      if (getActionType(action.type).createsRecord) blockedRecordIds.add(action.recordId);
+    } else if (!blockedRecordIds.has(action.recordId)) {
+      unblockedActions.push(action);
+    }
+  }
+  return unblockedActions;
+}
+
+/** An action whose author has no token is paused, and so are later actions on its record. */
+export function selectNextAction(actions, hasToken) {
+  const pausedRecordIds = new Set();
+  for (const action of selectUnblockedActions(actions)) {
+    if (!hasToken(action.userId)) pausedRecordIds.add(action.recordId);
+    if (!pausedRecordIds.has(action.recordId)) return action;
+  }
+  return undefined;
+}

@@ -1,0 +1,30 @@
+import { visitActionTypes } from './visitActions';
+
+/**
+ * How one kind of PendingAction is sent, shown and applied. Type names and payloads are stored on
+ * devices, so a change to either needs a new format version in queueStore.js.
+ *
+ * @typedef {object} ActionType
+ * @property {import('../caching/cacheStore').Collection} collection
+ * @property {boolean} [createsRecord] When rejected, it blocks the record's later actions.
+ * @property {(client, action, requestOptions) => Promise<object | void>} sendAction Resolves with
+ *   the record, or with nothing after a delete.
+ * @property {(record: object | undefined, action) => object | undefined} applyAction Returns the
+ *   record as the server will have it. `record` may already include the action's effect.
+ * @property {(action) => {title: string, details?: string}} describeAction In the guard's words.
+ * @property {(action) => {label: string, screen: string} | null} [getCorrection] The form that
+ *   corrects a rejected action. It receives the route parameter `actionId`.
+ * @property {(record: object) => string | null} [describeResult] A warning for the snackbar.
+ */
+
+/** @type {Record<string, ActionType>} */
+const ACTION_TYPES = { ...visitActionTypes };
+
+export function isKnownActionType(type) {
+  return type in ACTION_TYPES;
+}
+
+export function getActionType(type) {
+  if (!isKnownActionType(type)) throw new Error(`Unknown action type: "${type}"`);
+  return ACTION_TYPES[type];
+}

@@ -1,0 +1,92 @@
+import { getActionType } from './actionTypes';
+import { getErrorMessage } from '../utils/errors';
+
+const INITIAL_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 30_000;
+
+/**
+ * Sends actions one at a time, in order, and retries without limit.
+ *
+ * @param options.queue The queue store.
+ * @param {() => object | undefined} options.getNextAction
+ * @param {(userId: string) => object} options.getClient The API client with that user's token.
+ * @param {(action, record: ?object) => Promise<void>} options.cacheResult
+ * @param {(action, outcome: object) => void} options.onOutcome `outcome.status` is `sent` (with
+ *   `record`), `rejected` (with `error`) or `queued`.
+ */
+export function createQueueProcessor({ queue, getNextAction, getClient, cacheResult, onOutcome }) {
+  let activeRun = null;
+  let isRunRequested = false;
+  let isStarted = false;
+  let failureCount = 0;
+  let backoffTimer;
+
+  async function recordFailure(action, error) {
+    await queue.updateAction(action.id, {
+      attempts: action.attempts + 1,
+      lastError: { code: error.code, field: error.field, message: getErrorMessage(error) },
+      ...(error.isRejection && { status: 'rejected' }),
+    });
+    onOutcome(action, error.isRejection ? { status: 'rejected', error } : { status: 'queued' });
+  }
+
+  /** Throws when the action must be retried after a backoff. */
+  async function sendAction(action) {
+    try {
+      const requestOptions = { headers: { 'Idempotency-Key': action.id } };
+      const client = getClient(action.userId);
+      const record =
+        (await getActionType(action.type).sendAction(client, action, requestOptions)) ?? null;
+      // In this order, the record is always in the cache or the queue, whenever the app is killed.
+      await cacheResult(action, record);
+      await queue.removeAction(action.id);
+      onOutcome(action, { status: 'sent', record });
+    } catch (error) {
+      await recordFailure(action, error);
+      // A 401 has removed the author's token, which pauses only that user's actions.
+      if (!error.isRejection && error.status !== 401) throw error;
+    }
+  }
+
+  async function sendAllActions() {
+    clearTimeout(backoffTimer);
+    try {
+      for (let action = getNextAction(); action && isStarted; action = getNextAction()) {
+        await sendAction(action);
+        failureCount = 0;
+      }
+      failureCount = 0;
+    } catch {
+      const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS);
+      failureCount += 1;
+      if (isStarted) backoffTimer = setTimeout(processQueue, backoffMs);
+    }
+  }
+
+  async function runWhileRequested() {
+    while (isRunRequested) {
+      isRunRequested = false;
+      await sendAllActions();
+    }
+    activeRun = null;
+  }
+
+  /** Resolves when nothing more can be sent now. Never rejects. */
+  function processQueue() {
+    isRunRequested = true;
+    activeRun ??= runWhileRequested();
+    return activeRun;
+  }
+
+  return {
+    processQueue,
+    isInBackoff: () => failureCount > 0,
+    startProcessor() {
+      isStarted = true;
+    },
+    stopProcessor() {
+      isStarted = false;
+      clearTimeout(backoffTimer);
+    },
+  };
+}

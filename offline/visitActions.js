@@ -1,0 +1,170 @@
+import { calculateCheckOut, canTransitionVisit } from '@gatebook/domain/visits';
+
+import * as visitsApi from '../api/visits';
+import { visitCollection } from '../caching/visitQueries';
+import { formatVehicle } from '../utils/labels';
+import { joinParts } from '../utils/text';
+
+// Each payload has the request's `body`. An action on an existing visit also has `visitorName`, or
+// the whole `visit` where a correction needs it.
+
+const BOOKING_GONE_ERROR_CODES = ['not_found', 'visit_cancelled', 'visit_completed'];
+
+function describeVisitFields({ visitor, hostName, purpose, destination, vehicle, bookingCode }) {
+  return joinParts(
+    visitor?.phone,
+    visitor?.email,
+    visitor?.company,
+    hostName && `Host: ${hostName}`,
+    purpose,
+    destination,
+    formatVehicle(vehicle),
+    bookingCode
+  );
+}
+
+function canApplyTransition(visit, nextStatus) {
+  return Boolean(visit) && canTransitionVisit(visit, nextStatus);
+}
+
+function getCheckInAuthor(action) {
+  return { checkInBy: action.userId, checkInByName: action.userName };
+}
+
+export function mergeVisitChanges(visit, changes) {
+  return { ...visit, ...changes, visitor: { ...visit?.visitor, ...changes?.visitor } };
+}
+
+export const visitActionTypes = {
+  'visit.create': {
+    collection: visitCollection,
+    createsRecord: true,
+    sendAction: (client, { recordId, siteId, payload }, options) =>
+      visitsApi.createVisit(client, { ...payload.body, id: recordId, siteId }, options),
+    applyAction(visit, action) {
+      if (visit) return visit;
+      const { recordId: id, siteId, createdAt, payload } = action;
+      const author = payload.body.status === 'on_site' ? getCheckInAuthor(action) : null;
+      return {
+        ...payload.body,
+        ...author,
+        id,
+        siteId,
+        createdAt,
+        visitorId: payload.body.visitor.id,
+      };
+    },
+    describeAction: ({ payload: { body } }) => ({
+      title: `${body.status === 'on_site' ? 'Walk-in' : 'Booking'}: ${body.visitor.fullName}`,
+      details: describeVisitFields(body),
+    }),
+    getCorrection: ({ payload }) => ({
+      label: 'Correct',
+      screen: payload.body.status === 'on_site' ? 'WalkIn' : 'NewBooking',
+    }),
+  },
+
+  'visit.update': {
+    collection: visitCollection,
+    sendAction: (client, { recordId, payload }, options) =>
+      visitsApi.updateVisit(client, recordId, payload.body, options),
+    applyAction: (visit, { payload }) => visit && mergeVisitChanges(visit, payload.body),
+    describeAction: ({ payload: { visit, body } }) => ({
+      title: `Edit visit: ${visit.visitor.fullName}`,
+      details: joinParts(body.visitor?.fullName, describeVisitFields(body)),
+    }),
+    getCorrection: () => ({ label: 'Correct', screen: 'EditVisit' }),
+  },
+
+  'visit.checkIn': {
+    collection: visitCollection,
+    sendAction: (client, { recordId, payload }, options) =>
+      visitsApi.checkInVisit(client, recordId, payload.body, options),
+    applyAction(cachedVisit, action) {
+      // The visitor is inside even when the booking has left the cache.
+      const visit = cachedVisit ?? action.payload.visit;
+      if (!canApplyTransition(visit, 'on_site')) return visit;
+      return { ...visit, ...action.payload.body, ...getCheckInAuthor(action), status: 'on_site' };
+    },
+    describeAction: ({ payload: { visit, body } }) => ({
+      title: `Check-in: ${visit.visitor.fullName}`,
+      details: describeVisitFields({ ...visit, ...body }),
+    }),
+    getCorrection: ({ lastError }) =>
+      BOOKING_GONE_ERROR_CODES.includes(lastError?.code)
+        ? { label: 'Register as walk-in', screen: 'WalkIn' }
+        : null,
+  },
+
+  'visit.checkOut': {
+    collection: visitCollection,
+    sendAction: (client, { recordId, payload }, options) =>
+      visitsApi.checkOutVisit(client, recordId, payload.body, options),
+    applyAction(visit, { payload: { body, parkingRule }, userId, userName }) {
+      if (!canApplyTransition(visit, 'completed')) return visit;
+      return {
+        ...visit,
+        ...calculateCheckOut(visit, body.checkOutAt, parkingRule),
+        parkingRule,
+        status: 'completed',
+        checkOutBy: userId,
+        checkOutByName: userName,
+      };
+    },
+    describeAction: ({ payload }) => ({ title: `Check-out: ${payload.visitorName}` }),
+  },
+
+  'visit.cancel': {
+    collection: visitCollection,
+    sendAction: (client, { recordId }, options) => visitsApi.cancelVisit(client, recordId, options),
+    applyAction: (visit) =>
+      canApplyTransition(visit, 'cancelled') ? { ...visit, status: 'cancelled' } : visit,
+    describeAction: ({ payload }) => ({ title: `Cancel booking: ${payload.visitorName}` }),
+  },
+
+  'visit.delete': {
+    collection: visitCollection,
+    sendAction: (client, { recordId }, options) => visitsApi.deleteVisit(client, recordId, options),
+    applyAction: (visit) => (visit?.status === 'on_site' ? visit : undefined),
+    describeAction: ({ payload }) => ({ title: `Delete visit: ${payload.visitorName}` }),
+  },
+};
+
+/** @param {import('../api/schema').NewVisit} body Without `id` and `siteId`; with `visitor.id`. */
+export function buildCreateVisitAction(visitId, body) {
+  return { type: 'visit.create', recordId: visitId, payload: { body } };
+}
+
+export function buildUpdateVisitAction(visit, body) {
+  return { type: 'visit.update', recordId: visit.id, payload: { visit, body } };
+}
+
+export function buildCheckInAction(visit, body) {
+  return { type: 'visit.checkIn', recordId: visit.id, payload: { visit, body } };
+}
+
+/** @param parkingRule The rule that priced the fee which the guard saw, or null. */
+export function buildCheckOutAction(visit, checkOutAt, parkingRule) {
+  const body = { checkOutAt, parkingRuleVersionId: parkingRule?.versionId };
+  return {
+    type: 'visit.checkOut',
+    recordId: visit.id,
+    payload: { visitorName: visit.visitor.fullName, parkingRule, body },
+  };
+}
+
+export function buildCancelVisitAction(visit) {
+  return {
+    type: 'visit.cancel',
+    recordId: visit.id,
+    payload: { visitorName: visit.visitor.fullName },
+  };
+}
+
+export function buildDeleteVisitAction(visit) {
+  return {
+    type: 'visit.delete',
+    recordId: visit.id,
+    payload: { visitorName: visit.visitor.fullName },
+  };
+}

@@ -1,0 +1,57 @@
+import { createStore } from 'zustand/vanilla';
+
+import { createCredentials } from './credentials';
+import { createFeedbackStore } from './feedbackStore';
+import { createServerClock } from './serverClock';
+import { createSessionStore } from './sessionStore';
+import { createSyncStore } from './syncStore';
+import { createApiClient } from '../api/client';
+import { createCacheStore } from '../caching/cacheStore';
+import { createQueryLoader } from '../caching/queryLoader';
+import { createOutbox } from '../offline/outbox';
+import { createQueueStore } from '../offline/queueStore';
+import { ignoreError } from '../utils/async';
+
+/** Creates all app state from `services`. Call `loadStores`, then `sync.startSync`. */
+export function createStores(services) {
+  const { apiUrl, storage, tokenStorage, createId } = services;
+  const clock = createServerClock(services);
+  const connection = createStore(() => ({ isOnline: true }));
+  const feedback = createFeedbackStore();
+  const queue = createQueueStore(storage);
+  const cache = createCacheStore({ storage, clock });
+  const loadQuery = createQueryLoader(cache);
+
+  function createClient(options) {
+    return createApiClient({
+      baseUrl: apiUrl,
+      onReachability: (isOnline) => connection.setState({ isOnline }),
+      onServerDate: clock.recordServerDate,
+      ...options,
+    });
+  }
+
+  function handleTokenExpired(userId) {
+    if (session.getState().user?.id !== userId) return;
+    session.endSession().catch(ignoreError);
+    feedback.showWarning('Your session has ended. Sign in again.');
+  }
+
+  const credentials = createCredentials({
+    storage,
+    tokenStorage,
+    createClient,
+    onTokenExpired: handleTokenExpired,
+  });
+  const session = createSessionStore({ storage, credentials, cache, createClient });
+  const stores = { cache, clock, connection, credentials, feedback, loadQuery, queue, session };
+  const outbox = createOutbox({ ...stores, createId, showWarning: feedback.showWarning });
+  const sync = createSyncStore({ ...stores, services, outbox });
+
+  async function loadStores() {
+    await Promise.all([clock.loadOffset(), queue.loadActions(), credentials.loadTokens()]);
+    await session.restoreSession();
+  }
+
+  return { ...stores, outbox, sync, loadStores };
+}

@@ -1,0 +1,59 @@
+import { createStore } from 'zustand/vanilla';
+
+/** The app-wide snackbar and confirmation dialog. */
+export function createFeedbackStore() {
+  const store = createStore(() => ({ message: null, confirmation: null }));
+
+  /** A routine confirmation. It never replaces a warning. */
+  function showMessage(text) {
+    if (!store.getState().message?.isWarning) store.setState({ message: { text } });
+  }
+
+  /** Confirms the `outcome` of `outbox.submitAction`. */
+  function showOutcome(text, outcome) {
+    showMessage(outcome.status === 'queued' ? `${text} · waiting to send` : text);
+  }
+
+  function showWarning(text) {
+    store.setState({ message: { text, isWarning: true } });
+  }
+
+  function dismissMessage() {
+    store.setState({ message: null });
+  }
+
+  function answerConfirmation(isConfirmed) {
+    store.getState().confirmation?.resolve(isConfirmed);
+    store.setState({ confirmation: null });
+  }
+
+  /**
+   * @param {{title: string, message?: string, confirmLabel: string, cancelLabel?: string,
+   *   isDestructive?: boolean}} options
+   * @returns {Promise<boolean>} Whether the user confirmed.
+   */
+  function requestConfirmation(options) {
+    answerConfirmation(false);
+    return new Promise((resolve) => store.setState({ confirmation: { ...options, resolve } }));
+  }
+
+  function confirmDeletion(recordName, message = 'This cannot be undone.') {
+    return requestConfirmation({
+      title: `Delete this ${recordName}?`,
+      message,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+  }
+
+  return {
+    ...store,
+    showMessage,
+    showOutcome,
+    showWarning,
+    dismissMessage,
+    answerConfirmation,
+    requestConfirmation,
+    confirmDeletion,
+  };
+}

@@ -1,0 +1,24 @@
+import { useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useStores } from '../contexts/storesContext';
+
+/**
+ * For a form that writes through the outbox. With the route parameter `actionId`, the form corrects
+ * that rejected action: `correctedAction` holds its content, and `submitAction` replaces it.
+ */
+export function useActionSubmitter() {
+  const { queue, outbox } = useStores();
+  const actionId = useRoute().params?.actionId;
+  const findAction = (predicate) => queue.getState().actions.find(predicate);
+  const [correctedAction] = useState(() => findAction((action) => action.id === actionId));
+
+  function submitAction(draft) {
+    if (!correctedAction) return outbox.submitAction(draft);
+    // Each refused correction gives the action a new ID, and keeps its sequence number.
+    const currentAction = findAction((action) => action.sequence === correctedAction.sequence);
+    return outbox.correctAction(currentAction ?? correctedAction, draft);
+  }
+
+  return { correctedAction, submitAction };
+}

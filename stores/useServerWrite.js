@@ -1,0 +1,37 @@
+import { useSession } from './useSession';
+import { useStores } from '../contexts/storesContext';
+import { UserFacingError } from '../utils/errors';
+
+/**
+ * Writes that need a connection, such as settings. Each `request` is `(client) => Promise`. Field
+ * work uses the outbox instead.
+ */
+export function useServerWrite() {
+  const { cache, session } = useStores();
+  const { site } = useSession();
+
+  async function sendRequest(request) {
+    try {
+      return await request(session.getClient());
+    } catch (error) {
+      if (error.status !== null) throw error;
+      throw new UserFacingError('This needs a connection. Try again when you are online.', {
+        cause: error,
+      });
+    }
+  }
+
+  async function sendAndCache(collection, id, request) {
+    const client = session.getClient();
+    const record = (await sendRequest(request)) ?? null;
+    const isSameSession = client === session.getClient();
+    if (isSameSession) await cache.saveWriteResult(site.id, collection, id ?? record.id, record);
+    return record;
+  }
+
+  return {
+    sendRequest,
+    saveRecord: (collection, request) => sendAndCache(collection, null, request),
+    deleteRecord: sendAndCache,
+  };
+}

@@ -1,0 +1,39 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useSession } from './useSession';
+import { useStores } from '../contexts/storesContext';
+import { formatDate, formatTime, formatTimestamp, getLocalDate } from '../utils/dates';
+
+/** The corrected current timestamp. The component renders again every `intervalMs`. */
+export function useNow(intervalMs = 10_000) {
+  const { clock } = useStores();
+  const [now, setNow] = useState(clock.getTimestamp);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(clock.getTimestamp()), intervalMs);
+    return () => clearInterval(timer);
+  }, [clock, intervalMs]);
+
+  return now;
+}
+
+/** Today's date at the site, and formatters for its timezone. The result changes only with them. */
+export function useSiteTime() {
+  const { clock, sync } = useStores();
+  const timezone = useSession().site?.timezone;
+  // The selector runs on each periodic refresh, so `today` follows midnight.
+  const today = useStore(sync, () => getLocalDate(clock.getTimestamp(), timezone));
+
+  return useMemo(
+    () => ({
+      today,
+      timezone,
+      getDate: (timestamp) => getLocalDate(timestamp, timezone),
+      formatDate: (date) => formatDate(date, today),
+      formatTime: (timestamp) => formatTime(timestamp, timezone),
+      formatTimestamp: (timestamp) => formatTimestamp(timestamp, timezone, today),
+    }),
+    [today, timezone]
+  );
+}

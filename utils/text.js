@@ -1,0 +1,17 @@
+/** Joins the parts that are present with a middle dot. */
+export function joinParts(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function getFirstName(displayName) {
+  return displayName.split(/\s+/)[0];
+}
+
+export function getInitials(displayName) {
+  const firstLetters = displayName.split(/\s+/).map((word) => [...word][0]);
+  return firstLetters.slice(0, 2).join('').toUpperCase();
+}
