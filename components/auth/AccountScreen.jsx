@@ -1,0 +1,29 @@
+import SignOutButton from './SignOutButton';
+import SiteList from './SiteList';
+import { useSession } from '../../stores/useSession';
+import { ROLE_LABELS } from '../../utils/labels';
+import RecordHeading from '../common/RecordHeading';
+import Screen from '../common/Screen';
+import ScreenFooter from '../common/ScreenFooter';
+import ScrollContent from '../common/ScrollContent';
+import SectionTitle from '../common/SectionTitle';
+
+export default function AccountScreen() {
+  const { user, sites } = useSession();
+  return (
+    <Screen title="Account">
+      <ScrollContent>
+        <RecordHeading
+          title={user.displayName}
+          subtitle={user.email}
+          badge={{ label: ROLE_LABELS[user.role], tone: 'violet' }}
+        />
+        {sites.length > 0 && <SectionTitle title={sites.length > 1 ? 'Switch site' : 'Site'} />}
+        <SiteList />
+      </ScrollContent>
+      <ScreenFooter>
+        <SignOutButton />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useStores } from '../../contexts/storesContext';
+import { selectUnblockedActions } from '../../offline/actionSelectors';
+import { useCommand } from '../../stores/useCommand';
+import { useSession } from '../../stores/useSession';
+import { formatCount } from '../../utils/text';
+import ActionButton from '../common/ActionButton';
+
+function describeConsequences(actions, user, isOnline) {
+  const isOwnAction = (action) => action.userId === user.id;
+  const pendingCount = selectUnblockedActions(actions).filter(isOwnAction).length;
+  const rejectedCount = actions.filter(isOwnAction).length - pendingCount;
+  return [
+    pendingCount > 0 &&
+      `${formatCount(pendingCount, 'change')} waiting to send will be sent under your name, whoever signs in next.`,
+    rejectedCount > 0 &&
+      `${formatCount(rejectedCount, 'change')} not sent will stay on this device until you sign in again.`,
+    !isOnline && 'Nobody can sign in until the connection returns.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export default function SignOutButton() {
+  const { session, queue, connection, feedback } = useStores();
+  const { user } = useSession();
+
+  const [signOut] = useCommand(async () => {
+    const message = describeConsequences(
+      queue.getState().actions,
+      user,
+      connection.getState().isOnline
+    );
+    const isConfirmed =
+      !message ||
+      (await feedback.requestConfirmation({
+        title: 'Sign out?',
+        message,
+        confirmLabel: 'Sign out',
+      }));
+    if (isConfirmed) await session.signOut();
+  });
+
+  return (
+    <ActionButton label="Sign out" variant="secondary" icon="log-out-outline" onPress={signOut} />
+  );
+}

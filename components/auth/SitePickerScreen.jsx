@@ -1,0 +1,19 @@
+import SiteList from './SiteList';
+import { useStores } from '../../contexts/storesContext';
+import AppText from '../common/AppText';
+import Screen from '../common/Screen';
+import ScrollContent from '../common/ScrollContent';
+
+export default function SitePickerScreen() {
+  const { sync } = useStores();
+  return (
+    <Screen>
+      <ScrollContent onRefresh={sync.synchronize}>
+        <AppText variant="greeting" role="heading">
+          Choose your site
+        </AppText>
+        <SiteList />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppText from './AppText';
+import IconButton from './IconButton';
+import { contentStyles } from './contentStyles';
+import { colors, radii, sizes, spacing } from '../../theme';
+
+/**
+ * Open while it is mounted. Its children render outside the navigator and any form context.
+ *
+ * @param {string} props.title
+ * @param {() => void} props.onClose
+ * @param {React.ReactNode} [props.footer]
+ */
+export default function BottomSheet({ title, onClose, footer, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        style={styles.modal}
+        contentContainerStyle={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View style={styles.header}>
+          <AppText variant="section" role="heading">
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </View>
+        <ScrollView contentContainerStyle={contentStyles.column}>{children}</ScrollView>
+        {footer && <View style={contentStyles.column}>{footer}</View>}
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  sheet: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    maxHeight: '95%',
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: spacing.small,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.tiny,
+  },
+});

@@ -1,0 +1,42 @@
+import { StyleSheet } from 'react-native';
+
+import AppText from './AppText';
+import TouchTarget from './TouchTarget';
+import { colors, radii } from '../../theme';
+import { formatDate } from '../../utils/dates';
+
+/** The `dayComponent` of MonthCalendar. The library's own day is too small for a thumb. */
+export default function CalendarDay({ date, marking, onPress }) {
+  const isRangeEnd = marking?.startingDay || marking?.endingDay;
+  return (
+    <TouchTarget
+      label={formatDate(date.dateString, date.dateString)}
+      aria-selected={Boolean(marking)}
+      onPress={() => onPress(date)}
+      style={[
+        styles.day,
+        marking && styles.inRange,
+        marking?.startingDay && styles.start,
+        marking?.endingDay && styles.end,
+      ]}>
+      <AppText color={isRangeEnd ? colors.onPrimary : colors.text} maxFontSizeMultiplier={1.5}>
+        {date.day}
+      </AppText>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { alignSelf: 'stretch', alignItems: 'center', minWidth: 0 },
+  inRange: { backgroundColor: colors.dateRange },
+  start: {
+    borderTopLeftRadius: radii.control,
+    borderBottomLeftRadius: radii.control,
+    backgroundColor: colors.primary,
+  },
+  end: {
+    borderTopRightRadius: radii.control,
+    borderBottomRightRadius: radii.control,
+    backgroundColor: colors.primary,
+  },
+});

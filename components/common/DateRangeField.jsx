@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import DateRangeSheet from './DateRangeSheet';
+import SelectField from './SelectField';
+
+/** Takes the two values that useDateRange returns. */
+export default function DateRangeField({ range, onChange }) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function applySelection(selection) {
+    setIsOpen(false);
+    onChange(selection);
+  }
+
+  return (
+    <>
+      <SelectField
+        label="Dates"
+        value={range.label}
+        icon="calendar-outline"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DateRangeSheet range={range} onSelect={applySelection} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

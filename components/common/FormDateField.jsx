@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import BottomSheet from './BottomSheet';
+import MonthCalendar from './MonthCalendar';
+import SelectField from './SelectField';
+import { useSiteTime } from '../../stores/useSiteTime';
+
+/** A YYYY-MM-DD field of the enclosing form, chosen on a calendar. It needs a default value. */
+export default function FormDateField({ name, label, isRequired }) {
+  const { field, fieldState } = useController({ name });
+  const { formatDate } = useSiteTime();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectDate(date) {
+    setIsOpen(false);
+    field.onChange(date);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={label}
+        value={formatDate(field.value)}
+        icon="calendar-outline"
+        isRequired={isRequired}
+        errorMessage={fieldState.error?.message}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <BottomSheet title={label} onClose={() => setIsOpen(false)}>
+          <MonthCalendar from={field.value} to={field.value} onSelectDate={selectDate} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { FormProvider } from 'react-hook-form';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import ActionButton from './ActionButton';
+import Notice from './Notice';
+import Screen from './Screen';
+import ScreenFooter from './ScreenFooter';
+import { contentStyles } from './contentStyles';
+import { useStores } from '../../contexts/storesContext';
+
+// The pinned footer, and room for the error text below the focused field.
+const KEYBOARD_CLEARANCE = 130;
+
+/**
+ * A screen of form fields with a pinned submit button. Back asks before discarding typed text.
+ *
+ * @param {string} props.title
+ * @param {object} props.form The result of useValidatedForm.
+ * @param {string} props.submitLabel
+ * @param {boolean} [props.isSubmitDisabled]
+ * @param {React.ReactNode} [props.headerActions]
+ */
+export default function FormScreen({
+  title,
+  form,
+  submitLabel,
+  isSubmitDisabled,
+  headerActions,
+  children,
+}) {
+  const navigation = useNavigation();
+  const { feedback } = useStores();
+
+  usePreventRemove(form.hasUnsavedChanges || form.isSubmitting, async ({ data }) => {
+    // A submission cannot be discarded, and its refusal needs the form to show in.
+    if (form.isSubmitting) return;
+    const isConfirmed = await feedback.requestConfirmation({
+      title: 'Discard what you entered?',
+      message: 'It has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+    });
+    if (isConfirmed) navigation.dispatch(data.action);
+  });
+
+  return (
+    <FormProvider {...form.methods}>
+      <Screen title={title} headerActions={headerActions}>
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_CLEARANCE}
+          contentContainerStyle={contentStyles.column}
+          keyboardShouldPersistTaps="handled">
+          {children}
+        </KeyboardAwareScrollView>
+        <ScreenFooter>
+          {form.errorMessage && <Notice tone="red" text={form.errorMessage} />}
+          <ActionButton
+            label={submitLabel}
+            isBusy={form.isSubmitting}
+            disabled={isSubmitDisabled}
+            onPress={form.submitForm}
+          />
+        </ScreenFooter>
+      </Screen>
+    </FormProvider>
+  );
+}

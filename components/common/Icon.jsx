@@ -1,0 +1,12 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
+import { colors } from '../../theme';
+
+/**
+ * A decorative icon. The control around it carries the accessibility label.
+ *
+ * @param {string} props.name An Ionicons name.
+ */
+export default function Icon({ name, size = 22, color = colors.text }) {
+  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Calendar } from 'react-native-calendars';
+
+import CalendarDay from './CalendarDay';
+import Icon from './Icon';
+import { colors, fonts } from '../../theme';
+
+const MAX_DAYS_IN_MONTH = 31;
+
+const CALENDAR_THEME = {
+  monthTextColor: colors.text,
+  textMonthFontFamily: fonts.semiBold,
+  textSectionTitleColor: colors.muted,
+  textDayHeaderFontFamily: fonts.regular,
+  weekVerticalMargin: 1,
+};
+
+function buildMarkedDates(month, from, to) {
+  const markedDates = {};
+  for (let day = 1; day <= MAX_DAYS_IN_MONTH; day += 1) {
+    const date = `${month}-${String(day).padStart(2, '0')}`;
+    if (date >= from && date <= to) {
+      markedDates[date] = { startingDay: date === from, endingDay: date === to };
+    }
+  }
+  return markedDates;
+}
+
+function renderArrow(direction) {
+  const isPrevious = direction === 'left';
+  return (
+    <View aria-label={isPrevious ? 'Previous month' : 'Next month'} style={styles.arrow}>
+      <Icon name={isPrevious ? 'chevron-back' : 'chevron-forward'} color={colors.primary} />
+    </View>
+  );
+}
+
+/**
+ * A calendar that marks the inclusive dates `from` to `to`.
+ *
+ * @param {(date: string) => void} props.onSelectDate
+ */
+export default function MonthCalendar({ from, to, onSelectDate }) {
+  const [initialDate] = useState(to);
+  const [visibleDate, setVisibleDate] = useState(to);
+  return (
+    <Calendar
+      initialDate={initialDate}
+      firstDay={1}
+      hideExtraDays
+      markingType="period"
+      markedDates={buildMarkedDates(visibleDate.slice(0, 7), from, to)}
+      dayComponent={CalendarDay}
+      renderArrow={renderArrow}
+      theme={CALENDAR_THEME}
+      style={styles.calendar}
+      onDayPress={(day) => onSelectDate(day.dateString)}
+      onMonthChange={(day) => setVisibleDate(day.dateString)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { paddingLeft: 0, paddingRight: 0 },
+  arrow: { padding: 3 },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText';
+import Icon from './Icon';
+import { radii, spacing, tones } from '../../theme';
+
+/**
+ * @param {string} props.text
+ * @param {keyof tones} [props.tone]
+ * @param {string} [props.icon] An Ionicons name.
+ */
+export default function Notice({ text, tone = 'amber', icon = 'alert-circle-outline' }) {
+  const { background, foreground } = tones[tone];
+  return (
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: background }]}>
+      <Icon name={icon} size={20} color={foreground} />
+      <AppText variant="label" color={foreground}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    padding: spacing.gap,
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,70 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import AppText from './AppText';
+import Icon from './Icon';
+import TouchTarget from './TouchTarget';
+import { selectLastUpdatedAt } from '../../caching/workingSet';
+import { useStores } from '../../contexts/storesContext';
+import { useIsOnline } from '../../stores/useIsOnline';
+import { useSession } from '../../stores/useSession';
+import { useSiteTime } from '../../stores/useSiteTime';
+import { spacing, tones } from '../../theme';
+import { formatCount, joinParts } from '../../utils/text';
+
+/** Shows while the server is unreachable or an action has failed, and opens Pending changes. */
+export default function OfflineBanner() {
+  const navigation = useNavigation();
+  const route = useRoute();
+  const { cache, queue } = useStores();
+  const { site } = useSession();
+  const { formatTimestamp } = useSiteTime();
+  const isOnline = useIsOnline();
+  const actions = useStore(queue, (state) => state.actions);
+  const lastUpdatedAt = useStore(cache, (state) => selectLastUpdatedAt(state, site?.id));
+
+  if (isOnline && actions.every((action) => action.attempts === 0)) return null;
+
+  const rejectedCount = actions.filter((action) => action.status === 'rejected').length;
+  const pendingCount = actions.length - rejectedCount;
+  const text = joinParts(
+    !isOnline && 'Offline',
+    rejectedCount > 0 && `${formatCount(rejectedCount, 'change')} not sent`,
+    pendingCount > 0 && `${formatCount(pendingCount, 'change')} waiting to send`,
+    !isOnline && lastUpdatedAt && `last updated ${formatTimestamp(lastUpdatedAt)}`
+  );
+  const { background, foreground } = rejectedCount > 0 ? tones.red : tones.amber;
+
+  return (
+    <TouchTarget
+      label={text}
+      accessibilityHint="Opens pending changes"
+      onPress={() => navigation.navigate('PendingChanges')}
+      style={[styles.banner, { backgroundColor: background }]}>
+      <Icon
+        name={isOnline ? 'cloud-upload-outline' : 'cloud-offline-outline'}
+        size={20}
+        color={foreground}
+      />
+      <AppText variant="label" color={foreground} style={styles.text}>
+        {text}
+      </AppText>
+      {route.name !== 'PendingChanges' && (
+        <Icon name="chevron-forward" size={18} color={foreground} />
+      )}
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.tiny,
+    marginBottom: spacing.tiny,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,27 @@
+import EmptyState from './EmptyState';
+import LoadingState from './LoadingState';
+import { getErrorMessage } from '../../utils/errors';
+
+/**
+ * The loading, offline, error or empty state of a query that has no items.
+ *
+ * @param {object} props.result The result of useQuery.
+ * @param {object} props.emptyState The props of EmptyState.
+ */
+export default function QueryPlaceholder({ result, emptyState }) {
+  const { isLoading, error, refresh } = result;
+  if (isLoading) return <LoadingState />;
+  if (!error) return <EmptyState {...emptyState} />;
+
+  const action = { label: 'Try again', onPress: refresh };
+  if (error.status === null) {
+    return (
+      <EmptyState
+        title="Not saved on this device"
+        hint="Loading this needs a connection."
+        action={action}
+      />
+    );
+  }
+  return <EmptyState title="Could not load this" hint={getErrorMessage(error)} action={action} />;
+}

@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText';
+import Card from './Card';
+import StatusBadge, { getBadgeText } from './StatusBadge';
+import TouchTarget from './TouchTarget';
+import { colors, spacing } from '../../theme';
+
+/**
+ * A list row.
+ *
+ * @param {string} props.title
+ * @param {string} [props.subtitle]
+ * @param {object[]} [props.badges] The props of each StatusBadge.
+ * @param {string} [props.figure] The bold figure on the right.
+ * @param {string} [props.figureCaption]
+ * @param {React.ReactNode} [props.leading] An icon or thumbnail.
+ * @param {boolean} [props.isSelected]
+ * @param {() => void} props.onPress
+ */
+export default function RecordCard({
+  title,
+  subtitle,
+  badges = [],
+  figure,
+  figureCaption,
+  leading,
+  isSelected = false,
+  onPress,
+}) {
+  const label = [title, subtitle, ...badges.map(getBadgeText), figureCaption, figure]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <TouchTarget label={label} aria-selected={isSelected} onPress={() => onPress()}>
+      <Card style={[styles.card, isSelected && styles.selected]}>
+        {leading}
+        <View style={styles.text}>
+          <AppText variant="title" numberOfLines={2}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="secondary" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          )}
+          {badges.length > 0 && (
+            <View style={styles.badges}>
+              {badges.map((badge) => (
+                <StatusBadge key={badge.label} {...badge} />
+              ))}
+            </View>
+          )}
+        </View>
+        {Boolean(figure) && (
+          <View style={styles.figure}>
+            <AppText variant="figure" color={colors.primary}>
+              {figure}
+            </AppText>
+            {Boolean(figureCaption) && <AppText variant="caption">{figureCaption}</AppText>}
+          </View>
+        )}
+      </Card>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderColor: colors.card },
+  selected: { borderColor: colors.primary },
+  text: { flex: 1, gap: 2 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tiny, marginTop: 2 },
+  figure: { alignItems: 'flex-end', maxWidth: '45%' },
+});

@@ -1,0 +1,32 @@
+import { FlatList } from 'react-native';
+
+import LoadingState from './LoadingState';
+import QueryPlaceholder from './QueryPlaceholder';
+import { contentStyles } from './contentStyles';
+import { useRefreshControl } from './useRefreshControl';
+
+/**
+ * A virtualised list with paging, pull-to-refresh and the states of QueryPlaceholder.
+ *
+ * @param {object} props.result The result of useQuery.
+ * @param {(record: object) => React.ReactNode} props.renderRecord
+ * @param {object} props.emptyState The props of EmptyState.
+ * @param {React.ReactElement} [props.header]
+ */
+export default function RecordList({ result, renderRecord, emptyState, header }) {
+  return (
+    <FlatList
+      data={result.items}
+      renderItem={({ item }) => renderRecord(item)}
+      contentContainerStyle={contentStyles.column}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      windowSize={5}
+      refreshControl={useRefreshControl(result.refresh)}
+      onEndReached={result.hasNextPage ? result.loadNextPage : undefined}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<QueryPlaceholder result={result} emptyState={emptyState} />}
+      ListFooterComponent={result.hasNextPage ? <LoadingState /> : null}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import OfflineBanner from './OfflineBanner';
+import ScreenHeader from './ScreenHeader';
+import TabHeader from './TabHeader';
+import { colors } from '../../theme';
+
+// The tab bar already covers the bottom inset.
+const TAB_ROOT_EDGES = ['top', 'left', 'right'];
+
+/**
+ * The frame of every signed-in screen: safe area, header and offline banner.
+ *
+ * @param {string} [props.title] Without one, the header has the wordmark and the avatar.
+ * @param {React.ReactNode} [props.headerActions]
+ * @param {boolean} [props.isTabRoot]
+ */
+export default function Screen({ title, headerActions, isTabRoot = false, children }) {
+  return (
+    <SafeAreaView edges={isTabRoot ? TAB_ROOT_EDGES : undefined} style={styles.screen}>
+      {title ? <ScreenHeader title={title} actions={headerActions} /> : <TabHeader />}
+      <OfflineBanner />
+      {children}
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+});

@@ -1,0 +1,45 @@
+import { Keyboard, View } from 'react-native';
+
+import AppText from './AppText';
+import FieldError from './FieldError';
+import FieldFrame from './FieldFrame';
+import Icon from './Icon';
+import TouchTarget from './TouchTarget';
+import { colors } from '../../theme';
+
+/**
+ * A field whose value is chosen in a sheet or on another screen.
+ *
+ * @param {string} props.label
+ * @param {string} props.value The text to show.
+ * @param {string} [props.errorMessage]
+ * @param {() => void} props.onPress
+ */
+export default function SelectField({
+  label,
+  value,
+  icon = 'chevron-down',
+  isRequired,
+  errorMessage,
+  onPress,
+}) {
+  function openChooser() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
+  return (
+    <View>
+      <TouchTarget label={`${label}: ${value}`} onPress={openChooser}>
+        <FieldFrame
+          label={label}
+          isRequired={isRequired}
+          isInvalid={Boolean(errorMessage)}
+          trailing={<Icon name={icon} size={20} color={colors.muted} />}>
+          <AppText numberOfLines={2}>{value}</AppText>
+        </FieldFrame>
+      </TouchTarget>
+      <FieldError message={errorMessage} />
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText';
+import { radii, spacing, tones } from '../../theme';
+
+export function getBadgeText({ label, isPending }) {
+  return isPending ? `${label} · waiting to send` : label;
+}
+
+/**
+ * @param {string} props.label
+ * @param {keyof tones} props.tone
+ * @param {boolean} [props.isPending] The record has an action that is not sent yet.
+ */
+export default function StatusBadge({ label, tone, isPending }) {
+  const { background, foreground } = tones[isPending ? 'amber' : tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: background }]}>
+      <AppText variant="badge" color={foreground}>
+        {getBadgeText({ label, isPending })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: spacing.tiny,
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,11 @@
+import { useMemo, useState } from 'react';
+
+import { useSiteTime } from '../../stores/useSiteTime';
+import { resolveDateRange } from '../../utils/dateRanges';
+
+/** The state of a DateRangeField: `[{from, to, label}, onChange]`. */
+export function useDateRange(initialPreset = 'Last 7 days') {
+  const { today } = useSiteTime();
+  const [selection, setSelection] = useState({ preset: initialPreset });
+  return [useMemo(() => resolveDateRange(selection, today), [selection, today]), setSelection];
+}

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+import { sizes } from '../../theme';
+
+export function useIsTablet() {
+  return useWindowDimensions().width >= sizes.tabletBreakpoint;
+}

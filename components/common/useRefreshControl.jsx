@@ -1,0 +1,18 @@
+import { RefreshControl } from 'react-native';
+
+import { useCommand } from '../../stores/useCommand';
+import { colors } from '../../theme';
+
+/** Returns the `refreshControl` of a scroll view, or undefined without `onRefresh`. */
+export function useRefreshControl(onRefresh) {
+  const [refresh, isRefreshing] = useCommand(onRefresh);
+  if (!onRefresh) return undefined;
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      colors={[colors.primary]}
+      tintColor={colors.primary}
+    />
+  );
+}

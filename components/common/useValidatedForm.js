@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { getErrorMessage } from '../../utils/errors';
+
+/**
+ * A form that validates with zod, submits once, and shows a refusal beside its field.
+ *
+ * @param {import('zod').ZodType} options.schema
+ * @param {object} options.defaultValues
+ * @param {(values: object) => boolean | Promise<boolean>} [options.confirmSubmit]
+ * @param {(values: object) => Promise<unknown>} options.onSubmit Receives the schema's output.
+ * @param {(result: unknown, values: object) => void} [options.onSuccess] Leaves the screen.
+ */
+export function useValidatedForm({ schema, defaultValues, confirmSubmit, onSubmit, onSuccess }) {
+  const methods = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { isDirty, isSubmitting, errors } = methods.formState;
+  // A ref, because both presses of a double tap can arrive before the next render.
+  const statusRef = useRef('editing');
+  const [closing, setClosing] = useState(null);
+
+  useEffect(() => {
+    closing?.leaveScreen();
+  }, [closing]);
+
+  /** Calls `leaveScreen` after the render that lifts the discard confirmation. */
+  function closeForm(leaveScreen) {
+    statusRef.current = 'closed';
+    setClosing({ leaveScreen });
+  }
+
+  function showError(error) {
+    const fieldValue = error.field ? methods.getValues(error.field) : undefined;
+    const hasInput = typeof fieldValue === 'string' || Array.isArray(fieldValue);
+    methods.setError(
+      hasInput ? error.field : 'root',
+      { message: getErrorMessage(error) },
+      { shouldFocus: true }
+    );
+  }
+
+  async function submitValues(values) {
+    try {
+      if (confirmSubmit && !(await confirmSubmit(values))) return;
+      const result = await onSubmit(values);
+      closeForm(() => onSuccess?.(result, values));
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  async function submitForm() {
+    if (statusRef.current !== 'editing') return;
+    statusRef.current = 'submitting';
+    await methods.handleSubmit(submitValues)();
+    if (statusRef.current === 'submitting') statusRef.current = 'editing';
+  }
+
+  return {
+    methods,
+    submitForm,
+    closeForm,
+    isSubmitting: isSubmitting && !closing,
+    hasUnsavedChanges: isDirty && !closing,
+    errorMessage: errors.root?.message,
+  };
+}

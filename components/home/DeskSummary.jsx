@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { colors, spacing } from '../../theme';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import TouchTarget from '../common/TouchTarget';
+import { useOnSiteVisits } from '../visits/useVisits';
+
+export default function DeskSummary() {
+  const navigation = useNavigation();
+  const { items, isLoading, error } = useOnSiteVisits();
+  const isCountKnown = items.length > 0 || (!isLoading && !error);
+
+  return (
+    <Card style={styles.card}>
+      <TouchTarget
+        label={isCountKnown ? `${items.length} on site` : 'Visitors on site'}
+        onPress={() => navigation.navigate('Visits', { screen: 'Active' })}>
+        <AppText variant="heading" color={colors.primary}>
+          {isCountKnown ? items.length : '–'}
+        </AppText>
+        <AppText variant="secondary">on site</AppText>
+      </TouchTarget>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import DeskSummary from './DeskSummary';
+import DeskTiles from './DeskTiles';
+import ExpectedToday from './ExpectedToday';
+import Greeting from './Greeting';
+import { useStores } from '../../contexts/storesContext';
+import { spacing } from '../../theme';
+import Screen from '../common/Screen';
+import ScrollContent from '../common/ScrollContent';
+import { useIsTablet } from '../common/useIsTablet';
+
+export default function VisitorDeskScreen() {
+  const { sync } = useStores();
+  const isTablet = useIsTablet();
+  const columnStyle = [styles.column, isTablet && styles.tabletColumn];
+
+  return (
+    <Screen isTabRoot>
+      <ScrollContent isFullWidth onRefresh={sync.synchronize}>
+        <View style={isTablet ? styles.tabletLayout : styles.phoneLayout}>
+          <View style={columnStyle}>
+            <Greeting />
+            <DeskSummary />
+            <DeskTiles />
+          </View>
+          <View style={columnStyle}>
+            <ExpectedToday />
+          </View>
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  phoneLayout: { gap: spacing.gap },
+  tabletLayout: { flexDirection: 'row', gap: spacing.section },
+  column: { gap: spacing.gap },
+  tabletColumn: { flex: 1 },
+});

@@ -1,0 +1,97 @@
+import FeePreview from './FeePreview';
+import { getParkingRuleFormValues, parkingRuleFormSchema } from './parkingRuleForm';
+import { createParkingRule, deleteParkingRule, updateParkingRule } from '../../api/parkingRules';
+import { parkingRuleCollection } from '../../caching/parkingRuleQueries';
+import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { useServerWrite } from '../../stores/useServerWrite';
+import { useSession } from '../../stores/useSession';
+import { VEHICLE_TYPE_LABELS } from '../../utils/labels';
+import FieldRow from '../common/FieldRow';
+import FormPickerField from '../common/FormPickerField';
+import FormScreen from '../common/FormScreen';
+import FormTextField from '../common/FormTextField';
+import IconButton from '../common/IconButton';
+import SectionTitle from '../common/SectionTitle';
+import { CODE_INPUT } from '../common/inputPresets';
+import { useValidatedForm } from '../common/useValidatedForm';
+
+/** Edits `route.params.rule`, or creates it when it has no ID. */
+export default function ParkingRuleScreen({ navigation, route }) {
+  const { rule } = route.params;
+  const { feedback } = useStores();
+  const { site } = useSession();
+  const { saveRecord, deleteRecord } = useServerWrite();
+
+  const form = useValidatedForm({
+    schema: parkingRuleFormSchema,
+    defaultValues: getParkingRuleFormValues(rule),
+    onSubmit: (values) =>
+      saveRecord(parkingRuleCollection, (client) =>
+        rule.id
+          ? updateParkingRule(client, rule.id, values)
+          : createParkingRule(client, { ...values, siteId: site.id })
+      ),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  const [deleteRule] = useCommand(async () => {
+    if (
+      !(await feedback.confirmDeletion(
+        'rule',
+        'Parking becomes free for this vehicle type. Completed visits keep their fees.'
+      ))
+    )
+      return;
+    await deleteRecord(parkingRuleCollection, rule.id, (client) =>
+      deleteParkingRule(client, rule.id)
+    );
+    form.closeForm(navigation.goBack);
+  });
+
+  return (
+    <FormScreen
+      title={rule.id ? 'Edit parking rule' : 'New parking rule'}
+      form={form}
+      submitLabel="Save rule"
+      headerActions={
+        rule.id && <IconButton icon="trash-outline" label="Delete rule" onPress={deleteRule} />
+      }>
+      <FormPickerField
+        name="vehicleType"
+        label="Vehicle type"
+        isRequired
+        options={VEHICLE_TYPE_LABELS}
+      />
+      <FieldRow>
+        <FormTextField
+          name="currency"
+          label="Currency code"
+          isRequired
+          maxLength={3}
+          nextField="graceMinutes"
+          {...CODE_INPUT}
+        />
+        <FormTextField
+          name="graceMinutes"
+          label="Grace minutes"
+          isRequired
+          inputMode="numeric"
+          nextField="ratePerHourMinor"
+        />
+      </FieldRow>
+      <FieldRow>
+        <FormTextField
+          name="ratePerHourMinor"
+          label="Rate per hour"
+          isRequired
+          inputMode="decimal"
+          nextField="dailyCapMinor"
+        />
+        <FormTextField name="dailyCapMinor" label="Daily cap" inputMode="decimal" />
+      </FieldRow>
+      <SectionTitle title="Example fees" />
+      <FeePreview />
+    </FormScreen>
+  );
+}

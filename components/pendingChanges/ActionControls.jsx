@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useStores } from '../../contexts/storesContext';
+import { getActionType } from '../../offline/actionTypes';
+import { useCommand } from '../../stores/useCommand';
+import { useSession } from '../../stores/useSession';
+import ActionButton from '../common/ActionButton';
+import ButtonRow from '../common/ButtonRow';
+
+/** Only the author changes or sends an action. A supervisor can discard one that its author left. */
+export default function ActionControls({ action, isAuthor }) {
+  const navigation = useNavigation();
+  const { outbox, feedback } = useStores();
+  const { site } = useSession();
+  const { describeAction, getCorrection } = getActionType(action.type);
+
+  const [retryAction] = useCommand(() => outbox.retryAction(action));
+  const [rejectAction] = useCommand(() => outbox.rejectAction(action));
+  const [discardAction] = useCommand(async () => {
+    const isConfirmed = await feedback.requestConfirmation({
+      title: 'Discard this change?',
+      message: `"${describeAction(action).title}" will be removed from this device and never sent.`,
+      confirmLabel: 'Discard',
+      isDestructive: true,
+    });
+    if (isConfirmed) await outbox.discardAction(action);
+  });
+
+  if (isAuthor && action.status === 'pending') {
+    return (
+      action.attempts > 0 && (
+        <ActionButton
+          label="Move to Not sent"
+          variant="secondary"
+          isCompact
+          onPress={rejectAction}
+        />
+      )
+    );
+  }
+
+  const correction = isAuthor && action.siteId === site?.id ? getCorrection?.(action) : null;
+  return (
+    <ButtonRow>
+      {correction && (
+        <ActionButton
+          label={correction.label}
+          isCompact
+          onPress={() => navigation.navigate(correction.screen, { actionId: action.id })}
+        />
+      )}
+      {isAuthor && (
+        <ActionButton label="Retry" variant="secondary" isCompact onPress={retryAction} />
+      )}
+      <ActionButton label="Discard" variant="destructive" isCompact onPress={discardAction} />
+    </ButtonRow>
+  );
+}

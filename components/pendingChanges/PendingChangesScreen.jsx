@@ -1,0 +1,84 @@
+import { hasRole, isSiteMember } from '@gatebook/domain/roles';
+import { SectionList } from 'react-native';
+import { useStore } from 'zustand';
+
+import PendingActionCard from './PendingActionCard';
+import { useServices, useStores } from '../../contexts/storesContext';
+import { selectUnblockedActions } from '../../offline/actionSelectors';
+import { useCommand } from '../../stores/useCommand';
+import { useSession } from '../../stores/useSession';
+import ActionButton from '../common/ActionButton';
+import EmptyState from '../common/EmptyState';
+import IconButton from '../common/IconButton';
+import Screen from '../common/Screen';
+import ScreenFooter from '../common/ScreenFooter';
+import SectionTitle from '../common/SectionTitle';
+import { contentStyles } from '../common/contentStyles';
+import { useRefreshControl } from '../common/useRefreshControl';
+
+const SECTION_TITLES = { rejected: 'Not sent', pending: 'Waiting to send' };
+
+function buildSections(actions) {
+  return Object.entries(SECTION_TITLES)
+    .map(([status, title]) => ({
+      key: status,
+      title,
+      data: actions.filter((action) => action.status === status),
+    }))
+    .filter((section) => section.data.length > 0);
+}
+
+export default function PendingChangesScreen() {
+  const { queue, sync } = useStores();
+  const { sharing } = useServices();
+  const { user } = useSession();
+  const actions = useStore(queue, (state) => state.actions);
+  const unblockedActions = new Set(selectUnblockedActions(actions));
+  const shareableActions = hasRole(user, 'supervisor')
+    ? actions.filter((action) => isSiteMember(user, action.siteId))
+    : [];
+
+  const [sendNow, isSending] = useCommand(sync.synchronize);
+  const [shareActions] = useCommand(() =>
+    sharing.shareTextFile({
+      fileName: 'gatebook-pending-changes.json',
+      mimeType: 'application/json',
+      text: JSON.stringify(shareableActions, null, 2),
+    })
+  );
+
+  return (
+    <Screen
+      title="Pending changes"
+      headerActions={
+        shareableActions.length > 0 && (
+          <IconButton icon="share-outline" label="Share as a file" onPress={shareActions} />
+        )
+      }>
+      <SectionList
+        sections={buildSections(actions)}
+        renderSectionHeader={({ section }) => <SectionTitle title={section.title} />}
+        renderItem={({ item }) => (
+          <PendingActionCard
+            action={item}
+            isBlocked={item.status === 'pending' && !unblockedActions.has(item)}
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            title="Everything is sent"
+            hint="Changes made without a connection wait here."
+          />
+        }
+        contentContainerStyle={contentStyles.column}
+        stickySectionHeadersEnabled={false}
+        refreshControl={useRefreshControl(sync.synchronize)}
+      />
+      {unblockedActions.size > 0 && (
+        <ScreenFooter>
+          <ActionButton label="Send now" isBusy={isSending} onPress={sendNow} />
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import {
+  CONTACT_REQUIRED_MESSAGE,
+  createVisitFields,
+  hasContact,
+} from '@gatebook/domain/visitFields';
+import { z } from 'zod';
+
+import { parseTimeOfDay } from '../../utils/dates';
+
+const { visitorShape, visitShape, bookingCode } = createVisitFields(z);
+
+/** The type always has a value, so a vehicle is absent when its plate and colour are blank. */
+function omitBlankVehicle(vehicle) {
+  return vehicle.plate.trim() || vehicle.colour.trim() ? vehicle : null;
+}
+
+const vehicle = z.preprocess(omitBlankVehicle, visitShape.vehicle);
+
+export const visitorFormSchema = z.object({ visitor: z.object(visitorShape) });
+
+const visitFormSchema = visitorFormSchema.extend({ ...visitShape, vehicle });
+
+export const checkInFormSchema = z.object({ destination: visitShape.destination, vehicle });
+
+export const walkInFormSchema = visitFormSchema.refine((values) => hasContact(values.visitor), {
+  path: ['contact'],
+  error: CONTACT_REQUIRED_MESSAGE,
+  // Also when other fields are invalid, so that all errors show at once.
+  when: () => true,
+});
+
+export const bookingFormSchema = visitFormSchema.extend({
+  bookingCode,
+  date: z.iso.date(),
+  time: z.preprocess(parseTimeOfDay, z.string('Enter a time, such as 09:30')),
+});

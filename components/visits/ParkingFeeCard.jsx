@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { describeParkingFee, useParkingRule } from './parkingFee';
+import { useNow } from '../../stores/useSiteTime';
+import { colors } from '../../theme';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+
+export default function ParkingFeeCard({ visit }) {
+  const now = useNow();
+  const rule = useParkingRule(visit);
+  const { amount, arithmetic } = describeParkingFee(visit, rule, visit.checkOutAt ?? now);
+
+  return (
+    <Card accessible style={styles.card}>
+      <View style={styles.text}>
+        <AppText variant="title">{visit.checkOutAt ? 'Parking fee' : 'Parking so far'}</AppText>
+        <AppText variant="secondary">{arithmetic}</AppText>
+      </View>
+      <AppText variant="figure" color={colors.primary}>
+        {amount}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  text: { flexGrow: 1, flexBasis: 120 },
+});

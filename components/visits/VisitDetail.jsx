@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+
+import CheckOutButton from './CheckOutButton';
+import ParkingFeeCard from './ParkingFeeCard';
+import VisitFacts from './VisitFacts';
+import VisitMenu from './VisitMenu';
+import { useVisit } from './useVisits';
+import { getVisitBadge } from './visitBadge';
+import ActionButton from '../common/ActionButton';
+import RecordHeading from '../common/RecordHeading';
+import RecordLoader from '../common/RecordLoader';
+import ScreenFooter from '../common/ScreenFooter';
+import ScrollContent from '../common/ScrollContent';
+
+/** The body of the Visit screen, and the detail pane on a tablet. */
+export default function VisitDetail({ visitId, onDeleted }) {
+  const navigation = useNavigation();
+  const result = useVisit(visitId);
+
+  return (
+    <RecordLoader result={result} recordName="visit">
+      {(visit) => (
+        <>
+          <ScrollContent onRefresh={result.refresh}>
+            <RecordHeading
+              title={visit.visitor.fullName}
+              subtitle={visit.visitor.company}
+              badge={getVisitBadge(visit)}
+            />
+            {Boolean(visit.checkInAt) && <ParkingFeeCard visit={visit} />}
+            <VisitFacts visit={visit} />
+            <VisitMenu visit={visit} onDeleted={onDeleted} />
+          </ScrollContent>
+          {visit.status === 'expected' && (
+            <ScreenFooter>
+              <ActionButton
+                label="Check in"
+                onPress={() => navigation.navigate('CheckIn', { visit })}
+              />
+            </ScreenFooter>
+          )}
+          {visit.status === 'on_site' && (
+            <ScreenFooter>
+              <CheckOutButton visit={visit} />
+            </ScreenFooter>
+          )}
+        </>
+      )}
+    </RecordLoader>
+  );
+}

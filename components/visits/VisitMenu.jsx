@@ -1,0 +1,65 @@
+import { canDeleteVisit, canEditVisit, canTransitionVisit } from '@gatebook/domain/visits';
+import { useNavigation } from '@react-navigation/native';
+
+import { useStores } from '../../contexts/storesContext';
+import { buildCancelVisitAction, buildDeleteVisitAction } from '../../offline/visitActions';
+import { useCommand } from '../../stores/useCommand';
+import { useSession } from '../../stores/useSession';
+import MenuRow from '../common/MenuRow';
+import Panel from '../common/Panel';
+
+export default function VisitMenu({ visit, onDeleted }) {
+  const navigation = useNavigation();
+  const { outbox, feedback } = useStores();
+  const { user } = useSession();
+  const { fullName } = visit.visitor;
+
+  const [cancelBooking] = useCommand(async () => {
+    const isConfirmed = await feedback.requestConfirmation({
+      title: 'Cancel this booking?',
+      message: `${fullName} can no longer check in with it.`,
+      confirmLabel: 'Cancel booking',
+      cancelLabel: 'Keep booking',
+      isDestructive: true,
+    });
+    if (isConfirmed) await outbox.submitAction(buildCancelVisitAction(visit));
+  });
+
+  const [deleteVisit] = useCommand(async () => {
+    if (!(await feedback.confirmDeletion('visit'))) return;
+    onDeleted();
+    await outbox.submitAction(buildDeleteVisitAction(visit));
+    feedback.showMessage('Visit deleted');
+  });
+
+  return (
+    <Panel>
+      {canEditVisit(user, visit) && (
+        <MenuRow
+          title="Edit visit"
+          icon="create-outline"
+          onPress={() => navigation.navigate('EditVisit', { visit })}
+        />
+      )}
+      {!visit.isPending && (
+        <MenuRow
+          title="Visitor and earlier visits"
+          icon="person-outline"
+          tone="violet"
+          onPress={() => navigation.navigate('VisitorDetail', { visitorId: visit.visitorId })}
+        />
+      )}
+      {canTransitionVisit(visit, 'cancelled') && (
+        <MenuRow
+          title="Cancel booking"
+          icon="close-circle-outline"
+          tone="amber"
+          onPress={cancelBooking}
+        />
+      )}
+      {canDeleteVisit(user, visit) && (
+        <MenuRow title="Delete visit" icon="trash-outline" tone="red" onPress={deleteVisit} />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import VisitDetail from './VisitDetail';
+import EmptyState from '../common/EmptyState';
+import ScrollContent from '../common/ScrollContent';
+import { useIsTablet } from '../common/useIsTablet';
+
+/**
+ * On a tablet, shows the selected visit beside the list. On a phone, selecting opens Visit detail.
+ *
+ * @param {(selection: {selectedVisitId, onSelectVisit}) => React.ReactNode} props.children
+ */
+export default function VisitSplitView({ children }) {
+  const navigation = useNavigation();
+  const isTablet = useIsTablet();
+  const [selectedVisitId, setSelectedVisitId] = useState(null);
+
+  function selectVisit(visit) {
+    if (isTablet) setSelectedVisitId(visit.id);
+    else navigation.navigate('VisitDetail', { visitId: visit.id });
+  }
+
+  return (
+    <View style={styles.panes}>
+      <View style={styles.listPane}>
+        {children({
+          selectedVisitId: isTablet ? selectedVisitId : null,
+          onSelectVisit: selectVisit,
+        })}
+      </View>
+      {isTablet && (
+        <View style={styles.detailPane}>
+          {selectedVisitId ? (
+            <VisitDetail
+              key={selectedVisitId}
+              visitId={selectedVisitId}
+              onDeleted={() => setSelectedVisitId(null)}
+            />
+          ) : (
+            <ScrollContent>
+              <EmptyState title="No visit selected" hint="Choose a visit to see its details." />
+            </ScrollContent>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  listPane: { flex: 2 },
+  detailPane: { flex: 3 },
+});

@@ -1,0 +1,53 @@
+import { hasRole } from '@gatebook/domain/roles';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import MainTabs from './MainTabs';
+import { stackScreens } from './screens';
+import NoSiteScreen from '../components/auth/NoSiteScreen';
+import SignInScreen from '../components/auth/SignInScreen';
+import SitePickerScreen from '../components/auth/SitePickerScreen';
+import StorageLoadScreen from '../components/auth/StorageLoadScreen';
+import { useLoadStatus } from '../contexts/storesContext';
+import { useSession } from '../stores/useSession';
+import { colors } from '../theme';
+
+const Stack = createNativeStackNavigator();
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
+};
+
+function getFirstScreen(site, sites) {
+  if (site) return { name: 'Main', component: MainTabs };
+  if (sites.length > 0) return { name: 'SitePicker', component: SitePickerScreen };
+  return { name: 'NoSite', component: NoSiteScreen };
+}
+
+function getAvailableScreens({ user, site, sites }) {
+  if (!user) return [{ name: 'SignIn', component: SignInScreen }];
+  const isAvailable = ({ role = 'guard', worksWithoutSite }) =>
+    hasRole(user, role) && (site || worksWithoutSite);
+  return [getFirstScreen(site, sites), ...stackScreens.filter(isAvailable)];
+}
+
+export default function RootNavigator() {
+  const { loadStatus } = useLoadStatus();
+  const session = useSession();
+  if (loadStatus !== 'loaded') return <StorageLoadScreen />;
+
+  // The key discards every screen's state when the user or the site changes.
+  return (
+    <NavigationContainer
+      key={`${session.user?.id}/${session.site?.id}`}
+      theme={NAVIGATION_THEME}
+      documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {getAvailableScreens(session).map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

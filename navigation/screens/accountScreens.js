@@ -1,0 +1,29 @@
+import AccountScreen from '../../components/auth/AccountScreen';
+import PendingChangesScreen from '../../components/pendingChanges/PendingChangesScreen';
+
+export const accountScreens = [
+  {
+    name: 'PendingChanges',
+    component: PendingChangesScreen,
+    worksWithoutSite: true,
+    menu: {
+      section: 'This device',
+      title: 'Pending changes',
+      hint: 'What has not reached the server',
+      icon: 'cloud-upload-outline',
+      tone: 'amber',
+    },
+  },
+  {
+    name: 'Account',
+    component: AccountScreen,
+    worksWithoutSite: true,
+    menu: {
+      section: 'This device',
+      title: 'Your account',
+      hint: 'Switch site or sign out',
+      icon: 'person-circle-outline',
+      tone: 'grey',
+    },
+  },
+];

@@ -1,0 +1,48 @@
+import ParkingRuleScreen from '../../components/parking/ParkingRuleScreen';
+import ParkingRulesScreen from '../../components/parking/ParkingRulesScreen';
+import CheckInScreen from '../../components/visitForms/CheckInScreen';
+import EditVisitScreen from '../../components/visitForms/EditVisitScreen';
+import NewBookingScreen from '../../components/visitForms/NewBookingScreen';
+import WalkInScreen from '../../components/visitForms/WalkInScreen';
+import EditVisitorScreen from '../../components/visitors/EditVisitorScreen';
+import VisitorDetailScreen from '../../components/visitors/VisitorDetailScreen';
+import VisitorsScreen from '../../components/visitors/VisitorsScreen';
+import BookingsScreen from '../../components/visits/BookingsScreen';
+import SearchScreen from '../../components/visits/SearchScreen';
+import VisitDetailScreen from '../../components/visits/VisitDetailScreen';
+
+export const visitScreens = [
+  { name: 'Bookings', component: BookingsScreen },
+  { name: 'CheckIn', component: CheckInScreen },
+  { name: 'WalkIn', component: WalkInScreen },
+  { name: 'NewBooking', component: NewBookingScreen },
+  { name: 'Search', component: SearchScreen },
+  { name: 'VisitDetail', component: VisitDetailScreen },
+  { name: 'EditVisit', component: EditVisitScreen },
+  {
+    name: 'Visitors',
+    component: VisitorsScreen,
+    menu: {
+      section: 'Records',
+      title: 'Visitors',
+      hint: 'Contacts and visit history',
+      icon: 'people-outline',
+      tone: 'violet',
+    },
+  },
+  { name: 'VisitorDetail', component: VisitorDetailScreen },
+  { name: 'EditVisitor', component: EditVisitorScreen },
+  {
+    name: 'ParkingRules',
+    component: ParkingRulesScreen,
+    role: 'supervisor',
+    menu: {
+      section: 'Settings',
+      title: 'Parking rules',
+      hint: 'Fees by vehicle type',
+      icon: 'car-outline',
+      tone: 'indigo',
+    },
+  },
+  { name: 'ParkingRule', component: ParkingRuleScreen, role: 'supervisor' },
+];
