@@ -1,0 +1,22 @@
+import { hasRole, isSiteMember } from '@gatebook/domain/roles';
+
+export function throwApiError(status, code, message, field) {
+  throw Object.assign(new Error(message), { status, code, field });
+}
+
+export function requireRole(user, role) {
+  if (!hasRole(user, role)) throwApiError(403, 'role_not_allowed', 'Your role does not allow this');
+}
+
+export function requireSiteMember(user, siteId) {
+  if (siteId && !isSiteMember(user, siteId)) {
+    throwApiError(403, 'site_not_allowed', 'You are not assigned to this site', 'siteId');
+  }
+}
+
+export function parseBody(schema, body) {
+  const { data, error } = schema.safeParse(body);
+  if (error)
+    throwApiError(400, 'invalid_input', error.issues[0].message, error.issues[0].path.join('.'));
+  return data;
+}

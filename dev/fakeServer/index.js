@@ -1,0 +1,60 @@
+import express from 'express';
+import { once } from 'node:events';
+
+import { addAccountRoutes, addSignInRoutes } from './accounts.js';
+import { createIdempotencyMiddleware } from './idempotency.js';
+import { addVisitRoutes } from './visits.js';
+
+function createSwitchMiddleware(switches) {
+  return function applySwitches(request, response, next) {
+    if (switches.isOffline) request.socket.destroy();
+    else if (switches.isFailing) {
+      response.status(500).json({
+        code: 'internal_error',
+        field: null,
+        message: 'Something went wrong on the server',
+      });
+    } else if (switches.delayMs > 0) setTimeout(next, switches.delayMs).unref();
+    else next();
+  };
+}
+
+function sendError(error, _request, response, _next) {
+  const { status = 500, code = 'internal_error', field = null, message } = error;
+  response.status(status).json({ code, field, message });
+}
+
+/**
+ * Starts an in-memory fake of the API on loopback, with the test admin as its only record. Set the
+ * fields of `switches` to delay every response, drop every connection, or answer 500.
+ */
+export async function startFakeServer() {
+  const switches = { delayMs: 0, isOffline: false, isFailing: false };
+  // Each route module adds its own tables, which are Maps of records by ID.
+  const tables = {};
+  const committedWrites = [];
+  const app = express();
+  app.use(createSwitchMiddleware(switches), express.json());
+  addSignInRoutes(app, tables);
+  app.use(createIdempotencyMiddleware(committedWrites));
+  addAccountRoutes(app, tables);
+  addVisitRoutes(app, tables);
+  app.use(sendError);
+
+  const httpServer = app.listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+
+  async function stopServer() {
+    httpServer.close();
+    httpServer.closeAllConnections();
+    await once(httpServer, 'close');
+  }
+
+  return {
+    baseUrl: `http://127.0.0.1:${httpServer.address().port}`,
+    switches,
+    tables,
+    committedWrites,
+    stopServer,
+  };
+}

@@ -1,0 +1,52 @@
+import { create as createHttpClient } from 'axios';
+import { randomUUID } from 'node:crypto';
+
+import { TEST_LOGINS, TEST_PASSWORD, TEST_SITE } from '../testLogins.js';
+
+function describeFailure(error) {
+  if (error.response)
+    error.message += `: ${error.config.url} ${JSON.stringify(error.response.data)}`;
+  throw error;
+}
+
+/**
+ * Signs in for scripts and test setup. Returns the user's fields, `token`, and request methods that
+ * resolve with the response body and reject for any status but 2xx.
+ */
+export async function openApiSession(baseUrl, email) {
+  const client = createHttpClient({ baseURL: baseUrl, adapter: 'http', proxy: false });
+  client.interceptors.response.use((response) => response.data, describeFailure);
+  const { token, user } = await client.post('/auth/login', { email, password: TEST_PASSWORD });
+  client.defaults.headers.Authorization = `Bearer ${token}`;
+  return {
+    ...user,
+    token,
+    get: client.get,
+    post: client.post,
+    patch: client.patch,
+    delete: client.delete,
+  };
+}
+
+/** Creates an empty site with its own guard, supervisor and admin, each with an API session. */
+export async function createStaffedSite(baseUrl, siteFields) {
+  const rootAdmin = await openApiSession(baseUrl, TEST_LOGINS.admin.email);
+  const site = await rootAdmin.post('/sites', { ...TEST_SITE, ...siteFields });
+
+  async function createMember(role) {
+    const email = `${role}.${randomUUID().slice(0, 8)}@example.com`;
+    await rootAdmin.post('/users', {
+      ...TEST_LOGINS[role],
+      email,
+      role,
+      siteIds: [site.id],
+      password: TEST_PASSWORD,
+    });
+    return openApiSession(baseUrl, email);
+  }
+
+  const [guard, supervisor, admin] = await Promise.all(
+    ['guard', 'supervisor', 'admin'].map(createMember)
+  );
+  return { site, guard, supervisor, admin };
+}
