@@ -1,0 +1,37 @@
+import { CONTRACT_SERVERS } from './servers';
+import { getCurrentUser, signIn, signOut } from '../../api/auth';
+import { createApiClient } from '../../api/client';
+import { listSites } from '../../api/sites';
+import { setUpServer } from '../support/testServers';
+
+describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
+  const fixture = setUpServer(startServer);
+  const createClient = (user) =>
+    createApiClient({ baseUrl: fixture.server.baseUrl, getToken: () => user?.token });
+
+  test('refuses an incorrect password', async () => {
+    const request = signIn(createClient(), { email: fixture.guard.email, password: 'incorrect' });
+
+    await expect(request).rejects.toMatchObject({
+      status: 401,
+      message: 'Sign-in failed, try again',
+    });
+  });
+
+  test('revokes a token on sign-out', async () => {
+    const client = createClient(fixture.guard);
+
+    await signOut(client);
+
+    await expect(getCurrentUser(client)).rejects.toMatchObject({ status: 401 });
+  });
+
+  test("lists only the user's sites", async () => {
+    const page = await listSites(createClient(fixture.guard));
+
+    expect(page).toMatchObject({
+      items: [{ id: fixture.site.id, timezone: 'Asia/Kuala_Lumpur' }],
+      nextCursor: null,
+    });
+  });
+});

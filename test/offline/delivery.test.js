@@ -1,0 +1,109 @@
+import { parkingRuleCollection } from '../../caching/parkingRuleQueries';
+import { visitCollection } from '../../caching/visitQueries';
+import { startTemporaryServer } from '../../dev/localServer/localServer';
+import { buildCarParkingRule, SAMPLE_CAR } from '../../dev/sampleData/visitBuilders';
+import { buildCheckOutAction, buildUpdateVisitAction } from '../../offline/visitActions';
+import { TestDevice } from '../support/TestDevice';
+import { createResponseDelay, FAULTS } from '../support/faultProxy';
+import { setUpServer } from '../support/testServers';
+import { listServerVisits, submitWalkIn } from '../support/visitDrafts';
+import { waitUntil } from '../support/waitUntil';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 1440 * MINUTE_MS;
+
+const fixture = setUpServer(startTemporaryServer);
+let device;
+beforeEach(async () => {
+  device = await TestDevice.start(fixture.server, fixture.guard);
+});
+
+test('a walk-in whose response is lost makes one visit after the retry', async () => {
+  device.failQueuedWrites(FAULTS.lostResponse);
+  await submitWalkIn(device, 'Jonas Berg');
+
+  await device.goOnline();
+
+  expect(device.getActions()).toEqual([]);
+  expect(await listServerVisits(fixture.guard)).toHaveLength(1);
+});
+
+test('an action in flight when the app is killed is sent once after the restart', async () => {
+  const delay = createResponseDelay();
+  device.failQueuedWrites(delay.fault);
+  await submitWalkIn(device, 'Jonas Berg');
+  await waitUntil(() => delay.responseCount === 1);
+  device.failQueuedWrites(FAULTS.none);
+
+  await device.restartApp();
+  await waitUntil(() => device.getActions().length === 0);
+
+  expect(await listServerVisits(fixture.guard)).toHaveLength(1);
+});
+
+test("a stay recorded offline keeps the device's times and its quoted fee", async () => {
+  const { supervisor, site, guard } = fixture;
+  const { id: ruleId } = await supervisor.post('/parking-rules', buildCarParkingRule(site));
+  await device.synchronize();
+  device.goOffline();
+  device.clockOffsetMs = -DAY_MS;
+  await submitWalkIn(device, 'Noemí Díaz', { vehicle: SAMPLE_CAR });
+  device.clockOffsetMs += 130 * MINUTE_MS;
+  const [visit] = device.getVisibleRecords(visitCollection);
+  const [rule] = device.getVisibleRecords(parkingRuleCollection);
+  const checkOutAt = device.getTimestamp();
+  await device.submitAction(buildCheckOutAction(visit, checkOutAt, rule));
+  await supervisor.patch(`/parking-rules/${ruleId}`, { ratePerHourMinor: 3000 });
+
+  device.clockOffsetMs = 0;
+  await device.goOnline();
+
+  expect(await listServerVisits(guard)).toMatchObject([
+    { checkInAt: visit.checkInAt, checkOutAt, parkingFeeMinor: 6000 },
+  ]);
+});
+
+test('actions keep their order when the device clock moves back', async () => {
+  const { record: visit } = await submitWalkIn(device, 'Jonas Berg');
+  device.goOffline();
+  await device.submitAction(buildUpdateVisitAction(visit, { destination: 'First' }));
+  device.clockOffsetMs = -DAY_MS;
+  await device.submitAction(buildUpdateVisitAction(visit, { destination: 'Second' }));
+  await device.restartApp();
+
+  await device.goOnline();
+
+  expect(await listServerVisits(fixture.guard)).toMatchObject([{ destination: 'Second' }]);
+});
+
+test.each(['lostRequest', 'serverError', 'rateLimit', 'captivePortal', 'proxyRefusal'])(
+  'the fault %s leaves the action pending and counts the attempt',
+  async (faultName) => {
+    device.failQueuedWrites(FAULTS[faultName]);
+
+    const outcome = await submitWalkIn(device, 'Jonas Berg');
+
+    expect(outcome).toEqual({ status: 'queued' });
+    expect(device.getActions()).toMatchObject([{ status: 'pending', attempts: 1 }]);
+  }
+);
+
+test('the backoff timer retries without any other trigger', async () => {
+  device.failQueuedWrites(FAULTS.rateLimit);
+  await submitWalkIn(device, 'Jonas Berg');
+
+  device.failQueuedWrites(FAULTS.none);
+  await waitUntil(() => device.getActions().length === 0);
+
+  expect(await listServerVisits(fixture.guard)).toHaveLength(1);
+});
+
+test("timestamps are corrected by the server's clock, also after an offline restart", async () => {
+  device.clockOffsetMs = DAY_MS;
+  await device.synchronize();
+  device.goOffline();
+
+  await device.restartApp();
+
+  expect(Math.abs(Date.parse(device.getTimestamp()) - Date.now())).toBeLessThan(MINUTE_MS);
+});

@@ -1,0 +1,113 @@
+import { getCurrentUser, signOut } from '../../api/auth';
+import { createApiClient } from '../../api/client';
+import { visitCollection } from '../../caching/visitQueries';
+import { createStaffedSite } from '../../dev/localServer/apiSession';
+import { startTemporaryServer } from '../../dev/localServer/localServer';
+import { buildCheckOutAction } from '../../offline/visitActions';
+import { TestDevice } from '../support/TestDevice';
+import { FAULTS } from '../support/faultProxy';
+import { setUpServer } from '../support/testServers';
+import { listServerVisits, submitWalkIn } from '../support/visitDrafts';
+
+const fixture = setUpServer(startTemporaryServer);
+let device;
+let guardTokenClient;
+beforeEach(async () => {
+  device = await TestDevice.start(fixture.server, fixture.guard);
+  const token = await device.services.tokenStorage.getToken(fixture.guard.id);
+  guardTokenClient = createApiClient({ baseUrl: fixture.server.baseUrl, getToken: () => token });
+});
+
+describe('after the token expires with a walk-in queued', () => {
+  beforeEach(async () => {
+    await submitWalkIn(device, 'Cached visitor');
+    device.goOffline();
+    await submitWalkIn(device, 'Queued visitor');
+    await signOut(guardTokenClient);
+    await device.goOnline();
+  });
+
+  test('the user is signed out and the action is kept', () => {
+    expect(device.stores.session.getState().user).toBeNull();
+    expect(device.getActions()).toMatchObject([{ status: 'pending' }]);
+  });
+
+  test('it is sent when the same user signs in', async () => {
+    await device.signIn(fixture.guard);
+
+    expect(await listServerVisits(fixture.guard, { q: 'queued' })).toMatchObject([
+      { checkInBy: fixture.guard.id },
+    ]);
+  });
+
+  test("it is not sent with another user's token", async () => {
+    await device.signIn(fixture.supervisor);
+
+    expect(await listServerVisits(fixture.guard, { q: 'queued' })).toEqual([]);
+  });
+
+  test("a colleague's check-out of it waits for its author", async () => {
+    await device.signIn(fixture.supervisor);
+    const pendingVisit = device.getVisibleRecords(visitCollection).find((visit) => visit.isPending);
+    await device.submitAction(buildCheckOutAction(pendingVisit, device.getTimestamp(), null));
+    await device.stores.session.signOut();
+
+    await device.signIn(fixture.guard);
+
+    expect(await listServerVisits(fixture.guard, { q: 'queued' })).toMatchObject([
+      { checkInBy: fixture.guard.id, checkOutBy: fixture.supervisor.id },
+    ]);
+  });
+
+  test("a user of another site gets none of the first user's records", async () => {
+    const { guard: otherSiteGuard } = await createStaffedSite(fixture.server.baseUrl);
+
+    await device.signIn(otherSiteGuard);
+
+    expect(device.getVisibleRecords(visitCollection)).toEqual([]);
+    expect([...device.services.storage.values.values()].join()).not.toContain('Cached visitor');
+  });
+});
+
+describe('after a guard signs out offline with three walk-ins pending', () => {
+  beforeEach(async () => {
+    device.goOffline();
+    for (const name of ['First', 'Second', 'Third']) await submitWalkIn(device, name);
+    await device.stores.session.signOut();
+    await device.restartApp();
+  });
+
+  async function listCheckInNames() {
+    return (await listServerVisits(fixture.guard)).map((visit) => visit.checkInByName);
+  }
+
+  test("they arrive under the guard's name while nobody is signed in", async () => {
+    await device.goOnline();
+
+    expect(await listCheckInNames()).toEqual(['Amir Rahman', 'Amir Rahman', 'Amir Rahman']);
+  });
+
+  test("they arrive under the guard's name while a colleague is signed in", async () => {
+    device.failQueuedWrites(FAULTS.lostRequest);
+    await device.signIn(fixture.supervisor);
+
+    await device.goOnline();
+
+    expect(await listCheckInNames()).toEqual(['Amir Rahman', 'Amir Rahman', 'Amir Rahman']);
+  });
+
+  test('a colleague sees them while they are pending', async () => {
+    device.failQueuedWrites(FAULTS.lostRequest);
+
+    await device.signIn(fixture.supervisor);
+
+    expect(device.getVisibleRecords(visitCollection)).toHaveLength(3);
+  });
+
+  test("the guard's token is revoked and deleted once they are sent", async () => {
+    await device.goOnline();
+
+    await expect(getCurrentUser(guardTokenClient)).rejects.toMatchObject({ status: 401 });
+    expect(device.services.tokenStorage.tokens.size).toBe(0);
+  });
+});

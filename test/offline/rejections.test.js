@@ -1,0 +1,156 @@
+import { visitCollection } from '../../caching/visitQueries';
+import { startTemporaryServer } from '../../dev/localServer/localServer';
+import { buildBooking } from '../../dev/sampleData/visitBuilders';
+import { buildCheckOutAction } from '../../offline/visitActions';
+import { TestDevice } from '../support/TestDevice';
+import { FAULTS } from '../support/faultProxy';
+import { setUpServer } from '../support/testServers';
+import {
+  buildWalkInAction,
+  listServerVisits,
+  submitCheckIn,
+  submitWalkIn,
+} from '../support/visitDrafts';
+
+const WITHOUT_CONTACT = { visitor: { fullName: 'Jonas Berg' } };
+
+const fixture = setUpServer(startTemporaryServer);
+let device;
+beforeEach(async () => {
+  device = await TestDevice.start(fixture.server, fixture.guard);
+});
+
+function createBooking() {
+  return fixture.guard.post('/visits', buildBooking(fixture.site, 'Kofi Mensah'));
+}
+
+function submitCheckOut(visit) {
+  return device.submitAction(buildCheckOutAction(visit, device.getTimestamp(), null));
+}
+
+async function queueCheckInOfCancelledBooking() {
+  const booking = await createBooking();
+  device.goOffline();
+  await submitCheckIn(device, booking);
+  await fixture.supervisor.post(`/visits/${booking.id}/cancel`);
+  return booking;
+}
+
+async function sendInvalidWalkInAndCheckOut() {
+  device.goOffline();
+  await submitWalkIn(device, 'Jonas Berg', WITHOUT_CONTACT);
+  await submitCheckOut(device.getVisibleRecords(visitCollection)[0]);
+  await device.goOnline();
+}
+
+test('a rejection while the form waits is thrown with its field, and removes the action', async () => {
+  await expect(submitWalkIn(device, 'Jonas Berg', WITHOUT_CONTACT)).rejects.toMatchObject({
+    field: 'contact',
+  });
+
+  expect(device.getActions()).toEqual([]);
+});
+
+test('a rejected check-in stays in the queue, and the walk-in behind it arrives', async () => {
+  await queueCheckInOfCancelledBooking();
+  await submitWalkIn(device, 'Jonas Berg');
+
+  await device.goOnline();
+
+  expect(device.getActions()).toMatchObject([
+    {
+      type: 'visit.checkIn',
+      status: 'rejected',
+      lastError: { message: 'This booking was cancelled' },
+    },
+  ]);
+  expect(await listServerVisits(fixture.guard, { status: 'on_site' })).toMatchObject([
+    { visitor: { fullName: 'Jonas Berg' } },
+  ]);
+});
+
+test('the second device to check a booking in gets "Already on site", and its check-out applies', async () => {
+  const booking = await createBooking();
+  const firstDevice = await TestDevice.start(fixture.server, fixture.supervisor);
+  firstDevice.goOffline();
+  device.goOffline();
+  await submitCheckIn(firstDevice, booking);
+  await submitCheckIn(device, booking);
+  await submitCheckOut(booking);
+
+  await firstDevice.goOnline();
+  await device.goOnline();
+
+  expect(device.getActions()).toMatchObject([
+    { status: 'rejected', lastError: { message: 'Already on site' } },
+  ]);
+  expect(await listServerVisits(fixture.guard)).toMatchObject([
+    { status: 'completed', checkInBy: fixture.supervisor.id, checkOutBy: fixture.guard.id },
+  ]);
+});
+
+test("a rejected create blocks its record's later actions", async () => {
+  await sendInvalidWalkInAndCheckOut();
+
+  expect(device.getActions()).toMatchObject([
+    { type: 'visit.create', status: 'rejected' },
+    { type: 'visit.checkOut', status: 'pending', attempts: 0 },
+  ]);
+});
+
+test('correcting a rejected create sends it and the actions that it blocked', async () => {
+  await sendInvalidWalkInAndCheckOut();
+  const [rejectedAction] = device.getActions();
+  const { recordId } = rejectedAction;
+
+  await device.stores.outbox.correctAction(rejectedAction, {
+    ...buildWalkInAction(device, 'Jonas Berg'),
+    recordId,
+  });
+  await device.synchronize();
+
+  expect(await listServerVisits(fixture.guard)).toMatchObject([
+    { id: recordId, status: 'completed' },
+  ]);
+});
+
+test('registering a rejected check-in as a walk-in moves its check-out to the new visit', async () => {
+  await submitCheckOut(await queueCheckInOfCancelledBooking());
+  await device.goOnline();
+
+  await device.stores.outbox.correctAction(
+    device.getActions()[0],
+    buildWalkInAction(device, 'Kofi Mensah')
+  );
+  await device.synchronize();
+
+  expect(device.getActions()).toEqual([]);
+  expect(await listServerVisits(fixture.guard, { status: 'completed' })).toHaveLength(1);
+});
+
+test('a correction that is refused again stays in the queue', async () => {
+  await sendInvalidWalkInAndCheckOut();
+  const [rejectedAction] = device.getActions();
+
+  await expect(
+    device.stores.outbox.correctAction(rejectedAction, rejectedAction)
+  ).rejects.toMatchObject({ field: 'contact' });
+
+  expect(device.getActions()).toHaveLength(2);
+});
+
+test('rejecting an action that keeps failing lets the next one proceed', async () => {
+  device.goOffline();
+  await submitWalkIn(device, 'Always failing');
+  await submitWalkIn(device, 'Jonas Berg');
+  const [failingAction] = device.getActions();
+  device.network.selectFault = (request) =>
+    request.headers['idempotency-key'] === failingAction.id ? FAULTS.serverError : FAULTS.none;
+
+  await device.stores.outbox.rejectAction(failingAction);
+  await device.synchronize();
+
+  expect(await listServerVisits(fixture.guard)).toMatchObject([
+    { visitor: { fullName: 'Jonas Berg' } },
+  ]);
+});

@@ -1,0 +1,84 @@
+import { startFakeServer } from '../../dev/fakeServer';
+import { TestDevice } from '../support/TestDevice';
+import { setUpServer } from '../support/testServers';
+import { listServerVisits, submitWalkIn } from '../support/visitDrafts';
+
+const fixture = setUpServer(startFakeServer);
+let device;
+beforeEach(async () => {
+  device = await TestDevice.start(fixture.server, fixture.guard);
+});
+
+test('3 MB of actions survive a restart on a store that cannot read a value over 2 MB', async () => {
+  device.goOffline();
+  for (let index = 0; index < 300; index += 1) {
+    await submitWalkIn(device, `Visitor ${index}`, { purpose: 'x'.repeat(10_000) });
+  }
+  const expectedPayloads = device.getActions().map((action) => action.payload);
+
+  await device.restartApp();
+
+  expect(device.getActions()).toHaveLength(300);
+  expect(device.getActions().map((action) => action.payload)).toEqual(expectedPayloads);
+});
+
+test('an action that the store refuses is neither queued nor sent', async () => {
+  device.services.storage.isWritable = false;
+
+  await expect(submitWalkIn(device, 'Jonas Berg')).rejects.toThrow(/^Not saved/);
+
+  await device.synchronize();
+  expect(await listServerVisits(fixture.guard)).toEqual([]);
+});
+
+test.each([
+  ['malformed JSON', '{"id":'],
+  ['a later format version', JSON.stringify({ formatVersion: 2, type: 'visit.create' })],
+])('an entry with %s is never overwritten', async (_description, json) => {
+  device.services.storage.values.set('queue/1', json);
+  await device.restartApp();
+
+  await submitWalkIn(device, 'Jonas Berg');
+
+  expect(device.services.storage.values.get('queue/1')).toBe(json);
+});
+
+test('an action of format version 1 is sent', async () => {
+  const { guard, site } = fixture;
+  const storedAction = {
+    formatVersion: 1,
+    sequence: 7,
+    id: '0b6f1c52-7c0e-4f0a-9d55-0d7e2f6f4a01',
+    type: 'visit.create',
+    recordId: '0b6f1c52-7c0e-4f0a-9d55-0d7e2f6f4a02',
+    payload: {
+      body: {
+        status: 'on_site',
+        visitor: {
+          id: '0b6f1c52-7c0e-4f0a-9d55-0d7e2f6f4a03',
+          fullName: 'Jonas Berg',
+          phone: '555',
+        },
+        hostName: 'Priya Nair',
+        purpose: 'Delivery',
+        destination: 'Lobby',
+        checkInAt: '2027-01-08T01:58:00.000Z',
+      },
+    },
+    createdAt: '2027-01-08T01:58:00.000Z',
+    userId: guard.id,
+    userName: 'Amir Rahman',
+    siteId: site.id,
+    status: 'pending',
+    attempts: 3,
+    lastError: null,
+  };
+  device.services.storage.values.set('queue/7', JSON.stringify(storedAction));
+
+  await device.restartApp();
+  await device.synchronize();
+
+  expect(await listServerVisits(guard)).toMatchObject([
+    { id: storedAction.recordId, checkInAt: '2027-01-08T01:58:00.000Z' },
+  ]);
+});

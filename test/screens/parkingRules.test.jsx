@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildCarParkingRule } from '../../dev/sampleData/visitBuilders';
+import {
+  createFakeSite,
+  fillFields,
+  openMenuEntry,
+  pressButton,
+  pressDialogButton,
+  pressLabel,
+  renderSignedIn,
+} from '../support/renderApp';
+
+async function fillNewRule(fields) {
+  const { server, supervisor } = await createFakeSite();
+  await renderSignedIn(server, supervisor);
+  await openMenuEntry('Parking rules');
+  await pressButton('Add a rule');
+  await fillFields({
+    'Currency code': 'myr',
+    'Rate per hour': '20,00',
+    'Daily cap': '100',
+    ...fields,
+  });
+}
+
+test('the editor previews the fees for 1, 3 and 25 hours', async () => {
+  await fillNewRule();
+
+  const fees = screen.getAllByText(/^MYR /).map((element) => element.props.children);
+
+  expect(fees).toEqual(['MYR 20.00', 'MYR 60.00', 'MYR 200.00']);
+});
+
+test('a saved rule appears in the list', async () => {
+  await fillNewRule();
+
+  await pressButton('Save rule');
+
+  expect(await screen.findByText('15 min grace · daily cap 100.00')).toBeOnTheScreen();
+});
+
+test('an unreadable amount shows an error beside its field', async () => {
+  await fillNewRule({ 'Rate per hour': 'twenty' });
+
+  await pressButton('Save rule');
+
+  expect(await screen.findByHintText('Enter an amount, such as 20 or 20.00')).toHaveDisplayValue(
+    'twenty'
+  );
+});
+
+describe('an existing rule', () => {
+  let server;
+  beforeEach(async () => {
+    const fakeSite = await createFakeSite();
+    server = fakeSite.server;
+    await fakeSite.supervisor.post('/parking-rules', buildCarParkingRule(fakeSite.site));
+    await renderSignedIn(server, fakeSite.supervisor);
+    await openMenuEntry('Parking rules');
+    await pressLabel(/^Car/);
+  });
+
+  test('can be deleted', async () => {
+    await pressButton('Delete rule');
+    await pressDialogButton('Delete this rule?', 'Delete');
+
+    expect(await screen.findByText('Parking is free')).toBeOnTheScreen();
+  });
+
+  test('needs a connection to be saved', async () => {
+    server.switches.isOffline = true;
+
+    await pressButton('Save rule');
+
+    expect(
+      await screen.findByText('This needs a connection. Try again when you are online.')
+    ).toBeOnTheScreen();
+  });
+});
+
+test('a guard has no parking rules in the menu', async () => {
+  const { server, guard } = await createFakeSite();
+  await renderSignedIn(server, guard);
+
+  await pressLabel('More');
+
+  expect(screen.getByText('Visitors')).toBeOnTheScreen();
+  expect(screen.queryByText('Parking rules')).toBeNull();
+});

@@ -1,0 +1,17 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { sharing } from '../../services/sharing';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+test('shares a file that holds the latest text', async () => {
+  const file = { fileName: 'changes.json', mimeType: 'application/json' };
+  await sharing.shareTextFile({ ...file, text: '["previous"]' });
+
+  await sharing.shareTextFile({ ...file, text: '[]' });
+
+  const [uri, options] = shareAsync.mock.lastCall;
+  expect(await new File(uri).text()).toBe('[]');
+  expect(options).toEqual({ mimeType: 'application/json' });
+});

@@ -1,0 +1,29 @@
+import { tokenStorage } from '../../services/tokenStorage';
+
+// Replaces only the native half, so that the library's own validation of keys runs.
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
+  const values = new Map();
+  return {
+    getValueWithKeyAsync: async (key) => values.get(key) ?? null,
+    setValueWithKeyAsync: async (value, key) => values.set(key, value),
+    deleteValueWithKeyAsync: async (key) => values.delete(key),
+  };
+});
+
+const FIRST_USER_ID = '0b6f1c52-7c0e-4f0a-9d55-0d7e2f6f4a01';
+const SECOND_USER_ID = '0b6f1c52-7c0e-4f0a-9d55-0d7e2f6f4a02';
+
+test("keeps each user's token separately", async () => {
+  await tokenStorage.setToken(FIRST_USER_ID, 'first-token');
+  await tokenStorage.setToken(SECOND_USER_ID, 'second-token');
+
+  expect(await tokenStorage.getToken(FIRST_USER_ID)).toBe('first-token');
+});
+
+test('returns null for a deleted token', async () => {
+  await tokenStorage.setToken(FIRST_USER_ID, 'first-token');
+
+  await tokenStorage.deleteToken(FIRST_USER_ID);
+
+  expect(await tokenStorage.getToken(FIRST_USER_ID)).toBeNull();
+});

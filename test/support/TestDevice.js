@@ -1,0 +1,89 @@
+import { addCleanup } from './cleanup';
+import { clonePersistentServices, createFakeServices } from './fakeServices';
+import { FAULTS, startFaultProxy } from './faultProxy';
+import { selectRecords } from '../../caching/cacheStore';
+import { TEST_PASSWORD } from '../../dev/testLogins';
+import { applyPendingActions } from '../../offline/applyPendingActions';
+import { createStores } from '../../stores/createStores';
+
+/** The app without its screens, on fake storage and a network that can fail. */
+export class TestDevice {
+  clockOffsetMs = 0;
+
+  /** Returns a device on which `user` is signed in and the working set is cached. */
+  static async start(server, user, extraServices) {
+    const device = new TestDevice();
+    device.network = await startFaultProxy(server.baseUrl);
+    device.services = {
+      ...createFakeServices(device.network.url),
+      getDeviceTime: () => Date.now() + device.clockOffsetMs,
+      ...extraServices,
+    };
+    await device.launchApp();
+    addCleanup(() => device.stopSync());
+    await device.signIn(user);
+    return device;
+  }
+
+  async launchApp() {
+    this.stores = createStores(this.services);
+    await this.stores.loadStores();
+    this.stopSync = this.stores.sync.startSync();
+  }
+
+  /** Kills the app, whatever it is doing, and launches it on what it had persisted. */
+  async restartApp() {
+    this.stopSync();
+    this.services = clonePersistentServices(this.services);
+    await this.launchApp();
+  }
+
+  async signIn({ email }) {
+    await this.stores.session.signIn({ email, password: TEST_PASSWORD });
+    await this.synchronize();
+  }
+
+  synchronize() {
+    return this.stores.sync.synchronize();
+  }
+
+  goOffline() {
+    this.network.selectFault = () => FAULTS.lostRequest;
+  }
+
+  /** Applies `fault` to the queue's requests, and leaves reads and sign-in alone. */
+  failQueuedWrites(fault) {
+    this.network.selectFault = (request) =>
+      request.headers['idempotency-key'] ? fault : FAULTS.none;
+  }
+
+  goOnline() {
+    this.network.selectFault = () => FAULTS.none;
+    return this.synchronize();
+  }
+
+  submitAction(draft) {
+    return this.stores.outbox.submitAction(draft);
+  }
+
+  getTimestamp() {
+    return this.stores.clock.getTimestamp();
+  }
+
+  getActions() {
+    return this.stores.queue.getState().actions;
+  }
+
+  /** The records that the screens would show. */
+  getVisibleRecords(collection) {
+    const { user, siteId } = this.stores.session.getState();
+    const cachedRecords = selectRecords(this.stores.cache.getState(), siteId, collection);
+    return [
+      ...applyPendingActions(cachedRecords, this.getActions(), {
+        user,
+        siteId,
+        collection,
+      }).values(),
+    ];
+  }
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+import { createMemoryStorage } from './memoryStorage';
+
+function createEventSource() {
+  const listeners = new Set();
+  return {
+    emitEvent: (value) => listeners.forEach((listener) => listener(value)),
+    addListener(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+function createMemoryTokenStorage(tokens = new Map()) {
+  return {
+    tokens,
+    getToken: async (userId) => tokens.get(userId) ?? null,
+    setToken: async (userId, token) => tokens.set(userId, token),
+    deleteToken: async (userId) => tokens.delete(userId),
+  };
+}
+
+/** In-memory versions of the services that every screen needs. Tests pass any others themselves. */
+export function createFakeServices(apiUrl) {
+  const connectionEvents = createEventSource();
+  const foregroundEvents = createEventSource();
+  return {
+    apiUrl,
+    appLifecycle: {
+      isInForeground: () => true,
+      subscribeToForeground: foregroundEvents.addListener,
+      emitForeground: foregroundEvents.emitEvent,
+    },
+    connectivity: {
+      subscribeToConnection: connectionEvents.addListener,
+      emitConnection: connectionEvents.emitEvent,
+    },
+    createId: randomUUID,
+    getDeviceTime: () => Date.now(),
+    storage: createMemoryStorage(),
+    tokenStorage: createMemoryTokenStorage(),
+  };
+}
+
+/** Services with a copy of the persisted data, which later writes of a killed app cannot reach. */
+export function clonePersistentServices(services) {
+  return {
+    ...services,
+    storage: createMemoryStorage(new Map(services.storage.values)),
+    tokenStorage: createMemoryTokenStorage(new Map(services.tokenStorage.tokens)),
+  };
+}

@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
+import { buildCheckInAction, buildCreateVisitAction } from '../../offline/visitActions';
+
+export function buildWalkInAction(device, fullName, fields) {
+  const { siteId, visitor, ...body } = buildWalkIn({}, fullName, {
+    checkInAt: device.getTimestamp(),
+    ...fields,
+  });
+  return buildCreateVisitAction(randomUUID(), {
+    ...body,
+    visitor: { id: randomUUID(), ...visitor },
+  });
+}
+
+export function submitWalkIn(device, fullName, fields) {
+  return device.submitAction(buildWalkInAction(device, fullName, fields));
+}
+
+export function submitCheckIn(device, booking) {
+  return device.submitAction(buildCheckInAction(booking, { checkInAt: device.getTimestamp() }));
+}
+
+export async function listServerVisits(user, filter) {
+  const { items } = await user.get('/visits', {
+    params: { siteId: user.siteIds[0], limit: 500, ...filter },
+  });
+  return items;
+}

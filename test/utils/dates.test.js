@@ -1,0 +1,46 @@
+import { getDateRangePresets } from '../../utils/dateRanges';
+import { createDateRangeFilter, formatTimestamp, parseTimeOfDay } from '../../utils/dates';
+
+test.each([
+  ['9:30', '09:30'],
+  ['0930', '09:30'],
+  ['930', '09:30'],
+  ['14.05', '14:05'],
+  ['9', '09:00'],
+  ['2 pm', '14:00'],
+  ['25:00', null],
+  ['', null],
+])('parseTimeOfDay(%j) is %j', (text, expectedTime) => {
+  expect(parseTimeOfDay(text)).toBe(expectedTime);
+});
+
+test.each([
+  ['2027-01-07T23:50:00.000Z', '07:50'],
+  ['2027-01-07T15:59:00.000Z', 'Thu 7 Jan, 23:59'],
+  ['2026-12-31T01:00:00.000Z', 'Thu 31 Dec 2026, 09:00'],
+])('formatTimestamp shows %s in Kuala Lumpur as %s', (timestamp, expectedText) => {
+  expect(formatTimestamp(timestamp, 'Asia/Kuala_Lumpur', '2027-01-08')).toBe(expectedText);
+});
+
+test.each([
+  ['2026-03-28T22:59:59.999Z', false],
+  ['2026-03-28T23:00:00.000Z', true],
+  ['2026-03-29T21:59:59.999Z', true],
+  ['2026-03-29T22:00:00.000Z', false],
+])("%s is within Berlin's 23-hour day: %s", (timestamp, expectedResult) => {
+  const isInRange = createDateRangeFilter(
+    { from: '2026-03-29', to: '2026-03-29' },
+    'Europe/Berlin'
+  );
+
+  expect(isInRange(timestamp)).toBe(expectedResult);
+});
+
+test('date range presets cross a year boundary', () => {
+  expect(getDateRangePresets('2027-01-03')).toEqual({
+    Today: { from: '2027-01-03', to: '2027-01-03' },
+    'Last 7 days': { from: '2026-12-28', to: '2027-01-03' },
+    'This month': { from: '2027-01-01', to: '2027-01-03' },
+    'Last month': { from: '2026-12-01', to: '2026-12-31' },
+  });
+});
