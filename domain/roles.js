@@ -9,3 +9,8 @@ export function hasRole(user, minimumRole) {
 export function isSiteMember(user, siteId) {
   return user.siteIds.includes(siteId);
 }
+
+/** The one exception to site membership. It applies to daily reports and exports. */
+export function canReadAllSites(user) {
+  return hasRole(user, 'supervisor') && user.siteIds.length > 0;
+}

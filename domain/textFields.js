@@ -67,6 +67,7 @@ export function createTextFields(z) {
     optionalPhone: makeOptional(
       line.refine((phone) => !phone || isValidPhone(phone), 'Enter a valid phone number')
     ),
+    reason: requireLine('Enter the reason'),
     accountEmail: refineEmail(requireLine('Enter an email').toLowerCase()),
     newPassword: z
       .string(passwordMessage)

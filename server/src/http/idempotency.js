@@ -38,8 +38,9 @@ function omitPasswords(key, value) {
   return /password/i.test(key) ? undefined : value;
 }
 
-function buildKeyEntry({ operationId, user, params, query, body, idempotencyKey }) {
-  const requestHash = hashSha256(JSON.stringify([operationId, params, query, body], omitPasswords));
+function buildKeyEntry({ operationId, user, params, query, body, file, idempotencyKey }) {
+  const requestParts = [operationId, params, query, body, file && hashSha256(file)];
+  const requestHash = hashSha256(JSON.stringify(requestParts, omitPasswords));
   return { userId: user.id, key: idempotencyKey, requestHash };
 }
 

@@ -1,10 +1,23 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry } from '@asteasolutions/zod-to-openapi';
+import { z } from 'zod';
 
 import { getSuccessStatus, writeHeadersSchema } from './router.js';
 import { errorSchema } from './schemas.js';
 
+const binarySchema = z.string().meta({ format: 'binary' });
+
 function describeJson(schema) {
   return schema && { 'application/json': { schema } };
+}
+
+function describeRequestContent({ upload, body }) {
+  if (!upload) return describeJson(body);
+  return { 'multipart/form-data': { schema: body.safeExtend({ file: binarySchema }) } };
+}
+
+function describeResponseContent({ fileTypes, response }) {
+  if (!fileTypes) return describeJson(response);
+  return Object.fromEntries(fileTypes.map((mediaType) => [mediaType, { schema: binarySchema }]));
 }
 
 function describeRoute(route) {
@@ -21,10 +34,13 @@ function describeRoute(route) {
       params: route.params,
       query: route.query,
       headers: acceptsIdempotencyKey ? writeHeadersSchema : undefined,
-      body: route.body && { content: describeJson(route.body) },
+      body: route.body && { content: describeRequestContent(route) },
     },
     responses: {
-      [getSuccessStatus(route)]: { description: 'Success', content: describeJson(route.response) },
+      [getSuccessStatus(route)]: {
+        description: 'Success',
+        content: describeResponseContent(route),
+      },
       default: { description: 'Error', content: describeJson(errorSchema) },
     },
   };

@@ -1,3 +1,4 @@
+import { canReadAllSites } from '@gatebook/domain/roles';
 import express from 'express';
 import { promisify } from 'node:util';
 import { z } from 'zod';
@@ -6,6 +7,7 @@ import { authenticateRequest } from './authentication.js';
 import { requireRole, requireSiteMember } from './authorization.js';
 import { ApiError } from './errors.js';
 import { textFields } from './schemas.js';
+import { readUpload } from './uploads.js';
 import { parseInput } from './validation.js';
 
 /**
@@ -19,8 +21,12 @@ import { parseInput } from './validation.js';
  * @property {'anonymous' | 'guard' | 'supervisor' | 'admin'} role The minimum role.
  * @property {z.ZodType} [params]
  * @property {z.ZodType} [query] A `siteId` here or in `body` must be one of the user's sites.
+ * @property {boolean} [readsAllSites] Lets a supervisor name any site.
  * @property {z.ZodType} [body]
+ * @property {{maxBytes: number, sizeMessage: string}} [upload] The request is multipart: `body`
+ *   describes its text parts, and `context.file` is the content of its `file` part.
  * @property {z.ZodType} [response] Absent when the response is a 204.
+ * @property {string[]} [fileTypes] The handler writes one of these media types to `context.response`.
  * @property {number} [status]
  * @property {(context: object) => Promise<unknown>} handleRequest Returns the response body.
  */
@@ -31,7 +37,7 @@ const readJsonBody = promisify(express.json({ limit: 100_000, type: () => true }
 export const writeHeadersSchema = z.object({ 'idempotency-key': textFields.line.optional() });
 
 export function getSuccessStatus(route) {
-  return route.status ?? (route.response ? 200 : 204);
+  return route.status ?? (route.response || route.fileTypes ? 200 : 204);
 }
 
 function parseParams(schema, params) {
@@ -41,8 +47,10 @@ function parseParams(schema, params) {
 }
 
 async function parseRequest(route, request, response) {
-  if (route.body) await readJsonBody(request, response);
+  const file = route.upload && (await readUpload(route.upload, request, response));
+  if (route.body && !route.upload) await readJsonBody(request, response);
   return {
+    file,
     params: route.params && parseParams(route.params, request.params),
     query: route.query && parseInput(route.query, request.query),
     body: route.body && parseInput(route.body, request.body ?? {}),
@@ -57,19 +65,25 @@ async function authorizeRequest(route, db, request) {
   return session;
 }
 
+function authorizeSites(route, user, { query, body }) {
+  if (route.readsAllSites && canReadAllSites(user)) return;
+  for (const siteId of [query?.siteId, body?.siteId]) {
+    if (siteId) requireSiteMember(user, siteId);
+  }
+}
+
 export function createRouter(routes, dependencies) {
   const router = express.Router();
   for (const route of routes) {
     router[route.method](route.path, async (request, response) => {
       const session = await authorizeRequest(route, dependencies.db, request);
       const input = await parseRequest(route, request, response);
-      for (const siteId of [input.query?.siteId, input.body?.siteId]) {
-        if (siteId) requireSiteMember(session.user, siteId);
-      }
+      authorizeSites(route, session.user, input);
 
       const { operationId } = route;
-      const context = { ...dependencies, ...session, ...input, operationId, request };
+      const context = { ...dependencies, ...session, ...input, operationId, request, response };
       const responseBody = await route.handleRequest(context);
+      if (route.fileTypes) return;
       response.status(getSuccessStatus(route));
       if (route.response) response.json(responseBody);
       else response.end();

@@ -27,6 +27,9 @@ export const dateSchema = z.iso
 /** Inclusive site-local dates. `resolveDateRange` converts them to instants. */
 export const dateRangeShape = { from: dateSchema.optional(), to: dateSchema.optional() };
 
+/** The query of a delete, or the body of an action, that the audit log must explain. */
+export const reasonSchema = z.object({ reason: textFields.reason });
+
 export const errorSchema = z
   .object({ code: z.string(), field: z.string().nullable(), message: z.string() })
   .meta({ id: 'ApiError' });

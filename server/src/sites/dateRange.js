@@ -3,6 +3,12 @@ import { DateTime } from 'luxon';
 import { ApiError } from '../http/errors.js';
 import { findSite } from './queries.js';
 
+async function getSiteTimezone(db, siteId) {
+  const site = await findSite(db, siteId);
+  if (!site) throw new ApiError('not_found');
+  return site.timezone;
+}
+
 /**
  * Converts the inclusive site-local dates `from` and `to` to the half-open interval
  * `[startAt, endAt)`. An absent date gives PostgreSQL's infinite timestamp.
@@ -14,7 +20,7 @@ export async function resolveDateRange(db, { siteId, from, to }) {
       message: 'The end date is before the start date',
     });
   }
-  const zone = from || to ? (await findSite(db, siteId)).timezone : null;
+  const zone = from || to ? await getSiteTimezone(db, siteId) : null;
   return {
     startAt: from ? DateTime.fromISO(from, { zone }).toJSDate() : '-infinity',
     endAt: to

@@ -14,7 +14,12 @@ export const database = await createTemporaryDatabase(inject('templateDatabaseNa
 export const logLines = [];
 
 const logger = createLogger('info', { write: (line) => logLines.push(line) });
-const config = parseConfig({ DATABASE_URL: database.url, PORT: '0', TRUST_PROXY: 'loopback' });
+const config = parseConfig({
+  DATABASE_URL: database.url,
+  PORT: '0',
+  TRUST_PROXY: 'loopback',
+  ACCESS_CONTROL_ALLOW_LOOPBACK: 'true',
+});
 const { port, stopServer } = await startServer(config, logger);
 
 export const baseUrl = `http://127.0.0.1:${port}`;

@@ -1,0 +1,3 @@
+export const siteErrors = {
+  site_has_records: { status: 409, message: 'This site has records and cannot be deleted' },
+};
