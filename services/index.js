@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { appLifecycle } from './appLifecycle';
 import { createConnectivity } from './connectivity';
+import { permissions } from './permissions';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
@@ -17,6 +18,7 @@ export function createDeviceServices() {
     connectivity: createConnectivity(apiUrl),
     createId: randomUUID,
     getDeviceTime: Date.now,
+    permissions,
     sharing,
     storage: AsyncStorage,
     tokenStorage,

@@ -1,13 +1,11 @@
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 
 import ActionButton from './ActionButton';
-import AppText from './AppText';
 import ButtonRow from './ButtonRow';
+import DialogFrame from './DialogFrame';
 import { useStores } from '../../contexts/storesContext';
-import { colors, radii, spacing } from '../../theme';
 
 /** Shows the request of `feedback.requestConfirmation`. App mounts it once. */
 export default function ConfirmDialog() {
@@ -23,40 +21,15 @@ export default function ConfirmDialog() {
   const cancelRequest = () => feedback.answerConfirmation(false);
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={cancelRequest} style={styles.dialog}>
-        <ScrollView>
-          <View role="alertdialog" aria-label={title} aria-modal style={styles.content}>
-            <AppText variant="section" role="heading">
-              {title}
-            </AppText>
-            {Boolean(message) && <AppText color={colors.muted}>{message}</AppText>}
-            <ButtonRow>
-              <ActionButton label={cancelLabel} variant="secondary" onPress={cancelRequest} />
-              <ActionButton
-                label={confirmLabel}
-                variant={isDestructive ? 'destructive' : 'primary'}
-                onPress={() => feedback.answerConfirmation(true)}
-              />
-            </ButtonRow>
-          </View>
-        </ScrollView>
-      </Dialog>
-    </Portal>
+    <DialogFrame title={title} message={message} onClose={cancelRequest}>
+      <ButtonRow>
+        <ActionButton label={cancelLabel} variant="secondary" onPress={cancelRequest} />
+        <ActionButton
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          onPress={() => feedback.answerConfirmation(true)}
+        />
+      </ButtonRow>
+    </DialogFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '90%',
-    maxWidth: 420,
-    maxHeight: '90%',
-    borderRadius: radii.card,
-  },
-  content: {
-    gap: spacing.gutter,
-    paddingHorizontal: spacing.section,
-    paddingBottom: spacing.section,
-  },
-});

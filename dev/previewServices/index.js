@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { connectivity } from './connectivity.js';
+import { permissions } from './permissions.js';
 import { sharing } from './sharing.js';
 import { tokenStorage } from './tokenStorage.js';
 import { appLifecycle } from '../../services/appLifecycle';
@@ -16,6 +17,7 @@ export function createPreviewServices() {
     connectivity,
     createId: randomUUID,
     getDeviceTime: () => Date.now(),
+    permissions,
     sharing,
     storage: AsyncStorage,
     tokenStorage,

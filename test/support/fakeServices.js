@@ -22,6 +22,18 @@ function createMemoryTokenStorage(tokens = new Map()) {
   };
 }
 
+/** Grants every permission whose name a test has not added to `deniedNames`. */
+function createFakePermissions() {
+  const deniedNames = new Set();
+  const isPermissionGranted = async (name) => !deniedNames.has(name);
+  return {
+    deniedNames,
+    isPermissionGranted,
+    requestPermission: isPermissionGranted,
+    openSettings: jest.fn(),
+  };
+}
+
 /** In-memory versions of the services that every screen needs. Tests pass any others themselves. */
 export function createFakeServices(apiUrl) {
   const connectionEvents = createEventSource();
@@ -39,6 +51,7 @@ export function createFakeServices(apiUrl) {
     },
     createId: randomUUID,
     getDeviceTime: () => Date.now(),
+    permissions: createFakePermissions(),
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
   };

@@ -1,0 +1,25 @@
+import { Camera } from 'expo-camera';
+import * as Location from 'expo-location';
+
+import { permissions } from '../../services/permissions';
+
+jest.mock('expo-camera', () => ({
+  Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+}));
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: jest.fn(),
+  requestForegroundPermissionsAsync: jest.fn(),
+}));
+
+test('requests location for the foreground only', async () => {
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect(await permissions.requestPermission('location')).toBe(true);
+});
+
+test('reads the camera permission without a prompt', async () => {
+  Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: false });
+
+  expect(await permissions.isPermissionGranted('camera')).toBe(false);
+  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
