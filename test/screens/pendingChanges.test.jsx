@@ -87,7 +87,7 @@ test('a refused booking is corrected in its prefilled form', async () => {
   await fillFields({ 'Booking code': 'P4X9RT' });
   await pressButton('Save booking');
 
-  await screen.findByText('Everything is sent');
+  await screen.findByText(/^P4X9RT · /);
   expect(fakeSite.server.committedWrites).toMatchObject([
     { body: { bookingCode: 'P4X9RT', hostName: 'Priya Nair' } },
   ]);
@@ -108,6 +108,7 @@ describe('Pending changes', () => {
 
   test('retries an action that was moved to "Not sent"', async () => {
     await pressButton('Move to Not sent');
+    await screen.findByText('Not sent');
     reconnect();
 
     await pressButton('Retry');
