@@ -1,4 +1,10 @@
+import { dailyReportActionTypes } from './dailyReportActions';
+import { incidentActionTypes } from './incidentActions';
+import { patrolActionTypes } from './patrolActions';
+import { rollCallActionTypes } from './rollCallActions';
+import { timeEntryActionTypes } from './timeEntryActions';
 import { visitActionTypes } from './visitActions';
+import { watchlistActionTypes } from './watchlistActions';
 
 /**
  * How one kind of PendingAction is sent, shown and applied. Type names and payloads are stored on
@@ -18,7 +24,15 @@ import { visitActionTypes } from './visitActions';
  */
 
 /** @type {Record<string, ActionType>} */
-const ACTION_TYPES = { ...visitActionTypes };
+const ACTION_TYPES = {
+  ...visitActionTypes,
+  ...patrolActionTypes,
+  ...incidentActionTypes,
+  ...timeEntryActionTypes,
+  ...dailyReportActionTypes,
+  ...watchlistActionTypes,
+  ...rollCallActionTypes,
+};
 
 export function isKnownActionType(type) {
   return type in ACTION_TYPES;

@@ -3,7 +3,16 @@ import { randomUUID } from 'expo-crypto';
 
 import { appLifecycle } from './appLifecycle';
 import { createConnectivity } from './connectivity';
+import { dialer } from './dialer';
+import { documentPicker } from './documentPicker';
+import { downloads } from './downloads';
+import { haptics } from './haptics';
+import { location } from './location';
 import { permissions } from './permissions';
+import { photos } from './photos';
+import { printing } from './printing';
+import { qrScanner } from './qrScanner';
+import { selfieCamera } from './selfieCamera';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
 
@@ -17,8 +26,17 @@ export function createDeviceServices() {
     appLifecycle,
     connectivity: createConnectivity(apiUrl),
     createId: randomUUID,
+    dialer,
+    documentPicker,
+    downloads,
     getDeviceTime: Date.now,
+    haptics,
+    location,
     permissions,
+    photos,
+    printing,
+    qrScanner,
+    selfieCamera,
     sharing,
     storage: AsyncStorage,
     tokenStorage,

@@ -13,6 +13,11 @@ const TILES = [
   { label: 'Check in', icon: 'log-in-outline', tone: 'indigo', screen: 'Bookings' },
   { label: 'Walk-in', icon: 'person-add-outline', tone: 'violet', screen: 'WalkIn' },
   { label: 'Search', icon: 'search-outline', tone: 'amber', screen: 'Search' },
+  { label: 'Patrol', icon: 'shield-checkmark-outline', tone: 'green', screen: 'Patrol' },
+  { label: 'Incident', icon: 'warning-outline', tone: 'red', screen: 'NewIncident' },
+  { label: 'Daily report', icon: 'document-text-outline', tone: 'indigo', screen: 'DailyReport' },
+  { label: 'Reports', icon: 'bar-chart-outline', tone: 'violet', screen: 'Reports' },
+  { label: 'Help', icon: 'play-circle-outline', tone: 'grey', screen: 'Help' },
 ];
 
 export default function DeskTiles() {

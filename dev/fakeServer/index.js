@@ -2,8 +2,18 @@ import express from 'express';
 import { once } from 'node:events';
 
 import { addAccountRoutes, addSignInRoutes } from './accounts.js';
+import { addDailyReportRoutes } from './dailyReports.js';
 import { createIdempotencyMiddleware } from './idempotency.js';
+import { addIncidentRoutes } from './incidents.js';
+import { addMediaRoutes } from './media.js';
+import { addPatrolRoutes } from './patrols.js';
+import { addReportRoutes } from './reports.js';
+import { addRollCallRoutes } from './rollCalls.js';
+import { addTimeEntryRoutes } from './timeEntries.js';
+import { addVideoRoutes } from './videos.js';
+import { addVisitSuggestionRoutes } from './visitSuggestions.js';
 import { addVisitRoutes } from './visits.js';
+import { addWatchlistRoutes } from './watchlist.js';
 
 function createSwitchMiddleware(switches) {
   return function applySwitches(request, response, next) {
@@ -39,6 +49,16 @@ export async function startFakeServer() {
   app.use(createIdempotencyMiddleware(committedWrites));
   addAccountRoutes(app, tables);
   addVisitRoutes(app, tables);
+  addPatrolRoutes(app, tables);
+  addTimeEntryRoutes(app, tables);
+  addIncidentRoutes(app, tables);
+  addMediaRoutes(app, tables);
+  addDailyReportRoutes(app, tables);
+  addWatchlistRoutes(app, tables);
+  addVisitSuggestionRoutes(app, tables);
+  addRollCallRoutes(app, tables);
+  addReportRoutes(app, tables);
+  addVideoRoutes(app, tables);
   app.use(sendError);
 
   const httpServer = app.listen(0, '127.0.0.1');

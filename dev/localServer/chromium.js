@@ -9,5 +9,8 @@ export function getChromiumLaunchOptions() {
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath)
     throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
+  };
 }

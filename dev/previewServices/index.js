@@ -2,7 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { connectivity } from './connectivity.js';
+import { dialer } from './dialer.js';
+import { documentPicker } from './documentPicker.js';
+import { downloads } from './downloads.js';
+import { haptics } from './haptics.js';
+import { location } from './location.js';
 import { permissions } from './permissions.js';
+import { photos } from './photos.js';
+import { printing } from './printing.js';
+import { qrScanner } from './qrScanner.js';
+import { selfieCamera } from './selfieCamera.js';
 import { sharing } from './sharing.js';
 import { tokenStorage } from './tokenStorage.js';
 import { appLifecycle } from '../../services/appLifecycle';
@@ -16,8 +25,17 @@ export function createPreviewServices() {
     appLifecycle,
     connectivity,
     createId: randomUUID,
+    dialer,
+    documentPicker,
+    downloads,
     getDeviceTime: () => Date.now(),
+    haptics,
+    location,
     permissions,
+    photos,
+    printing,
+    qrScanner,
+    selfieCamera,
     sharing,
     storage: AsyncStorage,
     tokenStorage,

@@ -1,6 +1,16 @@
+import { seedDailyReports } from './dailyReports.js';
+import { seedIncidents } from './incidents.js';
+import { seedPatrols } from './patrols.js';
+import { seedTimeEntries } from './timeEntries.js';
 import { seedVisits } from './visits.js';
+import { seedWatchlist } from './watchlist.js';
 
 /** Adds a day of records through the API. `staffedSite` is `{site, guard, supervisor, admin}`. */
 export async function seedSampleData(staffedSite) {
   await seedVisits(staffedSite);
+  await seedPatrols(staffedSite);
+  await seedTimeEntries(staffedSite);
+  await seedIncidents(staffedSite);
+  await seedDailyReports(staffedSite);
+  await seedWatchlist(staffedSite);
 }

@@ -1,10 +1,26 @@
+import { accessControlRoutes } from './accessControl/routes.js';
+import { auditRoutes } from './audit/routes.js';
 import { authRoutes } from './auth/routes.js';
+import { bookingImportRoutes } from './bookingImport/routes.js';
+import { checkpointRoutes } from './checkpoints/routes.js';
+import { dailyReportRoutes } from './dailyReports/routes.js';
 import { healthRoutes } from './health/routes.js';
+import { incidentRoutes } from './incidents/routes.js';
+import { mediaRoutes } from './media/routes.js';
 import { parkingRuleRoutes } from './parkingRules/routes.js';
+import { patrolRouteRoutes } from './patrolRoutes/routes.js';
+import { patrolSessionRoutes } from './patrolSessions/routes.js';
+import { reportRoutes } from './reports/routes.js';
+import { reviewRoutes } from './review/routes.js';
+import { rollCallRoutes } from './rollCalls/routes.js';
 import { siteRoutes } from './sites/routes.js';
+import { timeEntryRoutes } from './timeEntries/routes.js';
 import { userRoutes } from './users/routes.js';
+import { videoRoutes } from './videos/routes.js';
 import { visitorRoutes } from './visitors/routes.js';
 import { visitRoutes } from './visits/routes.js';
+import { visitSuggestionRoutes } from './visitSuggestions/routes.js';
+import { watchlistRoutes } from './watchlist/routes.js';
 
 /** @type {import('./http/router.js').Route[]} */
 export const routes = [
@@ -15,4 +31,20 @@ export const routes = [
   ...visitorRoutes,
   ...visitRoutes,
   ...parkingRuleRoutes,
+  ...checkpointRoutes,
+  ...patrolRouteRoutes,
+  ...patrolSessionRoutes,
+  ...timeEntryRoutes,
+  ...incidentRoutes,
+  ...mediaRoutes,
+  ...dailyReportRoutes,
+  ...accessControlRoutes,
+  ...watchlistRoutes,
+  ...bookingImportRoutes,
+  ...visitSuggestionRoutes,
+  ...rollCallRoutes,
+  ...reviewRoutes,
+  ...reportRoutes,
+  ...auditRoutes,
+  ...videoRoutes,
 ];

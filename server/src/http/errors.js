@@ -1,9 +1,21 @@
+import { accessControlErrors } from '../accessControl/errors.js';
 import { authErrors } from '../auth/errors.js';
+import { bookingImportErrors } from '../bookingImport/errors.js';
+import { checkpointErrors } from '../checkpoints/errors.js';
+import { dailyReportErrors } from '../dailyReports/errors.js';
+import { incidentErrors } from '../incidents/errors.js';
+import { mediaErrors } from '../media/errors.js';
 import { parkingRuleErrors } from '../parkingRules/errors.js';
+import { patrolRouteErrors } from '../patrolRoutes/errors.js';
+import { patrolSessionErrors } from '../patrolSessions/errors.js';
+import { reportErrors } from '../reports/errors.js';
+import { rollCallErrors } from '../rollCalls/errors.js';
 import { siteErrors } from '../sites/errors.js';
+import { timeEntryErrors } from '../timeEntries/errors.js';
 import { userErrors } from '../users/errors.js';
 import { visitorErrors } from '../visitors/errors.js';
 import { visitErrors } from '../visits/errors.js';
+import { watchlistErrors } from '../watchlist/errors.js';
 
 /**
  * Every error of the API, by code. `message` is shown to the user. A violation of the database
@@ -34,6 +46,18 @@ export const ERROR_CATALOGUE = {
   ...visitorErrors,
   ...visitErrors,
   ...parkingRuleErrors,
+  ...checkpointErrors,
+  ...patrolRouteErrors,
+  ...patrolSessionErrors,
+  ...timeEntryErrors,
+  ...incidentErrors,
+  ...mediaErrors,
+  ...dailyReportErrors,
+  ...accessControlErrors,
+  ...watchlistErrors,
+  ...bookingImportErrors,
+  ...rollCallErrors,
+  ...reportErrors,
 };
 
 export class ApiError extends Error {
