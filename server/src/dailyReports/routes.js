@@ -1,1 +1,3 @@
-export const dailyReportRoutes = [];
+import { siteDirectoryRoutes } from '../siteDirectory/routes.js';
+
+export const dailyReportRoutes = [...siteDirectoryRoutes];
