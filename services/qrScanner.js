@@ -1,1 +1,4 @@
-export const qrScanner = {};
+import QrCameraView from './QrCameraView';
+import { hashSha256 } from './hashing';
+
+export const qrScanner = { CameraView: QrCameraView, hashSha256 };

@@ -1,1 +1,4 @@
-export const haptics = {};
+export const haptics = {
+  playSuccess: () => navigator.vibrate?.(40),
+  playError: () => navigator.vibrate?.([60, 100, 60, 100, 60]),
+};
