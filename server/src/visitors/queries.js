@@ -1,8 +1,9 @@
 import { normalizeSearchText } from '@gatebook/domain/search';
+import { buildVisitorSearchText } from '@gatebook/domain/visitorSearch';
 
 const SELECT_VISITORS = `
   SELECT id, site_id AS "siteId", full_name AS "fullName", phone, email, company,
-    created_at AS "createdAt"
+    created_at AS "createdAt", erased_at AS "erasedAt"
   FROM visitors`;
 
 export async function findVisitor(db, id) {
@@ -30,8 +31,8 @@ export async function selectVisitors(db, { siteId, cursor, limit }) {
 export async function insertVisitor(db, visitor) {
   const { rowCount } = await db.query({
     name: 'insert_visitor',
-    text: `INSERT INTO visitors (id, site_id, full_name, phone, email, company)
-           VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING`,
+    text: `INSERT INTO visitors (id, site_id, full_name, phone, email, company, search_text)
+           VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING`,
     values: [
       visitor.id,
       visitor.siteId,
@@ -39,6 +40,7 @@ export async function insertVisitor(db, visitor) {
       visitor.phone,
       visitor.email,
       visitor.company,
+      buildVisitorSearchText(visitor),
     ],
   });
   return rowCount === 1;
@@ -46,8 +48,16 @@ export async function insertVisitor(db, visitor) {
 
 export async function updateVisitorRow(db, visitor) {
   await db.query(
-    `UPDATE visitors SET full_name = $2, phone = $3, email = $4, company = $5 WHERE id = $1`,
-    [visitor.id, visitor.fullName, visitor.phone, visitor.email, visitor.company]
+    `UPDATE visitors SET full_name = $2, phone = $3, email = $4, company = $5, search_text = $6
+     WHERE id = $1`,
+    [
+      visitor.id,
+      visitor.fullName,
+      visitor.phone,
+      visitor.email,
+      visitor.company,
+      buildVisitorSearchText(visitor),
+    ]
   );
 }
 

@@ -15,6 +15,7 @@ export const visitorSchema = z
     email: z.string().nullable(),
     company: z.string().nullable(),
     createdAt: z.iso.datetime(),
+    erasedAt: z.iso.datetime().nullish(),
   })
   .meta({ id: 'Visitor' });
 

@@ -1,0 +1,15 @@
+export const ERASED_NAME = 'Erased visitor';
+export const ERASED_PLATE = 'ERASED';
+
+export const ERASED_VISITOR_FIELDS = {
+  fullName: ERASED_NAME,
+  phone: null,
+  email: null,
+  company: null,
+};
+
+/** Returns a visit's `fields`, without the plate when `visitor` is erased. Fees need the type. */
+export function redactErasedPlate(visitor, fields) {
+  if (!visitor.erasedAt || !fields.vehicle) return fields;
+  return { ...fields, vehicle: { ...fields.vehicle, plate: ERASED_PLATE } };
+}

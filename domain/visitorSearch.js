@@ -1,0 +1,48 @@
+import { normalizeSearchText } from './search.js';
+
+// Chinese and Korean names have no spaces, so each of their characters starts a word.
+const WORD_BOUNDARY_PATTERN = /[\s\p{P}]+|(?=[\u3400-\u9fff\uac00-\ud7a3])/u;
+const DIGITS_PATTERN = /^\p{Nd}+$/u;
+const MAX_WORD_LENGTH = 20;
+// A number is typed with or without its country code or leading 0, so only its end is compared.
+const COMPARED_DIGIT_COUNT = 8;
+const TRIGRAM_LENGTH = 3;
+
+/** The leading space marks the start of a word. */
+function buildWordTerm(normalizedText) {
+  return ` ${[...normalizedText].slice(0, MAX_WORD_LENGTH).join('')}`;
+}
+
+/**
+ * The name from each of its words on, then the phone's digits. "Tan Wei Ming" with "555-0142" gives
+ * " tanweiming weiming ming #5550142", which both "wei ming" and "weiming" match.
+ */
+export function buildVisitorSearchText({ fullName, phone }) {
+  const words = fullName.split(WORD_BOUNDARY_PATTERN).map(normalizeSearchText).filter(Boolean);
+  const wordTerms = words.map((_, index) => buildWordTerm(words.slice(index).join('')));
+  return `${wordTerms.join('')} #${normalizeSearchText(phone ?? '')}`;
+}
+
+function splitQuery(query) {
+  const normalizedQuery = normalizeSearchText(query);
+  if (DIGITS_PATTERN.test(normalizedQuery)) {
+    return [normalizedQuery.replace(/^0+(?=.{3})/, '').slice(-COMPARED_DIGIT_COUNT)];
+  }
+  const words = query.split(/[\s,]+/).map(normalizeSearchText);
+  return words.filter(Boolean).map(buildWordTerm);
+}
+
+/**
+ * The substrings that a matching visitor's search text contains: the starts of words of the name, in
+ * any order, or a part of the phone number. Empty when `query` has under 2 letters or 3 digits.
+ */
+export function buildVisitorSearchTerms(query) {
+  const terms = splitQuery(query);
+  return terms.some((term) => [...term].length >= TRIGRAM_LENGTH) ? terms : [];
+}
+
+export function matchesVisitorSearch(visitor, terms) {
+  if (visitor.erasedAt || terms.length === 0) return false;
+  const searchText = buildVisitorSearchText(visitor);
+  return terms.every((term) => searchText.includes(term));
+}
