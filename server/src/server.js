@@ -4,13 +4,21 @@ import { promisify } from 'node:util';
 import { createApp } from './app.js';
 import { createSignInThrottle } from './auth/throttle.js';
 import { createPool } from './db/pool.js';
+import { createExportPool } from './reports/exportPool.js';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
 /** Starts listening. `stopServer` lets requests in progress finish, then closes the pool. */
 export async function startServer(config, logger) {
   const db = createPool(config.databaseUrl, logger);
-  const app = createApp({ config, db, logger, throttleSignIn: createSignInThrottle(db) });
+  const exportPool = createExportPool(config.databaseUrl, logger);
+  const app = createApp({
+    config,
+    db,
+    exportPool,
+    logger,
+    throttleSignIn: createSignInThrottle(db),
+  });
   const httpServer = app.listen(config.port, config.host);
   await once(httpServer, 'listening');
 
@@ -18,6 +26,7 @@ export async function startServer(config, logger) {
     const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await promisify(httpServer.close).call(httpServer);
     clearTimeout(timer);
+    await exportPool.end();
     await db.end();
   }
 

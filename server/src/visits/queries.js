@@ -18,14 +18,23 @@ export const SELECT_VISITS = `
     (SELECT to_json(version) FROM (
       SELECT ${VERSION_COLUMNS} FROM parking_rule_versions AS versions
       WHERE versions.id = parking_rule_version_id) AS version) AS "parkingRule",
-    full_name AS "fullName", phone, email, company, visitors.created_at AS "visitorCreatedAt"
+    full_name AS "fullName", phone, email, company, visitors.created_at AS "visitorCreatedAt",
+    erased_at AS "erasedAt"
   FROM visits JOIN visitors ON visitors.id = visitor_id`;
 
-export function mapVisitRow({ fullName, phone, email, company, visitorCreatedAt, ...visit }) {
+export function mapVisitRow({
+  fullName,
+  phone,
+  email,
+  company,
+  visitorCreatedAt,
+  erasedAt,
+  ...visit
+}) {
   const { visitorId: id, siteId } = visit;
   return {
     ...visit,
-    visitor: { id, siteId, fullName, phone, email, company, createdAt: visitorCreatedAt },
+    visitor: { id, siteId, fullName, phone, email, company, createdAt: visitorCreatedAt, erasedAt },
   };
 }
 

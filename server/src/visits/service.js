@@ -1,3 +1,4 @@
+import { redactErasedPlate } from '@gatebook/domain/erasure';
 import { hasContact } from '@gatebook/domain/visitFields';
 import {
   calculateCheckOut,
@@ -46,8 +47,9 @@ async function lockVisitForEdit(db, user, id) {
 }
 
 async function saveVisitChanges(db, user, { action, visit, changes }) {
-  await queries.updateVisitRow(db, { ...visit, ...changes });
-  await recordAudit(db, user, { recordType, action, oldValues: visit, newValues: changes });
+  const newValues = redactErasedPlate(visit.visitor, changes);
+  await queries.updateVisitRow(db, { ...visit, ...newValues });
+  await recordAudit(db, user, { recordType, action, oldValues: visit, newValues });
 }
 
 async function resolveVisitor(db, user, { siteId, visitor, visitorId }) {
