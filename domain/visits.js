@@ -2,7 +2,14 @@ import { calculateParkingFee, calculateStayMinutes } from './parking.js';
 import { hasRole } from './roles.js';
 import { clampEndTime } from './time.js';
 
-export const VISIT_STATUSES = ['expected', 'on_site', 'completed', 'cancelled'];
+export const VISIT_STATUS_LABELS = {
+  expected: 'Expected',
+  on_site: 'On site',
+  completed: 'Left',
+  cancelled: 'Cancelled',
+};
+
+export const VISIT_STATUSES = Object.keys(VISIT_STATUS_LABELS);
 
 const NEXT_STATUSES = {
   expected: ['on_site', 'cancelled'],

@@ -1,3 +1,5 @@
+import { VEHICLE_TYPE_LABELS } from '@gatebook/domain/vehicles';
+
 import FeePreview from './FeePreview';
 import { getParkingRuleFormValues, parkingRuleFormSchema } from './parkingRuleForm';
 import { createParkingRule, deleteParkingRule, updateParkingRule } from '../../api/parkingRules';
@@ -6,7 +8,6 @@ import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../stores/useCommand';
 import { useServerWrite } from '../../stores/useServerWrite';
 import { useSession } from '../../stores/useSession';
-import { VEHICLE_TYPE_LABELS } from '../../utils/labels';
 import FieldRow from '../common/FieldRow';
 import FormPickerField from '../common/FormPickerField';
 import FormScreen from '../common/FormScreen';

@@ -1,10 +1,9 @@
-import { VEHICLE_TYPES } from '@gatebook/domain/vehicles';
+import { VEHICLE_TYPE_LABELS, VEHICLE_TYPES } from '@gatebook/domain/vehicles';
 import { useMemo } from 'react';
 
 import { createParkingRulesQuery } from '../../caching/parkingRuleQueries';
 import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
-import { VEHICLE_TYPE_LABELS } from '../../utils/labels';
 import { formatAmount, formatMoney } from '../../utils/money';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
