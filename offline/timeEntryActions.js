@@ -1,1 +1,24 @@
-export const timeEntryActionTypes = {};
+import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
+
+import { createTimeEntry } from '../api/timeEntries';
+import { latestTimeEntryCollection } from '../caching/timeEntryQueries';
+
+export const timeEntryActionTypes = {
+  'timeEntry.create': {
+    collection: latestTimeEntryCollection,
+    createsRecord: true,
+    sendAction: (client, { recordId, siteId, payload }, options) =>
+      createTimeEntry(client, { ...payload.body, id: recordId, siteId }, options),
+    applyAction: (entry, { recordId, siteId, userId, payload }) =>
+      entry ?? { ...payload.body, id: recordId, siteId, userId },
+    describeAction: ({ payload: { body } }) => ({
+      title: TIME_ENTRY_KIND_LABELS[body.kind],
+      details: body.overrideReason,
+    }),
+  },
+};
+
+/** @param {import('../api/schema').NewTimeEntry} body Without `id` and `siteId`; with `at`. */
+export function buildCreateTimeEntryAction(timeEntryId, body) {
+  return { type: 'timeEntry.create', recordId: timeEntryId, payload: { body } };
+}

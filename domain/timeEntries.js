@@ -1,0 +1,96 @@
+import { calculateDistanceM, isInsideGeofence, MAX_ACCURACY_M } from './geofence.js';
+
+const MS_PER_MINUTE = 60_000;
+const MAX_CLOCK_DIFFERENCE_MS = 5 * MS_PER_MINUTE;
+
+export const TIME_ENTRY_KIND_LABELS = { in: 'Clock in', out: 'Clock out' };
+export const TIME_ENTRY_KINDS = Object.keys(TIME_ENTRY_KIND_LABELS);
+
+export const TIME_ENTRY_FLAG_LABELS = {
+  outside_zone: 'Outside zone',
+  low_accuracy: 'Approximate location',
+  mock_location: 'Simulated location',
+  no_position: 'No location',
+  out_of_sequence: 'Out of sequence',
+  clock_skew: 'Device clock ahead',
+  delayed_sync: 'Sent late',
+};
+export const TIME_ENTRY_FLAGS = Object.keys(TIME_ENTRY_FLAG_LABELS);
+
+function listTrueKeys(conditions) {
+  return Object.keys(conditions).filter((key) => conditions[key]);
+}
+
+/**
+ * Returns `{distanceM, flags}`. An entry with any of these flags needs an override reason.
+ *
+ * @param {{lat: ?number, lng: ?number, accuracyM: ?number, isMockLocation?: boolean}} position
+ */
+export function assessPosition(site, position) {
+  if (position.lat === null) return { distanceM: null, flags: ['no_position'] };
+  return {
+    distanceM: calculateDistanceM(site, position),
+    flags: listTrueKeys({
+      outside_zone: !isInsideGeofence(site, position),
+      low_accuracy: position.accuracyM > MAX_ACCURACY_M,
+      mock_location: position.isMockLocation,
+    }),
+  };
+}
+
+/** Returns `{at, flags}`, where `at` is the earlier of the two times. */
+export function assessTiming(deviceAt, receivedAt) {
+  const delayMs = new Date(receivedAt) - new Date(deviceAt);
+  return {
+    at: delayMs < 0 ? receivedAt : deviceAt,
+    flags: listTrueKeys({
+      clock_skew: delayMs < -MAX_CLOCK_DIFFERENCE_MS,
+      delayed_sync: delayMs > MAX_CLOCK_DIFFERENCE_MS,
+    }),
+  };
+}
+
+/** Oldest first. An entry that the server has not numbered yet follows those of the same time. */
+export function compareTimeEntries(first, second) {
+  const getSequenceNumber = (entry) => entry.sequenceNumber ?? Number.MAX_SAFE_INTEGER;
+  return (
+    new Date(first.at) - new Date(second.at) || getSequenceNumber(first) - getSequenceNumber(second)
+  );
+}
+
+/**
+ * The offline equivalent of the database's `shifts` view.
+ *
+ * @param {object[]} entries Consecutive entries of one user, oldest first.
+ */
+export function buildShifts(entries) {
+  return entries.flatMap((entry, index) => {
+    if (entry.kind !== 'in') return [];
+    const nextEntry = entries[index + 1];
+    const outEntry = nextEntry?.kind === 'out' ? nextEntry : null;
+    return {
+      id: entry.id,
+      siteId: entry.siteId,
+      userId: entry.userId,
+      startedAt: entry.at,
+      endedAt: outEntry?.at ?? null,
+      outEntryId: outEntry?.id ?? null,
+      outSiteId: outEntry?.siteId ?? null,
+      isOpen: !nextEntry,
+    };
+  });
+}
+
+/** Rounded to the nearest minute. A shift without an end counts as 0. */
+export function calculateShiftMinutes({ startedAt, endedAt }) {
+  return endedAt ? Math.round((new Date(endedAt) - new Date(startedAt)) / MS_PER_MINUTE) : 0;
+}
+
+export function summarizeShifts(shifts) {
+  return {
+    shiftCount: shifts.length,
+    missingOutCount: shifts.filter((shift) => !shift.endedAt && !shift.isOpen).length,
+    hasOpenShift: shifts.some((shift) => shift.isOpen),
+    workedMinutes: shifts.reduce((total, shift) => total + calculateShiftMinutes(shift), 0),
+  };
+}

@@ -1,0 +1,82 @@
+import { createGeofenceShape } from '@gatebook/domain/siteFields';
+import { TIME_ENTRY_FLAGS, TIME_ENTRY_KINDS } from '@gatebook/domain/timeEntries';
+import { z } from 'zod';
+
+import { createPageSchema, timestampPageShape } from '../http/pagination.js';
+import { dateRangeShape, idSchema, textFields, timestampSchema } from '../http/schemas.js';
+
+const ACCURACY_MESSAGE = 'Enter the accuracy in metres';
+
+const { geofenceLat: latitudeSchema, geofenceLng: longitudeSchema } = createGeofenceShape(z);
+
+export const timeEntrySchema = z
+  .object({
+    id: z.guid(),
+    sequenceNumber: z.int().meta({ description: 'Orders entries whose `at` is equal.' }),
+    siteId: z.guid(),
+    userId: z.guid(),
+    userName: z.string(),
+    kind: z.enum(TIME_ENTRY_KINDS),
+    at: z.iso.datetime(),
+    deviceAt: z.iso
+      .datetime()
+      .nullable()
+      .meta({ description: 'Null for a clock-out that a supervisor added.' }),
+    receivedAt: z.iso.datetime(),
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    accuracyM: z.number().nullable(),
+    distanceM: z.number().nullable(),
+    outsideZone: z.boolean(),
+    flags: z.array(z.enum(TIME_ENTRY_FLAGS)),
+    overrideReason: z.string().nullable(),
+    photoPath: z.string().nullable(),
+    correctedByName: z.string().nullable(),
+    correctionReason: z.string().nullable(),
+  })
+  .meta({ id: 'TimeEntry' });
+
+export const timeEntryPageSchema = createPageSchema(timeEntrySchema);
+
+export const timeEntrySummaryPageSchema = createPageSchema(
+  timeEntrySchema
+    .pick({ id: true, sequenceNumber: true, siteId: true, userId: true, kind: true, at: true })
+    .meta({ id: 'TimeEntrySummary' })
+);
+
+export const listTimeEntriesSchema = z.object({
+  siteId: idSchema,
+  userId: idSchema.optional(),
+  isFlagged: z
+    .literal('true', 'Use true, or leave this out')
+    .optional()
+    .meta({ description: 'Lists only the entries that have a flag.' }),
+  ...dateRangeShape,
+  ...timestampPageShape,
+});
+
+function isPositionConsistent({ lat, lng, accuracyM }) {
+  return [lng, accuracyM].every((value) => (value === null) === (lat === null));
+}
+
+export const createTimeEntrySchema = z
+  .object({
+    id: idSchema.optional(),
+    siteId: idSchema,
+    kind: z.enum(TIME_ENTRY_KINDS, 'Choose clock in or clock out'),
+    at: timestampSchema.optional(),
+    lat: latitudeSchema.nullable(),
+    lng: longitudeSchema.nullable(),
+    accuracyM: z.number(ACCURACY_MESSAGE).min(0, ACCURACY_MESSAGE).nullable(),
+    isMockLocation: z.boolean('Use true or false').optional(),
+    overrideReason: textFields.optionalLine,
+  })
+  .refine(isPositionConsistent, {
+    path: ['lat'],
+    error: 'A location needs its latitude, longitude and accuracy',
+  })
+  .meta({ id: 'NewTimeEntry' });
+
+export const timeCorrectionSchema = z
+  .strictObject({ reason: textFields.reason, at: timestampSchema }, 'This cannot be changed')
+  .meta({ id: 'TimeCorrection' });

@@ -1,0 +1,101 @@
+import { hasRole } from '@gatebook/domain/roles';
+import { clampEndTime } from '@gatebook/domain/time';
+import { assessPosition, assessTiming } from '@gatebook/domain/timeEntries';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { requireRole, requireSiteRecord } from '../http/authorization.js';
+import { ApiError } from '../http/errors.js';
+import { resolveDateRange } from '../sites/dateRange.js';
+import { getSite } from '../sites/service.js';
+import * as queries from './queries.js';
+
+const recordType = 'time_entry';
+
+/** Resolves a list's dates, and limits a guard to their own records. */
+export async function resolveListFilter(db, user, query) {
+  if (query.userId && query.userId !== user.id) requireRole(user, 'supervisor');
+  const userId = hasRole(user, 'supervisor') ? query.userId : user.id;
+  return { ...query, ...(await resolveDateRange(db, query)), userId };
+}
+
+/** Checks a time that a supervisor entered. `previous` and `next` are optional entries. */
+export function requireTimeBetween(at, { previous, next }) {
+  if (at > new Date()) throw new ApiError('entry_in_future');
+  if (previous && at <= previous.at) throw new ApiError('entry_before_previous');
+  if (next && at >= next.at) throw new ApiError('entry_after_next');
+}
+
+export async function getTimeEntry(db, user, id) {
+  const entry = requireSiteRecord(user, await queries.findTimeEntry(db, id));
+  if (entry.userId !== user.id) requireRole(user, 'supervisor');
+  return entry;
+}
+
+function getExpectedKind(previousEntry) {
+  return previousEntry?.kind === 'in' ? 'out' : 'in';
+}
+
+/** A live entry follows the user's latest one, also when the clocks of two devices differ. */
+async function sequenceLiveEntry(db, entry) {
+  const [latestEntry] = await queries.selectLatestTimeEntries(db, entry.userId);
+  if (entry.kind !== getExpectedKind(latestEntry)) {
+    throw new ApiError(entry.kind === 'in' ? 'already_clocked_in' : 'not_clocked_in');
+  }
+  return latestEntry ? { ...entry, at: clampEndTime(latestEntry.at, entry.at) } : entry;
+}
+
+/** A delayed entry cannot be made again, so it is flagged instead of refused. */
+async function sequenceDelayedEntry(db, entry) {
+  const { previous, next } = await queries.findAdjacentEntries(db, entry);
+  const isInSequence = entry.kind === getExpectedKind(previous) && entry.kind !== next?.kind;
+  return isInSequence ? entry : { ...entry, flags: [...entry.flags, 'out_of_sequence'] };
+}
+
+export async function createTimeEntry(db, user, id, fields) {
+  const receivedAt = new Date();
+  const deviceAt = fields.at ?? receivedAt;
+  const timing = assessTiming(deviceAt, receivedAt);
+  const position = assessPosition(await getSite(db, user, fields.siteId), fields);
+  if (position.flags.length > 0 && !fields.overrideReason) {
+    throw new ApiError('override_reason_required');
+  }
+
+  await queries.lockUserEntries(db, user.id);
+  const isDelayed = timing.flags.includes('delayed_sync');
+  const sequenceEntry = isDelayed ? sequenceDelayedEntry : sequenceLiveEntry;
+  const entry = await sequenceEntry(db, {
+    ...fields,
+    id,
+    userId: user.id,
+    at: timing.at,
+    deviceAt,
+    receivedAt,
+    distanceM: position.distanceM,
+    flags: [...position.flags, ...timing.flags],
+  });
+  await queries.insertTimeEntry(db, entry);
+  await recordAudit(db, user, { recordType, action: 'create', newValues: entry });
+}
+
+export async function correctTimeEntry(db, user, id, { at, reason }) {
+  const entry = requireSiteRecord(user, await queries.lockTimeEntry(db, id));
+  const { previous, next } = await queries.findAdjacentEntries(db, entry);
+  // Moving an entry past another would split its shift. An unpaired entry may need exactly that move.
+  const isPaired = entry.kind === 'in' ? next?.kind === 'out' : previous?.kind === 'in';
+  requireTimeBetween(at, isPaired ? { previous, next } : {});
+
+  await queries.updateTimeEntryRow(db, { id, at, correctedBy: user.id, correctionReason: reason });
+  await recordAudit(db, user, {
+    recordType,
+    action: 'update',
+    oldValues: entry,
+    newValues: { at },
+    reason,
+  });
+}
+
+export async function deleteTimeEntry(db, user, id, { reason }) {
+  const entry = requireSiteRecord(user, await queries.lockTimeEntry(db, id));
+  await queries.deleteTimeEntryRow(db, id);
+  await recordAudit(db, user, { recordType, action: 'delete', oldValues: entry, reason });
+}
