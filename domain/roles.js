@@ -14,3 +14,8 @@ export function isSiteMember(user, siteId) {
 export function canReadAllSites(user) {
   return hasRole(user, 'supervisor') && user.siteIds.length > 0;
 }
+
+/** An account's email, password, role and active state apply at each of its sites. */
+export function canAdministerAccount(admin, account) {
+  return account.siteIds.every((siteId) => isSiteMember(admin, siteId));
+}

@@ -94,6 +94,15 @@ describe('PATCH /users/:id', () => {
     }
   );
 
+  test("keeps a deactivated guard's name on their records", async ({ admin, guard }) => {
+    const visit = await createWalkIn(guard);
+    await admin.patch(`/users/${guard.id}`, { isActive: false }).expect(200);
+
+    const response = await admin.get(`/visits/${visit.id}`);
+
+    expect(response.body.checkInByName).toBe('Amir Rahman');
+  });
+
   test('audits a password reset without the password or its hash', async ({ admin, guard }) => {
     await admin.patch(`/users/${guard.id}`, { password: 'a replacement password' });
 

@@ -43,6 +43,13 @@ export async function deleteUserTokens(db, userId) {
   await db.query(`DELETE FROM auth_tokens WHERE user_id = $1`, [userId]);
 }
 
+export async function deleteOtherTokens(db, userId, tokenHash) {
+  await db.query(`DELETE FROM auth_tokens WHERE user_id = $1 AND token_hash <> $2`, [
+    userId,
+    tokenHash,
+  ]);
+}
+
 export async function deleteExpiredTokens(db, userId) {
   await db.query(
     `DELETE FROM auth_tokens WHERE user_id = $1 AND last_used_at <= now() - $2::interval`,

@@ -1,7 +1,7 @@
 import { userSchema } from '../users/schemas.js';
 import { deleteToken } from './queries.js';
-import { credentialsSchema, sessionSchema } from './schemas.js';
-import { signIn } from './service.js';
+import { credentialsSchema, passwordChangeSchema, sessionSchema } from './schemas.js';
+import { changePassword, signIn } from './service.js';
 
 export const authRoutes = [
   {
@@ -13,7 +13,8 @@ export const authRoutes = [
     body: credentialsSchema,
     response: sessionSchema,
     handleRequest({ db, body, request, throttleSignIn }) {
-      return throttleSignIn({ email: body.email, ipAddress: request.ip }, () => signIn(db, body));
+      const attempt = { email: body.email, ipAddress: request.ip, errorCode: 'sign_in_throttled' };
+      return throttleSignIn(attempt, () => signIn(db, body));
     },
   },
   {
@@ -32,5 +33,21 @@ export const authRoutes = [
     role: 'guard',
     response: userSchema,
     handleRequest: ({ user }) => user,
+  },
+  {
+    operationId: 'changePassword',
+    summary: "Change the signed-in user's password and revoke their other tokens",
+    method: 'post',
+    path: '/auth/password',
+    role: 'guard',
+    body: passwordChangeSchema,
+    handleRequest({ db, user, tokenHash, body, request, throttleSignIn }) {
+      const attempt = {
+        email: user.email,
+        ipAddress: request.ip,
+        errorCode: 'password_change_throttled',
+      };
+      return throttleSignIn(attempt, () => changePassword(db, { user, tokenHash }, body));
+    },
   },
 ];

@@ -1,4 +1,5 @@
 import { MAX_PASSWORD_LENGTH } from '@gatebook/domain/limits';
+import { createUserFields } from '@gatebook/domain/userFields';
 import { z } from 'zod';
 
 import { textFields } from '../http/schemas.js';
@@ -16,3 +17,7 @@ export const credentialsSchema = z
 export const sessionSchema = z
   .object({ token: z.string(), user: userSchema })
   .meta({ id: 'Session' });
+
+export const passwordChangeSchema = z
+  .object(createUserFields(z).passwordChangeShape)
+  .meta({ id: 'PasswordChange' });

@@ -7,7 +7,10 @@ const WINDOW_SECONDS = 15 * 60;
 const MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10;
 const MAX_FAILURES_PER_ADDRESS = 100;
 
-/** Returns `throttleSignIn`, whose counters are shared by all server processes. */
+/**
+ * Returns `throttleSignIn`, whose counters are shared by all server processes. A password change
+ * verifies the password too, so its attempts use the same counters.
+ */
 export function createSignInThrottle(pool) {
   function createLimiter(keyPrefix, points) {
     return new RateLimiterPostgres({
@@ -26,7 +29,7 @@ export function createSignInThrottle(pool) {
 
   // An attempt is counted before it runs and refunded on success, so that parallel attempts cannot
   // exceed the limit.
-  return async function throttleSignIn({ email, ipAddress }, attemptSignIn) {
+  return async function throttleSignIn({ email, ipAddress, errorCode }, runAttempt) {
     const accountKey = hashSha256(`${ipAddress} ${email}`).toString('hex');
     const addressKey = hashSha256(String(ipAddress)).toString('hex');
     try {
@@ -35,9 +38,9 @@ export function createSignInThrottle(pool) {
     } catch (rejection) {
       if (rejection instanceof Error) throw rejection;
       const headers = { 'Retry-After': Math.ceil(rejection.msBeforeNext / 1000) };
-      throw new ApiError('sign_in_throttled', { headers });
+      throw new ApiError(errorCode, { headers });
     }
-    const result = await attemptSignIn();
+    const result = await runAttempt();
     await accountLimiter.delete(accountKey);
     await addressLimiter.reward(addressKey);
     return result;

@@ -1,15 +1,13 @@
 import { ROLES } from '@gatebook/domain/roles';
+import { createUserFields } from '@gatebook/domain/userFields';
 import { z } from 'zod';
 
 import { createPageSchema, namePageShape } from '../http/pagination.js';
-import { createPatchSchema, idSchema, textFields } from '../http/schemas.js';
+import { createPatchSchema, idSchema } from '../http/schemas.js';
 
 const userShape = {
-  displayName: textFields.requireLine('Enter a name'),
-  email: textFields.accountEmail,
-  role: z.enum(ROLES, 'Choose a role'),
+  ...createUserFields(z).userShape,
   siteIds: z.array(idSchema, 'Choose the sites').transform((ids) => [...new Set(ids)].sort()),
-  password: textFields.newPassword,
 };
 
 export const userSchema = z

@@ -1,4 +1,4 @@
-import { isSiteMember } from '@gatebook/domain/roles';
+import { canAdministerAccount, isSiteMember } from '@gatebook/domain/roles';
 
 import { recordAudit } from '../audit/recordAudit.js';
 import { deleteUserTokens } from '../auth/queries.js';
@@ -9,7 +9,7 @@ import * as queries from './queries.js';
 const ACCOUNT_WIDE_FIELDS = ['email', 'password', 'role', 'isActive'];
 
 /** An account belongs to several sites, so each of them gets the audit row. */
-async function recordUserAudit(db, actor, { action, oldValues, newValues }) {
+export async function recordUserAudit(db, actor, { action, oldValues, newValues }) {
   const siteIds = new Set([...(oldValues?.siteIds ?? []), ...(newValues?.siteIds ?? [])]);
   for (const siteId of siteIds.size > 0 ? siteIds : [null]) {
     await recordAudit(db, actor, {
@@ -28,7 +28,7 @@ function requireOwnSites(admin, siteIds) {
 }
 
 function requireAllAccountSites(admin, account, field) {
-  if (!account.siteIds.every((siteId) => isSiteMember(admin, siteId))) {
+  if (!canAdministerAccount(admin, account)) {
     throw new ApiError('account_not_administered', { field });
   }
 }

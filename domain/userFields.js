@@ -1,0 +1,30 @@
+import { MAX_PASSWORD_LENGTH } from './limits.js';
+import { ROLES } from './roles.js';
+import { createTextFields } from './textFields.js';
+
+const CURRENT_PASSWORD_MESSAGE = 'Enter your current password';
+
+/**
+ * The account rules of both the app's forms and the server's requests.
+ *
+ * @param z The caller's zod.
+ */
+export function createUserFields(z) {
+  const text = createTextFields(z);
+
+  return {
+    userShape: {
+      displayName: text.requireLine('Enter a name'),
+      email: text.accountEmail,
+      role: z.enum(ROLES, 'Choose a role'),
+      password: text.newPassword,
+    },
+    passwordChangeShape: {
+      currentPassword: z
+        .string(CURRENT_PASSWORD_MESSAGE)
+        .min(1, CURRENT_PASSWORD_MESSAGE)
+        .max(MAX_PASSWORD_LENGTH, `A password has at most ${MAX_PASSWORD_LENGTH} characters`),
+      newPassword: text.newPassword,
+    },
+  };
+}
