@@ -1,0 +1,17 @@
+import { createNumberRange } from './numberFields.js';
+import { createTextFields } from './textFields.js';
+
+const MAX_DURATION_SEC = 86_400;
+// Release builds refuse plain HTTP. The second form names a tutorial that ships with the server.
+const VIDEO_PATH_PATTERN = /^(https:\/\/[^\s/]+\/\S*|\/tutorials\/[\w-]+\.mp4)$/i;
+
+export function createVideoShape(z) {
+  const textFields = createTextFields(z);
+  return {
+    title: textFields.requireLine('Enter the title'),
+    durationSec: createNumberRange(z.int, 1, MAX_DURATION_SEC, 'Enter a length such as 1:30'),
+    videoPath: textFields
+      .requireText('Enter the link')
+      .refine((path) => VIDEO_PATH_PATTERN.test(path), 'Enter a link that starts with https://'),
+  };
+}
