@@ -14,6 +14,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import LaunchScreen from './components/auth/LaunchScreen';
 import AppSnackbar from './components/common/AppSnackbar';
 import ConfirmDialog from './components/common/ConfirmDialog';
+import ErrorBoundary from './components/common/ErrorBoundary';
 import StoresProvider from './contexts/StoresProvider';
 import RootNavigator from './navigation/RootNavigator';
 import { paperTheme } from './theme';
@@ -36,12 +37,15 @@ export default function App({ services }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StoresProvider services={services}>
-            <PaperProvider theme={paperTheme}>
-              <StatusBar style="dark" />
-              {areFontsLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}
-              <ConfirmDialog />
-              <AppSnackbar />
-            </PaperProvider>
+            {/* Inside the stores, so that the queue is still sent after a screen has crashed. */}
+            <ErrorBoundary crashReporter={services.crashReporter}>
+              <PaperProvider theme={paperTheme}>
+                <StatusBar style="dark" />
+                {areFontsLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}
+                <ConfirmDialog />
+                <AppSnackbar />
+              </PaperProvider>
+            </ErrorBoundary>
           </StoresProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

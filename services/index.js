@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { appLifecycle } from './appLifecycle';
 import { createConnectivity } from './connectivity';
+import { startCrashReporter } from './crashReporter';
 import { dialer } from './dialer';
 import { documentPicker } from './documentPicker';
 import { downloads } from './downloads';
@@ -15,6 +16,7 @@ import { qrScanner } from './qrScanner';
 import { selfieCamera } from './selfieCamera';
 import { sharing } from './sharing';
 import { tokenStorage } from './tokenStorage';
+import { videoPlayer } from './videoPlayer';
 
 /** Everything that the app needs from the device. dev/ and the tests provide the same shape. */
 export function createDeviceServices() {
@@ -24,7 +26,9 @@ export function createDeviceServices() {
   return {
     apiUrl,
     appLifecycle,
+    // Before the crash reporter: configuring NetInfo removes the listeners that Bugsnag adds.
     connectivity: createConnectivity(apiUrl),
+    crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
     createId: randomUUID,
     dialer,
     documentPicker,
@@ -40,5 +44,6 @@ export function createDeviceServices() {
     sharing,
     storage: AsyncStorage,
     tokenStorage,
+    videoPlayer,
   };
 }

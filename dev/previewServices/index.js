@@ -15,6 +15,7 @@ import { selfieCamera } from './selfieCamera.js';
 import { sharing } from './sharing.js';
 import { tokenStorage } from './tokenStorage.js';
 import { appLifecycle } from '../../services/appLifecycle';
+import { videoPlayer } from '../../services/videoPlayer';
 
 /** The browser's equivalents of services/index.js. `?apiUrl=` selects another server. */
 export function createPreviewServices() {
@@ -24,6 +25,7 @@ export function createPreviewServices() {
       process.env.EXPO_PUBLIC_PREVIEW_API_URL,
     appLifecycle,
     connectivity,
+    crashReporter: { reportRenderError: (error) => window.reportError(error) },
     createId: randomUUID,
     dialer,
     documentPicker,
@@ -39,5 +41,6 @@ export function createPreviewServices() {
     sharing,
     storage: AsyncStorage,
     tokenStorage,
+    videoPlayer,
   };
 }

@@ -1,0 +1,80 @@
+import { createVideoShape } from '@gatebook/domain/videoFields';
+import { z } from 'zod';
+
+import { formatVideoDuration, parseVideoDuration } from './videoDuration';
+import { createVideo, deleteVideo, updateVideo } from '../../api/videos';
+import { videoCollection } from '../../caching/videoQueries';
+import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { useRecordId } from '../../stores/useRecordId';
+import { useServerWrite } from '../../stores/useServerWrite';
+import AppText from '../common/AppText';
+import FormScreen from '../common/FormScreen';
+import FormTextField from '../common/FormTextField';
+import IconButton from '../common/IconButton';
+import { TIME_INPUT } from '../common/inputPresets';
+import { useValidatedForm } from '../common/useValidatedForm';
+
+const videoShape = createVideoShape(z);
+const videoFormSchema = z.object({
+  ...videoShape,
+  durationSec: z.string().transform(parseVideoDuration).pipe(videoShape.durationSec),
+});
+
+/** Edits `route.params.video`, or adds a video when there is none. */
+export default function EditVideoScreen({ navigation, route }) {
+  const video = route.params?.video;
+  const id = useRecordId(video?.id);
+  const { feedback } = useStores();
+  const { saveRecord, deleteRecord } = useServerWrite();
+
+  const form = useValidatedForm({
+    schema: videoFormSchema,
+    defaultValues: {
+      title: video?.title ?? '',
+      videoPath: video?.videoPath ?? '',
+      durationSec: video ? formatVideoDuration(video.durationSec) : '',
+    },
+    onSubmit: (values) =>
+      saveRecord(videoCollection, (client) =>
+        video ? updateVideo(client, id, values) : createVideo(client, { ...values, id })
+      ),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  const [confirmAndDelete] = useCommand(async () => {
+    if (!(await feedback.confirmDeletion('video', 'It leaves Help at every site.'))) return;
+    await deleteRecord(videoCollection, id, (client) => deleteVideo(client, id));
+    form.closeForm(navigation.goBack);
+  });
+
+  return (
+    <FormScreen
+      title={video ? 'Edit video' : 'New video'}
+      form={form}
+      submitLabel="Save video"
+      headerActions={
+        video && <IconButton icon="trash-outline" label="Delete video" onPress={confirmAndDelete} />
+      }>
+      <FormTextField name="title" label="Title" isRequired nextField="durationSec" />
+      <FormTextField
+        name="durationSec"
+        label="Length (minutes:seconds)"
+        isRequired
+        nextField="videoPath"
+        {...TIME_INPUT}
+      />
+      <FormTextField
+        name="videoPath"
+        label="Link"
+        isRequired
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <AppText variant="secondary">
+        Link to the video file itself, such as an MP4 that opens without signing in.
+      </AppText>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,75 @@
+import { StyleSheet } from 'react-native';
+
+import { useVideos } from './useVideos';
+import { formatVideoDuration } from './videoDuration';
+import { reorderVideos } from '../../api/videos';
+import { useCommand } from '../../stores/useCommand';
+import { useServerWrite } from '../../stores/useServerWrite';
+import { spacing } from '../../theme';
+import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import IconButton from '../common/IconButton';
+import RecordList from '../common/RecordList';
+import Screen from '../common/Screen';
+import ScreenFooter from '../common/ScreenFooter';
+import TouchTarget from '../common/TouchTarget';
+
+export default function ManageVideosScreen({ navigation }) {
+  const result = useVideos();
+  const { sendRequest } = useServerWrite();
+  const videos = result.items;
+
+  const [moveVideo] = useCommand(async (video, offset) => {
+    const videoIds = videos.filter((other) => other !== video).map((other) => other.id);
+    videoIds.splice(videos.indexOf(video) + offset, 0, video.id);
+    await sendRequest((client) => reorderVideos(client, videoIds));
+    await result.refresh();
+  });
+
+  return (
+    <Screen title="Help videos">
+      <RecordList
+        result={result}
+        emptyState={{ title: 'No videos', hint: 'Add a video by its link.' }}
+        renderRecord={(video) => (
+          <Card style={styles.card}>
+            <TouchTarget
+              label={`Edit ${video.title}`}
+              onPress={() => navigation.navigate('EditVideo', { video })}
+              style={styles.text}>
+              <AppText variant="title" numberOfLines={2}>
+                {video.title}
+              </AppText>
+              <AppText variant="secondary">{formatVideoDuration(video.durationSec)}</AppText>
+            </TouchTarget>
+            <IconButton
+              icon="arrow-up"
+              label={`Move ${video.title} up`}
+              disabled={video === videos[0]}
+              onPress={() => moveVideo(video, -1)}
+            />
+            <IconButton
+              icon="arrow-down"
+              label={`Move ${video.title} down`}
+              disabled={video === videos.at(-1)}
+              onPress={() => moveVideo(video, 1)}
+            />
+          </Card>
+        )}
+      />
+      <ScreenFooter>
+        <ActionButton
+          label="Add a video"
+          icon="add"
+          onPress={() => navigation.navigate('EditVideo')}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, paddingRight: spacing.small },
+  text: { flex: 1 },
+});

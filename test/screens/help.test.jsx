@@ -1,0 +1,126 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import {
+  createFakeSite,
+  fillFields,
+  openMenuEntry,
+  pressButton,
+  pressDialogButton,
+  renderSignedIn,
+} from '../support/renderApp';
+
+const videoPlayer = { PlayerView: (props) => <View testID="player" {...props} /> };
+
+let fakeSite;
+beforeEach(async () => {
+  fakeSite = await createFakeSite();
+  await fakeSite.admin.post('/videos', {
+    title: 'Clock in',
+    durationSec: 30,
+    videoPath: '/tutorials/clock-in.mp4',
+  });
+  await fakeSite.admin.post('/videos', {
+    title: 'Fire doors',
+    durationSec: 65,
+    videoPath: 'https://videos.example.com/fire.mp4',
+  });
+});
+
+describe('Help', () => {
+  let services;
+  beforeEach(async () => {
+    services = await renderSignedIn(fakeSite.server, fakeSite.guard, { videoPlayer });
+    await pressButton('Help');
+  });
+
+  test('plays a shipped tutorial from the server', async () => {
+    await pressButton('Clock in, 0:30');
+
+    expect(await screen.findByTestId('player')).toHaveProp(
+      'uri',
+      `${fakeSite.server.baseUrl}/tutorials/clock-in.mp4`
+    );
+  });
+
+  test('plays a video of another host from its URL', async () => {
+    await pressButton('Fire doors, 1:05');
+
+    expect(await screen.findByTestId('player')).toHaveProp(
+      'uri',
+      'https://videos.example.com/fire.mp4'
+    );
+  });
+
+  test('shows an error state when playback fails', async () => {
+    await pressButton('Fire doors, 1:05');
+
+    fireEvent(await screen.findByTestId('player'), 'statusChange', 'error');
+
+    expect(screen.getByText('This video could not be played')).toBeOnTheScreen();
+  });
+
+  test('says offline that videos need a connection', async () => {
+    await screen.findByText('Fire doors');
+    fakeSite.server.switches.isOffline = true;
+    services.connectivity.emitConnection(false);
+
+    await pressButton('Fire doors, 1:05');
+
+    expect(await screen.findByText('Videos need a connection')).toBeOnTheScreen();
+  });
+});
+
+describe('Help videos', () => {
+  function getListedTitles() {
+    return screen
+      .getAllByLabelText(/^Edit /)
+      .map((row) => row.props.accessibilityLabel.replace('Edit ', ''));
+  }
+
+  beforeEach(async () => {
+    await renderSignedIn(fakeSite.server, fakeSite.admin);
+    await openMenuEntry('Help videos');
+  });
+
+  test('adds a video by its link', async () => {
+    await pressButton('Add a video');
+    await fillFields({
+      Title: 'Barrier',
+      'Length (minutes:seconds)': '2:15',
+      Link: 'https://videos.example.com/barrier.mp4',
+    });
+
+    await pressButton('Save video');
+
+    await screen.findByLabelText('Edit Barrier');
+    expect([...fakeSite.server.tables.videos.values()].at(-1)).toMatchObject({
+      title: 'Barrier',
+      durationSec: 135,
+    });
+  });
+
+  test('refuses a length that is not minutes and seconds', async () => {
+    await pressButton('Edit Fire doors');
+    await fillFields({ 'Length (minutes:seconds)': '1:75' });
+
+    await pressButton('Save video');
+
+    expect(await screen.findByText('Enter a length such as 1:30')).toBeOnTheScreen();
+  });
+
+  test('moves a video up', async () => {
+    await pressButton('Move Fire doors up');
+
+    await waitFor(() => expect(getListedTitles()).toEqual(['Fire doors', 'Clock in']));
+  });
+
+  test('deletes a video', async () => {
+    await pressButton('Edit Fire doors');
+
+    await pressButton('Delete video');
+    await pressDialogButton('Delete this video?', 'Delete');
+
+    await waitFor(() => expect(getListedTitles()).toEqual(['Clock in']));
+  });
+});
