@@ -1,1 +1,73 @@
-export const mediaRoutes = [];
+import { MAX_PHOTO_BYTES } from '@gatebook/domain/limits';
+import { buildPhotoPath, MAX_PHOTO_SIDE_PX, MAX_SELFIE_SIDE_PX } from '@gatebook/domain/media';
+
+import { createWriteHandler } from '../http/handlers.js';
+import { runWrite } from '../http/idempotency.js';
+import { idParamsSchema } from '../http/schemas.js';
+import { encodePhoto } from './photoEncoding.js';
+import { createMediaSchema, mediaSchema } from './schemas.js';
+import { addIncidentPhoto, addSelfie, getJpeg, removeIncidentPhoto } from './service.js';
+
+async function handleUpload(context) {
+  const { user, body, file } = context;
+  const addPhoto = body.incidentId ? addIncidentPhoto : addSelfie;
+  // Encoding precedes the transaction, so that it holds no connection or row lock.
+  const images = await encodePhoto(file, body.incidentId ? MAX_PHOTO_SIDE_PX : MAX_SELFIE_SIDE_PX);
+  const photoId = await runWrite(context, (db, id) =>
+    addPhoto(db, user, { ...body, ...images, id })
+  );
+  return { path: buildPhotoPath(photoId) };
+}
+
+function createDownloadRoute({ isThumbnail, ...route }) {
+  return {
+    ...route,
+    method: 'get',
+    role: 'guard',
+    params: idParamsSchema,
+    fileTypes: ['image/jpeg'],
+    async handleRequest({ db, user, params, response }) {
+      const jpeg = await getJpeg(db, user, params.id, { isThumbnail });
+      response.type('image/jpeg').send(jpeg);
+    },
+  };
+}
+
+export const mediaRoutes = [
+  {
+    operationId: 'uploadMedia',
+    summary: "Add a photo to an incident, or the selfie to one's own time entry",
+    method: 'post',
+    path: '/media',
+    role: 'guard',
+    upload: {
+      maxBytes: MAX_PHOTO_BYTES,
+      sizeMessage: `A photo can be at most ${MAX_PHOTO_BYTES / 1024 / 1024} MB`,
+    },
+    body: createMediaSchema,
+    response: mediaSchema,
+    status: 201,
+    handleRequest: handleUpload,
+  },
+  createDownloadRoute({
+    operationId: 'getMedia',
+    summary: 'Download a photo; a selfie needs its guard or a supervisor',
+    path: '/media/:id',
+    isThumbnail: false,
+  }),
+  createDownloadRoute({
+    operationId: 'getMediaThumbnail',
+    summary: "Download a photo's thumbnail; a selfie needs its guard or a supervisor",
+    path: '/media/:id/thumbnail',
+    isThumbnail: true,
+  }),
+  {
+    operationId: 'deleteMedia',
+    summary: 'Remove a photo from an open incident, as its reporter or a supervisor',
+    method: 'delete',
+    path: '/media/:id',
+    role: 'guard',
+    params: idParamsSchema,
+    handleRequest: createWriteHandler(removeIncidentPhoto),
+  },
+];

@@ -1,0 +1,38 @@
+import { hasRole } from './roles.js';
+
+export const MAX_PHOTO_SIDE_PX = 1600;
+export const MAX_SELFIE_SIDE_PX = 800;
+
+const PHOTO_PATH_PATTERN = /^\/media\/([0-9a-f-]{36})$/;
+
+export function buildPhotoPath(photoId) {
+  return `/media/${photoId}`;
+}
+
+/** Throws for any other path, since a photo's path becomes a file name and an authenticated URL. */
+export function parsePhotoId(photoPath) {
+  const match = PHOTO_PATH_PATTERN.exec(photoPath);
+  if (!match) throw new Error(`Invalid photoPath: "${photoPath}"`);
+  return match[1];
+}
+
+/** Scales a size down, never up, until its longer side is at most `maxSidePx`. */
+export function calculateScaledSize({ width, height }, maxSidePx) {
+  const scale = Math.min(1, maxSidePx / Math.max(width, height));
+  const scaleSide = (sidePx) => Math.max(1, Math.round(sidePx * scale));
+  return { width: scaleSide(width), height: scaleSide(height) };
+}
+
+export function canReadSelfie(user, selfieUserId) {
+  return selfieUserId === user.id || hasRole(user, 'supervisor');
+}
+
+/**
+ * A closed incident accepts the photos that were queued before it was closed. Without `queuedAt`, a
+ * photo from the reporter counts as part of the original report.
+ */
+export function canAttachPhoto(user, incident, queuedAt) {
+  if (incident.status === 'open') return true;
+  if (!queuedAt) return incident.reporterId === user.id;
+  return new Date(queuedAt) <= new Date(incident.closedAt);
+}

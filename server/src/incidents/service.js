@@ -1,0 +1,76 @@
+import {
+  buildIncidentClosure,
+  canCloseIncident,
+  canDeleteIncident,
+  canEditIncident,
+  isReporterOrSupervisor,
+} from '@gatebook/domain/incidents';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { requireSiteRecord } from '../http/authorization.js';
+import { ApiError } from '../http/errors.js';
+import { buildPage } from '../http/pagination.js';
+import { resolveDateRange } from '../sites/dateRange.js';
+import * as queries from './queries.js';
+
+const recordType = 'incident';
+
+/** Locks an incident, open or closed, for its reporter or a supervisor. */
+export async function lockIncidentForWrite(db, user, id) {
+  const incident = requireSiteRecord(user, await queries.lockIncident(db, id));
+  if (isReporterOrSupervisor(user, incident)) return incident;
+  throw new ApiError('role_not_allowed', {
+    message: 'Only the reporter or a supervisor can change this incident',
+  });
+}
+
+export async function lockIncidentForEdit(db, user, id) {
+  const incident = await lockIncidentForWrite(db, user, id);
+  if (!canEditIncident(user, incident)) throw new ApiError('incident_closed');
+  return incident;
+}
+
+export async function saveIncidentChanges(db, user, { action, incident, changes }) {
+  await queries.updateIncidentRow(db, { ...incident, ...changes });
+  await recordAudit(db, user, { recordType, action, oldValues: incident, newValues: changes });
+}
+
+export async function getIncident(db, user, id) {
+  return requireSiteRecord(user, await queries.findIncident(db, id));
+}
+
+export async function listIncidents(db, query) {
+  const filter = { ...query, ...(await resolveDateRange(db, query)) };
+  const rows = await queries.selectIncidents(db, filter);
+  return buildPage(rows, query.limit, ({ createdAt, id }) => ({ timestamp: createdAt, id }));
+}
+
+export async function createIncident(db, user, id, fields) {
+  const incident = { createdAt: new Date(), ...fields, id, reporterId: user.id };
+  await queries.insertIncident(db, incident);
+  await recordAudit(db, user, { recordType, action: 'create', newValues: incident });
+}
+
+export async function updateIncident(db, user, id, { status, closedAt = new Date(), ...fields }) {
+  const incident = await lockIncidentForEdit(db, user, id);
+  if (status !== 'closed') {
+    await saveIncidentChanges(db, user, { action: 'update', incident, changes: fields });
+    return;
+  }
+  if (!canCloseIncident(user, incident)) {
+    throw new ApiError('role_not_allowed', { message: 'Only a supervisor can close an incident' });
+  }
+  const changes = { ...fields, ...buildIncidentClosure(incident, user.id, closedAt) };
+  await saveIncidentChanges(db, user, { action: 'close', incident, changes });
+}
+
+export async function deleteIncident(db, user, id) {
+  const incident = await lockIncidentForWrite(db, user, id);
+  if (!canDeleteIncident(user, incident)) {
+    throw new ApiError('role_not_allowed', {
+      message: 'Only a supervisor can delete a closed incident',
+    });
+  }
+  await queries.deleteIncidentRow(db, id);
+  await recordAudit(db, user, { recordType, action: 'delete', oldValues: incident });
+}

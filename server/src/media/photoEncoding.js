@@ -1,0 +1,40 @@
+import { MAX_PHOTO_PIXELS } from '@gatebook/domain/limits';
+import sharp from 'sharp';
+
+import { ApiError } from '../http/errors.js';
+
+const THUMBNAIL_SIDE_PX = 320;
+
+// libvips chooses a decoder by content. Blocking the others keeps uploads out of its SVG, TIFF and
+// HEIF parsers.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
+});
+
+function throwUnreadableError() {
+  throw new ApiError('photo_unreadable');
+}
+
+async function readPixelCount(file) {
+  const { width, height } = await sharp(file, { limitInputPixels: false }).metadata();
+  return width * height;
+}
+
+/** sharp writes no metadata unless asked to, so the output has no EXIF position or device name. */
+function encodeJpeg(file, sidePx, fit) {
+  // Some phone cameras write JPEGs that decode with a warning, which sharp refuses by default.
+  return sharp(file, { autoOrient: true, failOn: 'error' })
+    .resize(sidePx, sidePx, { fit, withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 })
+    .toBuffer();
+}
+
+/** Converts an uploaded file to an upright JPEG of at most `maxSidePx`, and its thumbnail. */
+export async function encodePhoto(file, maxSidePx) {
+  const pixelCount = await readPixelCount(file).catch(throwUnreadableError);
+  if (pixelCount > MAX_PHOTO_PIXELS) throw new ApiError('photo_resolution_too_high');
+  const content = await encodeJpeg(file, maxSidePx, 'inside').catch(throwUnreadableError);
+  return { content, thumbnail: await encodeJpeg(content, THUMBNAIL_SIDE_PX, 'cover') };
+}

@@ -1,0 +1,63 @@
+import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
+import { buildPhotoPath, canAttachPhoto, canReadSelfie } from '@gatebook/domain/media';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { requireSiteRecord } from '../http/authorization.js';
+import { ApiError } from '../http/errors.js';
+import {
+  lockIncidentForEdit,
+  lockIncidentForWrite,
+  saveIncidentChanges,
+} from '../incidents/service.js';
+import * as queries from './queries.js';
+
+async function getMedia(db, user, id) {
+  const media = requireSiteRecord(user, await queries.findMedia(db, id));
+  if (media.incidentId || canReadSelfie(user, media.selfieUserId)) return media;
+  throw new ApiError('role_not_allowed');
+}
+
+export async function getJpeg(db, user, id, { isThumbnail }) {
+  await getMedia(db, user, id);
+  const jpeg = await queries.findJpeg(db, id, { isThumbnail });
+  if (!jpeg) throw new ApiError('not_found');
+  return jpeg;
+}
+
+export async function addIncidentPhoto(db, user, media) {
+  const incident = await lockIncidentForWrite(db, user, media.incidentId);
+  if (!canAttachPhoto(user, incident, media.queuedAt)) throw new ApiError('incident_closed');
+  if (incident.photoPaths.length >= MAX_INCIDENT_PHOTO_COUNT) {
+    throw new ApiError('photo_limit_reached');
+  }
+  await queries.insertMedia(db, { ...media, siteId: incident.siteId });
+  const changes = { photoPaths: [...incident.photoPaths, buildPhotoPath(media.id)] };
+  await saveIncidentChanges(db, user, { action: 'add_photo', incident, changes });
+}
+
+export async function addSelfie(db, user, media) {
+  const entry = requireSiteRecord(user, await queries.lockSelfieEntry(db, media.timeEntryId));
+  if (entry.userId !== user.id) {
+    throw new ApiError('role_not_allowed', {
+      message: 'Only the person who clocked in or out can add this photo',
+    });
+  }
+  await queries.insertMedia(db, { ...media, siteId: entry.siteId });
+  await recordAudit(db, user, {
+    recordType: 'time_entry',
+    action: 'add_photo',
+    oldValues: entry,
+    newValues: { photoPath: buildPhotoPath(media.id) },
+  });
+}
+
+export async function removeIncidentPhoto(db, user, id) {
+  const { incidentId, path } = await getMedia(db, user, id);
+  if (!incidentId) {
+    throw new ApiError('role_not_allowed', { message: 'A time clock photo cannot be removed' });
+  }
+  const incident = await lockIncidentForEdit(db, user, incidentId);
+  await queries.deleteMediaRow(db, id);
+  const changes = { photoPaths: incident.photoPaths.filter((photoPath) => photoPath !== path) };
+  await saveIncidentChanges(db, user, { action: 'remove_photo', incident, changes });
+}
