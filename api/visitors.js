@@ -7,7 +7,7 @@ export async function listVisitors(client, params) {
   return data;
 }
 
-/** @returns {Promise<import('./schema').Visitor>} */
+/** @returns {Promise<import('./schema').VisitorProfile>} */
 export async function getVisitor(client, id) {
   const { data } = await client.get(`/visitors/${id}`);
   return data;
@@ -15,7 +15,7 @@ export async function getVisitor(client, id) {
 
 /**
  * @param {import('./schema').VisitorChanges} changes
- * @returns {Promise<import('./schema').Visitor>}
+ * @returns {Promise<import('./schema').VisitorProfile>}
  */
 export async function updateVisitor(client, id, changes) {
   const { data } = await client.patch(`/visitors/${id}`, changes);

@@ -1,21 +1,32 @@
+import {
+  buildVisitorSearchTerms,
+  buildVisitorSearchText,
+  matchesVisitorSearch,
+} from '@gatebook/domain/visitorSearch';
+
 import { createRecordQuery } from './recordQuery';
 import { retainAsHistory } from './retention';
 import { getVisitor, listVisitors } from '../api/visitors';
 import { compareDescending } from '../utils/comparators';
+import { memoizeByIdentity } from '../utils/memoize';
+
+const getSearchText = memoizeByIdentity(buildVisitorSearchText);
 
 export const visitorCollection = {
   name: 'visitors',
-  getRetention: (visitor) => retainAsHistory(visitor.createdAt),
+  getRetention: (visitor) => retainAsHistory(visitor.lastUsedAt),
 };
 
-export function createVisitorListQuery(site) {
+/** @param {{q?: string, limit?: number}} filter */
+export function createVisitorListQuery(site, filter) {
+  const terms = filter.q ? buildVisitorSearchTerms(filter.q) : null;
   return {
-    key: 'all',
+    key: JSON.stringify(filter),
     siteId: site.id,
     collection: visitorCollection,
-    fetchPage: (client, page) => listVisitors(client, { siteId: site.id, ...page }),
-    matchesRecord: () => true,
-    compareRecords: compareDescending((visitor) => visitor.createdAt),
+    fetchPage: (client, page) => listVisitors(client, { siteId: site.id, ...filter, ...page }),
+    matchesRecord: (visitor) => !terms || matchesVisitorSearch(getSearchText(visitor), terms),
+    compareRecords: compareDescending((visitor) => visitor.lastUsedAt),
   };
 }
 

@@ -1,3 +1,4 @@
+import { MAX_LINE_LENGTH } from './limits.js';
 import { normalizeSearchText } from './search.js';
 
 // Chinese and Korean names have no spaces, so each of their characters starts a word.
@@ -17,7 +18,8 @@ function buildWordTerm(normalizedText) {
  * The name from each of its words on, then the phone's digits. "Tan Wei Ming" with "555-0142" gives
  * " tanweiming weiming ming #5550142", which both "wei ming" and "weiming" match.
  */
-export function buildVisitorSearchText({ fullName, phone }) {
+export function buildVisitorSearchText({ fullName, phone, erasedAt }) {
+  if (erasedAt) return '';
   const words = fullName.split(WORD_BOUNDARY_PATTERN).map(normalizeSearchText).filter(Boolean);
   const wordTerms = words.map((_, index) => buildWordTerm(words.slice(index).join('')));
   return `${wordTerms.join('')} #${normalizeSearchText(phone ?? '')}`;
@@ -41,8 +43,11 @@ export function buildVisitorSearchTerms(query) {
   return terms.some((term) => [...term].length >= TRIGRAM_LENGTH) ? terms : [];
 }
 
-export function matchesVisitorSearch(visitor, terms) {
-  if (visitor.erasedAt || terms.length === 0) return false;
-  const searchText = buildVisitorSearchText(visitor);
-  return terms.every((term) => searchText.includes(term));
+/** Whether `text` is long enough, and short enough, to search for. */
+export function isVisitorQuery(text) {
+  return text.length <= MAX_LINE_LENGTH && buildVisitorSearchTerms(text).length > 0;
+}
+
+export function matchesVisitorSearch(searchText, terms) {
+  return terms.length > 0 && terms.every((term) => searchText.includes(term));
 }

@@ -1,5 +1,5 @@
 import VisitFields from './VisitFields';
-import { bookingFormSchema, walkInFormSchema } from './visitFormSchemas';
+import { bookingFormSchema, visitFormSchema, walkInFormSchema } from './visitFormSchemas';
 import { getBookingFields, getBookingFormValues } from './visitFormValues';
 import { useStores } from '../../contexts/storesContext';
 import { buildUpdateVisitAction, mergeVisitChanges } from '../../offline/visitActions';
@@ -15,9 +15,11 @@ export default function EditVisitScreen({ navigation, route }) {
   const { correctedAction, submitAction } = useActionSubmitter();
   const { visit, body: rejectedChanges } = correctedAction?.payload ?? route.params;
   const isBooking = Boolean(visit.scheduledAt || visit.bookingCode);
+  const isErased = visit.visitor.erasedAt || correctedAction?.lastError?.code === 'visitor_erased';
+  const walkInSchema = isErased ? visitFormSchema : walkInFormSchema;
 
   const form = useValidatedForm({
-    schema: isBooking ? bookingFormSchema : walkInFormSchema,
+    schema: isBooking ? bookingFormSchema : walkInSchema,
     defaultValues: getBookingFormValues(mergeVisitChanges(visit, rejectedChanges), siteTime),
     onSubmit(values) {
       const { visitor, ...fields } = isBooking
@@ -25,7 +27,7 @@ export default function EditVisitScreen({ navigation, route }) {
         : values;
       const changes = {
         ...pickChanges(visit, fields),
-        visitor: pickChanges(visit.visitor, visitor),
+        visitor: isErased ? {} : pickChanges(visit.visitor, visitor),
       };
       return submitAction(buildUpdateVisitAction(visit, changes));
     },
@@ -37,7 +39,7 @@ export default function EditVisitScreen({ navigation, route }) {
 
   return (
     <FormScreen title="Edit visit" form={form} submitLabel="Save">
-      <VisitFields isBooking={isBooking} />
+      <VisitFields isBooking={isBooking} visitorState={isErased ? 'erased' : 'existing'} />
     </FormScreen>
   );
 }

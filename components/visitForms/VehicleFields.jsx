@@ -1,10 +1,10 @@
+import { VEHICLE_TYPE_LABELS } from '@gatebook/domain/vehicles';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { getVehicleFormValues } from './visitFormValues';
 import { colors, radii, sizes, spacing } from '../../theme';
-import { VEHICLE_TYPE_LABELS } from '../../utils/labels';
 import AppText from '../common/AppText';
 import FieldRow from '../common/FieldRow';
 import FormPickerField from '../common/FormPickerField';

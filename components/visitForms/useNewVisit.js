@@ -1,3 +1,5 @@
+import { isSameName } from './returningVisitor';
+import { useStores } from '../../contexts/storesContext';
 import { buildCreateVisitAction, mergeVisitChanges } from '../../offline/visitActions';
 import { useActionSubmitter } from '../../stores/useActionSubmitter';
 import { useRecordId } from '../../stores/useRecordId';
@@ -7,6 +9,7 @@ import { useRecordId } from '../../stores/useRecordId';
  * form corrects, if any.
  */
 export function useNewVisit() {
+  const { feedback } = useStores();
   const { correctedAction, submitAction } = useActionSubmitter();
   const initialVisit =
     correctedAction &&
@@ -15,13 +18,40 @@ export function useNewVisit() {
   const visitId = useRecordId(
     correctedAction?.type === 'visit.create' ? correctedAction.recordId : undefined
   );
-  const visitorId = useRecordId(initialVisit?.visitor.id);
+  const newVisitorId = useRecordId();
 
-  function createVisit(fields) {
+  /** @param visitor The form's visitor, which has an `id` when an earlier visitor is selected. */
+  function getVisitorId(visitor) {
+    if (visitor.id) return visitor.id;
+    const isInitialVisitor =
+      initialVisit &&
+      isSameName(initialVisit.visitor, visitor) &&
+      correctedAction.lastError?.code !== 'visitor_erased';
+    return isInitialVisitor ? initialVisit.visitor.id : newVisitorId;
+  }
+
+  function submitVisit(fields, visitorId) {
     return submitAction(
-      buildCreateVisitAction(visitId, { ...fields, visitor: { id: visitorId, ...fields.visitor } })
+      buildCreateVisitAction(visitId, { ...fields, visitor: { ...fields.visitor, id: visitorId } })
     );
   }
 
-  return { initialVisit, visitId, createVisit };
+  function confirmNewVisitor() {
+    return feedback.requestConfirmation({
+      title: 'Register as a new visitor?',
+      message: "This visitor's earlier record was erased. The details on this form will be saved.",
+      confirmLabel: 'Register',
+    });
+  }
+
+  async function createVisit(fields) {
+    try {
+      return await submitVisit(fields, getVisitorId(fields.visitor));
+    } catch (error) {
+      if (error.code !== 'visitor_erased' || !(await confirmNewVisitor())) throw error;
+      return submitVisit(fields, newVisitorId);
+    }
+  }
+
+  return { initialVisit, visitId, getVisitorId, createVisit };
 }

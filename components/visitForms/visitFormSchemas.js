@@ -18,7 +18,12 @@ const vehicle = z.preprocess(omitBlankVehicle, visitShape.vehicle);
 
 export const visitorFormSchema = z.object({ visitor: z.object(visitorShape) });
 
-const visitFormSchema = visitorFormSchema.extend({ ...visitShape, vehicle });
+export const visitFormSchema = z.object({
+  // `id` is set while an earlier visitor is selected.
+  visitor: z.object({ id: z.string().optional(), ...visitorShape }),
+  ...visitShape,
+  vehicle,
+});
 
 export const checkInFormSchema = z.object({ destination: visitShape.destination, vehicle });
 

@@ -1,32 +1,49 @@
-import { useMemo } from 'react';
+import { isVisitorQuery } from '@gatebook/domain/visitorSearch';
+import { useState } from 'react';
 
-import { createVisitorListQuery } from '../../caching/visitorQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { joinParts } from '../../utils/text';
+import { describeVisitor } from './describeVisitor';
+import { useVisitorList } from './useVisitorList';
+import { useIsOnline } from '../../stores/useIsOnline';
 import IconCircle from '../common/IconCircle';
+import Notice from '../common/Notice';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
+import SearchField from '../common/SearchField';
+import Toolbar from '../common/Toolbar';
+
+const NO_MATCH_STATE = {
+  title: 'No matching visitors',
+  hint: 'Type the start of a first or last name, or a phone number.',
+};
 
 export default function VisitorsScreen({ navigation }) {
-  const { site } = useSession();
-  const result = useQuery(useMemo(() => createVisitorListQuery(site), [site]));
+  const isOnline = useIsOnline();
+  const [text, setText] = useState('');
+  const q = isVisitorQuery(text) ? text.trim() : undefined;
+  const result = useVisitorList({ q });
+  const noVisitorsState = {
+    title: 'No visitors yet',
+    hint: 'Each walk-in and booking adds its visitor here.',
+    action: { label: 'Register a walk-in', onPress: () => navigation.navigate('WalkIn') },
+  };
 
   return (
     <Screen title="Visitors">
+      <Toolbar>
+        <SearchField label="Name or phone number" value={text} onChange={setText} />
+        {!isOnline && <Notice tone="grey" text="Showing only the visitors saved on this device" />}
+      </Toolbar>
       <RecordList
         result={result}
-        emptyState={{
-          title: 'No visitors yet',
-          hint: 'Each walk-in and booking adds its visitor here.',
-          action: { label: 'Register a walk-in', onPress: () => navigation.navigate('WalkIn') },
-        }}
+        emptyState={q ? NO_MATCH_STATE : noVisitorsState}
         renderRecord={(visitor) => (
           <RecordCard
             title={visitor.fullName}
-            subtitle={joinParts(visitor.company, visitor.phone ?? visitor.email)}
-            leading={<IconCircle icon="person-outline" tone="violet" />}
+            subtitle={describeVisitor(visitor)}
+            leading={
+              <IconCircle icon="person-outline" tone={visitor.erasedAt ? 'grey' : 'violet'} />
+            }
             onPress={() => navigation.navigate('VisitorDetail', { visitorId: visitor.id })}
           />
         )}

@@ -1,10 +1,7 @@
-const STATUS_BADGES = {
-  expected: { label: 'Expected', tone: 'indigo' },
-  on_site: { label: 'On site', tone: 'green' },
-  completed: { label: 'Left', tone: 'grey' },
-  cancelled: { label: 'Cancelled', tone: 'red' },
-};
+import { VISIT_STATUS_LABELS } from '@gatebook/domain/visits';
 
-export function getVisitBadge(visit) {
-  return { ...STATUS_BADGES[visit.status], isPending: visit.isPending };
+const STATUS_TONES = { expected: 'indigo', on_site: 'green', completed: 'grey', cancelled: 'red' };
+
+export function getVisitBadge({ status, isPending }) {
+  return { label: VISIT_STATUS_LABELS[status], tone: STATUS_TONES[status], isPending };
 }

@@ -1,23 +1,24 @@
 import { createWriteHandler } from '../http/handlers.js';
-import { buildPage } from '../http/pagination.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { selectVisitors } from './queries.js';
 import * as schemas from './schemas.js';
-import { createVisitor, deleteVisitor, getVisitor, updateVisitor } from './service.js';
+import {
+  createVisitor,
+  deleteVisitor,
+  getVisitor,
+  listVisitors,
+  updateVisitor,
+} from './service.js';
 
 export const visitorRoutes = [
   {
     operationId: 'listVisitors',
-    summary: "List a site's visitors, newest first",
+    summary: "List or search a site's visitors, most recently used first",
     method: 'get',
     path: '/visitors',
     role: 'guard',
     query: schemas.listVisitorsSchema,
     response: schemas.visitorPageSchema,
-    async handleRequest({ db, query }) {
-      const rows = await selectVisitors(db, query);
-      return buildPage(rows, query.limit, ({ createdAt, id }) => ({ timestamp: createdAt, id }));
-    },
+    handleRequest: ({ db, query }) => listVisitors(db, query),
   },
   {
     operationId: 'createVisitor',
@@ -26,7 +27,7 @@ export const visitorRoutes = [
     path: '/visitors',
     role: 'guard',
     body: schemas.createVisitorSchema,
-    response: schemas.visitorSchema,
+    response: schemas.visitorProfileSchema,
     status: 201,
     handleRequest: createWriteHandler(createVisitor, getVisitor),
   },
@@ -37,7 +38,7 @@ export const visitorRoutes = [
     path: '/visitors/:id',
     role: 'guard',
     params: idParamsSchema,
-    response: schemas.visitorSchema,
+    response: schemas.visitorProfileSchema,
     handleRequest: ({ db, user, params }) => getVisitor(db, user, params.id),
   },
   {
@@ -48,7 +49,7 @@ export const visitorRoutes = [
     role: 'guard',
     params: idParamsSchema,
     body: schemas.updateVisitorSchema,
-    response: schemas.visitorSchema,
+    response: schemas.visitorProfileSchema,
     handleRequest: createWriteHandler(updateVisitor, getVisitor),
   },
   {

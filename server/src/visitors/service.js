@@ -4,7 +4,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
+import { buildPage } from '../http/pagination.js';
 import * as queries from './queries.js';
+import { searchVisitorProfiles } from './searchQuery.js';
 
 const recordType = 'visitor';
 
@@ -15,6 +17,7 @@ async function createVisitorIfAbsent(db, user, visitor) {
 }
 
 async function applyVisitorChanges(db, user, visitor, changes) {
+  if (visitor.erasedAt && Object.keys(changes).length > 0) throw new ApiError('visitor_erased');
   const updatedVisitor = { ...visitor, ...changes };
   if (isDeepStrictEqual(updatedVisitor, visitor)) return;
   if (!hasContact(updatedVisitor)) {
@@ -34,12 +37,31 @@ async function applyVisitorChanges(db, user, visitor, changes) {
 }
 
 export async function getVisitor(db, user, id) {
-  return requireSiteRecord(user, await queries.findVisitor(db, id));
+  return requireSiteRecord(user, await queries.findVisitorProfile(db, id));
+}
+
+export async function listVisitors(db, query) {
+  const rows = query.q
+    ? await searchVisitorProfiles(db, query)
+    : await queries.selectVisitorProfiles(db, query);
+  return buildPage(rows, query.limit, ({ lastUsedAt, id }) => ({ timestamp: lastUsedAt, id }));
 }
 
 export async function lockSiteVisitor(db, siteId, id) {
   const visitor = await queries.lockVisitor(db, id);
   if (visitor?.siteId !== siteId) throw new ApiError('not_found', { field: 'visitorId' });
+  return visitor;
+}
+
+/** Locks and returns an existing visitor for a new visit. */
+export async function reuseVisitor(db, siteId, id) {
+  const visitor = await lockSiteVisitor(db, siteId, id);
+  if (visitor.erasedAt) {
+    throw new ApiError('visitor_erased', {
+      message: "This visitor's earlier record was erased. Register them as a new visitor.",
+    });
+  }
+  await queries.updateLastUsedAt(db, id);
   return visitor;
 }
 
@@ -50,7 +72,7 @@ export async function createVisitor(db, user, id, fields) {
 
 export async function upsertVisitor(db, user, visitor) {
   if (await createVisitorIfAbsent(db, user, visitor)) return;
-  const storedVisitor = await lockSiteVisitor(db, visitor.siteId, visitor.id);
+  const storedVisitor = await reuseVisitor(db, visitor.siteId, visitor.id);
   await applyVisitorChanges(db, user, storedVisitor, visitor);
 }
 

@@ -1,0 +1,48 @@
+import { ERASED_VISITOR_FIELDS, redactErasedPlate } from '@gatebook/domain/erasure';
+import {
+  buildVisitorSearchTerms,
+  buildVisitorSearchText,
+  matchesVisitorSearch,
+} from '@gatebook/domain/visitorSearch';
+
+import { addCollectionRoutes } from './collection.js';
+import { requireRole } from './errors.js';
+
+function findLatest(records, fieldName) {
+  return records
+    .filter((record) => record[fieldName])
+    .sort((first, second) => second[fieldName].localeCompare(first[fieldName]))[0];
+}
+
+export function addVisitorRoutes(app, tables) {
+  const listVisits = (visitor) =>
+    [...tables.visits.values()].filter((visit) => visit.visitorId === visitor.id);
+  const getLastUsedAt = (visitor) =>
+    visitor.erasedAt ?? findLatest([visitor, ...listVisits(visitor)], 'createdAt').createdAt;
+  const buildProfile = (visitor) => ({
+    ...visitor,
+    lastUsedAt: getLastUsedAt(visitor),
+    lastVisit: findLatest(listVisits(visitor), 'checkInAt') ?? null,
+  });
+
+  const addVisitorAction = addCollectionRoutes(app, '/visitors', tables.visitors, {
+    matchesQuery: (visitor, { q }) =>
+      !q || matchesVisitorSearch(buildVisitorSearchText(visitor), buildVisitorSearchTerms(q)),
+    compareRecords: (first, second) =>
+      getLastUsedAt(second).localeCompare(getLastUsedAt(first)) ||
+      second.id.localeCompare(first.id),
+    presentRecord: buildProfile,
+  });
+
+  app.get('/visitors/:id/erasure-preview', (_request, response) =>
+    response.json({ watchlistEntryCount: 0 })
+  );
+
+  addVisitorAction('erase', (visitor, { user }) => {
+    requireRole(user, 'admin');
+    const changes = { ...ERASED_VISITOR_FIELDS, erasedAt: new Date().toISOString() };
+    for (const visit of listVisits(visitor))
+      Object.assign(visit, redactErasedPlate(changes, visit));
+    return changes;
+  });
+}
