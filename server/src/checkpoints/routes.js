@@ -1,1 +1,75 @@
-export const checkpointRoutes = [];
+import { createWriteHandler } from '../http/handlers.js';
+import { idParamsSchema } from '../http/schemas.js';
+import * as schemas from './schemas.js';
+import {
+  createCheckpoint,
+  deleteCheckpoint,
+  getCheckpoint,
+  listCheckpoints,
+  regenerateQrValue,
+  updateCheckpoint,
+} from './service.js';
+
+export const checkpointRoutes = [
+  {
+    operationId: 'listCheckpoints',
+    summary: "List a site's checkpoints",
+    method: 'get',
+    path: '/checkpoints',
+    role: 'guard',
+    query: schemas.listCheckpointsSchema,
+    response: schemas.checkpointPageSchema,
+    handleRequest: ({ db, user, query }) => listCheckpoints(db, user, query),
+  },
+  {
+    operationId: 'createCheckpoint',
+    summary: 'Create a checkpoint, with a random QR value unless one is given',
+    method: 'post',
+    path: '/checkpoints',
+    role: 'supervisor',
+    body: schemas.createCheckpointSchema,
+    response: schemas.checkpointSchema,
+    status: 201,
+    handleRequest: createWriteHandler(createCheckpoint, getCheckpoint),
+  },
+  {
+    operationId: 'getCheckpoint',
+    summary: 'Get a checkpoint',
+    method: 'get',
+    path: '/checkpoints/:id',
+    role: 'guard',
+    params: idParamsSchema,
+    response: schemas.checkpointSchema,
+    handleRequest: ({ db, user, params }) => getCheckpoint(db, user, params.id),
+  },
+  {
+    operationId: 'updateCheckpoint',
+    summary: 'Edit a checkpoint, which adds a version to each of its routes',
+    method: 'patch',
+    path: '/checkpoints/:id',
+    role: 'supervisor',
+    params: idParamsSchema,
+    body: schemas.updateCheckpointSchema,
+    response: schemas.checkpointSchema,
+    handleRequest: createWriteHandler(updateCheckpoint, getCheckpoint),
+  },
+  {
+    operationId: 'regenerateQrValue',
+    summary: "Replace a checkpoint's QR value with a random one",
+    method: 'post',
+    path: '/checkpoints/:id/regenerate-qr-value',
+    role: 'supervisor',
+    params: idParamsSchema,
+    response: schemas.checkpointSchema,
+    handleRequest: createWriteHandler(regenerateQrValue, getCheckpoint),
+  },
+  {
+    operationId: 'deleteCheckpoint',
+    summary: 'Delete a checkpoint that is on no route',
+    method: 'delete',
+    path: '/checkpoints/:id',
+    role: 'supervisor',
+    params: idParamsSchema,
+    handleRequest: createWriteHandler(deleteCheckpoint),
+  },
+];

@@ -1,1 +1,58 @@
-export const patrolRouteRoutes = [];
+import { createWriteHandler } from '../http/handlers.js';
+import { idParamsSchema } from '../http/schemas.js';
+import * as schemas from './schemas.js';
+import { createRoute, deleteRoute, getRoute, listRoutes, updateRoute } from './service.js';
+
+export const patrolRouteRoutes = [
+  {
+    operationId: 'listPatrolRoutes',
+    summary: "List a site's patrol routes",
+    method: 'get',
+    path: '/routes',
+    role: 'guard',
+    query: schemas.listRoutesSchema,
+    response: schemas.routePageSchema,
+    handleRequest: ({ db, query }) => listRoutes(db, query),
+  },
+  {
+    operationId: 'createPatrolRoute',
+    summary: 'Create a patrol route',
+    method: 'post',
+    path: '/routes',
+    role: 'supervisor',
+    body: schemas.createRouteSchema,
+    response: schemas.routeSchema,
+    status: 201,
+    handleRequest: createWriteHandler(createRoute, getRoute),
+  },
+  {
+    operationId: 'getPatrolRoute',
+    summary: 'Get a patrol route',
+    method: 'get',
+    path: '/routes/:id',
+    role: 'guard',
+    params: idParamsSchema,
+    response: schemas.routeSchema,
+    handleRequest: ({ db, user, params }) => getRoute(db, user, params.id),
+  },
+  {
+    operationId: 'updatePatrolRoute',
+    summary: 'Edit a patrol route, which adds a version',
+    method: 'patch',
+    path: '/routes/:id',
+    role: 'supervisor',
+    params: idParamsSchema,
+    body: schemas.updateRouteSchema,
+    response: schemas.routeSchema,
+    handleRequest: createWriteHandler(updateRoute, getRoute),
+  },
+  {
+    operationId: 'deletePatrolRoute',
+    summary: 'Delete a patrol route, keeping its versions',
+    method: 'delete',
+    path: '/routes/:id',
+    role: 'supervisor',
+    params: idParamsSchema,
+    handleRequest: createWriteHandler(deleteRoute),
+  },
+];

@@ -1,0 +1,157 @@
+import { hasRole } from './roles.js';
+import { clampEndTime } from './time.js';
+
+// A time is a Date on the server and an ISO string in the app.
+
+const MINUTE_MS = 60_000;
+
+export const PATROL_STATUS_LABELS = {
+  in_progress: 'In progress',
+  completed_on_time: 'Completed on time',
+  completed_late: 'Completed late',
+  incomplete: 'Incomplete',
+};
+
+export const PATROL_STATUSES = Object.keys(PATROL_STATUS_LABELS);
+
+export const NOT_ON_ROUTE_MESSAGE = 'Checkpoint not on this route';
+
+function getEpochMs(time) {
+  return new Date(time).getTime();
+}
+
+/** The timestamp at which `fraction` of the maximum duration has elapsed. */
+function getTimestampAtFraction({ startedAt, maxDurationMin }, fraction) {
+  const elapsedMs = Math.round(fraction * maxDurationMin * MINUTE_MS);
+  return new Date(getEpochMs(startedAt) + elapsedMs).toISOString();
+}
+
+export function getPatrolDeadline(session) {
+  return getTimestampAtFraction(session, 1);
+}
+
+/** Due windows divide the maximum duration evenly. They do not affect the status. */
+export function getDueWindow(session, checkpointIndex) {
+  const checkpointCount = session.checkpoints.length;
+  return {
+    startAt: getTimestampAtFraction(session, checkpointIndex / checkpointCount),
+    endAt: getTimestampAtFraction(session, (checkpointIndex + 1) / checkpointCount),
+  };
+}
+
+export function isAfterDeadline(session, time) {
+  return getEpochMs(time) > getEpochMs(getPatrolDeadline(session));
+}
+
+export function isAfterPatrolEnd(session, time) {
+  return Boolean(session.endedAt) && getEpochMs(time) > getEpochMs(session.endedAt);
+}
+
+export function isPatrolOverdue(session, now) {
+  return !session.endedAt && isAfterDeadline(session, now);
+}
+
+/** A correction's time is typed in minutes, so the whole minute of the start is accepted. */
+export function isDuringPatrol(session, time, now) {
+  const startMinuteMs = Math.floor(getEpochMs(session.startedAt) / MINUTE_MS) * MINUTE_MS;
+  const timeMs = getEpochMs(time);
+  return timeMs >= startMinuteMs && timeMs <= getEpochMs(session.endedAt ?? now);
+}
+
+export function canReadPatrolSession(user, session) {
+  return session.guardId === user.id || hasRole(user, 'supervisor');
+}
+
+export function findCheckpointByHash(session, qrHash) {
+  return session.checkpoints.find((checkpoint) => checkpoint.qrHash === qrHash);
+}
+
+export function findScan(session, checkpointId) {
+  return session.scans.find((scan) => scan.checkpointId === checkpointId);
+}
+
+export function getUnscannedCheckpoints(session) {
+  return session.checkpoints.filter((checkpoint) => !findScan(session, checkpoint.id));
+}
+
+/** Scan time decides, not order of arrival: an offline device can deliver the first scan last. */
+export function isRepeatedScan(session, { checkpointId, scannedAt }) {
+  const storedScan = findScan(session, checkpointId);
+  return Boolean(storedScan) && getEpochMs(storedScan.scannedAt) <= getEpochMs(scannedAt);
+}
+
+/** The last scan decides between on time and late, whatever `endedAt` is. */
+export function getPatrolStatus(session) {
+  if (!session.endedAt) return 'in_progress';
+  if (getUnscannedCheckpoints(session).length > 0) return 'incomplete';
+  const isLate = session.scans.some((scan) => isAfterDeadline(session, scan.scannedAt));
+  return isLate ? 'completed_late' : 'completed_on_time';
+}
+
+function applyChanges(session, changes) {
+  const changedSession = { ...session, ...changes };
+  return { ...changedSession, status: getPatrolStatus(changedSession) };
+}
+
+/** @param route The version of the route that the session keeps. */
+export function buildPatrolSession(route, { id, guardId, guardName, startedAt }) {
+  return {
+    id,
+    siteId: route.siteId,
+    routeId: route.id,
+    routeVersionId: route.versionId,
+    routeName: route.name,
+    maxDurationMin: route.maxDurationMin,
+    checkpoints: route.checkpoints,
+    guardId,
+    guardName,
+    startedAt,
+    endedAt: null,
+    endedBy: null,
+    endedByName: null,
+    status: 'in_progress',
+    scans: [],
+  };
+}
+
+export function applyScanRemoval(session, checkpointId) {
+  const scans = session.scans.filter((scan) => scan.checkpointId !== checkpointId);
+  return applyChanges(session, { scans });
+}
+
+/** Returns `session` itself for a repeated scan, and for one that was made after the end. */
+export function applyScan(session, requestedScan) {
+  const scannedAt = clampEndTime(session.startedAt, requestedScan.scannedAt);
+  const scan = { ...requestedScan, scannedAt };
+  if (isRepeatedScan(session, scan) || isAfterPatrolEnd(session, scannedAt)) return session;
+
+  const scans = [...applyScanRemoval(session, scan.checkpointId).scans, scan];
+  scans.sort((first, second) => getEpochMs(first.scannedAt) - getEpochMs(second.scannedAt));
+  return applyChanges(session, { scans });
+}
+
+/**
+ * Returns `session` itself for a repeated end. A guard's delayed end replaces a later one that a
+ * supervisor or another start made meanwhile, since the patrol was over by then.
+ *
+ * @param {{endedAt, endedBy: ?string, endedByName?: string}} end
+ */
+export function applyEnd(session, end) {
+  const endedAt = clampEndTime(session.startedAt, end.endedAt);
+  const isFirstEndByGuard = end.endedBy === session.guardId && session.endedBy !== session.guardId;
+  if (session.endedAt && !isFirstEndByGuard) return session;
+  if (isAfterPatrolEnd(session, endedAt)) return session;
+  return applyChanges(session, { ...end, endedAt });
+}
+
+/**
+ * A guard has one open session, so the one that started first ends at the other's start. That is
+ * `newSession` when an offline device delivers its start late. Returns both, in the given order.
+ */
+export function endOlderSession(openSession, newSession) {
+  const endAtStartOf = (older, newer) =>
+    applyEnd(older, { endedAt: newer.startedAt, endedBy: null });
+  return getEpochMs(newSession.startedAt) < getEpochMs(openSession.startedAt)
+    ? [openSession, endAtStartOf(newSession, openSession)]
+    : [endAtStartOf(openSession, newSession), newSession];
+}

@@ -1,0 +1,75 @@
+import { hasRole } from '@gatebook/domain/roles';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { requireSiteRecord } from '../http/authorization.js';
+import { ApiError } from '../http/errors.js';
+import { buildPage } from '../http/pagination.js';
+import { selectRoutesWithCheckpoint } from '../patrolRoutes/queries.js';
+import { lockPatrolSetting, saveRouteVersion } from '../patrolRoutes/service.js';
+import { generateQrValue, hashQrValue } from './qrValues.js';
+import * as queries from './queries.js';
+
+const recordType = 'checkpoint';
+
+const listFormat = new Intl.ListFormat('en');
+
+function omitQrValue({ qrValue, ...publicFields }) {
+  return publicFields;
+}
+
+/** A guard who had the QR value could record a scan without walking to the label. */
+function redactCheckpoint(user, checkpoint) {
+  return hasRole(user, 'supervisor') ? checkpoint : omitQrValue(checkpoint);
+}
+
+function addQrHash(checkpoint) {
+  return { ...checkpoint, qrHash: hashQrValue(checkpoint.qrValue) };
+}
+
+export async function getCheckpoint(db, user, id) {
+  return redactCheckpoint(user, requireSiteRecord(user, await queries.findCheckpoint(db, id)));
+}
+
+export async function listCheckpoints(db, user, query) {
+  const rows = await queries.selectCheckpoints(db, query);
+  const checkpoints = rows.map((checkpoint) => redactCheckpoint(user, checkpoint));
+  return buildPage(checkpoints, query.limit, ({ name, id }) => ({ name, id }));
+}
+
+export async function createCheckpoint(db, user, id, fields) {
+  const checkpoint = addQrHash({ ...fields, id, qrValue: fields.qrValue ?? generateQrValue() });
+  await queries.insertCheckpoint(db, checkpoint);
+  await recordAudit(db, user, { recordType, action: 'create', newValues: omitQrValue(checkpoint) });
+}
+
+export async function updateCheckpoint(db, user, id, changes) {
+  const checkpoint = await lockPatrolSetting(db, user, id, queries.findCheckpoint);
+  const updatedCheckpoint = addQrHash({ ...checkpoint, ...changes });
+  await queries.updateCheckpointRow(db, updatedCheckpoint);
+  for (const route of await selectRoutesWithCheckpoint(db, checkpoint)) {
+    await saveRouteVersion(db, route);
+  }
+  await recordAudit(db, user, {
+    recordType,
+    action: updatedCheckpoint.qrValue === checkpoint.qrValue ? 'update' : 'replace_qr_value',
+    oldValues: checkpoint,
+    newValues: omitQrValue(updatedCheckpoint),
+  });
+}
+
+export async function regenerateQrValue(db, user, id) {
+  await updateCheckpoint(db, user, id, { qrValue: generateQrValue() });
+}
+
+export async function deleteCheckpoint(db, user, id) {
+  const checkpoint = await lockPatrolSetting(db, user, id, queries.findCheckpoint);
+  const routes = await selectRoutesWithCheckpoint(db, checkpoint);
+  if (routes.length > 0) {
+    const routeNames = listFormat.format(routes.map((route) => `"${route.name}"`));
+    throw new ApiError('checkpoint_on_route', {
+      message: `Remove this checkpoint from ${routeNames} first`,
+    });
+  }
+  await queries.deleteCheckpointRow(db, id);
+  await recordAudit(db, user, { recordType, action: 'delete', oldValues: omitQrValue(checkpoint) });
+}

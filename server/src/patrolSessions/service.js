@@ -1,0 +1,153 @@
+import {
+  applyEnd,
+  applyScan,
+  applyScanRemoval,
+  buildPatrolSession,
+  canReadPatrolSession,
+  endOlderSession,
+  findCheckpointByHash,
+  findScan,
+  isAfterPatrolEnd,
+  isDuringPatrol,
+  isRepeatedScan,
+} from '@gatebook/domain/patrols';
+import { hasRole } from '@gatebook/domain/roles';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { hashQrValue } from '../checkpoints/qrValues.js';
+import { requireSiteRecord } from '../http/authorization.js';
+import { ApiError } from '../http/errors.js';
+import { buildPage } from '../http/pagination.js';
+import { reasonSchema } from '../http/schemas.js';
+import { parseInput } from '../http/validation.js';
+import { resolveRouteVersion } from '../patrolRoutes/service.js';
+import { resolveDateRange } from '../sites/dateRange.js';
+import * as queries from './queries.js';
+
+const recordType = 'patrol_session';
+
+/** Another guard's session gets the same 404 as a missing one. */
+function requireReadableSession(user, session) {
+  if (canReadPatrolSession(user, requireSiteRecord(user, session))) return session;
+  throw new ApiError('not_found');
+}
+
+async function lockReadableSession(db, user, id) {
+  return requireReadableSession(user, await queries.lockPatrolSession(db, id));
+}
+
+function requireRouteCheckpoint(session, checkpointId) {
+  const checkpoint = session.checkpoints.find(({ id }) => id === checkpointId);
+  if (!checkpoint) throw new ApiError('checkpoint_not_on_route', { field: 'checkpointId' });
+  return checkpoint;
+}
+
+/** Omits the checkpoints, which the immutable route version keeps. */
+function getSessionAuditValues({ checkpoints, ...session }) {
+  return session;
+}
+
+function getScanAuditValues(session, checkpoint) {
+  const { id, siteId, routeName } = session;
+  const { scannedAt } = findScan(session, checkpoint.id);
+  return { id, siteId, routeName, checkpointName: checkpoint.name, scannedAt };
+}
+
+async function saveEnd(db, user, session, endedSession, reason) {
+  if (endedSession === session) return;
+  const { endedAt, status } = endedSession;
+  await queries.updatePatrolSessionRow(db, endedSession);
+  await recordAudit(db, user, {
+    recordType,
+    action: 'end',
+    oldValues: session,
+    newValues: { endedAt, status },
+    reason,
+  });
+}
+
+async function saveScan(db, user, session, { checkpoint, scannedAt, addedBy, reason }) {
+  const scannedSession = applyScan(session, { checkpointId: checkpoint.id, scannedAt, addedBy });
+  if (scannedSession === session) return;
+  await queries.upsertScan(db, session.id, findScan(scannedSession, checkpoint.id));
+  if (session.endedAt) await queries.updatePatrolSessionRow(db, scannedSession);
+  await recordAudit(db, user, {
+    recordType,
+    action: addedBy ? 'add_scan' : 'scan',
+    newValues: getScanAuditValues(scannedSession, checkpoint),
+    reason,
+  });
+}
+
+export async function getPatrolSession(db, user, id) {
+  return requireReadableSession(user, await queries.findPatrolSession(db, id));
+}
+
+export async function listPatrolSessions(db, user, query) {
+  const guardId = hasRole(user, 'supervisor') ? null : user.id;
+  const filter = { ...query, ...(await resolveDateRange(db, query)), guardId };
+  const rows = await queries.selectPatrolSessions(db, filter);
+  return buildPage(rows, query.limit, ({ startedAt, id }) => ({ timestamp: startedAt, id }));
+}
+
+export async function startPatrol(db, user, id, fields) {
+  const { routeId, routeVersionId, startedAt = new Date() } = fields;
+  const route = await resolveRouteVersion(db, user, routeId, routeVersionId);
+  const guard = { guardId: user.id, guardName: user.displayName };
+  let session = buildPatrolSession(route, { id, ...guard, startedAt });
+
+  const openSession = await queries.lockOpenPatrolSession(db, user.id);
+  if (openSession) {
+    const [storedSession, newSession] = endOlderSession(openSession, session);
+    await saveEnd(db, user, openSession, storedSession, 'Another patrol was started');
+    session = newSession;
+  }
+  await queries.insertPatrolSession(db, session);
+  await recordAudit(db, user, {
+    recordType,
+    action: 'start',
+    newValues: getSessionAuditValues(session),
+  });
+}
+
+export async function scanCheckpoint(db, user, id, { qrValue, scannedAt = new Date() }) {
+  const session = await lockReadableSession(db, user, id);
+  if (session.guardId !== user.id) {
+    throw new ApiError('role_not_allowed', { message: 'Only the guard on this patrol can scan' });
+  }
+  const checkpoint = findCheckpointByHash(session, hashQrValue(qrValue));
+  if (!checkpoint) throw new ApiError('checkpoint_not_on_route');
+  if (isRepeatedScan(session, { checkpointId: checkpoint.id, scannedAt })) return;
+  if (isAfterPatrolEnd(session, scannedAt)) throw new ApiError('patrol_ended');
+  await saveScan(db, user, session, { checkpoint, scannedAt });
+}
+
+export async function endPatrol(db, user, id, { endedAt = new Date(), reason }) {
+  const session = await lockReadableSession(db, user, id);
+  if (session.guardId !== user.id && !session.endedAt) parseInput(reasonSchema, { reason });
+  await saveEnd(db, user, session, applyEnd(session, { endedAt, endedBy: user.id }), reason);
+}
+
+export async function addScan(db, user, id, { checkpointId, scannedAt, reason }) {
+  const session = await lockReadableSession(db, user, id);
+  const checkpoint = requireRouteCheckpoint(session, checkpointId);
+  if (findScan(session, checkpointId)) throw new ApiError('checkpoint_scanned');
+  if (!isDuringPatrol(session, scannedAt, new Date())) throw new ApiError('scan_outside_patrol');
+  await saveScan(db, user, session, { checkpoint, scannedAt, addedBy: user.id, reason });
+}
+
+export async function removeScan(db, user, id, { checkpointId, reason }) {
+  const session = await lockReadableSession(db, user, id);
+  const checkpoint = requireRouteCheckpoint(session, checkpointId);
+  if (!findScan(session, checkpointId)) throw new ApiError('checkpoint_not_scanned');
+  await queries.deleteScanRow(db, id, checkpointId);
+  await queries.updatePatrolSessionRow(db, applyScanRemoval(session, checkpointId));
+  const oldValues = getScanAuditValues(session, checkpoint);
+  await recordAudit(db, user, { recordType, action: 'remove_scan', oldValues, reason });
+}
+
+export async function deletePatrolSession(db, user, id, { reason }) {
+  const oldValues = getSessionAuditValues(await lockReadableSession(db, user, id));
+  await queries.deletePatrolSessionRow(db, id);
+  await recordAudit(db, user, { recordType, action: 'delete', oldValues, reason });
+}

@@ -1,0 +1,58 @@
+import { getSuccessBody } from './fixtures.js';
+import { test as siteTest } from './siteTest.js';
+
+/** The timestamp of the UTC time of day `time` (HH:mm or HH:mm:ss) on the tests' patrol date. */
+export function getPatrolTime(time) {
+  return new Date(`2026-03-01T${time}Z`).toISOString();
+}
+
+export function createCheckpoint(supervisor, fields) {
+  const body = { siteId: supervisor.siteIds[0], name: 'Main gate', ...fields };
+  return getSuccessBody(supervisor.post('/checkpoints', body));
+}
+
+export function buildRoute(checkpoints, fields) {
+  return {
+    siteId: checkpoints[0].siteId,
+    name: 'Night perimeter',
+    maxDurationMin: 30,
+    checkpointIds: checkpoints.map((checkpoint) => checkpoint.id),
+    ...fields,
+  };
+}
+
+export function createRoute(supervisor, checkpoints, fields) {
+  return getSuccessBody(supervisor.post('/routes', buildRoute(checkpoints, fields)));
+}
+
+export function startPatrol(user, route, time, fields) {
+  const body = { routeId: route.id, startedAt: getPatrolTime(time), ...fields };
+  return getSuccessBody(user.post('/patrol-sessions', body));
+}
+
+export function postScan(user, session, { qrValue }, time) {
+  const body = { qrValue, scannedAt: getPatrolTime(time) };
+  return user.post(`/patrol-sessions/${session.id}/scans`, body);
+}
+
+export async function scanCheckpoints(user, session, checkpoints, time) {
+  for (const checkpoint of checkpoints) {
+    await getSuccessBody(postScan(user, session, checkpoint, time));
+  }
+}
+
+export function postEnd(user, session, time, reason) {
+  return user.post(`/patrol-sessions/${session.id}/end`, { endedAt: getPatrolTime(time), reason });
+}
+
+export function fetchSession(user, session) {
+  return getSuccessBody(user.get(`/patrol-sessions/${session.id}`));
+}
+
+/** Adds the checkpoints A, B and C, their 30-minute route, and the guard's session from 10:00. */
+export const test = siteTest
+  .extend('checkpoints', ({ supervisor }) =>
+    Promise.all(['A', 'B', 'C'].map((name) => createCheckpoint(supervisor, { name })))
+  )
+  .extend('route', ({ supervisor, checkpoints }) => createRoute(supervisor, checkpoints))
+  .extend('session', ({ guard, route }) => startPatrol(guard, route, '10:00'));
