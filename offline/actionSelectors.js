@@ -10,6 +10,10 @@ export function isActionVisible(action, user) {
   );
 }
 
+export function isUploadAction(action) {
+  return Boolean(getActionType(action.type).isUpload);
+}
+
 /** The pending actions that do not follow a rejected create of their record. */
 export function selectUnblockedActions(actions) {
   const blockedRecordIds = new Set();
@@ -24,11 +28,11 @@ export function selectUnblockedActions(actions) {
   return unblockedActions;
 }
 
-/** An action whose author has no token is paused, and so are later actions on its record. */
-export function selectNextAction(actions, hasToken) {
+/** The first action that `canSendAction` accepts, and that follows no unsent one on its record. */
+export function selectNextAction(actions, canSendAction) {
   const pausedRecordIds = new Set();
   for (const action of selectUnblockedActions(actions)) {
-    if (!hasToken(action.userId)) pausedRecordIds.add(action.recordId);
+    if (!canSendAction(action)) pausedRecordIds.add(action.recordId);
     if (!pausedRecordIds.has(action.recordId)) return action;
   }
   return undefined;

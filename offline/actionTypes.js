@@ -13,6 +13,8 @@ import { watchlistActionTypes } from './watchlistActions';
  * @typedef {object} ActionType
  * @property {import('../caching/cacheStore').Collection} collection
  * @property {boolean} [createsRecord] When rejected, it blocks the record's later actions.
+ * @property {string} [uploadType] The type of the actions that upload its `photoPaths`.
+ * @property {boolean} [isUpload] Set by createUploadType. `requestOptions` then has the `file`.
  * @property {(client, action, requestOptions) => Promise<object | void>} sendAction Resolves with
  *   the record, or with nothing after a delete.
  * @property {(record: object | undefined, action) => object | undefined} applyAction Returns the

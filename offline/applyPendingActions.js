@@ -1,16 +1,16 @@
-import { isActionVisible, selectUnblockedActions } from './actionSelectors';
+import { isActionVisible, isUploadAction, selectUnblockedActions } from './actionSelectors';
 import { getActionType } from './actionTypes';
 
 /**
- * Returns the records as they will be once the queue is sent. Those that an action touches have
- * `isPending`.
+ * Returns the records as they will be once the queue is sent. Those that an action other than an
+ * upload touches have `isPending`.
  *
  * @param {Map<string, object>} cachedRecords The site's records of `collection`, by ID.
  */
 export function applyPendingActions(cachedRecords, actions, { user, siteId, collection }) {
   const relevantActions = selectUnblockedActions(actions).filter(
     (action) =>
-      action.siteId === siteId &&
+      (collection.spansSites || action.siteId === siteId) &&
       getActionType(action.type).collection === collection &&
       isActionVisible(action, user)
   );
@@ -19,8 +19,9 @@ export function applyPendingActions(cachedRecords, actions, { user, siteId, coll
   const records = new Map(cachedRecords);
   for (const action of relevantActions) {
     const record = getActionType(action.type).applyAction(records.get(action.recordId), action);
-    if (record) records.set(action.recordId, { ...record, isPending: true });
-    else records.delete(action.recordId);
+    if (!record) records.delete(action.recordId);
+    else if (isUploadAction(action)) records.set(action.recordId, record);
+    else records.set(action.recordId, { ...record, isPending: true });
   }
   return records;
 }

@@ -1,6 +1,8 @@
-import { isActionVisible, selectNextAction } from './actionSelectors';
+import { isActionVisible, isUploadAction, selectNextAction } from './actionSelectors';
 import { getActionType } from './actionTypes';
 import { createQueueProcessor } from './queueProcessor';
+import { buildUploads, diffUploads, selectDependentUploads } from './uploadActions';
+import { selectRecords } from '../caching/cacheStore';
 import { UserFacingError } from '../utils/errors';
 
 const OUTCOME_TIMEOUT_MS = 2000;
@@ -14,23 +16,58 @@ function throwStorageError(cause) {
 }
 
 /**
- * The one write path of field work, online and offline. A "draft" is `{type, recordId, payload}`.
+ * The one write path of field work, online and offline. A "draft" is
+ * `{type, recordId, payload, photoPaths?}`, where `photoPaths` come from `photoStore.saveDraft`.
  * `submitAction` and `correctAction` resolve with `{status: 'sent', record}` or
  * `{status: 'queued'}`, and reject when the server refuses the action within OUTCOME_TIMEOUT_MS.
+ *
+ * Records and uploads have a processor each, so a slow or failing upload delays only other uploads
+ * and the later actions on their records.
  */
-export function createOutbox({ queue, cache, session, credentials, clock, createId, showWarning }) {
+export function createOutbox({
+  queue,
+  cache,
+  photoStore,
+  session,
+  credentials,
+  clock,
+  createId,
+  showWarning,
+}) {
   const outcomeListeners = new Map();
 
-  async function cacheResult(action, record) {
+  function isVisibleToCurrentUser(action) {
     const { user } = session.getState();
-    if (!user || !isActionVisible(action, user)) return;
+    return Boolean(user) && isActionVisible(action, user);
+  }
+
+  function sendRequest(action, requestOptions) {
+    const client = credentials.getClient(action.userId);
+    return getActionType(action.type).sendAction(client, action, requestOptions);
+  }
+
+  async function sendUploadRequest(action, requestOptions) {
+    const file = await photoStore.createUploadPart(action.payload.photoPath);
+    return sendRequest(action, { ...requestOptions, file });
+  }
+
+  async function cacheResult(action, record) {
+    // An upsert may answer with the ID of a record that another device created.
+    if (record && record.id !== action.recordId) await retargetLaterActions(action, record.id);
+    if (!isVisibleToCurrentUser(action)) return;
     const { collection } = getActionType(action.type);
     await cache.saveWriteResult(action.siteId, collection, record?.id ?? action.recordId, record);
   }
 
+  /** An upload's response has no record, so the photo is added to the cached one. */
+  async function cacheUploadResult(action) {
+    const { collection, applyAction } = getActionType(action.type);
+    const record = selectRecords(cache.getState(), action.siteId, collection).get(action.recordId);
+    if (record) await cacheResult(action, applyAction(record, action));
+  }
+
   function announceOutcome(action, { status, record, error }) {
-    const { user } = session.getState();
-    if (!user || !isActionVisible(action, user)) return;
+    if (!isVisibleToCurrentUser(action)) return;
     const { describeAction, describeResult } = getActionType(action.type);
     const resultWarning = record && describeResult?.(record);
     if (resultWarning) showWarning(resultWarning);
@@ -39,23 +76,56 @@ export function createOutbox({ queue, cache, session, credentials, clock, create
     }
   }
 
-  function handleOutcome(action, outcome) {
+  function handleRecordOutcome(action, outcome) {
     announceOutcome(action, outcome);
-    if (outcome.status === 'queued') outcomeListeners.forEach((listener) => listener(outcome));
-    else outcomeListeners.get(action.id)?.(outcome);
+    if (outcome.status === 'queued') {
+      outcomeListeners.forEach((listener) => listener(outcome));
+      return;
+    }
+    const listener = outcomeListeners.get(action.id);
+    listener?.(outcome);
+    // After a rejection, the waiting caller first decides what happens to the action's uploads.
+    if (outcome.status === 'sent' || !listener) uploadProcessor.processQueue();
   }
 
-  const processor = createQueueProcessor({
+  function handleUploadOutcome(action, outcome) {
+    announceOutcome(action, outcome);
+    if (outcome.status !== 'queued') recordProcessor.processQueue();
+  }
+
+  /** An action whose author has no token is paused. */
+  function getNextAction({ isUpload }) {
+    return selectNextAction(
+      queue.getState().actions,
+      (action) => isUploadAction(action) === isUpload && credentials.hasToken(action.userId)
+    );
+  }
+
+  const recordProcessor = createQueueProcessor({
     queue,
-    getNextAction: () => selectNextAction(queue.getState().actions, credentials.hasToken),
-    getClient: credentials.getClient,
+    getNextAction: () => getNextAction({ isUpload: false }),
+    sendRequest,
     cacheResult,
-    onOutcome: handleOutcome,
+    onOutcome: handleRecordOutcome,
   });
+  const uploadProcessor = createQueueProcessor({
+    queue,
+    getNextAction: () => getNextAction({ isUpload: true }),
+    sendRequest: sendUploadRequest,
+    cacheResult: cacheUploadResult,
+    onOutcome: handleUploadOutcome,
+  });
+  const processors = [recordProcessor, uploadProcessor];
+
+  /** Resolves when no more records can be sent now. It does not wait for uploads. */
+  function processQueue() {
+    uploadProcessor.processQueue();
+    return recordProcessor.processQueue();
+  }
 
   function sendAndAwaitOutcome(actionId) {
-    processor.processQueue();
-    if (processor.isInBackoff()) return QUEUED_OUTCOME;
+    recordProcessor.processQueue();
+    if (recordProcessor.isInBackoff()) return QUEUED_OUTCOME;
     return new Promise((resolve) => {
       const timer = setTimeout(() => settleOutcome(QUEUED_OUTCOME), OUTCOME_TIMEOUT_MS);
       function settleOutcome(outcome) {
@@ -72,23 +142,37 @@ export function createOutbox({ queue, cache, session, credentials, clock, create
     return { id: createId(), status: 'pending', attempts: 0, lastError: null };
   }
 
-  async function submitAction(draft) {
-    getActionType(draft.type);
+  function addAttemptState(fields) {
+    return { ...fields, ...createAttemptState() };
+  }
+
+  /** Resolves with the stored actions: that of `draft`, and then its uploads. */
+  async function storeDraft(draft) {
     const { user, siteId } = session.getState();
     const author = { userId: user.id, userName: user.displayName };
-    const action = {
+    const action = addAttemptState({
       siteId,
       ...draft,
       ...author,
-      ...createAttemptState(),
       createdAt: clock.getTimestamp(),
-    };
-    await queue.appendAction(action).catch(throwStorageError);
+    });
+    const actions = [action, ...buildUploads(action).map(addAttemptState)];
+    await queue.appendActions(actions).catch(throwStorageError);
+    return actions;
+  }
 
-    const outcome = await sendAndAwaitOutcome(action.id);
+  /** For rapid input without a form. Resolves once it is stored; a refusal marks it rejected. */
+  async function enqueueAction(draft) {
+    await storeDraft(draft);
+    recordProcessor.processQueue();
+  }
+
+  async function submitAction(draft) {
+    const actions = await storeDraft(draft);
+    const outcome = await sendAndAwaitOutcome(actions[0].id);
     if (outcome.status !== 'rejected') return outcome;
-    // The form is still open and holds the content.
-    await queue.removeAction(action.id);
+    // The form is still open and holds the content and the photos.
+    await queue.removeActions(actions);
     throw outcome.error;
   }
 
@@ -104,9 +188,20 @@ export function createOutbox({ queue, cache, session, credentials, clock, create
     }
   }
 
-  /** Replaces a rejected action, keeping its author and position. It stays if it is refused again. */
+  async function correctUploads(action, draft) {
+    const { actions } = queue.getState();
+    const { addedUploads, removedUploads } = diffUploads(actions, action, { ...action, ...draft });
+    await queue.removeActions(removedUploads);
+    await queue.appendActions(addedUploads.map(addAttemptState));
+  }
+
+  /**
+   * Replaces a rejected action, keeping its author and position, and its photos unless `draft` has
+   * `photoPaths`. It stays if it is refused again.
+   */
   async function correctAction(action, draft) {
     const attemptState = createAttemptState();
+    if (draft.photoPaths) await correctUploads(action, draft).catch(throwStorageError);
     const isReplaced = await queue
       .updateAction(action.id, { ...draft, ...attemptState })
       .catch(throwStorageError);
@@ -115,22 +210,29 @@ export function createOutbox({ queue, cache, session, credentials, clock, create
     if (draft.recordId !== action.recordId) await retargetLaterActions(action, draft.recordId);
 
     const outcome = await sendAndAwaitOutcome(attemptState.id);
-    if (outcome.status === 'rejected') throw outcome.error;
-    return outcome;
+    if (outcome.status !== 'rejected') return outcome;
+    uploadProcessor.processQueue();
+    throw outcome.error;
   }
 
   async function setActionStatus(action, status) {
     await queue.updateAction(action.id, { status });
-    processor.processQueue();
+    processQueue();
   }
 
   async function discardAction(action) {
-    await queue.removeAction(action.id);
-    processor.processQueue();
+    await queue.removeActions([
+      ...selectDependentUploads(queue.getState().actions, action),
+      action,
+    ]);
+    processQueue();
   }
 
   return {
-    ...processor,
+    processQueue,
+    startProcessor: () => processors.forEach((processor) => processor.startProcessor()),
+    stopProcessor: () => processors.forEach((processor) => processor.stopProcessor()),
+    enqueueAction,
     submitAction,
     correctAction,
     discardAction,

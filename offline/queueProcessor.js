@@ -1,4 +1,3 @@
-import { getActionType } from './actionTypes';
 import { getErrorMessage } from '../utils/errors';
 
 const INITIAL_BACKOFF_MS = 1000;
@@ -9,12 +8,19 @@ const MAX_BACKOFF_MS = 30_000;
  *
  * @param options.queue The queue store.
  * @param {() => object | undefined} options.getNextAction
- * @param {(userId: string) => object} options.getClient The API client with that user's token.
+ * @param {(action, requestOptions) => Promise<object | void>} options.sendRequest Resolves with the
+ *   record, if the response has one.
  * @param {(action, record: ?object) => Promise<void>} options.cacheResult
  * @param {(action, outcome: object) => void} options.onOutcome `outcome.status` is `sent` (with
  *   `record`), `rejected` (with `error`) or `queued`.
  */
-export function createQueueProcessor({ queue, getNextAction, getClient, cacheResult, onOutcome }) {
+export function createQueueProcessor({
+  queue,
+  getNextAction,
+  sendRequest,
+  cacheResult,
+  onOutcome,
+}) {
   let activeRun = null;
   let isRunRequested = false;
   let isStarted = false;
@@ -34,12 +40,10 @@ export function createQueueProcessor({ queue, getNextAction, getClient, cacheRes
   async function sendAction(action) {
     try {
       const requestOptions = { headers: { 'Idempotency-Key': action.id } };
-      const client = getClient(action.userId);
-      const record =
-        (await getActionType(action.type).sendAction(client, action, requestOptions)) ?? null;
+      const record = (await sendRequest(action, requestOptions)) ?? null;
       // In this order, the record is always in the cache or the queue, whenever the app is killed.
       await cacheResult(action, record);
-      await queue.removeAction(action.id);
+      await queue.removeActions([action]);
       onOutcome(action, { status: 'sent', record });
     } catch (error) {
       await recordFailure(action, error);

@@ -11,6 +11,7 @@ import { createMutex } from '../utils/async';
  * @property {string} type A key of the table in actionTypes.js.
  * @property {string} recordId
  * @property {object} payload
+ * @property {string[]} [photoPaths] Each has its own upload action, later in the queue.
  * @property {string} createdAt
  * @property {string} userId The author, whose token alone may send the action.
  * @property {string} userName
@@ -42,7 +43,7 @@ function parseAction(json) {
 
 /** The actions of every user of the device, in order. State changes only after storage has. */
 export function createQueueStore(storage) {
-  const store = createStore(() => ({ actions: [] }));
+  const store = createStore(() => ({ actions: [], hasUnreadableEntries: false }));
   const runExclusively = createMutex();
   let lastSequence = null;
 
@@ -58,17 +59,25 @@ export function createQueueStore(storage) {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
     const actions = (await storage.multiGet(keys)).map(([, json]) => parseAction(json));
     lastSequence = Math.max(0, ...keys.map((key) => Number(key.slice(KEY_PREFIX.length))));
-    setActions(() =>
-      actions.filter(Boolean).sort((first, second) => first.sequence - second.sequence)
-    );
+    store.setState({
+      actions: actions.filter(Boolean).sort((first, second) => first.sequence - second.sequence),
+      hasUnreadableEntries: actions.includes(null),
+    });
   }
 
-  async function appendAction(fields) {
-    if (lastSequence === null) throw new Error('appendAction was called before loadActions');
-    lastSequence += 1;
-    const action = { ...fields, formatVersion: FORMAT_VERSION, sequence: lastSequence };
-    await storage.setItem(getStorageKey(action), JSON.stringify(action));
-    setActions((actions) => [...actions, action]);
+  async function appendActions(fieldSets) {
+    if (lastSequence === null) throw new Error('appendActions was called before loadActions');
+    if (fieldSets.length === 0) return;
+    const newActions = fieldSets.map((fields, index) => ({
+      ...fields,
+      formatVersion: FORMAT_VERSION,
+      sequence: lastSequence + index + 1,
+    }));
+    lastSequence += newActions.length;
+    await storage.multiSet(
+      newActions.map((action) => [getStorageKey(action), JSON.stringify(action)])
+    );
+    setActions((actions) => [...actions, ...newActions]);
   }
 
   async function updateAction(id, changes) {
@@ -80,19 +89,20 @@ export function createQueueStore(storage) {
     return true;
   }
 
-  async function removeAction(id) {
-    const action = findAction(id);
-    if (!action) return;
-    await storage.removeItem(getStorageKey(action));
-    setActions((actions) => actions.filter((other) => other !== action));
+  async function removeActions(ids) {
+    const storageKeys = ids.map(findAction).filter(Boolean).map(getStorageKey);
+    if (storageKeys.length === 0) return;
+    await storage.multiRemove(storageKeys);
+    setActions((actions) => actions.filter((action) => !ids.includes(action.id)));
   }
 
   return {
     ...store,
     loadActions: () => runExclusively(loadActions),
-    appendAction: (fields) => runExclusively(() => appendAction(fields)),
+    /** Stores the actions in one write, so that a record is never queued without its photos. */
+    appendActions: (fieldSets) => runExclusively(() => appendActions(fieldSets)),
     /** Resolves with false when the action is no longer in the queue. */
     updateAction: (id, changes) => runExclusively(() => updateAction(id, changes)),
-    removeAction: (id) => runExclusively(() => removeAction(id)),
+    removeActions: (actions) => runExclusively(() => removeActions(actions.map(({ id }) => id))),
   };
 }

@@ -9,6 +9,7 @@ import { createApiClient } from '../api/client';
 import { createCacheStore } from '../caching/cacheStore';
 import { createQueryLoader } from '../caching/queryLoader';
 import { createOutbox } from '../offline/outbox';
+import { createPhotoStore } from '../offline/photoStore';
 import { createQueueStore } from '../offline/queueStore';
 import { ignoreError } from '../utils/async';
 
@@ -44,13 +45,24 @@ export function createStores(services) {
     onTokenExpired: handleTokenExpired,
   });
   const session = createSessionStore({ storage, credentials, cache, createClient });
-  const stores = { cache, clock, connection, credentials, feedback, loadQuery, queue, session };
+  const photoStore = createPhotoStore({ services, queue, session, credentials });
+  const stores = {
+    cache,
+    clock,
+    connection,
+    credentials,
+    feedback,
+    loadQuery,
+    photoStore,
+    queue,
+    session,
+  };
   const outbox = createOutbox({ ...stores, createId, showWarning: feedback.showWarning });
   const sync = createSyncStore({ ...stores, services, outbox });
 
   async function loadStores() {
     await Promise.all([clock.loadOffset(), queue.loadActions(), credentials.loadTokens()]);
-    await session.restoreSession();
+    await Promise.all([session.restoreSession(), photoStore.deleteOrphanedFiles()]);
   }
 
   return { ...stores, outbox, sync, loadStores };

@@ -2,24 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useStores } from '../../contexts/storesContext';
 import { getActionType } from '../../offline/actionTypes';
+import { selectDependentUploads } from '../../offline/uploadActions';
 import { useCommand } from '../../stores/useCommand';
 import { useSession } from '../../stores/useSession';
+import { formatCount } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
 
 /** Only the author changes or sends an action. A supervisor can discard one that its author left. */
 export default function ActionControls({ action, isAuthor }) {
   const navigation = useNavigation();
-  const { outbox, feedback } = useStores();
+  const { outbox, queue, feedback } = useStores();
   const { site } = useSession();
   const { describeAction, getCorrection } = getActionType(action.type);
 
   const [retryAction] = useCommand(() => outbox.retryAction(action));
   const [rejectAction] = useCommand(() => outbox.rejectAction(action));
   const [discardAction] = useCommand(async () => {
+    const photoCount = selectDependentUploads(queue.getState().actions, action).length;
+    const photoText = photoCount > 0 ? ` and its ${formatCount(photoCount, 'photo')}` : '';
     const isConfirmed = await feedback.requestConfirmation({
       title: 'Discard this change?',
-      message: `"${describeAction(action).title}" will be removed from this device and never sent.`,
+      message: `"${describeAction(action).title}"${photoText} will be removed from this device and never sent.`,
       confirmLabel: 'Discard',
       isDestructive: true,
     });

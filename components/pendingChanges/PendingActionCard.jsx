@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import ActionControls from './ActionControls';
 import { useStores } from '../../contexts/storesContext';
-import { isActionVisible } from '../../offline/actionSelectors';
+import { isActionVisible, isUploadAction } from '../../offline/actionSelectors';
 import { getActionType } from '../../offline/actionTypes';
 import { useSession } from '../../stores/useSession';
 import { useSiteTime } from '../../stores/useSiteTime';
@@ -11,6 +11,7 @@ import { formatCount, joinParts } from '../../utils/text';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
+import PhotoGallery from '../common/PhotoGallery';
 
 /** @param {boolean} props.isBlocked The create of the action's record was rejected. */
 export default function PendingActionCard({ action, isBlocked }) {
@@ -42,6 +43,7 @@ export default function PendingActionCard({ action, isBlocked }) {
           )}
         </AppText>
       </View>
+      {canRead && isUploadAction(action) && <PhotoGallery paths={[action.payload.photoPath]} />}
       {canRead && action.lastError && (
         <Notice tone={isRejected ? 'red' : 'amber'} text={action.lastError.message} />
       )}

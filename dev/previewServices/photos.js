@@ -1,1 +1,42 @@
-export const photos = {};
+import { encodeJpeg, pickPhotos, takePhoto } from '../../services/photoCapture';
+
+// Cache Storage holds the files, since a blob URL does not survive a reload.
+function openFileCache() {
+  return caches.open('photos');
+}
+
+async function readFile(fileName) {
+  const response = await (await openFileCache()).match(`/${fileName}`);
+  return response?.blob() ?? null;
+}
+
+export const photos = {
+  takePhoto,
+  pickPhotos,
+  createUploadPart: readFile,
+
+  async savePhoto(sourceUri, fileName, maxSidePx) {
+    const response = await fetch(await encodeJpeg(sourceUri, maxSidePx));
+    await (await openFileCache()).put(`/${fileName}`, response);
+  },
+
+  async listFileNames() {
+    const requests = await (await openFileCache()).keys();
+    return requests.map(({ url }) => new URL(url).pathname.slice(1));
+  },
+
+  async deletePhoto(fileName) {
+    await (await openFileCache()).delete(`/${fileName}`);
+  },
+
+  async loadLocalSource(fileName) {
+    return { uri: URL.createObjectURL(await readFile(fileName)) };
+  },
+
+  /** An <img> sends no headers, so the photo is fetched first. */
+  async loadRemoteSource({ uri, headers }) {
+    const response = await fetch(uri, { headers });
+    if (!response.ok) throw new Error(`GET ${uri} returned ${response.status}`);
+    return { uri: URL.createObjectURL(await response.blob()) };
+  },
+};

@@ -1,6 +1,7 @@
 import { addCleanup } from './cleanup';
 import { clonePersistentServices, createFakeServices } from './fakeServices';
 import { FAULTS, startFaultProxy } from './faultProxy';
+import { waitUntil } from './waitUntil';
 import { selectRecords } from '../../caching/cacheStore';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { applyPendingActions } from '../../offline/applyPendingActions';
@@ -57,6 +58,11 @@ export class TestDevice {
       request.headers['idempotency-key'] ? fault : FAULTS.none;
   }
 
+  /** Applies `fault` to photo uploads only. */
+  failUploads(fault) {
+    this.network.selectFault = (request) => (request.url === '/media' ? fault : FAULTS.none);
+  }
+
   goOnline() {
     this.network.selectFault = () => FAULTS.none;
     return this.synchronize();
@@ -72,6 +78,11 @@ export class TestDevice {
 
   getActions() {
     return this.stores.queue.getState().actions;
+  }
+
+  /** For uploads, which `synchronize` starts and does not await. */
+  waitUntilQueueIsEmpty() {
+    return waitUntil(() => this.getActions().length === 0);
   }
 
   /** The records that the screens would show. */

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakePhotos } from './fakePhotos';
 import { createMemoryStorage } from './memoryStorage';
 
 function createEventSource() {
@@ -52,6 +53,7 @@ export function createFakeServices(apiUrl) {
     createId: randomUUID,
     getDeviceTime: () => Date.now(),
     permissions: createFakePermissions(),
+    photos: createFakePhotos(),
     storage: createMemoryStorage(),
     tokenStorage: createMemoryTokenStorage(),
   };
@@ -61,6 +63,7 @@ export function createFakeServices(apiUrl) {
 export function clonePersistentServices(services) {
   return {
     ...services,
+    photos: createFakePhotos(new Map(services.photos.files)),
     storage: createMemoryStorage(new Map(services.storage.values)),
     tokenStorage: createMemoryTokenStorage(new Map(services.tokenStorage.tokens)),
   };

@@ -1,0 +1,37 @@
+import { calculateScaledSize } from '@gatebook/domain/media';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+
+const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8 };
+
+function getAssetUris({ canceled, assets }) {
+  return canceled ? [] : assets.map((asset) => asset.uri);
+}
+
+/** Opens the system camera, which needs the camera permission. Resolves with one URI or none. */
+export async function takePhoto() {
+  return getAssetUris(await launchCameraAsync({ mediaTypes: 'images' }));
+}
+
+/** Opens the system photo picker, which needs no permission. Resolves with the chosen URIs. */
+export async function pickPhotos(selectionLimit) {
+  const options = { mediaTypes: 'images', allowsMultipleSelection: true, selectionLimit };
+  return getAssetUris(await launchImageLibraryAsync(options));
+}
+
+/** Writes an upright JPEG of at most `maxSidePx` to the cache directory, and returns its URI. */
+export async function encodeJpeg(sourceUri, maxSidePx) {
+  const context = ImageManipulator.manipulate(sourceUri);
+  let originalImage;
+  let scaledImage;
+  try {
+    originalImage = await context.renderAsync();
+    scaledImage = await context.resize(calculateScaledSize(originalImage, maxSidePx)).renderAsync();
+    return (await scaledImage.saveAsync(JPEG_OPTIONS)).uri;
+  } finally {
+    // A decoded 12 megapixel photo holds 48 MB of native memory until it is released.
+    originalImage?.release();
+    scaledImage?.release();
+    context.release();
+  }
+}

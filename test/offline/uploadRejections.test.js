@@ -1,0 +1,141 @@
+import { startTemporaryServer } from '../../dev/localServer/localServer';
+import { INCIDENT_FIELDS, reportIncident } from '../../dev/sampleData/incidents';
+import { buildCreateIncidentAction } from '../../offline/incidentActions';
+import { TestDevice } from '../support/TestDevice';
+import { SAMPLE_PNG } from '../support/fakePhotos';
+import { FAULTS } from '../support/faultProxy';
+import {
+  listServerIncidents,
+  savePhotos,
+  submitIncident,
+  submitIncidentEdit,
+} from '../support/incidentDrafts';
+import { setUpServer } from '../support/testServers';
+import { waitUntil } from '../support/waitUntil';
+
+const fixture = setUpServer(startTemporaryServer);
+let device;
+beforeEach(async () => {
+  device = await TestDevice.start(fixture.server, fixture.guard);
+});
+
+function correctCreate(fields) {
+  const [action] = device.getActions();
+  const draft = buildCreateIncidentAction(action.recordId, { ...INCIDENT_FIELDS, ...fields });
+  return device.stores.outbox.correctAction(action, draft);
+}
+
+async function getServerPhotoPaths() {
+  await device.waitUntilQueueIsEmpty();
+  const [incident] = await listServerIncidents(fixture.guard);
+  return incident.photoPaths;
+}
+
+function waitUntilNothingIsPending() {
+  return waitUntil(() => device.getActions().every((action) => action.status === 'rejected'));
+}
+
+describe('a create that is refused while the form waits', () => {
+  beforeEach(() =>
+    expect(submitIncident(device, { description: '', photoCount: 2 })).rejects.toThrow(
+      'Describe what happened'
+    )
+  );
+
+  test('leaves no upload in the queue', () => {
+    expect(device.getActions()).toEqual([]);
+  });
+
+  test("keeps the form's photo files", () => {
+    expect(device.services.photos.files.size).toBe(2);
+  });
+});
+
+describe('a create that is refused later', () => {
+  let photoPaths;
+  beforeEach(async () => {
+    device.goOffline();
+    ({ photoPaths } = await submitIncident(device, { description: '', photoCount: 2 }));
+    await device.goOnline();
+  });
+
+  test('blocks its photos', async () => {
+    await device.synchronize();
+
+    expect(device.getActions()).toMatchObject([
+      { type: 'incident.create', status: 'rejected' },
+      { type: 'incident.addPhoto', status: 'pending', attempts: 0 },
+      { type: 'incident.addPhoto', status: 'pending', attempts: 0 },
+    ]);
+  });
+
+  test("does not block another incident's photo", async () => {
+    const otherDraft = await submitIncident(device, { photoCount: 1 });
+
+    await waitUntil(() => device.getActions().length === 3);
+
+    expect(await listServerIncidents(fixture.guard)).toMatchObject([
+      { photoPaths: otherDraft.photoPaths },
+    ]);
+  });
+
+  test('keeps its photos through a restart and a correction', async () => {
+    await device.restartApp();
+
+    await correctCreate();
+
+    expect(await getServerPhotoPaths()).toEqual(photoPaths);
+  });
+
+  test('can have a photo replaced in the correction', async () => {
+    const correctedPaths = [photoPaths[1], ...(await savePhotos(device, 1))];
+
+    await correctCreate({ photoPaths: correctedPaths });
+
+    expect(await getServerPhotoPaths()).toEqual(correctedPaths);
+  });
+
+  test('is discarded with its uploads and their files', async () => {
+    await device.stores.outbox.discardAction(device.getActions()[0]);
+
+    expect(device.getActions()).toEqual([]);
+    expect(device.services.photos.files.size).toBe(0);
+  });
+});
+
+test('discarding a create that the server already has keeps its photo', async () => {
+  device.failQueuedWrites(FAULTS.lostResponse);
+  const { photoPaths } = await submitIncident(device, { photoCount: 1 });
+  await device.stores.outbox.rejectAction(device.getActions()[0]);
+  await device.goOnline();
+  await expect(correctCreate()).rejects.toMatchObject({ code: 'duplicate_id' });
+
+  await device.stores.outbox.discardAction(device.getActions()[0]);
+
+  expect(await getServerPhotoPaths()).toEqual(photoPaths);
+});
+
+test('a sixth photo stays in the queue as rejected, with its file', async () => {
+  const incident = await reportIncident(fixture.guard, { pngs: Array(5).fill(SAMPLE_PNG) });
+
+  await submitIncidentEdit(device, incident, { photoCount: 1 });
+  await waitUntilNothingIsPending();
+
+  expect(device.getActions()).toMatchObject([
+    { lastError: { message: 'An incident can have at most 5 photos' } },
+  ]);
+  expect(device.services.photos.files.size).toBe(1);
+});
+
+test('an upload whose file is missing is rejected, and the next one proceeds', async () => {
+  device.goOffline();
+  const { photoPaths } = await submitIncident(device, { photoCount: 2 });
+  const [firstFileName] = await device.services.photos.listFileNames();
+  await device.services.photos.deletePhoto(firstFileName);
+
+  await device.goOnline();
+  await waitUntilNothingIsPending();
+
+  expect(device.getActions()).toMatchObject([{ lastError: { code: 'photo_missing' } }]);
+  expect(await listServerIncidents(fixture.guard)).toMatchObject([{ photoPaths: [photoPaths[1]] }]);
+});
