@@ -39,6 +39,7 @@ describe('the layout', () => {
       'a byte-order mark': `\ufeff${CLEAN_FILE}`,
       'a title with another delimiter': `Visitors, March, 2027\n\n${CLEAN_FILE.replaceAll(',', ';')}`,
       'empty rows': `${HEADER}\n\n,,,,,\n${ROW}\n \n`,
+      'a separator line': `${HEADER}\n-----\n${ROW}`,
       'a repeated header': `${CLEAN_FILE}${HEADER}\n`,
       'trailing delimiters': `${HEADER}\n${ROW},,\n`,
       'an extra column': `Notes,${HEADER}\nVIP,${ROW}`,
@@ -117,8 +118,8 @@ describe('a cell', () => {
     ['Phone', '6.01256E+10', 'Phone "6.01256E+10": The spreadsheet shortened this number'],
     ['Email', 'noemi@', 'Email "noemi@": Enter a valid email'],
     ['Company', '#REF!', 'Replace this spreadsheet error'],
-    ['Company', 'M\ufffdller', 'A character was lost'],
-    ['Company', 'a\0b', 'Remove the character that cannot be saved'],
+    ['Company', 'M\ufffdller', 'A character is unreadable'],
+    ['Company', 'a\0b', 'A character is unreadable'],
     ['Plate,Vehicle type', 'WXY 4821,boat', 'Use one of car, motorcycle, truck, van, other'],
   ])('under %s with %j invalidates its row', ([headers, cells, message]) => {
     expect(parseExtraCells(headers, cells)).toMatchObject({

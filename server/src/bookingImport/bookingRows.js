@@ -55,7 +55,7 @@ function describeCorruption(cell) {
   if (SCIENTIFIC_NOTATION_PATTERN.test(cell)) {
     return 'The spreadsheet shortened this number. Format the column as text and type it again.';
   }
-  return cell.includes('\ufffd') ? 'A character was lost. Type it again.' : null;
+  return /[\ufffd\p{Cc}]/u.test(cell) ? 'A character is unreadable. Type it again.' : null;
 }
 
 function buildVehicle({ plate, vehicleType }) {

@@ -7,6 +7,7 @@ import { matchHeaders, resolveColumnIndexes } from './columns.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 50;
+const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
 // Zero-width spaces and the direction marks that come with a number copied from a contact list.
 const INVISIBLE_CHARACTER_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 
@@ -52,7 +53,7 @@ function findHeader(text) {
   return { ...header, cells: header.cells.map(cleanCell) };
 }
 
-/** Returns `{line, cells}` for each row below the header, except empty rows and repeated headers. */
+/** Returns `{line, cells}` for each row below the header, that has text and is not the header again. */
 function readDataRows(text, header) {
   const { data, errors } = parseCsv(text, header.delimiter);
   const rows = [];
@@ -65,10 +66,9 @@ function readDataRows(text, header) {
       });
     }
     const rowText = rawCells.join('');
-    if (rowIndex > header.rowIndex && rowText !== '') {
+    if (rowIndex > header.rowIndex && ALPHANUMERIC_PATTERN.test(rowText)) {
       const cells = rawCells.map(cleanCell);
-      if (cells.some(Boolean) && !isDeepStrictEqual(cells, header.cells))
-        rows.push({ line, cells });
+      if (!isDeepStrictEqual(cells, header.cells)) rows.push({ line, cells });
       if (rows.length > MAX_IMPORT_ROW_COUNT) throw new ApiError('import_too_many_rows');
     }
     // A quoted cell can span lines.

@@ -3,6 +3,8 @@ import { DateTime } from 'luxon';
 const PARSE_OPTIONS = { locale: 'en-US', zone: 'utc' };
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2999;
+const MINUTES_PER_DAY = 1440;
+const SERIAL_DATE_EPOCH = DateTime.utc(1899, 12, 30);
 
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]* /;
 const TRAILING_TIME_PATTERN = /^(.*?\d),?(?: at | - | |T)(\d{1,2}(?:[:.h]\d\d.*| ?[ap]\.?m\.?))$/i;
@@ -33,6 +35,17 @@ const parseDayFirstDate = createParser(['d M yy']);
 const parseMonthFirstDate = createParser(['M d yy']);
 const parse24HourTime = createParser(['H:mm', 'H:mm:ss', 'H:mm:ss:u', 'HHmm', 'Hmm']);
 const parse12HourTime = createParser(['h:mma', 'h:mm:ssa', 'ha']);
+
+/** Rewrites a spreadsheet's serial date, such as 46450.375, as ISO text. Other text is unchanged. */
+export function expandSerialDate(text) {
+  const [, days, fraction] = text.match(/^([45]\d{4})(?:[.,](\d+))?$/) ?? [];
+  const minutes = Number(`0.${fraction ?? 0}`) * MINUTES_PER_DAY;
+  // A fraction that was rounded to a few digits no longer gives the minute.
+  const isRounded = fraction?.length < 4 && minutes % 15 !== 0;
+  if (!days || isRounded) return text;
+  const dateTime = SERIAL_DATE_EPOCH.plus({ days: Number(days), minutes: Math.round(minutes) });
+  return dateTime.toFormat(minutes > 0 ? 'yyyy-MM-dd HH:mm' : 'yyyy-MM-dd');
+}
 
 /** Splits "4 Mar 2027, 9:30" into its date and time. `timeText` is empty when there is no time. */
 export function splitDateAndTime(text) {

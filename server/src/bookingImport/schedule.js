@@ -2,7 +2,12 @@ import { DateTime } from 'luxon';
 import { isDeepStrictEqual } from 'node:util';
 
 import { ApiError } from '../http/errors.js';
-import { parseDateCandidates, parseTime, splitDateAndTime } from './dateSpellings.js';
+import {
+  expandSerialDate,
+  parseDateCandidates,
+  parseTime,
+  splitDateAndTime,
+} from './dateSpellings.js';
 import { RowError } from './errors.js';
 
 const DATE_ORDER_LABELS = { dmy: 'day first', mdy: 'month first' };
@@ -17,7 +22,7 @@ export function parseSchedule(values) {
   const [date, time, dateTime] = [values.date, values.time, values.dateTime].map((cell = '') =>
     cell.slice(0, MAX_CELL_LENGTH)
   );
-  const text = date && (time || !dateTime) ? date : dateTime;
+  const text = expandSerialDate(date && (time || !dateTime) ? date : dateTime);
   const [offsetText, offsetHours = '+0', offsetMinutes = '00'] = text.match(OFFSET_PATTERN) ?? [];
   const { dateText, timeText } = splitDateAndTime(text.replace(OFFSET_PATTERN, ''));
   return {
