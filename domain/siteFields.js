@@ -1,5 +1,6 @@
 import { MAX_GEOFENCE_RADIUS_M, MIN_GEOFENCE_RADIUS_M } from './limits.js';
 import { createNumberRange } from './numberFields.js';
+import { createTextFields } from './textFields.js';
 
 /**
  * The geofence rules of both the app's forms and the server's requests.
@@ -16,5 +17,22 @@ export function createGeofenceShape(z) {
       MAX_GEOFENCE_RADIUS_M,
       `Enter a radius from ${MIN_GEOFENCE_RADIUS_M} to ${MAX_GEOFENCE_RADIUS_M} m`
     ),
+  };
+}
+
+/**
+ * The site rules of both the app's form and the server's requests.
+ *
+ * @param z The caller's zod.
+ * @param {(timezone: string) => boolean} isValidTimezone
+ */
+export function createSiteShape(z, isValidTimezone) {
+  const text = createTextFields(z);
+  return {
+    name: text.requireLine('Enter the site name'),
+    timezone: text
+      .requireLine('Choose a timezone')
+      .refine(isValidTimezone, 'Choose a timezone from the list'),
+    ...createGeofenceShape(z),
   };
 }

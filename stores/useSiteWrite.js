@@ -1,0 +1,15 @@
+import { useServerWrite } from './useServerWrite';
+import { useStores } from '../contexts/storesContext';
+import { ignoreError } from '../utils/async';
+
+/** Returns `sendSiteRequest(request)`, which sends a write and then reloads the session's sites. */
+export function useSiteWrite() {
+  const { session } = useStores();
+  const { sendRequest } = useServerWrite();
+
+  return async function sendSiteRequest(request) {
+    await sendRequest(request);
+    // The write has succeeded, and the periodic refresh retries this read.
+    await session.refreshSession().catch(ignoreError);
+  };
+}
