@@ -8,8 +8,10 @@ import { calculateCheckOut, canTransitionVisit, getVisitTimestamp } from '@gateb
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
+import { addAccessControlRoutes, getAccessControlStatus } from './accessControl.js';
 import { addCollectionRoutes, isInDateRange } from './collection.js';
 import { parseBody, throwApiError } from './errors.js';
+import { recordAdmission } from './watchlist.js';
 
 const { visitorShape, visitShape } = createVisitFields(z);
 const newVisitSchema = z.looseObject({ visitor: z.looseObject(visitorShape), ...visitShape });
@@ -31,11 +33,14 @@ function transitionVisit(visit, status) {
   return throwApiError(httpStatus, ...TRANSITION_ERRORS[visit.status]);
 }
 
-function buildCheckIn({ body, user }) {
+function buildCheckIn(tables, visit, { body = {}, user }) {
+  const checkInAt = body.checkInAt ?? getTimestamp();
   return {
-    checkInAt: body?.checkInAt ?? getTimestamp(),
+    checkInAt,
     checkInBy: user.id,
     checkInByName: user.displayName,
+    accessControlStatus: getAccessControlStatus(tables, visit),
+    watchlistMatch: recordAdmission(tables, { ...visit, checkInAt }, { body, user }),
   };
 }
 
@@ -48,7 +53,7 @@ function requireUnusedBookingCode(tables, { siteId, bookingCode }) {
 }
 
 function buildVisit(tables, request) {
-  const fields = parseBody(newVisitSchema, request.body);
+  const { watchlistAdmission, ...fields } = parseBody(newVisitSchema, request.body);
   const isWalkIn = fields.status === 'on_site';
   if (isWalkIn && !hasContact(fields.visitor))
     throwApiError(400, 'contact_required', CONTACT_REQUIRED_MESSAGE, 'contact');
@@ -63,7 +68,7 @@ function buildVisit(tables, request) {
   Object.assign(visitor, fields.visitor);
   tables.visitors.set(visitor.id, visitor);
   const statusFields = isWalkIn
-    ? buildCheckIn(request)
+    ? buildCheckIn(tables, { ...fields, visitor }, request)
     : { bookingCode: fields.bookingCode ?? randomUUID().slice(0, 6).toUpperCase() };
   return { ...fields, ...statusFields, visitor, visitorId: visitor.id, createdAt };
 }
@@ -80,6 +85,7 @@ function buildCheckOut(tables, visit, { body = {}, user }) {
     parkingRule,
     checkOutBy: user.id,
     checkOutByName: user.displayName,
+    accessControlStatus: getAccessControlStatus(tables, visit),
   };
 }
 
@@ -119,15 +125,18 @@ export function addVisitRoutes(app, tables) {
         throwApiError(409, 'visit_on_site', 'Check the visitor out first');
     },
   });
-  addVisitAction('check-in', (visit, request) => ({
-    ...request.body,
-    ...transitionVisit(visit, 'on_site'),
-    ...buildCheckIn(request),
-  }));
+  addVisitAction('check-in', (visit, request) => {
+    const { watchlistAdmission, ...fields } = request.body ?? {};
+    return {
+      ...fields,
+      ...transitionVisit(visit, 'on_site'),
+      ...buildCheckIn(tables, { ...visit, ...fields }, request),
+    };
+  });
   addVisitAction('check-out', (visit, request) => buildCheckOut(tables, visit, request));
   addVisitAction('cancel', (visit) => transitionVisit(visit, 'cancelled'));
 
-  addCollectionRoutes(app, '/visitors', tables.visitors);
+  addAccessControlRoutes(app);
 
   addCollectionRoutes(app, '/parking-rules', tables.parkingRules, {
     writeRole: 'supervisor',

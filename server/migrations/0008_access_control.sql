@@ -7,6 +7,3 @@ ALTER TABLE sites ADD COLUMN access_control_secret bytea NOT NULL
 -- The delivery status of the visit's latest event: its check-out, or else its check-in.
 ALTER TABLE visits ADD COLUMN access_control_status text NOT NULL DEFAULT 'not_configured'
   CHECK (access_control_status IN ('not_configured', 'pending', 'notified', 'failed'));
-
-CREATE INDEX visits_access_control_failed_index ON visits (site_id, sort_timestamp DESC, id DESC)
-  WHERE access_control_status = 'failed';

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { promisify } from 'node:util';
 
+import { startRetryWorker } from './accessControl/retryWorker.js';
 import { createApp } from './app.js';
 import { createSignInThrottle } from './auth/throttle.js';
 import { createPool } from './db/pool.js';
@@ -8,7 +9,7 @@ import { createExportPool } from './reports/exportPool.js';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
-/** Starts listening. `stopServer` lets requests in progress finish, then closes the pool. */
+/** Starts listening. `stopServer` lets requests and jobs in progress finish, then closes the pools. */
 export async function startServer(config, logger) {
   const db = createPool(config.databaseUrl, logger);
   const exportPool = createExportPool(config.databaseUrl, logger);
@@ -21,10 +22,11 @@ export async function startServer(config, logger) {
   });
   const httpServer = app.listen(config.port, config.host);
   await once(httpServer, 'listening');
+  const { stopWorker } = startRetryWorker({ config, db, logger });
 
   async function stopServer() {
     const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await promisify(httpServer.close).call(httpServer);
+    await Promise.all([promisify(httpServer.close).call(httpServer), stopWorker()]);
     clearTimeout(timer);
     await exportPool.end();
     await db.end();

@@ -1,11 +1,13 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 
+import { installRetryQueue } from '../accessControl/retryQueue.js';
+
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** Applies the pending migrations in one transaction and returns them. */
-export function migrateDatabase(databaseUrl) {
-  return runner({
+/** Applies the pending migrations in one transaction, then pg-boss's own. Returns the former. */
+export async function migrateDatabase(databaseUrl) {
+  const migrations = await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
@@ -14,4 +16,6 @@ export function migrateDatabase(databaseUrl) {
     advisoryLockMode: 'wait',
     log: () => {},
   });
+  await installRetryQueue(databaseUrl);
+  return migrations;
 }

@@ -1,3 +1,4 @@
+import { createAccessControlRefSchema } from '@gatebook/domain/accessControlFields';
 import { createGeofenceShape } from '@gatebook/domain/siteFields';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
@@ -11,6 +12,9 @@ const siteShape = {
     .requireLine('Choose a timezone')
     .refine(IANAZone.isValidZone, 'Choose a timezone from the list'),
   ...createGeofenceShape(z),
+  accessControlRef: createAccessControlRefSchema(z).meta({
+    description: 'The URL that receives check-in and check-out events. Null removes the link.',
+  }),
 };
 
 export const siteSchema = z

@@ -14,8 +14,10 @@ function requireOwnSite(user, site) {
   return site;
 }
 
-function getAuditValues(site) {
-  return { ...site, siteId: site.id };
+/** The URL's user information, path and query can all hold credentials. */
+function getAuditValues({ accessControlRef, ...site }) {
+  const accessControlOrigin = accessControlRef ? new URL(accessControlRef).origin : null;
+  return { ...site, siteId: site.id, accessControlOrigin };
 }
 
 /** Only supervisors read the access-control link. */
@@ -48,7 +50,13 @@ export async function updateSite(db, user, id, changes) {
     recordType: 'site',
     action: 'update',
     oldValues: getAuditValues(site),
-    newValues: changes,
+    newValues: {
+      ...getAuditValues(updatedSite),
+      // Shows a change of the URL that keeps its origin.
+      ...(updatedSite.accessControlRef !== site.accessControlRef && {
+        accessControlUrlChanged: true,
+      }),
+    },
   });
 }
 

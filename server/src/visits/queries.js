@@ -1,4 +1,5 @@
 import { buildVisitSearchText } from '@gatebook/domain/search';
+import { buildWatchlistKeys, getVisitIdentity } from '@gatebook/domain/watchlist';
 
 import { VERSION_COLUMNS } from '../parkingRules/queries.js';
 
@@ -18,6 +19,10 @@ export const SELECT_VISITS = `
     (SELECT to_json(version) FROM (
       SELECT ${VERSION_COLUMNS} FROM parking_rule_versions AS versions
       WHERE versions.id = parking_rule_version_id) AS version) AS "parkingRule",
+    access_control_status AS "accessControlStatus",
+    (SELECT json_build_object('id', matches.id, 'outcome', outcome, 'isFlagged', is_flagged)
+     FROM watchlist_matches AS matches WHERE matches.visit_id = visits.id
+     ORDER BY outcome = 'admitted' DESC, occurred_at DESC LIMIT 1) AS "watchlistMatch",
     full_name AS "fullName", phone, email, company, visitors.created_at AS "visitorCreatedAt",
     erased_at AS "erasedAt"
   FROM visits JOIN visitors ON visitors.id = visitor_id`;
@@ -77,7 +82,21 @@ export async function selectVisits(
   return rows.map(mapVisitRow);
 }
 
-/** Parameters $1 to $13 of both the insert and the update. */
+/** The `access_control_status` of a visit that enters the status `$7`. `siteId` is SQL. */
+function buildInitialDeliveryStatus(siteId) {
+  return `CASE
+    WHEN $7 IN ('on_site', 'completed')
+      AND (SELECT access_control_ref IS NOT NULL FROM sites WHERE sites.id = ${siteId})
+    THEN 'pending' ELSE 'not_configured' END`;
+}
+
+// Part of the write, so that a visit with no link and no match needs no further round trip.
+const RETURNING_WRITE_RESULT = `
+  RETURNING access_control_status AS "accessControlStatus",
+    (SELECT count(*) FROM watchlist_entries AS entries
+     WHERE entries.site_id = visits.site_id AND match_keys && $14) AS "watchlistCandidateCount"`;
+
+/** Parameters $1 to $14 of both the insert and the update. */
 function getCommonValues(visit) {
   return [
     visit.id,
@@ -93,31 +112,38 @@ function getCommonValues(visit) {
     visit.vehicle?.type,
     visit.vehicle?.colour,
     buildVisitSearchText(visit),
+    buildWatchlistKeys(getVisitIdentity(visit)),
   ];
 }
 
 export async function insertVisit(db, visit) {
-  await db.query({
+  const { rows } = await db.query({
     name: 'insert_visit',
     text: `INSERT INTO visits
              (id, booking_code, host_name, purpose, destination, scheduled_at, status, check_in_at,
               check_in_by, vehicle_plate, vehicle_type, vehicle_colour, search_text, site_id,
-              visitor_id)
-           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`,
+              visitor_id, access_control_status)
+           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $15, $16,
+             ${buildInitialDeliveryStatus('$15')})
+           ${RETURNING_WRITE_RESULT}`,
     values: [...getCommonValues(visit), visit.siteId, visit.visitorId],
   });
+  return rows[0];
 }
 
 export async function updateVisitRow(db, visit) {
-  await db.query({
+  const { rows } = await db.query({
     name: 'update_visit',
     text: `UPDATE visits
            SET booking_code = $2, host_name = $3, purpose = $4, destination = $5, scheduled_at = $6,
              status = $7, check_in_at = $8, check_in_by = $9, vehicle_plate = $10,
-             vehicle_type = $11, vehicle_colour = $12, search_text = $13, check_out_at = $14,
-             check_out_by = $15, parking_fee_minor = $16, parking_currency = $17,
-             parking_rule_version_id = $18
-           WHERE id = $1`,
+             vehicle_type = $11, vehicle_colour = $12, search_text = $13, check_out_at = $15,
+             check_out_by = $16, parking_fee_minor = $17, parking_currency = $18,
+             parking_rule_version_id = $19,
+             access_control_status = CASE WHEN status = $7 THEN access_control_status
+               ELSE ${buildInitialDeliveryStatus('visits.site_id')} END
+           WHERE id = $1
+           ${RETURNING_WRITE_RESULT}`,
     values: [
       ...getCommonValues(visit),
       visit.checkOutAt,
@@ -127,6 +153,7 @@ export async function updateVisitRow(db, visit) {
       visit.parkingRuleVersionId,
     ],
   });
+  return rows[0];
 }
 
 export async function deleteVisitRow(db, id) {

@@ -1,5 +1,6 @@
 import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { createNotifyingHandler } from './notifyingHandler.js';
 import * as schemas from './schemas.js';
 import {
   cancelVisit,
@@ -32,7 +33,7 @@ export const visitRoutes = [
     body: schemas.createVisitSchema,
     response: schemas.visitSchema,
     status: 201,
-    handleRequest: createWriteHandler(createVisit, getVisit),
+    handleRequest: createNotifyingHandler(createVisit),
   },
   {
     operationId: 'getVisit',
@@ -73,7 +74,7 @@ export const visitRoutes = [
     params: idParamsSchema,
     body: schemas.checkInSchema,
     response: schemas.visitSchema,
-    handleRequest: createWriteHandler(checkInVisit, getVisit),
+    handleRequest: createNotifyingHandler(checkInVisit),
   },
   {
     operationId: 'checkOutVisit',
@@ -84,7 +85,7 @@ export const visitRoutes = [
     params: idParamsSchema,
     body: schemas.checkOutSchema,
     response: schemas.visitSchema,
-    handleRequest: createWriteHandler(checkOutVisit, getVisit),
+    handleRequest: createNotifyingHandler(checkOutVisit),
   },
   {
     operationId: 'cancelVisit',

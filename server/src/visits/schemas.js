@@ -1,5 +1,5 @@
+import { ACCESS_CONTROL_STATUSES } from '@gatebook/domain/accessControlFields';
 import { MIN_SEARCH_LENGTH } from '@gatebook/domain/limits';
-import { VEHICLE_TYPES } from '@gatebook/domain/vehicles';
 import { createVisitFields } from '@gatebook/domain/visitFields';
 import { VISIT_STATUSES } from '@gatebook/domain/visits';
 import { z } from 'zod';
@@ -13,7 +13,8 @@ import {
   timestampSchema,
 } from '../http/schemas.js';
 import { parkingRuleVersionSchema } from '../parkingRules/schemas.js';
-import { visitorSchema } from '../visitors/schemas.js';
+import { vehicleSchema, visitorSchema } from '../visitors/schemas.js';
+import { admissionSchema, matchSummarySchema } from '../watchlist/schemas.js';
 
 const { visitorShape, visitShape, bookingCode } = createVisitFields(z);
 
@@ -35,15 +36,19 @@ export const visitSchema = z
     checkOutAt: z.iso.datetime().nullable(),
     checkOutBy: z.guid().nullable(),
     checkOutByName: z.string().nullable(),
-    vehicle: z
-      .object({ plate: z.string(), type: z.enum(VEHICLE_TYPES), colour: z.string().nullable() })
-      .nullable(),
+    vehicle: vehicleSchema,
     parkingFeeMinor: z.int().nullable(),
     parkingCurrency: z.string().nullable(),
     parkingRuleVersionId: z.guid().nullable(),
     parkingRule: parkingRuleVersionSchema
       .nullable()
       .meta({ description: 'The version that priced the check-out.' }),
+    accessControlStatus: z.enum(ACCESS_CONTROL_STATUSES).meta({
+      description: 'The delivery of the latest event. `not_configured` for a visit that has none.',
+    }),
+    watchlistMatch: matchSummarySchema
+      .nullable()
+      .meta({ description: 'The admission, or else the latest refusal.' }),
     createdAt: z.iso.datetime(),
   })
   .meta({ id: 'Visit' });
@@ -80,6 +85,7 @@ export const createVisitSchema = z
     scheduledAt: timestampSchema.nullish(),
     bookingCode,
     checkInAt: timestampSchema.nullish(),
+    watchlistAdmission: admissionSchema.optional(),
   })
   .refine((visit) => Boolean(visit.visitor) !== Boolean(visit.visitorId), {
     path: ['visitor'],
@@ -88,6 +94,10 @@ export const createVisitSchema = z
   .refine((visit) => visit.status === 'on_site' || !visit.checkInAt, {
     path: ['checkInAt'],
     error: 'A booking has no check-in time',
+  })
+  .refine((visit) => visit.status === 'on_site' || !visit.watchlistAdmission, {
+    path: ['watchlistAdmission'],
+    error: 'A booking is admitted when it is checked in',
   })
   .meta({ id: 'NewVisit' });
 
@@ -103,6 +113,7 @@ export const checkInSchema = z
     checkInAt: timestampSchema.optional(),
     destination: visitShape.destination.optional(),
     vehicle: visitShape.vehicle,
+    watchlistAdmission: admissionSchema.optional(),
   })
   .meta({ id: 'CheckIn' });
 

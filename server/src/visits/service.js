@@ -9,13 +9,15 @@ import {
 } from '@gatebook/domain/visits';
 import { randomUUID } from 'node:crypto';
 
+import { enqueueRetry } from '../accessControl/retryQueue.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
 import { resolveParkingRule } from '../parkingRules/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
-import { lockSiteVisitor, updateVisitor, upsertVisitor } from '../visitors/service.js';
+import { reuseVisitor, updateVisitor, upsertVisitor } from '../visitors/service.js';
+import { recordAdmission } from '../watchlist/matchService.js';
 import { generateUnusedBookingCode } from './bookingCodes.js';
 import * as queries from './queries.js';
 import { searchVisits } from './searchQuery.js';
@@ -46,14 +48,27 @@ async function lockVisitForEdit(db, user, id) {
   });
 }
 
+/** Returns the changed visit, with the result of `updateVisitRow`. */
 async function saveVisitChanges(db, user, { action, visit, changes }) {
   const newValues = redactErasedPlate(visit.visitor, changes);
-  await queries.updateVisitRow(db, { ...visit, ...newValues });
+  const writeResult = await queries.updateVisitRow(db, { ...visit, ...newValues });
   await recordAudit(db, user, { recordType, action, oldValues: visit, newValues });
+  return { ...visit, ...newValues, ...writeResult };
+}
+
+async function enqueuePendingEvent(db, savedVisit) {
+  if (savedVisit.accessControlStatus === 'pending') await enqueueRetry(db, savedVisit);
+}
+
+async function processArrival(db, user, savedVisit, watchlistAdmission) {
+  if (watchlistAdmission || savedVisit.watchlistCandidateCount > 0) {
+    await recordAdmission(db, user, savedVisit, watchlistAdmission);
+  }
+  await enqueuePendingEvent(db, savedVisit);
 }
 
 async function resolveVisitor(db, user, { siteId, visitor, visitorId }) {
-  if (visitorId) return lockSiteVisitor(db, siteId, visitorId);
+  if (visitorId) return reuseVisitor(db, siteId, visitorId);
   const siteVisitor = { id: randomUUID(), ...visitor, siteId };
   await upsertVisitor(db, user, siteVisitor);
   return siteVisitor;
@@ -76,7 +91,8 @@ export async function listVisits(db, query) {
   }));
 }
 
-export async function createVisit(db, user, id, { visitor: visitorFields, ...fields }) {
+export async function createVisit(db, user, id, body) {
+  const { visitor: visitorFields, watchlistAdmission, ...fields } = body;
   const visitor = await resolveVisitor(db, user, { ...fields, visitor: visitorFields });
   const visit = { ...fields, id, visitorId: visitor.id };
   if (visit.status === 'on_site') {
@@ -86,8 +102,11 @@ export async function createVisit(db, user, id, { visitor: visitorFields, ...fie
   } else {
     visit.bookingCode ??= await generateUnusedBookingCode(db, visit.siteId);
   }
-  await queries.insertVisit(db, { ...visit, visitor });
+  const writeResult = await queries.insertVisit(db, { ...visit, visitor });
   await recordAudit(db, user, { recordType, action: 'create', newValues: visit });
+  if (visit.status === 'on_site') {
+    await processArrival(db, user, { ...visit, visitor, ...writeResult }, watchlistAdmission);
+  }
 }
 
 export async function updateVisit(db, user, id, { visitor: visitorChanges, ...changes }) {
@@ -103,10 +122,11 @@ export async function updateVisit(db, user, id, { visitor: visitorChanges, ...ch
   await saveVisitChanges(db, user, { action: 'update', visit: { ...visit, visitor }, changes });
 }
 
-export async function checkInVisit(db, user, id, fields) {
+export async function checkInVisit(db, user, id, { watchlistAdmission, ...fields }) {
   const visit = await lockVisitForTransition(db, user, id, 'on_site');
   const changes = { checkInAt: new Date(), ...fields, status: 'on_site', checkInBy: user.id };
-  await saveVisitChanges(db, user, { action: 'check_in', visit, changes });
+  const savedVisit = await saveVisitChanges(db, user, { action: 'check_in', visit, changes });
+  await processArrival(db, user, savedVisit, watchlistAdmission);
 }
 
 export async function checkOutVisit(
@@ -122,7 +142,8 @@ export async function checkOutVisit(
     status: 'completed',
     checkOutBy: user.id,
   };
-  await saveVisitChanges(db, user, { action: 'check_out', visit, changes });
+  const savedVisit = await saveVisitChanges(db, user, { action: 'check_out', visit, changes });
+  await enqueuePendingEvent(db, savedVisit);
 }
 
 export async function cancelVisit(db, user, id) {

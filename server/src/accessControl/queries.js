@@ -1,0 +1,26 @@
+/** `url` is null for a site without a link. No other query reads the secret. */
+export async function findLink(db, siteId) {
+  const { rows } = await db.query({
+    name: 'find_access_control_link',
+    text: `SELECT id AS "siteId", access_control_ref AS url,
+             'whsec_' || encode(access_control_secret, 'base64') AS secret
+           FROM sites WHERE id = $1`,
+    values: [siteId],
+  });
+  return rows[0];
+}
+
+/** The column's default is a new random value. */
+export async function regenerateSecret(db, siteId) {
+  await db.query(`UPDATE sites SET access_control_secret = DEFAULT WHERE id = $1`, [siteId]);
+}
+
+/** Has no effect once the visit has a later event, or this one is delivered. */
+export async function updateDeliveryStatus(db, visit, accessControlStatus) {
+  await db.query({
+    name: 'update_access_control_status',
+    text: `UPDATE visits SET access_control_status = $3
+           WHERE id = $1 AND status = $2 AND access_control_status NOT IN ('notified', $3)`,
+    values: [visit.id, visit.status, accessControlStatus],
+  });
+}

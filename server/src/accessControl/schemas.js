@@ -1,0 +1,9 @@
+import { z } from 'zod';
+
+export const secretSchema = z
+  .object({ secret: z.string().meta({ description: 'A Standard Webhooks secret: `whsec_...`.' }) })
+  .meta({ id: 'AccessControlSecret' });
+
+export const testResultSchema = z
+  .object({ isDelivered: z.boolean(), message: z.string() })
+  .meta({ id: 'AccessControlTestResult' });

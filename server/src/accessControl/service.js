@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { requireSiteRecord } from '../http/authorization.js';
+import { ApiError } from '../http/errors.js';
+import { findLink, regenerateSecret } from './queries.js';
+import { ADDRESS_ERROR_CODE, postEvent, TIMEOUT_ERROR_CODE } from './webhook.js';
+
+// Below the app's request timeout of 10 s.
+const TEST_TIMEOUT_SECONDS = 5;
+const CERTIFICATE_ERROR_CODE_PATTERN = /CERT|UNABLE_TO_VERIFY/;
+
+function describeTestResult({ isDelivered, responseStatus, errorCode }) {
+  if (isDelivered) return 'The access system received the test event';
+  if (responseStatus >= 400) return `The access system answered with error ${responseStatus}`;
+  if (responseStatus >= 300) return 'The access system answered with a redirect. Use the final URL';
+  if (errorCode === ADDRESS_ERROR_CODE) return 'The server is not allowed to call this address';
+  if (errorCode === TIMEOUT_ERROR_CODE) {
+    return `The access system did not answer within ${TEST_TIMEOUT_SECONDS} seconds`;
+  }
+  if (CERTIFICATE_ERROR_CODE_PATTERN.test(errorCode)) {
+    return "The server does not trust the access system's certificate";
+  }
+  return 'The server could not connect to the access system';
+}
+
+async function getLink(db, user, siteId) {
+  return requireSiteRecord(user, await findLink(db, siteId));
+}
+
+function recordSiteAction(db, user, siteId, action) {
+  return recordAudit(db, user, { recordType: 'site', action, newValues: { id: siteId, siteId } });
+}
+
+export async function getSecret(db, user, siteId) {
+  const { secret } = await getLink(db, user, siteId);
+  return { secret };
+}
+
+export async function replaceSecret(db, user, siteId) {
+  await getLink(db, user, siteId);
+  await regenerateSecret(db, siteId);
+  await recordSiteAction(db, user, siteId, 'replace_signing_secret');
+}
+
+export async function sendTestEvent({ db, config }, user, siteId) {
+  const link = await getLink(db, user, siteId);
+  if (!link.url) throw new ApiError('access_control_not_configured');
+  await recordSiteAction(db, user, siteId, 'send_test_event');
+
+  const event = { id: randomUUID(), type: 'link.test', timestamp: new Date(), data: { siteId } };
+  const result = await postEvent(link, event, {
+    timeoutMs: TEST_TIMEOUT_SECONDS * 1000,
+    allowLoopback: config.accessControlAllowLoopback,
+  });
+  return { isDelivered: result.isDelivered, message: describeTestResult(result) };
+}

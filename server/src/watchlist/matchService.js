@@ -1,0 +1,105 @@
+import {
+  findWatchlistHits,
+  getVisitIdentity,
+  summarizeWatchlistHits,
+} from '@gatebook/domain/watchlist';
+import { randomUUID } from 'node:crypto';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { requireSiteRecord } from '../http/authorization.js';
+import { lockVisitor } from '../visitors/queries.js';
+import { lockSiteVisitor, upsertVisitor } from '../visitors/service.js';
+import { findVisit } from '../visits/queries.js';
+import { selectCandidateEntries } from './entryQueries.js';
+import { findMatch, insertMatch } from './matchQueries.js';
+
+function subtractHits(hits, otherHits) {
+  return hits.filter((hit) => otherHits.every((other) => other.entryId !== hit.entryId));
+}
+
+/**
+ * `hits` are the server's own, plus those that only the device reported: their entries were edited
+ * or deleted after the guard saw them.
+ */
+async function reconcileHits(db, { visitor, identity, occurredAt, reportedHits }) {
+  const entries = visitor.erasedAt
+    ? []
+    : await selectCandidateEntries(db, visitor.siteId, identity);
+  const serverHits = findWatchlistHits(entries, identity, occurredAt);
+  return {
+    hits: [...serverHits, ...subtractHits(reportedHits, serverHits)],
+    hasUnreportedHit: subtractHits(serverHits, reportedHits).length > 0,
+  };
+}
+
+/** Neither an audit row nor an erased visitor's match holds the fields that can identify a person. */
+async function saveMatch(db, user, visitor, fields) {
+  const match = { ...fields, siteId: visitor.siteId, visitorId: visitor.id, guardId: user.id };
+  const { plate, entryReasons, admissionReason, ...redactedMatch } = match;
+  await insertMatch(db, visitor.erasedAt ? redactedMatch : match);
+  await recordAudit(db, user, {
+    recordType: 'watchlist_match',
+    action: 'create',
+    newValues: redactedMatch,
+  });
+}
+
+/** A refusal never changes a stored visitor, whose record may be newer than the device's copy. */
+async function lockOrCreateVisitor(db, user, visitor) {
+  if (!(await lockVisitor(db, visitor.id))) await upsertVisitor(db, user, visitor);
+  return lockSiteVisitor(db, visitor.siteId, visitor.id);
+}
+
+export async function getMatch(db, user, id) {
+  return requireSiteRecord(user, await findMatch(db, id));
+}
+
+/**
+ * Records the match of a walk-in or check-in, if it has one. It never refuses the visit, because
+ * the visitor is already inside.
+ *
+ * @param {{reason: string, hits: object[]}} [admission] Absent when the device found no match.
+ */
+export async function recordAdmission(db, user, visit, admission) {
+  const { visitor, checkInAt: occurredAt } = visit;
+  const identity = getVisitIdentity(visit);
+  const { hits, hasUnreportedHit } = await reconcileHits(db, {
+    visitor,
+    identity,
+    occurredAt,
+    reportedHits: admission?.hits ?? [],
+  });
+  if (hits.length === 0) return;
+
+  await saveMatch(db, user, visitor, {
+    id: randomUUID(),
+    visitId: visit.id,
+    occurredAt,
+    outcome: 'admitted',
+    isFlagged: hasUnreportedHit,
+    admissionReason: admission?.reason,
+    ...summarizeWatchlistHits(hits, identity),
+  });
+}
+
+export async function recordRefusal(db, user, id, refusal) {
+  const { siteId, plate, occurredAt = new Date(), hits: reportedHits } = refusal;
+  const visitor = await lockOrCreateVisitor(db, user, {
+    id: randomUUID(),
+    ...refusal.visitor,
+    siteId,
+  });
+  const identity = { ...refusal.visitor, plate };
+  const { hits } = await reconcileHits(db, { visitor, identity, occurredAt, reportedHits });
+  // The booking may have been deleted while the device was offline.
+  const booking = refusal.visitId && (await findVisit(db, refusal.visitId));
+
+  await saveMatch(db, user, visitor, {
+    id,
+    visitId: booking?.visitorId === visitor.id ? booking.id : null,
+    occurredAt,
+    outcome: 'turned_away',
+    isFlagged: false,
+    ...summarizeWatchlistHits(hits, identity),
+  });
+}

@@ -1,0 +1,100 @@
+import { createVisitFields } from '@gatebook/domain/visitFields';
+import { WATCHLIST_FIELDS, WATCHLIST_OUTCOMES } from '@gatebook/domain/watchlist';
+import { createWatchlistEntryShape } from '@gatebook/domain/watchlistFields';
+import { z } from 'zod';
+
+import { createPageSchema, timestampPageShape } from '../http/pagination.js';
+import { createPatchSchema, idSchema, textFields, timestampSchema } from '../http/schemas.js';
+
+const { visitorShape } = createVisitFields(z);
+
+const entryShape = {
+  ...createWatchlistEntryShape(z),
+  expiresAt: timestampSchema
+    .nullish()
+    .meta({ description: 'The last instant at which it matches.' }),
+};
+
+const matchedFieldsSchema = z.array(z.enum(WATCHLIST_FIELDS));
+
+const reportedHitsSchema = z
+  .array(
+    z.object({
+      entryId: idSchema,
+      reason: textFields.reason,
+      matchedFields: matchedFieldsSchema.min(1),
+    })
+  )
+  .min(1)
+  .meta({ description: 'The entries that the device showed to the guard.' });
+
+export const listWatchlistSchema = z.object({ siteId: idSchema, ...timestampPageShape });
+
+export const entrySchema = z
+  .object({
+    id: z.guid(),
+    siteId: z.guid(),
+    fullName: z.string().nullable(),
+    phone: z.string().nullable(),
+    email: z.string().nullable(),
+    plate: z.string().nullable(),
+    reason: z.string(),
+    expiresAt: z.iso.datetime().nullable(),
+    createdAt: z.iso.datetime(),
+  })
+  .meta({ id: 'WatchlistEntry' });
+
+export const entryPageSchema = createPageSchema(entrySchema);
+
+export const createEntrySchema = z
+  .object({ id: idSchema.optional(), siteId: idSchema, ...entryShape })
+  .meta({ id: 'NewWatchlistEntry' });
+
+export const updateEntrySchema = createPatchSchema(entryShape).meta({
+  id: 'WatchlistEntryChanges',
+});
+
+export const matchSummarySchema = z.object({
+  id: z.guid(),
+  outcome: z.enum(WATCHLIST_OUTCOMES),
+  isFlagged: z.boolean().meta({
+    description: 'The visitor was admitted despite an entry that the device did not report.',
+  }),
+});
+
+export const matchSchema = matchSummarySchema
+  .extend({
+    siteId: z.guid(),
+    visitorId: z.guid(),
+    visitorName: z.string(),
+    visitId: z.guid().nullable(),
+    guardId: z.guid(),
+    guardName: z.string(),
+    occurredAt: z.iso.datetime(),
+    admissionReason: z.string().nullable(),
+    entryIds: z.array(z.guid()),
+    entryReasons: z.array(z.string()),
+    matchedFields: matchedFieldsSchema,
+    plate: z.string().nullable().meta({ description: 'Set only when the plate matched.' }),
+  })
+  .meta({ id: 'WatchlistMatch' });
+
+export const matchPageSchema = createPageSchema(matchSchema);
+
+export const admissionSchema = z
+  .object({ reason: textFields.reason, hits: reportedHitsSchema })
+  .meta({ id: 'WatchlistAdmission' });
+
+export const refusalSchema = z
+  .object({
+    id: idSchema.optional(),
+    siteId: idSchema,
+    visitor: z
+      .object({ id: idSchema.optional(), ...visitorShape })
+      .meta({ description: 'Creates the visitor, unless one has this `id`.' }),
+    visitId: idSchema.nullish().meta({ description: "The visitor's booking." }),
+    plate: entryShape.plate,
+    occurredAt: timestampSchema.optional(),
+    hits: reportedHitsSchema,
+  })
+  .meta({ id: 'WatchlistRefusal' });

@@ -1,0 +1,35 @@
+import { getSuccessBody } from './fixtures.js';
+import { buildVisitor } from './visitFixtures.js';
+
+export function buildWatchlistEntry(supervisor, fields) {
+  return {
+    siteId: supervisor.siteIds[0],
+    fullName: 'Díaz, Noemí',
+    reason: 'Trespass notice',
+    ...fields,
+  };
+}
+
+export function createWatchlistEntry(supervisor, fields) {
+  return getSuccessBody(
+    supervisor.post('/watchlist-entries', buildWatchlistEntry(supervisor, fields))
+  );
+}
+
+/** What a device reports after it matched `entry` by name. */
+export function buildNameHit(entry) {
+  return { entryId: entry.id, reason: entry.reason, matchedFields: ['fullName'] };
+}
+
+export function buildRefusal(entry, fields) {
+  return {
+    siteId: entry.siteId,
+    visitor: buildVisitor('noemi diaz'),
+    hits: [buildNameHit(entry)],
+    ...fields,
+  };
+}
+
+export function createRefusal(guard, entry, fields) {
+  return getSuccessBody(guard.post('/watchlist-matches', buildRefusal(entry, fields)));
+}
