@@ -63,6 +63,11 @@ export function formatTimestamp(timestamp, timezone, today) {
   return date === today ? time : `${formatDate(date, today)}, ${time}`;
 }
 
+/** "Fri 8 Jan 2027, 07:50", for documents that are read on other days. */
+export function formatFullTimestamp(timestamp, timezone) {
+  return parseTimestamp(timestamp, timezone).toFormat('ccc d LLL yyyy, HH:mm');
+}
+
 export function formatDuration(totalMinutes) {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;

@@ -4,6 +4,7 @@ import AllBookings from './AllBookings';
 import VisitList from './VisitList';
 import { useTodaysBookings } from './useVisits';
 import ActionButton from '../common/ActionButton';
+import ButtonRow from '../common/ButtonRow';
 import IconButton from '../common/IconButton';
 import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
@@ -26,11 +27,18 @@ export default function BookingsScreen({ navigation }) {
     <Screen
       title="Check in"
       headerActions={
-        <IconButton
-          icon="search-outline"
-          label="Search"
-          onPress={() => navigation.navigate('Search')}
-        />
+        <>
+          <IconButton
+            icon="cloud-upload-outline"
+            label="Import bookings"
+            onPress={() => navigation.navigate('BookingImport')}
+          />
+          <IconButton
+            icon="search-outline"
+            label="Search"
+            onPress={() => navigation.navigate('Search')}
+          />
+        </>
       }>
       <Toolbar>
         <SegmentedControl
@@ -45,11 +53,18 @@ export default function BookingsScreen({ navigation }) {
         <AllBookings {...listProps} />
       )}
       <ScreenFooter>
-        <ActionButton
-          label="New booking"
-          icon="add"
-          onPress={() => navigation.navigate('NewBooking')}
-        />
+        <ButtonRow>
+          <ActionButton
+            label="New booking"
+            variant="secondary"
+            onPress={() => navigation.navigate('NewBooking')}
+          />
+          <ActionButton
+            label="Scan"
+            icon="scan-outline"
+            onPress={() => navigation.navigate('PassScanner')}
+          />
+        </ButtonRow>
       </ScreenFooter>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeParkingFee, useParkingRule } from './parkingFee';
+import { describeParkingFee, findParkingRule, useParkingRules } from './parkingFee';
 import { useNow } from '../../stores/useSiteTime';
 import { colors } from '../../theme';
 import AppText from '../common/AppText';
@@ -8,7 +8,7 @@ import Card from '../common/Card';
 
 export default function ParkingFeeCard({ visit }) {
   const now = useNow();
-  const rule = useParkingRule(visit);
+  const rule = findParkingRule(useParkingRules(), visit);
   const { amount, arithmetic } = describeParkingFee(visit, rule, visit.checkOutAt ?? now);
 
   return (

@@ -7,11 +7,13 @@ import { useCommand } from '../../stores/useCommand';
 import { useSession } from '../../stores/useSession';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
+import { usePassDocuments } from '../passes/usePassDocuments';
 
 export default function VisitMenu({ visit, onDeleted }) {
   const navigation = useNavigation();
   const { outbox, feedback } = useStores();
   const { user } = useSession();
+  const { sharePass, printBadge } = usePassDocuments(visit);
   const { fullName } = visit.visitor;
 
   const [cancelBooking] = useCommand(async () => {
@@ -34,6 +36,12 @@ export default function VisitMenu({ visit, onDeleted }) {
 
   return (
     <Panel>
+      {visit.status === 'expected' && (
+        <MenuRow title="Share pass" icon="qr-code-outline" tone="green" onPress={sharePass} />
+      )}
+      {visit.status === 'on_site' && (
+        <MenuRow title="Print badge" icon="print-outline" tone="green" onPress={printBadge} />
+      )}
       {canEditVisit(user, visit) && (
         <MenuRow
           title="Edit visit"

@@ -8,10 +8,13 @@ import { formatDuration } from '../../utils/dates';
 import { formatAmount, formatMoney } from '../../utils/money';
 import { formatCount, joinParts } from '../../utils/text';
 
-/** The rule version that a completed visit was priced with, or else the current rule, or null. */
-export function useParkingRule(visit) {
+export function useParkingRules() {
   const { site } = useSession();
-  const rules = useCachedRecords(useMemo(() => createParkingRulesQuery(site), [site]));
+  return useCachedRecords(useMemo(() => createParkingRulesQuery(site), [site]));
+}
+
+/** The rule version that a completed visit was priced with, or else the current rule, or null. */
+export function findParkingRule(rules, visit) {
   if (visit.status === 'completed') return visit.parkingRule;
   return rules.find((rule) => rule.vehicleType === visit.vehicle?.type) ?? null;
 }

@@ -1,1 +1,3 @@
-export const passScreens = [];
+import PassScannerScreen from '../../components/passes/PassScannerScreen';
+
+export const passScreens = [{ name: 'PassScanner', component: PassScannerScreen }];

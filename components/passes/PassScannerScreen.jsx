@@ -1,0 +1,97 @@
+import { useState } from 'react';
+
+import { usePassLookup } from './usePassLookup';
+import { useServices, useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { useSiteTime } from '../../stores/useSiteTime';
+import { getErrorMessage } from '../../utils/errors';
+import ActionButton from '../common/ActionButton';
+import ButtonRow from '../common/ButtonRow';
+import Notice from '../common/Notice';
+import QrScanner from '../common/QrScanner';
+import Screen from '../common/Screen';
+import { useCheckOut } from '../visits/useCheckOut';
+
+// A pass is often still in view when the scanner resumes after its check-in.
+const RESCAN_TIMEOUT_MS = 20_000;
+
+const IDLE_NOTICE = {
+  tone: 'indigo',
+  icon: 'qr-code-outline',
+  text: 'Point the camera at a pass or badge',
+};
+const LOOKUP_NOTICE = { tone: 'grey', icon: 'hourglass-outline', text: 'Finding the visit…' };
+
+/** Stays below each check-in and check-out that it opens, so the next visitor needs no tap. */
+export default function PassScannerScreen({ navigation }) {
+  const { clock } = useStores();
+  const { haptics } = useServices();
+  const { formatTimestamp } = useSiteTime();
+  const getPassVisit = usePassLookup();
+  const checkOutVisit = useCheckOut();
+  const [notice, setNotice] = useState(IDLE_NOTICE);
+
+  function showRefusal(text) {
+    haptics.playError();
+    setNotice({ tone: 'red', text });
+  }
+
+  function isRecentCheckIn({ status, checkInAt }) {
+    const elapsedMs = Date.parse(clock.getTimestamp()) - Date.parse(checkInAt);
+    // The check-in is in the future when another device's clock was ahead.
+    return status === 'on_site' && Math.abs(elapsedMs) < RESCAN_TIMEOUT_MS;
+  }
+
+  async function openVisit(visit) {
+    const { fullName } = visit.visitor;
+    if (visit.status === 'cancelled') {
+      showRefusal(`The booking for ${fullName} was cancelled`);
+    } else if (visit.status === 'completed') {
+      showRefusal(`${fullName} has already left (${formatTimestamp(visit.checkOutAt)})`);
+    } else if (isRecentCheckIn(visit)) {
+      const text = `${fullName} has just checked in. Scan the next pass.`;
+      setNotice({ tone: 'green', icon: 'checkmark-circle-outline', text });
+    } else {
+      haptics.playSuccess();
+      setNotice(IDLE_NOTICE);
+      if (visit.status === 'expected') navigation.navigate('CheckIn', { visit });
+      else await checkOutVisit(visit);
+    }
+  }
+
+  const [handleScan] = useCommand(async (qrValue) => {
+    setNotice(LOOKUP_NOTICE);
+    try {
+      const visit = await getPassVisit(qrValue);
+      // The guard may have opened another screen during a slow lookup.
+      if (navigation.isFocused()) await openVisit(visit);
+      else setNotice(IDLE_NOTICE);
+    } catch (error) {
+      showRefusal(getErrorMessage(error));
+    }
+  });
+
+  return (
+    <Screen title="Scan a pass">
+      <QrScanner
+        onScan={handleScan}
+        permissionHint="Allow the camera to scan passes and badges, or go back and use Search.">
+        <Notice {...notice} />
+        <ButtonRow>
+          <ActionButton
+            label="Search"
+            icon="search-outline"
+            variant="secondary"
+            onPress={() => navigation.navigate('Search')}
+          />
+          <ActionButton
+            label="Walk-in"
+            icon="person-add-outline"
+            variant="secondary"
+            onPress={() => navigation.navigate('WalkIn')}
+          />
+        </ButtonRow>
+      </QrScanner>
+    </Screen>
+  );
+}

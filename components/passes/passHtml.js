@@ -1,0 +1,82 @@
+import { buildPassValue } from '@gatebook/domain/passes';
+
+import { colors } from '../../theme';
+import { formatFullTimestamp } from '../../utils/dates';
+import { buildPrintablePage, buildQrSvg, escapeHtml } from '../../utils/html';
+
+const PASS_CSS = `
+main { max-width: 120mm; margin: auto; padding: 10mm; text-align: center;
+  border: 0.4mm solid ${colors.border}; border-radius: 6mm; }
+.kind { font-size: 14pt; font-weight: 600; color: ${colors.primary}; }
+.name { margin-top: 4mm; font-size: 24pt; font-weight: 700; }
+.code { max-width: 75mm; margin: auto; }
+.line { margin-top: 1.5mm; font-size: 13pt; }
+.hint { margin-top: 6mm; font-size: 11pt; color: ${colors.muted}; }`;
+
+// The size of an ID card holder, in black only, for label printers.
+const BADGE_CSS = `
+@page { margin: 3mm; }
+main { display: flex; align-items: center; width: 86mm; height: 54mm; padding-left: 4mm;
+  border: 0.2mm solid; border-radius: 3mm; }
+.text { flex: 1; min-width: 0; }
+.code { width: 33mm; }
+p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 1; overflow: hidden; }
+.kind { font-size: 11pt; font-weight: 700; letter-spacing: 0.15em; }
+.name { margin: 1mm 0; font-size: 15pt; font-weight: 700; -webkit-line-clamp: 3; }
+.line { font-size: 8.5pt; }`;
+
+/** One paragraph for each text that is present. */
+function buildParagraphs(className, ...texts) {
+  return texts
+    .filter(Boolean)
+    .map((text) => `<p class="${className}"><bdi>${escapeHtml(text)}</bdi></p>`)
+    .join('');
+}
+
+async function buildQrElement(visit) {
+  return `<div class="code">${await buildQrSvg(buildPassValue(visit))}</div>`;
+}
+
+/** The page that a visitor shows on arrival. */
+export async function buildPassHtml(booking, site) {
+  const details = [
+    booking.scheduledAt && formatFullTimestamp(booking.scheduledAt, site.timezone),
+    `Host: ${booking.hostName}`,
+    `Destination: ${booking.destination}`,
+    booking.bookingCode && `Booking code: ${booking.bookingCode}`,
+  ];
+  return buildPrintablePage({
+    title: 'Visitor pass',
+    css: PASS_CSS,
+    bodyHtml: `<main>
+      ${buildParagraphs('kind', `Visitor pass · ${site.name}`)}
+      ${buildParagraphs('name', booking.visitor.fullName)}
+      ${await buildQrElement(booking)}
+      ${buildParagraphs('line', ...details)}
+      ${buildParagraphs('hint', 'Show this code when you arrive and when you leave.')}
+    </main>`,
+  });
+}
+
+/** The card that a visitor wears on site. */
+export async function buildBadgeHtml(visit, site) {
+  const details = [
+    visit.visitor.company,
+    `Host: ${visit.hostName}`,
+    visit.destination,
+    site.name,
+    formatFullTimestamp(visit.checkInAt, site.timezone),
+  ];
+  return buildPrintablePage({
+    title: 'Visitor badge',
+    css: BADGE_CSS,
+    bodyHtml: `<main>
+      <div class="text">
+        ${buildParagraphs('kind', 'VISITOR')}
+        ${buildParagraphs('name', visit.visitor.fullName)}
+        ${buildParagraphs('line', ...details)}
+      </div>
+      ${await buildQrElement(visit)}
+    </main>`,
+  });
+}

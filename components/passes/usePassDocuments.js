@@ -1,0 +1,17 @@
+import { buildBadgeHtml, buildPassHtml } from './passHtml';
+import { useServices } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { useSession } from '../../stores/useSession';
+
+/** The button handlers that share the pass and print the badge of `visit`. Both work offline. */
+export function usePassDocuments(visit) {
+  const { printing } = useServices();
+  const { site } = useSession();
+  const [sharePass] = useCommand(async () =>
+    printing.sharePdf({ html: await buildPassHtml(visit, site), fileName: 'visitor-pass.pdf' })
+  );
+  const [printBadge] = useCommand(async () =>
+    printing.printHtml(await buildBadgeHtml(visit, site))
+  );
+  return { sharePass, printBadge };
+}
