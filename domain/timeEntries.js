@@ -1,4 +1,5 @@
 import { calculateDistanceM, isInsideGeofence, MAX_ACCURACY_M } from './geofence.js';
+import { hasRole } from './roles.js';
 
 const MS_PER_MINUTE = 60_000;
 const MAX_CLOCK_DIFFERENCE_MS = 5 * MS_PER_MINUTE;
@@ -16,6 +17,11 @@ export const TIME_ENTRY_FLAG_LABELS = {
   delayed_sync: 'Sent late',
 };
 export const TIME_ENTRY_FLAGS = Object.keys(TIME_ENTRY_FLAG_LABELS);
+
+/** Whether `user` may read the entries, shifts and selfies of `userId` at a site of their own. */
+export function canReadTimeEntries(user, userId) {
+  return userId === user.id || hasRole(user, 'supervisor');
+}
 
 function listTrueKeys(conditions) {
   return Object.keys(conditions).filter((key) => conditions[key]);

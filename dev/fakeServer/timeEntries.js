@@ -1,8 +1,9 @@
-import { hasRole, isSiteMember } from '@gatebook/domain/roles';
+import { isSiteMember } from '@gatebook/domain/roles';
 import {
   assessPosition,
   assessTiming,
   buildShifts,
+  canReadTimeEntries,
   compareTimeEntries,
   summarizeShifts,
 } from '@gatebook/domain/timeEntries';
@@ -121,7 +122,7 @@ export function addTimeEntryRoutes(app, tables) {
   addCollectionRoutes(app, '/time-entries', tables.timeEntries, {
     writeRole: 'supervisor',
     canRead: (entry, user) =>
-      isSiteMember(user, entry.siteId) && (entry.userId === user.id || hasRole(user, 'supervisor')),
+      isSiteMember(user, entry.siteId) && canReadTimeEntries(user, entry.userId),
     matchesQuery: (entry, query) =>
       (!query.isFlagged || entry.flags.length > 0) &&
       isInDateRange(entry.at, query, tables.sites.get(entry.siteId)),

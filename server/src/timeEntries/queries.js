@@ -7,7 +7,7 @@ const SELECT_TIME_ENTRIES = `
     override_reason AS "overrideReason", correction_reason AS "correctionReason",
     (SELECT display_name FROM users WHERE users.id = user_id) AS "userName",
     (SELECT display_name FROM users WHERE users.id = corrected_by) AS "correctedByName",
-    NULL AS "photoPath"
+    (SELECT path FROM media WHERE time_entry_id = time_entries.id) AS "photoPath"
   FROM time_entries`;
 
 export async function findTimeEntry(db, id) {

@@ -1,9 +1,9 @@
 import { hasRole } from '@gatebook/domain/roles';
 import { clampEndTime } from '@gatebook/domain/time';
-import { assessPosition, assessTiming } from '@gatebook/domain/timeEntries';
+import { assessPosition, assessTiming, canReadTimeEntries } from '@gatebook/domain/timeEntries';
 
 import { recordAudit } from '../audit/recordAudit.js';
-import { requireRole, requireSiteRecord } from '../http/authorization.js';
+import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import { getSite } from '../sites/service.js';
@@ -11,9 +11,13 @@ import * as queries from './queries.js';
 
 const recordType = 'time_entry';
 
+function requireReadAccess(user, userId) {
+  if (!canReadTimeEntries(user, userId)) throw new ApiError('role_not_allowed');
+}
+
 /** Resolves a list's dates, and limits a guard to their own records. */
 export async function resolveListFilter(db, user, query) {
-  if (query.userId && query.userId !== user.id) requireRole(user, 'supervisor');
+  if (query.userId) requireReadAccess(user, query.userId);
   const userId = hasRole(user, 'supervisor') ? query.userId : user.id;
   return { ...query, ...(await resolveDateRange(db, query)), userId };
 }
@@ -27,7 +31,7 @@ export function requireTimeBetween(at, { previous, next }) {
 
 export async function getTimeEntry(db, user, id) {
   const entry = requireSiteRecord(user, await queries.findTimeEntry(db, id));
-  if (entry.userId !== user.id) requireRole(user, 'supervisor');
+  requireReadAccess(user, entry.userId);
   return entry;
 }
 

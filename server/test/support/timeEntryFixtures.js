@@ -1,0 +1,27 @@
+import { getSuccessBody } from './fixtures.js';
+
+export function addMinutesToNow(minuteCount) {
+  return new Date(Date.now() + minuteCount * 60_000).toISOString();
+}
+
+/** Posts an entry from the centre of the user's first site. */
+export function postTimeEntry(user, kind, fields) {
+  const position = { lat: 0, lng: 0, accuracyM: 0 };
+  return user.post('/time-entries', { siteId: user.siteIds[0], kind, ...position, ...fields });
+}
+
+export function createTimeEntry(user, kind, fields) {
+  return getSuccessBody(postTimeEntry(user, kind, fields));
+}
+
+/** Returns the shift's two entries. */
+export async function createShift(user, startedAt, endedAt) {
+  const inEntry = await createTimeEntry(user, 'in', { at: startedAt });
+  const outEntry = await createTimeEntry(user, 'out', { at: endedAt });
+  return { inEntry, outEntry };
+}
+
+export async function listShifts(user, filter) {
+  const page = await getSuccessBody(user.get('/shifts', { siteId: user.siteIds[0], ...filter }));
+  return page.items;
+}

@@ -1,0 +1,70 @@
+import { calculateDistanceM, isInsideGeofence } from '@gatebook/domain/geofence';
+import {
+  assessPosition,
+  assessTiming,
+  buildShifts,
+  compareTimeEntries,
+  summarizeShifts,
+} from '@gatebook/domain/timeEntries';
+
+const SITE = { geofenceLat: 0, geofenceLng: 0, geofenceRadiusM: 200 };
+
+describe('the geofence', () => {
+  test.each([
+    [0.001798, 0, true],
+    [0.001799, 0, false],
+    [0.0025, 78, true],
+    [0.0025, 77, false],
+  ])('latitude %s with accuracy %s m is inside: %s', (lat, accuracyM, expected) => {
+    expect(isInsideGeofence(SITE, { lat, lng: 0, accuracyM })).toBe(expected);
+  });
+
+  test.each([
+    ['along a meridian', [0, 0], [1, 0], 111_195],
+    ['along the 60th parallel', [60, 10], [60, 10.01], 556],
+    ['across the antimeridian', [0, 179.9995], [0, -179.9995], 111],
+    ['to the antipode', [12, 30], [-12, -150], 20_015_087],
+  ])('measures the distance %s', (_name, [geofenceLat, geofenceLng], [lat, lng], expected) => {
+    expect(calculateDistanceM({ geofenceLat, geofenceLng }, { lat, lng })).toBeCloseTo(expected, 0);
+  });
+
+  test.each([
+    [300, []],
+    [300.1, ['low_accuracy']],
+  ])('an accuracy of %s m has the flags %j', (accuracyM, expected) => {
+    expect(assessPosition(SITE, { lat: 0, lng: 0, accuracyM }).flags).toEqual(expected);
+  });
+});
+
+test.each([
+  ['11:54:59.999', ['delayed_sync']],
+  ['11:55:00.000', []],
+  ['12:05:00.000', []],
+  ['12:05:00.001', ['clock_skew']],
+])('a device time of %s that is received at 12:00 has the flags %j', (time, expected) => {
+  expect(assessTiming(`2026-03-02T${time}Z`, '2026-03-02T12:00:00Z').flags).toEqual(expected);
+});
+
+test('a pending entry follows a stored one of the same time', () => {
+  const pendingEntry = { at: '2026-03-02T12:00:00Z' };
+  const storedEntry = { ...pendingEntry, sequenceNumber: 7 };
+
+  expect([pendingEntry, storedEntry].sort(compareTimeEntries)).toEqual([storedEntry, pendingEntry]);
+});
+
+test('only a clock-in and the clock-out that directly follows it count as hours', () => {
+  const shifts = buildShifts([
+    { kind: 'in', at: '2026-03-01T22:00:00Z' },
+    { kind: 'in', at: '2026-03-02T22:00:00Z' },
+    { kind: 'out', at: '2026-03-03T06:00:00Z' },
+    { kind: 'out', at: '2026-03-03T07:00:00Z' },
+    { kind: 'in', at: '2026-03-03T22:00:00Z' },
+  ]);
+
+  expect(summarizeShifts(shifts)).toEqual({
+    shiftCount: 3,
+    missingOutCount: 1,
+    hasOpenShift: true,
+    workedMinutes: 480,
+  });
+});
