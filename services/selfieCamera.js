@@ -1,1 +1,3 @@
-export const selfieCamera = {};
+import SelfieCameraView from './SelfieCameraView';
+
+export const selfieCamera = { CameraView: SelfieCameraView };

@@ -1,4 +1,6 @@
 const BROWSER_PERMISSION_NAMES = { camera: 'camera', location: 'geolocation' };
+// It starts once the user has answered the prompt.
+const PROBE_TIMEOUT_MS = 100;
 
 // A browser prompts when the device is first used, so only an explicit denial blocks.
 async function isPermissionGranted(name) {
@@ -6,9 +8,21 @@ async function isPermissionGranted(name) {
   return state !== 'denied';
 }
 
+/** Prompts for the location at once, so that a refusal blocks instead of reading as no position. */
+async function requestPermission(name) {
+  if (name !== 'location') return isPermissionGranted(name);
+  return new Promise((resolve) => {
+    navigator.geolocation.getCurrentPosition(
+      () => resolve(true),
+      (error) => resolve(error.code !== error.PERMISSION_DENIED),
+      { maximumAge: Infinity, timeout: PROBE_TIMEOUT_MS }
+    );
+  });
+}
+
 export const permissions = {
   isPermissionGranted,
-  requestPermission: isPermissionGranted,
+  requestPermission,
   async openSettings() {
     window.alert("Change the permission in the browser's site settings, then return to this tab.");
   },

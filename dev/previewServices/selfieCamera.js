@@ -1,1 +1,3 @@
-export const selfieCamera = {};
+import WebcamView from './WebcamView.jsx';
+
+export const selfieCamera = { CameraView: WebcamView };

@@ -1,0 +1,70 @@
+import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+
+import { location } from '../../services/location';
+
+jest.mock('expo-location', () => ({ Accuracy: { High: 4 }, getCurrentPositionAsync: jest.fn() }));
+
+function buildResult(latitude, fields) {
+  return { coords: { latitude, longitude: 101.7, accuracy: 12 }, timestamp: Date.now(), ...fields };
+}
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  Location.getCurrentPositionAsync.mockReset().mockResolvedValue(buildResult(3.15));
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+test("returns the position with the API's field names", async () => {
+  expect(await location.readPosition()).toEqual({
+    lat: 3.15,
+    lng: 101.7,
+    accuracyM: 12,
+    isMockLocation: false,
+  });
+});
+
+test('requests high accuracy and no cached position', async () => {
+  await location.readPosition();
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({ accuracy: 4, timeInterval: 0 });
+});
+
+test('reports a mock location', async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue(buildResult(3.15, { mocked: true }));
+
+  expect(await location.readPosition()).toMatchObject({ isMockLocation: true });
+});
+
+test('skips a position that iOS cached earlier', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const cachedResult = buildResult(50, { timestamp: Date.now() - 60_000 });
+  Location.getCurrentPositionAsync.mockResolvedValueOnce(cachedResult);
+
+  expect(await location.readPosition()).toMatchObject({ lat: 3.15 });
+});
+
+test.each([
+  [14_999, expect.objectContaining({ lat: 3.15 })],
+  [15_001, null],
+])('applies the 15 s timeout to a position that takes %s ms', async (delayMs, expected) => {
+  Location.getCurrentPositionAsync.mockReturnValue(
+    new Promise((resolve) => setTimeout(() => resolve(buildResult(3.15)), delayMs))
+  );
+
+  const positionPromise = location.readPosition();
+  await jest.advanceTimersByTimeAsync(delayMs);
+
+  expect(await positionPromise).toEqual(expected);
+});
+
+test('returns null, not the previous position, when the device fails', async () => {
+  await location.readPosition();
+  Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
+
+  expect(await location.readPosition()).toBeNull();
+});
