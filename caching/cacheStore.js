@@ -11,13 +11,15 @@ import { memoizeByIdentity } from '../utils/memoize';
  * @property {(record: object) => object} getRetention See retention.js.
  * @property {boolean} [isSharedWithSite] Every member of the site may read every record, so one
  *   user's pending actions show to the next user of the device.
+ * @property {boolean} [spansSites] Every site shows the same records.
+ * @property {boolean} [isMemoryOnly] Its records are never persisted, so it has no `getRetention`.
  */
 
 const NO_RECORDS = new Map();
 const serializeRecord = memoizeByIdentity(JSON.stringify);
 
 function getCollectionKey(siteId, collection) {
-  return `${siteId}/${collection.name}`;
+  return `${collection.spansSites ? 'allSites' : siteId}/${collection.name}`;
 }
 
 function isSameRecord(first, second) {
@@ -65,6 +67,7 @@ export function createCacheStore({ storage, clock }) {
     store.setState(({ collections }) => ({
       collections: { ...collections, [collectionKey]: records },
     }));
+    if (collection.isMemoryOnly) return;
     await cacheStorage.saveEntries(
       ownerId,
       effectiveChanges.map(([id, record]) => ({
