@@ -1,5 +1,6 @@
 import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 
+import { createUploadType } from './photoUploads';
 import { createTimeEntry } from '../api/timeEntries';
 import { latestTimeEntryCollection } from '../caching/timeEntryQueries';
 
@@ -7,6 +8,7 @@ export const timeEntryActionTypes = {
   'timeEntry.create': {
     collection: latestTimeEntryCollection,
     createsRecord: true,
+    uploadType: 'timeEntry.addPhoto',
     sendAction: (client, { recordId, siteId, payload }, options) =>
       createTimeEntry(client, { ...payload.body, id: recordId, siteId }, options),
     applyAction: (entry, { recordId, siteId, userId, payload }) =>
@@ -15,7 +17,17 @@ export const timeEntryActionTypes = {
       title: TIME_ENTRY_KIND_LABELS[body.kind],
       details: body.overrideReason,
     }),
+    getCorrection: ({ lastError }) =>
+      lastError?.field === 'overrideReason'
+        ? { label: 'Add a reason', screen: 'OverrideReason' }
+        : null,
   },
+
+  'timeEntry.addPhoto': createUploadType({
+    collection: latestTimeEntryCollection,
+    ownerField: 'timeEntryId',
+    addPhoto: (entry, photoPath) => ({ ...entry, photoPath }),
+  }),
 };
 
 /** @param {import('../api/schema').NewTimeEntry} body Without `id` and `siteId`; with `at`. */

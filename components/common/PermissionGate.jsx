@@ -1,5 +1,6 @@
 import EmptyState from './EmptyState';
 import LoadingState from './LoadingState';
+import Screen from './Screen';
 import ScrollContent from './ScrollContent';
 import { useServices } from '../../contexts/storesContext';
 import { useCommand } from '../../stores/useCommand';
@@ -11,20 +12,22 @@ import { usePermission } from '../../stores/usePermission';
  * @param {'camera' | 'location'} props.permission
  * @param {string} props.title Shown when the permission is denied.
  * @param {string} props.hint
+ * @param {string} [props.screenTitle] For children that are a whole Screen: the gate's own title.
  */
-export default function PermissionGate({ permission, title, hint, children }) {
+export default function PermissionGate({ permission, title, hint, screenTitle, children }) {
   const status = usePermission(permission);
   const [openSettings] = useCommand(useServices().permissions.openSettings);
 
   if (status === 'granted') return children;
-  if (status === 'unknown') return <LoadingState />;
-  return (
-    <ScrollContent>
-      <EmptyState
-        title={title}
-        hint={hint}
-        action={{ label: 'Open settings', onPress: openSettings }}
-      />
-    </ScrollContent>
-  );
+
+  const action = { label: 'Open settings', onPress: openSettings };
+  const content =
+    status === 'unknown' ? (
+      <LoadingState />
+    ) : (
+      <ScrollContent>
+        <EmptyState title={title} hint={hint} action={action} />
+      </ScrollContent>
+    );
+  return screenTitle ? <Screen title={screenTitle}>{content}</Screen> : content;
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import TouchTarget from '../common/TouchTarget';
+import ShiftStatus from '../timeClock/ShiftStatus';
 import { useOnSiteVisits } from '../visits/useVisits';
 
 export default function DeskSummary() {
@@ -22,10 +23,13 @@ export default function DeskSummary() {
         </AppText>
         <AppText variant="secondary">on site</AppText>
       </TouchTarget>
+      <View style={styles.divider} />
+      <ShiftStatus />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.gutter },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.gutter },
+  divider: { width: 1, height: 44, backgroundColor: colors.divider },
 });

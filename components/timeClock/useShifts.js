@@ -3,21 +3,22 @@ import { useMemo } from 'react';
 
 import { createShiftListQuery } from '../../caching/shiftQueries';
 import { createLatestTimeEntriesQuery } from '../../caching/timeEntryQueries';
-import { useCachedRecords } from '../../stores/useCachedRecords';
 import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
 
-/** The signed-in user's last shifts at any site, oldest first, with their pending entries. */
-function useRecentShifts() {
+/** The result of useQuery for the signed-in user's last shifts at any site, oldest first. */
+export function useRecentShifts() {
   const { site } = useSession();
-  const entries = useCachedRecords(useMemo(() => createLatestTimeEntriesQuery(site), [site]));
-  return useMemo(() => {
+  const result = useQuery(useMemo(() => createLatestTimeEntriesQuery(site), [site]));
+  const entries = result.items;
+  const items = useMemo(() => {
     const pendingIds = entries.filter((entry) => entry.isPending).map((entry) => entry.id);
     return buildShifts(entries).map((shift) => ({
       ...shift,
       isPending: pendingIds.includes(shift.id) || pendingIds.includes(shift.outEntryId),
     }));
   }, [entries]);
+  return { ...result, items };
 }
 
 /**
@@ -26,7 +27,7 @@ function useRecentShifts() {
  * @returns {?(import('../../api/schema').Shift & {isPending: boolean})}
  */
 export function useLatestShift() {
-  return useRecentShifts().at(-1) ?? null;
+  return useRecentShifts().items.at(-1) ?? null;
 }
 
 /** The result of useQuery for one person's shifts, with those that are waiting to send. */
@@ -37,7 +38,7 @@ export function useShiftList({ userId, from, to }) {
     [site, userId, from, to]
   );
   const result = useQuery(query);
-  const shifts = [...result.items, ...useRecentShifts().filter(query.matchesRecord)];
+  const shifts = [...result.items, ...useRecentShifts().items.filter(query.matchesRecord)];
   const shiftsById = new Map(shifts.map((shift) => [shift.id, shift]));
   return { ...result, items: [...shiftsById.values()].sort(query.compareRecords) };
 }

@@ -1,1 +1,38 @@
-export async function seedTimeEntries() {}
+import { drawPng, uploadPhoto } from './photos.js';
+import { addMinutesToNow } from './time.js';
+import { buildPosition, buildTimeEntry } from './timeEntryBuilders.js';
+
+// Role, kind, minutes from now, metres from the site's centre, override reason.
+const SAMPLE_ENTRIES = [
+  ['guard', 'in', -1805, 24],
+  ['guard', 'out', -1310, 640, 'Walked the cashier to the bank'],
+  ['guard', 'in', -360, 31],
+  ['supervisor', 'in', 0, 58],
+];
+
+/** The head and shoulders of a person in a cap. */
+function getSelfieColour(x, y) {
+  const uniformColour = [30, 41, 89];
+  if (Math.hypot(x - 0.5, (y - 0.42) * 1.1) < 0.22)
+    return y < 0.34 ? uniformColour : [190, 140, 105];
+  return Math.hypot(x - 0.5, (y - 1.02) * 1.2) < 0.46 ? uniformColour : [205, 215, 230];
+}
+
+export async function seedTimeEntries(staffedSite) {
+  const { site, supervisor } = staffedSite;
+  // The samples would not alternate with entries that already exist.
+  const { items } = await supervisor.get('/time-entries', { params: { siteId: site.id } });
+  if (items.length > 0) return;
+
+  const selfie = drawPng(300, 400, getSelfieColour);
+  for (const [role, kind, minuteCount, distanceM, overrideReason] of SAMPLE_ENTRIES) {
+    const user = staffedSite[role];
+    const fields = {
+      at: addMinutesToNow(minuteCount),
+      ...buildPosition(site, distanceM),
+      overrideReason,
+    };
+    const { id } = await user.post('/time-entries', buildTimeEntry(site, kind, fields));
+    await uploadPhoto(user, { timeEntryId: id }, selfie);
+  }
+}

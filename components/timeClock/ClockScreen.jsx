@@ -1,0 +1,26 @@
+import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
+import { useState } from 'react';
+
+import ClockForm from './ClockForm';
+import PermissionGate from '../common/PermissionGate';
+
+export default function ClockScreen({ route }) {
+  const [kind, setKind] = useState(route.params.kind);
+  const screenTitle = TIME_ENTRY_KIND_LABELS[kind];
+
+  return (
+    <PermissionGate
+      permission="location"
+      screenTitle={screenTitle}
+      title={`Location needed to clock ${kind}`}
+      hint="Gatebook checks that you are at the site. It reads your location only on this screen.">
+      <PermissionGate
+        permission="camera"
+        screenTitle={screenTitle}
+        title={`Camera needed to clock ${kind}`}
+        hint="A selfie shows your supervisor that it was you.">
+        <ClockForm kind={kind} onKindChange={setKind} />
+      </PermissionGate>
+    </PermissionGate>
+  );
+}

@@ -1,0 +1,21 @@
+import TimeCorrectionForm from './TimeCorrectionForm';
+import { closeShift } from '../../api/shifts';
+import { shiftCollection } from '../../caching/shiftQueries';
+import { useServerWrite } from '../../stores/useServerWrite';
+
+/** `route.params.entry` is the shift's clock-in. The time starts empty, so that none is invented. */
+export default function CloseShiftScreen({ route }) {
+  const { entry } = route.params;
+  const { saveRecord } = useServerWrite();
+  return (
+    <TimeCorrectionForm
+      title="Close shift"
+      submitLabel="Add clock-out"
+      timeLabel="Clock-out time"
+      entry={entry}
+      onSubmit={(correction) =>
+        saveRecord(shiftCollection, (client) => closeShift(client, entry.id, correction))
+      }
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { summarizeShifts } from '@gatebook/domain/timeEntries';
+import { StyleSheet } from 'react-native';
+
+import { colors } from '../../theme';
+import { formatDuration } from '../../utils/dates';
+import { formatCount, joinParts } from '../../utils/text';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+
+/** @param {boolean} props.isIncomplete The list could not be loaded, so `shifts` are cached ones. */
+export default function HoursSummary({ shifts, isIncomplete }) {
+  const { workedMinutes, shiftCount } = summarizeShifts(shifts);
+  const uncountedShiftCount = shifts.filter((shift) => !shift.endedAt).length;
+  return (
+    <Card accessible style={styles.card}>
+      <AppText variant="heading" color={colors.primary}>
+        {`${formatDuration(workedMinutes)} worked`}
+      </AppText>
+      <AppText variant="secondary">
+        {joinParts(
+          formatCount(shiftCount, 'shift'),
+          uncountedShiftCount > 0 && `${uncountedShiftCount} not counted until clocked out`,
+          isIncomplete && 'only those saved on this device'
+        )}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 2 },
+});

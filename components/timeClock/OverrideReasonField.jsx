@@ -1,0 +1,14 @@
+import { colors } from '../../theme';
+import FormTextField from '../common/FormTextField';
+
+export default function OverrideReasonField() {
+  return (
+    <FormTextField
+      name="overrideReason"
+      label="Override reason"
+      isRequired
+      placeholder="Tell your supervisor why"
+      placeholderTextColor={colors.muted}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { MAX_SELFIE_SIDE_PX } from '@gatebook/domain/media';
+import { useRef, useState } from 'react';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useServices } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { usePhotoDrafts } from '../../stores/usePhotoDrafts';
+import { colors, radii, spacing } from '../../theme';
+import ActionButton from '../common/ActionButton';
+import EmptyState from '../common/EmptyState';
+
+const WINDOW_HEIGHT_FRACTION = 0.44;
+
+/**
+ * @param {?{uri: string, photoPath: string}} props.selfie Null shows the camera.
+ * @param {(selfie: ?object) => void} props.onChange
+ */
+export default function SelfieCapture({ selfie, onChange }) {
+  const { selfieCamera } = useServices();
+  const savePhoto = usePhotoDrafts();
+  const { height } = useWindowDimensions();
+  const cameraRef = useRef(null);
+  const [cameraStatus, setCameraStatus] = useState('starting');
+
+  const [takeSelfie, isCapturing] = useCommand(async () => {
+    const uri = await cameraRef.current.takePicture();
+    onChange({ uri, photoPath: await savePhoto(uri, MAX_SELFIE_SIDE_PX) });
+  });
+
+  function restartCamera() {
+    setCameraStatus('starting');
+    onChange(null);
+  }
+
+  if (cameraStatus === 'failed') {
+    return (
+      <EmptyState
+        title="The front camera did not start"
+        hint="Close any other app that uses it."
+        action={{ label: 'Try again', onPress: restartCamera }}
+      />
+    );
+  }
+
+  return (
+    <View style={[styles.frame, { height: height * WINDOW_HEIGHT_FRACTION }]}>
+      {selfie ? (
+        <>
+          <Image source={{ uri: selfie.uri }} alt="Your selfie" style={StyleSheet.absoluteFill} />
+          <ActionButton
+            label="Retake"
+            icon="camera-reverse-outline"
+            variant="secondary"
+            isCompact
+            onPress={restartCamera}
+          />
+        </>
+      ) : (
+        <>
+          <selfieCamera.CameraView
+            ref={cameraRef}
+            onReady={() => setCameraStatus('ready')}
+            onError={() => setCameraStatus('failed')}
+            style={StyleSheet.absoluteFill}
+          />
+          <ActionButton
+            label="Take selfie"
+            icon="camera"
+            isCompact
+            isBusy={isCapturing || cameraStatus === 'starting'}
+            onPress={takeSelfie}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: 200,
+    padding: spacing.gap,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+  },
+});

@@ -1,0 +1,33 @@
+import { calculateShiftMinutes } from '@gatebook/domain/timeEntries';
+import { useNavigation } from '@react-navigation/native';
+
+import { getShiftBadge } from './timeClockText';
+import { useSiteTime } from '../../stores/useSiteTime';
+import { formatDuration, formatTimestamp } from '../../utils/dates';
+import RecordCard from '../common/RecordCard';
+
+export default function ShiftCard({ shift }) {
+  const navigation = useNavigation();
+  const { timezone, getDate, formatDate, formatTime } = useSiteTime();
+  const date = getDate(shift.startedAt);
+  const startTime = formatTime(shift.startedAt);
+
+  function openShift() {
+    if (shift.isPending) navigation.navigate('PendingChanges');
+    else navigation.navigate('TimeEntryDetail', { timeEntryId: shift.id });
+  }
+
+  return (
+    <RecordCard
+      title={formatDate(date)}
+      subtitle={
+        shift.endedAt
+          ? `${startTime} – ${formatTimestamp(shift.endedAt, timezone, date)}`
+          : `From ${startTime}`
+      }
+      badges={[getShiftBadge(shift)]}
+      figure={shift.endedAt && formatDuration(calculateShiftMinutes(shift))}
+      onPress={openShift}
+    />
+  );
+}

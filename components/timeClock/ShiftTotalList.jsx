@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { MISSING_OUT_BADGE, ON_SHIFT_BADGE } from './timeClockText';
+import { createShiftTotalsQuery } from '../../caching/shiftQueries';
+import { useQuery } from '../../stores/useQuery';
+import { useSession } from '../../stores/useSession';
+import { formatDuration } from '../../utils/dates';
+import { formatCount } from '../../utils/text';
+import RecordCard from '../common/RecordCard';
+import RecordList from '../common/RecordList';
+
+export default function ShiftTotalList({ range }) {
+  const navigation = useNavigation();
+  const { site } = useSession();
+  return (
+    <RecordList
+      result={useQuery(useMemo(() => createShiftTotalsQuery(site, range), [site, range]))}
+      renderRecord={({ userId, userName, ...total }) => (
+        <RecordCard
+          title={userName}
+          subtitle={formatCount(total.shiftCount, 'shift')}
+          badges={[
+            total.hasOpenShift && ON_SHIFT_BADGE,
+            total.missingOutCount > 0 && MISSING_OUT_BADGE,
+          ].filter(Boolean)}
+          figure={formatDuration(total.workedMinutes)}
+          onPress={() => navigation.navigate('Shifts', { userId, userName, range })}
+        />
+      )}
+      emptyState={{ title: 'No shifts', hint: 'Choose other dates to see earlier hours.' }}
+    />
+  );
+}

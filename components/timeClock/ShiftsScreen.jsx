@@ -1,0 +1,47 @@
+import HoursSummary from './HoursSummary';
+import ShiftCard from './ShiftCard';
+import { useShiftList } from './useShifts';
+import { useSession } from '../../stores/useSession';
+import DateRangeField from '../common/DateRangeField';
+import RecordList from '../common/RecordList';
+import Screen from '../common/Screen';
+import Toolbar from '../common/Toolbar';
+import { useDateRange } from '../common/useDateRange';
+
+/**
+ * The signed-in user's shifts at the site. With `route.params` `{userId, userName, range}`, another
+ * person's.
+ */
+export default function ShiftsScreen({ navigation, route }) {
+  const { user, site } = useSession();
+  const { userId = user.id, userName, range: inheritedRange } = route.params ?? {};
+  const [selectedRange, selectRange] = useDateRange();
+  const range = inheritedRange ?? selectedRange;
+  const result = useShiftList({ userId, ...range });
+
+  function changeRange(selection) {
+    navigation.setParams({ range: undefined });
+    selectRange(selection);
+  }
+
+  return (
+    <Screen title={userName ?? 'Your shifts'}>
+      <Toolbar>
+        <DateRangeField range={range} onChange={changeRange} />
+      </Toolbar>
+      <RecordList
+        result={result}
+        header={
+          result.items.length > 0 ? (
+            <HoursSummary shifts={result.items} isIncomplete={Boolean(result.error)} />
+          ) : null
+        }
+        renderRecord={(shift) => <ShiftCard shift={shift} />}
+        emptyState={{
+          title: 'No shifts on these dates',
+          hint: `A shift appears here after a clock-in at ${site.name}.`,
+        }}
+      />
+    </Screen>
+  );
+}

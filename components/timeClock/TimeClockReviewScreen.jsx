@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import ShiftTotalList from './ShiftTotalList';
+import TimeEntryList from './TimeEntryList';
+import DateRangeField from '../common/DateRangeField';
+import Screen from '../common/Screen';
+import SegmentedControl from '../common/SegmentedControl';
+import Toolbar from '../common/Toolbar';
+import { useDateRange } from '../common/useDateRange';
+
+const VIEW_OPTIONS = { entries: 'Entries', flagged: 'Flagged', hours: 'Hours' };
+
+export default function TimeClockReviewScreen() {
+  const [view, setView] = useState('entries');
+  const [range, setRange] = useDateRange();
+
+  return (
+    <Screen title="Time clock">
+      <Toolbar>
+        <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
+        <DateRangeField range={range} onChange={setRange} />
+      </Toolbar>
+      {view === 'entries' && <TimeEntryList range={range} />}
+      {view === 'flagged' && <TimeEntryList range={range} isFlagged />}
+      {view === 'hours' && <ShiftTotalList range={range} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+
+import TimeEntryCard from './TimeEntryCard';
+import { createTimeEntryListQuery } from '../../caching/timeEntryQueries';
+import { useQuery } from '../../stores/useQuery';
+import { useSession } from '../../stores/useSession';
+import RecordList from '../common/RecordList';
+
+/** @param {true} [props.isFlagged] */
+export default function TimeEntryList({ range: { from, to }, isFlagged }) {
+  const { site } = useSession();
+  const query = useMemo(
+    () => createTimeEntryListQuery(site, { from, to, isFlagged }),
+    [site, from, to, isFlagged]
+  );
+  return (
+    <RecordList
+      result={useQuery(query)}
+      renderRecord={(entry) => <TimeEntryCard entry={entry} />}
+      emptyState={{
+        title: isFlagged ? 'No flagged entries' : 'Nobody clocked in or out',
+        hint: 'Choose other dates to see earlier entries.',
+      }}
+    />
+  );
+}

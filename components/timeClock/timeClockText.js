@@ -1,0 +1,31 @@
+import { TIME_ENTRY_FLAG_LABELS } from '@gatebook/domain/timeEntries';
+
+const FLAG_TONES = { outside_zone: 'red', mock_location: 'red', delayed_sync: 'grey' };
+
+export const ON_SHIFT_BADGE = { label: 'On shift', tone: 'green' };
+export const MISSING_OUT_BADGE = { label: 'Missing clock-out', tone: 'red' };
+
+export function formatMetres(distanceM) {
+  return `${Math.round(distanceM)} m`;
+}
+
+export function isAddedBySupervisor(entry) {
+  return entry.deviceAt === null;
+}
+
+export function getEntryBadges(entry) {
+  if (isAddedBySupervisor(entry)) return [{ label: 'Added by supervisor', tone: 'violet' }];
+  return [
+    ...entry.flags.map((flag) => ({
+      label: TIME_ENTRY_FLAG_LABELS[flag],
+      tone: FLAG_TONES[flag] ?? 'amber',
+    })),
+    entry.correctionReason && { label: 'Corrected', tone: 'violet' },
+    !entry.photoPath && { label: 'Photo pending', tone: 'grey' },
+  ].filter(Boolean);
+}
+
+export function getShiftBadge({ isOpen, endedAt, isPending }) {
+  if (endedAt) return { label: 'Completed', tone: 'grey', isPending };
+  return { ...(isOpen ? ON_SHIFT_BADGE : MISSING_OUT_BADGE), isPending };
+}

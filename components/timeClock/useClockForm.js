@@ -1,0 +1,93 @@
+import { createTextFields } from '@gatebook/domain/textFields';
+import { clampEndTime } from '@gatebook/domain/time';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { useLatestShift } from './useShifts';
+import { useStores } from '../../contexts/storesContext';
+import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
+import { useRecordId } from '../../stores/useRecordId';
+import { useValidatedForm } from '../common/useValidatedForm';
+
+const clockFormSchema = z.object({ overrideReason: createTextFields(z).optionalLine });
+
+/** Returns `{form, needsReason, selectKind}` for the entry that the options describe. */
+export function useClockForm({ kind, onKindChange, position, isPositionFlagged, photoPath }) {
+  const navigation = useNavigation();
+  const { clock, feedback, outbox, sync } = useStores();
+  const shift = useLatestShift();
+  const timeEntryId = useRecordId();
+  // The server asks for a reason when the geofence has changed since this device last loaded it.
+  const [isReasonRequested, setIsReasonRequested] = useState(false);
+  const needsReason = isPositionFlagged || isReasonRequested;
+
+  async function offerClockOut() {
+    const isConfirmed = await feedback.requestConfirmation({
+      title: 'Clock out first?',
+      message: 'You are already clocked in. End that shift before you start a new one.',
+      confirmLabel: 'Clock out',
+    });
+    if (isConfirmed) onKindChange('out');
+  }
+
+  function selectKind(selectedKind) {
+    if (selectedKind === 'in' && shift?.isOpen) offerClockOut();
+    else onKindChange(selectedKind);
+  }
+
+  function confirmSequence() {
+    if (kind === 'in' && shift?.isOpen) {
+      offerClockOut();
+      return false;
+    }
+    if (kind === 'out' && !shift?.isOpen) {
+      return feedback.requestConfirmation({
+        title: 'Clock out without a clock-in?',
+        message: 'Continue only if you clocked in on another device.',
+        confirmLabel: 'Clock out',
+      });
+    }
+    return true;
+  }
+
+  /** The device's clock can have moved back since the previous entry. */
+  function getEntryTime() {
+    const now = clock.getTimestamp();
+    return shift ? clampEndTime(shift.endedAt ?? shift.startedAt, now) : now;
+  }
+
+  async function submitEntry({ overrideReason }) {
+    const body = {
+      kind,
+      at: getEntryTime(),
+      ...position,
+      overrideReason: needsReason ? overrideReason : null,
+    };
+    try {
+      return await outbox.submitAction({
+        ...buildCreateTimeEntryAction(timeEntryId, body),
+        photoPaths: [photoPath],
+      });
+    } catch (error) {
+      // A refusal shows that this device's shift state or geofence is out of date.
+      sync.synchronize();
+      if (error.code === 'already_clocked_in') offerClockOut();
+      if (error.field === 'overrideReason') setIsReasonRequested(true);
+      throw error;
+    }
+  }
+
+  const form = useValidatedForm({
+    schema: clockFormSchema,
+    defaultValues: { overrideReason: '' },
+    confirmSubmit: confirmSequence,
+    onSubmit: submitEntry,
+    onSuccess(outcome) {
+      feedback.showOutcome(`Clocked ${kind}`, outcome);
+      navigation.goBack();
+    },
+  });
+
+  return { form, needsReason, selectKind };
+}
