@@ -1,0 +1,37 @@
+import IncidentForm from './IncidentForm';
+import { getIncidentFormValues, incidentFormSchema } from './incidentFormValues';
+import { useStores } from '../../contexts/storesContext';
+import { buildUpdateIncidentAction, mergeIncidentChanges } from '../../offline/incidentActions';
+import { useActionSubmitter } from '../../stores/useActionSubmitter';
+import { pickChanges } from '../../utils/changes';
+import { useValidatedForm } from '../common/useValidatedForm';
+
+export default function EditIncidentScreen({ navigation, route }) {
+  const { feedback } = useStores();
+  const { correctedAction, submitAction } = useActionSubmitter();
+  const initialEdit = correctedAction ?? buildUpdateIncidentAction(route.params.incident, {});
+  const { incident } = initialEdit.payload;
+  // The photos of a rejected edit upload regardless, so the server may have them too.
+  const knownPaths = [...incident.photoPaths, ...initialEdit.photoPaths];
+
+  const form = useValidatedForm({
+    schema: incidentFormSchema,
+    defaultValues: getIncidentFormValues(
+      mergeIncidentChanges({ ...incident, photoPaths: knownPaths }, initialEdit.payload)
+    ),
+    onSubmit({ photoPaths, ...fields }) {
+      const changes = {
+        ...pickChanges(incident, fields),
+        addedPhotoPaths: photoPaths.filter((path) => !incident.photoPaths.includes(path)),
+        removedPhotoPaths: knownPaths.filter((path) => !photoPaths.includes(path)),
+      };
+      return submitAction(buildUpdateIncidentAction(incident, changes));
+    },
+    onSuccess(outcome) {
+      feedback.showOutcome('Incident saved', outcome);
+      navigation.goBack();
+    },
+  });
+
+  return <IncidentForm title="Edit incident" form={form} submitLabel="Save" />;
+}

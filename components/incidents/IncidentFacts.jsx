@@ -1,0 +1,45 @@
+import { INCIDENT_CATEGORY_LABELS } from '@gatebook/domain/incidents';
+import { StyleSheet } from 'react-native';
+
+import { getSeverityBadge, getStatusBadge } from './incidentBadges';
+import { useSiteTime } from '../../stores/useSiteTime';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import DetailPanel from '../common/DetailPanel';
+import PhotoGallery from '../common/PhotoGallery';
+import RecordHeading from '../common/RecordHeading';
+import StatusBadge from '../common/StatusBadge';
+
+export default function IncidentFacts({ incident }) {
+  const { formatTimestamp } = useSiteTime();
+  const { createdAt, reporterName, closedAt, closedByName, photoPaths } = incident;
+  const severityBadge = getSeverityBadge(incident);
+
+  return (
+    <>
+      <RecordHeading
+        title={`${INCIDENT_CATEGORY_LABELS[incident.category]} incident`}
+        subtitle={incident.locationText}
+        badge={getStatusBadge(incident)}
+      />
+      <Card style={styles.description}>
+        <StatusBadge label={`${severityBadge.label} severity`} tone={severityBadge.tone} />
+        <AppText selectable style={styles.descriptionText}>
+          {incident.description}
+        </AppText>
+      </Card>
+      {photoPaths.length > 0 && <PhotoGallery paths={photoPaths} />}
+      <DetailPanel
+        rows={{
+          Reported: `${formatTimestamp(createdAt)} by ${reporterName}`,
+          Closed: closedAt && `${formatTimestamp(closedAt)} by ${closedByName}`,
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  description: { alignItems: 'flex-start' },
+  descriptionText: { alignSelf: 'stretch', lineHeight: 23 },
+});

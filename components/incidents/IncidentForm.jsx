@@ -1,0 +1,64 @@
+import { INCIDENT_CATEGORY_LABELS, INCIDENT_SEVERITY_LABELS } from '@gatebook/domain/incidents';
+import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
+import { useWatch } from 'react-hook-form';
+
+import { useIncidentPhotos } from './useIncidentPhotos';
+import ActionButton from '../common/ActionButton';
+import ButtonRow from '../common/ButtonRow';
+import FieldRow from '../common/FieldRow';
+import FormPickerField from '../common/FormPickerField';
+import FormScreen from '../common/FormScreen';
+import FormTextField from '../common/FormTextField';
+import LoadingState from '../common/LoadingState';
+import PhotoGallery from '../common/PhotoGallery';
+import SectionTitle from '../common/SectionTitle';
+
+/**
+ * The FormScreen of a new or an edited incident.
+ *
+ * @param {{label: string, onPress: () => void}} [props.link] Shown beside the first section's title.
+ */
+export default function IncidentForm({ title, form, submitLabel, link }) {
+  const photoPaths = useWatch({ control: form.methods.control, name: 'photoPaths' });
+  const { takePhoto, pickPhotos, removePhoto, isAddingPhotos } = useIncidentPhotos(form.methods);
+  const canAddPhotos = !isAddingPhotos && photoPaths.length < MAX_INCIDENT_PHOTO_COUNT;
+  const buttonProps = { variant: 'secondary', isCompact: true, disabled: form.isSubmitting };
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={submitLabel}
+      isSubmitDisabled={isAddingPhotos}>
+      <SectionTitle title="Details" action={link} />
+      <FieldRow>
+        <FormPickerField name="category" label="Category" options={INCIDENT_CATEGORY_LABELS} />
+        <FormPickerField name="severity" label="Severity" options={INCIDENT_SEVERITY_LABELS} />
+      </FieldRow>
+      <FormTextField name="locationText" label="Location" nextField="description" />
+      <FormTextField name="description" label="Description" isRequired multiline />
+
+      <SectionTitle title={`Photos (${photoPaths.length} of ${MAX_INCIDENT_PHOTO_COUNT})`} />
+      {photoPaths.length > 0 && (
+        <PhotoGallery paths={photoPaths} onRemove={form.isSubmitting ? undefined : removePhoto} />
+      )}
+      {isAddingPhotos && <LoadingState />}
+      {canAddPhotos && (
+        <ButtonRow>
+          <ActionButton
+            label="Take photo"
+            icon="camera-outline"
+            onPress={takePhoto}
+            {...buttonProps}
+          />
+          <ActionButton
+            label="From library"
+            icon="images-outline"
+            onPress={pickPhotos}
+            {...buttonProps}
+          />
+        </ButtonRow>
+      )}
+    </FormScreen>
+  );
+}

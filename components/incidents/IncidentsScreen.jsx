@@ -1,0 +1,76 @@
+import { INCIDENT_SEVERITY_LABELS, INCIDENT_STATUS_LABELS } from '@gatebook/domain/incidents';
+import { useMemo, useState } from 'react';
+
+import IncidentCard from './IncidentCard';
+import { createIncidentListQuery } from '../../caching/incidentQueries';
+import { useQuery } from '../../stores/useQuery';
+import { useSession } from '../../stores/useSession';
+import ActionButton from '../common/ActionButton';
+import ChoiceChips from '../common/ChoiceChips';
+import RecordList from '../common/RecordList';
+import Screen from '../common/Screen';
+import ScreenFooter from '../common/ScreenFooter';
+import SegmentedControl from '../common/SegmentedControl';
+import Toolbar from '../common/Toolbar';
+
+const ANY_VALUE = 'any';
+const STATUS_OPTIONS = { [ANY_VALUE]: 'All', ...INCIDENT_STATUS_LABELS };
+const SEVERITY_OPTIONS = { [ANY_VALUE]: 'Any', ...INCIDENT_SEVERITY_LABELS };
+
+export default function IncidentsScreen({ navigation }) {
+  const { site } = useSession();
+  const [filter, setFilter] = useState({});
+  const result = useQuery(useMemo(() => createIncidentListQuery(site, filter), [site, filter]));
+
+  function getFilterProps(name) {
+    return {
+      value: filter[name] ?? ANY_VALUE,
+      onChange: (value) =>
+        setFilter({ ...filter, [name]: value === ANY_VALUE ? undefined : value }),
+    };
+  }
+
+  const emptyState =
+    filter.status || filter.severity
+      ? {
+          title: 'No matching incidents',
+          hint: 'Try another status or severity.',
+          action: { label: 'Show all', onPress: () => setFilter({}) },
+        }
+      : {
+          title: 'No incidents',
+          hint: 'Security, safety and property incidents at this site show here.',
+        };
+
+  return (
+    <Screen title="Incidents">
+      <Toolbar>
+        <SegmentedControl options={STATUS_OPTIONS} {...getFilterProps('status')} />
+      </Toolbar>
+      <RecordList
+        result={result}
+        header={
+          <ChoiceChips
+            label="Severity filter"
+            options={SEVERITY_OPTIONS}
+            {...getFilterProps('severity')}
+          />
+        }
+        renderRecord={(incident) => (
+          <IncidentCard
+            incident={incident}
+            onPress={() => navigation.navigate('IncidentDetail', { incidentId: incident.id })}
+          />
+        )}
+        emptyState={emptyState}
+      />
+      <ScreenFooter>
+        <ActionButton
+          label="New incident"
+          icon="add"
+          onPress={() => navigation.navigate('NewIncident')}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

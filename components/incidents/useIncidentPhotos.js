@@ -1,0 +1,56 @@
+import { PHOTO_LIMIT_MESSAGE } from '@gatebook/domain/incidents';
+import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
+import { MAX_PHOTO_SIDE_PX } from '@gatebook/domain/media';
+
+import { useServices, useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { usePhotoDrafts } from '../../stores/usePhotoDrafts';
+import { getErrorMessage } from '../../utils/errors';
+
+/** The commands that change the `photoPaths` of a form. It takes the form's `methods`. */
+export function useIncidentPhotos({ getValues, setValue }) {
+  const { photos, permissions } = useServices();
+  const { feedback } = useStores();
+  const savePhoto = usePhotoDrafts();
+
+  function setPhotoPaths(photoPaths) {
+    setValue('photoPaths', photoPaths, { shouldDirty: true });
+  }
+
+  async function takePhotoWithPermission() {
+    if (await permissions.requestPermission('camera')) return photos.takePhoto();
+    const isConfirmed = await feedback.requestConfirmation({
+      title: 'Camera needed to take a photo',
+      message: 'Allow Gatebook to use the camera in the settings.',
+      confirmLabel: 'Open settings',
+    });
+    if (isConfirmed) await permissions.openSettings();
+    return [];
+  }
+
+  /** One unreadable file does not cancel the others of a selection. */
+  async function addPhoto(sourceUri) {
+    try {
+      const photoPath = await savePhoto(sourceUri, MAX_PHOTO_SIDE_PX);
+      setPhotoPaths([...getValues('photoPaths'), photoPath]);
+    } catch (error) {
+      feedback.showWarning(getErrorMessage(error));
+    }
+  }
+
+  const [addPhotos, isAddingPhotos] = useCommand(async (getSourceUris) => {
+    const remainingCount = MAX_INCIDENT_PHOTO_COUNT - getValues('photoPaths').length;
+    const sourceUris = await getSourceUris(remainingCount);
+    // The picker of older Android versions ignores the selection limit.
+    if (sourceUris.length > remainingCount) feedback.showWarning(PHOTO_LIMIT_MESSAGE);
+    for (const sourceUri of sourceUris.slice(0, remainingCount)) await addPhoto(sourceUri);
+  });
+
+  return {
+    isAddingPhotos,
+    takePhoto: () => addPhotos(takePhotoWithPermission),
+    pickPhotos: () => addPhotos(photos.pickPhotos),
+    removePhoto: (photoPath) =>
+      setPhotoPaths(getValues('photoPaths').filter((path) => path !== photoPath)),
+  };
+}

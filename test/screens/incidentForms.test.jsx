@@ -1,0 +1,241 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+
+import { reportIncident } from '../../dev/sampleData/incidents';
+import { SAMPLE_PNG } from '../support/fakePhotos';
+import { listServerIncidents } from '../support/incidentDrafts';
+import {
+  createFakeSite,
+  fillFields,
+  openMenuEntry,
+  pressButton,
+  pressDialogButton,
+  pressLabel,
+  renderSignedIn,
+} from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
+
+let fakeSite;
+let services;
+beforeEach(async () => {
+  fakeSite = await createFakeSite();
+  services = await renderSignedIn(fakeSite.server, fakeSite.guard);
+});
+
+async function getSentIncidents() {
+  await waitUntil(
+    () => ![...services.storage.values.keys()].some((key) => key.startsWith('queue/'))
+  );
+  return listServerIncidents(fakeSite.supervisor);
+}
+
+async function pickPhotos(expectedCount) {
+  await pressButton('From library');
+  await screen.findByText(`Photos (${expectedCount} of 5)`);
+}
+
+/** Rejects the first queued action, and restores the connection. */
+async function moveActionToNotSent() {
+  await pressButton(/^Offline/);
+  await pressButton('Move to Not sent');
+  await screen.findByText('Not sent');
+  fakeSite.server.switches.isOffline = false;
+}
+
+describe('New incident', () => {
+  beforeEach(() => pressButton('Incident'));
+
+  test('needs a description', async () => {
+    await pressButton('Report incident');
+
+    expect(await screen.findByText('Describe what happened')).toBeOnTheScreen();
+  });
+
+  test('sends the incident with its photos', async () => {
+    await fillFields({ Location: 'Gate 2', Description: 'Barrier hit by a van' });
+    await pickPhotos(2);
+
+    await pressButton('Report incident');
+
+    await screen.findByText(/^Incident reported/);
+    expect(await getSentIncidents()).toMatchObject([
+      { locationText: 'Gate 2', photoPaths: [expect.any(String), expect.any(String)] },
+    ]);
+  });
+
+  test('saves a camera photo at 1,600 px', async () => {
+    await pressButton('Take photo');
+
+    await screen.findByText('Photos (1 of 5)');
+    expect([...services.photos.files.values()]).toEqual([
+      { sourceUri: 'file:///cache/camera.jpg', maxSidePx: 1600 },
+    ]);
+  });
+
+  test('keeps five of six chosen photos, and says why', async () => {
+    await pickPhotos(2);
+    await pickPhotos(4);
+
+    await pickPhotos(5);
+
+    expect(screen.getByText('An incident can have at most 5 photos')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+  });
+
+  test('adds the other photos when one cannot be saved', async () => {
+    services.photos.savePhoto.mockRejectedValueOnce(new Error('Decoding failed'));
+
+    await pickPhotos(1);
+
+    expect(screen.getByText(/^This photo could not be saved/)).toBeOnTheScreen();
+  });
+
+  test('cannot be submitted while a photo is being saved', async () => {
+    services.photos.savePhoto.mockReturnValueOnce(new Promise(() => {}));
+
+    await pressButton('Take photo');
+
+    expect(
+      await screen.findByRole('button', { name: 'Report incident', disabled: true })
+    ).toBeOnTheScreen();
+  });
+
+  test('links to the settings when the camera is denied', async () => {
+    services.permissions.deniedNames.add('camera');
+
+    await pressButton('Take photo');
+    await pressDialogButton('Camera needed to take a photo', 'Open settings');
+
+    await waitUntil(() => services.permissions.openSettings.mock.calls.length === 1);
+    expect(services.photos.takePhoto).not.toHaveBeenCalled();
+  });
+
+  test('deletes its photo files when it is discarded', async () => {
+    await pickPhotos(2);
+
+    await pressButton('Back');
+    await pressDialogButton('Discard what you entered?', 'Discard');
+
+    await waitFor(() => expect(services.photos.files.size).toBe(0));
+  });
+});
+
+describe('an incident reported offline with two photos', () => {
+  beforeEach(async () => {
+    fakeSite.server.switches.isOffline = true;
+    await pressButton('Incident');
+    await fillFields({ Description: 'Barrier hit by a van' });
+    await pickPhotos(2);
+    await pressButton('Report incident');
+    await screen.findByText('Incident reported · waiting to send');
+  });
+
+  test('counts as three changes in the banner', async () => {
+    expect(await screen.findByText(/^Offline · 3 changes waiting to send/)).toBeOnTheScreen();
+  });
+
+  test('counts as three changes at sign-out', async () => {
+    await pressButton('Account');
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/^3 changes waiting to send will be sent/)).toBeOnTheScreen();
+  });
+
+  test('shows its photos from the local files', async () => {
+    await openMenuEntry('Incidents');
+    await pressLabel(/^Barrier hit by a van/);
+
+    const tile = await screen.findByLabelText('Photo 1 of 2 · waiting to send');
+    const image = await within(tile).findByLabelText('Photo 1 of 2');
+    expect(image.props.source.uri).toMatch(/^file:\/\/\/photos\//);
+  });
+
+  test('keeps its photos through a correction', async () => {
+    await moveActionToNotSent();
+
+    await pressButton('Correct');
+    await fillFields({ Description: 'Barrier hit by a truck' });
+    await pressButton('Report incident');
+
+    expect(await getSentIncidents()).toMatchObject([
+      {
+        description: 'Barrier hit by a truck',
+        photoPaths: [expect.any(String), expect.any(String)],
+      },
+    ]);
+  });
+
+  test('names its photos before it is discarded', async () => {
+    await moveActionToNotSent();
+
+    await pressButton('Discard');
+
+    expect(
+      await screen.findByText(/^"Incident: Security" and its 2 photos will be removed/)
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Edit incident', () => {
+  let incident;
+  beforeEach(async () => {
+    incident = await reportIncident(fakeSite.guard, { pngs: [SAMPLE_PNG] });
+    await openMenuEntry('Incidents');
+    await pressLabel(/^Hole cut in the fence/);
+    await pressButton('Edit incident');
+  });
+
+  async function replacePhoto() {
+    await pressButton('Remove photo');
+    await screen.findByText('Photos (0 of 5)');
+    await pressButton('Take photo');
+    await screen.findByText('Photos (1 of 5)');
+  }
+
+  async function saveEdit() {
+    await pressButton('Save');
+    await screen.findByText(/^Incident saved/);
+  }
+
+  test("keeps a supervisor's change of another field", async () => {
+    await fakeSite.supervisor.patch(`/incidents/${incident.id}`, { severity: 'critical' });
+
+    await fillFields({ Location: 'West fence' });
+    await saveEdit();
+
+    expect(await getSentIncidents()).toMatchObject([
+      { locationText: 'West fence', severity: 'critical' },
+    ]);
+  });
+
+  test('replaces a photo', async () => {
+    await replacePhoto();
+    await saveEdit();
+
+    expect(await getSentIncidents()).toMatchObject([
+      { photoPaths: [expect.not.stringContaining(incident.photoPaths[0])] },
+    ]);
+  });
+
+  test('keeps a replaced photo through a correction', async () => {
+    fakeSite.server.switches.isOffline = true;
+    await replacePhoto();
+    await saveEdit();
+    await moveActionToNotSent();
+
+    await pressButton('Correct');
+    await pressButton('Save');
+
+    expect(await getSentIncidents()).toMatchObject([
+      { photoPaths: [expect.not.stringContaining(incident.photoPaths[0])] },
+    ]);
+  });
+
+  test('shows the refusal when the incident was closed meanwhile', async () => {
+    await fakeSite.supervisor.patch(`/incidents/${incident.id}`, { status: 'closed' });
+
+    await fillFields({ Location: 'West fence' });
+    await pressButton('Save');
+
+    expect(await screen.findByText(/This incident is closed/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,135 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { reportIncident } from '../../dev/sampleData/incidents';
+import { SAMPLE_PNG } from '../support/fakePhotos';
+import {
+  createFakeSite,
+  openMenuEntry,
+  pressButton,
+  pressDialogButton,
+  pressLabel,
+  renderSignedIn,
+} from '../support/renderApp';
+
+let fakeSite;
+beforeEach(async () => {
+  fakeSite = await createFakeSite();
+});
+
+async function openIncidents(user) {
+  const services = await renderSignedIn(fakeSite.server, user);
+  await openMenuEntry('Incidents');
+  return services;
+}
+
+async function openIncidentDetail(user) {
+  const services = await openIncidents(user);
+  await pressLabel(/^Hole cut in the fence/);
+  await screen.findByText('Security incident');
+  return services;
+}
+
+function getActionLabels() {
+  return screen.queryAllByText(/^(Edit|Delete|Close) incident$/).map(({ props }) => props.children);
+}
+
+describe('the list', () => {
+  test('opens from the form, and is empty on a new site', async () => {
+    await renderSignedIn(fakeSite.server, fakeSite.guard);
+
+    await pressButton('Incident');
+    await pressButton('All incidents');
+
+    expect(await screen.findByText('No incidents')).toBeOnTheScreen();
+  });
+
+  test.each(['Closed', 'Low'])(
+    'hides an open, high incident under the filter %s',
+    async (label) => {
+      await reportIncident(fakeSite.guard);
+      await openIncidents(fakeSite.guard);
+      await screen.findByText('Hole cut in the fence');
+
+      await pressLabel(label);
+
+      expect(await screen.findByText('No matching incidents')).toBeOnTheScreen();
+    }
+  );
+
+  test("loads thumbnails with the user's token", async () => {
+    const { photoPaths } = await reportIncident(fakeSite.guard, { pngs: [SAMPLE_PNG] });
+
+    const { tokenStorage } = await openIncidents(fakeSite.guard);
+
+    expect(await screen.findByLabelText('First photo')).toHaveProp('source', {
+      uri: `${fakeSite.server.baseUrl}${photoPaths[0]}/thumbnail`,
+      headers: { Authorization: `Bearer ${tokenStorage.tokens.get(fakeSite.guard.id)}` },
+    });
+  });
+});
+
+describe('the detail', () => {
+  test.each([
+    ['guard', 'open', 'guard', ['Edit incident', 'Delete incident']],
+    ['guard', 'open', 'supervisor', []],
+    ['guard', 'closed', 'guard', []],
+    ['supervisor', 'open', 'guard', ['Edit incident', 'Delete incident', 'Close incident']],
+    ['supervisor', 'closed', 'guard', ['Delete incident']],
+  ])(
+    'offers a %s, for an incident that is %s and from the %s, %j',
+    async (role, status, reporterRole, expectedLabels) => {
+      const { id } = await reportIncident(fakeSite[reporterRole]);
+      await fakeSite.supervisor.patch(`/incidents/${id}`, { status });
+
+      await openIncidentDetail(fakeSite[role]);
+
+      expect(getActionLabels()).toEqual(expectedLabels);
+    }
+  );
+
+  test('names the supervisor who closes the incident', async () => {
+    await reportIncident(fakeSite.guard);
+    await openIncidentDetail(fakeSite.supervisor);
+
+    await pressButton('Close incident');
+    await pressDialogButton('Close this incident?', 'Close incident');
+
+    expect(await screen.findByText(/by Mei Lin Chong$/)).toBeOnTheScreen();
+  });
+
+  test('returns to the list after a delete', async () => {
+    await reportIncident(fakeSite.guard);
+    await openIncidentDetail(fakeSite.guard);
+
+    await pressButton('Delete incident');
+    await pressDialogButton('Delete this incident?', 'Delete');
+
+    expect(await screen.findByText('No incidents')).toBeOnTheScreen();
+  });
+});
+
+describe('the photo viewer', () => {
+  let photoPaths;
+  let services;
+  beforeEach(async () => {
+    ({ photoPaths } = await reportIncident(fakeSite.guard, { pngs: [SAMPLE_PNG, SAMPLE_PNG] }));
+    services = await openIncidentDetail(fakeSite.guard);
+    await pressButton('Photo 1 of 2');
+  });
+
+  test('shows the next photo at full size', async () => {
+    await pressButton('Next photo');
+
+    const image = await screen.findByLabelText('Photo 2 of 2, full screen');
+    expect(image.props.source.uri).toBe(fakeSite.server.baseUrl + photoPaths[1]);
+  });
+
+  test('loads a failed photo again when the connection returns', async () => {
+    fireEvent(await screen.findByLabelText('Photo 1 of 2, full screen'), 'error');
+    await screen.findByText(/^Could not load this photo/);
+
+    services.connectivity.emitConnection(true);
+
+    expect(await screen.findByLabelText('Photo 1 of 2, full screen')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,116 @@
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+
+import { photos } from '../../services/photos';
+
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+/** Its `saveAsync` writes the size and the format as JSON to the cache directory. */
+function createFakeImage(size) {
+  return {
+    ...size,
+    release: jest.fn(),
+    async saveAsync({ format }) {
+      const file = new File(Paths.cache, 'manipulated');
+      file.create();
+      file.write(JSON.stringify({ ...size, format }));
+      return { uri: file.uri };
+    },
+  };
+}
+
+function savePhoto(fileName, sourceSize = { width: 4032, height: 3024 }) {
+  const context = {
+    size: sourceSize,
+    resize: (size) => Object.assign(context, { size }),
+    renderAsync: async () => createFakeImage(context.size),
+    release: jest.fn(),
+  };
+  ImageManipulator.manipulate.mockReturnValueOnce(context);
+  return photos.savePhoto('file:///cache/source.heic', fileName, 1600);
+}
+
+test.each([
+  [
+    { width: 4032, height: 3024 },
+    { width: 1600, height: 1200 },
+  ],
+  [
+    { width: 3024, height: 4032 },
+    { width: 1200, height: 1600 },
+  ],
+  [
+    { width: 640, height: 480 },
+    { width: 640, height: 480 },
+  ],
+])(
+  'saves a photo of %j as a JPEG of %j in the document directory',
+  async (sourceSize, expectedSize) => {
+    const fileName = `${sourceSize.width}.jpg`;
+
+    await savePhoto(fileName, sourceSize);
+
+    const json = await new File(Paths.document, 'photos', fileName).text();
+    expect(JSON.parse(json)).toEqual({ ...expectedSize, format: 'jpeg' });
+  }
+);
+
+test('lists a saved photo by its file name', async () => {
+  await savePhoto('listed.jpg');
+
+  expect(await photos.listFileNames()).toContain('listed.jpg');
+});
+
+test("creates the upload part that React Native's FormData takes", async () => {
+  await savePhoto('upload.jpg');
+
+  expect(await photos.createUploadPart('upload.jpg')).toEqual({
+    uri: new File(Paths.document, 'photos', 'upload.jpg').uri,
+    name: 'upload.jpg',
+    type: 'image/jpeg',
+  });
+});
+
+test('has no upload part for a deleted photo', async () => {
+  await savePhoto('deleted.jpg');
+
+  await photos.deletePhoto('deleted.jpg');
+
+  expect(await photos.createUploadPart('deleted.jpg')).toBeNull();
+});
+
+test('returns no URI when the camera is cancelled', async () => {
+  launchCameraAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+
+  expect(await photos.takePhoto()).toEqual([]);
+});
+
+test('passes the selection limit to the library picker', async () => {
+  launchImageLibraryAsync.mockResolvedValueOnce({
+    canceled: false,
+    assets: [{ uri: 'file:///a.heic' }],
+  });
+
+  expect(await photos.pickPhotos(3)).toEqual(['file:///a.heic']);
+  expect(launchImageLibraryAsync.mock.lastCall[0]).toMatchObject({
+    allowsMultipleSelection: true,
+    selectionLimit: 3,
+  });
+});
+
+test('wraps a remote source in an array', async () => {
+  const source = {
+    uri: 'https://gatebook.example/media/1',
+    headers: { Authorization: 'Bearer a' },
+  };
+
+  expect(await photos.loadRemoteSource(source)).toEqual([source]);
+});
