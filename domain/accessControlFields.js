@@ -1,6 +1,7 @@
 import { createTextFields } from './textFields.js';
 
 export const ACCESS_CONTROL_STATUSES = ['not_configured', 'pending', 'notified', 'failed'];
+export const NOT_NOTIFIED_MESSAGE = 'Access system not notified';
 
 const HTTP_URL_PATTERN = /^https?:\/\/\S+$/i;
 

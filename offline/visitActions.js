@@ -1,3 +1,4 @@
+import { NOT_NOTIFIED_MESSAGE } from '@gatebook/domain/accessControlFields';
 import { calculateCheckOut, canTransitionVisit } from '@gatebook/domain/visits';
 
 import * as visitsApi from '../api/visits';
@@ -31,6 +32,18 @@ function getCheckInAuthor(action) {
   return { checkInBy: action.userId, checkInByName: action.userName };
 }
 
+function describeAccessControlFailure(visit) {
+  return visit.accessControlStatus === 'failed' ? NOT_NOTIFIED_MESSAGE : null;
+}
+
+function describeCheckInResult(visit) {
+  return joinParts(
+    visit.watchlistMatch?.isFlagged &&
+      `${visit.visitor.fullName} is on the watchlist, tell a supervisor`,
+    describeAccessControlFailure(visit)
+  );
+}
+
 export function mergeVisitChanges(visit, changes) {
   return { ...visit, ...changes, visitor: { ...visit?.visitor, ...changes?.visitor } };
 }
@@ -62,6 +75,7 @@ export const visitActionTypes = {
       label: 'Correct',
       screen: payload.body.status === 'on_site' ? 'WalkIn' : 'NewBooking',
     }),
+    describeResult: describeCheckInResult,
   },
 
   'visit.update': {
@@ -94,6 +108,7 @@ export const visitActionTypes = {
       BOOKING_GONE_ERROR_CODES.includes(lastError?.code)
         ? { label: 'Register as walk-in', screen: 'WalkIn' }
         : null,
+    describeResult: describeCheckInResult,
   },
 
   'visit.checkOut': {
@@ -112,6 +127,7 @@ export const visitActionTypes = {
       };
     },
     describeAction: ({ payload }) => ({ title: `Check-out: ${payload.visitorName}` }),
+    describeResult: describeAccessControlFailure,
   },
 
   'visit.cancel': {

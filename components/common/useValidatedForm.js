@@ -9,8 +9,9 @@ import { getErrorMessage } from '../../utils/errors';
  *
  * @param {import('zod').ZodType} options.schema
  * @param {object} options.defaultValues
- * @param {(values: object) => boolean | Promise<boolean>} [options.confirmSubmit]
- * @param {(values: object) => Promise<unknown>} options.onSubmit Receives the schema's output.
+ * @param {(values: object) => unknown} [options.confirmSubmit] A falsy result cancels. May be async.
+ * @param {(values: object, confirmation: unknown) => Promise<unknown>} options.onSubmit Receives the
+ *   schema's output and the result of `confirmSubmit`.
  * @param {(result: unknown, values: object) => void} [options.onSuccess] Leaves the screen.
  */
 export function useValidatedForm({ schema, defaultValues, confirmSubmit, onSubmit, onSuccess }) {
@@ -42,8 +43,9 @@ export function useValidatedForm({ schema, defaultValues, confirmSubmit, onSubmi
 
   async function submitValues(values) {
     try {
-      if (confirmSubmit && !(await confirmSubmit(values))) return;
-      const result = await onSubmit(values);
+      const confirmation = confirmSubmit && (await confirmSubmit(values));
+      if (confirmSubmit && !confirmation) return;
+      const result = await onSubmit(values, confirmation);
       closeForm(() => onSuccess?.(result, values));
     } catch (error) {
       showError(error);

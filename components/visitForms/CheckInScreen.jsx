@@ -12,8 +12,9 @@ import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import IconButton from '../common/IconButton';
 import RecordHeading from '../common/RecordHeading';
-import { useValidatedForm } from '../common/useValidatedForm';
 import { getVisitBadge } from '../visits/visitBadge';
+import WatchlistScreening from '../watchlist/WatchlistScreening';
+import { useArrivalForm } from '../watchlist/useArrivalForm';
 
 export default function CheckInScreen({ navigation, route }) {
   const { visit } = route.params;
@@ -21,10 +22,11 @@ export default function CheckInScreen({ navigation, route }) {
   const { today, getDate, formatDate, formatTimestamp } = useSiteTime();
   const scheduledAt = getVisitTimestamp(visit);
 
-  const form = useValidatedForm({
+  const { form, screening } = useArrivalForm({
     schema: checkInFormSchema,
     defaultValues: { destination: visit.destination, vehicle: getVehicleFormValues(visit.vehicle) },
-    confirmSubmit() {
+    getArrival: ({ vehicle }) => ({ ...visit, vehicle }),
+    confirmCheckIn() {
       if (getDate(scheduledAt) === today) return true;
       return feedback.requestConfirmation({
         title: 'This booking is for another day',
@@ -32,14 +34,10 @@ export default function CheckInScreen({ navigation, route }) {
         confirmLabel: 'Check in now',
       });
     },
-    onSubmit: (values) =>
+    submitCheckIn: (values) =>
       outbox.submitAction(
         buildCheckInAction(visit, { ...values, checkInAt: clock.getTimestamp() })
       ),
-    onSuccess(outcome) {
-      feedback.showOutcome(`${visit.visitor.fullName} checked in`, outcome);
-      navigation.goBack();
-    },
   });
 
   return (
@@ -59,6 +57,7 @@ export default function CheckInScreen({ navigation, route }) {
         subtitle={visit.visitor.company}
         badge={getVisitBadge(visit)}
       />
+      <WatchlistScreening screening={screening} />
       <DetailPanel
         rows={{
           Host: visit.hostName,

@@ -4,26 +4,29 @@ import { walkInFormSchema } from './visitFormSchemas';
 import { getVisitFormValues } from './visitFormValues';
 import { useStores } from '../../contexts/storesContext';
 import FormScreen from '../common/FormScreen';
-import { useValidatedForm } from '../common/useValidatedForm';
+import WatchlistScreening from '../watchlist/WatchlistScreening';
+import { useArrivalForm } from '../watchlist/useArrivalForm';
 
-export default function WalkInScreen({ navigation }) {
-  const { clock, feedback } = useStores();
-  const { initialVisit, createVisit } = useNewVisit();
-  const form = useValidatedForm({
+export default function WalkInScreen() {
+  const { clock } = useStores();
+  const { initialVisit, getVisitorId, createVisit } = useNewVisit();
+  const { form, screening } = useArrivalForm({
     schema: walkInFormSchema,
     defaultValues: getVisitFormValues(initialVisit),
-    onSubmit(values) {
+    earlierAdmission: initialVisit?.watchlistAdmission,
+    getArrival: ({ visitor, vehicle }) => ({
+      visitor: { ...visitor, id: getVisitorId(visitor) },
+      vehicle,
+    }),
+    submitCheckIn(values) {
       const checkInAt = initialVisit?.checkInAt ?? clock.getTimestamp();
       return createVisit({ ...values, status: 'on_site', checkInAt });
-    },
-    onSuccess(outcome, { visitor }) {
-      feedback.showOutcome(`${visitor.fullName} checked in`, outcome);
-      navigation.goBack();
     },
   });
 
   return (
     <FormScreen title="Walk-in" form={form} submitLabel="Check in">
+      <WatchlistScreening screening={screening} />
       <VisitFields />
     </FormScreen>
   );

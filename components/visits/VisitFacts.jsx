@@ -1,15 +1,26 @@
+import { NOT_NOTIFIED_MESSAGE } from '@gatebook/domain/accessControlFields';
+
 import { useSiteTime } from '../../stores/useSiteTime';
 import { formatVehicle } from '../../utils/labels';
 import { joinParts } from '../../utils/text';
 import DetailPanel from '../common/DetailPanel';
+import Notice from '../common/Notice';
+import VisitWatchlistMatch from '../watchlist/VisitWatchlistMatch';
+
+const ACCESS_CONTROL_LABELS = { pending: 'Being notified', notified: 'Notified' };
 
 export default function VisitFacts({ visit }) {
   const { formatTimestamp } = useSiteTime();
   const describeEvent = (timestamp, userName) =>
     timestamp && `${formatTimestamp(timestamp)} by ${userName}`;
+  // The status of a pending check-out is still that of its check-in.
+  const accessControlStatus =
+    visit.isPending && visit.checkOutAt ? null : visit.accessControlStatus;
 
   return (
     <>
+      <VisitWatchlistMatch visit={visit} />
+      {accessControlStatus === 'failed' && <Notice text={NOT_NOTIFIED_MESSAGE} />}
       <DetailPanel
         rows={{
           Host: visit.hostName,
@@ -28,6 +39,7 @@ export default function VisitFacts({ visit }) {
           ),
           'Checked in': describeEvent(visit.checkInAt, visit.checkInByName),
           'Checked out': describeEvent(visit.checkOutAt, visit.checkOutByName),
+          'Access system': ACCESS_CONTROL_LABELS[accessControlStatus],
         }}
       />
     </>

@@ -1,1 +1,20 @@
-export const watchlistScreens = [];
+import WatchlistEntryScreen from '../../components/watchlist/WatchlistEntryScreen';
+import WatchlistMatchDetailScreen from '../../components/watchlist/WatchlistMatchDetailScreen';
+import WatchlistScreen from '../../components/watchlist/WatchlistScreen';
+
+export const watchlistScreens = [
+  {
+    name: 'Watchlist',
+    component: WatchlistScreen,
+    role: 'supervisor',
+    menu: {
+      section: 'Settings',
+      title: 'Watchlist',
+      hint: 'People and vehicles to stop',
+      icon: 'hand-left-outline',
+      tone: 'red',
+    },
+  },
+  { name: 'WatchlistEntry', component: WatchlistEntryScreen, role: 'supervisor' },
+  { name: 'WatchlistMatchDetail', component: WatchlistMatchDetailScreen },
+];

@@ -1,17 +1,13 @@
 import { createAccessControlRefSchema } from '@gatebook/domain/accessControlFields';
-import { createGeofenceShape } from '@gatebook/domain/siteFields';
+import { createSiteShape } from '@gatebook/domain/siteFields';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 import { createPageSchema, namePageShape } from '../http/pagination.js';
-import { createPatchSchema, idSchema, textFields } from '../http/schemas.js';
+import { createPatchSchema, idSchema } from '../http/schemas.js';
 
 const siteShape = {
-  name: textFields.requireLine('Enter the site name'),
-  timezone: textFields
-    .requireLine('Choose a timezone')
-    .refine(IANAZone.isValidZone, 'Choose a timezone from the list'),
-  ...createGeofenceShape(z),
+  ...createSiteShape(z, IANAZone.isValidZone),
   accessControlRef: createAccessControlRefSchema(z).meta({
     description: 'The URL that receives check-in and check-out events. Null removes the link.',
   }),

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import { getAccessControlSecret, replaceAccessControlSecret } from '../../api/accessControl';
+import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { useServerWrite } from '../../stores/useServerWrite';
+import { useSession } from '../../stores/useSession';
+import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
+import ButtonRow from '../common/ButtonRow';
+import Card from '../common/Card';
+
+/** Fetches the secret on request and keeps it in state only, so it is never stored on the device. */
+export default function SigningSecretCard() {
+  const { feedback } = useStores();
+  const { site } = useSession();
+  const { sendRequest } = useServerWrite();
+  const [secret, setSecret] = useState(null);
+
+  async function loadSecret(requestSecret) {
+    const response = await sendRequest((client) => requestSecret(client, site.id));
+    setSecret(response.secret);
+  }
+
+  const [showSecret, isLoading] = useCommand(() => loadSecret(getAccessControlSecret));
+
+  const [replaceSecret] = useCommand(async () => {
+    const isConfirmed = await feedback.requestConfirmation({
+      title: 'Replace the signing secret?',
+      message: 'The access system cannot verify events until it has the new secret.',
+      confirmLabel: 'Replace',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    setSecret(null);
+    await loadSecret(replaceAccessControlSecret);
+  });
+
+  return (
+    <Card>
+      {secret && <AppText selectable>{secret}</AppText>}
+      <AppText variant="secondary">
+        {secret
+          ? 'Press and hold to copy it. Give it only to whoever runs your access system.'
+          : 'Your access system uses it to check that an event comes from this site.'}
+      </AppText>
+      <ButtonRow>
+        <ActionButton
+          label={secret ? 'Hide secret' : 'Show secret'}
+          variant="secondary"
+          isCompact
+          isBusy={isLoading}
+          onPress={secret ? () => setSecret(null) : showSecret}
+        />
+        <ActionButton label="Replace" variant="destructive" isCompact onPress={replaceSecret} />
+      </ButtonRow>
+    </Card>
+  );
+}

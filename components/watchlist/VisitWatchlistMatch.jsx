@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+
+import { getMatchBadge } from './watchlistLabels';
+import { createWatchlistMatchListQuery } from '../../caching/watchlistQueries';
+import { useCachedRecords } from '../../stores/useCachedRecords';
+import { useSession } from '../../stores/useSession';
+import MenuRow from '../common/MenuRow';
+import Notice from '../common/Notice';
+import Panel from '../common/Panel';
+import { getBadgeText } from '../common/StatusBadge';
+
+/** The visit's match, if it has one, including a decision that is not sent yet. */
+export default function VisitWatchlistMatch({ visit }) {
+  const navigation = useNavigation();
+  const { site } = useSession();
+  const cachedMatches = useCachedRecords(
+    useMemo(() => createWatchlistMatchListQuery(site), [site])
+  );
+
+  // Only a pending check-in has this field, and its match has no ID yet.
+  if (visit.watchlistAdmission) {
+    const text = `Admitted despite a watchlist match: ${visit.watchlistAdmission.reason}`;
+    return <Notice tone="red" icon="hand-left-outline" text={text} />;
+  }
+
+  const match = visit.watchlistMatch ?? cachedMatches.find(({ visitId }) => visitId === visit.id);
+  if (!match) return null;
+  return (
+    <Panel>
+      <MenuRow
+        title="Watchlist match"
+        hint={getBadgeText(getMatchBadge(match))}
+        icon="hand-left-outline"
+        tone="red"
+        onPress={() => navigation.navigate('WatchlistMatchDetail', { matchId: match.id })}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { describeMatchedFields, getEntryValues } from './watchlistLabels';
+import { radii, spacing, tones } from '../../theme';
+import { joinParts } from '../../utils/text';
+import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
+import ButtonRow from '../common/ButtonRow';
+import DialogFrame from '../common/DialogFrame';
+import ReasonDialog from '../common/ReasonDialog';
+
+/**
+ * @param {{arrival: object, hits: object[], resolve: (decision: ?object) => void}} props.request
+ * @param {object[]} props.entries The site's entries, whose other values help identify the person.
+ */
+export default function WatchlistDecisionDialog({ request: { arrival, hits, resolve }, entries }) {
+  const [isAdmitting, setIsAdmitting] = useState(false);
+  const { fullName } = arrival.visitor;
+
+  function describeEntry({ entryId }) {
+    const entry = entries.find(({ id }) => id === entryId);
+    return entry ? `Listed as ${joinParts(...getEntryValues(entry))}` : 'No longer listed';
+  }
+
+  if (isAdmitting) {
+    return (
+      <ReasonDialog
+        title={`Admit ${fullName}?`}
+        message="Supervisors will see the match and your reason."
+        confirmLabel="Admit"
+        onSubmit={(reason) => resolve({ watchlistAdmission: { reason, hits } })}
+        onClose={() => setIsAdmitting(false)}
+      />
+    );
+  }
+
+  return (
+    <DialogFrame
+      title="Watchlist match"
+      message={`Check who this is before you let ${fullName} in.`}
+      onClose={() => resolve(null)}>
+      {hits.map((hit) => (
+        <View key={hit.entryId} accessible style={styles.hit}>
+          <AppText variant="title" color={tones.red.foreground}>
+            {hit.reason}
+          </AppText>
+          <AppText variant="label">{describeMatchedFields(hit.matchedFields)}</AppText>
+          <AppText variant="secondary" color={tones.grey.foreground}>
+            {describeEntry(hit)}
+          </AppText>
+        </View>
+      ))}
+      <ActionButton label="Turn away" onPress={() => resolve({ refusedHits: hits })} />
+      <ButtonRow>
+        <ActionButton
+          label="Admit with a reason"
+          variant="secondary"
+          onPress={() => setIsAdmitting(true)}
+        />
+        <ActionButton label="Cancel" variant="secondary" onPress={() => resolve(null)} />
+      </ButtonRow>
+    </DialogFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  hit: {
+    gap: spacing.tiny,
+    padding: spacing.gap,
+    borderRadius: radii.control,
+    backgroundColor: tones.red.background,
+  },
+});

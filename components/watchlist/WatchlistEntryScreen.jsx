@@ -1,0 +1,95 @@
+import ExpiryFields from './ExpiryFields';
+import { createEntryFormSchema, getEntryFormValues } from './watchlistEntryForm';
+import {
+  createWatchlistEntry,
+  deleteWatchlistEntry,
+  updateWatchlistEntry,
+} from '../../api/watchlist';
+import { watchlistEntryCollection } from '../../caching/watchlistQueries';
+import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { useRecordId } from '../../stores/useRecordId';
+import { useServerWrite } from '../../stores/useServerWrite';
+import { useSession } from '../../stores/useSession';
+import { useSiteTime } from '../../stores/useSiteTime';
+import AppText from '../common/AppText';
+import FormScreen from '../common/FormScreen';
+import FormTextField from '../common/FormTextField';
+import IconButton from '../common/IconButton';
+import SectionTitle from '../common/SectionTitle';
+import { CODE_INPUT, EMAIL_INPUT, NAME_INPUT } from '../common/inputPresets';
+import { useValidatedForm } from '../common/useValidatedForm';
+
+/** Edits `route.params.entry`, or creates an entry without one. */
+export default function WatchlistEntryScreen({ navigation, route }) {
+  const entry = route.params?.entry;
+  const { feedback } = useStores();
+  const { site } = useSession();
+  const siteTime = useSiteTime();
+  const { saveRecord, deleteRecord } = useServerWrite();
+  const id = useRecordId(entry?.id);
+  const defaultValues = getEntryFormValues(entry, siteTime);
+
+  const form = useValidatedForm({
+    schema: createEntryFormSchema(defaultValues.lastDate, siteTime),
+    defaultValues,
+    onSubmit: (values) =>
+      saveRecord(watchlistEntryCollection, (client) =>
+        entry
+          ? updateWatchlistEntry(client, id, values)
+          : createWatchlistEntry(client, { ...values, id, siteId: site.id })
+      ),
+    onSuccess() {
+      feedback.showMessage('Entry saved');
+      navigation.goBack();
+    },
+  });
+
+  // The error that no value was entered shows at the name.
+  const clearIdentityError = () => form.methods.clearErrors('fullName');
+
+  const [deleteEntry] = useCommand(async () => {
+    const message = 'It will no longer stop anyone. Its earlier matches stay on record.';
+    if (!(await feedback.confirmDeletion('entry', message))) return;
+    await deleteRecord(watchlistEntryCollection, id, (client) => deleteWatchlistEntry(client, id));
+    form.closeForm(navigation.goBack);
+  });
+
+  return (
+    <FormScreen
+      title={entry ? 'Edit watchlist entry' : 'New watchlist entry'}
+      form={form}
+      submitLabel="Save entry"
+      headerActions={
+        entry && <IconButton icon="trash-outline" label="Delete entry" onPress={deleteEntry} />
+      }>
+      <SectionTitle title="Who to stop" />
+      <AppText variant="secondary">Enter at least one. Any one of them can match.</AppText>
+      <FormTextField name="fullName" label="Full name" nextField="phone" {...NAME_INPUT} />
+      <FormTextField
+        name="phone"
+        label="Phone"
+        inputMode="tel"
+        nextField="email"
+        onChange={clearIdentityError}
+      />
+      <FormTextField
+        name="email"
+        label="Email"
+        nextField="plate"
+        onChange={clearIdentityError}
+        {...EMAIL_INPUT}
+      />
+      <FormTextField
+        name="plate"
+        label="Plate"
+        nextField="reason"
+        onChange={clearIdentityError}
+        {...CODE_INPUT}
+      />
+      <SectionTitle title="Why and how long" />
+      <FormTextField name="reason" label="Reason, shown to guards" isRequired />
+      <ExpiryFields />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import {
+  buildWatchlistKeys,
+  findWatchlistHits,
+  getVisitIdentity,
+} from '@gatebook/domain/watchlist';
+import { useMemo } from 'react';
+
+import { createWatchlistEntriesQuery } from '../../caching/watchlistQueries';
+import { useStores } from '../../contexts/storesContext';
+import { useQuery } from '../../stores/useQuery';
+import { useSession } from '../../stores/useSession';
+import { memoizeByIdentity } from '../../utils/memoize';
+
+// Matching runs on every keystroke, so each entry is normalized only once.
+const getEntryKeys = memoizeByIdentity(buildWatchlistKeys);
+
+/** Matches against the cached entries, and reloads them when the screen gains focus. */
+export function useWatchlistMatcher() {
+  const { clock } = useStores();
+  const { site } = useSession();
+  const { items: entries } = useQuery(useMemo(() => createWatchlistEntriesQuery(site), [site]));
+
+  function findHits(arrival) {
+    const identity = getVisitIdentity(arrival);
+    const keys = new Set(buildWatchlistKeys(identity));
+    const candidates = entries.filter((entry) => getEntryKeys(entry).some((key) => keys.has(key)));
+    return findWatchlistHits(candidates, identity, clock.getTimestamp());
+  }
+
+  return { entries, findHits };
+}

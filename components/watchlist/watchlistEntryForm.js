@@ -1,0 +1,45 @@
+import {
+  createWatchlistEntryShape,
+  hasWatchlistIdentity,
+  IDENTITY_REQUIRED_MESSAGE,
+} from '@gatebook/domain/watchlistFields';
+import { z } from 'zod';
+
+import { combineDateAndTime } from '../../utils/dates';
+
+const END_OF_DAY = '23:59:59.999';
+
+/** `lastDate` is the last site-local date on which the entry matches, or '' for no expiry. */
+export function getEntryFormValues(entry, siteTime) {
+  return {
+    fullName: entry?.fullName ?? '',
+    phone: entry?.phone ?? '',
+    email: entry?.email ?? '',
+    plate: entry?.plate ?? '',
+    reason: entry?.reason ?? '',
+    lastDate: entry?.expiresAt ? siteTime.getDate(entry.expiresAt) : '',
+  };
+}
+
+/** An expired entry may keep its `initialLastDate`, but no other past date is accepted. */
+export function createEntryFormSchema(initialLastDate, { today, timezone }) {
+  const lastDate = z
+    .string()
+    .refine(
+      (date) => !date || date === initialLastDate || date >= today,
+      'Choose today or a later day'
+    );
+
+  return z
+    .object({ ...createWatchlistEntryShape(z), lastDate })
+    .refine(hasWatchlistIdentity, {
+      path: ['fullName'],
+      error: IDENTITY_REQUIRED_MESSAGE,
+      // Also when other fields are invalid, so that all errors show at once.
+      when: () => true,
+    })
+    .transform(({ lastDate: date, ...fields }) => ({
+      ...fields,
+      expiresAt: date ? combineDateAndTime(date, END_OF_DAY, timezone) : null,
+    }));
+}

@@ -1,0 +1,22 @@
+import { WATCHLIST_FIELDS } from '@gatebook/domain/watchlist';
+
+const FIELD_LABELS = { fullName: 'name', phone: 'phone', email: 'email', plate: 'plate' };
+
+const OUTCOME_BADGES = {
+  turned_away: { label: 'Turned away', tone: 'grey' },
+  admitted: { label: 'Admitted with a reason', tone: 'violet' },
+};
+const FLAGGED_BADGE = { label: 'Admitted without a warning', tone: 'red' };
+
+export function getMatchBadge({ outcome, isFlagged, isPending }) {
+  return { ...(isFlagged ? FLAGGED_BADGE : OUTCOME_BADGES[outcome]), isPending };
+}
+
+export function describeMatchedFields(matchedFields) {
+  return `Same ${matchedFields.map((field) => FIELD_LABELS[field]).join(' and ')}`;
+}
+
+/** The entry's name, phone, email and plate, without those that it lacks. */
+export function getEntryValues(entry) {
+  return WATCHLIST_FIELDS.map((field) => entry[field]).filter(Boolean);
+}

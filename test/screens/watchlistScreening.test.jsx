@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import { addMinutesToNow } from '../../dev/sampleData/time';
+import { buildBooking } from '../../dev/sampleData/visitBuilders';
+import { buildWatchlistEntry } from '../../dev/sampleData/watchlist';
+import {
+  createFakeSite,
+  fillFields,
+  pressButton,
+  pressDialogButton,
+  pressLabel,
+  renderSignedIn,
+} from '../support/renderApp';
+import { fillWalkIn, registerWalkIn } from '../support/visitSteps';
+
+const WARNING = 'On the watchlist: Trespass notice';
+
+/** Signs a guard in at a site that has one entry and a booking for Noemí Díaz. */
+async function renderWithEntry(entryFields) {
+  const { server, site, guard, supervisor } = await createFakeSite();
+  await supervisor.post('/watchlist-entries', buildWatchlistEntry(site, entryFields));
+  await guard.post('/visits', buildBooking(site, 'Noemí Díaz'));
+  await renderSignedIn(server, guard);
+  return server;
+}
+
+async function submitMatchingForm() {
+  await screen.findByText(WARNING);
+  await pressButton('Check in');
+}
+
+async function admitVisitor(fullName, reason) {
+  await pressDialogButton('Watchlist match', 'Admit with a reason');
+  await fillFields({ Reason: reason });
+  await pressDialogButton(`Admit ${fullName}?`, 'Admit');
+}
+
+function getMatches(server) {
+  return [...server.tables.watchlistMatches.values()];
+}
+
+describe('Walk-in', () => {
+  test('turning a visitor away records a match and no visit', async () => {
+    const server = await renderWithEntry();
+    await fillWalkIn({ Name: 'noemi diaz' });
+    await submitMatchingForm();
+
+    await pressDialogButton('Watchlist match', 'Turn away');
+
+    await screen.findByText(/^noemi diaz turned away/);
+    expect(getMatches(server)).toMatchObject([{ outcome: 'turned_away' }]);
+    expect(await screen.findByLabelText('0 on site')).toBeOnTheScreen();
+  });
+
+  test('a visitor can be turned away with only the name entered', async () => {
+    const server = await renderWithEntry();
+    await pressButton('Walk-in');
+    await fillFields({ Name: 'noemi diaz' });
+
+    await pressButton('Turn away');
+    await pressDialogButton('Turn noemi diaz away?', 'Turn away');
+
+    await screen.findByText(/^noemi diaz turned away/);
+    expect(getMatches(server)).toMatchObject([{ visitorName: 'noemi diaz' }]);
+  });
+
+  test('an admission needs a reason', async () => {
+    await renderWithEntry();
+    await fillWalkIn({ Name: 'noemi diaz' });
+    await submitMatchingForm();
+
+    await admitVisitor('noemi diaz', ' ');
+
+    expect(await screen.findByText('Enter the reason')).toBeOnTheScreen();
+  });
+
+  test('Cancel keeps the form and records nothing', async () => {
+    const server = await renderWithEntry();
+    await fillWalkIn({ Name: 'noemi diaz' });
+    await submitMatchingForm();
+
+    await pressDialogButton('Watchlist match', 'Cancel');
+
+    await screen.findByRole('button', { name: 'Check in', disabled: false });
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('noemi diaz');
+    expect(getMatches(server)).toEqual([]);
+  });
+
+  test('the dialog names the field that matched', async () => {
+    await renderWithEntry({ phone: '+46 70 555 0142' });
+    await fillWalkIn({ Phone: '070-555 01 42' });
+
+    await submitMatchingForm();
+
+    expect(await screen.findByText('Same phone')).toBeOnTheScreen();
+  });
+
+  test('an expired entry stops nobody', async () => {
+    await renderWithEntry({ expiresAt: addMinutesToNow(-1) });
+
+    await registerWalkIn({ Name: 'noemi diaz' });
+
+    expect(await screen.findByText(/^noemi diaz checked in/)).toBeOnTheScreen();
+  });
+});
+
+describe('Check in', () => {
+  test("Visit detail leads to the guard's reason for an admission", async () => {
+    await renderWithEntry();
+    await pressLabel(/^Noemí Díaz/);
+    await submitMatchingForm();
+    await admitVisitor('Noemí Díaz', 'Escorted by the host');
+
+    await pressLabel('Visits');
+    await pressLabel(/^Noemí Díaz.*On site/);
+    await pressButton('Watchlist match');
+
+    expect(await screen.findByText('Escorted by the host')).toBeOnTheScreen();
+  });
+
+  test('a refusal without a connection shows on its booking', async () => {
+    const server = await renderWithEntry();
+    await pressLabel(/^Noemí Díaz/);
+    await submitMatchingForm();
+    server.switches.isOffline = true;
+    await pressDialogButton('Watchlist match', 'Turn away');
+
+    await pressLabel(/^Noemí Díaz.*Expected/);
+    await pressButton('Booking details');
+
+    expect(await screen.findByText('Turned away · waiting to send')).toBeOnTheScreen();
+  });
+});
