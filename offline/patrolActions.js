@@ -1,1 +1,65 @@
-export const patrolActionTypes = {};
+import { applyEnd, applyScan, buildPatrolSession } from '@gatebook/domain/patrols';
+
+import { endPatrol, scanCheckpoint, startPatrol } from '../api/patrolSessions';
+import { patrolSessionCollection } from '../caching/patrolQueries';
+
+// Each payload has the request's `body`. A start also has the whole `route`, so that the queued
+// session keeps that version when the cached route is edited or deleted.
+
+export const patrolActionTypes = {
+  'patrol.start': {
+    collection: patrolSessionCollection,
+    createsRecord: true,
+    sendAction: (client, { recordId, payload }, options) =>
+      startPatrol(client, { ...payload.body, id: recordId }, options),
+    applyAction: (session, { recordId, userId, userName, payload }) =>
+      session ??
+      buildPatrolSession(payload.route, {
+        id: recordId,
+        guardId: userId,
+        guardName: userName,
+        startedAt: payload.body.startedAt,
+      }),
+    describeAction: ({ payload }) => ({ title: `Start patrol: ${payload.route.name}` }),
+  },
+
+  'patrol.scan': {
+    collection: patrolSessionCollection,
+    sendAction: (client, { recordId, payload }, options) =>
+      scanCheckpoint(client, recordId, payload.body, options),
+    applyAction: (session, { payload: { checkpointId, body } }) =>
+      session && applyScan(session, { checkpointId, scannedAt: body.scannedAt }),
+    describeAction: ({ payload }) => ({ title: `Scan: ${payload.checkpointName}` }),
+  },
+
+  'patrol.end': {
+    collection: patrolSessionCollection,
+    sendAction: (client, { recordId, payload }, options) =>
+      endPatrol(client, recordId, payload.body, options),
+    applyAction: (session, { userId, userName, payload }) =>
+      session && applyEnd(session, { ...payload.body, endedBy: userId, endedByName: userName }),
+    describeAction: ({ payload }) => ({ title: `End patrol: ${payload.routeName}` }),
+  },
+};
+
+export function buildStartPatrolAction(patrolSessionId, route, startedAt) {
+  const body = { routeId: route.id, routeVersionId: route.versionId, startedAt };
+  return { type: 'patrol.start', recordId: patrolSessionId, payload: { route, body } };
+}
+
+/** @param {import('../api/schema').NewPatrolScan} body */
+export function buildScanAction(session, checkpoint, body) {
+  return {
+    type: 'patrol.scan',
+    recordId: session.id,
+    payload: { checkpointId: checkpoint.id, checkpointName: checkpoint.name, body },
+  };
+}
+
+export function buildEndPatrolAction(session, endedAt) {
+  return {
+    type: 'patrol.end',
+    recordId: session.id,
+    payload: { routeName: session.routeName, body: { endedAt } },
+  };
+}

@@ -1,0 +1,52 @@
+import { addMinutesToNow } from './time.js';
+
+/**
+ * Creates a route and its checkpoints through the API. The result also has `qrValues`, in the
+ * order of the route.
+ */
+export async function createRouteWithCheckpoints({ site, supervisor }, options = {}) {
+  const {
+    name = 'Night perimeter',
+    maxDurationMin = 30,
+    checkpointNames = ['Main gate', 'Loading dock', 'Roof door'],
+  } = options;
+  const checkpoints = await Promise.all(
+    checkpointNames.map((checkpointName) =>
+      supervisor.post('/checkpoints', { siteId: site.id, name: checkpointName })
+    )
+  );
+  const route = await supervisor.post('/routes', {
+    siteId: site.id,
+    name,
+    maxDurationMin,
+    checkpointIds: checkpoints.map((checkpoint) => checkpoint.id),
+  });
+  return { ...route, qrValues: checkpoints.map((checkpoint) => checkpoint.qrValue) };
+}
+
+/**
+ * Records a patrol session through the API, and returns it.
+ *
+ * @param route The result of createRouteWithCheckpoints.
+ * @param {number} times.startedMinutesAgo
+ * @param {number[]} [times.scanMinutes] Minutes after the start, for the first checkpoints.
+ * @param {number} [times.endMinute] Minutes after the start. Without it, the session stays open.
+ */
+export async function recordPatrol(guard, route, times) {
+  const { startedMinutesAgo, scanMinutes = [], endMinute } = times;
+  const startedAt = addMinutesToNow(-startedMinutesAgo);
+  const getTimestamp = (minute) => new Date(Date.parse(startedAt) + minute * 60_000).toISOString();
+  const { id } = await guard.post('/patrol-sessions', { routeId: route.id, startedAt });
+  const path = `/patrol-sessions/${id}`;
+  for (const [index, minute] of scanMinutes.entries()) {
+    const qrValue = route.qrValues[index];
+    await guard.post(`${path}/scans`, { qrValue, scannedAt: getTimestamp(minute) });
+  }
+  if (endMinute) await guard.post(`${path}/end`, { endedAt: getTimestamp(endMinute) });
+  return guard.get(path);
+}
+
+export async function fetchPatrolSessions(user) {
+  const { items } = await user.get('/patrol-sessions', { params: { siteId: user.siteIds[0] } });
+  return items;
+}

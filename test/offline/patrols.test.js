@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+
+import { patrolSessionCollection } from '../../caching/patrolQueries';
+import { startTemporaryServer } from '../../dev/localServer/localServer';
+import {
+  createRouteWithCheckpoints,
+  fetchPatrolSessions,
+} from '../../dev/sampleData/patrolBuilders';
+import { addMinutesToNow } from '../../dev/sampleData/time';
+import {
+  buildEndPatrolAction,
+  buildScanAction,
+  buildStartPatrolAction,
+} from '../../offline/patrolActions';
+import { TestDevice } from '../support/TestDevice';
+import { FAULTS } from '../support/faultProxy';
+import { setUpServer } from '../support/testServers';
+
+const DAY_MINUTES = 1440;
+
+const fixture = setUpServer(startTemporaryServer);
+let device;
+let route;
+beforeEach(async () => {
+  route = await createRouteWithCheckpoints(fixture);
+  device = await TestDevice.start(fixture.server, fixture.guard);
+});
+
+/** Every round of this file started a day ago. */
+function getRoundTimestamp(minute) {
+  return addMinutesToNow(minute - DAY_MINUTES);
+}
+
+function getVisibleSession() {
+  return device.getVisibleRecords(patrolSessionCollection)[0];
+}
+
+function enqueueAction(draft) {
+  return device.stores.outbox.enqueueAction(draft);
+}
+
+function startRound() {
+  return enqueueAction(buildStartPatrolAction(randomUUID(), route, getRoundTimestamp(0)));
+}
+
+function scanCheckpoint(index, minute) {
+  const scan = { qrValue: route.qrValues[index], scannedAt: getRoundTimestamp(minute) };
+  return enqueueAction(buildScanAction(getVisibleSession(), route.checkpoints[index], scan));
+}
+
+function endRound(minute) {
+  return enqueueAction(buildEndPatrolAction(getVisibleSession(), getRoundTimestamp(minute)));
+}
+
+async function finishRound() {
+  for (const index of [0, 1, 2]) await scanCheckpoint(index, 20);
+  await endRound(21);
+}
+
+async function startRoundAndGoOffline() {
+  await startRound();
+  await device.synchronize();
+  device.goOffline();
+}
+
+function endAsSupervisor(minute) {
+  return fixture.supervisor.post(`/patrol-sessions/${getVisibleSession().id}/end`, {
+    endedAt: getRoundTimestamp(minute),
+    reason: 'No answer on the radio',
+  });
+}
+
+async function fetchStatuses() {
+  return (await fetchPatrolSessions(fixture.supervisor)).map((session) => session.status);
+}
+
+test('a round made offline with a restart half way, and sent the next day, is on time', async () => {
+  device.goOffline();
+  await startRound();
+  await scanCheckpoint(0, 5);
+  await device.restartApp();
+  await scanCheckpoint(1, 12);
+  await scanCheckpoint(2, 20);
+  await endRound(21);
+
+  await device.goOnline();
+
+  expect(await fetchStatuses()).toEqual(['completed_on_time']);
+});
+
+test('a round whose responses are lost makes one session', async () => {
+  device.failQueuedWrites(FAULTS.lostResponse);
+  await startRound();
+  await finishRound();
+  await device.synchronize();
+
+  await device.goOnline();
+
+  expect(await fetchStatuses()).toEqual(['completed_on_time']);
+});
+
+test("a queued session keeps its route after the device has loaded the route's deletion", async () => {
+  device.failQueuedWrites(FAULTS.lostRequest);
+  await startRound();
+  await fixture.supervisor.delete(`/routes/${route.id}`);
+
+  await device.synchronize();
+
+  expect(getVisibleSession()).toMatchObject({ isPending: true, checkpoints: route.checkpoints });
+});
+
+test('a queued round is on time after its route is shortened and a QR value is replaced', async () => {
+  device.goOffline();
+  await startRound();
+  await finishRound();
+  await fixture.supervisor.patch(`/routes/${route.id}`, { maxDurationMin: 5 });
+  await fixture.supervisor.post(`/checkpoints/${route.checkpointIds[0]}/regenerate-qr-value`, {});
+
+  await device.goOnline();
+
+  expect(await fetchStatuses()).toEqual(['completed_on_time']);
+});
+
+test("scans queued before a supervisor's end count", async () => {
+  await startRoundAndGoOffline();
+  await finishRound();
+  await endAsSupervisor(60);
+
+  await device.goOnline();
+
+  expect(await fetchStatuses()).toEqual(['completed_on_time']);
+});
+
+test('a queued round leaves the session of a later start on another device open', async () => {
+  device.goOffline();
+  await startRound();
+  await finishRound();
+  await fixture.guard.post('/patrol-sessions', { routeId: route.id });
+
+  await device.goOnline();
+
+  expect(await fetchStatuses()).toEqual(['in_progress', 'completed_on_time']);
+});
+
+test("a scan made after a supervisor's end stays on the device as rejected", async () => {
+  await startRoundAndGoOffline();
+  await endAsSupervisor(40);
+  await scanCheckpoint(0, 45);
+
+  await device.goOnline();
+
+  expect(device.getActions()).toMatchObject([
+    { status: 'rejected', lastError: { code: 'patrol_ended' } },
+  ]);
+});
