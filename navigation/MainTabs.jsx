@@ -7,11 +7,12 @@ import { stackScreens } from './screens';
 import Icon from '../components/common/Icon';
 import VisitorDeskScreen from '../components/home/VisitorDeskScreen';
 import MoreScreen from '../components/more/MoreScreen';
+import PatrolScreen from '../components/patrol/PatrolScreen';
 import { colors, fonts, sizes } from '../theme';
 
 const Tabs = createBottomTabNavigator();
 
-const TAB_ICONS = { Home: 'home', Visits: 'people', More: 'menu' };
+const TAB_ICONS = { Home: 'home', Visits: 'people', Patrol: 'shield-checkmark', More: 'menu' };
 
 export default function MainTabs() {
   const insets = useSafeAreaInsets();
@@ -36,6 +37,7 @@ export default function MainTabs() {
     <Tabs.Navigator screenOptions={getScreenOptions}>
       <Tabs.Screen name="Home" component={VisitorDeskScreen} />
       <Tabs.Screen name="Visits" component={VisitsTabs} />
+      <Tabs.Screen name="Patrol" component={PatrolScreen} />
       <Tabs.Screen name="More">{() => <MoreScreen screens={stackScreens} />}</Tabs.Screen>
     </Tabs.Navigator>
   );

@@ -1,0 +1,66 @@
+import { createTextFields } from '@gatebook/domain/textFields';
+import { z } from 'zod';
+
+import { addPatrolScan } from '../../api/patrolSessions';
+import { patrolSessionCollection } from '../../caching/patrolQueries';
+import { useServerWrite } from '../../stores/useServerWrite';
+import { useSiteTime } from '../../stores/useSiteTime';
+import { combineDateAndTime, parseTimeOfDay } from '../../utils/dates';
+import DetailPanel from '../common/DetailPanel';
+import FieldRow from '../common/FieldRow';
+import FormDateField from '../common/FormDateField';
+import FormScreen from '../common/FormScreen';
+import FormTextField from '../common/FormTextField';
+import { TIME_INPUT } from '../common/inputPresets';
+import { useValidatedForm } from '../common/useValidatedForm';
+
+// The time input is named after the API's field, so that a refusal shows beside it.
+const formSchema = z.object({
+  date: z.iso.date(),
+  scannedAt: z.preprocess(parseTimeOfDay, z.string('Enter a time, such as 22:15')),
+  reason: createTextFields(z).reason,
+});
+
+export default function AddPatrolScanScreen({ navigation, route }) {
+  const { session, checkpoint } = route.params;
+  const { timezone, getDate, formatTimestamp } = useSiteTime();
+  const { saveRecord } = useServerWrite();
+
+  const form = useValidatedForm({
+    schema: formSchema,
+    defaultValues: { date: getDate(session.startedAt), scannedAt: '', reason: '' },
+    onSubmit: ({ date, scannedAt, reason }) =>
+      saveRecord(patrolSessionCollection, (client) =>
+        addPatrolScan(client, session.id, {
+          checkpointId: checkpoint.id,
+          scannedAt: combineDateAndTime(date, scannedAt, timezone),
+          reason,
+        })
+      ),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen title="Add a scan" form={form} submitLabel="Add scan">
+      <DetailPanel
+        rows={{
+          Checkpoint: checkpoint.name,
+          Guard: session.guardName,
+          'Patrol started': formatTimestamp(session.startedAt),
+          'Patrol ended': session.endedAt && formatTimestamp(session.endedAt),
+        }}
+      />
+      <FieldRow>
+        <FormDateField name="date" label="Date" isRequired />
+        <FormTextField
+          name="scannedAt"
+          label="Time"
+          isRequired
+          nextField="reason"
+          {...TIME_INPUT}
+        />
+      </FieldRow>
+      <FormTextField name="reason" label="Reason" isRequired />
+    </FormScreen>
+  );
+}

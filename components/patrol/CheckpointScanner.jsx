@@ -1,0 +1,67 @@
+import {
+  findCheckpointByHash,
+  findScan,
+  getUnscannedCheckpoints,
+  NOT_ON_ROUTE_MESSAGE,
+} from '@gatebook/domain/patrols';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import PatrolProgress from './PatrolProgress';
+import { useServices, useStores } from '../../contexts/storesContext';
+import { buildScanAction } from '../../offline/patrolActions';
+import { getErrorMessage, UserFacingError } from '../../utils/errors';
+import Notice from '../common/Notice';
+import QrScanner from '../common/QrScanner';
+
+// An old result must not be mistaken for that of the next checkpoint.
+const RESULT_DURATION_MS = 8000;
+
+/** Records the scans of an open patrol session. It never waits for the server. */
+export default function CheckpointScanner({ session }) {
+  const { qrScanner, haptics } = useServices();
+  const { outbox, clock } = useStores();
+  const [resultNotice, setResultNotice] = useState(null);
+  const [nextCheckpoint] = getUnscannedCheckpoints(session);
+
+  useEffect(() => {
+    if (!resultNotice) return undefined;
+    AccessibilityInfo.announceForAccessibility(resultNotice.text);
+    const timer = setTimeout(() => setResultNotice(null), RESULT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [resultNotice]);
+
+  /** Resolves with the props of a Notice. */
+  async function recordScan(qrValue) {
+    const scannedAt = clock.getTimestamp();
+    const checkpoint = findCheckpointByHash(session, await qrScanner.hashSha256(qrValue));
+    if (!checkpoint) throw new UserFacingError(NOT_ON_ROUTE_MESSAGE);
+    if (findScan(session, checkpoint.id)) {
+      return { tone: 'grey', icon: 'checkmark-done', text: `Already scanned: ${checkpoint.name}` };
+    }
+    await outbox.enqueueAction(buildScanAction(session, checkpoint, { qrValue, scannedAt }));
+    haptics.playSuccess();
+    return { tone: 'green', icon: 'checkmark-circle', text: `Scanned: ${checkpoint.name}` };
+  }
+
+  async function handleScan(qrValue) {
+    try {
+      setResultNotice(await recordScan(qrValue));
+    } catch (error) {
+      haptics.playError();
+      setResultNotice({ tone: 'red', text: getErrorMessage(error) });
+    }
+  }
+
+  const nextNotice = {
+    tone: 'indigo',
+    icon: 'navigate-outline',
+    text: `Next: ${nextCheckpoint.name}`,
+  };
+  return (
+    <QrScanner onScan={handleScan} permissionHint="Allow the camera to scan checkpoint labels.">
+      <Notice {...(resultNotice ?? nextNotice)} />
+      <PatrolProgress session={session} />
+    </QrScanner>
+  );
+}

@@ -1,0 +1,27 @@
+import { getUnscannedCheckpoints } from '@gatebook/domain/patrols';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import CheckpointScanner from './CheckpointScanner';
+import { usePatrolSession } from './usePatrolSession';
+import Screen from '../common/Screen';
+
+function canScan(session) {
+  return Boolean(session) && !session.endedAt && getUnscannedCheckpoints(session).length > 0;
+}
+
+/** Stays open between checkpoints, and closes when nothing is left to scan. */
+export default function PatrolScannerScreen({ navigation, route }) {
+  const [session] = usePatrolSession(route.params.patrolSessionId).items;
+  const isScanning = canScan(session);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isScanning) navigation.goBack();
+    }, [isScanning, navigation])
+  );
+
+  return (
+    <Screen title="Scan checkpoint">{isScanning && <CheckpointScanner session={session} />}</Screen>
+  );
+}

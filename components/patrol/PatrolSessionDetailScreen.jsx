@@ -1,0 +1,24 @@
+import OpenPatrol from './OpenPatrol';
+import PatrolRecord from './PatrolRecord';
+import { usePatrolSession } from './usePatrolSession';
+import { useSession } from '../../stores/useSession';
+import RecordLoader from '../common/RecordLoader';
+import Screen from '../common/Screen';
+
+export default function PatrolSessionDetailScreen({ route }) {
+  const { user } = useSession();
+  const result = usePatrolSession(route.params.patrolSessionId);
+  return (
+    <Screen title={result.items[0]?.routeName ?? 'Patrol'}>
+      <RecordLoader result={result} recordName="patrol">
+        {(session) =>
+          session.guardId === user.id && !session.endedAt ? (
+            <OpenPatrol session={session} onRefresh={result.refresh} />
+          ) : (
+            <PatrolRecord session={session} onRefresh={result.refresh} />
+          )
+        }
+      </RecordLoader>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import {
+  getPatrolDeadline,
+  getUnscannedCheckpoints,
+  isPatrolOverdue,
+  PATROL_STATUS_LABELS,
+} from '@gatebook/domain/patrols';
+
+import { formatDuration } from '../../utils/dates';
+import { formatCount } from '../../utils/text';
+
+const STATUS_TONES = {
+  in_progress: 'indigo',
+  completed_on_time: 'green',
+  completed_late: 'amber',
+  incomplete: 'red',
+};
+
+/** A started minute counts, so that a late round never shows the route's maximum as its duration. */
+function formatInterval(startAt, endAt) {
+  return formatDuration(Math.ceil((Date.parse(endAt) - Date.parse(startAt)) / 60_000));
+}
+
+/** Returns the props of a StatusBadge. */
+export function getPatrolBadge(session, now) {
+  const { status, isPending } = session;
+  if (isPatrolOverdue(session, now)) return { label: 'Overdue', tone: 'red', isPending };
+  return { label: PATROL_STATUS_LABELS[status], tone: STATUS_TONES[status], isPending };
+}
+
+/** The time left or over while checkpoints are pending, and afterwards the duration of the round. */
+export function getPatrolFigure(session, now) {
+  const { startedAt, endedAt, scans } = session;
+  const isFullyScanned = getUnscannedCheckpoints(session).length === 0;
+  const finishedAt = isFullyScanned ? scans.at(-1).scannedAt : endedAt;
+  if (finishedAt) return { text: formatInterval(startedAt, finishedAt), caption: 'taken' };
+
+  const deadline = getPatrolDeadline(session);
+  if (isPatrolOverdue(session, now)) {
+    return { text: formatInterval(deadline, now), caption: 'overdue', isWarning: true };
+  }
+  // `now` is updated periodically, so it can be earlier than a new session's start.
+  return { text: formatInterval(now > startedAt ? now : startedAt, deadline), caption: 'left' };
+}
+
+export function formatScanProgress({ scans, checkpoints }) {
+  return `${scans.length} of ${checkpoints.length} scanned`;
+}
+
+export function formatCheckpointCount(checkpoints) {
+  return formatCount(checkpoints.length, 'checkpoint');
+}

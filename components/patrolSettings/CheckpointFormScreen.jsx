@@ -1,0 +1,82 @@
+import { createPatrolFields } from '@gatebook/domain/patrolFields';
+import { useEffect } from 'react';
+import { z } from 'zod';
+
+import { QR_REPLACEMENT_CONFIRMATION } from './qrReplacement';
+import { createCheckpoint, updateCheckpoint } from '../../api/checkpoints';
+import { checkpointCollection } from '../../caching/patrolQueries';
+import { useStores } from '../../contexts/storesContext';
+import { useRecordId } from '../../stores/useRecordId';
+import { useServerWrite } from '../../stores/useServerWrite';
+import { useSession } from '../../stores/useSession';
+import { colors } from '../../theme';
+import { pickChanges } from '../../utils/changes';
+import AppText from '../common/AppText';
+import FormScreen from '../common/FormScreen';
+import FormTextField from '../common/FormTextField';
+import IconButton from '../common/IconButton';
+import { useValidatedForm } from '../common/useValidatedForm';
+
+const { newCheckpointShape, checkpointShape } = createPatrolFields(z);
+const createSchema = z.object(newCheckpointShape);
+const editSchema = z.object(checkpointShape);
+
+/** Edits `route.params.checkpoint`, or creates one. LabelScannerScreen adds `scannedLabel`. */
+export default function CheckpointFormScreen({ navigation, route }) {
+  const { checkpoint, scannedLabel } = route.params ?? {};
+  const { feedback } = useStores();
+  const { site } = useSession();
+  const { saveRecord } = useServerWrite();
+  const id = useRecordId(checkpoint?.id);
+
+  const form = useValidatedForm({
+    schema: checkpoint ? editSchema : createSchema,
+    defaultValues: { name: checkpoint?.name ?? '', qrValue: checkpoint?.qrValue ?? '' },
+    confirmSubmit({ qrValue }) {
+      const isReplacement = checkpoint && qrValue !== checkpoint.qrValue;
+      return !isReplacement || feedback.requestConfirmation(QR_REPLACEMENT_CONFIRMATION);
+    },
+    onSubmit: (values) =>
+      saveRecord(checkpointCollection, (client) =>
+        checkpoint
+          ? updateCheckpoint(client, id, pickChanges(checkpoint, values))
+          : createCheckpoint(client, { ...values, id, siteId: site.id })
+      ),
+    onSuccess: () => navigation.goBack(),
+  });
+
+  const { setValue } = form.methods;
+  useEffect(() => {
+    if (!scannedLabel) return;
+    setValue('qrValue', scannedLabel.qrValue, { shouldDirty: true, shouldValidate: true });
+  }, [scannedLabel, setValue]);
+
+  return (
+    <FormScreen
+      title={checkpoint ? 'Edit checkpoint' : 'New checkpoint'}
+      form={form}
+      submitLabel="Save checkpoint">
+      <FormTextField name="name" label="Name" isRequired autoFocus={!checkpoint} />
+      <FormTextField
+        name="qrValue"
+        label="QR value"
+        isRequired={Boolean(checkpoint)}
+        placeholder={checkpoint ? undefined : 'Generated if left empty'}
+        placeholderTextColor={colors.muted}
+        autoCapitalize="none"
+        autoCorrect={false}
+        trailing={
+          <IconButton
+            icon="scan-outline"
+            label="Scan an existing label"
+            color={colors.primary}
+            onPress={() => navigation.navigate('LabelScanner')}
+          />
+        }
+      />
+      <AppText variant="secondary">
+        To keep a QR label that is already on the wall, scan it or enter its value.
+      </AppText>
+    </FormScreen>
+  );
+}

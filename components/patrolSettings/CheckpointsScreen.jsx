@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+
+import { useLabelCommands } from './useLabelCommands';
+import { createCheckpointsQuery, createPatrolRoutesQuery } from '../../caching/patrolQueries';
+import { useQuery } from '../../stores/useQuery';
+import { useSession } from '../../stores/useSession';
+import { joinParts } from '../../utils/text';
+import ActionButton from '../common/ActionButton';
+import ButtonRow from '../common/ButtonRow';
+import IconCircle from '../common/IconCircle';
+import RecordCard from '../common/RecordCard';
+import RecordList from '../common/RecordList';
+import Screen from '../common/Screen';
+import ScreenFooter from '../common/ScreenFooter';
+
+const EMPTY_STATE = {
+  title: 'No checkpoints yet',
+  hint: 'Add each place that guards must visit, then print its QR label and put it up there.',
+};
+
+function describeRoutes(checkpoint, patrolRoutes) {
+  const routeNames = patrolRoutes
+    .filter(({ checkpointIds }) => checkpointIds.includes(checkpoint.id))
+    .map(({ name }) => name);
+  return joinParts(...routeNames) || 'Not on a route';
+}
+
+export default function CheckpointsScreen({ navigation }) {
+  const { site } = useSession();
+  const result = useQuery(useMemo(() => createCheckpointsQuery(site), [site]));
+  const patrolRoutes = useQuery(useMemo(() => createPatrolRoutesQuery(site), [site])).items;
+  const { printProps, shareProps } = useLabelCommands(result.items);
+
+  const labelButtons = (
+    <ButtonRow>
+      <ActionButton
+        label="Print all"
+        icon="print-outline"
+        variant="secondary"
+        isCompact
+        {...printProps}
+      />
+      <ActionButton
+        label="Share all"
+        icon="share-outline"
+        variant="secondary"
+        isCompact
+        {...shareProps}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen title="Checkpoints">
+      <RecordList
+        result={result}
+        header={result.items.length > 0 ? labelButtons : null}
+        emptyState={EMPTY_STATE}
+        renderRecord={(checkpoint) => (
+          <RecordCard
+            leading={<IconCircle icon="qr-code-outline" />}
+            title={checkpoint.name}
+            subtitle={describeRoutes(checkpoint, patrolRoutes)}
+            onPress={() => navigation.navigate('CheckpointDetail', { checkpointId: checkpoint.id })}
+          />
+        )}
+      />
+      <ScreenFooter>
+        <ActionButton
+          label="Add a checkpoint"
+          icon="add"
+          onPress={() => navigation.navigate('CheckpointForm')}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}

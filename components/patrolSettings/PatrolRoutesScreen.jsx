@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+
+import { createPatrolRoutesQuery } from '../../caching/patrolQueries';
+import { useQuery } from '../../stores/useQuery';
+import { useSession } from '../../stores/useSession';
+import ActionButton from '../common/ActionButton';
+import RecordList from '../common/RecordList';
+import Screen from '../common/Screen';
+import ScreenFooter from '../common/ScreenFooter';
+import PatrolRouteCard from '../patrol/PatrolRouteCard';
+
+const EMPTY_STATE = {
+  title: 'No routes yet',
+  hint: 'Add a route to choose its checkpoints and how long a round may take.',
+};
+
+export default function PatrolRoutesScreen({ navigation }) {
+  const { site } = useSession();
+  const result = useQuery(useMemo(() => createPatrolRoutesQuery(site), [site]));
+  const openForm = (patrolRoute) => navigation.navigate('PatrolRouteForm', { patrolRoute });
+
+  return (
+    <Screen title="Patrol routes">
+      <RecordList
+        result={result}
+        emptyState={EMPTY_STATE}
+        renderRecord={(patrolRoute) => (
+          <PatrolRouteCard patrolRoute={patrolRoute} onPress={() => openForm(patrolRoute)} />
+        )}
+      />
+      <ScreenFooter>
+        <ActionButton label="Add a route" icon="add" onPress={openForm} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import CheckpointOrderList from './CheckpointOrderList';
+import { createCheckpointsQuery } from '../../caching/patrolQueries';
+import { useQuery } from '../../stores/useQuery';
+import { useSession } from '../../stores/useSession';
+import { colors, spacing } from '../../theme';
+import AppText from '../common/AppText';
+import FieldError from '../common/FieldError';
+import Icon from '../common/Icon';
+import Panel from '../common/Panel';
+import QueryPlaceholder from '../common/QueryPlaceholder';
+import SectionTitle from '../common/SectionTitle';
+import TouchTarget from '../common/TouchTarget';
+
+/**
+ * The `checkpointIds` of the enclosing form.
+ *
+ * @param {object[]} props.savedCheckpoints Supplies names until the site's checkpoints have loaded.
+ */
+export default function RouteCheckpointsField({ savedCheckpoints }) {
+  const navigation = useNavigation();
+  const { site } = useSession();
+  const { field, fieldState } = useController({ name: 'checkpointIds' });
+  const { value: selectedIds, onChange } = field;
+  const result = useQuery(useMemo(() => createCheckpointsQuery(site), [site]));
+
+  const namesById = new Map(
+    [...savedCheckpoints, ...result.items].map(({ id, name }) => [id, name])
+  );
+  const unselectedCheckpoints = result.items.filter(({ id }) => !selectedIds.includes(id));
+  const emptyState = {
+    title: result.items.length > 0 ? 'Every checkpoint is on this route' : 'No checkpoints yet',
+    hint: 'Tap New checkpoint to add a place that guards must visit.',
+  };
+
+  return (
+    <>
+      <SectionTitle title="On this route" />
+      {selectedIds.length > 0 ? (
+        <CheckpointOrderList
+          checkpointIds={selectedIds}
+          getName={(id) => namesById.get(id) ?? 'Deleted checkpoint'}
+          onChange={onChange}
+        />
+      ) : (
+        <AppText variant="secondary">Add checkpoints below, in the order of the round.</AppText>
+      )}
+      <FieldError message={fieldState.error?.message} />
+
+      <SectionTitle
+        title="Available"
+        action={{ label: 'New checkpoint', onPress: () => navigation.navigate('CheckpointForm') }}
+      />
+      {unselectedCheckpoints.length > 0 ? (
+        <Panel>
+          {unselectedCheckpoints.map(({ id, name }) => (
+            <TouchTarget
+              key={id}
+              label={`Add ${name}`}
+              onPress={() => onChange([...selectedIds, id])}
+              style={styles.row}>
+              <Icon name="add-circle-outline" size={24} color={colors.primary} />
+              <AppText>{name}</AppText>
+            </TouchTarget>
+          ))}
+        </Panel>
+      ) : (
+        <QueryPlaceholder result={result} emptyState={emptyState} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: spacing.gap,
+    paddingVertical: spacing.small,
+  },
+});

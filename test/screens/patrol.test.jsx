@@ -1,0 +1,245 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createRouteWithCheckpoints,
+  fetchPatrolSessions,
+  recordPatrol,
+} from '../../dev/sampleData/patrolBuilders';
+import {
+  createFakeSite,
+  pressButton,
+  pressDialogButton,
+  pressLabel,
+  renderSignedIn,
+} from '../support/renderApp';
+import { createScannerServices, QR_CAMERA_TEST_ID, scanQrCode } from '../support/scannerServices';
+
+let fakeSite;
+let route;
+let services;
+let deviceTime;
+beforeEach(async () => {
+  fakeSite = await createFakeSite();
+  route = await createRouteWithCheckpoints(fakeSite);
+  deviceTime = null;
+});
+
+async function openPatrolTab() {
+  services = await renderSignedIn(fakeSite.server, fakeSite.guard, {
+    ...createScannerServices(),
+    getDeviceTime: () => deviceTime ?? Date.now(),
+  });
+  const [patrolControl] = screen.getAllByLabelText('Patrol');
+  fireEvent.press(patrolControl);
+}
+
+async function continuePatrol(times) {
+  await recordPatrol(fakeSite.guard, route, { startedMinutesAgo: 12, ...times });
+  await openPatrolTab();
+  await pressButton('Continue patrol');
+}
+
+async function openScanner(times) {
+  await continuePatrol(times);
+  await pressButton('Scan');
+  await screen.findByTestId(QR_CAMERA_TEST_ID);
+}
+
+describe('the Patrol tab', () => {
+  test('without a route refers a guard to the supervisor', async () => {
+    await fakeSite.supervisor.delete(`/routes/${route.id}`);
+
+    await openPatrolTab();
+
+    expect(await screen.findByText('Ask your supervisor to add one.')).toBeOnTheScreen();
+  });
+
+  test('starts a route with every checkpoint pending', async () => {
+    await openPatrolTab();
+
+    await pressLabel('Night perimeter, 3 checkpoints, 30 min');
+    await pressDialogButton('Start Night perimeter?', 'Start patrol');
+
+    expect(await screen.findAllByText('Pending')).toHaveLength(3);
+  });
+
+  test('offers the open patrol instead of a second start', async () => {
+    await continuePatrol();
+    await pressButton('Back');
+
+    await pressLabel('Night perimeter, 3 checkpoints, 30 min');
+
+    expect(await screen.findByText('You are already on patrol')).toBeOnTheScreen();
+  });
+});
+
+describe('an open patrol', () => {
+  test('shows a scan with its due window and time', async () => {
+    const { guard } = fakeSite;
+    const start = { routeId: route.id, startedAt: '2026-03-01T22:00:00+08:00' };
+    const { id } = await guard.post('/patrol-sessions', start);
+    const scan = { qrValue: route.qrValues[1], scannedAt: '2026-03-01T22:13:00+08:00' };
+    await guard.post(`/patrol-sessions/${id}/scans`, scan);
+    await openPatrolTab();
+
+    await pressButton('Continue patrol');
+
+    expect(
+      await screen.findByLabelText('Loading dock, Scanned, Due 22:10–22:20 · at 22:13')
+    ).toBeOnTheScreen();
+  });
+
+  test('past its deadline shows as overdue', async () => {
+    await continuePatrol({ startedMinutesAgo: 45 });
+
+    expect(await screen.findByText('overdue')).toBeOnTheScreen();
+  });
+
+  test('with missing scans ends as incomplete after a confirmation', async () => {
+    await continuePatrol({ scanMinutes: [3] });
+
+    await pressButton('End');
+    await pressDialogButton('End with 2 checkpoints not scanned?', 'End patrol');
+
+    expect(await screen.findByText('Incomplete')).toBeOnTheScreen();
+  });
+
+  test('with every scan shows its result offline, without a confirmation', async () => {
+    await continuePatrol({ startedMinutesAgo: 45, scanMinutes: [5, 10, 31] });
+    fakeSite.server.switches.isOffline = true;
+
+    await pressButton('End');
+
+    expect(await screen.findByText('Completed late · waiting to send')).toBeOnTheScreen();
+  });
+});
+
+describe('the scanner', () => {
+  test('names the next pending checkpoint', async () => {
+    await openScanner({ scanMinutes: [3] });
+
+    expect(screen.getByText('Next: Loading dock')).toBeOnTheScreen();
+  });
+
+  test('turns thirty camera events for one code into one scan and one haptic', async () => {
+    await openScanner();
+
+    await scanQrCode(route.qrValues[0], 30);
+
+    await screen.findByText('Scanned: Main gate');
+    await waitFor(() => expect(fakeSite.server.committedWrites).toHaveLength(1));
+    expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
+    expect(services.haptics.playError).not.toHaveBeenCalled();
+  });
+
+  test.each([
+    ['once while it stays in view', 1500, 1],
+    ['each time that it comes back into view', 2500, 3],
+  ])('refuses an unknown code %s', async (_title, intervalMs, expectedHapticCount) => {
+    await openScanner();
+    deviceTime = Date.now();
+
+    for (let index = 0; index < 3; index += 1) {
+      await scanQrCode('unknown');
+      deviceTime += intervalMs;
+    }
+
+    await scanQrCode(route.qrValues[0]);
+    await screen.findByText('Scanned: Main gate');
+    expect(services.haptics.playError).toHaveBeenCalledTimes(expectedHapticCount);
+  });
+
+  test("offline, warns of another route's checkpoint", async () => {
+    const otherRoute = await createRouteWithCheckpoints(fakeSite, { name: 'Lobby round' });
+    await openScanner();
+    fakeSite.server.switches.isOffline = true;
+
+    await scanQrCode(otherRoute.qrValues[0]);
+
+    expect(await screen.findByText('Checkpoint not on this route')).toBeOnTheScreen();
+    expect(screen.getByText('0 of 3 scanned')).toBeOnTheScreen();
+  });
+
+  test('ignores a checkpoint that is already scanned', async () => {
+    await openScanner({ scanMinutes: [3] });
+
+    await scanQrCode(route.qrValues[0]);
+
+    expect(await screen.findByText('Already scanned: Main gate')).toBeOnTheScreen();
+  });
+
+  test('accepts a label whose value ends in a line break', async () => {
+    await openScanner();
+
+    await scanQrCode(`${route.qrValues[0]}\r\n`);
+
+    expect(await screen.findByText('Scanned: Main gate')).toBeOnTheScreen();
+  });
+
+  test('accepts the next checkpoint while the previous scan is in flight', async () => {
+    await openScanner();
+    fakeSite.server.switches.delayMs = 60_000;
+
+    await scanQrCode(route.qrValues[0]);
+    await scanQrCode(route.qrValues[1]);
+
+    expect(await screen.findByText('2 of 3 scanned')).toBeOnTheScreen();
+  });
+
+  test('does not confirm a scan that the device cannot store', async () => {
+    await openScanner();
+    services.storage.isWritable = false;
+
+    await scanQrCode(route.qrValues[0]);
+
+    expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen();
+    expect(services.haptics.playSuccess).not.toHaveBeenCalled();
+  });
+
+  test('closes after the last checkpoint', async () => {
+    await openScanner({ scanMinutes: [3, 6] });
+
+    await scanQrCode(route.qrValues[2]);
+
+    expect(await screen.findByText('All checkpoints scanned')).toBeOnTheScreen();
+  });
+
+  test('closes when a supervisor has ended the patrol', async () => {
+    const { supervisor } = fakeSite;
+    await openScanner();
+    const [{ id }] = await fetchPatrolSessions(supervisor);
+    await supervisor.post(`/patrol-sessions/${id}/end`, { reason: 'Needed at the gate' });
+
+    services.appLifecycle.emitForeground();
+
+    expect(await screen.findByText(new RegExp(`by ${supervisor.displayName}$`))).toBeOnTheScreen();
+  });
+
+  test('turns the torch on', async () => {
+    await openScanner();
+
+    await pressButton('Turn torch on');
+
+    expect(screen.getByTestId(QR_CAMERA_TEST_ID)).toHaveProp('isTorchOn', true);
+  });
+
+  test('says so when the camera cannot start', async () => {
+    await openScanner();
+
+    fireEvent(screen.getByTestId(QR_CAMERA_TEST_ID), 'error');
+
+    expect(await screen.findByText('The camera did not start')).toBeOnTheScreen();
+  });
+
+  test('is replaced by a settings link when the camera permission is denied', async () => {
+    await continuePatrol();
+    services.permissions.deniedNames.add('camera');
+
+    await pressButton('Scan');
+    await pressButton('Open settings');
+
+    expect(screen.getByText('Camera needed to scan')).toBeOnTheScreen();
+    expect(screen.queryByTestId(QR_CAMERA_TEST_ID)).toBeNull();
+    expect(services.permissions.openSettings).toHaveBeenCalled();
+  });
+});

@@ -1,0 +1,106 @@
+import { screen } from '@testing-library/react-native';
+
+import { createRouteWithCheckpoints, recordPatrol } from '../../dev/sampleData/patrolBuilders';
+import { formatTime } from '../../utils/dates';
+import {
+  createFakeSite,
+  fillFields,
+  openMenuEntry,
+  pressButton,
+  pressDialogButton,
+  pressLabel,
+  renderSignedIn,
+} from '../support/renderApp';
+
+let fakeSite;
+let route;
+beforeEach(async () => {
+  fakeSite = await createFakeSite();
+  route = await createRouteWithCheckpoints(fakeSite);
+});
+
+async function openHistory(user) {
+  await renderSignedIn(fakeSite.server, user);
+  await openMenuEntry('Patrol history');
+}
+
+/** Records a patrol of the guard, opens it as the supervisor, and returns it. */
+async function openGuardPatrol(times) {
+  const session = await recordPatrol(fakeSite.guard, route, { startedMinutesAgo: 60, ...times });
+  await openHistory(fakeSite.supervisor);
+  await pressLabel(/^Night perimeter, Amir Rahman/);
+  return session;
+}
+
+async function confirmWithReason(dialogTitle, buttonName) {
+  await fillFields({ Reason: 'Confirmed on CCTV' });
+  await pressDialogButton(dialogTitle, buttonName);
+}
+
+test.each([
+  ['guard', 1],
+  ['supervisor', 2],
+])("of a guard's and a supervisor's patrol, the %s sees %i", async (role, expectedCount) => {
+  await recordPatrol(fakeSite.guard, route, { startedMinutesAgo: 60, endMinute: 5 });
+  await recordPatrol(fakeSite.supervisor, route, { startedMinutesAgo: 50, endMinute: 5 });
+
+  await openHistory(fakeSite[role]);
+
+  expect(await screen.findAllByText('Incomplete')).toHaveLength(expectedCount);
+});
+
+test('the history omits a patrol from before the last 7 days', async () => {
+  await recordPatrol(fakeSite.guard, route, { startedMinutesAgo: 8 * 1440, endMinute: 5 });
+
+  await openHistory(fakeSite.guard);
+
+  expect(await screen.findByText('No patrols')).toBeOnTheScreen();
+});
+
+test('a guard has no controls on an ended patrol', async () => {
+  await recordPatrol(fakeSite.guard, route, { startedMinutesAgo: 60, endMinute: 5 });
+  await openHistory(fakeSite.guard);
+
+  await pressLabel(/^Night perimeter/);
+
+  expect(await screen.findAllByText('Missed')).toHaveLength(3);
+  expect(screen.queryByRole('button', { name: /Main gate|Delete patrol/ })).toBeNull();
+});
+
+test('a supervisor ends an overdue patrol', async () => {
+  await openGuardPatrol();
+  await screen.findByText('Overdue');
+
+  await pressButton('End patrol');
+  await confirmWithReason('End this patrol?', 'End patrol');
+
+  expect(await screen.findByText('Incomplete')).toBeOnTheScreen();
+});
+
+test('a supervisor adds a missing scan', async () => {
+  const { startedAt } = await openGuardPatrol({ scanMinutes: [5, 10], endMinute: 20 });
+
+  await pressLabel(/^Roof door, Missed/);
+  await fillFields({ Time: formatTime(startedAt, fakeSite.site.timezone), Reason: 'Label torn' });
+  await pressButton('Add scan');
+
+  expect(await screen.findByLabelText(/^Roof door, Added/)).toBeOnTheScreen();
+});
+
+test('a supervisor removes a scan', async () => {
+  await openGuardPatrol({ scanMinutes: [5, 10, 15], endMinute: 20 });
+
+  await pressLabel(/^Roof door, Scanned/);
+  await confirmWithReason('Remove this scan?', 'Remove scan');
+
+  expect(await screen.findByLabelText(/^Roof door, Missed/)).toBeOnTheScreen();
+});
+
+test('a supervisor deletes a patrol', async () => {
+  await openGuardPatrol({ endMinute: 20 });
+
+  await pressButton('Delete patrol');
+  await confirmWithReason('Delete this patrol?', 'Delete');
+
+  expect(await screen.findByText('No patrols')).toBeOnTheScreen();
+});
