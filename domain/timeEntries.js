@@ -87,9 +87,10 @@ export function buildShifts(entries) {
   });
 }
 
-/** Rounded to the nearest minute. A shift without an end counts as 0. */
+/** Truncates both times to the minute, as the `shifts` view does. Without an end, it is 0. */
 export function calculateShiftMinutes({ startedAt, endedAt }) {
-  return endedAt ? Math.round((new Date(endedAt) - new Date(startedAt)) / MS_PER_MINUTE) : 0;
+  const getEpochMinute = (timestamp) => Math.floor(new Date(timestamp) / MS_PER_MINUTE);
+  return endedAt ? getEpochMinute(endedAt) - getEpochMinute(startedAt) : 0;
 }
 
 export function summarizeShifts(shifts) {

@@ -71,6 +71,9 @@ SELECT
   in_entry.at AS started_at,
   next_entry.id AS out_entry_id,
   next_entry.at AS ended_at,
+  -- Both times are truncated to the minute, so the duration agrees with the times that are shown.
+  (floor(extract(epoch FROM next_entry.at) / 60) - floor(extract(epoch FROM in_entry.at) / 60))::int
+    AS worked_minutes,
   in_entry.is_latest AS is_open
 FROM time_entries in_entry
 LEFT JOIN LATERAL (

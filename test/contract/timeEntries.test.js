@@ -5,8 +5,8 @@ import * as timeEntriesApi from '../../api/timeEntries';
 import { buildPosition, buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { setUpServer } from '../support/testServers';
 
-const START_AT = '2026-03-02T00:00:00.000Z';
-const END_AT = '2026-03-02T08:00:30.000Z';
+const START_AT = '2026-03-02T00:00:50.000Z';
+const END_AT = '2026-03-02T08:00:10.000Z';
 const DATE_RANGE = { from: '2026-03-01', to: '2026-03-03' };
 
 describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
@@ -102,7 +102,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     });
 
     expect(items).toMatchObject([
-      { shiftCount: 3, missingOutCount: 1, hasOpenShift: true, workedMinutes: 481 },
+      { shiftCount: 3, missingOutCount: 1, hasOpenShift: true, workedMinutes: 480 },
     ]);
   });
 
