@@ -13,7 +13,7 @@ export default function ClockScreen({ route }) {
       permission="location"
       screenTitle={screenTitle}
       title={`Location needed to clock ${kind}`}
-      hint="Gatebook checks that you are at the site. It reads your location only on this screen.">
+      hint="Gatebook checks that you are at the site. It does not track you during your shift.">
       <PermissionGate
         permission="camera"
         screenTitle={screenTitle}

@@ -9,7 +9,9 @@ import { colors, radii, spacing } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
 
-const WINDOW_HEIGHT_FRACTION = 0.44;
+// The system bars and the rest of the clock screen, so that the shutter needs no scrolling.
+const RESERVED_HEIGHT = 410;
+const MIN_FRAME_HEIGHT = 200;
 
 /**
  * @param {?{uri: string, photoPath: string}} props.selfie Null shows the camera.
@@ -43,7 +45,7 @@ export default function SelfieCapture({ selfie, onChange }) {
   }
 
   return (
-    <View style={[styles.frame, { height: height * WINDOW_HEIGHT_FRACTION }]}>
+    <View style={[styles.frame, { height: Math.max(height - RESERVED_HEIGHT, MIN_FRAME_HEIGHT) }]}>
       {selfie ? (
         <>
           <Image source={{ uri: selfie.uri }} alt="Your selfie" style={StyleSheet.absoluteFill} />
@@ -80,7 +82,6 @@ const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    minHeight: 200,
     padding: spacing.gap,
     overflow: 'hidden',
     borderRadius: radii.card,

@@ -1,5 +1,6 @@
 import { TIME_ENTRY_FLAG_LABELS } from '@gatebook/domain/timeEntries';
 
+const POSITION_FLAGS = ['outside_zone', 'low_accuracy', 'mock_location', 'no_position'];
 const FLAG_TONES = { outside_zone: 'red', mock_location: 'red', delayed_sync: 'grey' };
 
 export const ON_SHIFT_BADGE = { label: 'On shift', tone: 'green' };
@@ -15,7 +16,9 @@ export function isAddedBySupervisor(entry) {
 
 export function getEntryBadges(entry) {
   if (isAddedBySupervisor(entry)) return [{ label: 'Added by supervisor', tone: 'violet' }];
+  const isInsideZone = !entry.flags.some((flag) => POSITION_FLAGS.includes(flag));
   return [
+    isInsideZone && { label: 'Inside zone', tone: 'green' },
     ...entry.flags.map((flag) => ({
       label: TIME_ENTRY_FLAG_LABELS[flag],
       tone: FLAG_TONES[flag] ?? 'amber',

@@ -1,7 +1,7 @@
 import { createTextFields } from '@gatebook/domain/textFields';
 import { clampEndTime } from '@gatebook/domain/time';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
 import { useLatestShift } from './useShifts';
@@ -71,7 +71,7 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
       });
     } catch (error) {
       // A refusal shows that this device's shift state or geofence is out of date.
-      sync.synchronize();
+      await sync.synchronize();
       if (error.code === 'already_clocked_in') offerClockOut();
       if (error.field === 'overrideReason') setIsReasonRequested(true);
       throw error;
@@ -88,6 +88,10 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
       navigation.goBack();
     },
   });
+
+  // The refusal of a clock-in does not apply to a clock-out.
+  const { clearErrors } = form.methods;
+  useEffect(() => clearErrors('root'), [clearErrors, kind]);
 
   return { form, needsReason, selectKind };
 }

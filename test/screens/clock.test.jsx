@@ -1,34 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
-import { buildPosition, buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
-import {
-  createFakeSite,
-  fillFields,
-  openMenuEntry,
-  pressButton,
-  pressDialogButton,
-  pressLabel,
-} from '../support/renderApp';
+import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
+import { fillFields, pressButton } from '../support/renderApp';
 import {
   listStoredEntries,
-  renderAtSite,
+  renderGuard,
   submitClock,
+  submitReason,
   takeSelfie,
 } from '../support/timeClockSteps';
 import { waitUntil } from '../support/waitUntil';
-
-async function renderGuard({ isOnShift = false, extraServices } = {}) {
-  const fakeSite = await createFakeSite();
-  const { site, guard } = fakeSite;
-  if (isOnShift) await guard.post('/time-entries', buildTimeEntry(site, 'in'));
-  return { ...fakeSite, services: await renderAtSite(fakeSite, guard, extraServices) };
-}
-
-async function submitReason(buttonName) {
-  await fillFields({ 'Override reason': 'Escorting a delivery' });
-  await pressButton(buttonName);
-}
 
 describe('inside the zone', () => {
   test('clocking in returns to Home, on shift', async () => {
@@ -56,6 +38,19 @@ describe('inside the zone', () => {
     expect(listStoredEntries(server)).toMatchObject([
       { photoPath: expect.stringMatching(/^\/media\//) },
     ]);
+  });
+
+  test('the selfie is stored with at most 800 px a side', async () => {
+    const { services } = await renderGuard();
+
+    await takeSelfie('Clock in');
+
+    await screen.findByText('Retake');
+    expect(services.photos.savePhoto).toHaveBeenCalledWith(
+      'file:///cache/selfie.jpg',
+      expect.any(String),
+      800
+    );
   });
 
   test('Retake disables the submit button until there is a new selfie', async () => {
@@ -190,90 +185,4 @@ test('a camera that fails to start is reported', async () => {
   await pressButton('Clock in');
 
   expect(await screen.findByText('The front camera did not start')).toBeOnTheScreen();
-});
-
-describe('a second clock-in', () => {
-  test('asks whether to clock out first', async () => {
-    await renderGuard({ isOnShift: true });
-    await pressButton('Clock out');
-
-    await pressLabel('Start shift');
-
-    expect(await screen.findByText('Clock out first?')).toBeOnTheScreen();
-  });
-
-  test('after one on another device can become a clock-out with the same selfie', async () => {
-    const { server, site, guard } = await renderGuard();
-    await takeSelfie('Clock in');
-    await screen.findByText('Retake');
-    await guard.post('/time-entries', buildTimeEntry(site, 'in'));
-
-    await pressButton('Clock in');
-    await pressDialogButton('Clock out first?', 'Clock out');
-    await pressButton('Clock out');
-
-    await waitUntil(() => listStoredEntries(server)[1]?.photoPath);
-    expect(listStoredEntries(server)).toMatchObject([{ kind: 'in' }, { kind: 'out' }]);
-  });
-});
-
-test('a clock-out without a clock-in asks for confirmation', async () => {
-  await renderGuard();
-  await takeSelfie('Clock in');
-  await pressLabel('End shift');
-
-  await pressButton('Clock out');
-
-  expect(await screen.findByText('Clock out without a clock-in?')).toBeOnTheScreen();
-});
-
-describe('offline', () => {
-  test('a clock-in shows on Home as waiting to send', async () => {
-    const { server } = await renderGuard();
-    server.switches.isOffline = true;
-
-    await submitClock('Clock in');
-
-    expect(await screen.findByLabelText(/^On shift .* waiting to send$/)).toBeOnTheScreen();
-  });
-
-  test('a whole shift shows under Your shifts', async () => {
-    const { server } = await renderGuard();
-    server.switches.isOffline = true;
-    await submitClock('Clock in');
-    await submitClock('Clock out');
-
-    await pressLabel(/^Off shift since /);
-
-    expect(await screen.findByText('Completed · waiting to send')).toBeOnTheScreen();
-  });
-});
-
-describe('after the geofence has moved', () => {
-  test('the form asks for the reason that the server requires', async () => {
-    const { server, site } = await renderGuard();
-    await takeSelfie('Clock in');
-    await pressButton('Clock in');
-    server.tables.sites.get(site.id).geofenceLat = 4;
-
-    await submitReason('Clock in');
-
-    await screen.findByLabelText(/^On shift since .*\d$/);
-    expect(listStoredEntries(server)).toMatchObject([{ flags: ['outside_zone'] }]);
-  });
-
-  test('a queued entry is sent with its selfie once it has a reason', async () => {
-    const { server, site } = await renderGuard();
-    server.switches.isOffline = true;
-    await submitClock('Clock in');
-    await openMenuEntry('Pending changes');
-    server.tables.sites.get(site.id).geofenceLat = 4;
-    server.switches.isOffline = false;
-
-    await pressButton('Add a reason');
-    await submitReason('Send');
-
-    await waitUntil(() => listStoredEntries(server)[0]?.photoPath);
-    expect(listStoredEntries(server)).toMatchObject([{ overrideReason: 'Escorting a delivery' }]);
-  });
 });

@@ -1,8 +1,8 @@
 import { useEffect, useImperativeHandle } from 'react';
 
 import { createFakeLocation } from './fakeLocation';
-import { pressButton, renderSignedIn } from './renderApp';
-import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
+import { createFakeSite, fillFields, pressButton, renderSignedIn } from './renderApp';
+import { buildPosition, buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 
 function FakeCameraView({ ref, onReady }) {
   useImperativeHandle(ref, () => ({ takePicture: async () => 'file:///cache/selfie.jpg' }));
@@ -17,6 +17,18 @@ export function renderAtSite({ server, site }, user, extraServices) {
     selfieCamera: { CameraView: FakeCameraView },
     ...extraServices,
   });
+}
+
+export async function renderGuard({ isOnShift = false, extraServices } = {}) {
+  const fakeSite = await createFakeSite();
+  const { site, guard } = fakeSite;
+  if (isOnShift) await guard.post('/time-entries', buildTimeEntry(site, 'in'));
+  return { ...fakeSite, services: await renderAtSite(fakeSite, guard, extraServices) };
+}
+
+export async function submitReason(buttonName) {
+  await fillFields({ 'Override reason': 'Escorting a delivery' });
+  await pressButton(buttonName);
 }
 
 /** From Home. @param {'Clock in' | 'Clock out'} buttonName */

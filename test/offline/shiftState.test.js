@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import { latestTimeEntryCollection } from '../../caching/timeEntryQueries';
+import { startFakeServer } from '../../dev/fakeServer';
+import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
+import { TEST_SITE } from '../../dev/testLogins';
+import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
+import { TestDevice } from '../support/TestDevice';
+import { FAULTS } from '../support/faultProxy';
+import { setUpServer } from '../support/testServers';
+
+const fixture = setUpServer(startFakeServer);
+
+function submitClockIn(device) {
+  const body = { kind: 'in', at: device.getTimestamp(), ...buildPosition(fixture.site) };
+  return device.submitAction(buildCreateTimeEntryAction(randomUUID(), body));
+}
+
+describe('after a site switch without a connection', () => {
+  let device;
+  let otherSite;
+  beforeEach(async () => {
+    device = await TestDevice.start(fixture.server, fixture.admin);
+    otherSite = await fixture.admin.post('/sites', { ...TEST_SITE, name: 'North Depot' });
+    await device.synchronize();
+  });
+
+  test('a sent clock-in still counts', async () => {
+    await submitClockIn(device);
+    device.goOffline();
+
+    await device.stores.session.switchSite(otherSite.id);
+
+    expect(device.getVisibleRecords(latestTimeEntryCollection)).toMatchObject([{ kind: 'in' }]);
+  });
+
+  test('a pending clock-in still counts', async () => {
+    device.goOffline();
+    await submitClockIn(device);
+
+    await device.stores.session.switchSite(otherSite.id);
+
+    expect(device.getVisibleRecords(latestTimeEntryCollection)).toMatchObject([
+      { isPending: true },
+    ]);
+  });
+});
+
+test('a pending clock-in does not put the next user of the device on shift', async () => {
+  const device = await TestDevice.start(fixture.server, fixture.guard);
+  device.failQueuedWrites(FAULTS.lostRequest);
+  await submitClockIn(device);
+  await device.stores.session.signOut();
+
+  await device.signIn(fixture.supervisor);
+
+  expect(device.getVisibleRecords(latestTimeEntryCollection)).toEqual([]);
+});

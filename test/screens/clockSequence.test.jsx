@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
+import { TEST_SITE } from '../../dev/testLogins';
+import {
+  createFakeSite,
+  openMenuEntry,
+  pressButton,
+  pressDialogButton,
+  pressLabel,
+} from '../support/renderApp';
+import {
+  listStoredEntries,
+  renderAtSite,
+  renderGuard,
+  submitClock,
+  submitReason,
+  takeSelfie,
+} from '../support/timeClockSteps';
+import { waitUntil } from '../support/waitUntil';
+
+describe('a second clock-in', () => {
+  test('asks whether to clock out first', async () => {
+    await renderGuard({ isOnShift: true });
+    await pressButton('Clock out');
+
+    await pressLabel('Start shift');
+
+    expect(await screen.findByText('Clock out first?')).toBeOnTheScreen();
+  });
+
+  test('after one on another device can become a clock-out with the same selfie', async () => {
+    const { server, site, guard } = await renderGuard();
+    await takeSelfie('Clock in');
+    await screen.findByText('Retake');
+    await guard.post('/time-entries', buildTimeEntry(site, 'in'));
+
+    await pressButton('Clock in');
+    await pressDialogButton('Clock out first?', 'Clock out');
+    await pressButton('Clock out');
+
+    await waitUntil(() => listStoredEntries(server)[1]?.photoPath);
+    expect(listStoredEntries(server)).toMatchObject([{ kind: 'in' }, { kind: 'out' }]);
+  });
+});
+
+test('a clock-out without a clock-in asks for confirmation', async () => {
+  await renderGuard();
+  await takeSelfie('Clock in');
+  await pressLabel('End shift');
+
+  await pressButton('Clock out');
+
+  expect(await screen.findByText('Clock out without a clock-in?')).toBeOnTheScreen();
+});
+
+test('Home shows a shift that is open at another site', async () => {
+  const fakeSite = await createFakeSite();
+  const { admin, guard } = fakeSite;
+  const otherSite = await admin.post('/sites', { ...TEST_SITE, name: 'North Depot' });
+  await admin.patch(`/users/${guard.id}`, { siteIds: [otherSite.id] });
+  await guard.post('/time-entries', buildTimeEntry(otherSite, 'in'));
+  await admin.patch(`/users/${guard.id}`, { siteIds: guard.siteIds });
+
+  await renderAtSite(fakeSite, guard);
+
+  expect(await screen.findByText('On shift at another site')).toBeOnTheScreen();
+});
+
+describe('offline', () => {
+  test('a clock-in shows on Home as waiting to send', async () => {
+    const { server } = await renderGuard();
+    server.switches.isOffline = true;
+
+    await submitClock('Clock in');
+
+    expect(await screen.findByLabelText(/^On shift .* waiting to send$/)).toBeOnTheScreen();
+  });
+
+  test('a clock-out ends the shift after the device clock has moved back', async () => {
+    let clockOffsetMs = 0;
+    const getDeviceTime = () => Date.now() + clockOffsetMs;
+    const { server } = await renderGuard({ extraServices: { getDeviceTime } });
+    server.switches.isOffline = true;
+    await submitClock('Clock in');
+    await takeSelfie('Clock out');
+    clockOffsetMs = -3_600_000;
+
+    await pressButton('Clock out');
+
+    expect(await screen.findByLabelText(/^Off shift since /)).toBeOnTheScreen();
+  });
+
+  test('a whole shift shows under Your shifts', async () => {
+    const { server } = await renderGuard();
+    server.switches.isOffline = true;
+    await submitClock('Clock in');
+    await submitClock('Clock out');
+
+    await pressLabel(/^Off shift since /);
+
+    expect(await screen.findByText('Completed · waiting to send')).toBeOnTheScreen();
+  });
+});
+
+describe('after the geofence has moved', () => {
+  test('the form asks for the reason that the server requires', async () => {
+    const { server, site } = await renderGuard();
+    await takeSelfie('Clock in');
+    await pressButton('Clock in');
+    server.tables.sites.get(site.id).geofenceLat = 4;
+
+    await submitReason('Clock in');
+
+    await screen.findByLabelText(/^On shift since .*\d$/);
+    expect(listStoredEntries(server)).toMatchObject([{ flags: ['outside_zone'] }]);
+  });
+
+  test('a queued entry is sent with its selfie once it has a reason', async () => {
+    const { server, site } = await renderGuard();
+    server.switches.isOffline = true;
+    await submitClock('Clock in');
+    await openMenuEntry('Pending changes');
+    server.tables.sites.get(site.id).geofenceLat = 4;
+    server.switches.isOffline = false;
+
+    await pressButton('Add a reason');
+    await submitReason('Send');
+
+    await waitUntil(() => listStoredEntries(server)[0]?.photoPath);
+    expect(listStoredEntries(server)).toMatchObject([{ overrideReason: 'Escorting a delivery' }]);
+  });
+});
