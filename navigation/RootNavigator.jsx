@@ -1,6 +1,7 @@
 import { hasRole } from '@gatebook/domain/roles';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCallback, useState } from 'react';
 
 import MainTabs from './MainTabs';
 import { stackScreens } from './screens';
@@ -8,7 +9,8 @@ import NoSiteScreen from '../components/auth/NoSiteScreen';
 import SignInScreen from '../components/auth/SignInScreen';
 import SitePickerScreen from '../components/auth/SitePickerScreen';
 import StorageLoadScreen from '../components/auth/StorageLoadScreen';
-import { useLoadStatus } from '../contexts/storesContext';
+import { SiteSwitchContext } from '../components/review/siteSwitchContext';
+import { useLoadStatus, useStores } from '../contexts/storesContext';
 import { useSession } from '../stores/useSession';
 import { colors } from '../theme';
 
@@ -35,19 +37,34 @@ function getAvailableScreens({ user, site, sites }) {
 export default function RootNavigator() {
   const { loadStatus } = useLoadStatus();
   const session = useSession();
+  const { switchSite } = useStores().session;
+  const [initialState, setInitialState] = useState();
+
+  const switchSiteAndOpen = useCallback(
+    (siteId, routes) => {
+      setInitialState({ routes });
+      switchSite(siteId);
+    },
+    [switchSite]
+  );
+
   if (loadStatus !== 'loaded') return <StorageLoadScreen />;
 
   // The key discards every screen's state when the user or the site changes.
   return (
     <NavigationContainer
       key={`${session.user?.id}/${session.site?.id}`}
+      initialState={initialState}
+      onReady={() => setInitialState(undefined)}
       theme={NAVIGATION_THEME}
       documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {getAvailableScreens(session).map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
+      <SiteSwitchContext value={switchSiteAndOpen}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {getAvailableScreens(session).map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </SiteSwitchContext>
     </NavigationContainer>
   );
 }

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getCauseBadge, RECORD_TYPES } from './reviewLabels';
+import { markReviewed } from '../../api/review';
+import { reviewItemCollection } from '../../caching/reviewQueries';
+import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { useServerWrite } from '../../stores/useServerWrite';
+import { spacing } from '../../theme';
+import { formatTimestamp, getLocalDate } from '../../utils/dates';
+import { joinParts } from '../../utils/text';
+import AppText from '../common/AppText';
+import IconCircle from '../common/IconCircle';
+import RecordCard from '../common/RecordCard';
+import TouchTarget from '../common/TouchTarget';
+
+/**
+ * @param {import('../../api/schema').ReviewItem} props.item
+ * @param {object} props.itemSite
+ * @param {boolean} props.showsSite
+ */
+export default function ReviewItemRow({ item, itemSite, showsSite, onOpen }) {
+  const { clock, feedback } = useStores();
+  const { deleteRecord } = useServerWrite();
+  const { name, timezone } = itemSite;
+  const today = getLocalDate(clock.getTimestamp(), timezone);
+  const siteBadges = showsSite ? [{ label: name, tone: 'grey' }] : [];
+
+  const [markItemReviewed, isMarking] = useCommand(async () => {
+    await deleteRecord(reviewItemCollection, item.id, (client) => markReviewed(client, item));
+    feedback.showMessage('Marked as reviewed');
+  });
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.card}>
+        <RecordCard
+          title={item.title}
+          subtitle={joinParts(
+            RECORD_TYPES[item.recordType].label,
+            formatTimestamp(item.occurredAt, timezone, today),
+            item.staffName
+          )}
+          badges={[...item.causes.map(getCauseBadge), ...siteBadges]}
+          onPress={() => onOpen(item, itemSite)}
+        />
+      </View>
+      <TouchTarget
+        label={`Mark reviewed: ${item.title}`}
+        disabled={isMarking}
+        onPress={() => markItemReviewed()}
+        style={styles.markButton}>
+        <IconCircle icon="checkmark" />
+        <AppText variant="caption" style={styles.markLabel}>
+          {'Mark\nreviewed'}
+        </AppText>
+      </TouchTarget>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  card: { flex: 1 },
+  markButton: { alignItems: 'center', gap: 2 },
+  markLabel: { textAlign: 'center' },
+});

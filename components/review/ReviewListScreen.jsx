@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+
+import ReviewItemRow from './ReviewItemRow';
+import { useReviewNavigation } from './useReviewNavigation';
+import { createReviewListQuery } from '../../caching/reviewQueries';
+import { useQuery } from '../../stores/useQuery';
+import { useSession } from '../../stores/useSession';
+import RecordList from '../common/RecordList';
+import Screen from '../common/Screen';
+
+const EMPTY_STATE = {
+  title: 'Nothing to review',
+  hint: 'Serious incidents, late patrols, flagged time entries and other exceptions at your sites appear here.',
+};
+
+export default function ReviewListScreen() {
+  const { site, sites } = useSession();
+  const result = useQuery(useMemo(() => createReviewListQuery(site), [site]));
+  const openItem = useReviewNavigation();
+  const findItemSite = (item) => sites.find(({ id }) => id === item.siteId);
+  // An item of a new membership can arrive before its site does.
+  const items = result.items.filter(findItemSite);
+
+  return (
+    <Screen title="Review list">
+      <RecordList
+        result={{ ...result, items }}
+        emptyState={EMPTY_STATE}
+        renderRecord={(item) => (
+          <ReviewItemRow
+            item={item}
+            itemSite={findItemSite(item)}
+            showsSite={sites.length > 1}
+            onOpen={openItem}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

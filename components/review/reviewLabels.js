@@ -1,0 +1,37 @@
+import { TIME_ENTRY_FLAG_LABELS } from '@gatebook/domain/timeEntries';
+
+export const RECORD_TYPES = {
+  incident: { label: 'Incident', screen: 'IncidentDetail', idParameter: 'incidentId' },
+  patrol_session: {
+    label: 'Patrol',
+    screen: 'PatrolSessionDetail',
+    idParameter: 'patrolSessionId',
+  },
+  time_entry: { label: 'Time clock', screen: 'TimeEntryDetail', idParameter: 'timeEntryId' },
+  visit: { label: 'Visit', screen: 'VisitDetail', idParameter: 'visitId' },
+  watchlist_match: {
+    label: 'Watchlist match',
+    screen: 'WatchlistMatchDetail',
+    idParameter: 'matchId',
+  },
+};
+
+const CAUSE_BADGES = {
+  high: { label: 'High severity', tone: 'red' },
+  critical: { label: 'Critical', tone: 'red' },
+  overdue: { label: 'Overdue', tone: 'red' },
+  completed_late: { label: 'Completed late', tone: 'amber' },
+  incomplete: { label: 'Incomplete', tone: 'amber' },
+  long_shift: { label: 'On shift over 16 h', tone: 'amber' },
+  long_visit: { label: 'On site over 12 h', tone: 'amber' },
+  on_site_not_notified: { label: 'Access system not notified', tone: 'amber' },
+  completed_not_notified: { label: 'Access system not notified of check-out', tone: 'amber' },
+  turned_away: { label: 'Turned away', tone: 'amber' },
+  admitted: { label: 'Admitted', tone: 'red' },
+  admitted_unchecked: { label: 'Admitted without a warning', tone: 'red' },
+};
+
+/** Any other cause is a flag of a time entry. */
+export function getCauseBadge(cause) {
+  return CAUSE_BADGES[cause] ?? { label: TIME_ENTRY_FLAG_LABELS[cause], tone: 'amber' };
+}

@@ -1,0 +1,44 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
+
+import { RECORD_TYPES } from './reviewLabels';
+import { SiteSwitchContext } from './siteSwitchContext';
+import { useStores } from '../../contexts/storesContext';
+import { useSession } from '../../stores/useSession';
+
+const MORE_TAB_ROUTE = { name: 'Main', params: { screen: 'More' } };
+
+/**
+ * Returns `openItem(item, itemSite)`. A record's screen works on the selected site, so another
+ * site's item selects that site. Leaving the list selects the original site again, so that the
+ * next check-in is not recorded at the wrong one.
+ */
+export function useReviewNavigation() {
+  const navigation = useNavigation();
+  const { feedback } = useStores();
+  const { site } = useSession();
+  const switchSiteAndOpen = useContext(SiteSwitchContext);
+  const originalSiteId = useRoute().params?.originalSiteId ?? site.id;
+
+  useEffect(() => {
+    if (originalSiteId === site.id) return undefined;
+    return navigation.addListener('beforeRemove', () =>
+      switchSiteAndOpen(originalSiteId, [MORE_TAB_ROUTE])
+    );
+  }, [navigation, switchSiteAndOpen, originalSiteId, site.id]);
+
+  return function openItem(item, itemSite) {
+    const { screen, idParameter } = RECORD_TYPES[item.recordType];
+    const params = { [idParameter]: item.id };
+    if (itemSite.id === site.id) {
+      navigation.navigate(screen, params);
+      return;
+    }
+    switchSiteAndOpen(itemSite.id, [
+      MORE_TAB_ROUTE,
+      { name: 'ReviewList', params: { originalSiteId } },
+      { name: screen, params },
+    ]);
+    feedback.showMessage(`Showing ${itemSite.name}`);
+  };
+}

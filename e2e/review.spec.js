@@ -1,0 +1,41 @@
+import { expect, test } from './support/fixtures.js';
+import { confirmCheckOut } from './support/visitSteps.js';
+import { addMinutesToNow } from '../dev/sampleData/time.js';
+import { buildWalkIn } from '../dev/sampleData/visitBuilders.js';
+import { TEST_SITE } from '../dev/testLogins.js';
+
+function createLongVisit(user, site) {
+  return user.post(
+    '/visits',
+    buildWalkIn(site, 'Jonas Berg', { checkInAt: addMinutesToNow(-780) })
+  );
+}
+
+test('an item that is marked reviewed leaves the list', async ({ app, site, supervisor }) => {
+  await createLongVisit(supervisor, site);
+  await app.signIn(supervisor);
+  await app.openMenuEntry('Review list');
+
+  await app.pressButton('Mark reviewed: Jonas Berg');
+
+  await expect(app.getText('Nothing to review')).toBeVisible();
+  expect(await supervisor.get('/review-items')).toMatchObject({ items: [] });
+});
+
+test("another site's item is resolved on its record, and Back returns to the list", async ({
+  app,
+  page,
+  admin,
+}) => {
+  await app.signIn(admin);
+  await createLongVisit(admin, await admin.post('/sites', { ...TEST_SITE, name: 'North Depot' }));
+  await page.reload();
+  await app.openMenuEntry('Review list');
+
+  await app.getCard('Jonas Berg').click();
+  await confirmCheckOut(app);
+  await expect(app.getText('Left')).toBeVisible();
+  await app.pressButton('Back');
+
+  await expect(app.getText('Nothing to review')).toBeVisible();
+});

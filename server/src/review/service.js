@@ -1,0 +1,27 @@
+import { recordAudit } from '../audit/recordAudit.js';
+import { requireSiteRecord } from '../http/authorization.js';
+import { buildPage } from '../http/pagination.js';
+import * as queries from './queries.js';
+
+export async function listReviewItems(db, user, query) {
+  const siteIds = query.siteId ? [query.siteId] : user.siteIds;
+  const rows = await queries.selectReviewItems(db, { ...query, siteIds });
+  return buildPage(rows, query.limit, ({ occurredAt, id }) => ({ timestamp: occurredAt, id }));
+}
+
+/** Marks only the `causes` that the supervisor saw: one that arose since keeps the record listed. */
+export async function markReviewed(db, user, id, { recordType, causes }) {
+  const record = requireSiteRecord(user, await queries.lockReviewedRecord(db, recordType, id));
+  const unreviewedCauses = await queries.selectUnreviewedCauses(db, recordType, id);
+  const markedCauses = unreviewedCauses.filter((cause) => causes.includes(cause));
+  if (markedCauses.length === 0) return;
+
+  const reviewedCauses = [...record.reviewedCauses, ...markedCauses];
+  await queries.updateReviewedCauses(db, recordType, id, reviewedCauses);
+  await recordAudit(db, user, {
+    recordType,
+    action: 'review',
+    oldValues: record,
+    newValues: { reviewedCauses },
+  });
+}

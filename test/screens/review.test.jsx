@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
+import { TEST_SITE } from '../../dev/testLogins';
+import {
+  createFakeSite,
+  openMenuEntry,
+  pressButton,
+  pressLabel,
+  renderApp,
+  submitSignIn,
+} from '../support/renderApp';
+
+let server;
+beforeEach(async () => {
+  const { admin, ...fakeSite } = await createFakeSite();
+  server = fakeSite.server;
+  const depot = await admin.post('/sites', {
+    ...TEST_SITE,
+    name: 'North Depot',
+    timezone: 'Europe/Berlin',
+  });
+  await admin.post(
+    '/visits',
+    buildWalkIn(depot, 'Jonas Berg', { checkInAt: '2026-03-02T14:00:00.000Z' })
+  );
+  renderApp(server);
+  await submitSignIn(admin);
+  await pressLabel(/^Harbour Tower/);
+  await openMenuEntry('Review list');
+  await screen.findByText('Jonas Berg');
+});
+
+test("an item shows its site, and its time in that site's timezone", () => {
+  expect(
+    screen.getByLabelText(/^Jonas Berg, Visit · Mon 2 Mar.*, 15:00 .*, North Depot$/)
+  ).toBeOnTheScreen();
+});
+
+test('an item leaves the list when it is marked reviewed', async () => {
+  await pressButton('Mark reviewed: Jonas Berg');
+
+  expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
+});
+
+test('an item stays when it is marked without a connection', async () => {
+  server.switches.isOffline = true;
+
+  await pressButton('Mark reviewed: Jonas Berg');
+
+  await screen.findByText(/^This needs a connection/);
+  expect(screen.getByText('Jonas Berg')).toBeOnTheScreen();
+});
+
+describe("after another site's item is opened", () => {
+  beforeEach(async () => {
+    await pressLabel(/^Jonas Berg/);
+    await screen.findByText('Check out');
+  });
+
+  test("its record shows in that site's timezone", () => {
+    expect(screen.getByText(/15:00 by Sara Okoye$/)).toBeOnTheScreen();
+  });
+
+  test('Back returns to the list', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByText('On site over 12 h')).toBeOnTheScreen();
+  });
+
+  test('leaving the list selects the original site again', async () => {
+    await pressButton('Back');
+    await screen.findByText('On site over 12 h');
+
+    await pressButton('Back');
+    await pressLabel('Home');
+
+    expect(await screen.findByText(/^Harbour Tower · /)).toBeOnTheScreen();
+  });
+});
