@@ -1,3 +1,51 @@
-export function createDailyReportWorkingSet() {
-  return [];
+import { getDailyReportKey } from '@gatebook/domain/dailyReports';
+
+import { createRecordQuery } from './recordQuery';
+import { retainAsHistory } from './retention';
+import { getDailyActivity, listDailyReports } from '../api/dailyReports';
+import { compareDescending } from '../utils/comparators';
+import { addDays } from '../utils/dates';
+
+/** A supervisor's list also caches other sites' reports here, so a query must filter by site. */
+export const dailyReportCollection = {
+  name: 'dailyReports',
+  getRetention: (report) => retainAsHistory(report.submittedAt),
+};
+
+const dailyActivityCollection = {
+  name: 'dailyActivity',
+  getRetention: (activity) => retainAsHistory(activity.date),
+};
+
+/** @param {{siteId?: string, guardId?: string, from?: string, to?: string}} filter */
+export function createDailyReportListQuery(selectedSite, filter) {
+  const { siteId, guardId, from, to } = filter;
+  return {
+    key: JSON.stringify(filter),
+    siteId: selectedSite.id,
+    collection: dailyReportCollection,
+    fetchPage: (client, page) => listDailyReports(client, { ...filter, ...page }),
+    matchesRecord: (report) =>
+      (!siteId || report.siteId === siteId) &&
+      (!guardId || report.guardId === guardId) &&
+      (!from || report.date >= from) &&
+      (!to || report.date <= to),
+    compareRecords: compareDescending((report) => report.date),
+  };
+}
+
+/** @param {{siteId: string, guardId: string, date: string}} params */
+export function createDailyActivityQuery(selectedSite, params) {
+  return createRecordQuery(
+    selectedSite,
+    dailyActivityCollection,
+    getDailyReportKey(params),
+    async (client, id) => ({ ...(await getDailyActivity(client, params)), id, date: params.date })
+  );
+}
+
+/** From yesterday, which is the date of a night shift's report. */
+export function createDailyReportWorkingSet({ user, site, today }) {
+  const filter = { siteId: site.id, guardId: user.id, from: addDays(today, -1) };
+  return [{ ...createDailyReportListQuery(site, filter), isWorkingSet: true }];
 }

@@ -12,3 +12,7 @@ CREATE TABLE daily_reports (
 );
 CREATE INDEX daily_reports_site_index ON daily_reports (site_id, date DESC, id DESC);
 CREATE INDEX daily_reports_date_index ON daily_reports (date DESC, id DESC);
+
+-- For the activity that a report shows.
+CREATE INDEX visits_check_in_by_index ON visits (check_in_by, site_id, check_in_at)
+  WHERE check_in_by IS NOT NULL;

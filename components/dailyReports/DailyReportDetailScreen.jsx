@@ -1,0 +1,54 @@
+import DailyActivityCard from './DailyActivityCard';
+import DailyReportMenu from './DailyReportMenu';
+import { useDailyReport } from './useDailyReports';
+import { useNow, useSiteTime } from '../../stores/useSiteTime';
+import { formatTimestamp, getLocalDate } from '../../utils/dates';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import DetailPanel from '../common/DetailPanel';
+import RecordHeading from '../common/RecordHeading';
+import RecordLoader from '../common/RecordLoader';
+import Screen from '../common/Screen';
+import ScrollContent from '../common/ScrollContent';
+
+/** Its route parameters are the report's `siteId`, `guardId` and `date`. */
+export default function DailyReportDetailScreen({ route }) {
+  const { formatDate } = useSiteTime();
+  const now = useNow();
+  const result = useDailyReport(route.params);
+
+  function formatSubmittedAt({ submittedAt, siteTimezone }) {
+    return formatTimestamp(submittedAt, siteTimezone, getLocalDate(now, siteTimezone));
+  }
+
+  return (
+    <Screen title="Daily report">
+      <RecordLoader result={result} recordName="daily report">
+        {(report) => (
+          <ScrollContent onRefresh={result.refresh}>
+            <RecordHeading
+              title={formatDate(report.date)}
+              subtitle={report.guardName}
+              badge={{ label: 'Submitted', tone: 'green', isPending: report.isPending }}
+            />
+            <Card>
+              <AppText variant="secondary">Summary</AppText>
+              <AppText selectable>{report.summary}</AppText>
+            </Card>
+            {Boolean(report.notes) && (
+              <Card>
+                <AppText variant="secondary">Notes</AppText>
+                <AppText selectable>{report.notes}</AppText>
+              </Card>
+            )}
+            <DailyActivityCard {...route.params} />
+            <DetailPanel
+              rows={{ Site: report.siteName, 'Last submitted': formatSubmittedAt(report) }}
+            />
+            <DailyReportMenu report={report} />
+          </ScrollContent>
+        )}
+      </RecordLoader>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import DailyActivityCard from './DailyActivityCard';
+import { useDailyReportForm } from './useDailyReportForm';
+import { useStores } from '../../contexts/storesContext';
+import { useSession } from '../../stores/useSession';
+import { useSiteTime } from '../../stores/useSiteTime';
+import FormDateField from '../common/FormDateField';
+import FormScreen from '../common/FormScreen';
+import FormTextField from '../common/FormTextField';
+import IconButton from '../common/IconButton';
+import Notice from '../common/Notice';
+import SectionTitle from '../common/SectionTitle';
+
+export default function DailyReportScreen({ navigation, route }) {
+  const { feedback } = useStores();
+  const { user, site } = useSession();
+  const { formatTimestamp } = useSiteTime();
+  const { form, date, existingReport } = useDailyReportForm({
+    initialDate: route.params?.date,
+    onSuccess(outcome) {
+      feedback.showOutcome('Daily report saved', outcome);
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen
+      title="Daily report"
+      form={form}
+      submitLabel="Submit report"
+      headerActions={
+        <IconButton
+          icon="time-outline"
+          label="Previous reports"
+          onPress={() => navigation.navigate('DailyReports')}
+        />
+      }>
+      <FormDateField name="date" label="Date" isRequired />
+      {existingReport && !form.isSubmitting && !form.methods.formState.isSubmitted && (
+        <Notice
+          tone="indigo"
+          icon="create-outline"
+          text={`This edits the report you submitted (${formatTimestamp(existingReport.submittedAt)})`}
+        />
+      )}
+      <FormTextField name="summary" label="Summary" isRequired multiline />
+      <FormTextField name="notes" label="Notes" multiline />
+      <SectionTitle title="Activity" />
+      <DailyActivityCard siteId={site.id} guardId={user.id} date={date} />
+    </FormScreen>
+  );
+}

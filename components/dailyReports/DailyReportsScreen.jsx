@@ -1,0 +1,42 @@
+import { canReadAllSites } from '@gatebook/domain/roles';
+import { useState } from 'react';
+
+import AllDailyReports from './AllDailyReports';
+import DailyReportList from './DailyReportList';
+import { useSession } from '../../stores/useSession';
+import Screen from '../common/Screen';
+import SegmentedControl from '../common/SegmentedControl';
+import Toolbar from '../common/Toolbar';
+
+const SCOPE_LABELS = { all: 'Everyone', own: 'Mine' };
+
+export default function DailyReportsScreen({ navigation }) {
+  const { user, site } = useSession();
+  const [scope, setScope] = useState('all');
+  const canReadAll = canReadAllSites(user);
+
+  return (
+    <Screen title="Daily reports">
+      {canReadAll && (
+        <Toolbar>
+          <SegmentedControl options={SCOPE_LABELS} value={scope} onChange={setScope} />
+        </Toolbar>
+      )}
+      {canReadAll && scope === 'all' ? (
+        <AllDailyReports />
+      ) : (
+        <DailyReportList
+          filter={{ siteId: site.id, guardId: user.id }}
+          emptyState={{
+            title: 'No daily reports yet',
+            hint: 'Write one at the end of each shift.',
+            action: {
+              label: 'Write a report',
+              onPress: () => navigation.navigate('DailyReport', undefined, { pop: true }),
+            },
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

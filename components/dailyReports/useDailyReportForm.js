@@ -1,0 +1,83 @@
+import { createDailyReportShape, getDefaultReportTimestamp } from '@gatebook/domain/dailyReports';
+import { clampEndTime } from '@gatebook/domain/time';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useDailyReport } from './useDailyReports';
+import { useStores } from '../../contexts/storesContext';
+import { buildSubmitDailyReportAction } from '../../offline/dailyReportActions';
+import { useActionSubmitter } from '../../stores/useActionSubmitter';
+import { useRecordId } from '../../stores/useRecordId';
+import { useSession } from '../../stores/useSession';
+import { useSiteTime } from '../../stores/useSiteTime';
+import { useValidatedForm } from '../common/useValidatedForm';
+import { useLatestShift } from '../timeClock/useShifts';
+
+const formSchema = z.object({ date: z.iso.date(), ...createDailyReportShape(z) });
+
+function getTextValues(report) {
+  return { summary: report?.summary ?? '', notes: report?.notes ?? '' };
+}
+
+function hasSameText(first, second) {
+  return first.summary === second.summary && first.notes === second.notes;
+}
+
+/**
+ * Returns the form, its current `date`, and the user's `existingReport` for that date.
+ *
+ * @param {string} [initialDate] Replaces the date that follows from the user's shift.
+ */
+export function useDailyReportForm({ initialDate, onSuccess }) {
+  const { clock, feedback } = useStores();
+  const { user, site } = useSession();
+  const { getDate, formatDate } = useSiteTime();
+  const { correctedAction, submitAction } = useActionSubmitter();
+  const rejectedReport = correctedAction?.payload.body;
+  const shiftDate = getDate(getDefaultReportTimestamp(useLatestShift(), clock.getTimestamp()));
+  const newReportId = useRecordId();
+
+  const form = useValidatedForm({
+    schema: formSchema,
+    defaultValues: {
+      date: rejectedReport?.date ?? initialDate ?? shiftDate,
+      ...getTextValues(rejectedReport),
+    },
+    confirmSubmit: confirmReplacement,
+    onSubmit: submitReport,
+    onSuccess,
+  });
+  const { control, getValues, reset, formState } = form.methods;
+  const prefilledValues = formState.defaultValues;
+  const date = useWatch({ control, name: 'date' });
+  const [existingReport] = useDailyReport({ siteId: site.id, guardId: user.id, date }).items;
+
+  // The report arrives after a request or a change of date, and never replaces typed text.
+  useEffect(() => {
+    const savedValues = getTextValues(existingReport);
+    const hasOwnText = Boolean(rejectedReport) || !hasSameText(getValues(), prefilledValues);
+    if (!hasOwnText && !hasSameText(savedValues, prefilledValues)) reset({ date, ...savedValues });
+  }, [date, existingReport, rejectedReport, prefilledValues, getValues, reset]);
+
+  /** Asks before replacing text that the form has not shown. */
+  function confirmReplacement() {
+    if (!existingReport || hasSameText(getTextValues(existingReport), prefilledValues)) return true;
+    return feedback.requestConfirmation({
+      title: `Replace your report for ${formatDate(date)}?`,
+      message: `It now reads: ${existingReport.summary}`,
+      confirmLabel: 'Replace',
+      isDestructive: true,
+    });
+  }
+
+  function submitReport(values) {
+    const now = clock.getTimestamp();
+    // The server keeps the latest submission, so an edit must not predate the report it changes.
+    const submittedAt = clampEndTime(existingReport?.submittedAt ?? now, now);
+    const reportId = existingReport?.id ?? newReportId;
+    return submitAction(buildSubmitDailyReportAction(reportId, site, { ...values, submittedAt }));
+  }
+
+  return { form, date, existingReport };
+}

@@ -1,0 +1,39 @@
+import { canReadAllSites, hasRole, isSiteMember } from './roles.js';
+import { createTextFields } from './textFields.js';
+
+const RECENT_SHIFT_MS = 4 * 60 * 60 * 1000;
+
+/** @param z The caller's zod. */
+export function createDailyReportShape(z) {
+  const text = createTextFields(z);
+  return { summary: text.requireText('Enter a summary'), notes: text.optionalText };
+}
+
+export function canEditDailyReport(user, { siteId, guardId }) {
+  return guardId === user.id && isSiteMember(user, siteId);
+}
+
+export function canReadDailyReport(user, report) {
+  return canEditDailyReport(user, report) || canReadAllSites(user);
+}
+
+export function canDeleteDailyReport(user, { siteId, guardId }) {
+  return (guardId === user.id || hasRole(user, 'supervisor')) && isSiteMember(user, siteId);
+}
+
+/** Identifies a report on every device. Two devices may give one report different IDs. */
+export function getDailyReportKey({ siteId, guardId, date }) {
+  return `${siteId}:${guardId}:${date}`;
+}
+
+/**
+ * The instant whose date a new report defaults to: the start of a shift that is open or ended in
+ * the last 4 hours, or else `now`.
+ *
+ * @param {?{startedAt: string, endedAt: ?string}} latestShift
+ */
+export function getDefaultReportTimestamp(latestShift, now) {
+  if (!latestShift) return now;
+  const elapsedMs = Date.parse(now) - Date.parse(latestShift.endedAt ?? now);
+  return elapsedMs <= RECENT_SHIFT_MS ? latestShift.startedAt : now;
+}

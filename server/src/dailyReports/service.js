@@ -1,0 +1,69 @@
+import { canDeleteDailyReport, canReadDailyReport } from '@gatebook/domain/dailyReports';
+import { canReadAllSites } from '@gatebook/domain/roles';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { ApiError } from '../http/errors.js';
+import { buildPage } from '../http/pagination.js';
+import { requireOrderedDates, resolveDateRange } from '../sites/dateRange.js';
+import { countDailyActivity } from './activityQuery.js';
+import * as queries from './queries.js';
+
+const recordType = 'daily_report';
+
+function requireReadableReport(user, report) {
+  if (!report || !canReadDailyReport(user, report)) throw new ApiError('not_found');
+  return report;
+}
+
+function restrictToReadableReports(user, query) {
+  if (canReadAllSites(user)) return query;
+  if (query.guardId && query.guardId !== user.id) throw new ApiError('daily_report_not_own');
+  return { ...query, guardId: user.id, allowedSiteIds: user.siteIds };
+}
+
+export async function getDailyReport(db, user, id) {
+  return requireReadableReport(user, await queries.findDailyReport(db, id));
+}
+
+export async function listDailyReports(db, user, query) {
+  requireOrderedDates(query);
+  const rows = await queries.selectDailyReports(db, restrictToReadableReports(user, query));
+  return buildPage(rows, query.limit, ({ date, id }) => ({ date, id }));
+}
+
+/** Returns the ID of the user's report for the site and date, which is `id` only for a new one. */
+export async function submitDailyReport(db, user, id, submission) {
+  const { siteId, date, summary, notes = null, submittedAt } = submission;
+  const content = { summary, notes, submittedAt: submittedAt ?? new Date() };
+  const newReport = { id, siteId, guardId: user.id, date, ...content };
+  if (await queries.insertDailyReport(db, newReport)) {
+    await recordAudit(db, user, { recordType, action: 'create', newValues: newReport });
+    return id;
+  }
+
+  const report = await queries.lockDailyReportByKey(db, newReport);
+  if (!report) throw new ApiError('duplicate_id');
+  // A device that was offline must not undo an edit made later on another device.
+  const isOutdated = submittedAt !== undefined && submittedAt < report.submittedAt;
+  if (!isOutdated) await queries.updateDailyReportRow(db, report.id, content);
+  await recordAudit(db, user, {
+    recordType,
+    action: isOutdated ? 'submit_outdated' : 'update',
+    oldValues: report,
+    newValues: content,
+  });
+  return report.id;
+}
+
+export async function deleteDailyReport(db, user, id) {
+  const report = requireReadableReport(user, await queries.lockDailyReport(db, id));
+  if (!canDeleteDailyReport(user, report)) throw new ApiError('site_not_allowed');
+  await queries.deleteDailyReportRow(db, id);
+  await recordAudit(db, user, { recordType, action: 'delete', oldValues: report });
+}
+
+export async function getDailyActivity(db, user, { siteId, date, guardId = user.id }) {
+  if (!canReadDailyReport(user, { siteId, guardId })) throw new ApiError('daily_report_not_own');
+  const interval = await resolveDateRange(db, { siteId, from: date, to: date });
+  return countDailyActivity(db, { siteId, guardId, ...interval });
+}

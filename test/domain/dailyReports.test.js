@@ -1,0 +1,21 @@
+import { getDefaultReportTimestamp } from '@gatebook/domain/dailyReports';
+
+const STARTED_AT = '2026-03-02T22:00:00.000Z';
+const NOW = '2026-03-03T10:00:00.000Z';
+
+test.each([
+  ['no shift', null, NOW],
+  ['an open shift', { startedAt: STARTED_AT, endedAt: null }, STARTED_AT],
+  [
+    'a shift that ended 4 h ago',
+    { startedAt: STARTED_AT, endedAt: '2026-03-03T06:00:00Z' },
+    STARTED_AT,
+  ],
+  [
+    'a shift that ended 4 h 1 s ago',
+    { startedAt: STARTED_AT, endedAt: '2026-03-03T05:59:59Z' },
+    NOW,
+  ],
+])('the default report date after %s', (_name, latestShift, expectedTimestamp) => {
+  expect(getDefaultReportTimestamp(latestShift, NOW)).toBe(expectedTimestamp);
+});

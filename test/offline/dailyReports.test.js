@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import { dailyReportCollection } from '../../caching/dailyReportQueries';
+import { startTemporaryServer } from '../../dev/localServer/localServer';
+import { buildDailyReport, getSiteDate } from '../../dev/sampleData/dailyReports';
+import {
+  buildDeleteDailyReportAction,
+  buildSubmitDailyReportAction,
+} from '../../offline/dailyReportActions';
+import { TestDevice } from '../support/TestDevice';
+import { setUpServer } from '../support/testServers';
+
+const fixture = setUpServer(startTemporaryServer);
+
+async function listServerReports() {
+  const { items } = await fixture.guard.get('/daily-reports');
+  return items;
+}
+
+describe('an offline submission for a report that another device created', () => {
+  let device;
+  let serverReport;
+  beforeEach(async () => {
+    const { server, site, guard } = fixture;
+    const date = getSiteDate(site);
+    device = await TestDevice.start(server, guard);
+    device.goOffline();
+    serverReport = await guard.post('/daily-reports', buildDailyReport(site, { date }));
+    const body = { date, summary: 'Written offline', submittedAt: device.getTimestamp() };
+    await device.submitAction(buildSubmitDailyReportAction(randomUUID(), site, body));
+  });
+
+  test('edits that report', async () => {
+    await device.goOnline();
+
+    expect(await listServerReports()).toMatchObject([
+      { id: serverReport.id, summary: 'Written offline' },
+    ]);
+  });
+
+  test("is cached once, under the server's ID", async () => {
+    await device.goOnline();
+
+    expect(device.getVisibleRecords(dailyReportCollection)).toMatchObject([
+      { id: serverReport.id, summary: 'Written offline' },
+    ]);
+  });
+
+  test("passes the server's ID to a queued delete", async () => {
+    const [pendingReport] = device.getVisibleRecords(dailyReportCollection);
+    await device.submitAction(buildDeleteDailyReportAction(pendingReport));
+
+    await device.goOnline();
+
+    expect(await listServerReports()).toEqual([]);
+  });
+});
+
+test('the current report is there after a cold start without a connection', async () => {
+  await fixture.guard.post('/daily-reports', buildDailyReport(fixture.site));
+  const device = await TestDevice.start(fixture.server, fixture.guard);
+  device.goOffline();
+
+  await device.restartApp();
+
+  expect(device.getVisibleRecords(dailyReportCollection)).toMatchObject([
+    { summary: 'Quiet shift' },
+  ]);
+});
