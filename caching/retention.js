@@ -13,6 +13,10 @@ export function retainAsEssential() {
   return { rank: 2, timestamp: null };
 }
 
+export function retainAsCritical() {
+  return { rank: 3, timestamp: null };
+}
+
 export function compareEvictionOrder(first, second, nowMs) {
   const getDistanceMs = ({ timestamp }) =>
     timestamp ? Math.abs(Date.parse(timestamp) - nowMs) : 0;

@@ -1,1 +1,19 @@
-export const dialer = {};
+import { openURL } from 'expo-linking';
+
+const EXTENSION_SEPARATOR_PATTERN = /ext\.?|x|#/i;
+// As in +44 (0)20, where the zero is dialled only without the country code.
+const TRUNK_PREFIX_PATTERN = /^(\+\d+\s*)\(0\)/;
+
+/** A comma makes the phone pause before it dials the extension. */
+function buildTelUrl(phone) {
+  const dialString = phone
+    .replace(TRUNK_PREFIX_PATTERN, '$1')
+    .replace(EXTENSION_SEPARATOR_PATTERN, ',')
+    .replace(/[^\p{Nd}+,]/gu, '');
+  return encodeURI(`tel:${dialString}`);
+}
+
+export const dialer = {
+  /** Opens the phone app with the number. Rejects on a device that cannot make calls. */
+  dialNumber: (phone) => openURL(buildTelUrl(phone)),
+};

@@ -19,7 +19,11 @@ const TAB_ROOT_EDGES = ['top', 'left', 'right'];
 export default function Screen({ title, headerActions, isTabRoot = false, children }) {
   return (
     <SafeAreaView edges={isTabRoot ? TAB_ROOT_EDGES : undefined} style={styles.screen}>
-      {title ? <ScreenHeader title={title} actions={headerActions} /> : <TabHeader />}
+      {title ? (
+        <ScreenHeader title={title} actions={headerActions} />
+      ) : (
+        <TabHeader actions={headerActions} />
+      )}
       <OfflineBanner />
       {children}
     </SafeAreaView>

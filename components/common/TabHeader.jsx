@@ -8,12 +8,14 @@ import { useSession } from '../../stores/useSession';
 import { colors, radii, spacing } from '../../theme';
 import { getInitials } from '../../utils/text';
 
-export default function TabHeader() {
+/** @param {React.ReactNode} [props.actions] Controls beside the avatar. */
+export default function TabHeader({ actions }) {
   const navigation = useNavigation();
   const { user } = useSession();
   return (
     <View style={styles.header}>
       <Wordmark />
+      <View style={styles.actions}>{actions}</View>
       <TouchTarget
         label="Account"
         onPress={() => navigation.navigate('Account')}
@@ -30,9 +32,9 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.small,
   },
+  actions: { flex: 1, alignItems: 'flex-end', marginRight: spacing.small },
   avatar: { alignItems: 'center', borderRadius: radii.round, backgroundColor: colors.tint },
 });

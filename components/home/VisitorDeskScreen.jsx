@@ -9,6 +9,7 @@ import { spacing } from '../../theme';
 import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 import { useIsTablet } from '../common/useIsTablet';
+import RollCallButton from '../rollCall/RollCallButton';
 
 export default function VisitorDeskScreen() {
   const { sync } = useStores();
@@ -16,7 +17,7 @@ export default function VisitorDeskScreen() {
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
 
   return (
-    <Screen isTabRoot>
+    <Screen isTabRoot headerActions={<RollCallButton />}>
       <ScrollContent isFullWidth onRefresh={sync.synchronize}>
         <View style={isTablet ? styles.tabletLayout : styles.phoneLayout}>
           <View style={columnStyle}>

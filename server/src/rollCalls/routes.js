@@ -1,1 +1,86 @@
-export const rollCallRoutes = [];
+import { createWriteHandler } from '../http/handlers.js';
+import { idParamsSchema } from '../http/schemas.js';
+import * as schemas from './schemas.js';
+import {
+  addRollCallPeople,
+  createRollCall,
+  deleteRollCall,
+  finishRollCall,
+  getRollCall,
+  listRollCalls,
+  listRoster,
+} from './service.js';
+
+export const rollCallRoutes = [
+  {
+    operationId: 'listRoster',
+    summary: 'List the visitors on site and the staff on shift',
+    method: 'get',
+    path: '/roster',
+    role: 'guard',
+    query: schemas.sitePageQuerySchema,
+    response: schemas.rosterPageSchema,
+    handleRequest: ({ db, query }) => listRoster(db, query),
+  },
+  {
+    operationId: 'listRollCalls',
+    summary: "List a site's roll calls, without their people",
+    method: 'get',
+    path: '/roll-calls',
+    role: 'guard',
+    query: schemas.sitePageQuerySchema,
+    response: schemas.rollCallPageSchema,
+    handleRequest: ({ db, query }) => listRollCalls(db, query),
+  },
+  {
+    operationId: 'createRollCall',
+    summary: 'Start a roll call',
+    method: 'post',
+    path: '/roll-calls',
+    role: 'guard',
+    body: schemas.createRollCallSchema,
+    response: schemas.rollCallSchema,
+    status: 201,
+    handleRequest: createWriteHandler(createRollCall, getRollCall),
+  },
+  {
+    operationId: 'getRollCall',
+    summary: 'Get a roll call with its people',
+    method: 'get',
+    path: '/roll-calls/:id',
+    role: 'guard',
+    params: idParamsSchema,
+    response: schemas.rollCallSchema,
+    handleRequest: ({ db, user, params }) => getRollCall(db, user, params.id),
+  },
+  {
+    operationId: 'addRollCallPeople',
+    summary: "Add people to the user's unfinished roll call, or change their marks",
+    method: 'post',
+    path: '/roll-calls/:id/people',
+    role: 'guard',
+    params: idParamsSchema,
+    body: schemas.addPeopleSchema,
+    handleRequest: createWriteHandler(addRollCallPeople),
+  },
+  {
+    operationId: 'finishRollCall',
+    summary: "Finish the user's roll call, after which it cannot change",
+    method: 'post',
+    path: '/roll-calls/:id/finish',
+    role: 'guard',
+    params: idParamsSchema,
+    body: schemas.finishRollCallSchema,
+    response: schemas.rollCallSchema,
+    handleRequest: createWriteHandler(finishRollCall, getRollCall),
+  },
+  {
+    operationId: 'deleteRollCall',
+    summary: 'Delete a roll call',
+    method: 'delete',
+    path: '/roll-calls/:id',
+    role: 'supervisor',
+    params: idParamsSchema,
+    handleRequest: createWriteHandler(deleteRollCall),
+  },
+];

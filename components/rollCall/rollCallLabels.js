@@ -1,0 +1,22 @@
+export const PERSON_KIND_LABELS = { visitor: 'Visitor', staff: 'Staff' };
+
+export function formatSafeCount({ safeCount, personCount }) {
+  return `${safeCount} of ${personCount} safe`;
+}
+
+export function getRollCallBadge({ finishedAt, personCount, safeCount, isPending }) {
+  if (!finishedAt) return { label: 'Partly received', tone: 'amber' };
+  if (safeCount === personCount) return { label: 'All safe', tone: 'green', isPending };
+  return { label: `${personCount - safeCount} missing`, tone: 'red', isPending };
+}
+
+/** The values by label that the detail screen and the PDF both show. */
+export function getRollCallFacts(rollCall, formatTimestamp) {
+  const { guardName, startedAt, finishedAt, listUpdatedAt } = rollCall;
+  return {
+    'Taken by': guardName,
+    Started: formatTimestamp(startedAt),
+    Finished: finishedAt ? formatTimestamp(finishedAt) : 'Part of the list has not arrived yet',
+    'List updated': listUpdatedAt ? formatTimestamp(listUpdatedAt) : 'Never',
+  };
+}
