@@ -1,0 +1,125 @@
+import { expect, test } from './support/fixtures.js';
+import { listVisits } from './support/visitSteps.js';
+import { addMinutesToNow } from '../dev/sampleData/time.js';
+import { buildWalkIn, SAMPLE_CAR, WALK_IN_FIELDS } from '../dev/sampleData/visitBuilders.js';
+
+const LAST_VISIT_FIELDS = {
+  hostName: 'Lena Fischer',
+  purpose: 'Inspection',
+  destination: 'Level 4',
+  vehicle: SAMPLE_CAR,
+};
+
+async function createEarlierVisit({ site, guard }, fields) {
+  const visit = await guard.post(
+    '/visits',
+    buildWalkIn(site, 'Noemí Díaz', {
+      ...LAST_VISIT_FIELDS,
+      checkInAt: addMinutesToNow(-60),
+      ...fields,
+    })
+  );
+  return guard.post(`/visits/${visit.id}/check-out`);
+}
+
+async function typeWalkInName(app, text) {
+  await app.pressButton('Walk-in');
+  await expect(app.getField('Name')).toBeFocused();
+  await app.page.keyboard.type(text);
+}
+
+function pollOnSiteVisit(guard) {
+  return expect.poll(async () =>
+    (await listVisits(guard)).find(({ status }) => status === 'on_site')
+  );
+}
+
+test('a returning visitor is checked in with 2 letters and 3 taps from Home', async ({
+  app,
+  staffedSite,
+  guard,
+}) => {
+  const { visitorId } = await createEarlierVisit(staffedSite);
+  await app.signIn(guard);
+
+  await typeWalkInName(app, 'no');
+  await app.getCard('Noemí Díaz').click();
+  await app.pressButton('Check in');
+
+  await pollOnSiteVisit(guard).toMatchObject({ visitorId, ...LAST_VISIT_FIELDS });
+});
+
+test('a returning visitor is suggested after a cold start without the server', async ({
+  app,
+  page,
+  staffedSite,
+  guard,
+}) => {
+  const { visitorId } = await createEarlierVisit(staffedSite);
+  await app.signIn(guard);
+  await app.blockApi();
+  await page.reload();
+
+  await typeWalkInName(app, 'di');
+  await app.getCard('Noemí Díaz').click();
+  await app.pressButton('Check in');
+  await app.unblockApi();
+
+  await pollOnSiteVisit(guard).toMatchObject({ visitorId, ...LAST_VISIT_FIELDS });
+});
+
+test('the company distinguishes two visitors with the same name', async ({
+  app,
+  staffedSite,
+  guard,
+}) => {
+  await app.signIn(guard);
+  const visitor = { fullName: 'Noemí Díaz', phone: '555 0100', company: 'Nordfrakt' };
+  const { visitorId } = await createEarlierVisit(staffedSite, { visitor });
+  await createEarlierVisit(staffedSite);
+
+  await typeWalkInName(app, 'no');
+  await app.pressButton(/^Noemí Díaz · Nordfrakt · 555 0100/);
+  await app.pressButton('Check in');
+
+  await pollOnSiteVisit(guard).toMatchObject({ visitorId });
+});
+
+test('another name after a selection creates a visitor without the earlier details', async ({
+  app,
+  staffedSite,
+  guard,
+}) => {
+  await createEarlierVisit(staffedSite);
+  await app.signIn(guard);
+  await typeWalkInName(app, 'no');
+  await app.getCard('Noemí Díaz').click();
+
+  await app.fillFields(WALK_IN_FIELDS);
+  await app.pressButton('Check in');
+
+  await expect
+    .poll(() => listVisits(guard))
+    .toMatchObject([
+      { visitor: { fullName: 'Jonas Berg' }, vehicle: null },
+      { visitor: { fullName: 'Noemí Díaz', phone: '+60 12-555 0142' } },
+    ]);
+});
+
+test('the chips fill a frequent host, purpose and destination', async ({
+  app,
+  staffedSite,
+  guard,
+}) => {
+  await createEarlierVisit(staffedSite);
+  await app.signIn(guard);
+  await typeWalkInName(app, 'Jonas Berg');
+  await app.fillFields({ Phone: '070 123 4567' });
+
+  for (const label of ['Lena Fischer', 'Inspection', 'Level 4']) {
+    await app.getControl('radio', label).click();
+  }
+  await app.pressButton('Check in');
+
+  await pollOnSiteVisit(guard).toMatchObject({ ...LAST_VISIT_FIELDS, vehicle: null });
+});
