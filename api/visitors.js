@@ -25,3 +25,15 @@ export async function updateVisitor(client, id, changes) {
 export async function deleteVisitor(client, id) {
   await client.delete(`/visitors/${id}`);
 }
+
+/** @returns {Promise<import('./schema').ErasurePreview>} */
+export async function previewVisitorErasure(client, id) {
+  const { data } = await client.get(`/visitors/${id}/erasure-preview`);
+  return data;
+}
+
+/** @returns {Promise<import('./schema').VisitorProfile>} */
+export async function eraseVisitor(client, id) {
+  const { data } = await client.post(`/visitors/${id}/erase`, {});
+  return data;
+}

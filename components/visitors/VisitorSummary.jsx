@@ -1,34 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import * as visitorsApi from '../../api/visitors';
-import { visitorCollection } from '../../caching/visitorQueries';
-import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useServerWrite } from '../../stores/useServerWrite';
+import VisitorMenu from './VisitorMenu';
 import { useSiteTime } from '../../stores/useSiteTime';
 import { spacing } from '../../theme';
 import DetailPanel from '../common/DetailPanel';
-import MenuRow from '../common/MenuRow';
-import Panel from '../common/Panel';
 import RecordHeading from '../common/RecordHeading';
 import SectionTitle from '../common/SectionTitle';
 
 export default function VisitorSummary({ visitor, hasVisits }) {
-  const navigation = useNavigation();
-  const { feedback } = useStores();
   const { formatTimestamp } = useSiteTime();
-  const { deleteRecord } = useServerWrite();
-
-  const [deleteVisitor] = useCommand(async () => {
-    if (!(await feedback.confirmDeletion('visitor'))) return;
-    await deleteRecord(visitorCollection, visitor.id, (client) =>
-      visitorsApi.deleteVisitor(client, visitor.id)
-    );
-    feedback.showMessage('Visitor deleted');
-    navigation.goBack();
-  });
-
   return (
     <View style={styles.summary}>
       <RecordHeading title={visitor.fullName} subtitle={visitor.company} />
@@ -37,18 +17,10 @@ export default function VisitorSummary({ visitor, hasVisits }) {
           Phone: visitor.phone,
           Email: visitor.email,
           Added: formatTimestamp(visitor.createdAt),
+          Erased: visitor.erasedAt && formatTimestamp(visitor.erasedAt),
         }}
       />
-      <Panel>
-        <MenuRow
-          title="Edit visitor"
-          icon="create-outline"
-          onPress={() => navigation.navigate('EditVisitor', { visitor })}
-        />
-        {!hasVisits && (
-          <MenuRow title="Delete visitor" icon="trash-outline" tone="red" onPress={deleteVisitor} />
-        )}
-      </Panel>
+      <VisitorMenu visitor={visitor} hasVisits={hasVisits} />
       <SectionTitle title="Visits" />
     </View>
   );

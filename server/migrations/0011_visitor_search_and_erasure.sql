@@ -13,6 +13,7 @@ CREATE FUNCTION get_trigrams(input text) RETURNS text[]
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 RETURN ARRAY(SELECT substr(input, start, 3) FROM generate_series(1, length(input) - 2) AS start);
 
+DROP INDEX visitors_list_index;
 CREATE INDEX visitors_recent_index ON visitors (site_id, last_used_at DESC, id DESC);
 -- Every search reads the whole pending list, whose default limit is 4 MB.
 CREATE INDEX visitors_search_index ON visitors USING gin (get_trigrams(search_text))

@@ -1,5 +1,6 @@
 import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
+import { eraseVisitor, previewErasure } from './erasureService.js';
 import * as schemas from './schemas.js';
 import {
   createVisitor,
@@ -60,5 +61,25 @@ export const visitorRoutes = [
     role: 'guard',
     params: idParamsSchema,
     handleRequest: createWriteHandler(deleteVisitor),
+  },
+  {
+    operationId: 'previewVisitorErasure',
+    summary: "Count the watchlist entries that a visitor's erasure would delete",
+    method: 'get',
+    path: '/visitors/:id/erasure-preview',
+    role: 'admin',
+    params: idParamsSchema,
+    response: schemas.erasurePreviewSchema,
+    handleRequest: ({ db, user, params }) => previewErasure(db, user, params.id),
+  },
+  {
+    operationId: 'eraseVisitor',
+    summary: "Erase a visitor's name, contacts, company and plates from every record",
+    method: 'post',
+    path: '/visitors/:id/erase',
+    role: 'admin',
+    params: idParamsSchema,
+    response: schemas.visitorProfileSchema,
+    handleRequest: createWriteHandler(eraseVisitor, getVisitor),
   },
 ];

@@ -1,0 +1,80 @@
+import { expect, test } from './support/fixtures.js';
+import { listVisits } from './support/visitSteps.js';
+import { addMinutesToNow } from '../dev/sampleData/time.js';
+import { buildWalkIn, SAMPLE_CAR } from '../dev/sampleData/visitBuilders.js';
+
+async function createCompletedVisit({ site, guard }) {
+  const fields = { vehicle: SAMPLE_CAR, checkInAt: addMinutesToNow(-60) };
+  const visit = await guard.post('/visits', buildWalkIn(site, 'Noemí Díaz', fields));
+  return guard.post(`/visits/${visit.id}/check-out`);
+}
+
+async function startErasure(app) {
+  await app.openMenuEntry('Visitors');
+  await app.page.getByRole('searchbox').fill('diaz');
+  await app.getCard('Noemí Díaz').click();
+  await expect(app.getText('Left')).toBeVisible();
+  await app.pressButton('Erase visitor');
+}
+
+test('an admin erases a visitor, and the device keeps none of their details', async ({
+  app,
+  page,
+  staffedSite,
+  admin,
+}) => {
+  await createCompletedVisit(staffedSite);
+  await app.signIn(admin);
+  await startErasure(app);
+
+  await app.pressDialogButton('Erase');
+
+  await app.getCard('Erased visitor').click();
+  await expect(app.getText('ERASED · Car · White')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(/Noemí|555 0142|WXY 4821/);
+});
+
+test('the confirmation counts the watchlist entries that the erasure deletes', async ({
+  app,
+  staffedSite,
+  site,
+  admin,
+}) => {
+  await createCompletedVisit(staffedSite);
+  await admin.post('/watchlist-entries', { siteId: site.id, plate: 'WXY4821', reason: 'Unpaid' });
+  await app.signIn(admin);
+
+  await startErasure(app);
+
+  await expect(app.getText(/This also deletes 1 watchlist entry/)).toBeVisible();
+});
+
+test('a queued walk-in of an erased visitor is corrected into a new visitor', async ({
+  app,
+  staffedSite,
+  guard,
+  admin,
+}) => {
+  const { visitorId } = await createCompletedVisit(staffedSite);
+  await app.signIn(guard);
+  await app.setAirplaneMode(true);
+  await app.pressButton('Walk-in');
+  await app.fillFields({ Name: 'no' });
+  await app.getCard('Noemí Díaz').click();
+  await app.pressButton('Check in');
+  await expect(app.getButton('1 on site')).toBeVisible();
+  await admin.post(`/visitors/${visitorId}/erase`);
+  await app.setAirplaneMode(false);
+
+  await app.pressButton('1 change not sent');
+  await app.pressButton('Correct');
+  await app.pressButton('Check in');
+
+  await expect(app.getText('Everything is sent')).toBeVisible();
+  expect(await listVisits(guard)).toMatchObject([
+    { status: 'on_site', visitor: { fullName: 'Noemí Díaz', erasedAt: null } },
+    { status: 'completed', visitor: { id: visitorId, fullName: 'Erased visitor' } },
+  ]);
+});

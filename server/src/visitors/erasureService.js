@@ -1,0 +1,108 @@
+import { ERASED_NAME, ERASED_PLATE } from '@gatebook/domain/erasure';
+import { buildWatchlistKeys, findWatchlistHits } from '@gatebook/domain/watchlist';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { requireSiteRecord } from '../http/authorization.js';
+import { deleteEntry } from '../watchlist/entryService.js';
+import * as queries from './erasureQueries.js';
+import { findVisitorProfile, insertVisitor, lockVisitor } from './queries.js';
+
+/** What replaces a value of an audit row, by field name, at any depth. */
+const AUDIT_PLACEHOLDERS = new Map([
+  ['fullName', ERASED_NAME],
+  ['plate', ERASED_PLATE],
+  ['phone', 'Erased'],
+  ['email', 'Erased'],
+  ['company', 'Erased'],
+  ['reason', 'Erased'],
+]);
+
+function redactAuditRows(db, auditRows) {
+  const replaceValue = (key, value) => (value && AUDIT_PLACEHOLDERS.get(key)) ?? value;
+  return queries.updateAuditValues(db, JSON.parse(JSON.stringify(auditRows, replaceValue)));
+}
+
+/** The names, contacts and plates in `auditRows`. Each identity has the `id` of its record. */
+function listAuditedIdentities(auditRows) {
+  return auditRows.flatMap(({ recordId, oldValues, newValues }) =>
+    [oldValues, newValues].filter(Boolean).map(({ fullName, phone, email, plate, vehicle }) => ({
+      id: recordId,
+      fullName,
+      phone,
+      email,
+      plate: plate ?? vehicle?.plate,
+    }))
+  );
+}
+
+/** The visitor's current and earlier names, contacts and plates. */
+async function listVisitorIdentities(db, visitor, auditRows) {
+  const plates = await queries.selectVisitorPlates(db, visitor.id);
+  return [visitor, ...plates, ...listAuditedIdentities(auditRows)];
+}
+
+/** `entries` have no `expiresAt`, so expired ones match too. */
+function findMatchingEntryIds(entries, identities) {
+  const identityKeys = new Set(identities.flatMap(buildWatchlistKeys));
+  const candidates = entries.filter((entry) =>
+    buildWatchlistKeys(entry).some((key) => identityKeys.has(key))
+  );
+  const hits = identities.flatMap((identity) => findWatchlistHits(candidates, identity));
+  return [...new Set(hits.map((hit) => hit.entryId))];
+}
+
+async function selectMatchingEntryIds(db, siteId, identities) {
+  return findMatchingEntryIds(await queries.selectWatchlistIdentities(db, siteId), identities);
+}
+
+/** Deletes the entries that match, and redacts the history of every entry that ever matched. */
+async function eraseWatchlistEntries(db, user, siteId, identities) {
+  for (const entryId of await selectMatchingEntryIds(db, siteId, identities)) {
+    await deleteEntry(db, user, entryId);
+  }
+  const auditRows = await queries.selectWatchlistAuditRows(db, siteId);
+  const entryIds = findMatchingEntryIds(listAuditedIdentities(auditRows), identities);
+  if (entryIds.length === 0) return;
+
+  const matchingAuditRows = auditRows.filter((row) => entryIds.includes(row.recordId));
+  await redactAuditRows(db, matchingAuditRows);
+  await queries.eraseCopiedEntryReasons(db, siteId, entryIds);
+}
+
+/** A deleted visitor can be erased too, since the audit log still holds their values. */
+async function getErasableVisitor(db, user, id) {
+  const visitor = (await findVisitorProfile(db, id)) ?? (await queries.findDeletedVisitor(db, id));
+  return requireSiteRecord(user, visitor);
+}
+
+export async function previewErasure(db, user, id) {
+  const visitor = await getErasableVisitor(db, user, id);
+  const auditRows = await queries.selectVisitorAuditRows(db, visitor);
+  const identities = await listVisitorIdentities(db, visitor, auditRows);
+  const entryIds = await selectMatchingEntryIds(db, visitor.siteId, identities);
+  return { watchlistEntryCount: entryIds.length };
+}
+
+/** Every write that stores a visitor's values locks the visitor first, so none can overlap this. */
+export async function eraseVisitor(db, user, id) {
+  // Restores a deleted visitor's row, which makes later writes for this ID fail.
+  await insertVisitor(db, await getErasableVisitor(db, user, id));
+  const visitor = requireSiteRecord(user, await lockVisitor(db, id));
+  if (visitor.erasedAt) return;
+  const { siteId } = visitor;
+  const erasedAt = new Date();
+  const auditRows = await queries.selectVisitorAuditRows(db, visitor);
+  const identities = await listVisitorIdentities(db, visitor, auditRows);
+
+  await queries.eraseVisitorRow(db, id, erasedAt);
+  await queries.eraseVisitRows(db, id);
+  await queries.eraseRollCallRows(db, id);
+  await queries.eraseWatchlistMatchRows(db, id);
+  await eraseWatchlistEntries(db, user, siteId, identities);
+  await redactAuditRows(db, auditRows);
+  await recordAudit(db, user, {
+    recordType: 'visitor',
+    action: 'erase',
+    newValues: { id, siteId, erasedAt },
+  });
+}

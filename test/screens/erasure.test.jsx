@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildWalkIn, SAMPLE_CAR } from '../../dev/sampleData/visitBuilders';
+import {
+  createFakeSite,
+  fillFields,
+  openMenuEntry,
+  pressButton,
+  pressDialogButton,
+  pressLabel,
+  renderSignedIn,
+} from '../support/renderApp';
+
+let fakeSite;
+let visit;
+beforeEach(async () => {
+  fakeSite = await createFakeSite();
+  visit = await fakeSite.guard.post(
+    '/visits',
+    buildWalkIn(fakeSite.site, 'Noemí Díaz', { vehicle: SAMPLE_CAR })
+  );
+});
+
+async function openVisitor(user) {
+  await renderSignedIn(fakeSite.server, user);
+  await openMenuEntry('Visitors');
+  await pressLabel(/^Noemí Díaz/);
+  await screen.findByText('Edit visitor');
+}
+
+test('a supervisor has no Erase button', async () => {
+  await openVisitor(fakeSite.supervisor);
+
+  expect(screen.queryByText('Erase visitor')).toBeNull();
+});
+
+test('an erased visitor shows no name and cannot be edited', async () => {
+  await openVisitor(fakeSite.admin);
+
+  await pressButton('Erase visitor');
+  await pressDialogButton('Erase Noemí Díaz?', 'Erase');
+
+  await screen.findByText('Visitor erased');
+  expect(screen.queryByText('Noemí Díaz')).toBeNull();
+  expect(screen.queryByText('Edit visitor')).toBeNull();
+});
+
+test('Erase says that it needs a connection', async () => {
+  await openVisitor(fakeSite.admin);
+  fakeSite.server.switches.isOffline = true;
+
+  await pressButton('Erase visitor');
+
+  expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+});
+
+test("an erased visitor's walk-in is edited without a contact", async () => {
+  await fakeSite.admin.post(`/visitors/${visit.visitorId}/erase`);
+  await renderSignedIn(fakeSite.server, fakeSite.guard);
+  await pressLabel('Visits');
+  await pressLabel(/^Erased visitor/);
+  await pressButton('Edit visit');
+  await fillFields({ Destination: 'Dock 2' });
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Visit saved')).toBeOnTheScreen();
+});
