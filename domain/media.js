@@ -1,5 +1,3 @@
-import { hasRole } from './roles.js';
-
 export const MAX_PHOTO_SIDE_PX = 1600;
 export const MAX_SELFIE_SIDE_PX = 800;
 
@@ -21,10 +19,6 @@ export function calculateScaledSize({ width, height }, maxSidePx) {
   const scale = Math.min(1, maxSidePx / Math.max(width, height));
   const scaleSide = (sidePx) => Math.max(1, Math.round(sidePx * scale));
   return { width: scaleSide(width), height: scaleSide(height) };
-}
-
-export function canReadSelfie(user, selfieUserId) {
-  return selfieUserId === user.id || hasRole(user, 'supervisor');
 }
 
 /**

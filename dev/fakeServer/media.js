@@ -1,7 +1,8 @@
 import { PHOTO_LIMIT_MESSAGE } from '@gatebook/domain/incidents';
 import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
-import { buildPhotoPath, canAttachPhoto, canReadSelfie } from '@gatebook/domain/media';
+import { buildPhotoPath, canAttachPhoto } from '@gatebook/domain/media';
 import { isSiteMember } from '@gatebook/domain/roles';
+import { canReadTimeEntries } from '@gatebook/domain/timeEntries';
 import multer from 'multer';
 import { randomUUID } from 'node:crypto';
 
@@ -63,7 +64,7 @@ export function addMediaRoutes(app, tables) {
   app.get('/media/:id{/thumbnail}', ({ params, user }, response) => {
     const media = getSiteRecord(tables.media, params.id, user);
     const record = getOwnerRecord(media, user);
-    if (media.timeEntryId && !canReadSelfie(user, record.userId)) throwRoleError();
+    if (media.timeEntryId && !canReadTimeEntries(user, record.userId)) throwRoleError();
     response.type('image/jpeg').send(media.content);
   });
 

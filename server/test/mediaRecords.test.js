@@ -17,16 +17,8 @@ import {
   postMedia,
 } from './support/incidentFixtures.js';
 import { test as siteTest } from './support/siteTest.js';
-import { createClient, db } from './support/testServer.js';
-
-async function insertTimeEntry(user) {
-  const id = randomUUID();
-  await db.query(
-    `INSERT INTO time_entries (id, site_id, user_id, kind, at) VALUES ($1, $2, $3, 'in', now())`,
-    [id, user.siteIds[0], user.id]
-  );
-  return id;
-}
+import { createClient } from './support/testServer.js';
+import { createTimeEntry } from './support/timeEntryFixtures.js';
 
 async function addSelfie(user, timeEntryId, content) {
   const { path } = await getSuccessBody(postMedia(user, { timeEntryId }, content));
@@ -37,7 +29,7 @@ const test = siteTest
   .extend('otherGuard', ({ site }) => createUser('guard', [site]))
   .extend('incident', ({ guard }) => createIncident(guard, { createdAt: '2026-03-02T08:00:00Z' }))
   .extend('photoPath', ({ guard, incident }) => addIncidentPhoto(guard, incident))
-  .extend('timeEntryId', ({ guard }) => insertTimeEntry(guard))
+  .extend('timeEntryId', async ({ guard }) => (await createTimeEntry(guard, 'in')).id)
   .extend('selfiePath', ({ guard, timeEntryId }) => addSelfie(guard, timeEntryId));
 
 describe('adding a photo to an incident', () => {
@@ -212,8 +204,8 @@ describe('a selfie', () => {
     expect((await admin.delete(selfiePath)).status).toBe(403);
   });
 
-  test('is deleted with its time entry', async ({ guard, timeEntryId, selfiePath }) => {
-    await db.query(`DELETE FROM time_entries WHERE id = $1`, [timeEntryId]);
+  test('is deleted with its time entry', async ({ guard, supervisor, timeEntryId, selfiePath }) => {
+    await supervisor.delete(`/time-entries/${timeEntryId}`, { reason: 'Clocked in by mistake' });
 
     expect((await guard.get(selfiePath)).status).toBe(404);
   });

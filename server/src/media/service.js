@@ -1,5 +1,6 @@
 import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
-import { buildPhotoPath, canAttachPhoto, canReadSelfie } from '@gatebook/domain/media';
+import { buildPhotoPath, canAttachPhoto } from '@gatebook/domain/media';
+import { canReadTimeEntries } from '@gatebook/domain/timeEntries';
 
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
@@ -9,11 +10,12 @@ import {
   lockIncidentForWrite,
   saveIncidentChanges,
 } from '../incidents/service.js';
+import { lockTimeEntry } from '../timeEntries/queries.js';
 import * as queries from './queries.js';
 
 async function getMedia(db, user, id) {
   const media = requireSiteRecord(user, await queries.findMedia(db, id));
-  if (media.incidentId || canReadSelfie(user, media.selfieUserId)) return media;
+  if (media.incidentId || canReadTimeEntries(user, media.selfieUserId)) return media;
   throw new ApiError('role_not_allowed');
 }
 
@@ -36,7 +38,7 @@ export async function addIncidentPhoto(db, user, media) {
 }
 
 export async function addSelfie(db, user, media) {
-  const entry = requireSiteRecord(user, await queries.lockSelfieEntry(db, media.timeEntryId));
+  const entry = requireSiteRecord(user, await lockTimeEntry(db, media.timeEntryId));
   if (entry.userId !== user.id) {
     throw new ApiError('role_not_allowed', {
       message: 'Only the person who clocked in or out can add this photo',
