@@ -30,13 +30,13 @@ export default function IncidentForm({ title, form, submitLabel, link }) {
       form={form}
       submitLabel={submitLabel}
       isSubmitDisabled={isAddingPhotos}>
-      <SectionTitle title="Details" action={link} />
+      <SectionTitle title="What happened" action={link} />
+      <FormTextField name="locationText" label="Location" nextField="description" />
+      <FormTextField name="description" label="Description" isRequired multiline />
       <FieldRow>
         <FormPickerField name="category" label="Category" options={INCIDENT_CATEGORY_LABELS} />
         <FormPickerField name="severity" label="Severity" options={INCIDENT_SEVERITY_LABELS} />
       </FieldRow>
-      <FormTextField name="locationText" label="Location" nextField="description" />
-      <FormTextField name="description" label="Description" isRequired multiline />
 
       <SectionTitle title={`Photos (${photoPaths.length} of ${MAX_INCIDENT_PHOTO_COUNT})`} />
       {photoPaths.length > 0 && (

@@ -6,15 +6,14 @@ import { createIncidentListQuery } from '../../caching/incidentQueries';
 import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
 import ActionButton from '../common/ActionButton';
-import ChoiceChips from '../common/ChoiceChips';
+import ChoiceField from '../common/ChoiceField';
+import FieldRow from '../common/FieldRow';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
-import SegmentedControl from '../common/SegmentedControl';
-import Toolbar from '../common/Toolbar';
 
 const ANY_VALUE = 'any';
-const STATUS_OPTIONS = { [ANY_VALUE]: 'All', ...INCIDENT_STATUS_LABELS };
+const STATUS_OPTIONS = { [ANY_VALUE]: 'Any', ...INCIDENT_STATUS_LABELS };
 const SEVERITY_OPTIONS = { [ANY_VALUE]: 'Any', ...INCIDENT_SEVERITY_LABELS };
 
 export default function IncidentsScreen({ navigation }) {
@@ -44,17 +43,17 @@ export default function IncidentsScreen({ navigation }) {
 
   return (
     <Screen title="Incidents">
-      <Toolbar>
-        <SegmentedControl options={STATUS_OPTIONS} {...getFilterProps('status')} />
-      </Toolbar>
       <RecordList
         result={result}
         header={
-          <ChoiceChips
-            label="Severity filter"
-            options={SEVERITY_OPTIONS}
-            {...getFilterProps('severity')}
-          />
+          <FieldRow>
+            <ChoiceField label="Status" options={STATUS_OPTIONS} {...getFilterProps('status')} />
+            <ChoiceField
+              label="Severity"
+              options={SEVERITY_OPTIONS}
+              {...getFilterProps('severity')}
+            />
+          </FieldRow>
         }
         renderRecord={(incident) => (
           <IncidentCard

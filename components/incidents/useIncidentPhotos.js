@@ -41,7 +41,6 @@ export function useIncidentPhotos({ getValues, setValue }) {
   const [addPhotos, isAddingPhotos] = useCommand(async (getSourceUris) => {
     const remainingCount = MAX_INCIDENT_PHOTO_COUNT - getValues('photoPaths').length;
     const sourceUris = await getSourceUris(remainingCount);
-    // The picker of older Android versions ignores the selection limit.
     if (sourceUris.length > remainingCount) feedback.showWarning(PHOTO_LIMIT_MESSAGE);
     for (const sourceUri of sourceUris.slice(0, remainingCount)) await addPhoto(sourceUri);
   });

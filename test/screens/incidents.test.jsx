@@ -43,18 +43,19 @@ describe('the list', () => {
     expect(await screen.findByText('No incidents')).toBeOnTheScreen();
   });
 
-  test.each(['Closed', 'Low'])(
-    'hides an open, high incident under the filter %s',
-    async (label) => {
-      await reportIncident(fakeSite.guard);
-      await openIncidents(fakeSite.guard);
-      await screen.findByText('Hole cut in the fence');
+  test.each([
+    ['Status', 'Closed'],
+    ['Severity', 'Low'],
+  ])('hides an open, high incident under the filter %s: %s', async (fieldLabel, optionLabel) => {
+    await reportIncident(fakeSite.guard);
+    await openIncidents(fakeSite.guard);
+    await screen.findByText('Hole cut in the fence');
 
-      await pressLabel(label);
+    await pressButton(`${fieldLabel}: Any`);
+    await pressLabel(optionLabel);
 
-      expect(await screen.findByText('No matching incidents')).toBeOnTheScreen();
-    }
-  );
+    expect(await screen.findByText('No matching incidents')).toBeOnTheScreen();
+  });
 
   test("loads thumbnails with the user's token", async () => {
     const { photoPaths } = await reportIncident(fakeSite.guard, { pngs: [SAMPLE_PNG] });
