@@ -67,6 +67,8 @@ export function createPhotoStore({ services, queue, session, credentials }) {
       await photos.listFileNames().then(deleteUnusedFiles, ignoreError);
     },
 
+    shareFile: (photoPath) => photos.sharePhoto(getFileName(photoPath)),
+
     async createUploadPart(photoPath) {
       const part = await photos.createUploadPart(getFileName(photoPath));
       if (!part) throw new MissingPhotoError('This photo is no longer on this device');

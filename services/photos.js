@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
 import { encodeJpeg, pickPhotos, takePhoto } from './photoCapture';
 
@@ -31,6 +32,10 @@ export const photos = {
 
   async deletePhoto(fileName) {
     getFile(fileName).delete();
+  },
+
+  async sharePhoto(fileName) {
+    await shareAsync(getFile(fileName).uri, { mimeType: 'image/jpeg' });
   },
 
   /** Resolves with a FormData value, or with null when the file is missing. */

@@ -2,6 +2,7 @@ import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 import { View } from 'react-native';
 
 import ActionControls from './ActionControls';
+import QueuedPhoto from './QueuedPhoto';
 import { useStores } from '../../contexts/storesContext';
 import { isActionVisible, isUploadAction } from '../../offline/actionSelectors';
 import { getActionType } from '../../offline/actionTypes';
@@ -11,7 +12,6 @@ import { formatCount, joinParts } from '../../utils/text';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
-import PhotoGallery from '../common/PhotoGallery';
 
 /** @param {boolean} props.isBlocked The create of the action's record was rejected. */
 export default function PendingActionCard({ action, isBlocked }) {
@@ -43,7 +43,9 @@ export default function PendingActionCard({ action, isBlocked }) {
           )}
         </AppText>
       </View>
-      {canRead && isUploadAction(action) && <PhotoGallery paths={[action.payload.photoPath]} />}
+      {canRead && isUploadAction(action) && (
+        <QueuedPhoto path={action.payload.photoPath} canShare={isSiteSupervisor} />
+      )}
       {canRead && action.lastError && (
         <Notice tone={isRejected ? 'red' : 'amber'} text={action.lastError.message} />
       )}

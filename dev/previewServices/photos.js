@@ -1,3 +1,4 @@
+import { downloadBlob } from './sharing.js';
 import { encodeJpeg, pickPhotos, takePhoto } from '../../services/photoCapture';
 
 // Cache Storage holds the files, since a blob URL does not survive a reload.
@@ -27,6 +28,10 @@ export const photos = {
 
   async deletePhoto(fileName) {
     await (await openFileCache()).delete(`/${fileName}`);
+  },
+
+  async sharePhoto(fileName) {
+    downloadBlob(await readFile(fileName), fileName);
   },
 
   async loadLocalSource(fileName) {

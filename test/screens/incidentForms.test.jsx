@@ -1,4 +1,4 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { reportIncident } from '../../dev/sampleData/incidents';
 import { SAMPLE_PNG } from '../support/fakePhotos';
@@ -11,6 +11,7 @@ import {
   pressDialogButton,
   pressLabel,
   renderSignedIn,
+  submitSignIn,
 } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
@@ -33,12 +34,17 @@ async function pickPhotos(expectedCount) {
   await screen.findByText(`Photos (${expectedCount} of 5)`);
 }
 
+function reconnect() {
+  fakeSite.server.switches.isOffline = false;
+  services.connectivity.emitConnection(true);
+}
+
 /** Rejects the first queued action, and restores the connection. */
 async function moveActionToNotSent() {
   await pressButton(/^Offline/);
   await pressButton('Move to Not sent');
   await screen.findByText('Not sent');
-  fakeSite.server.switches.isOffline = false;
+  reconnect();
 }
 
 describe('New incident', () => {
@@ -147,6 +153,30 @@ describe('an incident reported offline with two photos', () => {
     const tile = await screen.findByLabelText('Photo 1 of 2 · waiting to send');
     const image = await within(tile).findByLabelText('Photo 1 of 2');
     expect(image.props.source.uri).toMatch(/^file:\/\/\/photos\//);
+  });
+
+  test('shows a refused photo under "Not sent"', async () => {
+    const [fileName] = await services.photos.listFileNames();
+    await services.photos.deletePhoto(fileName);
+
+    reconnect();
+    await pressButton('1 change not sent');
+
+    expect(await screen.findByText('Photo · Incident: Security')).toBeOnTheScreen();
+    expect(screen.getByText('This photo is no longer on this device')).toBeOnTheScreen();
+  });
+
+  test('lets a supervisor share its photos when the guard is deactivated', async () => {
+    fakeSite.server.tables.users.get(fakeSite.guard.id).isActive = false;
+    reconnect();
+    await submitSignIn(fakeSite.supervisor);
+    await pressButton('3 changes waiting to send');
+
+    const [shareButton] = await screen.findAllByRole('button', { name: 'Share photo' });
+    fireEvent.press(shareButton);
+
+    const [fileName] = await services.photos.listFileNames();
+    expect(services.photos.sharePhoto).toHaveBeenCalledWith(fileName);
   });
 
   test('keeps its photos through a correction', async () => {

@@ -1,9 +1,11 @@
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
 
 import { photos } from '../../services/photos';
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
@@ -77,6 +79,15 @@ test("creates the upload part that React Native's FormData takes", async () => {
     name: 'upload.jpg',
     type: 'image/jpeg',
   });
+});
+
+test('opens the share sheet for a saved photo', async () => {
+  await savePhoto('shared.jpg');
+
+  await photos.sharePhoto('shared.jpg');
+
+  const { uri } = await photos.loadLocalSource('shared.jpg');
+  expect(shareAsync).toHaveBeenCalledWith(uri, { mimeType: 'image/jpeg' });
 });
 
 test('has no upload part for a deleted photo', async () => {

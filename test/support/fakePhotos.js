@@ -14,6 +14,7 @@ export function createFakePhotos(files = new Map()) {
     savePhoto: jest.fn(async (sourceUri, fileName, maxSidePx) => {
       files.set(fileName, { sourceUri, maxSidePx });
     }),
+    sharePhoto: jest.fn(),
     listFileNames: async () => [...files.keys()],
     deletePhoto: async (fileName) => files.delete(fileName),
     createUploadPart: async (fileName) => (files.has(fileName) ? new Blob([SAMPLE_PNG]) : null),

@@ -1,0 +1,51 @@
+import { startTemporaryServer } from '../../dev/localServer/localServer';
+import { TestDevice } from '../support/TestDevice';
+import { listServerIncidents, submitIncident } from '../support/incidentDrafts';
+import { setUpServer } from '../support/testServers';
+
+const fixture = setUpServer(startTemporaryServer);
+
+/**
+ * Kills and relaunches the app at the start of call `callNumber` of a service's method, which then
+ * never settles. Of the storage calls, only those on queue entries count.
+ */
+function restartAppAtCall(device, [serviceName, methodName, callNumber]) {
+  const service = device.services[serviceName];
+  const callMethod = service[methodName];
+  let callCount = 0;
+  return new Promise((resolve) => {
+    service[methodName] = (argument) => {
+      if (serviceName !== 'storage' || String(argument).startsWith('queue/')) callCount += 1;
+      if (callCount !== callNumber) return callMethod(argument);
+      service[methodName] = callMethod;
+      resolve(device.restartApp());
+      return new Promise(() => {});
+    };
+  });
+}
+
+test.each([
+  ['the incident is acknowledged', ['storage', 'multiRemove', 1]],
+  ['the first upload starts', ['photos', 'createUploadPart', 1]],
+  ['the first upload is acknowledged', ['storage', 'multiRemove', 2]],
+  ['the first file is deleted', ['photos', 'deletePhoto', 1]],
+  ['the second upload starts', ['photos', 'createUploadPart', 2]],
+  ['the second upload is acknowledged', ['storage', 'multiRemove', 3]],
+  ['the second file is deleted', ['photos', 'deletePhoto', 2]],
+])(
+  'a kill as %s leaves each photo once on the server and not on the device',
+  async (_description, call) => {
+    const device = await TestDevice.start(fixture.server, fixture.guard);
+    device.goOffline();
+    const { photoPaths } = await submitIncident(device, { photoCount: 2 });
+
+    const restartPromise = restartAppAtCall(device, call);
+    // Not awaited, since the killed app's synchronization may never end.
+    device.goOnline();
+    await restartPromise;
+    await device.waitUntilQueueIsEmpty();
+
+    expect(await listServerIncidents(fixture.supervisor)).toMatchObject([{ photoPaths }]);
+    expect(await device.services.photos.listFileNames()).toEqual([]);
+  }
+);
