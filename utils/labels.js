@@ -4,8 +4,6 @@ import { joinParts } from './text';
 
 export const ROLE_LABELS = { guard: 'Guard', supervisor: 'Supervisor', admin: 'Administrator' };
 
-export { VEHICLE_TYPE_LABELS };
-
 export function formatVehicle(vehicle) {
   return vehicle && joinParts(vehicle.plate, VEHICLE_TYPE_LABELS[vehicle.type], vehicle.colour);
 }

@@ -1,11 +1,31 @@
-import { createPool } from '../db/pool.js';
+import { createPool, runInTransaction } from '../db/pool.js';
+import { ApiError } from '../http/errors.js';
 
 export const MAX_CONCURRENT_EXPORT_COUNT = 3;
+const QUEUE_TIMEOUT_MS = 10_000;
+// Phones abandon a download after 60 s without data.
+const STATEMENT_TIMEOUT_MS = 45_000;
+// pg gives this error no code.
+const QUEUE_TIMEOUT_MESSAGE = 'timeout exceeded when trying to connect';
 
 /** Exports have their own connections, so that they cannot take those that check-ins need. */
 export function createExportPool(databaseUrl, logger) {
   return createPool(databaseUrl, logger, {
     max: MAX_CONCURRENT_EXPORT_COUNT,
+    connectionTimeoutMillis: QUEUE_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
     application_name: 'gatebook_export',
   });
+}
+
+/** Runs `callback(db)` on one snapshot of the database, once a connection is free. */
+export async function runInExportTransaction(exportPool, callback) {
+  try {
+    await runInTransaction(exportPool, async (db) => {
+      await db.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
+      await callback(db);
+    });
+  } catch (error) {
+    throw error.message === QUEUE_TIMEOUT_MESSAGE ? new ApiError('exports_busy') : error;
+  }
 }

@@ -1,0 +1,36 @@
+export function formatNumber(value, decimalCount = 0) {
+  return value.toLocaleString('en', {
+    minimumFractionDigits: decimalCount,
+    maximumFractionDigits: decimalCount,
+  });
+}
+
+export function formatRowCount(rows, isCounted = () => true) {
+  return formatNumber(rows.filter(isCounted).length);
+}
+
+/** A null counts as 0. */
+export function sumField(rows, field) {
+  return rows.reduce((total, row) => total + Number(row[field]), 0);
+}
+
+/** Returns the rows of each value of `field`, as an array of arrays. */
+export function groupRows(rows, field) {
+  const groups = new Map();
+  for (const row of rows) {
+    if (!groups.has(row[field])) groups.set(row[field], []);
+    groups.get(row[field]).push(row);
+  }
+  return [...groups.values()];
+}
+
+export function sortByFirstCell(tableRows) {
+  return tableRows.toSorted(([first], [second]) => first.localeCompare(second, 'en'));
+}
+
+/** @param {(rows: object[]) => number} [calculateTotal] The row count by default. */
+export function calculateDailyTotals(rows, calculateTotal = (dayRows) => dayRows.length) {
+  return new Map(
+    groupRows(rows, 'date').map((dayRows) => [dayRows[0].date, calculateTotal(dayRows)])
+  );
+}

@@ -1,0 +1,120 @@
+import { VEHICLE_TYPE_LABELS } from '@gatebook/domain/vehicles';
+import { VISIT_STATUS_LABELS } from '@gatebook/domain/visits';
+import currencyCodes from 'currency-codes';
+
+import {
+  countMinutesSql,
+  formatDateSql,
+  formatTimestampSql,
+  getLabelSql,
+} from './sqlExpressions.js';
+import {
+  calculateDailyTotals,
+  formatNumber,
+  formatRowCount,
+  groupRows,
+  sortByFirstCell,
+  sumField,
+} from './totals.js';
+
+const DIGIT_COUNTS_JSON = JSON.stringify(
+  Object.fromEntries(currencyCodes.data.map(({ code, digits }) => [code, digits]))
+);
+// ISO 4217 drops a withdrawn currency, while its completed visits remain.
+const DIGIT_COUNT_SQL = `coalesce(('${DIGIT_COUNTS_JSON}'::jsonb -> parking_currency)::int, 2)`;
+
+function summarizeCurrency(rows) {
+  const [{ Currency: currency, digitCount }] = rows;
+  return [
+    currency,
+    formatRowCount(rows, (row) => row.feeMinor > 0),
+    formatNumber(sumField(rows, 'feeMinor') / 10 ** digitCount, digitCount),
+  ];
+}
+
+/** @type {import('./index.js').ReportDefinition} */
+export const visitReport = {
+  recordName: 'Visits',
+  columns: [
+    {
+      width: 17,
+      fields: { Visitor: 'full_name', Company: 'company', Phone: 'phone', Email: 'visitors.email' },
+    },
+    { width: 14, fields: { Host: 'host_name', Purpose: 'purpose', Destination: 'destination' } },
+    {
+      width: 11,
+      fields: {
+        Status: getLabelSql('status', VISIT_STATUS_LABELS),
+        'Booking code': 'booking_code',
+        Scheduled: formatTimestampSql('scheduled_at'),
+      },
+    },
+    {
+      width: 12,
+      fields: {
+        'Checked in': formatTimestampSql('check_in_at'),
+        'Checked in by': 'check_in_guard.display_name',
+      },
+    },
+    {
+      width: 12,
+      fields: {
+        'Checked out': formatTimestampSql('check_out_at'),
+        'Checked out by': 'check_out_guard.display_name',
+      },
+    },
+    {
+      width: 10,
+      fields: {
+        Plate: 'vehicle_plate',
+        'Vehicle type': getLabelSql('vehicle_type', VEHICLE_TYPE_LABELS),
+        'Vehicle colour': 'vehicle_colour',
+      },
+    },
+    {
+      width: 7,
+      align: 'right',
+      fields: { 'Duration (min)': countMinutesSql('check_in_at', 'check_out_at') },
+    },
+    {
+      width: 9,
+      align: 'right',
+      fields: {
+        'Parking fee': `CASE WHEN parking_currency IS NOT NULL THEN
+          round(parking_fee_minor / (10 ^ ${DIGIT_COUNT_SQL})::numeric, ${DIGIT_COUNT_SQL}) END`,
+        Currency: 'parking_currency',
+      },
+    },
+  ],
+  source: `
+    FROM visits
+    JOIN visitors ON visitors.id = visitor_id
+    LEFT JOIN users AS check_in_guard ON check_in_guard.id = check_in_by
+    LEFT JOIN users AS check_out_guard ON check_out_guard.id = check_out_by
+    WHERE visits.site_id = $1 AND sort_timestamp >= $2 AND sort_timestamp < $3
+    ORDER BY sort_timestamp, visits.id`,
+  summaryFields: {
+    date: formatDateSql('sort_timestamp'),
+    status: 'status',
+    feeMinor: 'parking_fee_minor',
+    digitCount: DIGIT_COUNT_SQL,
+  },
+
+  summarizeRows(rows) {
+    const rowsWithFee = rows.filter((row) => row.Currency);
+    return {
+      figures: {
+        Visits: formatRowCount(rows),
+        'Checked in': formatRowCount(rows, (row) => row['Checked in']),
+        'Still on site': formatRowCount(rows, (row) => row.status === 'on_site'),
+        'With a vehicle': formatRowCount(rows, (row) => row.Plate),
+      },
+      chart: { title: 'Visits by day', totals: calculateDailyTotals(rows) },
+      breakdown: {
+        title: 'Parking fees',
+        headers: ['Currency', 'Charged visits', 'Total'],
+        rows: sortByFirstCell(groupRows(rowsWithFee, 'Currency').map(summarizeCurrency)),
+      },
+    };
+  },
+};
