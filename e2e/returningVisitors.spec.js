@@ -1,7 +1,12 @@
 import { expect, test } from './support/fixtures.js';
 import { listVisits } from './support/visitSteps.js';
 import { addMinutesToNow } from '../dev/sampleData/time.js';
-import { buildWalkIn, SAMPLE_CAR, WALK_IN_FIELDS } from '../dev/sampleData/visitBuilders.js';
+import {
+  buildBooking,
+  buildWalkIn,
+  SAMPLE_CAR,
+  WALK_IN_FIELDS,
+} from '../dev/sampleData/visitBuilders.js';
 
 const LAST_VISIT_FIELDS = {
   hostName: 'Lena Fischer',
@@ -104,6 +109,29 @@ test('another name after a selection creates a visitor without the earlier detai
       { visitor: { fullName: 'Jonas Berg' }, vehicle: null },
       { visitor: { fullName: 'Noemí Díaz', phone: '+60 12-555 0142' } },
     ]);
+});
+
+test("another name in a correction leaves the booking's visitor unchanged", async ({
+  app,
+  site,
+  guard,
+}) => {
+  const booking = await guard.post('/visits', buildBooking(site, 'Kofi Mensah'));
+  await app.signIn(guard);
+  await app.setAirplaneMode(true);
+  await guard.post(`/visits/${booking.id}/cancel`);
+  await app.getCard('Kofi Mensah').click();
+  await app.pressButton('Check in');
+  await expect(app.getButton('1 on site')).toBeVisible();
+  await app.pressButton(/^Offline · 1 change waiting to send/);
+  await app.setAirplaneMode(false);
+  await app.pressButton('Register as walk-in');
+
+  await app.fillFields(WALK_IN_FIELDS);
+  await app.pressButton('Check in');
+
+  await pollOnSiteVisit(guard).toMatchObject({ visitor: { fullName: 'Jonas Berg' } });
+  expect((await guard.get(`/visitors/${booking.visitorId}`)).fullName).toBe('Kofi Mensah');
 });
 
 test('the chips fill a frequent host, purpose and destination', async ({

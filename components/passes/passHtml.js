@@ -23,7 +23,7 @@ main { display: flex; align-items: center; width: 86mm; height: 54mm; padding-le
 p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 1; overflow: hidden; }
 .kind { font-size: 11pt; font-weight: 700; letter-spacing: 0.15em; }
 .name { margin: 1mm 0; font-size: 15pt; font-weight: 700; -webkit-line-clamp: 3; }
-.line { font-size: 8.5pt; }`;
+.line { font-size: 9pt; line-height: 1.25; }`;
 
 /** One paragraph for each text that is present. */
 function buildParagraphs(className, ...texts) {
@@ -53,7 +53,7 @@ export async function buildPassHtml(booking, site) {
       ${buildParagraphs('name', booking.visitor.fullName)}
       ${await buildQrElement(booking)}
       ${buildParagraphs('line', ...details)}
-      ${buildParagraphs('hint', 'Show this code when you arrive and when you leave.')}
+      ${buildParagraphs('hint', 'Show this code when you arrive and leave.')}
     </main>`,
   });
 }

@@ -1,17 +1,25 @@
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, tones } from '../../theme';
+import { colors, radii, spacing, tones } from '../../theme';
 import AppText from '../common/AppText';
 import TouchTarget from '../common/TouchTarget';
 
 /** Shows that the form is linked to an earlier visitor. */
 export default function SelectedVisitorBar({ visitor, onClear }) {
+  // The vehicle's fields are off screen, and a vehicle that goes unnoticed is charged a fee.
+  const plate = useWatch({ name: 'vehicle.plate' });
   const { background, foreground } = visitor.isOnSite ? tones.amber : tones.indigo;
   return (
     <View style={[styles.bar, { backgroundColor: background }]}>
-      <AppText variant="label" aria-live="polite">
-        {visitor.isOnSite ? 'Still on site' : 'Returning visitor'}
-      </AppText>
+      <View accessible aria-live="polite">
+        <AppText variant="label">
+          {visitor.isOnSite ? 'Still on site' : 'Returning visitor'}
+        </AppText>
+        {plate !== '' && (
+          <AppText variant="caption" color={colors.text}>{`Vehicle ${plate}`}</AppText>
+        )}
+      </View>
       <TouchTarget label="Not this person" onPress={onClear}>
         <AppText variant="label" color={foreground}>
           Not this person
