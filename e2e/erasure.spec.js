@@ -9,6 +9,12 @@ async function createCompletedVisit({ site, guard }) {
   return guard.post(`/visits/${visit.id}/check-out`);
 }
 
+async function selectReturningVisitor(app) {
+  await app.pressButton('Walk-in');
+  await app.fillFields({ Name: 'no' });
+  await app.getCard('Noemí Díaz').click();
+}
+
 async function startErasure(app) {
   await app.openMenuEntry('Visitors');
   await app.page.getByRole('searchbox').fill('diaz');
@@ -60,9 +66,7 @@ test('a queued walk-in of an erased visitor is corrected into a new visitor', as
   const { visitorId } = await createCompletedVisit(staffedSite);
   await app.signIn(guard);
   await app.setAirplaneMode(true);
-  await app.pressButton('Walk-in');
-  await app.fillFields({ Name: 'no' });
-  await app.getCard('Noemí Díaz').click();
+  await selectReturningVisitor(app);
   await app.pressButton('Check in');
   await expect(app.getButton('1 on site')).toBeVisible();
   await admin.post(`/visitors/${visitorId}/erase`);
@@ -77,4 +81,23 @@ test('a queued walk-in of an erased visitor is corrected into a new visitor', as
     { status: 'on_site', visitor: { fullName: 'Noemí Díaz', erasedAt: null } },
     { status: 'completed', visitor: { id: visitorId, fullName: 'Erased visitor' } },
   ]);
+});
+
+test('a visitor who is erased while the form is open is registered as new on confirmation', async ({
+  app,
+  staffedSite,
+  guard,
+  admin,
+}) => {
+  const { visitorId } = await createCompletedVisit(staffedSite);
+  await app.signIn(guard);
+  await selectReturningVisitor(app);
+  await admin.post(`/visitors/${visitorId}/erase`);
+
+  await app.pressButton('Check in');
+  await app.pressDialogButton('Register');
+
+  await expect
+    .poll(async () => (await listVisits(guard)).map((visit) => visit.visitor.fullName))
+    .toEqual(['Noemí Díaz', 'Erased visitor']);
 });

@@ -24,7 +24,7 @@ export default function VisitorDetailScreen({ navigation, route }) {
           <VisitList
             result={visitsResult}
             header={<VisitorSummary visitor={visitor} hasVisits={visitsResult.items.length > 0} />}
-            emptyState={{ title: 'No visits', hint: 'A visitor without visits can be deleted.' }}
+            emptyState={{ title: 'No visits', hint: 'Walk-ins and bookings appear here.' }}
             onSelectVisit={(visit) => navigation.navigate('VisitDetail', { visitId: visit.id })}
           />
         )}

@@ -27,20 +27,17 @@ export default function VisitorMenu({ visitor, hasVisits }) {
     navigation.goBack();
   });
 
-  if (visitor.erasedAt && hasVisits) return null;
   return (
     <Panel>
-      {!visitor.erasedAt && (
-        <MenuRow
-          title="Edit visitor"
-          icon="create-outline"
-          onPress={() => navigation.navigate('EditVisitor', { visitor })}
-        />
-      )}
-      {!visitor.erasedAt && hasRole(user, 'admin') && (
+      <MenuRow
+        title="Edit visitor"
+        icon="create-outline"
+        onPress={() => navigation.navigate('EditVisitor', { visitor })}
+      />
+      {hasRole(user, 'admin') && (
         <MenuRow
           title="Erase visitor"
-          hint="Removes their personal details for good"
+          hint="Removes their personal details"
           icon="eye-off-outline"
           tone="red"
           onPress={eraseVisitor}

@@ -20,7 +20,7 @@ export default function VisitorSummary({ visitor, hasVisits }) {
           Erased: visitor.erasedAt && formatTimestamp(visitor.erasedAt),
         }}
       />
-      <VisitorMenu visitor={visitor} hasVisits={hasVisits} />
+      {!visitor.erasedAt && <VisitorMenu visitor={visitor} hasVisits={hasVisits} />}
       <SectionTitle title="Visits" />
     </View>
   );

@@ -30,7 +30,7 @@ function redactCachedVisits(cache, { id, siteId, erasedAt }) {
 }
 
 /** Returns `eraseVisitor()`, which asks for confirmation first. */
-export function useVisitorErasure({ id, fullName }) {
+export function useVisitorErasure({ id, fullName }, onErased) {
   const { cache, feedback, sync } = useStores();
   const { sendRequest, saveRecord } = useServerWrite();
 
@@ -49,6 +49,7 @@ export function useVisitorErasure({ id, fullName }) {
     );
     await redactCachedVisits(cache, erasedVisitor);
     feedback.showMessage('Visitor erased');
+    onErased?.();
     await sync.synchronize();
   };
 }

@@ -126,6 +126,16 @@ describe('after an erasure', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'visitor_erased' } });
   });
 
+  test('deleting the visitor returns 409', async ({ admin }) => {
+    const { id, visitorId } = await createBooking(admin);
+    await getSuccessBody(admin.delete(`/visits/${id}`));
+    await eraseVisitor(admin, visitorId);
+
+    const response = await admin.delete(`/visitors/${visitorId}`);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'visitor_erased' } });
+  });
+
   test('a new visit with their visitorId returns 409', async ({ admin }) => {
     const { visitorId } = await createWalkIn(admin);
     await eraseVisitor(admin, visitorId);

@@ -83,6 +83,8 @@ export async function updateVisitor(db, user, id, changes) {
 
 export async function deleteVisitor(db, user, id) {
   const visitor = requireSiteRecord(user, await queries.lockVisitor(db, id));
+  // Without the erased row, a queued walk-in would create this visitor again.
+  if (visitor.erasedAt) throw new ApiError('visitor_erased');
   const { visitCount } = await queries.countVisitorVisits(db, id);
   if (visitCount > 0) throw new ApiError('visitor_has_visits');
   await queries.deleteVisitorRow(db, id);
