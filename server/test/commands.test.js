@@ -1,43 +1,11 @@
-import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import supertest from 'supertest';
-import { describe, expect, onTestFinished, vi } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
 import { PASSWORD } from './support/fixtures.js';
+import { runCommand, spawnServer } from './support/serverProcess.js';
 import { test } from './support/siteTest.js';
 import { createClient, database, db } from './support/testServer.js';
 import { createBooking } from './support/visitFixtures.js';
-
-function buildEnvironment(variables) {
-  return {
-    ...process.env,
-    DATABASE_URL: database.url,
-    HOST: '127.0.0.1',
-    PORT: '0',
-    LOG_LEVEL: 'info',
-    ...variables,
-  };
-}
-
-function runCommand(commandName, commandArguments, variables) {
-  return spawnSync(process.execPath, [`src/commands/${commandName}.js`, ...commandArguments], {
-    env: buildEnvironment(variables),
-    encoding: 'utf8',
-  });
-}
-
-async function spawnServer(variables) {
-  const child = spawn(process.execPath, ['src/commands/start.js'], {
-    env: buildEnvironment(variables),
-  });
-  onTestFinished(() => child.kill('SIGKILL'));
-  for await (const line of createInterface({ input: child.stdout })) {
-    const { port } = JSON.parse(line);
-    if (port) return { child, client: supertest(`http://127.0.0.1:${port}`) };
-  }
-  throw new Error('The server exited before it logged its port');
-}
 
 async function isAnyQueryBlocked() {
   const { rowCount } = await db.query(

@@ -14,7 +14,7 @@ function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
-async function runAdminStatement(statement) {
+export async function runAdminStatement(statement) {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   await client.connect();
   try {
