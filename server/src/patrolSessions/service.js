@@ -48,9 +48,9 @@ function getSessionAuditValues({ checkpoints, ...session }) {
 }
 
 function getScanAuditValues(session, checkpoint) {
-  const { id, siteId, routeName } = session;
+  const { id, siteId, routeName, status } = session;
   const { scannedAt } = findScan(session, checkpoint.id);
-  return { id, siteId, routeName, checkpointName: checkpoint.name, scannedAt };
+  return { id, siteId, routeName, checkpointName: checkpoint.name, scannedAt, status };
 }
 
 async function saveEnd(db, user, session, endedSession, reason) {
