@@ -1,0 +1,34 @@
+import DateOrderChips from './DateOrderChips';
+import ImportInstructions from './ImportInstructions';
+import { getErrorMessage } from '../../utils/errors';
+import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
+import Card from '../common/Card';
+import Notice from '../common/Notice';
+
+/**
+ * Why a file has no preview, and what to do next.
+ *
+ * @param {(dateOrder?: string) => void} props.onRetry
+ */
+export default function ImportProblem({ error, onRetry }) {
+  if (error.field === 'dateOrder') {
+    return (
+      <Card>
+        <AppText variant="title">Does the day or the month come first?</AppText>
+        <AppText variant="secondary">{error.message}</AppText>
+        <DateOrderChips onChange={onRetry} />
+      </Card>
+    );
+  }
+  return (
+    <>
+      <Notice tone="red" text={getErrorMessage(error)} />
+      {error.field === 'file' ? (
+        <ImportInstructions />
+      ) : (
+        <ActionButton label="Try again" onPress={onRetry} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import DateOrderChips from './DateOrderChips';
+import ImportRowCard from './ImportRowCard';
+import { useSiteTime } from '../../stores/useSiteTime';
+import { spacing } from '../../theme';
+import { compareAscending } from '../../utils/comparators';
+import { combineDateAndTime } from '../../utils/dates';
+import { formatCount, joinParts } from '../../utils/text';
+import Notice from '../common/Notice';
+import RecordHeading from '../common/RecordHeading';
+import RecordList from '../common/RecordList';
+
+const STATUS_ORDER = ['invalid', 'new', 'duplicate'];
+const compareRows = compareAscending((row) => STATUS_ORDER.indexOf(row.status));
+
+/**
+ * The rows of a preview or of a saved import, with the invalid ones first.
+ *
+ * @param {import('../../api/schema').BookingImportResult} props.result
+ * @param {(dateOrder: string) => void} props.onChangeDateOrder
+ */
+export default function ImportResult({ fileName, result, isSaved, onChangeDateOrder }) {
+  const { newCount, duplicateCount, invalidCount, dateOrder, ignoredColumns, rows } = result;
+  const { today, timezone } = useSiteTime();
+  const items = useMemo(
+    () => rows.map((row) => ({ ...row, id: row.line })).sort(compareRows),
+    [rows]
+  );
+  const todayStartAt = combineDateAndTime(today, '00:00', timezone);
+  const pastCount = rows.filter(
+    (row) => row.status === 'new' && row.booking.scheduledAt < todayStartAt
+  ).length;
+
+  const header = (
+    <View style={styles.header}>
+      <RecordHeading
+        title={fileName}
+        subtitle={joinParts(
+          `${newCount} new`,
+          duplicateCount > 0 && formatCount(duplicateCount, 'duplicate'),
+          invalidCount > 0 && formatCount(invalidCount, 'problem')
+        )}
+      />
+      {isSaved && (
+        <Notice
+          tone="green"
+          icon="checkmark-circle-outline"
+          text={`${formatCount(newCount, 'booking')} imported`}
+        />
+      )}
+      {invalidCount > 0 && (
+        <Notice text="Rows with a problem are left out. Correct them and import the file again: nothing is booked twice." />
+      )}
+      {pastCount > 0 && (
+        <Notice text={`${formatCount(pastCount, 'booking is', 'bookings are')} for a past date`} />
+      )}
+      {ignoredColumns.length > 0 && (
+        <Notice
+          tone="grey"
+          icon="information-circle-outline"
+          text={`Columns left out: ${ignoredColumns.join(', ')}`}
+        />
+      )}
+      {dateOrder && !isSaved && <DateOrderChips value={dateOrder} onChange={onChangeDateOrder} />}
+    </View>
+  );
+
+  return (
+    <RecordList
+      result={{ items }}
+      header={header}
+      renderRecord={(row) => <ImportRowCard row={row} isSaved={isSaved} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.gap },
+});
