@@ -208,6 +208,16 @@ describe('a visitor', () => {
     expect(await countSiteRows('visitors', site)).toBe(1);
   });
 
+  test('leaves no value in the audit log after an erasure', async ({ admin, site }) => {
+    await importRows(admin, [`${JONAS_ROW},555 0100,,WXY 4821,car`]);
+    const [visit] = await listVisits(admin);
+
+    await getSuccessBody(admin.post(`/visitors/${visit.visitorId}/erase`));
+
+    const auditLog = await getSuccessBody(admin.get('/audit-entries', { siteId: site.id }));
+    expect(JSON.stringify(auditLog)).not.toMatch(/Jonas|555 0100|WXY 4821/);
+  });
+
   test('of an earlier visit is reused for the same name and contact', async ({ guard, site }) => {
     await createWalkIn(guard, { visitor: { fullName: 'Jonas Berg', phone: '555 0100' } });
 

@@ -1,1 +1,15 @@
-export const auditRoutes = [];
+import { auditEntryPageSchema, listAuditEntriesSchema } from './schemas.js';
+import { listAuditEntries } from './service.js';
+
+export const auditRoutes = [
+  {
+    operationId: 'listAuditEntries',
+    summary: "List the changes to a site's records, newest first",
+    method: 'get',
+    path: '/audit-entries',
+    role: 'supervisor',
+    query: listAuditEntriesSchema,
+    response: auditEntryPageSchema,
+    handleRequest: ({ db, query }) => listAuditEntries(db, query),
+  },
+];

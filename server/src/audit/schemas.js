@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { createPageSchema, timestampPageShape } from '../http/pagination.js';
+import { dateRangeShape, idSchema, textFields } from '../http/schemas.js';
+
+const valuesSchema = z.record(z.string(), z.unknown()).nullable();
+
+export const auditEntrySchema = z
+  .object({
+    id: z.guid(),
+    receivedAt: z.iso.datetime(),
+    actorId: z.guid(),
+    actorName: z.string(),
+    recordType: z.string(),
+    recordId: z.guid(),
+    recordName: z.string().nullable().meta({ description: 'The current or last name.' }),
+    action: z.string(),
+    reason: z.string().nullable(),
+    oldValues: valuesSchema,
+    newValues: valuesSchema,
+    namesById: z
+      .record(z.string(), z.string())
+      .meta({ description: 'The staff and sites that the values refer to.' }),
+    currency: z.string().nullable().meta({ description: "A parking rule's currency at the time." }),
+  })
+  .meta({ id: 'AuditEntry' });
+
+export const auditEntryPageSchema = createPageSchema(auditEntrySchema);
+
+export const listAuditEntriesSchema = z.object({
+  siteId: idSchema,
+  recordType: textFields.optionalLine,
+  ...dateRangeShape,
+  ...timestampPageShape,
+});
