@@ -16,3 +16,8 @@ export async function getCurrentUser(client) {
   const { data } = await client.get('/auth/me');
   return data;
 }
+
+/** @param {import('./schema').PasswordChange} passwords */
+export async function changePassword(client, passwords) {
+  await client.post('/auth/password', passwords);
+}

@@ -2,13 +2,15 @@ import SignOutButton from './SignOutButton';
 import SiteList from './SiteList';
 import { useSession } from '../../stores/useSession';
 import { ROLE_LABELS } from '../../utils/labels';
+import MenuRow from '../common/MenuRow';
+import Panel from '../common/Panel';
 import RecordHeading from '../common/RecordHeading';
 import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
 import ScrollContent from '../common/ScrollContent';
 import SectionTitle from '../common/SectionTitle';
 
-export default function AccountScreen() {
+export default function AccountScreen({ navigation }) {
   const { user, sites } = useSession();
   return (
     <Screen title="Account">
@@ -18,6 +20,13 @@ export default function AccountScreen() {
           subtitle={user.email}
           badge={{ label: ROLE_LABELS[user.role], tone: 'violet' }}
         />
+        <Panel>
+          <MenuRow
+            title="Change password"
+            icon="key-outline"
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+        </Panel>
         {sites.length > 0 && <SectionTitle title={sites.length > 1 ? 'Switch site' : 'Site'} />}
         <SiteList />
       </ScrollContent>

@@ -1,10 +1,11 @@
 import { useStores } from '../../contexts/storesContext';
 import { useSession } from '../../stores/useSession';
+import { formatTimezone } from '../../utils/timezones';
 import IconCircle from '../common/IconCircle';
 import RecordCard from '../common/RecordCard';
 
-/** The user's sites. Choosing one opens its Home. */
-export default function SiteList() {
+/** The user's sites. Without `onSelect`, choosing one opens its Home. */
+export default function SiteList({ onSelect }) {
   const { session } = useStores();
   const { sites, site: currentSite } = useSession();
 
@@ -12,11 +13,11 @@ export default function SiteList() {
     <RecordCard
       key={site.id}
       title={site.name}
-      subtitle={site.timezone.replaceAll('_', ' ')}
+      subtitle={formatTimezone(site.timezone)}
       leading={<IconCircle icon="business-outline" />}
       badges={site === currentSite ? [{ label: 'Current site', tone: 'indigo' }] : []}
       isSelected={site === currentSite}
-      onPress={() => session.switchSite(site.id)}
+      onPress={() => (onSelect ? onSelect(site) : session.switchSite(site.id))}
     />
   ));
 }

@@ -37,6 +37,18 @@ export function addSignInRoutes(app, tables) {
 
   app.get('/auth/me', (request, response) => response.json(request.user));
 
+  app.post('/auth/password', ({ body }, response) => {
+    if (body.currentPassword !== TEST_PASSWORD) {
+      throwApiError(
+        400,
+        'current_password_incorrect',
+        'This is not your current password',
+        'currentPassword'
+      );
+    }
+    response.status(204).end();
+  });
+
   app.post('/auth/logout', (request, response) => {
     usersByToken.delete(getToken(request));
     response.status(204).end();
@@ -50,6 +62,7 @@ export function addAccountRoutes(app, tables) {
     writeRole: 'admin',
     canRead: (_account, user) => user.role === 'admin',
     buildRecord: ({ body: { password, ...account } }) => ({ ...account, isActive: true }),
+    buildChanges: (_account, { body: { password, ...changes } }) => changes,
   });
 
   addCollectionRoutes(app, '/sites', tables.sites, {

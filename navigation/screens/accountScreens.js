@@ -1,4 +1,5 @@
 import AccountScreen from '../../components/auth/AccountScreen';
+import ChangePasswordScreen from '../../components/auth/ChangePasswordScreen';
 import PendingChangesScreen from '../../components/pendingChanges/PendingChangesScreen';
 
 export const accountScreens = [
@@ -21,9 +22,10 @@ export const accountScreens = [
     menu: {
       section: 'This device',
       title: 'Your account',
-      hint: 'Switch site or sign out',
+      hint: 'Switch site, change password, sign out',
       icon: 'person-circle-outline',
       tone: 'grey',
     },
   },
+  { name: 'ChangePassword', component: ChangePasswordScreen, worksWithoutSite: true },
 ];

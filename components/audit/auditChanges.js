@@ -1,0 +1,120 @@
+import { TIME_ENTRY_FLAG_LABELS, TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
+import { VISIT_STATUS_LABELS } from '@gatebook/domain/visits';
+
+import { getFieldLabel, humanizeIdentifier } from './auditLabels';
+import { compareAscending } from '../../utils/comparators';
+import { formatDate, formatDuration, formatFullTimestamp } from '../../utils/dates';
+import { formatVehicle, ROLE_LABELS } from '../../utils/labels';
+import { formatAmount, formatMoney } from '../../utils/money';
+import { formatCount } from '../../utils/text';
+
+const HIDDEN_FIELD_PATTERN = /^(id|siteId|parkingCurrency|parkingRule|photoPath)$|Hash$/;
+const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
+const SNAKE_CASE_PATTERN = /^[a-z]+(_[a-z]+)+$/;
+
+const ENUM_LABELS = {
+  ...ROLE_LABELS,
+  ...VISIT_STATUS_LABELS,
+  ...TIME_ENTRY_KIND_LABELS,
+  ...TIME_ENTRY_FLAG_LABELS,
+};
+
+function formatEnum(value) {
+  return ENUM_LABELS[value] ?? humanizeIdentifier(String(value));
+}
+
+function formatMinorUnits(amountMinor, { currency }) {
+  return currency ? formatMoney(amountMinor, currency) : formatAmount(amountMinor, '');
+}
+
+function formatSiteTimestamp(timestamp, { timezone }) {
+  return formatFullTimestamp(timestamp, timezone);
+}
+
+/** The API's field names state their type, so these also fit a field that is added later. */
+const FORMATTERS_BY_FIELD_PATTERN = [
+  // What a user typed stays as it is, whatever it looks like.
+  [
+    /(names?|text|reason|code)$|^(purpose|destination|company|description|summary|notes|title)$/i,
+    String,
+  ],
+  [/^at$|At$/, formatSiteTimestamp],
+  [/^date$|Date$/, (date, { today }) => formatDate(date, today)],
+  [/Minor$/, formatMinorUnits],
+  [/Min(utes)?$/, formatDuration],
+  [/Sec$/, (seconds) => `${seconds} s`],
+  [/M$/, (metres) => `${Math.round(metres)} m`],
+  [/(status|type|role|kind|category|severity|outcome|flags|causes)$/i, formatEnum],
+  [/Fields$/, getFieldLabel],
+  [/^vehicle$/, formatVehicle],
+];
+
+function formatUnknownValue(value, context) {
+  if (typeof value === 'object') {
+    const parts = Object.entries(formatValues(value, context));
+    return parts.map(([field, text]) => `${getFieldLabel(field)}: ${text}`).join(', ');
+  }
+  if (UUID_PATTERN.test(value)) return context.namesById[value];
+  if (TIMESTAMP_PATTERN.test(value)) return formatSiteTimestamp(value, context);
+  return SNAKE_CASE_PATTERN.test(value) ? formatEnum(value) : String(value);
+}
+
+/** Returns no text for an empty value, or for the ID of a record that has no name. */
+function formatValue(field, value, context) {
+  if (value === null) return null;
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (field === 'photoPaths') return formatCount(value.length, 'photo');
+  if (field === 'scans') return formatCount(value.length, 'scan');
+  if (Array.isArray(value)) {
+    return value
+      .map((item) => formatValue(field, item, context))
+      .filter(Boolean)
+      .join(', ');
+  }
+  const [, formatScalar = formatUnknownValue] =
+    FORMATTERS_BY_FIELD_PATTERN.find(([pattern]) => pattern.test(field)) ?? [];
+  return formatScalar(value, context);
+}
+
+/** `guardName` repeats what `guardId` shows, and `checkInByName` what `checkInBy` shows. */
+function isRepeatedName(field, values, namesById) {
+  const [, prefix] = field.match(/^(.+)Name$/) ?? [];
+  return Boolean(prefix && namesById[values[prefix] ?? values[`${prefix}Id`]]);
+}
+
+/** Returns the text of each field that has one. */
+function formatValues(values, context) {
+  const currency = values.currency ?? values.parkingCurrency ?? context.currency;
+  return Object.fromEntries(
+    Object.entries(values)
+      .filter(([field]) => !HIDDEN_FIELD_PATTERN.test(field))
+      .filter(([field]) => !isRepeatedName(field, values, context.namesById))
+      .map(([field, value]) => [field, formatValue(field, value, { ...context, currency })])
+      .filter(([, text]) => text)
+  );
+}
+
+/**
+ * Returns the values of an audit entry in words.
+ *
+ * @param {import('../../api/schema').AuditEntry} entry
+ * @param {{timezone: string, today: string}} siteTime
+ * @returns {{field: string, label: string, oldText?: string, newText?: string}[]}
+ */
+export function describeChanges(
+  { oldValues, newValues, namesById, currency },
+  { timezone, today }
+) {
+  const context = { timezone, today, namesById, currency };
+  const oldTexts = formatValues(oldValues ?? {}, context);
+  const newTexts = formatValues(newValues ?? {}, context);
+  return Object.keys({ ...oldTexts, ...newTexts })
+    .map((field) => ({
+      field,
+      label: getFieldLabel(field),
+      oldText: oldTexts[field],
+      newText: newTexts[field],
+    }))
+    .sort(compareAscending((change) => change.label));
+}

@@ -1,0 +1,108 @@
+export const RECORD_TYPE_LABELS = {
+  visit: 'Visit',
+  visitor: 'Visitor',
+  incident: 'Incident',
+  patrol_session: 'Patrol',
+  time_entry: 'Time entry',
+  daily_report: 'Daily report',
+  roll_call: 'Roll call',
+  watchlist_entry: 'Watchlist entry',
+  watchlist_match: 'Watchlist match',
+  patrol_route: 'Patrol route',
+  checkpoint: 'Checkpoint',
+  parking_rule: 'Parking rule',
+  user: 'Staff account',
+  site: 'Site',
+  video: 'Tutorial video',
+};
+
+const ACTION_BADGES = {
+  create: { label: 'Created', tone: 'green' },
+  update: { label: 'Edited', tone: 'amber' },
+  delete: { label: 'Deleted', tone: 'red' },
+  erase: { label: 'Erased', tone: 'red' },
+  review: { label: 'Reviewed', tone: 'grey' },
+  check_in: { label: 'Checked in', tone: 'indigo' },
+  check_out: { label: 'Checked out', tone: 'indigo' },
+  cancel: { label: 'Cancelled', tone: 'grey' },
+  start: { label: 'Started', tone: 'green' },
+  scan: { label: 'Scanned', tone: 'indigo' },
+  end: { label: 'Ended', tone: 'indigo' },
+  finish: { label: 'Finished', tone: 'indigo' },
+  close: { label: 'Closed', tone: 'indigo' },
+  add_scan: { label: 'Scan added', tone: 'amber' },
+  remove_scan: { label: 'Scan removed', tone: 'red' },
+  add_photo: { label: 'Photo added', tone: 'indigo' },
+  remove_photo: { label: 'Photo removed', tone: 'red' },
+  close_shift: { label: 'Clock-out added', tone: 'amber' },
+  submit_outdated: { label: 'Older version not applied', tone: 'grey' },
+  replace_qr_value: { label: 'QR code replaced', tone: 'violet' },
+  reset_password: { label: 'Password reset', tone: 'violet' },
+  change_password: { label: 'Password changed', tone: 'violet' },
+  replace_signing_secret: { label: 'Signing secret replaced', tone: 'violet' },
+  send_test_event: { label: 'Test event sent', tone: 'grey' },
+};
+
+/** Only the fields that `humanizeIdentifier` does not label well. */
+const FIELD_LABELS = {
+  accessControlOrigin: 'Access system',
+  accessControlStatus: 'Access system',
+  accessControlUrlChanged: 'Access system URL changed',
+  accuracyM: 'Location accuracy',
+  at: 'Time',
+  checkInAt: 'Checked in',
+  checkInBy: 'Checked in by',
+  checkOutAt: 'Checked out',
+  checkOutBy: 'Checked out by',
+  checkpointName: 'Checkpoint',
+  checkpointNames: 'Checkpoints',
+  deviceAt: 'Time on the device',
+  displayName: 'Name',
+  distanceM: 'Distance from the site',
+  fullName: 'Name',
+  geofenceLat: 'Zone latitude',
+  geofenceLng: 'Zone longitude',
+  geofenceRadiusM: 'Zone radius',
+  hostName: 'Host',
+  lat: 'Latitude',
+  lng: 'Longitude',
+  locationText: 'Location',
+  matchedFields: 'Matched on',
+  maxDurationMin: 'Time allowed',
+  personCount: 'People',
+  photoPaths: 'Photos',
+  reviewedCauses: 'Reviewed for',
+  routeName: 'Route',
+  safeCount: 'Marked safe',
+  siteIds: 'Sites',
+  userId: 'Staff member',
+  videoPath: 'Video link',
+};
+
+/** "dailyCap" and "daily_cap" both give "Daily cap". */
+export function humanizeIdentifier(identifier) {
+  const words = identifier
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replaceAll('_', ' ')
+    .toLowerCase();
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+export function getRecordTypeLabel(recordType) {
+  return RECORD_TYPE_LABELS[recordType] ?? humanizeIdentifier(recordType);
+}
+
+export function getActionBadge(action) {
+  return ACTION_BADGES[action] ?? { label: humanizeIdentifier(action), tone: 'grey' };
+}
+
+export function getFieldLabel(field) {
+  return (
+    FIELD_LABELS[field] ??
+    humanizeIdentifier(field.replace(/^is(?=[A-Z])|(At|Ids?|Minor|Minutes|Min|Sec|M)$/, ''))
+  );
+}
+
+export function getEntryTitle(entry) {
+  return entry.recordName ?? getRecordTypeLabel(entry.recordType);
+}

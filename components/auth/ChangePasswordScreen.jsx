@@ -1,0 +1,62 @@
+import { MIN_PASSWORD_LENGTH } from '@gatebook/domain/limits';
+import { createUserFields } from '@gatebook/domain/userFields';
+import { z } from 'zod';
+
+import { changePassword } from '../../api/auth';
+import { useStores } from '../../contexts/storesContext';
+import { useServerWrite } from '../../stores/useServerWrite';
+import AppText from '../common/AppText';
+import FormPasswordField from '../common/FormPasswordField';
+import FormScreen from '../common/FormScreen';
+import { useValidatedForm } from '../common/useValidatedForm';
+
+const passwordChangeSchema = z
+  .object({ ...createUserFields(z).passwordChangeShape, repeatedPassword: z.string() })
+  .refine((values) => values.repeatedPassword === values.newPassword, {
+    path: ['repeatedPassword'],
+    error: 'The two new passwords differ',
+  });
+
+export default function ChangePasswordScreen({ navigation }) {
+  const { feedback } = useStores();
+  const { sendRequest } = useServerWrite();
+
+  const form = useValidatedForm({
+    schema: passwordChangeSchema,
+    defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
+    onSubmit: ({ currentPassword, newPassword }) =>
+      sendRequest((client) => changePassword(client, { currentPassword, newPassword })),
+    onSuccess() {
+      feedback.showMessage('Password changed');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen title="Change password" form={form} submitLabel="Save password">
+      <FormPasswordField
+        name="currentPassword"
+        label="Current password"
+        isRequired
+        autoComplete="current-password"
+        nextField="newPassword"
+      />
+      <FormPasswordField
+        name="newPassword"
+        label="New password"
+        isRequired
+        autoComplete="new-password"
+        nextField="repeatedPassword"
+      />
+      <FormPasswordField
+        name="repeatedPassword"
+        label="Repeat new password"
+        isRequired
+        autoComplete="new-password"
+      />
+      <AppText variant="secondary">
+        Use at least {MIN_PASSWORD_LENGTH} characters. Your other devices will be signed out.
+      </AppText>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { createSiteShape } from '@gatebook/domain/siteFields';
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+
+import TimezoneField from './TimezoneField';
+import { createSite, deleteSite, updateSite } from '../../api/sites';
+import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { useRecordId } from '../../stores/useRecordId';
+import { useSiteWrite } from '../../stores/useSiteWrite';
+import { pickChanges } from '../../utils/changes';
+import { getDeviceTimezone } from '../../utils/timezones';
+import AppText from '../common/AppText';
+import FormScreen from '../common/FormScreen';
+import FormTextField from '../common/FormTextField';
+import IconButton from '../common/IconButton';
+import SectionTitle from '../common/SectionTitle';
+import { NAME_INPUT } from '../common/inputPresets';
+import { useValidatedForm } from '../common/useValidatedForm';
+import GeofenceFields from '../settings/GeofenceFields';
+import { geofenceFormShape, getGeofenceFormValues } from '../settings/geofenceForm';
+
+const siteFormSchema = z.object({
+  ...createSiteShape(z, IANAZone.isValidZone),
+  ...geofenceFormShape,
+});
+
+/** Edits `route.params.site`, or creates a site without it. */
+export default function SiteFormScreen({ navigation, route }) {
+  const site = route.params?.site;
+  const siteId = useRecordId(site?.id);
+  const { feedback } = useStores();
+  const sendSiteRequest = useSiteWrite();
+
+  const form = useValidatedForm({
+    schema: siteFormSchema,
+    defaultValues: {
+      name: site?.name ?? '',
+      timezone: site?.timezone ?? getDeviceTimezone(),
+      ...getGeofenceFormValues(site),
+    },
+    async onSubmit(values) {
+      await sendSiteRequest((client) =>
+        site
+          ? updateSite(client, siteId, pickChanges(site, values))
+          : createSite(client, { ...values, id: siteId })
+      );
+      feedback.showMessage(site ? 'Site saved' : 'Site created. Add its staff under More.');
+    },
+    onSuccess: () => navigation.goBack(),
+  });
+
+  const [confirmAndDeleteSite] = useCommand(async () => {
+    const message = 'Its settings are deleted with it. A site that has records cannot be deleted.';
+    if (!(await feedback.confirmDeletion('site', message))) return;
+    await sendSiteRequest((client) => deleteSite(client, siteId));
+    feedback.showMessage('Site deleted');
+    form.closeForm(navigation.goBack);
+  });
+
+  return (
+    <FormScreen
+      title={site ? 'Edit site' : 'New site'}
+      form={form}
+      submitLabel="Save site"
+      headerActions={
+        site && (
+          <IconButton icon="trash-outline" label="Delete site" onPress={confirmAndDeleteSite} />
+        )
+      }>
+      <FormTextField name="name" label="Site name" isRequired {...NAME_INPUT} />
+      <TimezoneField />
+      <SectionTitle title="Site zone" />
+      <AppText variant="secondary">Staff clock in and out within this circle.</AppText>
+      <GeofenceFields />
+    </FormScreen>
+  );
+}

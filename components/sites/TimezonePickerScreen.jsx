@@ -1,0 +1,52 @@
+import { normalizeSearchText } from '@gatebook/domain/search';
+import { useState } from 'react';
+
+import { useNow } from '../../stores/useSiteTime';
+import { formatTime } from '../../utils/dates';
+import { findSupportedTimezone, listTimezoneOptions } from '../../utils/timezones';
+import RecordCard from '../common/RecordCard';
+import RecordList from '../common/RecordList';
+import Screen from '../common/Screen';
+import SearchField from '../common/SearchField';
+import Toolbar from '../common/Toolbar';
+
+export default function TimezonePickerScreen({ navigation }) {
+  const [searchText, setSearchText] = useState('');
+  const [options] = useState(listTimezoneOptions);
+  const now = useNow();
+  const term = normalizeSearchText(searchText);
+
+  function renderOption(option) {
+    const timezone = findSupportedTimezone(option);
+    if (!timezone) return null;
+    return (
+      <RecordCard
+        title={option.city}
+        subtitle={option.description}
+        figure={formatTime(now, timezone)}
+        onPress={() => navigation.popTo('SiteForm', { timezone }, { merge: true })}
+      />
+    );
+  }
+
+  return (
+    <Screen title="Timezone">
+      <Toolbar>
+        <SearchField
+          label="City or country"
+          value={searchText}
+          onChange={setSearchText}
+          autoFocus
+        />
+      </Toolbar>
+      <RecordList
+        result={{ items: options.filter((option) => option.searchText.includes(term)) }}
+        renderRecord={renderOption}
+        emptyState={{
+          title: 'No matching timezone',
+          hint: 'Try the country, or a large city nearby.',
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { MIN_PASSWORD_LENGTH } from '@gatebook/domain/limits';
+import { createUserFields } from '@gatebook/domain/userFields';
+import { z } from 'zod';
+
+import { updateUser } from '../../api/users';
+import { useStores } from '../../contexts/storesContext';
+import { useServerWrite } from '../../stores/useServerWrite';
+import AppText from '../common/AppText';
+import FormPasswordField from '../common/FormPasswordField';
+import FormScreen from '../common/FormScreen';
+import RecordHeading from '../common/RecordHeading';
+import { useValidatedForm } from '../common/useValidatedForm';
+
+const passwordSchema = z.object({ password: createUserFields(z).userShape.password });
+
+export default function ResetPasswordScreen({ navigation, route }) {
+  const { account } = route.params;
+  const { feedback } = useStores();
+  const { sendRequest } = useServerWrite();
+
+  const form = useValidatedForm({
+    schema: passwordSchema,
+    defaultValues: { password: '' },
+    onSubmit: (changes) => sendRequest((client) => updateUser(client, account.id, changes)),
+    onSuccess() {
+      feedback.showMessage('Password reset');
+      navigation.goBack();
+    },
+  });
+
+  return (
+    <FormScreen title="Reset password" form={form} submitLabel="Save password">
+      <RecordHeading title={account.displayName} subtitle={account.email} />
+      <FormPasswordField name="password" label="New password" isRequired autoComplete="off" />
+      <AppText variant="secondary">
+        Use at least {MIN_PASSWORD_LENGTH} characters. They will be signed out on every device.
+      </AppText>
+    </FormScreen>
+  );
+}

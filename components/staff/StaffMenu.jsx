@@ -1,0 +1,88 @@
+import { canAdministerAccount } from '@gatebook/domain/roles';
+import { useNavigation } from '@react-navigation/native';
+
+import { deleteUser, updateUser } from '../../api/users';
+import { createStaffMemberQuery, staffCollection } from '../../caching/staffQueries';
+import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { useServerWrite } from '../../stores/useServerWrite';
+import { useSession } from '../../stores/useSession';
+import MenuRow from '../common/MenuRow';
+import Panel from '../common/Panel';
+
+export default function StaffMenu({ account }) {
+  const navigation = useNavigation();
+  const { feedback } = useStores();
+  const { user, site } = useSession();
+  const { saveRecord, deleteRecord } = useServerWrite();
+  const canChangeAccess = account.id !== user.id && canAdministerAccount(user, account);
+
+  async function saveActiveState(isActive) {
+    await saveRecord(staffCollection, (client) => updateUser(client, account.id, { isActive }));
+    feedback.showMessage(isActive ? 'Account reactivated' : 'Account deactivated');
+  }
+
+  const [reactivateAccount] = useCommand(() => saveActiveState(true));
+
+  const [deactivateAccount] = useCommand(async () => {
+    const isConfirmed = await feedback.requestConfirmation({
+      title: 'Deactivate this account?',
+      message: `${account.displayName} is signed out at once and cannot sign in. Their records keep their name.`,
+      confirmLabel: 'Deactivate',
+      isDestructive: true,
+    });
+    if (isConfirmed) await saveActiveState(false);
+  });
+
+  const [deleteAccount] = useCommand(async () => {
+    const message = 'This cannot be undone. An account that has records is deactivated instead.';
+    if (!(await feedback.confirmDeletion('account', message))) return;
+    const remainingAccount = await deleteRecord(staffCollection, account.id, async (client) => {
+      await deleteUser(client, account.id);
+      const { items } = await createStaffMemberQuery(site, account.id).fetchPage(client);
+      return items[0];
+    });
+    feedback.showMessage(
+      remainingAccount ? 'This account has records, so it was deactivated' : 'Account deleted'
+    );
+    navigation.goBack();
+  });
+
+  return (
+    <Panel>
+      <MenuRow
+        title="Edit details"
+        hint="Name, email, role and sites"
+        icon="create-outline"
+        onPress={() => navigation.navigate('StaffForm', { account })}
+      />
+      {canChangeAccess && (
+        <MenuRow
+          title="Reset password"
+          icon="key-outline"
+          tone="violet"
+          onPress={() => navigation.navigate('ResetPassword', { account })}
+        />
+      )}
+      {canChangeAccess && account.isActive && (
+        <MenuRow
+          title="Deactivate account"
+          icon="pause-circle-outline"
+          tone="amber"
+          onPress={deactivateAccount}
+        />
+      )}
+      {canChangeAccess && !account.isActive && (
+        <MenuRow
+          title="Reactivate account"
+          icon="play-circle-outline"
+          tone="green"
+          onPress={reactivateAccount}
+        />
+      )}
+      {canChangeAccess && (
+        <MenuRow title="Delete account" icon="trash-outline" tone="red" onPress={deleteAccount} />
+      )}
+    </Panel>
+  );
+}

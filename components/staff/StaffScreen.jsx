@@ -1,0 +1,56 @@
+import { normalizeSearchText } from '@gatebook/domain/search';
+import { useMemo, useState } from 'react';
+
+import { formatAccountSites, getAccountBadge } from './staffLabels';
+import { createStaffListQuery } from '../../caching/staffQueries';
+import { useQuery } from '../../stores/useQuery';
+import { useSession } from '../../stores/useSession';
+import { joinParts } from '../../utils/text';
+import ActionButton from '../common/ActionButton';
+import RecordCard from '../common/RecordCard';
+import RecordList from '../common/RecordList';
+import Screen from '../common/Screen';
+import ScreenFooter from '../common/ScreenFooter';
+import SearchField from '../common/SearchField';
+import Toolbar from '../common/Toolbar';
+
+export default function StaffScreen({ navigation }) {
+  const { site, sites } = useSession();
+  const [searchText, setSearchText] = useState('');
+  const result = useQuery(useMemo(() => createStaffListQuery(site), [site]));
+
+  const getSubtitle = (account) => joinParts(account.email, formatAccountSites(account, sites));
+  const term = normalizeSearchText(searchText);
+  const items = result.items.filter((account) =>
+    [account.displayName, getSubtitle(account)].some((text) =>
+      normalizeSearchText(text).includes(term)
+    )
+  );
+
+  return (
+    <Screen title="Staff">
+      <Toolbar>
+        <SearchField label="Name, email or site" value={searchText} onChange={setSearchText} />
+      </Toolbar>
+      <RecordList
+        result={{ ...result, items }}
+        emptyState={{ title: 'No matching staff', hint: 'Check the spelling, or add them.' }}
+        renderRecord={(account) => (
+          <RecordCard
+            title={account.displayName}
+            subtitle={getSubtitle(account)}
+            badges={[getAccountBadge(account)]}
+            onPress={() => navigation.navigate('StaffDetail', { userId: account.id })}
+          />
+        )}
+      />
+      <ScreenFooter>
+        <ActionButton
+          label="Add staff"
+          icon="add"
+          onPress={() => navigation.navigate('StaffForm')}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+}
