@@ -151,6 +151,20 @@ describe('a duplicate', () => {
     expect(await importRows(guard, lines)).toMatchObject({ newCount: 0, duplicateCount: 1 });
   });
 
+  test.for([
+    { scheduledAt: '2027-03-09T02:00:00Z' },
+    { hostName: 'Omar Haddad' },
+    { visitor: { fullName: 'Noemí Lund', phone: '555 0199' } },
+  ])('adds nothing after the edit %j', async (changes, { guard }) => {
+    const lines = [`${NOEMI_ROW},555 0100`, `${JONAS_ROW},,CONF-7`];
+    await importRows(guard, lines);
+    for (const visit of await listVisits(guard)) {
+      await getSuccessBody(guard.patch(`/visits/${visit.id}`, changes));
+    }
+
+    expect(await importRows(guard, lines)).toMatchObject({ newCount: 0, duplicateCount: 2 });
+  });
+
   test('within the file names the first line', async ({ guard }) => {
     const { rows } = await importRows(guard, [NOEMI_ROW, JONAS_ROW, NOEMI_ROW]);
 

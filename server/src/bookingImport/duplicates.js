@@ -31,6 +31,10 @@ function buildAppointmentKey({ visitor, hostName, scheduledAt }) {
   return JSON.stringify([normalizeName(visitor.fullName), normalizeName(hostName), scheduledAt]);
 }
 
+function buildOriginalAppointmentKey(booking) {
+  return buildAppointmentKey(booking.original ?? booking);
+}
+
 function buildDetailKey(booking) {
   const plate = normalizeSearchText(booking.vehicle?.plate ?? '');
   return buildAppointmentKey(booking) + buildVisitorKey(booking.visitor) + plate;
@@ -93,7 +97,8 @@ function matchByCode(rows, unmatchedVisits) {
   return mapNewRows(rows, (row) => {
     const [visit] = visitsByCode.get(normalizeCode(row.booking)) ?? [];
     if (!visit) return row;
-    if (buildAppointmentKey(visit) !== buildAppointmentKey(row.booking)) {
+    const visitKeys = [visit, visit.original].map(buildAppointmentKey);
+    if (!visitKeys.includes(buildAppointmentKey(row.booking))) {
       const message = `The code ${visit.bookingCode} belongs to a booking with another name, host or time`;
       return markRow(row, 'invalid', message);
     }
@@ -119,11 +124,16 @@ function matchByKey(rows, unmatchedVisits, buildKey, isMatch = () => true) {
 /**
  * Marks the rows that repeat an earlier row or a stored booking. A stored booking matches at most
  * one row, and the stricter comparisons run first.
+ *
+ * @param storedVisits Each has its values before any edit as `original`.
  */
 export function markDuplicateRows(parsedRows, storedVisits) {
   const unmatchedVisits = new Set(storedVisits);
   let rows = markRepeatedRows(parsedRows);
   rows = matchByCode(rows, unmatchedVisits);
   rows = matchByKey(rows, unmatchedVisits, buildDetailKey);
-  return matchByKey(rows, unmatchedVisits, buildAppointmentKey, isPossiblySameVisitor);
+  rows = matchByKey(rows, unmatchedVisits, buildAppointmentKey, isPossiblySameVisitor);
+  return matchByKey(rows, unmatchedVisits, buildOriginalAppointmentKey, (booking, visit) =>
+    isPossiblySameVisitor(booking, visit.original)
+  );
 }

@@ -20,7 +20,16 @@ function getNewBookings(rows) {
 
 async function classifyRows(db, siteId, rows) {
   const storedVisits = await queries.selectRelatedBookings(db, siteId, getNewBookings(rows));
-  return markDuplicateRows(rows, storedVisits);
+  const recordIds = storedVisits.flatMap((visit) => [visit.id, visit.visitorId]);
+  const originalValues = await queries.selectOriginalValues(db, recordIds);
+  const addOriginal = (visit) => ({
+    ...visit,
+    original: {
+      ...(originalValues.get(visit.id) ?? visit),
+      visitor: originalValues.get(visit.visitorId) ?? visit.visitor,
+    },
+  });
+  return markDuplicateRows(rows, storedVisits.map(addOriginal));
 }
 
 /** Returns one unused code for each of `bookings` that has none. */
