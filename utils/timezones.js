@@ -35,11 +35,26 @@ export function listTimezoneOptions() {
       names: [name, ...group],
       city: getCityName(name),
       description: joinParts(countryName, alternativeName),
-      searchText: [name, ...group, ...mainCities, countryName, alternativeName]
-        .map(normalizeSearchText)
-        .join(' '),
+      keywords: [
+        ...[name, ...group].map(getCityName),
+        ...mainCities,
+        countryName,
+        alternativeName,
+      ].map(normalizeSearchText),
     }))
     .sort(compareAscending((option) => option.city));
+}
+
+/** Exact matches come first, so that "India" is not listed below Indianapolis. */
+export function searchTimezoneOptions(options, searchText) {
+  const term = normalizeSearchText(searchText);
+  if (term === '') return options;
+  const matches = options.filter(({ keywords }) =>
+    keywords.some((keyword) => keyword.includes(term))
+  );
+  const exactMatches = matches.filter(({ keywords }) => keywords.includes(term));
+  const cityMatches = matches.filter(({ city }) => normalizeSearchText(city).startsWith(term));
+  return [...new Set([...exactMatches, ...cityMatches, ...matches])];
 }
 
 /** An older phone knows a renamed zone only by its former name, such as Europe/Kiev. */

@@ -1,9 +1,12 @@
-import { normalizeSearchText } from '@gatebook/domain/search';
 import { useState } from 'react';
 
 import { useNow } from '../../stores/useSiteTime';
 import { formatTime } from '../../utils/dates';
-import { findSupportedTimezone, listTimezoneOptions } from '../../utils/timezones';
+import {
+  findSupportedTimezone,
+  listTimezoneOptions,
+  searchTimezoneOptions,
+} from '../../utils/timezones';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
@@ -14,7 +17,6 @@ export default function TimezonePickerScreen({ navigation }) {
   const [searchText, setSearchText] = useState('');
   const [options] = useState(listTimezoneOptions);
   const now = useNow();
-  const term = normalizeSearchText(searchText);
 
   function renderOption(option) {
     const timezone = findSupportedTimezone(option);
@@ -40,7 +42,7 @@ export default function TimezonePickerScreen({ navigation }) {
         />
       </Toolbar>
       <RecordList
-        result={{ items: options.filter((option) => option.searchText.includes(term)) }}
+        result={{ items: searchTimezoneOptions(options, searchText) }}
         renderRecord={renderOption}
         emptyState={{
           title: 'No matching timezone',
