@@ -9,6 +9,7 @@ import RecordHeading from '../common/RecordHeading';
 import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 import SectionTitle from '../common/SectionTitle';
+import EraseDeletedVisitorButton from '../visitors/EraseDeletedVisitorButton';
 
 function getValuesTitle({ oldValues, newValues }) {
   if (oldValues && newValues) return 'What changed';
@@ -45,6 +46,9 @@ export default function AuditEntryScreen({ route }) {
               ))}
             </Panel>
           </>
+        )}
+        {entry.recordType === 'visitor' && entry.action === 'delete' && (
+          <EraseDeletedVisitorButton auditEntry={entry} />
         )}
       </ScrollContent>
     </Screen>

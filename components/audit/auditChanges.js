@@ -7,6 +7,7 @@ import { formatDate, formatDuration, formatFullTimestamp } from '../../utils/dat
 import { formatVehicle, ROLE_LABELS } from '../../utils/labels';
 import { formatAmount, formatMoney } from '../../utils/money';
 import { formatCount } from '../../utils/text';
+import { getCauseBadge } from '../review/reviewLabels';
 
 const HIDDEN_FIELD_PATTERN = /^(id|siteId|parkingCurrency|parkingRule|photoPath)$|Hash$/;
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
@@ -43,9 +44,11 @@ const FORMATTERS_BY_FIELD_PATTERN = [
   [/^date$|Date$/, (date, { today }) => formatDate(date, today)],
   [/Minor$/, formatMinorUnits],
   [/Min(utes)?$/, formatDuration],
+  [/^(lat|lng)$|(Lat|Lng)$/, (degrees) => `${Number(degrees.toFixed(6))}°`],
   [/Sec$/, (seconds) => `${seconds} s`],
   [/M$/, (metres) => `${Math.round(metres)} m`],
-  [/(status|type|role|kind|category|severity|outcome|flags|causes)$/i, formatEnum],
+  [/(status|type|role|kind|category|severity|outcome|flags)$/i, formatEnum],
+  [/^reviewedCauses$/, (cause) => getCauseBadge(cause).label],
   [/Fields$/, getFieldLabel],
   [/^vehicle$/, formatVehicle],
 ];

@@ -30,8 +30,8 @@ export default function ImportInstructions() {
           Phone, Email, Company, Plate, Vehicle type and Booking code are optional.
         </AppText>
         <AppText variant="secondary">
-          Use the local time at this site, such as {today} and 14:30. You see every booking before
-          it is saved.
+          Write dates like {today} and times like 14:30, in the local time at this site. You see
+          every booking before it is saved.
         </AppText>
       </Card>
       <Panel>

@@ -27,5 +27,5 @@ export default function DetailPanel({ rows }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.gutter, paddingVertical: spacing.gap },
   label: { maxWidth: '50%' },
-  value: { flex: 1, textAlign: 'right' },
+  value: { flex: 1, minWidth: 0, textAlign: 'right' },
 });

@@ -26,6 +26,7 @@ test.each([
   [{ flags: ['outside_zone', 'delayed_sync'] }, 'Flags: Outside zone, Sent late'],
   [{ vehicle: { plate: 'WXY 4821', type: 'car', colour: null } }, 'Vehicle: WXY 4821 · Car'],
   [{ photoPaths: [`/media/${UNNAMED_ID}`] }, 'Photos: 1 photo'],
+  [{ reviewedCauses: ['outside_zone'] }, 'Reviewed for: Outside zone'],
   [{ destination: 'north_dock' }, 'Destination: north_dock'],
 ])('describes %j as "%s"', (newValues, expectedText) => {
   expect(formatNewValues(newValues)).toEqual([expectedText]);
