@@ -10,8 +10,7 @@ import {
   sumField,
 } from './totals.js';
 
-// A shift counts to the nearest minute, as in the app.
-const HOURS_SQL = 'round(extract(epoch FROM ended_at - started_at) / 60) / 60';
+const HOURS_SQL = 'worked_minutes / 60.0';
 
 /** @param {string} entry The SQL alias of a time entry. */
 function buildEntryFields(entry, headerPrefix) {
