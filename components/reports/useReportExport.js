@@ -1,0 +1,50 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { downloadReport } from '../../api/reports';
+import { useServices, useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../stores/useCommand';
+import { useSession } from '../../stores/useSession';
+import { ignoreError } from '../../utils/async';
+import { getErrorMessage } from '../../utils/errors';
+
+const IDLE_STATE = { status: 'idle' };
+
+/**
+ * Downloads a report and opens the share sheet. Leaving the screen cancels the download.
+ *
+ * `state.status` is idle, downloading (with `byteCount`), ready (with `byteCount` and `shareFile`)
+ * or failed (with `message`). All but idle have the `fileName`.
+ */
+export function useReportExport() {
+  const { downloads } = useServices();
+  const { credentials, session } = useStores();
+  const { user } = useSession();
+  const abortControllerRef = useRef(null);
+  const [state, setState] = useState(IDLE_STATE);
+
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  const [exportReport] = useCommand(async (query, fileName) => {
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
+    setState({ status: 'downloading', fileName, byteCount: 0 });
+    try {
+      const report = await downloadReport(session.getClient(), query, {
+        downloads,
+        token: credentials.getToken(user.id),
+        fileName,
+        signal,
+        onProgress: (byteCount) => setState((current) => ({ ...current, byteCount })),
+      });
+      setState(signal.aborted ? IDLE_STATE : { ...report, status: 'ready', fileName });
+      if (!signal.aborted) await report.shareFile();
+    } catch (error) {
+      const message = getErrorMessage(error);
+      setState(signal.aborted ? IDLE_STATE : { status: 'failed', fileName, message });
+      // The download bypasses the API client, which ends the session on a 401 of its own.
+      if (error.status === 401) session.refreshSession().catch(ignoreError);
+    }
+  });
+
+  return { state, exportReport, cancelExport: () => abortControllerRef.current.abort() };
+}
