@@ -11,7 +11,7 @@ const SAMPLE_ENTRIES = [
 ];
 
 /** The head and shoulders of a person in a cap. */
-function getSelfieColour(x, y) {
+export function getSelfieColour(x, y) {
   const uniformColour = [30, 41, 89];
   if (Math.hypot(x - 0.5, (y - 0.42) * 1.1) < 0.22)
     return y < 0.34 ? uniformColour : [190, 140, 105];

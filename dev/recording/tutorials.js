@@ -1,0 +1,105 @@
+import { scanQrCode } from '../../e2e/support/scannerSteps.js';
+import { createRouteWithCheckpoints } from '../sampleData/patrolBuilders.js';
+import { drawPng, getFenceColour } from '../sampleData/photos.js';
+
+async function recordCheckIn({ app, recorder }) {
+  await recorder.showElement("Today's bookings are on Home.", app.getCard('Hannah Lindqvist'));
+  await recorder.showElement(
+    'Search finds any other by name, booking code or plate.',
+    app.getButton('Search')
+  );
+  await recorder.pressElement("Tap the visitor's booking.", app.getCard('Hannah Lindqvist'));
+  await recorder.fillFields('Confirm or change where they are going.', { Destination: 'Level 7' });
+  await recorder.showElement(
+    'If they came by vehicle, add it for parking.',
+    app.getButton('Add a vehicle')
+  );
+  await recorder.pressButton('Tap Check in.', 'Check in');
+  await recorder.showElement(
+    'They are on site. This works without signal too.',
+    app.getButton('4 on site')
+  );
+}
+
+async function recordWalkIn({ app, recorder }) {
+  await recorder.pressButton('No booking? Tap Walk-in.', 'Walk-in');
+  await recorder.fillFields('Enter a name, and a phone number or email.', {
+    Name: 'Jonas Berg',
+    Phone: '012 555 0188',
+  });
+  await recorder.fillFields('Add the host, purpose and destination.', {
+    Host: 'Priya Nair',
+    Purpose: 'Delivery',
+    Destination: 'Lobby',
+  });
+  await recorder.pressButton('Tap Check in.', 'Check in');
+  await recorder.pressElement('When they leave, open Visits.', app.getControl('tab', 'Visits'));
+  await recorder.pressElement('Tap their name.', app.getCard('Jonas Berg'));
+  await recorder.pressButton('Tap Check out.', 'Check out');
+  await recorder.pressButton('Confirm. Any parking fee is shown here.', 'Check out');
+  await recorder.showElement('The visit moves to Completed.');
+}
+
+async function recordPatrol({ app, recorder, staffedSite }) {
+  const route = await createRouteWithCheckpoints(staffedSite);
+  await recorder.pressButton('Tap Patrol.', 'Patrol');
+  await recorder.pressElement('Choose your route.', app.getCard(route.name));
+  await recorder.pressButton('Start the patrol. It needs no signal.', 'Start patrol');
+  await recorder.pressButton('Each checkpoint shows when it is due. Tap Scan.', 'Scan');
+  await recorder.showElement(
+    'Point the camera at the label. Use the torch in the dark.',
+    app.getButton('Turn torch on')
+  );
+  await scanQrCode(app, route.qrValues[0]);
+  await recorder.showElement('The phone vibrates. Go on to the next checkpoint.');
+  for (const qrValue of route.qrValues.slice(1)) await scanQrCode(app, qrValue);
+  await recorder.pressButton('After the last one, tap End.', 'End');
+  await recorder.showElement('The result shows whether you were on time.');
+}
+
+async function recordIncident({ app, recorder }) {
+  await recorder.pressButton('Tap Incident.', 'Incident');
+  await recorder.fillFields('Say where it is and what happened.', {
+    Location: 'East fence',
+    Description: 'Hole cut in the fence behind the loading dock',
+  });
+  const severityField = app.getControl('combobox', 'Severity');
+  await severityField.selectOption('High');
+  await recorder.showElement('Choose the category and how serious it is.', severityField);
+  const [fileChooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    recorder.pressButton('Add up to 5 photos, from the camera or library.', 'From library'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'fence.png',
+    mimeType: 'image/png',
+    buffer: drawPng(800, 600, getFenceColour),
+  });
+  await recorder.pressButton('Tap Report incident.', 'Report incident');
+  await recorder.showElement('Without signal, it is sent as soon as you are back online.');
+}
+
+async function recordClockIn({ app, recorder }) {
+  await recorder.pressButton('At the start of your shift, tap Clock in.', 'Clock in');
+  await recorder.showElement(
+    'Gatebook checks that you are at the site.',
+    app.getText('Inside site zone')
+  );
+  await recorder.showElement('Outside the zone, it asks you for a reason.');
+  await recorder.pressButton('Look at the camera and take a selfie.', 'Take selfie');
+  await app.getButton('Retake').waitFor();
+  await recorder.pressButton('Tap Clock in.', 'Clock in');
+  await recorder.showElement(
+    'You are on shift. Clock out the same way.',
+    app.getButton('Clock out')
+  );
+}
+
+/** By the name of the file in server/tutorials/. Each starts on Home, signed in as a guard. */
+export const TUTORIALS = {
+  'check-in.mp4': recordCheckIn,
+  'walk-in.mp4': recordWalkIn,
+  'patrol.mp4': recordPatrol,
+  'incident.mp4': recordIncident,
+  'clock-in.mp4': recordClockIn,
+};
