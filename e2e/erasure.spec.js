@@ -101,3 +101,17 @@ test('a visitor who is erased while the form is open is registered as new on con
     .poll(async () => (await listVisits(guard)).map((visit) => visit.visitor.fullName))
     .toEqual(['Noemí Díaz', 'Erased visitor']);
 });
+
+test('a deleted visitor is erased from the audit log', async ({ app, site, admin }) => {
+  const { id } = await admin.post('/visitors', { siteId: site.id, fullName: 'Noemí Díaz' });
+  await admin.delete(`/visitors/${id}`);
+  await app.signIn(admin);
+  await app.openMenuEntry('Audit log');
+  await app.pressButton(/^Noemí Díaz, Visitor .* Deleted/);
+
+  await app.pressButton('Erase visitor');
+  await app.pressDialogButton('Erase');
+
+  await expect(app.getButton(/^Erased visitor, Visitor .* Deleted/)).toBeVisible();
+  await expect(app.getText('Noemí Díaz')).toHaveCount(0);
+});

@@ -117,6 +117,21 @@ describe('after an erasure', () => {
     expect(response.body.parkingFeeMinor).toBe(6000);
   });
 
+  test('the visit report keeps the row, with placeholders', async ({ admin, site }) => {
+    const { visitorId } = await createWalkIn(admin, { vehicle: CAR, checkInAt: CHECK_IN_AT });
+    await eraseVisitor(admin, visitorId);
+    const range = { from: '2026-03-02', to: '2026-03-02' };
+
+    const response = await admin.get('/reports', {
+      siteId: site.id,
+      type: 'visit',
+      format: 'csv',
+      ...range,
+    });
+
+    expect(response.text).toMatch(/Erased visitor,.*,ERASED,Car,/);
+  });
+
   test('an edit of the visitor returns 409', async ({ admin }) => {
     const { visitorId } = await createWalkIn(admin);
     await eraseVisitor(admin, visitorId);
