@@ -1,4 +1,4 @@
-import { cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { cleanup, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 
 import { addCleanup } from './cleanup';
 import { createFakeServices } from './fakeServices';
@@ -56,10 +56,11 @@ export async function submitSignIn({ email, password = TEST_PASSWORD }) {
   await pressButton('Sign in');
 }
 
-/** Renders the app, signs in, and waits until Home has loaded. Returns the services. */
+/** Renders the app, signs in, and waits until the working set is cached. Returns the services. */
 export async function renderSignedIn(server, user, extraServices) {
   const services = renderApp(server, extraServices);
   await submitSignIn(user);
   await screen.findByLabelText(/^\d+ on site$/);
+  await waitFor(() => expect([...services.storage.values.keys()].join()).toContain('/syncState/'));
   return services;
 }
