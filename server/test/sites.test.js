@@ -15,6 +15,8 @@ test('an admin becomes a member of the site that they create', async () => {
 
 test.for([
   ['timezone', 'Mars/Olympus'],
+  ['timezone', 'PST'],
+  ['timezone', '+08:00'],
   ['geofenceLat', 91],
   ['geofenceRadiusM', 49],
   ['geofenceRadiusM', 2001],
@@ -22,6 +24,12 @@ test.for([
   const response = await admin.post('/sites', { ...SITE_FIELDS, [field]: value });
 
   expect(response).toMatchObject({ status: 400, body: { field } });
+});
+
+test('refuses a change to a timezone that PostgreSQL lacks', async ({ admin, site }) => {
+  const response = await admin.patch(`/sites/${site.id}`, { timezone: 'PST' });
+
+  expect(response).toMatchObject({ status: 400, body: { field: 'timezone' } });
 });
 
 test('a supervisor edits the geofence', async ({ supervisor, site }) => {

@@ -36,6 +36,14 @@ export async function selectSites(db, { siteIds, cursor, limit }) {
   return rows;
 }
 
+export async function isDatabaseTimezone(db, timezone) {
+  const { rowCount } = await db.query(
+    `SELECT FROM pg_timezone_names WHERE lower(name) = lower($1)`,
+    [timezone]
+  );
+  return rowCount > 0;
+}
+
 export async function insertSite(db, site) {
   await db.query(
     `INSERT INTO sites

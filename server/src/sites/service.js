@@ -5,7 +5,14 @@ import { isForeignKeyViolation } from '../db/errors.js';
 import { requireRole } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { insertMemberships } from '../users/queries.js';
-import { deleteSiteRow, findSite, insertSite, lockSite, updateSiteRow } from './queries.js';
+import {
+  deleteSiteRow,
+  findSite,
+  insertSite,
+  isDatabaseTimezone,
+  lockSite,
+  updateSiteRow,
+} from './queries.js';
 
 const ADMIN_FIELDS = ['name', 'timezone'];
 
@@ -30,7 +37,17 @@ export async function getSite(db, user, id) {
   return redactSite(user, requireOwnSite(user, await findSite(db, id)));
 }
 
+/** Reports format times in SQL, and PostgreSQL lacks some names that Intl accepts, such as PST. */
+async function requireDatabaseTimezone(db, timezone) {
+  if (await isDatabaseTimezone(db, timezone)) return;
+  throw new ApiError('invalid_input', {
+    field: 'timezone',
+    message: 'The server does not know this timezone. Choose a nearby city.',
+  });
+}
+
 export async function createSite(db, user, id, fields) {
+  await requireDatabaseTimezone(db, fields.timezone);
   const site = { ...fields, id };
   await insertSite(db, site);
   await insertMemberships(db, user.id, [site.id]);
@@ -45,6 +62,7 @@ export async function updateSite(db, user, id, changes) {
   const site = requireOwnSite(user, await lockSite(db, id));
   const updatedSite = { ...site, ...changes };
   if (ADMIN_FIELDS.some((field) => updatedSite[field] !== site[field])) requireRole(user, 'admin');
+  if (updatedSite.timezone !== site.timezone) await requireDatabaseTimezone(db, changes.timezone);
   await updateSiteRow(db, updatedSite);
   await recordAudit(db, user, {
     recordType: 'site',
