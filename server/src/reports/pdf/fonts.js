@@ -20,17 +20,21 @@ const WORDMARK_FAMILY = { packageName: 'kaushan-script', filePrefix: 'KaushanScr
 
 const SHAPED_TEXT_PATTERN = /[\p{Script=Arabic}\p{Script=Devanagari}\p{Script=Thai}\p{M}]/u;
 
-const fontsByPath = new Map();
-const glyphsByWeight = { regular: new Map(), semiBold: new Map() };
+function memoizeByKey(computeValue) {
+  const values = new Map();
+  return function getValue(key) {
+    if (!values.has(key)) values.set(key, computeValue(key));
+    return values.get(key);
+  };
+}
 
 /** Whether the glyphs of `text` join, reorder or stack. */
 export function needsShaping(text) {
   return SHAPED_TEXT_PATTERN.test(text);
 }
 
-/** One glyph per character, in the form of fontkit's GlyphRun. */
-function layOutUnshaped(font, text) {
-  const glyphs = font.glyphsForString(text);
+/** Sets `glyphs` side by side, in the form of fontkit's GlyphRun. */
+function buildUnshapedRun(glyphs) {
   const positions = glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth }));
   return {
     glyphs,
@@ -45,7 +49,11 @@ function layOutUnshaped(font, text) {
 function openTextFont(path) {
   const font = openSync(path);
   const shapeText = font.layout.bind(font);
-  font.layout = (text) => (needsShaping(text) ? shapeText(text) : layOutUnshaped(font, text));
+  const getFontGlyph = memoizeByKey((character) =>
+    font.glyphForCodePoint(character.codePointAt(0))
+  );
+  font.layout = (text) =>
+    needsShaping(text) ? shapeText(text) : buildUnshapedRun([...text].map(getFontGlyph));
   return font;
 }
 
@@ -56,11 +64,11 @@ function getFontPath({ packageName, filePrefix }, weight) {
   );
 }
 
-/** A font is read on first use, since the Chinese and Korean files are large. */
+// A font is read on first use, since the Chinese and Korean files are large.
+const loadFontFile = memoizeByKey(openTextFont);
+
 function loadFont(family, weight) {
-  const path = getFontPath(family, weight);
-  if (!fontsByPath.has(path)) fontsByPath.set(path, openTextFont(path));
-  return fontsByPath.get(path);
+  return loadFontFile(getFontPath(family, weight));
 }
 
 export const wordmarkFont = openSync(getFontPath(WORDMARK_FAMILY, 'regular'));
@@ -73,6 +81,11 @@ function findGlyph(character, weight) {
   return { font, widthEm, isMissing: !family };
 }
 
+const GLYPH_LOOKUPS = {
+  regular: memoizeByKey((character) => findGlyph(character, 'regular')),
+  semiBold: memoizeByKey((character) => findGlyph(character, 'semiBold')),
+};
+
 /**
  * The first font that has `character`, since pdfkit has no font fallback. A character that no font
  * has prints as an empty box.
@@ -80,7 +93,5 @@ function findGlyph(character, weight) {
  * @returns {{font: object, widthEm: number, isMissing: boolean}}
  */
 export function getGlyph(character, weight) {
-  const glyphs = glyphsByWeight[weight];
-  if (!glyphs.has(character)) glyphs.set(character, findGlyph(character, weight));
-  return glyphs.get(character);
+  return GLYPH_LOOKUPS[weight](character);
 }
