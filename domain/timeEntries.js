@@ -7,6 +7,12 @@ const MAX_CLOCK_DIFFERENCE_MS = 5 * MS_PER_MINUTE;
 export const TIME_ENTRY_KIND_LABELS = { in: 'Clock in', out: 'Clock out' };
 export const TIME_ENTRY_KINDS = Object.keys(TIME_ENTRY_KIND_LABELS);
 
+export const SHIFT_STATE_LABELS = {
+  open: 'On shift',
+  missing_out: 'Missing clock-out',
+  ended: 'Ended',
+};
+
 export const TIME_ENTRY_FLAG_LABELS = {
   outside_zone: 'Outside zone',
   low_accuracy: 'Approximate location',

@@ -1,10 +1,10 @@
-import { TIME_ENTRY_FLAG_LABELS } from '@gatebook/domain/timeEntries';
+import { SHIFT_STATE_LABELS, TIME_ENTRY_FLAG_LABELS } from '@gatebook/domain/timeEntries';
 
 const POSITION_FLAGS = ['outside_zone', 'low_accuracy', 'mock_location', 'no_position'];
 const FLAG_TONES = { outside_zone: 'red', mock_location: 'red', delayed_sync: 'grey' };
 
-export const ON_SHIFT_BADGE = { label: 'On shift', tone: 'green' };
-export const MISSING_OUT_BADGE = { label: 'Missing clock-out', tone: 'red' };
+export const ON_SHIFT_BADGE = { label: SHIFT_STATE_LABELS.open, tone: 'green' };
+export const MISSING_OUT_BADGE = { label: SHIFT_STATE_LABELS.missing_out, tone: 'red' };
 
 export function formatMetres(distanceM) {
   return `${Math.round(distanceM)} m`;

@@ -1,4 +1,4 @@
-import { TIME_ENTRY_FLAG_LABELS } from '@gatebook/domain/timeEntries';
+import { SHIFT_STATE_LABELS, TIME_ENTRY_FLAG_LABELS } from '@gatebook/domain/timeEntries';
 
 import { formatDateSql, formatTimestampSql, getLabelSql } from './sqlExpressions.js';
 import {
@@ -11,6 +11,8 @@ import {
 } from './totals.js';
 
 const HOURS_SQL = 'worked_minutes / 60.0';
+const STATE_SQL = `
+  CASE WHEN is_open THEN 'open' WHEN ended_at IS NULL THEN 'missing_out' ELSE 'ended' END`;
 
 /** @param {string} entry The SQL alias of a time entry. */
 function buildEntryFields(entry, headerPrefix) {
@@ -46,13 +48,7 @@ export const timeClockReport = {
     { width: 15, fields: { Guard: 'guards.display_name' } },
     { width: 12, fields: { 'Clocked in': formatTimestampSql('started_at') } },
     { width: 12, fields: { 'Clocked out': formatTimestampSql('ended_at') } },
-    {
-      width: 12,
-      fields: {
-        Status: `CASE WHEN is_open THEN 'On shift' WHEN ended_at IS NULL THEN 'Missing clock-out'
-          ELSE 'Ended' END`,
-      },
-    },
+    { width: 12, fields: { Status: getLabelSql(STATE_SQL, SHIFT_STATE_LABELS) } },
     { width: 22, fields: buildEntryFields('in_entry', 'Clock-in') },
     { width: 22, fields: buildEntryFields('out_entry', 'Clock-out') },
     { width: 7, align: 'right', fields: { Hours: `round(${HOURS_SQL}, 2)` } },
