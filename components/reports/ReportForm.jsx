@@ -32,7 +32,6 @@ const FORMAT_HINTS = {
 export default function ReportForm() {
   const { site: currentSite } = useSession();
   const isOnline = useIsOnline();
-  const { state, exportReport, cancelExport } = useReportExport();
   const [type, setType] = useState('visit');
   const [site, setSite] = useState(currentSite);
   const [rangeSelection, setRangeSelection] = useState({ preset: 'Last 7 days' });
@@ -44,9 +43,8 @@ export default function ReportForm() {
   const rangeError = findReportRangeError(range);
   const query = { type, from: range.from, to: range.to, format, siteId: site?.id };
   const fileName = buildReportFileName(query, site?.name ?? ALL_SITES_LABEL);
+  const { state, exportReport, cancelExport } = useReportExport(query, fileName);
   const isDownloading = state.status === 'downloading';
-  // A result stops showing once the choices describe another report.
-  const resultStatus = state.fileName === fileName ? state.status : null;
 
   return (
     <>
@@ -62,15 +60,15 @@ export default function ReportForm() {
         {!isOnline && !isDownloading && (
           <Notice icon="cloud-offline-outline" text="Reports need a connection." />
         )}
-        {isOnline && resultStatus === 'failed' && <Notice tone="red" text={state.message} />}
-        {(isDownloading || resultStatus === 'ready') && (
+        {isOnline && state.status === 'failed' && <Notice tone="red" text={state.message} />}
+        {(isDownloading || state.status === 'ready') && (
           <ExportStatus state={state} onCancel={cancelExport} />
         )}
         <ActionButton
           label={`Export ${FORMAT_LABELS[format]}`}
           icon="share-outline"
           disabled={isDownloading || !isOnline || Boolean(rangeError)}
-          onPress={() => exportReport(query, fileName)}
+          onPress={exportReport}
         />
       </ScreenFooter>
     </>

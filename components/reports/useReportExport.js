@@ -13,21 +13,28 @@ const IDLE_STATE = { status: 'idle' };
  * Downloads a report and opens the share sheet. Leaving the screen cancels the download.
  *
  * `state.status` is idle, downloading (with `byteCount`), ready (with `byteCount` and `shareFile`)
- * or failed (with `message`). All but idle have the `fileName`.
+ * or failed (with `message`).
  */
-export function useReportExport() {
+export function useReportExport(query, fileName) {
   const { downloads } = useServices();
   const { credentials, session } = useStores();
   const { user } = useSession();
   const abortControllerRef = useRef(null);
   const [state, setState] = useState(IDLE_STATE);
+  const [previousFileName, setPreviousFileName] = useState(fileName);
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  const [exportReport] = useCommand(async (query, fileName) => {
+  // A result stops showing once the choices describe another report.
+  if (fileName !== previousFileName) {
+    setPreviousFileName(fileName);
+    if (state.status !== 'downloading') setState(IDLE_STATE);
+  }
+
+  const [exportReport] = useCommand(async () => {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    setState({ status: 'downloading', fileName, byteCount: 0 });
+    setState({ status: 'downloading', byteCount: 0 });
     try {
       const report = await downloadReport(session.getClient(), query, {
         downloads,
@@ -36,11 +43,11 @@ export function useReportExport() {
         signal,
         onProgress: (byteCount) => setState((current) => ({ ...current, byteCount })),
       });
-      setState(signal.aborted ? IDLE_STATE : { ...report, status: 'ready', fileName });
+      setState(signal.aborted ? IDLE_STATE : { ...report, status: 'ready' });
       if (!signal.aborted) await report.shareFile();
     } catch (error) {
       const message = getErrorMessage(error);
-      setState(signal.aborted ? IDLE_STATE : { status: 'failed', fileName, message });
+      setState(signal.aborted ? IDLE_STATE : { status: 'failed', message });
       // The download bypasses the API client, which ends the session on a 401 of its own.
       if (error.status === 401) session.refreshSession().catch(ignoreError);
     }

@@ -91,6 +91,16 @@ test('shares a finished report again without downloading it', async () => {
   expect(downloads.downloadFile).toHaveBeenCalledTimes(1);
 });
 
+test('stops offering a finished report once another type is chosen', async () => {
+  await openReports();
+  await pressButton('Export CSV');
+  await screen.findByText('Report ready');
+
+  await pressLabel('Time clock');
+
+  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+});
+
 test('shows the size downloaded so far', async () => {
   const { downloads } = await openReports();
   const { onProgress } = await startEndlessExport(downloads);
