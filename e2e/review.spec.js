@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { confirmCheckOut } from './support/visitSteps.js';
+import { seedSampleData } from '../dev/sampleData/index.js';
 import { addMinutesToNow } from '../dev/sampleData/time.js';
 import { buildWalkIn } from '../dev/sampleData/visitBuilders.js';
 import { TEST_SITE } from '../dev/testLogins.js';
@@ -17,6 +18,7 @@ test('an item that is marked reviewed leaves the list', async ({ app, site, supe
   await app.openMenuEntry('Review list');
 
   await app.pressButton('Mark reviewed: Jonas Berg');
+  await app.pressDialogButton('Mark reviewed');
 
   await expect(app.getText('Nothing to review')).toBeVisible();
   expect(await supervisor.get('/review-items')).toMatchObject({ items: [] });
@@ -39,3 +41,18 @@ test("another site's item is resolved on its record, and Back returns to the lis
 
   await expect(app.getText('Nothing to review')).toBeVisible();
 });
+
+for (const recordType of ['incident', 'patrol_session', 'time_entry', 'watchlist_match']) {
+  test(`an item of type ${recordType} opens its record`, async ({ app, staffedSite }) => {
+    await seedSampleData(staffedSite);
+    const { items } = await staffedSite.supervisor.get('/review-items');
+    const { title } = items.find((item) => item.recordType === recordType);
+    await app.signIn(staffedSite.supervisor);
+    await app.openMenuEntry('Review list');
+
+    await app.getCard(title).first().click();
+
+    await expect(app.getControl('heading', 'Review list')).toBeHidden();
+    await expect(app.getText(title).first()).toBeVisible();
+  });
+}

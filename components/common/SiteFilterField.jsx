@@ -1,8 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import BottomSheet from './BottomSheet';
-import ChoiceChips from './ChoiceChips';
-import SelectField from './SelectField';
+import ChoiceField from './ChoiceField';
 import { createSiteDirectoryQuery } from '../../caching/siteDirectoryQueries';
 import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
@@ -18,28 +16,14 @@ const ALL_SITES = { id: 'all', name: 'All sites' };
 export default function SiteFilterField({ site, onChange }) {
   const { site: selectedSite, sites: ownSites } = useSession();
   const directory = useQuery(useMemo(() => createSiteDirectoryQuery(selectedSite), [selectedSite]));
-  const [isOpen, setIsOpen] = useState(false);
   const sites = directory.items.length > 0 ? directory.items : ownSites;
-  const choice = site ?? ALL_SITES;
-
-  function selectSite(siteId) {
-    setIsOpen(false);
-    onChange(sites.find(({ id }) => id === siteId) ?? null);
-  }
 
   return (
-    <>
-      <SelectField label="Site" value={choice.name} onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <BottomSheet title="Site" onClose={() => setIsOpen(false)}>
-          <ChoiceChips
-            label="Sites"
-            options={Object.fromEntries([ALL_SITES, ...sites].map(({ id, name }) => [id, name]))}
-            value={choice.id}
-            onChange={selectSite}
-          />
-        </BottomSheet>
-      )}
-    </>
+    <ChoiceField
+      label="Site"
+      options={Object.fromEntries([ALL_SITES, ...sites].map(({ id, name }) => [id, name]))}
+      value={(site ?? ALL_SITES).id}
+      onChange={(siteId) => onChange(sites.find(({ id }) => id === siteId) ?? null)}
+    />
   );
 }

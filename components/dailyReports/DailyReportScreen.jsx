@@ -21,6 +21,8 @@ export default function DailyReportScreen({ navigation, route }) {
       navigation.goBack();
     },
   });
+  // From its submission on, a first report is also the `existingReport`.
+  const isClosing = form.isSubmitting || form.methods.formState.isSubmitSuccessful;
 
   return (
     <FormScreen
@@ -35,7 +37,7 @@ export default function DailyReportScreen({ navigation, route }) {
         />
       }>
       <FormDateField name="date" label="Date" isRequired />
-      {existingReport && !form.isSubmitting && !form.methods.formState.isSubmitted && (
+      {existingReport && !isClosing && (
         <Notice
           tone="indigo"
           icon="create-outline"

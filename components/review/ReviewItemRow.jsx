@@ -27,8 +27,13 @@ export default function ReviewItemRow({ item, itemSite, showsSite, onOpen }) {
   const siteBadges = showsSite ? [{ label: name, tone: 'grey' }] : [];
 
   const [markItemReviewed, isMarking] = useCommand(async () => {
+    const isConfirmed = await feedback.requestConfirmation({
+      title: 'Mark as reviewed?',
+      message: `"${item.title}" leaves the list for every supervisor.`,
+      confirmLabel: 'Mark reviewed',
+    });
+    if (!isConfirmed) return;
     await deleteRecord(reviewItemCollection, item.id, (client) => markReviewed(client, item));
-    feedback.showMessage('Marked as reviewed');
   });
 
   return (

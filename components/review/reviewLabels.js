@@ -1,5 +1,8 @@
 import { TIME_ENTRY_FLAG_LABELS } from '@gatebook/domain/timeEntries';
 
+import { getSeverityBadge } from '../incidents/incidentBadges';
+import { getMatchBadge } from '../watchlist/watchlistLabels';
+
 export const RECORD_TYPES = {
   incident: { label: 'Incident', screen: 'IncidentDetail', idParameter: 'incidentId' },
   patrol_session: {
@@ -17,18 +20,18 @@ export const RECORD_TYPES = {
 };
 
 const CAUSE_BADGES = {
-  high: { label: 'High severity', tone: 'red' },
-  critical: { label: 'Critical', tone: 'red' },
+  high: { ...getSeverityBadge({ severity: 'high' }), label: 'High severity' },
+  critical: getSeverityBadge({ severity: 'critical' }),
   overdue: { label: 'Overdue', tone: 'red' },
   completed_late: { label: 'Completed late', tone: 'amber' },
-  incomplete: { label: 'Incomplete', tone: 'amber' },
+  incomplete: { label: 'Incomplete', tone: 'red' },
   long_shift: { label: 'On shift over 16 h', tone: 'amber' },
   long_visit: { label: 'On site over 12 h', tone: 'amber' },
   on_site_not_notified: { label: 'Access system not notified', tone: 'amber' },
   completed_not_notified: { label: 'Access system not notified of check-out', tone: 'amber' },
-  turned_away: { label: 'Turned away', tone: 'amber' },
-  admitted: { label: 'Admitted', tone: 'red' },
-  admitted_unchecked: { label: 'Admitted without a warning', tone: 'red' },
+  turned_away: getMatchBadge({ outcome: 'turned_away' }),
+  admitted: getMatchBadge({ outcome: 'admitted' }),
+  admitted_unchecked: getMatchBadge({ outcome: 'admitted', isFlagged: true }),
 };
 
 /** Any other cause is a flag of a time entry. */

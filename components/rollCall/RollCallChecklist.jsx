@@ -31,9 +31,10 @@ function collectIds(people) {
 /**
  * @param {object[]} props.people Everyone who has been on site during the roll call.
  * @param {object} props.onSiteResult The result of usePeopleOnSite.
+ * @param {boolean} props.isTyping Hides the controls, so that matches fit above the keyboard.
  * @param {(personId: string) => void} props.onToggle
  */
-export default function RollCallChecklist({ people, onSiteResult, onToggle }) {
+export default function RollCallChecklist({ people, onSiteResult, isTyping, onToggle }) {
   const [searchText, setSearchText] = useState('');
   // Those who were safe when Missing was pressed. If a row disappeared on its mark, a double tap
   // would mark the next person safe.
@@ -53,15 +54,19 @@ export default function RollCallChecklist({ people, onSiteResult, onToggle }) {
   return (
     <>
       <Toolbar>
-        <RollCallProgress counts={counts} />
-        <SegmentedControl
-          options={{
-            all: 'Everyone',
-            missing: `Missing (${counts.personCount - counts.safeCount})`,
-          }}
-          value={hiddenIds ? 'missing' : 'all'}
-          onChange={selectScope}
-        />
+        {!isTyping && (
+          <>
+            <RollCallProgress counts={counts} />
+            <SegmentedControl
+              options={{
+                all: 'Everyone',
+                missing: `Missing (${counts.personCount - counts.safeCount})`,
+              }}
+              value={hiddenIds ? 'missing' : 'all'}
+              onChange={selectScope}
+            />
+          </>
+        )}
         {people.length >= MIN_SEARCHABLE_COUNT && (
           <SearchField label="Find a name" value={searchText} onChange={setSearchText} />
         )}

@@ -1,3 +1,5 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
 import RollCallChecklist from './RollCallChecklist';
 import { usePeopleOnSite } from './usePeopleOnSite';
 import { useRollCallDraft } from './useRollCallDraft';
@@ -12,6 +14,7 @@ import ScreenFooter from '../common/ScreenFooter';
 
 export default function RollCallScreen({ navigation }) {
   const { feedback } = useStores();
+  const isTyping = useKeyboardState((state) => state.isVisible);
   const onSiteResult = usePeopleOnSite();
   const { draft, toggleMark, finishDraft, discardDraft } = useRollCallDraft(onSiteResult.items);
 
@@ -58,11 +61,18 @@ export default function RollCallScreen({ navigation }) {
           <RollCallChecklist
             people={draft.people}
             onSiteResult={onSiteResult}
+            isTyping={isTyping}
             onToggle={toggleMark}
           />
-          <ScreenFooter>
-            <ActionButton label="Finish roll call" isBusy={isFinishing} onPress={finishRollCall} />
-          </ScreenFooter>
+          {!isTyping && (
+            <ScreenFooter>
+              <ActionButton
+                label="Finish roll call"
+                isBusy={isFinishing}
+                onPress={finishRollCall}
+              />
+            </ScreenFooter>
+          )}
         </>
       ) : (
         <LoadingState />

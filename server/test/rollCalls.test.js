@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 
 import { countSiteRows, getSuccessBody, selectAuditEntries } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
+import { createCompletedVisit } from './support/visitFixtures.js';
 
 const SAFE_AT = '2026-03-02T02:05:00.000Z';
 
@@ -142,4 +143,16 @@ test('audits every write without the name of anyone on the list', async ({ super
     'update',
   ]);
   expect(JSON.stringify(entries)).not.toContain('Jonas');
+});
+
+test("a roll call that arrives after an erasure does not restore the visitor's name", async ({
+  guard,
+  admin,
+}) => {
+  const { visitorId } = await createCompletedVisit(guard);
+  await getSuccessBody(admin.post(`/visitors/${visitorId}/erase`));
+
+  const { people } = await createRollCall(guard, { people: [buildPerson({ id: visitorId })] });
+
+  expect(people).toMatchObject([{ fullName: 'Erased visitor' }]);
 });

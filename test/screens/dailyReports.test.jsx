@@ -30,6 +30,7 @@ function createShiftReport() {
 
 async function openForm() {
   const services = await renderSignedIn(server, guard);
+  await screen.findByText('On shift');
   await pressButton('Daily report');
   return services;
 }

@@ -6,6 +6,7 @@ import {
   createFakeSite,
   openMenuEntry,
   pressButton,
+  pressDialogButton,
   pressLabel,
   renderApp,
   submitSignIn,
@@ -39,6 +40,7 @@ test("an item shows its site, and its time in that site's timezone", () => {
 
 test('an item leaves the list when it is marked reviewed', async () => {
   await pressButton('Mark reviewed: Jonas Berg');
+  await pressDialogButton('Mark as reviewed?', 'Mark reviewed');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });
@@ -47,6 +49,7 @@ test('an item stays when it is marked without a connection', async () => {
   server.switches.isOffline = true;
 
   await pressButton('Mark reviewed: Jonas Berg');
+  await pressDialogButton('Mark as reviewed?', 'Mark reviewed');
 
   await screen.findByText(/^This needs a connection/);
   expect(screen.getByText('Jonas Berg')).toBeOnTheScreen();

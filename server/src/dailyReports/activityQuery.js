@@ -17,7 +17,7 @@ export async function countDailyActivity(db, { siteId, guardId, startAt, endAt }
     text: `WITH period AS MATERIALIZED (
              SELECT ${buildBoundarySql('$3')} AS start_at, ${buildBoundarySql('$4')} AS end_at
            ), date_shifts AS (
-             SELECT started_at, ended_at, is_open FROM shifts
+             SELECT started_at, worked_minutes, is_open FROM shifts
              WHERE site_id = $1 AND user_id = $2 AND started_at >= $3 AND started_at < $4
            )
            SELECT
@@ -27,8 +27,7 @@ export async function countDailyActivity(db, { siteId, guardId, startAt, endAt }
                 AND started_at >= start_at AND started_at < end_at) AS "patrolCount",
              (SELECT count(*) FROM incidents WHERE site_id = $1 AND reporter_id = $2
                 AND created_at >= start_at AND created_at < end_at) AS "incidentCount",
-             (SELECT coalesce(sum(round(extract(epoch FROM ended_at - started_at) / 60)), 0)::bigint
-              FROM date_shifts) AS "workedMinutes",
+             (SELECT coalesce(sum(worked_minutes), 0) FROM date_shifts) AS "workedMinutes",
              (SELECT started_at FROM date_shifts WHERE is_open) AS "openShiftStartedAt"
            FROM period`,
     values: [siteId, guardId, startAt, endAt],
