@@ -1,3 +1,4 @@
+import { ALL_SITES_LABEL } from '@gatebook/domain/reports';
 import { useMemo } from 'react';
 
 import ChoiceField from './ChoiceField';
@@ -5,7 +6,7 @@ import { createSiteDirectoryQuery } from '../../caching/siteDirectoryQueries';
 import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
 
-const ALL_SITES = { id: 'all', name: 'All sites' };
+const ALL_SITES = { id: 'all', name: ALL_SITES_LABEL };
 
 /**
  * Chooses one of the organisation's sites, or all of them. For users who pass `canReadAllSites`.
