@@ -1,0 +1,60 @@
+import { randomUUID } from 'node:crypto';
+
+import { getSuccessBody } from '../fixtures.js';
+import * as fixtures from '../incidentFixtures.js';
+import { buildDatedListRequest, LATER_TIMESTAMP, targetRecord, TIMESTAMP } from './commonValues.js';
+import { createClockIn } from './timeClockRequests.js';
+
+const PHOTO = await fixtures.createImage().jpeg().toBuffer();
+
+export function createIncident({ guard }) {
+  return fixtures.createIncident(guard);
+}
+
+async function createClosedIncident(staff) {
+  return fixtures.closeIncident(staff.supervisor, await createIncident(staff));
+}
+
+async function createMedia({ guard }, parentField) {
+  const id = randomUUID();
+  await getSuccessBody(fixtures.postMedia(guard, { id, ...parentField }));
+  return { id };
+}
+
+async function createPhoto(staff) {
+  return createMedia(staff, { incidentId: (await createIncident(staff)).id });
+}
+
+async function createSelfie(staff) {
+  return createMedia(staff, { timeEntryId: (await createClockIn(staff)).id });
+}
+
+export const incidentRequests = {
+  listIncidents: (staff) => buildDatedListRequest(staff, { status: 'open', severity: 'high' }),
+  createIncident: ({ guard }) => ({
+    body: fixtures.buildIncident(guard, { id: randomUUID(), createdAt: TIMESTAMP }),
+  }),
+  getIncident: targetRecord(createIncident),
+  updateIncident: targetRecord(createIncident, {
+    body: { category: 'safety', severity: 'low', locationText: 'Stair B', description: 'Spill' },
+  }),
+  'updateIncident (close)': targetRecord(createIncident, {
+    body: { status: 'closed', closedAt: LATER_TIMESTAMP },
+  }),
+  deleteIncident: targetRecord(createIncident),
+  'deleteIncident (closed)': targetRecord(createClosedIncident),
+
+  async uploadMedia(staff) {
+    const { id: incidentId } = await createIncident(staff);
+    return { body: { id: randomUUID(), incidentId, queuedAt: TIMESTAMP }, file: PHOTO };
+  },
+  async 'uploadMedia (selfie)'(staff) {
+    const { id: timeEntryId } = await createClockIn(staff);
+    return { body: { timeEntryId }, file: PHOTO };
+  },
+  getMedia: targetRecord(createPhoto),
+  'getMedia (selfie)': targetRecord(createSelfie),
+  getMediaThumbnail: targetRecord(createPhoto),
+  'getMediaThumbnail (selfie)': targetRecord(createSelfie),
+  deleteMedia: targetRecord(createPhoto),
+};

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+
+import * as fixtures from '../patrolFixtures.js';
+import {
+  buildDatedListRequest,
+  buildListRequest,
+  LATER_TIMESTAMP,
+  REASON,
+  targetRecord,
+  TIMESTAMP,
+} from './commonValues.js';
+
+function createCheckpoint({ supervisor }) {
+  return fixtures.createCheckpoint(supervisor);
+}
+
+function buildCheckpointFields() {
+  return { name: 'Pump room', qrValue: `LABEL-${randomUUID()}` };
+}
+
+/** Returns the route with its only `checkpoint`. */
+async function createRoute(staff) {
+  const checkpoint = await createCheckpoint(staff);
+  return { ...(await fixtures.createRoute(staff.supervisor, [checkpoint])), checkpoint };
+}
+
+/** Returns the guard's open session with its only `checkpoint`. */
+async function createSession(staff) {
+  const { checkpoint, ...route } = await createRoute(staff);
+  return { ...(await fixtures.startPatrol(staff.guard, route, '10:00')), checkpoint };
+}
+
+export const patrolRequests = {
+  listCheckpoints: buildListRequest,
+  createCheckpoint: ({ site }) => ({
+    body: { id: randomUUID(), siteId: site.id, ...buildCheckpointFields() },
+  }),
+  getCheckpoint: targetRecord(createCheckpoint),
+  async updateCheckpoint(staff) {
+    const { checkpoint } = await createRoute(staff);
+    return { params: { id: checkpoint.id }, body: buildCheckpointFields() };
+  },
+  regenerateQrValue: targetRecord(createCheckpoint),
+  deleteCheckpoint: targetRecord(createCheckpoint),
+
+  listPatrolRoutes: buildListRequest,
+  createPatrolRoute: async (staff) => ({
+    body: fixtures.buildRoute([await createCheckpoint(staff)], { id: randomUUID() }),
+  }),
+  getPatrolRoute: targetRecord(createRoute),
+  async updatePatrolRoute(staff) {
+    const { id } = await createRoute(staff);
+    const { siteId, ...body } = fixtures.buildRoute([await createCheckpoint(staff)]);
+    return { params: { id }, body };
+  },
+  deletePatrolRoute: targetRecord(createRoute),
+
+  listPatrolSessions: (staff) => buildDatedListRequest(staff, { status: 'in_progress' }),
+  async startPatrol(staff) {
+    const { id: routeId, versionId: routeVersionId } = await createRoute(staff);
+    return { body: { id: randomUUID(), routeId, routeVersionId, startedAt: TIMESTAMP } };
+  },
+  getPatrolSession: targetRecord(createSession),
+  async scanCheckpoint(staff) {
+    const { id, checkpoint } = await createSession(staff);
+    return { params: { id }, body: { qrValue: checkpoint.qrValue, scannedAt: LATER_TIMESTAMP } };
+  },
+  endPatrol: targetRecord(createSession, { body: { endedAt: LATER_TIMESTAMP, reason: REASON } }),
+  async addPatrolScan(staff) {
+    const { id, checkpoint } = await createSession(staff);
+    const body = { checkpointId: checkpoint.id, scannedAt: LATER_TIMESTAMP, reason: REASON };
+    return { params: { id }, body };
+  },
+  async removePatrolScan(staff) {
+    const { id, checkpoint } = await createSession(staff);
+    await fixtures.scanCheckpoints(staff.guard, { id }, [checkpoint], '10:05');
+    return { params: { id }, body: { checkpointId: checkpoint.id, reason: REASON } };
+  },
+  deletePatrolSession: targetRecord(createSession, { query: { reason: REASON } }),
+};

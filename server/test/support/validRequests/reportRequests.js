@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+
+import { getSuccessBody } from '../fixtures.js';
+import {
+  buildDatedListRequest,
+  buildEmptyRequest,
+  buildListRequest,
+  DATE,
+  DATE_RANGE,
+  targetRecord,
+  TIMESTAMP,
+} from './commonValues.js';
+import { createIncident } from './incidentRequests.js';
+
+function buildDailyReport({ site }) {
+  return {
+    id: randomUUID(),
+    siteId: site.id,
+    date: DATE,
+    summary: 'Quiet night',
+    notes: 'Gate 2 sticks',
+    submittedAt: TIMESTAMP,
+  };
+}
+
+function createDailyReport(staff) {
+  return getSuccessBody(staff.guard.post('/daily-reports', buildDailyReport(staff)));
+}
+
+export const reportRequests = {
+  listDailyReports: buildDatedListRequest,
+  'listDailyReports (no siteId)': buildEmptyRequest,
+  'listDailyReports (by guard)': (staff) => buildListRequest(staff, { guardId: staff.guard.id }),
+  submitDailyReport: (staff) => ({ body: buildDailyReport(staff) }),
+  getDailyReport: targetRecord(createDailyReport),
+  deleteDailyReport: targetRecord(createDailyReport),
+  getDailyActivity: ({ site, guard }) => ({
+    query: { siteId: site.id, date: DATE, guardId: guard.id },
+  }),
+
+  getReport: ({ site }) => ({
+    query: { type: 'visit', format: 'csv', siteId: site.id, ...DATE_RANGE },
+  }),
+
+  listReviewItems: buildListRequest,
+  'listReviewItems (no siteId)': buildEmptyRequest,
+  markReviewed: targetRecord(createIncident, {
+    body: { recordType: 'incident', causes: ['high'] },
+  }),
+
+  listAuditEntries: (staff) => buildDatedListRequest(staff, { recordType: 'visit' }),
+};

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+
+import { getSuccessBody } from '../fixtures.js';
+import * as fixtures from '../visitFixtures.js';
+import { buildNameHit, createWatchlistEntry } from '../watchlistFixtures.js';
+import {
+  buildDatedListRequest,
+  buildListRequest,
+  LATER_TIMESTAMP,
+  REASON,
+  targetRecord,
+  TIMESTAMP,
+} from './commonValues.js';
+
+export const VISITOR_FIELDS = {
+  fullName: 'Noemí Díaz',
+  phone: '+60 12-555 0142',
+  email: 'noemi@example.com',
+  company: 'Vostrel Freight',
+};
+
+const VEHICLE = { plate: 'WXY 4821', type: 'van', colour: 'White' };
+
+const IMPORT_FILE =
+  Buffer.from(`Name,Host,Purpose,Destination,Date,Time,Phone,Email,Company,Plate,Vehicle type,Booking code
+Jonas Berg,Priya Nair,Audit,Lobby,2026-03-04,09:30,555 0100,jb@example.com,Jurvik,JB 77,Car,CONF-7`);
+
+function createVisitor({ site, guard }) {
+  return getSuccessBody(guard.post('/visitors', { siteId: site.id, ...VISITOR_FIELDS }));
+}
+
+function createBooking({ guard }) {
+  return fixtures.createBooking(guard);
+}
+
+function createCompletedVisit({ guard }) {
+  return fixtures.createCompletedVisit(guard);
+}
+
+function createParkingRule({ supervisor }) {
+  return fixtures.createParkingRule(supervisor, { vehicleType: VEHICLE.type });
+}
+
+async function buildArrival({ supervisor }) {
+  const hits = [buildNameHit(await createWatchlistEntry(supervisor))];
+  return {
+    checkInAt: TIMESTAMP,
+    destination: 'Dock 2',
+    vehicle: VEHICLE,
+    watchlistAdmission: { reason: REASON, hits },
+  };
+}
+
+export const visitRequests = {
+  listVisitors: buildListRequest,
+  'listVisitors (search)': (staff) => buildListRequest(staff, { q: 'diaz' }),
+  createVisitor: ({ site }) => ({ body: { id: randomUUID(), siteId: site.id, ...VISITOR_FIELDS } }),
+  getVisitor: targetRecord(createVisitor),
+  updateVisitor: targetRecord(createVisitor, { body: { ...VISITOR_FIELDS, company: 'Jurvik' } }),
+  deleteVisitor: targetRecord(createVisitor),
+  previewVisitorErasure: targetRecord(createVisitor),
+  eraseVisitor: targetRecord(createVisitor),
+
+  listVisits: buildDatedListRequest,
+  'listVisits (search)': (staff) => buildDatedListRequest(staff, { q: 'diaz', status: 'on_site' }),
+  getVisitSuggestions: ({ site }) => ({ query: { siteId: site.id } }),
+  async createVisit(staff) {
+    const visitor = { id: randomUUID(), ...VISITOR_FIELDS };
+    const fields = { id: randomUUID(), visitor, ...(await buildArrival(staff)) };
+    return { body: fixtures.buildWalkIn(staff.guard, fields) };
+  },
+  async 'createVisit (booking)'(staff) {
+    const { id: visitorId } = await createVisitor(staff);
+    const { visitor, ...fields } = fixtures.buildWalkIn(staff.guard, { status: 'expected' });
+    return { body: { ...fields, visitorId, scheduledAt: TIMESTAMP, bookingCode: 'K7M2QD' } };
+  },
+  importBookings: ({ site }) => ({
+    body: { siteId: site.id, dateOrder: 'dmy', dryRun: 'false' },
+    file: IMPORT_FILE,
+  }),
+  getVisit: targetRecord(createBooking),
+  updateVisit: targetRecord(createBooking, {
+    body: {
+      visitor: VISITOR_FIELDS,
+      hostName: 'Omar Haddad',
+      purpose: 'Interview',
+      destination: 'Level 4',
+      vehicle: VEHICLE,
+      scheduledAt: TIMESTAMP,
+      bookingCode: 'K7M2QD',
+    },
+  }),
+  'updateVisit (completed)': targetRecord(createCompletedVisit, { body: { vehicle: VEHICLE } }),
+  deleteVisit: targetRecord(createBooking),
+  'deleteVisit (completed)': targetRecord(createCompletedVisit),
+  async checkInVisit(staff) {
+    const { id } = await createBooking(staff);
+    return { params: { id }, body: await buildArrival(staff) };
+  },
+  async checkOutVisit(staff) {
+    const { versionId: parkingRuleVersionId } = await createParkingRule(staff);
+    const fields = { checkInAt: TIMESTAMP, vehicle: VEHICLE };
+    const { id } = await fixtures.createWalkIn(staff.guard, fields);
+    return { params: { id }, body: { checkOutAt: LATER_TIMESTAMP, parkingRuleVersionId } };
+  },
+  cancelVisit: targetRecord(createBooking),
+
+  listParkingRules: buildListRequest,
+  createParkingRule: ({ supervisor }) => ({
+    body: fixtures.buildParkingRule(supervisor, { id: randomUUID() }),
+  }),
+  getParkingRule: targetRecord(createParkingRule),
+  async updateParkingRule(staff) {
+    const { id } = await createParkingRule(staff);
+    const { siteId, ...body } = fixtures.buildParkingRule(staff.supervisor);
+    return { params: { id }, body };
+  },
+  deleteParkingRule: targetRecord(createParkingRule),
+};
