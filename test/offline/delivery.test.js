@@ -28,6 +28,19 @@ test('a walk-in whose response is lost makes one visit after the retry', async (
   expect(await listServerVisits(fixture.guard)).toHaveLength(1);
 });
 
+test('an edit whose response is lost leaves the queue, although its visit is deleted', async () => {
+  const { record: visit } = await submitWalkIn(device, 'Jonas Berg');
+  device.failQueuedWrites(FAULTS.lostResponse);
+  await device.submitAction(buildUpdateVisitAction(visit, { destination: 'Dock 2' }));
+  await fixture.guard.post(`/visits/${visit.id}/check-out`, {});
+  await fixture.supervisor.delete(`/visits/${visit.id}`);
+
+  await device.goOnline();
+
+  expect(device.getActions()).toEqual([]);
+  expect(device.getVisibleRecords(visitCollection)).toEqual([]);
+});
+
 test('an action in flight when the app is killed is sent once after the restart', async () => {
   const delay = createResponseDelay();
   device.failQueuedWrites(delay.fault);

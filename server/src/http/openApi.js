@@ -6,6 +6,10 @@ import { errorSchema } from './schemas.js';
 
 const binarySchema = z.string().meta({ format: 'binary' });
 
+const UNREADABLE_RECORD_RESPONSE = {
+  description: 'The write with this key succeeded, but its record is deleted or no longer readable',
+};
+
 function describeJson(schema) {
   return schema && { 'application/json': { schema } };
 }
@@ -37,6 +41,7 @@ function describeRoute(route) {
       body: route.body && { content: describeRequestContent(route) },
     },
     responses: {
+      ...(acceptsIdempotencyKey && { 204: UNREADABLE_RECORD_RESPONSE }),
       [getSuccessStatus(route)]: {
         description: 'Success',
         content: describeResponseContent(route),

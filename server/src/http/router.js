@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { authenticateRequest } from './authentication.js';
 import { requireRole, requireSiteMember } from './authorization.js';
 import { ApiError } from './errors.js';
+import { isCommittedWrite } from './idempotency.js';
 import { textFields } from './schemas.js';
 import { readUpload } from './uploads.js';
 import { parseInput } from './validation.js';
@@ -65,10 +66,25 @@ async function authorizeRequest(route, db, request) {
   return session;
 }
 
-function authorizeSites(route, user, { query, body }) {
+function authorizeSites(route, { user, query, body }) {
   if (route.readsAllSites && canReadAllSites(user)) return;
   for (const siteId of [query?.siteId, body?.siteId]) {
     if (siteId) requireSiteMember(user, siteId);
+  }
+}
+
+/**
+ * Returns the response body. A committed write has none when its record was deleted since, or its
+ * user left the site: an error would tell the client that the write was refused.
+ */
+async function runHandler(route, context) {
+  try {
+    authorizeSites(route, context);
+    return await route.handleRequest(context);
+  } catch (error) {
+    const isRecordUnreadable = error.status === 403 || error.status === 404;
+    if (isRecordUnreadable && (await isCommittedWrite(context))) return undefined;
+    throw error;
   }
 }
 
@@ -78,15 +94,13 @@ export function createRouter(routes, dependencies) {
     router[route.method](route.path, async (request, response) => {
       const session = await authorizeRequest(route, dependencies.db, request);
       const input = await parseRequest(route, request, response);
-      authorizeSites(route, session.user, input);
 
       const { operationId } = route;
       const context = { ...dependencies, ...session, ...input, operationId, request, response };
-      const responseBody = await route.handleRequest(context);
+      const responseBody = await runHandler(route, context);
       if (route.fileTypes) return;
-      response.status(getSuccessStatus(route));
-      if (route.response) response.json(responseBody);
-      else response.end();
+      if (!route.response || !responseBody) response.status(204).end();
+      else response.status(getSuccessStatus(route)).json(responseBody);
     });
   }
   return router;
