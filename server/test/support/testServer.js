@@ -32,9 +32,9 @@ afterAll(async () => {
 });
 
 /** A supertest client that checks every JSON response against the OpenAPI document. */
-export function createClient(token) {
+export function createClient(token, serverUrl = baseUrl) {
   function createRequest(method, path) {
-    const request = supertest(baseUrl)[method](path);
+    const request = supertest(serverUrl)[method](path);
     if (token) request.set('Authorization', `Bearer ${token}`);
     return request.expect((response) => assertMatchesOpenApi(method, path, response));
   }
