@@ -62,12 +62,23 @@ describe('POST /auth/login', () => {
     expect(response.status).toBe(200);
   });
 
+  test('allows a sign-in after 99 failures from one address', async ({ guard }) => {
+    await failSignIns(99, (index) => `user${index}@example.com`, '127.0.1.5');
+
+    const response = await signIn(guard.email, PASSWORD, '127.0.1.5');
+
+    expect(response.status).toBe(200);
+  });
+
   test('returns 429 after 100 failures from one address', async ({ guard }) => {
     await failSignIns(100, (index) => `user${index}@example.com`, '127.0.1.4');
 
     const response = await signIn(guard.email, PASSWORD, '127.0.1.4');
 
-    expect(response.status).toBe(429);
+    expect(response).toMatchObject({
+      status: 429,
+      body: { message: 'Too many failed sign-ins, try again in 15 minutes' },
+    });
   });
 
   test('does not count successful sign-ins', async ({ guard }) => {
