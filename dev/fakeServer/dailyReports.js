@@ -8,7 +8,6 @@ import { z } from 'zod';
 
 import { addCollectionRoutes, isInDateRange } from './collection.js';
 import { parseBody, requireRole, requireSiteMember } from './errors.js';
-import { addReviewRoutes } from './review.js';
 
 const submissionSchema = z.looseObject(createDailyReportShape(z));
 
@@ -83,6 +82,4 @@ export function addDailyReportRoutes(app, tables) {
     }));
     response.json({ items, nextCursor: null });
   });
-
-  addReviewRoutes(app, tables);
 }

@@ -8,6 +8,7 @@ import { addIncidentRoutes } from './incidents.js';
 import { addMediaRoutes } from './media.js';
 import { addPatrolRoutes } from './patrols.js';
 import { addReportRoutes } from './reports.js';
+import { addReviewRoutes } from './review.js';
 import { addRollCallRoutes } from './rollCalls.js';
 import { addTimeEntryRoutes } from './timeEntries.js';
 import { addVideoRoutes } from './videos.js';
@@ -57,6 +58,7 @@ export async function startFakeServer() {
   addWatchlistRoutes(app, tables);
   addVisitSuggestionRoutes(app, tables);
   addRollCallRoutes(app, tables);
+  addReviewRoutes(app, tables);
   addReportRoutes(app, tables);
   addVideoRoutes(app, tables);
   app.use(sendError);

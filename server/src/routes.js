@@ -13,6 +13,8 @@ import { patrolSessionRoutes } from './patrolSessions/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { reviewRoutes } from './review/routes.js';
 import { rollCallRoutes } from './rollCalls/routes.js';
+import { shiftRoutes } from './shifts/routes.js';
+import { siteDirectoryRoutes } from './siteDirectory/routes.js';
 import { siteRoutes } from './sites/routes.js';
 import { timeEntryRoutes } from './timeEntries/routes.js';
 import { userRoutes } from './users/routes.js';
@@ -28,6 +30,7 @@ export const routes = [
   ...authRoutes,
   ...userRoutes,
   ...siteRoutes,
+  ...siteDirectoryRoutes,
   ...visitorRoutes,
   ...visitRoutes,
   ...parkingRuleRoutes,
@@ -35,6 +38,7 @@ export const routes = [
   ...patrolRouteRoutes,
   ...patrolSessionRoutes,
   ...timeEntryRoutes,
+  ...shiftRoutes,
   ...incidentRoutes,
   ...mediaRoutes,
   ...dailyReportRoutes,

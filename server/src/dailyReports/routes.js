@@ -1,6 +1,5 @@
 import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { siteDirectoryRoutes } from '../siteDirectory/routes.js';
 import * as schemas from './schemas.js';
 import {
   deleteDailyReport,
@@ -63,5 +62,4 @@ export const dailyReportRoutes = [
     response: schemas.dailyActivitySchema,
     handleRequest: ({ db, user, query }) => getDailyActivity(db, user, query),
   },
-  ...siteDirectoryRoutes,
 ];

@@ -1,7 +1,6 @@
 import { createWriteHandler } from '../http/handlers.js';
 import { buildPage } from '../http/pagination.js';
 import { idParamsSchema, reasonSchema } from '../http/schemas.js';
-import { shiftRoutes } from '../shifts/routes.js';
 import { selectLatestTimeEntries, selectTimeEntries } from './queries.js';
 import * as schemas from './schemas.js';
 import {
@@ -79,5 +78,4 @@ export const timeEntryRoutes = [
     query: reasonSchema,
     handleRequest: createWriteHandler(deleteTimeEntry),
   },
-  ...shiftRoutes,
 ];
