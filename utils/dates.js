@@ -1,12 +1,15 @@
 import { DateTime } from 'luxon';
 
+import { getCachedZone } from './cachedZone';
+
 // A "timestamp" is an ISO instant in UTC, so timestamps compare as strings. A "date" is a
 // site-local YYYY-MM-DD.
 
 const LOCALE = 'en-US';
 const TIME_FORMATS = ['H:mm', 'H.mm', 'HHmm', 'Hmm', 'H', 'h:mma', 'h.mma', 'ha'];
 
-function parseTimestamp(timestamp, zone) {
+function parseTimestamp(timestamp, timezone) {
+  const zone = getCachedZone(timezone);
   return DateTime.fromMillis(Date.parse(timestamp), { zone, locale: LOCALE });
 }
 
@@ -27,7 +30,7 @@ export function addDays(date, dayCount) {
 }
 
 export function combineDateAndTime(date, time, timezone) {
-  return parseDate(`${date}T${time}`, timezone).toUTC().toISO();
+  return parseDate(`${date}T${time}`, getCachedZone(timezone)).toUTC().toISO();
 }
 
 /** Returns a predicate: whether a timestamp is on one of the inclusive dates `from` to `to`. */
