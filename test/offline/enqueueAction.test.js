@@ -1,0 +1,63 @@
+import { startFakeServer } from '../../dev/fakeServer';
+import { TestDevice } from '../support/TestDevice';
+import { setUpServer } from '../support/testServers';
+import { buildWalkInAction, listServerVisits } from '../support/visitDrafts';
+import { waitUntil } from '../support/waitUntil';
+
+const fixture = setUpServer(startFakeServer);
+let device;
+beforeEach(async () => {
+  device = await TestDevice.start(fixture.server, fixture.guard);
+});
+
+function enqueueWalkIn(fields) {
+  return device.stores.outbox.enqueueAction(buildWalkInAction(device, 'Jonas Berg', fields));
+}
+
+test('resolves before the server has answered', async () => {
+  await enqueueWalkIn();
+
+  expect(device.getActions()).toMatchObject([{ status: 'pending', attempts: 0 }]);
+});
+
+test('has persisted the action when it resolves', async () => {
+  device.goOffline();
+  await enqueueWalkIn();
+
+  await device.restartApp();
+
+  expect(device.getActions()).toMatchObject([{ type: 'visit.create', userId: fixture.guard.id }]);
+});
+
+test('sends the action without any other trigger', async () => {
+  await enqueueWalkIn();
+
+  await device.waitUntilQueueIsEmpty();
+
+  expect(await listServerVisits(fixture.guard)).toHaveLength(1);
+});
+
+test('rejects when the device cannot store the action', async () => {
+  device.services.storage.isWritable = false;
+
+  await expect(enqueueWalkIn()).rejects.toThrow('Not saved: this device could not store it.');
+});
+
+describe('an action that the server refuses', () => {
+  beforeEach(async () => {
+    await enqueueWalkIn({ hostName: '' });
+    await waitUntil(() => device.stores.feedback.getState().message);
+  });
+
+  test('stays in the queue as rejected', () => {
+    expect(device.getActions()).toMatchObject([
+      { status: 'rejected', lastError: { field: 'hostName' } },
+    ]);
+  });
+
+  test('is announced, since no form shows the refusal', () => {
+    const { message } = device.stores.feedback.getState();
+
+    expect(message.text).toMatch(/^Not sent\. Walk-in: Jonas Berg\./);
+  });
+});

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+import { startTemporaryServer } from '../../dev/localServer/localServer';
+import { buildDailyReport, getSiteDate } from '../../dev/sampleData/dailyReports';
+import { buildSubmitDailyReportAction } from '../../offline/dailyReportActions';
+import { TestDevice } from '../support/TestDevice';
+import { FAULTS } from '../support/faultProxy';
+import { setUpServer } from '../support/testServers';
+import { submitWalkIn } from '../support/visitDrafts';
+
+const fixture = setUpServer(startTemporaryServer);
+
+describe("after an upsert answers with the ID of another device's record", () => {
+  let device;
+  let serverReport;
+  let laterAction;
+  let unrelatedAction;
+
+  function submitReport(reportId, summary) {
+    const body = { date: serverReport.date, summary, submittedAt: device.getTimestamp() };
+    return device.submitAction(buildSubmitDailyReportAction(reportId, fixture.site, body));
+  }
+
+  function sendOnlyFirstAction() {
+    const [{ id }] = device.getActions();
+    device.network.selectFault = (request) =>
+      request.headers['idempotency-key'] === id ? FAULTS.none : FAULTS.lostRequest;
+    return device.synchronize();
+  }
+
+  beforeEach(async () => {
+    const { server, site, guard } = fixture;
+    device = await TestDevice.start(server, guard);
+    device.goOffline();
+    const body = buildDailyReport(site, { date: getSiteDate(site) });
+    serverReport = await guard.post('/daily-reports', body);
+    const localReportId = randomUUID();
+    await submitReport(localReportId, 'First version');
+    await submitReport(localReportId, 'Second version');
+    await submitWalkIn(device, 'Jonas Berg');
+    [, laterAction, unrelatedAction] = device.getActions();
+    await sendOnlyFirstAction();
+  });
+
+  test('only the later actions on that record get its ID, also after a restart', async () => {
+    await device.restartApp();
+
+    expect(device.getActions()).toMatchObject([
+      { sequence: laterAction.sequence, recordId: serverReport.id },
+      { id: unrelatedAction.id, recordId: unrelatedAction.recordId },
+    ]);
+  });
+
+  test('a later action gets a new idempotency key, since its request has changed', () => {
+    expect(device.getActions().map((action) => action.id)).not.toContain(laterAction.id);
+  });
+
+  test('a later action edits that record', async () => {
+    await device.goOnline();
+
+    expect(await fixture.guard.get('/daily-reports')).toMatchObject({
+      items: [{ id: serverReport.id, summary: 'Second version' }],
+    });
+  });
+});
