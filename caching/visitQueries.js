@@ -12,6 +12,7 @@ const SEARCH_RANKS = { on_site: 2, expected: 1, completed: 0, cancelled: 0 };
 
 const compareOldestFirst = compareAscending(getVisitTimestamp);
 const compareNewestFirst = compareDescending(getVisitTimestamp);
+const getVisitTimeMs = memoizeByIdentity((visit) => Date.parse(getVisitTimestamp(visit)));
 const getSearchText = memoizeByIdentity(buildVisitSearchText);
 
 export const visitCollection = {
@@ -56,7 +57,7 @@ export function createVisitSearchQuery(site, text, now) {
   const term = normalizeSearchText(text);
   const nowMs = Date.parse(now);
   const compareNearestFirst = compareDescending(
-    (visit) => -Math.abs(Date.parse(getVisitTimestamp(visit)) - nowMs)
+    (visit) => -Math.abs(getVisitTimeMs(visit) - nowMs)
   );
   return {
     ...createVisitListQuery(site, { q: text }),

@@ -1,6 +1,7 @@
 import { isSiteMember } from '@gatebook/domain/roles';
 
 import { getActionType } from './actionTypes';
+import { memoizeByIdentity } from '../utils/memoize';
 
 /** Whether the records that `user` sees include the effect of `action`. */
 export function isActionVisible(action, user) {
@@ -15,7 +16,7 @@ export function isUploadAction(action) {
 }
 
 /** The pending actions that do not follow a rejected create of their record. */
-export function selectUnblockedActions(actions) {
+export const selectUnblockedActions = memoizeByIdentity((actions) => {
   const blockedRecordIds = new Set();
   const unblockedActions = [];
   for (const action of actions) {
@@ -26,7 +27,7 @@ export function selectUnblockedActions(actions) {
     }
   }
   return unblockedActions;
-}
+});
 
 /** The first action that `canSendAction` accepts, and that follows no unsent one on its record. */
 export function selectNextAction(actions, canSendAction) {

@@ -1,27 +1,67 @@
 import { isActionVisible, isUploadAction, selectUnblockedActions } from './actionSelectors';
 import { getActionType } from './actionTypes';
+import { memoizeByIdentity, memoizeLastCall } from '../utils/memoize';
+
+function applyAction(previousRecord, action) {
+  const record = getActionType(action.type).applyAction(previousRecord, action);
+  return record && !isUploadAction(action) ? { ...record, isPending: true } : record;
+}
+
+// A replay recomputes only the records that have changed, and the others keep their identity.
+const getMemoizedApply = memoizeByIdentity((action) =>
+  memoizeLastCall((record) => applyAction(record, action))
+);
+
+function replayActions(cachedRecords, actions) {
+  if (actions.length === 0) return cachedRecords;
+  const records = new Map(cachedRecords);
+  for (const action of actions) {
+    const record = getMemoizedApply(action)(records.get(action.recordId));
+    if (record) records.set(action.recordId, record);
+    else records.delete(action.recordId);
+  }
+  return records;
+}
+
+/** An action's effect changes only together with its ID, which is its idempotency key. */
+function haveSameEffect(firstActions, secondActions) {
+  return (
+    firstActions.length === secondActions.length &&
+    firstActions.every((action, index) => action.id === secondActions[index].id)
+  );
+}
+
+function createScopedReplay({ user, siteId, collection }) {
+  const replayMemoized = memoizeLastCall(replayActions);
+  let relevantActions = [];
+
+  const selectRelevantActions = memoizeLastCall((actions) => {
+    const selectedActions = selectUnblockedActions(actions).filter(
+      (action) =>
+        (collection.spansSites || action.siteId === siteId) &&
+        getActionType(action.type).collection === collection &&
+        isActionVisible(action, user)
+    );
+    if (!haveSameEffect(relevantActions, selectedActions)) relevantActions = selectedActions;
+    return relevantActions;
+  });
+
+  return (cachedRecords, actions) => replayMemoized(cachedRecords, selectRelevantActions(actions));
+}
+
+// Keyed by the session's user object, so that the records are released with it.
+const getUserReplays = memoizeByIdentity(() => ({}));
 
 /**
  * Returns the records as they will be once the queue is sent. Those that an action other than an
- * upload touches have `isPending`.
+ * upload touches have `isPending`. All callers share one Map until the records of the scope change.
  *
- * @param {Map<string, object>} cachedRecords The site's records of `collection`, by ID.
+ * @param {Map<string, object>} cachedRecords The site's records of `scope.collection`, by ID.
+ * @param {{user: object, siteId: string, collection: object}} scope
  */
-export function applyPendingActions(cachedRecords, actions, { user, siteId, collection }) {
-  const relevantActions = selectUnblockedActions(actions).filter(
-    (action) =>
-      (collection.spansSites || action.siteId === siteId) &&
-      getActionType(action.type).collection === collection &&
-      isActionVisible(action, user)
-  );
-  if (relevantActions.length === 0) return cachedRecords;
-
-  const records = new Map(cachedRecords);
-  for (const action of relevantActions) {
-    const record = getActionType(action.type).applyAction(records.get(action.recordId), action);
-    if (!record) records.delete(action.recordId);
-    else if (isUploadAction(action)) records.set(action.recordId, record);
-    else records.set(action.recordId, { ...record, isPending: true });
-  }
-  return records;
+export function applyPendingActions(cachedRecords, actions, scope) {
+  const replays = getUserReplays(scope.user);
+  const key = `${scope.siteId}/${scope.collection.name}`;
+  replays[key] ??= createScopedReplay(scope);
+  return replays[key](cachedRecords, actions);
 }

@@ -6,3 +6,14 @@ export function memoizeByIdentity(compute) {
     return results.get(record);
   };
 }
+
+/** Repeats `compute` only when an argument is not identical to that of the previous call. */
+export function memoizeLastCall(compute) {
+  let lastCall = null;
+  return function getResult(...parameters) {
+    if (!lastCall?.parameters.every((parameter, index) => parameter === parameters[index])) {
+      lastCall = { parameters, result: compute(...parameters) };
+    }
+    return lastCall.result;
+  };
+}

@@ -1,0 +1,58 @@
+import { selectRecords } from '../../caching/cacheStore';
+import { visitCollection } from '../../caching/visitQueries';
+import { startFakeServer } from '../../dev/fakeServer';
+import { applyPendingActions } from '../../offline/applyPendingActions';
+import { buildDeleteDailyReportAction } from '../../offline/dailyReportActions';
+import { TestDevice } from '../support/TestDevice';
+import { setUpServer } from '../support/testServers';
+import { buildWalkInAction, submitWalkIn } from '../support/visitDrafts';
+
+const fixture = setUpServer(startFakeServer);
+let device;
+let initialVisits;
+
+function replayVisits() {
+  const { user, siteId } = device.stores.session.getState();
+  const cachedVisits = selectRecords(device.stores.cache.getState(), siteId, visitCollection);
+  const scope = { user, siteId, collection: visitCollection };
+  return applyPendingActions(cachedVisits, device.getActions(), scope);
+}
+
+beforeEach(async () => {
+  device = await TestDevice.start(fixture.server, fixture.guard);
+  device.goOffline();
+  await submitWalkIn(device, 'Jonas Berg');
+  initialVisits = replayVisits();
+});
+
+test('a failed attempt keeps the identical result', async () => {
+  await device.synchronize();
+
+  expect(replayVisits()).toBe(initialVisits);
+});
+
+test('an action on another collection keeps the identical result', async () => {
+  await device.submitAction(buildDeleteDailyReportAction({ id: 'report', date: '2027-01-08' }));
+
+  expect(replayVisits()).toBe(initialVisits);
+});
+
+test('an action on another visit keeps the identical record', async () => {
+  const [visit] = initialVisits.values();
+
+  await submitWalkIn(device, 'Kofi Mensah');
+
+  expect(replayVisits().get(visit.id)).toBe(visit);
+});
+
+test('a corrected action changes its record', async () => {
+  const [action] = device.getActions();
+  const { recordId } = action;
+
+  await device.stores.outbox.correctAction(action, {
+    ...buildWalkInAction(device, 'Jonas Borg'),
+    recordId,
+  });
+
+  expect(replayVisits().get(recordId).visitor.fullName).toBe('Jonas Borg');
+});
