@@ -17,43 +17,40 @@ function isApiResponse({ status, data }) {
  * @param {string} options.baseUrl
  * @param {() => string | undefined} [options.getToken]
  * @param {() => void} [options.onUnauthorized] Called for a 401.
- * @param {(isReachable: boolean) => void} [options.onReachability] Called after each request.
+ * @param {() => (isReachable: boolean) => void} [options.beginRequest] Called before each request.
+ *   The function that it returns is called after that request.
  * @param {(dateHeader: string, roundTripMs: number) => void} [options.onServerDate]
  */
-export function createApiClient({
-  baseUrl,
-  getToken,
-  onUnauthorized,
-  onReachability,
-  onServerDate,
-}) {
+export function createApiClient({ baseUrl, getToken, onUnauthorized, beginRequest, onServerDate }) {
   const client = createHttpClient({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });
 
-  function failRequest(error) {
-    onReachability?.(!error.isServerUnavailable);
+  function failRequest(config, error) {
+    config?.reportReachability?.(!error.isServerUnavailable);
     if (error.status === 401) onUnauthorized?.();
     throw error;
   }
 
   function handleResponse(response) {
     const { config, status, headers, data } = response;
-    if (!isApiResponse(response)) failRequest(new RequestError());
+    if (!isApiResponse(response)) failRequest(config, new RequestError());
     if (headers.date) onServerDate?.(headers.date, Date.now() - config.startTime);
-    if (status >= 400) failRequest(new RequestError({ ...data, status }));
-    onReachability?.(true);
+    if (status >= 400) failRequest(config, new RequestError({ ...data, status }));
+    config.reportReachability?.(true);
     return response;
   }
 
   client.interceptors.request.use((config) => {
     const token = getToken?.();
     if (token) config.headers.setAuthorization(`Bearer ${token}`);
-    return { ...config, startTime: Date.now() };
+    return { ...config, startTime: Date.now(), reportReachability: beginRequest?.() };
   });
-  client.interceptors.response.use(handleResponse, () => failRequest(new RequestError()));
+  client.interceptors.response.use(handleResponse, ({ config }) =>
+    failRequest(config, new RequestError())
+  );
   enableEtagCache(client);
   return client;
 }

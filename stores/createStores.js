@@ -1,5 +1,4 @@
-import { createStore } from 'zustand/vanilla';
-
+import { createConnectionStore } from './connectionStore';
 import { createCredentials } from './credentials';
 import { createFeedbackStore } from './feedbackStore';
 import { createServerClock } from './serverClock';
@@ -17,7 +16,7 @@ import { ignoreError } from '../utils/async';
 export function createStores(services) {
   const { apiUrl, storage, tokenStorage, createId } = services;
   const clock = createServerClock(services);
-  const connection = createStore(() => ({ isOnline: true }));
+  const connection = createConnectionStore();
   const feedback = createFeedbackStore();
   const queue = createQueueStore(storage);
   const cache = createCacheStore({ storage, clock });
@@ -26,7 +25,7 @@ export function createStores(services) {
   function createClient(options) {
     return createApiClient({
       baseUrl: apiUrl,
-      onReachability: (isOnline) => connection.setState({ isOnline }),
+      beginRequest: connection.beginRequest,
       onServerDate: clock.recordServerDate,
       ...options,
     });

@@ -58,7 +58,7 @@ export function createSyncStore({
 
   function handleConnectivity(isConnected) {
     if (isConnected) synchronize();
-    else connection.setState({ isOnline: false });
+    else connection.reportDisconnection();
   }
 
   function handleReachability({ isOnline }, previousState) {
