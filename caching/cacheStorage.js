@@ -1,15 +1,21 @@
-import { compareEvictionOrder } from './retention';
+import { sortByEvictionOrder } from './retention';
 import { createMutex, ignoreError } from '../utils/async';
 
 const KEY_PREFIX = 'cache/';
 // Increment when a cached record's shape changes. Entries of other versions are removed on load.
 const FORMAT_VERSION = 1;
 const MAX_CACHE_BYTES = 2_000_000;
+// An eviction sorts every entry, so it frees enough for the next 20 or so records.
+const EVICTION_TARGET_BYTES = MAX_CACHE_BYTES - 20_000;
 
 const textEncoder = new TextEncoder();
 
 function getUserPrefix(userId) {
   return `${KEY_PREFIX}${FORMAT_VERSION}/${userId}/`;
+}
+
+function getEntryKey(userId, collectionKey, id) {
+  return `${getUserPrefix(userId)}${collectionKey}/${id}`;
 }
 
 /**
@@ -37,12 +43,9 @@ export function createCacheStorage(storage, clock) {
   function evictEntries() {
     if (totalBytes <= MAX_CACHE_BYTES) return [];
     const nowMs = Date.parse(clock.getTimestamp());
-    const candidates = [...entryInfoByKey.values()].sort((first, second) =>
-      compareEvictionOrder(first.retention, second.retention, nowMs)
-    );
     const evictedKeys = [];
-    for (const { key } of candidates) {
-      if (totalBytes <= MAX_CACHE_BYTES) break;
+    for (const { key } of sortByEvictionOrder([...entryInfoByKey.values()], nowMs)) {
+      if (totalBytes <= EVICTION_TARGET_BYTES) break;
       untrackEntry(key);
       evictedKeys.push(key);
     }
@@ -73,7 +76,7 @@ export function createCacheStorage(storage, clock) {
     const removedKeys = [];
     const pairs = [];
     for (const { collectionKey, id, record, retention } of entries) {
-      const key = `${getUserPrefix(userId)}${collectionKey}/${id}`;
+      const key = getEntryKey(userId, collectionKey, id);
       if (record) {
         const json = JSON.stringify({ record, retention });
         trackEntry(key, json, retention);
@@ -100,6 +103,10 @@ export function createCacheStorage(storage, clock) {
 
   return {
     clearEntries,
+
+    hasEntry(userId, collectionKey, id) {
+      return entryInfoByKey.has(getEntryKey(userId, collectionKey, id));
+    },
 
     /** Returns the entries of `userId`, and removes those of any other user. */
     async loadEntries(userId) {

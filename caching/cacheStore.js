@@ -96,6 +96,15 @@ export function createCacheStore({ storage, clock }) {
       return cacheStorage.clearEntries();
     },
 
+    isRecordPersisted(siteId, collection, id) {
+      return cacheStorage.hasEntry(ownerId, getCollectionKey(siteId, collection), id);
+    },
+
+    removeRecords(siteId, collection, ids) {
+      const changes = ids.map((id) => [id, null]);
+      return applyChanges(siteId, collection, changes);
+    },
+
     /** Stores the response of an acknowledged write; `record` is null after a delete. */
     saveWriteResult(siteId, collection, id, record) {
       version += 1;

@@ -17,8 +17,13 @@ export function retainAsCritical() {
   return { rank: 3, timestamp: null };
 }
 
-export function compareEvictionOrder(first, second, nowMs) {
-  const getDistanceMs = ({ timestamp }) =>
-    timestamp ? Math.abs(Date.parse(timestamp) - nowMs) : 0;
-  return first.rank - second.rank || getDistanceMs(second) - getDistanceMs(first);
+/** @param {{retention: object}[]} entries */
+export function sortByEvictionOrder(entries, nowMs) {
+  return entries
+    .map((entry) => {
+      const { rank, timestamp } = entry.retention;
+      return { entry, rank, distanceMs: timestamp ? Math.abs(Date.parse(timestamp) - nowMs) : 0 };
+    })
+    .sort((first, second) => first.rank - second.rank || second.distanceMs - first.distanceMs)
+    .map(({ entry }) => entry);
 }

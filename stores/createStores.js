@@ -1,3 +1,4 @@
+import { createChangeNotifier } from './changeNotifier';
 import { createConnectionStore } from './connectionStore';
 import { createCredentials } from './credentials';
 import { createFeedbackStore } from './feedbackStore';
@@ -6,6 +7,7 @@ import { createSessionStore } from './sessionStore';
 import { createSyncStore } from './syncStore';
 import { createApiClient } from '../api/client';
 import { createCacheStore } from '../caching/cacheStore';
+import { createMemoryTrimmer } from '../caching/memoryTrimmer';
 import { createQueryLoader } from '../caching/queryLoader';
 import { createOutbox } from '../offline/outbox';
 import { createPhotoStore } from '../offline/photoStore';
@@ -47,11 +49,13 @@ export function createStores(services) {
   const photoStore = createPhotoStore({ services, queue, session, credentials });
   const stores = {
     cache,
+    changeNotifier: createChangeNotifier({ cache, queue }),
     clock,
     connection,
     credentials,
     feedback,
     loadQuery,
+    memoryTrimmer: createMemoryTrimmer({ cache, clock }),
     photoStore,
     queue,
     session,

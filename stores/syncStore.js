@@ -21,6 +21,7 @@ export function createSyncStore({
   outbox,
   cache,
   loadQuery,
+  memoryTrimmer,
   clock,
 }) {
   const store = createStore(() => ({ refreshCount: 0 }));
@@ -34,6 +35,9 @@ export function createSyncStore({
     const queries = createWorkingSetQueries({ user, site, today });
     await Promise.all(queries.map((query) => loadQuery(session.getClient(), query)));
     await saveSyncState([[site.id, { id: site.id, updatedAt: clock.getTimestamp() }]]);
+    for (const collection of new Set(queries.map((query) => query.collection))) {
+      await memoryTrimmer.trimCollection(site.id, collection);
+    }
   }
 
   function revokeUnneededTokens() {

@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useMemo } from 'react';
 
+import { useOfflineState } from './useOfflineState';
 import { useSession } from './useSession';
 import { selectRecords } from '../caching/cacheStore';
 import { useStores } from '../contexts/storesContext';
@@ -13,17 +13,17 @@ import { applyPendingActions } from '../offline/applyPendingActions';
  */
 export function useCachedRecords(query) {
   const { siteId, collection } = query;
-  const { cache, queue } = useStores();
+  const { memoryTrimmer } = useStores();
   const { user } = useSession();
-  const cachedRecords = useStore(cache, (state) => selectRecords(state, siteId, collection));
-  const actions = useStore(queue, (state) => state.actions);
+  const records = useOfflineState(({ cacheState, actions }) => {
+    const cachedRecords = selectRecords(cacheState, siteId, collection);
+    return applyPendingActions(cachedRecords, actions, { user, siteId, collection });
+  });
 
-  const records = useMemo(
-    () => [...applyPendingActions(cachedRecords, actions, { user, siteId, collection }).values()],
-    [cachedRecords, actions, user, siteId, collection]
-  );
+  useEffect(() => memoryTrimmer.retainQuery(query), [memoryTrimmer, query]);
+
   return useMemo(
-    () => records.filter(query.matchesRecord).sort(query.compareRecords),
+    () => [...records.values()].filter(query.matchesRecord).sort(query.compareRecords),
     [records, query]
   );
 }

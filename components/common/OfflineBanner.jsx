@@ -8,6 +8,7 @@ import TouchTarget from './TouchTarget';
 import { selectLastUpdatedAt } from '../../caching/workingSet';
 import { useStores } from '../../contexts/storesContext';
 import { useIsOnline } from '../../stores/useIsOnline';
+import { useOfflineState } from '../../stores/useOfflineState';
 import { useSession } from '../../stores/useSession';
 import { useSiteTime } from '../../stores/useSiteTime';
 import { spacing, tones } from '../../theme';
@@ -17,11 +18,11 @@ import { formatCount, joinParts } from '../../utils/text';
 export default function OfflineBanner() {
   const navigation = useNavigation();
   const route = useRoute();
-  const { cache, queue } = useStores();
+  const { cache } = useStores();
   const { site } = useSession();
   const { formatTimestamp } = useSiteTime();
   const isOnline = useIsOnline();
-  const actions = useStore(queue, (state) => state.actions);
+  const actions = useOfflineState((state) => state.actions);
   const lastUpdatedAt = useStore(cache, (state) => selectLastUpdatedAt(state, site?.id));
 
   if (isOnline && actions.every((action) => action.attempts === 0)) return null;

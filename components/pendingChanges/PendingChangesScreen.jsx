@@ -1,11 +1,11 @@
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 import { SectionList } from 'react-native';
-import { useStore } from 'zustand';
 
 import PendingActionCard from './PendingActionCard';
 import { useServices, useStores } from '../../contexts/storesContext';
 import { selectUnblockedActions } from '../../offline/actionSelectors';
 import { useCommand } from '../../stores/useCommand';
+import { useOfflineState } from '../../stores/useOfflineState';
 import { useSession } from '../../stores/useSession';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
@@ -29,10 +29,10 @@ function buildSections(actions) {
 }
 
 export default function PendingChangesScreen() {
-  const { queue, sync } = useStores();
+  const { sync } = useStores();
   const { sharing } = useServices();
   const { user } = useSession();
-  const actions = useStore(queue, (state) => state.actions);
+  const actions = useOfflineState((state) => state.actions);
   const unblockedActions = new Set(selectUnblockedActions(actions));
   const shareableActions = hasRole(user, 'supervisor')
     ? actions.filter((action) => isSiteMember(user, action.siteId))
