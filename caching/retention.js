@@ -9,12 +9,16 @@ export function retainAsUpcoming(timestamp) {
   return { rank: 1, timestamp };
 }
 
-export function retainAsEssential() {
+export function retainAsOngoing() {
   return { rank: 2, timestamp: null };
 }
 
-export function retainAsCritical() {
+export function retainAsEssential() {
   return { rank: 3, timestamp: null };
+}
+
+export function retainAsCritical() {
+  return { rank: 4, timestamp: null };
 }
 
 /** @param {{retention: object}[]} entries */

@@ -2,7 +2,7 @@ import { buildVisitSearchText, normalizeSearchText } from '@gatebook/domain/sear
 import { getVisitTimestamp } from '@gatebook/domain/visits';
 
 import { createRecordQuery } from './recordQuery';
-import { retainAsEssential, retainAsHistory, retainAsUpcoming } from './retention';
+import { retainAsHistory, retainAsOngoing, retainAsUpcoming } from './retention';
 import { getVisit, listVisits } from '../api/visits';
 import { compareAscending, compareDescending } from '../utils/comparators';
 import { addDays, createDateRangeFilter } from '../utils/dates';
@@ -19,7 +19,7 @@ export const visitCollection = {
   name: 'visits',
   isSharedWithSite: true,
   getRetention(visit) {
-    if (visit.status === 'on_site') return retainAsEssential();
+    if (visit.status === 'on_site') return retainAsOngoing();
     const timestamp = getVisitTimestamp(visit);
     return visit.status === 'expected' ? retainAsUpcoming(timestamp) : retainAsHistory(timestamp);
   },

@@ -1,4 +1,5 @@
 import { createCacheStorage } from '../../caching/cacheStorage';
+import { parkingRuleCollection } from '../../caching/parkingRuleQueries';
 import {
   createCurrentBookingsQuery,
   createOnSiteVisitsQuery,
@@ -94,19 +95,19 @@ describe('the cache', () => {
 });
 
 describe('eviction from the 2 MB persisted cache', () => {
-  /** Returns the IDs that remain, of visits that take 900 kB each. */
-  async function saveLargeVisits(visits) {
+  /** Returns the IDs that remain, of visits and parking rules that take 900 kB each. */
+  async function saveLargeRecords(records) {
     const cacheStorage = createCacheStorage(createMemoryStorage(), {
       getTimestamp: () => addMinutesToNow(0),
     });
-    for (const visit of visits) {
-      const record = { ...visit, purpose: 'x'.repeat(900_000) };
+    for (const record of records) {
+      const collection = record.vehicleType ? parkingRuleCollection : visitCollection;
       await cacheStorage.saveEntries('user', [
         {
-          collectionKey: 'site/visits',
-          id: visit.id,
-          record,
-          retention: visitCollection.getRetention(visit),
+          collectionKey: `site/${collection.name}`,
+          id: record.id,
+          record: { ...record, padding: 'x'.repeat(900_000) },
+          retention: collection.getRetention(record),
         },
       ]);
     }
@@ -119,7 +120,7 @@ describe('eviction from the 2 MB persisted cache', () => {
   test('removes history first', async () => {
     const completed = { id: 'completed', status: 'completed', checkInAt: addMinutesToNow(-1) };
 
-    expect(await saveLargeVisits([onSite, completed, distantBooking])).toEqual([
+    expect(await saveLargeRecords([onSite, completed, distantBooking])).toEqual([
       'on-site',
       'distant',
     ]);
@@ -128,9 +129,16 @@ describe('eviction from the 2 MB persisted cache', () => {
   test('then removes the most distant booking', async () => {
     const nearBooking = { id: 'near', status: 'expected', scheduledAt: addMinutesToNow(10) };
 
-    expect(await saveLargeVisits([onSite, distantBooking, nearBooking])).toEqual([
+    expect(await saveLargeRecords([onSite, distantBooking, nearBooking])).toEqual([
       'on-site',
       'near',
     ]);
+  });
+
+  test('removes a visit on site before a parking rule', async () => {
+    const parkingRule = { id: 'rule', vehicleType: 'car' };
+    const laterOnSite = { ...onSite, id: 'later' };
+
+    expect(await saveLargeRecords([parkingRule, onSite, laterOnSite])).toEqual(['rule', 'later']);
   });
 });
