@@ -28,8 +28,8 @@ export function createFeedbackStore() {
   }
 
   /**
-   * @param {{title: string, message?: string, confirmLabel: string, cancelLabel?: string,
-   *   isDestructive?: boolean}} options
+   * @param {{title: string, highlight?: string, message?: string, confirmLabel: string,
+   *   cancelLabel?: string, isDestructive?: boolean}} options
    * @returns {Promise<boolean>} Whether the user confirmed.
    */
   function requestConfirmation(options) {

@@ -36,11 +36,12 @@ export default function OfflineBanner() {
     !isOnline && lastUpdatedAt && `last updated ${formatTimestamp(lastUpdatedAt)}`
   );
   const { background, foreground } = rejectedCount > 0 ? tones.red : tones.amber;
+  const opensPendingChanges = route.name !== 'PendingChanges';
 
   return (
     <TouchTarget
       label={text}
-      accessibilityHint="Opens pending changes"
+      accessibilityHint={opensPendingChanges ? 'Opens pending changes' : undefined}
       onPress={() => navigation.navigate('PendingChanges')}
       style={[styles.banner, { backgroundColor: background }]}>
       <Icon
@@ -51,9 +52,7 @@ export default function OfflineBanner() {
       <AppText variant="label" color={foreground} style={styles.text}>
         {text}
       </AppText>
-      {route.name !== 'PendingChanges' && (
-        <Icon name="chevron-forward" size={18} color={foreground} />
-      )}
+      {opensPendingChanges && <Icon name="chevron-forward" size={18} color={foreground} />}
     </TouchTarget>
   );
 }
