@@ -3,6 +3,7 @@ import { describe, expect } from 'vitest';
 import { countSiteRows } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
 import { buildWalkIn, createBooking, createWalkIn } from './support/visitFixtures.js';
+import { createWatchlistEntry } from './support/watchlistFixtures.js';
 
 describe('a walk-in', () => {
   test('is on site under the name of its guard', async ({ guard }) => {
@@ -116,5 +117,26 @@ describe('a booking', () => {
     const booking = await createBooking(guard, { bookingCode: 'K7M2QD' });
 
     expect(booking.bookingCode).toBe('K7M2QD');
+  });
+});
+
+describe("a walk-in that omits a returning visitor's stored phone", () => {
+  test('counts it as the contact', async ({ guard }) => {
+    const { visitorId: id } = await createBooking(guard);
+    const visitor = { id, fullName: 'Jonas Berg' };
+
+    const response = await guard.post('/visits', buildWalkIn(guard, { visitor }));
+
+    expect(response.status).toBe(201);
+  });
+
+  test('matches it against the watchlist', async ({ guard, supervisor }) => {
+    const { id, phone } = (await createBooking(guard)).visitor;
+    await createWatchlistEntry(supervisor, { fullName: null, phone });
+    const visitor = { id, fullName: 'Jonas Berg', email: 'jb@example.com' };
+
+    const visit = await createWalkIn(guard, { visitor });
+
+    expect(visit.watchlistMatch).toMatchObject({ isFlagged: true });
   });
 });

@@ -70,10 +70,12 @@ export async function createVisitor(db, user, id, fields) {
   if (!isCreated) throw new ApiError('duplicate_id');
 }
 
+/** Returns the saved visitor, who keeps the stored value of each field that `visitor` omits. */
 export async function upsertVisitor(db, user, visitor) {
-  if (await createVisitorIfAbsent(db, user, visitor)) return;
+  if (await createVisitorIfAbsent(db, user, visitor)) return visitor;
   const storedVisitor = await reuseVisitor(db, visitor.siteId, visitor.id);
   await applyVisitorChanges(db, user, storedVisitor, visitor);
+  return { ...storedVisitor, ...visitor };
 }
 
 export async function updateVisitor(db, user, id, changes) {

@@ -69,9 +69,7 @@ async function processArrival(db, user, savedVisit, watchlistAdmission) {
 
 async function resolveVisitor(db, user, { siteId, visitor, visitorId }) {
   if (visitorId) return reuseVisitor(db, siteId, visitorId);
-  const siteVisitor = { id: randomUUID(), ...visitor, siteId };
-  await upsertVisitor(db, user, siteVisitor);
-  return siteVisitor;
+  return upsertVisitor(db, user, { id: randomUUID(), ...visitor, siteId });
 }
 
 export async function getVisit(db, user, id) {
