@@ -89,6 +89,14 @@ describe('submitting', () => {
     expect(report.summary).toBe('Newer');
   });
 
+  test('a submission dated in the future does not block later edits', async ({ guard }) => {
+    await submitReport(guard, { summary: 'Wrong clock', submittedAt: '2999-01-01T00:00:00Z' });
+
+    const report = await submitReport(guard, { summary: 'Edited', submittedAt: new Date() });
+
+    expect(report.summary).toBe('Edited');
+  });
+
   test('the audit log keeps the text of every submission', async ({ guard }) => {
     const { id } = await submitReport(guard, { summary: 'First' });
     await submitReport(guard, { summary: 'Second' });

@@ -43,8 +43,12 @@ export async function submitDailyReport(db, user, id, submission) {
 
   const report = await queries.lockDailyReportByKey(db, newReport);
   if (!report) throw new ApiError('duplicate_id');
-  // A device that was offline must not undo an edit made later on another device.
-  const isOutdated = submittedAt !== undefined && submittedAt < report.submittedAt;
+  // A device that was offline must not undo an edit made later on another device. A stored time in
+  // the future comes from a wrong clock, and would outdate every edit until then.
+  const isOutdated =
+    submittedAt !== undefined &&
+    submittedAt < report.submittedAt &&
+    report.submittedAt <= new Date();
   if (!isOutdated) await queries.updateDailyReportRow(db, report.id, content);
   await recordAudit(db, user, {
     recordType,
