@@ -39,9 +39,9 @@ test('a person who is sent again takes the new mark', async ({ guard }) => {
   expect(await finishRollCall(guard, rollCall)).toMatchObject({ people: [{ safeAt: SAFE_AT }] });
 });
 
-test('a batch of 70 with the longest texts fits the body limit', async ({ guard }) => {
-  const text = '陳'.repeat(200);
-  const people = Array.from({ length: 70 }, () =>
+test('a batch of 50 with the longest texts fits the body limit', async ({ guard }) => {
+  const text = '𠮷'.repeat(200);
+  const people = Array.from({ length: 50 }, () =>
     buildPerson({ fullName: text, destination: text, safeAt: SAFE_AT })
   );
 
@@ -51,7 +51,7 @@ test('a batch of 70 with the longest texts fits the body limit', async ({ guard 
 });
 
 test.for([
-  ['71 people', Array.from({ length: 71 }, buildPerson), 'people'],
+  ['51 people', Array.from({ length: 51 }, buildPerson), 'people'],
   ['one person twice', Array(2).fill(buildPerson()), 'people'],
   ['a blank name', [buildPerson({ fullName: ' ' })], 'people.0.fullName'],
 ])('returns 400 for %s', async ([, people, expectedField], { guard }) => {
