@@ -3,6 +3,7 @@ import { buildWatchlistKeys, findWatchlistHits } from '@gatebook/domain/watchlis
 
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
+import { lockSite } from '../sites/queries.js';
 import { deleteEntry } from '../watchlist/entryService.js';
 import * as queries from './erasureQueries.js';
 import { findVisitorProfile, insertVisitor, lockVisitor } from './queries.js';
@@ -85,8 +86,11 @@ export async function previewErasure(db, user, id) {
 
 /** Every write that stores a visitor's values locks the visitor first, so none can overlap this. */
 export async function eraseVisitor(db, user, id) {
+  const erasableVisitor = await getErasableVisitor(db, user, id);
+  // Serializes a site's erasures, which can share watchlist entries and matches.
+  await lockSite(db, erasableVisitor.siteId);
   // Restores a deleted visitor's row, which makes later writes for this ID fail.
-  await insertVisitor(db, await getErasableVisitor(db, user, id));
+  await insertVisitor(db, erasableVisitor);
   const visitor = requireSiteRecord(user, await lockVisitor(db, id));
   if (visitor.erasedAt) return;
   const { siteId } = visitor;

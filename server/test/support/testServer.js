@@ -31,6 +31,13 @@ afterAll(async () => {
   await database.dropDatabase();
 });
 
+export async function countBlockedQueries() {
+  const { rowCount } = await db.query(
+    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
+  );
+  return rowCount;
+}
+
 /** A supertest client that checks every JSON response against the OpenAPI document. */
 export function createClient(token, serverUrl = baseUrl) {
   function createRequest(method, path) {
