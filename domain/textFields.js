@@ -10,7 +10,7 @@ const PHONE_PATTERN = /^[\p{Nd}\s+()./\p{Pd}]+((x|ext\.?|#) ?\d+)?$/iu;
 const MIN_PHONE_DIGIT_COUNT = 3;
 
 /** PostgreSQL can store neither NUL nor an unpaired surrogate. */
-export function isStorableText(text) {
+function isStorableText(text) {
   return !text.includes('\0') && !/\p{Surrogate}/u.test(text);
 }
 

@@ -5,7 +5,7 @@ import { dateRangeShape, idSchema, textFields } from '../http/schemas.js';
 
 const valuesSchema = z.record(z.string(), z.unknown()).nullable();
 
-export const auditEntrySchema = z
+const auditEntrySchema = z
   .object({
     id: z.guid(),
     receivedAt: z.iso.datetime(),
