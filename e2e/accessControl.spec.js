@@ -24,7 +24,7 @@ test('a test event is signed with the secret that the settings show', async ({
   receiver,
 }) => {
   await app.signIn(supervisor);
-  await app.openMenuEntry('Access control');
+  await app.openSetting('Access control');
   await app.pressButton('Add URL');
   await app.fillFields({ URL: receiver.url });
   await app.pressButton('Save URL');

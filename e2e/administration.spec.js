@@ -25,7 +25,7 @@ async function switchUser(app, credentials) {
 
 async function openStaffMember(app, admin, displayName) {
   await app.signIn(admin);
-  await app.openMenuEntry('Staff');
+  await app.openSetting('Staff');
   await app.getCard(displayName).click();
 }
 
@@ -41,7 +41,7 @@ installationTest(
     await app.getCard('Berlin').click();
     await app.pressButton('Save site');
 
-    await app.openMenuEntry('Staff');
+    await app.openSetting('Staff');
     await app.pressButton('Add staff');
     await app.fillFields({
       Name: 'Kofi Mensah',
@@ -62,7 +62,7 @@ installationTest(
 test('a site with a visit cannot be deleted', async ({ app, admin, site }) => {
   await admin.post('/visits', buildWalkIn(site, 'Jonas Berg'));
   await app.signIn(admin);
-  await app.openMenuEntry('Sites');
+  await app.openSetting('Sites');
   await app.getCard('Harbour Tower').click();
 
   await app.pressButton('Delete site');
@@ -87,7 +87,7 @@ test("a demotion closes a supervisor's screen at the next refresh", async ({
   supervisor,
 }) => {
   await app.signIn(supervisor);
-  await app.openMenuEntry('Parking rules');
+  await app.openSetting('Parking rules');
   await expect(app.getButton('Add a rule')).toBeVisible();
   await app.setAirplaneMode(true);
   await admin.patch(`/users/${supervisor.id}`, { role: 'guard' });
@@ -95,7 +95,7 @@ test("a demotion closes a supervisor's screen at the next refresh", async ({
   await app.setAirplaneMode(false);
 
   await expect(app.getButton('Visitors')).toBeVisible();
-  await expect(app.getText('Parking rules')).toBeHidden();
+  await expect(app.getText('Settings')).toBeHidden();
 });
 
 test('deleting a guard with records keeps their name on the records', async ({

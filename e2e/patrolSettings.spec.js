@@ -6,7 +6,7 @@ import { createRouteWithCheckpoints } from '../dev/sampleData/patrolBuilders.js'
 /** Replaces the app's page with the sheet that "Print all" produces. */
 async function showLabelSheet(app, supervisor) {
   await app.signIn(supervisor);
-  await app.openMenuEntry('Checkpoints');
+  await app.openSetting('Checkpoints');
   const html = await capturePrintedHtml(app, 'Print all');
   await app.page.goto('about:blank');
   await app.page.setViewportSize({ width: 720, height: 1000 });
@@ -41,7 +41,7 @@ test('the QR image in Settings decodes to a value that the scanner accepts', asy
 }) => {
   const route = await createRouteWithCheckpoints(staffedSite);
   await app.signIn(supervisor);
-  await app.openMenuEntry('Checkpoints');
+  await app.openSetting('Checkpoints');
   await app.getCard('Loading dock').click();
   const qrValue = await decodeQrImage(app.getControl('img', 'QR code of Loading dock'));
   await page.reload();
@@ -89,7 +89,7 @@ test("dragging a checkpoint's handle changes its position on the route", async (
 }) => {
   const route = await createRouteWithCheckpoints(staffedSite);
   await app.signIn(supervisor);
-  await app.openMenuEntry('Patrol routes');
+  await app.openSetting('Patrol routes');
   await app.getCard(route.name).click();
   const firstName = await app.getText('1. Main gate').boundingBox();
   const lastName = await app.getText('3. Roof door').boundingBox();

@@ -157,7 +157,7 @@ test('a geofence moved to the current location applies at once', async ({
 }) => {
   await context.setGeolocation(buildGeolocation(3200));
   await app.signIn(supervisor);
-  await app.openMenuEntry('Geofence');
+  await app.openSetting('Geofence');
   await app.pressButton('Use my current location');
   await expect(app.getField('Latitude')).toHaveValue('3.186678');
 

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import VisitsTabs from './VisitsTabs';
-import { stackScreens } from './screens';
 import Icon from '../components/common/Icon';
 import VisitorDeskScreen from '../components/home/VisitorDeskScreen';
 import MoreScreen from '../components/more/MoreScreen';
@@ -38,7 +37,7 @@ export default function MainTabs() {
       <Tabs.Screen name="Home" component={VisitorDeskScreen} />
       <Tabs.Screen name="Visits" component={VisitsTabs} />
       <Tabs.Screen name="Patrol" component={PatrolScreen} />
-      <Tabs.Screen name="More">{() => <MoreScreen screens={stackScreens} />}</Tabs.Screen>
+      <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>
   );
 }

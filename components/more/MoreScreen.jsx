@@ -1,41 +1,65 @@
-import { hasRole } from '@gatebook/domain/roles';
-import { useNavigation } from '@react-navigation/native';
-import { Fragment } from 'react';
-
-import { useSession } from '../../stores/useSession';
-import MenuRow from '../common/MenuRow';
-import Panel from '../common/Panel';
 import Screen from '../common/Screen';
-import ScrollContent from '../common/ScrollContent';
-import SectionTitle from '../common/SectionTitle';
+import SectionedMenu from '../common/SectionedMenu';
 
-const SECTION_TITLES = ['Records', 'Supervisor', 'Settings', 'Administration', 'This device'];
+const SECTIONS = [
+  {
+    title: 'Supervisor',
+    role: 'supervisor',
+    entries: [
+      { screen: 'Settings', title: 'Settings', icon: 'settings-outline', tone: 'indigo' },
+      { screen: 'ReviewList', title: 'Review list', icon: 'flag-outline', tone: 'amber' },
+      { screen: 'TimeClockReview', title: 'Time clock', icon: 'timer-outline', tone: 'green' },
+      { screen: 'Reports', title: 'Reports', icon: 'bar-chart-outline', tone: 'violet' },
+      { screen: 'Watchlist', title: 'Watchlist', icon: 'hand-left-outline', tone: 'red' },
+      { screen: 'AuditLog', title: 'Audit log', icon: 'reader-outline', tone: 'grey' },
+    ],
+  },
+  {
+    title: 'Records',
+    entries: [
+      { screen: 'Visitors', title: 'Visitors', icon: 'people-outline', tone: 'violet' },
+      { screen: 'Incidents', title: 'Incidents', icon: 'warning-outline', tone: 'red' },
+      {
+        screen: 'PatrolHistory',
+        title: 'Patrol history',
+        icon: 'shield-checkmark-outline',
+        tone: 'green',
+      },
+      {
+        screen: 'DailyReports',
+        title: 'Daily reports',
+        icon: 'document-text-outline',
+        tone: 'indigo',
+      },
+      { screen: 'RollCalls', title: 'Roll calls', icon: 'megaphone-outline', tone: 'red' },
+      {
+        screen: 'BookingImport',
+        title: 'Import bookings',
+        icon: 'document-attach-outline',
+        tone: 'green',
+      },
+    ],
+  },
+  {
+    title: 'You',
+    entries: [
+      { screen: 'Shifts', title: 'Your shifts', icon: 'time-outline', tone: 'indigo' },
+      {
+        screen: 'PendingChanges',
+        title: 'Pending changes',
+        icon: 'cloud-upload-outline',
+        tone: 'amber',
+      },
+      { screen: 'Account', title: 'Your account', icon: 'person-circle-outline', tone: 'violet' },
+      { screen: 'Help', title: 'Help', icon: 'play-circle-outline', tone: 'grey' },
+    ],
+  },
+];
 
-/** @param {object[]} props.screens The screen definitions; those with a `menu` are listed. */
-export default function MoreScreen({ screens }) {
-  const navigation = useNavigation();
-  const { user } = useSession();
-  const sections = SECTION_TITLES.map((title) => ({
-    title,
-    entries: screens.filter(
-      ({ menu, role = 'guard' }) => menu?.section === title && hasRole(user, role)
-    ),
-  })).filter(({ entries }) => entries.length > 0);
-
+export default function MoreScreen() {
   return (
     <Screen isTabRoot>
-      <ScrollContent>
-        {sections.map(({ title, entries }) => (
-          <Fragment key={title}>
-            <SectionTitle title={title} />
-            <Panel>
-              {entries.map(({ name, menu }) => (
-                <MenuRow key={name} {...menu} onPress={() => navigation.navigate(name)} />
-              ))}
-            </Panel>
-          </Fragment>
-        ))}
-      </ScrollContent>
+      <SectionedMenu sections={SECTIONS} />
     </Screen>
   );
 }

@@ -45,7 +45,7 @@ export default function SiteFormScreen({ navigation, route }) {
           ? updateSite(client, siteId, pickChanges(site, values))
           : createSite(client, { ...values, id: siteId })
       );
-      feedback.showMessage(site ? 'Site saved' : 'Site created. Add its staff under More.');
+      feedback.showMessage(site ? 'Site saved' : 'Site created. Add its staff in More > Settings.');
     },
     onSuccess: () => navigation.goBack(),
   });

@@ -45,6 +45,11 @@ export class AppPage {
     await this.pressButton(title);
   }
 
+  async openSetting(title) {
+    await this.openMenuEntry('Settings');
+    await this.pressButton(title);
+  }
+
   async fillFields(valuesByLabel) {
     for (const [label, value] of Object.entries(valuesByLabel))
       await this.getField(label).fill(value);

@@ -6,17 +6,6 @@ import VideoPlayerScreen from '../../components/help/VideoPlayerScreen';
 export const helpScreens = [
   { name: 'Help', component: HelpScreen },
   { name: 'VideoPlayer', component: VideoPlayerScreen },
-  {
-    name: 'ManageVideos',
-    component: ManageVideosScreen,
-    role: 'admin',
-    menu: {
-      section: 'Administration',
-      title: 'Help videos',
-      hint: 'Add, edit and reorder tutorials',
-      icon: 'play-circle-outline',
-      tone: 'grey',
-    },
-  },
+  { name: 'ManageVideos', component: ManageVideosScreen, role: 'admin' },
   { name: 'EditVideo', component: EditVideoScreen, role: 'admin' },
 ];

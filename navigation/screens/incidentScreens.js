@@ -4,17 +4,7 @@ import IncidentsScreen from '../../components/incidents/IncidentsScreen';
 import NewIncidentScreen from '../../components/incidents/NewIncidentScreen';
 
 export const incidentScreens = [
-  {
-    name: 'Incidents',
-    component: IncidentsScreen,
-    menu: {
-      section: 'Records',
-      title: 'Incidents',
-      hint: 'Open and closed, with photos',
-      icon: 'warning-outline',
-      tone: 'red',
-    },
-  },
+  { name: 'Incidents', component: IncidentsScreen },
   { name: 'NewIncident', component: NewIncidentScreen },
   { name: 'IncidentDetail', component: IncidentDetailScreen },
   { name: 'EditIncident', component: EditIncidentScreen },

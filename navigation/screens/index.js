@@ -20,8 +20,6 @@ import { watchlistScreens } from './watchlistScreens';
  * @property {React.ComponentType} component
  * @property {'guard' | 'supervisor' | 'admin'} [role] The minimum role.
  * @property {boolean} [worksWithoutSite]
- * @property {{section: string, title: string, hint: string, icon: string, tone: string}} [menu]
- *   Lists the screen under More.
  */
 
 /** @type {ScreenDefinition[]} The screens that the root stack opens above the tabs. */

@@ -12,44 +12,12 @@ import PatrolRoutesScreen from '../../components/patrolSettings/PatrolRoutesScre
 export const patrolScreens = [
   { name: 'PatrolSessionDetail', component: PatrolSessionDetailScreen },
   { name: 'PatrolScanner', component: PatrolScannerScreen },
-  {
-    name: 'PatrolHistory',
-    component: PatrolHistoryScreen,
-    menu: {
-      section: 'Records',
-      title: 'Patrol history',
-      hint: 'Rounds and their scan times',
-      icon: 'shield-checkmark-outline',
-      tone: 'green',
-    },
-  },
+  { name: 'PatrolHistory', component: PatrolHistoryScreen },
   { name: 'AddPatrolScan', component: AddPatrolScanScreen, role: 'supervisor' },
-  {
-    name: 'Checkpoints',
-    component: CheckpointsScreen,
-    role: 'supervisor',
-    menu: {
-      section: 'Settings',
-      title: 'Checkpoints',
-      hint: 'QR labels to print and put up',
-      icon: 'qr-code-outline',
-      tone: 'violet',
-    },
-  },
+  { name: 'Checkpoints', component: CheckpointsScreen, role: 'supervisor' },
   { name: 'CheckpointDetail', component: CheckpointDetailScreen, role: 'supervisor' },
   { name: 'CheckpointForm', component: CheckpointFormScreen, role: 'supervisor' },
   { name: 'LabelScanner', component: LabelScannerScreen, role: 'supervisor' },
-  {
-    name: 'PatrolRoutes',
-    component: PatrolRoutesScreen,
-    role: 'supervisor',
-    menu: {
-      section: 'Settings',
-      title: 'Patrol routes',
-      hint: 'Checkpoint order and time allowed',
-      icon: 'footsteps-outline',
-      tone: 'green',
-    },
-  },
+  { name: 'PatrolRoutes', component: PatrolRoutesScreen, role: 'supervisor' },
   { name: 'PatrolRouteForm', component: PatrolRouteFormScreen, role: 'supervisor' },
 ];

@@ -4,16 +4,6 @@ import RollCallsScreen from '../../components/rollCall/RollCallsScreen';
 
 export const rollCallScreens = [
   { name: 'RollCall', component: RollCallScreen },
-  {
-    name: 'RollCalls',
-    component: RollCallsScreen,
-    menu: {
-      section: 'Records',
-      title: 'Roll calls',
-      hint: 'Past evacuations and drills',
-      icon: 'megaphone-outline',
-      tone: 'red',
-    },
-  },
+  { name: 'RollCalls', component: RollCallsScreen },
   { name: 'RollCallDetail', component: RollCallDetailScreen },
 ];

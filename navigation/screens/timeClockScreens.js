@@ -10,42 +10,10 @@ import TimeEntryDetailScreen from '../../components/timeClock/TimeEntryDetailScr
 export const timeClockScreens = [
   { name: 'Clock', component: ClockScreen },
   { name: 'OverrideReason', component: OverrideReasonScreen },
-  {
-    name: 'Shifts',
-    component: ShiftsScreen,
-    menu: {
-      section: 'Records',
-      title: 'Your shifts',
-      hint: 'Clock times and hours worked',
-      icon: 'time-outline',
-      tone: 'indigo',
-    },
-  },
+  { name: 'Shifts', component: ShiftsScreen },
   { name: 'TimeEntryDetail', component: TimeEntryDetailScreen },
-  {
-    name: 'TimeClockReview',
-    component: TimeClockReviewScreen,
-    role: 'supervisor',
-    menu: {
-      section: 'Supervisor',
-      title: 'Time clock',
-      hint: "Everyone's entries and hours",
-      icon: 'timer-outline',
-      tone: 'amber',
-    },
-  },
+  { name: 'TimeClockReview', component: TimeClockReviewScreen, role: 'supervisor' },
   { name: 'CorrectTimeEntry', component: CorrectTimeEntryScreen, role: 'supervisor' },
   { name: 'CloseShift', component: CloseShiftScreen, role: 'supervisor' },
-  {
-    name: 'Geofence',
-    component: GeofenceScreen,
-    role: 'supervisor',
-    menu: {
-      section: 'Settings',
-      title: 'Geofence',
-      hint: 'Where staff can clock in',
-      icon: 'location-outline',
-      tone: 'green',
-    },
-  },
+  { name: 'Geofence', component: GeofenceScreen, role: 'supervisor' },
 ];

@@ -19,30 +19,9 @@ export const visitScreens = [
   { name: 'Search', component: SearchScreen },
   { name: 'VisitDetail', component: VisitDetailScreen },
   { name: 'EditVisit', component: EditVisitScreen },
-  {
-    name: 'Visitors',
-    component: VisitorsScreen,
-    menu: {
-      section: 'Records',
-      title: 'Visitors',
-      hint: 'Contacts and visit history',
-      icon: 'people-outline',
-      tone: 'violet',
-    },
-  },
+  { name: 'Visitors', component: VisitorsScreen },
   { name: 'VisitorDetail', component: VisitorDetailScreen },
   { name: 'EditVisitor', component: EditVisitorScreen },
-  {
-    name: 'ParkingRules',
-    component: ParkingRulesScreen,
-    role: 'supervisor',
-    menu: {
-      section: 'Settings',
-      title: 'Parking rules',
-      hint: 'Fees by vehicle type',
-      icon: 'car-outline',
-      tone: 'indigo',
-    },
-  },
+  { name: 'ParkingRules', component: ParkingRulesScreen, role: 'supervisor' },
   { name: 'ParkingRule', component: ParkingRuleScreen, role: 'supervisor' },
 ];

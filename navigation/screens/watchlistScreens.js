@@ -3,18 +3,7 @@ import WatchlistMatchDetailScreen from '../../components/watchlist/WatchlistMatc
 import WatchlistScreen from '../../components/watchlist/WatchlistScreen';
 
 export const watchlistScreens = [
-  {
-    name: 'Watchlist',
-    component: WatchlistScreen,
-    role: 'supervisor',
-    menu: {
-      section: 'Settings',
-      title: 'Watchlist',
-      hint: 'People and vehicles to stop',
-      icon: 'hand-left-outline',
-      tone: 'red',
-    },
-  },
+  { name: 'Watchlist', component: WatchlistScreen, role: 'supervisor' },
   { name: 'WatchlistEntry', component: WatchlistEntryScreen, role: 'supervisor' },
   { name: 'WatchlistMatchDetail', component: WatchlistMatchDetailScreen },
 ];

@@ -4,7 +4,7 @@ import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import {
   createFakeSite,
   fillFields,
-  openMenuEntry,
+  openSetting,
   pressButton,
   pressDialogButton,
   pressLabel,
@@ -24,7 +24,7 @@ async function createLinkedSite(accessControlRef = LINK_URL) {
 async function openSettings(accessControlRef) {
   const { server, supervisor } = await createLinkedSite(accessControlRef);
   const services = await renderSignedIn(server, supervisor);
-  await openMenuEntry('Access control');
+  await openSetting('Access control');
   return { server, services };
 }
 

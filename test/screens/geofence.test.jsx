@@ -4,7 +4,7 @@ import { createFakeLocation } from '../support/fakeLocation';
 import {
   createFakeSite,
   fillFields,
-  openMenuEntry,
+  openSetting,
   pressButton,
   renderSignedIn,
 } from '../support/renderApp';
@@ -15,7 +15,7 @@ async function openGeofence(position = POSITION) {
   const { server, site, supervisor } = await createFakeSite();
   const location = createFakeLocation(position);
   const { permissions } = await renderSignedIn(server, supervisor, { location });
-  await openMenuEntry('Geofence');
+  await openSetting('Geofence');
   return { permissions, storedSite: server.tables.sites.get(site.id) };
 }
 

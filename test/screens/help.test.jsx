@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import {
   createFakeSite,
   fillFields,
-  openMenuEntry,
+  openSetting,
   pressButton,
   pressDialogButton,
   renderSignedIn,
@@ -80,7 +80,7 @@ describe('Help videos', () => {
 
   beforeEach(async () => {
     await renderSignedIn(fakeSite.server, fakeSite.admin);
-    await openMenuEntry('Help videos');
+    await openSetting('Help videos');
   });
 
   test('adds a video by its link', async () => {

@@ -4,7 +4,7 @@ import { buildCarParkingRule } from '../../dev/sampleData/visitBuilders';
 import {
   createFakeSite,
   fillFields,
-  openMenuEntry,
+  openSetting,
   pressButton,
   pressDialogButton,
   pressLabel,
@@ -14,7 +14,7 @@ import {
 async function fillNewRule(fields) {
   const { server, supervisor } = await createFakeSite();
   await renderSignedIn(server, supervisor);
-  await openMenuEntry('Parking rules');
+  await openSetting('Parking rules');
   await pressButton('Add a rule');
   await fillFields({
     'Currency code': 'myr',
@@ -57,7 +57,7 @@ describe('an existing rule', () => {
     server = fakeSite.server;
     await fakeSite.supervisor.post('/parking-rules', buildCarParkingRule(fakeSite.site));
     await renderSignedIn(server, fakeSite.supervisor);
-    await openMenuEntry('Parking rules');
+    await openSetting('Parking rules');
     await pressLabel(/^Car/);
   });
 
@@ -86,5 +86,5 @@ test('a guard has no parking rules in the menu', async () => {
   await pressLabel('More');
 
   expect(screen.getByText('Visitors')).toBeOnTheScreen();
-  expect(screen.queryByText('Parking rules')).toBeNull();
+  expect(screen.queryByText('Settings')).toBeNull();
 });

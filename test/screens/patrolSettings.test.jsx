@@ -4,7 +4,7 @@ import { createRouteWithCheckpoints } from '../../dev/sampleData/patrolBuilders'
 import {
   createFakeSite,
   fillFields,
-  openMenuEntry,
+  openSetting,
   pressButton,
   pressDialogButton,
   pressLabel,
@@ -26,18 +26,18 @@ beforeEach(async () => {
 });
 
 async function openMainGate() {
-  await openMenuEntry('Checkpoints');
+  await openSetting('Checkpoints');
   await pressLabel(/^Main gate/);
 }
 
 async function fillNewCheckpoint() {
-  await openMenuEntry('Checkpoints');
+  await openSetting('Checkpoints');
   await pressButton('Add a checkpoint');
   await fillFields({ Name: 'Pump house' });
 }
 
 async function openRouteForm() {
-  await openMenuEntry('Patrol routes');
+  await openSetting('Patrol routes');
   await pressLabel(/^Night perimeter/);
 }
 
@@ -147,7 +147,7 @@ describe('checkpoints', () => {
 
   test('Share all shares a PDF of every label', async () => {
     const { sharePdf } = services.printing;
-    await openMenuEntry('Checkpoints');
+    await openSetting('Checkpoints');
 
     await pressButton('Share all');
 
@@ -159,7 +159,7 @@ describe('checkpoints', () => {
 
 describe('routes', () => {
   test('a saved route appears in the list', async () => {
-    await openMenuEntry('Patrol routes');
+    await openSetting('Patrol routes');
     await pressButton('Add a route');
     await fillFields({ Name: 'Roof check', 'Maximum minutes': '90' });
     await pressButton('Add Roof door');
@@ -170,7 +170,7 @@ describe('routes', () => {
   });
 
   test('a route needs a checkpoint', async () => {
-    await openMenuEntry('Patrol routes');
+    await openSetting('Patrol routes');
     await pressButton('Add a route');
 
     await pressButton('Save route');

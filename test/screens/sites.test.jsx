@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createFakeSite,
   fillFields,
-  openMenuEntry,
+  openSetting,
   pressButton,
   pressDialogButton,
   pressLabel,
@@ -42,7 +42,7 @@ describe('an existing site', () => {
   beforeEach(async () => {
     const { server, admin } = await createFakeSite();
     await renderSignedIn(server, admin);
-    await openMenuEntry('Sites');
+    await openSetting('Sites');
     await pressLabel(/^Harbour Tower/);
   });
 

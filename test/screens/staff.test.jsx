@@ -4,7 +4,7 @@ import { TEST_PASSWORD } from '../../dev/testLogins';
 import {
   createFakeSite,
   fillFields,
-  openMenuEntry,
+  openSetting,
   pressButton,
   pressDialogButton,
   pressLabel,
@@ -18,7 +18,7 @@ describe('Staff', () => {
   beforeEach(async () => {
     fakeSite = await createFakeSite();
     await renderSignedIn(fakeSite.server, fakeSite.admin);
-    await openMenuEntry('Staff');
+    await openSetting('Staff');
   });
 
   test('lists an added guard at the current site', async () => {
@@ -97,7 +97,7 @@ describe('Staff', () => {
 
 describe('the next refresh', () => {
   test.each([
-    [{ role: 'supervisor' }, 'Parking rules'],
+    [{ role: 'supervisor' }, 'Settings'],
     [{ siteIds: [] }, 'No site assigned, contact your supervisor'],
   ])('after the change %j shows "%s"', async (changes, expectedText) => {
     const { server, admin, guard } = await createFakeSite();

@@ -44,6 +44,11 @@ export async function openMenuEntry(title) {
   await pressButton(title);
 }
 
+export async function openSetting(title) {
+  await openMenuEntry('Settings');
+  await pressButton(title);
+}
+
 export async function fillFields(valuesByLabel) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
     const input = await screen.findByLabelText(label);

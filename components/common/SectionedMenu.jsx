@@ -1,0 +1,44 @@
+import { hasRole } from '@gatebook/domain/roles';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import MenuRow from './MenuRow';
+import Panel from './Panel';
+import ScrollContent from './ScrollContent';
+import SectionTitle from './SectionTitle';
+import { useSession } from '../../stores/useSession';
+import { spacing } from '../../theme';
+
+/**
+ * A menu of screens. Its sections stand side by side where the width allows.
+ *
+ * @param {{title: string, role?: string, entries: object[]}[]} props.sections `role` is the minimum
+ *   role. An entry has a `screen` name and the props of a MenuRow.
+ */
+export default function SectionedMenu({ sections }) {
+  const navigation = useNavigation();
+  const { user } = useSession();
+  const allowedSections = sections.filter(({ role = 'guard' }) => hasRole(user, role));
+
+  return (
+    <ScrollContent isFullWidth>
+      <View style={styles.grid}>
+        {allowedSections.map(({ title, entries }) => (
+          <View key={title} style={styles.section}>
+            <SectionTitle title={title} />
+            <Panel>
+              {entries.map(({ screen, ...rowProps }) => (
+                <MenuRow key={screen} {...rowProps} onPress={() => navigation.navigate(screen)} />
+              ))}
+            </Panel>
+          </View>
+        ))}
+      </View>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.section, rowGap: spacing.gap },
+  section: { flexGrow: 1, flexBasis: 280, gap: spacing.gap, maxWidth: '100%' },
+});

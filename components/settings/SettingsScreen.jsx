@@ -1,0 +1,80 @@
+import Screen from '../common/Screen';
+import SectionedMenu from '../common/SectionedMenu';
+
+const SECTIONS = [
+  {
+    title: 'This site',
+    entries: [
+      {
+        screen: 'ParkingRules',
+        title: 'Parking rules',
+        hint: 'Fees by vehicle type',
+        icon: 'car-outline',
+        tone: 'indigo',
+      },
+      {
+        screen: 'PatrolRoutes',
+        title: 'Patrol routes',
+        hint: 'Order and time allowed',
+        icon: 'footsteps-outline',
+        tone: 'green',
+      },
+      {
+        screen: 'Checkpoints',
+        title: 'Checkpoints',
+        hint: 'QR labels to print',
+        icon: 'qr-code-outline',
+        tone: 'violet',
+      },
+      {
+        screen: 'Geofence',
+        title: 'Geofence',
+        hint: 'Where staff can clock in',
+        icon: 'location-outline',
+        tone: 'amber',
+      },
+      {
+        screen: 'AccessControl',
+        title: 'Access control',
+        hint: 'Link your access system',
+        icon: 'key-outline',
+        tone: 'grey',
+      },
+    ],
+  },
+  {
+    title: 'Administration',
+    role: 'admin',
+    entries: [
+      {
+        screen: 'Staff',
+        title: 'Staff',
+        hint: 'Accounts and roles',
+        icon: 'id-card-outline',
+        tone: 'violet',
+      },
+      {
+        screen: 'Sites',
+        title: 'Sites',
+        hint: 'Names and timezones',
+        icon: 'business-outline',
+        tone: 'indigo',
+      },
+      {
+        screen: 'ManageVideos',
+        title: 'Help videos',
+        hint: 'Add, edit and reorder',
+        icon: 'play-circle-outline',
+        tone: 'grey',
+      },
+    ],
+  },
+];
+
+export default function SettingsScreen() {
+  return (
+    <Screen title="Settings">
+      <SectionedMenu sections={SECTIONS} />
+    </Screen>
+  );
+}
