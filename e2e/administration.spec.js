@@ -42,7 +42,7 @@ installationTest(
     await app.pressButton('Save site');
 
     await app.openSetting('Staff');
-    await app.pressButton('Add staff');
+    await app.pressButton('New staff member');
     await app.fillFields({
       Name: 'Kofi Mensah',
       'Work email': 'kofi@example.com',
@@ -88,7 +88,7 @@ test("a demotion closes a supervisor's screen at the next refresh", async ({
 }) => {
   await app.signIn(supervisor);
   await app.openSetting('Parking rules');
-  await expect(app.getButton('Add a rule')).toBeVisible();
+  await expect(app.getButton('New parking rule')).toBeVisible();
   await app.setAirplaneMode(true);
   await admin.patch(`/users/${supervisor.id}`, { role: 'guard' });
 

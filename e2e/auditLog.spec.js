@@ -29,7 +29,8 @@ test('the audit log, filtered to visits, shows who deleted a booking', async ({
   await app.openMenuEntry('Audit log');
   await expect(app.getCard('Harbour Tower')).toBeVisible();
 
-  await app.getControl('combobox', 'Record type').selectOption('Visit');
+  await app.pressButton('Record type: All records');
+  await app.getControl('radio', 'Visit').click();
 
   await expect(app.getButton(/^Jonas Berg, Visit · by Amir Rahman, Deleted/)).toBeVisible();
   await expect(app.getCard('Harbour Tower')).toBeHidden();

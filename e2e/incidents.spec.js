@@ -107,7 +107,7 @@ test('the reporter removes a photo and adds two', async ({ app, guard }) => {
   await app.pressButton('Edit incident');
   await app.pressButton('Remove photo 1 of 2');
   await pickPhotos(app, [SPILL_PNG, SPILL_PNG]);
-  await app.pressButton('Save');
+  await app.pressButton('Save incident');
 
   await expect(app.getText('Security incident')).toBeVisible();
   await expect(app.getButton('Photo 3 of 3')).toBeVisible();

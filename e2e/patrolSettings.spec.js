@@ -20,7 +20,7 @@ test('a supervisor creates a route and its checkpoint on an empty site', async (
   await app.signIn(supervisor);
   await app.openTab('Patrol');
   await app.pressButton('Set up routes');
-  await app.pressButton('Add a route');
+  await app.pressButton('New route');
   await app.fillFields({ Name: 'Gate check', 'Maximum minutes': '10' });
 
   await app.pressButton('New checkpoint');

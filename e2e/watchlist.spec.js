@@ -27,7 +27,7 @@ async function admitBooking(app, visitorName) {
 test('the entry "Díaz, Noemí" stops "noemi diaz"', async ({ app, supervisor }) => {
   await app.signIn(supervisor);
   await app.openMenuEntry('Watchlist');
-  await app.pressButton('Add an entry');
+  await app.pressButton('New entry');
   await app.fillFields({
     'Full name': 'Díaz, Noemí',
     'Reason, shown to guards': 'Trespass notice',

@@ -7,6 +7,10 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function getFirstName(displayName) {
   return displayName.split(/\s+/)[0];
 }

@@ -2,21 +2,18 @@ import { createAccessControlRefSchema } from '@gatebook/domain/accessControlFiel
 import { z } from 'zod';
 
 import { updateSite } from '../../api/sites';
-import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
 import { useSession } from '../../stores/useSession';
 import { useSiteWrite } from '../../stores/useSiteWrite';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
-import IconButton from '../common/IconButton';
 import { URL_INPUT } from '../common/inputPresets';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 const urlFormSchema = z.object({ accessControlRef: createAccessControlRefSchema(z) });
 
-export default function AccessControlUrlScreen({ navigation }) {
-  const { feedback } = useStores();
+export default function AccessControlUrlScreen() {
   const { site } = useSession();
   const sendSiteRequest = useSiteWrite();
   const saveChanges = (changes) =>
@@ -26,26 +23,21 @@ export default function AccessControlUrlScreen({ navigation }) {
     schema: urlFormSchema,
     defaultValues: { accessControlRef: site.accessControlRef ?? '' },
     onSubmit: saveChanges,
-    onSuccess: () => navigation.goBack(),
+    onSuccess: useSuccessHandler('URL saved'),
   });
 
-  const [deleteLink] = useCommand(async () => {
-    const message = 'The access system will get no more check-ins or check-outs from this site.';
-    if (!(await feedback.confirmDeletion('link', message))) return;
-    await saveChanges({ accessControlRef: null });
-    form.closeForm(navigation.goBack);
-  });
+  const deletion = {
+    recordName: 'link',
+    consequence: 'The access system will get no more check-ins or check-outs from this site.',
+    onDelete: () => saveChanges({ accessControlRef: null }),
+  };
 
   return (
     <FormScreen
       title="Access system URL"
       form={form}
       submitLabel="Save URL"
-      headerActions={
-        site.accessControlRef && (
-          <IconButton icon="trash-outline" label="Delete link" onPress={deleteLink} />
-        )
-      }>
+      deletion={site.accessControlRef && deletion}>
       <FormTextField name="accessControlRef" label="URL" autoFocus {...URL_INPUT} />
       <AppText variant="secondary">
         Get this from whoever runs your access system. Events hold visitor details, so use https://

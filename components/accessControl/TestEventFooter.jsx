@@ -20,13 +20,7 @@ export default function TestEventFooter() {
 
   return (
     <ScreenFooter>
-      {result && (
-        <Notice
-          text={result.message}
-          tone={result.isDelivered ? 'green' : 'red'}
-          icon={result.isDelivered ? 'checkmark-circle-outline' : 'alert-circle-outline'}
-        />
-      )}
+      {result && <Notice text={result.message} tone={result.isDelivered ? 'green' : 'red'} />}
       <ActionButton label="Send test event" isBusy={isSending} onPress={sendTestEvent} />
     </ScreenFooter>
   );

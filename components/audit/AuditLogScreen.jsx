@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { useMemo, useState } from 'react';
 
 import {
   getActionBadge,
@@ -12,23 +11,22 @@ import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
 import { useSiteTime } from '../../stores/useSiteTime';
 import { joinParts } from '../../utils/text';
+import ChoiceField from '../common/ChoiceField';
 import DateRangeField from '../common/DateRangeField';
 import FieldRow from '../common/FieldRow';
-import FormPickerField from '../common/FormPickerField';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
-import Toolbar from '../common/Toolbar';
+import { getTimeFigureProps } from '../common/timeFigure';
 import { useDateRange } from '../common/useDateRange';
 
 const FILTER_OPTIONS = { all: 'All records', ...RECORD_TYPE_LABELS };
 
 export default function AuditLogScreen({ navigation }) {
   const { site } = useSession();
-  const { today, getDate, formatDate, formatTime } = useSiteTime();
+  const siteTime = useSiteTime();
   const [range, setRange] = useDateRange();
-  const filterForm = useForm({ defaultValues: { recordType: 'all' } });
-  const selectedType = useWatch({ control: filterForm.control, name: 'recordType' });
+  const [selectedType, setSelectedType] = useState('all');
   const recordType = selectedType === 'all' ? undefined : selectedType;
   const { from, to } = range;
   const result = useQuery(
@@ -39,7 +37,6 @@ export default function AuditLogScreen({ navigation }) {
   );
 
   function renderEntry(entry) {
-    const date = getDate(entry.receivedAt);
     return (
       <RecordCard
         title={getEntryTitle(entry)}
@@ -49,8 +46,7 @@ export default function AuditLogScreen({ navigation }) {
           entry.reason
         )}
         badges={[getActionBadge(entry.action)]}
-        figure={formatTime(entry.receivedAt)}
-        figureCaption={date === today ? undefined : formatDate(date)}
+        {...getTimeFigureProps(entry.receivedAt, siteTime)}
         onPress={() => navigation.navigate('AuditEntry', { entry })}
       />
     );
@@ -58,16 +54,19 @@ export default function AuditLogScreen({ navigation }) {
 
   return (
     <Screen title="Audit log">
-      <Toolbar>
-        <FieldRow>
-          <DateRangeField range={range} onChange={setRange} />
-          <FormProvider {...filterForm}>
-            <FormPickerField name="recordType" label="Record type" options={FILTER_OPTIONS} />
-          </FormProvider>
-        </FieldRow>
-      </Toolbar>
       <RecordList
         result={result}
+        header={
+          <FieldRow>
+            <ChoiceField
+              label="Record type"
+              options={FILTER_OPTIONS}
+              value={selectedType}
+              onChange={setSelectedType}
+            />
+            <DateRangeField range={range} onChange={setRange} />
+          </FieldRow>
+        }
         renderRecord={renderEntry}
         emptyState={{ title: 'No changes', hint: 'Try other dates, or another record type.' }}
       />

@@ -1,3 +1,5 @@
+import { capitalizeText } from '../../utils/text';
+
 export const RECORD_TYPE_LABELS = {
   visit: 'Visit',
   visitor: 'Visitor',
@@ -13,7 +15,7 @@ export const RECORD_TYPE_LABELS = {
   parking_rule: 'Parking rule',
   user: 'Staff account',
   site: 'Site',
-  video: 'Tutorial video',
+  video: 'Help video',
 };
 
 const ACTION_BADGES = {
@@ -85,7 +87,7 @@ export function humanizeIdentifier(identifier) {
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replaceAll('_', ' ')
     .toLowerCase();
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return capitalizeText(words);
 }
 
 export function getRecordTypeLabel(recordType) {

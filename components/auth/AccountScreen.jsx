@@ -1,7 +1,6 @@
 import SignOutButton from './SignOutButton';
 import SiteList from './SiteList';
 import { useSession } from '../../stores/useSession';
-import { ROLE_LABELS } from '../../utils/labels';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
 import RecordHeading from '../common/RecordHeading';
@@ -9,16 +8,17 @@ import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
 import ScrollContent from '../common/ScrollContent';
 import SectionTitle from '../common/SectionTitle';
+import { getRoleBadge } from '../staff/staffLabels';
 
 export default function AccountScreen({ navigation }) {
   const { user, sites } = useSession();
   return (
-    <Screen title="Account">
+    <Screen title="Your account">
       <ScrollContent>
         <RecordHeading
           title={user.displayName}
           subtitle={user.email}
-          badge={{ label: ROLE_LABELS[user.role], tone: 'violet' }}
+          badge={getRoleBadge(user.role)}
         />
         <Panel>
           <MenuRow

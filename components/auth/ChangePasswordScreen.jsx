@@ -3,11 +3,11 @@ import { createUserFields } from '@gatebook/domain/userFields';
 import { z } from 'zod';
 
 import { changePassword } from '../../api/auth';
-import { useStores } from '../../contexts/storesContext';
 import { useServerWrite } from '../../stores/useServerWrite';
 import AppText from '../common/AppText';
 import FormPasswordField from '../common/FormPasswordField';
 import FormScreen from '../common/FormScreen';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 const passwordChangeSchema = z
@@ -17,8 +17,7 @@ const passwordChangeSchema = z
     error: 'The two new passwords differ',
   });
 
-export default function ChangePasswordScreen({ navigation }) {
-  const { feedback } = useStores();
+export default function ChangePasswordScreen() {
   const { sendRequest } = useServerWrite();
 
   const form = useValidatedForm({
@@ -26,10 +25,7 @@ export default function ChangePasswordScreen({ navigation }) {
     defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
     onSubmit: ({ currentPassword, newPassword }) =>
       sendRequest((client) => changePassword(client, { currentPassword, newPassword })),
-    onSuccess() {
-      feedback.showMessage('Password changed');
-      navigation.goBack();
-    },
+    onSuccess: useSuccessHandler('Password changed'),
   });
 
   return (

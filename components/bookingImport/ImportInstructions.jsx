@@ -39,6 +39,7 @@ export default function ImportInstructions() {
           title="Get the template"
           hint="A CSV file with these columns"
           icon="share-outline"
+          isCommand
           onPress={shareTemplate}
         />
       </Panel>

@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import DateOrderChips from './DateOrderChips';
 import ImportRowCard from './ImportRowCard';
 import { useSiteTime } from '../../stores/useSiteTime';
-import { spacing } from '../../theme';
 import { compareAscending } from '../../utils/comparators';
 import { combineDateAndTime } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';
@@ -34,7 +32,7 @@ export default function ImportResult({ fileName, result, isSaved, onChangeDateOr
   ).length;
 
   const header = (
-    <View style={styles.header}>
+    <>
       <RecordHeading
         title={fileName}
         subtitle={joinParts(
@@ -43,13 +41,7 @@ export default function ImportResult({ fileName, result, isSaved, onChangeDateOr
           invalidCount > 0 && formatCount(invalidCount, 'problem')
         )}
       />
-      {isSaved && (
-        <Notice
-          tone="green"
-          icon="checkmark-circle-outline"
-          text={`${formatCount(newCount, 'booking')} imported`}
-        />
-      )}
+      {isSaved && <Notice tone="green" text={`${formatCount(newCount, 'booking')} imported`} />}
       {invalidCount > 0 && (
         <Notice text="Rows with a problem are left out. Correct them and import the file again: nothing is booked twice." />
       )}
@@ -57,14 +49,10 @@ export default function ImportResult({ fileName, result, isSaved, onChangeDateOr
         <Notice text={`${formatCount(pastCount, 'booking is', 'bookings are')} for a past date`} />
       )}
       {ignoredColumns.length > 0 && (
-        <Notice
-          tone="grey"
-          icon="information-circle-outline"
-          text={`Columns left out: ${ignoredColumns.join(', ')}`}
-        />
+        <Notice tone="grey" text={`Columns left out: ${ignoredColumns.join(', ')}`} />
       )}
       {dateOrder && !isSaved && <DateOrderChips value={dateOrder} onChange={onChangeDateOrder} />}
-    </View>
+    </>
   );
 
   return (
@@ -75,7 +63,3 @@ export default function ImportResult({ fileName, result, isSaved, onChangeDateOr
     />
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.gap },
-});

@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import ActionButton from './ActionButton';
+import DeleteButton from './DeleteButton';
 import Notice from './Notice';
 import Screen from './Screen';
 import ScreenFooter from './ScreenFooter';
@@ -20,6 +21,7 @@ const KEYBOARD_CLEARANCE = 130;
  * @param {string} props.submitLabel
  * @param {boolean} [props.isSubmitDisabled]
  * @param {React.ReactNode} [props.headerActions]
+ * @param {import('./useDeleteCommand').Deletion} [props.deletion] Adds a delete button.
  */
 export default function FormScreen({
   title,
@@ -27,6 +29,7 @@ export default function FormScreen({
   submitLabel,
   isSubmitDisabled,
   headerActions,
+  deletion,
   children,
 }) {
   const navigation = useNavigation();
@@ -45,9 +48,16 @@ export default function FormScreen({
     if (isConfirmed) navigation.dispatch(data.action);
   });
 
+  async function deleteAndClose() {
+    await deletion.onDelete();
+    form.closeForm(navigation.goBack);
+  }
+
+  const deleteButton = deletion && <DeleteButton {...deletion} onDelete={deleteAndClose} />;
+
   return (
     <FormProvider {...form.methods}>
-      <Screen title={title} headerActions={headerActions}>
+      <Screen title={title} headerActions={headerActions ?? deleteButton}>
         <KeyboardAwareScrollView
           bottomOffset={KEYBOARD_CLEARANCE}
           contentContainerStyle={contentStyles.column}

@@ -60,6 +60,7 @@ export default function FormTextField({
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}
             multiline={multiline}
+            placeholderTextColor={colors.muted}
             style={[styles.input, multiline && styles.multiline]}
             {...returnKeyProps}
             {...inputProps}

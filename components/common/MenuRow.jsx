@@ -1,38 +1,29 @@
-import { StyleSheet, View } from 'react-native';
-
 import AppText from './AppText';
 import Icon from './Icon';
 import IconCircle from './IconCircle';
-import TouchTarget from './TouchTarget';
-import { colors, spacing } from '../../theme';
+import PanelRow from './PanelRow';
+import { colors } from '../../theme';
 
 /**
- * A row of a Panel that opens another screen.
+ * A row of a Panel that opens another screen or runs a command.
  *
  * @param {string} props.title
  * @param {string} [props.hint]
  * @param {string} props.icon An Ionicons name.
  * @param {string} [props.tone]
+ * @param {boolean} [props.isCommand] Omits the chevron, since no screen opens.
  * @param {() => void} props.onPress
  */
-export default function MenuRow({ title, hint, icon, tone, onPress }) {
+export default function MenuRow({ title, hint, icon, tone, isCommand = false, onPress }) {
   return (
-    <TouchTarget
+    <PanelRow
       label={title}
       accessibilityHint={hint}
-      onPress={() => onPress()}
-      style={styles.row}>
-      <IconCircle icon={icon} tone={tone} />
-      <View style={styles.text}>
-        <AppText variant="title">{title}</AppText>
-        {Boolean(hint) && <AppText variant="secondary">{hint}</AppText>}
-      </View>
-      <Icon name="chevron-forward" size={20} color={colors.muted} />
-    </TouchTarget>
+      leading={<IconCircle icon={icon} tone={tone} />}
+      trailing={!isCommand && <Icon name="chevron-forward" size={20} color={colors.muted} />}
+      onPress={() => onPress()}>
+      <AppText variant="title">{title}</AppText>
+      {Boolean(hint) && <AppText variant="secondary">{hint}</AppText>}
+    </PanelRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap, paddingVertical: 10 },
-  text: { flex: 1 },
-});

@@ -4,12 +4,18 @@ import AppText from './AppText';
 import Icon from './Icon';
 import { radii, spacing, tones } from '../../theme';
 
+const ICONS_BY_TONE = { green: 'checkmark-circle-outline', grey: 'information-circle-outline' };
+
 /**
  * @param {string} props.text
  * @param {keyof tones} [props.tone]
  * @param {string} [props.icon] An Ionicons name.
  */
-export default function Notice({ text, tone = 'amber', icon = 'alert-circle-outline' }) {
+export default function Notice({
+  text,
+  tone = 'amber',
+  icon = ICONS_BY_TONE[tone] ?? 'alert-circle-outline',
+}) {
   const { background, foreground } = tones[tone];
   return (
     <View

@@ -1,9 +1,10 @@
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import LoadingState from './LoadingState';
 import QueryPlaceholder from './QueryPlaceholder';
 import { contentStyles } from './contentStyles';
 import { useRefreshControl } from './useRefreshControl';
+import { spacing } from '../../theme';
 
 /**
  * A virtualised list with paging, pull-to-refresh and the states of QueryPlaceholder.
@@ -25,8 +26,13 @@ export default function RecordList({ result, renderRecord, emptyState, header })
       refreshControl={useRefreshControl(result.refresh)}
       onEndReached={result.hasNextPage ? result.loadNextPage : undefined}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={<QueryPlaceholder result={result} emptyState={emptyState} />}
       ListFooterComponent={result.hasNextPage ? <LoadingState /> : null}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.gap },
+});

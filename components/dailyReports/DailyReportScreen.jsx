@@ -1,41 +1,30 @@
 import DailyActivityCard from './DailyActivityCard';
 import { useDailyReportForm } from './useDailyReportForm';
-import { useStores } from '../../contexts/storesContext';
 import { useSession } from '../../stores/useSession';
 import { useSiteTime } from '../../stores/useSiteTime';
 import FormDateField from '../common/FormDateField';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
-import IconButton from '../common/IconButton';
 import Notice from '../common/Notice';
 import SectionTitle from '../common/SectionTitle';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 
 export default function DailyReportScreen({ navigation, route }) {
-  const { feedback } = useStores();
   const { user, site } = useSession();
   const { formatTimestamp } = useSiteTime();
   const { form, date, existingReport } = useDailyReportForm({
     initialDate: route.params?.date,
-    onSuccess(outcome) {
-      feedback.showOutcome('Daily report saved', outcome);
-      navigation.goBack();
-    },
+    onSuccess: useSuccessHandler('Daily report saved'),
   });
   // From its submission on, a first report is also the `existingReport`.
   const isClosing = form.isSubmitting || form.methods.formState.isSubmitSuccessful;
 
   return (
-    <FormScreen
-      title="Daily report"
-      form={form}
-      submitLabel="Submit report"
-      headerActions={
-        <IconButton
-          icon="time-outline"
-          label="Previous reports"
-          onPress={() => navigation.navigate('DailyReports')}
-        />
-      }>
+    <FormScreen title="Daily report" form={form} submitLabel="Submit report">
+      <SectionTitle
+        title="Your shift"
+        action={{ label: 'Previous reports', onPress: () => navigation.navigate('DailyReports') }}
+      />
       <FormDateField name="date" label="Date" isRequired />
       {existingReport && !isClosing && (
         <Notice

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import AllDailyReports from './AllDailyReports';
 import DailyReportList from './DailyReportList';
 import { useSession } from '../../stores/useSession';
+import CreateFooter from '../common/CreateFooter';
 import Screen from '../common/Screen';
 import SegmentedControl from '../common/SegmentedControl';
 import Toolbar from '../common/Toolbar';
@@ -30,13 +31,13 @@ export default function DailyReportsScreen({ navigation }) {
           emptyState={{
             title: 'No daily reports yet',
             hint: 'Write one at the end of each shift.',
-            action: {
-              label: 'Write a report',
-              onPress: () => navigation.navigate('DailyReport', undefined, { pop: true }),
-            },
           }}
         />
       )}
+      <CreateFooter
+        label="New daily report"
+        onPress={() => navigation.navigate('DailyReport', undefined, { pop: true })}
+      />
     </Screen>
   );
 }

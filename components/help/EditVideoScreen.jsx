@@ -4,15 +4,13 @@ import { z } from 'zod';
 import { formatVideoDuration, parseVideoDuration } from './videoDuration';
 import { createVideo, deleteVideo, updateVideo } from '../../api/videos';
 import { videoCollection } from '../../caching/videoQueries';
-import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
 import { useRecordId } from '../../stores/useRecordId';
 import { useServerWrite } from '../../stores/useServerWrite';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
-import IconButton from '../common/IconButton';
-import { TIME_INPUT } from '../common/inputPresets';
+import { TIME_INPUT, URL_INPUT } from '../common/inputPresets';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 const videoShape = createVideoShape(z);
@@ -22,10 +20,9 @@ const videoFormSchema = z.object({
 });
 
 /** Edits `route.params.video`, or adds a video when there is none. */
-export default function EditVideoScreen({ navigation, route }) {
+export default function EditVideoScreen({ route }) {
   const video = route.params?.video;
   const id = useRecordId(video?.id);
-  const { feedback } = useStores();
   const { saveRecord, deleteRecord } = useServerWrite();
 
   const form = useValidatedForm({
@@ -39,23 +36,21 @@ export default function EditVideoScreen({ navigation, route }) {
       saveRecord(videoCollection, (client) =>
         video ? updateVideo(client, id, values) : createVideo(client, { ...values, id })
       ),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: useSuccessHandler('Video saved'),
   });
 
-  const [confirmAndDelete] = useCommand(async () => {
-    if (!(await feedback.confirmDeletion('video', 'It leaves Help at every site.'))) return;
-    await deleteRecord(videoCollection, id, (client) => deleteVideo(client, id));
-    form.closeForm(navigation.goBack);
-  });
+  const deletion = {
+    recordName: 'video',
+    consequence: 'It leaves Help at every site.',
+    onDelete: () => deleteRecord(videoCollection, id, (client) => deleteVideo(client, id)),
+  };
 
   return (
     <FormScreen
       title={video ? 'Edit video' : 'New video'}
       form={form}
       submitLabel="Save video"
-      headerActions={
-        video && <IconButton icon="trash-outline" label="Delete video" onPress={confirmAndDelete} />
-      }>
+      deletion={video && deletion}>
       <FormTextField name="title" label="Title" isRequired nextField="durationSec" />
       <FormTextField
         name="durationSec"
@@ -64,14 +59,7 @@ export default function EditVideoScreen({ navigation, route }) {
         nextField="videoPath"
         {...TIME_INPUT}
       />
-      <FormTextField
-        name="videoPath"
-        label="Link"
-        isRequired
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <FormTextField name="videoPath" label="Link" isRequired {...URL_INPUT} />
       <AppText variant="secondary">
         Link to the video file itself, such as an MP4 that opens without signing in.
       </AppText>

@@ -6,13 +6,12 @@ import { reorderVideos } from '../../api/videos';
 import { useCommand } from '../../stores/useCommand';
 import { useServerWrite } from '../../stores/useServerWrite';
 import { spacing } from '../../theme';
-import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import CreateFooter from '../common/CreateFooter';
 import IconButton from '../common/IconButton';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
-import ScreenFooter from '../common/ScreenFooter';
 import TouchTarget from '../common/TouchTarget';
 
 export default function ManageVideosScreen({ navigation }) {
@@ -58,13 +57,7 @@ export default function ManageVideosScreen({ navigation }) {
           </Card>
         )}
       />
-      <ScreenFooter>
-        <ActionButton
-          label="Add a video"
-          icon="add"
-          onPress={() => navigation.navigate('EditVideo')}
-        />
-      </ScreenFooter>
+      <CreateFooter label="New video" onPress={() => navigation.navigate('EditVideo')} />
     </Screen>
   );
 }

@@ -1,13 +1,12 @@
 import IncidentForm from './IncidentForm';
 import { getIncidentFormValues, incidentFormSchema } from './incidentFormValues';
-import { useStores } from '../../contexts/storesContext';
 import { buildUpdateIncidentAction, mergeIncidentChanges } from '../../offline/incidentActions';
 import { useActionSubmitter } from '../../stores/useActionSubmitter';
 import { pickChanges } from '../../utils/changes';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
-export default function EditIncidentScreen({ navigation, route }) {
-  const { feedback } = useStores();
+export default function EditIncidentScreen({ route }) {
   const { correctedAction, submitAction } = useActionSubmitter();
   const initialEdit = correctedAction ?? buildUpdateIncidentAction(route.params.incident, {});
   const { incident } = initialEdit.payload;
@@ -27,11 +26,8 @@ export default function EditIncidentScreen({ navigation, route }) {
       };
       return submitAction(buildUpdateIncidentAction(incident, changes));
     },
-    onSuccess(outcome) {
-      feedback.showOutcome('Incident saved', outcome);
-      navigation.goBack();
-    },
+    onSuccess: useSuccessHandler('Incident saved'),
   });
 
-  return <IncidentForm title="Edit incident" form={form} submitLabel="Save" />;
+  return <IncidentForm title="Edit incident" form={form} submitLabel="Save incident" />;
 }

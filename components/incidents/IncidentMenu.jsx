@@ -3,22 +3,20 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useStores } from '../../contexts/storesContext';
 import { buildDeleteIncidentAction } from '../../offline/incidentActions';
-import { useCommand } from '../../stores/useCommand';
 import { useSession } from '../../stores/useSession';
+import DeleteRow from '../common/DeleteRow';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
 
 export default function IncidentMenu({ incident }) {
   const navigation = useNavigation();
-  const { outbox, feedback } = useStores();
+  const { outbox } = useStores();
   const { user } = useSession();
 
-  const [deleteIncident] = useCommand(async () => {
-    if (!(await feedback.confirmDeletion('incident'))) return;
+  function deleteIncident() {
     navigation.goBack();
-    const outcome = await outbox.submitAction(buildDeleteIncidentAction(incident));
-    feedback.showOutcome('Incident deleted', outcome);
-  });
+    return outbox.submitAction(buildDeleteIncidentAction(incident));
+  }
 
   // Whoever can edit an incident can also delete it.
   if (!canDeleteIncident(user, incident)) return null;
@@ -31,7 +29,7 @@ export default function IncidentMenu({ incident }) {
           onPress={() => navigation.navigate('EditIncident', { incident })}
         />
       )}
-      <MenuRow title="Delete incident" icon="trash-outline" tone="red" onPress={deleteIncident} />
+      <DeleteRow recordName="incident" onDelete={deleteIncident} />
     </Panel>
   );
 }

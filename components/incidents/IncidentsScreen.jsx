@@ -5,12 +5,11 @@ import IncidentCard from './IncidentCard';
 import { createIncidentListQuery } from '../../caching/incidentQueries';
 import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
-import ActionButton from '../common/ActionButton';
 import ChoiceField from '../common/ChoiceField';
+import CreateFooter from '../common/CreateFooter';
 import FieldRow from '../common/FieldRow';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
-import ScreenFooter from '../common/ScreenFooter';
 
 const ANY_VALUE = 'any';
 const STATUS_OPTIONS = { [ANY_VALUE]: 'Any', ...INCIDENT_STATUS_LABELS };
@@ -63,13 +62,10 @@ export default function IncidentsScreen({ navigation }) {
         )}
         emptyState={emptyState}
       />
-      <ScreenFooter>
-        <ActionButton
-          label="New incident"
-          icon="add"
-          onPress={() => navigation.navigate('NewIncident')}
-        />
-      </ScreenFooter>
+      <CreateFooter
+        label="New incident"
+        onPress={() => navigation.navigate('NewIncident', undefined, { pop: true })}
+      />
     </Screen>
   );
 }

@@ -1,13 +1,12 @@
 import IncidentForm from './IncidentForm';
 import { getIncidentFormValues, incidentFormSchema } from './incidentFormValues';
-import { useStores } from '../../contexts/storesContext';
 import { buildCreateIncidentAction } from '../../offline/incidentActions';
 import { useActionSubmitter } from '../../stores/useActionSubmitter';
 import { useRecordId } from '../../stores/useRecordId';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 export default function NewIncidentScreen({ navigation }) {
-  const { feedback } = useStores();
   const { correctedAction, submitAction } = useActionSubmitter();
   const incidentId = useRecordId(correctedAction?.recordId);
 
@@ -18,10 +17,7 @@ export default function NewIncidentScreen({ navigation }) {
       photoPaths: correctedAction?.photoPaths,
     }),
     onSubmit: (values) => submitAction(buildCreateIncidentAction(incidentId, values)),
-    onSuccess(outcome) {
-      feedback.showOutcome('Incident reported', outcome);
-      navigation.goBack();
-    },
+    onSuccess: useSuccessHandler('Incident reported'),
   });
 
   return (

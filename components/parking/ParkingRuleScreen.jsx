@@ -4,23 +4,20 @@ import FeePreview from './FeePreview';
 import { getParkingRuleFormValues, parkingRuleFormSchema } from './parkingRuleForm';
 import { createParkingRule, deleteParkingRule, updateParkingRule } from '../../api/parkingRules';
 import { parkingRuleCollection } from '../../caching/parkingRuleQueries';
-import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
 import { useServerWrite } from '../../stores/useServerWrite';
 import { useSession } from '../../stores/useSession';
 import FieldRow from '../common/FieldRow';
 import FormPickerField from '../common/FormPickerField';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
-import IconButton from '../common/IconButton';
 import SectionTitle from '../common/SectionTitle';
 import { CODE_INPUT } from '../common/inputPresets';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 /** Edits `route.params.rule`, or creates it when it has no ID. */
-export default function ParkingRuleScreen({ navigation, route }) {
+export default function ParkingRuleScreen({ route }) {
   const { rule } = route.params;
-  const { feedback } = useStores();
   const { site } = useSession();
   const { saveRecord, deleteRecord } = useServerWrite();
 
@@ -33,31 +30,22 @@ export default function ParkingRuleScreen({ navigation, route }) {
           ? updateParkingRule(client, rule.id, values)
           : createParkingRule(client, { ...values, siteId: site.id })
       ),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: useSuccessHandler('Rule saved'),
   });
 
-  const [deleteRule] = useCommand(async () => {
-    if (
-      !(await feedback.confirmDeletion(
-        'rule',
-        'Parking becomes free for this vehicle type. Completed visits keep their fees.'
-      ))
-    )
-      return;
-    await deleteRecord(parkingRuleCollection, rule.id, (client) =>
-      deleteParkingRule(client, rule.id)
-    );
-    form.closeForm(navigation.goBack);
-  });
+  const deletion = {
+    recordName: 'rule',
+    consequence: 'Parking becomes free for this vehicle type. Completed visits keep their fees.',
+    onDelete: () =>
+      deleteRecord(parkingRuleCollection, rule.id, (client) => deleteParkingRule(client, rule.id)),
+  };
 
   return (
     <FormScreen
       title={rule.id ? 'Edit parking rule' : 'New parking rule'}
       form={form}
       submitLabel="Save rule"
-      headerActions={
-        rule.id && <IconButton icon="trash-outline" label="Delete rule" onPress={deleteRule} />
-      }>
+      deletion={rule.id && deletion}>
       <FormPickerField
         name="vehicleType"
         label="Vehicle type"
@@ -69,6 +57,7 @@ export default function ParkingRuleScreen({ navigation, route }) {
           name="currency"
           label="Currency code"
           isRequired
+          placeholder="Such as USD"
           maxLength={3}
           nextField="graceMinutes"
           {...CODE_INPUT}

@@ -6,11 +6,10 @@ import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
 import { formatAmount, formatMoney } from '../../utils/money';
 import { joinParts } from '../../utils/text';
-import ActionButton from '../common/ActionButton';
+import CreateFooter from '../common/CreateFooter';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
-import ScreenFooter from '../common/ScreenFooter';
 
 function describeRule({ graceMinutes, dailyCapMinor, currency }) {
   const cap =
@@ -41,17 +40,14 @@ export default function ParkingRulesScreen({ navigation }) {
         )}
       />
       {unusedVehicleType && (
-        <ScreenFooter>
-          <ActionButton
-            label="Add a rule"
-            icon="add"
-            onPress={() =>
-              navigation.navigate('ParkingRule', {
-                rule: { vehicleType: unusedVehicleType, currency: result.items[0]?.currency },
-              })
-            }
-          />
-        </ScreenFooter>
+        <CreateFooter
+          label="New parking rule"
+          onPress={() =>
+            navigation.navigate('ParkingRule', {
+              rule: { vehicleType: unusedVehicleType, currency: result.items[0]?.currency },
+            })
+          }
+        />
       )}
     </Screen>
   );

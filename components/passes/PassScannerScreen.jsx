@@ -50,7 +50,7 @@ export default function PassScannerScreen({ navigation }) {
       showRefusal(`${fullName} has already left (${formatTimestamp(visit.checkOutAt)})`);
     } else if (isRecentCheckIn(visit)) {
       const text = `${fullName} has just checked in. Scan the next pass.`;
-      setNotice({ tone: 'green', icon: 'checkmark-circle-outline', text });
+      setNotice({ tone: 'green', text });
     } else {
       haptics.playSuccess();
       setNotice(IDLE_NOTICE);

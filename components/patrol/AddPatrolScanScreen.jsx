@@ -5,23 +5,22 @@ import { addPatrolScan } from '../../api/patrolSessions';
 import { patrolSessionCollection } from '../../caching/patrolQueries';
 import { useServerWrite } from '../../stores/useServerWrite';
 import { useSiteTime } from '../../stores/useSiteTime';
-import { combineDateAndTime, parseTimeOfDay } from '../../utils/dates';
+import { combineDateAndTime } from '../../utils/dates';
 import DetailPanel from '../common/DetailPanel';
-import FieldRow from '../common/FieldRow';
-import FormDateField from '../common/FormDateField';
+import FormDateTimeFields, { timeOfDaySchema } from '../common/FormDateTimeFields';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
-import { TIME_INPUT } from '../common/inputPresets';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 // The time input is named after the API's field, so that a refusal shows beside it.
 const formSchema = z.object({
   date: z.iso.date(),
-  scannedAt: z.preprocess(parseTimeOfDay, z.string('Enter a time, such as 22:15')),
+  scannedAt: timeOfDaySchema,
   reason: createTextFields(z).reason,
 });
 
-export default function AddPatrolScanScreen({ navigation, route }) {
+export default function AddPatrolScanScreen({ route }) {
   const { session, checkpoint } = route.params;
   const { timezone, getDate, formatTimestamp } = useSiteTime();
   const { saveRecord } = useServerWrite();
@@ -37,7 +36,7 @@ export default function AddPatrolScanScreen({ navigation, route }) {
           reason,
         })
       ),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: useSuccessHandler('Scan added'),
   });
 
   return (
@@ -50,16 +49,7 @@ export default function AddPatrolScanScreen({ navigation, route }) {
           'Patrol ended': session.endedAt && formatTimestamp(session.endedAt),
         }}
       />
-      <FieldRow>
-        <FormDateField name="date" label="Date" isRequired />
-        <FormTextField
-          name="scannedAt"
-          label="Time"
-          isRequired
-          nextField="reason"
-          {...TIME_INPUT}
-        />
-      </FieldRow>
+      <FormDateTimeFields timeName="scannedAt" nextField="reason" />
       <FormTextField name="reason" label="Reason" isRequired />
     </FormScreen>
   );

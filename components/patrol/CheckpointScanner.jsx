@@ -41,7 +41,7 @@ export default function CheckpointScanner({ session }) {
     }
     await outbox.enqueueAction(buildScanAction(session, checkpoint, { qrValue, scannedAt }));
     haptics.playSuccess();
-    return { tone: 'green', icon: 'checkmark-circle', text: `Scanned: ${checkpoint.name}` };
+    return { tone: 'green', text: `Scanned: ${checkpoint.name}` };
   }
 
   async function handleScan(qrValue) {

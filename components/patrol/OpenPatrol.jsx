@@ -44,7 +44,7 @@ export default function OpenPatrol({ session, onRefresh }) {
       </ScrollContent>
       {isFullyScanned ? (
         <ScreenFooter>
-          <Notice tone="green" icon="checkmark-circle" text="All checkpoints scanned" />
+          <Notice tone="green" text="All checkpoints scanned" />
           <ActionButton label="End" onPress={endPatrol} />
         </ScreenFooter>
       ) : (

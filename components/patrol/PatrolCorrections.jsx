@@ -72,10 +72,17 @@ export default function PatrolCorrections({ session }) {
             title="End patrol"
             icon="stop-circle-outline"
             tone="amber"
+            isCommand
             onPress={requestEnd}
           />
         )}
-        <MenuRow title="Delete patrol" icon="trash-outline" tone="red" onPress={requestDeletion} />
+        <MenuRow
+          title="Delete patrol"
+          icon="trash-outline"
+          tone="red"
+          isCommand
+          onPress={requestDeletion}
+        />
       </Panel>
       {dialogProps && <ReasonDialog {...dialogProps} onClose={() => setDialogProps(null)} />}
     </>

@@ -1,6 +1,5 @@
 import { hasRole } from '@gatebook/domain/roles';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import PatrolRouteCard from './PatrolRouteCard';
 import PatrolSessionCard from './PatrolSessionCard';
@@ -15,7 +14,6 @@ import { useCommand } from '../../stores/useCommand';
 import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
 import { useNow } from '../../stores/useSiteTime';
-import { spacing } from '../../theme';
 import { formatDuration } from '../../utils/dates';
 import ActionButton from '../common/ActionButton';
 import RecordList from '../common/RecordList';
@@ -67,7 +65,7 @@ export default function PatrolScreen({ navigation }) {
 
   const historyLink = { label: 'History', onPress: () => navigation.navigate('PatrolHistory') };
   const header = (
-    <View style={styles.header}>
+    <>
       <SectionTitle
         title={openSessions.length > 0 ? 'On patrol now' : 'Start a patrol'}
         action={historyLink}
@@ -76,7 +74,7 @@ export default function PatrolScreen({ navigation }) {
         <PatrolSessionCard key={session.id} session={session} now={now} />
       ))}
       {openSessions.length > 0 && <SectionTitle title={ownSession ? 'Routes' : 'Start a patrol'} />}
-    </View>
+    </>
   );
 
   return (
@@ -100,7 +98,3 @@ export default function PatrolScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.gap },
-});

@@ -5,20 +5,19 @@ import { useSession } from '../../stores/useSession';
 import { useSiteTime } from '../../stores/useSiteTime';
 import { joinParts } from '../../utils/text';
 import RecordCard from '../common/RecordCard';
+import { getTimeFigureProps } from '../common/timeFigure';
 
 export default function PatrolSessionCard({ session, now }) {
   const navigation = useNavigation();
   const { user } = useSession();
-  const { today, getDate, formatDate, formatTime } = useSiteTime();
-  const date = getDate(session.startedAt);
+  const siteTime = useSiteTime();
   const guardName = session.guardId === user.id ? null : session.guardName;
   return (
     <RecordCard
       title={session.routeName}
       subtitle={joinParts(guardName, formatScanProgress(session))}
       badges={[getPatrolBadge(session, now)]}
-      figure={formatTime(session.startedAt)}
-      figureCaption={date === today ? null : formatDate(date)}
+      {...getTimeFigureProps(session.startedAt, siteTime)}
       onPress={() => navigation.navigate('PatrolSessionDetail', { patrolSessionId: session.id })}
     />
   );

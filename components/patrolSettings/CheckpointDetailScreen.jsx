@@ -12,6 +12,7 @@ import { useServerWrite } from '../../stores/useServerWrite';
 import { useSession } from '../../stores/useSession';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
+import DeleteRow from '../common/DeleteRow';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
 import RecordLoader from '../common/RecordLoader';
@@ -35,13 +36,12 @@ export default function CheckpointDetailScreen({ navigation, route }) {
     feedback.showMessage('QR code replaced. Print the new label.');
   });
 
-  const [removeCheckpoint] = useCommand(async () => {
-    if (!(await feedback.confirmDeletion('checkpoint', 'Past patrols keep their scans.'))) return;
+  async function deleteAndClose() {
     await deleteRecord(checkpointCollection, checkpointId, (client) =>
       deleteCheckpoint(client, checkpointId)
     );
     navigation.goBack();
-  });
+  }
 
   return (
     <Screen title="Checkpoint">
@@ -61,13 +61,13 @@ export default function CheckpointDetailScreen({ navigation, route }) {
                   hint="If the label was copied or lost"
                   icon="refresh-outline"
                   tone="amber"
+                  isCommand
                   onPress={replaceQrValue}
                 />
-                <MenuRow
-                  title="Delete checkpoint"
-                  icon="trash-outline"
-                  tone="red"
-                  onPress={removeCheckpoint}
+                <DeleteRow
+                  recordName="checkpoint"
+                  consequence="Past patrols keep their scans."
+                  onDelete={deleteAndClose}
                 />
               </Panel>
             </ScrollContent>

@@ -15,6 +15,7 @@ import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import IconButton from '../common/IconButton';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 const { newCheckpointShape, checkpointShape } = createPatrolFields(z);
@@ -42,7 +43,7 @@ export default function CheckpointFormScreen({ navigation, route }) {
           ? updateCheckpoint(client, id, pickChanges(checkpoint, values))
           : createCheckpoint(client, { ...values, id, siteId: site.id })
       ),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: useSuccessHandler('Checkpoint saved'),
   });
 
   const { setValue } = form.methods;
@@ -62,7 +63,6 @@ export default function CheckpointFormScreen({ navigation, route }) {
         label="QR value"
         isRequired={Boolean(checkpoint)}
         placeholder={checkpoint ? undefined : 'Generated if left empty'}
-        placeholderTextColor={colors.muted}
         autoCapitalize="none"
         autoCorrect={false}
         trailing={

@@ -7,11 +7,11 @@ import { useSession } from '../../stores/useSession';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
+import CreateFooter from '../common/CreateFooter';
 import IconCircle from '../common/IconCircle';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
-import ScreenFooter from '../common/ScreenFooter';
 
 const EMPTY_STATE = {
   title: 'No checkpoints yet',
@@ -65,13 +65,7 @@ export default function CheckpointsScreen({ navigation }) {
           />
         )}
       />
-      <ScreenFooter>
-        <ActionButton
-          label="Add a checkpoint"
-          icon="add"
-          onPress={() => navigation.navigate('CheckpointForm')}
-        />
-      </ScreenFooter>
+      <CreateFooter label="New checkpoint" onPress={() => navigation.navigate('CheckpointForm')} />
     </Screen>
   );
 }

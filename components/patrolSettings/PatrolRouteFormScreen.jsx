@@ -4,15 +4,13 @@ import { z } from 'zod';
 import RouteCheckpointsField from './RouteCheckpointsField';
 import { createPatrolRoute, deletePatrolRoute, updatePatrolRoute } from '../../api/patrolRoutes';
 import { patrolRouteCollection } from '../../caching/patrolQueries';
-import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
 import { useRecordId } from '../../stores/useRecordId';
 import { useServerWrite } from '../../stores/useServerWrite';
 import { useSession } from '../../stores/useSession';
 import { pickChanges } from '../../utils/changes';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
-import IconButton from '../common/IconButton';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 const DEFAULT_DURATION_MIN = 30;
@@ -24,9 +22,8 @@ const formSchema = z.object({
 });
 
 /** Edits `route.params.patrolRoute`, or creates a route without one. */
-export default function PatrolRouteFormScreen({ navigation, route }) {
+export default function PatrolRouteFormScreen({ route }) {
   const { patrolRoute } = route.params;
-  const { feedback } = useStores();
   const { site } = useSession();
   const { saveRecord, deleteRecord } = useServerWrite();
   const id = useRecordId(patrolRoute?.id);
@@ -44,25 +41,22 @@ export default function PatrolRouteFormScreen({ navigation, route }) {
           ? updatePatrolRoute(client, id, pickChanges(patrolRoute, values))
           : createPatrolRoute(client, { ...values, id, siteId: site.id })
       ),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: useSuccessHandler('Route saved'),
   });
 
-  const [deleteRoute] = useCommand(async () => {
-    if (!(await feedback.confirmDeletion('route', 'Open and past patrols are kept.'))) return;
-    await deleteRecord(patrolRouteCollection, id, (client) => deletePatrolRoute(client, id));
-    form.closeForm(navigation.goBack);
-  });
+  const deletion = {
+    recordName: 'route',
+    consequence: 'Open and past patrols are kept.',
+    onDelete: () =>
+      deleteRecord(patrolRouteCollection, id, (client) => deletePatrolRoute(client, id)),
+  };
 
   return (
     <FormScreen
       title={patrolRoute ? 'Edit route' : 'New route'}
       form={form}
       submitLabel="Save route"
-      headerActions={
-        patrolRoute && (
-          <IconButton icon="trash-outline" label="Delete route" onPress={deleteRoute} />
-        )
-      }>
+      deletion={patrolRoute && deletion}>
       <FormTextField name="name" label="Name" isRequired nextField="maxDurationMin" />
       <FormTextField name="maxDurationMin" label="Maximum minutes" isRequired inputMode="numeric" />
       <RouteCheckpointsField savedCheckpoints={patrolRoute?.checkpoints ?? []} />

@@ -3,10 +3,9 @@ import { useMemo } from 'react';
 import { createPatrolRoutesQuery } from '../../caching/patrolQueries';
 import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
-import ActionButton from '../common/ActionButton';
+import CreateFooter from '../common/CreateFooter';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
-import ScreenFooter from '../common/ScreenFooter';
 import PatrolRouteCard from '../patrol/PatrolRouteCard';
 
 const EMPTY_STATE = {
@@ -28,9 +27,7 @@ export default function PatrolRoutesScreen({ navigation }) {
           <PatrolRouteCard patrolRoute={patrolRoute} onPress={() => openForm(patrolRoute)} />
         )}
       />
-      <ScreenFooter>
-        <ActionButton label="Add a route" icon="add" onPress={openForm} />
-      </ScreenFooter>
+      <CreateFooter label="New route" onPress={openForm} />
     </Screen>
   );
 }

@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import CheckpointOrderList from './CheckpointOrderList';
 import { createCheckpointsQuery } from '../../caching/patrolQueries';
 import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
-import { colors, spacing } from '../../theme';
+import { colors } from '../../theme';
 import AppText from '../common/AppText';
 import FieldError from '../common/FieldError';
 import Icon from '../common/Icon';
 import Panel from '../common/Panel';
+import PanelRow from '../common/PanelRow';
 import QueryPlaceholder from '../common/QueryPlaceholder';
 import SectionTitle from '../common/SectionTitle';
-import TouchTarget from '../common/TouchTarget';
 
 /**
  * The `checkpointIds` of the enclosing form.
@@ -58,14 +57,13 @@ export default function RouteCheckpointsField({ savedCheckpoints }) {
       {unselectedCheckpoints.length > 0 ? (
         <Panel>
           {unselectedCheckpoints.map(({ id, name }) => (
-            <TouchTarget
+            <PanelRow
               key={id}
               label={`Add ${name}`}
-              onPress={() => onChange([...selectedIds, id])}
-              style={styles.row}>
-              <Icon name="add-circle-outline" size={24} color={colors.primary} />
+              leading={<Icon name="add-circle-outline" size={24} color={colors.primary} />}
+              onPress={() => onChange([...selectedIds, id])}>
               <AppText>{name}</AppText>
-            </TouchTarget>
+            </PanelRow>
           ))}
         </Panel>
       ) : (
@@ -74,13 +72,3 @@ export default function RouteCheckpointsField({ savedCheckpoints }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: spacing.gap,
-    paddingVertical: spacing.small,
-  },
-});

@@ -1,6 +1,5 @@
-import { TIME_ENTRY_FLAG_LABELS } from '@gatebook/domain/timeEntries';
-
 import { getSeverityBadge } from '../incidents/incidentBadges';
+import { getFlagBadge } from '../timeClock/timeClockText';
 import { getMatchBadge } from '../watchlist/watchlistLabels';
 
 export const RECORD_TYPES = {
@@ -10,7 +9,7 @@ export const RECORD_TYPES = {
     screen: 'PatrolSessionDetail',
     idParameter: 'patrolSessionId',
   },
-  time_entry: { label: 'Time clock', screen: 'TimeEntryDetail', idParameter: 'timeEntryId' },
+  time_entry: { label: 'Time entry', screen: 'TimeEntryDetail', idParameter: 'timeEntryId' },
   visit: { label: 'Visit', screen: 'VisitDetail', idParameter: 'visitId' },
   watchlist_match: {
     label: 'Watchlist match',
@@ -36,5 +35,5 @@ const CAUSE_BADGES = {
 
 /** Any other cause is a flag of a time entry. */
 export function getCauseBadge(cause) {
-  return CAUSE_BADGES[cause] ?? { label: TIME_ENTRY_FLAG_LABELS[cause], tone: 'amber' };
+  return CAUSE_BADGES[cause] ?? getFlagBadge(cause);
 }

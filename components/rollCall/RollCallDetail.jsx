@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import PersonCard from './PersonCard';
 import { sortMissingFirst } from './personOrder';
@@ -9,7 +8,6 @@ import { useServices } from '../../contexts/storesContext';
 import { useCommand } from '../../stores/useCommand';
 import { useSession } from '../../stores/useSession';
 import { useSiteTime } from '../../stores/useSiteTime';
-import { spacing } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import DetailPanel from '../common/DetailPanel';
 import RecordHeading from '../common/RecordHeading';
@@ -34,10 +32,10 @@ export default function RollCallDetail({ rollCall, onRefresh }) {
         emptyState={EMPTY_STATE}
         renderRecord={(person) => <PersonCard person={person} />}
         header={
-          <View style={styles.header}>
+          <>
             <RecordHeading title={formatSafeCount(rollCall)} badge={getRollCallBadge(rollCall)} />
             <DetailPanel rows={getRollCallFacts(rollCall, formatTimestamp)} />
-          </View>
+          </>
         }
       />
       <ScreenFooter>
@@ -51,7 +49,3 @@ export default function RollCallDetail({ rollCall, onRefresh }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.gap },
-});

@@ -5,13 +5,15 @@ import { createRollCallListQuery } from '../../caching/rollCallQueries';
 import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
 import { useSiteTime } from '../../stores/useSiteTime';
+import CreateFooter from '../common/CreateFooter';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
+import { getTimeFigureProps } from '../common/timeFigure';
 
 export default function RollCallsScreen({ navigation }) {
   const { site } = useSession();
-  const { getDate, formatDate, formatTime } = useSiteTime();
+  const siteTime = useSiteTime();
   const result = useQuery(useMemo(() => createRollCallListQuery(site), [site]));
 
   return (
@@ -21,19 +23,18 @@ export default function RollCallsScreen({ navigation }) {
         emptyState={{
           title: 'No roll calls yet',
           hint: 'Take one in an evacuation or a drill.',
-          action: { label: 'Start a roll call', onPress: () => navigation.navigate('RollCall') },
         }}
         renderRecord={(rollCall) => (
           <RecordCard
             title={formatSafeCount(rollCall)}
             subtitle={rollCall.guardName}
             badges={[getRollCallBadge(rollCall)]}
-            figure={formatTime(rollCall.startedAt)}
-            figureCaption={formatDate(getDate(rollCall.startedAt))}
+            {...getTimeFigureProps(rollCall.startedAt, siteTime)}
             onPress={() => navigation.navigate('RollCallDetail', { rollCallId: rollCall.id })}
           />
         )}
       />
+      <CreateFooter label="New roll call" onPress={() => navigation.navigate('RollCall')} />
     </Screen>
   );
 }

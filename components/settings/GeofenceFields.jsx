@@ -48,7 +48,6 @@ export default function GeofenceFields() {
     setCoordinate('geofenceLng', position.lng);
     setNotice({
       tone: 'green',
-      icon: 'checkmark-circle-outline',
       text: `Location found, accurate to ${Math.ceil(position.accuracyM)} m`,
     });
   });

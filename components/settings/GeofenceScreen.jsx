@@ -3,27 +3,23 @@ import { z } from 'zod';
 import GeofenceFields from './GeofenceFields';
 import { geofenceFormShape, getGeofenceFormValues } from './geofenceForm';
 import { updateSite } from '../../api/sites';
-import { useStores } from '../../contexts/storesContext';
 import { useSession } from '../../stores/useSession';
 import { useSiteWrite } from '../../stores/useSiteWrite';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 const geofenceFormSchema = z.object(geofenceFormShape);
 
-export default function GeofenceScreen({ navigation }) {
-  const { feedback } = useStores();
+export default function GeofenceScreen() {
   const { site } = useSession();
   const sendSiteRequest = useSiteWrite();
   const form = useValidatedForm({
     schema: geofenceFormSchema,
     defaultValues: getGeofenceFormValues(site),
     onSubmit: (geofence) => sendSiteRequest((client) => updateSite(client, site.id, geofence)),
-    onSuccess() {
-      feedback.showMessage('Geofence saved');
-      navigation.goBack();
-    },
+    onSuccess: useSuccessHandler('Geofence saved'),
   });
 
   return (

@@ -5,7 +5,6 @@ import { z } from 'zod';
 import TimezoneField from './TimezoneField';
 import { createSite, deleteSite, updateSite } from '../../api/sites';
 import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
 import { useRecordId } from '../../stores/useRecordId';
 import { useSiteWrite } from '../../stores/useSiteWrite';
 import { pickChanges } from '../../utils/changes';
@@ -13,7 +12,6 @@ import { getDeviceTimezone } from '../../utils/timezones';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
-import IconButton from '../common/IconButton';
 import SectionTitle from '../common/SectionTitle';
 import { NAME_INPUT } from '../common/inputPresets';
 import { useValidatedForm } from '../common/useValidatedForm';
@@ -50,24 +48,18 @@ export default function SiteFormScreen({ navigation, route }) {
     onSuccess: () => navigation.goBack(),
   });
 
-  const [confirmAndDeleteSite] = useCommand(async () => {
-    const message = 'Its settings are deleted with it. A site that has records cannot be deleted.';
-    if (!(await feedback.confirmDeletion('site', message))) return;
-    await sendSiteRequest((client) => deleteSite(client, siteId));
-    feedback.showMessage('Site deleted');
-    form.closeForm(navigation.goBack);
-  });
+  const deletion = {
+    recordName: 'site',
+    consequence: 'Its settings are deleted with it. A site that has records cannot be deleted.',
+    onDelete: () => sendSiteRequest((client) => deleteSite(client, siteId)),
+  };
 
   return (
     <FormScreen
       title={site ? 'Edit site' : 'New site'}
       form={form}
       submitLabel="Save site"
-      headerActions={
-        site && (
-          <IconButton icon="trash-outline" label="Delete site" onPress={confirmAndDeleteSite} />
-        )
-      }>
+      deletion={site && deletion}>
       <FormTextField name="name" label="Site name" isRequired {...NAME_INPUT} />
       <TimezoneField />
       <SectionTitle title="Site zone" />

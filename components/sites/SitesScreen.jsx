@@ -1,8 +1,7 @@
 import { useStores } from '../../contexts/storesContext';
 import SiteList from '../auth/SiteList';
-import ActionButton from '../common/ActionButton';
+import CreateFooter from '../common/CreateFooter';
 import Screen from '../common/Screen';
-import ScreenFooter from '../common/ScreenFooter';
 import ScrollContent from '../common/ScrollContent';
 
 export default function SitesScreen({ navigation }) {
@@ -12,13 +11,7 @@ export default function SitesScreen({ navigation }) {
       <ScrollContent onRefresh={sync.synchronize}>
         <SiteList onSelect={(site) => navigation.navigate('SiteForm', { site })} />
       </ScrollContent>
-      <ScreenFooter>
-        <ActionButton
-          label="Create site"
-          icon="add"
-          onPress={() => navigation.navigate('SiteForm')}
-        />
-      </ScreenFooter>
+      <CreateFooter label="New site" onPress={() => navigation.navigate('SiteForm')} />
     </Screen>
   );
 }

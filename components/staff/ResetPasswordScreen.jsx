@@ -3,29 +3,25 @@ import { createUserFields } from '@gatebook/domain/userFields';
 import { z } from 'zod';
 
 import { updateUser } from '../../api/users';
-import { useStores } from '../../contexts/storesContext';
 import { useServerWrite } from '../../stores/useServerWrite';
 import AppText from '../common/AppText';
 import FormPasswordField from '../common/FormPasswordField';
 import FormScreen from '../common/FormScreen';
 import RecordHeading from '../common/RecordHeading';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 const passwordSchema = z.object({ password: createUserFields(z).userShape.password });
 
-export default function ResetPasswordScreen({ navigation, route }) {
+export default function ResetPasswordScreen({ route }) {
   const { account } = route.params;
-  const { feedback } = useStores();
   const { sendRequest } = useServerWrite();
 
   const form = useValidatedForm({
     schema: passwordSchema,
     defaultValues: { password: '' },
     onSubmit: (changes) => sendRequest((client) => updateUser(client, account.id, changes)),
-    onSuccess() {
-      feedback.showMessage('Password reset');
-      navigation.goBack();
-    },
+    onSuccess: useSuccessHandler('Password reset'),
   });
 
   return (

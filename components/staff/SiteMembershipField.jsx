@@ -1,13 +1,13 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useSession } from '../../stores/useSession';
-import { colors, spacing } from '../../theme';
+import { colors } from '../../theme';
 import AppText from '../common/AppText';
 import FieldError from '../common/FieldError';
 import Icon from '../common/Icon';
 import Panel from '../common/Panel';
-import TouchTarget from '../common/TouchTarget';
+import PanelRow from '../common/PanelRow';
 
 /** The form's `siteIds`, with a checkbox for each of the admin's sites. Other IDs are kept. */
 export default function SiteMembershipField() {
@@ -18,19 +18,22 @@ export default function SiteMembershipField() {
     const isChecked = field.value.includes(site.id);
     const otherSiteIds = field.value.filter((siteId) => siteId !== site.id);
     return (
-      <TouchTarget
+      <PanelRow
         key={site.id}
         role="checkbox"
         label={site.name}
         aria-checked={isChecked}
-        onPress={() => field.onChange(isChecked ? otherSiteIds : [...otherSiteIds, site.id].sort())}
-        style={styles.row}>
-        <Icon
-          name={isChecked ? 'checkbox' : 'square-outline'}
-          color={isChecked ? colors.primary : colors.muted}
-        />
-        <AppText style={styles.name}>{site.name}</AppText>
-      </TouchTarget>
+        leading={
+          <Icon
+            name={isChecked ? 'checkbox' : 'square-outline'}
+            color={isChecked ? colors.primary : colors.muted}
+          />
+        }
+        onPress={() =>
+          field.onChange(isChecked ? otherSiteIds : [...otherSiteIds, site.id].sort())
+        }>
+        <AppText>{site.name}</AppText>
+      </PanelRow>
     );
   }
 
@@ -41,13 +44,3 @@ export default function SiteMembershipField() {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.gap,
-    paddingVertical: spacing.small,
-  },
-  name: { flex: 1 },
-});

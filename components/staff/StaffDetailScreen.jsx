@@ -31,7 +31,6 @@ export default function StaffDetailScreen({ route }) {
             {!canAdministerAccount(user, account) && (
               <Notice
                 tone="grey"
-                icon="information-circle-outline"
                 text="Only an administrator of all this person's sites can change their email, role or password, or deactivate them."
               />
             )}

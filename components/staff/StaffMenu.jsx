@@ -69,6 +69,7 @@ export default function StaffMenu({ account }) {
           title="Deactivate account"
           icon="pause-circle-outline"
           tone="amber"
+          isCommand
           onPress={deactivateAccount}
         />
       )}
@@ -77,11 +78,18 @@ export default function StaffMenu({ account }) {
           title="Reactivate account"
           icon="play-circle-outline"
           tone="green"
+          isCommand
           onPress={reactivateAccount}
         />
       )}
       {canChangeAccess && (
-        <MenuRow title="Delete account" icon="trash-outline" tone="red" onPress={deleteAccount} />
+        <MenuRow
+          title="Delete account"
+          icon="trash-outline"
+          tone="red"
+          isCommand
+          onPress={deleteAccount}
+        />
       )}
     </Panel>
   );

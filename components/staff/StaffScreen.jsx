@@ -6,11 +6,10 @@ import { createStaffListQuery } from '../../caching/staffQueries';
 import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
 import { joinParts } from '../../utils/text';
-import ActionButton from '../common/ActionButton';
+import CreateFooter from '../common/CreateFooter';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
-import ScreenFooter from '../common/ScreenFooter';
 import SearchField from '../common/SearchField';
 import Toolbar from '../common/Toolbar';
 
@@ -44,13 +43,7 @@ export default function StaffScreen({ navigation }) {
           />
         )}
       />
-      <ScreenFooter>
-        <ActionButton
-          label="Add staff"
-          icon="add"
-          onPress={() => navigation.navigate('StaffForm')}
-        />
-      </ScreenFooter>
+      <CreateFooter label="New staff member" onPress={() => navigation.navigate('StaffForm')} />
     </Screen>
   );
 }

@@ -5,10 +5,12 @@ import { formatCount } from '../../utils/text';
 
 const ROLE_TONES = { guard: 'green', supervisor: 'indigo', admin: 'violet' };
 
+export function getRoleBadge(role) {
+  return { label: ROLE_LABELS[role], tone: ROLE_TONES[role] };
+}
+
 export function getAccountBadge({ role, isActive }) {
-  return isActive
-    ? { label: ROLE_LABELS[role], tone: ROLE_TONES[role] }
-    : { label: 'Deactivated', tone: 'grey' };
+  return isActive ? getRoleBadge(role) : { label: 'Deactivated', tone: 'grey' };
 }
 
 /** @param {object[]} adminSites The sites whose names the admin can read. Others are counted. */

@@ -1,4 +1,3 @@
-import { colors } from '../../theme';
 import FormTextField from '../common/FormTextField';
 
 export default function OverrideReasonField() {
@@ -8,7 +7,6 @@ export default function OverrideReasonField() {
       label="Override reason"
       isRequired
       placeholder="Tell your supervisor why"
-      placeholderTextColor={colors.muted}
     />
   );
 }

@@ -7,12 +7,13 @@ import { useActionSubmitter } from '../../stores/useActionSubmitter';
 import { useSiteTime } from '../../stores/useSiteTime';
 import FormScreen from '../common/FormScreen';
 import Notice from '../common/Notice';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 const reasonFormSchema = z.object({ overrideReason: createTextFields(z).reason });
 
 /** Corrects a queued entry that was refused because the geofence changed before it was sent. */
-export default function OverrideReasonScreen({ navigation }) {
+export default function OverrideReasonScreen() {
   const { correctedAction, submitAction } = useActionSubmitter();
   const { formatTimestamp } = useSiteTime();
   const { body } = correctedAction.payload;
@@ -21,7 +22,7 @@ export default function OverrideReasonScreen({ navigation }) {
     defaultValues: { overrideReason: '' },
     onSubmit: (values) =>
       submitAction(buildCreateTimeEntryAction(correctedAction.recordId, { ...body, ...values })),
-    onSuccess: () => navigation.goBack(),
+    onSuccess: useSuccessHandler('Reason added'),
   });
 
   return (

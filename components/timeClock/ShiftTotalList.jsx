@@ -10,12 +10,13 @@ import { formatCount } from '../../utils/text';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 
-export default function ShiftTotalList({ range }) {
+export default function ShiftTotalList({ range, header }) {
   const navigation = useNavigation();
   const { site } = useSession();
   return (
     <RecordList
       result={useQuery(useMemo(() => createShiftTotalsQuery(site, range), [site, range]))}
+      header={header}
       renderRecord={({ userId, userName, ...total }) => (
         <RecordCard
           title={userName}

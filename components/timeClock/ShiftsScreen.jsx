@@ -5,7 +5,6 @@ import { useSession } from '../../stores/useSession';
 import DateRangeField from '../common/DateRangeField';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
-import Toolbar from '../common/Toolbar';
 import { useDateRange } from '../common/useDateRange';
 
 /**
@@ -26,15 +25,15 @@ export default function ShiftsScreen({ navigation, route }) {
 
   return (
     <Screen title={userName ?? 'Your shifts'}>
-      <Toolbar>
-        <DateRangeField range={range} onChange={changeRange} />
-      </Toolbar>
       <RecordList
         result={result}
         header={
-          result.items.length > 0 ? (
-            <HoursSummary shifts={result.items} isIncomplete={Boolean(result.error)} />
-          ) : null
+          <>
+            <DateRangeField range={range} onChange={changeRange} />
+            {result.items.length > 0 && (
+              <HoursSummary shifts={result.items} isIncomplete={Boolean(result.error)} />
+            )}
+          </>
         }
         renderRecord={(shift) => <ShiftCard shift={shift} />}
         emptyState={{

@@ -13,16 +13,16 @@ const VIEW_OPTIONS = { entries: 'Entries', flagged: 'Flagged', hours: 'Hours' };
 export default function TimeClockReviewScreen() {
   const [view, setView] = useState('entries');
   const [range, setRange] = useDateRange();
+  const listProps = { range, header: <DateRangeField range={range} onChange={setRange} /> };
 
   return (
     <Screen title="Time clock">
       <Toolbar>
         <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
-        <DateRangeField range={range} onChange={setRange} />
       </Toolbar>
-      {view === 'entries' && <TimeEntryList range={range} />}
-      {view === 'flagged' && <TimeEntryList range={range} isFlagged />}
-      {view === 'hours' && <ShiftTotalList range={range} />}
+      {view === 'entries' && <TimeEntryList {...listProps} />}
+      {view === 'flagged' && <TimeEntryList {...listProps} isFlagged />}
+      {view === 'hours' && <ShiftTotalList {...listProps} />}
     </Screen>
   );
 }

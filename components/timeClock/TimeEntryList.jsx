@@ -7,7 +7,7 @@ import { useSession } from '../../stores/useSession';
 import RecordList from '../common/RecordList';
 
 /** @param {true} [props.isFlagged] */
-export default function TimeEntryList({ range: { from, to }, isFlagged }) {
+export default function TimeEntryList({ range: { from, to }, isFlagged, header }) {
   const { site } = useSession();
   const query = useMemo(
     () => createTimeEntryListQuery(site, { from, to, isFlagged }),
@@ -16,6 +16,7 @@ export default function TimeEntryList({ range: { from, to }, isFlagged }) {
   return (
     <RecordList
       result={useQuery(query)}
+      header={header}
       renderRecord={(entry) => <TimeEntryCard entry={entry} />}
       emptyState={{
         title: isFlagged ? 'No flagged entries' : 'Nobody clocked in or out',

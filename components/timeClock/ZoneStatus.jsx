@@ -17,7 +17,7 @@ function describeAssessment({ flags, distanceM }) {
   if (flags.includes('low_accuracy')) {
     return { text: 'Location too approximate. Turn on precise location.' };
   }
-  return { tone: 'green', icon: 'checkmark-circle-outline', text: 'Inside site zone' };
+  return { tone: 'green', text: 'Inside site zone' };
 }
 
 /**

@@ -14,15 +14,16 @@ export function isAddedBySupervisor(entry) {
   return entry.deviceAt === null;
 }
 
+export function getFlagBadge(flag) {
+  return { label: TIME_ENTRY_FLAG_LABELS[flag], tone: FLAG_TONES[flag] ?? 'amber' };
+}
+
 export function getEntryBadges(entry) {
   if (isAddedBySupervisor(entry)) return [{ label: 'Added by supervisor', tone: 'violet' }];
   const isInsideZone = !entry.flags.some((flag) => POSITION_FLAGS.includes(flag));
   return [
     isInsideZone && { label: 'Inside zone', tone: 'green' },
-    ...entry.flags.map((flag) => ({
-      label: TIME_ENTRY_FLAG_LABELS[flag],
-      tone: FLAG_TONES[flag] ?? 'amber',
-    })),
+    ...entry.flags.map(getFlagBadge),
     entry.correctionReason && { label: 'Corrected', tone: 'violet' },
     !entry.photoPath && { label: 'Photo pending', tone: 'grey' },
   ].filter(Boolean);

@@ -1,6 +1,5 @@
 import { createTextFields } from '@gatebook/domain/textFields';
 import { clampEndTime } from '@gatebook/domain/time';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
@@ -8,13 +7,13 @@ import { useLatestShift } from './useShifts';
 import { useStores } from '../../contexts/storesContext';
 import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
 import { useRecordId } from '../../stores/useRecordId';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 const clockFormSchema = z.object({ overrideReason: createTextFields(z).optionalLine });
 
 /** Returns `{form, needsReason, selectKind}` for the entry that the options describe. */
 export function useClockForm({ kind, onKindChange, position, isPositionFlagged, photoPath }) {
-  const navigation = useNavigation();
   const { clock, feedback, outbox, sync } = useStores();
   const shift = useLatestShift();
   const timeEntryId = useRecordId();
@@ -83,10 +82,7 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
     defaultValues: { overrideReason: '' },
     confirmSubmit: confirmSequence,
     onSubmit: submitEntry,
-    onSuccess(outcome) {
-      feedback.showOutcome(`Clocked ${kind}`, outcome);
-      navigation.goBack();
-    },
+    onSuccess: useSuccessHandler(`Clocked ${kind}`),
   });
 
   // The refusal of a clock-in does not apply to a clock-out.

@@ -1,16 +1,15 @@
 import VisitFields from './VisitFields';
 import { bookingFormSchema, visitFormSchema, walkInFormSchema } from './visitFormSchemas';
 import { getBookingFields, getBookingFormValues } from './visitFormValues';
-import { useStores } from '../../contexts/storesContext';
 import { buildUpdateVisitAction, mergeVisitChanges } from '../../offline/visitActions';
 import { useActionSubmitter } from '../../stores/useActionSubmitter';
 import { useSiteTime } from '../../stores/useSiteTime';
 import { pickChanges } from '../../utils/changes';
 import FormScreen from '../common/FormScreen';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
-export default function EditVisitScreen({ navigation, route }) {
-  const { feedback } = useStores();
+export default function EditVisitScreen({ route }) {
   const siteTime = useSiteTime();
   const { correctedAction, submitAction } = useActionSubmitter();
   const { visit, body: rejectedChanges } = correctedAction?.payload ?? route.params;
@@ -31,14 +30,11 @@ export default function EditVisitScreen({ navigation, route }) {
       };
       return submitAction(buildUpdateVisitAction(visit, changes));
     },
-    onSuccess(outcome) {
-      feedback.showOutcome('Visit saved', outcome);
-      navigation.goBack();
-    },
+    onSuccess: useSuccessHandler('Visit saved'),
   });
 
   return (
-    <FormScreen title="Edit visit" form={form} submitLabel="Save">
+    <FormScreen title="Edit visit" form={form} submitLabel="Save visit">
       <VisitFields isBooking={isBooking} visitorState={isErased ? 'erased' : 'existing'} />
     </FormScreen>
   );

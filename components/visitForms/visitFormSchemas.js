@@ -5,7 +5,7 @@ import {
 } from '@gatebook/domain/visitFields';
 import { z } from 'zod';
 
-import { parseTimeOfDay } from '../../utils/dates';
+import { timeOfDaySchema } from '../common/FormDateTimeFields';
 
 const { visitorShape, visitShape, bookingCode } = createVisitFields(z);
 
@@ -37,5 +37,5 @@ export const walkInFormSchema = visitFormSchema.refine((values) => hasContact(va
 export const bookingFormSchema = visitFormSchema.extend({
   bookingCode,
   date: z.iso.date(),
-  time: z.preprocess(parseTimeOfDay, z.string('Enter a time, such as 09:30')),
+  time: timeOfDaySchema,
 });

@@ -1,8 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
 import VisitorMenu from './VisitorMenu';
 import { useSiteTime } from '../../stores/useSiteTime';
-import { spacing } from '../../theme';
 import DetailPanel from '../common/DetailPanel';
 import RecordHeading from '../common/RecordHeading';
 import SectionTitle from '../common/SectionTitle';
@@ -10,7 +7,7 @@ import SectionTitle from '../common/SectionTitle';
 export default function VisitorSummary({ visitor, hasVisits }) {
   const { formatTimestamp } = useSiteTime();
   return (
-    <View style={styles.summary}>
+    <>
       <RecordHeading title={visitor.fullName} subtitle={visitor.company} />
       <DetailPanel
         rows={{
@@ -22,10 +19,6 @@ export default function VisitorSummary({ visitor, hasVisits }) {
       />
       {!visitor.erasedAt && <VisitorMenu visitor={visitor} hasVisits={hasVisits} />}
       <SectionTitle title="Visits" />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { gap: spacing.gap },
-});

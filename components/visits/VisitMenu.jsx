@@ -5,6 +5,7 @@ import { useStores } from '../../contexts/storesContext';
 import { buildCancelVisitAction, buildDeleteVisitAction } from '../../offline/visitActions';
 import { useCommand } from '../../stores/useCommand';
 import { useSession } from '../../stores/useSession';
+import DeleteRow from '../common/DeleteRow';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
 import { usePassDocuments } from '../passes/usePassDocuments';
@@ -24,23 +25,35 @@ export default function VisitMenu({ visit, onDeleted }) {
       cancelLabel: 'Keep booking',
       isDestructive: true,
     });
-    if (isConfirmed) await outbox.submitAction(buildCancelVisitAction(visit));
+    if (!isConfirmed) return;
+    const outcome = await outbox.submitAction(buildCancelVisitAction(visit));
+    feedback.showOutcome('Booking cancelled', outcome);
   });
 
-  const [deleteVisit] = useCommand(async () => {
-    if (!(await feedback.confirmDeletion('visit'))) return;
+  function deleteVisit() {
     onDeleted();
-    await outbox.submitAction(buildDeleteVisitAction(visit));
-    feedback.showMessage('Visit deleted');
-  });
+    return outbox.submitAction(buildDeleteVisitAction(visit));
+  }
 
   return (
     <Panel>
       {visit.status === 'expected' && (
-        <MenuRow title="Share pass" icon="qr-code-outline" tone="green" onPress={sharePass} />
+        <MenuRow
+          title="Share pass"
+          icon="qr-code-outline"
+          tone="green"
+          isCommand
+          onPress={sharePass}
+        />
       )}
       {visit.status === 'on_site' && (
-        <MenuRow title="Print badge" icon="print-outline" tone="green" onPress={printBadge} />
+        <MenuRow
+          title="Print badge"
+          icon="print-outline"
+          tone="green"
+          isCommand
+          onPress={printBadge}
+        />
       )}
       {canEditVisit(user, visit) && (
         <MenuRow
@@ -62,12 +75,11 @@ export default function VisitMenu({ visit, onDeleted }) {
           title="Cancel booking"
           icon="close-circle-outline"
           tone="amber"
+          isCommand
           onPress={cancelBooking}
         />
       )}
-      {canDeleteVisit(user, visit) && (
-        <MenuRow title="Delete visit" icon="trash-outline" tone="red" onPress={deleteVisit} />
-      )}
+      {canDeleteVisit(user, visit) && <DeleteRow recordName="visit" onDelete={deleteVisit} />}
     </Panel>
   );
 }

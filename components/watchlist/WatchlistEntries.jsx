@@ -9,10 +9,9 @@ import { useQuery } from '../../stores/useQuery';
 import { useSession } from '../../stores/useSession';
 import { useNow, useSiteTime } from '../../stores/useSiteTime';
 import { joinParts } from '../../utils/text';
-import ActionButton from '../common/ActionButton';
+import CreateFooter from '../common/CreateFooter';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
-import ScreenFooter from '../common/ScreenFooter';
 import SearchField from '../common/SearchField';
 import Toolbar from '../common/Toolbar';
 
@@ -69,13 +68,7 @@ export default function WatchlistEntries() {
         emptyState={hasEntries ? NO_RESULTS_STATE : NO_ENTRIES_STATE}
         renderRecord={renderEntry}
       />
-      <ScreenFooter>
-        <ActionButton
-          label="Add an entry"
-          icon="add"
-          onPress={() => navigation.navigate('WatchlistEntry')}
-        />
-      </ScreenFooter>
+      <CreateFooter label="New entry" onPress={() => navigation.navigate('WatchlistEntry')} />
     </>
   );
 }

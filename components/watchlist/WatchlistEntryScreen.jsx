@@ -6,8 +6,6 @@ import {
   updateWatchlistEntry,
 } from '../../api/watchlist';
 import { watchlistEntryCollection } from '../../caching/watchlistQueries';
-import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
 import { useRecordId } from '../../stores/useRecordId';
 import { useServerWrite } from '../../stores/useServerWrite';
 import { useSession } from '../../stores/useSession';
@@ -15,15 +13,14 @@ import { useSiteTime } from '../../stores/useSiteTime';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
-import IconButton from '../common/IconButton';
 import SectionTitle from '../common/SectionTitle';
 import { CODE_INPUT, EMAIL_INPUT, NAME_INPUT } from '../common/inputPresets';
+import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 /** Edits `route.params.entry`, or creates an entry without one. */
-export default function WatchlistEntryScreen({ navigation, route }) {
+export default function WatchlistEntryScreen({ route }) {
   const entry = route.params?.entry;
-  const { feedback } = useStores();
   const { site } = useSession();
   const siteTime = useSiteTime();
   const { saveRecord, deleteRecord } = useServerWrite();
@@ -39,30 +36,25 @@ export default function WatchlistEntryScreen({ navigation, route }) {
           ? updateWatchlistEntry(client, id, values)
           : createWatchlistEntry(client, { ...values, id, siteId: site.id })
       ),
-    onSuccess() {
-      feedback.showMessage('Entry saved');
-      navigation.goBack();
-    },
+    onSuccess: useSuccessHandler('Entry saved'),
   });
 
   // The error that no value was entered shows at the name.
   const clearIdentityError = () => form.methods.clearErrors('fullName');
 
-  const [deleteEntry] = useCommand(async () => {
-    const message = 'It will no longer stop anyone. Its earlier matches stay on record.';
-    if (!(await feedback.confirmDeletion('entry', message))) return;
-    await deleteRecord(watchlistEntryCollection, id, (client) => deleteWatchlistEntry(client, id));
-    form.closeForm(navigation.goBack);
-  });
+  const deletion = {
+    recordName: 'entry',
+    consequence: 'It will no longer stop anyone. Its earlier matches stay on record.',
+    onDelete: () =>
+      deleteRecord(watchlistEntryCollection, id, (client) => deleteWatchlistEntry(client, id)),
+  };
 
   return (
     <FormScreen
       title={entry ? 'Edit watchlist entry' : 'New watchlist entry'}
       form={form}
       submitLabel="Save entry"
-      headerActions={
-        entry && <IconButton icon="trash-outline" label="Delete entry" onPress={deleteEntry} />
-      }>
+      deletion={entry && deletion}>
       <SectionTitle title="Who to stop" />
       <AppText variant="secondary">Enter at least one. Any one of them can match.</AppText>
       <FormTextField name="fullName" label="Full name" nextField="phone" {...NAME_INPUT} />

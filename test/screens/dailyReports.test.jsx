@@ -99,7 +99,7 @@ describe('a previous report', () => {
   });
 
   test('is edited under its own date', async () => {
-    await pressButton('Edit report');
+    await pressButton('Edit daily report');
     await fillFields({ Notes: 'Barrier sticks' });
 
     await pressButton('Submit report');
@@ -112,7 +112,7 @@ describe('a previous report', () => {
   });
 
   test('can be deleted', async () => {
-    await pressButton('Delete report');
+    await pressButton('Delete daily report');
     await pressDialogButton('Delete this daily report?', 'Delete');
 
     expect(await screen.findByText('No daily reports yet')).toBeOnTheScreen();
@@ -142,7 +142,7 @@ describe("a supervisor's list", () => {
     await pressLabel(/Depot shift/);
     await screen.findByText('Last submitted');
 
-    expect(screen.queryByText('Delete report')).toBeNull();
+    expect(screen.queryByText('Delete daily report')).toBeNull();
   });
 
   test("does not show another site's cached report as the selected site's", async () => {

@@ -62,7 +62,7 @@ test("an erased visitor's walk-in is edited without a contact", async () => {
   await pressButton('Edit visit');
   await fillFields({ Destination: 'Dock 2' });
 
-  await pressButton('Save');
+  await pressButton('Save visit');
 
   expect(await screen.findByText('Visit saved')).toBeOnTheScreen();
 });

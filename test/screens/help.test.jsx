@@ -84,7 +84,7 @@ describe('Help videos', () => {
   });
 
   test('adds a video by its link', async () => {
-    await pressButton('Add a video');
+    await pressButton('New video');
     await fillFields({
       Title: 'Barrier',
       'Length (minutes:seconds)': '2:15',

@@ -222,7 +222,7 @@ describe('Edit incident', () => {
   }
 
   async function saveEdit() {
-    await pressButton('Save');
+    await pressButton('Save incident');
     await screen.findByText(/^Incident saved/);
   }
 
@@ -253,7 +253,7 @@ describe('Edit incident', () => {
     await moveActionToNotSent();
 
     await pressButton('Correct');
-    await pressButton('Save');
+    await pressButton('Save incident');
 
     expect(await getSentIncidents()).toMatchObject([
       { photoPaths: [expect.not.stringContaining(incident.photoPaths[0])] },
@@ -264,7 +264,7 @@ describe('Edit incident', () => {
     await fakeSite.supervisor.patch(`/incidents/${incident.id}`, { status: 'closed' });
 
     await fillFields({ Location: 'West fence' });
-    await pressButton('Save');
+    await pressButton('Save incident');
 
     expect(await screen.findByText(/This incident is closed/)).toBeOnTheScreen();
   });

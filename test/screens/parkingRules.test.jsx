@@ -15,7 +15,7 @@ async function fillNewRule(fields) {
   const { server, supervisor } = await createFakeSite();
   await renderSignedIn(server, supervisor);
   await openSetting('Parking rules');
-  await pressButton('Add a rule');
+  await pressButton('New parking rule');
   await fillFields({
     'Currency code': 'myr',
     'Rate per hour': '20,00',

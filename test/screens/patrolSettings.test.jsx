@@ -32,7 +32,7 @@ async function openMainGate() {
 
 async function fillNewCheckpoint() {
   await openSetting('Checkpoints');
-  await pressButton('Add a checkpoint');
+  await pressButton('New checkpoint');
   await fillFields({ Name: 'Pump house' });
 }
 
@@ -44,7 +44,7 @@ async function openRouteForm() {
 /** Saves the route form, and returns the checkpoint names that the server then has. */
 async function saveRoute() {
   await pressButton('Save route');
-  await screen.findByText('Add a route');
+  await screen.findByText('New route');
   const { checkpoints } = await fakeSite.supervisor.get(`/routes/${route.id}`);
   return checkpoints.map((checkpoint) => checkpoint.name);
 }
@@ -160,7 +160,7 @@ describe('checkpoints', () => {
 describe('routes', () => {
   test('a saved route appears in the list', async () => {
     await openSetting('Patrol routes');
-    await pressButton('Add a route');
+    await pressButton('New route');
     await fillFields({ Name: 'Roof check', 'Maximum minutes': '90' });
     await pressButton('Add Roof door');
 
@@ -171,7 +171,7 @@ describe('routes', () => {
 
   test('a route needs a checkpoint', async () => {
     await openSetting('Patrol routes');
-    await pressButton('Add a route');
+    await pressButton('New route');
 
     await pressButton('Save route');
 

@@ -22,7 +22,7 @@ describe('Staff', () => {
   });
 
   test('lists an added guard at the current site', async () => {
-    await pressButton('Add staff');
+    await pressButton('New staff member');
     await fillFields({
       Name: 'Kofi Mensah',
       'Work email': 'Kofi@example.com',

@@ -145,7 +145,7 @@ describe('a supervisor', () => {
 
     await pressButton('Add clock-out');
 
-    expect(await screen.findByText('Enter a time, such as 18:00')).toBeOnTheScreen();
+    expect(await screen.findByText('Enter a time, such as 09:30')).toBeOnTheScreen();
     expect(screen.getByText('Enter the reason')).toBeOnTheScreen();
   });
 });

@@ -24,7 +24,7 @@ test('edits a visitor', async () => {
   await pressButton('Edit visitor');
   await fillFields({ Company: 'Nordfrakt' });
 
-  await pressButton('Save');
+  await pressButton('Save visitor');
 
   expect(await screen.findByText('Nordfrakt')).toBeOnTheScreen();
 });

@@ -92,7 +92,7 @@ describe('Visit detail', () => {
     await pressButton('Edit visit');
     await fillFields({ Host: 'Omar Haddad' });
 
-    await pressButton('Save');
+    await pressButton('Save visit');
 
     await screen.findByText('Visit saved');
     expect(server.committedWrites[0].body).toEqual({ hostName: 'Omar Haddad', visitor: {} });

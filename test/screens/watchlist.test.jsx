@@ -28,7 +28,7 @@ async function openWatchlist(entries = []) {
 
 test('a saved entry appears in the list', async () => {
   await openWatchlist();
-  await pressButton('Add an entry');
+  await pressButton('New entry');
   await fillFields({ Plate: 'bkt 7730', [REASON_LABEL]: 'Damaged the barrier' });
 
   await pressButton('Save entry');
@@ -38,7 +38,7 @@ test('a saved entry appears in the list', async () => {
 
 test('an empty entry shows both errors', async () => {
   await openWatchlist();
-  await pressButton('Add an entry');
+  await pressButton('New entry');
 
   await pressButton('Save entry');
 

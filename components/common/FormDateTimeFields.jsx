@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import FieldRow from './FieldRow';
+import FormDateField from './FormDateField';
+import FormTextField from './FormTextField';
+import { TIME_INPUT } from './inputPresets';
+import { parseTimeOfDay } from '../../utils/dates';
+
+/** The schema of the time input. It yields HH:mm. */
+export const timeOfDaySchema = z.preprocess(
+  parseTimeOfDay,
+  z.string('Enter a time, such as 09:30')
+);
+
+/** The enclosing form's `date`, beside the input for a time of day. */
+export default function FormDateTimeFields({ timeName, timeLabel = 'Time', nextField }) {
+  return (
+    <FieldRow>
+      <FormDateField name="date" label="Date" isRequired />
+      <FormTextField
+        name={timeName}
+        label={timeLabel}
+        isRequired
+        placeholder="hh:mm"
+        nextField={nextField}
+        {...TIME_INPUT}
+      />
+    </FieldRow>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import TouchTarget from './TouchTarget';
+import { spacing } from '../../theme';
+
+/**
+ * A pressable row of a Panel, whose children are its lines of text. Other props go to the
+ * TouchTarget.
+ *
+ * @param {React.ReactNode} [props.leading]
+ * @param {React.ReactNode} [props.trailing]
+ */
+export default function PanelRow({ leading, trailing, children, ...targetProps }) {
+  return (
+    <TouchTarget {...targetProps} style={styles.row}>
+      {leading}
+      <View style={styles.text}>{children}</View>
+      {trailing}
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gap,
+    paddingVertical: spacing.small,
+  },
+  text: { flex: 1 },
+});

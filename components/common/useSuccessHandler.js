@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useStores } from '../../contexts/storesContext';
+
+/** The usual `onSuccess` of useValidatedForm: it shows `message` and goes back. */
+export function useSuccessHandler(message) {
+  const navigation = useNavigation();
+  const { feedback } = useStores();
+
+  return function handleSuccess(outcome) {
+    feedback.showOutcome(message, outcome ?? {});
+    navigation.goBack();
+  };
+}
