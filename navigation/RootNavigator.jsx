@@ -9,6 +9,7 @@ import NoSiteScreen from '../components/auth/NoSiteScreen';
 import SignInScreen from '../components/auth/SignInScreen';
 import SitePickerScreen from '../components/auth/SitePickerScreen';
 import StorageLoadScreen from '../components/auth/StorageLoadScreen';
+import { navigationRef } from '../components/common/navigationRef';
 import { SiteSwitchContext } from '../components/review/siteSwitchContext';
 import { useLoadStatus, useStores } from '../contexts/storesContext';
 import { useSession } from '../stores/useSession';
@@ -54,6 +55,7 @@ export default function RootNavigator() {
   return (
     <NavigationContainer
       key={`${session.user?.id}/${session.site?.id}`}
+      ref={navigationRef}
       initialState={initialState}
       onReady={() => setInitialState(undefined)}
       theme={NAVIGATION_THEME}

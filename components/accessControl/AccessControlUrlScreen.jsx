@@ -38,7 +38,7 @@ export default function AccessControlUrlScreen() {
       form={form}
       submitLabel="Save URL"
       deletion={site.accessControlRef && deletion}>
-      <FormTextField name="accessControlRef" label="URL" autoFocus {...URL_INPUT} />
+      <FormTextField name="accessControlRef" label="URL" isRequired autoFocus {...URL_INPUT} />
       <AppText variant="secondary">
         Get this from whoever runs your access system. Events hold visitor details, so use https://
         unless the system is on your own network.

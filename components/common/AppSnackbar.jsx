@@ -1,29 +1,61 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { navigationRef } from './navigationRef';
 import { useStores } from '../../contexts/storesContext';
-import { radii, sizes, spacing } from '../../theme';
+import { radii, sizes, spacing, tones } from '../../theme';
 
 const MESSAGE_DURATION_MS = 3000;
 const WARNING_DURATION_MS = 8000;
 
-/** Shows the messages of the feedback store above the main action. Presses pass through it. */
+const WARNING_THEME = {
+  colors: { inverseSurface: tones.amber.background, inverseOnSurface: tones.amber.foreground },
+};
+
+function subscribeToNavigation(listener) {
+  return navigationRef.addListener('state', listener);
+}
+
+function isInnerScreenOpen() {
+  return navigationRef.isReady() && navigationRef.getRootState().index > 0;
+}
+
+/**
+ * Shows the messages of the feedback store over the header, where they cover no content and the
+ * keyboard cannot cover them. Presses pass through it.
+ */
 export default function AppSnackbar() {
   const { feedback } = useStores();
+  const insets = useSafeAreaInsets();
   const message = useStore(feedback, (state) => state.message);
+  const hasBackButton = useSyncExternalStore(subscribeToNavigation, isInnerScreenOpen);
+
+  // The Snackbar is a live region, which iOS does not support.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message.text);
+  }, [message]);
+
   if (!message) return null;
 
   return (
-    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+    <View
+      pointerEvents="none"
+      style={[
+        StyleSheet.absoluteFill,
+        { top: insets.top },
+        hasBackButton && styles.besideBackButton,
+      ]}>
       <Snackbar
         key={message.text}
         visible
         pointerEvents="none"
         duration={message.isWarning ? WARNING_DURATION_MS : MESSAGE_DURATION_MS}
+        theme={message.isWarning ? WARNING_THEME : undefined}
         onDismiss={feedback.dismissMessage}
         wrapperStyle={styles.wrapper}
-        contentStyle={styles.content}
         style={styles.snackbar}>
         {message.text}
       </Snackbar>
@@ -32,11 +64,7 @@ export default function AppSnackbar() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: sizes.tabBar, alignSelf: 'center', maxWidth: sizes.maxContentWidth },
-  snackbar: {
-    marginHorizontal: spacing.gutter,
-    borderRadius: radii.control,
-    pointerEvents: 'none',
-  },
-  content: { pointerEvents: 'none' },
+  besideBackButton: { left: sizes.touchTarget - spacing.gap },
+  wrapper: { top: 0, alignSelf: 'center', maxWidth: sizes.maxContentWidth },
+  snackbar: { marginHorizontal: spacing.gap, borderRadius: radii.control, pointerEvents: 'none' },
 });

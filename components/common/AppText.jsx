@@ -13,5 +13,5 @@ export default function AppText({ variant = 'body', color, style, ...textProps }
 }
 
 const styles = StyleSheet.create({
-  text: { color: colors.text, flexShrink: 1 },
+  text: { color: colors.text, flexShrink: 1, minWidth: 0 },
 });

@@ -5,6 +5,9 @@ import Icon from './Icon';
 import TouchTarget from './TouchTarget';
 import { colors, radii, spacing } from '../../theme';
 
+// Fits the narrowest screen. A percentage has no effect in a row that scrolls.
+const MAX_CHIP_WIDTH = 280;
+
 /**
  * @param {string} props.label The accessibility label of the group.
  * @param {string[] | Record<string, string>} props.options Values, or labels by value.
@@ -47,7 +50,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.tiny,
-    maxWidth: '100%',
+    maxWidth: MAX_CHIP_WIDTH,
     paddingHorizontal: spacing.gap,
     borderWidth: 1,
     borderColor: colors.border,

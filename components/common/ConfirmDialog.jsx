@@ -17,11 +17,18 @@ export default function ConfirmDialog() {
   }, [confirmation]);
 
   if (!confirmation) return null;
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
+  const {
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    isDestructive,
+    title,
+    highlight,
+    message,
+  } = confirmation;
   const cancelRequest = () => feedback.answerConfirmation(false);
 
   return (
-    <DialogFrame title={title} message={message} onClose={cancelRequest}>
+    <DialogFrame title={title} highlight={highlight} message={message} onClose={cancelRequest}>
       <ButtonRow>
         <ActionButton label={cancelLabel} variant="secondary" onPress={cancelRequest} />
         <ActionButton

@@ -12,9 +12,7 @@ export default function DetailPanel({ rows }) {
     <Panel>
       {entries.map(([label, value]) => (
         <View key={label} accessible style={styles.row}>
-          <AppText color={colors.muted} style={styles.label}>
-            {label}
-          </AppText>
+          <AppText color={colors.muted}>{label}</AppText>
           <AppText selectable style={styles.value}>
             {value}
           </AppText>
@@ -25,7 +23,14 @@ export default function DetailPanel({ rows }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.gutter, paddingVertical: spacing.gap },
-  label: { maxWidth: '50%' },
-  value: { flex: 1, minWidth: 0, textAlign: 'right' },
+  // A value that does not fit beside its label moves below it.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.gutter,
+    rowGap: 2,
+    paddingVertical: spacing.gap,
+  },
+  value: { maxWidth: '100%' },
 });

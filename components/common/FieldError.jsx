@@ -1,12 +1,27 @@
+import { useContext, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import AppText from './AppText';
+import { ErrorViewsContext } from './useErrorScroll';
 import { colors, spacing } from '../../theme';
 
 export default function FieldError({ message }) {
+  const errorViews = useContext(ErrorViewsContext);
+  const viewRef = useRef(null);
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (!view || !errorViews) return undefined;
+    errorViews.add(view);
+    return () => {
+      errorViews.delete(view);
+    };
+  }, [errorViews, message]);
+
   if (!message) return null;
   return (
     <AppText
+      ref={viewRef}
       variant="secondary"
       color={colors.error}
       role="alert"

@@ -3,12 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
-const MIN_FIELD_WIDTH = 150;
-
-/** Fields side by side. They stack on a narrow screen or with large system text. */
-export default function FieldRow({ children }) {
+/** Fields side by side. They stack below `minFieldWidth`, which scales with the system text. */
+export default function FieldRow({ minFieldWidth = 136, children }) {
   const { fontScale } = useWindowDimensions();
-  const cellStyle = [styles.cell, { flexBasis: MIN_FIELD_WIDTH * fontScale }];
+  const cellStyle = [styles.cell, { flexBasis: minFieldWidth * fontScale }];
   return (
     <View style={styles.row}>
       {Children.map(children, (child) => (

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
+import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import ActionButton from './ActionButton';
@@ -8,6 +9,7 @@ import Notice from './Notice';
 import Screen from './Screen';
 import ScreenFooter from './ScreenFooter';
 import { contentStyles } from './contentStyles';
+import { ErrorViewsContext, useErrorScroll } from './useErrorScroll';
 import { useStores } from '../../contexts/storesContext';
 
 // The pinned footer, and room for the error text below the focused field.
@@ -34,6 +36,7 @@ export default function FormScreen({
 }) {
   const navigation = useNavigation();
   const { feedback } = useStores();
+  const { scrollViewRef, contentRef, errorViews } = useErrorScroll(form.submitCount);
 
   usePreventRemove(form.hasUnsavedChanges || form.isSubmitting, async ({ data }) => {
     // A submission cannot be discarded, and its refusal needs the form to show in.
@@ -59,10 +62,12 @@ export default function FormScreen({
     <FormProvider {...form.methods}>
       <Screen title={title} headerActions={headerActions ?? deleteButton}>
         <KeyboardAwareScrollView
+          ref={scrollViewRef}
           bottomOffset={KEYBOARD_CLEARANCE}
-          contentContainerStyle={contentStyles.column}
           keyboardShouldPersistTaps="handled">
-          {children}
+          <View ref={contentRef} collapsable={false} style={contentStyles.column}>
+            <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
+          </View>
         </KeyboardAwareScrollView>
         <ScreenFooter>
           {form.errorMessage && <Notice tone="red" text={form.errorMessage} />}

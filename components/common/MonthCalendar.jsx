@@ -4,7 +4,7 @@ import { Calendar } from 'react-native-calendars';
 
 import CalendarDay from './CalendarDay';
 import Icon from './Icon';
-import { colors, fonts } from '../../theme';
+import { colors, fonts, sizes, spacing } from '../../theme';
 
 const MAX_DAYS_IN_MONTH = 31;
 
@@ -14,6 +14,7 @@ const CALENDAR_THEME = {
   textSectionTitleColor: colors.muted,
   textDayHeaderFontFamily: fonts.regular,
   weekVerticalMargin: 1,
+  arrowStyle: { padding: 0 },
 };
 
 function buildMarkedDates(month, from, to) {
@@ -30,7 +31,10 @@ function buildMarkedDates(month, from, to) {
 function renderArrow(direction) {
   const isPrevious = direction === 'left';
   return (
-    <View aria-label={isPrevious ? 'Previous month' : 'Next month'} style={styles.arrow}>
+    <View
+      role="button"
+      aria-label={isPrevious ? 'Previous month' : 'Next month'}
+      style={styles.arrow}>
       <Icon name={isPrevious ? 'chevron-back' : 'chevron-forward'} color={colors.primary} />
     </View>
   );
@@ -62,6 +66,12 @@ export default function MonthCalendar({ from, to, onSelectDate }) {
 }
 
 const styles = StyleSheet.create({
-  calendar: { paddingLeft: 0, paddingRight: 0 },
-  arrow: { padding: 3 },
+  // Seven days need the gutters too on a narrow screen.
+  calendar: { marginHorizontal: -spacing.gap, paddingLeft: 0, paddingRight: 0 },
+  arrow: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+  },
 });

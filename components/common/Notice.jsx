@@ -10,11 +10,13 @@ const ICONS_BY_TONE = { green: 'checkmark-circle-outline', grey: 'information-ci
  * @param {string} props.text
  * @param {keyof tones} [props.tone]
  * @param {string} [props.icon] An Ionicons name.
+ * @param {number} [props.numberOfLines] For a screen that does not scroll.
  */
 export default function Notice({
   text,
   tone = 'amber',
   icon = ICONS_BY_TONE[tone] ?? 'alert-circle-outline',
+  numberOfLines,
 }) {
   const { background, foreground } = tones[tone];
   return (
@@ -24,7 +26,7 @@ export default function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor: background }]}>
       <Icon name={icon} size={20} color={foreground} />
-      <AppText variant="label" color={foreground}>
+      <AppText variant="label" color={foreground} numberOfLines={numberOfLines}>
         {text}
       </AppText>
     </View>

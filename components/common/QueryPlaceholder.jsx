@@ -17,7 +17,7 @@ export default function QueryPlaceholder({ result, emptyState }) {
   if (error.status === null) {
     return (
       <EmptyState
-        title="Not saved on this device"
+        title="Not available offline"
         hint="Loading this needs a connection."
         action={action}
       />

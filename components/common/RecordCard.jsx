@@ -54,7 +54,7 @@ export default function RecordCard({
         </View>
         {Boolean(figure) && (
           <View style={styles.figure}>
-            <AppText variant="figure" color={colors.primary}>
+            <AppText variant="figure" color={colors.primary} style={styles.figureText}>
               {figure}
             </AppText>
             {Boolean(figureCaption) && <AppText variant="caption">{figureCaption}</AppText>}
@@ -71,4 +71,5 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tiny, marginTop: 2 },
   figure: { alignItems: 'flex-end', maxWidth: '45%' },
+  figureText: { textAlign: 'right' },
 });

@@ -4,6 +4,9 @@ import AppText from './AppText';
 import StatusBadge from './StatusBadge';
 import { spacing } from '../../theme';
 
+// A guard confirms identity from the whole name, so a long one gets smaller type and no ellipsis.
+const MAX_HEADING_LENGTH = 60;
+
 /**
  * The top of a detail screen.
  *
@@ -15,7 +18,7 @@ export default function RecordHeading({ title, subtitle, badge }) {
   return (
     <View style={styles.heading}>
       <View style={styles.text}>
-        <AppText variant="heading" role="heading">
+        <AppText variant={title.length > MAX_HEADING_LENGTH ? 'button' : 'heading'} role="heading">
           {title}
         </AppText>
         {Boolean(subtitle) && <AppText variant="secondary">{subtitle}</AppText>}

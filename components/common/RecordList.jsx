@@ -1,10 +1,17 @@
 import { FlatList, StyleSheet } from 'react-native';
 
 import LoadingState from './LoadingState';
+import Notice from './Notice';
 import QueryPlaceholder from './QueryPlaceholder';
 import { contentStyles } from './contentStyles';
 import { useRefreshControl } from './useRefreshControl';
 import { spacing } from '../../theme';
+
+function renderFooter({ items, error, hasNextPage }) {
+  if (hasNextPage) return <LoadingState />;
+  if (!error || items.length === 0) return null;
+  return <Notice tone="grey" text="Showing only what is saved on this device" />;
+}
 
 /**
  * A virtualised list with paging, pull-to-refresh and the states of QueryPlaceholder.
@@ -28,7 +35,7 @@ export default function RecordList({ result, renderRecord, emptyState, header })
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={<QueryPlaceholder result={result} emptyState={emptyState} />}
-      ListFooterComponent={result.hasNextPage ? <LoadingState /> : null}
+      ListFooterComponent={renderFooter(result)}
     />
   );
 }

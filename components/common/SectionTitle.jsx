@@ -10,7 +10,7 @@ import { colors, spacing } from '../../theme';
  */
 export default function SectionTitle({ title, action }) {
   return (
-    <View style={[styles.row, !action && styles.titleOnly]}>
+    <View style={[styles.row, action ? styles.withAction : styles.titleOnly]}>
       <AppText variant="section" role="heading">
         {title}
       </AppText>
@@ -33,5 +33,7 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
   },
   titleOnly: { marginTop: spacing.small },
+  // The link's touch target overlaps the gaps, so both forms have the same spacing.
+  withAction: { marginTop: -spacing.tiny, marginBottom: -spacing.gap },
   action: { alignItems: 'flex-end' },
 });

@@ -16,7 +16,7 @@ export default function StatusBadge({ label, tone, isPending }) {
   const { background, foreground } = tones[isPending ? 'amber' : tone];
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
-      <AppText variant="badge" color={foreground}>
+      <AppText variant="badge" color={foreground} numberOfLines={2}>
         {getBadgeText({ label, isPending })}
       </AppText>
     </View>

@@ -16,7 +16,7 @@ import { getErrorMessage } from '../../utils/errors';
  */
 export function useValidatedForm({ schema, defaultValues, confirmSubmit, onSubmit, onSuccess }) {
   const methods = useForm({ resolver: zodResolver(schema), defaultValues });
-  const { isDirty, isSubmitting, errors } = methods.formState;
+  const { isDirty, isSubmitting, submitCount, errors } = methods.formState;
   // A ref, because both presses of a double tap can arrive before the next render.
   const statusRef = useRef('editing');
   const [closing, setClosing] = useState(null);
@@ -63,6 +63,7 @@ export function useValidatedForm({ schema, defaultValues, confirmSubmit, onSubmi
     methods,
     submitForm,
     closeForm,
+    submitCount,
     isSubmitting: isSubmitting && !closing,
     hasUnsavedChanges: isDirty && !closing,
     errorMessage: errors.root?.message,

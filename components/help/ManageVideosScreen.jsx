@@ -5,7 +5,7 @@ import { formatVideoDuration } from './videoDuration';
 import { reorderVideos } from '../../api/videos';
 import { useCommand } from '../../stores/useCommand';
 import { useServerWrite } from '../../stores/useServerWrite';
-import { spacing } from '../../theme';
+import { colors, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import CreateFooter from '../common/CreateFooter';
@@ -44,12 +44,14 @@ export default function ManageVideosScreen({ navigation }) {
             </TouchTarget>
             <IconButton
               icon="arrow-up"
+              color={colors.primary}
               label={`Move ${video.title} up`}
               disabled={video === videos[0]}
               onPress={() => moveVideo(video, -1)}
             />
             <IconButton
               icon="arrow-down"
+              color={colors.primary}
               label={`Move ${video.title} down`}
               disabled={video === videos.at(-1)}
               onPress={() => moveVideo(video, 1)}

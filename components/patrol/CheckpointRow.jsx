@@ -39,7 +39,9 @@ export default function CheckpointRow({ session, index, onPress }) {
     <>
       <IconCircle icon={scan ? 'checkmark' : 'qr-code-outline'} tone={badge.tone} />
       <View style={styles.text}>
-        <AppText variant="title">{checkpoint.name}</AppText>
+        <AppText variant="title" numberOfLines={3}>
+          {checkpoint.name}
+        </AppText>
         <AppText variant="secondary">{details}</AppText>
       </View>
       <StatusBadge {...badge} />

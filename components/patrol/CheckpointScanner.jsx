@@ -60,7 +60,7 @@ export default function CheckpointScanner({ session }) {
   };
   return (
     <QrScanner onScan={handleScan} permissionHint="Allow the camera to scan checkpoint labels.">
-      <Notice {...(resultNotice ?? nextNotice)} />
+      <Notice {...(resultNotice ?? nextNotice)} numberOfLines={3} />
       <PatrolProgress session={session} />
     </QrScanner>
   );

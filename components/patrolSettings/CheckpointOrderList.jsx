@@ -30,7 +30,7 @@ export default function CheckpointOrderList({ checkpointIds, getName, onChange }
         <Pressable aria-hidden tabIndex={-1} onPressIn={drag} style={styles.handle}>
           <Icon name="reorder-two-outline" size={24} color={colors.muted} />
         </Pressable>
-        <AppText style={styles.name}>{`${index + 1}. ${name}`}</AppText>
+        <AppText numberOfLines={3} style={styles.name}>{`${index + 1}. ${name}`}</AppText>
         {index > 0 && (
           <IconButton
             icon="arrow-up"

@@ -17,7 +17,17 @@ export default function ActionControls({ action, isAuthor }) {
   const { describeAction, getCorrection } = getActionType(action.type);
 
   const [retryAction] = useCommand(() => outbox.retryAction(action));
-  const [rejectAction] = useCommand(() => outbox.rejectAction(action));
+  const [rejectAction] = useCommand(async () => {
+    const isConfirmed = await feedback.requestConfirmation({
+      title: 'Stop sending this change?',
+      message:
+        'It stays on this device until you correct, retry or discard it. Other changes are still sent.',
+      confirmLabel: 'Stop sending',
+      cancelLabel: 'Keep trying',
+      isDestructive: true,
+    });
+    if (isConfirmed) await outbox.rejectAction(action);
+  });
   const [discardAction] = useCommand(async () => {
     const photoCount = selectDependentUploads(queue.getState().actions, action).length;
     const photoText = photoCount > 0 ? ` and its ${formatCount(photoCount, 'photo')}` : '';

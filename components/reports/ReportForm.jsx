@@ -18,6 +18,7 @@ import AppText from '../common/AppText';
 import ChoiceChips from '../common/ChoiceChips';
 import DateRangeField from '../common/DateRangeField';
 import FieldError from '../common/FieldError';
+import FieldRow from '../common/FieldRow';
 import Notice from '../common/Notice';
 import ScreenFooter from '../common/ScreenFooter';
 import ScrollContent from '../common/ScrollContent';
@@ -50,8 +51,10 @@ export default function ReportForm() {
     <>
       <ScrollContent>
         <ReportTypeList value={type} onChange={setType} />
-        <SiteFilterField site={site} onChange={setSite} />
-        <DateRangeField range={range} onChange={setRangeSelection} />
+        <FieldRow>
+          <SiteFilterField site={site} onChange={setSite} />
+          <DateRangeField range={range} onChange={setRangeSelection} />
+        </FieldRow>
         <FieldError message={rangeError} />
         <ChoiceChips label="Format" options={FORMAT_LABELS} value={format} onChange={setFormat} />
         <AppText variant="secondary">{FORMAT_HINTS[format]}</AppText>

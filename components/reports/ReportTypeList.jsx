@@ -9,10 +9,10 @@ import Panel from '../common/Panel';
 import PanelRow from '../common/PanelRow';
 
 const TYPE_OPTIONS = {
-  visitor: { icon: 'people-outline', tone: 'violet', hint: 'Who came how often' },
-  visit: { icon: 'log-in-outline', tone: 'indigo', hint: 'Times and parking fees' },
+  visitor: { icon: 'people-outline', tone: 'violet', hint: 'One row per person' },
+  visit: { icon: 'log-in-outline', tone: 'indigo', hint: 'Times and fees' },
   patrol: { icon: 'shield-checkmark-outline', tone: 'green', hint: 'Rounds and scans' },
-  incident: { icon: 'warning-outline', tone: 'red', hint: 'What happened where' },
+  incident: { icon: 'warning-outline', tone: 'red', hint: 'What, where and when' },
   time_clock: { icon: 'time-outline', tone: 'amber', hint: 'Shifts, hours and flags' },
 };
 

@@ -16,7 +16,7 @@ export default function ContactFields() {
 
   return (
     <View>
-      <FieldRow>
+      <FieldRow minFieldWidth={150}>
         <FormTextField
           name="visitor.phone"
           label="Phone"

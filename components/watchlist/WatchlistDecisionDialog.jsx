@@ -39,8 +39,7 @@ export default function WatchlistDecisionDialog({ request: { arrival, hits, reso
     <DialogFrame
       title="Watchlist match"
       message={`Check who this is before you let ${fullName} in.`}
-      onClose={() => resolve(null)}>
-      {hits.map((hit) => (
+      details={hits.map((hit) => (
         <View key={hit.entryId} accessible style={styles.hit}>
           <AppText variant="title" color={tones.red.foreground}>
             {hit.reason}
@@ -51,6 +50,7 @@ export default function WatchlistDecisionDialog({ request: { arrival, hits, reso
           </AppText>
         </View>
       ))}
+      onClose={() => resolve(null)}>
       <ActionButton label="Turn away" onPress={() => resolve({ refusedHits: hits })} />
       <ButtonRow>
         <ActionButton

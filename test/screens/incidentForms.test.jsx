@@ -43,6 +43,7 @@ function reconnect() {
 async function moveActionToNotSent() {
   await pressButton(/^Offline/);
   await pressButton('Move to Not sent');
+  await pressDialogButton('Stop sending this change?', 'Stop sending');
   await screen.findByText('Not sent');
   reconnect();
 }

@@ -108,6 +108,7 @@ describe('Pending changes', () => {
 
   test('retries an action that was moved to "Not sent"', async () => {
     await pressButton('Move to Not sent');
+    await pressDialogButton('Stop sending this change?', 'Stop sending');
     await screen.findByText('Not sent');
     reconnect();
 
@@ -119,6 +120,7 @@ describe('Pending changes', () => {
 
   test('discards an action after a confirmation', async () => {
     await pressButton('Move to Not sent');
+    await pressDialogButton('Stop sending this change?', 'Stop sending');
 
     await pressButton('Discard');
     await pressDialogButton('Discard this change?', 'Discard');
