@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import Screen from '../components/common/Screen';
 import ActiveVisits from '../components/visits/ActiveVisits';
 import CompletedVisits from '../components/visits/CompletedVisits';
+import VisitLookupButtons from '../components/visits/VisitLookupButtons';
 import VisitSplitView from '../components/visits/VisitSplitView';
 import VisitsTabBar from '../components/visits/VisitsTabBar';
 
@@ -10,7 +11,7 @@ const Tabs = createBottomTabNavigator();
 
 export default function VisitsTabs() {
   return (
-    <Screen isTabRoot>
+    <Screen isTabRoot headerActions={<VisitLookupButtons />}>
       <VisitSplitView>
         {(selection) => (
           <Tabs.Navigator

@@ -1,5 +1,6 @@
 import SignOutButton from './SignOutButton';
 import SiteList from './SiteList';
+import { useStores } from '../../contexts/storesContext';
 import { useSession } from '../../stores/useSession';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
@@ -11,7 +12,13 @@ import SectionTitle from '../common/SectionTitle';
 import { getRoleBadge } from '../staff/staffLabels';
 
 export default function AccountScreen({ navigation }) {
-  const { user, sites } = useSession();
+  const { session } = useStores();
+  const { user, site, sites } = useSession();
+
+  function openSite({ id }) {
+    if (id === site?.id) navigation.popTo('Main', { screen: 'Home' });
+    else session.switchSite(id);
+  }
   return (
     <Screen title="Your account">
       <ScrollContent>
@@ -28,7 +35,7 @@ export default function AccountScreen({ navigation }) {
           />
         </Panel>
         {sites.length > 0 && <SectionTitle title={sites.length > 1 ? 'Switch site' : 'Site'} />}
-        <SiteList />
+        <SiteList onSelect={openSite} />
       </ScrollContent>
       <ScreenFooter>
         <SignOutButton />

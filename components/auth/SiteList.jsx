@@ -1,12 +1,10 @@
-import { useStores } from '../../contexts/storesContext';
 import { useSession } from '../../stores/useSession';
 import { formatTimezone } from '../../utils/timezones';
 import IconCircle from '../common/IconCircle';
 import RecordCard from '../common/RecordCard';
 
-/** The user's sites. Without `onSelect`, choosing one opens its Home. */
+/** The user's sites. */
 export default function SiteList({ onSelect }) {
-  const { session } = useStores();
   const { sites, site: currentSite } = useSession();
 
   return sites.map((site) => (
@@ -17,7 +15,7 @@ export default function SiteList({ onSelect }) {
       leading={<IconCircle icon="business-outline" />}
       badges={site === currentSite ? [{ label: 'Current site', tone: 'indigo' }] : []}
       isSelected={site === currentSite}
-      onPress={() => (onSelect ? onSelect(site) : session.switchSite(site.id))}
+      onPress={() => onSelect(site)}
     />
   ));
 }

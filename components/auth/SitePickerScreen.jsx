@@ -5,14 +5,14 @@ import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 
 export default function SitePickerScreen() {
-  const { sync } = useStores();
+  const { session, sync } = useStores();
   return (
     <Screen>
       <ScrollContent onRefresh={sync.synchronize}>
         <AppText variant="greeting" role="heading">
           Choose your site
         </AppText>
-        <SiteList />
+        <SiteList onSelect={(site) => session.switchSite(site.id)} />
       </ScrollContent>
     </Screen>
   );

@@ -35,6 +35,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.small,
   },
-  actions: { flex: 1, alignItems: 'flex-end', marginRight: spacing.small },
+  actions: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    marginRight: spacing.small,
+  },
   avatar: { alignItems: 'center', borderRadius: radii.round, backgroundColor: colors.tint },
 });

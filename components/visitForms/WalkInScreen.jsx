@@ -7,12 +7,13 @@ import FormScreen from '../common/FormScreen';
 import WatchlistScreening from '../watchlist/WatchlistScreening';
 import { useArrivalForm } from '../watchlist/useArrivalForm';
 
-export default function WalkInScreen() {
+/** `route.params.visitor` prefills the form. */
+export default function WalkInScreen({ route }) {
   const { clock } = useStores();
   const { initialVisit, getVisitorId, createVisit } = useNewVisit();
   const { form, screening } = useArrivalForm({
     schema: walkInFormSchema,
-    defaultValues: getVisitFormValues(initialVisit),
+    defaultValues: getVisitFormValues(initialVisit ?? { visitor: route.params?.visitor }),
     earlierAdmission: initialVisit?.watchlistAdmission,
     getArrival: ({ visitor, vehicle }) => ({
       visitor: { ...visitor, id: getVisitorId(visitor) },

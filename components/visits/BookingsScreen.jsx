@@ -29,7 +29,7 @@ export default function BookingsScreen({ navigation }) {
       headerActions={
         <>
           <IconButton
-            icon="cloud-upload-outline"
+            icon="document-attach-outline"
             label="Import bookings"
             onPress={() => navigation.navigate('BookingImport')}
           />

@@ -7,6 +7,11 @@ import { useStores } from '../../contexts/storesContext';
 import { useSearchQuery } from '../../stores/useSearchQuery';
 import { useSession } from '../../stores/useSession';
 
+/** One word is usually part of a name, and a digit belongs to a booking code or a plate. */
+function isFullName(searchText) {
+  return /\s/.test(searchText) && !/\d/.test(searchText);
+}
+
 export default function SearchResults({ searchText, selection }) {
   const navigation = useNavigation();
   const { clock } = useStores();
@@ -16,6 +21,7 @@ export default function SearchResults({ searchText, selection }) {
     [site, searchText, clock]
   );
   const result = useSearchQuery(query);
+  const walkInParams = isFullName(searchText) ? { visitor: { fullName: searchText } } : undefined;
 
   return (
     <VisitList
@@ -24,7 +30,10 @@ export default function SearchResults({ searchText, selection }) {
       emptyState={{
         title: 'No matching visitors',
         hint: 'Check the spelling, or try the booking code or plate.',
-        action: { label: 'Register a walk-in', onPress: () => navigation.navigate('WalkIn') },
+        action: {
+          label: 'Register a walk-in',
+          onPress: () => navigation.navigate('WalkIn', walkInParams),
+        },
       }}
       {...selection}
     />

@@ -4,6 +4,7 @@ import CheckOutButton from './CheckOutButton';
 import ParkingFeeCard from './ParkingFeeCard';
 import VisitFacts from './VisitFacts';
 import VisitMenu from './VisitMenu';
+import { hasParking } from './parkingFee';
 import { useVisit } from './useVisits';
 import { getVisitBadge } from './visitBadge';
 import ActionButton from '../common/ActionButton';
@@ -27,7 +28,7 @@ export default function VisitDetail({ visitId, onDeleted }) {
               subtitle={visit.visitor.company}
               badge={getVisitBadge(visit)}
             />
-            {Boolean(visit.checkInAt) && <ParkingFeeCard visit={visit} />}
+            {hasParking(visit) && <ParkingFeeCard visit={visit} />}
             <VisitFacts visit={visit} />
             <VisitMenu visit={visit} onDeleted={onDeleted} />
           </ScrollContent>

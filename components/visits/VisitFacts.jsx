@@ -1,6 +1,9 @@
 import { NOT_NOTIFIED_MESSAGE } from '@gatebook/domain/accessControlFields';
+import { calculateStayMinutes } from '@gatebook/domain/parking';
 
-import { useSiteTime } from '../../stores/useSiteTime';
+import { hasParking } from './parkingFee';
+import { useNow, useSiteTime } from '../../stores/useSiteTime';
+import { formatDuration } from '../../utils/dates';
 import { formatVehicle } from '../../utils/labels';
 import { joinParts } from '../../utils/text';
 import DetailPanel from '../common/DetailPanel';
@@ -11,6 +14,8 @@ const ACCESS_CONTROL_LABELS = { pending: 'Being notified', notified: 'Notified' 
 
 export default function VisitFacts({ visit }) {
   const { formatTimestamp } = useSiteTime();
+  const now = useNow();
+  const isStayWithoutParking = Boolean(visit.checkInAt) && !hasParking(visit);
   const describeEvent = (timestamp, userName) =>
     timestamp && `${formatTimestamp(timestamp)} by ${userName}`;
   // The status of a pending check-out is still that of its check-in.
@@ -29,6 +34,7 @@ export default function VisitFacts({ visit }) {
           Phone: visit.visitor.phone,
           Email: visit.visitor.email,
           Vehicle: formatVehicle(visit.vehicle),
+          Parking: isStayWithoutParking && 'No vehicle, no fee',
         }}
       />
       <DetailPanel
@@ -39,6 +45,9 @@ export default function VisitFacts({ visit }) {
           ),
           'Checked in': describeEvent(visit.checkInAt, visit.checkInByName),
           'Checked out': describeEvent(visit.checkOutAt, visit.checkOutByName),
+          'Time on site':
+            isStayWithoutParking &&
+            formatDuration(calculateStayMinutes(visit.checkInAt, visit.checkOutAt ?? now)),
           'Access system': ACCESS_CONTROL_LABELS[accessControlStatus],
         }}
       />

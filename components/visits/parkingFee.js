@@ -19,7 +19,12 @@ export function findParkingRule(rules, visit) {
   return rules.find((rule) => rule.vehicleType === visit.vehicle?.type) ?? null;
 }
 
-function describeArithmetic(visit, rule, { basis, hourCount, dayCount }) {
+/** A completed visit keeps its fee when its vehicle is removed afterwards. */
+export function hasParking(visit) {
+  return Boolean(visit.checkInAt && (visit.vehicle || visit.parkingRule));
+}
+
+function describeArithmetic(rule, { basis, hourCount, dayCount }) {
   switch (basis) {
     case 'grace':
       return `within the ${rule.graceMinutes} min grace period`;
@@ -28,7 +33,7 @@ function describeArithmetic(visit, rule, { basis, hourCount, dayCount }) {
     case 'daily_cap':
       return `${formatCount(dayCount, 'day')} × ${formatAmount(rule.dailyCapMinor, rule.currency)} daily cap`;
     default:
-      return visit.vehicle ? 'no parking rule' : 'no vehicle';
+      return 'no parking rule';
   }
 }
 
@@ -38,6 +43,6 @@ export function describeParkingFee(visit, rule, endAt) {
   const fee = calculateParkingFee(rule, stayMinutes);
   return {
     amount: rule ? formatMoney(visit.parkingFeeMinor ?? fee.feeMinor, rule.currency) : 'No fee',
-    arithmetic: joinParts(formatDuration(stayMinutes), describeArithmetic(visit, rule, fee)),
+    arithmetic: joinParts(formatDuration(stayMinutes), describeArithmetic(rule, fee)),
   };
 }

@@ -12,7 +12,8 @@ export function useCheckOut() {
     const { amount, arithmetic } = describeParkingFee(visit, parkingRule, clock.getTimestamp());
     const isConfirmed = await feedback.requestConfirmation({
       title: `Check out ${visit.visitor.fullName}?`,
-      message: parkingRule ? `Parking fee: ${amount} (${arithmetic})` : 'There is no parking fee.',
+      highlight: parkingRule && `Parking fee: ${amount}`,
+      message: parkingRule ? arithmetic : 'There is no parking fee.',
       confirmLabel: 'Check out',
     });
     if (!isConfirmed) return null;
