@@ -4,6 +4,7 @@ import DeskSummary from './DeskSummary';
 import DeskTiles from './DeskTiles';
 import ExpectedToday from './ExpectedToday';
 import Greeting from './Greeting';
+import LatestArrivals from './LatestArrivals';
 import { useStores } from '../../contexts/storesContext';
 import { spacing } from '../../theme';
 import Screen from '../common/Screen';
@@ -24,6 +25,7 @@ export default function VisitorDeskScreen() {
             <Greeting />
             <DeskSummary />
             <DeskTiles />
+            {isTablet && <LatestArrivals />}
           </View>
           <View style={columnStyle}>
             <ExpectedToday />

@@ -1,30 +1,10 @@
-import { useMemo } from 'react';
-
-import PatrolSessionCard from './PatrolSessionCard';
-import { createPatrolHistoryQuery } from '../../caching/patrolQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { useNow } from '../../stores/useSiteTime';
-import DateRangeField from '../common/DateRangeField';
-import RecordList from '../common/RecordList';
+import PatrolHistoryList from './PatrolHistoryList';
 import Screen from '../common/Screen';
-import { useDateRange } from '../common/useDateRange';
-
-const EMPTY_STATE = { title: 'No patrols', hint: 'Choose other dates to see earlier patrols.' };
 
 export default function PatrolHistoryScreen() {
-  const { site } = useSession();
-  const now = useNow();
-  const [range, setRange] = useDateRange();
-  const result = useQuery(useMemo(() => createPatrolHistoryQuery(site, range), [site, range]));
   return (
     <Screen title="Patrol history">
-      <RecordList
-        result={result}
-        header={<DateRangeField range={range} onChange={setRange} />}
-        emptyState={EMPTY_STATE}
-        renderRecord={(session) => <PatrolSessionCard session={session} now={now} />}
-      />
+      <PatrolHistoryList />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { hasRole } from '@gatebook/domain/roles';
 import { useMemo } from 'react';
 
+import PatrolHistoryList from './PatrolHistoryList';
 import PatrolRouteCard from './PatrolRouteCard';
 import PatrolSessionCard from './PatrolSessionCard';
 import { formatCheckpointCount } from './patrolText';
@@ -20,12 +21,15 @@ import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
 import SectionTitle from '../common/SectionTitle';
+import SplitView from '../common/SplitView';
+import { useIsTablet } from '../common/useIsTablet';
 
 export default function PatrolScreen({ navigation }) {
   const { createId } = useServices();
   const { outbox, feedback, clock } = useStores();
   const { user, site } = useSession();
   const now = useNow();
+  const isTablet = useIsTablet();
   const routesResult = useQuery(useMemo(() => createPatrolRoutesQuery(site), [site]));
   const openSessions = useQuery(useMemo(() => createOpenPatrolSessionsQuery(site), [site])).items;
   const ownSession = openSessions.find((session) => session.guardId === user.id);
@@ -68,7 +72,7 @@ export default function PatrolScreen({ navigation }) {
     <>
       <SectionTitle
         title={openSessions.length > 0 ? 'On patrol now' : 'Start a patrol'}
-        action={historyLink}
+        action={isTablet ? undefined : historyLink}
       />
       {openSessions.map((session) => (
         <PatrolSessionCard key={session.id} session={session} now={now} />
@@ -79,22 +83,24 @@ export default function PatrolScreen({ navigation }) {
 
   return (
     <Screen isTabRoot>
-      <RecordList
-        result={routesResult}
-        header={header}
-        emptyState={{ title: 'No patrol routes yet', ...nextStep }}
-        renderRecord={(patrolRoute) => (
-          <PatrolRouteCard
-            patrolRoute={patrolRoute}
-            onPress={ownSession ? offerOwnSession : () => startPatrol(patrolRoute)}
-          />
+      <SplitView sidePane={<PatrolHistoryList title="History" />}>
+        <RecordList
+          result={routesResult}
+          header={header}
+          emptyState={{ title: 'No patrol routes yet', ...nextStep }}
+          renderRecord={(patrolRoute) => (
+            <PatrolRouteCard
+              patrolRoute={patrolRoute}
+              onPress={ownSession ? offerOwnSession : () => startPatrol(patrolRoute)}
+            />
+          )}
+        />
+        {ownSession && (
+          <ScreenFooter>
+            <ActionButton label="Continue patrol" onPress={() => showSession(ownSession.id)} />
+          </ScreenFooter>
         )}
-      />
-      {ownSession && (
-        <ScreenFooter>
-          <ActionButton label="Continue patrol" onPress={() => showSession(ownSession.id)} />
-        </ScreenFooter>
-      )}
+      </SplitView>
     </Screen>
   );
 }

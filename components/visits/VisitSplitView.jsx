@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import VisitDetail from './VisitDetail';
 import EmptyState from '../common/EmptyState';
 import ScrollContent from '../common/ScrollContent';
+import SplitView from '../common/SplitView';
 import { useIsTablet } from '../common/useIsTablet';
 
 /**
@@ -22,35 +22,21 @@ export default function VisitSplitView({ children }) {
     else navigation.navigate('VisitDetail', { visitId: visit.id });
   }
 
+  const detailPane = selectedVisitId ? (
+    <VisitDetail
+      key={selectedVisitId}
+      visitId={selectedVisitId}
+      onDeleted={() => setSelectedVisitId(null)}
+    />
+  ) : (
+    <ScrollContent>
+      <EmptyState title="No visit selected" hint="Choose a visit to see its details." />
+    </ScrollContent>
+  );
+
   return (
-    <View style={styles.panes}>
-      <View style={styles.listPane}>
-        {children({
-          selectedVisitId: isTablet ? selectedVisitId : null,
-          onSelectVisit: selectVisit,
-        })}
-      </View>
-      {isTablet && (
-        <View style={styles.detailPane}>
-          {selectedVisitId ? (
-            <VisitDetail
-              key={selectedVisitId}
-              visitId={selectedVisitId}
-              onDeleted={() => setSelectedVisitId(null)}
-            />
-          ) : (
-            <ScrollContent>
-              <EmptyState title="No visit selected" hint="Choose a visit to see its details." />
-            </ScrollContent>
-          )}
-        </View>
-      )}
-    </View>
+    <SplitView sidePane={detailPane} sideWidthRatio={1.5}>
+      {children({ selectedVisitId: isTablet ? selectedVisitId : null, onSelectVisit: selectVisit })}
+    </SplitView>
   );
 }
-
-const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-  listPane: { flex: 2 },
-  detailPane: { flex: 3 },
-});

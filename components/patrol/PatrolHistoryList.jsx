@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import PatrolSessionCard from './PatrolSessionCard';
+import { createPatrolHistoryQuery } from '../../caching/patrolQueries';
+import { useQuery } from '../../stores/useQuery';
+import { useSession } from '../../stores/useSession';
+import { useNow } from '../../stores/useSiteTime';
+import DateRangeField from '../common/DateRangeField';
+import RecordList from '../common/RecordList';
+import SectionTitle from '../common/SectionTitle';
+import { useDateRange } from '../common/useDateRange';
+
+const EMPTY_STATE = { title: 'No patrols', hint: 'Choose other dates to see earlier patrols.' };
+
+/** @param {string} [props.title] For a pane without a header of its own. */
+export default function PatrolHistoryList({ title }) {
+  const { site } = useSession();
+  const now = useNow();
+  const [range, setRange] = useDateRange();
+  const result = useQuery(useMemo(() => createPatrolHistoryQuery(site, range), [site, range]));
+  return (
+    <RecordList
+      result={result}
+      header={
+        <>
+          {Boolean(title) && <SectionTitle title={title} />}
+          <DateRangeField range={range} onChange={setRange} />
+        </>
+      }
+      emptyState={EMPTY_STATE}
+      renderRecord={(session) => <PatrolSessionCard session={session} now={now} />}
+    />
+  );
+}
