@@ -14,6 +14,15 @@ export async function getVisitor(client, id) {
 }
 
 /**
+ * @param {import('./schema').NewVisitor} visitor
+ * @returns {Promise<import('./schema').VisitorProfile>}
+ */
+export async function createVisitor(client, visitor) {
+  const { data } = await client.post('/visitors', visitor);
+  return data;
+}
+
+/**
  * @param {import('./schema').VisitorChanges} changes
  * @returns {Promise<import('./schema').VisitorProfile>}
  */

@@ -29,7 +29,7 @@ export default function VisitorMenu({ visitor, hasVisits }) {
       <MenuRow
         title="Edit visitor"
         icon="create-outline"
-        onPress={() => navigation.navigate('EditVisitor', { visitor })}
+        onPress={() => navigation.navigate('VisitorForm', { visitor })}
       />
       {hasRole(user, 'admin') && (
         <MenuRow

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { describeVisitor } from './describeVisitor';
 import { useVisitorList } from './useVisitorList';
 import { useIsOnline } from '../../stores/useIsOnline';
+import CreateFooter from '../common/CreateFooter';
 import IconCircle from '../common/IconCircle';
 import Notice from '../common/Notice';
 import RecordCard from '../common/RecordCard';
@@ -48,6 +49,7 @@ export default function VisitorsScreen({ navigation }) {
           />
         )}
       />
+      <CreateFooter label="New visitor" onPress={() => navigation.navigate('VisitorForm')} />
     </Screen>
   );
 }

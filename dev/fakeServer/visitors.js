@@ -31,6 +31,7 @@ export function addVisitorRoutes(app, tables) {
     compareRecords: (first, second) =>
       getLastUsedAt(second).localeCompare(getLastUsedAt(first)) ||
       second.id.localeCompare(first.id),
+    buildRecord: ({ body }) => ({ ...body, createdAt: new Date().toISOString() }),
     presentRecord: buildProfile,
   });
 

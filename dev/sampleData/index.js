@@ -1,6 +1,7 @@
 import { seedDailyReports } from './dailyReports.js';
 import { seedIncidents } from './incidents.js';
 import { seedPatrols } from './patrols.js';
+import { seedRollCalls } from './rollCalls.js';
 import { seedTimeEntries } from './timeEntries.js';
 import { seedVisits } from './visits.js';
 import { seedWatchlist } from './watchlist.js';
@@ -13,4 +14,5 @@ export async function seedSampleData(staffedSite) {
   await seedIncidents(staffedSite);
   await seedDailyReports(staffedSite);
   await seedWatchlist(staffedSite);
+  await seedRollCalls(staffedSite);
 }

@@ -4,8 +4,8 @@ import CheckInScreen from '../../components/visitForms/CheckInScreen';
 import EditVisitScreen from '../../components/visitForms/EditVisitScreen';
 import NewBookingScreen from '../../components/visitForms/NewBookingScreen';
 import WalkInScreen from '../../components/visitForms/WalkInScreen';
-import EditVisitorScreen from '../../components/visitors/EditVisitorScreen';
 import VisitorDetailScreen from '../../components/visitors/VisitorDetailScreen';
+import VisitorFormScreen from '../../components/visitors/VisitorFormScreen';
 import VisitorsScreen from '../../components/visitors/VisitorsScreen';
 import BookingsScreen from '../../components/visits/BookingsScreen';
 import SearchScreen from '../../components/visits/SearchScreen';
@@ -21,7 +21,7 @@ export const visitScreens = [
   { name: 'EditVisit', component: EditVisitScreen },
   { name: 'Visitors', component: VisitorsScreen },
   { name: 'VisitorDetail', component: VisitorDetailScreen },
-  { name: 'EditVisitor', component: EditVisitorScreen },
+  { name: 'VisitorForm', component: VisitorFormScreen },
   { name: 'ParkingRules', component: ParkingRulesScreen, role: 'supervisor' },
   { name: 'ParkingRule', component: ParkingRuleScreen, role: 'supervisor' },
 ];

@@ -1,6 +1,8 @@
-import { updateVisitor } from '../../api/visitors';
+import { createVisitor, updateVisitor } from '../../api/visitors';
 import { visitorCollection } from '../../caching/visitorQueries';
+import { useRecordId } from '../../stores/useRecordId';
 import { useServerWrite } from '../../stores/useServerWrite';
+import { useSession } from '../../stores/useSession';
 import { pickChanges } from '../../utils/changes';
 import FormScreen from '../common/FormScreen';
 import { useSuccessHandler } from '../common/useSuccessHandler';
@@ -9,22 +11,31 @@ import VisitorFields from '../visitForms/VisitorFields';
 import { visitorFormSchema } from '../visitForms/visitFormSchemas';
 import { getVisitorFormValues } from '../visitForms/visitFormValues';
 
-export default function EditVisitorScreen({ route }) {
-  const { visitor } = route.params;
+/** Edits `route.params.visitor`, or creates a visitor without it. */
+export default function VisitorFormScreen({ route }) {
+  const visitor = route.params?.visitor;
+  const id = useRecordId(visitor?.id);
+  const { site } = useSession();
   const { saveRecord } = useServerWrite();
+
   const form = useValidatedForm({
     schema: visitorFormSchema,
     defaultValues: getVisitorFormValues(visitor),
     onSubmit: (values) =>
       saveRecord(visitorCollection, (client) =>
-        updateVisitor(client, visitor.id, pickChanges(visitor, values.visitor))
+        visitor
+          ? updateVisitor(client, id, pickChanges(visitor, values.visitor))
+          : createVisitor(client, { ...values.visitor, id, siteId: site.id })
       ),
     onSuccess: useSuccessHandler('Visitor saved'),
   });
 
   return (
-    <FormScreen title="Edit visitor" form={form} submitLabel="Save visitor">
-      <VisitorFields />
+    <FormScreen
+      title={visitor ? 'Edit visitor' : 'New visitor'}
+      form={form}
+      submitLabel="Save visitor">
+      <VisitorFields autoFocus={!visitor} />
     </FormScreen>
   );
 }
