@@ -65,6 +65,6 @@ export default function AppSnackbar() {
 
 const styles = StyleSheet.create({
   besideBackButton: { left: sizes.touchTarget - spacing.gap },
-  wrapper: { top: 0, alignSelf: 'center', maxWidth: sizes.maxContentWidth },
+  wrapper: { position: 'relative', alignSelf: 'center', maxWidth: sizes.maxContentWidth },
   snackbar: { marginHorizontal: spacing.gap, borderRadius: radii.control, pointerEvents: 'none' },
 });

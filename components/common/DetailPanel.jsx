@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.gutter,
+    columnGap: spacing.small,
     rowGap: 2,
     paddingVertical: spacing.gap,
   },

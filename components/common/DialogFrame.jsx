@@ -17,9 +17,19 @@ const RESERVED_HEIGHT = 56;
  * @param {string} [props.highlight] The one fact that must not be missed, such as a fee.
  * @param {string} [props.message]
  * @param {React.ReactNode} [props.details] Scrolls with the message.
+ * @param {boolean} [props.hasInput] A press outside, which often only means to hide the keyboard,
+ *   then does not close it.
  * @param {() => void} props.onClose
  */
-export default function DialogFrame({ title, highlight, message, details, onClose, children }) {
+export default function DialogFrame({
+  title,
+  highlight,
+  message,
+  details,
+  hasInput = false,
+  onClose,
+  children,
+}) {
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -27,7 +37,12 @@ export default function DialogFrame({ title, highlight, message, details, onClos
 
   return (
     <Portal>
-      <Dialog visible onDismiss={onClose} style={[styles.dialog, { marginBottom: keyboardHeight }]}>
+      <Dialog
+        visible
+        dismissable={!hasInput}
+        dismissableBackButton
+        onDismiss={onClose}
+        style={[styles.dialog, { marginBottom: keyboardHeight }]}>
         <View
           role="alertdialog"
           aria-label={title}

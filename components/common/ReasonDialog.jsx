@@ -37,7 +37,7 @@ export default function ReasonDialog({
   });
 
   return (
-    <DialogFrame title={title} message={message} onClose={onClose}>
+    <DialogFrame title={title} message={message} hasInput onClose={onClose}>
       <FormProvider {...form.methods}>
         <FormTextField name="reason" label="Reason" isRequired autoFocus />
       </FormProvider>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { contentStyles } from './contentStyles';
 import { spacing } from '../../theme';
 
-/** Search fields and filters that stay above a scrolling list. */
+/** Search fields and segmented controls that stay above a scrolling list. */
 export default function Toolbar({ children }) {
   return <View style={[contentStyles.column, styles.toolbar]}>{children}</View>;
 }

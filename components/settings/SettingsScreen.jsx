@@ -1,5 +1,8 @@
+import { useIsOnline } from '../../stores/useIsOnline';
+import Notice from '../common/Notice';
 import Screen from '../common/Screen';
 import SectionedMenu from '../common/SectionedMenu';
+import Toolbar from '../common/Toolbar';
 
 const SECTIONS = [
   {
@@ -72,8 +75,15 @@ const SECTIONS = [
 ];
 
 export default function SettingsScreen() {
+  const isOnline = useIsOnline();
+
   return (
     <Screen title="Settings">
+      {!isOnline && (
+        <Toolbar>
+          <Notice tone="grey" text="Changing settings needs a connection" />
+        </Toolbar>
+      )}
       <SectionedMenu sections={SECTIONS} />
     </Screen>
   );
