@@ -112,6 +112,7 @@ test('deleting a guard with records keeps their name on the records', async ({
 
   await expect(app.getCard('Amir Rahman')).toContainText('Deactivated');
   await app.pressButton('Back');
+  await app.pressButton('Back');
   await openActiveVisit(app, 'Jonas Berg');
   await expect(app.getText(/by Amir Rahman$/)).toBeVisible();
 });

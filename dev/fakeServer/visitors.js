@@ -6,7 +6,7 @@ import {
 } from '@gatebook/domain/visitorSearch';
 
 import { addCollectionRoutes } from './collection.js';
-import { requireRole } from './errors.js';
+import { requireRole, throwApiError } from './errors.js';
 
 function findLatest(records, fieldName) {
   return records
@@ -32,6 +32,10 @@ export function addVisitorRoutes(app, tables) {
       getLastUsedAt(second).localeCompare(getLastUsedAt(first)) ||
       second.id.localeCompare(first.id),
     buildRecord: ({ body }) => ({ ...body, createdAt: new Date().toISOString() }),
+    checkDelete(visitor) {
+      if (listVisits(visitor).length > 0)
+        throwApiError(409, 'visitor_has_visits', "Delete this visitor's visits first");
+    },
     presentRecord: buildProfile,
   });
 

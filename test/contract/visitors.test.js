@@ -39,4 +39,21 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
       destinations: ['Lobby', 'Dock 2'],
     });
   });
+
+  test('a visitor can be created without a visit', async () => {
+    const visitor = await fixture.guard.post('/visitors', {
+      siteId: fixture.site.id,
+      fullName: 'Kofi Mensah',
+    });
+
+    expect(visitor).toMatchObject({ fullName: 'Kofi Mensah', createdAt: expect.any(String) });
+  });
+
+  test('a visitor who has a visit cannot be deleted', async () => {
+    const visit = await fixture.guard.post('/visits', buildWalkIn(fixture.site, 'Kofi Mensah'));
+
+    await expect(fixture.guard.delete(`/visitors/${visit.visitorId}`)).rejects.toMatchObject({
+      status: 409,
+    });
+  });
 });

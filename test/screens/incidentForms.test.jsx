@@ -34,7 +34,7 @@ async function pickPhotos(expectedCount) {
   await screen.findByText(`Photos (${expectedCount} of 5)`);
 }
 
-function reconnect() {
+function restoreConnection() {
   fakeSite.server.switches.isOffline = false;
   services.connectivity.emitConnection(true);
 }
@@ -45,7 +45,7 @@ async function moveActionToNotSent() {
   await pressButton('Move to Not sent');
   await pressDialogButton('Stop sending this change?', 'Stop sending');
   await screen.findByText('Not sent');
-  reconnect();
+  restoreConnection();
 }
 
 describe('New incident', () => {
@@ -160,7 +160,7 @@ describe('an incident reported offline with two photos', () => {
     const [fileName] = await services.photos.listFileNames();
     await services.photos.deletePhoto(fileName);
 
-    reconnect();
+    restoreConnection();
     await pressButton('1 change not sent');
 
     expect(await screen.findByText('Photo · Incident: Security')).toBeOnTheScreen();
@@ -169,7 +169,7 @@ describe('an incident reported offline with two photos', () => {
 
   test('lets a supervisor share its photos when the guard is deactivated', async () => {
     fakeSite.server.tables.users.get(fakeSite.guard.id).isActive = false;
-    reconnect();
+    restoreConnection();
     await submitSignIn(fakeSite.supervisor);
     await pressButton('3 changes waiting to send');
 

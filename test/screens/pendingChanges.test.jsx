@@ -28,7 +28,7 @@ beforeEach(async () => {
 });
 
 /** Runs `changeServerState` before the device can send anything, then announces the connection. */
-function reconnect(changeServerState) {
+function restoreConnection(changeServerState) {
   fakeSite.server.switches.isOffline = false;
   changeServerState?.(fakeSite.server.tables);
   services.connectivity.emitConnection(true);
@@ -66,7 +66,9 @@ test('a refused check-in stays visible under "Not sent"', async () => {
   await pressButton('Check in');
   await screen.findByLabelText('1 on site');
 
-  reconnect(({ visits }) => Object.assign(visits.get('booking-1'), { status: 'cancelled' }));
+  restoreConnection(({ visits }) =>
+    Object.assign(visits.get('booking-1'), { status: 'cancelled' })
+  );
   await pressButton('1 change not sent');
 
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
@@ -80,7 +82,7 @@ test('a refused booking is corrected in its prefilled form', async () => {
   await fillFields({ ...WALK_IN_FIELDS, Time: '9:30', 'Booking code': 'K7M2QD' });
   await pressButton('Save booking');
   await screen.findByText('Booking saved · waiting to send');
-  reconnect();
+  restoreConnection();
   await pressButton('1 change not sent');
 
   await pressButton('Correct');
@@ -110,7 +112,7 @@ describe('Pending changes', () => {
     await pressButton('Move to Not sent');
     await pressDialogButton('Stop sending this change?', 'Stop sending');
     await screen.findByText('Not sent');
-    reconnect();
+    restoreConnection();
 
     await pressButton('Retry');
 
@@ -129,7 +131,9 @@ describe('Pending changes', () => {
   });
 
   test("lets a supervisor share a deactivated guard's actions as a file", async () => {
-    reconnect(({ users }) => Object.assign(users.get(fakeSite.guard.id), { isActive: false }));
+    restoreConnection(({ users }) =>
+      Object.assign(users.get(fakeSite.guard.id), { isActive: false })
+    );
     await submitSignIn(fakeSite.supervisor);
     await pressButton('1 change waiting to send');
 

@@ -11,27 +11,41 @@ import {
   renderSignedIn,
 } from '../support/renderApp';
 
-beforeEach(async () => {
-  const { server, site, guard } = await createFakeSite();
-  const booking = await guard.post('/visits', buildBooking(site, 'Kofi Mensah'));
-  await guard.delete(`/visits/${booking.id}`);
+test('creates a visitor', async () => {
+  const { server, guard } = await createFakeSite();
   await renderSignedIn(server, guard);
   await openMenuEntry('Visitors');
-  await pressLabel(/^Kofi Mensah/);
-});
-
-test('edits a visitor', async () => {
-  await pressButton('Edit visitor');
-  await fillFields({ Company: 'Nordfrakt' });
+  await pressButton('New visitor');
+  await fillFields({ Name: 'Kofi Mensah', Company: 'Nordfrakt' });
 
   await pressButton('Save visitor');
 
-  expect(await screen.findByText('Nordfrakt')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Kofi Mensah, Nordfrakt')).toBeOnTheScreen();
 });
 
-test('deletes a visitor who has no visits', async () => {
-  await pressButton('Delete visitor');
-  await pressDialogButton('Delete this visitor?', 'Delete');
+describe('Visitor detail', () => {
+  beforeEach(async () => {
+    const { server, site, guard } = await createFakeSite();
+    const booking = await guard.post('/visits', buildBooking(site, 'Kofi Mensah'));
+    await guard.delete(`/visits/${booking.id}`);
+    await renderSignedIn(server, guard);
+    await openMenuEntry('Visitors');
+    await pressLabel(/^Kofi Mensah/);
+  });
 
-  expect(await screen.findByText('No visitors yet')).toBeOnTheScreen();
+  test('edits a visitor', async () => {
+    await pressButton('Edit visitor');
+    await fillFields({ Company: 'Nordfrakt' });
+
+    await pressButton('Save visitor');
+
+    expect(await screen.findByText('Nordfrakt')).toBeOnTheScreen();
+  });
+
+  test('deletes a visitor who has no visits', async () => {
+    await pressButton('Delete visitor');
+    await pressDialogButton('Delete this visitor?', 'Delete');
+
+    expect(await screen.findByText('No visitors yet')).toBeOnTheScreen();
+  });
 });

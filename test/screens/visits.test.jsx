@@ -32,6 +32,23 @@ describe('Search', () => {
     expect(await screen.findByText('No matching visitors')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['Jonas Berg', 'Jonas Berg'],
+    ['berg', ''],
+    ['WXY 4821', ''],
+  ])(
+    'a walk-in after no match for "%s" starts with the name "%s"',
+    async (searchText, expectedName) => {
+      const { server, guard } = await createFakeSite();
+      await renderSignedIn(server, guard);
+      await searchVisits(searchText);
+
+      await pressButton('Register a walk-in');
+
+      expect(await screen.findByLabelText('Name')).toHaveDisplayValue(expectedName);
+    }
+  );
+
   test('searches the cache when offline, and says so', async () => {
     const { server, site, guard } = await createFakeSite();
     await guard.post('/visits', buildWalkIn(site, 'Noemí Díaz'));
@@ -72,6 +89,17 @@ describe('Visit detail', () => {
 
     expect(await screen.findByText('MYR 60.00')).toBeOnTheScreen();
     expect(screen.getByText(/^2 h 1\d min · 3 h × 20\.00$/)).toBeOnTheScreen();
+  });
+
+  test('has no parking card for a visitor without a vehicle', async () => {
+    const { server, site, guard } = await createFakeSite();
+    await guard.post('/visits', buildWalkIn(site, 'Ana Ruiz'));
+    await renderSignedIn(server, guard);
+
+    await openVisit('Ana Ruiz');
+
+    expect(await screen.findByText('No vehicle, no fee')).toBeOnTheScreen();
+    expect(screen.queryByText('Parking so far')).toBeNull();
   });
 
   test('offers a guard no edit once the visitor is checked out', async () => {
@@ -135,6 +163,21 @@ describe('Completed', () => {
     await pressLabel('Today');
 
     expect(await screen.findByText('No completed visits')).toBeOnTheScreen();
+  });
+
+  test('says so when it shows only cached visits', async () => {
+    const { server, site, guard } = await createFakeSite();
+    const visit = await guard.post('/visits', buildWalkIn(site, 'Ana Ruiz'));
+    await guard.post(`/visits/${visit.id}/check-out`);
+    const services = await renderSignedIn(server, guard);
+    await pressLabel('Visits');
+    await pressLabel('Completed');
+    await screen.findByText('Ana Ruiz');
+
+    server.switches.isOffline = true;
+    services.connectivity.emitConnection(true);
+
+    expect(await screen.findByText('Showing only what is saved on this device')).toBeOnTheScreen();
   });
 
   test('shows an error state when the server answers 500', async () => {
