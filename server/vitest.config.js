@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,7 +6,7 @@ export default defineConfig({
     include: ['test/**/*.test.js'],
     globalSetup: 'test/support/createTemplateDatabase.js',
     // Each worker has its own pools, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 3,
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -10,12 +10,15 @@ import { createLogger } from '../src/logger.js';
 import { startServer } from '../src/server.js';
 import { insertSite } from '../src/sites/queries.js';
 import { insertMemberships, insertUser } from '../src/users/queries.js';
-import { createTemporaryDatabase } from './support/databases.js';
+import {
+  createTemporaryDatabase,
+  endDatabaseOutage,
+  startDatabaseOutage,
+} from './support/databases.js';
 import { startEventReceiver } from './support/eventReceiver.js';
 import { getSuccessBody, SITE_FIELDS } from './support/fixtures.js';
-import { waitUntil } from './support/linkedSiteTest.js';
-import { db as adminDb } from './support/testServer.js';
 import { buildWalkIn } from './support/visitFixtures.js';
+import { waitUntil } from './support/waitUntil.js';
 
 // Each test has its own database, so that only the servers that it starts can run its jobs.
 
@@ -70,18 +73,6 @@ async function areAllVisitsNotified() {
   return rows[0].isNotified;
 }
 
-async function startDatabaseOutage() {
-  await adminDb.query(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS false`);
-  await adminDb.query(
-    `SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1`,
-    [database.name]
-  );
-}
-
-function endDatabaseOutage() {
-  return adminDb.query(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS true`);
-}
-
 function hasWorkerFailed() {
   return logLines.some((line) => line.includes('retry worker failed'));
 }
@@ -131,12 +122,12 @@ test('a server that starts during a database outage delivers events after it', a
   await createUndeliveredVisits(await addServer(), 1);
   await stopServers();
   await makeAllJobsDue();
-  await startDatabaseOutage();
+  await startDatabaseOutage(database);
   const client = await addServer();
   await client.get('/health').expect(503);
   await waitUntil(hasWorkerFailed);
 
-  await endDatabaseOutage();
+  await endDatabaseOutage(database);
 
   await waitUntil(areAllVisitsNotified);
   expect(receiver.requests).toHaveLength(1);
@@ -145,12 +136,12 @@ test('a server that starts during a database outage delivers events after it', a
 test('the server recovers from a database outage that starts during a retry', async () => {
   const client = await addServer();
   await createUndeliveredVisits(client, 1);
-  receiver.beforeResponse = startDatabaseOutage;
+  receiver.beforeResponse = () => startDatabaseOutage(database);
   await makeAllJobsDue();
   await waitUntil(hasWorkerFailed);
   await client.get('/health').expect(503);
 
-  await endDatabaseOutage();
+  await endDatabaseOutage(database);
 
   expect((await client.get('/health')).status).toBe(200);
 });

@@ -7,10 +7,10 @@ import {
   makeJobsDue,
   selectJobs,
   test,
-  waitUntil,
 } from './support/linkedSiteTest.js';
 import { db } from './support/testServer.js';
 import { createCompletedVisit, createWalkIn } from './support/visitFixtures.js';
+import { waitUntil } from './support/waitUntil.js';
 
 /** Creates a visit while the receiver fails, then leaves the receiver working and empty. */
 async function createUndeliveredVisit(receiver, createVisit) {

@@ -8,15 +8,14 @@ function signIn(email, password, ipAddress = '127.0.0.1') {
   return createClient().post('/auth/login', { email, password }).set('X-Forwarded-For', ipAddress);
 }
 
-function failSignIns(attemptCount, getEmail, ipAddress) {
-  return Promise.all(
-    Array.from({ length: attemptCount }, (_, index) =>
-      signIn(getEmail(index), 'incorrect', ipAddress)
-    )
-  );
+/** In sequence, since 100 parallel Argon2 hashes could exceed the pool's connection timeout. */
+async function failSignIns(attemptCount, getEmail, ipAddress) {
+  for (let index = 0; index < attemptCount; index += 1) {
+    await signIn(getEmail(index), 'incorrect', ipAddress).expect(401);
+  }
 }
 
-function setTokenIdleTime(user, interval) {
+function addTokenIdleTime(user, interval) {
   return db.query(
     `UPDATE auth_tokens SET last_used_at = last_used_at - $2::interval WHERE user_id = $1`,
     [user.id, interval]
@@ -48,14 +47,17 @@ describe('POST /auth/login', () => {
   });
 
   test('allows 10 of 15 parallel failures for one email and address', async ({ guard }) => {
-    const responses = await failSignIns(15, () => guard.email, '127.0.1.1');
+    const responses = await Promise.all(
+      Array.from({ length: 15 }, () => signIn(guard.email, 'incorrect', '127.0.1.1'))
+    );
 
     expect(responses.filter(({ status }) => status === 401)).toHaveLength(10);
     expect(responses.filter(({ status }) => status === 429)).toHaveLength(5);
   });
 
   test('does not throttle the same email at another address', async ({ guard }) => {
-    await failSignIns(11, () => guard.email, '127.0.1.2');
+    await failSignIns(10, () => guard.email, '127.0.1.2');
+    await signIn(guard.email, PASSWORD, '127.0.1.2').expect(429);
 
     const response = await signIn(guard.email, PASSWORD, '127.0.1.3');
 
@@ -106,7 +108,7 @@ describe('tokens', () => {
   });
 
   test('expire after 30 days without use', async ({ guard }) => {
-    await setTokenIdleTime(guard, '30 days 1 minute');
+    await addTokenIdleTime(guard, '30 days 1 minute');
 
     const response = await guard.get('/auth/me');
 
@@ -114,9 +116,9 @@ describe('tokens', () => {
   });
 
   test('are renewed by use', async ({ guard }) => {
-    await setTokenIdleTime(guard, '29 days');
+    await addTokenIdleTime(guard, '29 days');
     await guard.get('/auth/me');
-    await setTokenIdleTime(guard, '29 days');
+    await addTokenIdleTime(guard, '29 days');
 
     const response = await guard.get('/auth/me');
 

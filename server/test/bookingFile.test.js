@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import { parseBookingFile } from '../src/bookingImport/bookingRows.js';
 import { ApiError } from '../src/http/errors.js';
+import { FUZZ_SEED } from './support/fuzzSeed.js';
 
 const HEADER = 'Name,Host,Purpose,Destination,Date,Time';
 const ROW = 'Noemí Díaz,Priya Nair,Audit,Level 4,2027-03-04,09:30';
@@ -140,6 +141,6 @@ test('any edit of a file gives rows or an API error', () => {
         return error instanceof ApiError;
       }
     }),
-    { numRuns: 500 }
+    { numRuns: 500, seed: FUZZ_SEED }
   );
 });

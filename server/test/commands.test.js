@@ -1,18 +1,12 @@
 import { once } from 'node:events';
-import { describe, expect, vi } from 'vitest';
+import { describe, expect } from 'vitest';
 
 import { PASSWORD } from './support/fixtures.js';
 import { runCommand, spawnServer } from './support/serverProcess.js';
 import { test } from './support/siteTest.js';
-import { createClient, database, db } from './support/testServer.js';
+import { countBlockedQueries, createClient, database, db } from './support/testServer.js';
 import { createBooking } from './support/visitFixtures.js';
-
-async function isAnyQueryBlocked() {
-  const { rowCount } = await db.query(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
-  );
-  return rowCount > 0;
-}
+import { waitUntil } from './support/waitUntil.js';
 
 describe('start', () => {
   test('names an invalid variable and exits with status 1', () => {
@@ -34,7 +28,7 @@ describe('start', () => {
 
   test('finishes a request in progress after SIGTERM', async ({ guard }) => {
     const booking = await createBooking(guard);
-    const { child, client } = await spawnServer();
+    const { child, client, logLines } = await spawnServer();
     const exitPromise = once(child, 'exit');
     const lockHolder = await db.connect();
     await lockHolder.query('BEGIN; LOCK TABLE visits');
@@ -42,9 +36,10 @@ describe('start', () => {
       .post(`/visits/${booking.id}/check-in`)
       .auth(guard.token, { type: 'bearer' })
       .then(({ status }) => status);
-    await vi.waitUntil(isAnyQueryBlocked, { timeout: 30_000 });
+    await waitUntil(async () => (await countBlockedQueries()) > 0);
 
     child.kill('SIGTERM');
+    await waitUntil(() => logLines.some((line) => line.includes('Server stopping')));
     await lockHolder.query('COMMIT');
     lockHolder.release();
 

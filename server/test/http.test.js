@@ -1,8 +1,9 @@
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 
 import { test } from './support/siteTest.js';
 import { createClient, logLines } from './support/testServer.js';
 import { buildWalkIn } from './support/visitFixtures.js';
+import { waitUntil } from './support/waitUntil.js';
 
 test('GET /health needs no token', async () => {
   const response = await createClient().get('/health');
@@ -42,7 +43,7 @@ test('the request log holds neither the token nor the search text', async ({ gua
 
   await guard.get('/visits', { siteId: site.id, q: 'confidential' });
 
-  await vi.waitFor(() => expect(logLines.join('')).toContain('"path":"/visits"'));
+  await waitUntil(() => logLines.some((line) => line.includes('"path":"/visits"')));
   expect(logLines.join('')).not.toContain(guard.token);
   expect(logLines.join('')).not.toContain('confidential');
 });

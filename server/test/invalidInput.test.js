@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 
+import { FUZZ_SEED } from './support/fuzzSeed.js';
 import { buildIncident } from './support/incidentFixtures.js';
 import { createInvalidRequest } from './support/invalidRequests.js';
 import { createOddText } from './support/invalidValues.js';
@@ -15,7 +16,6 @@ import {
 } from './support/validRequests/index.js';
 
 const RUN_COUNT = Number(process.env.FUZZ_RUN_COUNT ?? 20);
-const SEED = Number(process.env.FUZZ_SEED ?? 1);
 const TIMEOUT_MS = 60_000 + RUN_COUNT * 500;
 
 const ZOD_DEFAULT_MESSAGE_PATTERN = /^(Invalid|Too big|Too small|Unrecognized)\b/;
@@ -63,7 +63,7 @@ test.for(REQUEST_NAMES)(
     });
 
     // With one seed, requests of the same shape would all get the same values.
-    const seed = SEED * REQUEST_NAMES.length + REQUEST_NAMES.indexOf(requestName);
+    const seed = FUZZ_SEED * REQUEST_NAMES.length + REQUEST_NAMES.indexOf(requestName);
     await fc.assert(property, { numRuns: RUN_COUNT, seed, unbiased: true, endOnFailure: true });
   }
 );
@@ -75,7 +75,7 @@ test.for(['csv', 'pdf'])(
     const { admin } = await createAdminStaff();
     for (const description of fc.sample(createOddText('Gate'), {
       numRuns: RUN_COUNT * 3,
-      seed: SEED,
+      seed: FUZZ_SEED,
     })) {
       await admin.post(
         '/incidents',

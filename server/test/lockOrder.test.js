@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 
 import { getSuccessBody } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
 import { countBlockedQueries, db } from './support/testServer.js';
 import { buildVisitor, createWalkIn } from './support/visitFixtures.js';
+import { waitUntil } from './support/waitUntil.js';
 import { createRefusal, createWatchlistEntry } from './support/watchlistFixtures.js';
 
 /**
@@ -19,8 +20,7 @@ async function sendDuringRowLock(tableName, id, requests) {
     await lockHolder.query(`SELECT FROM ${tableName} WHERE id = $1 FOR UPDATE`, [id]);
     for (const request of requests) {
       statusPromises.push(request.then(({ status }) => status));
-      const isBlocked = async () => (await countBlockedQueries()) >= statusPromises.length;
-      await vi.waitUntil(isBlocked, { timeout: 30_000 });
+      await waitUntil(async () => (await countBlockedQueries()) >= statusPromises.length);
     }
   } finally {
     await lockHolder.query('COMMIT');

@@ -2,26 +2,21 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, vi } from 'vitest';
 
-import { runAdminStatement } from './support/databases.js';
+import {
+  endDatabaseOutage,
+  startDatabaseOutage,
+  terminateConnections,
+} from './support/databases.js';
 import { spawnServer } from './support/serverProcess.js';
 import { test } from './support/siteTest.js';
 import { database, db } from './support/testServer.js';
 import { buildWalkIn } from './support/visitFixtures.js';
+import { POLL_OPTIONS } from './support/waitUntil.js';
 
 const WRITE_COUNT = 10_000;
 const CLIENT_COUNT = 16;
 const RETRY_DELAY_MS = 20;
 const TIMEOUT_MS = 600_000;
-
-function terminateConnections() {
-  return runAdminStatement(
-    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${database.name}'`
-  );
-}
-
-function setDatabaseAvailable(isAvailable) {
-  return runAdminStatement(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS ${isAvailable}`);
-}
 
 /** The body has no `id`, so only the idempotency key prevents a duplicate. */
 async function postWalkIn(server, guard, key) {
@@ -84,11 +79,11 @@ test(
     const load = startWriteLoad(servers, guard);
 
     await waitForWriteCount(load, 2000);
-    await terminateConnections();
+    await terminateConnections(database);
     await waitForWriteCount(load, 4000);
     servers[0].child.kill('SIGKILL');
     await waitForWriteCount(load, 6000);
-    await terminateConnections();
+    await terminateConnections(database);
     await load.completion;
 
     const expectedIds = load.acknowledgedIds.sort();
@@ -102,15 +97,14 @@ test('a process answers 503 during a database outage, and recovers by itself', a
 }) => {
   const server = await spawnServer();
   const key = randomUUID();
-  onTestFinished(() => setDatabaseAvailable(true));
-  await setDatabaseAvailable(false);
-  await terminateConnections();
+  onTestFinished(() => endDatabaseOutage(database));
+  await startDatabaseOutage(database);
 
   expect(await postWalkIn(server, guard, key)).toMatchObject({ status: 503 });
 
-  await setDatabaseAvailable(true);
+  await endDatabaseOutage(database);
 
   await expect
-    .poll(() => postWalkIn(server, guard, key), { timeout: 30_000 })
+    .poll(() => postWalkIn(server, guard, key), POLL_OPTIONS)
     .toMatchObject({ status: 201 });
 });

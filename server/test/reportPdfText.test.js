@@ -6,6 +6,7 @@ import { drawText } from '../src/reports/pdf/drawText.js';
 import { splitIntoRuns } from '../src/reports/pdf/textRuns.js';
 import { TEXT_STYLES } from '../src/reports/pdf/theme.js';
 import { wrapText } from '../src/reports/pdf/wrapText.js';
+import { FUZZ_SEED } from './support/fuzzSeed.js';
 import { SHAPED_NAMES, UNSHAPED_NAMES } from './support/scriptSamples.js';
 
 function wrapLines(text, maxWidth) {
@@ -78,6 +79,6 @@ test('draws any mixture of scripts, marks and control characters', () => {
 
       expect(bottomY).toBeGreaterThan(0);
     }),
-    { numRuns: 300 }
+    { numRuns: 300, seed: FUZZ_SEED }
   );
 });

@@ -10,8 +10,8 @@ import { createSite, createUser } from './support/fixtures.js';
 import { buildReportQuery, MARCH_TIMESTAMP, requestReport } from './support/reportFiles.js';
 import { baseUrl, db, logLines } from './support/testServer.js';
 import { buildWalkIn } from './support/visitFixtures.js';
+import { POLL_OPTIONS } from './support/waitUntil.js';
 
-const POLL_OPTIONS = { timeout: 30_000 };
 const BUSY_EXPORT_CONNECTIONS = `
   pg_stat_activity WHERE datname = current_database()
     AND application_name = 'gatebook_export' AND state <> 'idle'`;

@@ -4,6 +4,7 @@ import pg from 'pg';
 import { loadEnvironmentFile } from '../../src/config.js';
 
 const DEFAULT_SERVER_URL = 'postgres://postgres:postgres@localhost:5432';
+const TERMINATION_TIMEOUT_MS = 10_000;
 
 loadEnvironmentFile();
 
@@ -32,4 +33,25 @@ export async function createTemporaryDatabase(templateName = 'template0') {
     url: getDatabaseUrl(name),
     dropDatabase: () => runAdminStatement(`DROP DATABASE ${name} WITH (FORCE)`),
   };
+}
+
+/**
+ * Skips autovacuum, which only a superuser may terminate.
+ *
+ * @param {number} timeoutMs How long to wait for each connection to end.
+ */
+export function terminateConnections(database, timeoutMs = 0) {
+  return runAdminStatement(
+    `SELECT pg_terminate_backend(pid, ${timeoutMs}) FROM pg_stat_activity
+     WHERE datname = '${database.name}' AND backend_type = 'client backend'`
+  );
+}
+
+export async function startDatabaseOutage(database) {
+  await runAdminStatement(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS false`);
+  await terminateConnections(database, TERMINATION_TIMEOUT_MS);
+}
+
+export function endDatabaseOutage(database) {
+  return runAdminStatement(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS true`);
 }

@@ -1,9 +1,8 @@
-import { vi } from 'vitest';
-
 import { startEventReceiver } from './eventReceiver.js';
 import { getSuccessBody } from './fixtures.js';
 import { test as siteTest } from './siteTest.js';
 import { db } from './testServer.js';
+import { waitUntil } from './waitUntil.js';
 
 /** `test` with a `receiver` to which the site's access-control link points. */
 export const test = siteTest.extend('receiver', async ({ site, supervisor }, { onCleanup }) => {
@@ -16,10 +15,6 @@ export const test = siteTest.extend('receiver', async ({ site, supervisor }, { o
   await getSuccessBody(supervisor.patch(`/sites/${site.id}`, { accessControlRef: receiver.url }));
   return receiver;
 });
-
-export function waitUntil(predicate) {
-  return vi.waitUntil(predicate, { timeout: 30_000 });
-}
 
 export function getEventTypes(receiver) {
   return receiver.requests.map(({ event }) => event.type);

@@ -16,11 +16,12 @@ function buildEnvironment(variables) {
   };
 }
 
-function readListeningPort(child) {
+function readListeningPort(child, logLines) {
   return new Promise((resolve, reject) => {
     child.on('exit', () => reject(new Error('The server exited before it logged its port')));
     // The listener stays, because a full pipe would block the server.
     createInterface({ input: child.stdout }).on('line', (line) => {
+      logLines.push(line);
       if (line.includes('Server listening')) resolve(JSON.parse(line).port);
     });
   });
@@ -40,6 +41,7 @@ export async function spawnServer(variables) {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   onTestFinished(() => child.kill('SIGKILL'));
-  const baseUrl = `http://127.0.0.1:${await readListeningPort(child)}`;
-  return { child, baseUrl, client: supertest(baseUrl) };
+  const logLines = [];
+  const baseUrl = `http://127.0.0.1:${await readListeningPort(child, logLines)}`;
+  return { child, baseUrl, logLines, client: supertest(baseUrl) };
 }
