@@ -1,3 +1,7 @@
+const { availableParallelism } = require('node:os');
+
+// A worker may run a real server with its own pools. PostgreSQL allows 100 connections by default.
+const MAX_WORKER_COUNT = 4;
 const TRANSFORMED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -24,6 +28,7 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 120_000,
   projects: [
     {
