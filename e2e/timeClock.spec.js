@@ -163,6 +163,8 @@ test('a geofence moved to the current location applies at once', async ({
 
   await app.pressButton('Save geofence');
 
+  await expect(app.getControl('heading', 'Settings')).toBeVisible();
+  await app.pressButton('Back');
   await app.openTab('Home');
   await app.pressButton('Clock in');
   await expect(app.getText('Inside site zone')).toBeVisible();

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { navigationRef } from './navigationRef';
+import { useIsTablet } from './useIsTablet';
 import { useStores } from '../../contexts/storesContext';
 import { radii, sizes, spacing, tones } from '../../theme';
 
@@ -30,6 +31,7 @@ function isInnerScreenOpen() {
 export default function AppSnackbar() {
   const { feedback } = useStores();
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   const message = useStore(feedback, (state) => state.message);
   const hasBackButton = useSyncExternalStore(subscribeToNavigation, isInnerScreenOpen);
 
@@ -46,7 +48,7 @@ export default function AppSnackbar() {
       style={[
         StyleSheet.absoluteFill,
         { top: insets.top },
-        hasBackButton && styles.besideBackButton,
+        hasBackButton && !isTablet && styles.besideBackButton,
       ]}>
       <Snackbar
         key={message.text}
@@ -64,7 +66,11 @@ export default function AppSnackbar() {
 }
 
 const styles = StyleSheet.create({
-  besideBackButton: { left: sizes.touchTarget - spacing.gap },
+  besideBackButton: { left: sizes.touchTarget - spacing.gutter },
   wrapper: { position: 'relative', alignSelf: 'center', maxWidth: sizes.maxContentWidth },
-  snackbar: { marginHorizontal: spacing.gap, borderRadius: radii.control, pointerEvents: 'none' },
+  snackbar: {
+    marginHorizontal: spacing.gutter,
+    borderRadius: radii.control,
+    pointerEvents: 'none',
+  },
 });

@@ -21,7 +21,7 @@ export default function SectionedMenu({ sections }) {
   const allowedSections = sections.filter(({ role = 'guard' }) => hasRole(user, role));
 
   return (
-    <ScrollContent isFullWidth>
+    <ScrollContent isFullWidth={allowedSections.length > 1}>
       <View style={styles.grid}>
         {allowedSections.map(({ title, entries }) => (
           <View key={title} style={styles.section}>

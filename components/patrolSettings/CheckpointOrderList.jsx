@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     width: sizes.touchTarget,
   },
-  name: { flex: 1, paddingVertical: spacing.small },
+  name: { flex: 1, marginVertical: spacing.small },
 });

@@ -51,7 +51,7 @@ export default function ReportForm() {
     <>
       <ScrollContent>
         <ReportTypeList value={type} onChange={setType} />
-        <FieldRow>
+        <FieldRow minFieldWidth={170}>
           <SiteFilterField site={site} onChange={setSite} />
           <DateRangeField range={range} onChange={setRangeSelection} />
         </FieldRow>

@@ -9,7 +9,7 @@ export default function VisitLookupButtons() {
   return (
     <>
       <IconButton
-        icon="scan-outline"
+        icon="qr-code-outline"
         label="Scan a badge"
         onPress={() => navigation.navigate('PassScanner')}
       />
