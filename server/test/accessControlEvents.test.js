@@ -4,16 +4,13 @@ import { expect } from 'vitest';
 import { getSuccessBody } from './support/fixtures.js';
 import { getDeliveryStatus, getEventTypes, selectJobs, test } from './support/linkedSiteTest.js';
 import { db } from './support/testServer.js';
+import { addMinutesToNow } from './support/time.js';
 import {
   buildWalkIn,
   createBooking,
   createCompletedVisit,
   createWalkIn,
 } from './support/visitFixtures.js';
-
-function subtractMinutesFromNow(minuteCount) {
-  return new Date(Date.now() - minuteCount * 60_000);
-}
 
 test('a site without a link gets not_configured and no job', async ({ guard }) => {
   const visit = await createWalkIn(guard);
@@ -139,22 +136,22 @@ test('a repeat during the first attempt sends no second event', async ({ guard, 
 });
 
 test('a check-in that is 59 minutes old is sent', async ({ guard, receiver }) => {
-  await createWalkIn(guard, { checkInAt: subtractMinutesFromNow(59) });
+  await createWalkIn(guard, { checkInAt: addMinutesToNow(-59) });
 
   expect(getEventTypes(receiver)).toEqual(['visit.checked_in']);
 });
 
 test('a check-in that is an hour old fails without being sent', async ({ guard, receiver }) => {
-  const visit = await createWalkIn(guard, { checkInAt: subtractMinutesFromNow(60) });
+  const visit = await createWalkIn(guard, { checkInAt: addMinutesToNow(-60) });
 
   expect(visit.accessControlStatus).toBe('failed');
   expect(receiver.requests).toEqual([]);
 });
 
 test('a check-out is sent at any age', async ({ guard, receiver }) => {
-  const visit = await createWalkIn(guard, { checkInAt: subtractMinutesFromNow(300) });
+  const visit = await createWalkIn(guard, { checkInAt: addMinutesToNow(-300) });
 
-  await guard.post(`/visits/${visit.id}/check-out`, { checkOutAt: subtractMinutesFromNow(200) });
+  await guard.post(`/visits/${visit.id}/check-out`, { checkOutAt: addMinutesToNow(-200) });
 
   expect(getEventTypes(receiver)).toEqual(['visit.checked_out']);
 });

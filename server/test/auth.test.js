@@ -1,11 +1,11 @@
 import { describe, expect } from 'vitest';
 
-import { PASSWORD } from './support/fixtures.js';
+import { PASSWORD, postSignIn } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
 import { createClient, db } from './support/testServer.js';
 
 function signIn(email, password, ipAddress = '127.0.0.1') {
-  return createClient().post('/auth/login', { email, password }).set('X-Forwarded-For', ipAddress);
+  return postSignIn(email, password).set('X-Forwarded-For', ipAddress);
 }
 
 /** In sequence, since 100 parallel Argon2 hashes could exceed the pool's connection timeout. */

@@ -2,17 +2,20 @@ import { describe, expect } from 'vitest';
 
 import { countSiteRows, getSuccessBody, selectAuditEntries } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
-import { createBooking, createWalkIn, listVisitorNames } from './support/visitFixtures.js';
+import {
+  createBooking,
+  createWalkIn,
+  eraseVisitor,
+  listVisitorNames,
+  postBookingFile,
+} from './support/visitFixtures.js';
 
 const HEADER = 'Name,Host,Purpose,Destination,Date,Time,Phone,Booking code,Plate,Vehicle type';
 const NOEMI_ROW = 'Noemí Díaz,Priya Nair,Audit,Level 4,2027-03-04,09:30';
 const JONAS_ROW = 'Jonas Berg,Priya Nair,Delivery,Lobby,2027-03-04,10:00';
 
 function uploadRows(user, lines, fields) {
-  return user
-    .post('/visits/import')
-    .field({ siteId: user.siteIds[0], ...fields })
-    .attach('file', Buffer.from([HEADER, ...lines].join('\n')), 'bookings.csv');
+  return postBookingFile(user, [HEADER, ...lines].join('\n'), fields);
 }
 
 function importRows(user, lines, fields) {
@@ -226,7 +229,7 @@ describe('a visitor', () => {
     await importRows(admin, [`${JONAS_ROW},555 0100,,WXY 4821,car`]);
     const [visit] = await listVisits(admin);
 
-    await getSuccessBody(admin.post(`/visitors/${visit.visitorId}/erase`));
+    await eraseVisitor(admin, visit.visitorId);
 
     const auditLog = await getSuccessBody(admin.get('/audit-entries', { siteId: site.id }));
     expect(JSON.stringify(auditLog)).not.toMatch(/Jonas|555 0100|WXY 4821/);

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { describe, expect } from 'vitest';
 
-import { PASSWORD } from './support/fixtures.js';
+import { PASSWORD, postSignIn } from './support/fixtures.js';
 import { runCommand, spawnServer } from './support/serverProcess.js';
 import { test } from './support/siteTest.js';
-import { countBlockedQueries, createClient, database, db } from './support/testServer.js';
+import { countBlockedQueries, database, db } from './support/testServer.js';
 import { createBooking } from './support/visitFixtures.js';
 import { waitUntil } from './support/waitUntil.js';
 
@@ -54,10 +54,7 @@ describe('create-admin', () => {
       ADMIN_PASSWORD: PASSWORD,
     });
 
-    const response = await createClient().post('/auth/login', {
-      email: 'first@example.com',
-      password: PASSWORD,
-    });
+    const response = await postSignIn('first@example.com', PASSWORD);
 
     expect(response.body.user).toMatchObject({
       displayName: 'First Admin',

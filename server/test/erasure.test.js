@@ -8,7 +8,9 @@ import {
   createBooking,
   createCompletedVisit,
   createParkingRule,
+  createVisitor,
   createWalkIn,
+  eraseVisitor,
   listVisitorNames,
 } from './support/visitFixtures.js';
 import { createWatchlistEntry } from './support/watchlistFixtures.js';
@@ -16,10 +18,6 @@ import { createWatchlistEntry } from './support/watchlistFixtures.js';
 const CAR = { plate: 'WXY 4821', type: 'car', colour: 'White' };
 const CHECK_IN_AT = '2026-03-02T08:00:00.000Z';
 const CHECK_OUT_AT = '2026-03-02T10:10:00.000Z';
-
-function eraseVisitor(admin, visitorId) {
-  return getSuccessBody(admin.post(`/visitors/${visitorId}/erase`));
-}
 
 describe('an erasure', () => {
   test('returns the visitor without personal values', async ({ admin }) => {
@@ -78,10 +76,8 @@ describe('an erasure', () => {
     ]);
   });
 
-  test("redacts a deleted visitor's audit rows", async ({ admin, site }) => {
-    const { id } = await getSuccessBody(
-      admin.post('/visitors', { siteId: site.id, fullName: 'Jonas Berg' })
-    );
+  test("redacts a deleted visitor's audit rows", async ({ admin }) => {
+    const { id } = await createVisitor(admin, { fullName: 'Jonas Berg' });
     await getSuccessBody(admin.delete(`/visitors/${id}`));
 
     await eraseVisitor(admin, id);

@@ -5,8 +5,15 @@ import { expect } from 'vitest';
 
 import { getSuccessBody } from './support/fixtures.js';
 import { test as linkedSiteTest } from './support/linkedSiteTest.js';
+import { createRollCall } from './support/rollCallFixtures.js';
 import { database } from './support/testServer.js';
-import { buildWalkIn, createBooking, createWalkIn } from './support/visitFixtures.js';
+import {
+  buildWalkIn,
+  createBooking,
+  createWalkIn,
+  eraseVisitor,
+  postBookingFile,
+} from './support/visitFixtures.js';
 import { buildNameHit, createRefusal, createWatchlistEntry } from './support/watchlistFixtures.js';
 
 const IMPORT_FILE = `Name,Phone,Email,Company,Plate,Vehicle type,Host,Purpose,Destination,Date,Time
@@ -29,17 +36,14 @@ function buildCar(plate) {
   return { plate, type: 'car' };
 }
 
-function createRollCall(guard, visitor) {
+function createRollCallWithVisitor(guard, visitor) {
   const people = [{ id: visitor.id, kind: 'visitor', fullName: visitor.fullName }];
-  return getSuccessBody(guard.post('/roll-calls', { siteId: guard.siteIds[0], people }));
+  return createRollCall(guard, { people });
 }
 
 async function importBooking(guard) {
-  const siteId = guard.siteIds[0];
-  await getSuccessBody(
-    guard.post('/visits/import').field({ siteId }).attach('file', Buffer.from(IMPORT_FILE), 'a.csv')
-  );
-  const { items } = await getSuccessBody(guard.get('/visits', { siteId }));
+  await getSuccessBody(postBookingFile(guard, IMPORT_FILE));
+  const { items } = await getSuccessBody(guard.get('/visits', { siteId: guard.siteIds[0] }));
   return items[0];
 }
 
@@ -71,7 +75,7 @@ async function createRecords({ guard, supervisor, receiver }) {
     watchlistAdmission: admission,
   });
   await getSuccessBody(guard.patch(`/visits/${walkIn.id}`, { vehicle: buildCar('NEW 7004') }));
-  await createRollCall(guard, visitor);
+  await createRollCallWithVisitor(guard, visitor);
   expect(receiver.requests).not.toEqual([]);
   return { visitor, booking, walkIn, entry, admission };
 }
@@ -88,7 +92,7 @@ const test = linkedSiteTest.extend('records', createRecords);
 test('a dump holds none of the erased values', async ({ admin, records }) => {
   expect(await findValuesInDump()).toEqual(PERSONAL_VALUES);
 
-  await getSuccessBody(admin.post(`/visitors/${records.visitor.id}/erase`));
+  await eraseVisitor(admin, records.visitor.id);
 
   expect(await findValuesInDump()).toEqual([]);
 });
@@ -100,7 +104,7 @@ test('actions that arrive after the erasure restore no value', async ({
 }) => {
   const { visitor, booking, walkIn, entry, admission } = records;
   const vehicle = buildCar('NEW 7004');
-  await getSuccessBody(admin.post(`/visitors/${visitor.id}/erase`));
+  await eraseVisitor(admin, visitor.id);
 
   await getSuccessBody(
     guard.post(`/visits/${booking.id}/check-in`, { vehicle, watchlistAdmission: admission })
@@ -109,7 +113,7 @@ test('actions that arrive after the erasure restore no value', async ({
   await guard.patch(`/visits/${walkIn.id}`, { visitor: EDITED_FIELDS }).expect(409);
   await guard.post('/visits', buildWalkIn(guard, { visitor, vehicle })).expect(409);
   await createRefusal(guard, entry, { visitor, plate: 'RFS 7005' });
-  await createRollCall(guard, visitor);
+  await createRollCallWithVisitor(guard, visitor);
 
   expect(await findValuesInDump()).toEqual([]);
 });

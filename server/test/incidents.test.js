@@ -1,12 +1,10 @@
 import { describe, expect } from 'vitest';
 
-import { createUser, getSuccessBody, selectAuditEntries } from './support/fixtures.js';
+import { getSuccessBody, selectLastAuditEntry } from './support/fixtures.js';
 import { buildIncident, closeIncident, createIncident } from './support/incidentFixtures.js';
 import { test as siteTest } from './support/siteTest.js';
 
-const test = siteTest
-  .extend('incident', ({ guard }) => createIncident(guard))
-  .extend('otherGuard', ({ site }) => createUser('guard', [site]));
+const test = siteTest.extend('incident', ({ guard }) => createIncident(guard));
 
 async function listDescriptions(user, query) {
   const page = await getSuccessBody(user.get('/incidents', { siteId: user.siteIds[0], ...query }));
@@ -70,7 +68,7 @@ describe('editing', () => {
   test('keeps the previous value in the audit log', async ({ supervisor, incident }) => {
     await supervisor.patch(`/incidents/${incident.id}`, { description: 'Padlock missing' });
 
-    expect((await selectAuditEntries(incident.id)).at(-1)).toMatchObject({
+    expect(await selectLastAuditEntry(incident.id)).toMatchObject({
       action: 'update',
       actorId: supervisor.id,
       oldValues: { description: 'Padlock cut' },

@@ -1,10 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 
-import { getSuccessBody } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
 import { countBlockedQueries, db } from './support/testServer.js';
-import { buildVisitor, createWalkIn } from './support/visitFixtures.js';
+import {
+  buildVisitor,
+  createVisitor,
+  createWalkIn,
+  postBookingFile,
+} from './support/visitFixtures.js';
 import { waitUntil } from './support/waitUntil.js';
 import { createRefusal, createWatchlistEntry } from './support/watchlistFixtures.js';
 
@@ -48,7 +52,7 @@ test('an import and a roll call with the same visitors both succeed', async ({ g
     ...buildVisitor(`Guest ${index}`),
   }));
   for (const [index, person] of people.entries()) {
-    await getSuccessBody(guard.post('/visitors', { siteId: site.id, ...person }));
+    await createVisitor(guard, person);
     // The order of last use is the reverse of both the ID order and the insertion order.
     await db.query(
       `UPDATE visitors SET last_used_at = now() - $2 * interval '1 day' WHERE id = $1`,
@@ -58,10 +62,10 @@ test('an import and a roll call with the same visitors both succeed', async ({ g
   const rows = people.map(
     ({ fullName, phone }) => `${fullName},${phone},Priya,Audit,Lobby,2026-03-04,09:30`
   );
-  const file = Buffer.from(['Name,Phone,Host,Purpose,Destination,Date,Time', ...rows].join('\n'));
+  const csvText = ['Name,Phone,Host,Purpose,Destination,Date,Time', ...rows].join('\n');
 
   const statuses = await sendDuringRowLock('visitors', ids[1], [
-    guard.post('/visits/import').field({ siteId: site.id }).attach('file', file, 'guests.csv'),
+    postBookingFile(guard, csvText),
     guard.post('/roll-calls', { siteId: site.id, people }),
   ]);
 

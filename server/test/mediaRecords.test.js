@@ -2,12 +2,7 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect } from 'vitest';
 
-import {
-  countSiteRows,
-  createUser,
-  getSuccessBody,
-  selectAuditEntries,
-} from './support/fixtures.js';
+import { countSiteRows, getSuccessBody, selectAuditEntries } from './support/fixtures.js';
 import {
   addIncidentPhoto,
   closeIncident,
@@ -26,7 +21,6 @@ async function addSelfie(user, timeEntryId, content) {
 }
 
 const test = siteTest
-  .extend('otherGuard', ({ site }) => createUser('guard', [site]))
   .extend('incident', ({ guard }) => createIncident(guard, { createdAt: '2026-03-02T08:00:00Z' }))
   .extend('photoPath', ({ guard, incident }) => addIncidentPhoto(guard, incident))
   .extend('timeEntryId', async ({ guard }) => (await createTimeEntry(guard, 'in')).id)

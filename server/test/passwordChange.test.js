@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 
-import { getSuccessBody, PASSWORD, selectAuditEntries } from './support/fixtures.js';
+import { getSuccessBody, PASSWORD, postSignIn, selectAuditEntries } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
 import { createClient } from './support/testServer.js';
 
@@ -14,24 +14,25 @@ function changePassword(user, fields) {
   });
 }
 
-function signIn(user, password) {
-  return createClient().post('/auth/login', { email: user.email, password });
-}
-
 describe('POST /auth/password', () => {
-  test.for([
-    [NEW_PASSWORD, 200],
-    [PASSWORD, 401],
-  ])('replaces the password that signs in (case %#)', async ([password, status], { guard }) => {
-    await changePassword(guard);
+  test('lets the new password sign in', async ({ guard }) => {
+    await getSuccessBody(changePassword(guard));
 
-    const response = await signIn(guard, password);
+    const response = await postSignIn(guard.email, NEW_PASSWORD);
 
-    expect(response.status).toBe(status);
+    expect(response.status).toBe(200);
+  });
+
+  test('invalidates the previous password', async ({ guard }) => {
+    await getSuccessBody(changePassword(guard));
+
+    const response = await postSignIn(guard.email, PASSWORD);
+
+    expect(response.status).toBe(401);
   });
 
   test("revokes the user's other tokens", async ({ guard }) => {
-    const { token } = await getSuccessBody(signIn(guard, PASSWORD));
+    const { token } = await getSuccessBody(postSignIn(guard.email, PASSWORD));
     await changePassword(guard);
 
     const response = await createClient(token).get('/auth/me');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
-import { createUser, getSuccessBody, selectAuditEntries } from './support/fixtures.js';
+import { getSuccessBody, selectLastAuditEntry } from './support/fixtures.js';
 import {
   getPatrolTime,
   postEnd,
@@ -26,10 +26,6 @@ function postCorrection(user, session, action, fields) {
     reason: REASON,
     ...fields,
   });
-}
-
-async function getLastAuditEntry(session) {
-  return (await selectAuditEntries(session.id)).at(-1);
 }
 
 describe('the history', () => {
@@ -73,9 +69,7 @@ describe.for([
   ['get', ''],
   ['post', '/end'],
 ])('%s /patrol-sessions/:id%s', ([method, suffix]) => {
-  test('returns 404 to another guard', async ({ site, session }) => {
-    const otherGuard = await createUser('guard', [site]);
-
+  test('returns 404 to another guard', async ({ otherGuard, session }) => {
     const response = await otherGuard[method](`/patrol-sessions/${session.id}${suffix}`);
 
     expect(response.status).toBe(404);
@@ -116,7 +110,7 @@ describe("a supervisor's end", () => {
   test('is audited with its reason', async ({ supervisor, session }) => {
     await postEnd(supervisor, session, '11:00', REASON);
 
-    expect(await getLastAuditEntry(session)).toMatchObject({
+    expect(await selectLastAuditEntry(session.id)).toMatchObject({
       actorId: supervisor.id,
       action: 'end',
       reason: REASON,
@@ -162,7 +156,7 @@ describe('an added scan', () => {
   test('is audited with its reason', async ({ supervisor, session }) => {
     await postCorrection(supervisor, session, 'add-scan');
 
-    expect(await getLastAuditEntry(session)).toMatchObject({
+    expect(await selectLastAuditEntry(session.id)).toMatchObject({
       action: 'add_scan',
       reason: REASON,
       newValues: { checkpointName: 'A', scannedAt: getPatrolTime('10:05') },
@@ -206,7 +200,7 @@ describe('a removed scan', () => {
 
     await postCorrection(supervisor, session, 'remove-scan');
 
-    expect(await getLastAuditEntry(session)).toMatchObject({
+    expect(await selectLastAuditEntry(session.id)).toMatchObject({
       action: 'remove_scan',
       reason: REASON,
       oldValues: { checkpointName: 'A', scannedAt: getPatrolTime('10:20') },
@@ -244,7 +238,7 @@ describe('deleting a session', () => {
 
     await supervisor.delete(`/patrol-sessions/${session.id}`, { reason: REASON });
 
-    expect(await getLastAuditEntry(session)).toMatchObject({
+    expect(await selectLastAuditEntry(session.id)).toMatchObject({
       action: 'delete',
       reason: REASON,
       oldValues: { scans: [{ scannedAt: getPatrolTime('10:20') }] },

@@ -4,7 +4,8 @@ import { createUser, getSuccessBody, selectAuditEntries } from './support/fixtur
 import { closeIncident, createIncident } from './support/incidentFixtures.js';
 import { postEnd, scanCheckpoints, test } from './support/patrolFixtures.js';
 import { db } from './support/testServer.js';
-import { addMinutesToNow, createTimeEntry } from './support/timeEntryFixtures.js';
+import { addMinutesToNow } from './support/time.js';
+import { createTimeEntry } from './support/timeEntryFixtures.js';
 import { buildVisitor, createWalkIn } from './support/visitFixtures.js';
 import { createRefusal, createWatchlistEntry } from './support/watchlistFixtures.js';
 

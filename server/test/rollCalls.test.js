@@ -2,17 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 
 import { countSiteRows, getSuccessBody, selectAuditEntries } from './support/fixtures.js';
+import { createRollCall } from './support/rollCallFixtures.js';
 import { test } from './support/siteTest.js';
-import { createCompletedVisit } from './support/visitFixtures.js';
+import { createCompletedVisit, eraseVisitor } from './support/visitFixtures.js';
 
 const SAFE_AT = '2026-03-02T02:05:00.000Z';
 
 function buildPerson(fields) {
   return { id: randomUUID(), kind: 'visitor', fullName: 'Jonas Berg', ...fields };
-}
-
-function createRollCall(user, fields) {
-  return getSuccessBody(user.post('/roll-calls', { siteId: user.siteIds[0], ...fields }));
 }
 
 function postPeople(user, { id }, people) {
@@ -150,7 +147,7 @@ test("a roll call that arrives after an erasure does not restore the visitor's n
   admin,
 }) => {
   const { visitorId } = await createCompletedVisit(guard);
-  await getSuccessBody(admin.post(`/visitors/${visitorId}/erase`));
+  await eraseVisitor(admin, visitorId);
 
   const { people } = await createRollCall(guard, { people: [buildPerson({ id: visitorId })] });
 

@@ -2,12 +2,8 @@ import { describe, expect } from 'vitest';
 
 import { countSiteRows, createUser, selectAuditEntries } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
-import {
-  addMinutesToNow,
-  createShift,
-  createTimeEntry,
-  postTimeEntry,
-} from './support/timeEntryFixtures.js';
+import { addMinutesToNow } from './support/time.js';
+import { createShift, createTimeEntry, postTimeEntry } from './support/timeEntryFixtures.js';
 
 const OUTSIDE_POSITION = { lat: 0.027 };
 const FLAGGED_POSITIONS = [

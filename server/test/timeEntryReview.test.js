@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 
-import { createUser, selectAuditEntries } from './support/fixtures.js';
+import { createUser, selectLastAuditEntry } from './support/fixtures.js';
 import { postMedia } from './support/incidentFixtures.js';
 import { test } from './support/siteTest.js';
 import { createShift, createTimeEntry, listShifts } from './support/timeEntryFixtures.js';
@@ -97,7 +97,7 @@ describe('a correction', () => {
 
     await supervisor.patch(`/time-entries/${id}`, CORRECTION);
 
-    expect((await selectAuditEntries(id)).at(-1)).toEqual({
+    expect(await selectLastAuditEntry(id)).toEqual({
       actorId: supervisor.id,
       action: 'update',
       reason: 'Arrived at nine',
@@ -141,7 +141,7 @@ describe('a delete', () => {
 
     await supervisor.delete(`/time-entries/${id}`, { reason: 'Duplicate' });
 
-    expect((await selectAuditEntries(id)).at(-1)).toMatchObject({
+    expect(await selectLastAuditEntry(id)).toMatchObject({
       action: 'delete',
       reason: 'Duplicate',
       oldValues: { userId: guard.id, kind: 'in', at: START_AT },

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
-import { createUser, PASSWORD, selectAuditEntries } from './support/fixtures.js';
+import { createUser, PASSWORD, postSignIn, selectAuditEntries } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
-import { createClient, db } from './support/testServer.js';
+import { db } from './support/testServer.js';
 import { createWalkIn } from './support/visitFixtures.js';
 
 function buildUser(site, fields) {
@@ -22,10 +22,7 @@ describe('POST /users', () => {
   test('creates an account that can sign in', async ({ admin, site }) => {
     const { body } = await admin.post('/users', buildUser(site));
 
-    const response = await createClient().post('/auth/login', {
-      email: body.email,
-      password: PASSWORD,
-    });
+    const response = await postSignIn(body.email, PASSWORD);
 
     expect(response.body.user).toMatchObject({ displayName: 'Mei Lin', siteIds: [site.id] });
   });

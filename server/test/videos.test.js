@@ -2,16 +2,7 @@ import { describe, expect } from 'vitest';
 
 import { getSuccessBody } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
-
-const VIDEO_FIELDS = {
-  title: 'Fire doors',
-  durationSec: 90,
-  videoPath: 'https://videos.example.com/fire-doors.mp4',
-};
-
-function createVideo(admin, fields) {
-  return getSuccessBody(admin.post('/videos', { ...VIDEO_FIELDS, ...fields }));
-}
+import { createVideo, VIDEO_FIELDS } from './support/videoFixtures.js';
 
 async function listVideoIds(user) {
   const { items } = await getSuccessBody(user.get('/videos'));
@@ -19,7 +10,7 @@ async function listVideoIds(user) {
 }
 
 describe('tutorial videos', () => {
-  test('a new video goes last', async ({ admin, guard }) => {
+  test('a new video is listed last', async ({ admin, guard }) => {
     const video = await createVideo(admin);
 
     expect((await listVideoIds(guard)).at(-1)).toBe(video.id);
@@ -41,7 +32,7 @@ describe('tutorial videos', () => {
     expect(await listVideoIds(admin)).toEqual(videoIds);
   });
 
-  test('a deleted video leaves the list', async ({ admin }) => {
+  test('a deleted video is not listed', async ({ admin }) => {
     const video = await createVideo(admin);
 
     await admin.delete(`/videos/${video.id}`);

@@ -4,7 +4,12 @@ import { RECENT_VISITOR_COUNT } from '../src/visitors/searchQuery.js';
 import { countSiteRows, getSuccessBody } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
 import { db } from './support/testServer.js';
-import { createBooking, createCompletedVisit, createWalkIn } from './support/visitFixtures.js';
+import {
+  createBooking,
+  createCompletedVisit,
+  createVisitor,
+  createWalkIn,
+} from './support/visitFixtures.js';
 
 const VISITORS = [
   { fullName: 'Noemí Díaz', phone: '+60 12-555 0142' },
@@ -35,9 +40,7 @@ const SEARCH_CASES = [
 ];
 
 async function createVisitors(user, visitors) {
-  for (const visitor of visitors) {
-    await getSuccessBody(user.post('/visitors', { siteId: user.siteIds[0], ...visitor }));
-  }
+  for (const visitor of visitors) await createVisitor(user, visitor);
 }
 
 function listVisitors(user, query) {

@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
 
-import { countSiteRows, getSuccessBody } from './support/fixtures.js';
+import { countSiteRows } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
-import { createWalkIn, listVisitorNames } from './support/visitFixtures.js';
+import { createVisitor, createWalkIn, listVisitorNames } from './support/visitFixtures.js';
 
 test.for([
   ['lund', ['Jonas Lund']],
@@ -36,9 +36,7 @@ test('returns 409 for deleting a visitor who has a visit', async ({ guard }) => 
 });
 
 test('deletes a visitor who has no visits', async ({ guard, site }) => {
-  const visitor = await getSuccessBody(
-    guard.post('/visitors', { siteId: site.id, fullName: 'Ana' })
-  );
+  const visitor = await createVisitor(guard, { fullName: 'Ana' });
 
   await guard.delete(`/visitors/${visitor.id}`);
 

@@ -2,8 +2,13 @@ import { describe, expect } from 'vitest';
 
 import { countSiteRows, getSuccessBody, selectAuditEntries } from './support/fixtures.js';
 import { test as siteTest } from './support/siteTest.js';
-import { db } from './support/testServer.js';
-import { buildVisitor, buildWalkIn, createBooking, createWalkIn } from './support/visitFixtures.js';
+import {
+  buildVisitor,
+  buildWalkIn,
+  createBooking,
+  createWalkIn,
+  eraseVisitor,
+} from './support/visitFixtures.js';
 import {
   buildNameHit,
   buildRefusal,
@@ -210,14 +215,9 @@ describe('a refusal', () => {
     expect(match).toMatchObject({ visitorId: booking.visitorId, visitId: null });
   });
 
-  test('stores no personal value of an erased visitor', async ({ guard, entry }) => {
+  test('stores no personal value of an erased visitor', async ({ guard, admin, entry }) => {
     const booking = await createBooking(guard, { visitor });
-    await db.query(
-      `UPDATE visitors SET full_name = 'Erased visitor', phone = NULL, search_text = '',
-         erased_at = now()
-       WHERE id = $1`,
-      [booking.visitorId]
-    );
+    await eraseVisitor(admin, booking.visitorId);
 
     const match = await createRefusal(guard, entry, {
       visitor: booking.visitor,

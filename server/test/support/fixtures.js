@@ -42,6 +42,10 @@ export async function createUser(role, sites, fields) {
   return { ...user, token, ...createClient(token) };
 }
 
+export function postSignIn(email, password) {
+  return createClient().post('/auth/login', { email, password });
+}
+
 /** Returns the body of a request that a test's setup depends on. */
 export async function getSuccessBody(request) {
   const response = await request;
@@ -64,4 +68,8 @@ export async function selectAuditEntries(recordId) {
     [recordId]
   );
   return rows;
+}
+
+export async function selectLastAuditEntry(recordId) {
+  return (await selectAuditEntries(recordId)).at(-1);
 }

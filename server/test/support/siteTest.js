@@ -7,6 +7,7 @@ export const test = baseTest
   .extend('site', () => createSite())
   .extend('otherSite', () => createSite({ name: 'North Depot' }))
   .extend('guard', ({ site }) => createUser('guard', [site], { displayName: 'Amir Rahman' }))
+  .extend('otherGuard', ({ site }) => createUser('guard', [site]))
   .extend('supervisor', ({ site }) => createUser('supervisor', [site]))
   .extend('admin', ({ site }) => createUser('admin', [site]))
   .extend('otherSiteAdmin', ({ otherSite }) => createUser('admin', [otherSite]));

@@ -1,9 +1,5 @@
 import { getSuccessBody } from './fixtures.js';
 
-export function addMinutesToNow(minuteCount) {
-  return new Date(Date.now() + minuteCount * 60_000).toISOString();
-}
-
 /** Posts an entry from the centre of the user's first site. */
 export function postTimeEntry(user, kind, fields) {
   const position = { lat: 0, lng: 0, accuracyM: 0 };

@@ -58,3 +58,18 @@ export async function listVisitorNames(user, query) {
 export function buildVisitor(fullName) {
   return { fullName, phone: '555 0100' };
 }
+
+export function createVisitor(user, fields) {
+  return getSuccessBody(user.post('/visitors', { siteId: user.siteIds[0], ...fields }));
+}
+
+export function eraseVisitor(admin, visitorId) {
+  return getSuccessBody(admin.post(`/visitors/${visitorId}/erase`));
+}
+
+export function postBookingFile(user, csvText, fields) {
+  return user
+    .post('/visits/import')
+    .field({ siteId: user.siteIds[0], ...fields })
+    .attach('file', Buffer.from(csvText), 'bookings.csv');
+}

@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { getSuccessBody } from '../fixtures.js';
+import * as fixtures from '../videoFixtures.js';
 import { targetRecord } from './commonValues.js';
 
-const VIDEO_FIELDS = {
-  title: 'Fire doors',
-  durationSec: 90,
-  videoPath: 'https://videos.example.com/fire-doors.mp4',
-  order: 9,
-};
+const VIDEO_FIELDS = { ...fixtures.VIDEO_FIELDS, order: 9 };
 
 function createVideo({ admin }) {
-  return getSuccessBody(admin.post('/videos', VIDEO_FIELDS));
+  return fixtures.createVideo(admin);
 }
 
 export const videoRequests = {

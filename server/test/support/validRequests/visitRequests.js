@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { getSuccessBody } from '../fixtures.js';
 import * as fixtures from '../visitFixtures.js';
 import { buildNameHit, createWatchlistEntry } from '../watchlistFixtures.js';
 import {
@@ -25,8 +24,8 @@ const IMPORT_FILE =
   Buffer.from(`Name,Host,Purpose,Destination,Date,Time,Phone,Email,Company,Plate,Vehicle type,Booking code
 Jonas Berg,Priya Nair,Audit,Lobby,2026-03-04,09:30,555 0100,jb@example.com,Jurvik,JB 77,Car,CONF-7`);
 
-function createVisitor({ site, guard }) {
-  return getSuccessBody(guard.post('/visitors', { siteId: site.id, ...VISITOR_FIELDS }));
+function createVisitor({ guard }) {
+  return fixtures.createVisitor(guard, VISITOR_FIELDS);
 }
 
 function createBooking({ guard }) {
