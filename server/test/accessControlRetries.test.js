@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 
+import { getSuccessBody } from './support/fixtures.js';
 import {
   finishJobs,
   getDeliveryStatus,
@@ -102,7 +103,7 @@ test('retries end an hour after the first attempt', async ({ guard, receiver }) 
 
 test('retries end when the link is removed', async ({ supervisor, site, receiver }) => {
   const visit = await createUndeliveredVisit(receiver, () => createWalkIn(supervisor));
-  await supervisor.patch(`/sites/${site.id}`, { accessControlRef: null });
+  await getSuccessBody(supervisor.patch(`/sites/${site.id}`, { accessControlRef: null }));
 
   await finishJobs(visit);
 
@@ -111,7 +112,7 @@ test('retries end when the link is removed', async ({ supervisor, site, receiver
 
 test('retries end when the visit is deleted', async ({ supervisor, receiver }) => {
   const visit = await createUndeliveredVisit(receiver, () => createCompletedVisit(supervisor));
-  await supervisor.delete(`/visits/${visit.id}`);
+  await getSuccessBody(supervisor.delete(`/visits/${visit.id}`));
 
   await finishJobs(visit);
 

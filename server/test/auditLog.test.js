@@ -179,14 +179,24 @@ test('the API has no operation that writes an audit entry', () => {
   expect(auditPaths.flatMap(([, operations]) => Object.keys(operations))).toEqual(['get']);
 });
 
-test('later writes leave an audit entry unchanged', async ({ admin }) => {
+test.for(['patch', 'delete'])(
+  'a %s request leaves an audit entry unchanged',
+  async (method, { admin }) => {
+    await createBooking(admin);
+    const [entry] = await listEntries(admin, { recordType: 'visit' });
+
+    await admin[method](`/audit-entries/${entry.id}`, { action: 'update' }).expect(404);
+
+    expect(await listEntries(admin, { recordType: 'visit' })).toEqual([entry]);
+  }
+);
+
+test("a record's edit and deletion leave its earlier audit entry unchanged", async ({ admin }) => {
   const visit = await createBooking(admin);
-  const [creation] = await listEntries(admin, { recordType: 'visit' });
+  const [entry] = await listEntries(admin, { recordType: 'visit' });
 
-  await admin.patch(`/audit-entries/${creation.id}`, { action: 'update' });
-  await admin.delete(`/audit-entries/${creation.id}`);
-  await admin.patch(`/visits/${visit.id}`, { destination: 'Dock 2' });
-  await admin.delete(`/visits/${visit.id}`);
+  await getSuccessBody(admin.patch(`/visits/${visit.id}`, { destination: 'Dock 2' }));
+  await getSuccessBody(admin.delete(`/visits/${visit.id}`));
 
-  expect(await listEntries(admin, { recordType: 'visit' })).toContainEqual(creation);
+  expect(await listEntries(admin, { recordType: 'visit' })).toContainEqual(entry);
 });

@@ -95,7 +95,7 @@ describe('a restored backup', () => {
     expect(response).toMatchObject({ type: 'image/jpeg', body: photo });
   });
 
-  test('accepts a write, and continues its sequences', async () => {
+  test('continues the sequence numbers of time entries', async () => {
     const { sequenceNumber } = await createTimeEntry(admin, 'in');
     const restoredUrl = await restoreBackup(database.url, createTemporaryDatabase);
 

@@ -107,7 +107,7 @@ describe('the date order', () => {
     expect(parseSchedules(['02/03/2027;09:00', `${date};09:00`])[0]).toBe(scheduledAt);
   });
 
-  test('is requested when no row settles it', () => {
+  test('is requested when no row determines it', () => {
     expect(() => parseSchedules(['02/03/2027;09:00'])).toThrow(
       'Line 2 has the date 02/03/2027. Is that 2 March (day first) or February 3 (month first)?'
     );

@@ -174,7 +174,7 @@ describe('a duplicate', () => {
     expect(rows[2]).toMatchObject({ status: 'duplicate', message: 'Same as line 2' });
   });
 
-  test('is not a namesake with another phone', async ({ guard }) => {
+  test('is not a row with the same name and another phone', async ({ guard }) => {
     await importRows(guard, [`${JONAS_ROW},555 0100`]);
 
     const { rows } = await importRows(guard, [`${JONAS_ROW},555 0199`, `${JONAS_ROW},555 0100`]);

@@ -28,7 +28,7 @@ test('a repeat returns the record as it is now', async ({ guard }) => {
 
 test('a repeated check-in returns 200', async ({ guard }) => {
   const booking = await createBooking(guard);
-  await guard.post(`/visits/${booking.id}/check-in`).set(KEY_HEADER);
+  await guard.post(`/visits/${booking.id}/check-in`).set(KEY_HEADER).expect(200);
 
   const response = await guard.post(`/visits/${booking.id}/check-in`).set(KEY_HEADER);
 
@@ -37,7 +37,7 @@ test('a repeated check-in returns 200', async ({ guard }) => {
 
 test('a repeated delete returns 204', async ({ guard }) => {
   const booking = await createBooking(guard);
-  await guard.delete(`/visits/${booking.id}`).set(KEY_HEADER);
+  await guard.delete(`/visits/${booking.id}`).set(KEY_HEADER).expect(204);
 
   const response = await guard.delete(`/visits/${booking.id}`).set(KEY_HEADER);
 
@@ -53,7 +53,7 @@ test('the same key with another request returns 422', async ({ guard }) => {
 });
 
 test('a refused write does not consume its key', async ({ guard }) => {
-  await postWalkInWithKey(guard, { visitor: { fullName: 'No contact' } });
+  await postWalkInWithKey(guard, { visitor: { fullName: 'No contact' } }).expect(400);
 
   const response = await postWalkInWithKey(guard);
 

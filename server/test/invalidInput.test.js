@@ -4,7 +4,7 @@ import { beforeAll, expect, test } from 'vitest';
 import { FUZZ_SEED } from './support/fuzzSeed.js';
 import { buildIncident } from './support/incidentFixtures.js';
 import { createInvalidRequest } from './support/invalidRequests.js';
-import { createOddText } from './support/invalidValues.js';
+import { createEdgeCaseText } from './support/invalidValues.js';
 import { MARCH_TIMESTAMP, requestReport } from './support/reportFiles.js';
 import { logLines } from './support/testServer.js';
 import {
@@ -45,7 +45,7 @@ function assertHandled(request, response) {
 }
 
 test.for(REQUEST_NAMES)(
-  '%s accepts odd input or refuses it with a 4xx',
+  '%s accepts edge-case input or refuses it with a 4xx',
   { timeout: TIMEOUT_MS },
   async (requestName) => {
     let prepared = await prepareRequest(requestName);
@@ -69,11 +69,11 @@ test.for(REQUEST_NAMES)(
 );
 
 test.for(['csv', 'pdf'])(
-  'stored odd text is exported as %s',
+  'stored edge-case text is exported as %s',
   { timeout: TIMEOUT_MS },
   async (format) => {
     const { admin } = await createAdminStaff();
-    for (const description of fc.sample(createOddText('Gate'), {
+    for (const description of fc.sample(createEdgeCaseText('Gate'), {
       numRuns: RUN_COUNT * 3,
       seed: FUZZ_SEED,
     })) {

@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 
+import { getSuccessBody } from './support/fixtures.js';
 import { test } from './support/siteTest.js';
 import { buildParkingRule, createParkingRule, createWalkIn } from './support/visitFixtures.js';
 
@@ -32,7 +33,7 @@ describe('the check-out fee', () => {
 
   test('uses the named version after the rule is edited', async ({ supervisor }) => {
     const rule = await createParkingRule(supervisor);
-    await supervisor.patch(`/parking-rules/${rule.id}`, { ratePerHourMinor: 3000 });
+    await getSuccessBody(supervisor.patch(`/parking-rules/${rule.id}`, { ratePerHourMinor: 3000 }));
 
     const response = await checkOutVehicle(supervisor, 'car', rule.versionId);
 
@@ -41,7 +42,7 @@ describe('the check-out fee', () => {
 
   test('uses the named version after the rule is deleted', async ({ supervisor }) => {
     const rule = await createParkingRule(supervisor);
-    await supervisor.delete(`/parking-rules/${rule.id}`);
+    await getSuccessBody(supervisor.delete(`/parking-rules/${rule.id}`));
 
     const response = await checkOutVehicle(supervisor, 'car', rule.versionId);
 
@@ -71,7 +72,9 @@ describe('the check-out fee', () => {
   test('does not change when the rule is edited later', async ({ supervisor }) => {
     const rule = await createParkingRule(supervisor);
     const { body: visit } = await checkOutVehicle(supervisor, 'car');
-    await supervisor.patch(`/parking-rules/${rule.id}`, { ratePerHourMinor: 300, currency: 'JPY' });
+    await getSuccessBody(
+      supervisor.patch(`/parking-rules/${rule.id}`, { ratePerHourMinor: 300, currency: 'JPY' })
+    );
 
     const response = await supervisor.get(`/visits/${visit.id}`);
 

@@ -52,7 +52,7 @@ describe('POST /auth/password', () => {
     ['currentPassword', 'incorrect'],
     ['newPassword', 'x'.repeat(11)],
     ['newPassword', 'x'.repeat(129)],
-  ])('returns 400 on an invalid %s', async ([field, value], { guard }) => {
+  ])('returns 400 for an invalid %s', async ([field, value], { guard }) => {
     const response = await changePassword(guard, { [field]: value });
 
     expect(response).toMatchObject({ status: 400, body: { field } });

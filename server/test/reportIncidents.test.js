@@ -4,7 +4,7 @@ import { addIncidentPhoto, closeIncident, createIncident } from './support/incid
 import { MARCH_TIMESTAMP, readCsvRows, readPdfText } from './support/reportFiles.js';
 import { test } from './support/siteTest.js';
 
-test('the incident CSV has words and names in place of values and IDs', async ({
+test('the incident CSV has labels and names instead of enum values and IDs', async ({
   guard,
   supervisor,
 }) => {
@@ -30,12 +30,19 @@ test('the incident CSV has words and names in place of values and IDs', async ({
   ]);
 });
 
-test('the incident PDF has the totals and the rows', async ({ guard, supervisor }) => {
+test('the incident PDF has the totals', async ({ guard, supervisor }) => {
   await createIncident(guard, { createdAt: MARCH_TIMESTAMP });
 
   const text = await readPdfText(supervisor, { type: 'incident' });
 
   expect(text).toContain('1 Incidents 1 Still open 0 Critical severity 1 High severity');
+});
+
+test('the incident PDF has a row for each incident', async ({ guard, supervisor }) => {
+  await createIncident(guard, { createdAt: MARCH_TIMESTAMP });
+
+  const text = await readPdfText(supervisor, { type: 'incident' });
+
   expect(text).toContain(
     '2026-03-02 09:00 Amir Rahman High Security Loading dock Padlock cut Open'
   );

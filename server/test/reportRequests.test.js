@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { beforeAll, describe, expect } from 'vitest';
 
 import { createSite, createUser } from './support/fixtures.js';
 import {
@@ -29,15 +29,20 @@ test('returns 403 for a guard', async ({ guard }) => {
   expect(response).toMatchObject({ status: 403, body: { code: 'role_not_allowed' } });
 });
 
-test('returns 403 for a supervisor with no site, for one site or all', async ({ site }) => {
+test('returns 403 when a supervisor with no site requests one site', async ({ site }) => {
   const supervisor = await createUser('supervisor', []);
 
-  const responses = await Promise.all([
-    requestReport(supervisor, { siteId: site.id }),
-    requestReport(supervisor, { siteId: undefined }),
-  ]);
+  const response = await requestReport(supervisor, { siteId: site.id });
 
-  expect(responses.map((response) => response.status)).toEqual([403, 403]);
+  expect(response.status).toBe(403);
+});
+
+test('returns 403 when a supervisor with no site requests all sites', async () => {
+  const supervisor = await createUser('supervisor', []);
+
+  const response = await requestReport(supervisor, { siteId: undefined });
+
+  expect(response.status).toBe(403);
 });
 
 test('returns 404 for an unknown site', async ({ supervisor }) => {
@@ -124,24 +129,30 @@ test("includes both end dates, by the site's timezone", async ({ supervisor }) =
   expect(rows.map((row) => row.Visitor)).toEqual(['First', 'Last']);
 });
 
-test("follows each site's own timezone in a report of all sites", async ({ supervisor }) => {
-  const berlinSite = await createSite({ name: 'Berlin Yard', timezone: 'Europe/Berlin' });
-  const berlinGuard = await createUser('guard', [berlinSite]);
-  await createVisitAt(supervisor, 'July in Kuala Lumpur', '2025-06-30T20:00:00Z');
-  await createVisitAt(berlinGuard, 'June in Berlin', '2025-06-30T20:00:00Z');
-  await createVisitAt(berlinGuard, 'July in Berlin', '2025-07-01T20:00:00Z');
+describe('a report of all sites', () => {
   const query = { siteId: undefined, from: '2025-07-01', to: '2025-07-01' };
 
-  const rows = await readCsvRows(supervisor, query);
-  const pdfText = await readPdfText(supervisor, query);
+  beforeAll(async () => {
+    const kualaLumpurGuard = await createUser('guard', [await createSite()]);
+    const berlinSite = await createSite({ name: 'Berlin Yard', timezone: 'Europe/Berlin' });
+    const berlinGuard = await createUser('guard', [berlinSite]);
+    await createVisitAt(kualaLumpurGuard, 'July in Kuala Lumpur', '2025-06-30T20:00:00Z');
+    await createVisitAt(berlinGuard, 'June in Berlin', '2025-06-30T20:00:00Z');
+    await createVisitAt(berlinGuard, 'July in Berlin', '2025-07-01T20:00:00Z');
+  });
 
-  expect(rows).toMatchObject([
-    { Visitor: 'July in Berlin', 'Checked in': '2025-07-01 22:00', Timezone: 'Europe/Berlin' },
-    { Visitor: 'July in Kuala Lumpur', 'Checked in': '2025-07-01 04:00' },
-  ]);
-  expect(pdfText).toMatch(
-    /Berlin Yard \(Europe\/Berlin\).+ 22:00 .+Harbour Tower \(Asia\/Kuala_Lumpur\).+ 04:00 /
-  );
+  test("uses each site's timezone in a CSV", async ({ supervisor }) => {
+    expect(await readCsvRows(supervisor, query)).toMatchObject([
+      { Visitor: 'July in Berlin', 'Checked in': '2025-07-01 22:00', Timezone: 'Europe/Berlin' },
+      { Visitor: 'July in Kuala Lumpur', 'Checked in': '2025-07-01 04:00' },
+    ]);
+  });
+
+  test("uses each site's timezone in a PDF", async ({ supervisor }) => {
+    expect(await readPdfText(supervisor, query)).toMatch(
+      /Berlin Yard \(Europe\/Berlin\).+ 22:00 .+Harbour Tower \(Asia\/Kuala_Lumpur\).+ 04:00 /
+    );
+  });
 });
 
 test('applies daylight saving time to a timezone whose name is also an abbreviation', async () => {

@@ -96,7 +96,7 @@ test('exports beyond the limit wait for a free connection', async () => {
   expect(responses.map((response) => response.status)).toEqual(Array(10).fill(200));
 });
 
-test('a database failure half way aborts the response instead of ending it', async () => {
+test('a database failure during streaming aborts the response instead of ending it', async () => {
   const response = await startExport();
 
   await db.query(`SELECT pg_terminate_backend(pid) FROM ${BUSY_EXPORT_CONNECTIONS}`);

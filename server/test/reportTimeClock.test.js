@@ -68,6 +68,13 @@ test('the time clock PDF totals three shifts of 20 minutes as one hour', async (
   const text = await readPdfText(supervisor, MARCH_QUERY);
 
   expect(text).toContain('Guard Shifts Not clocked out Hours Amir Rahman 3 0 1.00');
+});
+
+test('the time clock PDF has a row for each shift', async ({ guard, supervisor }) => {
+  await createShift(guard, MARCH_TIMESTAMP, '2026-03-02T09:20:00+08:00');
+
+  const text = await readPdfText(supervisor, MARCH_QUERY);
+
   expect(text).toContain('Amir Rahman 2026-03-02 09:00 2026-03-02 09:20 Ended');
 });
 

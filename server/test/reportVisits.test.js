@@ -129,11 +129,18 @@ test('the visitor CSV has one row per visitor, with the visits in the range', as
   ]);
 });
 
-test('the visitor PDF has the totals and the rows', async ({ supervisor }) => {
+test('the visitor PDF has the totals', async ({ supervisor }) => {
   await createVisitorHistory(supervisor);
 
   const text = await readPdfText(supervisor, { type: 'visitor' });
 
   expect(text).toContain('2 Visitors 2 Visits 1 Came more than once 1 Booked only');
+});
+
+test("the visitor PDF has a row with a visitor's first and last visit", async ({ supervisor }) => {
+  await createVisitorHistory(supervisor);
+
+  const text = await readPdfText(supervisor, { type: 'visitor' });
+
   expect(text).toContain('Jonas Berg 555 0100 2026-03-02 09:00 2026-03-20 14:30 2 0');
 });

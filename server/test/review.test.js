@@ -209,7 +209,7 @@ describe('marking reviewed', () => {
     ]);
   });
 
-  test('an incident comes back when it becomes critical', async ({ supervisor }) => {
+  test('an incident is listed again when it becomes critical', async ({ supervisor }) => {
     const { id } = await createIncident(supervisor);
     await markAllReviewed(supervisor);
 
@@ -218,7 +218,7 @@ describe('marking reviewed', () => {
     expect(await listCauses(supervisor)).toEqual(['critical']);
   });
 
-  test('an overdue patrol comes back when it ends incomplete', async ({
+  test('an overdue patrol is listed again when it ends incomplete', async ({
     guard,
     supervisor,
     session,
@@ -230,7 +230,9 @@ describe('marking reviewed', () => {
     expect(await listCauses(supervisor)).toEqual(['incomplete']);
   });
 
-  test("a visit comes back when its check-out's notification fails too", async ({ supervisor }) => {
+  test("a visit is listed again when its check-out's notification fails too", async ({
+    supervisor,
+  }) => {
     const visit = await createWalkIn(supervisor);
     await setAccessControlStatus(visit, 'failed');
     await markAllReviewed(supervisor);

@@ -53,7 +53,7 @@ describe('reading', () => {
     expect([firstPage, secondPage].map(getIds)).toEqual([[ownEntry.id, outEntry.id], [inEntry.id]]);
   });
 
-  test("dates are the site's", async ({ site, guard }) => {
+  test("the date filter uses the site's timezone", async ({ site, guard }) => {
     const { outEntry } = await createShift(guard, '2026-03-02T15:59:59Z', '2026-03-02T16:00:00Z');
 
     const response = await guard.get('/time-entries', { siteId: site.id, from: '2026-03-03' });

@@ -26,11 +26,21 @@ test('a new database lists the five tutorials', async ({ guard }) => {
   );
 });
 
-test.for(TUTORIAL_PATHS)('%s is 30 s of H.264 under 1 MB', async (path) => {
+test.for(TUTORIAL_PATHS)('%s lasts 30 s', async (path) => {
   const mp4 = await downloadFile(path);
 
   expect(readDurationSec(mp4)).toBe(30);
+});
+
+test.for(TUTORIAL_PATHS)('%s is encoded as H.264', async (path) => {
+  const mp4 = await downloadFile(path);
+
   expect(mp4.includes('avc1')).toBe(true);
+});
+
+test.for(TUTORIAL_PATHS)('%s is smaller than 1 MB', async (path) => {
+  const mp4 = await downloadFile(path);
+
   expect(mp4.length).toBeLessThan(1_000_000);
 });
 

@@ -53,7 +53,7 @@ describe('an admission that the device reported', () => {
 
   test('is not recorded when its check-in is refused', async ({ guard, site, entry }) => {
     const booking = await createBooking(guard, { visitor });
-    await guard.post(`/visits/${booking.id}/cancel`);
+    await getSuccessBody(guard.post(`/visits/${booking.id}/cancel`));
 
     await guard.post(`/visits/${booking.id}/check-in`, buildAdmission(entry)).expect(422);
 
@@ -69,7 +69,7 @@ describe('an admission that the device reported', () => {
   });
 
   test('is recorded when its entry was deleted meanwhile', async ({ supervisor, entry }) => {
-    await supervisor.delete(`/watchlist-entries/${entry.id}`);
+    await getSuccessBody(supervisor.delete(`/watchlist-entries/${entry.id}`));
 
     const visit = await createWalkIn(supervisor, { visitor, ...buildAdmission(entry) });
 
@@ -150,7 +150,9 @@ describe('an admission that the device did not report', () => {
   });
 
   test('matches the edited values of an entry', async ({ supervisor, entry }) => {
-    await supervisor.patch(`/watchlist-entries/${entry.id}`, { fullName: 'Berg, Jonas' });
+    await getSuccessBody(
+      supervisor.patch(`/watchlist-entries/${entry.id}`, { fullName: 'Berg, Jonas' })
+    );
 
     const visit = await createWalkIn(supervisor, { visitor: buildVisitor('Jonas Berg') });
 
@@ -205,7 +207,7 @@ describe('a refusal', () => {
 
   test('is recorded when its booking was deleted meanwhile', async ({ guard, entry }) => {
     const booking = await createBooking(guard, { visitor });
-    await guard.delete(`/visits/${booking.id}`);
+    await getSuccessBody(guard.delete(`/visits/${booking.id}`));
 
     const match = await createRefusal(guard, entry, {
       visitor: booking.visitor,
@@ -256,9 +258,9 @@ describe('a match', () => {
 
   test('remains after its visit is deleted', async ({ supervisor, entry }) => {
     const visit = await createWalkIn(supervisor, { visitor, ...buildAdmission(entry) });
-    await supervisor.post(`/visits/${visit.id}/check-out`);
+    await getSuccessBody(supervisor.post(`/visits/${visit.id}/check-out`));
 
-    await supervisor.delete(`/visits/${visit.id}`);
+    await getSuccessBody(supervisor.delete(`/visits/${visit.id}`));
 
     expect((await getVisitMatch(supervisor, visit)).visitId).toBeNull();
   });

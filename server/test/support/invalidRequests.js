@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createOddText, createReplacement, invalidCursor } from './invalidValues.js';
+import { createEdgeCaseText, createReplacement, invalidCursor } from './invalidValues.js';
 
 const BOUNDARY = 'part-boundary';
 
@@ -44,7 +44,7 @@ function replaceValue(container, [key, ...nestedKeys], value) {
 /** Only the path of a link varies, so that the server can post nowhere but to the receiver. */
 function createFieldReplacement(key, validValue) {
   if (key !== 'accessControlRef') return createReplacement(validValue);
-  return createOddText('').map((text) => `${validValue}/${text}`);
+  return createEdgeCaseText('').map((text) => `${validValue}/${text}`);
 }
 
 function createFieldMutations(request, partName) {
@@ -58,7 +58,7 @@ function createFieldMutations(request, partName) {
 function createFileMutation(request) {
   const { file } = request;
   return fc
-    .tuple(fc.noBias(fc.nat(file.length)), createOddText(''), fc.nat(20))
+    .tuple(fc.noBias(fc.nat(file.length)), createEdgeCaseText(''), fc.nat(20))
     .map(([index, text, removedCount]) => ({
       ...request,
       file: Buffer.concat([

@@ -57,7 +57,7 @@ const extremeTime = fc.constantFrom(
 
 const extremeTimestamp = fc.tuple(extremeDate, extremeTime).map((parts) => parts.join('T'));
 
-export function createOddText(validText) {
+export function createEdgeCaseText(validText) {
   return fc.oneof(
     specialText,
     specialText.map((text) => `${validText}${text}`),
@@ -80,10 +80,10 @@ function createSameTypeValue(validValue) {
   }
   if (DATE_PATTERN.test(validValue)) return extremeDate;
   if (TIMESTAMP_PATTERN.test(validValue)) return extremeTimestamp;
-  return createOddText(validValue);
+  return createEdgeCaseText(validValue);
 }
 
-/** Most replacements keep the type, so that they get past validation and reach the database. */
+/** Most replacements keep the type, so that they pass validation and reach the database. */
 export function createReplacement(validValue) {
   return fc.oneof({ arbitrary: createSameTypeValue(validValue), weight: 4 }, wrongType);
 }
