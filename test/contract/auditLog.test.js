@@ -9,7 +9,7 @@ const RAW_VALUE_PATTERN =
 
 const fixture = setUpServer(startTemporaryServer);
 
-test("the real server's audit entries for the sample data all read as words", async () => {
+test("the real server's audit entries are described without IDs, ISO timestamps or enum values", async () => {
   const { site, supervisor } = fixture;
   await seedSampleData(fixture);
   const { items } = await fetchAllPages((page) =>

@@ -1,16 +1,17 @@
 import { CONTRACT_SERVERS } from './servers';
 import { getCurrentUser, signIn, signOut } from '../../api/auth';
-import { createApiClient } from '../../api/client';
 import { listSites } from '../../api/sites';
 import { setUpServer } from '../support/testServers';
+import { createUserClient } from '../support/userClient';
 
 describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   const fixture = setUpServer(startServer);
-  const createClient = (user) =>
-    createApiClient({ baseUrl: fixture.server.baseUrl, getToken: () => user?.token });
 
   test('refuses an incorrect password', async () => {
-    const request = signIn(createClient(), { email: fixture.guard.email, password: 'incorrect' });
+    const request = signIn(createUserClient(fixture.server), {
+      email: fixture.guard.email,
+      password: 'incorrect',
+    });
 
     await expect(request).rejects.toMatchObject({
       status: 401,
@@ -19,7 +20,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   });
 
   test('revokes a token on sign-out', async () => {
-    const client = createClient(fixture.guard);
+    const client = createUserClient(fixture.server, fixture.guard);
 
     await signOut(client);
 
@@ -27,7 +28,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   });
 
   test("lists only the user's sites", async () => {
-    const page = await listSites(createClient(fixture.guard));
+    const page = await listSites(createUserClient(fixture.server, fixture.guard));
 
     expect(page).toMatchObject({
       items: [{ id: fixture.site.id, timezone: 'Asia/Kuala_Lumpur' }],

@@ -1,22 +1,19 @@
 import { parsePhotoId } from '@gatebook/domain/media';
 
 import { CONTRACT_SERVERS } from './servers';
-import { createApiClient } from '../../api/client';
 import * as incidentsApi from '../../api/incidents';
 import { deleteMedia, uploadMedia } from '../../api/media';
 import { INCIDENT_FIELDS } from '../../dev/sampleData/incidents';
 import { SAMPLE_PNG } from '../support/fakePhotos';
 import { setUpServer } from '../support/testServers';
+import { createUserClient } from '../support/userClient';
 
 describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   const fixture = setUpServer(startServer);
   let client;
   let incident;
   beforeEach(async () => {
-    client = createApiClient({
-      baseUrl: fixture.server.baseUrl,
-      getToken: () => fixture.guard.token,
-    });
+    client = createUserClient(fixture.server, fixture.guard);
     incident = await createIncident();
   });
 
@@ -112,13 +109,19 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(response.headers.get('Content-Type')).toBe('image/jpeg');
   });
 
-  test('removes a photo, and accepts a repeat', async () => {
+  test('removes a photo', async () => {
     const { path } = await uploadPhoto();
 
     await deleteMedia(client, parsePhotoId(path));
-    await deleteMedia(client, parsePhotoId(path));
 
     expect(await getPhotoPaths()).toEqual([]);
+  });
+
+  test('accepts a repeated removal of a photo', async () => {
+    const { path } = await uploadPhoto();
+    await deleteMedia(client, parsePhotoId(path));
+
+    await expect(deleteMedia(client, parsePhotoId(path))).resolves.toBeUndefined();
   });
 
   test('deletes a photo with its incident', async () => {

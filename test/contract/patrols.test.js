@@ -1,11 +1,11 @@
 import { CONTRACT_SERVERS } from './servers';
 import * as checkpointsApi from '../../api/checkpoints';
-import { createApiClient } from '../../api/client';
 import * as routesApi from '../../api/patrolRoutes';
 import * as sessionsApi from '../../api/patrolSessions';
 import { createRouteWithCheckpoints, recordPatrol } from '../../dev/sampleData/patrolBuilders';
 import { addMinutesToNow } from '../../dev/sampleData/time';
 import { setUpServer } from '../support/testServers';
+import { createUserClient } from '../support/userClient';
 
 const reason = 'Confirmed on CCTV';
 
@@ -15,9 +15,8 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   let supervisorClient;
   let route;
   beforeEach(async () => {
-    [guardClient, supervisorClient] = [fixture.guard, fixture.supervisor].map(({ token }) =>
-      createApiClient({ baseUrl: fixture.server.baseUrl, getToken: () => token })
-    );
+    guardClient = createUserClient(fixture.server, fixture.guard);
+    supervisorClient = createUserClient(fixture.server, fixture.supervisor);
     route = await createRouteWithCheckpoints(fixture);
   });
 

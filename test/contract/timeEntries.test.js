@@ -1,9 +1,9 @@
 import { CONTRACT_SERVERS } from './servers';
-import { createApiClient } from '../../api/client';
 import * as shiftsApi from '../../api/shifts';
 import * as timeEntriesApi from '../../api/timeEntries';
 import { buildPosition, buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { setUpServer } from '../support/testServers';
+import { createUserClient } from '../support/userClient';
 
 const START_AT = '2026-03-02T00:00:50.000Z';
 const END_AT = '2026-03-02T08:00:10.000Z';
@@ -14,9 +14,8 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   let guardClient;
   let supervisorClient;
   beforeEach(() => {
-    [guardClient, supervisorClient] = [fixture.guard, fixture.supervisor].map(({ token }) =>
-      createApiClient({ baseUrl: fixture.server.baseUrl, getToken: () => token })
-    );
+    guardClient = createUserClient(fixture.server, fixture.guard);
+    supervisorClient = createUserClient(fixture.server, fixture.supervisor);
   });
 
   function createEntry(kind, fields) {

@@ -1,5 +1,4 @@
 import { CONTRACT_SERVERS } from './servers';
-import { createApiClient } from '../../api/client';
 import { createParkingRule } from '../../api/parkingRules';
 import * as visitsApi from '../../api/visits';
 import {
@@ -9,15 +8,13 @@ import {
   SAMPLE_CAR,
 } from '../../dev/sampleData/visitBuilders';
 import { setUpServer } from '../support/testServers';
+import { createUserClient } from '../support/userClient';
 
 describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   const fixture = setUpServer(startServer);
   let client;
   beforeEach(() => {
-    client = createApiClient({
-      baseUrl: fixture.server.baseUrl,
-      getToken: () => fixture.guard.token,
-    });
+    client = createUserClient(fixture.server, fixture.guard);
   });
 
   function createWalkIn(fields, requestOptions) {
@@ -69,7 +66,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     });
   });
 
-  test('fixes the fee at check-out', async () => {
+  test('stores the fee at check-out', async () => {
     await fixture.supervisor.post('/parking-rules', buildCarParkingRule(fixture.site));
     const { id } = await createWalkIn({
       vehicle: SAMPLE_CAR,

@@ -52,7 +52,7 @@ test('a session with every scan is in progress until it ends', () => {
   expect(scanAllCheckpoints(buildSession(), getTimestamp('10:20')).status).toBe('in_progress');
 });
 
-test('a round across a daylight saving change is measured in absolute time', () => {
+test('a patrol across a daylight saving change is measured in absolute time', () => {
   const session = buildPatrolSession(ROUTE, { startedAt: '2026-03-29T01:49:00+01:00' });
 
   const scannedSession = scanAllCheckpoints(session, '2026-03-29T03:15:00+02:00');

@@ -126,7 +126,7 @@ describe('eviction from the 2 MB persisted cache', () => {
     ]);
   });
 
-  test('then removes the most distant booking', async () => {
+  test('removes the most distant booking when there is no history', async () => {
     const nearBooking = { id: 'near', status: 'expected', scheduledAt: addMinutesToNow(10) };
 
     expect(await saveLargeRecords([onSite, distantBooking, nearBooking])).toEqual([

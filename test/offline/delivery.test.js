@@ -49,7 +49,7 @@ test('an action in flight when the app is killed is sent once after the restart'
   device.failQueuedWrites(FAULTS.none);
 
   await device.restartApp();
-  await waitUntil(() => device.getActions().length === 0);
+  await device.waitUntilQueueIsEmpty();
 
   expect(await listServerVisits(fixture.guard)).toHaveLength(1);
 });
@@ -106,7 +106,7 @@ test('the backoff timer retries without any other trigger', async () => {
   await submitWalkIn(device, 'Jonas Berg');
 
   device.failQueuedWrites(FAULTS.none);
-  await waitUntil(() => device.getActions().length === 0);
+  await device.waitUntilQueueIsEmpty();
 
   expect(await listServerVisits(fixture.guard)).toHaveLength(1);
 });

@@ -1,13 +1,12 @@
 import { getCurrentUser, signOut } from '../../api/auth';
-import { createApiClient } from '../../api/client';
 import { visitCollection } from '../../caching/visitQueries';
 import { createStaffedSite } from '../../dev/localServer/apiSession';
 import { startTemporaryServer } from '../../dev/localServer/localServer';
-import { buildCheckOutAction } from '../../offline/visitActions';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
-import { listServerVisits, submitWalkIn } from '../support/visitDrafts';
+import { createUserClient } from '../support/userClient';
+import { listServerVisits, submitCheckOut, submitWalkIn } from '../support/visitDrafts';
 
 const fixture = setUpServer(startTemporaryServer);
 let device;
@@ -15,7 +14,7 @@ let guardTokenClient;
 beforeEach(async () => {
   device = await TestDevice.start(fixture.server, fixture.guard);
   const token = await device.services.tokenStorage.getToken(fixture.guard.id);
-  guardTokenClient = createApiClient({ baseUrl: fixture.server.baseUrl, getToken: () => token });
+  guardTokenClient = createUserClient(fixture.server, { token });
 });
 
 describe('after the token expires with a walk-in queued', () => {
@@ -49,7 +48,7 @@ describe('after the token expires with a walk-in queued', () => {
   test("a colleague's check-out of it waits for its author", async () => {
     await device.signIn(fixture.supervisor);
     const pendingVisit = device.getVisibleRecords(visitCollection).find((visit) => visit.isPending);
-    await device.submitAction(buildCheckOutAction(pendingVisit, device.getTimestamp(), null));
+    await submitCheckOut(device, pendingVisit);
     await device.stores.session.signOut();
 
     await device.signIn(fixture.guard);

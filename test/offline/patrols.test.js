@@ -26,8 +26,8 @@ beforeEach(async () => {
   device = await TestDevice.start(fixture.server, fixture.guard);
 });
 
-/** Every round of this file started a day ago. */
-function getRoundTimestamp(minute) {
+/** @param {number} minute Counted from the patrol's start, which is one day ago. */
+function getPatrolTimestamp(minute) {
   return addMinutesToNow(minute - DAY_MINUTES);
 }
 
@@ -39,33 +39,33 @@ function enqueueAction(draft) {
   return device.stores.outbox.enqueueAction(draft);
 }
 
-function startRound() {
-  return enqueueAction(buildStartPatrolAction(randomUUID(), route, getRoundTimestamp(0)));
+function startPatrol() {
+  return enqueueAction(buildStartPatrolAction(randomUUID(), route, getPatrolTimestamp(0)));
 }
 
 function scanCheckpoint(index, minute) {
-  const scan = { qrValue: route.qrValues[index], scannedAt: getRoundTimestamp(minute) };
+  const scan = { qrValue: route.qrValues[index], scannedAt: getPatrolTimestamp(minute) };
   return enqueueAction(buildScanAction(getVisibleSession(), route.checkpoints[index], scan));
 }
 
-function endRound(minute) {
-  return enqueueAction(buildEndPatrolAction(getVisibleSession(), getRoundTimestamp(minute)));
+function endPatrol(minute) {
+  return enqueueAction(buildEndPatrolAction(getVisibleSession(), getPatrolTimestamp(minute)));
 }
 
-async function finishRound() {
+async function finishPatrol() {
   for (const index of [0, 1, 2]) await scanCheckpoint(index, 20);
-  await endRound(21);
+  await endPatrol(21);
 }
 
-async function startRoundAndGoOffline() {
-  await startRound();
+async function startPatrolAndGoOffline() {
+  await startPatrol();
   await device.synchronize();
   device.goOffline();
 }
 
 function endAsSupervisor(minute) {
   return fixture.supervisor.post(`/patrol-sessions/${getVisibleSession().id}/end`, {
-    endedAt: getRoundTimestamp(minute),
+    endedAt: getPatrolTimestamp(minute),
     reason: 'No answer on the radio',
   });
 }
@@ -74,24 +74,24 @@ async function fetchStatuses() {
   return (await fetchPatrolSessions(fixture.supervisor)).map((session) => session.status);
 }
 
-test('a round made offline with a restart half way, and sent the next day, is on time', async () => {
+test('a patrol made offline with a restart between scans, and sent the next day, is on time', async () => {
   device.goOffline();
-  await startRound();
+  await startPatrol();
   await scanCheckpoint(0, 5);
   await device.restartApp();
   await scanCheckpoint(1, 12);
   await scanCheckpoint(2, 20);
-  await endRound(21);
+  await endPatrol(21);
 
   await device.goOnline();
 
   expect(await fetchStatuses()).toEqual(['completed_on_time']);
 });
 
-test('a round whose responses are lost makes one session', async () => {
+test('a patrol whose responses are lost makes one session', async () => {
   device.failQueuedWrites(FAULTS.lostResponse);
-  await startRound();
-  await finishRound();
+  await startPatrol();
+  await finishPatrol();
   await device.synchronize();
 
   await device.goOnline();
@@ -101,7 +101,7 @@ test('a round whose responses are lost makes one session', async () => {
 
 test("a queued session keeps its route after the device has loaded the route's deletion", async () => {
   device.failQueuedWrites(FAULTS.lostRequest);
-  await startRound();
+  await startPatrol();
   await fixture.supervisor.delete(`/routes/${route.id}`);
 
   await device.synchronize();
@@ -109,10 +109,10 @@ test("a queued session keeps its route after the device has loaded the route's d
   expect(getVisibleSession()).toMatchObject({ isPending: true, checkpoints: route.checkpoints });
 });
 
-test('a queued round is on time after its route is shortened and a QR value is replaced', async () => {
+test('a queued patrol is on time after its route is shortened and a QR value is replaced', async () => {
   device.goOffline();
-  await startRound();
-  await finishRound();
+  await startPatrol();
+  await finishPatrol();
   await fixture.supervisor.patch(`/routes/${route.id}`, { maxDurationMin: 5 });
   await fixture.supervisor.post(`/checkpoints/${route.checkpointIds[0]}/regenerate-qr-value`, {});
 
@@ -122,8 +122,8 @@ test('a queued round is on time after its route is shortened and a QR value is r
 });
 
 test("scans queued before a supervisor's end count", async () => {
-  await startRoundAndGoOffline();
-  await finishRound();
+  await startPatrolAndGoOffline();
+  await finishPatrol();
   await endAsSupervisor(60);
 
   await device.goOnline();
@@ -131,10 +131,10 @@ test("scans queued before a supervisor's end count", async () => {
   expect(await fetchStatuses()).toEqual(['completed_on_time']);
 });
 
-test('a queued round leaves the session of a later start on another device open', async () => {
+test('a queued patrol leaves the session of a later start on another device open', async () => {
   device.goOffline();
-  await startRound();
-  await finishRound();
+  await startPatrol();
+  await finishPatrol();
   await fixture.guard.post('/patrol-sessions', { routeId: route.id });
 
   await device.goOnline();
@@ -143,7 +143,7 @@ test('a queued round leaves the session of a later start on another device open'
 });
 
 test("a scan made after a supervisor's end stays on the device as rejected", async () => {
-  await startRoundAndGoOffline();
+  await startPatrolAndGoOffline();
   await endAsSupervisor(40);
   await scanCheckpoint(0, 45);
 

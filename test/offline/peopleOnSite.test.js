@@ -5,11 +5,10 @@ import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { listPeopleOnSite } from '../../offline/peopleOnSite';
 import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
-import { buildCheckOutAction } from '../../offline/visitActions';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
-import { submitCheckIn, submitWalkIn } from '../support/visitDrafts';
+import { submitCheckIn, submitCheckOut, submitWalkIn } from '../support/visitDrafts';
 
 const fixture = setUpServer(startFakeServer);
 let device;
@@ -30,10 +29,6 @@ async function refreshAndGoOffline() {
 
 function createVisit(buildVisit, fields) {
   return fixture.guard.post('/visits', buildVisit(fixture.site, 'Kofi Mensah', fields));
-}
-
-function submitCheckOut(visit) {
-  return device.submitAction(buildCheckOutAction(visit, device.getTimestamp(), null));
 }
 
 function submitTimeEntry(kind) {
@@ -100,7 +95,7 @@ test('omits a visitor whose check-out is pending', async () => {
   const visit = await createVisit(buildWalkIn);
   await refreshAndGoOffline();
 
-  await submitCheckOut(visit);
+  await submitCheckOut(device, visit);
 
   expect(listNames()).toEqual([]);
 });
@@ -126,7 +121,7 @@ describe('an offline check-in', () => {
   });
 
   test('is omitted when its check-out is rejected too', async () => {
-    await submitCheckOut(booking);
+    await submitCheckOut(device, booking);
     await fixture.supervisor.post(`/visits/${booking.id}/cancel`);
 
     await device.goOnline();

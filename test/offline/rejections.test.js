@@ -1,7 +1,6 @@
 import { visitCollection } from '../../caching/visitQueries';
 import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { buildBooking } from '../../dev/sampleData/visitBuilders';
-import { buildCheckOutAction } from '../../offline/visitActions';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
@@ -9,6 +8,7 @@ import {
   buildWalkInAction,
   listServerVisits,
   submitCheckIn,
+  submitCheckOut,
   submitWalkIn,
 } from '../support/visitDrafts';
 
@@ -24,10 +24,6 @@ function createBooking() {
   return fixture.guard.post('/visits', buildBooking(fixture.site, 'Kofi Mensah'));
 }
 
-function submitCheckOut(visit) {
-  return device.submitAction(buildCheckOutAction(visit, device.getTimestamp(), null));
-}
-
 async function queueCheckInOfCancelledBooking() {
   const booking = await createBooking();
   device.goOffline();
@@ -39,7 +35,7 @@ async function queueCheckInOfCancelledBooking() {
 async function sendInvalidWalkInAndCheckOut() {
   device.goOffline();
   await submitWalkIn(device, 'Jonas Berg', WITHOUT_CONTACT);
-  await submitCheckOut(device.getVisibleRecords(visitCollection)[0]);
+  await submitCheckOut(device, device.getVisibleRecords(visitCollection)[0]);
   await device.goOnline();
 }
 
@@ -76,7 +72,7 @@ test('the second device to check a booking in gets "Already on site", and its ch
   device.goOffline();
   await submitCheckIn(firstDevice, booking);
   await submitCheckIn(device, booking);
-  await submitCheckOut(booking);
+  await submitCheckOut(device, booking);
 
   await firstDevice.goOnline();
   await device.goOnline();
@@ -115,7 +111,7 @@ test('correcting a rejected create sends it and the actions that it blocked', as
 });
 
 test('registering a rejected check-in as a walk-in moves its check-out to the new visit', async () => {
-  await submitCheckOut(await queueCheckInOfCancelledBooking());
+  await submitCheckOut(device, await queueCheckInOfCancelledBooking());
   await device.goOnline();
 
   await device.stores.outbox.correctAction(

@@ -9,13 +9,13 @@ import { setUpServer } from '../support/testServers';
 const FOUR_HOURS_MS = 4 * 60 * 60 * 1000;
 
 const fixture = setUpServer(startTemporaryServer);
-const jonas = buildPerson('Jonas Berg');
+const person = buildPerson('Jonas Berg');
 let device;
 let store;
 beforeEach(async () => {
   device = await TestDevice.start(fixture.server, fixture.guard);
   await openRollCall();
-  await store.mergePeople([jonas]);
+  await store.mergePeople([person]);
 });
 
 function buildPerson(fullName) {
@@ -38,18 +38,18 @@ async function sendAndListRollCalls() {
 }
 
 test('a mark survives a restart', async () => {
-  await store.toggleMark(jonas.id);
+  await store.toggleMark(person.id);
 
   await device.restartApp();
   await openRollCall();
 
-  expect(getPeople()).toMatchObject([{ id: jonas.id, safeAt: expect.any(String) }]);
+  expect(getPeople()).toMatchObject([{ id: person.id, safeAt: expect.any(String) }]);
 });
 
 test('a corrected name keeps its mark', async () => {
-  await store.toggleMark(jonas.id);
+  await store.toggleMark(person.id);
 
-  await store.mergePeople([{ ...jonas, fullName: 'Jonas Lund' }]);
+  await store.mergePeople([{ ...person, fullName: 'Jonas Lund' }]);
 
   expect(getPeople()).toMatchObject([{ fullName: 'Jonas Lund', safeAt: expect.any(String) }]);
 });
@@ -63,14 +63,14 @@ test('a roll call without marks is not resumed', async () => {
 test('warns when a mark cannot be stored', async () => {
   device.services.storage.isWritable = false;
 
-  await store.toggleMark(jonas.id);
+  await store.toggleMark(person.id);
 
   expect(device.stores.feedback.getState().message.text).toMatch(/could not store the marks/);
 });
 
 describe('a roll call whose last mark is 4 hours old', () => {
   beforeEach(async () => {
-    await store.toggleMark(jonas.id);
+    await store.toggleMark(person.id);
     device.goOffline();
     device.clockOffsetMs = FOUR_HOURS_MS;
     await openRollCall();
@@ -86,7 +86,7 @@ describe('a roll call whose last mark is 4 hours old', () => {
 });
 
 test('a roll call is not resumed when the app was killed just after it was queued', async () => {
-  await store.toggleMark(jonas.id);
+  await store.toggleMark(person.id);
   device.goOffline();
   device.services.storage.removeItem = jest.fn();
   await store.finishDraft();
@@ -103,7 +103,7 @@ test('the queued roll call holds no phone number', async () => {
   await store.finishDraft();
 
   expect(device.getActions()[0].payload.people).toEqual([
-    { id: jonas.id, kind: 'visitor', fullName: 'Jonas Berg', destination: 'Lobby', safeAt: null },
+    { id: person.id, kind: 'visitor', fullName: 'Jonas Berg', destination: 'Lobby', safeAt: null },
   ]);
 });
 
@@ -118,6 +118,7 @@ test.each([
     request.headers['idempotency-key']?.endsWith(keySuffix) ? FAULTS.lostResponse : FAULTS.none;
   await store.finishDraft();
   await device.synchronize();
+  expect(device.getActions()).toMatchObject([{ status: 'pending' }]);
 
   const rollCalls = await sendAndListRollCalls();
 

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
-import { buildCheckInAction, buildCreateVisitAction } from '../../offline/visitActions';
+import {
+  buildCheckInAction,
+  buildCheckOutAction,
+  buildCreateVisitAction,
+} from '../../offline/visitActions';
 
 export function buildWalkInAction(device, fullName, fields) {
   const { siteId, visitor, ...body } = buildWalkIn({}, fullName, {
@@ -20,6 +24,10 @@ export function submitWalkIn(device, fullName, fields) {
 
 export function submitCheckIn(device, booking) {
   return device.submitAction(buildCheckInAction(booking, { checkInAt: device.getTimestamp() }));
+}
+
+export function submitCheckOut(device, visit) {
+  return device.submitAction(buildCheckOutAction(visit, device.getTimestamp(), null));
 }
 
 export async function listServerVisits(user, filter) {
