@@ -64,6 +64,9 @@ export async function startFakeServer() {
   app.use(sendError);
 
   const httpServer = app.listen(0, '127.0.0.1');
+  // The fake shares its event loop with the app under test. After a render that blocks the loop for
+  // the default 5 s, the overdue timeout would reset a connection that has just been reused.
+  httpServer.keepAliveTimeout = 0;
   await once(httpServer, 'listening');
 
   async function stopServer() {
