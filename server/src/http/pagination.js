@@ -7,7 +7,7 @@ const LIMIT_MESSAGE = `Ask for 1 to ${MAX_PAGE_SIZE} records`;
 
 export const cursorTimestampSchema = z.iso.datetime().transform((text) => new Date(text));
 
-function encodeCursor(cursor) {
+export function encodeCursor(cursor) {
   return Buffer.from(JSON.stringify(cursor)).toString('base64url');
 }
 
