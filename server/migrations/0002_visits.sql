@@ -1,7 +1,5 @@
 -- Up Migration
 
-CREATE EXTENSION IF NOT EXISTS pg_trgm;
-
 CREATE DOMAIN vehicle_type AS text CHECK (VALUE IN ('car', 'motorcycle', 'truck', 'van', 'other'));
 
 -- Immutable. A version outlives its rule, since an offline device may still name it.
@@ -35,7 +33,6 @@ CREATE TABLE visitors (
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (site_id, id)
 );
-CREATE INDEX visitors_list_index ON visitors (site_id, created_at DESC, id DESC);
 
 CREATE TABLE visits (
   id uuid PRIMARY KEY,
@@ -75,15 +72,39 @@ CREATE UNIQUE INDEX visits_booking_code_unique ON visits (site_id, upper(booking
   WHERE booking_code IS NOT NULL;
 CREATE INDEX visits_visitor_index ON visits (visitor_id, sort_timestamp DESC);
 CREATE INDEX visits_list_index ON visits (site_id, sort_timestamp DESC, id DESC);
-CREATE INDEX visits_open_index ON visits (site_id, status, sort_timestamp, id)
-  WHERE status IN ('expected', 'on_site');
+CREATE INDEX visits_status_index ON visits (site_id, status, sort_timestamp, id)
+  WHERE status <> 'completed';
 
--- Trigrams serve neither 2 characters nor, under the C locale, non-Latin text. Bigrams serve both.
-CREATE FUNCTION get_bigrams(input text) RETURNS text[]
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN ARRAY(SELECT substr(input, start, 2) FROM generate_series(1, length(input) - 1) AS start);
+-- pg_trgm serves neither 2 characters nor, under the C locale, non-Latin text. Unlike an SQL
+-- function, one in PL/pgSQL is not planned again for each write.
+CREATE FUNCTION get_ngrams(prefix text, input text, gram_lengths integer[], step integer)
+RETURNS text[]
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000 AS $$
+DECLARE
+  gram_length integer;
+  ngrams text[] := '{}';
+BEGIN
+  FOREACH gram_length IN ARRAY gram_lengths LOOP
+    FOR start IN REVERSE length(input) - gram_length + 1 .. 1 BY step LOOP
+      ngrams := array_append(ngrams, prefix || substr(input, start, gram_length));
+    END LOOP;
+  END LOOP;
+  RETURN ngrams;
+END;
+$$;
 
-CREATE INDEX visits_search_trigram_index ON visits USING gin (search_text gin_trgm_ops)
-  WHERE status IN ('completed', 'cancelled');
-CREATE INDEX visits_search_bigram_index ON visits USING gin (get_bigrams(search_text))
-  WHERE status IN ('completed', 'cancelled');
+CREATE FUNCTION get_search_period(sort_timestamp timestamptz) RETURNS timestamptz
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN date_bin('14 days', sort_timestamp, '1800-01-01Z');
+
+-- Each key of the search index starts with this, so that a search reads only the periods that it
+-- needs, of one site. Sites that share a prefix only cost each other time.
+CREATE FUNCTION get_search_prefix(site_id uuid, sort_timestamp timestamptz) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN right(site_id::text, 4)
+  || to_hex(date_part('day', get_search_period(sort_timestamp) - 'epoch')::integer);
+
+-- A search reads the whole pending list once per period, so the list has the minimum size, in kB.
+CREATE INDEX visits_search_index ON visits USING gin (
+  get_ngrams(get_search_prefix(site_id, sort_timestamp), search_text COLLATE "C", '{1,2,3}', 1)
+) WITH (gin_pending_list_limit = 64) WHERE status IN ('completed', 'cancelled');

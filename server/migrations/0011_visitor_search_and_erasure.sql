@@ -8,15 +8,10 @@ ALTER TABLE visitors
   ADD COLUMN erased_at timestamptz(3),
   ADD CHECK (erased_at IS NULL OR (num_nonnulls(phone, email, company) = 0 AND search_text = ''));
 
--- pg_trgm skips non-Latin text under the C locale, so the trigrams are computed here.
-CREATE FUNCTION get_trigrams(input text) RETURNS text[]
-LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN ARRAY(SELECT substr(input, start, 3) FROM generate_series(1, length(input) - 2) AS start);
-
-DROP INDEX visitors_list_index;
 CREATE INDEX visitors_recent_index ON visitors (site_id, last_used_at DESC, id DESC);
 -- Every search reads the whole pending list, whose default limit is 4 MB.
-CREATE INDEX visitors_search_index ON visitors USING gin (get_trigrams(search_text))
+CREATE INDEX visitors_search_index ON visitors
+  USING gin (get_ngrams(right(site_id::text, 4), search_text COLLATE "C", '{3}', 1))
   WITH (gin_pending_list_limit = 256);
 
 -- Only its audit row still links a deleted visit to its visitor.

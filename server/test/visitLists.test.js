@@ -87,7 +87,7 @@ describe.for([
     vehicle: { plate: 'WXY 4821', type: 'car' },
   };
 
-  test.for(['diaz', 'NOEMI DIAZ', 'az', 'wxy4821', 'xy-48', 'k7m2qd', '小明', '王小明'])(
+  test.for(['diaz', 'NOEMI DIAZ', 'az', 'z.', 'wxy4821', 'xy-48', 'k7m2qd', '小明', '王小明'])(
     'matches %s',
     async (q, { guard }) => {
       await createVisit(guard, VISIT_FIELDS);
@@ -96,11 +96,14 @@ describe.for([
     }
   );
 
-  test.for(['%%', 'd_az', '--', 'qdwxy', 'berg'])('does not match %s', async (q, { guard }) => {
-    await createVisit(guard, VISIT_FIELDS);
+  test.for(['%%', 'd_az', '--', 'qdwxy', 'berg', 'moemi diaz 王小明'])(
+    'does not match %s',
+    async (q, { guard }) => {
+      await createVisit(guard, VISIT_FIELDS);
 
-    expect(await listVisitorNames(guard, { q })).toEqual([]);
-  });
+      expect(await listVisitorNames(guard, { q })).toEqual([]);
+    }
+  );
 });
 
 test.for([1, 50])(
@@ -125,3 +128,29 @@ test.for([1, 50])(
     expect(names).toEqual(['Lee on site', 'Lee near', 'Lee distant', 'Lee newer', 'Lee older']);
   }
 );
+
+describe('a search of several years of history', () => {
+  const CHECK_IN_TIMES = {
+    'Lee 1999': '1999-12-31T09:00:00Z',
+    'Lee February': '2026-02-10T09:00:00Z',
+    'Berg April': '2026-04-01T09:00:00Z',
+    'Lee June, 09:00': '2026-06-01T09:00:00Z',
+    'Lee June, 10:00': '2026-06-01T10:00:00Z',
+  };
+
+  test.for([1, 3, 50])('pages newest first, at page size %i', async (limit, { guard }) => {
+    await createVisitsAt(createCompletedVisit, guard, CHECK_IN_TIMES);
+
+    const names = await listVisitorNames(guard, { q: 'lee', limit });
+
+    expect(names).toEqual(['Lee June, 10:00', 'Lee June, 09:00', 'Lee February', 'Lee 1999']);
+  });
+
+  test('keeps to the dates from and to', async ({ guard }) => {
+    await createVisitsAt(createCompletedVisit, guard, CHECK_IN_TIMES);
+
+    const names = await listVisitorNames(guard, { q: 'lee', from: '2026-02-10', to: '2026-05-31' });
+
+    expect(names).toEqual(['Lee February']);
+  });
+});

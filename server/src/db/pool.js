@@ -5,11 +5,16 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // A date has no timezone, so it stays YYYY-MM-DD text.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 
+// Compiling an overestimated plan takes far longer than running it. The default page cost assumes a
+// hard disk, and makes a list scan all of `users` for each name on its page.
+const SET_PLANNER_OPTIONS = 'SET jit = off; SET random_page_cost = 1.1';
+
 export function createPool(databaseUrl, logger, poolOptions) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
+    onConnect: (client) => client.query(SET_PLANNER_OPTIONS),
     ...poolOptions,
   });
   // Without listeners, a dropped connection is an uncaught exception. The pool emits the errors of
