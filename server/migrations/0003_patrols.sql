@@ -54,7 +54,8 @@ CREATE TABLE patrol_sessions (
   CHECK ((status = 'in_progress') = (ended_at IS NULL)),
   CHECK (ended_at >= started_at)
 );
-CREATE UNIQUE INDEX patrol_sessions_open_unique ON patrol_sessions (guard_id)
+-- With guard_id as its only column, the planner would expect one row per guard in the whole table.
+CREATE UNIQUE INDEX patrol_sessions_open_unique ON patrol_sessions (guard_id, status)
   WHERE status = 'in_progress';
 CREATE INDEX patrol_sessions_list_index ON patrol_sessions (site_id, started_at DESC, id DESC);
 CREATE INDEX patrol_sessions_guard_index
