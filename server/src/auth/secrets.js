@@ -1,12 +1,12 @@
 import { hash, verify } from '@node-rs/argon2';
-import { createHash, randomBytes } from 'node:crypto';
+import { hash as hashOnce, randomBytes } from 'node:crypto';
 
 export function generateToken() {
   return randomBytes(32).toString('base64url');
 }
 
 export function hashSha256(data) {
-  return createHash('sha256').update(data).digest();
+  return hashOnce('sha256', data, 'buffer');
 }
 
 /** Argon2id. Keyboards differ in how they encode accents, so passwords are normalized first. */

@@ -1,7 +1,7 @@
 import { hasContact } from '@gatebook/domain/visitFields';
 import { randomUUID } from 'node:crypto';
 
-import { recordCreationAudits } from '../audit/queries.js';
+import { recordCreationAudits } from '../audit/recordAudit.js';
 import { runInTransaction } from '../db/pool.js';
 import { lockSite } from '../sites/queries.js';
 import { getSite } from '../sites/service.js';

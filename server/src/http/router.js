@@ -32,6 +32,8 @@ import { parseInput } from './validation.js';
  * @property {(context: object) => Promise<unknown>} handleRequest Returns the response body.
  */
 
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+
 // Any content type is read as JSON, so that a body is never silently ignored.
 const readJsonBody = promisify(express.json({ limit: 100_000, type: () => true }));
 
@@ -88,6 +90,13 @@ async function runHandler(route, context) {
   }
 }
 
+/** `response.json` also computes an ETag, which only a read can use. */
+function sendJson(route, response, responseBody) {
+  response.status(getSuccessStatus(route));
+  if (route.method === 'get') response.json(responseBody);
+  else response.setHeader('Content-Type', JSON_CONTENT_TYPE).end(JSON.stringify(responseBody));
+}
+
 export function createRouter(routes, dependencies) {
   const router = express.Router();
   for (const route of routes) {
@@ -100,7 +109,7 @@ export function createRouter(routes, dependencies) {
       const responseBody = await runHandler(route, context);
       if (route.fileTypes) return;
       if (!route.response || !responseBody) response.status(204).end();
-      else response.status(getSuccessStatus(route)).json(responseBody);
+      else sendJson(route, response, responseBody);
     });
   }
   return router;

@@ -1,7 +1,7 @@
 import { hasContact } from '@gatebook/domain/visitFields';
 import { isDeepStrictEqual } from 'node:util';
 
-import { recordAudit } from '../audit/recordAudit.js';
+import { buildAuditRow, recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
@@ -10,10 +10,9 @@ import { searchVisitorProfiles } from './searchQuery.js';
 
 const recordType = 'visitor';
 
-async function createVisitorIfAbsent(db, user, visitor) {
-  const isInserted = await queries.insertVisitor(db, visitor);
-  if (isInserted) await recordAudit(db, user, { recordType, action: 'create', newValues: visitor });
-  return isInserted;
+function createVisitorIfAbsent(db, user, visitor) {
+  const auditRow = buildAuditRow(user, { recordType, action: 'create', newValues: visitor });
+  return queries.insertVisitor(db, visitor, [auditRow]);
 }
 
 async function applyVisitorChanges(db, user, visitor, changes) {

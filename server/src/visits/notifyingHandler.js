@@ -8,17 +8,19 @@ const FIRST_ATTEMPT_TIMEOUT_MS = 1500;
 /**
  * The handler of a write that can check a visitor in or out. After the commit it makes the first
  * attempt to notify the access system, unless the request repeats an idempotency key.
+ *
+ * @param writeVisit Returns the saved visit.
  */
 export function createNotifyingHandler(writeVisit) {
   return async function handleWrite(context) {
     const { user, body } = context;
-    let isRepeat = true;
-    const id = await runWrite(context, (db, visitId) => {
-      isRepeat = false;
-      return writeVisit(db, user, visitId, body);
+    let visit;
+    const id = await runWrite(context, async (db, visitId) => {
+      visit = await writeVisit(db, user, visitId, body);
     });
-    const visit = await getVisit(context.db, user, id);
-    if (isRepeat || visit.accessControlStatus !== 'pending') return visit;
+    const isRepeat = !visit;
+    if (isRepeat) return getVisit(context.db, user, id);
+    if (visit.accessControlStatus !== 'pending') return visit;
 
     const { status } = await deliverVisitEvent(context, visit, FIRST_ATTEMPT_TIMEOUT_MS);
     return { ...visit, accessControlStatus: status };

@@ -1,6 +1,7 @@
 import { buildVisitSearchText } from '@gatebook/domain/search';
 import { buildWatchlistKeys, getVisitIdentity } from '@gatebook/domain/watchlist';
 
+import { buildAuditInsert } from '../audit/recordAudit.js';
 import { VERSION_COLUMNS } from '../parkingRules/queries.js';
 
 export const SELECT_VISITS = `
@@ -90,14 +91,42 @@ function buildInitialDeliveryStatus(siteId) {
     THEN 'pending' ELSE 'not_configured' END`;
 }
 
-// Part of the write, so that a visit with no link and no match needs no further round trip.
-const RETURNING_WRITE_RESULT = `
-  RETURNING access_control_status AS "accessControlStatus",
-    (SELECT count(*) FROM watchlist_entries AS entries
-     WHERE entries.site_id = visits.site_id AND match_keys && $14) AS "watchlistCandidateCount"`;
+/**
+ * One statement that runs `writeSql`, inserts the audit row, and reads the visit and its watchlist
+ * candidates. The name `visits` makes SELECT_VISITS read the written row instead of the table.
+ */
+function buildWriteStatement(writeSql) {
+  return `
+    WITH visits AS (${writeSql} RETURNING *), audit AS (${buildAuditInsert('$15')})
+    SELECT *, (SELECT count(*) FROM watchlist_entries WHERE site_id = "siteId" AND match_keys && $14)
+      AS "watchlistCandidateCount"
+    FROM (${SELECT_VISITS}) AS visit`;
+}
 
-/** Parameters $1 to $14 of both the insert and the update. */
-function getCommonValues(visit) {
+const INSERT_VISIT = buildWriteStatement(`
+  INSERT INTO visits
+    (id, booking_code, host_name, purpose, destination, scheduled_at, status, check_in_at,
+     check_in_by, vehicle_plate, vehicle_type, vehicle_colour, search_text, site_id, visitor_id,
+     access_control_status)
+  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $16, $17,
+    ${buildInitialDeliveryStatus('$16')})`);
+
+const UPDATE_VISIT = buildWriteStatement(`
+  UPDATE visits
+  SET booking_code = $2, host_name = $3, purpose = $4, destination = $5, scheduled_at = $6,
+    status = $7, check_in_at = $8, check_in_by = $9, vehicle_plate = $10, vehicle_type = $11,
+    vehicle_colour = $12, search_text = $13, check_out_at = $16, check_out_by = $17,
+    parking_fee_minor = $18, parking_currency = $19, parking_rule_version_id = $20,
+    access_control_status = CASE WHEN status = $7 THEN access_control_status
+      ELSE ${buildInitialDeliveryStatus('visits.site_id')} END
+  WHERE id = $1`);
+
+function mapWriteRow({ watchlistCandidateCount, ...row }) {
+  return { savedVisit: mapVisitRow(row), watchlistCandidateCount };
+}
+
+/** Parameters $1 to $15 of both the insert and the update. */
+function getCommonValues(visit, auditRow) {
   return [
     visit.id,
     visit.bookingCode,
@@ -113,39 +142,25 @@ function getCommonValues(visit) {
     visit.vehicle?.colour,
     buildVisitSearchText(visit),
     buildWatchlistKeys(getVisitIdentity(visit)),
+    JSON.stringify([auditRow]),
   ];
 }
 
-export async function insertVisit(db, visit) {
+export async function insertVisit(db, visit, auditRow) {
   const { rows } = await db.query({
     name: 'insert_visit',
-    text: `INSERT INTO visits
-             (id, booking_code, host_name, purpose, destination, scheduled_at, status, check_in_at,
-              check_in_by, vehicle_plate, vehicle_type, vehicle_colour, search_text, site_id,
-              visitor_id, access_control_status)
-           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $15, $16,
-             ${buildInitialDeliveryStatus('$15')})
-           ${RETURNING_WRITE_RESULT}`,
-    values: [...getCommonValues(visit), visit.siteId, visit.visitorId],
+    text: INSERT_VISIT,
+    values: [...getCommonValues(visit, auditRow), visit.siteId, visit.visitorId],
   });
-  return rows[0];
+  return mapWriteRow(rows[0]);
 }
 
-export async function updateVisitRow(db, visit) {
+export async function updateVisitRow(db, visit, auditRow) {
   const { rows } = await db.query({
     name: 'update_visit',
-    text: `UPDATE visits
-           SET booking_code = $2, host_name = $3, purpose = $4, destination = $5, scheduled_at = $6,
-             status = $7, check_in_at = $8, check_in_by = $9, vehicle_plate = $10,
-             vehicle_type = $11, vehicle_colour = $12, search_text = $13, check_out_at = $15,
-             check_out_by = $16, parking_fee_minor = $17, parking_currency = $18,
-             parking_rule_version_id = $19,
-             access_control_status = CASE WHEN status = $7 THEN access_control_status
-               ELSE ${buildInitialDeliveryStatus('visits.site_id')} END
-           WHERE id = $1
-           ${RETURNING_WRITE_RESULT}`,
+    text: UPDATE_VISIT,
     values: [
-      ...getCommonValues(visit),
+      ...getCommonValues(visit, auditRow),
       visit.checkOutAt,
       visit.checkOutBy,
       visit.parkingFeeMinor,
@@ -153,7 +168,7 @@ export async function updateVisitRow(db, visit) {
       visit.parkingRuleVersionId,
     ],
   });
-  return rows[0];
+  return mapWriteRow(rows[0]);
 }
 
 export async function deleteVisitRow(db, id) {

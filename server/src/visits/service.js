@@ -10,7 +10,7 @@ import {
 import { randomUUID } from 'node:crypto';
 
 import { enqueueRetry } from '../accessControl/retryQueue.js';
-import { recordAudit } from '../audit/recordAudit.js';
+import { buildAuditRow, recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
@@ -48,23 +48,27 @@ async function lockVisitForEdit(db, user, id) {
   });
 }
 
-/** Returns the changed visit, with the result of `updateVisitRow`. */
-async function saveVisitChanges(db, user, { action, visit, changes }) {
+function saveVisitChanges(db, user, { action, visit, changes }) {
   const newValues = redactErasedPlate(visit.visitor, changes);
-  const writeResult = await queries.updateVisitRow(db, { ...visit, ...newValues });
-  await recordAudit(db, user, { recordType, action, oldValues: visit, newValues });
-  return { ...visit, ...newValues, ...writeResult };
+  const auditRow = buildAuditRow(user, { recordType, action, oldValues: visit, newValues });
+  return queries.updateVisitRow(db, { ...visit, ...newValues }, auditRow);
 }
 
 async function enqueuePendingEvent(db, savedVisit) {
   if (savedVisit.accessControlStatus === 'pending') await enqueueRetry(db, savedVisit);
 }
 
-async function processArrival(db, user, savedVisit, watchlistAdmission) {
-  if (watchlistAdmission || savedVisit.watchlistCandidateCount > 0) {
-    await recordAdmission(db, user, savedVisit, watchlistAdmission);
-  }
+/** Returns the visit, with its watchlist match if it has one. */
+async function processArrival(
+  db,
+  user,
+  { savedVisit, watchlistCandidateCount },
+  watchlistAdmission
+) {
   await enqueuePendingEvent(db, savedVisit);
+  if (!watchlistAdmission && watchlistCandidateCount === 0) return savedVisit;
+  await recordAdmission(db, user, savedVisit, watchlistAdmission);
+  return queries.findVisit(db, savedVisit.id);
 }
 
 async function resolveVisitor(db, user, { siteId, visitor, visitorId }) {
@@ -100,11 +104,10 @@ export async function createVisit(db, user, id, body) {
   } else {
     visit.bookingCode ??= await generateUnusedBookingCode(db, visit.siteId);
   }
-  const writeResult = await queries.insertVisit(db, { ...visit, visitor });
-  await recordAudit(db, user, { recordType, action: 'create', newValues: visit });
-  if (visit.status === 'on_site') {
-    await processArrival(db, user, { ...visit, visitor, ...writeResult }, watchlistAdmission);
-  }
+  const auditRow = buildAuditRow(user, { recordType, action: 'create', newValues: visit });
+  const writeResult = await queries.insertVisit(db, { ...visit, visitor }, auditRow);
+  if (visit.status !== 'on_site') return writeResult.savedVisit;
+  return processArrival(db, user, writeResult, watchlistAdmission);
 }
 
 export async function updateVisit(db, user, id, { visitor: visitorChanges, ...changes }) {
@@ -123,8 +126,8 @@ export async function updateVisit(db, user, id, { visitor: visitorChanges, ...ch
 export async function checkInVisit(db, user, id, { watchlistAdmission, ...fields }) {
   const visit = await lockVisitForTransition(db, user, id, 'on_site');
   const changes = { checkInAt: new Date(), ...fields, status: 'on_site', checkInBy: user.id };
-  const savedVisit = await saveVisitChanges(db, user, { action: 'check_in', visit, changes });
-  await processArrival(db, user, savedVisit, watchlistAdmission);
+  const writeResult = await saveVisitChanges(db, user, { action: 'check_in', visit, changes });
+  return processArrival(db, user, writeResult, watchlistAdmission);
 }
 
 export async function checkOutVisit(
@@ -140,8 +143,9 @@ export async function checkOutVisit(
     status: 'completed',
     checkOutBy: user.id,
   };
-  const savedVisit = await saveVisitChanges(db, user, { action: 'check_out', visit, changes });
+  const { savedVisit } = await saveVisitChanges(db, user, { action: 'check_out', visit, changes });
   await enqueuePendingEvent(db, savedVisit);
+  return savedVisit;
 }
 
 export async function cancelVisit(db, user, id) {
