@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { startRetryWorker } from './accessControl/retryWorker.js';
 import { createApp } from './app.js';
 import { createSignInThrottle } from './auth/throttle.js';
+import { createImportThread } from './bookingImport/importThread.js';
 import { createPool } from './db/pool.js';
 import { createExportPool } from './reports/exportPool.js';
 
@@ -13,11 +14,13 @@ const SHUTDOWN_TIMEOUT_MS = 15_000;
 export async function startServer(config, logger) {
   const db = createPool(config.databaseUrl, logger);
   const exportPool = createExportPool(config.databaseUrl, logger);
+  const { runImport, stopThread } = createImportThread(config, logger);
   const app = createApp({
     config,
     db,
     exportPool,
     logger,
+    runImport,
     throttleSignIn: createSignInThrottle(db),
   });
   const httpServer = app.listen(config.port, config.host);
@@ -28,6 +31,7 @@ export async function startServer(config, logger) {
     const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await Promise.all([promisify(httpServer.close).call(httpServer), stopWorker()]);
     clearTimeout(timer);
+    await stopThread();
     await exportPool.end();
     await db.end();
   }

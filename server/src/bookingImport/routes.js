@@ -2,7 +2,6 @@ import { IMPORT_SIZE_MESSAGE } from '@gatebook/domain/bookingImport';
 import { MAX_IMPORT_BYTES } from '@gatebook/domain/limits';
 
 import { importRequestSchema, importResultSchema } from './schemas.js';
-import { importBookings } from './service.js';
 
 export const bookingImportRoutes = [
   {
@@ -15,6 +14,6 @@ export const bookingImportRoutes = [
     body: importRequestSchema,
     response: importResultSchema,
     // A repeat adds nothing, so no idempotency record, with its hash of the file, is stored.
-    handleRequest: ({ db, user, file, body }) => importBookings(db, user, file, body),
+    handleRequest: ({ runImport, user, file, body }) => runImport(user, file, body),
   },
 ];

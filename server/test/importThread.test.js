@@ -1,0 +1,41 @@
+import { expect, onTestFinished } from 'vitest';
+
+import { createImportThread } from '../src/bookingImport/importThread.js';
+import { convertToApiError } from '../src/http/errorHandler.js';
+import { createLogger } from '../src/logger.js';
+import { test } from './support/siteTest.js';
+import { database } from './support/testServer.js';
+
+const FILE = Buffer.from(
+  'Name,Host,Purpose,Destination,Date,Time\nJonas Berg,Priya Nair,Delivery,Lobby,2027-03-04,10:00'
+);
+
+function createThread(databaseUrl) {
+  const thread = createImportThread({ databaseUrl, logLevel: 'silent' }, createLogger('silent'));
+  onTestFinished(thread.stopThread);
+  return thread;
+}
+
+test('a connection error in the thread maps to a 503', async ({ guard, site }) => {
+  const { runImport } = createThread(`${database.url}_missing`);
+  const user = { id: guard.id, role: 'guard', siteIds: [site.id] };
+
+  const error = await runImport(user, FILE, { siteId: site.id }).catch(convertToApiError);
+
+  expect(error).toMatchObject({ status: 503, code: 'database_unavailable' });
+});
+
+test('an import fails when its thread exits, and the next one starts a new thread', async ({
+  guard,
+  site,
+}) => {
+  const { runImport, stopThread } = createThread(database.url);
+  const user = { id: guard.id, role: 'guard', siteIds: [site.id] };
+  const options = { siteId: site.id, dryRun: true };
+
+  const [firstImport] = await Promise.allSettled([runImport(user, FILE, options), stopThread()]);
+  const secondImport = await runImport(user, FILE, options);
+
+  expect(firstImport.reason.message).toBe('The import thread exited without a reply');
+  expect(secondImport.newCount).toBe(1);
+});
