@@ -44,18 +44,23 @@ function drawRun(doc, run, x, baselineY) {
   else drawContent();
 }
 
+function measureRuns(doc, runs) {
+  return runs.reduce(
+    (total, run) => total + doc.font(run.font).widthOfString(run.text, getTextOptions(run)),
+    0
+  );
+}
+
+/** Most lines are one left-aligned run, which needs no measuring. */
 function drawLine(doc, line, { x, y, width = 0, align = 'left' }) {
   doc.fontSize(line.style.size).fillColor(line.style.color);
   const runs = splitIntoRuns(line);
-  const runWidths = runs.map((run) =>
-    doc.font(run.font).widthOfString(run.text, getTextOptions(run))
-  );
-  const lineWidth = runWidths.reduce((total, runWidth) => total + runWidth, 0);
-  let runX = x + (width - lineWidth) * ALIGNMENT_FACTORS[line.align ?? align];
-  runs.forEach((run, index) => {
+  const alignmentFactor = ALIGNMENT_FACTORS[line.align ?? align];
+  let runX = alignmentFactor === 0 ? x : x + (width - measureRuns(doc, runs)) * alignmentFactor;
+  for (const run of runs) {
     drawRun(doc, run, runX, y + line.style.size);
-    runX += runWidths[index];
-  });
+    if (run !== runs.at(-1)) runX += measureRuns(doc, [run]);
+  }
 }
 
 /**

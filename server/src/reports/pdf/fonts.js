@@ -33,16 +33,16 @@ export function needsShaping(text) {
   return SHAPED_TEXT_PATTERN.test(text);
 }
 
-/** Sets `glyphs` side by side, in the form of fontkit's GlyphRun. */
-function buildUnshapedRun(glyphs) {
-  const positions = glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth }));
-  return {
-    glyphs,
-    positions,
-    get advanceWidth() {
-      return positions.reduce((total, position) => total + position.xAdvance, 0);
-    },
-  };
+/** `glyphs` side by side, with the members of fontkit's GlyphRun that pdfkit reads. */
+class UnshapedRun {
+  constructor(glyphs) {
+    this.glyphs = glyphs;
+    this.positions = glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth }));
+  }
+
+  get advanceWidth() {
+    return this.positions.reduce((total, position) => total + position.xAdvance, 0);
+  }
 }
 
 /** Shapes only the text that needs it: shaping is slow, and makes Inter print "4x4" as "4×4". */
@@ -53,7 +53,7 @@ function openTextFont(path) {
     font.glyphForCodePoint(character.codePointAt(0))
   );
   font.layout = (text) =>
-    needsShaping(text) ? shapeText(text) : buildUnshapedRun([...text].map(getFontGlyph));
+    needsShaping(text) ? shapeText(text) : new UnshapedRun([...text].map(getFontGlyph));
   return font;
 }
 
