@@ -2,7 +2,8 @@ import pg from 'pg';
 
 import { resolveDateRange } from '../sites/dateRange.js';
 
-const BATCH_ROW_COUNT = 500;
+// Small, because parsing and formatting a batch blocks every other request.
+const BATCH_ROW_COUNT = 100;
 
 /** Every site, or only the one that `siteId` names. */
 export async function selectReportSites(db, siteId) {

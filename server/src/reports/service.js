@@ -1,5 +1,6 @@
 import { ALL_SITES_LABEL, buildReportFileName } from '@gatebook/domain/reports';
 import { canReadAllSites } from '@gatebook/domain/roles';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ApiError } from '../http/errors.js';
 import { generateCsv } from './csv.js';
@@ -19,6 +20,18 @@ import { sendFile } from './sendFile.js';
  */
 
 const FILE_GENERATORS = { csv: generateCsv, pdf: generatePdf };
+const PAUSE_MS = 5;
+
+/**
+ * Pauses after a chunk while another request is using `pool`. Otherwise each of that request's
+ * statements would wait for the event loop to produce a whole chunk.
+ */
+async function* throttleChunks(chunks, pool) {
+  for await (const chunk of chunks) {
+    yield chunk;
+    if (pool.idleCount < pool.totalCount) await sleep(PAUSE_MS);
+  }
+}
 
 export async function exportReport({ db, exportPool, user, query, response }) {
   if (!canReadAllSites(user)) throw new ApiError('site_not_allowed');
@@ -30,6 +43,6 @@ export async function exportReport({ db, exportPool, user, query, response }) {
   const report = { type, from, to, sites, siteLabel, authorName: user.displayName };
   const fileName = buildReportFileName(query, siteLabel);
   await runInExportTransaction(exportPool, (exportDb) =>
-    sendFile(response, fileName, FILE_GENERATORS[format](exportDb, report))
+    sendFile(response, fileName, throttleChunks(FILE_GENERATORS[format](exportDb, report), db))
   );
 }
