@@ -52,7 +52,13 @@ test('the preview names the line and cause of an invalid row, and saves nothing'
   expect(await listVisits(guard)).toEqual([]);
 });
 
-test('an ambiguous date is read in the order that the guard chooses', async ({ app, guard }) => {
+test('an ambiguous date is read in the order that the guard chooses', async ({
+  app,
+  site,
+  guard,
+  admin,
+}) => {
+  await admin.patch(`/sites/${site.id}`, { timezone: 'Asia/Kuala_Lumpur' });
   await chooseFile(app, `${HEADER}\n${NOEMI_ROW.replace('2040-03-04', '04/03/2040')}`);
 
   await app.getControl('radio', 'Month first').click();

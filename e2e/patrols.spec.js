@@ -123,8 +123,11 @@ test('a correction outside the time of the patrol is refused', async ({
   app,
   guard,
   supervisor,
+  admin,
+  site,
   route,
 }) => {
+  await admin.patch(`/sites/${site.id}`, { timezone: 'Asia/Kuala_Lumpur' });
   const start = { routeId: route.id, startedAt: '2026-03-01T22:00:00+08:00' };
   await guard.post('/patrol-sessions', start);
   await app.signIn(supervisor);

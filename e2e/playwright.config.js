@@ -11,8 +11,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
-    // Differs from the test site's timezone, which the app must use instead.
-    timezoneId: 'America/Los_Angeles',
+    // No test site has this offset of -09:30, so a use of the device's timezone fails a test.
+    timezoneId: 'Pacific/Marquesas',
     launchOptions: getChromiumLaunchOptions(),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

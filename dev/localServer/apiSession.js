@@ -1,6 +1,7 @@
 import { create as createHttpClient } from 'axios';
 import { randomUUID } from 'node:crypto';
 
+import { getMorningTimezone } from '../sampleData/time.js';
 import { TEST_LOGINS, TEST_PASSWORD, TEST_SITE } from '../testLogins.js';
 
 function describeFailure(error) {
@@ -28,10 +29,17 @@ export async function openApiSession(baseUrl, email) {
   };
 }
 
-/** Creates an empty site with its own guard, supervisor and admin, each with an API session. */
+/**
+ * Creates an empty site with its own guard, supervisor and admin, each with an API session. It is
+ * mid-morning there unless `siteFields` has a timezone, so the date cannot change during a test.
+ */
 export async function createStaffedSite(baseUrl, siteFields) {
   const rootAdmin = await openApiSession(baseUrl, TEST_LOGINS.admin.email);
-  const site = await rootAdmin.post('/sites', { ...TEST_SITE, ...siteFields });
+  const site = await rootAdmin.post('/sites', {
+    ...TEST_SITE,
+    timezone: getMorningTimezone(),
+    ...siteFields,
+  });
 
   async function createMember(role) {
     const email = `${role}.${randomUUID().slice(0, 8)}@example.com`;

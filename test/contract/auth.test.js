@@ -31,7 +31,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     const page = await listSites(createUserClient(fixture.server, fixture.guard));
 
     expect(page).toMatchObject({
-      items: [{ id: fixture.site.id, timezone: 'Asia/Kuala_Lumpur' }],
+      items: [{ id: fixture.site.id, timezone: fixture.site.timezone }],
       nextCursor: null,
     });
   });

@@ -7,7 +7,7 @@ import { createUserClient } from '../support/userClient';
 
 const START_AT = '2026-03-02T00:00:50.000Z';
 const END_AT = '2026-03-02T08:00:10.000Z';
-const DATE_RANGE = { from: '2026-03-01', to: '2026-03-03' };
+const DATE_RANGE = { from: '2026-02-28', to: '2026-03-03' };
 
 describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   const fixture = setUpServer(startServer);

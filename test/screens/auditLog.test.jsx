@@ -21,7 +21,7 @@ const ENTRY = {
 async function openAuditLog(entries) {
   const items = entries.map((entry) => ({ ...entry, receivedAt: new Date().toISOString() }));
   listAuditEntries.mockResolvedValue({ items, nextCursor: null });
-  const { server, supervisor } = await createFakeSite();
+  const { server, supervisor } = await createFakeSite({ timezone: 'Asia/Kuala_Lumpur' });
   await renderSignedIn(server, supervisor);
   await openMenuEntry('Audit log');
 }

@@ -41,7 +41,7 @@ beforeEach(async () => {
   importBookings.mockReset().mockResolvedValue(RESULT);
   file = { name: 'visitors.csv', size: 120, uploadPart: {}, releaseFile: jest.fn() };
   sharing = { shareTextFile: jest.fn() };
-  const { server, guard } = await createFakeSite();
+  const { server, guard } = await createFakeSite({ timezone: 'Asia/Kuala_Lumpur' });
   await renderSignedIn(server, guard, { sharing, documentPicker: { pickFile: async () => file } });
   await openMenuEntry('Import bookings');
 });

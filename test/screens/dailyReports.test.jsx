@@ -14,13 +14,13 @@ import {
   renderSignedIn,
 } from '../support/renderApp';
 
-// An open shift fixes the form's date, so that no test depends on the time of day.
+// The form's default date is that of the open shift.
 const SHIFT_START = '2026-03-02T14:00:00.000Z';
 const SHIFT_DATE = '2026-03-02';
 
 let server, site, guard, supervisor;
 beforeEach(async () => {
-  ({ server, site, guard, supervisor } = await createFakeSite());
+  ({ server, site, guard, supervisor } = await createFakeSite({ timezone: 'Asia/Kuala_Lumpur' }));
   await guard.post('/time-entries', buildTimeEntry(site, 'in', { at: SHIFT_START }));
 });
 

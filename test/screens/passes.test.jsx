@@ -25,8 +25,9 @@ let server;
 let site;
 let guard;
 let supervisor;
+let admin;
 beforeEach(async () => {
-  ({ server, site, guard, supervisor } = await createFakeSite());
+  ({ server, site, guard, supervisor, admin } = await createFakeSite());
 });
 
 function createBooking(fields) {
@@ -158,6 +159,7 @@ describe('Visit detail', () => {
   }
 
   test("shares a pass with the booking's time at the site", async () => {
+    await admin.patch(`/sites/${site.id}`, { timezone: 'Asia/Kuala_Lumpur' });
     await createBooking({ scheduledAt: '2030-03-04T01:30:00.000Z' });
     const { sharePdf } = await openVisit('kofi');
 

@@ -75,7 +75,8 @@ describe('the Patrol tab', () => {
 
 describe('an open patrol', () => {
   test('shows a scan with its due window and time', async () => {
-    const { guard } = fakeSite;
+    const { site, guard, admin } = fakeSite;
+    await admin.patch(`/sites/${site.id}`, { timezone: 'Asia/Kuala_Lumpur' });
     const start = { routeId: route.id, startedAt: '2026-03-01T22:00:00+08:00' };
     const { id } = await guard.post('/patrol-sessions', start);
     const scan = { qrValue: route.qrValues[1], scannedAt: '2026-03-01T22:13:00+08:00' };

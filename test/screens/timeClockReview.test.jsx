@@ -14,10 +14,8 @@ import {
 } from '../support/renderApp';
 import { listStoredEntries } from '../support/timeClockSteps';
 
-const FIRST_DAY_START = DateTime.now()
-  .setZone(TEST_SITE.timezone)
-  .minus({ days: 3 })
-  .startOf('day');
+const TIMEZONE = 'Asia/Kuala_Lumpur';
+const FIRST_DAY_START = DateTime.now().setZone(TIMEZONE).minus({ days: 3 }).startOf('day');
 
 /** @param {number} hour Counted from the start of a day within the default date range. */
 function postEntry({ site, guard }, kind, hour, fields) {
@@ -26,7 +24,7 @@ function postEntry({ site, guard }, kind, hour, fields) {
 }
 
 async function createSiteWithNightShift() {
-  const fakeSite = await createFakeSite();
+  const fakeSite = await createFakeSite({ timezone: TIMEZONE });
   await postEntry(fakeSite, 'in', 22);
   await postEntry(fakeSite, 'out', 30);
   return fakeSite;
@@ -44,7 +42,7 @@ async function openReview({ server, supervisor }) {
 
 /** Opens, as the supervisor, a clock-in at 07:00 that has no clock-out. */
 async function openClockInDetail(fields) {
-  const fakeSite = await createFakeSite();
+  const fakeSite = await createFakeSite({ timezone: TIMEZONE });
   await postEntry(fakeSite, 'in', 7, fields);
   await openReview(fakeSite);
   await pressLabel(/^Amir Rahman, Clock in/);
@@ -80,7 +78,7 @@ describe('a guard', () => {
 
 describe('a supervisor', () => {
   test('filters to flagged entries', async () => {
-    const fakeSite = await createFakeSite();
+    const fakeSite = await createFakeSite({ timezone: TIMEZONE });
     const { site, guard, admin } = fakeSite;
     await admin.post('/time-entries', buildTimeEntry(site, 'in'));
     const flaggedFields = { ...buildPosition(site, 3000), overrideReason: 'Escort' };

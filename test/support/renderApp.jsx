@@ -8,10 +8,10 @@ import { createStaffedSite } from '../../dev/localServer/apiSession';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 
 /** Starts a fake server for this test. Returns `{server, site, guard, supervisor, admin}`. */
-export async function createFakeSite() {
+export async function createFakeSite(siteFields) {
   const server = await startFakeServer();
   addCleanup(server.stopServer);
-  return { server, ...(await createStaffedSite(server.baseUrl)) };
+  return { server, ...(await createStaffedSite(server.baseUrl, siteFields)) };
 }
 
 /** Renders the whole app, and returns its services. */
