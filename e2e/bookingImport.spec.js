@@ -1,20 +1,12 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test } from './support/fixtures.js';
 import { listVisits, searchVisits } from './support/visitSteps.js';
 
 const HEADER = 'Name;Host;Purpose;Destination;Date;Time';
 const NOEMI_ROW = 'Noemí Díaz;Priya Nair;Audit;Level 4;2040-03-04;09:30';
 
-async function chooseFile(app, content, buttonName = 'Choose a CSV file') {
-  const chooserPromise = app.page.waitForEvent('filechooser');
-  await app.pressButton(buttonName);
-  const chooser = await chooserPromise;
-  await chooser.setFiles({
-    name: 'visitors.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(content),
-  });
+function chooseFile(app, content, buttonName = 'Choose a CSV file') {
+  const file = { name: 'visitors.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
+  return app.chooseFiles(buttonName, [file]);
 }
 
 async function confirmOneBooking(app) {
@@ -27,10 +19,8 @@ test.beforeEach(async ({ app, guard }) => {
   await app.openMenuEntry('Import bookings');
 });
 
-test('a filled template becomes a booking that Search finds', async ({ app, page }) => {
-  const downloadPromise = page.waitForEvent('download');
-  await app.pressButton('Get the template');
-  const template = await readFile(await (await downloadPromise).path(), 'utf8');
+test('a filled template becomes a booking that Search finds', async ({ app }) => {
+  const { text: template } = await app.downloadFile('Get the template');
 
   await chooseFile(app, template + NOEMI_ROW.replaceAll(';', ','));
   await confirmOneBooking(app);

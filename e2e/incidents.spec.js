@@ -1,15 +1,14 @@
 import { expect, test } from './support/fixtures.js';
+import { listSiteItems } from '../dev/localServer/apiSession.js';
 import { reportIncident } from '../dev/sampleData/incidents.js';
 import { drawPng, getFenceColour, getSpillColour } from '../dev/sampleData/photos.js';
 
 const FENCE_PNG = drawPng(400, 300, getFenceColour);
 const SPILL_PNG = drawPng(480, 360, getSpillColour);
 
-async function pickPhotos(app, buffers) {
-  const fileChooserPromise = app.page.waitForEvent('filechooser');
-  await app.pressButton('From library');
-  const fileChooser = await fileChooserPromise;
-  await fileChooser.setFiles(
+function pickPhotos(app, buffers) {
+  return app.chooseFiles(
+    'From library',
     buffers.map((buffer, index) => ({ name: `${index}.png`, mimeType: 'image/png', buffer }))
   );
 }
@@ -28,8 +27,8 @@ async function openIncident(app) {
 }
 
 async function listPhotoCounts(user) {
-  const { items } = await user.get('/incidents', { params: { siteId: user.siteIds[0] } });
-  return items.map((incident) => incident.photoPaths.length);
+  const incidents = await listSiteItems(user, '/incidents');
+  return incidents.map((incident) => incident.photoPaths.length);
 }
 
 function getViewerImage(app, label) {

@@ -1,7 +1,7 @@
 import { buildPassValue } from '@gatebook/domain/passes';
 
 import { expect, test } from './support/fixtures.js';
-import { capturePrintedHtml, decodeQrImage, scanQrCode } from './support/scannerSteps.js';
+import { decodeQrImage, scanQrCode } from './support/scannerSteps.js';
 import { listVisits, searchVisits } from './support/visitSteps.js';
 import { addMinutesToNow } from '../dev/sampleData/time.js';
 import { buildBooking, buildWalkIn } from '../dev/sampleData/visitBuilders.js';
@@ -15,7 +15,7 @@ async function openScanner(app) {
 async function readPrintedQrCode(app, visitorName, buttonName) {
   await searchVisits(app, visitorName);
   await app.getCard(visitorName).click();
-  const html = await capturePrintedHtml(app, buttonName);
+  const { text: html } = await app.downloadFile(buttonName);
   await app.page.goto('about:blank');
   await app.page.setContent(html);
   const qrValue = await decodeQrImage(app.page.locator('svg'));

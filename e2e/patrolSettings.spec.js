@@ -1,13 +1,13 @@
 import { expect, test } from './support/fixtures.js';
 import { startPatrol } from './support/patrolSteps.js';
-import { capturePrintedHtml, decodeQrImage, scanQrCode } from './support/scannerSteps.js';
+import { decodeQrImage, scanQrCode } from './support/scannerSteps.js';
 import { createRouteWithCheckpoints } from '../dev/sampleData/patrolBuilders.js';
 
 /** Replaces the app's page with the sheet that "Print all" produces. */
 async function showLabelSheet(app, supervisor) {
   await app.signIn(supervisor);
   await app.openSetting('Checkpoints');
-  const html = await capturePrintedHtml(app, 'Print all');
+  const { text: html } = await app.downloadFile('Print all');
   await app.page.goto('about:blank');
   await app.page.setViewportSize({ width: 720, height: 1000 });
   await app.page.setContent(html);

@@ -56,7 +56,7 @@ test('acceptance 7: a code of no checkpoint shows the warning and adds no scan',
   await expect.poll(() => fetchPatrolSessions(guard)).toMatchObject([{ scans: [] }]);
 });
 
-test('a round made offline with a restart half way, and sent the next day, is on time', async ({
+test('a patrol made offline with a restart between scans, and sent the next day, is on time', async ({
   app,
   page,
   guard,

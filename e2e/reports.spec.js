@@ -1,21 +1,8 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test } from './support/fixtures.js';
 import { addMinutesToNow } from '../dev/sampleData/time.js';
 import { buildWalkIn } from '../dev/sampleData/visitBuilders.js';
 
 const MINUTES_PER_DAY = 1440;
-
-/** In the preview, a browser download stands in for the share sheet. */
-async function exportFile(app, buttonName) {
-  const downloadPromise = app.page.waitForEvent('download');
-  await app.pressButton(buttonName);
-  const download = await downloadPromise;
-  return {
-    fileName: download.suggestedFilename(),
-    text: await readFile(await download.path(), 'utf8'),
-  };
-}
 
 test('acceptance 10: a visit CSV for the last 7 days has one row per visit', async ({
   app,
@@ -31,7 +18,7 @@ test('acceptance 10: a visit CSV for the last 7 days has one row per visit', asy
   await app.signIn(supervisor);
   await app.pressButton('Reports');
 
-  const { text } = await exportFile(app, 'Export CSV');
+  const { text } = await app.downloadFile('Export CSV');
 
   const lines = text.trimEnd().split('\r\n');
   expect(lines.map((line) => line.split(',')[1])).toEqual(['Visitor', 'Noemí Díaz', 'Jonas Berg']);
@@ -54,7 +41,7 @@ test('a supervisor exports the time clock PDF of all sites', async ({ app, site,
   await app.getControl('radio', 'All sites').click();
   await app.getControl('radio', 'PDF').click();
 
-  const { fileName, text } = await exportFile(app, 'Export PDF');
+  const { fileName, text } = await app.downloadFile('Export PDF');
 
   expect(fileName).toMatch(/^gatebook-time-clock-report-all-sites-.+\.pdf$/);
   expect(text).toMatch(/^%PDF-.+%%EOF\n$/s);

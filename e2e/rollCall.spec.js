@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test } from './support/fixtures.js';
 import { registerWalkIn } from './support/visitSteps.js';
 import { buildTimeEntry } from '../dev/sampleData/timeEntryBuilders.js';
@@ -40,15 +38,12 @@ test.describe('a roll call opened after a cold start without the server', () => 
     await expect(app.getControl('checkbox', 'Noemí Díaz')).toBeChecked();
   });
 
-  test('is shared as a document before it is sent', async ({ app, page }) => {
+  test('is shared as a document before it is sent', async ({ app }) => {
     await finishWithOneSafe(app);
 
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      app.pressButton('Share as PDF'),
-    ]);
+    const { text } = await app.downloadFile('Share as PDF');
 
-    expect(await readFile(await download.path(), 'utf8')).toContain('1 of 3 safe');
+    expect(text).toContain('1 of 3 safe');
   });
 
   test('reaches the server when the connection returns', async ({

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 
 import { expect, test } from './support/fixtures.js';
+import { listSiteItems } from '../dev/localServer/apiSession.js';
 import { buildPosition, buildTimeEntry } from '../dev/sampleData/timeEntryBuilders.js';
 import { TEST_SITE } from '../dev/testLogins.js';
 
@@ -9,9 +10,8 @@ function buildGeolocation(distanceM) {
   return { latitude: lat, longitude: lng, accuracy: accuracyM };
 }
 
-async function listEntries(user) {
-  const { items } = await user.get('/time-entries', { params: { siteId: user.siteIds[0] } });
-  return items;
+function listEntries(user) {
+  return listSiteItems(user, '/time-entries');
 }
 
 async function takeSelfie(app, buttonName) {

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { listVisits, openActiveVisit, registerWalkIn } from './support/visitSteps.js';
+import { listSiteItems } from '../dev/localServer/apiSession.js';
 import { buildBooking } from '../dev/sampleData/visitBuilders.js';
 import { buildWatchlistEntry } from '../dev/sampleData/watchlist.js';
 
@@ -10,9 +11,8 @@ function createEntry({ site, supervisor }) {
   );
 }
 
-async function listMatches({ site, supervisor }) {
-  const { items } = await supervisor.get('/watchlist-matches', { params: { siteId: site.id } });
-  return items;
+function listMatches({ supervisor }) {
+  return listSiteItems(supervisor, '/watchlist-matches');
 }
 
 async function admitBooking(app, visitorName) {

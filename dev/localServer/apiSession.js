@@ -58,3 +58,10 @@ export async function createStaffedSite(baseUrl, siteFields) {
   );
   return { site, guard, supervisor, admin };
 }
+
+/** Returns up to 500 items of the list at `path`, for the first site of an API session's user. */
+export async function listSiteItems(user, path, filter) {
+  const params = { siteId: user.siteIds[0], limit: 500, ...filter };
+  const { items } = await user.get(path, { params });
+  return items;
+}

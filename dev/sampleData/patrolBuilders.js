@@ -1,4 +1,5 @@
 import { addMinutesToNow } from './time.js';
+import { listSiteItems } from '../localServer/apiSession.js';
 
 /**
  * Creates a route and its checkpoints through the API. The result also has `qrValues`, in the
@@ -46,7 +47,6 @@ export async function recordPatrol(guard, route, times) {
   return guard.get(path);
 }
 
-export async function fetchPatrolSessions(user) {
-  const { items } = await user.get('/patrol-sessions', { params: { siteId: user.siteIds[0] } });
-  return items;
+export function fetchPatrolSessions(user) {
+  return listSiteItems(user, '/patrol-sessions');
 }

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { TEST_PASSWORD } from '../../dev/testLogins.js';
 
 /** Finds controls as a screen reader does, among those that are visible. Names match exactly. */
@@ -67,6 +69,26 @@ export class AppPage {
     await this.page.waitForFunction(() =>
       Object.keys(localStorage).some((key) => key.includes('/syncState/'))
     );
+  }
+
+  /** The preview replaces printing and sharing with a download. Returns `{fileName, text}`. */
+  async downloadFile(buttonName) {
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download'),
+      this.pressButton(buttonName),
+    ]);
+    return {
+      fileName: download.suggestedFilename(),
+      text: await readFile(await download.path(), 'utf8'),
+    };
+  }
+
+  async chooseFiles(buttonName, files) {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.pressButton(buttonName),
+    ]);
+    await fileChooser.setFiles(files);
   }
 
   setAirplaneMode(isEnabled) {

@@ -1,3 +1,4 @@
+import { listSiteItems } from '../../dev/localServer/apiSession.js';
 import { WALK_IN_FIELDS } from '../../dev/sampleData/visitBuilders.js';
 
 export async function registerWalkIn(app, fields) {
@@ -21,7 +22,6 @@ export async function confirmCheckOut(app) {
   await app.pressDialogButton('Check out');
 }
 
-export async function listVisits(user) {
-  const { items } = await user.get('/visits', { params: { siteId: user.siteIds[0] } });
-  return items;
+export function listVisits(user) {
+  return listSiteItems(user, '/visits');
 }

@@ -36,7 +36,7 @@ test('an entry shows its reason and its old and new value', async () => {
   expect(screen.getByText('Before: Wed 4 Mar 2020, 20:00')).toBeOnTheScreen();
 });
 
-test('an unknown record type and action read as words', async () => {
+test('an unknown record type and action get labels from their snake_case values', async () => {
   await openAuditLog([{ ...ENTRY, recordType: 'key_loan', recordName: null, action: 'mark_lost' }]);
 
   expect(await screen.findByLabelText(/^Key loan, .*Mark lost/)).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import {
   pressButton,
   pressDialogButton,
   pressLabel,
+  restoreConnection,
 } from '../support/renderApp';
 import {
   listStoredEntries,
@@ -117,12 +118,12 @@ describe('after the geofence has moved', () => {
   });
 
   test('a queued entry is sent with its selfie once it has a reason', async () => {
-    const { server, site } = await renderGuard();
+    const { server, site, services } = await renderGuard();
     server.switches.isOffline = true;
     await submitClock('Clock in');
     await openMenuEntry('Pending changes');
     server.tables.sites.get(site.id).geofenceLat = 4;
-    server.switches.isOffline = false;
+    restoreConnection(server, services);
 
     await pressButton('Add a reason');
     await submitReason('Send');

@@ -1,6 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeSite, pressButton, renderSignedIn } from '../support/renderApp';
+import {
+  createFakeSite,
+  pressButton,
+  renderSignedIn,
+  restoreConnection,
+} from '../support/renderApp';
 import { registerWalkIn } from '../support/visitSteps';
 
 const renderError = new Error('PlayerView failed to render');
@@ -63,8 +68,7 @@ test('a pending action is sent while the recovery screen shows', async () => {
   await pressButton('Try again');
   await screen.findByText('Something went wrong');
 
-  server.switches.isOffline = false;
-  services.connectivity.emitConnection(true);
+  restoreConnection(server, services);
 
   await waitFor(() => expect(server.committedWrites).toHaveLength(1));
 });

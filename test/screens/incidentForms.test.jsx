@@ -11,6 +11,7 @@ import {
   pressDialogButton,
   pressLabel,
   renderSignedIn,
+  restoreConnection,
   submitSignIn,
 } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
@@ -34,18 +35,13 @@ async function pickPhotos(expectedCount) {
   await screen.findByText(`Photos (${expectedCount} of 5)`);
 }
 
-function restoreConnection() {
-  fakeSite.server.switches.isOffline = false;
-  services.connectivity.emitConnection(true);
-}
-
 /** Rejects the first queued action, and restores the connection. */
-async function moveActionToNotSent() {
+async function rejectFirstAction() {
   await pressButton(/^Offline/);
   await pressButton('Move to Not sent');
   await pressDialogButton('Stop sending this change?', 'Stop sending');
   await screen.findByText('Not sent');
-  restoreConnection();
+  restoreConnection(fakeSite.server, services);
 }
 
 describe('New incident', () => {
@@ -78,14 +74,20 @@ describe('New incident', () => {
     ]);
   });
 
-  test('keeps five of six chosen photos, and says why', async () => {
-    await pickPhotos(2);
-    await pickPhotos(4);
+  describe('after six photos are chosen', () => {
+    beforeEach(async () => {
+      await pickPhotos(2);
+      await pickPhotos(4);
+      await pickPhotos(5);
+    });
 
-    await pickPhotos(5);
+    test('states the limit of five', () => {
+      expect(screen.getByText('An incident can have at most 5 photos')).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText('An incident can have at most 5 photos')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+    test('offers no further photo', () => {
+      expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+    });
   });
 
   test('adds the other photos when one cannot be saved', async () => {
@@ -160,7 +162,7 @@ describe('an incident reported offline with two photos', () => {
     const [fileName] = await services.photos.listFileNames();
     await services.photos.deletePhoto(fileName);
 
-    restoreConnection();
+    restoreConnection(fakeSite.server, services);
     await pressButton('1 change not sent');
 
     expect(await screen.findByText('Photo · Incident: Security')).toBeOnTheScreen();
@@ -169,7 +171,7 @@ describe('an incident reported offline with two photos', () => {
 
   test('lets a supervisor share its photos when the guard is deactivated', async () => {
     fakeSite.server.tables.users.get(fakeSite.guard.id).isActive = false;
-    restoreConnection();
+    restoreConnection(fakeSite.server, services);
     await submitSignIn(fakeSite.supervisor);
     await pressButton('3 changes waiting to send');
 
@@ -181,7 +183,7 @@ describe('an incident reported offline with two photos', () => {
   });
 
   test('keeps its photos through a correction', async () => {
-    await moveActionToNotSent();
+    await rejectFirstAction();
 
     await pressButton('Correct');
     await fillFields({ Description: 'Barrier hit by a truck' });
@@ -196,7 +198,7 @@ describe('an incident reported offline with two photos', () => {
   });
 
   test('names its photos before it is discarded', async () => {
-    await moveActionToNotSent();
+    await rejectFirstAction();
 
     await pressButton('Discard');
 
@@ -251,7 +253,7 @@ describe('Edit incident', () => {
     fakeSite.server.switches.isOffline = true;
     await replacePhoto();
     await saveEdit();
-    await moveActionToNotSent();
+    await rejectFirstAction();
 
     await pressButton('Correct');
     await pressButton('Save incident');

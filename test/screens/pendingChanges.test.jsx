@@ -8,6 +8,7 @@ import {
   pressDialogButton,
   pressLabel,
   renderSignedIn,
+  restoreConnection,
   submitSignIn,
 } from '../support/renderApp';
 import { registerWalkIn } from '../support/visitSteps';
@@ -26,13 +27,6 @@ beforeEach(async () => {
   await screen.findByText('Kofi Mensah');
   fakeSite.server.switches.isOffline = true;
 });
-
-/** Runs `changeServerState` before the device can send anything, then announces the connection. */
-function restoreConnection(changeServerState) {
-  fakeSite.server.switches.isOffline = false;
-  changeServerState?.(fakeSite.server.tables);
-  services.connectivity.emitConnection(true);
-}
 
 test('the banner shows the pending count and the time of the last update', async () => {
   await registerWalkIn();
@@ -66,9 +60,8 @@ test('a refused check-in stays visible under "Not sent"', async () => {
   await pressButton('Check in');
   await screen.findByLabelText('1 on site');
 
-  restoreConnection(({ visits }) =>
-    Object.assign(visits.get('booking-1'), { status: 'cancelled' })
-  );
+  fakeSite.server.tables.visits.get('booking-1').status = 'cancelled';
+  restoreConnection(fakeSite.server, services);
   await pressButton('1 change not sent');
 
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
@@ -82,7 +75,7 @@ test('a refused booking is corrected in its prefilled form', async () => {
   await fillFields({ ...WALK_IN_FIELDS, Time: '9:30', 'Booking code': 'K7M2QD' });
   await pressButton('Save booking');
   await screen.findByText('Booking saved · waiting to send');
-  restoreConnection();
+  restoreConnection(fakeSite.server, services);
   await pressButton('1 change not sent');
 
   await pressButton('Correct');
@@ -112,7 +105,7 @@ describe('Pending changes', () => {
     await pressButton('Move to Not sent');
     await pressDialogButton('Stop sending this change?', 'Stop sending');
     await screen.findByText('Not sent');
-    restoreConnection();
+    restoreConnection(fakeSite.server, services);
 
     await pressButton('Retry');
 
@@ -131,9 +124,8 @@ describe('Pending changes', () => {
   });
 
   test("lets a supervisor share a deactivated guard's actions as a file", async () => {
-    restoreConnection(({ users }) =>
-      Object.assign(users.get(fakeSite.guard.id), { isActive: false })
-    );
+    fakeSite.server.tables.users.get(fakeSite.guard.id).isActive = false;
+    restoreConnection(fakeSite.server, services);
     await submitSignIn(fakeSite.supervisor);
     await pressButton('1 change waiting to send');
 

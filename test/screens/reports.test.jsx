@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { signOut } from '../../api/auth';
-import { createApiClient } from '../../api/client';
+import { addMinutesToNow } from '../../dev/sampleData/time';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { addDays } from '../../utils/dates';
 import { createFakeDownloads } from '../support/fakeDownloads';
 import { createFakeSite, pressButton, pressLabel, renderSignedIn } from '../support/renderApp';
+import { createUserClient } from '../support/userClient';
 import { waitUntil } from '../support/waitUntil';
 
 async function openReports(role = 'supervisor') {
@@ -40,7 +41,7 @@ test('tells a guard that reports are for supervisors', async () => {
 
 test('shares the downloaded visit CSV', async () => {
   const { site, guard, downloads } = await openReports();
-  const checkInAt = new Date(Date.now() - 86_400_000);
+  const checkInAt = addMinutesToNow(-1440);
   await guard.post('/visits', buildWalkIn(site, 'Jonas Berg', { checkInAt }));
 
   await pressButton('Export CSV');
@@ -177,7 +178,7 @@ test('returns to Sign in when the token has been revoked', async () => {
   const token = services.tokenStorage.tokens.get(supervisor.id);
   const downloadFile = services.downloads.downloadFile.getMockImplementation();
   services.downloads.downloadFile.mockImplementationOnce(async (options) => {
-    await signOut(createApiClient({ baseUrl: server.baseUrl, getToken: () => token }));
+    await signOut(createUserClient(server, { token }));
     return downloadFile(options);
   });
 

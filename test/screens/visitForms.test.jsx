@@ -62,7 +62,7 @@ describe('Walk-in', () => {
   test('confirms as waiting to send when the server is slow', async () => {
     const { server, guard } = await createFakeSite();
     await renderSignedIn(server, guard);
-    server.switches.delayMs = 8000;
+    server.switches.delayMs = 60_000;
 
     await registerWalkIn();
 

@@ -90,7 +90,7 @@ test('search finds a name in any word order', async () => {
   expect(screen.queryByText('Victor Crane')).toBeNull();
 });
 
-test('a flagged match explains itself', async () => {
+test('a flagged match says that the server found it', async () => {
   const { site, guard } = await openWatchlist([{ fullName: 'Victor Crane' }]);
   await guard.post('/visits', buildWalkIn(site, 'victor crane'));
   await pressLabel('Matches');

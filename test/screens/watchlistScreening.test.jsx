@@ -95,7 +95,7 @@ describe('Walk-in', () => {
     expect(await screen.findByText('Same phone')).toBeOnTheScreen();
   });
 
-  test('an expired entry stops nobody', async () => {
+  test('an expired entry does not interrupt the check-in', async () => {
     await renderWithEntry({ expiresAt: addMinutesToNow(-1) });
 
     await registerWalkIn({ Name: 'noemi diaz' });

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_SIDE_PX } from '@gatebook/domain/media';
 import { randomUUID } from 'node:crypto';
 
+import { listSiteItems } from '../../dev/localServer/apiSession';
 import { INCIDENT_FIELDS } from '../../dev/sampleData/incidents';
 import {
   buildCreateIncidentAction,
@@ -33,7 +34,6 @@ export function submitIncidentEdit(device, incident, { photoCount = 0, ...change
   );
 }
 
-export async function listServerIncidents(user) {
-  const { items } = await user.get('/incidents', { params: { siteId: user.siteIds[0] } });
-  return items;
+export function listServerIncidents(user) {
+  return listSiteItems(user, '/incidents');
 }

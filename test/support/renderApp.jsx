@@ -69,3 +69,9 @@ export async function renderSignedIn(server, user, extraServices) {
   await waitFor(() => expect([...services.storage.values.keys()].join()).toContain('/syncState/'));
   return services;
 }
+
+/** Ends the fake server's outage, and emits the event on which the app sends its queue. */
+export function restoreConnection(server, services) {
+  server.switches.isOffline = false;
+  services.connectivity.emitConnection(true);
+}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { listSiteItems } from '../../dev/localServer/apiSession';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import {
   buildCheckInAction,
@@ -30,9 +31,6 @@ export function submitCheckOut(device, visit) {
   return device.submitAction(buildCheckOutAction(visit, device.getTimestamp(), null));
 }
 
-export async function listServerVisits(user, filter) {
-  const { items } = await user.get('/visits', {
-    params: { siteId: user.siteIds[0], limit: 500, ...filter },
-  });
-  return items;
+export function listServerVisits(user, filter) {
+  return listSiteItems(user, '/visits', filter);
 }
