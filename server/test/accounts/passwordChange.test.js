@@ -1,0 +1,87 @@
+import { describe, expect } from 'vitest';
+
+import { getSuccessBody, PASSWORD, postSignIn, selectAuditEntries } from '../support/fixtures.js';
+import { test } from '../support/siteTest.js';
+import { createClient } from '../support/testServer.js';
+
+const NEW_PASSWORD = 'a replacement password';
+
+function changePassword(user, fields) {
+  return user.post('/auth/password', {
+    currentPassword: PASSWORD,
+    newPassword: NEW_PASSWORD,
+    ...fields,
+  });
+}
+
+describe('POST /auth/password', () => {
+  test('lets the new password sign in', async ({ guard }) => {
+    await getSuccessBody(changePassword(guard));
+
+    const response = await postSignIn(guard.email, NEW_PASSWORD);
+
+    expect(response.status).toBe(200);
+  });
+
+  test('invalidates the previous password', async ({ guard }) => {
+    await getSuccessBody(changePassword(guard));
+
+    const response = await postSignIn(guard.email, PASSWORD);
+
+    expect(response.status).toBe(401);
+  });
+
+  test("revokes the user's other tokens", async ({ guard }) => {
+    const { token } = await getSuccessBody(postSignIn(guard.email, PASSWORD));
+    await changePassword(guard);
+
+    const response = await createClient(token).get('/auth/me');
+
+    expect(response.status).toBe(401);
+  });
+
+  test("keeps the request's token", async ({ guard }) => {
+    await getSuccessBody(changePassword(guard));
+
+    const response = await guard.get('/auth/me');
+
+    expect(response.status).toBe(200);
+  });
+
+  test.for([
+    ['currentPassword', 'incorrect'],
+    ['newPassword', 'x'.repeat(11)],
+    ['newPassword', 'x'.repeat(129)],
+  ])('returns 400 for an invalid %s', async ([field, value], { guard }) => {
+    const response = await changePassword(guard, { [field]: value });
+
+    expect(response).toMatchObject({ status: 400, body: { field } });
+  });
+
+  test('returns 429 after 10 incorrect passwords', async ({ guard }) => {
+    await Promise.all(
+      Array.from({ length: 10 }, () => changePassword(guard, { currentPassword: 'incorrect' }))
+    );
+
+    const response = await changePassword(guard);
+
+    expect(response).toMatchObject({ status: 429, body: { code: 'password_change_throttled' } });
+  });
+
+  test('applies one of two simultaneous changes', async ({ guard }) => {
+    const responses = await Promise.all([
+      changePassword(guard),
+      changePassword(guard, { newPassword: 'another replacement' }),
+    ]);
+
+    expect(responses.map((response) => response.status).sort()).toEqual([204, 400]);
+  });
+
+  test('is audited without either password', async ({ guard }) => {
+    await changePassword(guard);
+
+    expect(await selectAuditEntries(guard.id)).toEqual([
+      { actorId: guard.id, action: 'change_password', reason: null, oldValues: {}, newValues: {} },
+    ]);
+  });
+});

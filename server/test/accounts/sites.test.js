@@ -1,0 +1,68 @@
+import { expect } from 'vitest';
+
+import { createUser, SITE_FIELDS } from '../support/fixtures.js';
+import { test } from '../support/siteTest.js';
+import { createParkingRule, createWalkIn } from '../support/visitFixtures.js';
+
+test('an admin becomes a member of the site that they create', async () => {
+  const admin = await createUser('admin', []);
+  await admin.post('/sites', SITE_FIELDS);
+
+  const response = await admin.get('/sites');
+
+  expect(response.body.items).toMatchObject([{ name: 'Harbour Tower' }]);
+});
+
+test.for([
+  ['timezone', 'Mars/Olympus'],
+  ['timezone', 'PST'],
+  ['timezone', '+08:00'],
+  ['geofenceLat', 91],
+  ['geofenceRadiusM', 49],
+  ['geofenceRadiusM', 2001],
+])('returns 400 for %s %s', async ([field, value], { admin }) => {
+  const response = await admin.post('/sites', { ...SITE_FIELDS, [field]: value });
+
+  expect(response).toMatchObject({ status: 400, body: { field } });
+});
+
+test('refuses a change to a timezone that PostgreSQL lacks', async ({ admin, site }) => {
+  const response = await admin.patch(`/sites/${site.id}`, { timezone: 'PST' });
+
+  expect(response).toMatchObject({ status: 400, body: { field: 'timezone' } });
+});
+
+test('a supervisor edits the geofence', async ({ supervisor, site }) => {
+  const response = await supervisor.patch(`/sites/${site.id}`, { geofenceRadiusM: 500 });
+
+  expect(response.body.geofenceRadiusM).toBe(500);
+});
+
+test('a supervisor cannot rename the site', async ({ supervisor, site }) => {
+  const response = await supervisor.patch(`/sites/${site.id}`, { name: 'Renamed' });
+
+  expect(response.status).toBe(403);
+});
+
+test('a guard does not receive the access-control link', async ({ guard, site }) => {
+  const response = await guard.get(`/sites/${site.id}`);
+
+  expect(response.status).toBe(200);
+  expect(response.body).not.toHaveProperty('accessControlRef');
+});
+
+test('deletes a site that has only settings', async ({ admin, site }) => {
+  await createParkingRule(admin);
+
+  const response = await admin.delete(`/sites/${site.id}`);
+
+  expect(response.status).toBe(204);
+});
+
+test('returns 409 for deleting a site that has a visit', async ({ admin, site }) => {
+  await createWalkIn(admin);
+
+  const response = await admin.delete(`/sites/${site.id}`);
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'site_has_records' } });
+});

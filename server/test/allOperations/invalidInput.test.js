@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import { beforeAll, expect, test } from 'vitest';
+
+import { FUZZ_SEED } from '../support/fuzzSeed.js';
+import { buildIncident } from '../support/incidentFixtures.js';
+import { createInvalidRequest } from '../support/invalidRequests.js';
+import { createEdgeCaseText } from '../support/invalidValues.js';
+import { MARCH_TIMESTAMP, requestReport } from '../support/reportFiles.js';
+import { logLines } from '../support/testServer.js';
+import {
+  buildValidRequest,
+  createAdminStaff,
+  getOperation,
+  populateSite,
+  REQUEST_NAMES,
+} from '../support/validRequests/index.js';
+
+const RUN_COUNT = Number(process.env.FUZZ_RUN_COUNT ?? 20);
+const TIMEOUT_MS = 60_000 + RUN_COUNT * 500;
+
+const ZOD_DEFAULT_MESSAGE_PATTERN = /^(Invalid|Too big|Too small|Unrecognized)\b/;
+
+let populatedStaff;
+
+beforeAll(async () => {
+  populatedStaff = await createAdminStaff();
+  await populateSite(populatedStaff.site);
+});
+
+/** A list reads the populated site. Any other request gets a site of its own. */
+async function prepareRequest(requestName) {
+  const operation = getOperation(requestName);
+  const isList = operation.method === 'get' && !operation.path.includes('{');
+  const staff = isList ? populatedStaff : await createAdminStaff();
+  const validRequest = await buildValidRequest(requestName, staff);
+  return { sender: staff.admin, invalidRequest: createInvalidRequest(validRequest, operation) };
+}
+
+function assertHandled(request, response) {
+  const details = `${fc.stringify(request)}\n${logLines.join('')}`;
+  expect(response.status, details).toBeLessThan(500);
+  if (response.ok) return;
+  expect(Object.keys(response.body), details).toEqual(['code', 'field', 'message']);
+  expect(response.body.message, details).not.toMatch(ZOD_DEFAULT_MESSAGE_PATTERN);
+}
+
+test.for(REQUEST_NAMES)(
+  '%s accepts edge-case input or refuses it with a 4xx',
+  { timeout: TIMEOUT_MS },
+  async (requestName) => {
+    let prepared = await prepareRequest(requestName);
+
+    const property = fc.asyncProperty(fc.gen(), async (generateValue) => {
+      const request = generateValue(() => prepared.invalidRequest);
+      const { method, url, headers, payload } = request;
+      logLines.length = 0;
+
+      const response = await prepared.sender[method](url).set(headers).send(payload);
+
+      assertHandled(request, response);
+      // A successful write has changed the records that the next run needs.
+      if (response.ok && method !== 'get') prepared = await prepareRequest(requestName);
+    });
+
+    // With one seed, requests of the same shape would all get the same values.
+    const seed = FUZZ_SEED * REQUEST_NAMES.length + REQUEST_NAMES.indexOf(requestName);
+    await fc.assert(property, { numRuns: RUN_COUNT, seed, unbiased: true, endOnFailure: true });
+  }
+);
+
+test.for(['csv', 'pdf'])(
+  'stored edge-case text is exported as %s',
+  { timeout: TIMEOUT_MS },
+  async (format) => {
+    const { admin } = await createAdminStaff();
+    for (const description of fc.sample(createEdgeCaseText('Gate'), {
+      numRuns: RUN_COUNT * 3,
+      seed: FUZZ_SEED,
+    })) {
+      await admin.post(
+        '/incidents',
+        buildIncident(admin, { description, createdAt: MARCH_TIMESTAMP })
+      );
+    }
+
+    const response = await requestReport(admin, { type: 'incident', format }).buffer();
+
+    expect(response.status).toBe(200);
+  }
+);

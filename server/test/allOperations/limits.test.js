@@ -1,0 +1,147 @@
+import { describe, expect } from 'vitest';
+
+import { getSuccessBody } from '../support/fixtures.js';
+import { buildIncident } from '../support/incidentFixtures.js';
+import { buildReportQuery, insertNumberedVisits, readCsvRows } from '../support/reportFiles.js';
+import { test } from '../support/siteTest.js';
+import { baseUrl } from '../support/testServer.js';
+import {
+  buildValidRequest,
+  createAdminStaff,
+  getOperation,
+  REQUEST_NAMES,
+  sendRequest,
+} from '../support/validRequests/index.js';
+
+const MEGABYTE = 1024 * 1024;
+
+const PAGED_LISTS = REQUEST_NAMES.filter((requestName) =>
+  getOperation(requestName).parameters?.some(({ name }) => name === 'cursor')
+);
+
+async function sendWithFields(requestName, partName, fields) {
+  const staff = await createAdminStaff();
+  const request = await buildValidRequest(requestName, staff);
+  return sendRequest(staff.admin, { ...request, [partName]: { ...request[partName], ...fields } });
+}
+
+describe('a JSON body', () => {
+  function postPaddedIncident(guard, byteCount) {
+    return guard.post('/incidents', JSON.stringify(buildIncident(guard)).padEnd(byteCount));
+  }
+
+  test('can have 100,000 bytes', async ({ guard }) => {
+    const response = await postPaddedIncident(guard, 100_000);
+
+    expect(response.status).toBe(201);
+  });
+
+  test('cannot have 100,001 bytes', async ({ guard }) => {
+    const response = await postPaddedIncident(guard, 100_001);
+
+    expect(response).toMatchObject({
+      status: 413,
+      body: { message: 'The request is larger than 100 kB' },
+    });
+  });
+});
+
+describe.for([
+  ['createVisitor', 'fullName', 200, 'Use at most 200 characters'],
+  ['createVisit', 'hostName', 200, 'Use at most 200 characters'],
+  ['createCheckpoint', 'name', 200, 'Use at most 200 characters'],
+  ['createIncident', 'description', 10_000, 'Use at most 10,000 characters'],
+  ['submitDailyReport', 'summary', 10_000, 'Use at most 10,000 characters'],
+  ['submitDailyReport', 'notes', 10_000, 'Use at most 10,000 characters'],
+])('in %s, %s', ([requestName, field, maxLength, message]) => {
+  test(`can have ${maxLength} 4-byte characters`, async () => {
+    const text = '𠮷'.repeat(maxLength);
+
+    const response = await sendWithFields(requestName, 'body', { [field]: text });
+
+    expect(response.body[field]).toBe(text);
+  });
+
+  test(`cannot have ${maxLength + 1} characters`, async () => {
+    const text = 'a'.repeat(maxLength + 1);
+
+    const response = await sendWithFields(requestName, 'body', { [field]: text });
+
+    expect(response).toMatchObject({ status: 400, body: { field, message } });
+  });
+});
+
+describe('a new password', () => {
+  test.for([12, 128])('can have %i characters', async (length) => {
+    const response = await sendWithFields('createUser', 'body', { password: 'p'.repeat(length) });
+
+    expect(response.status).toBe(201);
+  });
+});
+
+describe('a list page', () => {
+  test.for([
+    [50, undefined],
+    [500, 500],
+  ])('has %i records with the limit %s', async ([expectedCount, limit], { guard, site }) => {
+    await insertNumberedVisits(guard, 501);
+
+    const { items } = await getSuccessBody(guard.get('/visits', { siteId: site.id, limit }));
+
+    expect(items).toHaveLength(expectedCount);
+  });
+
+  test.for(PAGED_LISTS)('of %s cannot have 501 records', async (requestName) => {
+    const response = await sendWithFields(requestName, 'query', { limit: 501 });
+
+    expect(response).toMatchObject({
+      status: 400,
+      body: { field: 'limit', message: 'Ask for 1 to 500 records' },
+    });
+  });
+});
+
+describe('an upload', () => {
+  async function sendPaddedFile(requestName, byteCount) {
+    const staff = await createAdminStaff();
+    const request = await buildValidRequest(requestName, staff);
+    const file = Buffer.alloc(byteCount, ' ');
+    request.file.copy(file);
+    return sendRequest(staff.admin, { ...request, file });
+  }
+
+  test('can be an import of 2 MB', async () => {
+    const response = await sendPaddedFile('importBookings', 2 * MEGABYTE);
+
+    expect(response.body.newCount).toBe(1);
+  });
+
+  test.for([
+    ['importBookings', 2, 'A file can be at most 2 MB. Split it into smaller files.'],
+    ['uploadMedia', 10, 'A photo can be at most 10 MB'],
+  ])('to %s cannot exceed %i MB by 1 byte', async ([requestName, megabyteCount, message]) => {
+    const response = await sendPaddedFile(requestName, megabyteCount * MEGABYTE + 1);
+
+    expect(response).toMatchObject({ status: 413, body: { field: 'file', message } });
+  });
+});
+
+describe('a report', () => {
+  test('can be a PDF of 20,000 rows', async ({ supervisor }) => {
+    await insertNumberedVisits(supervisor, 20_000);
+    const query = new URLSearchParams(buildReportQuery(supervisor, { format: 'pdf' }));
+    const headers = { Authorization: `Bearer ${supervisor.token}` };
+
+    const response = await fetch(`${baseUrl}/reports?${query}`, { headers });
+    // The rows are counted before the first page, so the remaining pages need not be drawn.
+    await response.body.cancel();
+
+    expect(response.status).toBe(200);
+  });
+
+  test('can be a CSV of more than 20,000 rows', async ({ supervisor }) => {
+    await insertNumberedVisits(supervisor, 20_001);
+
+    expect(await readCsvRows(supervisor)).toHaveLength(20_001);
+  });
+});

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+
+import { test } from '../support/siteTest.js';
+import { countBlockedQueries, db } from '../support/testServer.js';
+import {
+  buildVisitor,
+  createVisitor,
+  createWalkIn,
+  postBookingFile,
+} from '../support/visitFixtures.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { createRefusal, createWatchlistEntry } from '../support/watchlistFixtures.js';
+
+/**
+ * Locks a row, sends `requests` in order until each waits for a lock, and then releases the row.
+ * Requests that take their locks in different orders now deadlock. Returns their statuses.
+ */
+async function sendDuringRowLock(tableName, id, requests) {
+  const lockHolder = await db.connect();
+  const statusPromises = [];
+  try {
+    await lockHolder.query('BEGIN');
+    await lockHolder.query(`SELECT FROM ${tableName} WHERE id = $1 FOR UPDATE`, [id]);
+    for (const request of requests) {
+      statusPromises.push(request.then(({ status }) => status));
+      await waitUntil(async () => (await countBlockedQueries()) >= statusPromises.length);
+    }
+  } finally {
+    await lockHolder.query('COMMIT');
+    lockHolder.release();
+  }
+  return Promise.all(statusPromises);
+}
+
+test("a visitor's edit and their check-out both succeed", async ({ guard }) => {
+  const { id, visitorId } = await createWalkIn(guard);
+
+  const statuses = await sendDuringRowLock('visitors', visitorId, [
+    guard.patch(`/visitors/${visitorId}`, { fullName: 'Jonas Lund' }),
+    guard.post(`/visits/${id}/check-out`),
+  ]);
+
+  expect(statuses).toEqual([200, 200]);
+});
+
+test('an import and a roll call with the same visitors both succeed', async ({ guard, site }) => {
+  const ids = [randomUUID(), randomUUID(), randomUUID()].sort();
+  const people = ids.map((id, index) => ({
+    id,
+    kind: 'visitor',
+    ...buildVisitor(`Guest ${index}`),
+  }));
+  for (const [index, person] of people.entries()) {
+    await createVisitor(guard, person);
+    // The order of last use is the reverse of both the ID order and the insertion order.
+    await db.query(
+      `UPDATE visitors SET last_used_at = now() - $2 * interval '1 day' WHERE id = $1`,
+      [person.id, index]
+    );
+  }
+  const rows = people.map(
+    ({ fullName, phone }) => `${fullName},${phone},Priya,Audit,Lobby,2026-03-04,09:30`
+  );
+  const csvText = ['Name,Phone,Host,Purpose,Destination,Date,Time', ...rows].join('\n');
+
+  const statuses = await sendDuringRowLock('visitors', ids[1], [
+    postBookingFile(guard, csvText),
+    guard.post('/roll-calls', { siteId: site.id, people }),
+  ]);
+
+  expect(statuses).toEqual([200, 201]);
+});
+
+test('two erasures that match one watchlist entry both succeed', async ({ admin }) => {
+  const entry = await createWatchlistEntry(admin);
+  const matches = [await createRefusal(admin, entry), await createRefusal(admin, entry)];
+
+  const statuses = await sendDuringRowLock(
+    'watchlist_entries',
+    entry.id,
+    matches.map(({ visitorId }) => admin.post(`/visitors/${visitorId}/erase`))
+  );
+
+  expect(statuses).toEqual([200, 200]);
+});
+
+test("a member's edit and the site's deletion both succeed", async ({ admin, guard, site }) => {
+  const statuses = await sendDuringRowLock('users', guard.id, [
+    admin.patch(`/users/${guard.id}`, { displayName: 'Amir bin Rahman' }),
+    admin.delete(`/sites/${site.id}`),
+  ]);
+
+  expect(statuses).toEqual([200, 204]);
+});

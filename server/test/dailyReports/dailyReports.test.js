@@ -1,0 +1,242 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect } from 'vitest';
+
+import {
+  countSiteRows,
+  createUser,
+  getSuccessBody,
+  selectAuditEntries,
+} from '../support/fixtures.js';
+import { test } from '../support/siteTest.js';
+
+function postReport(user, fields) {
+  return user.post('/daily-reports', {
+    siteId: user.siteIds[0],
+    date: '2026-03-02',
+    summary: 'Quiet shift',
+    ...fields,
+  });
+}
+
+function submitReport(user, fields) {
+  return getSuccessBody(postReport(user, fields));
+}
+
+async function listSummaries(user, query) {
+  const { items } = await getSuccessBody(user.get('/daily-reports', query));
+  return items.map((report) => report.summary);
+}
+
+describe('submitting', () => {
+  test('creates a report under the ID that the device chose', async ({ guard }) => {
+    const id = randomUUID();
+
+    const response = await postReport(guard, { id, notes: ' ' });
+
+    expect(response).toMatchObject({
+      status: 201,
+      body: {
+        id,
+        guardName: 'Amir Rahman',
+        date: '2026-03-02',
+        summary: 'Quiet shift',
+        notes: null,
+      },
+    });
+  });
+
+  test('a second submission edits the first and keeps its ID', async ({ guard }) => {
+    const { id } = await submitReport(guard, { notes: 'Barrier sticks' });
+
+    const report = await submitReport(guard, { id: randomUUID(), summary: 'Busy shift' });
+
+    expect(report).toMatchObject({ id, summary: 'Busy shift', notes: null });
+  });
+
+  test('simultaneous submissions give one report', async ({ guard, site }) => {
+    await Promise.all(Array.from({ length: 8 }, () => submitReport(guard, { id: randomUUID() })));
+
+    expect(await countSiteRows('daily_reports', site)).toBe(1);
+  });
+
+  test('each guard and date has its own report', async ({ guard, supervisor, site }) => {
+    await submitReport(guard);
+    await submitReport(guard, { date: '2026-03-03' });
+    await submitReport(supervisor);
+
+    expect(await countSiteRows('daily_reports', site)).toBe(3);
+  });
+
+  test('a repeated key returns the report as it is now', async ({ guard }) => {
+    const { id } = await submitReport(guard);
+    const fields = { id: randomUUID(), summary: 'Second' };
+    await postReport(guard, fields).set('Idempotency-Key', 'key');
+    await submitReport(guard, { summary: 'Third' });
+
+    const response = await postReport(guard, fields).set('Idempotency-Key', 'key');
+
+    expect(response.body).toMatchObject({ id, summary: 'Third' });
+  });
+
+  test('an older submission that arrives late does not replace a newer one', async ({ guard }) => {
+    await submitReport(guard, { summary: 'Newer', submittedAt: '2026-03-02T10:00:00Z' });
+
+    const report = await submitReport(guard, {
+      summary: 'Older',
+      submittedAt: '2026-03-02T09:00:00Z',
+    });
+
+    expect(report.summary).toBe('Newer');
+  });
+
+  test('a submission dated in the future does not block later edits', async ({ guard }) => {
+    await submitReport(guard, { summary: 'Wrong clock', submittedAt: '2999-01-01T00:00:00Z' });
+
+    const report = await submitReport(guard, { summary: 'Edited', submittedAt: new Date() });
+
+    expect(report.summary).toBe('Edited');
+  });
+
+  test('the audit log keeps the text of every submission', async ({ guard }) => {
+    const { id } = await submitReport(guard, { summary: 'First' });
+    await submitReport(guard, { summary: 'Second' });
+    await submitReport(guard, { summary: 'Older', submittedAt: '2020-01-01T00:00:00Z' });
+
+    expect(await selectAuditEntries(id)).toMatchObject([
+      { action: 'create', newValues: { summary: 'First' } },
+      { action: 'update', newValues: { summary: 'Second' } },
+      { action: 'submit_outdated', newValues: { summary: 'Older' } },
+    ]);
+  });
+
+  test("returns 409 for the ID of a colleague's report", async ({ guard, supervisor }) => {
+    const { id } = await submitReport(supervisor);
+
+    const response = await postReport(guard, { id });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'duplicate_id' } });
+  });
+
+  test.for([
+    ['a blank summary', { summary: ' ' }, 'summary'],
+    ['a summary of 10,001 characters', { summary: 'a'.repeat(10_001) }, 'summary'],
+    ['notes of 10,001 characters', { notes: 'a'.repeat(10_001) }, 'notes'],
+    ['30 February', { date: '2026-02-30' }, 'date'],
+  ])('returns 400 for %s', async ([, fields, expectedField], { guard }) => {
+    const response = await postReport(guard, fields);
+
+    expect(response).toMatchObject({ status: 400, body: { field: expectedField } });
+  });
+
+  test("returns 403 for a supervisor's report at another site", async ({
+    supervisor,
+    otherSite,
+  }) => {
+    const response = await postReport(supervisor, { siteId: otherSite.id });
+
+    expect(response.status).toBe(403);
+  });
+});
+
+describe('reading', () => {
+  test('a guard lists only their own reports', async ({ guard, supervisor }) => {
+    await submitReport(guard, { summary: 'Own' });
+    await submitReport(supervisor);
+
+    expect(await listSummaries(guard)).toEqual(['Own']);
+  });
+
+  test("returns 403 when a guard asks for a colleague's reports", async ({ guard, supervisor }) => {
+    const response = await guard.get('/daily-reports', { guardId: supervisor.id });
+
+    expect(response.status).toBe(403);
+  });
+
+  test("returns 404 when a guard gets a colleague's report", async ({ guard, supervisor }) => {
+    const { id } = await submitReport(supervisor);
+
+    const response = await guard.get(`/daily-reports/${id}`);
+
+    expect(response.status).toBe(404);
+  });
+
+  test('a supervisor lists the reports of every site', async ({
+    guard,
+    supervisor,
+    otherSiteAdmin,
+  }) => {
+    await submitReport(guard, { date: '2025-01-01', summary: 'Harbour Tower' });
+    await submitReport(otherSiteAdmin, { date: '2025-01-02', summary: 'North Depot' });
+
+    const summaries = await listSummaries(supervisor, { from: '2025-01-01', to: '2025-01-02' });
+
+    expect(summaries).toEqual(['North Depot', 'Harbour Tower']);
+  });
+
+  test('a supervisor filters by a site that they are no member of', async ({
+    guard,
+    supervisor,
+    otherSite,
+    otherSiteAdmin,
+  }) => {
+    await submitReport(guard);
+    await submitReport(otherSiteAdmin, { summary: 'North Depot' });
+
+    expect(await listSummaries(supervisor, { siteId: otherSite.id })).toEqual(['North Depot']);
+  });
+
+  test('a supervisor who has no site lists nothing', async ({ guard }) => {
+    await submitReport(guard);
+
+    expect(await listSummaries(await createUser('supervisor', []))).toEqual([]);
+  });
+
+  test('the cursor leads to older reports', async ({ guard }) => {
+    await submitReport(guard, { date: '2026-03-01', summary: 'Older' });
+    await submitReport(guard, { date: '2026-03-02', summary: 'Newer' });
+
+    const { nextCursor } = await getSuccessBody(guard.get('/daily-reports', { limit: 1 }));
+
+    expect(await listSummaries(guard, { cursor: nextCursor })).toEqual(['Older']);
+  });
+
+  test('returns 400 when the end date is before the start date', async ({ guard }) => {
+    const response = await guard.get('/daily-reports', { from: '2026-03-02', to: '2026-03-01' });
+
+    expect(response).toMatchObject({ status: 400, body: { field: 'to' } });
+  });
+});
+
+describe('deleting', () => {
+  test('the author deletes a report', async ({ guard, site }) => {
+    const { id } = await submitReport(guard);
+
+    await guard.delete(`/daily-reports/${id}`);
+
+    expect(await countSiteRows('daily_reports', site)).toBe(0);
+  });
+
+  test.for([
+    [204, 'supervisor', 'site'],
+    [403, 'supervisor', 'otherSite'],
+    [404, 'guard', 'site'],
+  ])(
+    'returns %i for another %s of %s',
+    async ([expectedStatus, role, siteKey], { guard, site, otherSite }) => {
+      const { id } = await submitReport(guard);
+      const user = await createUser(role, [{ site, otherSite }[siteKey]]);
+
+      const response = await user.delete(`/daily-reports/${id}`);
+
+      expect(response.status).toBe(expectedStatus);
+    }
+  );
+
+  test('a site that has a report cannot be deleted', async ({ admin, site }) => {
+    await submitReport(admin);
+
+    const response = await admin.delete(`/sites/${site.id}`);
+
+    expect(response.body.code).toBe('site_has_records');
+  });
+});

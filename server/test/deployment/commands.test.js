@@ -1,0 +1,73 @@
+import { once } from 'node:events';
+import { describe, expect } from 'vitest';
+
+import { PASSWORD, postSignIn } from '../support/fixtures.js';
+import { runCommand, spawnServer } from '../support/serverProcess.js';
+import { test } from '../support/siteTest.js';
+import { countBlockedQueries, database, db } from '../support/testServer.js';
+import { createBooking } from '../support/visitFixtures.js';
+import { waitUntil } from '../support/waitUntil.js';
+
+describe('start', () => {
+  test('names an invalid variable and exits with status 1', () => {
+    const result = runCommand('start', [], { PORT: 'eighty' });
+
+    expect(result.status).toBe(1);
+    expect(result.stderr).toMatch(/^Invalid configuration\. PORT: /);
+  });
+
+  test('answers 503 while the database is unavailable', async () => {
+    const databaseUrl = new URL(database.url);
+    databaseUrl.pathname = 'gatebook_missing';
+    const { client } = await spawnServer({ DATABASE_URL: databaseUrl.href });
+
+    const response = await client.get('/health');
+
+    expect(response.status).toBe(503);
+  });
+
+  test('finishes a request in progress after SIGTERM', async ({ guard }) => {
+    const booking = await createBooking(guard);
+    const { child, client, logLines } = await spawnServer();
+    const exitPromise = once(child, 'exit');
+    const lockHolder = await db.connect();
+    await lockHolder.query('BEGIN; LOCK TABLE visits');
+    const statusPromise = client
+      .post(`/visits/${booking.id}/check-in`)
+      .auth(guard.token, { type: 'bearer' })
+      .then(({ status }) => status);
+    await waitUntil(async () => (await countBlockedQueries()) > 0);
+
+    child.kill('SIGTERM');
+    await waitUntil(() => logLines.some((line) => line.includes('Server stopping')));
+    await lockHolder.query('COMMIT');
+    lockHolder.release();
+
+    expect(await statusPromise).toBe(200);
+    expect(await exitPromise).toEqual([0, null]);
+  });
+});
+
+describe('create-admin', () => {
+  test('creates an admin who can sign in', async () => {
+    runCommand('createAdmin', ['--email', 'First@example.com', '--name', 'First Admin'], {
+      ADMIN_PASSWORD: PASSWORD,
+    });
+
+    const response = await postSignIn('first@example.com', PASSWORD);
+
+    expect(response.body.user).toMatchObject({
+      displayName: 'First Admin',
+      role: 'admin',
+      siteIds: [],
+    });
+  });
+
+  test('names the argument that is invalid', () => {
+    const result = runCommand('createAdmin', ['--email', 'a@example.com', '--name', 'A'], {
+      ADMIN_PASSWORD: 'short',
+    });
+
+    expect(result.stderr).toBe('ADMIN_PASSWORD: Use 12 to 128 characters\n');
+  });
+});

@@ -1,0 +1,208 @@
+import { describe, expect } from 'vitest';
+
+import { getSuccessBody } from '../support/fixtures.js';
+import {
+  createCheckpoint,
+  fetchSession,
+  getPatrolTime,
+  postEnd,
+  postScan,
+  scanCheckpoints,
+  startPatrol,
+  test,
+} from '../support/patrolFixtures.js';
+
+describe('a scan', () => {
+  test('of an unknown code is refused and adds nothing', async ({ guard, session }) => {
+    const response = await postScan(guard, session, { qrValue: 'unknown' }, '10:05');
+
+    expect(response.status).toBe(400);
+    expect(response.body).toMatchObject({
+      field: 'qrValue',
+      message: 'Checkpoint not on this route',
+    });
+    expect(await fetchSession(guard, session)).toEqual(session);
+  });
+
+  test('of a checkpoint that is not on the route is refused', async ({
+    guard,
+    supervisor,
+    session,
+  }) => {
+    const response = await postScan(guard, session, await createCheckpoint(supervisor), '10:05');
+
+    expect(response.body.code).toBe('checkpoint_not_on_route');
+  });
+
+  test('of the hash that the guard holds is refused', async ({ guard, session }) => {
+    const response = await postScan(
+      guard,
+      session,
+      { qrValue: session.checkpoints[0].qrHash },
+      '10:05'
+    );
+
+    expect(response.body.code).toBe('checkpoint_not_on_route');
+  });
+
+  test('that is delayed replaces a later scan of its checkpoint', async ({
+    guard,
+    checkpoints,
+    session,
+  }) => {
+    await postScan(guard, session, checkpoints[0], '10:40');
+
+    const response = await postScan(guard, session, checkpoints[0], '10:05');
+
+    expect(response.body.scans).toMatchObject([{ scannedAt: getPatrolTime('10:05') }]);
+  });
+
+  test('with a time before the start gets the start time', async ({
+    guard,
+    checkpoints,
+    session,
+  }) => {
+    const response = await postScan(guard, session, checkpoints[0], '09:00');
+
+    expect(response.body.scans).toMatchObject([{ scannedAt: getPatrolTime('10:00') }]);
+  });
+
+  test("made before a supervisor's end recomputes the status", async ({
+    guard,
+    supervisor,
+    checkpoints,
+    session,
+  }) => {
+    await getSuccessBody(postEnd(supervisor, session, '11:00', 'No answer on the radio'));
+
+    await scanCheckpoints(guard, session, checkpoints, '10:20');
+
+    expect(await fetchSession(guard, session)).toMatchObject({ status: 'completed_on_time' });
+  });
+
+  test('made before a start on another device recomputes the status', async ({
+    guard,
+    checkpoints,
+    route,
+    session,
+  }) => {
+    await startPatrol(guard, route, '11:00');
+
+    await scanCheckpoints(guard, session, checkpoints, '10:40');
+
+    expect(await fetchSession(guard, session)).toMatchObject({ status: 'completed_late' });
+  });
+
+  test('made after the end is refused', async ({ guard, checkpoints, session }) => {
+    await postEnd(guard, session, '10:10');
+
+    const response = await postScan(guard, session, checkpoints[0], '10:10:01');
+
+    expect(response.status).toBe(409);
+    expect(response.body.message).toBe('This patrol had already ended');
+  });
+
+  test('that is concurrent with the end counts in the status', async ({
+    guard,
+    checkpoints,
+    session,
+  }) => {
+    await Promise.all([
+      postEnd(guard, session, '10:25'),
+      ...checkpoints.map((checkpoint) => postScan(guard, session, checkpoint, '10:20')),
+    ]);
+
+    expect(await fetchSession(guard, session)).toMatchObject({ status: 'completed_on_time' });
+  });
+});
+
+describe('the status', () => {
+  test.for([
+    ['completed_on_time', '10:30:00'],
+    ['completed_late', '10:30:01'],
+  ])(
+    'is %s when the last scan is at %s and the end at 12:00',
+    async ([expectedStatus, time], { guard, checkpoints, session }) => {
+      await scanCheckpoints(guard, session, checkpoints.slice(0, 2), '10:10');
+      await postScan(guard, session, checkpoints[2], time);
+
+      const response = await postEnd(guard, session, '12:00');
+
+      expect(response.body.status).toBe(expectedStatus);
+    }
+  );
+
+  test('ignores the order of scans and their due windows', async ({
+    guard,
+    checkpoints,
+    session,
+  }) => {
+    await postScan(guard, session, checkpoints[2], '10:01');
+    await postScan(guard, session, checkpoints[1], '10:02');
+    await postScan(guard, session, checkpoints[0], '10:29');
+
+    const response = await postEnd(guard, session, '10:29');
+
+    expect(response.body.status).toBe('completed_on_time');
+  });
+
+  test('ignores a repeated scan after the deadline', async ({ guard, checkpoints, session }) => {
+    await scanCheckpoints(guard, session, checkpoints, '10:20');
+    await getSuccessBody(postScan(guard, session, checkpoints[2], '10:45'));
+
+    const response = await postEnd(guard, session, '10:46');
+
+    expect(response.body.status).toBe('completed_on_time');
+  });
+
+  test('is incomplete for A, A, B, which keeps the first A', async ({
+    guard,
+    checkpoints,
+    session,
+  }) => {
+    await postScan(guard, session, checkpoints[0], '10:01');
+    await postScan(guard, session, checkpoints[0], '10:02');
+    await postScan(guard, session, checkpoints[1], '10:03');
+
+    const response = await postEnd(guard, session, '10:04');
+
+    expect(response.body.status).toBe('incomplete');
+    expect(response.body.scans).toEqual([
+      { checkpointId: checkpoints[0].id, scannedAt: getPatrolTime('10:01') },
+      { checkpointId: checkpoints[1].id, scannedAt: getPatrolTime('10:03') },
+    ]);
+  });
+});
+
+describe('an end', () => {
+  test.for(['10:05', '10:15'])(
+    'repeated at %s succeeds and changes nothing',
+    async (time, { guard, session }) => {
+      const endedSession = await getSuccessBody(postEnd(guard, session, '10:10'));
+
+      const response = await postEnd(guard, session, time);
+
+      expect(response.body).toEqual(endedSession);
+    }
+  );
+
+  test('before the start gets the start time', async ({ guard, session }) => {
+    const response = await postEnd(guard, session, '09:00');
+
+    expect(response.body.endedAt).toBe(getPatrolTime('10:00'));
+  });
+
+  test.for([
+    ['10:21', '10:21', 'Amir Rahman'],
+    ['11:30', '11:00', 'Test supervisor'],
+  ])(
+    "at %s that arrives after a supervisor's at 11:00 gives %s",
+    async ([time, expectedTime, endedByName], { guard, supervisor, session }) => {
+      await postEnd(supervisor, session, '11:00', 'No answer on the radio');
+
+      const response = await postEnd(guard, session, time);
+
+      expect(response.body).toMatchObject({ endedAt: getPatrolTime(expectedTime), endedByName });
+    }
+  );
+});

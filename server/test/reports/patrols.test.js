@@ -1,0 +1,88 @@
+import { expect } from 'vitest';
+
+import { getSuccessBody } from '../support/fixtures.js';
+import { postEnd, scanCheckpoints, startPatrol, test } from '../support/patrolFixtures.js';
+import { readCsvRows, readPdfText } from '../support/reportFiles.js';
+
+async function endAfterScans(guard, session, checkpoints, scanTime, endTime) {
+  await scanCheckpoints(guard, session, checkpoints, scanTime);
+  await getSuccessBody(postEnd(guard, session, endTime));
+}
+
+test('the patrol CSV names the missed checkpoints', async ({
+  guard,
+  supervisor,
+  session,
+  checkpoints,
+}) => {
+  await endAfterScans(guard, session, [checkpoints[1]], '10:05', '10:20');
+
+  expect(await readCsvRows(supervisor, { type: 'patrol' })).toEqual([
+    {
+      Site: 'Harbour Tower',
+      Route: 'Night perimeter',
+      Guard: 'Amir Rahman',
+      Started: '2026-03-01 18:00',
+      'Last scan': '2026-03-01 18:05',
+      Ended: '2026-03-01 18:20',
+      Status: 'Incomplete',
+      'Missed checkpoints': 'A, C',
+      'Duration (min)': '20',
+      'Limit (min)': '30',
+      Scanned: '1',
+      Checkpoints: '3',
+      'Scans added by supervisor': '0',
+      Timezone: 'Asia/Kuala_Lumpur',
+    },
+  ]);
+});
+
+test('a patrol that ended without a scan missed every checkpoint', async ({
+  guard,
+  supervisor,
+  session,
+}) => {
+  await getSuccessBody(postEnd(guard, session, '10:20'));
+
+  expect(await readCsvRows(supervisor, { type: 'patrol' })).toMatchObject([
+    { Scanned: '0', 'Missed checkpoints': 'A, B, C' },
+  ]);
+});
+
+test('a patrol in progress has missed nothing yet', async ({ guard, supervisor, route }) => {
+  await startPatrol(guard, route, '10:00');
+
+  expect(await readCsvRows(supervisor, { type: 'patrol' })).toMatchObject([
+    { Status: 'In progress', Ended: '', 'Missed checkpoints': '' },
+  ]);
+});
+
+test('the patrol PDF has the on-time rate of the ended patrols', async ({
+  guard,
+  supervisor,
+  route,
+  session,
+  checkpoints,
+}) => {
+  await endAfterScans(guard, session, checkpoints, '10:20', '10:21');
+  const secondSession = await startPatrol(guard, route, '11:00');
+  await endAfterScans(guard, secondSession, [checkpoints[0]], '11:05', '11:10');
+  await startPatrol(guard, route, '12:00');
+
+  const text = await readPdfText(supervisor, { type: 'patrol' });
+
+  expect(text).toContain('3 Patrols 50% On-time rate 0 Late 1 Incomplete');
+});
+
+test('the patrol PDF names the missed checkpoints', async ({
+  guard,
+  supervisor,
+  session,
+  checkpoints,
+}) => {
+  await endAfterScans(guard, session, [checkpoints[0]], '10:05', '10:10');
+
+  const text = await readPdfText(supervisor, { type: 'patrol' });
+
+  expect(text).toContain('2026-03-01 18:10 Incomplete B, C');
+});

@@ -1,0 +1,143 @@
+import express from 'express';
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
+import { afterEach, expect, onTestFinished, test } from 'vitest';
+
+import { MAX_CONCURRENT_EXPORT_COUNT } from '../../src/reports/exportPool.js';
+import { sendFile } from '../../src/reports/sendFile.js';
+import { createSite, createUser } from '../support/fixtures.js';
+import { buildReportQuery, MARCH_TIMESTAMP, requestReport } from '../support/reportFiles.js';
+import { baseUrl, db, logLines } from '../support/testServer.js';
+import { buildWalkIn } from '../support/visitFixtures.js';
+import { POLL_OPTIONS } from '../support/waitUntil.js';
+
+const BUSY_EXPORT_CONNECTIONS = `
+  pg_stat_activity WHERE datname = current_database()
+    AND application_name = 'gatebook_export' AND state <> 'idle'`;
+
+// The incident CSV is 50 MB, which no socket buffer holds, so an unread download stays in progress.
+const site = await createSite();
+const supervisor = await createUser('supervisor', [site]);
+await db.query(
+  `INSERT INTO incidents (id, site_id, reporter_id, category, severity, description, created_at)
+   SELECT gen_random_uuid(), $1, $2, 'other', 'low', repeat('Gate open ', 1000),
+     $3::timestamptz + number * interval '5 minutes'
+   FROM generate_series(1, 5000) AS number`,
+  [site.id, supervisor.id, MARCH_TIMESTAMP]
+);
+
+const openDownloads = [];
+
+async function openDownload(url) {
+  const request = get(url, { headers: { Authorization: `Bearer ${supervisor.token}` } });
+  const [response] = await once(request, 'response');
+  openDownloads.push(response);
+  return response;
+}
+
+/** Resolves with the unread response. */
+function startExport(fields) {
+  const query = buildReportQuery(supervisor, { type: 'incident', ...fields });
+  return openDownload(`${baseUrl}/reports?${new URLSearchParams(query)}`);
+}
+
+function fillExportPool() {
+  return Promise.all(Array.from({ length: MAX_CONCURRENT_EXPORT_COUNT }, () => startExport()));
+}
+
+async function countBusyConnections() {
+  const { rows } = await db.query(`SELECT count(*) FROM ${BUSY_EXPORT_CONNECTIONS}`);
+  return rows[0].count;
+}
+
+afterEach(async () => {
+  for (const response of openDownloads.splice(0)) response.destroy();
+  await expect.poll(countBusyConnections, POLL_OPTIONS).toBe(0);
+});
+
+test.for([{ format: 'csv' }, { format: 'pdf', to: '2026-03-02' }])(
+  'a cancelled $format download frees its connection, and logs no failure',
+  async (fields) => {
+    logLines.length = 0;
+    const response = await startExport(fields);
+    expect(await countBusyConnections()).toBe(1);
+
+    response.destroy();
+
+    await expect.poll(countBusyConnections, POLL_OPTIONS).toBe(0);
+    expect(logLines.join('')).not.toContain('Request failed');
+  }
+);
+
+test('a check-in succeeds while every export connection is in use', async () => {
+  await fillExportPool();
+
+  const response = await supervisor.post('/visits', buildWalkIn(supervisor));
+
+  expect(response.status).toBe(201);
+});
+
+test('an export is refused when no connection becomes free', async () => {
+  await fillExportPool();
+
+  const response = await requestReport(supervisor);
+
+  expect(response).toMatchObject({
+    status: 429,
+    headers: { 'retry-after': '60' },
+    body: { message: 'The server is busy with other reports. Try again in a minute.' },
+  });
+});
+
+test('exports beyond the limit wait for a free connection', async () => {
+  const responses = await Promise.all(Array.from({ length: 10 }, () => requestReport(supervisor)));
+
+  expect(responses.map((response) => response.status)).toEqual(Array(10).fill(200));
+});
+
+test('a database failure during streaming aborts the response instead of ending it', async () => {
+  const response = await startExport();
+
+  await db.query(`SELECT pg_terminate_backend(pid) FROM ${BUSY_EXPORT_CONNECTIONS}`);
+
+  await expect(readText(response)).rejects.toMatchObject({ code: 'ECONNRESET' });
+});
+
+test('a database failure before the first row is a 503, not a file', async () => {
+  const lockingClient = await db.connect();
+  onTestFinished(() => lockingClient.release(true));
+  await lockingClient.query('BEGIN; LOCK TABLE incidents');
+  const responsePromise = requestReport(supervisor, { type: 'incident' }).then();
+  const terminateBlockedExport = () =>
+    db.query(
+      `SELECT pg_terminate_backend(pid) FROM ${BUSY_EXPORT_CONNECTIONS} AND wait_event_type = 'Lock'`
+    );
+
+  await expect.poll(terminateBlockedExport, POLL_OPTIONS).toMatchObject({ rowCount: 1 });
+
+  expect(await responsePromise).toMatchObject({
+    status: 503,
+    body: { code: 'database_unavailable' },
+  });
+});
+
+test('sendFile stops generating for a client that has stopped reading', async () => {
+  let isGeneratorStopped = false;
+  async function* generateEndlessFile() {
+    try {
+      for (;;) yield Buffer.alloc(1_000_000);
+    } finally {
+      isGeneratorStopped = true;
+    }
+  }
+  const server = express()
+    .use((_request, response) => sendFile(response, 'report.csv', generateEndlessFile(), 500))
+    .listen(0, '127.0.0.1');
+  onTestFinished(() => server.close());
+  await once(server, 'listening');
+
+  await openDownload(`http://127.0.0.1:${server.address().port}`);
+
+  await expect.poll(() => isGeneratorStopped, POLL_OPTIONS).toBe(true);
+});

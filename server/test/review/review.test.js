@@ -1,0 +1,274 @@
+import { describe, expect } from 'vitest';
+
+import { createUser, getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
+import { closeIncident, createIncident } from '../support/incidentFixtures.js';
+import { postEnd, scanCheckpoints, test } from '../support/patrolFixtures.js';
+import { db } from '../support/testServer.js';
+import { addMinutesToNow } from '../support/time.js';
+import { createTimeEntry } from '../support/timeEntryFixtures.js';
+import { buildVisitor, createWalkIn } from '../support/visitFixtures.js';
+import { createRefusal, createWatchlistEntry } from '../support/watchlistFixtures.js';
+
+async function listItems(user, query) {
+  const { items } = await getSuccessBody(user.get('/review-items', query));
+  return items;
+}
+
+async function listCauses(user) {
+  return (await listItems(user)).flatMap((item) => item.causes);
+}
+
+function postReview(user, { id, recordType, causes }) {
+  return user.post(`/review-items/${id}/review`, { recordType, causes });
+}
+
+async function markAllReviewed(user) {
+  for (const item of await listItems(user)) await getSuccessBody(postReview(user, item));
+}
+
+function setAccessControlStatus({ id }, status) {
+  return db.query(`UPDATE visits SET access_control_status = $2 WHERE id = $1`, [id, status]);
+}
+
+describe('causes', () => {
+  test.for([
+    ['medium', []],
+    ['high', ['high']],
+    ['critical', ['critical']],
+  ])('an open %s incident has %j', async ([severity, expectedCauses], { supervisor }) => {
+    await createIncident(supervisor, { severity });
+
+    expect(await listCauses(supervisor)).toEqual(expectedCauses);
+  });
+
+  test('a closed incident has none', async ({ supervisor }) => {
+    await closeIncident(supervisor, await createIncident(supervisor));
+
+    expect(await listCauses(supervisor)).toEqual([]);
+  });
+
+  test.for([
+    [3, '10:20', []],
+    [3, '10:40', ['completed_late']],
+    [2, '10:20', ['incomplete']],
+  ])(
+    'a patrol that ends with %i scans at %s has %j',
+    async ([scanCount, time, expectedCauses], { guard, supervisor, session, checkpoints }) => {
+      await scanCheckpoints(guard, session, checkpoints.slice(0, scanCount), time);
+      await getSuccessBody(postEnd(guard, session, time));
+
+      expect(await listCauses(supervisor)).toEqual(expectedCauses);
+    }
+  );
+
+  test.for([
+    [20, []],
+    [31, ['overdue']],
+  ])(
+    'a 30-minute patrol open for %i minutes has %j',
+    async ([minuteCount, expectedCauses], { supervisor, route }) => {
+      const startedAt = addMinutesToNow(-minuteCount);
+      await getSuccessBody(supervisor.post('/patrol-sessions', { routeId: route.id, startedAt }));
+
+      expect(await listCauses(supervisor)).toEqual(expectedCauses);
+    }
+  );
+
+  test.for([
+    [0, []],
+    [950, ['delayed_sync']],
+    [961, ['delayed_sync', 'long_shift']],
+  ])('a clock-in %i minutes ago has %j', async ([minuteCount, expectedCauses], { supervisor }) => {
+    await createTimeEntry(supervisor, 'in', { at: addMinutesToNow(-minuteCount) });
+
+    expect(await listCauses(supervisor)).toEqual(expectedCauses);
+  });
+
+  test('a clock-out resolves a long shift', async ({ supervisor }) => {
+    await createTimeEntry(supervisor, 'in', { at: addMinutesToNow(-961) });
+
+    await createTimeEntry(supervisor, 'out');
+
+    expect(await listCauses(supervisor)).toEqual(['delayed_sync']);
+  });
+
+  test.for([
+    [710, []],
+    [721, ['long_visit']],
+  ])(
+    'a visit on site for %i minutes has %j',
+    async ([minuteCount, expectedCauses], { supervisor }) => {
+      await createWalkIn(supervisor, { checkInAt: addMinutesToNow(-minuteCount) });
+
+      expect(await listCauses(supervisor)).toEqual(expectedCauses);
+    }
+  );
+
+  test('a check-out resolves a long visit', async ({ supervisor }) => {
+    const { id } = await createWalkIn(supervisor, { checkInAt: addMinutesToNow(-721) });
+
+    await supervisor.post(`/visits/${id}/check-out`);
+
+    expect(await listCauses(supervisor)).toEqual([]);
+  });
+
+  test.for([
+    ['failed', ['on_site_not_notified']],
+    ['notified', []],
+  ])(
+    'a visit whose access notification is %s has %j',
+    async ([status, expectedCauses], { supervisor }) => {
+      await setAccessControlStatus(await createWalkIn(supervisor), status);
+
+      expect(await listCauses(supervisor)).toEqual(expectedCauses);
+    }
+  );
+
+  test('a watchlist match has its outcome', async ({ guard, supervisor }) => {
+    const { id } = await createRefusal(guard, await createWatchlistEntry(supervisor));
+
+    expect(await listItems(supervisor)).toMatchObject([
+      {
+        id,
+        recordType: 'watchlist_match',
+        title: 'noemi diaz',
+        staffName: 'Amir Rahman',
+        causes: ['turned_away'],
+      },
+    ]);
+  });
+
+  test('an admission that only the server matched has its own cause', async ({ supervisor }) => {
+    await createWatchlistEntry(supervisor);
+
+    await createWalkIn(supervisor, { visitor: buildVisitor('noemi diaz') });
+
+    expect(await listCauses(supervisor)).toEqual(['admitted_unchecked']);
+  });
+});
+
+describe('listing', () => {
+  test("pages through all of the supervisor's sites, newest first", async ({
+    site,
+    otherSite,
+    guard,
+    otherSiteAdmin,
+  }) => {
+    const supervisor = await createUser('supervisor', [site, otherSite]);
+    const oldest = await createIncident(guard, { createdAt: '2026-03-01T01:00:00Z' });
+    const middle = await createWalkIn(otherSiteAdmin, { checkInAt: '2026-03-01T02:00:00Z' });
+    await createIncident(guard, { createdAt: '2026-03-01T03:00:00Z' });
+
+    const { nextCursor } = await getSuccessBody(supervisor.get('/review-items', { limit: 1 }));
+
+    expect(await listItems(supervisor, { cursor: nextCursor })).toMatchObject([
+      { id: middle.id },
+      { id: oldest.id },
+    ]);
+  });
+
+  test('omits a site that the supervisor is no member of', async ({
+    supervisor,
+    otherSiteAdmin,
+  }) => {
+    await createIncident(otherSiteAdmin);
+
+    expect(await listItems(supervisor)).toEqual([]);
+  });
+
+  test('returns 403 for a guard', async ({ guard }) => {
+    const response = await guard.get('/review-items');
+
+    expect(response.status).toBe(403);
+  });
+});
+
+describe('marking reviewed', () => {
+  test('removes a record of each type', async ({ guard, supervisor, session }) => {
+    await postEnd(guard, session, '10:20');
+    await createIncident(guard);
+    await createTimeEntry(guard, 'in', { at: addMinutesToNow(-961) });
+    await createWalkIn(guard, { checkInAt: addMinutesToNow(-721) });
+    await createRefusal(guard, await createWatchlistEntry(supervisor));
+    expect(await listItems(supervisor)).toHaveLength(5);
+
+    await markAllReviewed(supervisor);
+
+    expect(await listItems(supervisor)).toEqual([]);
+  });
+
+  test('is audited once when it is repeated', async ({ guard, supervisor }) => {
+    await createIncident(guard);
+    const [item] = await listItems(supervisor);
+
+    await Promise.all([postReview(supervisor, item), postReview(supervisor, item)]);
+
+    expect(await selectAuditEntries(item.id)).toMatchObject([
+      { action: 'create' },
+      { action: 'review', actorId: supervisor.id, newValues: { reviewedCauses: ['high'] } },
+    ]);
+  });
+
+  test('an incident is listed again when it becomes critical', async ({ supervisor }) => {
+    const { id } = await createIncident(supervisor);
+    await markAllReviewed(supervisor);
+
+    await supervisor.patch(`/incidents/${id}`, { severity: 'critical' });
+
+    expect(await listCauses(supervisor)).toEqual(['critical']);
+  });
+
+  test('an overdue patrol is listed again when it ends incomplete', async ({
+    guard,
+    supervisor,
+    session,
+  }) => {
+    await markAllReviewed(supervisor);
+
+    await postEnd(guard, session, '11:00');
+
+    expect(await listCauses(supervisor)).toEqual(['incomplete']);
+  });
+
+  test("a visit is listed again when its check-out's notification fails too", async ({
+    supervisor,
+  }) => {
+    const visit = await createWalkIn(supervisor);
+    await setAccessControlStatus(visit, 'failed');
+    await markAllReviewed(supervisor);
+
+    await supervisor.post(`/visits/${visit.id}/check-out`);
+    await setAccessControlStatus(visit, 'failed');
+
+    expect(await listCauses(supervisor)).toEqual(['completed_not_notified']);
+  });
+
+  test('keeps a cause that arose after the list was loaded', async ({ supervisor }) => {
+    const { id } = await createIncident(supervisor);
+    const [item] = await listItems(supervisor);
+    await supervisor.patch(`/incidents/${id}`, { severity: 'critical' });
+
+    await getSuccessBody(postReview(supervisor, item));
+
+    expect(await listCauses(supervisor)).toEqual(['critical']);
+  });
+
+  test("returns 404 for another site's record", async ({ supervisor, otherSiteAdmin }) => {
+    await createIncident(supervisor);
+    const [item] = await listItems(supervisor);
+
+    const response = await postReview(otherSiteAdmin, item);
+
+    expect(response.status).toBe(404);
+  });
+
+  test('returns 400 for an unknown record type', async ({ supervisor }) => {
+    const response = await postReview(supervisor, {
+      id: supervisor.id,
+      recordType: 'user',
+      causes: ['high'],
+    });
+
+    expect(response).toMatchObject({ status: 400, body: { field: 'recordType' } });
+  });
+});

@@ -1,0 +1,67 @@
+import { expect } from 'vitest';
+
+import { getSuccessBody } from '../support/fixtures.js';
+import { test } from '../support/siteTest.js';
+import { createClient } from '../support/testServer.js';
+
+const TUTORIAL_PATHS = ['check-in', 'walk-in', 'patrol', 'incident', 'clock-in'].map(
+  (name) => `/tutorials/${name}.mp4`
+);
+
+function downloadFile(path) {
+  return getSuccessBody(createClient().get(path).responseType('blob'));
+}
+
+/** Reads the timescale and duration fields of a version 0 `mvhd` box. */
+function readDurationSec(mp4) {
+  const boxIndex = mp4.indexOf('mvhd');
+  return mp4.readUInt32BE(boxIndex + 20) / mp4.readUInt32BE(boxIndex + 16);
+}
+
+test('a new database lists the five tutorials', async ({ guard }) => {
+  const response = await guard.get('/videos');
+
+  expect(response.body.items).toMatchObject(
+    TUTORIAL_PATHS.map((videoPath) => ({ videoPath, durationSec: 30 }))
+  );
+});
+
+test.for(TUTORIAL_PATHS)('%s lasts 30 s', async (path) => {
+  const mp4 = await downloadFile(path);
+
+  expect(readDurationSec(mp4)).toBe(30);
+});
+
+test.for(TUTORIAL_PATHS)('%s is encoded as H.264', async (path) => {
+  const mp4 = await downloadFile(path);
+
+  expect(mp4.includes('avc1')).toBe(true);
+});
+
+test.for(TUTORIAL_PATHS)('%s is smaller than 1 MB', async (path) => {
+  const mp4 = await downloadFile(path);
+
+  expect(mp4.length).toBeLessThan(1_000_000);
+});
+
+test('answers a Range request with 206', async () => {
+  const response = await createClient().get('/tutorials/patrol.mp4').set('Range', 'bytes=0-1');
+
+  expect(response.status).toBe(206);
+  expect(response.headers['content-length']).toBe('2');
+});
+
+test('answers a Range beyond the file with an error body', async () => {
+  const response = await createClient().get('/tutorials/patrol.mp4').set('Range', 'bytes=5000000-');
+
+  expect(response.body.code).toBe('malformed_request');
+});
+
+test.for(['missing.mp4', '..%2Fpackage.json'])(
+  'returns 404 for the file name %s',
+  async (fileName) => {
+    const response = await createClient().get(`/tutorials/${fileName}`);
+
+    expect(response.status).toBe(404);
+  }
+);

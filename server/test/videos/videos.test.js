@@ -1,0 +1,52 @@
+import { describe, expect } from 'vitest';
+
+import { getSuccessBody } from '../support/fixtures.js';
+import { test } from '../support/siteTest.js';
+import { createVideo, VIDEO_FIELDS } from '../support/videoFixtures.js';
+
+async function listVideoIds(user) {
+  const { items } = await getSuccessBody(user.get('/videos'));
+  return items.map((video) => video.id);
+}
+
+describe('tutorial videos', () => {
+  test('a new video is listed last', async ({ admin, guard }) => {
+    const video = await createVideo(admin);
+
+    expect((await listVideoIds(guard)).at(-1)).toBe(video.id);
+  });
+
+  test('an edit keeps the other fields', async ({ admin }) => {
+    const video = await createVideo(admin);
+
+    const response = await admin.patch(`/videos/${video.id}`, { title: 'Fire exits' });
+
+    expect(response.body).toEqual({ ...video, title: 'Fire exits' });
+  });
+
+  test('a reorder sets the order of the list', async ({ admin }) => {
+    const videoIds = (await listVideoIds(admin)).reverse();
+
+    await admin.post('/videos/reorder', { videoIds });
+
+    expect(await listVideoIds(admin)).toEqual(videoIds);
+  });
+
+  test('a deleted video is not listed', async ({ admin }) => {
+    const video = await createVideo(admin);
+
+    await admin.delete(`/videos/${video.id}`);
+
+    expect(await listVideoIds(admin)).not.toContain(video.id);
+  });
+
+  test.for(['http://videos.example.com/a.mp4', '//videos.example.com/a.mp4', 'fire-doors.mp4'])(
+    'refuses the videoPath %s',
+    async (videoPath, { admin }) => {
+      const response = await admin.post('/videos', { ...VIDEO_FIELDS, videoPath });
+
+      expect(response.status).toBe(400);
+      expect(response.body.field).toBe('videoPath');
+    }
+  );
+});

@@ -1,0 +1,202 @@
+import { describe, expect } from 'vitest';
+
+import { countSiteRows, getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
+import { test } from '../support/siteTest.js';
+import {
+  buildVisitor,
+  buildWalkIn,
+  createBooking,
+  createCompletedVisit,
+  createParkingRule,
+  createVisitor,
+  createWalkIn,
+  eraseVisitor,
+  listVisitorNames,
+} from '../support/visitFixtures.js';
+import { createWatchlistEntry } from '../support/watchlistFixtures.js';
+
+const CAR = { plate: 'WXY 4821', type: 'car', colour: 'White' };
+const CHECK_IN_AT = '2026-03-02T08:00:00.000Z';
+const CHECK_OUT_AT = '2026-03-02T10:10:00.000Z';
+
+describe('an erasure', () => {
+  test('returns the visitor without personal values', async ({ admin }) => {
+    const { visitorId } = await createWalkIn(admin);
+
+    expect(await eraseVisitor(admin, visitorId)).toMatchObject({
+      fullName: 'Erased visitor',
+      phone: null,
+      email: null,
+      company: null,
+      erasedAt: expect.any(String),
+    });
+  });
+
+  test('keeps the times, vehicle type and fee', async ({ admin }) => {
+    await createParkingRule(admin);
+    const { id, visitorId } = await createWalkIn(admin, { vehicle: CAR, checkInAt: CHECK_IN_AT });
+    await admin.post(`/visits/${id}/check-out`, { checkOutAt: CHECK_OUT_AT });
+
+    await eraseVisitor(admin, visitorId);
+
+    expect(await getSuccessBody(admin.get(`/visits/${id}`))).toMatchObject({
+      checkInAt: CHECK_IN_AT,
+      checkOutAt: CHECK_OUT_AT,
+      vehicle: { plate: 'ERASED', type: 'car' },
+      parkingFeeMinor: 6000,
+    });
+  });
+
+  test('leaves a visitor with the same name unchanged', async ({ admin }) => {
+    await createCompletedVisit(admin);
+    const { visitorId } = await createWalkIn(admin);
+
+    await eraseVisitor(admin, visitorId);
+
+    expect(await listVisitorNames(admin)).toEqual(['Erased visitor', 'Jonas Berg']);
+  });
+
+  test('keeps the booking code searchable', async ({ admin }) => {
+    const { visitorId } = await createBooking(admin, { bookingCode: 'K7M2QD' });
+
+    await eraseVisitor(admin, visitorId);
+
+    expect(await listVisitorNames(admin, { q: 'k7m2' })).toEqual(['Erased visitor']);
+  });
+
+  test('is audited once when it is repeated', async ({ admin }) => {
+    const { visitorId } = await createWalkIn(admin);
+    await eraseVisitor(admin, visitorId);
+
+    await eraseVisitor(admin, visitorId);
+
+    expect(await selectAuditEntries(visitorId)).toMatchObject([
+      { action: 'create', oldValues: null, newValues: { fullName: 'Erased visitor' } },
+      { action: 'erase', actorId: admin.id },
+    ]);
+  });
+
+  test("redacts a deleted visitor's audit rows", async ({ admin }) => {
+    const { id } = await createVisitor(admin, { fullName: 'Jonas Berg' });
+    await getSuccessBody(admin.delete(`/visitors/${id}`));
+
+    await eraseVisitor(admin, id);
+
+    expect(JSON.stringify(await selectAuditEntries(id))).not.toContain('Jonas');
+  });
+
+  test('returns 403 for a supervisor', async ({ supervisor }) => {
+    const { visitorId } = await createWalkIn(supervisor);
+
+    const response = await supervisor.post(`/visitors/${visitorId}/erase`);
+
+    expect(response.status).toBe(403);
+  });
+
+  test("returns 404 for another site's admin", async ({ guard, otherSiteAdmin }) => {
+    const { visitorId } = await createWalkIn(guard);
+
+    const response = await otherSiteAdmin.post(`/visitors/${visitorId}/erase`);
+
+    expect(response.status).toBe(404);
+  });
+});
+
+describe('after an erasure', () => {
+  test('a visitor who is still on site pays the fee at check-out', async ({ admin }) => {
+    await createParkingRule(admin);
+    const { id, visitorId } = await createWalkIn(admin, { vehicle: CAR, checkInAt: CHECK_IN_AT });
+    await eraseVisitor(admin, visitorId);
+
+    const response = await admin.post(`/visits/${id}/check-out`, { checkOutAt: CHECK_OUT_AT });
+
+    expect(response.body.parkingFeeMinor).toBe(6000);
+  });
+
+  test('the visit report keeps the row, with placeholders', async ({ admin, site }) => {
+    const { visitorId } = await createWalkIn(admin, { vehicle: CAR, checkInAt: CHECK_IN_AT });
+    await eraseVisitor(admin, visitorId);
+    const range = { from: '2026-03-02', to: '2026-03-02' };
+
+    const response = await admin.get('/reports', {
+      siteId: site.id,
+      type: 'visit',
+      format: 'csv',
+      ...range,
+    });
+
+    expect(response.text).toMatch(/Erased visitor,.*,ERASED,Car,/);
+  });
+
+  test('an edit of the visitor returns 409', async ({ admin }) => {
+    const { visitorId } = await createWalkIn(admin);
+    await eraseVisitor(admin, visitorId);
+
+    const response = await admin.patch(`/visitors/${visitorId}`, { company: 'Nordfrakt' });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'visitor_erased' } });
+  });
+
+  test('deleting the visitor returns 409', async ({ admin }) => {
+    const { id, visitorId } = await createBooking(admin);
+    await getSuccessBody(admin.delete(`/visits/${id}`));
+    await eraseVisitor(admin, visitorId);
+
+    const response = await admin.delete(`/visitors/${visitorId}`);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'visitor_erased' } });
+  });
+
+  test('a new visit with their visitorId returns 409', async ({ admin }) => {
+    const { visitorId } = await createWalkIn(admin);
+    await eraseVisitor(admin, visitorId);
+
+    const response = await admin.post(
+      '/visits',
+      buildWalkIn(admin, { visitor: undefined, visitorId })
+    );
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'visitor_erased' } });
+  });
+
+  test.for(['jonas', 'erased'])('a search for %s finds no visitor', async (q, { admin, site }) => {
+    const { visitorId } = await createWalkIn(admin);
+    await eraseVisitor(admin, visitorId);
+
+    const response = await admin.get('/visitors', { siteId: site.id, q });
+
+    expect(response.body.items).toEqual([]);
+  });
+});
+
+describe('watchlist entries', () => {
+  test('the preview counts those that match, expired ones too', async ({ admin }) => {
+    const visitor = buildVisitor('noemi diaz');
+    const { visitorId } = await createWalkIn(admin, { visitor, vehicle: CAR });
+    await createWatchlistEntry(admin, { expiresAt: CHECK_IN_AT });
+    await createWatchlistEntry(admin, { fullName: null, plate: 'wxy4821' });
+    await createWatchlistEntry(admin, { fullName: 'Ana Diaz' });
+
+    const response = await admin.get(`/visitors/${visitorId}/erasure-preview`);
+
+    expect(response.body).toEqual({ watchlistEntryCount: 2 });
+  });
+
+  test("another person's entry remains", async ({ admin, site }) => {
+    const { visitorId } = await createWalkIn(admin);
+    await createWatchlistEntry(admin);
+
+    await eraseVisitor(admin, visitorId);
+
+    expect(await countSiteRows('watchlist_entries', site)).toBe(1);
+  });
+
+  test("another site's entry remains", async ({ admin, otherSite, otherSiteAdmin }) => {
+    const { visitorId } = await createWalkIn(admin);
+    await createWatchlistEntry(otherSiteAdmin, { fullName: 'Jonas Berg' });
+
+    await eraseVisitor(admin, visitorId);
+
+    expect(await countSiteRows('watchlist_entries', otherSite)).toBe(1);
+  });
+});
