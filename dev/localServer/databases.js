@@ -45,6 +45,7 @@ export async function createDatabaseIfMissing(databaseName) {
   }
 }
 
+/** Stop its clients first: without superuser rights, `WITH (FORCE)` fails during an autovacuum. */
 export function dropDatabase(databaseName) {
-  return runAdminStatement(`DROP DATABASE ${databaseName} WITH (FORCE)`);
+  return runAdminStatement(`DROP DATABASE ${databaseName}`);
 }

@@ -31,7 +31,7 @@ export async function createTemporaryDatabase(templateName = 'template0') {
   return {
     name,
     url: getDatabaseUrl(name),
-    dropDatabase: () => runAdminStatement(`DROP DATABASE ${name} WITH (FORCE)`),
+    dropDatabase: () => dropDatabase({ name }),
   };
 }
 
@@ -54,4 +54,10 @@ export async function startDatabaseOutage(database) {
 
 export function endDatabaseOutage(database) {
   return runAdminStatement(`ALTER DATABASE ${database.name} ALLOW_CONNECTIONS true`);
+}
+
+/** `WITH (FORCE)` would fail during an autovacuum, unless the role is a superuser. */
+async function dropDatabase(database) {
+  await startDatabaseOutage(database);
+  await runAdminStatement(`DROP DATABASE ${database.name}`);
 }
