@@ -19,10 +19,16 @@ function buildSortKey(status, timestamp, id) {
 const VISIT_SORT_KEY = buildSortKey('visits.status', 'visits.sort_timestamp', 'visits.id');
 const CURSOR_SORT_KEY = buildSortKey('$8::text', '$9::timestamptz', '$10::uuid');
 
+// A subquery hides its value from the planner, so that PostgreSQL reuses one plan instead of
+// planning each search, which takes as long as running it.
+const SITE_ID = '(SELECT $1::uuid)';
+const TERM = '(SELECT $2::text)';
+
 const FILTER_CONDITION = `
-  site_id = $1 AND search_text LIKE '%' || $2 || '%'
+  site_id = $1 AND search_text LIKE '%' || ${TERM} || '%'
   AND sort_timestamp >= $3 AND sort_timestamp < $4
-  AND ($5::text IS NULL OR status = $5) AND ($6::uuid IS NULL OR visitor_id = $6)`;
+  AND status = coalesce((SELECT $5::text), status)
+  AND visitor_id = coalesce((SELECT $6::uuid), visitor_id)`;
 
 // Open visits are few, so all of them are read.
 const SELECT_OPEN_IDS = `
@@ -34,8 +40,8 @@ const SELECT_OPEN_IDS = `
 
 // About four of a long term's trigrams are selective enough, and LIKE checks each candidate.
 const TERM_KEYS = `get_ngrams(
-  get_search_prefix($1, period.start_at), $2, ARRAY[least(length($2), 3)],
-  greatest(length($2) / 4, 1))`;
+  get_search_prefix(${SITE_ID}, period.start_at), ${TERM}, ARRAY[least(length(${TERM}), 3)],
+  greatest(length(${TERM}) / 4, 1))`;
 
 // OFFSET 0 keeps the other conditions out of the subquery, which leaves the planner only
 // visits_search_index: it cannot estimate how common a term is.
