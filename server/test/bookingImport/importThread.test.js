@@ -1,10 +1,10 @@
 import { expect, onTestFinished } from 'vitest';
 
-import { createImportThread } from '../src/bookingImport/importThread.js';
-import { convertToApiError } from '../src/http/errorHandler.js';
-import { createLogger } from '../src/logger.js';
-import { test } from './support/siteTest.js';
-import { database } from './support/testServer.js';
+import { createImportThread } from '../../src/bookingImport/importThread.js';
+import { convertToApiError } from '../../src/http/errorHandler.js';
+import { createLogger } from '../../src/logger.js';
+import { test } from '../support/siteTest.js';
+import { database } from '../support/testServer.js';
 
 const FILE = Buffer.from(
   'Name,Host,Purpose,Destination,Date,Time\nJonas Berg,Priya Nair,Delivery,Lobby,2027-03-04,10:00'

@@ -1,17 +1,14 @@
 import { describe, expect } from 'vitest';
 
-import { test } from './support/siteTest.js';
+import { test } from '../support/siteTest.js';
+import { addMinutesToNow } from '../support/time.js';
 import {
   buildVisitor,
   createBooking,
   createCompletedVisit,
   createWalkIn,
   listVisitorNames,
-} from './support/visitFixtures.js';
-
-function addHoursToNow(hourCount) {
-  return new Date(Date.now() + hourCount * 3_600_000);
-}
+} from '../support/visitFixtures.js';
 
 async function createVisitsAt(createVisit, user, checkInTimesByName) {
   for (const [name, checkInAt] of Object.entries(checkInTimesByName)) {
@@ -110,18 +107,18 @@ test.for([1, 50])(
   'search orders on site, expected, then history, at page size %i',
   async (limit, { guard }) => {
     await createVisitsAt(createCompletedVisit, guard, {
-      'Lee older': addHoursToNow(-9),
-      'Lee newer': addHoursToNow(-2),
+      'Lee older': addMinutesToNow(-540),
+      'Lee newer': addMinutesToNow(-120),
     });
     await createBooking(guard, {
       visitor: buildVisitor('Lee distant'),
-      scheduledAt: addHoursToNow(-5),
+      scheduledAt: addMinutesToNow(-300),
     });
     await createBooking(guard, {
       visitor: buildVisitor('Lee near'),
-      scheduledAt: addHoursToNow(1),
+      scheduledAt: addMinutesToNow(60),
     });
-    await createVisitsAt(createWalkIn, guard, { 'Lee on site': addHoursToNow(-30) });
+    await createVisitsAt(createWalkIn, guard, { 'Lee on site': addMinutesToNow(-1800) });
 
     const names = await listVisitorNames(guard, { q: 'lee', limit });
 
