@@ -76,10 +76,11 @@ CREATE INDEX visits_status_index ON visits (site_id, status, sort_timestamp, id)
   WHERE status <> 'completed';
 
 -- pg_trgm serves neither 2 characters nor, under the C locale, non-Latin text. Unlike an SQL
--- function, one in PL/pgSQL is not planned again for each write.
+-- function, one in PL/pgSQL is not planned again for each write. It is not declared PARALLEL SAFE,
+-- because starting a parallel worker takes longer than a search.
 CREATE FUNCTION get_ngrams(prefix text, input text, gram_lengths integer[], step integer)
 RETURNS text[]
-LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000 AS $$
+LANGUAGE plpgsql IMMUTABLE STRICT COST 1000 AS $$
 DECLARE
   gram_length integer;
   ngrams text[] := '{}';
