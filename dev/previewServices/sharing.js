@@ -1,4 +1,4 @@
-/** A browser download stands in for the share sheet. */
+/** A browser download replaces the share sheet. */
 export function downloadBlob(blob, fileName) {
   const link = document.createElement('a');
   link.href = URL.createObjectURL(blob);
