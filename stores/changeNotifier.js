@@ -1,4 +1,5 @@
-const THROTTLE_INTERVAL_MS = 500;
+// Well above the time that a slow phone needs to render, which would otherwise leave none to send.
+const THROTTLE_INTERVAL_MS = 3000;
 
 /**
  * Tells screens that the cache or the queue has changed. Each sent action changes both, so while a

@@ -30,10 +30,10 @@ test('reports only the first action of a backlog at once', () => {
   expect(notifiedQueueLengths).toEqual([4, 3]);
 });
 
-test('reports the later actions of a backlog together after 500 ms', () => {
+test('reports the later actions of a backlog together after 3 s', () => {
   sendActions(3);
 
-  jest.advanceTimersByTime(500);
+  jest.advanceTimersByTime(3000);
 
   expect(notifiedQueueLengths).toEqual([4, 3, 1]);
 });
@@ -54,7 +54,7 @@ test('reports a new action at once during a backlog', () => {
 
 test('reports a cache change at once when a backlog has stalled', () => {
   sendActions(1);
-  jest.advanceTimersByTime(500);
+  jest.advanceTimersByTime(3000);
 
   cache.setState({ collections: {} });
 
