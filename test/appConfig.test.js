@@ -10,7 +10,7 @@ const { ios, android } = JSON.parse(
   ])
 )._internal.modResults;
 
-test('iOS asks only for the camera, the photo library and foreground location', () => {
+test('iOS declares usage descriptions only for camera, photo library and foreground location', () => {
   const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
   expect(usageKeys.sort()).toEqual([
@@ -20,7 +20,7 @@ test('iOS asks only for the camera, the photo library and foreground location', 
   ]);
 });
 
-test('each iOS permission text says what Gatebook uses it for', () => {
+test('each iOS usage description names the feature that requires the permission', () => {
   expect(ios.infoPlist).toMatchObject({
     NSCameraUsageDescription: expect.stringContaining('scan checkpoints'),
     NSLocationWhenInUseUsageDescription: expect.stringContaining('clock in or out'),
@@ -33,7 +33,7 @@ test('Android declares no microphone, overlay or background location permission'
     .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
     .map(({ $: attributes }) => attributes['android:name'].replace('android.permission.', ''));
 
-  // The two storage permissions are the photo library of Android 12 and earlier.
+  // Android 12 and earlier require the two storage permissions for photo library access.
   expect(permissionNames.sort()).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
@@ -45,6 +45,6 @@ test('Android declares no microphone, overlay or background location permission'
   ]);
 });
 
-test('an iPad rotates to every orientation', () => {
+test('iOS declares all 4 interface orientations for iPad', () => {
   expect(ios.infoPlist['UISupportedInterfaceOrientations~ipad']).toHaveLength(4);
 });

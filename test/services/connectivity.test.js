@@ -6,7 +6,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock')
 );
 
-test("probes the Gatebook server's health check", () => {
+test("sets reachabilityUrl to the server's /health endpoint", () => {
   createConnectivity('https://gatebook.example.com');
 
   expect(NetInfo.configure).toHaveBeenCalledWith(
@@ -22,7 +22,7 @@ test.each([
   [{ isConnected: true, isInternetReachable: null }, true],
   [{ isConnected: true, isInternetReachable: false }, false],
   [{ isConnected: false, isInternetReachable: false }, false],
-])('reports %j as connected: %s', (state, expectedIsConnected) => {
+])('maps the NetInfo state %j to isConnected %s', (state, expectedIsConnected) => {
   const listener = jest.fn();
   createConnectivity('https://gatebook.example.com').subscribeToConnection(listener);
   const [emitState] = NetInfo.addEventListener.mock.lastCall;

@@ -13,17 +13,17 @@ jest.mock('@react-native-community/netinfo', () => ({
 const fetchMock = jest.fn();
 globalThis.fetch = fetchMock;
 
-/** Resolves with the body of the next error report. `respond` answers its request. */
-function captureNextReport(respond = async () => ({ ok: true, text: async () => '' })) {
+/** Resolves with the body of the next error report. `createResponse` stubs the response. */
+function captureNextReport(createResponse = async () => ({ ok: true, text: async () => '' })) {
   return new Promise((resolve) => {
     fetchMock.mockImplementation((url, { body } = {}) => {
       if (url.includes('notify')) resolve(body);
-      return respond();
+      return createResponse();
     });
   });
 }
 
-test('without an API key, Bugsnag does not start', () => {
+test('does not start Bugsnag when the API key is undefined', () => {
   const startSpy = jest.spyOn(Bugsnag, 'start');
 
   startCrashReporter(undefined).reportRenderError(new Error('Render failed'), '');
@@ -73,7 +73,7 @@ describe('with an API key', () => {
     expect(await reportPromise).not.toContain('Noemi');
   });
 
-  test('reporting continues after Bugsnag was unreachable', async () => {
+  test('sends the next report after a delivery fails with a network error', async () => {
     const failedReportPromise = captureNextReport(() =>
       Promise.reject(new Error('Network request failed'))
     );

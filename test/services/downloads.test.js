@@ -27,20 +27,20 @@ function startDownload(body, fileName = 'report.csv') {
   }));
   const abortController = new AbortController();
   const onProgress = jest.fn();
-  const result = downloads.downloadFile({
+  const downloadPromise = downloads.downloadFile({
     url: REPORT_URL,
     headers: { Authorization: 'Bearer token' },
     fileName,
     signal: abortController.signal,
     onProgress,
   });
-  return { task, abortController, onProgress, result };
+  return { task, abortController, onProgress, downloadPromise };
 }
 
 function completeDownload(body, response, fileName) {
-  const { task, result } = startDownload(body, fileName);
+  const { task, downloadPromise } = startDownload(body, fileName);
   task.resolve({ status: 200, headers: {}, ...response });
-  return result;
+  return downloadPromise;
 }
 
 function getReportFile() {
@@ -55,7 +55,7 @@ test('sends the headers in a foreground session', async () => {
   expect(options).toEqual({ headers: { Authorization: 'Bearer token' }, sessionType: 1 });
 });
 
-test('reports the bytes written', () => {
+test('passes the number of bytes written to onProgress', () => {
   const { onProgress } = startDownload('Site');
 
   expect(onProgress).toHaveBeenCalledWith(4);
@@ -75,7 +75,7 @@ test.each(['Content-Type', 'content-type'])('reads the header %s', async (header
   expect(download.contentType).toBe('text/csv');
 });
 
-test('gives the status and body of a refusal', async () => {
+test('returns the status and body of a 429 response', async () => {
   const download = await completeDownload('{"code":"exports_busy"}', { status: 429 });
 
   expect(download.status).toBe(429);
@@ -83,20 +83,20 @@ test('gives the status and body of a refusal', async () => {
 });
 
 test('deletes the partial file of an interrupted download', async () => {
-  const { task, result } = startDownload('Si');
+  const { task, downloadPromise } = startDownload('Si');
 
   task.reject(new Error('unexpected end of stream'));
 
-  await expect(result).rejects.toThrow('unexpected end of stream');
+  await expect(downloadPromise).rejects.toThrow('unexpected end of stream');
   expect(getReportFile().exists).toBe(false);
 });
 
 test('deletes the partial file of a cancelled download', async () => {
-  const { abortController, result } = startDownload('Si');
+  const { abortController, downloadPromise } = startDownload('Si');
 
   abortController.abort();
 
-  await expect(result).rejects.toThrow('was cancelled');
+  await expect(downloadPromise).rejects.toThrow('was cancelled');
   expect(getReportFile().exists).toBe(false);
 });
 

@@ -5,13 +5,13 @@ import { location } from '../../services/location';
 
 jest.mock('expo-location', () => ({ Accuracy: { High: 4 }, getCurrentPositionAsync: jest.fn() }));
 
-function buildResult(latitude, fields) {
+function buildLocationResult(latitude, fields) {
   return { coords: { latitude, longitude: 101.7, accuracy: 12 }, timestamp: Date.now(), ...fields };
 }
 
 beforeEach(() => {
   jest.useFakeTimers();
-  Location.getCurrentPositionAsync.mockReset().mockResolvedValue(buildResult(3.15));
+  Location.getCurrentPositionAsync.mockReset().mockResolvedValue(buildLocationResult(3.15));
 });
 
 afterEach(() => {
@@ -34,15 +34,15 @@ test('requests high accuracy and no cached position', async () => {
   expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({ accuracy: 4, timeInterval: 0 });
 });
 
-test('reports a mock location', async () => {
-  Location.getCurrentPositionAsync.mockResolvedValue(buildResult(3.15, { mocked: true }));
+test('sets isMockLocation for a mocked position', async () => {
+  Location.getCurrentPositionAsync.mockResolvedValue(buildLocationResult(3.15, { mocked: true }));
 
   expect(await location.readPosition()).toMatchObject({ isMockLocation: true });
 });
 
 test('skips a position that iOS cached earlier', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
-  const cachedResult = buildResult(50, { timestamp: Date.now() - 60_000 });
+  const cachedResult = buildLocationResult(50, { timestamp: Date.now() - 60_000 });
   Location.getCurrentPositionAsync.mockResolvedValueOnce(cachedResult);
 
   expect(await location.readPosition()).toMatchObject({ lat: 3.15 });
@@ -53,7 +53,7 @@ test.each([
   [15_001, null],
 ])('applies the 15 s timeout to a position that takes %s ms', async (delayMs, expected) => {
   Location.getCurrentPositionAsync.mockReturnValue(
-    new Promise((resolve) => setTimeout(() => resolve(buildResult(3.15)), delayMs))
+    new Promise((resolve) => setTimeout(() => resolve(buildLocationResult(3.15)), delayMs))
   );
 
   const positionPromise = location.readPosition();
@@ -62,7 +62,7 @@ test.each([
   expect(await positionPromise).toEqual(expected);
 });
 
-test('returns null, not the previous position, when the device fails', async () => {
+test('returns null, not the previous position, when getCurrentPositionAsync rejects', async () => {
   await location.readPosition();
   Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
 

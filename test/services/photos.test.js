@@ -71,7 +71,7 @@ test('lists a saved photo by its file name', async () => {
   expect(await photos.listFileNames()).toContain('listed.jpg');
 });
 
-test("creates the upload part that React Native's FormData takes", async () => {
+test("createUploadPart returns a file part for React Native's FormData", async () => {
   await savePhoto('upload.jpg');
 
   expect(await photos.createUploadPart('upload.jpg')).toEqual({
@@ -90,7 +90,7 @@ test('opens the share sheet for a saved photo', async () => {
   expect(shareAsync).toHaveBeenCalledWith(uri, { mimeType: 'image/jpeg' });
 });
 
-test('has no upload part for a deleted photo', async () => {
+test('createUploadPart returns null for a deleted photo', async () => {
   await savePhoto('deleted.jpg');
 
   await photos.deletePhoto('deleted.jpg');
@@ -98,7 +98,7 @@ test('has no upload part for a deleted photo', async () => {
   expect(await photos.createUploadPart('deleted.jpg')).toBeNull();
 });
 
-test('returns no URI when the camera is cancelled', async () => {
+test('takePhoto returns an empty array when the user cancels', async () => {
   launchCameraAsync.mockResolvedValueOnce({ canceled: true, assets: null });
 
   expect(await photos.takePhoto()).toEqual([]);

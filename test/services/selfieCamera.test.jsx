@@ -16,7 +16,7 @@ test('uses the front camera', () => {
 test.each([
   ['cameraReady', 'onReady'],
   ['mountError', 'onError'],
-])('reports %s through %s', (eventName, propName) => {
+])('the %s event calls %s', (eventName, propName) => {
   const listener = jest.fn();
 
   fireEvent(renderCamera({ [propName]: listener }), eventName);

@@ -5,7 +5,7 @@ import { sharing } from '../../services/sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-test('shares a file that holds the latest text', async () => {
+test('shareTextFile overwrites a previous file with the same fileName', async () => {
   const file = { fileName: 'changes.json', mimeType: 'application/json' };
   await sharing.shareTextFile({ ...file, text: '["previous"]' });
 

@@ -1,6 +1,6 @@
 import { tokenStorage } from '../../services/tokenStorage';
 
-// Replaces only the native half, so that the library's own validation of keys runs.
+// Mocks only the native module, so that expo-secure-store's key validation runs.
 jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
   const values = new Map();
   return {
@@ -13,7 +13,7 @@ jest.mock('expo-secure-store/build/ExpoSecureStore', () => {
 const FIRST_USER_ID = '0b6f1c52-7c0e-4f0a-9d55-0d7e2f6f4a01';
 const SECOND_USER_ID = '0b6f1c52-7c0e-4f0a-9d55-0d7e2f6f4a02';
 
-test("keeps each user's token separately", async () => {
+test('stores one token per user ID', async () => {
   await tokenStorage.setToken(FIRST_USER_ID, 'first-token');
   await tokenStorage.setToken(SECOND_USER_ID, 'second-token');
 

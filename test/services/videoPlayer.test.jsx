@@ -14,7 +14,7 @@ function renderPlayer(onStatusChange) {
   return player;
 }
 
-test('the source is the URL alone, with no headers', () => {
+test('passes the URL to useVideoPlayer without headers', () => {
   renderPlayer();
 
   expect(useVideoPlayer).toHaveBeenLastCalledWith(URI);
@@ -24,7 +24,7 @@ test('playback starts on mount', () => {
   expect(renderPlayer().play).toHaveBeenCalledTimes(1);
 });
 
-test('a status change reaches the caller', () => {
+test("passes the player's new status to onStatusChange", () => {
   const onStatusChange = jest.fn();
   const [, emitStatusChange] = renderPlayer(onStatusChange).addListener.mock.lastCall;
 
