@@ -6,6 +6,7 @@ const globals = require('globals');
 const LAYERS = [
   ['navigation'],
   ['components'],
+  ['hooks'],
   ['contexts', 'stores'],
   ['offline', 'caching'],
   ['api'],
@@ -23,7 +24,7 @@ const importZones = [
   { target: 'domain', from: '.', except: ['domain'], message: 'domain/ imports nothing.' },
 ];
 
-const MISSING_IN_HERMES = 'Hermes does not implement it.';
+const UNSUPPORTED_IN_HERMES = 'Hermes does not implement it.';
 
 module.exports = defineConfig([
   globalIgnores([
@@ -42,9 +43,9 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'no-restricted-properties': [
         'error',
-        { property: 'toSorted', message: MISSING_IN_HERMES },
-        { object: 'Object', property: 'groupBy', message: MISSING_IN_HERMES },
-        { object: 'Map', property: 'groupBy', message: MISSING_IN_HERMES },
+        { property: 'toSorted', message: UNSUPPORTED_IN_HERMES },
+        { object: 'Object', property: 'groupBy', message: UNSUPPORTED_IN_HERMES },
+        { object: 'Map', property: 'groupBy', message: UNSUPPORTED_IN_HERMES },
       ],
       'react-hooks/exhaustive-deps': 'error',
     },

@@ -6,7 +6,7 @@ const INTERRUPTED_MESSAGE =
   'The download did not finish. Check your connection and free storage, then try again.';
 
 /** A captive portal or proxy answers with HTML, which has no message for the user. */
-async function readRefusal({ status, contentType, readText }) {
+async function readRequestError({ status, contentType, readText }) {
   if (!contentType?.startsWith('application/json')) return new RequestError();
   return new RequestError({ ...JSON.parse(await readText()), status });
 }
@@ -29,6 +29,6 @@ export async function downloadReport(client, params, { downloads, token, ...opti
 
   const mediaType = REPORT_MEDIA_TYPES[params.format];
   const isReport = download.status === 200 && download.contentType?.startsWith(mediaType);
-  if (!isReport) throw await readRefusal(download);
+  if (!isReport) throw await readRequestError(download);
   return { byteCount: download.byteCount, shareFile: () => download.shareFile(mediaType) };
 }

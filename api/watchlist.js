@@ -45,10 +45,10 @@ export async function getWatchlistMatch(client, id) {
 }
 
 /**
- * @param {import('./schema').WatchlistRefusal} refusal
+ * @param {import('./schema').WatchlistRefusal} denial
  * @returns {Promise<import('./schema').WatchlistMatch>}
  */
-export async function createWatchlistRefusal(client, refusal, requestOptions) {
-  const { data } = await client.post('/watchlist-matches', refusal, requestOptions);
+export async function createWatchlistRefusal(client, denial, requestOptions) {
+  const { data } = await client.post('/watchlist-matches', denial, requestOptions);
   return data;
 }

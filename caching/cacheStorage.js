@@ -1,4 +1,4 @@
-import { sortByEvictionOrder } from './retention';
+import { sortByEvictionOrder } from './cachePriority';
 import { createMutex, ignoreError } from '../utils/async';
 
 const KEY_PREFIX = 'cache/';
@@ -32,10 +32,10 @@ export function createCacheStorage(storage, clock) {
     entryInfoByKey.delete(key);
   }
 
-  function trackEntry(key, json, retention) {
+  function trackEntry(key, json, priority) {
     const byteCount = key.length + textEncoder.encode(json).length;
     untrackEntry(key);
-    entryInfoByKey.set(key, { key, byteCount, retention });
+    entryInfoByKey.set(key, { key, byteCount, priority });
     totalBytes += byteCount;
   }
 
@@ -66,8 +66,8 @@ export function createCacheStorage(storage, clock) {
     await removeKeys(keys.filter((key) => !key.startsWith(prefix)));
     const pairs = await storage.multiGet(keys.filter((key) => key.startsWith(prefix)));
     return pairs.map(([key, json]) => {
-      const { record, retention } = JSON.parse(json);
-      trackEntry(key, json, retention);
+      const { record, retention: priority } = JSON.parse(json);
+      trackEntry(key, json, priority);
       return { collectionKey: key.slice(prefix.length, key.lastIndexOf('/')), record };
     });
   }
@@ -75,11 +75,11 @@ export function createCacheStorage(storage, clock) {
   async function writeEntries(userId, entries) {
     const removedKeys = [];
     const pairs = [];
-    for (const { collectionKey, id, record, retention } of entries) {
+    for (const { collectionKey, id, record, priority } of entries) {
       const key = getEntryKey(userId, collectionKey, id);
       if (record) {
-        const json = JSON.stringify({ record, retention });
-        trackEntry(key, json, retention);
+        const json = JSON.stringify({ record, retention: priority });
+        trackEntry(key, json, priority);
         pairs.push([key, json]);
       } else {
         untrackEntry(key);
@@ -87,8 +87,8 @@ export function createCacheStorage(storage, clock) {
       }
     }
     await removeKeys([...removedKeys, ...evictEntries()]);
-    const retainedPairs = pairs.filter(([key]) => entryInfoByKey.has(key));
-    if (retainedPairs.length > 0) await storage.multiSet(retainedPairs);
+    const remainingPairs = pairs.filter(([key]) => entryInfoByKey.has(key));
+    if (remainingPairs.length > 0) await storage.multiSet(remainingPairs);
   }
 
   async function removeAllEntries() {

@@ -8,11 +8,11 @@ import { memoizeByIdentity } from '../utils/memoize';
  *
  * @typedef {object} Collection
  * @property {string} name
- * @property {(record: object) => object} getRetention See retention.js.
+ * @property {(record: object) => object} getCachePriority See cachePriority.js.
  * @property {boolean} [isSharedWithSite] Every member of the site may read every record, so one
  *   user's pending actions show to the next user of the device.
  * @property {boolean} [spansSites] Every site shows the same records.
- * @property {boolean} [isMemoryOnly] Its records are never persisted, so it has no `getRetention`.
+ * @property {boolean} [isMemoryOnly] Its records are never persisted, so it has no `getCachePriority`.
  */
 
 const NO_RECORDS = new Map();
@@ -74,7 +74,7 @@ export function createCacheStore({ storage, clock }) {
         collectionKey,
         id,
         record,
-        retention: record && collection.getRetention(record),
+        priority: record && collection.getCachePriority(record),
       }))
     );
   }

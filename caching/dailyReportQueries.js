@@ -1,7 +1,7 @@
 import { getDailyReportKey } from '@gatebook/domain/dailyReports';
 
+import { getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
-import { retainAsHistory } from './retention';
 import { getDailyActivity, listDailyReports } from '../api/dailyReports';
 import { compareDescending } from '../utils/comparators';
 import { addDays } from '../utils/dates';
@@ -9,12 +9,12 @@ import { addDays } from '../utils/dates';
 /** A supervisor's list also caches other sites' reports here, so a query must filter by site. */
 export const dailyReportCollection = {
   name: 'dailyReports',
-  getRetention: (report) => retainAsHistory(report.submittedAt),
+  getCachePriority: (report) => getHistoryPriority(report.submittedAt),
 };
 
 const dailyActivityCollection = {
   name: 'dailyActivity',
-  getRetention: (activity) => retainAsHistory(activity.date),
+  getCachePriority: (activity) => getHistoryPriority(activity.date),
 };
 
 /** @param {{siteId?: string, guardId?: string, from?: string, to?: string}} filter */

@@ -1,13 +1,13 @@
+import { getHistoryPriority, getUpcomingPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
-import { retainAsHistory, retainAsUpcoming } from './retention';
 import { getIncident, listIncidents } from '../api/incidents';
 import { compareDescending } from '../utils/comparators';
 
 export const incidentCollection = {
   name: 'incidents',
   isSharedWithSite: true,
-  getRetention: ({ status, createdAt }) =>
-    status === 'open' ? retainAsUpcoming(createdAt) : retainAsHistory(createdAt),
+  getCachePriority: ({ status, createdAt }) =>
+    status === 'open' ? getUpcomingPriority(createdAt) : getHistoryPriority(createdAt),
 };
 
 /** @param {{status?: string, severity?: string}} filter */

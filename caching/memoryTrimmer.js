@@ -13,7 +13,7 @@ export function createMemoryTrimmer({ cache, clock }) {
 
   return {
     /** Keeps the records that match `query` until the returned function is called. */
-    retainQuery(query) {
+    pinQuery(query) {
       const registration = { query };
       registrations.add(registration);
       return () => registrations.delete(registration);
@@ -24,17 +24,17 @@ export function createMemoryTrimmer({ cache, clock }) {
       if (records.size <= TRIM_THRESHOLD_RECORD_COUNT) return;
 
       const cutoffMs = Date.parse(clock.getTimestamp()) - MIN_TRIMMED_AGE_MS;
-      const retainedQueries = [...registrations]
+      const pinnedQueries = [...registrations]
         .map(({ query }) => query)
         .filter((query) => query.collection === collection);
 
       function canTrimRecord(record) {
-        const { timestamp } = collection.getRetention(record);
+        const { timestamp } = collection.getCachePriority(record);
         return (
           timestamp !== null &&
           Date.parse(timestamp) < cutoffMs &&
           !cache.isRecordPersisted(siteId, collection, record.id) &&
-          !retainedQueries.some((query) => query.matchesRecord(record))
+          !pinnedQueries.some((query) => query.matchesRecord(record))
         );
       }
 

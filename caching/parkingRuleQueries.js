@@ -1,8 +1,8 @@
-import { retainAsEssential } from './retention';
+import { getHighPriority } from './cachePriority';
 import { listParkingRules } from '../api/parkingRules';
 import { compareAscending } from '../utils/comparators';
 
-export const parkingRuleCollection = { name: 'parkingRules', getRetention: retainAsEssential };
+export const parkingRuleCollection = { name: 'parkingRules', getCachePriority: getHighPriority };
 
 export function createParkingRulesQuery(site) {
   return {

@@ -1,5 +1,5 @@
+import { getHighPriority, getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
-import { retainAsEssential, retainAsHistory } from './retention';
 import { getCheckpoint, listCheckpoints } from '../api/checkpoints';
 import { fetchAllPages } from '../api/pagination';
 import { listPatrolRoutes } from '../api/patrolRoutes';
@@ -16,15 +16,15 @@ function compareNames(first, second) {
 
 export const checkpointCollection = {
   name: 'checkpoints',
-  getRetention: () => retainAsHistory(null),
+  getCachePriority: () => getHistoryPriority(null),
 };
 
-export const patrolRouteCollection = { name: 'patrolRoutes', getRetention: retainAsEssential };
+export const patrolRouteCollection = { name: 'patrolRoutes', getCachePriority: getHighPriority };
 
 export const patrolSessionCollection = {
   name: 'patrolSessions',
-  getRetention: (session) =>
-    session.endedAt ? retainAsHistory(session.startedAt) : retainAsEssential(),
+  getCachePriority: (session) =>
+    session.endedAt ? getHistoryPriority(session.startedAt) : getHighPriority(),
 };
 
 /** Loads every page, since the label sheet and the route editor need all checkpoints. */

@@ -1,12 +1,12 @@
 import { MAX_PAGE_SIZE } from '@gatebook/domain/limits';
 
-import { retainAsHistory } from './retention';
+import { getHistoryPriority } from './cachePriority';
 import { listReviewItems } from '../api/review';
 import { compareDescending } from '../utils/comparators';
 
 export const reviewItemCollection = {
   name: 'reviewItems',
-  getRetention: (item) => retainAsHistory(item.occurredAt),
+  getCachePriority: (item) => getHistoryPriority(item.occurredAt),
 };
 
 /** The items of all the user's sites, cached under `selectedSite`. */

@@ -1,16 +1,16 @@
+import { getHighestPriority, getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
-import { retainAsCritical, retainAsHistory } from './retention';
 import { getRollCall, listRollCalls, listRoster } from '../api/rollCalls';
 import { compareAscending, compareDescending } from '../utils/comparators';
 
 /** It repeats the visitors on site in a short form, because 2,000 whole visits exceed the cache. */
-export const rosterCollection = { name: 'roster', getRetention: retainAsCritical };
+export const rosterCollection = { name: 'roster', getCachePriority: getHighestPriority };
 
 /** A record has `people` unless the list loaded it last. */
 export const rollCallCollection = {
   name: 'rollCalls',
   isSharedWithSite: true,
-  getRetention: (rollCall) => retainAsHistory(rollCall.startedAt),
+  getCachePriority: (rollCall) => getHistoryPriority(rollCall.startedAt),
 };
 
 export function createRosterQuery(site) {

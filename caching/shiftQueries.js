@@ -1,5 +1,5 @@
+import { getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
-import { retainAsHistory } from './retention';
 import { fetchAllPages } from '../api/pagination';
 import { getEntryShift, listShifts, listShiftTotals } from '../api/shifts';
 import { compareDescending } from '../utils/comparators';
@@ -7,12 +7,12 @@ import { createDateRangeFilter } from '../utils/dates';
 
 export const shiftCollection = {
   name: 'shifts',
-  getRetention: (shift) => retainAsHistory(shift.startedAt),
+  getCachePriority: (shift) => getHistoryPriority(shift.startedAt),
 };
 
 const shiftTotalCollection = {
   name: 'shiftTotals',
-  getRetention: (total) => retainAsHistory(total.to),
+  getCachePriority: (total) => getHistoryPriority(total.to),
 };
 
 /**

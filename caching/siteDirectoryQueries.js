@@ -1,11 +1,11 @@
-import { retainAsHistory } from './retention';
+import { getHistoryPriority } from './cachePriority';
 import { fetchAllPages } from '../api/pagination';
 import { listSiteDirectory } from '../api/siteDirectory';
 import { compareAscending } from '../utils/comparators';
 
 const siteDirectoryCollection = {
   name: 'siteDirectory',
-  getRetention: () => retainAsHistory(null),
+  getCachePriority: () => getHistoryPriority(null),
 };
 
 /** Every site of the organisation, cached under `selectedSite`. */

@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@gatebook/domain/search';
 
+import { getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
-import { retainAsHistory } from './retention';
 import { fetchAllPages } from '../api/pagination';
 import { getUser, listUsers } from '../api/users';
 import { compareAscending } from '../utils/comparators';
@@ -9,7 +9,7 @@ import { memoizeByIdentity } from '../utils/memoize';
 
 const getSortName = memoizeByIdentity((account) => normalizeSearchText(account.displayName));
 
-export const staffCollection = { name: 'staff', getRetention: () => retainAsHistory(null) };
+export const staffCollection = { name: 'staff', getCachePriority: () => getHistoryPriority(null) };
 
 /** The staff of all the admin's sites, loaded whole so that the device can search them. */
 export function createStaffListQuery(site) {

@@ -1,7 +1,7 @@
 import { compareTimeEntries } from '@gatebook/domain/timeEntries';
 
+import { getHighPriority, getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
-import { retainAsEssential, retainAsHistory } from './retention';
 import { getTimeEntry, listLatestTimeEntries, listTimeEntries } from '../api/timeEntries';
 import { compareDescending } from '../utils/comparators';
 import { createDateRangeFilter } from '../utils/dates';
@@ -10,12 +10,12 @@ import { createDateRangeFilter } from '../utils/dates';
 export const latestTimeEntryCollection = {
   name: 'latestTimeEntries',
   spansSites: true,
-  getRetention: retainAsEssential,
+  getCachePriority: getHighPriority,
 };
 
 export const timeEntryCollection = {
   name: 'timeEntries',
-  getRetention: (entry) => retainAsHistory(entry.at),
+  getCachePriority: (entry) => getHistoryPriority(entry.at),
 };
 
 export function createLatestTimeEntriesQuery(site) {

@@ -1,9 +1,9 @@
-import { retainAsEssential } from './retention';
+import { getHighPriority } from './cachePriority';
 import { fetchAllPages } from '../api/pagination';
 import { listVideos } from '../api/videos';
 import { compareAscending } from '../utils/comparators';
 
-export const videoCollection = { name: 'videos', getRetention: retainAsEssential };
+export const videoCollection = { name: 'videos', getCachePriority: getHighPriority };
 
 export function createVideosQuery(site) {
   return {

@@ -1,8 +1,8 @@
 import { buildVisitSearchText, normalizeSearchText } from '@gatebook/domain/search';
 import { getVisitTimestamp } from '@gatebook/domain/visits';
 
+import { getHistoryPriority, getActivePriority, getUpcomingPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
-import { retainAsHistory, retainAsOngoing, retainAsUpcoming } from './retention';
 import { getVisit, listVisits } from '../api/visits';
 import { compareAscending, compareDescending } from '../utils/comparators';
 import { addDays, createDateRangeFilter } from '../utils/dates';
@@ -18,10 +18,12 @@ const getSearchText = memoizeByIdentity(buildVisitSearchText);
 export const visitCollection = {
   name: 'visits',
   isSharedWithSite: true,
-  getRetention(visit) {
-    if (visit.status === 'on_site') return retainAsOngoing();
+  getCachePriority(visit) {
+    if (visit.status === 'on_site') return getActivePriority();
     const timestamp = getVisitTimestamp(visit);
-    return visit.status === 'expected' ? retainAsUpcoming(timestamp) : retainAsHistory(timestamp);
+    return visit.status === 'expected'
+      ? getUpcomingPriority(timestamp)
+      : getHistoryPriority(timestamp);
   },
 };
 

@@ -1,5 +1,5 @@
+import { getHighPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
-import { retainAsEssential } from './retention';
 import { createVisitListQuery } from './visitQueries';
 import { createVisitorListQuery } from './visitorQueries';
 import { getVisitSuggestions } from '../api/visitSuggestions';
@@ -7,7 +7,7 @@ import { getVisitSuggestions } from '../api/visitSuggestions';
 const PREFETCHED_VISITOR_COUNT = 200;
 
 /** Holds one record per site, under the site's ID. */
-const visitSuggestionCollection = { name: 'visitSuggestions', getRetention: retainAsEssential };
+const visitSuggestionCollection = { name: 'visitSuggestions', getCachePriority: getHighPriority };
 
 export function createVisitSuggestionsQuery(site) {
   return createRecordQuery(site, visitSuggestionCollection, site.id, async (client) => ({

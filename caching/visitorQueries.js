@@ -4,8 +4,8 @@ import {
   matchesVisitorSearch,
 } from '@gatebook/domain/visitorSearch';
 
+import { getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
-import { retainAsHistory } from './retention';
 import { getVisitor, listVisitors } from '../api/visitors';
 import { compareDescending } from '../utils/comparators';
 import { memoizeByIdentity } from '../utils/memoize';
@@ -14,7 +14,7 @@ const getSearchText = memoizeByIdentity(buildVisitorSearchText);
 
 export const visitorCollection = {
   name: 'visitors',
-  getRetention: (visitor) => retainAsHistory(visitor.lastUsedAt),
+  getCachePriority: (visitor) => getHistoryPriority(visitor.lastUsedAt),
 };
 
 /** @param {{q?: string, limit?: number}} filter */

@@ -1,17 +1,17 @@
+import { getHighPriority, getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
-import { retainAsEssential, retainAsHistory } from './retention';
 import { getWatchlistMatch, listWatchlistEntries, listWatchlistMatches } from '../api/watchlist';
 import { compareDescending } from '../utils/comparators';
 
 export const watchlistEntryCollection = {
   name: 'watchlistEntries',
-  getRetention: retainAsEssential,
+  getCachePriority: getHighPriority,
 };
 
 export const watchlistMatchCollection = {
   name: 'watchlistMatches',
   isSharedWithSite: true,
-  getRetention: (match) => retainAsHistory(match.occurredAt),
+  getCachePriority: (match) => getHistoryPriority(match.occurredAt),
 };
 
 export function createWatchlistEntriesQuery(site) {

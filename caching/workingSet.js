@@ -1,8 +1,8 @@
+import { getHighPriority } from './cachePriority';
 import { selectRecords } from './cacheStore';
 import { createDailyReportWorkingSet } from './dailyReportQueries';
 import { createParkingRulesQuery } from './parkingRuleQueries';
 import { createPatrolWorkingSet } from './patrolQueries';
-import { retainAsEssential } from './retention';
 import { createRollCallWorkingSet } from './rollCallQueries';
 import { createTimeEntryWorkingSet } from './timeEntryQueries';
 import { createCurrentBookingsQuery, createOnSiteVisitsQuery } from './visitQueries';
@@ -10,7 +10,7 @@ import { createVisitSuggestionWorkingSet } from './visitSuggestionQueries';
 import { createWatchlistWorkingSet } from './watchlistQueries';
 
 /** Holds one record per site: `{id: siteId, updatedAt}`, the time of the last complete refresh. */
-export const syncStateCollection = { name: 'syncState', getRetention: retainAsEssential };
+export const syncStateCollection = { name: 'syncState', getCachePriority: getHighPriority };
 
 export function selectLastUpdatedAt(cacheState, siteId) {
   return selectRecords(cacheState, siteId, syncStateCollection).get(siteId)?.updatedAt ?? null;

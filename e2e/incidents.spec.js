@@ -1,10 +1,10 @@
 import { expect, test } from './support/fixtures.js';
 import { listSiteItems } from '../dev/localServer/apiSession.js';
 import { reportIncident } from '../dev/sampleData/incidents.js';
-import { drawPng, getFenceColour, getSpillColour } from '../dev/sampleData/photos.js';
+import { drawPng, getFenceColor, getSpillColor } from '../dev/sampleData/photos.js';
 
-const FENCE_PNG = drawPng(400, 300, getFenceColour);
-const SPILL_PNG = drawPng(480, 360, getSpillColour);
+const FENCE_PNG = drawPng(400, 300, getFenceColor);
+const SPILL_PNG = drawPng(480, 360, getSpillColor);
 
 function pickPhotos(app, buffers) {
   return app.chooseFiles(
@@ -92,7 +92,7 @@ test('a large photo is scaled to 1,600 px before it is queued', async ({ app, gu
   await app.signIn(guard);
   await app.pressButton('Incident');
 
-  await pickPhotos(app, [drawPng(2000, 200, getFenceColour)]);
+  await pickPhotos(app, [drawPng(2000, 200, getFenceColor)]);
 
   await app.pressButton('Photo');
   await expect(getViewerImage(app, 'Photo')).toHaveJSProperty('naturalWidth', 1600);

@@ -119,7 +119,7 @@ test("a supervisor ends a guard's overdue patrol", async ({ app, guard, supervis
   await expect(app.getText('Incomplete')).toBeVisible();
 });
 
-test('a correction outside the time of the patrol is refused', async ({
+test('a correction outside the time of the patrol is rejected', async ({
   app,
   guard,
   supervisor,

@@ -20,7 +20,7 @@ async function takeSelfie(app, buttonName) {
   await expect(app.getButton('Retake')).toBeVisible();
 }
 
-async function submitClock(app, buttonName) {
+async function submitClockForm(app, buttonName) {
   await takeSelfie(app, buttonName);
   await app.pressButton(buttonName);
   await expect(app.getButton('Walk-in')).toBeVisible();
@@ -73,8 +73,8 @@ test.describe('3 km outside a 200 m zone', () => {
 
 test('denying location after a shift blocks the next clock-in', async ({ app, context, guard }) => {
   await app.signIn(guard);
-  await submitClock(app, 'Clock in');
-  await submitClock(app, 'Clock out');
+  await submitClockForm(app, 'Clock in');
+  await submitClockForm(app, 'Clock out');
   await context.clearPermissions();
   // Chromium denies every permission that is not named.
   await context.grantPermissions(['camera']);
@@ -89,9 +89,9 @@ test('denying location after a shift blocks the next clock-in', async ({ app, co
 test('an offline shift and its selfies survive a restart', async ({ app, page, guard }) => {
   await app.signIn(guard);
   await app.blockApi();
-  await submitClock(app, 'Clock in');
+  await submitClockForm(app, 'Clock in');
   await page.reload();
-  await submitClock(app, 'Clock out');
+  await submitClockForm(app, 'Clock out');
 
   await app.unblockApi();
   await page.reload();

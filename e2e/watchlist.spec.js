@@ -59,7 +59,7 @@ for (const name of ['Noemi Diaz-Lund', 'Ana Diaz']) {
   });
 }
 
-test('a cold start without the server stops a walk-in, and sends the refusal later', async ({
+test('a cold start without the server stops a walk-in, and sends the denial later', async ({
   app,
   page,
   staffedSite,

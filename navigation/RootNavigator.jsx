@@ -12,7 +12,7 @@ import StorageLoadScreen from '../components/auth/StorageLoadScreen';
 import { navigationRef } from '../components/common/navigationRef';
 import { SiteSwitchContext } from '../components/review/siteSwitchContext';
 import { useLoadStatus, useStores } from '../contexts/storesContext';
-import { useSession } from '../stores/useSession';
+import { useSession } from '../hooks/useSession';
 import { colors } from '../theme';
 
 const Stack = createNativeStackNavigator();

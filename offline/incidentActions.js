@@ -5,7 +5,7 @@ import {
 } from '@gatebook/domain/incidents';
 import { parsePhotoId } from '@gatebook/domain/media';
 
-import { createUploadType } from './photoUploads';
+import { createUploadType } from './uploadType';
 import * as incidentsApi from '../api/incidents';
 import { deleteMedia } from '../api/media';
 import { incidentCollection } from '../caching/incidentQueries';
@@ -58,7 +58,7 @@ export const incidentActionTypes = {
     uploadType: 'incident.addPhoto',
     async sendAction(client, { recordId, payload: { body, removedPhotoPaths } }, options) {
       for (const photoPath of removedPhotoPaths) await deleteMedia(client, parsePhotoId(photoPath));
-      // An edit that only adds photos must not be refused when the incident has been closed since.
+      // An edit that only adds photos must not be rejected when the incident has been closed since.
       if (Object.keys(body).length === 0) return incidentsApi.getIncident(client, recordId);
       return incidentsApi.updateIncident(client, recordId, body, options);
     },

@@ -16,10 +16,10 @@ function throwStorageError(cause) {
 }
 
 /**
- * The one write path of field work, online and offline. A "draft" is
- * `{type, recordId, payload, photoPaths?}`, where `photoPaths` come from `photoStore.saveDraft`.
+ * The one write path of field work, online and offline. An `actionInput` is
+ * `{type, recordId, payload, photoPaths?}`, where `photoPaths` come from `photoStore.stagePhoto`.
  * `submitAction` and `correctAction` resolve with `{status: 'sent', record}` or
- * `{status: 'queued'}`, and reject when the server refuses the action within OUTCOME_TIMEOUT_MS.
+ * `{status: 'queued'}`, and reject when the server rejects the action within OUTCOME_TIMEOUT_MS.
  *
  * Records and uploads have a processor each, so a slow or failing upload delays only other uploads
  * and the later actions on their records.
@@ -66,7 +66,7 @@ export function createOutbox({
     if (record) await cacheResult(action, applyAction(record, action));
   }
 
-  function announceOutcome(action, { status, record, error }) {
+  function showActionResult(action, { status, record, error }) {
     if (!isVisibleToCurrentUser(action)) return;
     const { describeAction, describeResult } = getActionType(action.type);
     const resultWarning = record && describeResult?.(record);
@@ -77,7 +77,7 @@ export function createOutbox({
   }
 
   function handleRecordOutcome(action, outcome) {
-    announceOutcome(action, outcome);
+    showActionResult(action, outcome);
     if (outcome.status === 'queued') {
       outcomeListeners.forEach((listener) => listener(outcome));
       return;
@@ -89,7 +89,7 @@ export function createOutbox({
   }
 
   function handleUploadOutcome(action, outcome) {
-    announceOutcome(action, outcome);
+    showActionResult(action, outcome);
     if (outcome.status !== 'queued') recordProcessor.processQueue();
   }
 
@@ -137,7 +137,7 @@ export function createOutbox({
     });
   }
 
-  /** A new idempotency key, since the server refuses a known key with another request. */
+  /** A new idempotency key, since the server rejects a known key with another request. */
   function createAttemptState() {
     return { id: createId(), status: 'pending', attempts: 0, lastError: null };
   }
@@ -146,13 +146,13 @@ export function createOutbox({
     return { ...fields, ...createAttemptState() };
   }
 
-  /** Resolves with the stored actions: that of `draft`, and then its uploads. */
-  async function storeDraft(draft) {
+  /** Resolves with the stored actions: that of `actionInput`, and then its uploads. */
+  async function storeAction(actionInput) {
     const { user, siteId } = session.getState();
     const author = { userId: user.id, userName: user.displayName };
     const action = addAttemptState({
       siteId,
-      ...draft,
+      ...actionInput,
       ...author,
       createdAt: clock.getTimestamp(),
     });
@@ -161,14 +161,14 @@ export function createOutbox({
     return actions;
   }
 
-  /** For rapid input without a form. Resolves once it is stored; a refusal marks it rejected. */
-  async function enqueueAction(draft) {
-    await storeDraft(draft);
+  /** For rapid input without a form. Resolves once it is stored; a rejection marks it rejected. */
+  async function enqueueAction(actionInput) {
+    await storeAction(actionInput);
     recordProcessor.processQueue();
   }
 
-  async function submitAction(draft) {
-    const actions = await storeDraft(draft);
+  async function submitAction(actionInput) {
+    const actions = await storeAction(actionInput);
     const outcome = await sendAndAwaitOutcome(actions[0].id);
     if (outcome.status !== 'rejected') return outcome;
     // The form is still open and holds the content and the photos.
@@ -188,26 +188,30 @@ export function createOutbox({
     }
   }
 
-  async function correctUploads(action, draft) {
+  async function correctUploads(action, actionInput) {
     const { actions } = queue.getState();
-    const { addedUploads, removedUploads } = diffUploads(actions, action, { ...action, ...draft });
+    const { addedUploads, removedUploads } = diffUploads(actions, action, {
+      ...action,
+      ...actionInput,
+    });
     await queue.removeActions(removedUploads);
     await queue.appendActions(addedUploads.map(addAttemptState));
   }
 
   /**
-   * Replaces a rejected action, keeping its author and position, and its photos unless `draft` has
-   * `photoPaths`. It stays if it is refused again.
+   * Replaces a rejected action, keeping its author and position, and its photos unless `actionInput` has
+   * `photoPaths`. It stays if it is rejected again.
    */
-  async function correctAction(action, draft) {
+  async function correctAction(action, actionInput) {
     const attemptState = createAttemptState();
-    if (draft.photoPaths) await correctUploads(action, draft).catch(throwStorageError);
+    if (actionInput.photoPaths) await correctUploads(action, actionInput).catch(throwStorageError);
     const isReplaced = await queue
-      .updateAction(action.id, { ...draft, ...attemptState })
+      .updateAction(action.id, { ...actionInput, ...attemptState })
       .catch(throwStorageError);
     if (!isReplaced)
       throw new UserFacingError('The original was sent meanwhile. Edit the record instead.');
-    if (draft.recordId !== action.recordId) await retargetLaterActions(action, draft.recordId);
+    if (actionInput.recordId !== action.recordId)
+      await retargetLaterActions(action, actionInput.recordId);
 
     const outcome = await sendAndAwaitOutcome(attemptState.id);
     if (outcome.status !== 'rejected') return outcome;

@@ -20,14 +20,14 @@ function selectQueuedPhotoPaths({ actions }) {
 
 /**
  * The photo files on this device. A photo is identified by the path that it has, or will have, on
- * the server. Its file is kept while an open form holds it as a draft or its upload is in the queue.
+ * the server. Its file is kept while an open form has staged it or its upload is in the queue.
  */
 export function createPhotoStore({ services, queue, session, credentials }) {
   const { apiUrl, createId, photos } = services;
-  const draftPaths = new Set();
+  const stagedPaths = new Set();
 
   function getLocalPaths() {
-    return [...draftPaths, ...selectQueuedPhotoPaths(queue.getState())];
+    return [...stagedPaths, ...selectQueuedPhotoPaths(queue.getState())];
   }
 
   /** A file that cannot be deleted now is an orphan at the next launch. */
@@ -43,7 +43,7 @@ export function createPhotoStore({ services, queue, session, credentials }) {
 
   return {
     /** Re-encodes and stores the image at `sourceUri`, and returns the new photo's path. */
-    async saveDraft(sourceUri, maxSidePx) {
+    async stagePhoto(sourceUri, maxSidePx) {
       const photoPath = buildPhotoPath(createId());
       try {
         await photos.savePhoto(sourceUri, getFileName(photoPath), maxSidePx);
@@ -52,12 +52,12 @@ export function createPhotoStore({ services, queue, session, credentials }) {
           cause,
         });
       }
-      draftPaths.add(photoPath);
+      stagedPaths.add(photoPath);
       return photoPath;
     },
 
-    releaseDrafts(photoPaths) {
-      photoPaths.forEach((photoPath) => draftPaths.delete(photoPath));
+    unstagePhotos(photoPaths) {
+      photoPaths.forEach((photoPath) => stagedPaths.delete(photoPath));
       return deleteUnusedFiles(photoPaths.map(getFileName));
     },
 

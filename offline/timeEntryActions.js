@@ -1,6 +1,6 @@
 import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 
-import { createUploadType } from './photoUploads';
+import { createUploadType } from './uploadType';
 import { createTimeEntry } from '../api/timeEntries';
 import { latestTimeEntryCollection } from '../caching/timeEntryQueries';
 

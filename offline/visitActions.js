@@ -9,7 +9,7 @@ import { joinParts } from '../utils/text';
 // Each payload has the request's `body`. An action on an existing visit also has `visitorName`, or
 // the whole `visit` where a correction needs it.
 
-const BOOKING_GONE_ERROR_CODES = ['not_found', 'visit_cancelled', 'visit_completed'];
+const BOOKING_UNAVAILABLE_ERROR_CODES = ['not_found', 'visit_cancelled', 'visit_completed'];
 
 function describeVisitFields({ visitor, hostName, purpose, destination, vehicle, bookingCode }) {
   return joinParts(
@@ -105,7 +105,7 @@ export const visitActionTypes = {
       details: describeVisitFields({ ...visit, ...body }),
     }),
     getCorrection: ({ lastError }) =>
-      BOOKING_GONE_ERROR_CODES.includes(lastError?.code)
+      BOOKING_UNAVAILABLE_ERROR_CODES.includes(lastError?.code)
         ? { label: 'Register as walk-in', screen: 'WalkIn' }
         : null,
     describeResult: describeCheckInResult,

@@ -33,7 +33,7 @@ export const watchlistActionTypes = {
 };
 
 /** @param arrival A booking, or a walk-in's `visitor` and `vehicle`. */
-export function buildTurnAwayAction(matchId, arrival, { hits, occurredAt }) {
+export function buildDenyEntryAction(matchId, arrival, { hits, occurredAt }) {
   const { id, fullName, phone, email, company } = arrival.visitor;
   const { plate } = summarizeWatchlistHits(hits, getVisitIdentity(arrival));
   const visitor = { id, fullName, phone, email, company };

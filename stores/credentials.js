@@ -1,12 +1,13 @@
 import { signOut } from '../api/auth';
 import { createMutex, ignoreError } from '../utils/async';
 
-// SecureStore cannot list its keys, so this entry names the users who have a token.
+// SecureStore cannot list its keys, so this entry holds `{userId, isRetired}` for each token.
+// `isRetired` is the stored name of `isSignedOut`.
 const INDEX_KEY = 'tokenIndex';
 
 /**
- * The tokens on this device, each with its API client. A token is "retired" once its user has
- * signed out; it is kept only until that user's actions are sent.
+ * The tokens on this device, each with its API client. The token of a signed-out user is kept only
+ * until that user's actions are sent.
  *
  * @param {(options: object) => object} options.createClient
  * @param {(userId: string) => void} options.onTokenExpired
@@ -16,7 +17,10 @@ export function createCredentials({ storage, tokenStorage, createClient, onToken
   const runExclusively = createMutex();
 
   function saveIndex() {
-    const index = [...entries.values()].map(({ userId, isRetired }) => ({ userId, isRetired }));
+    const index = [...entries.values()].map(({ userId, isSignedOut }) => ({
+      userId,
+      isRetired: isSignedOut,
+    }));
     return storage.setItem(INDEX_KEY, JSON.stringify(index));
   }
 
@@ -37,8 +41,8 @@ export function createCredentials({ storage, tokenStorage, createClient, onToken
     onTokenExpired(entry.userId);
   }
 
-  function addEntry(userId, token, isRetired) {
-    const entry = { userId, token, isRetired, revocation: null };
+  function addEntry(userId, token, isSignedOut) {
+    const entry = { userId, token, isSignedOut, revocation: null };
     entry.client = createClient({
       getToken: () => token,
       onUnauthorized: () => handleUnauthorized(entry),
@@ -51,21 +55,23 @@ export function createCredentials({ storage, tokenStorage, createClient, onToken
       await signOut(entry.client);
       await removeEntry(entry);
     } catch {
-      // The entry stays, so the next call of revokeRetiredTokens retries.
+      // The entry stays, so the next call of revokeSignedOutTokens retries.
       entry.revocation = null;
     }
   }
 
   return {
     hasToken: (userId) => entries.has(userId),
-    isSignedIn: (userId) => entries.get(userId)?.isRetired === false,
+    isSignedIn: (userId) => entries.get(userId)?.isSignedOut === false,
     getToken: (userId) => entries.get(userId)?.token,
     getClient: (userId) => entries.get(userId)?.client,
 
     async loadTokens() {
-      for (const { userId, isRetired } of JSON.parse(await storage.getItem(INDEX_KEY)) ?? []) {
+      for (const { userId, isRetired: isSignedOut } of JSON.parse(
+        await storage.getItem(INDEX_KEY)
+      ) ?? []) {
         const token = await tokenStorage.getToken(userId);
-        if (token) addEntry(userId, token, isRetired);
+        if (token) addEntry(userId, token, isSignedOut);
       }
     },
 
@@ -76,15 +82,15 @@ export function createCredentials({ storage, tokenStorage, createClient, onToken
       await runExclusively(() => tokenStorage.setToken(userId, token).then(saveIndex));
     },
 
-    async retireToken(userId) {
-      if (entries.has(userId)) entries.get(userId).isRetired = true;
+    async markTokenSignedOut(userId) {
+      if (entries.has(userId)) entries.get(userId).isSignedOut = true;
       await runExclusively(saveIndex);
     },
 
     /** @param {(userId: string) => boolean} isTokenNeeded */
-    async revokeRetiredTokens(isTokenNeeded) {
+    async revokeSignedOutTokens(isTokenNeeded) {
       for (const entry of [...entries.values()]) {
-        if (!entry.isRetired || isTokenNeeded(entry.userId)) continue;
+        if (!entry.isSignedOut || isTokenNeeded(entry.userId)) continue;
         entry.revocation ??= revokeEntry(entry);
         await entry.revocation;
       }

@@ -9,9 +9,9 @@ export function createFeedbackStore() {
     if (!store.getState().message?.isWarning) store.setState({ message: { text } });
   }
 
-  /** Confirms the `outcome` of `outbox.submitAction`. */
-  function showOutcome(text, outcome) {
-    showMessage(outcome.status === 'queued' ? `${text} · waiting to send` : text);
+  /** Confirms the `actionResult` of `outbox.submitAction`. */
+  function showSuccessMessage(text, actionResult) {
+    showMessage(actionResult.status === 'queued' ? `${text} · waiting to send` : text);
   }
 
   function showWarning(text) {
@@ -49,7 +49,7 @@ export function createFeedbackStore() {
   return {
     ...store,
     showMessage,
-    showOutcome,
+    showSuccessMessage,
     showWarning,
     dismissMessage,
     answerConfirmation,

@@ -11,7 +11,7 @@ import { pickChanges } from '../utils/changes';
 const IDLE_TIMEOUT_MS = 4 * 60 * 60 * 1000;
 
 /**
- * The roll call that the signed-in user is taking at the selected site. `draft` is
+ * The roll call that the signed-in user is taking at the selected site. `rollCall` is
  * `{id, startedAt, lastMarkedAt, listUpdatedAt, people}`. It is persisted from its first mark, so
  * opening the list only to look leaves nothing behind.
  */
@@ -19,7 +19,7 @@ export function createRollCallStore(stores, { storage, createId }) {
   const { cache, clock, feedback, outbox, queue, session } = stores;
   const { user, siteId } = session.getState();
   const storageKey = `rollCall/${user.id}/${siteId}`;
-  const store = createStore(() => ({ draft: null }));
+  const store = createStore(() => ({ rollCall: null }));
   const runExclusively = createMutex();
   let isClosed = false;
 
@@ -27,19 +27,23 @@ export function createRollCallStore(stores, { storage, createId }) {
     return selectLastUpdatedAt(cache.getState(), siteId);
   }
 
-  async function updateDraft(changes) {
+  async function updateRollCall(changes) {
     if (isClosed) return;
-    const draft = { ...store.getState().draft, ...changes, listUpdatedAt: getListUpdatedAt() };
-    store.setState({ draft });
-    if (!draft.lastMarkedAt) return;
+    const rollCall = {
+      ...store.getState().rollCall,
+      ...changes,
+      listUpdatedAt: getListUpdatedAt(),
+    };
+    store.setState({ rollCall });
+    if (!rollCall.lastMarkedAt) return;
     try {
-      await runExclusively(() => storage.setItem(storageKey, JSON.stringify(draft)));
+      await runExclusively(() => storage.setItem(storageKey, JSON.stringify(rollCall)));
     } catch {
       feedback.showWarning('This device could not store the marks. Keep this screen open.');
     }
   }
 
-  /** True when the app was killed between queueing a roll call and removing its draft. */
+  /** True when the app was killed between queueing a roll call and removing `storageKey`. */
   function isSubmitted({ id }) {
     return (
       queue.getState().actions.some((action) => action.recordId === id) ||
@@ -47,11 +51,11 @@ export function createRollCallStore(stores, { storage, createId }) {
     );
   }
 
-  /** An unreadable draft must not keep the list from opening. */
-  async function readDraft() {
+  /** Returns null for an unreadable entry, so that a new roll call can still start. */
+  async function readStoredRollCall() {
     try {
-      const draft = JSON.parse(await storage.getItem(storageKey));
-      return draft && !isSubmitted(draft) ? draft : null;
+      const rollCall = JSON.parse(await storage.getItem(storageKey));
+      return rollCall && !isSubmitted(rollCall) ? rollCall : null;
     } catch {
       return null;
     }
@@ -59,32 +63,37 @@ export function createRollCallStore(stores, { storage, createId }) {
 
   function submitRollCall(rollCall) {
     return runExclusively(async () => {
-      const outcome = await outbox.submitAction(buildSaveRollCallAction(rollCall));
+      const actionResult = await outbox.submitAction(buildSaveRollCallAction(rollCall));
       await storage.removeItem(storageKey);
-      return outcome;
+      return actionResult;
     });
   }
 
   return {
     ...store,
 
-    /** Resumes the stored draft or starts one. An idle draft is saved as of its last mark. */
-    async openDraft() {
-      const storedDraft = await readDraft();
+    /** Resumes the stored roll call or starts one. After IDLE_TIMEOUT_MS it is submitted. */
+    async openRollCall() {
+      const storedRollCall = await readStoredRollCall();
       const now = clock.getTimestamp();
-      if (storedDraft && Date.parse(now) - Date.parse(storedDraft.lastMarkedAt) < IDLE_TIMEOUT_MS) {
-        store.setState({ draft: storedDraft });
+      if (
+        storedRollCall &&
+        Date.parse(now) - Date.parse(storedRollCall.lastMarkedAt) < IDLE_TIMEOUT_MS
+      ) {
+        store.setState({ rollCall: storedRollCall });
         return;
       }
-      store.setState({ draft: { id: createId(), startedAt: now, lastMarkedAt: null, people: [] } });
-      if (storedDraft)
-        await submitRollCall({ ...storedDraft, finishedAt: storedDraft.lastMarkedAt });
+      store.setState({
+        rollCall: { id: createId(), startedAt: now, lastMarkedAt: null, people: [] },
+      });
+      if (storedRollCall)
+        await submitRollCall({ ...storedRollCall, finishedAt: storedRollCall.lastMarkedAt });
     },
 
     /** Adds arrivals and updates names and phone numbers. It never removes a person. */
     async mergePeople(peopleOnSite) {
       const peopleById = new Map(
-        store.getState().draft.people.map((person) => [person.id, person])
+        store.getState().rollCall.people.map((person) => [person.id, person])
       );
       const changedPeople = peopleOnSite.filter(
         (person) => Object.keys(pickChanges(peopleById.get(person.id) ?? {}, person)).length > 0
@@ -93,25 +102,25 @@ export function createRollCallStore(stores, { storage, createId }) {
       for (const person of changedPeople) {
         peopleById.set(person.id, { safeAt: null, ...peopleById.get(person.id), ...person });
       }
-      await updateDraft({ people: [...peopleById.values()] });
+      await updateRollCall({ people: [...peopleById.values()] });
     },
 
     toggleMark(personId) {
       const now = clock.getTimestamp();
       const people = store
         .getState()
-        .draft.people.map((person) =>
+        .rollCall.people.map((person) =>
           person.id === personId ? { ...person, safeAt: person.safeAt ? null : now } : person
         );
-      return updateDraft({ people, lastMarkedAt: now });
+      return updateRollCall({ people, lastMarkedAt: now });
     },
 
-    /** Resolves with the outcome of `outbox.submitAction`. */
-    async finishDraft() {
+    /** Resolves with the actionResult of `outbox.submitAction`. */
+    async finishRollCall() {
       isClosed = true;
       try {
         return await submitRollCall({
-          ...store.getState().draft,
+          ...store.getState().rollCall,
           finishedAt: clock.getTimestamp(),
           listUpdatedAt: getListUpdatedAt(),
         });
@@ -121,7 +130,7 @@ export function createRollCallStore(stores, { storage, createId }) {
       }
     },
 
-    discardDraft() {
+    discardRollCall() {
       isClosed = true;
       return runExclusively(() => storage.removeItem(storageKey));
     },

@@ -78,7 +78,7 @@ export function createSessionStore({ storage, credentials, cache, createClient }
 
     async signOut() {
       const { user } = store.getState();
-      await Promise.all([credentials.retireToken(user.id), endSession()]);
+      await Promise.all([credentials.markTokenSignedOut(user.id), endSession()]);
     },
 
     switchSite(siteId) {

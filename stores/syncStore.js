@@ -41,13 +41,13 @@ export function createSyncStore({
   }
 
   function revokeUnneededTokens() {
-    return credentials.revokeRetiredTokens((userId) =>
+    return credentials.revokeSignedOutTokens((userId) =>
       selectUnblockedActions(queue.getState().actions).some((action) => action.userId === userId)
     );
   }
 
   /** A failed read needs no handling here: the API client reports it to the offline banner. */
-  async function refreshAll() {
+  async function refreshAllData() {
     store.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 }));
     await Promise.allSettled([
       session.refreshSession(),
@@ -56,12 +56,12 @@ export function createSyncStore({
     ]);
   }
 
-  async function synchronize() {
-    await Promise.all([outbox.processQueue().then(revokeUnneededTokens), refreshAll()]);
+  async function syncWithServer() {
+    await Promise.all([outbox.processQueue().then(revokeUnneededTokens), refreshAllData()]);
   }
 
   function handleConnectivity(isConnected) {
-    if (isConnected) synchronize();
+    if (isConnected) syncWithServer();
     else connection.reportDisconnection();
   }
 
@@ -76,7 +76,7 @@ export function createSyncStore({
   }
 
   function handleInterval() {
-    if (services.appLifecycle.isInForeground()) refreshAll();
+    if (services.appLifecycle.isInForeground()) refreshAllData();
   }
 
   /** Returns the function that stops all background work. */
@@ -85,12 +85,12 @@ export function createSyncStore({
     const intervalTimer = setInterval(handleInterval, REFRESH_INTERVAL_MS);
     const unsubscribeFunctions = [
       services.connectivity.subscribeToConnection(handleConnectivity),
-      services.appLifecycle.subscribeToForeground(synchronize),
+      services.appLifecycle.subscribeToForeground(syncWithServer),
       connection.subscribe(handleReachability),
       session.subscribe(handleSessionChange),
       queue.subscribe(revokeUnneededTokens),
     ];
-    synchronize();
+    syncWithServer();
 
     return function stopSync() {
       outbox.stopProcessor();
@@ -99,5 +99,5 @@ export function createSyncStore({
     };
   }
 
-  return { ...store, startSync, synchronize };
+  return { ...store, startSync, syncWithServer };
 }

@@ -22,7 +22,7 @@ export function parseAmount(text, currency) {
   const digitCount = getMinorDigitCount(currency);
   const [, units, fraction = ''] = text.trim().match(AMOUNT_PATTERN) ?? [];
   // "1,000" may mean one thousand, so surplus zeros are accepted only up to two decimals.
-  const hasSurplusZeros = fraction.length <= DEFAULT_DIGIT_COUNT && Number(fraction) === 0;
-  if (!units || (fraction.length > digitCount && !hasSurplusZeros)) return NaN;
+  const hasExtraZeros = fraction.length <= DEFAULT_DIGIT_COUNT && Number(fraction) === 0;
+  if (!units || (fraction.length > digitCount && !hasExtraZeros)) return NaN;
   return Number(units + fraction.padEnd(digitCount, '0').slice(0, digitCount));
 }

@@ -1,6 +1,6 @@
 import SigningSecretCard from './SigningSecretCard';
 import TestEventFooter from './TestEventFooter';
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import EmptyState from '../common/EmptyState';

@@ -2,8 +2,8 @@ import { createAccessControlRefSchema } from '@gatebook/domain/accessControlFiel
 import { z } from 'zod';
 
 import { updateSite } from '../../api/sites';
-import { useSession } from '../../stores/useSession';
-import { useSiteWrite } from '../../stores/useSiteWrite';
+import { useSession } from '../../hooks/useSession';
+import { useSiteWrite } from '../../hooks/useSiteWrite';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';

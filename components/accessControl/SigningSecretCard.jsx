@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import { getAccessControlSecret, replaceAccessControlSecret } from '../../api/accessControl';
 import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useServerWrite } from '../../stores/useServerWrite';
-import { useSession } from '../../stores/useSession';
+import { useCommand } from '../../hooks/useCommand';
+import { useServerWrite } from '../../hooks/useServerWrite';
+import { useSession } from '../../hooks/useSession';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import ButtonRow from '../common/ButtonRow';

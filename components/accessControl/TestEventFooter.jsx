@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { sendAccessControlTestEvent } from '../../api/accessControl';
-import { useCommand } from '../../stores/useCommand';
-import { useServerWrite } from '../../stores/useServerWrite';
-import { useSession } from '../../stores/useSession';
+import { useCommand } from '../../hooks/useCommand';
+import { useServerWrite } from '../../hooks/useServerWrite';
+import { useSession } from '../../hooks/useSession';
 import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';
 import ScreenFooter from '../common/ScreenFooter';

@@ -1,7 +1,7 @@
 import FieldChange from './FieldChange';
 import { describeChanges } from './auditChanges';
 import { getActionBadge, getEntryTitle, getRecordTypeLabel } from './auditLabels';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { formatFullTimestamp } from '../../utils/dates';
 import DetailPanel from '../common/DetailPanel';
 import Panel from '../common/Panel';

@@ -7,9 +7,9 @@ import {
   RECORD_TYPE_LABELS,
 } from './auditLabels';
 import { createAuditEntriesQuery } from '../../caching/auditEntryQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
 import ChoiceField from '../common/ChoiceField';
 import DateRangeField from '../common/DateRangeField';

@@ -1,7 +1,7 @@
 import SignOutButton from './SignOutButton';
 import SiteList from './SiteList';
 import { useStores } from '../../contexts/storesContext';
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
 import RecordHeading from '../common/RecordHeading';

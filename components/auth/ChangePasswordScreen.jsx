@@ -3,7 +3,7 @@ import { createUserFields } from '@gatebook/domain/userFields';
 import { z } from 'zod';
 
 import { changePassword } from '../../api/auth';
-import { useServerWrite } from '../../stores/useServerWrite';
+import { useServerWrite } from '../../hooks/useServerWrite';
 import AppText from '../common/AppText';
 import FormPasswordField from '../common/FormPasswordField';
 import FormScreen from '../common/FormScreen';

@@ -2,8 +2,8 @@ import { hasRole } from '@gatebook/domain/roles';
 
 import SignOutButton from './SignOutButton';
 import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useSession } from '../../stores/useSession';
+import { useCommand } from '../../hooks/useCommand';
+import { useSession } from '../../hooks/useSession';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
 import Screen from '../common/Screen';

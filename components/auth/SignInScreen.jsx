@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/storesContext';
-import { useIsOnline } from '../../stores/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { colors, spacing } from '../../theme';
 import { UserFacingError } from '../../utils/errors';
 import { formatCount } from '../../utils/text';

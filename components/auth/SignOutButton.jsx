@@ -1,11 +1,11 @@
 import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../hooks/useCommand';
+import { useSession } from '../../hooks/useSession';
 import { selectUnblockedActions } from '../../offline/actionSelectors';
-import { useCommand } from '../../stores/useCommand';
-import { useSession } from '../../stores/useSession';
 import { formatCount } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 
-function describeConsequences(actions, user, isOnline) {
+function buildSignOutWarning(actions, user, isOnline) {
   const isOwnAction = (action) => action.userId === user.id;
   const pendingCount = selectUnblockedActions(actions).filter(isOwnAction).length;
   const rejectedCount = actions.filter(isOwnAction).length - pendingCount;
@@ -25,7 +25,7 @@ export default function SignOutButton() {
   const { user } = useSession();
 
   const [signOut] = useCommand(async () => {
-    const message = describeConsequences(
+    const message = buildSignOutWarning(
       queue.getState().actions,
       user,
       connection.getState().isOnline

@@ -1,4 +1,4 @@
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import { formatTimezone } from '../../utils/timezones';
 import IconCircle from '../common/IconCircle';
 import RecordCard from '../common/RecordCard';

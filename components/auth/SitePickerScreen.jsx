@@ -8,7 +8,7 @@ export default function SitePickerScreen() {
   const { session, sync } = useStores();
   return (
     <Screen>
-      <ScrollContent onRefresh={sync.synchronize}>
+      <ScrollContent onRefresh={sync.syncWithServer}>
         <AppText variant="greeting" role="heading">
           Choose your site
         </AppText>

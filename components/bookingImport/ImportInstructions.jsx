@@ -1,8 +1,8 @@
 import { IMPORT_TEMPLATE } from '@gatebook/domain/bookingImport';
 
 import { useServices } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useCommand } from '../../hooks/useCommand';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import MenuRow from '../common/MenuRow';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import DateOrderChips from './DateOrderChips';
 import ImportRowCard from './ImportRowCard';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { compareAscending } from '../../utils/comparators';
 import { combineDateAndTime } from '../../utils/dates';
 import { formatCount, joinParts } from '../../utils/text';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { colors, spacing, tones } from '../../theme';
 import { formatFullTimestamp } from '../../utils/dates';
 import { formatVehicle } from '../../utils/labels';

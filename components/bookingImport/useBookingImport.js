@@ -4,9 +4,9 @@ import { useEffect, useState } from 'react';
 
 import { importBookings } from '../../api/bookingImport';
 import { useServices, useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useServerWrite } from '../../stores/useServerWrite';
-import { useSession } from '../../stores/useSession';
+import { useCommand } from '../../hooks/useCommand';
+import { useServerWrite } from '../../hooks/useServerWrite';
+import { useSession } from '../../hooks/useSession';
 import { UserFacingError } from '../../utils/errors';
 
 /** Previews a file with a dry run, which gives a `result` or an `error`, and then saves it. */
@@ -51,7 +51,7 @@ export function useBookingImport() {
   async function saveBookings() {
     const savedResult = await uploadFile(file, { dateOrder: result.dateOrder, dryRun: false });
     setState({ file, result: savedResult, isSaved: true });
-    sync.synchronize();
+    sync.syncWithServer();
   }
 
   return {

@@ -4,7 +4,7 @@ import ActionButton from './ActionButton';
 import BottomSheet from './BottomSheet';
 import ChoiceChips from './ChoiceChips';
 import MonthCalendar from './MonthCalendar';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { getDateRangePresets, resolveDateRange } from '../../utils/dateRanges';
 
 /**

@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import BottomSheet from './BottomSheet';
 import MonthCalendar from './MonthCalendar';
 import SelectField from './SelectField';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 
 /** A YYYY-MM-DD field of the enclosing form, chosen on a calendar. It needs a default value. */
 export default function FormDateField({ name, label, isRequired }) {

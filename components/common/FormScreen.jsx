@@ -39,7 +39,7 @@ export default function FormScreen({
   const { scrollViewRef, contentRef, errorViews } = useErrorScroll(form.submitCount);
 
   usePreventRemove(form.hasUnsavedChanges || form.isSubmitting, async ({ data }) => {
-    // A submission cannot be discarded, and its refusal needs the form to show in.
+    // A submission cannot be discarded, and its rejection needs the form to show in.
     if (form.isSubmitting) return;
     const isConfirmed = await feedback.requestConfirmation({
       title: 'Discard what you entered?',

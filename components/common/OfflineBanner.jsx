@@ -7,10 +7,10 @@ import Icon from './Icon';
 import TouchTarget from './TouchTarget';
 import { selectLastUpdatedAt } from '../../caching/workingSet';
 import { useStores } from '../../contexts/storesContext';
-import { useIsOnline } from '../../stores/useIsOnline';
-import { useOfflineState } from '../../stores/useOfflineState';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOfflineState } from '../../hooks/useOfflineState';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { spacing, tones } from '../../theme';
 import { formatCount, joinParts } from '../../utils/text';
 

@@ -3,8 +3,8 @@ import LoadingState from './LoadingState';
 import Screen from './Screen';
 import ScrollContent from './ScrollContent';
 import { useServices } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { usePermission } from '../../stores/usePermission';
+import { useCommand } from '../../hooks/useCommand';
+import { usePermission } from '../../hooks/usePermission';
 
 /**
  * Renders its children once a device permission is granted, and otherwise a link to the settings.

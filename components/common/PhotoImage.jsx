@@ -2,7 +2,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import Icon from './Icon';
-import { usePhotoSource } from '../../stores/usePhotoSource';
+import { usePhotoSource } from '../../hooks/usePhotoSource';
 import { colors, spacing } from '../../theme';
 
 /**

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon from './Icon';
 import PhotoImage from './PhotoImage';
-import { useUploadStatus } from '../../stores/usePhotoSource';
+import { useUploadStatus } from '../../hooks/usePhotoSource';
 import { colors, radii, spacing, tones } from '../../theme';
 
 const UPLOAD_MARKS = {

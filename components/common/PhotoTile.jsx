@@ -4,7 +4,7 @@ import Icon from './Icon';
 import PhotoThumbnail from './PhotoThumbnail';
 import { getBadgeText } from './StatusBadge';
 import TouchTarget from './TouchTarget';
-import { useUploadStatus } from '../../stores/usePhotoSource';
+import { useUploadStatus } from '../../hooks/usePhotoSource';
 import { colors, radii, spacing } from '../../theme';
 
 const TILE_SIZE = 108;

@@ -9,11 +9,11 @@ import { getErrorMessage } from '../../utils/errors';
  * @param {object} props.emptyState The props of EmptyState.
  */
 export default function QueryPlaceholder({ result, emptyState }) {
-  const { isLoading, error, refresh } = result;
+  const { isLoading, error, refreshQuery } = result;
   if (isLoading) return <LoadingState />;
   if (!error) return <EmptyState {...emptyState} />;
 
-  const action = { label: 'Try again', onPress: refresh };
+  const action = { label: 'Try again', onPress: refreshQuery };
   if (error.status === null) {
     return (
       <EmptyState

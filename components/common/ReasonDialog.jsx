@@ -12,7 +12,7 @@ import { useValidatedForm } from './useValidatedForm';
 const reasonSchema = z.object({ reason: createTextFields(z).reason });
 
 /**
- * Confirms a change that needs a reason. It is open while it is mounted, and a refusal shows in it.
+ * Confirms a change that needs a reason. It is open while it is mounted, and a rejection shows in it.
  *
  * @param {string} props.title
  * @param {string} [props.message]

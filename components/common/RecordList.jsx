@@ -30,7 +30,7 @@ export default function RecordList({ result, renderRecord, emptyState, header })
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       windowSize={5}
-      refreshControl={useRefreshControl(result.refresh)}
+      refreshControl={useRefreshControl(result.refreshQuery)}
       onEndReached={result.hasNextPage ? result.loadNextPage : undefined}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}

@@ -6,7 +6,7 @@ import MenuRow from './MenuRow';
 import Panel from './Panel';
 import ScrollContent from './ScrollContent';
 import SectionTitle from './SectionTitle';
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 
 /**

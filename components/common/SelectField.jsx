@@ -23,14 +23,14 @@ export default function SelectField({
   errorMessage,
   onPress,
 }) {
-  function openChooser() {
+  function openPicker() {
     Keyboard.dismiss();
     onPress();
   }
 
   return (
     <View>
-      <TouchTarget label={`${label}: ${value}`} onPress={openChooser}>
+      <TouchTarget label={`${label}: ${value}`} onPress={openPicker}>
         <FieldFrame
           label={label}
           isRequired={isRequired}

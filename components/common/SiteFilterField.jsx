@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import ChoiceField from './ChoiceField';
 import { createSiteDirectoryQuery } from '../../caching/siteDirectoryQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 
 const ALL_SITES = { id: 'all', name: ALL_SITES_LABEL };
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 import TouchTarget from './TouchTarget';
 import Wordmark from './Wordmark';
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import { colors, radii, spacing } from '../../theme';
 import { getInitials } from '../../utils/text';
 

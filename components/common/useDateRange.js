@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { resolveDateRange } from '../../utils/dateRanges';
 
 /** The state of a DateRangeField: `[{from, to, label}, onChange]`. */

@@ -1,12 +1,12 @@
 import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
+import { useCommand } from '../../hooks/useCommand';
 import { capitalizeText } from '../../utils/text';
 
 /**
  * @typedef {object} Deletion
  * @property {string} recordName For example "visit".
  * @property {string} [consequence] Replaces the confirmation's default message.
- * @property {() => Promise<object | void>} onDelete Resolves with the outbox's outcome, if any.
+ * @property {() => Promise<object | void>} onDelete Resolves with the outbox's actionResult, if any.
  */
 
 /**
@@ -19,8 +19,8 @@ export function useDeleteCommand({ recordName, consequence, onDelete }) {
 
   const [confirmAndDelete] = useCommand(async () => {
     if (!(await feedback.confirmDeletion(recordName, consequence))) return;
-    const outcome = await onDelete();
-    feedback.showOutcome(`${capitalizeText(recordName)} deleted`, outcome ?? {});
+    const actionResult = await onDelete();
+    feedback.showSuccessMessage(`${capitalizeText(recordName)} deleted`, actionResult ?? {});
   });
 
   return confirmAndDelete;

@@ -1,16 +1,16 @@
 import { RefreshControl } from 'react-native';
 
-import { useCommand } from '../../stores/useCommand';
+import { useCommand } from '../../hooks/useCommand';
 import { colors } from '../../theme';
 
 /** Returns the `refreshControl` of a scroll view, or undefined without `onRefresh`. */
 export function useRefreshControl(onRefresh) {
-  const [refresh, isRefreshing] = useCommand(onRefresh);
+  const [handleRefresh, isRefreshing] = useCommand(onRefresh);
   if (!onRefresh) return undefined;
   return (
     <RefreshControl
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={handleRefresh}
       colors={[colors.primary]}
       tintColor={colors.primary}
     />

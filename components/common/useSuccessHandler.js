@@ -7,8 +7,8 @@ export function useSuccessHandler(message) {
   const navigation = useNavigation();
   const { feedback } = useStores();
 
-  return function handleSuccess(outcome) {
-    feedback.showOutcome(message, outcome ?? {});
+  return function handleSuccess(actionResult) {
+    feedback.showSuccessMessage(message, actionResult ?? {});
     navigation.goBack();
   };
 }

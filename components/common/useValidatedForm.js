@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../utils/errors';
 
 /**
- * A form that validates with zod, submits once, and shows a refusal beside its field.
+ * A form that validates with zod, submits once, and shows a rejection beside its field.
  *
  * @param {import('zod').ZodType} options.schema
  * @param {object} options.defaultValues

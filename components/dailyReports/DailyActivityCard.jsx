@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createDailyActivityQuery } from '../../caching/dailyReportQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { useNow } from '../../stores/useSiteTime';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
+import { useNow } from '../../hooks/useSiteTime';
 import { colors, spacing } from '../../theme';
 import { formatDuration } from '../../utils/dates';
 import AppText from '../common/AppText';

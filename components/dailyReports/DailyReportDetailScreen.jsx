@@ -1,7 +1,7 @@
 import DailyActivityCard from './DailyActivityCard';
 import DailyReportMenu from './DailyReportMenu';
 import { useDailyReport } from './useDailyReports';
-import { useNow, useSiteTime } from '../../stores/useSiteTime';
+import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { formatTimestamp, getLocalDate } from '../../utils/dates';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -25,7 +25,7 @@ export default function DailyReportDetailScreen({ route }) {
     <Screen title="Daily report">
       <RecordLoader result={result} recordName="daily report">
         {(report) => (
-          <ScrollContent onRefresh={result.refresh}>
+          <ScrollContent onRefresh={result.refreshQuery}>
             <RecordHeading
               title={formatDate(report.date)}
               subtitle={report.guardName}

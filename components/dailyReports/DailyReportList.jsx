@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useDailyReportList } from './useDailyReports';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';

@@ -2,8 +2,8 @@ import { canDeleteDailyReport, canEditDailyReport } from '@gatebook/domain/daily
 import { useNavigation } from '@react-navigation/native';
 
 import { useStores } from '../../contexts/storesContext';
+import { useSession } from '../../hooks/useSession';
 import { buildDeleteDailyReportAction } from '../../offline/dailyReportActions';
-import { useSession } from '../../stores/useSession';
 import DeleteRow from '../common/DeleteRow';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';

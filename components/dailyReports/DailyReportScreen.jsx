@@ -1,7 +1,7 @@
 import DailyActivityCard from './DailyActivityCard';
 import { useDailyReportForm } from './useDailyReportForm';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import FormDateField from '../common/FormDateField';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import AllDailyReports from './AllDailyReports';
 import DailyReportList from './DailyReportList';
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import CreateFooter from '../common/CreateFooter';
 import Screen from '../common/Screen';
 import SegmentedControl from '../common/SegmentedControl';

@@ -6,11 +6,11 @@ import { z } from 'zod';
 
 import { useDailyReport } from './useDailyReports';
 import { useStores } from '../../contexts/storesContext';
+import { useActionSubmitter } from '../../hooks/useActionSubmitter';
+import { useRecordId } from '../../hooks/useRecordId';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildSubmitDailyReportAction } from '../../offline/dailyReportActions';
-import { useActionSubmitter } from '../../stores/useActionSubmitter';
-import { useRecordId } from '../../stores/useRecordId';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
 import { useValidatedForm } from '../common/useValidatedForm';
 import { useLatestShift } from '../timeClock/useShifts';
 

@@ -2,8 +2,8 @@ import { getDailyReportKey } from '@gatebook/domain/dailyReports';
 import { useMemo } from 'react';
 
 import { createDailyReportListQuery } from '../../caching/dailyReportQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 
 /** A pending submission will replace the report that another device saved under another ID. */
 function omitReplacedReports(reports) {

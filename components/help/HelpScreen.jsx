@@ -2,7 +2,7 @@ import { hasRole } from '@gatebook/domain/roles';
 
 import { useVideos } from './useVideos';
 import { formatVideoDuration } from './videoDuration';
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import IconButton from '../common/IconButton';
 import IconCircle from '../common/IconCircle';
 import RecordCard from '../common/RecordCard';

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useVideos } from './useVideos';
 import { formatVideoDuration } from './videoDuration';
 import { reorderVideos } from '../../api/videos';
-import { useCommand } from '../../stores/useCommand';
-import { useServerWrite } from '../../stores/useServerWrite';
+import { useCommand } from '../../hooks/useCommand';
+import { useServerWrite } from '../../hooks/useServerWrite';
 import { colors, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -23,7 +23,7 @@ export default function ManageVideosScreen({ navigation }) {
     const videoIds = videos.filter((other) => other !== video).map((other) => other.id);
     videoIds.splice(videos.indexOf(video) + offset, 0, video.id);
     await sendRequest((client) => reorderVideos(client, videoIds));
-    await result.refresh();
+    await result.refreshQuery();
   });
 
   return (

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../contexts/storesContext';
-import { useIsOnline } from '../../stores/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { colors } from '../../theme';
 import EmptyState from '../common/EmptyState';
 import LoadingState from '../common/LoadingState';

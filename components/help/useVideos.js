@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { createVideosQuery } from '../../caching/videoQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 
 export function useVideos() {
   const { site } = useSession();

@@ -1,7 +1,7 @@
 import { getVisitTimestamp } from '@gatebook/domain/visits';
 import { useNavigation } from '@react-navigation/native';
 
-import { useNow } from '../../stores/useSiteTime';
+import { useNow } from '../../hooks/useSiteTime';
 import QueryPlaceholder from '../common/QueryPlaceholder';
 import SectionTitle from '../common/SectionTitle';
 import VisitCard from '../visits/VisitCard';

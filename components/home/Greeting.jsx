@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 
-import { useSession } from '../../stores/useSession';
-import { useNow, useSiteTime } from '../../stores/useSiteTime';
+import { useSession } from '../../hooks/useSession';
+import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { getLocalHour } from '../../utils/dates';
 import { getFirstName, joinParts } from '../../utils/text';
 import AppText from '../common/AppText';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
-function getSalutation(hour) {
+function getGreeting(hour) {
   if (hour < 4 || hour >= 18) return 'Good evening';
   return hour < 12 ? 'Good morning' : 'Good afternoon';
 }
@@ -20,7 +20,7 @@ export default function Greeting() {
   return (
     <View>
       <AppText variant="greeting" role="heading" numberOfLines={2}>
-        {`${getSalutation(hour)}, ${getFirstName(user.displayName)}`}
+        {`${getGreeting(hour)}, ${getFirstName(user.displayName)}`}
       </AppText>
       <AppText variant="secondary" numberOfLines={2}>
         {joinParts(site.name, formatDate(today))}

@@ -19,7 +19,7 @@ export default function VisitorDeskScreen() {
 
   return (
     <Screen isTabRoot headerActions={<RollCallButton />}>
-      <ScrollContent isFullWidth onRefresh={sync.synchronize}>
+      <ScrollContent isFullWidth onRefresh={sync.syncWithServer}>
         <View style={isTablet ? styles.tabletLayout : styles.phoneLayout}>
           <View style={columnStyle}>
             <Greeting />

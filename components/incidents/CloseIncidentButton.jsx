@@ -1,6 +1,6 @@
 import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../hooks/useCommand';
 import { buildCloseIncidentAction } from '../../offline/incidentActions';
-import { useCommand } from '../../stores/useCommand';
 import ActionButton from '../common/ActionButton';
 
 export default function CloseIncidentButton({ incident }) {
@@ -13,8 +13,8 @@ export default function CloseIncidentButton({ incident }) {
       confirmLabel: 'Close incident',
     });
     if (!isConfirmed) return;
-    const outcome = await outbox.submitAction(buildCloseIncidentAction(incident));
-    feedback.showOutcome('Incident closed', outcome);
+    const actionResult = await outbox.submitAction(buildCloseIncidentAction(incident));
+    feedback.showSuccessMessage('Incident closed', actionResult);
   });
 
   return <ActionButton label="Close incident" onPress={closeIncident} />;

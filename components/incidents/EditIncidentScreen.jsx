@@ -1,7 +1,7 @@
 import IncidentForm from './IncidentForm';
 import { getIncidentFormValues, incidentFormSchema } from './incidentFormValues';
+import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 import { buildUpdateIncidentAction, mergeIncidentChanges } from '../../offline/incidentActions';
-import { useActionSubmitter } from '../../stores/useActionSubmitter';
 import { pickChanges } from '../../utils/changes';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';

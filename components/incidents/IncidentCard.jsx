@@ -3,7 +3,7 @@ import { MAX_LINE_LENGTH } from '@gatebook/domain/limits';
 import { StyleSheet, View } from 'react-native';
 
 import { getSeverityBadge, getStatusBadge } from './incidentBadges';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
 import IconCircle from '../common/IconCircle';
 import PhotoThumbnail from '../common/PhotoThumbnail';

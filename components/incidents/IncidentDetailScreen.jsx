@@ -2,11 +2,11 @@ import { canCloseIncident } from '@gatebook/domain/incidents';
 import { useMemo } from 'react';
 
 import CloseIncidentButton from './CloseIncidentButton';
-import IncidentFacts from './IncidentFacts';
 import IncidentMenu from './IncidentMenu';
+import IncidentSummary from './IncidentSummary';
 import { createIncidentQuery } from '../../caching/incidentQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import RecordLoader from '../common/RecordLoader';
 import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
@@ -22,8 +22,8 @@ export default function IncidentDetailScreen({ route }) {
       <RecordLoader result={result} recordName="incident">
         {(incident) => (
           <>
-            <ScrollContent onRefresh={result.refresh}>
-              <IncidentFacts incident={incident} />
+            <ScrollContent onRefresh={result.refreshQuery}>
+              <IncidentSummary incident={incident} />
               <IncidentMenu incident={incident} />
             </ScrollContent>
             {canCloseIncident(user, incident) && (

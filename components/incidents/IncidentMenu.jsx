@@ -2,8 +2,8 @@ import { canDeleteIncident, canEditIncident } from '@gatebook/domain/incidents';
 import { useNavigation } from '@react-navigation/native';
 
 import { useStores } from '../../contexts/storesContext';
+import { useSession } from '../../hooks/useSession';
 import { buildDeleteIncidentAction } from '../../offline/incidentActions';
-import { useSession } from '../../stores/useSession';
 import DeleteRow from '../common/DeleteRow';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';

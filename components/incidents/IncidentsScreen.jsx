@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 
 import IncidentCard from './IncidentCard';
 import { createIncidentListQuery } from '../../caching/incidentQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import ChoiceField from '../common/ChoiceField';
 import CreateFooter from '../common/CreateFooter';
 import FieldRow from '../common/FieldRow';

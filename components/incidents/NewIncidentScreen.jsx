@@ -1,8 +1,8 @@
 import IncidentForm from './IncidentForm';
 import { getIncidentFormValues, incidentFormSchema } from './incidentFormValues';
+import { useActionSubmitter } from '../../hooks/useActionSubmitter';
+import { useRecordId } from '../../hooks/useRecordId';
 import { buildCreateIncidentAction } from '../../offline/incidentActions';
-import { useActionSubmitter } from '../../stores/useActionSubmitter';
-import { useRecordId } from '../../stores/useRecordId';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 

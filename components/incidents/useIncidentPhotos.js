@@ -3,15 +3,15 @@ import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
 import { MAX_PHOTO_SIDE_PX } from '@gatebook/domain/media';
 
 import { useServices, useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { usePhotoDrafts } from '../../stores/usePhotoDrafts';
+import { useCommand } from '../../hooks/useCommand';
+import { usePhotoStaging } from '../../hooks/usePhotoStaging';
 import { getErrorMessage } from '../../utils/errors';
 
 /** The commands that change the `photoPaths` of a form. It takes the form's `methods`. */
 export function useIncidentPhotos({ getValues, setValue }) {
   const { photos, permissions } = useServices();
   const { feedback } = useStores();
-  const savePhoto = usePhotoDrafts();
+  const stagePhoto = usePhotoStaging();
 
   function setPhotoPaths(photoPaths) {
     setValue('photoPaths', photoPaths, { shouldDirty: true });
@@ -31,7 +31,7 @@ export function useIncidentPhotos({ getValues, setValue }) {
   /** One unreadable file does not cancel the others of a selection. */
   async function addPhoto(sourceUri) {
     try {
-      const photoPath = await savePhoto(sourceUri, MAX_PHOTO_SIDE_PX);
+      const photoPath = await stagePhoto(sourceUri, MAX_PHOTO_SIDE_PX);
       setPhotoPaths([...getValues('photoPaths'), photoPath]);
     } catch (error) {
       feedback.showWarning(getErrorMessage(error));

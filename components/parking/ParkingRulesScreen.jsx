@@ -2,8 +2,8 @@ import { VEHICLE_TYPE_LABELS, VEHICLE_TYPES } from '@gatebook/domain/vehicles';
 import { useMemo } from 'react';
 
 import { createParkingRulesQuery } from '../../caching/parkingRuleQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import { formatAmount, formatMoney } from '../../utils/money';
 import { joinParts } from '../../utils/text';
 import CreateFooter from '../common/CreateFooter';

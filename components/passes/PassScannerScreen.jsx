@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import { usePassLookup } from './usePassLookup';
 import { useServices, useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useCommand } from '../../hooks/useCommand';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { getErrorMessage } from '../../utils/errors';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
@@ -31,7 +31,7 @@ export default function PassScannerScreen({ navigation }) {
   const checkOutVisit = useCheckOut();
   const [notice, setNotice] = useState(IDLE_NOTICE);
 
-  function showRefusal(text) {
+  function showScanError(text) {
     haptics.playError();
     setNotice({ tone: 'red', text });
   }
@@ -45,9 +45,9 @@ export default function PassScannerScreen({ navigation }) {
   async function openVisit(visit) {
     const { fullName } = visit.visitor;
     if (visit.status === 'cancelled') {
-      showRefusal(`The booking for ${fullName} was cancelled`);
+      showScanError(`The booking for ${fullName} was cancelled`);
     } else if (visit.status === 'completed') {
-      showRefusal(`${fullName} has already left (${formatTimestamp(visit.checkOutAt)})`);
+      showScanError(`${fullName} has already left (${formatTimestamp(visit.checkOutAt)})`);
     } else if (isRecentCheckIn(visit)) {
       const text = `${fullName} has just checked in. Scan the next pass.`;
       setNotice({ tone: 'green', text });
@@ -67,7 +67,7 @@ export default function PassScannerScreen({ navigation }) {
       if (navigation.isFocused()) await openVisit(visit);
       else setNotice(IDLE_NOTICE);
     } catch (error) {
-      showRefusal(getErrorMessage(error));
+      showScanError(getErrorMessage(error));
     }
   });
 

@@ -1,7 +1,7 @@
 import { buildBadgeHtml, buildPassHtml } from './passHtml';
 import { useServices } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useSession } from '../../stores/useSession';
+import { useCommand } from '../../hooks/useCommand';
+import { useSession } from '../../hooks/useSession';
 
 /** The button handlers that share the pass and print the badge of `visit`. Both work offline. */
 export function usePassDocuments(visit) {

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 
 import { createVisitListQuery, createVisitQuery } from '../../caching/visitQueries';
 import { useStores } from '../../contexts/storesContext';
-import { useCachedRecords } from '../../stores/useCachedRecords';
-import { useIsOnline } from '../../stores/useIsOnline';
-import { useSession } from '../../stores/useSession';
+import { useCachedRecords } from '../../hooks/useCachedRecords';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSession } from '../../hooks/useSession';
 import { UserFacingError } from '../../utils/errors';
 
 const NOT_CACHED_MESSAGE =

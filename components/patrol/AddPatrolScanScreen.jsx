@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { addPatrolScan } from '../../api/patrolSessions';
 import { patrolSessionCollection } from '../../caching/patrolQueries';
-import { useServerWrite } from '../../stores/useServerWrite';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useServerWrite } from '../../hooks/useServerWrite';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { combineDateAndTime } from '../../utils/dates';
 import DetailPanel from '../common/DetailPanel';
 import FormDateTimeFields, { timeOfDaySchema } from '../common/FormDateTimeFields';
@@ -13,7 +13,7 @@ import FormTextField from '../common/FormTextField';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
-// The time input is named after the API's field, so that a refusal shows beside it.
+// The time input is named after the API's field, so that a rejection shows beside it.
 const formSchema = z.object({
   date: z.iso.date(),
   scannedAt: timeOfDaySchema,

@@ -1,7 +1,7 @@
 import { findScan, getDueWindow, isAfterDeadline } from '@gatebook/domain/patrols';
 import { StyleSheet, View } from 'react-native';
 
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { spacing } from '../../theme';
 import { joinParts } from '../../utils/text';
 import AppText from '../common/AppText';

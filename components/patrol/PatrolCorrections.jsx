@@ -6,7 +6,7 @@ import CheckpointList from './CheckpointList';
 import { deletePatrolSession, endPatrol, removePatrolScan } from '../../api/patrolSessions';
 import { patrolSessionCollection } from '../../caching/patrolQueries';
 import { useStores } from '../../contexts/storesContext';
-import { useServerWrite } from '../../stores/useServerWrite';
+import { useServerWrite } from '../../hooks/useServerWrite';
 import AppText from '../common/AppText';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
@@ -36,7 +36,7 @@ export default function PatrolCorrections({ session }) {
     });
   }
 
-  function requestEnd() {
+  function requestPatrolEnd() {
     setDialogProps({
       title: 'End this patrol?',
       message: `Scans that ${session.guardName} has already made without signal will still count.`,
@@ -73,7 +73,7 @@ export default function PatrolCorrections({ session }) {
             icon="stop-circle-outline"
             tone="amber"
             isCommand
-            onPress={requestEnd}
+            onPress={requestPatrolEnd}
           />
         )}
         <MenuRow

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import PatrolSessionCard from './PatrolSessionCard';
 import { createPatrolHistoryQuery } from '../../caching/patrolQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { useNow } from '../../stores/useSiteTime';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
+import { useNow } from '../../hooks/useSiteTime';
 import DateRangeField from '../common/DateRangeField';
 import RecordList from '../common/RecordList';
 import SectionTitle from '../common/SectionTitle';

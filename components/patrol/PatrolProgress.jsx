@@ -2,7 +2,7 @@ import { getPatrolDeadline } from '@gatebook/domain/patrols';
 import { StyleSheet, View } from 'react-native';
 
 import { formatScanProgress, getPatrolFigure } from './patrolText';
-import { useNow, useSiteTime } from '../../stores/useSiteTime';
+import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { colors, radii, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';

@@ -6,14 +6,14 @@ import CheckpointScanner from './CheckpointScanner';
 import { usePatrolSession } from './usePatrolSession';
 import Screen from '../common/Screen';
 
-function canScan(session) {
+function canScanCheckpoints(session) {
   return Boolean(session) && !session.endedAt && getUnscannedCheckpoints(session).length > 0;
 }
 
 /** Stays open between checkpoints, and closes when nothing is left to scan. */
 export default function PatrolScannerScreen({ navigation, route }) {
   const [session] = usePatrolSession(route.params.patrolSessionId).items;
-  const isScanning = canScan(session);
+  const isScanning = canScanCheckpoints(session);
 
   useFocusEffect(
     useCallback(() => {

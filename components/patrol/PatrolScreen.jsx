@@ -10,11 +10,11 @@ import {
   createPatrolRoutesQuery,
 } from '../../caching/patrolQueries';
 import { useServices, useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../hooks/useCommand';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
+import { useNow } from '../../hooks/useSiteTime';
 import { buildStartPatrolAction } from '../../offline/patrolActions';
-import { useCommand } from '../../stores/useCommand';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { useNow } from '../../stores/useSiteTime';
 import { formatDuration } from '../../utils/dates';
 import ActionButton from '../common/ActionButton';
 import RecordList from '../common/RecordList';
@@ -38,7 +38,7 @@ export default function PatrolScreen({ navigation }) {
     navigation.navigate('PatrolSessionDetail', { patrolSessionId });
   }
 
-  async function offerOwnSession() {
+  async function confirmPatrolResume() {
     const isConfirmed = await feedback.requestConfirmation({
       title: 'You are already on patrol',
       message: `End ${ownSession.routeName} before you start another.`,
@@ -91,7 +91,7 @@ export default function PatrolScreen({ navigation }) {
           renderRecord={(patrolRoute) => (
             <PatrolRouteCard
               patrolRoute={patrolRoute}
-              onPress={ownSession ? offerOwnSession : () => startPatrol(patrolRoute)}
+              onPress={ownSession ? confirmPatrolResume : () => startPatrol(patrolRoute)}
             />
           )}
         />

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { formatScanProgress, getPatrolBadge } from './patrolText';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
 import RecordCard from '../common/RecordCard';
 import { getTimeFigureProps } from '../common/timeFigure';

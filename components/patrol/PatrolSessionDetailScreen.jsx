@@ -1,7 +1,7 @@
 import OpenPatrol from './OpenPatrol';
 import PatrolRecord from './PatrolRecord';
 import { usePatrolSession } from './usePatrolSession';
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import RecordLoader from '../common/RecordLoader';
 import Screen from '../common/Screen';
 
@@ -13,9 +13,9 @@ export default function PatrolSessionDetailScreen({ route }) {
       <RecordLoader result={result} recordName="patrol">
         {(session) =>
           session.guardId === user.id && !session.endedAt ? (
-            <OpenPatrol session={session} onRefresh={result.refresh} />
+            <OpenPatrol session={session} onRefresh={result.refreshQuery} />
           ) : (
-            <PatrolRecord session={session} onRefresh={result.refresh} />
+            <PatrolRecord session={session} onRefresh={result.refreshQuery} />
           )
         }
       </RecordLoader>

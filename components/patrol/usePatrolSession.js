@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { createPatrolSessionQuery } from '../../caching/patrolQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 
 /** Returns the result of useQuery for one patrol session. */
 export function usePatrolSession(patrolSessionId) {

@@ -6,10 +6,10 @@ import { useLabelCommands } from './useLabelCommands';
 import { deleteCheckpoint, regenerateQrValue } from '../../api/checkpoints';
 import { checkpointCollection, createCheckpointQuery } from '../../caching/patrolQueries';
 import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useQuery } from '../../stores/useQuery';
-import { useServerWrite } from '../../stores/useServerWrite';
-import { useSession } from '../../stores/useSession';
+import { useCommand } from '../../hooks/useCommand';
+import { useQuery } from '../../hooks/useQuery';
+import { useServerWrite } from '../../hooks/useServerWrite';
+import { useSession } from '../../hooks/useSession';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
 import DeleteRow from '../common/DeleteRow';
@@ -48,7 +48,7 @@ export default function CheckpointDetailScreen({ navigation, route }) {
       <RecordLoader result={result} recordName="checkpoint">
         {(checkpoint) => (
           <>
-            <ScrollContent onRefresh={result.refresh}>
+            <ScrollContent onRefresh={result.refreshQuery}>
               <CheckpointLabel checkpoint={checkpoint} />
               <Panel>
                 <MenuRow

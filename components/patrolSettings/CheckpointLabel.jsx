@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';

@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import { useLabelCommands } from './useLabelCommands';
 import { createCheckpointsQuery, createPatrolRoutesQuery } from '../../caching/patrolQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';

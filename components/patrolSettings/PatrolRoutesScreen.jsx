@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { createPatrolRoutesQuery } from '../../caching/patrolQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import CreateFooter from '../common/CreateFooter';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';

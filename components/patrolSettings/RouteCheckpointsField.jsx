@@ -4,8 +4,8 @@ import { useController } from 'react-hook-form';
 
 import CheckpointOrderList from './CheckpointOrderList';
 import { createCheckpointsQuery } from '../../caching/patrolQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import { colors } from '../../theme';
 import AppText from '../common/AppText';
 import FieldError from '../common/FieldError';

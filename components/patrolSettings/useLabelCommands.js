@@ -1,7 +1,7 @@
 import { buildLabelSheet } from './checkpointLabels';
 import { useServices } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useSession } from '../../stores/useSession';
+import { useCommand } from '../../hooks/useCommand';
+import { useSession } from '../../hooks/useSession';
 
 /** Returns `{printProps, shareProps}`: the `onPress` and `isBusy` of two ActionButtons. */
 export function useLabelCommands(checkpoints) {

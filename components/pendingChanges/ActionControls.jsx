@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../hooks/useCommand';
+import { useSession } from '../../hooks/useSession';
 import { getActionType } from '../../offline/actionTypes';
 import { selectDependentUploads } from '../../offline/uploadActions';
-import { useCommand } from '../../stores/useCommand';
-import { useSession } from '../../stores/useSession';
 import { formatCount } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';

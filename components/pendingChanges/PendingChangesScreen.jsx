@@ -3,10 +3,10 @@ import { SectionList } from 'react-native';
 
 import PendingActionCard from './PendingActionCard';
 import { useServices, useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../hooks/useCommand';
+import { useOfflineState } from '../../hooks/useOfflineState';
+import { useSession } from '../../hooks/useSession';
 import { selectUnblockedActions } from '../../offline/actionSelectors';
-import { useCommand } from '../../stores/useCommand';
-import { useOfflineState } from '../../stores/useOfflineState';
-import { useSession } from '../../stores/useSession';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
 import IconButton from '../common/IconButton';
@@ -38,7 +38,7 @@ export default function PendingChangesScreen() {
     ? actions.filter((action) => isSiteMember(user, action.siteId))
     : [];
 
-  const [sendNow, isSending] = useCommand(sync.synchronize);
+  const [sendPendingActions, isSending] = useCommand(sync.syncWithServer);
   const [shareActions] = useCommand(() =>
     sharing.shareTextFile({
       fileName: 'gatebook-pending-changes.json',
@@ -72,11 +72,11 @@ export default function PendingChangesScreen() {
         }
         contentContainerStyle={contentStyles.column}
         stickySectionHeadersEnabled={false}
-        refreshControl={useRefreshControl(sync.synchronize)}
+        refreshControl={useRefreshControl(sync.syncWithServer)}
       />
       {unblockedActions.size > 0 && (
         <ScreenFooter>
-          <ActionButton label="Send now" isBusy={isSending} onPress={sendNow} />
+          <ActionButton label="Send now" isBusy={isSending} onPress={sendPendingActions} />
         </ScreenFooter>
       )}
     </Screen>

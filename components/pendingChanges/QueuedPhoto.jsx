@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
+import { useCommand } from '../../hooks/useCommand';
 import IconButton from '../common/IconButton';
 import PhotoGallery from '../common/PhotoGallery';
 
-/** Sharing recovers a photo that the server refuses, or whose author can no longer sign in. */
+/** Sharing recovers a photo that the server rejects, or whose author can no longer sign in. */
 export default function QueuedPhoto({ path, canShare }) {
   const { photoStore } = useStores();
   const [sharePhoto] = useCommand(() => photoStore.shareFile(path));

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { useCommand } from '../../stores/useCommand';
+import { useCommand } from '../../hooks/useCommand';
 import { spacing, tones } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';

@@ -1,7 +1,7 @@
 import { hasRole } from '@gatebook/domain/roles';
 
 import ReportForm from './ReportForm';
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import EmptyState from '../common/EmptyState';
 import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';

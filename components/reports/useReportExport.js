@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 
 import { downloadReport } from '../../api/reports';
 import { useServices, useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useSession } from '../../stores/useSession';
+import { useCommand } from '../../hooks/useCommand';
+import { useSession } from '../../hooks/useSession';
 import { ignoreError } from '../../utils/async';
 import { getErrorMessage } from '../../utils/errors';
 

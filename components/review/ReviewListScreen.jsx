@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import ReviewItemRow from './ReviewItemRow';
 import { useReviewNavigation } from './useReviewNavigation';
 import { createReviewListQuery } from '../../caching/reviewQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 

@@ -4,7 +4,7 @@ import { useContext, useEffect } from 'react';
 import { RECORD_TYPES } from './reviewLabels';
 import { SiteSwitchContext } from './siteSwitchContext';
 import { useStores } from '../../contexts/storesContext';
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 
 const MORE_TAB_ROUTE = { name: 'Main', params: { screen: 'More' } };
 

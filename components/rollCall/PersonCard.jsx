@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import CallButton from './CallButton';
 import { PERSON_KIND_LABELS } from './rollCallLabels';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { colors, spacing, tones } from '../../theme';
 import { joinParts } from '../../utils/text';
 import AppText from '../common/AppText';

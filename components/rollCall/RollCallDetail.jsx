@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
 import PersonCard from './PersonCard';
-import { sortMissingFirst } from './personOrder';
+import { sortPeopleMissingFirst } from './personOrder';
 import { buildRollCallDocument } from './rollCallDocument';
-import { formatSafeCount, getRollCallBadge, getRollCallFacts } from './rollCallLabels';
+import { formatSafeCount, getRollCallBadge, getRollCallDetailRows } from './rollCallLabels';
 import { useServices } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useCommand } from '../../hooks/useCommand';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import ActionButton from '../common/ActionButton';
 import DetailPanel from '../common/DetailPanel';
 import RecordHeading from '../common/RecordHeading';
@@ -20,7 +20,7 @@ export default function RollCallDetail({ rollCall, onRefresh }) {
   const { printing } = useServices();
   const { site } = useSession();
   const { formatTimestamp } = useSiteTime();
-  const people = useMemo(() => sortMissingFirst(rollCall.people), [rollCall.people]);
+  const people = useMemo(() => sortPeopleMissingFirst(rollCall.people), [rollCall.people]);
   const [sharePdf, isSharing] = useCommand(() =>
     printing.sharePdf(buildRollCallDocument(rollCall, site))
   );
@@ -28,13 +28,13 @@ export default function RollCallDetail({ rollCall, onRefresh }) {
   return (
     <>
       <RecordList
-        result={{ items: people, refresh: onRefresh }}
+        result={{ items: people, refreshQuery: onRefresh }}
         emptyState={EMPTY_STATE}
         renderRecord={(person) => <PersonCard person={person} />}
         header={
           <>
             <RecordHeading title={formatSafeCount(rollCall)} badge={getRollCallBadge(rollCall)} />
-            <DetailPanel rows={getRollCallFacts(rollCall, formatTimestamp)} />
+            <DetailPanel rows={getRollCallDetailRows(rollCall, formatTimestamp)} />
           </>
         }
       />

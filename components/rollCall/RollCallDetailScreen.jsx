@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 import RollCallDetail from './RollCallDetail';
 import { deleteRollCall } from '../../api/rollCalls';
 import { createRollCallQuery, rollCallCollection } from '../../caching/rollCallQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useServerWrite } from '../../stores/useServerWrite';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useServerWrite } from '../../hooks/useServerWrite';
+import { useSession } from '../../hooks/useSession';
 import DeleteButton from '../common/DeleteButton';
 import RecordLoader from '../common/RecordLoader';
 import Screen from '../common/Screen';
@@ -32,7 +32,7 @@ export default function RollCallDetailScreen({ navigation, route }) {
         canDelete && <DeleteButton recordName="roll call" onDelete={deleteAndClose} />
       }>
       <RecordLoader result={result} recordName="roll call">
-        {(rollCall) => <RollCallDetail rollCall={rollCall} onRefresh={result.refresh} />}
+        {(rollCall) => <RollCallDetail rollCall={rollCall} onRefresh={result.refreshQuery} />}
       </RecordLoader>
     </Screen>
   );

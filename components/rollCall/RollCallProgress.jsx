@@ -4,8 +4,8 @@ import { useStore } from 'zustand';
 import { formatSafeCount } from './rollCallLabels';
 import { selectLastUpdatedAt } from '../../caching/workingSet';
 import { useStores } from '../../contexts/storesContext';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { colors, spacing } from '../../theme';
 import AppText from '../common/AppText';
 

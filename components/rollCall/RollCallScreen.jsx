@@ -1,10 +1,10 @@
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import RollCallChecklist from './RollCallChecklist';
+import { useOpenRollCall } from './useOpenRollCall';
 import { usePeopleOnSite } from './usePeopleOnSite';
-import { useRollCallDraft } from './useRollCallDraft';
 import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
+import { useCommand } from '../../hooks/useCommand';
 import { formatCount } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import IconButton from '../common/IconButton';
@@ -16,10 +16,12 @@ export default function RollCallScreen({ navigation }) {
   const { feedback } = useStores();
   const isTyping = useKeyboardState((state) => state.isVisible);
   const onSiteResult = usePeopleOnSite();
-  const { draft, toggleMark, finishDraft, discardDraft } = useRollCallDraft(onSiteResult.items);
+  const { rollCall, toggleMark, finishRollCall, discardRollCall } = useOpenRollCall(
+    onSiteResult.items
+  );
 
-  function confirmFinish() {
-    const missingCount = draft.people.filter((person) => !person.safeAt).length;
+  function confirmIncompleteRollCall() {
+    const missingCount = rollCall.people.filter((person) => !person.safeAt).length;
     if (missingCount === 0) return true;
     return feedback.requestConfirmation({
       title: `Finish with ${formatCount(missingCount, 'person', 'people')} missing?`,
@@ -30,13 +32,13 @@ export default function RollCallScreen({ navigation }) {
     });
   }
 
-  const [finishRollCall, isFinishing] = useCommand(async () => {
-    if (!(await confirmFinish())) return;
-    feedback.showOutcome('Roll call saved', await finishDraft());
-    if (navigation.isFocused()) navigation.replace('RollCallDetail', { rollCallId: draft.id });
+  const [handleFinish, isFinishing] = useCommand(async () => {
+    if (!(await confirmIncompleteRollCall())) return;
+    feedback.showSuccessMessage('Roll call saved', await finishRollCall());
+    if (navigation.isFocused()) navigation.replace('RollCallDetail', { rollCallId: rollCall.id });
   });
 
-  const [discardRollCall] = useCommand(async () => {
+  const [handleDiscard] = useCommand(async () => {
     const isConfirmed = await feedback.requestConfirmation({
       title: 'Discard this roll call?',
       message: 'Its marks will not be saved.',
@@ -45,32 +47,28 @@ export default function RollCallScreen({ navigation }) {
     });
     if (!isConfirmed) return;
     navigation.goBack();
-    await discardDraft();
+    await discardRollCall();
   });
 
   return (
     <Screen
       title="Roll call"
       headerActions={
-        draft?.lastMarkedAt && (
-          <IconButton icon="trash-outline" label="Discard roll call" onPress={discardRollCall} />
+        rollCall?.lastMarkedAt && (
+          <IconButton icon="trash-outline" label="Discard roll call" onPress={handleDiscard} />
         )
       }>
-      {draft ? (
+      {rollCall ? (
         <>
           <RollCallChecklist
-            people={draft.people}
+            people={rollCall.people}
             onSiteResult={onSiteResult}
             isTyping={isTyping}
             onToggle={toggleMark}
           />
           {!isTyping && (
             <ScreenFooter>
-              <ActionButton
-                label="Finish roll call"
-                isBusy={isFinishing}
-                onPress={finishRollCall}
-              />
+              <ActionButton label="Finish roll call" isBusy={isFinishing} onPress={handleFinish} />
             </ScreenFooter>
           )}
         </>

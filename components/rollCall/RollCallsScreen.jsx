@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import { formatSafeCount, getRollCallBadge } from './rollCallLabels';
 import { createRollCallListQuery } from '../../caching/rollCallQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import CreateFooter from '../common/CreateFooter';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';

@@ -9,7 +9,7 @@ export function sortByName(people) {
   return [...people].sort(compareAscending(getSearchName));
 }
 
-export function sortMissingFirst(people) {
+export function sortPeopleMissingFirst(people) {
   return [
     ...sortByName(people.filter((person) => !person.safeAt)),
     ...sortByName(people.filter((person) => person.safeAt)),

@@ -1,5 +1,5 @@
-import { sortMissingFirst } from './personOrder';
-import { formatSafeCount, getRollCallFacts, PERSON_KIND_LABELS } from './rollCallLabels';
+import { sortPeopleMissingFirst } from './personOrder';
+import { formatSafeCount, getRollCallDetailRows, PERSON_KIND_LABELS } from './rollCallLabels';
 import { formatTime, getLocalDate } from '../../utils/dates';
 import { buildPrintablePage, escapeHtml } from '../../utils/html';
 
@@ -23,16 +23,16 @@ export function buildRollCallDocument(rollCall, { name: siteName, timezone }) {
   const formatDateTime = (timestamp) =>
     `${getLocalDate(timestamp, timezone)} ${formatTime(timestamp, timezone)}`;
   const title = `Roll call: ${siteName}`;
-  const facts = { ...getRollCallFacts(rollCall, formatDateTime), Timezone: timezone };
-  const factsHtml = Object.entries(facts).map(
+  const details = { ...getRollCallDetailRows(rollCall, formatDateTime), Timezone: timezone };
+  const detailsHtml = Object.entries(details).map(
     ([label, value]) => `<p>${label}: ${escapeHtml(value)}</p>`
   );
-  const rowsHtml = sortMissingFirst(rollCall.people).map((person) =>
+  const rowsHtml = sortPeopleMissingFirst(rollCall.people).map((person) =>
     buildPersonRow(person, timezone)
   );
   const bodyHtml = `
 <h1>${escapeHtml(title)}</h1>
-${factsHtml.join('')}
+${detailsHtml.join('')}
 <h2>${formatSafeCount(rollCall)}</h2>
 <table>
 <thead><tr><th>Name</th><th>Type</th><th>Destination</th><th>Status</th></tr></thead>

@@ -11,7 +11,7 @@ export function getRollCallBadge({ finishedAt, personCount, safeCount, isPending
 }
 
 /** The values by label that the detail screen and the PDF both show. */
-export function getRollCallFacts(rollCall, formatTimestamp) {
+export function getRollCallDetailRows(rollCall, formatTimestamp) {
   const { guardName, startedAt, finishedAt, listUpdatedAt } = rollCall;
   return {
     'Taken by': guardName,

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
 import { createRosterQuery } from '../../caching/rollCallQueries';
+import { useOfflineState } from '../../hooks/useOfflineState';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import { listPeopleOnSite } from '../../offline/peopleOnSite';
-import { useOfflineState } from '../../stores/useOfflineState';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
 
 /** A result like that of useQuery, whose `items` are the visitors and staff who are inside. */
 export function usePeopleOnSite() {

@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { useServices } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
+import { useCommand } from '../../hooks/useCommand';
 import ActionButton from '../common/ActionButton';
 import FieldRow from '../common/FieldRow';
 import FormTextField from '../common/FormTextField';

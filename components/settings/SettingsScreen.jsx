@@ -1,4 +1,4 @@
-import { useIsOnline } from '../../stores/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import Notice from '../common/Notice';
 import Screen from '../common/Screen';
 import SectionedMenu from '../common/SectionedMenu';

@@ -8,7 +8,7 @@ export default function SitesScreen({ navigation }) {
   const { sync } = useStores();
   return (
     <Screen title="Sites">
-      <ScrollContent onRefresh={sync.synchronize}>
+      <ScrollContent onRefresh={sync.syncWithServer}>
         <SiteList onSelect={(site) => navigation.navigate('SiteForm', { site })} />
       </ScrollContent>
       <CreateFooter label="New site" onPress={() => navigation.navigate('SiteForm')} />

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useNow } from '../../stores/useSiteTime';
+import { useNow } from '../../hooks/useSiteTime';
 import { formatTime } from '../../utils/dates';
 import {
   findSupportedTimezone,

@@ -3,7 +3,7 @@ import { createUserFields } from '@gatebook/domain/userFields';
 import { z } from 'zod';
 
 import { updateUser } from '../../api/users';
-import { useServerWrite } from '../../stores/useServerWrite';
+import { useServerWrite } from '../../hooks/useServerWrite';
 import AppText from '../common/AppText';
 import FormPasswordField from '../common/FormPasswordField';
 import FormScreen from '../common/FormScreen';

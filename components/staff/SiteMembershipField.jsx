@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import { colors } from '../../theme';
 import AppText from '../common/AppText';
 import FieldError from '../common/FieldError';

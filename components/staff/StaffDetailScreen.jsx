@@ -4,8 +4,8 @@ import { useMemo } from 'react';
 import StaffMenu from './StaffMenu';
 import { formatAccountSites, getAccountBadge } from './staffLabels';
 import { createStaffMemberQuery } from '../../caching/staffQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import DetailPanel from '../common/DetailPanel';
 import Notice from '../common/Notice';
 import RecordHeading from '../common/RecordHeading';
@@ -22,7 +22,7 @@ export default function StaffDetailScreen({ route }) {
     <Screen title="Staff member">
       <RecordLoader result={result} recordName="staff member">
         {(account) => (
-          <ScrollContent onRefresh={result.refresh}>
+          <ScrollContent onRefresh={result.refreshQuery}>
             <RecordHeading title={account.displayName} badge={getAccountBadge(account)} />
             <DetailPanel
               rows={{ Email: account.email, Sites: formatAccountSites(account, sites) }}

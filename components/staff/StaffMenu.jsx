@@ -4,9 +4,9 @@ import { useNavigation } from '@react-navigation/native';
 import { deleteUser, updateUser } from '../../api/users';
 import { createStaffMemberQuery, staffCollection } from '../../caching/staffQueries';
 import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { useServerWrite } from '../../stores/useServerWrite';
-import { useSession } from '../../stores/useSession';
+import { useCommand } from '../../hooks/useCommand';
+import { useServerWrite } from '../../hooks/useServerWrite';
+import { useSession } from '../../hooks/useSession';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
 

@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 
 import { formatAccountSites, getAccountBadge } from './staffLabels';
 import { createStaffListQuery } from '../../caching/staffQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import { joinParts } from '../../utils/text';
 import CreateFooter from '../common/CreateFooter';
 import RecordCard from '../common/RecordCard';

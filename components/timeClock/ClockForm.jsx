@@ -7,7 +7,7 @@ import SelfieCapture from './SelfieCapture';
 import ZoneStatus from './ZoneStatus';
 import { useClockForm } from './useClockForm';
 import { usePosition } from './usePosition';
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import FormScreen from '../common/FormScreen';
 import SegmentedControl from '../common/SegmentedControl';
 

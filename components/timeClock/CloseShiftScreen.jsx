@@ -1,7 +1,7 @@
 import TimeCorrectionForm from './TimeCorrectionForm';
 import { closeShift } from '../../api/shifts';
 import { shiftCollection } from '../../caching/shiftQueries';
-import { useServerWrite } from '../../stores/useServerWrite';
+import { useServerWrite } from '../../hooks/useServerWrite';
 
 /** `route.params.entry` is the shift's clock-in. The time starts empty, so that none is invented. */
 export default function CloseShiftScreen({ route }) {

@@ -1,8 +1,8 @@
 import TimeCorrectionForm from './TimeCorrectionForm';
 import { correctTimeEntry } from '../../api/timeEntries';
 import { timeEntryCollection } from '../../caching/timeEntryQueries';
-import { useServerWrite } from '../../stores/useServerWrite';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useServerWrite } from '../../hooks/useServerWrite';
+import { useSiteTime } from '../../hooks/useSiteTime';
 
 export default function CorrectTimeEntryScreen({ route }) {
   const { entry } = route.params;

@@ -2,9 +2,9 @@ import { createTextFields } from '@gatebook/domain/textFields';
 import { z } from 'zod';
 
 import OverrideReasonField from './OverrideReasonField';
+import { useActionSubmitter } from '../../hooks/useActionSubmitter';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
-import { useActionSubmitter } from '../../stores/useActionSubmitter';
-import { useSiteTime } from '../../stores/useSiteTime';
 import FormScreen from '../common/FormScreen';
 import Notice from '../common/Notice';
 import { useSuccessHandler } from '../common/useSuccessHandler';
@@ -12,7 +12,7 @@ import { useValidatedForm } from '../common/useValidatedForm';
 
 const reasonFormSchema = z.object({ overrideReason: createTextFields(z).reason });
 
-/** Corrects a queued entry that was refused because the geofence changed before it was sent. */
+/** Corrects a queued entry that was rejected because the geofence changed before it was sent. */
 export default function OverrideReasonScreen() {
   const { correctedAction, submitAction } = useActionSubmitter();
   const { formatTimestamp } = useSiteTime();

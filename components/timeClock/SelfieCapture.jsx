@@ -3,8 +3,8 @@ import { useRef, useState } from 'react';
 import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
-import { usePhotoDrafts } from '../../stores/usePhotoDrafts';
+import { useCommand } from '../../hooks/useCommand';
+import { usePhotoStaging } from '../../hooks/usePhotoStaging';
 import { colors, radii, spacing } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
@@ -19,14 +19,14 @@ const MIN_FRAME_HEIGHT = 200;
  */
 export default function SelfieCapture({ selfie, onChange }) {
   const { selfieCamera } = useServices();
-  const savePhoto = usePhotoDrafts();
+  const stagePhoto = usePhotoStaging();
   const { height } = useWindowDimensions();
   const cameraRef = useRef(null);
   const [cameraStatus, setCameraStatus] = useState('starting');
 
   const [takeSelfie, isCapturing] = useCommand(async () => {
     const uri = await cameraRef.current.takePicture();
-    onChange({ uri, photoPath: await savePhoto(uri, MAX_SELFIE_SIDE_PX) });
+    onChange({ uri, photoPath: await stagePhoto(uri, MAX_SELFIE_SIDE_PX) });
   });
 
   function restartCamera() {

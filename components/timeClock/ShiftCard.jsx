@@ -2,7 +2,7 @@ import { calculateShiftMinutes } from '@gatebook/domain/timeEntries';
 import { useNavigation } from '@react-navigation/native';
 
 import { getShiftBadge } from './timeClockText';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { formatDuration, formatTimestamp } from '../../utils/dates';
 import RecordCard from '../common/RecordCard';
 

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { MISSING_OUT_BADGE, ON_SHIFT_BADGE } from './timeClockText';
 import { createShiftTotalsQuery } from '../../caching/shiftQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import { formatDuration } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 import RecordCard from '../common/RecordCard';

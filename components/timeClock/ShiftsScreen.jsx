@@ -1,7 +1,7 @@
 import HoursSummary from './HoursSummary';
 import ShiftCard from './ShiftCard';
 import { useShiftList } from './useShifts';
-import { useSession } from '../../stores/useSession';
+import { useSession } from '../../hooks/useSession';
 import DateRangeField from '../common/DateRangeField';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';

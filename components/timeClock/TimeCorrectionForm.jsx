@@ -1,7 +1,7 @@
 import { createTextFields } from '@gatebook/domain/textFields';
 import { z } from 'zod';
 
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { combineDateAndTime } from '../../utils/dates';
 import AppText from '../common/AppText';
 import FormDateTimeFields, { timeOfDaySchema } from '../common/FormDateTimeFields';

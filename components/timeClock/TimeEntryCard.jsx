@@ -2,7 +2,7 @@ import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 import { useNavigation } from '@react-navigation/native';
 
 import { formatMetres, getEntryBadges } from './timeClockText';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
 import IconCircle from '../common/IconCircle';
 import PhotoThumbnail from '../common/PhotoThumbnail';

@@ -2,14 +2,14 @@ import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import TimeEntryFacts from './TimeEntryFacts';
 import TimeEntryMenu from './TimeEntryMenu';
+import TimeEntrySummary from './TimeEntrySummary';
 import { getEntryBadges } from './timeClockText';
 import { createEntryShiftQuery } from '../../caching/shiftQueries';
 import { createTimeEntryQuery } from '../../caching/timeEntryQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { spacing } from '../../theme';
 import { joinParts } from '../../utils/text';
 import PhotoGallery from '../common/PhotoGallery';
@@ -33,7 +33,7 @@ export default function TimeEntryDetailScreen({ route }) {
     <Screen title="Time entry">
       <RecordLoader result={result} recordName="entry">
         {(entry) => (
-          <ScrollContent onRefresh={result.refresh}>
+          <ScrollContent onRefresh={result.refreshQuery}>
             <RecordHeading
               title={entry.userName}
               subtitle={joinParts(TIME_ENTRY_KIND_LABELS[entry.kind], formatTimestamp(entry.at))}
@@ -46,7 +46,7 @@ export default function TimeEntryDetailScreen({ route }) {
                 ))}
               </View>
             </View>
-            <TimeEntryFacts entry={entry} shift={shift} />
+            <TimeEntrySummary entry={entry} shift={shift} />
             <TimeEntryMenu entry={entry} shift={shift} />
           </ScrollContent>
         )}

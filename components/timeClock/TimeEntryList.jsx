@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import TimeEntryCard from './TimeEntryCard';
 import { createTimeEntryListQuery } from '../../caching/timeEntryQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import RecordList from '../common/RecordList';
 
 /** @param {true} [props.isFlagged] */

@@ -5,8 +5,8 @@ import { z } from 'zod';
 
 import { useLatestShift } from './useShifts';
 import { useStores } from '../../contexts/storesContext';
+import { useRecordId } from '../../hooks/useRecordId';
 import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
-import { useRecordId } from '../../stores/useRecordId';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
@@ -21,7 +21,7 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
   const [isReasonRequested, setIsReasonRequested] = useState(false);
   const needsReason = isPositionFlagged || isReasonRequested;
 
-  async function offerClockOut() {
+  async function confirmSwitchToClockOut() {
     const isConfirmed = await feedback.requestConfirmation({
       title: 'Clock out first?',
       message: 'You are already clocked in. End that shift before you start a new one.',
@@ -31,13 +31,13 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
   }
 
   function selectKind(selectedKind) {
-    if (selectedKind === 'in' && shift?.isOpen) offerClockOut();
+    if (selectedKind === 'in' && shift?.isOpen) confirmSwitchToClockOut();
     else onKindChange(selectedKind);
   }
 
-  function confirmSequence() {
+  function confirmEntryOrder() {
     if (kind === 'in' && shift?.isOpen) {
-      offerClockOut();
+      confirmSwitchToClockOut();
       return false;
     }
     if (kind === 'out' && !shift?.isOpen) {
@@ -69,9 +69,9 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
         photoPaths: [photoPath],
       });
     } catch (error) {
-      // A refusal shows that this device's shift state or geofence is out of date.
-      await sync.synchronize();
-      if (error.code === 'already_clocked_in') offerClockOut();
+      // A rejection shows that this device's shift state or geofence is out of date.
+      await sync.syncWithServer();
+      if (error.code === 'already_clocked_in') confirmSwitchToClockOut();
       if (error.field === 'overrideReason') setIsReasonRequested(true);
       throw error;
     }
@@ -80,12 +80,12 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
   const form = useValidatedForm({
     schema: clockFormSchema,
     defaultValues: { overrideReason: '' },
-    confirmSubmit: confirmSequence,
+    confirmSubmit: confirmEntryOrder,
     onSubmit: submitEntry,
     onSuccess: useSuccessHandler(`Clocked ${kind}`),
   });
 
-  // The refusal of a clock-in does not apply to a clock-out.
+  // The rejection of a clock-in does not apply to a clock-out.
   const { clearErrors } = form.methods;
   useEffect(() => clearErrors('root'), [clearErrors, kind]);
 

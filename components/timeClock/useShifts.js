@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { createShiftListQuery } from '../../caching/shiftQueries';
 import { createLatestTimeEntriesQuery } from '../../caching/timeEntryQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 
 /** The result of useQuery for the signed-in user's last shifts at any site, oldest first. */
 export function useRecentShifts() {

@@ -1,11 +1,12 @@
 import { getVisitTimestamp } from '@gatebook/domain/visits';
 
 import VehicleFields from './VehicleFields';
+import { useArrivalForm } from './useArrivalForm';
 import { checkInFormSchema } from './visitFormSchemas';
 import { getVehicleFormValues } from './visitFormValues';
 import { useStores } from '../../contexts/storesContext';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildCheckInAction } from '../../offline/visitActions';
-import { useSiteTime } from '../../stores/useSiteTime';
 import { joinParts } from '../../utils/text';
 import DetailPanel from '../common/DetailPanel';
 import FormScreen from '../common/FormScreen';
@@ -14,7 +15,6 @@ import IconButton from '../common/IconButton';
 import RecordHeading from '../common/RecordHeading';
 import { getVisitBadge } from '../visits/visitBadge';
 import WatchlistScreening from '../watchlist/WatchlistScreening';
-import { useArrivalForm } from '../watchlist/useArrivalForm';
 
 export default function CheckInScreen({ navigation, route }) {
   const { visit } = route.params;

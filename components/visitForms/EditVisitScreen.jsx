@@ -1,9 +1,9 @@
 import VisitFields from './VisitFields';
 import { bookingFormSchema, visitFormSchema, walkInFormSchema } from './visitFormSchemas';
 import { getBookingFields, getBookingFormValues } from './visitFormValues';
+import { useActionSubmitter } from '../../hooks/useActionSubmitter';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildUpdateVisitAction, mergeVisitChanges } from '../../offline/visitActions';
-import { useActionSubmitter } from '../../stores/useActionSubmitter';
-import { useSiteTime } from '../../stores/useSiteTime';
 import { pickChanges } from '../../utils/changes';
 import FormScreen from '../common/FormScreen';
 import { useSuccessHandler } from '../common/useSuccessHandler';

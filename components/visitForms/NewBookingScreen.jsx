@@ -3,7 +3,7 @@ import { useNewVisit } from './useNewVisit';
 import { bookingFormSchema } from './visitFormSchemas';
 import { getBookingFields, getBookingFormValues } from './visitFormValues';
 import { useStores } from '../../contexts/storesContext';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import FormScreen from '../common/FormScreen';
 import { useValidatedForm } from '../common/useValidatedForm';
 
@@ -16,8 +16,8 @@ export default function NewBookingScreen({ navigation }) {
     defaultValues: getBookingFormValues(initialVisit, siteTime),
     onSubmit: (values) =>
       createVisit({ ...getBookingFields(values, siteTime.timezone), status: 'expected' }),
-    onSuccess(outcome) {
-      feedback.showOutcome('Booking saved', outcome);
+    onSuccess(actionResult) {
+      feedback.showSuccessMessage('Booking saved', actionResult);
       navigation.replace('VisitDetail', { visitId });
     },
   });

@@ -7,8 +7,8 @@ import ChoiceChips from '../common/ChoiceChips';
 
 const MAX_CHIP_COUNT = 8;
 
-function selectChips(options, value, staysVisible) {
-  if (options.includes(value)) return staysVisible ? options : [];
+function selectChips(options, value, isAlwaysVisible) {
+  if (options.includes(value)) return isAlwaysVisible ? options : [];
   const term = normalizeSearchText(value);
   return options.filter((option) => normalizeSearchText(option).includes(term));
 }
@@ -16,12 +16,12 @@ function selectChips(options, value, staysVisible) {
 /**
  * One row of chips that fill the text field `name` with one tap. Typing narrows them.
  *
- * @param {boolean} [props.staysVisible] Keeps the row once the field has one of the `options`.
+ * @param {boolean} [props.isAlwaysVisible] Keeps the row once the field has one of the `options`.
  */
-export default function SuggestionChips({ name, label, options, staysVisible = false }) {
+export default function SuggestionChips({ name, label, options, isAlwaysVisible = false }) {
   const { setValue } = useFormContext();
   const value = useWatch({ name });
-  const chips = selectChips(options, value, staysVisible).slice(0, MAX_CHIP_COUNT);
+  const chips = selectChips(options, value, isAlwaysVisible).slice(0, MAX_CHIP_COUNT);
   if (chips.length === 0) return null;
 
   return (

@@ -28,7 +28,12 @@ export default function VisitFields({ isBooking = false, visitorState = 'new' })
       <FormTextField name="hostName" label="Host" isRequired nextField="purpose" {...NAME_INPUT} />
       <SuggestionChips name="hostName" label="Frequent hosts" options={hostNames} />
       <FormTextField name="purpose" label="Purpose" isRequired nextField="destination" />
-      <SuggestionChips name="purpose" label="Frequent purposes" options={purposes} staysVisible />
+      <SuggestionChips
+        name="purpose"
+        label="Frequent purposes"
+        options={purposes}
+        isAlwaysVisible
+      />
       <FormTextField
         name="destination"
         label="Destination"

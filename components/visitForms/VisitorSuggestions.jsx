@@ -1,5 +1,5 @@
 import { useVisitorSuggestions } from './useVisitorSuggestions';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { colors } from '../../theme';
 import { joinParts } from '../../utils/text';
 import AppText from '../common/AppText';

@@ -1,11 +1,11 @@
 import VisitFields from './VisitFields';
+import { useArrivalForm } from './useArrivalForm';
 import { useNewVisit } from './useNewVisit';
 import { walkInFormSchema } from './visitFormSchemas';
 import { getVisitFormValues } from './visitFormValues';
 import { useStores } from '../../contexts/storesContext';
 import FormScreen from '../common/FormScreen';
 import WatchlistScreening from '../watchlist/WatchlistScreening';
-import { useArrivalForm } from '../watchlist/useArrivalForm';
 
 /** `route.params.visitor` prefills the form. */
 export default function WalkInScreen({ route }) {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { createVisitSuggestionsQuery } from '../../caching/visitSuggestionQueries';
-import { useCachedRecords } from '../../stores/useCachedRecords';
-import { useSession } from '../../stores/useSession';
+import { useCachedRecords } from '../../hooks/useCachedRecords';
+import { useSession } from '../../hooks/useSession';
 import { removeDuplicates } from '../../utils/duplicates';
 
 const DEFAULT_PURPOSES = ['Delivery', 'Meeting', 'Maintenance'];

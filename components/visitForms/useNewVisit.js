@@ -1,8 +1,8 @@
 import { isSameName } from './returningVisitor';
 import { useStores } from '../../contexts/storesContext';
+import { useActionSubmitter } from '../../hooks/useActionSubmitter';
+import { useRecordId } from '../../hooks/useRecordId';
 import { buildCreateVisitAction, mergeVisitChanges } from '../../offline/visitActions';
-import { useActionSubmitter } from '../../stores/useActionSubmitter';
-import { useRecordId } from '../../stores/useRecordId';
 
 /**
  * For the forms that create a visit. `initialVisit` is the content of the rejected action that the
@@ -14,7 +14,7 @@ export function useNewVisit() {
   const initialVisit =
     correctedAction &&
     mergeVisitChanges(correctedAction.payload.visit, correctedAction.payload.body);
-  // A refused check-in becomes a new visit, because its booking keeps the old ID.
+  // A rejected check-in becomes a new visit, because its booking keeps the old ID.
   const visitId = useRecordId(
     correctedAction?.type === 'visit.create' ? correctedAction.recordId : undefined
   );

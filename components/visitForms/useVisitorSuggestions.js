@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { createCurrentVisitsQuery } from '../../caching/visitSuggestionQueries';
-import { useCachedRecords } from '../../stores/useCachedRecords';
-import { useSession } from '../../stores/useSession';
+import { useCachedRecords } from '../../hooks/useCachedRecords';
+import { useSession } from '../../hooks/useSession';
 import { removeDuplicates } from '../../utils/duplicates';
 import { useVisitorList } from '../visitors/useVisitorList';
 

@@ -3,8 +3,8 @@ import { hasRole } from '@gatebook/domain/roles';
 import { useNavigation } from '@react-navigation/native';
 
 import { useVisitorErasure } from './useVisitorErasure';
-import { useCommand } from '../../stores/useCommand';
-import { useSession } from '../../stores/useSession';
+import { useCommand } from '../../hooks/useCommand';
+import { useSession } from '../../hooks/useSession';
 import ActionButton from '../common/ActionButton';
 
 /** A deleted visitor has no detail screen, so the audit entry of the deletion offers the erasure. */

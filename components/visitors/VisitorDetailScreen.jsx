@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 
 import VisitorSummary from './VisitorSummary';
 import { createVisitorQuery } from '../../caching/visitorQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import RecordLoader from '../common/RecordLoader';
 import Screen from '../common/Screen';
 import VisitList from '../visits/VisitList';

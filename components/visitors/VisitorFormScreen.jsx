@@ -1,8 +1,8 @@
 import { createVisitor, updateVisitor } from '../../api/visitors';
 import { visitorCollection } from '../../caching/visitorQueries';
-import { useRecordId } from '../../stores/useRecordId';
-import { useServerWrite } from '../../stores/useServerWrite';
-import { useSession } from '../../stores/useSession';
+import { useRecordId } from '../../hooks/useRecordId';
+import { useServerWrite } from '../../hooks/useServerWrite';
+import { useSession } from '../../hooks/useSession';
 import { pickChanges } from '../../utils/changes';
 import FormScreen from '../common/FormScreen';
 import { useSuccessHandler } from '../common/useSuccessHandler';

@@ -1,5 +1,5 @@
 import VisitorMenu from './VisitorMenu';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import DetailPanel from '../common/DetailPanel';
 import RecordHeading from '../common/RecordHeading';
 import SectionTitle from '../common/SectionTitle';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { describeVisitor } from './describeVisitor';
 import { useVisitorList } from './useVisitorList';
-import { useIsOnline } from '../../stores/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import CreateFooter from '../common/CreateFooter';
 import IconCircle from '../common/IconCircle';
 import Notice from '../common/Notice';

@@ -5,7 +5,7 @@ import { selectRecords } from '../../caching/cacheStore';
 import { visitCollection } from '../../caching/visitQueries';
 import { visitorCollection } from '../../caching/visitorQueries';
 import { useStores } from '../../contexts/storesContext';
-import { useServerWrite } from '../../stores/useServerWrite';
+import { useServerWrite } from '../../hooks/useServerWrite';
 import { formatCount } from '../../utils/text';
 
 function describeErasure({ watchlistEntryCount }) {
@@ -50,6 +50,6 @@ export function useVisitorErasure({ id, fullName }, onErased) {
     await redactCachedVisits(cache, erasedVisitor);
     feedback.showMessage('Visitor erased');
     onErased?.();
-    await sync.synchronize();
+    await sync.syncWithServer();
   };
 }

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { createVisitorListQuery } from '../../caching/visitorQueries';
-import { useSearchQuery } from '../../stores/useSearchQuery';
-import { useSession } from '../../stores/useSession';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
+import { useSession } from '../../hooks/useSession';
 
 export function useVisitorList({ q, limit }) {
   const { site } = useSession();

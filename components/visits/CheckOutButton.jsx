@@ -1,5 +1,5 @@
 import { useCheckOut } from './useCheckOut';
-import { useCommand } from '../../stores/useCommand';
+import { useCommand } from '../../hooks/useCommand';
 import ActionButton from '../common/ActionButton';
 
 export default function CheckOutButton({ visit }) {

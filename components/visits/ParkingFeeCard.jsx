@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { describeParkingFee, findParkingRule, useParkingRules } from './parkingFee';
-import { useNow } from '../../stores/useSiteTime';
+import { useNow } from '../../hooks/useSiteTime';
 import { colors } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';

@@ -4,8 +4,8 @@ import { useMemo } from 'react';
 import VisitList from './VisitList';
 import { createVisitSearchQuery } from '../../caching/visitQueries';
 import { useStores } from '../../contexts/storesContext';
-import { useSearchQuery } from '../../stores/useSearchQuery';
-import { useSession } from '../../stores/useSession';
+import { useSearchQuery } from '../../hooks/useSearchQuery';
+import { useSession } from '../../hooks/useSession';
 
 /** One word is usually part of a name, and a digit belongs to a booking code or a plate. */
 function isFullName(searchText) {

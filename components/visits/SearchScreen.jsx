@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import SearchResults from './SearchResults';
 import VisitSplitView from './VisitSplitView';
-import { useIsOnline } from '../../stores/useIsOnline';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import EmptyState from '../common/EmptyState';
 import Notice from '../common/Notice';
 import Screen from '../common/Screen';

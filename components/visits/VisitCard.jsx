@@ -1,7 +1,7 @@
 import { getVisitTimestamp } from '@gatebook/domain/visits';
 
 import { getVisitBadge } from './visitBadge';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
 import RecordCard from '../common/RecordCard';
 import { getTimeFigureProps } from '../common/timeFigure';

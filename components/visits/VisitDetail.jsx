@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import CheckOutButton from './CheckOutButton';
 import ParkingFeeCard from './ParkingFeeCard';
-import VisitFacts from './VisitFacts';
 import VisitMenu from './VisitMenu';
+import VisitSummary from './VisitSummary';
 import { hasParking } from './parkingFee';
 import { useVisit } from './useVisits';
 import { getVisitBadge } from './visitBadge';
@@ -22,14 +22,14 @@ export default function VisitDetail({ visitId, onDeleted }) {
     <RecordLoader result={result} recordName="visit">
       {(visit) => (
         <>
-          <ScrollContent onRefresh={result.refresh}>
+          <ScrollContent onRefresh={result.refreshQuery}>
             <RecordHeading
               title={visit.visitor.fullName}
               subtitle={visit.visitor.company}
               badge={getVisitBadge(visit)}
             />
             {hasParking(visit) && <ParkingFeeCard visit={visit} />}
-            <VisitFacts visit={visit} />
+            <VisitSummary visit={visit} />
             <VisitMenu visit={visit} onDeleted={onDeleted} />
           </ScrollContent>
           {visit.status === 'expected' && (

@@ -2,9 +2,9 @@ import { canDeleteVisit, canEditVisit, canTransitionVisit } from '@gatebook/doma
 import { useNavigation } from '@react-navigation/native';
 
 import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../hooks/useCommand';
+import { useSession } from '../../hooks/useSession';
 import { buildCancelVisitAction, buildDeleteVisitAction } from '../../offline/visitActions';
-import { useCommand } from '../../stores/useCommand';
-import { useSession } from '../../stores/useSession';
 import DeleteRow from '../common/DeleteRow';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
@@ -26,8 +26,8 @@ export default function VisitMenu({ visit, onDeleted }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    const outcome = await outbox.submitAction(buildCancelVisitAction(visit));
-    feedback.showOutcome('Booking cancelled', outcome);
+    const actionResult = await outbox.submitAction(buildCancelVisitAction(visit));
+    feedback.showSuccessMessage('Booking cancelled', actionResult);
   });
 
   function deleteVisit() {

@@ -2,8 +2,8 @@ import { calculateParkingFee, calculateStayMinutes } from '@gatebook/domain/park
 import { useMemo } from 'react';
 
 import { createParkingRulesQuery } from '../../caching/parkingRuleQueries';
-import { useCachedRecords } from '../../stores/useCachedRecords';
-import { useSession } from '../../stores/useSession';
+import { useCachedRecords } from '../../hooks/useCachedRecords';
+import { useSession } from '../../hooks/useSession';
 import { formatDuration } from '../../utils/dates';
 import { formatAmount, formatMoney } from '../../utils/money';
 import { formatCount, joinParts } from '../../utils/text';

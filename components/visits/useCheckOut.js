@@ -18,15 +18,17 @@ export function useCheckOut() {
     });
     if (!isConfirmed) return null;
     const checkOutAt = clock.getTimestamp();
-    const isQuoteCurrent = describeParkingFee(visit, parkingRule, checkOutAt).amount === amount;
-    return isQuoteCurrent ? checkOutAt : confirmCheckOut(visit, parkingRule);
+    const isFeeUnchanged = describeParkingFee(visit, parkingRule, checkOutAt).amount === amount;
+    return isFeeUnchanged ? checkOutAt : confirmCheckOut(visit, parkingRule);
   }
 
   return async function checkOutVisit(visit) {
     const parkingRule = findParkingRule(parkingRules, visit);
     const checkOutAt = await confirmCheckOut(visit, parkingRule);
     if (!checkOutAt) return;
-    const outcome = await outbox.submitAction(buildCheckOutAction(visit, checkOutAt, parkingRule));
-    feedback.showOutcome(`${visit.visitor.fullName} checked out`, outcome);
+    const actionResult = await outbox.submitAction(
+      buildCheckOutAction(visit, checkOutAt, parkingRule)
+    );
+    feedback.showSuccessMessage(`${visit.visitor.fullName} checked out`, actionResult);
   };
 }

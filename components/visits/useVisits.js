@@ -6,9 +6,9 @@ import {
   createVisitListQuery,
   createVisitQuery,
 } from '../../caching/visitQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 
 export function useVisit(visitId) {
   const { site } = useSession();

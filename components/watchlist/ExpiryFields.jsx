@@ -1,6 +1,6 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { addDays } from '../../utils/dates';
 import ChoiceChips from '../common/ChoiceChips';
 import FormDateField from '../common/FormDateField';

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 
 import { getMatchBadge } from './watchlistLabels';
 import { createWatchlistMatchListQuery } from '../../caching/watchlistQueries';
-import { useCachedRecords } from '../../stores/useCachedRecords';
-import { useSession } from '../../stores/useSession';
+import { useCachedRecords } from '../../hooks/useCachedRecords';
+import { useSession } from '../../hooks/useSession';
 import MenuRow from '../common/MenuRow';
 import Notice from '../common/Notice';
 import Panel from '../common/Panel';

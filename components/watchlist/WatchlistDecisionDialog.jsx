@@ -51,7 +51,7 @@ export default function WatchlistDecisionDialog({ request: { arrival, hits, reso
         </View>
       ))}
       onClose={() => resolve(null)}>
-      <ActionButton label="Turn away" onPress={() => resolve({ refusedHits: hits })} />
+      <ActionButton label="Turn away" onPress={() => resolve({ denialHits: hits })} />
       <ButtonRow>
         <ActionButton
           label="Admit with a reason"

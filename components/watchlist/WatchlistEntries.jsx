@@ -5,9 +5,9 @@ import { useMemo, useState } from 'react';
 
 import { getEntryValues } from './watchlistLabels';
 import { createWatchlistEntriesQuery } from '../../caching/watchlistQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { useNow, useSiteTime } from '../../stores/useSiteTime';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
+import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
 import CreateFooter from '../common/CreateFooter';
 import RecordCard from '../common/RecordCard';

@@ -6,10 +6,10 @@ import {
   updateWatchlistEntry,
 } from '../../api/watchlist';
 import { watchlistEntryCollection } from '../../caching/watchlistQueries';
-import { useRecordId } from '../../stores/useRecordId';
-import { useServerWrite } from '../../stores/useServerWrite';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useRecordId } from '../../hooks/useRecordId';
+import { useServerWrite } from '../../hooks/useServerWrite';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';

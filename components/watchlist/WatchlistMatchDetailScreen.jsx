@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 
 import { describeMatchedFields, getMatchBadge } from './watchlistLabels';
 import { createWatchlistMatchQuery } from '../../caching/watchlistQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import DetailPanel from '../common/DetailPanel';
 import MenuRow from '../common/MenuRow';
 import Notice from '../common/Notice';
@@ -27,7 +27,7 @@ export default function WatchlistMatchDetailScreen({ navigation, route }) {
     <Screen title="Watchlist match">
       <RecordLoader result={result} recordName="match">
         {(match) => (
-          <ScrollContent onRefresh={result.refresh}>
+          <ScrollContent onRefresh={result.refreshQuery}>
             <RecordHeading title={match.visitorName} badge={getMatchBadge(match)} />
             {match.isFlagged && <Notice tone="red" text={FLAGGED_EXPLANATION} />}
             <DetailPanel

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 
 import { getMatchBadge } from './watchlistLabels';
 import { createWatchlistMatchListQuery } from '../../caching/watchlistQueries';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';

@@ -2,7 +2,7 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 
 import WatchlistDecisionDialog from './WatchlistDecisionDialog';
 import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../stores/useCommand';
+import { useCommand } from '../../hooks/useCommand';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';
@@ -19,14 +19,14 @@ const identitySchema = visitFormSchema.pick({ visitor: true, vehicle: true }).pa
  * @param {object} props.screening From useArrivalForm.
  */
 export default function WatchlistScreening({ screening }) {
-  const { entries, findHits, getArrival, decisionRequest, turnVisitorAway } = screening;
+  const { entries, findHits, getArrival, decisionRequest, denyEntry } = screening;
   const { feedback } = useStores();
   const { trigger } = useFormContext();
   const { isSubmitting } = useFormState();
   const [visitor, vehicle] = useWatch({ name: IDENTITY_FIELDS });
   const hits = findHits(getArrival({ visitor, vehicle }));
 
-  const [confirmRefusal, isRefusing] = useCommand(async () => {
+  const [confirmDenial, isDenying] = useCommand(async () => {
     if (!(await trigger(IDENTITY_FIELDS))) return;
     const arrival = getArrival(identitySchema.parse({ visitor, vehicle }));
     const isConfirmed = await feedback.requestConfirmation({
@@ -35,7 +35,7 @@ export default function WatchlistScreening({ screening }) {
       confirmLabel: 'Turn away',
       isDestructive: true,
     });
-    if (isConfirmed) await turnVisitorAway(arrival, hits);
+    if (isConfirmed) await denyEntry(arrival, hits);
   });
 
   return (
@@ -51,9 +51,9 @@ export default function WatchlistScreening({ screening }) {
             label="Turn away"
             variant="secondary"
             isCompact
-            isBusy={isRefusing}
+            isBusy={isDenying}
             disabled={isSubmitting}
-            onPress={confirmRefusal}
+            onPress={confirmDenial}
           />
         </>
       )}

@@ -7,8 +7,8 @@ import { useMemo } from 'react';
 
 import { createWatchlistEntriesQuery } from '../../caching/watchlistQueries';
 import { useStores } from '../../contexts/storesContext';
-import { useQuery } from '../../stores/useQuery';
-import { useSession } from '../../stores/useSession';
+import { useQuery } from '../../hooks/useQuery';
+import { useSession } from '../../hooks/useSession';
 import { memoizeByIdentity } from '../../utils/memoize';
 
 // Matching runs on every keystroke, so each entry is normalized only once.

@@ -1,7 +1,7 @@
 import { requireSiteMember } from './errors.js';
 import { addVisitorRoutes } from './visitors.js';
 
-function listByFrequency(visits, fieldName) {
+function listValuesByFrequency(visits, fieldName) {
   const values = visits.map((visit) => visit[fieldName]);
   const countValue = (value) => values.filter((other) => other === value).length;
   return [...new Set(values)].sort((first, second) => countValue(second) - countValue(first));
@@ -14,9 +14,9 @@ export function addVisitSuggestionRoutes(app, tables) {
     requireSiteMember(user, query.siteId);
     const visits = [...tables.visits.values()].filter((visit) => visit.siteId === query.siteId);
     response.json({
-      hostNames: listByFrequency(visits, 'hostName'),
-      purposes: listByFrequency(visits, 'purpose'),
-      destinations: listByFrequency(visits, 'destination'),
+      hostNames: listValuesByFrequency(visits, 'hostName'),
+      purposes: listValuesByFrequency(visits, 'purpose'),
+      destinations: listValuesByFrequency(visits, 'destination'),
     });
   });
 }

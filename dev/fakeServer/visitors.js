@@ -8,7 +8,7 @@ import {
 import { addCollectionRoutes } from './collection.js';
 import { requireRole, throwApiError } from './errors.js';
 
-function findLatest(records, fieldName) {
+function findLatestRecord(records, fieldName) {
   return records
     .filter((record) => record[fieldName])
     .sort((first, second) => second[fieldName].localeCompare(first[fieldName]))[0];
@@ -18,11 +18,11 @@ export function addVisitorRoutes(app, tables) {
   const listVisits = (visitor) =>
     [...tables.visits.values()].filter((visit) => visit.visitorId === visitor.id);
   const getLastUsedAt = (visitor) =>
-    visitor.erasedAt ?? findLatest([visitor, ...listVisits(visitor)], 'createdAt').createdAt;
+    visitor.erasedAt ?? findLatestRecord([visitor, ...listVisits(visitor)], 'createdAt').createdAt;
   const buildProfile = (visitor) => ({
     ...visitor,
     lastUsedAt: getLastUsedAt(visitor),
-    lastVisit: findLatest(listVisits(visitor), 'checkInAt') ?? null,
+    lastVisit: findLatestRecord(listVisits(visitor), 'checkInAt') ?? null,
   });
 
   const addVisitorAction = addCollectionRoutes(app, '/visitors', tables.visitors, {

@@ -8,7 +8,7 @@ async function isPermissionGranted(name) {
   return state !== 'denied';
 }
 
-/** Prompts for the location at once, so that a refusal blocks instead of reading as no position. */
+/** Prompts for the location at once, so that a denial blocks instead of reading as no position. */
 async function requestPermission(name) {
   if (name !== 'location') return isPermissionGranted(name);
   return new Promise((resolve) => {

@@ -17,7 +17,7 @@ export class SceneRecorder {
   }
 
   /** @param locator The element to highlight, if any. */
-  async captureShot(locator) {
+  async captureScreenshot(locator) {
     await locator?.scrollIntoViewIfNeeded();
     await this.app.page.waitForTimeout(TRANSITION_DURATION_MS);
     return {
@@ -27,7 +27,7 @@ export class SceneRecorder {
   }
 
   async showElement(caption, locator) {
-    this.scenes.push({ caption, shots: [await this.captureShot(locator)] });
+    this.scenes.push({ caption, shots: [await this.captureScreenshot(locator)] });
   }
 
   async pressElement(caption, locator) {
@@ -41,10 +41,10 @@ export class SceneRecorder {
   }
 
   async fillFields(caption, valuesByLabel) {
-    const shots = [await this.captureShot()];
+    const shots = [await this.captureScreenshot()];
     for (const [label, value] of Object.entries(valuesByLabel)) {
       await this.app.getField(label).fill(value);
-      shots.push(await this.captureShot());
+      shots.push(await this.captureScreenshot());
     }
     this.scenes.push({ caption, shots });
   }

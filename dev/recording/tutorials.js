@@ -1,6 +1,6 @@
 import { scanQrCode } from '../../e2e/support/scannerSteps.js';
 import { createRouteWithCheckpoints } from '../sampleData/patrolBuilders.js';
-import { drawPng, getFenceColour } from '../sampleData/photos.js';
+import { drawPng, getFenceColor } from '../sampleData/photos.js';
 
 async function recordCheckIn({ app, recorder }) {
   await recorder.showElement("Today's bookings are on Home.", app.getCard('Hannah Lindqvist'));
@@ -73,7 +73,7 @@ async function recordIncident({ app, recorder }) {
   await fileChooser.setFiles({
     name: 'fence.png',
     mimeType: 'image/png',
-    buffer: drawPng(800, 600, getFenceColour),
+    buffer: drawPng(800, 600, getFenceColor),
   });
   await recorder.pressButton('Tap Report incident.', 'Report incident');
   await recorder.showElement('Without signal, it is sent as soon as you are back online.');

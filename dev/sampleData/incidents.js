@@ -1,4 +1,4 @@
-import { drawPng, getFenceColour, getSpillColour, uploadPhoto } from './photos.js';
+import { drawPng, getFenceColor, getSpillColor, uploadPhoto } from './photos.js';
 import { addMinutesToNow } from './time.js';
 
 export const INCIDENT_FIELDS = {
@@ -22,7 +22,7 @@ export async function seedIncidents({ site, guard, supervisor }) {
     description:
       'Hole cut in the fence behind the generator room, about 60 cm wide. Nobody in sight. Taped it off and told maintenance.',
     createdAt: addMinutesToNow(-45),
-    pngs: [drawPng(800, 600, getFenceColour)],
+    pngs: [drawPng(800, 600, getFenceColor)],
   });
   await reportIncident(guard, {
     siteId: site.id,
@@ -31,7 +31,7 @@ export async function seedIncidents({ site, guard, supervisor }) {
     locationText: 'Basement B2, bay 14',
     description: 'Oil on the floor where a van was parked. Put cones around it.',
     createdAt: addMinutesToNow(-190),
-    pngs: [drawPng(800, 600, getSpillColour)],
+    pngs: [drawPng(800, 600, getSpillColor)],
   });
   const { id } = await reportIncident(guard, {
     siteId: site.id,

@@ -1,18 +1,18 @@
 import { PNG } from 'pngjs';
 
-/** @param {(x: number, y: number) => number[]} getColour RGB for coordinates from 0 to 1. */
-export function drawPng(width, height, getColour) {
+/** @param {(x: number, y: number) => number[]} getColor RGB for coordinates from 0 to 1. */
+export function drawPng(width, height, getColor) {
   const png = new PNG({ width, height });
   for (let row = 0; row < height; row += 1) {
     for (let column = 0; column < width; column += 1) {
-      png.data.set([...getColour(column / width, row / height), 255], (row * width + column) * 4);
+      png.data.set([...getColor(column / width, row / height), 255], (row * width + column) * 4);
     }
   }
   return PNG.sync.write(png);
 }
 
 /** A chain-link fence with a hole in it. */
-export function getFenceColour(x, y) {
+export function getFenceColor(x, y) {
   const isPost = Math.abs(Math.abs(x - 0.5) - 0.38) < 0.012 && y > 0.12 && y < 0.88;
   const isWire = (x + y) % 0.07 < 0.007 || (1 + x - y) % 0.07 < 0.007;
   const isHole = Math.hypot(x - 0.55, (y - 0.68) * 0.7) < 0.15;
@@ -21,7 +21,7 @@ export function getFenceColour(x, y) {
 }
 
 /** Oil on the floor of a parking bay. */
-export function getSpillColour(x, y) {
+export function getSpillColor(x, y) {
   const angle = Math.atan2(y - 0.55, x - 0.5);
   const spillRadius = 0.2 + 0.03 * Math.sin(3 * angle) + 0.02 * Math.cos(5 * angle);
   if (Math.hypot(x - 0.5, y - 0.55) < spillRadius) return [35 + x * 30, 32, 40 + y * 30];

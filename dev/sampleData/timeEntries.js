@@ -11,11 +11,11 @@ const SAMPLE_ENTRIES = [
 ];
 
 /** The head and shoulders of a person in a cap. */
-export function getSelfieColour(x, y) {
-  const uniformColour = [30, 41, 89];
+export function getSelfieColor(x, y) {
+  const uniformColor = [30, 41, 89];
   if (Math.hypot(x - 0.5, (y - 0.42) * 1.1) < 0.22)
-    return y < 0.34 ? uniformColour : [190, 140, 105];
-  return Math.hypot(x - 0.5, (y - 1.02) * 1.2) < 0.46 ? uniformColour : [205, 215, 230];
+    return y < 0.34 ? uniformColor : [190, 140, 105];
+  return Math.hypot(x - 0.5, (y - 1.02) * 1.2) < 0.46 ? uniformColor : [205, 215, 230];
 }
 
 export async function seedTimeEntries(staffedSite) {
@@ -24,7 +24,7 @@ export async function seedTimeEntries(staffedSite) {
   const { items } = await supervisor.get('/time-entries', { params: { siteId: site.id } });
   if (items.length > 0) return;
 
-  const selfie = drawPng(300, 400, getSelfieColour);
+  const selfie = drawPng(300, 400, getSelfieColor);
   for (const [role, kind, minuteCount, distanceM, overrideReason] of SAMPLE_ENTRIES) {
     const user = staffedSite[role];
     const fields = {

@@ -11,7 +11,7 @@ import { openSamplePreview } from '../recording/samplePreview.js';
 import { TUTORIALS } from '../recording/tutorials.js';
 import { encodeVideo, runFfmpeg, SCREEN_SIZE } from '../recording/videoEncoder.js';
 import { drawPng } from '../sampleData/photos.js';
-import { getSelfieColour } from '../sampleData/timeEntries.js';
+import { getSelfieColor } from '../sampleData/timeEntries.js';
 import { seedVisits } from '../sampleData/visits.js';
 
 const OUTPUT_DIRECTORY = 'server/tutorials';
@@ -19,7 +19,7 @@ const OUTPUT_DIRECTORY = 'server/tutorials';
 /** Launches Chromium with a drawn portrait as its camera's picture. */
 function launchBrowser(temporaryDirectory) {
   const cameraPath = join(temporaryDirectory, 'camera.y4m');
-  runFfmpeg(drawPng(800, 800, getSelfieColour), '-i - -pix_fmt yuv420p', cameraPath);
+  runFfmpeg(drawPng(800, 800, getSelfieColor), '-i - -pix_fmt yuv420p', cameraPath);
   const { args, ...options } = getChromiumLaunchOptions();
   return chromium.launch({
     ...options,

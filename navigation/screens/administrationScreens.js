@@ -1,3 +1,5 @@
+import AccessControlScreen from '../../components/accessControl/AccessControlScreen';
+import AccessControlUrlScreen from '../../components/accessControl/AccessControlUrlScreen';
 import AuditEntryScreen from '../../components/audit/AuditEntryScreen';
 import AuditLogScreen from '../../components/audit/AuditLogScreen';
 import SettingsScreen from '../../components/settings/SettingsScreen';
@@ -9,6 +11,7 @@ import StaffDetailScreen from '../../components/staff/StaffDetailScreen';
 import StaffFormScreen from '../../components/staff/StaffFormScreen';
 import StaffScreen from '../../components/staff/StaffScreen';
 
+/** Settings, sites, staff, the audit log and access control. */
 export const administrationScreens = [
   { name: 'Settings', component: SettingsScreen, role: 'supervisor' },
   { name: 'AuditLog', component: AuditLogScreen, role: 'supervisor' },
@@ -25,4 +28,7 @@ export const administrationScreens = [
   { name: 'StaffDetail', component: StaffDetailScreen, role: 'admin' },
   { name: 'StaffForm', component: StaffFormScreen, role: 'admin' },
   { name: 'ResetPassword', component: ResetPasswordScreen, role: 'admin' },
+
+  { name: 'AccessControl', component: AccessControlScreen, role: 'supervisor' },
+  { name: 'AccessControlUrl', component: AccessControlUrlScreen, role: 'supervisor' },
 ];

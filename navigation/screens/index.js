@@ -1,18 +1,7 @@
-import { accessControlScreens } from './accessControlScreens';
 import { accountScreens } from './accountScreens';
 import { administrationScreens } from './administrationScreens';
-import { bookingImportScreens } from './bookingImportScreens';
-import { dailyReportScreens } from './dailyReportScreens';
-import { helpScreens } from './helpScreens';
-import { incidentScreens } from './incidentScreens';
-import { passScreens } from './passScreens';
-import { patrolScreens } from './patrolScreens';
-import { reportScreens } from './reportScreens';
-import { reviewScreens } from './reviewScreens';
-import { rollCallScreens } from './rollCallScreens';
-import { timeClockScreens } from './timeClockScreens';
-import { visitScreens } from './visitScreens';
-import { watchlistScreens } from './watchlistScreens';
+import { guardDutyScreens } from './guardDutyScreens';
+import { visitorScreens } from './visitorScreens';
 
 /**
  * @typedef {object} ScreenDefinition
@@ -24,19 +13,8 @@ import { watchlistScreens } from './watchlistScreens';
 
 /** @type {ScreenDefinition[]} The screens that the root stack opens above the tabs. */
 export const stackScreens = [
-  ...visitScreens,
-  ...passScreens,
-  ...patrolScreens,
-  ...incidentScreens,
-  ...timeClockScreens,
-  ...dailyReportScreens,
-  ...rollCallScreens,
-  ...reviewScreens,
-  ...reportScreens,
-  ...watchlistScreens,
-  ...accessControlScreens,
-  ...bookingImportScreens,
+  ...visitorScreens,
+  ...guardDutyScreens,
   ...administrationScreens,
-  ...helpScreens,
   ...accountScreens,
 ];

@@ -7,7 +7,7 @@ import { createUserClient } from '../support/userClient';
 describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   const fixture = setUpServer(startServer);
 
-  test('refuses an incorrect password', async () => {
+  test('rejects an incorrect password', async () => {
     const request = signIn(createUserClient(fixture.server), {
       email: fixture.guard.email,
       password: 'incorrect',

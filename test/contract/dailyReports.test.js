@@ -23,7 +23,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(await listReports(fixture.guard)).toMatchObject([{ id, summary: 'Busy shift' }]);
   });
 
-  test('refuses a blank summary', async () => {
+  test('rejects a blank summary', async () => {
     await expect(submitReport(fixture.guard, { summary: ' ' })).rejects.toMatchObject({
       response: { status: 400, data: { field: 'summary', message: 'Enter a summary' } },
     });

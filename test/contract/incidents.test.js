@@ -47,7 +47,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(incident).toMatchObject({ status: 'open', reporterName: 'Amir Rahman', photoPaths: [] });
   });
 
-  test('refuses a blank description', async () => {
+  test('rejects a blank description', async () => {
     await expect(createIncident({ description: ' ' })).rejects.toMatchObject({
       status: 400,
       field: 'description',
@@ -70,7 +70,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     });
   });
 
-  test('refuses an edit of a closed incident', async () => {
+  test('rejects an edit of a closed incident', async () => {
     await closeIncident();
 
     await expect(
@@ -87,13 +87,13 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(await getPhotoPaths()).toEqual([path]);
   });
 
-  test('refuses a sixth photo', async () => {
+  test('rejects a sixth photo', async () => {
     await Promise.all(Array.from({ length: 5 }, () => uploadPhoto()));
 
     await expect(uploadPhoto()).rejects.toMatchObject({ status: 409, code: 'photo_limit_reached' });
   });
 
-  test('refuses a photo that was queued after the incident was closed', async () => {
+  test('rejects a photo that was queued after the incident was closed', async () => {
     await closeIncident();
 
     await expect(uploadPhoto({ queuedAt: '2999-01-01T00:00:00Z' })).rejects.toMatchObject({

@@ -45,7 +45,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(items[0].checkpoints[0].qrHash).toBe(qrHash);
   });
 
-  test('refuses to delete a checkpoint that is on a route', async () => {
+  test('rejects the deletion of a checkpoint that is on a route', async () => {
     const request = checkpointsApi.deleteCheckpoint(supervisorClient, route.checkpointIds[0]);
 
     await expect(request).rejects.toMatchObject({
@@ -88,7 +88,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(session).toMatchObject({ status, endedByName: 'Amir Rahman' });
   });
 
-  test('refuses an unknown code', async () => {
+  test('rejects an unknown code', async () => {
     const { id } = await createOpenSession();
 
     const request = sessionsApi.scanCheckpoint(guardClient, id, { qrValue: 'unknown' });
@@ -96,7 +96,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     await expect(request).rejects.toMatchObject({ status: 400, code: 'checkpoint_not_on_route' });
   });
 
-  test('refuses a scan made after the end', async () => {
+  test('rejects a scan made after the end', async () => {
     const { id } = await createOpenSession();
     await sessionsApi.endPatrol(supervisorClient, id, { endedAt: addMinutesToNow(-5), reason });
 

@@ -34,11 +34,11 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(await downloadText(fixture.supervisor, { format: 'pdf' })).toMatch(/^%PDF-.+%%EOF\n$/s);
   });
 
-  test('refuses a guard', async () => {
+  test('rejects a guard', async () => {
     await expect(downloadText(fixture.guard)).rejects.toMatchObject({ status: 403 });
   });
 
-  test('refuses a range of more than 366 days', async () => {
+  test('rejects a range of more than 366 days', async () => {
     await expect(downloadText(fixture.supervisor, { from: '2025-01-01' })).rejects.toMatchObject({
       status: 400,
       message: 'Choose at most 366 days',

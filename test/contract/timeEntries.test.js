@@ -48,7 +48,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     });
   });
 
-  test('refuses a second live clock-in', async () => {
+  test('rejects a second live clock-in', async () => {
     await createEntry('in');
 
     await expect(createEntry('in')).rejects.toMatchObject({

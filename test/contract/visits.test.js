@@ -36,7 +36,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
   test.each([
     ['contact', { visitor: { fullName: 'Ana' } }],
     ['vehicle.plate', { vehicle: { plate: '!', type: 'car' } }],
-  ])('refuses a walk-in with an invalid %s', async (field, fields) => {
+  ])('rejects a walk-in with an invalid %s', async (field, fields) => {
     await expect(createWalkIn(fields)).rejects.toMatchObject({ status: 400, field });
   });
 
@@ -47,7 +47,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(await createWalkIn({}, requestOptions)).toEqual(visit);
   });
 
-  test('refuses a second check-in', async () => {
+  test('rejects a second check-in', async () => {
     const visit = await createWalkIn();
 
     await expect(visitsApi.checkInVisit(client, visit.id, {})).rejects.toMatchObject({
@@ -56,7 +56,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     });
   });
 
-  test('refuses the check-in of a cancelled booking', async () => {
+  test('rejects the check-in of a cancelled booking', async () => {
     const booking = await visitsApi.createVisit(client, buildBooking(fixture.site, 'Kofi Mensah'));
     await visitsApi.cancelVisit(client, booking.id);
 
@@ -84,7 +84,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     });
   });
 
-  test('refuses to delete a visit that is on site', async () => {
+  test('rejects the deletion of a visit that is on site', async () => {
     const visit = await createWalkIn();
 
     await expect(visitsApi.deleteVisit(client, visit.id)).rejects.toMatchObject({
@@ -120,7 +120,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(await client.get('/visits', requestOptions)).toMatchObject({ status: 304, data });
   });
 
-  test("refuses a guard's parking rule", async () => {
+  test("rejects a guard's parking rule", async () => {
     await expect(
       createParkingRule(client, buildCarParkingRule(fixture.site))
     ).rejects.toMatchObject({ status: 403 });

@@ -44,7 +44,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     });
   });
 
-  test('records a refusal', async () => {
+  test('records a denial', async () => {
     const match = await fixture.guard.post('/watchlist-matches', {
       siteId: fixture.site.id,
       visitor: { fullName: 'noemi diaz' },

@@ -13,14 +13,14 @@ import { TestDevice } from '../support/TestDevice';
 import { createResponseDelay, FAULTS } from '../support/faultProxy';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { setUpServer } from '../support/testServers';
-import { submitCheckIn, submitWalkIn } from '../support/visitDrafts';
+import { submitCheckIn, submitWalkIn } from '../support/visitActionSteps';
 import { waitUntil } from '../support/waitUntil';
 
 describe('the cache', () => {
   const fixture = setUpServer(startFakeServer);
   let device;
   beforeEach(async () => {
-    device = await TestDevice.start(fixture.server, fixture.guard);
+    device = await TestDevice.startDevice(fixture.server, fixture.guard);
   });
 
   /** Resolves once the server has answered. The returned function delivers that response. */
@@ -68,7 +68,7 @@ describe('the cache', () => {
     const { record: visit } = await submitWalkIn(device, 'Jonas Berg');
     await fixture.supervisor.post(`/visits/${visit.id}/check-out`);
 
-    await device.synchronize();
+    await device.syncWithServer();
 
     expect(device.getVisibleRecords(visitCollection)).toEqual([]);
   });
@@ -107,7 +107,7 @@ describe('eviction from the 2 MB persisted cache', () => {
           collectionKey: `site/${collection.name}`,
           id: record.id,
           record: { ...record, padding: 'x'.repeat(900_000) },
-          retention: collection.getRetention(record),
+          priority: collection.getCachePriority(record),
         },
       ]);
     }

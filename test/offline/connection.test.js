@@ -8,7 +8,7 @@ import { waitUntil } from '../support/waitUntil';
 const fixture = setUpServer(startFakeServer);
 let device;
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
 function sendRequest() {

@@ -23,7 +23,7 @@ describe('an offline submission for a report that another device created', () =>
   beforeEach(async () => {
     const { server, site, guard } = fixture;
     const date = getSiteDate(site);
-    device = await TestDevice.start(server, guard);
+    device = await TestDevice.startDevice(server, guard);
     device.goOffline();
     serverReport = await guard.post('/daily-reports', buildDailyReport(site, { date }));
     const body = { date, summary: 'Written offline', submittedAt: device.getTimestamp() };
@@ -58,7 +58,7 @@ describe('an offline submission for a report that another device created', () =>
 
 test('the current report is there after a cold start without a connection', async () => {
   await fixture.guard.post('/daily-reports', buildDailyReport(fixture.site));
-  const device = await TestDevice.start(fixture.server, fixture.guard);
+  const device = await TestDevice.startDevice(fixture.server, fixture.guard);
   device.goOffline();
 
   await device.restartApp();

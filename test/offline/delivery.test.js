@@ -6,7 +6,7 @@ import { buildCheckOutAction, buildUpdateVisitAction } from '../../offline/visit
 import { TestDevice } from '../support/TestDevice';
 import { createResponseDelay, FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
-import { listServerVisits, submitWalkIn } from '../support/visitDrafts';
+import { listServerVisits, submitWalkIn } from '../support/visitActionSteps';
 import { waitUntil } from '../support/waitUntil';
 
 const MINUTE_MS = 60_000;
@@ -15,7 +15,7 @@ const DAY_MS = 1440 * MINUTE_MS;
 const fixture = setUpServer(startTemporaryServer);
 let device;
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
 test('a walk-in whose response is lost makes one visit after the retry', async () => {
@@ -57,7 +57,7 @@ test('an action in flight when the app is killed is sent once after the restart'
 test("a stay recorded offline keeps the device's times and its quoted fee", async () => {
   const { supervisor, site, guard } = fixture;
   const { id: ruleId } = await supervisor.post('/parking-rules', buildCarParkingRule(site));
-  await device.synchronize();
+  await device.syncWithServer();
   device.goOffline();
   device.clockOffsetMs = -DAY_MS;
   await submitWalkIn(device, 'Noemí Díaz', { vehicle: SAMPLE_CAR });
@@ -89,14 +89,14 @@ test('actions keep their order when the device clock moves back', async () => {
   expect(await listServerVisits(fixture.guard)).toMatchObject([{ destination: 'Second' }]);
 });
 
-test.each(['lostRequest', 'serverError', 'rateLimit', 'captivePortal', 'proxyRefusal'])(
+test.each(['lostRequest', 'serverError', 'rateLimit', 'captivePortal', 'proxyRejection'])(
   'the fault %s leaves the action pending and counts the attempt',
   async (faultName) => {
     device.failQueuedWrites(FAULTS[faultName]);
 
-    const outcome = await submitWalkIn(device, 'Jonas Berg');
+    const actionResult = await submitWalkIn(device, 'Jonas Berg');
 
-    expect(outcome).toEqual({ status: 'queued' });
+    expect(actionResult).toEqual({ status: 'queued' });
     expect(device.getActions()).toMatchObject([{ status: 'pending', attempts: 1 }]);
   }
 );
@@ -113,7 +113,7 @@ test('the backoff timer retries without any other trigger', async () => {
 
 test("timestamps are corrected by the server's clock, also after an offline restart", async () => {
   device.clockOffsetMs = DAY_MS;
-  await device.synchronize();
+  await device.syncWithServer();
   device.goOffline();
 
   await device.restartApp();

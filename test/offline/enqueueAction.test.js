@@ -1,13 +1,13 @@
 import { startFakeServer } from '../../dev/fakeServer';
 import { TestDevice } from '../support/TestDevice';
 import { setUpServer } from '../support/testServers';
-import { buildWalkInAction, listServerVisits } from '../support/visitDrafts';
+import { buildWalkInAction, listServerVisits } from '../support/visitActionSteps';
 import { waitUntil } from '../support/waitUntil';
 
 const fixture = setUpServer(startFakeServer);
 let device;
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
 function enqueueWalkIn(fields) {
@@ -43,7 +43,7 @@ test('rejects when the device cannot store the action', async () => {
   await expect(enqueueWalkIn()).rejects.toThrow('Not saved: this device could not store it.');
 });
 
-describe('an action that the server refuses', () => {
+describe('an action that the server rejects', () => {
   beforeEach(async () => {
     await enqueueWalkIn({ hostName: '' });
     await waitUntil(() => device.stores.feedback.getState().message);
@@ -55,7 +55,7 @@ describe('an action that the server refuses', () => {
     ]);
   });
 
-  test('is announced, since no form shows the refusal', () => {
+  test('is announced, since no form shows the rejection', () => {
     const { message } = device.stores.feedback.getState();
 
     expect(message.text).toMatch(/^Not sent\. Walk-in: Jonas Berg\./);

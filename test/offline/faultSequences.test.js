@@ -7,7 +7,7 @@ import { buildCheckOutAction, buildUpdateVisitAction } from '../../offline/visit
 import { TestDevice } from '../support/TestDevice';
 import { addCleanup, runCleanups } from '../support/cleanup';
 import { FAULTS } from '../support/faultProxy';
-import { buildWalkInAction } from '../support/visitDrafts';
+import { buildWalkInAction } from '../support/visitActionSteps';
 
 const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 50);
 const SEED = Number(process.env.FAULT_SEED ?? 1);
@@ -19,7 +19,7 @@ const stepArbitrary = fc.record({
 });
 const faultArbitrary = fc.constantFrom('none', 'lostRequest', 'lostResponse', 'serverError');
 
-function buildDraft(device, { kind, visitIndex }, stepIndex) {
+function buildActionInput(device, { kind, visitIndex }, stepIndex) {
   const visits = device
     .getVisibleRecords(visitCollection)
     .filter((visit) => visit.status === 'on_site');
@@ -29,33 +29,33 @@ function buildDraft(device, { kind, visitIndex }, stepIndex) {
   return buildCheckOutAction(visit, device.getTimestamp(), null);
 }
 
-/** Returns the drafts that the device confirmed, and the writes that the server committed. */
+/** Returns the action inputs that the device confirmed, and the writes that the server committed. */
 async function runSequence(steps, faultNames) {
   const server = await startFakeServer();
   addCleanup(server.stopServer);
   const { guard } = await createStaffedSite(server.baseUrl);
-  const device = await TestDevice.start(server, guard);
+  const device = await TestDevice.startDevice(server, guard);
   const remainingFaultNames = [...faultNames];
   device.failQueuedWrites((forwardRequest) =>
     FAULTS[remainingFaultNames.shift() ?? 'none'](forwardRequest)
   );
 
-  const confirmedDrafts = [];
+  const confirmedInputs = [];
   for (const [stepIndex, step] of steps.entries()) {
     if (step.kind === 'restart') {
       await device.restartApp();
     } else if (step.kind === 'refresh') {
       // Not awaited, so that later steps run while its requests are in flight.
-      device.synchronize();
+      device.syncWithServer();
     } else {
-      const draft = buildDraft(device, step, stepIndex);
-      await device.submitAction(draft);
-      confirmedDrafts.push(draft);
+      const actionInput = buildActionInput(device, step, stepIndex);
+      await device.submitAction(actionInput);
+      confirmedInputs.push(actionInput);
     }
   }
   await device.goOnline();
   return {
-    confirmedDrafts,
+    confirmedInputs,
     committedWrites: server.committedWrites,
     remainingActions: device.getActions(),
   };
@@ -68,12 +68,12 @@ test(
       fc.array(stepArbitrary, { minLength: 1, maxLength: 16, size: 'max' }),
       fc.array(faultArbitrary, { maxLength: 24, size: 'max' }),
       async (steps, faultNames) => {
-        const { confirmedDrafts, committedWrites, remainingActions } = await runSequence(
+        const { confirmedInputs, committedWrites, remainingActions } = await runSequence(
           steps,
           faultNames
         );
 
-        const expectedWrites = confirmedDrafts.map(({ recordId, payload }) => ({
+        const expectedWrites = confirmedInputs.map(({ recordId, payload }) => ({
           recordId,
           body: JSON.parse(JSON.stringify(payload.body)),
         }));

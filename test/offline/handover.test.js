@@ -6,13 +6,13 @@ import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
 import { createUserClient } from '../support/userClient';
-import { listServerVisits, submitCheckOut, submitWalkIn } from '../support/visitDrafts';
+import { listServerVisits, submitCheckOut, submitWalkIn } from '../support/visitActionSteps';
 
 const fixture = setUpServer(startTemporaryServer);
 let device;
 let guardTokenClient;
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
   const token = await device.services.tokenStorage.getToken(fixture.guard.id);
   guardTokenClient = createUserClient(fixture.server, { token });
 });

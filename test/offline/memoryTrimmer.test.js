@@ -9,7 +9,7 @@ const WEEK_MINUTES = 7 * 1440;
 const fixture = setUpServer(startFakeServer);
 let device;
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
 /** Each takes over 1 kB, so the persisted cache cannot hold all. A higher index is older. */
@@ -31,8 +31,8 @@ function listVisitIds() {
 describe('with more than 3,000 old visits in memory', () => {
   beforeEach(() => cacheCompletedVisits({ visitCount: 3001, ageMinutes: WEEK_MINUTES }));
 
-  function retainOldestVisit() {
-    return device.stores.memoryTrimmer.retainQuery(createVisitQuery(fixture.site, 'visit-3000'));
+  function pinOldestVisit() {
+    return device.stores.memoryTrimmer.pinQuery(createVisitQuery(fixture.site, 'visit-3000'));
   }
 
   test('a refresh leaves exactly the persisted visits', async () => {
@@ -40,24 +40,24 @@ describe('with more than 3,000 old visits in memory', () => {
       .filter((key) => key.includes('/visits/'))
       .map((key) => key.split('/').at(-1));
 
-    await device.synchronize();
+    await device.syncWithServer();
 
     expect(listVisitIds()).toEqual(persistedIds);
   });
 
   test('a refresh keeps a visit that a screen shows', async () => {
-    retainOldestVisit();
+    pinOldestVisit();
 
-    await device.synchronize();
+    await device.syncWithServer();
 
     expect(listVisitIds()).toContain('visit-3000');
   });
 
   test('a refresh removes a visit once its screen has closed', async () => {
-    const releaseQuery = retainOldestVisit();
-    releaseQuery();
+    const unpinQuery = pinOldestVisit();
+    unpinQuery();
 
-    await device.synchronize();
+    await device.syncWithServer();
 
     expect(listVisitIds()).not.toContain('visit-3000');
   });
@@ -65,7 +65,7 @@ describe('with more than 3,000 old visits in memory', () => {
   test('a failed refresh removes nothing', async () => {
     device.goOffline();
 
-    await device.synchronize();
+    await device.syncWithServer();
 
     expect(listVisitIds()).toHaveLength(3001);
   });
@@ -77,7 +77,7 @@ test.each([
 ])('a refresh keeps %s', async (_description, options) => {
   await cacheCompletedVisits(options);
 
-  await device.synchronize();
+  await device.syncWithServer();
 
   expect(listVisitIds()).toHaveLength(options.visitCount);
 });

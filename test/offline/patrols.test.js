@@ -23,7 +23,7 @@ let device;
 let route;
 beforeEach(async () => {
   route = await createRouteWithCheckpoints(fixture);
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
 /** @param {number} minute Counted from the patrol's start, which is one day ago. */
@@ -35,8 +35,8 @@ function getVisibleSession() {
   return device.getVisibleRecords(patrolSessionCollection)[0];
 }
 
-function enqueueAction(draft) {
-  return device.stores.outbox.enqueueAction(draft);
+function enqueueAction(actionInput) {
+  return device.stores.outbox.enqueueAction(actionInput);
 }
 
 function startPatrol() {
@@ -59,7 +59,7 @@ async function finishPatrol() {
 
 async function startPatrolAndGoOffline() {
   await startPatrol();
-  await device.synchronize();
+  await device.syncWithServer();
   device.goOffline();
 }
 
@@ -92,7 +92,7 @@ test('a patrol whose responses are lost makes one session', async () => {
   device.failQueuedWrites(FAULTS.lostResponse);
   await startPatrol();
   await finishPatrol();
-  await device.synchronize();
+  await device.syncWithServer();
 
   await device.goOnline();
 
@@ -104,7 +104,7 @@ test("a queued session keeps its route after the device has loaded the route's d
   await startPatrol();
   await fixture.supervisor.delete(`/routes/${route.id}`);
 
-  await device.synchronize();
+  await device.syncWithServer();
 
   expect(getVisibleSession()).toMatchObject({ isPending: true, checkpoints: route.checkpoints });
 });

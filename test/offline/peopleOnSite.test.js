@@ -8,12 +8,12 @@ import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
-import { submitCheckIn, submitCheckOut, submitWalkIn } from '../support/visitDrafts';
+import { submitCheckIn, submitCheckOut, submitWalkIn } from '../support/visitActionSteps';
 
 const fixture = setUpServer(startFakeServer);
 let device;
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
 function listNames() {
@@ -23,7 +23,7 @@ function listNames() {
 }
 
 async function refreshAndGoOffline() {
-  await device.synchronize();
+  await device.syncWithServer();
   device.goOffline();
 }
 
@@ -70,7 +70,7 @@ test('lists a visitor with two visits once', async () => {
   const { visitor } = await createVisit(buildWalkIn);
   await createVisit(buildWalkIn, { visitor });
 
-  await device.synchronize();
+  await device.syncWithServer();
 
   expect(listNames()).toEqual(['Kofi Mensah']);
 });
@@ -134,7 +134,7 @@ describe('an offline check-in', () => {
     await device.goOnline();
     await fixture.supervisor.post(`/visits/${booking.id}/check-out`);
 
-    await device.synchronize();
+    await device.syncWithServer();
 
     expect(listNames()).toEqual([]);
   });

@@ -10,14 +10,14 @@ import {
   submitCheckIn,
   submitCheckOut,
   submitWalkIn,
-} from '../support/visitDrafts';
+} from '../support/visitActionSteps';
 
 const WITHOUT_CONTACT = { visitor: { fullName: 'Jonas Berg' } };
 
 const fixture = setUpServer(startTemporaryServer);
 let device;
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
 function createBooking() {
@@ -67,7 +67,7 @@ test('a rejected check-in stays in the queue, and the walk-in behind it arrives'
 
 test('the second device to check a booking in gets "Already on site", and its check-out applies', async () => {
   const booking = await createBooking();
-  const firstDevice = await TestDevice.start(fixture.server, fixture.supervisor);
+  const firstDevice = await TestDevice.startDevice(fixture.server, fixture.supervisor);
   firstDevice.goOffline();
   device.goOffline();
   await submitCheckIn(firstDevice, booking);
@@ -103,7 +103,7 @@ test('correcting a rejected create sends it and the actions that it blocked', as
     ...buildWalkInAction(device, 'Jonas Berg'),
     recordId,
   });
-  await device.synchronize();
+  await device.syncWithServer();
 
   expect(await listServerVisits(fixture.guard)).toMatchObject([
     { id: recordId, status: 'completed' },
@@ -118,13 +118,13 @@ test('registering a rejected check-in as a walk-in moves its check-out to the ne
     device.getActions()[0],
     buildWalkInAction(device, 'Kofi Mensah')
   );
-  await device.synchronize();
+  await device.syncWithServer();
 
   expect(device.getActions()).toEqual([]);
   expect(await listServerVisits(fixture.guard, { status: 'completed' })).toHaveLength(1);
 });
 
-test('a correction that is refused again stays in the queue', async () => {
+test('a correction that is rejected again stays in the queue', async () => {
   await sendInvalidWalkInAndCheckOut();
   const [rejectedAction] = device.getActions();
 
@@ -144,7 +144,7 @@ test('rejecting an action that keeps failing lets the next one proceed', async (
     request.headers['idempotency-key'] === failingAction.id ? FAULTS.serverError : FAULTS.none;
 
   await device.stores.outbox.rejectAction(failingAction);
-  await device.synchronize();
+  await device.syncWithServer();
 
   expect(await listServerVisits(fixture.guard)).toMatchObject([
     { visitor: { fullName: 'Jonas Berg' } },

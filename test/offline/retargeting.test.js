@@ -6,7 +6,7 @@ import { buildSubmitDailyReportAction } from '../../offline/dailyReportActions';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
-import { submitWalkIn } from '../support/visitDrafts';
+import { submitWalkIn } from '../support/visitActionSteps';
 
 const fixture = setUpServer(startTemporaryServer);
 
@@ -25,12 +25,12 @@ describe("after an upsert answers with the ID of another device's record", () =>
     const [{ id }] = device.getActions();
     device.network.selectFault = (request) =>
       request.headers['idempotency-key'] === id ? FAULTS.none : FAULTS.lostRequest;
-    return device.synchronize();
+    return device.syncWithServer();
   }
 
   beforeEach(async () => {
     const { server, site, guard } = fixture;
-    device = await TestDevice.start(server, guard);
+    device = await TestDevice.startDevice(server, guard);
     device.goOffline();
     const body = buildDailyReport(site, { date: getSiteDate(site) });
     serverReport = await guard.post('/daily-reports', body);

@@ -13,7 +13,7 @@ const person = buildPerson('Jonas Berg');
 let device;
 let store;
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
   await openRollCall();
   await store.mergePeople([person]);
 });
@@ -24,11 +24,11 @@ function buildPerson(fullName) {
 
 function openRollCall() {
   store = createRollCallStore(device.stores, device.services);
-  return store.openDraft();
+  return store.openRollCall();
 }
 
 function getPeople() {
-  return store.getState().draft.people;
+  return store.getState().rollCall.people;
 }
 
 async function sendAndListRollCalls() {
@@ -89,7 +89,7 @@ test('a roll call is not resumed when the app was killed just after it was queue
   await store.toggleMark(person.id);
   device.goOffline();
   device.services.storage.removeItem = jest.fn();
-  await store.finishDraft();
+  await store.finishRollCall();
 
   await device.restartApp();
   await openRollCall();
@@ -100,7 +100,7 @@ test('a roll call is not resumed when the app was killed just after it was queue
 test('the queued roll call holds no phone number', async () => {
   device.goOffline();
 
-  await store.finishDraft();
+  await store.finishRollCall();
 
   expect(device.getActions()[0].payload.people).toEqual([
     { id: person.id, kind: 'visitor', fullName: 'Jonas Berg', destination: 'Lobby', safeAt: null },
@@ -116,8 +116,8 @@ test.each([
   );
   device.network.selectFault = (request) =>
     request.headers['idempotency-key']?.endsWith(keySuffix) ? FAULTS.lostResponse : FAULTS.none;
-  await store.finishDraft();
-  await device.synchronize();
+  await store.finishRollCall();
+  await device.syncWithServer();
   expect(device.getActions()).toMatchObject([{ status: 'pending' }]);
 
   const rollCalls = await sendAndListRollCalls();

@@ -5,7 +5,7 @@ import { applyPendingActions } from '../../offline/applyPendingActions';
 import { buildDeleteDailyReportAction } from '../../offline/dailyReportActions';
 import { TestDevice } from '../support/TestDevice';
 import { setUpServer } from '../support/testServers';
-import { buildWalkInAction, submitWalkIn } from '../support/visitDrafts';
+import { buildWalkInAction, submitWalkIn } from '../support/visitActionSteps';
 
 const fixture = setUpServer(startFakeServer);
 let device;
@@ -19,14 +19,14 @@ function replayVisits() {
 }
 
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
   device.goOffline();
   await submitWalkIn(device, 'Jonas Berg');
   initialVisits = replayVisits();
 });
 
 test('a failed attempt keeps the identical result', async () => {
-  await device.synchronize();
+  await device.syncWithServer();
 
   expect(replayVisits()).toBe(initialVisits);
 });

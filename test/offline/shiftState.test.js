@@ -20,9 +20,9 @@ describe('after a site switch without a connection', () => {
   let device;
   let otherSite;
   beforeEach(async () => {
-    device = await TestDevice.start(fixture.server, fixture.admin);
+    device = await TestDevice.startDevice(fixture.server, fixture.admin);
     otherSite = await fixture.admin.post('/sites', { ...TEST_SITE, name: 'North Depot' });
-    await device.synchronize();
+    await device.syncWithServer();
   });
 
   test('a sent clock-in still counts', async () => {
@@ -47,7 +47,7 @@ describe('after a site switch without a connection', () => {
 });
 
 test('a pending clock-in does not put the next user of the device on shift', async () => {
-  const device = await TestDevice.start(fixture.server, fixture.guard);
+  const device = await TestDevice.startDevice(fixture.server, fixture.guard);
   device.failQueuedWrites(FAULTS.lostRequest);
   await submitClockIn(device);
   await device.stores.session.signOut();

@@ -1,12 +1,12 @@
 import { startFakeServer } from '../../dev/fakeServer';
 import { TestDevice } from '../support/TestDevice';
 import { setUpServer } from '../support/testServers';
-import { listServerVisits, submitWalkIn } from '../support/visitDrafts';
+import { listServerVisits, submitWalkIn } from '../support/visitActionSteps';
 
 const fixture = setUpServer(startFakeServer);
 let device;
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
 test('3 MB of actions survive a restart on a store that cannot read a value over 2 MB', async () => {
@@ -22,12 +22,12 @@ test('3 MB of actions survive a restart on a store that cannot read a value over
   expect(device.getActions().map((action) => action.payload)).toEqual(expectedPayloads);
 });
 
-test('an action that the store refuses is neither queued nor sent', async () => {
+test('an action whose storage write fails is neither queued nor sent', async () => {
   device.services.storage.isWritable = false;
 
   await expect(submitWalkIn(device, 'Jonas Berg')).rejects.toThrow(/^Not saved/);
 
-  await device.synchronize();
+  await device.syncWithServer();
   expect(await listServerVisits(fixture.guard)).toEqual([]);
 });
 
@@ -76,7 +76,7 @@ test('an action of format version 1 is sent', async () => {
   device.services.storage.values.set('queue/7', JSON.stringify(storedAction));
 
   await device.restartApp();
-  await device.synchronize();
+  await device.syncWithServer();
 
   expect(await listServerVisits(guard)).toMatchObject([
     { id: storedAction.recordId, checkInAt: '2027-01-08T01:58:00.000Z' },

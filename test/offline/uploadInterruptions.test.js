@@ -1,6 +1,6 @@
 import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { TestDevice } from '../support/TestDevice';
-import { listServerIncidents, submitIncident } from '../support/incidentDrafts';
+import { listServerIncidents, submitIncident } from '../support/incidentActionSteps';
 import { setUpServer } from '../support/testServers';
 
 const fixture = setUpServer(startTemporaryServer);
@@ -35,7 +35,7 @@ test.each([
 ])(
   'a kill as %s leaves each photo once on the server and not on the device',
   async (_description, call) => {
-    const device = await TestDevice.start(fixture.server, fixture.guard);
+    const device = await TestDevice.startDevice(fixture.server, fixture.guard);
     device.goOffline();
     const { photoPaths } = await submitIncident(device, { photoCount: 2 });
 

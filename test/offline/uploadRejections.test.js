@@ -6,23 +6,23 @@ import { SAMPLE_PNG } from '../support/fakePhotos';
 import { FAULTS } from '../support/faultProxy';
 import {
   listServerIncidents,
-  savePhotos,
+  stagePhotos,
   submitIncident,
   submitIncidentEdit,
-} from '../support/incidentDrafts';
+} from '../support/incidentActionSteps';
 import { setUpServer } from '../support/testServers';
 import { waitUntil } from '../support/waitUntil';
 
 const fixture = setUpServer(startTemporaryServer);
 let device;
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
 function correctCreate(fields) {
   const [action] = device.getActions();
-  const draft = buildCreateIncidentAction(action.recordId, { ...INCIDENT_FIELDS, ...fields });
-  return device.stores.outbox.correctAction(action, draft);
+  const actionInput = buildCreateIncidentAction(action.recordId, { ...INCIDENT_FIELDS, ...fields });
+  return device.stores.outbox.correctAction(action, actionInput);
 }
 
 async function getServerPhotoPaths() {
@@ -31,11 +31,11 @@ async function getServerPhotoPaths() {
   return incident.photoPaths;
 }
 
-function waitUntilNothingIsPending() {
+function waitUntilQueueIsEmpty() {
   return waitUntil(() => device.getActions().every((action) => action.status === 'rejected'));
 }
 
-describe('a create that is refused while the form waits', () => {
+describe('a create that is rejected while the form waits', () => {
   beforeEach(() =>
     expect(submitIncident(device, { description: '', photoCount: 2 })).rejects.toThrow(
       'Describe what happened'
@@ -51,7 +51,7 @@ describe('a create that is refused while the form waits', () => {
   });
 });
 
-describe('a create that is refused later', () => {
+describe('a create that is rejected later', () => {
   let photoPaths;
   beforeEach(async () => {
     device.goOffline();
@@ -60,7 +60,7 @@ describe('a create that is refused later', () => {
   });
 
   test('blocks its photos', async () => {
-    await device.synchronize();
+    await device.syncWithServer();
 
     expect(device.getActions()).toMatchObject([
       { type: 'incident.create', status: 'rejected' },
@@ -70,12 +70,12 @@ describe('a create that is refused later', () => {
   });
 
   test("does not block another incident's photo", async () => {
-    const otherDraft = await submitIncident(device, { photoCount: 1 });
+    const otherActionInput = await submitIncident(device, { photoCount: 1 });
 
     await waitUntil(() => device.getActions().length === 3);
 
     expect(await listServerIncidents(fixture.guard)).toMatchObject([
-      { photoPaths: otherDraft.photoPaths },
+      { photoPaths: otherActionInput.photoPaths },
     ]);
   });
 
@@ -88,7 +88,7 @@ describe('a create that is refused later', () => {
   });
 
   test('can have a photo replaced in the correction', async () => {
-    const correctedPaths = [photoPaths[1], ...(await savePhotos(device, 1))];
+    const correctedPaths = [photoPaths[1], ...(await stagePhotos(device, 1))];
 
     await correctCreate({ photoPaths: correctedPaths });
 
@@ -119,7 +119,7 @@ test('a sixth photo stays in the queue as rejected, with its file', async () => 
   const incident = await reportIncident(fixture.guard, { pngs: Array(5).fill(SAMPLE_PNG) });
 
   await submitIncidentEdit(device, incident, { photoCount: 1 });
-  await waitUntilNothingIsPending();
+  await waitUntilQueueIsEmpty();
 
   expect(device.getActions()).toMatchObject([
     { lastError: { message: 'An incident can have at most 5 photos' } },
@@ -134,7 +134,7 @@ test('an upload whose file is missing is rejected, and the next one proceeds', a
   await device.services.photos.deletePhoto(firstFileName);
 
   await device.goOnline();
-  await waitUntilNothingIsPending();
+  await waitUntilQueueIsEmpty();
 
   expect(device.getActions()).toMatchObject([{ lastError: { code: 'photo_missing' } }]);
   expect(await listServerIncidents(fixture.guard)).toMatchObject([{ photoPaths: [photoPaths[1]] }]);

@@ -7,18 +7,18 @@ import { SAMPLE_PNG } from '../support/fakePhotos';
 import { createResponseDelay, FAULTS } from '../support/faultProxy';
 import {
   listServerIncidents,
-  savePhotos,
+  stagePhotos,
   submitIncident,
   submitIncidentEdit,
-} from '../support/incidentDrafts';
+} from '../support/incidentActionSteps';
 import { setUpServer } from '../support/testServers';
-import { submitWalkIn } from '../support/visitDrafts';
+import { submitWalkIn } from '../support/visitActionSteps';
 import { waitUntil } from '../support/waitUntil';
 
 const fixture = setUpServer(startTemporaryServer);
 let device;
 beforeEach(async () => {
-  device = await TestDevice.start(fixture.server, fixture.guard);
+  device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
 /** Sends the whole queue, and returns the incidents that the supervisor then sees. */
@@ -61,7 +61,7 @@ describe('delivery', () => {
       url === '/incidents' ? FAULTS.serverError : FAULTS.none;
     await submitIncident(device, { photoCount: 1 });
 
-    await device.synchronize();
+    await device.syncWithServer();
 
     expect(device.getActions()[1]).toMatchObject({ status: 'pending', attempts: 0 });
   });
@@ -71,9 +71,9 @@ describe('delivery', () => {
     await submitIncident(device, { photoCount: 1 });
     await waitUntil(() => device.getActions().at(-1).attempts > 0);
 
-    const outcome = await submitWalkIn(device, 'Jonas Berg');
+    const actionResult = await submitWalkIn(device, 'Jonas Berg');
 
-    expect(outcome.status).toBe('sent');
+    expect(actionResult.status).toBe('sent');
   });
 
   test('an upload without a response delays no check-in', async () => {
@@ -82,9 +82,9 @@ describe('delivery', () => {
     await submitIncident(device, { photoCount: 1 });
     await waitUntil(() => delay.responseCount === 1);
 
-    const outcome = await submitWalkIn(device, 'Jonas Berg');
+    const actionResult = await submitWalkIn(device, 'Jonas Berg');
 
-    expect(outcome.status).toBe('sent');
+    expect(actionResult.status).toBe('sent');
   });
 
   test('an uploaded photo stays on its cached record without a refresh', async () => {
@@ -129,7 +129,7 @@ describe('order on one record', () => {
   });
 
   test('an incident that is reported and closed offline has its photo', async () => {
-    device = await TestDevice.start(fixture.server, fixture.supervisor);
+    device = await TestDevice.startDevice(fixture.server, fixture.supervisor);
     device.goOffline();
     const { photoPaths } = await submitIncident(device, { photoCount: 1 });
 
@@ -154,7 +154,7 @@ describe('after the author signs out with only a photo pending', () => {
     device.failUploads(FAULTS.lostRequest);
     ({ photoPaths } = await submitIncident(device, { photoCount: 1 }));
     await device.stores.session.signOut();
-    await device.synchronize();
+    await device.syncWithServer();
   });
 
   test('the photo still uploads', async () => {
@@ -164,7 +164,7 @@ describe('after the author signs out with only a photo pending', () => {
   test('the token is deleted after the upload', async () => {
     await sendQueue();
 
-    await device.synchronize();
+    await device.syncWithServer();
 
     expect(device.services.tokenStorage.tokens.size).toBe(0);
   });
@@ -180,7 +180,7 @@ describe('a photo file', () => {
   });
 
   test('of a form that was open when the app was killed is deleted at launch', async () => {
-    await savePhotos(device, 1);
+    await stagePhotos(device, 1);
 
     await device.restartApp();
 
@@ -188,7 +188,7 @@ describe('a photo file', () => {
   });
 
   test('is kept at launch while an unreadable queue entry may refer to it', async () => {
-    await savePhotos(device, 1);
+    await stagePhotos(device, 1);
     device.services.storage.values.set('queue/1', JSON.stringify({ formatVersion: 2 }));
 
     await device.restartApp();

@@ -86,7 +86,7 @@ test('retries the same file after a connection failure', async () => {
   expect(await screen.findByText('1 new · 1 problem')).toBeOnTheScreen();
 });
 
-test('refuses a file over 2 MB without uploading it', async () => {
+test('rejects a file over 2 MB without uploading it', async () => {
   file.size = 2 * 1024 * 1024 + 1;
 
   await pressButton('Choose a CSV file');

@@ -6,7 +6,7 @@ import { fillFields, pressButton } from '../support/renderApp';
 import {
   listStoredEntries,
   renderGuard,
-  submitClock,
+  submitClockForm,
   submitReason,
   takeSelfie,
 } from '../support/timeClockSteps';
@@ -16,7 +16,7 @@ describe('inside the zone', () => {
   test('clocking in returns to Home, on shift', async () => {
     await renderGuard();
 
-    await submitClock('Clock in');
+    await submitClockForm('Clock in');
 
     expect(await screen.findByLabelText(/^On shift since .*\d\d:\d\d$/)).toBeOnTheScreen();
   });
@@ -24,7 +24,7 @@ describe('inside the zone', () => {
   test('clocking out returns to Home, off shift', async () => {
     await renderGuard({ isOnShift: true });
 
-    await submitClock('Clock out');
+    await submitClockForm('Clock out');
 
     expect(await screen.findByLabelText(/^Off shift since /)).toBeOnTheScreen();
   });
@@ -32,7 +32,7 @@ describe('inside the zone', () => {
   test('the selfie is uploaded to the entry', async () => {
     const { server } = await renderGuard();
 
-    await submitClock('Clock in');
+    await submitClockForm('Clock in');
 
     await waitUntil(() => listStoredEntries(server)[0]?.photoPath);
     expect(listStoredEntries(server)).toMatchObject([

@@ -14,7 +14,7 @@ import {
   listStoredEntries,
   renderAtSite,
   renderGuard,
-  submitClock,
+  submitClockForm,
   submitReason,
   takeSelfie,
 } from '../support/timeClockSteps';
@@ -73,7 +73,7 @@ describe('offline', () => {
     const { server } = await renderGuard();
     server.switches.isOffline = true;
 
-    await submitClock('Clock in');
+    await submitClockForm('Clock in');
 
     expect(await screen.findByLabelText(/^On shift .* waiting to send$/)).toBeOnTheScreen();
   });
@@ -83,7 +83,7 @@ describe('offline', () => {
     const getDeviceTime = () => Date.now() + clockOffsetMs;
     const { server } = await renderGuard({ extraServices: { getDeviceTime } });
     server.switches.isOffline = true;
-    await submitClock('Clock in');
+    await submitClockForm('Clock in');
     await takeSelfie('Clock out');
     clockOffsetMs = -3_600_000;
 
@@ -95,8 +95,8 @@ describe('offline', () => {
   test('a whole shift shows under Your shifts', async () => {
     const { server } = await renderGuard();
     server.switches.isOffline = true;
-    await submitClock('Clock in');
-    await submitClock('Clock out');
+    await submitClockForm('Clock in');
+    await submitClockForm('Clock out');
 
     await pressLabel(/^Off shift since /);
 
@@ -120,7 +120,7 @@ describe('after the geofence has moved', () => {
   test('a queued entry is sent with its selfie once it has a reason', async () => {
     const { server, site, services } = await renderGuard();
     server.switches.isOffline = true;
-    await submitClock('Clock in');
+    await submitClockForm('Clock in');
     await openMenuEntry('Pending changes');
     server.tables.sites.get(site.id).geofenceLat = 4;
     restoreConnection(server, services);

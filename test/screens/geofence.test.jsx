@@ -51,7 +51,7 @@ test.each([
   ['Latitude', '', 'Enter a latitude from -90 to 90'],
   ['Longitude', '181', 'Enter a longitude from -180 to 180'],
   ['Radius in metres', '49', 'Enter a radius from 50 to 2000 m'],
-])('refuses %s "%s"', async (label, value, message) => {
+])('rejects %s "%s"', async (label, value, message) => {
   await openGeofence();
   await fillFields({ [label]: value });
 

@@ -100,7 +100,7 @@ describe('Help videos', () => {
     });
   });
 
-  test('refuses a length that is not minutes and seconds', async () => {
+  test('rejects a length that is not minutes and seconds', async () => {
     await pressButton('Edit Fire doors');
     await fillFields({ 'Length (minutes:seconds)': '1:75' });
 

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor, within } from '@testing-library/react-nativ
 
 import { reportIncident } from '../../dev/sampleData/incidents';
 import { SAMPLE_PNG } from '../support/fakePhotos';
-import { listServerIncidents } from '../support/incidentDrafts';
+import { listServerIncidents } from '../support/incidentActionSteps';
 import {
   createFakeSite,
   fillFields,
@@ -158,7 +158,7 @@ describe('an incident reported offline with two photos', () => {
     expect(image.props.source.uri).toMatch(/^file:\/\/\/photos\//);
   });
 
-  test('shows a refused photo under "Not sent"', async () => {
+  test('shows a rejected photo under "Not sent"', async () => {
     const [fileName] = await services.photos.listFileNames();
     await services.photos.deletePhoto(fileName);
 
@@ -263,7 +263,7 @@ describe('Edit incident', () => {
     ]);
   });
 
-  test('shows the refusal when the incident was closed meanwhile', async () => {
+  test('shows the rejection when the incident was closed meanwhile', async () => {
     await fakeSite.supervisor.patch(`/incidents/${incident.id}`, { status: 'closed' });
 
     await fillFields({ Location: 'West fence' });

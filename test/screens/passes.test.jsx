@@ -104,7 +104,7 @@ describe('the scanner', () => {
     expect(await screen.findByText(/^This pass is not saved on this device/)).toBeOnTheScreen();
   });
 
-  test('refuses a foreign code with the error vibration', async () => {
+  test('rejects a foreign code with the error vibration', async () => {
     const { haptics } = await openScanner();
 
     await scanQrCode('https://example.com/menu');
@@ -113,7 +113,7 @@ describe('the scanner', () => {
     expect(haptics.playError).toHaveBeenCalledTimes(1);
   });
 
-  test("refuses another site's pass", async () => {
+  test("rejects another site's pass", async () => {
     await openScanner();
 
     await scanPass({ siteId: randomUUID(), id: randomUUID() });
@@ -121,7 +121,7 @@ describe('the scanner', () => {
     expect(await screen.findByText('This pass is for another site')).toBeOnTheScreen();
   });
 
-  test('refuses the pass of a deleted booking', async () => {
+  test('rejects the pass of a deleted booking', async () => {
     await openScanner();
 
     await scanPass({ siteId: site.id, id: randomUUID() });
@@ -129,7 +129,7 @@ describe('the scanner', () => {
     expect(await screen.findByText('The booking of this pass was deleted')).toBeOnTheScreen();
   });
 
-  test('refuses the pass of a cancelled booking', async () => {
+  test('rejects the pass of a cancelled booking', async () => {
     const booking = await createBooking();
     await guard.post(`/visits/${booking.id}/cancel`);
     await openScanner();
@@ -139,7 +139,7 @@ describe('the scanner', () => {
     expect(await screen.findByText('The booking for Kofi Mensah was cancelled')).toBeOnTheScreen();
   });
 
-  test('refuses the badge of a completed visit', async () => {
+  test('rejects the badge of a completed visit', async () => {
     const visit = await createWalkIn();
     await guard.post(`/visits/${visit.id}/check-out`);
     await openScanner();

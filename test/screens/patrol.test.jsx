@@ -136,7 +136,7 @@ describe('the scanner', () => {
   test.each([
     ['once while it stays in view', 1500, 1],
     ['each time that it comes back into view', 2500, 3],
-  ])('refuses an unknown code %s', async (_title, intervalMs, expectedHapticCount) => {
+  ])('rejects an unknown code %s', async (_title, intervalMs, expectedHapticCount) => {
     await openScanner();
     deviceTime = Date.now();
 

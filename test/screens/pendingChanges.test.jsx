@@ -55,7 +55,7 @@ test('signing out states the number of pending changes', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a refused check-in stays visible under "Not sent"', async () => {
+test('a rejected check-in stays visible under "Not sent"', async () => {
   await pressLabel(/^Kofi Mensah/);
   await pressButton('Check in');
   await screen.findByLabelText('1 on site');
@@ -69,7 +69,7 @@ test('a refused check-in stays visible under "Not sent"', async () => {
   expect(screen.getByText('This booking was cancelled')).toBeOnTheScreen();
 });
 
-test('a refused booking is corrected in its prefilled form', async () => {
+test('a rejected booking is corrected in its prefilled form', async () => {
   await pressButton('Check in');
   await pressButton('New booking');
   await fillFields({ ...WALK_IN_FIELDS, Time: '9:30', 'Booking code': 'K7M2QD' });

@@ -134,12 +134,12 @@ test('cancels a download when the user leaves the screen', async () => {
 
 test("shows the server's message instead of sharing an error body", async () => {
   const { downloads } = await openReports();
-  const refusal = { code: 'pdf_too_large', message: 'A PDF holds at most 20,000 rows.' };
+  const errorBody = { code: 'pdf_too_large', message: 'A PDF holds at most 20,000 rows.' };
   const shareFile = jest.fn();
   downloads.downloadFile.mockResolvedValueOnce({
     status: 422,
     contentType: 'application/json; charset=utf-8',
-    readText: async () => JSON.stringify(refusal),
+    readText: async () => JSON.stringify(errorBody),
     shareFile,
   });
 

@@ -64,7 +64,7 @@ describe('Staff', () => {
     expect(await screen.findByText('Reactivate account')).toBeOnTheScreen();
   });
 
-  test('refuses a short password in a reset', async () => {
+  test('rejects a short password in a reset', async () => {
     await pressLabel(/^Amir Rahman/);
     await pressButton('Reset password');
     await fillFields({ 'New password': 'short' });

@@ -69,7 +69,7 @@ describe('Walk-in', () => {
     expect(await screen.findByText('Jonas Berg checked in · waiting to send')).toBeOnTheScreen();
   });
 
-  test('stays open with its text when the store refuses the write', async () => {
+  test('stays open with its text when the storage write fails', async () => {
     const { server, guard } = await createFakeSite();
     const { storage } = await renderSignedIn(server, guard);
     storage.isWritable = false;
@@ -124,7 +124,7 @@ describe('Check in', () => {
 });
 
 describe('New booking', () => {
-  test("shows the server's refusal beside its field", async () => {
+  test("shows the server's rejection beside its field", async () => {
     const { server, site, guard } = await createFakeSite();
     await guard.post('/visits', buildBooking(site, 'Kofi Mensah', { bookingCode: 'K7M2QD' }));
     await renderSignedIn(server, guard);

@@ -118,7 +118,7 @@ describe('Check in', () => {
     expect(await screen.findByText('Escorted by the host')).toBeOnTheScreen();
   });
 
-  test('a refusal without a connection shows on its booking', async () => {
+  test('a denial without a connection shows on its booking', async () => {
     const server = await renderWithEntry();
     await pressLabel(/^Noemí Díaz/);
     await submitMatchingForm();

@@ -12,7 +12,7 @@ export class TestDevice {
   clockOffsetMs = 0;
 
   /** Returns a device on which `user` is signed in and the working set is cached. */
-  static async start(server, user, extraServices) {
+  static async startDevice(server, user, extraServices) {
     const device = new TestDevice();
     device.network = await startFaultProxy(server.baseUrl);
     device.services = {
@@ -41,11 +41,11 @@ export class TestDevice {
 
   async signIn({ email }) {
     await this.stores.session.signIn({ email, password: TEST_PASSWORD });
-    await this.synchronize();
+    await this.syncWithServer();
   }
 
-  synchronize() {
-    return this.stores.sync.synchronize();
+  syncWithServer() {
+    return this.stores.sync.syncWithServer();
   }
 
   goOffline() {
@@ -65,11 +65,11 @@ export class TestDevice {
 
   goOnline() {
     this.network.selectFault = () => FAULTS.none;
-    return this.synchronize();
+    return this.syncWithServer();
   }
 
-  submitAction(draft) {
-    return this.stores.outbox.submitAction(draft);
+  submitAction(actionInput) {
+    return this.stores.outbox.submitAction(actionInput);
   }
 
   getTimestamp() {
@@ -80,7 +80,7 @@ export class TestDevice {
     return this.stores.queue.getState().actions;
   }
 
-  /** For uploads, which `synchronize` starts and does not await. */
+  /** For uploads, which `syncWithServer` starts and does not await. */
   waitUntilQueueIsEmpty() {
     return waitUntil(() => this.getActions().length === 0);
   }

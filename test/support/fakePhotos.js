@@ -1,6 +1,6 @@
-import { drawPng, getFenceColour } from '../../dev/sampleData/photos';
+import { drawPng, getFenceColor } from '../../dev/sampleData/photos';
 
-export const SAMPLE_PNG = drawPng(40, 30, getFenceColour);
+export const SAMPLE_PNG = drawPng(40, 30, getFenceColor);
 
 /**
  * `services.photos` in memory. `files` maps each file name to `{sourceUri, maxSidePx}`, and every

@@ -25,7 +25,7 @@ export const FAULTS = {
     headers: { 'content-type': 'text/html' },
     body: '<h1>Guest Wi-Fi</h1>',
   }),
-  proxyRefusal: () => ({
+  proxyRejection: () => ({
     status: 403,
     headers: { 'content-type': 'text/html' },
     body: '<h1>Blocked</h1>',

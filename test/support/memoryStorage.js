@@ -1,6 +1,6 @@
 const MAX_READABLE_BYTES = 2_000_000;
 
-/** AsyncStorage with Android's limit on the size of a value. Set `isWritable` to refuse writes. */
+/** AsyncStorage with Android's limit on the size of a value. Set `isWritable` to fail writes. */
 export function createMemoryStorage(values = new Map()) {
   function readValue(key) {
     const value = values.get(key) ?? null;
@@ -11,7 +11,7 @@ export function createMemoryStorage(values = new Map()) {
   }
 
   function writeValue([key, value]) {
-    if (!storage.isWritable) throw new Error(`Write refused for key "${key}"`);
+    if (!storage.isWritable) throw new Error(`Write failed for key "${key}"`);
     values.set(key, value);
   }
 

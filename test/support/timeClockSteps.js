@@ -37,7 +37,7 @@ export async function takeSelfie(buttonName) {
   await pressButton('Take selfie');
 }
 
-export async function submitClock(buttonName) {
+export async function submitClockForm(buttonName) {
   await takeSelfie(buttonName);
   await pressButton(buttonName);
 }

@@ -13,11 +13,11 @@ export function useActionSubmitter() {
   const findAction = (predicate) => queue.getState().actions.find(predicate);
   const [correctedAction] = useState(() => findAction((action) => action.id === actionId));
 
-  function submitAction(draft) {
-    if (!correctedAction) return outbox.submitAction(draft);
-    // Each refused correction gives the action a new ID, and keeps its sequence number.
+  function submitAction(actionInput) {
+    if (!correctedAction) return outbox.submitAction(actionInput);
+    // Each rejected correction gives the action a new ID, and keeps its sequence number.
     const currentAction = findAction((action) => action.sequence === correctedAction.sequence);
-    return outbox.correctAction(currentAction ?? correctedAction, draft);
+    return outbox.correctAction(currentAction ?? correctedAction, actionInput);
   }
 
   return { correctedAction, submitAction };

@@ -1,5 +1,10 @@
+import BookingImportScreen from '../../components/bookingImport/BookingImportScreen';
 import ParkingRuleScreen from '../../components/parking/ParkingRuleScreen';
 import ParkingRulesScreen from '../../components/parking/ParkingRulesScreen';
+import PassScannerScreen from '../../components/passes/PassScannerScreen';
+import RollCallDetailScreen from '../../components/rollCall/RollCallDetailScreen';
+import RollCallScreen from '../../components/rollCall/RollCallScreen';
+import RollCallsScreen from '../../components/rollCall/RollCallsScreen';
 import CheckInScreen from '../../components/visitForms/CheckInScreen';
 import EditVisitScreen from '../../components/visitForms/EditVisitScreen';
 import NewBookingScreen from '../../components/visitForms/NewBookingScreen';
@@ -10,8 +15,12 @@ import VisitorsScreen from '../../components/visitors/VisitorsScreen';
 import BookingsScreen from '../../components/visits/BookingsScreen';
 import SearchScreen from '../../components/visits/SearchScreen';
 import VisitDetailScreen from '../../components/visits/VisitDetailScreen';
+import WatchlistEntryScreen from '../../components/watchlist/WatchlistEntryScreen';
+import WatchlistMatchDetailScreen from '../../components/watchlist/WatchlistMatchDetailScreen';
+import WatchlistScreen from '../../components/watchlist/WatchlistScreen';
 
-export const visitScreens = [
+/** The visitor desk: visits, passes, parking, the watchlist and roll calls. */
+export const visitorScreens = [
   { name: 'Bookings', component: BookingsScreen },
   { name: 'CheckIn', component: CheckInScreen },
   { name: 'WalkIn', component: WalkInScreen },
@@ -24,4 +33,16 @@ export const visitScreens = [
   { name: 'VisitorForm', component: VisitorFormScreen },
   { name: 'ParkingRules', component: ParkingRulesScreen, role: 'supervisor' },
   { name: 'ParkingRule', component: ParkingRuleScreen, role: 'supervisor' },
+
+  { name: 'PassScanner', component: PassScannerScreen },
+
+  { name: 'BookingImport', component: BookingImportScreen },
+
+  { name: 'Watchlist', component: WatchlistScreen, role: 'supervisor' },
+  { name: 'WatchlistEntry', component: WatchlistEntryScreen, role: 'supervisor' },
+  { name: 'WatchlistMatchDetail', component: WatchlistMatchDetailScreen },
+
+  { name: 'RollCall', component: RollCallScreen },
+  { name: 'RollCalls', component: RollCallsScreen },
+  { name: 'RollCallDetail', component: RollCallDetailScreen },
 ];

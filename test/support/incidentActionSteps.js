@@ -8,18 +8,18 @@ import {
   buildUpdateIncidentAction,
 } from '../../offline/incidentActions';
 
-export function savePhotos(device, photoCount) {
-  const savePhoto = () =>
-    device.stores.photoStore.saveDraft('file:///camera.jpg', MAX_PHOTO_SIDE_PX);
-  return Promise.all(Array.from({ length: photoCount }, savePhoto));
+export function stagePhotos(device, photoCount) {
+  const stagePhoto = () =>
+    device.stores.photoStore.stagePhoto('file:///camera.jpg', MAX_PHOTO_SIDE_PX);
+  return Promise.all(Array.from({ length: photoCount }, stagePhoto));
 }
 
-/** Does what a form does: saves the photos, submits the draft and releases them. Returns the draft. */
-async function submitWithPhotos(device, photoCount, buildDraft) {
-  const draft = buildDraft(await savePhotos(device, photoCount));
-  await device.submitAction(draft);
-  await device.stores.photoStore.releaseDrafts(draft.photoPaths);
-  return draft;
+/** Stages the photos, submits the action and unstages them, as a form does. Returns the input. */
+async function submitWithPhotos(device, photoCount, buildActionInput) {
+  const actionInput = buildActionInput(await stagePhotos(device, photoCount));
+  await device.submitAction(actionInput);
+  await device.stores.photoStore.unstagePhotos(actionInput.photoPaths);
+  return actionInput;
 }
 
 export function submitIncident(device, { photoCount = 0, ...fields } = {}) {

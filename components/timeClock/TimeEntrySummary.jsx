@@ -1,7 +1,7 @@
 import { calculateShiftMinutes } from '@gatebook/domain/timeEntries';
 
 import { formatMetres, getShiftBadge, isAddedBySupervisor } from './timeClockText';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { formatDuration } from '../../utils/dates';
 import DetailPanel from '../common/DetailPanel';
 
@@ -20,7 +20,7 @@ function describeShift(shift) {
   return shift.endedAt ? formatDuration(calculateShiftMinutes(shift)) : getShiftBadge(shift).label;
 }
 
-export default function TimeEntryFacts({ entry, shift }) {
+export default function TimeEntrySummary({ entry, shift }) {
   const { formatTimestamp } = useSiteTime();
   const isAdded = isAddedBySupervisor(entry);
 

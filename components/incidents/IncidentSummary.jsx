@@ -2,7 +2,7 @@ import { INCIDENT_CATEGORY_LABELS } from '@gatebook/domain/incidents';
 import { StyleSheet } from 'react-native';
 
 import { getSeverityBadge, getStatusBadge } from './incidentBadges';
-import { useSiteTime } from '../../stores/useSiteTime';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import DetailPanel from '../common/DetailPanel';
@@ -10,7 +10,7 @@ import PhotoGallery from '../common/PhotoGallery';
 import RecordHeading from '../common/RecordHeading';
 import StatusBadge from '../common/StatusBadge';
 
-export default function IncidentFacts({ incident }) {
+export default function IncidentSummary({ incident }) {
   const { formatTimestamp } = useSiteTime();
   const { createdAt, reporterName, closedAt, closedByName, photoPaths } = incident;
   const severityBadge = getSeverityBadge(incident);

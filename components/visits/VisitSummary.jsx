@@ -2,7 +2,7 @@ import { NOT_NOTIFIED_MESSAGE } from '@gatebook/domain/accessControlFields';
 import { calculateStayMinutes } from '@gatebook/domain/parking';
 
 import { hasParking } from './parkingFee';
-import { useNow, useSiteTime } from '../../stores/useSiteTime';
+import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { formatDuration } from '../../utils/dates';
 import { formatVehicle } from '../../utils/labels';
 import { joinParts } from '../../utils/text';
@@ -12,7 +12,7 @@ import VisitWatchlistMatch from '../watchlist/VisitWatchlistMatch';
 
 const ACCESS_CONTROL_LABELS = { pending: 'Being notified', notified: 'Notified' };
 
-export default function VisitFacts({ visit }) {
+export default function VisitSummary({ visit }) {
   const { formatTimestamp } = useSiteTime();
   const now = useNow();
   const isStayWithoutParking = Boolean(visit.checkInAt) && !hasParking(visit);

@@ -20,7 +20,7 @@ export function useCachedRecords(query) {
     return applyPendingActions(cachedRecords, actions, { user, siteId, collection });
   });
 
-  useEffect(() => memoryTrimmer.retainQuery(query), [memoryTrimmer, query]);
+  useEffect(() => memoryTrimmer.pinQuery(query), [memoryTrimmer, query]);
 
   return useMemo(
     () => [...records.values()].filter(query.matchesRecord).sort(query.compareRecords),

@@ -5,22 +5,22 @@ import { useServices, useStores } from '../../contexts/storesContext';
 import { createRollCallStore } from '../../stores/rollCallStore';
 import { getErrorMessage } from '../../utils/errors';
 
-/** Opens the user's roll call and adds `peopleOnSite` to it. `draft` is null until it has loaded. */
-export function useRollCallDraft(peopleOnSite) {
+/** Opens the user's roll call and adds `peopleOnSite` to it. `rollCall` is null until it has loaded. */
+export function useOpenRollCall(peopleOnSite) {
   const stores = useStores();
   const services = useServices();
   const [store] = useState(() => createRollCallStore(stores, services));
-  const draft = useStore(store, (state) => state.draft);
-  const isOpen = draft !== null;
+  const rollCall = useStore(store, (state) => state.rollCall);
+  const isOpen = rollCall !== null;
 
   useEffect(() => {
-    store.openDraft().catch((error) => stores.feedback.showWarning(getErrorMessage(error)));
+    store.openRollCall().catch((error) => stores.feedback.showWarning(getErrorMessage(error)));
   }, [store, stores]);
 
   useEffect(() => {
     if (isOpen) store.mergePeople(peopleOnSite);
   }, [store, isOpen, peopleOnSite]);
 
-  const { toggleMark, finishDraft, discardDraft } = store;
-  return { draft, toggleMark, finishDraft, discardDraft };
+  const { toggleMark, finishRollCall, discardRollCall } = store;
+  return { rollCall, toggleMark, finishRollCall, discardRollCall };
 }

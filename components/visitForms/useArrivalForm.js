@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useWatchlistMatcher } from './useWatchlistMatcher';
 import { useStores } from '../../contexts/storesContext';
-import { buildTurnAwayAction } from '../../offline/watchlistActions';
-import { useRecordId } from '../../stores/useRecordId';
+import { useRecordId } from '../../hooks/useRecordId';
+import { buildDenyEntryAction } from '../../offline/watchlistActions';
 import { useValidatedForm } from '../common/useValidatedForm';
+import { useWatchlistMatcher } from '../watchlist/useWatchlistMatcher';
 
 /**
  * The form of Check in and Walk-in: a watchlist match stops its submission until the guard decides.
@@ -15,7 +15,7 @@ import { useValidatedForm } from '../common/useValidatedForm';
  *
  * @param {(values: object) => object} options.getArrival
  * @param {(values: object) => Promise<object>} options.submitCheckIn Receives the form's values
- *   and any `watchlistAdmission`, and returns the outbox's outcome.
+ *   and any `watchlistAdmission`, and returns the outbox's actionResult.
  * @param {() => boolean | Promise<boolean>} [options.confirmCheckIn]
  * @param {object} [options.earlierAdmission] That of the rejected action which the form corrects.
  */
@@ -33,7 +33,7 @@ export function useArrivalForm({
   const matchId = useRecordId();
   const [decisionRequest, setDecisionRequest] = useState(null);
 
-  /** Resolves with `{refusedHits}`, `{watchlistAdmission}`, or null when the guard cancels. */
+  /** Resolves with `{denialHits}`, `{watchlistAdmission}`, or null when the guard cancels. */
   async function requestDecision(arrival) {
     const hits = findHits(arrival);
     if (earlierAdmission || hits.length === 0) return { watchlistAdmission: earlierAdmission };
@@ -43,15 +43,18 @@ export function useArrivalForm({
     return decision;
   }
 
-  async function submitRefusal(arrival, hits) {
-    const draft = buildTurnAwayAction(matchId, arrival, { hits, occurredAt: clock.getTimestamp() });
-    const outcome = await outbox.submitAction(draft);
-    feedback.showOutcome(`${arrival.visitor.fullName} turned away`, outcome);
+  async function submitDenial(arrival, hits) {
+    const actionInput = buildDenyEntryAction(matchId, arrival, {
+      hits,
+      occurredAt: clock.getTimestamp(),
+    });
+    const actionResult = await outbox.submitAction(actionInput);
+    feedback.showSuccessMessage(`${arrival.visitor.fullName} turned away`, actionResult);
   }
 
   async function submitAdmission(values, watchlistAdmission) {
-    const outcome = await submitCheckIn({ ...values, watchlistAdmission });
-    feedback.showOutcome(`${getArrival(values).visitor.fullName} checked in`, outcome);
+    const actionResult = await submitCheckIn({ ...values, watchlistAdmission });
+    feedback.showSuccessMessage(`${getArrival(values).visitor.fullName} checked in`, actionResult);
   }
 
   const form = useValidatedForm({
@@ -59,18 +62,18 @@ export function useArrivalForm({
     defaultValues,
     confirmSubmit: async (values) =>
       (await confirmCheckIn()) && requestDecision(getArrival(values)),
-    onSubmit: (values, { refusedHits, watchlistAdmission }) =>
-      refusedHits
-        ? submitRefusal(getArrival(values), refusedHits)
+    onSubmit: (values, { denialHits, watchlistAdmission }) =>
+      denialHits
+        ? submitDenial(getArrival(values), denialHits)
         : submitAdmission(values, watchlistAdmission),
     onSuccess: () => navigation.goBack(),
   });
 
-  /** Records a refusal without submitting the form, whose other fields may still be empty. */
-  async function turnVisitorAway(arrival, hits) {
-    await submitRefusal(arrival, hits);
+  /** Records a denial without submitting the form, whose other fields may still be empty. */
+  async function denyEntry(arrival, hits) {
+    await submitDenial(arrival, hits);
     form.closeForm(navigation.goBack);
   }
 
-  return { form, screening: { entries, findHits, getArrival, decisionRequest, turnVisitorAway } };
+  return { form, screening: { entries, findHits, getArrival, decisionRequest, denyEntry } };
 }

@@ -90,6 +90,6 @@ export function useQuery(query, { debounceMs = 0 } = {}) {
     error: isPrefetched ? null : error,
     hasNextPage: Boolean(nextCursor) && !error,
     loadNextPage: () => loadPage(nextCursor),
-    refresh: () => Promise.all([sync.synchronize(), loadPage()]),
+    refreshQuery: () => Promise.all([sync.syncWithServer(), loadPage()]),
   };
 }

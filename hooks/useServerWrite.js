@@ -21,7 +21,7 @@ export function useServerWrite() {
     }
   }
 
-  async function sendAndCache(collection, id, request) {
+  async function sendWriteRequest(collection, id, request) {
     const client = session.getClient();
     const record = (await sendRequest(request)) ?? null;
     const isSameSession = client === session.getClient();
@@ -31,7 +31,7 @@ export function useServerWrite() {
 
   return {
     sendRequest,
-    saveRecord: (collection, request) => sendAndCache(collection, null, request),
-    deleteRecord: sendAndCache,
+    saveRecord: (collection, request) => sendWriteRequest(collection, null, request),
+    deleteRecord: sendWriteRequest,
   };
 }

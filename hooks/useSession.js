@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { selectSite } from './sessionStore';
 import { useStores } from '../contexts/storesContext';
+import { selectSite } from '../stores/sessionStore';
 
 /** `user` is null on Sign in, and `site` until one is selected. */
 export function useSession() {

@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+
+import { useStores } from '../contexts/storesContext';
+
+/**
+ * For a form that takes photos. Returns `stagePhoto(sourceUri, maxSidePx)`, which resolves with a
+ * path for the `photoPaths` of the form's action. Photos that were not queued are deleted on unmount.
+ */
+export function usePhotoStaging() {
+  const { photoStore } = useStores();
+  const [stagedPaths] = useState(() => new Set());
+
+  useEffect(
+    () => () => {
+      photoStore.unstagePhotos([...stagedPaths]);
+    },
+    [photoStore, stagedPaths]
+  );
+
+  return async function stagePhoto(sourceUri, maxSidePx) {
+    const photoPath = await photoStore.stagePhoto(sourceUri, maxSidePx);
+    stagedPaths.add(photoPath);
+    return photoPath;
+  };
+}

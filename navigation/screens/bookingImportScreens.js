@@ -1,3 +1,0 @@
-import BookingImportScreen from '../../components/bookingImport/BookingImportScreen';
-
-export const bookingImportScreens = [{ name: 'BookingImport', component: BookingImportScreen }];

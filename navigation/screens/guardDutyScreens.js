@@ -1,0 +1,64 @@
+import DailyReportDetailScreen from '../../components/dailyReports/DailyReportDetailScreen';
+import DailyReportScreen from '../../components/dailyReports/DailyReportScreen';
+import DailyReportsScreen from '../../components/dailyReports/DailyReportsScreen';
+import EditIncidentScreen from '../../components/incidents/EditIncidentScreen';
+import IncidentDetailScreen from '../../components/incidents/IncidentDetailScreen';
+import IncidentsScreen from '../../components/incidents/IncidentsScreen';
+import NewIncidentScreen from '../../components/incidents/NewIncidentScreen';
+import AddPatrolScanScreen from '../../components/patrol/AddPatrolScanScreen';
+import PatrolHistoryScreen from '../../components/patrol/PatrolHistoryScreen';
+import PatrolScannerScreen from '../../components/patrol/PatrolScannerScreen';
+import PatrolSessionDetailScreen from '../../components/patrol/PatrolSessionDetailScreen';
+import CheckpointDetailScreen from '../../components/patrolSettings/CheckpointDetailScreen';
+import CheckpointFormScreen from '../../components/patrolSettings/CheckpointFormScreen';
+import CheckpointsScreen from '../../components/patrolSettings/CheckpointsScreen';
+import LabelScannerScreen from '../../components/patrolSettings/LabelScannerScreen';
+import PatrolRouteFormScreen from '../../components/patrolSettings/PatrolRouteFormScreen';
+import PatrolRoutesScreen from '../../components/patrolSettings/PatrolRoutesScreen';
+import ReportsScreen from '../../components/reports/ReportsScreen';
+import ReviewListScreen from '../../components/review/ReviewListScreen';
+import GeofenceScreen from '../../components/settings/GeofenceScreen';
+import ClockScreen from '../../components/timeClock/ClockScreen';
+import CloseShiftScreen from '../../components/timeClock/CloseShiftScreen';
+import CorrectTimeEntryScreen from '../../components/timeClock/CorrectTimeEntryScreen';
+import OverrideReasonScreen from '../../components/timeClock/OverrideReasonScreen';
+import ShiftsScreen from '../../components/timeClock/ShiftsScreen';
+import TimeClockReviewScreen from '../../components/timeClock/TimeClockReviewScreen';
+import TimeEntryDetailScreen from '../../components/timeClock/TimeEntryDetailScreen';
+
+/** Patrols, incidents, the time clock, daily reports, and their review and export. */
+export const guardDutyScreens = [
+  { name: 'PatrolSessionDetail', component: PatrolSessionDetailScreen },
+  { name: 'PatrolScanner', component: PatrolScannerScreen },
+  { name: 'PatrolHistory', component: PatrolHistoryScreen },
+  { name: 'AddPatrolScan', component: AddPatrolScanScreen, role: 'supervisor' },
+  { name: 'Checkpoints', component: CheckpointsScreen, role: 'supervisor' },
+  { name: 'CheckpointDetail', component: CheckpointDetailScreen, role: 'supervisor' },
+  { name: 'CheckpointForm', component: CheckpointFormScreen, role: 'supervisor' },
+  { name: 'LabelScanner', component: LabelScannerScreen, role: 'supervisor' },
+  { name: 'PatrolRoutes', component: PatrolRoutesScreen, role: 'supervisor' },
+  { name: 'PatrolRouteForm', component: PatrolRouteFormScreen, role: 'supervisor' },
+
+  { name: 'Incidents', component: IncidentsScreen },
+  { name: 'NewIncident', component: NewIncidentScreen },
+  { name: 'IncidentDetail', component: IncidentDetailScreen },
+  { name: 'EditIncident', component: EditIncidentScreen },
+
+  { name: 'Clock', component: ClockScreen },
+  { name: 'OverrideReason', component: OverrideReasonScreen },
+  { name: 'Shifts', component: ShiftsScreen },
+  { name: 'TimeEntryDetail', component: TimeEntryDetailScreen },
+  { name: 'TimeClockReview', component: TimeClockReviewScreen, role: 'supervisor' },
+  { name: 'CorrectTimeEntry', component: CorrectTimeEntryScreen, role: 'supervisor' },
+  { name: 'CloseShift', component: CloseShiftScreen, role: 'supervisor' },
+  { name: 'Geofence', component: GeofenceScreen, role: 'supervisor' },
+
+  { name: 'DailyReport', component: DailyReportScreen },
+  { name: 'DailyReports', component: DailyReportsScreen },
+  { name: 'DailyReportDetail', component: DailyReportDetailScreen },
+
+  { name: 'ReviewList', component: ReviewListScreen, role: 'supervisor' },
+
+  // No minimum role: ReportsScreen renders its own notice for a guard.
+  { name: 'Reports', component: ReportsScreen },
+];

@@ -1,3 +1,0 @@
-import PassScannerScreen from '../../components/passes/PassScannerScreen';
-
-export const passScreens = [{ name: 'PassScanner', component: PassScannerScreen }];

@@ -1,5 +1,0 @@
-import ReviewListScreen from '../../components/review/ReviewListScreen';
-
-export const reviewScreens = [
-  { name: 'ReviewList', component: ReviewListScreen, role: 'supervisor' },
-];
