@@ -5,13 +5,13 @@ import { createClient, logLines } from '../support/testServer.js';
 import { buildWalkIn } from '../support/visitFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-test('GET /health needs no token', async () => {
+test('GET /health succeeds without a token', async () => {
   const response = await createClient().get('/health');
 
   expect(response.body).toEqual({ status: 'ok' });
 });
 
-test('malformed JSON returns 400', async ({ guard }) => {
+test('returns 400 for malformed JSON', async ({ guard }) => {
   const response = await guard.post('/visits', '{"siteId":').type('json');
 
   expect(response).toMatchObject({ status: 400, body: { code: 'malformed_request' } });
@@ -20,25 +20,25 @@ test('malformed JSON returns 400', async ({ guard }) => {
 test.for([
   ['vehicle', { vehicle: 'car' }],
   ['watchlistAdmission.hits', { watchlistAdmission: { reason: 'Escorted' } }],
-])('an invalid %s gets a message that a guard can read', async ([field, fields], { guard }) => {
+])('returns the fallback validation message for an invalid %s', async ([field, fields], { guard }) => {
   const response = await guard.post('/visits', buildWalkIn(guard, fields));
 
   expect(response.body).toEqual({ code: 'invalid_input', field, message: 'Check this value' });
 });
 
-test('a malformed ID returns 404', async ({ guard }) => {
+test('returns 404 for a malformed ID', async ({ guard }) => {
   const response = await guard.get('/visits/1');
 
   expect(response.status).toBe(404);
 });
 
-test('no cross-origin request is allowed by default', async () => {
+test('omits Access-Control-Allow-Origin by default', async () => {
   const response = await createClient().get('/health').set('Origin', 'https://example.com');
 
   expect(response.headers).not.toHaveProperty('access-control-allow-origin');
 });
 
-test('the request log holds neither the token nor the search text', async ({ guard, site }) => {
+test('omits the token and the query string from the request log', async ({ guard, site }) => {
   logLines.length = 0;
 
   await guard.get('/visits', { siteId: site.id, q: 'confidential' });

@@ -10,14 +10,14 @@ function postWalkInWithKey(user, fields) {
   return user.post('/visits', buildWalkIn(user, fields)).set(KEY_HEADER);
 }
 
-test('simultaneous repeats of a key create one visit', async ({ guard, site }) => {
+test('creates one visit for concurrent requests with the same key', async ({ guard, site }) => {
   const responses = await Promise.all(Array.from({ length: 5 }, () => postWalkInWithKey(guard)));
 
   expect(responses.map(({ status }) => status)).toEqual([201, 201, 201, 201, 201]);
   expect(await countSiteRows('visits', site)).toBe(1);
 });
 
-test('a repeat returns the record as it is now', async ({ guard }) => {
+test("returns the record's current state to a retry", async ({ guard }) => {
   const { body: visit } = await postWalkInWithKey(guard);
   await guard.post(`/visits/${visit.id}/check-out`);
 
@@ -26,7 +26,7 @@ test('a repeat returns the record as it is now', async ({ guard }) => {
   expect(response.body).toMatchObject({ id: visit.id, status: 'completed' });
 });
 
-test('a repeated check-in returns 200', async ({ guard }) => {
+test('returns 200 to a retried check-in', async ({ guard }) => {
   const booking = await createBooking(guard);
   await guard.post(`/visits/${booking.id}/check-in`).set(KEY_HEADER).expect(200);
 
@@ -35,7 +35,7 @@ test('a repeated check-in returns 200', async ({ guard }) => {
   expect(response.status).toBe(200);
 });
 
-test('a repeated delete returns 204', async ({ guard }) => {
+test('returns 204 to a retried delete', async ({ guard }) => {
   const booking = await createBooking(guard);
   await guard.delete(`/visits/${booking.id}`).set(KEY_HEADER).expect(204);
 
@@ -44,7 +44,7 @@ test('a repeated delete returns 204', async ({ guard }) => {
   expect(response.status).toBe(204);
 });
 
-test('the same key with another request returns 422', async ({ guard }) => {
+test('returns 422 when a key is reused with a different body', async ({ guard }) => {
   await postWalkInWithKey(guard);
 
   const response = await postWalkInWithKey(guard, { purpose: 'Meeting' });
@@ -52,7 +52,7 @@ test('the same key with another request returns 422', async ({ guard }) => {
   expect(response.status).toBe(422);
 });
 
-test('a refused write does not consume its key', async ({ guard }) => {
+test('does not store the key of a rejected request', async ({ guard }) => {
   await postWalkInWithKey(guard, { visitor: { fullName: 'No contact' } }).expect(400);
 
   const response = await postWalkInWithKey(guard);
@@ -60,14 +60,14 @@ test('a refused write does not consume its key', async ({ guard }) => {
   expect(response.status).toBe(201);
 });
 
-test('keys are scoped to their user', async ({ guard, supervisor, site }) => {
+test('scopes keys by user', async ({ guard, supervisor, site }) => {
   await postWalkInWithKey(guard);
   await postWalkInWithKey(supervisor);
 
   expect(await countSiteRows('visits', site)).toBe(2);
 });
 
-test('a new key with an existing record ID returns 409', async ({ guard }) => {
+test('returns 409 for a new key with an existing record ID', async ({ guard }) => {
   const { id } = await createWalkIn(guard);
 
   const response = await postWalkInWithKey(guard, { id });

@@ -27,8 +27,8 @@ beforeAll(async () => {
   await populateSite(populatedStaff.site);
 });
 
-/** A list reads the populated site. Any other request gets a site of its own. */
-async function prepareRequest(requestName) {
+/** A list request uses the populated site. Any other request uses a new site. */
+async function createFuzzTarget(requestName) {
   const operation = getOperation(requestName);
   const isList = operation.method === 'get' && !operation.path.includes('{');
   const staff = isList ? populatedStaff : await createAdminStaff();
@@ -36,30 +36,30 @@ async function prepareRequest(requestName) {
   return { sender: staff.admin, invalidRequest: createInvalidRequest(validRequest, operation) };
 }
 
-function assertHandled(request, response) {
-  const details = `${fc.stringify(request)}\n${logLines.join('')}`;
-  expect(response.status, details).toBeLessThan(500);
+function assertSuccessOrClientError(request, response) {
+  const failureMessage = `${fc.stringify(request)}\n${logLines.join('')}`;
+  expect(response.status, failureMessage).toBeLessThan(500);
   if (response.ok) return;
-  expect(Object.keys(response.body), details).toEqual(['code', 'field', 'message']);
-  expect(response.body.message, details).not.toMatch(ZOD_DEFAULT_MESSAGE_PATTERN);
+  expect(Object.keys(response.body), failureMessage).toEqual(['code', 'field', 'message']);
+  expect(response.body.message, failureMessage).not.toMatch(ZOD_DEFAULT_MESSAGE_PATTERN);
 }
 
 test.for(REQUEST_NAMES)(
-  '%s accepts edge-case input or refuses it with a 4xx',
+  '%s accepts edge-case input or rejects it with a 4xx',
   { timeout: TIMEOUT_MS },
   async (requestName) => {
-    let prepared = await prepareRequest(requestName);
+    let fuzzTarget = await createFuzzTarget(requestName);
 
     const property = fc.asyncProperty(fc.gen(), async (generateValue) => {
-      const request = generateValue(() => prepared.invalidRequest);
+      const request = generateValue(() => fuzzTarget.invalidRequest);
       const { method, url, headers, payload } = request;
       logLines.length = 0;
 
-      const response = await prepared.sender[method](url).set(headers).send(payload);
+      const response = await fuzzTarget.sender[method](url).set(headers).send(payload);
 
-      assertHandled(request, response);
+      assertSuccessOrClientError(request, response);
       // A successful write has changed the records that the next run needs.
-      if (response.ok && method !== 'get') prepared = await prepareRequest(requestName);
+      if (response.ok && method !== 'get') fuzzTarget = await createFuzzTarget(requestName);
     });
 
     // With one seed, requests of the same shape would all get the same values.
@@ -69,7 +69,7 @@ test.for(REQUEST_NAMES)(
 );
 
 test.for(['csv', 'pdf'])(
-  'stored edge-case text is exported as %s',
+  'exports stored edge-case text as %s',
   { timeout: TIMEOUT_MS },
   async (format) => {
     const { admin } = await createAdminStaff();

@@ -15,28 +15,28 @@ import {
 
 const MEGABYTE = 1024 * 1024;
 
-const PAGED_LISTS = REQUEST_NAMES.filter((requestName) =>
+const PAGINATED_REQUEST_NAMES = REQUEST_NAMES.filter((requestName) =>
   getOperation(requestName).parameters?.some(({ name }) => name === 'cursor')
 );
 
-async function sendWithFields(requestName, partName, fields) {
+async function sendRequestWithFields(requestName, partName, fields) {
   const staff = await createAdminStaff();
   const request = await buildValidRequest(requestName, staff);
   return sendRequest(staff.admin, { ...request, [partName]: { ...request[partName], ...fields } });
 }
 
-describe('a JSON body', () => {
+describe('JSON body size limit', () => {
   function postPaddedIncident(guard, byteCount) {
     return guard.post('/incidents', JSON.stringify(buildIncident(guard)).padEnd(byteCount));
   }
 
-  test('can have 100,000 bytes', async ({ guard }) => {
+  test('accepts 100,000 bytes', async ({ guard }) => {
     const response = await postPaddedIncident(guard, 100_000);
 
     expect(response.status).toBe(201);
   });
 
-  test('cannot have 100,001 bytes', async ({ guard }) => {
+  test('returns 413 for 100,001 bytes', async ({ guard }) => {
     const response = await postPaddedIncident(guard, 100_001);
 
     expect(response).toMatchObject({
@@ -53,37 +53,39 @@ describe.for([
   ['createIncident', 'description', 10_000, 'Use at most 10,000 characters'],
   ['submitDailyReport', 'summary', 10_000, 'Use at most 10,000 characters'],
   ['submitDailyReport', 'notes', 10_000, 'Use at most 10,000 characters'],
-])('in %s, %s', ([requestName, field, maxLength, message]) => {
-  test(`can have ${maxLength} 4-byte characters`, async () => {
+])('%s: %s length limit', ([requestName, field, maxLength, message]) => {
+  test(`accepts ${maxLength} 4-byte characters`, async () => {
     const text = '𠮷'.repeat(maxLength);
 
-    const response = await sendWithFields(requestName, 'body', { [field]: text });
+    const response = await sendRequestWithFields(requestName, 'body', { [field]: text });
 
     expect(response.body[field]).toBe(text);
   });
 
-  test(`cannot have ${maxLength + 1} characters`, async () => {
+  test(`returns 400 for ${maxLength + 1} characters`, async () => {
     const text = 'a'.repeat(maxLength + 1);
 
-    const response = await sendWithFields(requestName, 'body', { [field]: text });
+    const response = await sendRequestWithFields(requestName, 'body', { [field]: text });
 
     expect(response).toMatchObject({ status: 400, body: { field, message } });
   });
 });
 
-describe('a new password', () => {
-  test.for([12, 128])('can have %i characters', async (length) => {
-    const response = await sendWithFields('createUser', 'body', { password: 'p'.repeat(length) });
+describe('password length limit', () => {
+  test.for([12, 128])('accepts %i characters', async (length) => {
+    const password = 'p'.repeat(length);
+
+    const response = await sendRequestWithFields('createUser', 'body', { password });
 
     expect(response.status).toBe(201);
   });
 });
 
-describe('a list page', () => {
+describe('page size limit', () => {
   test.for([
     [50, undefined],
     [500, 500],
-  ])('has %i records with the limit %s', async ([expectedCount, limit], { guard, site }) => {
+  ])('returns %i records when limit is %s', async ([expectedCount, limit], { guard, site }) => {
     await insertNumberedVisits(guard, 501);
 
     const { items } = await getSuccessBody(guard.get('/visits', { siteId: site.id, limit }));
@@ -91,8 +93,8 @@ describe('a list page', () => {
     expect(items).toHaveLength(expectedCount);
   });
 
-  test.for(PAGED_LISTS)('of %s cannot have 501 records', async (requestName) => {
-    const response = await sendWithFields(requestName, 'query', { limit: 501 });
+  test.for(PAGINATED_REQUEST_NAMES)('%s returns 400 when limit is 501', async (requestName) => {
+    const response = await sendRequestWithFields(requestName, 'query', { limit: 501 });
 
     expect(response).toMatchObject({
       status: 400,
@@ -101,7 +103,7 @@ describe('a list page', () => {
   });
 });
 
-describe('an upload', () => {
+describe('upload size limit', () => {
   async function sendPaddedFile(requestName, byteCount) {
     const staff = await createAdminStaff();
     const request = await buildValidRequest(requestName, staff);
@@ -110,7 +112,7 @@ describe('an upload', () => {
     return sendRequest(staff.admin, { ...request, file });
   }
 
-  test('can be an import of 2 MB', async () => {
+  test('importBookings accepts a file of 2 MB', async () => {
     const response = await sendPaddedFile('importBookings', 2 * MEGABYTE);
 
     expect(response.body.newCount).toBe(1);
@@ -119,27 +121,27 @@ describe('an upload', () => {
   test.for([
     ['importBookings', 2, 'A file can be at most 2 MB. Split it into smaller files.'],
     ['uploadMedia', 10, 'A photo can be at most 10 MB'],
-  ])('to %s cannot exceed %i MB by 1 byte', async ([requestName, megabyteCount, message]) => {
+  ])('%s returns 413 for %i MB + 1 byte', async ([requestName, megabyteCount, message]) => {
     const response = await sendPaddedFile(requestName, megabyteCount * MEGABYTE + 1);
 
     expect(response).toMatchObject({ status: 413, body: { field: 'file', message } });
   });
 });
 
-describe('a report', () => {
-  test('can be a PDF of 20,000 rows', async ({ supervisor }) => {
+describe('report row limit', () => {
+  test('returns 200 for a PDF of 20,000 rows', async ({ supervisor }) => {
     await insertNumberedVisits(supervisor, 20_000);
     const query = new URLSearchParams(buildReportQuery(supervisor, { format: 'pdf' }));
     const headers = { Authorization: `Bearer ${supervisor.token}` };
 
     const response = await fetch(`${baseUrl}/reports?${query}`, { headers });
-    // The rows are counted before the first page, so the remaining pages need not be drawn.
+    // The rows are counted before the first page, so the remaining pages need not be rendered.
     await response.body.cancel();
 
     expect(response.status).toBe(200);
   });
 
-  test('can be a CSV of more than 20,000 rows', async ({ supervisor }) => {
+  test('exports a CSV of more than 20,000 rows', async ({ supervisor }) => {
     await insertNumberedVisits(supervisor, 20_001);
 
     expect(await readCsvRows(supervisor)).toHaveLength(20_001);

@@ -10,13 +10,13 @@ import {
   postBookingFile,
 } from '../support/visitFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
-import { createRefusal, createWatchlistEntry } from '../support/watchlistFixtures.js';
+import { createDenial, createWatchlistEntry } from '../support/watchlistFixtures.js';
 
 /**
- * Locks a row, sends `requests` in order until each waits for a lock, and then releases the row.
- * Requests that take their locks in different orders now deadlock. Returns their statuses.
+ * Locks row `id`, sends each of `requests` once the previous one is blocked, and releases the lock.
+ * Requests that acquire their locks in different orders then deadlock. Returns their statuses.
  */
-async function sendDuringRowLock(tableName, id, requests) {
+async function sendRequestsDuringRowLock(tableName, id, requests) {
   const lockHolder = await db.connect();
   const statusPromises = [];
   try {
@@ -33,10 +33,10 @@ async function sendDuringRowLock(tableName, id, requests) {
   return Promise.all(statusPromises);
 }
 
-test("a visitor's edit and their check-out both succeed", async ({ guard }) => {
+test("a visitor update and that visitor's check-out do not deadlock", async ({ guard }) => {
   const { id, visitorId } = await createWalkIn(guard);
 
-  const statuses = await sendDuringRowLock('visitors', visitorId, [
+  const statuses = await sendRequestsDuringRowLock('visitors', visitorId, [
     guard.patch(`/visitors/${visitorId}`, { fullName: 'Jonas Lund' }),
     guard.post(`/visits/${id}/check-out`),
   ]);
@@ -44,7 +44,7 @@ test("a visitor's edit and their check-out both succeed", async ({ guard }) => {
   expect(statuses).toEqual([200, 200]);
 });
 
-test('an import and a roll call with the same visitors both succeed', async ({ guard, site }) => {
+test('an import and a roll call with the same visitors do not deadlock', async ({ guard, site }) => {
   const ids = [randomUUID(), randomUUID(), randomUUID()].sort();
   const people = ids.map((id, index) => ({
     id,
@@ -64,7 +64,7 @@ test('an import and a roll call with the same visitors both succeed', async ({ g
   );
   const csvText = ['Name,Phone,Host,Purpose,Destination,Date,Time', ...rows].join('\n');
 
-  const statuses = await sendDuringRowLock('visitors', ids[1], [
+  const statuses = await sendRequestsDuringRowLock('visitors', ids[1], [
     postBookingFile(guard, csvText),
     guard.post('/roll-calls', { siteId: site.id, people }),
   ]);
@@ -72,11 +72,11 @@ test('an import and a roll call with the same visitors both succeed', async ({ g
   expect(statuses).toEqual([200, 201]);
 });
 
-test('two erasures that match one watchlist entry both succeed', async ({ admin }) => {
+test('two erasures that match one watchlist entry do not deadlock', async ({ admin }) => {
   const entry = await createWatchlistEntry(admin);
-  const matches = [await createRefusal(admin, entry), await createRefusal(admin, entry)];
+  const matches = [await createDenial(admin, entry), await createDenial(admin, entry)];
 
-  const statuses = await sendDuringRowLock(
+  const statuses = await sendRequestsDuringRowLock(
     'watchlist_entries',
     entry.id,
     matches.map(({ visitorId }) => admin.post(`/visitors/${visitorId}/erase`))
@@ -85,8 +85,8 @@ test('two erasures that match one watchlist entry both succeed', async ({ admin 
   expect(statuses).toEqual([200, 200]);
 });
 
-test("a member's edit and the site's deletion both succeed", async ({ admin, guard, site }) => {
-  const statuses = await sendDuringRowLock('users', guard.id, [
+test("a user update and the deletion of that user's site do not deadlock", async ({ admin, guard, site }) => {
+  const statuses = await sendRequestsDuringRowLock('users', guard.id, [
     admin.patch(`/users/${guard.id}`, { displayName: 'Amir bin Rahman' }),
     admin.delete(`/sites/${site.id}`),
   ]);

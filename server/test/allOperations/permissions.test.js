@@ -20,7 +20,7 @@ const SENDER_FACTORIES = {
   otherSiteAdmin: async () => createUser('admin', [await createSite()]),
 };
 
-/** Each sender gets a new site, since a permitted request changes its records. */
+/** Creates a site for each call, because an authorized request modifies the site's records. */
 async function getResponseStatus(requestName, senderName) {
   const site = await createSite();
   const staff = { ...(await createAdminStaff(site)), guard: await createUser('guard', [site]) };
@@ -36,13 +36,13 @@ async function getResponseStatus(requestName, senderName) {
   return status;
 }
 
-test('each operation of the OpenAPI document has a row', () => {
+test('PERMISSION_TABLE has a row for each OpenAPI operation', () => {
   const operationIds = OPERATIONS.map(({ operationId }) => operationId);
 
   expect(operationIds.filter((operationId) => !PERMISSION_TABLE[operationId])).toEqual([]);
 });
 
-test('each valid request has a row', () => {
+test('the keys of PERMISSION_TABLE equal REQUEST_NAMES', () => {
   expect(Object.keys(PERMISSION_TABLE).sort()).toEqual(REQUEST_NAMES.toSorted());
 });
 

@@ -12,7 +12,7 @@ import {
   sendRequest,
 } from '../support/validRequests/index.js';
 import { buildVisitor, buildWalkIn, createBooking } from '../support/visitFixtures.js';
-import { buildRefusal, createRefusal, createWatchlistEntry } from '../support/watchlistFixtures.js';
+import { buildDenial, createDenial, createWatchlistEntry } from '../support/watchlistFixtures.js';
 
 const ORGANISATION_WIDE_LISTS = ['listSiteDirectory', 'listDailyReports (no siteId)', 'listVideos'];
 
@@ -21,26 +21,26 @@ const SITE_LISTS = REQUEST_NAMES.filter((requestName) => {
   return method === 'get' && !path.includes('{') && !ORGANISATION_WIDE_LISTS.includes(requestName);
 });
 
-async function readList(requestName, staff, sender) {
+async function fetchListText(requestName, staff, sender) {
   const response = await sendRequest(sender, await buildValidRequest(requestName, staff));
   expect(response.status).toBe(200);
   return response.text;
 }
 
-describe('after another site gets every kind of record', () => {
+describe('after every record type is created at another site', () => {
   const emptyListTexts = {};
   let staff;
 
   beforeAll(async () => {
     staff = await createAdminStaff();
     for (const requestName of SITE_LISTS) {
-      emptyListTexts[requestName] = await readList(requestName, staff, staff.admin);
+      emptyListTexts[requestName] = await fetchListText(requestName, staff, staff.admin);
     }
     await populateSite((await createAdminStaff()).site);
   });
 
-  test.for(SITE_LISTS)('%s is unchanged', async (requestName) => {
-    expect(await readList(requestName, staff, staff.admin)).toBe(emptyListTexts[requestName]);
+  test.for(SITE_LISTS)('the response of %s is unchanged', async (requestName) => {
+    expect(await fetchListText(requestName, staff, staff.admin)).toBe(emptyListTexts[requestName]);
   });
 });
 
@@ -64,7 +64,7 @@ test.for([
   }
 );
 
-test("a visitorId filter lists none of another site's visits", async ({
+test("GET /visits returns no items for another site's visitorId", async ({
   guard,
   site,
   otherSiteAdmin,
@@ -76,8 +76,8 @@ test("a visitorId filter lists none of another site's visits", async ({
   expect(items).toEqual([]);
 });
 
-// Membership of both sites leaves only the check of the reference itself to refuse the request.
-describe("a member of two sites cannot refer to the other site's record", () => {
+// The sender is authorized for both sites, so only the reference check can reject the request.
+describe('a cross-site reference from a member of both sites', () => {
   const twoSiteTest = test.extend('sender', ({ site, otherSite }) =>
     createUser('admin', [site, otherSite])
   );
@@ -89,7 +89,7 @@ describe("a member of two sites cannot refer to the other site's record", () => 
     ['updatePatrolRoute', 'checkpointIds', 400],
     ['startPatrol', 'routeVersionId', 400],
     ['addPatrolScan', 'checkpointId', 400],
-  ])('in %s, by %s', async ([requestName, field, status], { sender, site, otherSite }) => {
+  ])('%s rejects %s', async ([requestName, field, status], { sender, site, otherSite }) => {
     const request = await buildValidRequest(requestName, await createAdminStaff(site));
     const otherRequest = await buildValidRequest(requestName, await createAdminStaff(otherSite));
     const body = { ...request.body, [field]: otherRequest.body[field] };
@@ -99,7 +99,7 @@ describe("a member of two sites cannot refer to the other site's record", () => 
     expect(response).toMatchObject({ status, body: { field } });
   });
 
-  twoSiteTest('in a walk-in, by visitor.id', async ({ sender, otherSiteAdmin }) => {
+  twoSiteTest('a walk-in returns 404 for visitor.id', async ({ sender, otherSiteAdmin }) => {
     const { visitorId } = await createBooking(otherSiteAdmin);
     const visitor = { id: visitorId, ...buildVisitor('Overwritten') };
 
@@ -108,20 +108,20 @@ describe("a member of two sites cannot refer to the other site's record", () => 
     expect(response.status).toBe(404);
   });
 
-  twoSiteTest('in a refusal, by visitor.id', async ({ sender, otherSiteAdmin }) => {
+  twoSiteTest('an entry denial returns 404 for visitor.id', async ({ sender, otherSiteAdmin }) => {
     const { visitorId } = await createBooking(otherSiteAdmin);
     const visitor = { id: visitorId, ...buildVisitor('Noemí Díaz') };
-    const refusal = buildRefusal(await createWatchlistEntry(sender), { visitor });
+    const denial = buildDenial(await createWatchlistEntry(sender), { visitor });
 
-    const response = await sender.post('/watchlist-matches', refusal);
+    const response = await sender.post('/watchlist-matches', denial);
 
     expect(response.status).toBe(404);
   });
 
-  twoSiteTest('in a refusal, by visitId', async ({ sender, otherSiteAdmin }) => {
+  twoSiteTest('an entry denial stores null for visitId', async ({ sender, otherSiteAdmin }) => {
     const { id: visitId } = await createBooking(otherSiteAdmin);
 
-    const match = await createRefusal(sender, await createWatchlistEntry(sender), { visitId });
+    const match = await createDenial(sender, await createWatchlistEntry(sender), { visitId });
 
     expect(match.visitId).toBeNull();
   });
@@ -143,7 +143,7 @@ test.for([
   'uploadMedia',
   'createRollCall',
   'submitDailyReport',
-])("%s cannot take the ID of another site's record", async (requestName) => {
+])("%s returns 409 for the ID of another site's record", async (requestName) => {
   const [staff, otherStaff] = await Promise.all([createAdminStaff(), createAdminStaff()]);
   const otherRequest = await buildValidRequest(requestName, otherStaff);
   await getSuccessBody(sendRequest(otherStaff.admin, otherRequest));

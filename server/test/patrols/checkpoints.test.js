@@ -5,7 +5,7 @@ import {
   buildRoute,
   createCheckpoint,
   createRoute,
-  postEnd,
+  postPatrolEnd,
   postScan,
   test,
 } from '../support/patrolFixtures.js';
@@ -89,7 +89,7 @@ describe('the QR value', () => {
       guard.get('/routes', query),
       guard.get(`/routes/${route.id}`),
       postScan(guard, session, checkpoints[0], '10:05'),
-      postEnd(guard, session, '10:10'),
+      postPatrolEnd(guard, session, '10:10'),
       guard.get('/patrol-sessions', query),
       guard.get(`/patrol-sessions/${session.id}`),
       guard.post('/patrol-sessions', { routeId: route.id }),

@@ -7,7 +7,7 @@ import {
   createCheckpoint,
   createRoute,
   fetchSession,
-  postEnd,
+  postPatrolEnd,
   postScan,
   scanCheckpoints,
   startPatrol,
@@ -112,7 +112,7 @@ describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
 
   test('changes no past session', async ({ guard, supervisor, checkpoints, route, session }) => {
     await scanCheckpoints(guard, session, checkpoints, '10:20');
-    const endedSession = await getSuccessBody(postEnd(guard, session, '10:21'));
+    const endedSession = await getSuccessBody(postPatrolEnd(guard, session, '10:21'));
 
     await getSuccessBody(changeSetting(supervisor, route));
 
@@ -124,7 +124,7 @@ describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
 
     const session = await startPatrol(guard, route, '10:00', { routeVersionId: route.versionId });
     await scanCheckpoints(guard, session, checkpoints, '10:20');
-    const response = await postEnd(guard, session, '10:21');
+    const response = await postPatrolEnd(guard, session, '10:21');
 
     expect(response.body).toMatchObject({
       routeName: 'Night perimeter',

@@ -5,7 +5,7 @@ import {
   createCheckpoint,
   fetchSession,
   getPatrolTime,
-  postEnd,
+  postPatrolEnd,
   postScan,
   scanCheckpoints,
   startPatrol,
@@ -73,7 +73,7 @@ describe('a scan', () => {
     checkpoints,
     session,
   }) => {
-    await getSuccessBody(postEnd(supervisor, session, '11:00', 'No answer on the radio'));
+    await getSuccessBody(postPatrolEnd(supervisor, session, '11:00', 'No answer on the radio'));
 
     await scanCheckpoints(guard, session, checkpoints, '10:20');
 
@@ -94,7 +94,7 @@ describe('a scan', () => {
   });
 
   test('made after the end is refused', async ({ guard, checkpoints, session }) => {
-    await postEnd(guard, session, '10:10');
+    await postPatrolEnd(guard, session, '10:10');
 
     const response = await postScan(guard, session, checkpoints[0], '10:10:01');
 
@@ -108,7 +108,7 @@ describe('a scan', () => {
     session,
   }) => {
     await Promise.all([
-      postEnd(guard, session, '10:25'),
+      postPatrolEnd(guard, session, '10:25'),
       ...checkpoints.map((checkpoint) => postScan(guard, session, checkpoint, '10:20')),
     ]);
 
@@ -126,7 +126,7 @@ describe('the status', () => {
       await scanCheckpoints(guard, session, checkpoints.slice(0, 2), '10:10');
       await postScan(guard, session, checkpoints[2], time);
 
-      const response = await postEnd(guard, session, '12:00');
+      const response = await postPatrolEnd(guard, session, '12:00');
 
       expect(response.body.status).toBe(expectedStatus);
     }
@@ -141,7 +141,7 @@ describe('the status', () => {
     await postScan(guard, session, checkpoints[1], '10:02');
     await postScan(guard, session, checkpoints[0], '10:29');
 
-    const response = await postEnd(guard, session, '10:29');
+    const response = await postPatrolEnd(guard, session, '10:29');
 
     expect(response.body.status).toBe('completed_on_time');
   });
@@ -150,7 +150,7 @@ describe('the status', () => {
     await scanCheckpoints(guard, session, checkpoints, '10:20');
     await getSuccessBody(postScan(guard, session, checkpoints[2], '10:45'));
 
-    const response = await postEnd(guard, session, '10:46');
+    const response = await postPatrolEnd(guard, session, '10:46');
 
     expect(response.body.status).toBe('completed_on_time');
   });
@@ -164,7 +164,7 @@ describe('the status', () => {
     await postScan(guard, session, checkpoints[0], '10:02');
     await postScan(guard, session, checkpoints[1], '10:03');
 
-    const response = await postEnd(guard, session, '10:04');
+    const response = await postPatrolEnd(guard, session, '10:04');
 
     expect(response.body.status).toBe('incomplete');
     expect(response.body.scans).toEqual([
@@ -178,16 +178,16 @@ describe('an end', () => {
   test.for(['10:05', '10:15'])(
     'repeated at %s succeeds and changes nothing',
     async (time, { guard, session }) => {
-      const endedSession = await getSuccessBody(postEnd(guard, session, '10:10'));
+      const endedSession = await getSuccessBody(postPatrolEnd(guard, session, '10:10'));
 
-      const response = await postEnd(guard, session, time);
+      const response = await postPatrolEnd(guard, session, time);
 
       expect(response.body).toEqual(endedSession);
     }
   );
 
   test('before the start gets the start time', async ({ guard, session }) => {
-    const response = await postEnd(guard, session, '09:00');
+    const response = await postPatrolEnd(guard, session, '09:00');
 
     expect(response.body.endedAt).toBe(getPatrolTime('10:00'));
   });
@@ -198,9 +198,9 @@ describe('an end', () => {
   ])(
     "at %s that arrives after a supervisor's at 11:00 gives %s",
     async ([time, expectedTime, endedByName], { guard, supervisor, session }) => {
-      await postEnd(supervisor, session, '11:00', 'No answer on the radio');
+      await postPatrolEnd(supervisor, session, '11:00', 'No answer on the radio');
 
-      const response = await postEnd(guard, session, time);
+      const response = await postPatrolEnd(guard, session, time);
 
       expect(response.body).toMatchObject({ endedAt: getPatrolTime(expectedTime), endedByName });
     }

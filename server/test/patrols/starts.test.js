@@ -5,7 +5,7 @@ import { getSuccessBody } from '../support/fixtures.js';
 import {
   fetchSession,
   getPatrolTime,
-  postEnd,
+  postPatrolEnd,
   scanCheckpoints,
   startPatrol,
   test,
@@ -61,7 +61,7 @@ describe('a start', () => {
     const delayedSession = await startPatrol(guard, route, '09:00');
 
     await scanCheckpoints(guard, delayedSession, checkpoints, '09:20');
-    const response = await postEnd(guard, delayedSession, '09:21');
+    const response = await postPatrolEnd(guard, delayedSession, '09:21');
 
     expect(response.body).toMatchObject({
       status: 'completed_on_time',

@@ -4,7 +4,7 @@ import { describe, expect } from 'vitest';
 import { getSuccessBody, selectLastAuditEntry } from '../support/fixtures.js';
 import {
   getPatrolTime,
-  postEnd,
+  postPatrolEnd,
   postScan,
   scanCheckpoints,
   startPatrol,
@@ -94,7 +94,7 @@ test('a supervisor cannot scan in the name of a guard', async ({
 
 describe("a supervisor's end", () => {
   test('needs a reason', async ({ supervisor, session }) => {
-    const response = await postEnd(supervisor, session, '11:00');
+    const response = await postPatrolEnd(supervisor, session, '11:00');
 
     expect(response.body).toMatchObject({ field: 'reason', message: 'Enter the reason' });
   });
@@ -102,13 +102,13 @@ describe("a supervisor's end", () => {
   test('of their own session needs no reason', async ({ supervisor, route }) => {
     const session = await startPatrol(supervisor, route, '10:00');
 
-    const response = await postEnd(supervisor, session, '10:10');
+    const response = await postPatrolEnd(supervisor, session, '10:10');
 
     expect(response.body.status).toBe('incomplete');
   });
 
   test('is audited with its reason', async ({ supervisor, session }) => {
-    await postEnd(supervisor, session, '11:00', REASON);
+    await postPatrolEnd(supervisor, session, '11:00', REASON);
 
     expect(await selectLastAuditEntry(session.id)).toMatchObject({
       actorId: supervisor.id,
@@ -140,7 +140,7 @@ describe.for(['add-scan', 'remove-scan'])('%s', (action) => {
 describe('an added scan', () => {
   test('recomputes the status', async ({ guard, supervisor, checkpoints, session }) => {
     await scanCheckpoints(guard, session, checkpoints.slice(1), '10:20');
-    await postEnd(guard, session, '10:21');
+    await postPatrolEnd(guard, session, '10:21');
 
     const response = await postCorrection(supervisor, session, 'add-scan');
 
@@ -166,7 +166,7 @@ describe('an added scan', () => {
   test.for(['09:59', '10:22'])(
     'at %s, outside the patrol, is refused',
     async (time, { guard, supervisor, session }) => {
-      await postEnd(guard, session, '10:21');
+      await postPatrolEnd(guard, session, '10:21');
 
       const response = await postCorrection(supervisor, session, 'add-scan', {
         scannedAt: getPatrolTime(time),
@@ -188,7 +188,7 @@ describe('an added scan', () => {
 describe('a removed scan', () => {
   test('recomputes the status', async ({ guard, supervisor, checkpoints, session }) => {
     await scanCheckpoints(guard, session, checkpoints, '10:20');
-    await postEnd(guard, session, '10:21');
+    await postPatrolEnd(guard, session, '10:21');
 
     const response = await postCorrection(supervisor, session, 'remove-scan');
 

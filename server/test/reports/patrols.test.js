@@ -1,12 +1,12 @@
 import { expect } from 'vitest';
 
 import { getSuccessBody } from '../support/fixtures.js';
-import { postEnd, scanCheckpoints, startPatrol, test } from '../support/patrolFixtures.js';
+import { postPatrolEnd, scanCheckpoints, startPatrol, test } from '../support/patrolFixtures.js';
 import { readCsvRows, readPdfText } from '../support/reportFiles.js';
 
 async function endAfterScans(guard, session, checkpoints, scanTime, endTime) {
   await scanCheckpoints(guard, session, checkpoints, scanTime);
-  await getSuccessBody(postEnd(guard, session, endTime));
+  await getSuccessBody(postPatrolEnd(guard, session, endTime));
 }
 
 test('the patrol CSV names the missed checkpoints', async ({
@@ -42,7 +42,7 @@ test('a patrol that ended without a scan missed every checkpoint', async ({
   supervisor,
   session,
 }) => {
-  await getSuccessBody(postEnd(guard, session, '10:20'));
+  await getSuccessBody(postPatrolEnd(guard, session, '10:20'));
 
   expect(await readCsvRows(supervisor, { type: 'patrol' })).toMatchObject([
     { Scanned: '0', 'Missed checkpoints': 'A, B, C' },

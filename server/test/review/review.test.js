@@ -2,12 +2,12 @@ import { describe, expect } from 'vitest';
 
 import { createUser, getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
 import { closeIncident, createIncident } from '../support/incidentFixtures.js';
-import { postEnd, scanCheckpoints, test } from '../support/patrolFixtures.js';
+import { postPatrolEnd, scanCheckpoints, test } from '../support/patrolFixtures.js';
 import { db } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
 import { createTimeEntry } from '../support/timeEntryFixtures.js';
 import { buildVisitor, createWalkIn } from '../support/visitFixtures.js';
-import { createRefusal, createWatchlistEntry } from '../support/watchlistFixtures.js';
+import { createDenial, createWatchlistEntry } from '../support/watchlistFixtures.js';
 
 async function listItems(user, query) {
   const { items } = await getSuccessBody(user.get('/review-items', query));
@@ -55,7 +55,7 @@ describe('causes', () => {
     'a patrol that ends with %i scans at %s has %j',
     async ([scanCount, time, expectedCauses], { guard, supervisor, session, checkpoints }) => {
       await scanCheckpoints(guard, session, checkpoints.slice(0, scanCount), time);
-      await getSuccessBody(postEnd(guard, session, time));
+      await getSuccessBody(postPatrolEnd(guard, session, time));
 
       expect(await listCauses(supervisor)).toEqual(expectedCauses);
     }
@@ -125,7 +125,7 @@ describe('causes', () => {
   );
 
   test('a watchlist match has its outcome', async ({ guard, supervisor }) => {
-    const { id } = await createRefusal(guard, await createWatchlistEntry(supervisor));
+    const { id } = await createDenial(guard, await createWatchlistEntry(supervisor));
 
     expect(await listItems(supervisor)).toMatchObject([
       {
@@ -185,11 +185,11 @@ describe('listing', () => {
 
 describe('marking reviewed', () => {
   test('removes a record of each type', async ({ guard, supervisor, session }) => {
-    await postEnd(guard, session, '10:20');
+    await postPatrolEnd(guard, session, '10:20');
     await createIncident(guard);
     await createTimeEntry(guard, 'in', { at: addMinutesToNow(-961) });
     await createWalkIn(guard, { checkInAt: addMinutesToNow(-721) });
-    await createRefusal(guard, await createWatchlistEntry(supervisor));
+    await createDenial(guard, await createWatchlistEntry(supervisor));
     expect(await listItems(supervisor)).toHaveLength(5);
 
     await markAllReviewed(supervisor);
@@ -225,7 +225,7 @@ describe('marking reviewed', () => {
   }) => {
     await markAllReviewed(supervisor);
 
-    await postEnd(guard, session, '11:00');
+    await postPatrolEnd(guard, session, '11:00');
 
     expect(await listCauses(supervisor)).toEqual(['incomplete']);
   });

@@ -1,7 +1,7 @@
 import { migrateDatabase } from '../../src/db/migrate.js';
 import { createTemporaryDatabase } from './databases.js';
 
-/** Vitest's global setup: migrates once, and each test file copies the result. */
+/** Vitest's global setup: migrates the template database that each test file clones. */
 export default async function createTemplateDatabase(project) {
   const template = await createTemporaryDatabase();
   await migrateDatabase(template.url);

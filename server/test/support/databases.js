@@ -8,7 +8,7 @@ const TERMINATION_TIMEOUT_MS = 10_000;
 
 loadEnvironmentFile();
 
-/** Tests use the server of DATABASE_URL, and never the database that it names. */
+/** Returns DATABASE_URL with its database replaced by `databaseName`. */
 function getDatabaseUrl(databaseName) {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_SERVER_URL);
   url.pathname = databaseName;
@@ -38,7 +38,7 @@ export async function createTemporaryDatabase(templateName = 'template0') {
 /**
  * Skips autovacuum, which only a superuser may terminate.
  *
- * @param {number} timeoutMs How long to wait for each connection to end.
+ * @param {number} timeoutMs The timeout for each backend to exit. 0 returns without waiting.
  */
 export function terminateConnections(database, timeoutMs = 0) {
   return runAdminStatement(

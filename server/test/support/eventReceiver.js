@@ -12,7 +12,7 @@ const RESPONDERS = {
 
 /**
  * Starts a stub access system on loopback. It records each request in `requests`, awaits the
- * optional `beforeResponse()`, and answers as `mode` says.
+ * optional `beforeResponse()`, and responds with `RESPONDERS[mode]`.
  */
 export async function startEventReceiver() {
   const receiver = { mode: 'ok', requests: [] };

@@ -46,7 +46,7 @@ export function postSignIn(email, password) {
   return createClient().post('/auth/login', { email, password });
 }
 
-/** Returns the body of a request that a test's setup depends on. */
+/** Returns the response body of a setup request. Throws unless its status is 2xx. */
 export async function getSuccessBody(request) {
   const response = await request;
   if (!response.ok) throw new Error(`Setup request returned ${response.status}: ${response.text}`);

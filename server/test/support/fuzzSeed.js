@@ -1,2 +1,2 @@
-/** A fixed default, so that a commit has the same result on every run. */
+/** The default is constant, so that the property tests are deterministic. */
 export const FUZZ_SEED = Number(process.env.FUZZ_SEED ?? 1);

@@ -31,7 +31,7 @@ export function createImage(width = 40, height = 30) {
 
 const SAMPLE_JPEG = await createImage().jpeg().toBuffer();
 
-/** Whatever `content` is, the part claims to be a JPEG. */
+/** The file part's Content-Type is image/jpeg for any `content`. */
 export function postMedia(user, fields, content = SAMPLE_JPEG) {
   return user.post('/media').field(fields).attach('file', content, 'photo.jpg');
 }

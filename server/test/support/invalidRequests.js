@@ -41,7 +41,7 @@ function replaceValue(container, [key, ...nestedKeys], value) {
     : { ...container, [key]: newValue };
 }
 
-/** Only the path of a link varies, so that the server can post nowhere but to the receiver. */
+/** Mutates only the path of accessControlRef, so that every event goes to the stub receiver. */
 function createFieldReplacement(key, validValue) {
   if (key !== 'accessControlRef') return createReplacement(validValue);
   return createEdgeCaseText('').map((text) => `${validValue}/${text}`);

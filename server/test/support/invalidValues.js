@@ -12,7 +12,7 @@ function createCharacterRange(min, max) {
 function createLongText(length) {
   const units = [
     fc.constant('\ufdfa'), // 18 characters under NFKD
-    fc.constantFrom('İ', 'ß', 'ΐ', 'ﬃ'), // Longer in the other case
+    fc.constantFrom('İ', 'ß', 'ΐ', 'ﬃ'), // Longer after case conversion
     createCharacterRange(0x300, 0x36f), // Combining marks
     createCharacterRange(0x600, 0x6ff), // Arabic
     createCharacterRange(0x900, 0x97f), // Devanagari
@@ -88,7 +88,7 @@ export function createReplacement(validValue) {
   return fc.oneof({ arbitrary: createSameTypeValue(validValue), weight: 4 }, wrongType);
 }
 
-/** Has the fields of every list's cursor, of which each list ignores the unknown ones. */
+/** The union of every list's cursor fields. Each list ignores the fields that it does not use. */
 const VALID_CURSOR = {
   id: 'ffffffff-ffff-4fff-bfff-ffffffffffff',
   timestamp: '2026-03-01T10:00:00.000Z',

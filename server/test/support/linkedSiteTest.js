@@ -4,11 +4,11 @@ import { test as siteTest } from './siteTest.js';
 import { db } from './testServer.js';
 import { waitUntil } from './waitUntil.js';
 
-/** `test` with a `receiver` to which the site's access-control link points. */
+/** Extends `test` with a `receiver` fixture, whose URL is the site's accessControlRef. */
 export const test = siteTest.extend('receiver', async ({ site, supervisor }, { onCleanup }) => {
   const receiver = await startEventReceiver();
   onCleanup(async () => {
-    // Without a link, no later retry connects to the released port.
+    // Clears the URL, so that no later retry connects to the released port.
     await db.query(`UPDATE sites SET access_control_ref = NULL WHERE id = $1`, [site.id]);
     await receiver.stopReceiver();
   });
@@ -35,7 +35,7 @@ export async function makeJobsDue(visit) {
   ]);
 }
 
-/** Makes the visit's jobs due, and waits until the worker has finished and deleted them. */
+/** Sets start_after of the visit's jobs to now, and waits until the worker has deleted them. */
 export async function finishJobs(visit) {
   await makeJobsDue(visit);
   await waitUntil(async () => (await selectJobs(visit)).length === 0);

@@ -6,7 +6,7 @@ import { routes } from '../../src/routes.js';
 
 export const openApiDocument = buildOpenApiDocument(routes);
 
-/** Makes a response field that the document does not declare fail the test. */
+/** A JSON reviver that defaults additionalProperties to false in each object schema. */
 function forbidUndeclaredFields(_key, value) {
   return value?.type?.includes?.('object') && value.properties
     ? { additionalProperties: false, ...value }

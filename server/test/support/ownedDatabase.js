@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createTemporaryDatabase, runAdminStatement } from './databases.js';
 
-/** An empty database whose URL signs in as its owner, a new role with no other privilege. */
+/** Creates an empty database. `url` authenticates as its owner, a new unprivileged role. */
 export async function createOwnedDatabase() {
   const { name, url, dropDatabase } = await createTemporaryDatabase();
   const ownerUrl = Object.assign(new URL(url), { username: name, password: randomUUID() });

@@ -1,7 +1,7 @@
 import { getSuccessBody } from './fixtures.js';
 import { test as siteTest } from './siteTest.js';
 
-/** The timestamp of the UTC time of day `time` (HH:mm or HH:mm:ss) on the tests' patrol date. */
+/** Returns the ISO timestamp of `time` (HH:mm or HH:mm:ss, in UTC) on 2026-03-01. */
 export function getPatrolTime(time) {
   return new Date(`2026-03-01T${time}Z`).toISOString();
 }
@@ -41,7 +41,7 @@ export async function scanCheckpoints(user, session, checkpoints, time) {
   }
 }
 
-export function postEnd(user, session, time, reason) {
+export function postPatrolEnd(user, session, time, reason) {
   return user.post(`/patrol-sessions/${session.id}/end`, { endedAt: getPatrolTime(time), reason });
 }
 

@@ -1,4 +1,4 @@
-/** `guard` owns the record, if it has an owner. `otherGuard` works at the same site. */
+/** `guard` owns the record, if it has an owner. `otherGuard` is a member of the same site. */
 export const SENDERS = [
   'anonymous',
   'guard',
@@ -8,7 +8,7 @@ export const SENDERS = [
   'otherSiteAdmin',
 ];
 
-/** The status of each valid request for each of `SENDERS`, in that order. */
+/** The expected HTTP status of each valid request for each of `SENDERS`, in that order. */
 // prettier-ignore
 export const PERMISSION_TABLE = {
   // Session

@@ -19,7 +19,7 @@ function buildEnvironment(variables) {
 function readListeningPort(child, logLines) {
   return new Promise((resolve, reject) => {
     child.on('exit', () => reject(new Error('The server exited before it logged its port')));
-    // The listener stays, because a full pipe would block the server.
+    // The listener is never removed, because a full stdout pipe would block the server.
     createInterface({ input: child.stdout }).on('line', (line) => {
       logLines.push(line);
       if (line.includes('Server listening')) resolve(JSON.parse(line).port);

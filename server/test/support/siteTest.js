@@ -2,7 +2,7 @@ import { test as baseTest } from 'vitest';
 
 import { createSite, createUser } from './fixtures.js';
 
-/** `test` with a new site and its signed-in staff. Each fixture is created when a test names it. */
+/** Extends `test` with lazily created fixtures for two sites and their signed-in users. */
 export const test = baseTest
   .extend('site', () => createSite())
   .extend('otherSite', () => createSite({ name: 'North Depot' }))

@@ -16,12 +16,12 @@ export function createWatchlistEntry(supervisor, fields) {
   );
 }
 
-/** What a device reports after it matched `entry` by name. */
+/** Returns the element of `hits` that a device sends when `entry` matches by fullName. */
 export function buildNameHit(entry) {
   return { entryId: entry.id, reason: entry.reason, matchedFields: ['fullName'] };
 }
 
-export function buildRefusal(entry, fields) {
+export function buildDenial(entry, fields) {
   return {
     siteId: entry.siteId,
     visitor: buildVisitor('noemi diaz'),
@@ -30,6 +30,6 @@ export function buildRefusal(entry, fields) {
   };
 }
 
-export function createRefusal(guard, entry, fields) {
-  return getSuccessBody(guard.post('/watchlist-matches', buildRefusal(entry, fields)));
+export function createDenial(guard, entry, fields) {
+  return getSuccessBody(guard.post('/watchlist-matches', buildDenial(entry, fields)));
 }

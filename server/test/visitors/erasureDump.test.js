@@ -14,7 +14,7 @@ import {
   eraseVisitor,
   postBookingFile,
 } from '../support/visitFixtures.js';
-import { buildNameHit, createRefusal, createWatchlistEntry } from '../support/watchlistFixtures.js';
+import { buildNameHit, createDenial, createWatchlistEntry } from '../support/watchlistFixtures.js';
 
 const IMPORT_FILE = `Name,Phone,Email,Company,Plate,Vehicle type,Host,Purpose,Destination,Date,Time
 Żaneta Quéllmark,012-827 3641,zq@wyrmpost.example,Vostrel Freight,IMP 7001,Van,Priya,Audit,Lobby,2027-03-04,09:30`;
@@ -66,7 +66,7 @@ async function createRecords({ guard, supervisor, receiver }) {
     fullName: 'Oxenholm Zaneta',
     reason: 'Żaneta has a trespass notice',
   });
-  await createRefusal(guard, entry, { visitor, plate: 'RFS 7005' });
+  await createDenial(guard, entry, { visitor, plate: 'RFS 7005' });
 
   const admission = { reason: 'Ms Øxenholm is escorted', hits: [buildNameHit(entry)] };
   const walkIn = await createWalkIn(guard, {
@@ -112,7 +112,7 @@ test('actions that arrive after the erasure restore no value', async ({
   await getSuccessBody(guard.patch(`/visits/${walkIn.id}`, { vehicle }));
   await guard.patch(`/visits/${walkIn.id}`, { visitor: EDITED_FIELDS }).expect(409);
   await guard.post('/visits', buildWalkIn(guard, { visitor, vehicle })).expect(409);
-  await createRefusal(guard, entry, { visitor, plate: 'RFS 7005' });
+  await createDenial(guard, entry, { visitor, plate: 'RFS 7005' });
   await createRollCallWithVisitor(guard, visitor);
 
   expect(await findValuesInDump()).toEqual([]);

@@ -10,9 +10,9 @@ import {
   eraseVisitor,
 } from '../support/visitFixtures.js';
 import {
+  buildDenial,
   buildNameHit,
-  buildRefusal,
-  createRefusal,
+  createDenial,
   createWatchlistEntry,
 } from '../support/watchlistFixtures.js';
 
@@ -184,7 +184,7 @@ describe('an admission that the device did not report', () => {
 
 describe('a refusal', () => {
   test('stores a walk-in as a visitor without a visit', async ({ guard, site, entry }) => {
-    const match = await createRefusal(guard, entry);
+    const match = await createDenial(guard, entry);
 
     const response = await guard.get(`/visitors/${match.visitorId}`);
 
@@ -195,7 +195,7 @@ describe('a refusal', () => {
 
   test('shows on its booking, which stays expected', async ({ guard, entry }) => {
     const booking = await createBooking(guard, { visitor });
-    await createRefusal(guard, entry, { visitor: booking.visitor, visitId: booking.id });
+    await createDenial(guard, entry, { visitor: booking.visitor, visitId: booking.id });
 
     const response = await guard.get(`/visits/${booking.id}`);
 
@@ -209,7 +209,7 @@ describe('a refusal', () => {
     const booking = await createBooking(guard, { visitor });
     await getSuccessBody(guard.delete(`/visits/${booking.id}`));
 
-    const match = await createRefusal(guard, entry, {
+    const match = await createDenial(guard, entry, {
       visitor: booking.visitor,
       visitId: booking.id,
     });
@@ -221,7 +221,7 @@ describe('a refusal', () => {
     const booking = await createBooking(guard, { visitor });
     await eraseVisitor(admin, booking.visitorId);
 
-    const match = await createRefusal(guard, entry, {
+    const match = await createDenial(guard, entry, {
       visitor: booking.visitor,
       plate: 'WXY 4821',
       hits: [{ ...buildNameHit(entry), matchedFields: ['plate'] }],
@@ -235,7 +235,7 @@ describe('a refusal', () => {
 
     const response = await guard.post(
       '/watchlist-matches',
-      buildRefusal(entry, { visitor: booking.visitor })
+      buildDenial(entry, { visitor: booking.visitor })
     );
 
     expect(response.status).toBe(404);
@@ -246,7 +246,7 @@ describe('a match', () => {
   test.for(['patch', 'delete'])(
     'is unchanged by a %s of its entry',
     async (method, { supervisor, entry }) => {
-      const match = await createRefusal(supervisor, entry);
+      const match = await createDenial(supervisor, entry);
 
       await getSuccessBody(
         supervisor[method](`/watchlist-entries/${entry.id}`, { reason: 'Theft' })
@@ -266,7 +266,7 @@ describe('a match', () => {
   });
 
   test('keeps its visitor from being deleted', async ({ guard, entry }) => {
-    const match = await createRefusal(guard, entry);
+    const match = await createDenial(guard, entry);
 
     const response = await guard.delete(`/visitors/${match.visitorId}`);
 
@@ -277,8 +277,8 @@ describe('a match', () => {
   });
 
   test('is listed newest first, across pages', async ({ supervisor, site, entry }) => {
-    const older = await createRefusal(supervisor, entry, { occurredAt: '2026-03-01T09:00:00Z' });
-    const newer = await createRefusal(supervisor, entry, { occurredAt: '2026-03-01T10:00:00Z' });
+    const older = await createDenial(supervisor, entry, { occurredAt: '2026-03-01T09:00:00Z' });
+    const newer = await createDenial(supervisor, entry, { occurredAt: '2026-03-01T10:00:00Z' });
     const query = { siteId: site.id, limit: 1 };
 
     const { body: firstPage } = await supervisor.get('/watchlist-matches', query);

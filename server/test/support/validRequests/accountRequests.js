@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createUser, PASSWORD } from '../fixtures.js';
-import { buildEmptyRequest, buildListRequest, targetRecord } from './commonValues.js';
+import { buildEmptyRequest, buildListRequest, defineRecordRequest } from './commonValues.js';
 
 function createAccount({ site }) {
   return createUser('guard', [site]);
@@ -27,10 +27,10 @@ export const accountRequests = {
   listUsers: buildListRequest,
   'listUsers (no siteId)': buildEmptyRequest,
   createUser: (staff) => ({ body: { id: randomUUID(), ...buildAccountFields(staff) } }),
-  getUser: targetRecord(createAccount),
+  getUser: defineRecordRequest(createAccount),
   async updateUser(staff) {
     const { id } = await createAccount(staff);
     return { params: { id }, body: { ...buildAccountFields(staff), isActive: true } };
   },
-  deleteUser: targetRecord(createAccount),
+  deleteUser: defineRecordRequest(createAccount),
 };

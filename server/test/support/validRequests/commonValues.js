@@ -12,8 +12,8 @@ export function buildDatedListRequest(staff, filter) {
   return buildListRequest(staff, { from: DATE, to: '2999-12-31', ...filter });
 }
 
-/** Returns the builder of a request whose path names the record of `createRecord(staff)`. */
-export function targetRecord(createRecord, requestParts) {
+/** Returns a request builder whose `params.id` is the ID of `createRecord(staff)`. */
+export function defineRecordRequest(createRecord, requestParts) {
   return async function buildRequest(staff) {
     const { id } = await createRecord(staff);
     return { params: { id }, ...requestParts };

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { getSuccessBody } from '../fixtures.js';
 import * as fixtures from '../incidentFixtures.js';
-import { buildDatedListRequest, LATER_TIMESTAMP, targetRecord, TIMESTAMP } from './commonValues.js';
+import {
+  buildDatedListRequest,
+  defineRecordRequest,
+  LATER_TIMESTAMP,
+  TIMESTAMP,
+} from './commonValues.js';
 import { createClockIn } from './timeClockRequests.js';
 
 const PHOTO = await fixtures.createImage().jpeg().toBuffer();
@@ -34,15 +39,15 @@ export const incidentRequests = {
   createIncident: ({ guard }) => ({
     body: fixtures.buildIncident(guard, { id: randomUUID(), createdAt: TIMESTAMP }),
   }),
-  getIncident: targetRecord(createIncident),
-  updateIncident: targetRecord(createIncident, {
+  getIncident: defineRecordRequest(createIncident),
+  updateIncident: defineRecordRequest(createIncident, {
     body: { category: 'safety', severity: 'low', locationText: 'Stair B', description: 'Spill' },
   }),
-  'updateIncident (close)': targetRecord(createIncident, {
+  'updateIncident (close)': defineRecordRequest(createIncident, {
     body: { status: 'closed', closedAt: LATER_TIMESTAMP },
   }),
-  deleteIncident: targetRecord(createIncident),
-  'deleteIncident (closed)': targetRecord(createClosedIncident),
+  deleteIncident: defineRecordRequest(createIncident),
+  'deleteIncident (closed)': defineRecordRequest(createClosedIncident),
 
   async uploadMedia(staff) {
     const { id: incidentId } = await createIncident(staff);
@@ -52,9 +57,9 @@ export const incidentRequests = {
     const { id: timeEntryId } = await createClockIn(staff);
     return { body: { timeEntryId }, file: PHOTO };
   },
-  getMedia: targetRecord(createPhoto),
-  'getMedia (selfie)': targetRecord(createSelfie),
-  getMediaThumbnail: targetRecord(createPhoto),
-  'getMediaThumbnail (selfie)': targetRecord(createSelfie),
-  deleteMedia: targetRecord(createPhoto),
+  getMedia: defineRecordRequest(createPhoto),
+  'getMedia (selfie)': defineRecordRequest(createSelfie),
+  getMediaThumbnail: defineRecordRequest(createPhoto),
+  'getMediaThumbnail (selfie)': defineRecordRequest(createSelfie),
+  deleteMedia: defineRecordRequest(createPhoto),
 };

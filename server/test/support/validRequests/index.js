@@ -53,7 +53,7 @@ export function sendRequest(client, { method, path, params, query = {}, body, fi
   return file ? request.field(body).attach('file', file, 'upload') : request.send(body);
 }
 
-/** One admin fills every role, and so is allowed to send every valid request. */
+/** Returns one admin as `guard`, `supervisor` and `admin`, authorized for every valid request. */
 export async function createAdminStaff(existingSite) {
   const site = existingSite ?? (await createSite());
   const admin = await createUser('admin', [site]);
@@ -64,7 +64,7 @@ export async function runValidRequest(requestName, staff, sender = staff.admin) 
   return getSuccessBody(sendRequest(sender, await buildValidRequest(requestName, staff)));
 }
 
-/** Gives `site` every kind of record, by sending each POST request as a new admin. */
+/** Creates every record type at `site`, by sending each POST request as a new admin. */
 export async function populateSite(site) {
   for (const requestName of REQUEST_NAMES) {
     if (getOperation(requestName).method !== 'post') continue;

@@ -4,9 +4,9 @@ import * as fixtures from '../patrolFixtures.js';
 import {
   buildDatedListRequest,
   buildListRequest,
+  defineRecordRequest,
   LATER_TIMESTAMP,
   REASON,
-  targetRecord,
   TIMESTAMP,
 } from './commonValues.js';
 
@@ -35,37 +35,39 @@ export const patrolRequests = {
   createCheckpoint: ({ site }) => ({
     body: { id: randomUUID(), siteId: site.id, ...buildCheckpointFields() },
   }),
-  getCheckpoint: targetRecord(createCheckpoint),
+  getCheckpoint: defineRecordRequest(createCheckpoint),
   async updateCheckpoint(staff) {
     const { checkpoint } = await createRoute(staff);
     return { params: { id: checkpoint.id }, body: buildCheckpointFields() };
   },
-  regenerateQrValue: targetRecord(createCheckpoint),
-  deleteCheckpoint: targetRecord(createCheckpoint),
+  regenerateQrValue: defineRecordRequest(createCheckpoint),
+  deleteCheckpoint: defineRecordRequest(createCheckpoint),
 
   listPatrolRoutes: buildListRequest,
   createPatrolRoute: async (staff) => ({
     body: fixtures.buildRoute([await createCheckpoint(staff)], { id: randomUUID() }),
   }),
-  getPatrolRoute: targetRecord(createRoute),
+  getPatrolRoute: defineRecordRequest(createRoute),
   async updatePatrolRoute(staff) {
     const { id } = await createRoute(staff);
     const { siteId, ...body } = fixtures.buildRoute([await createCheckpoint(staff)]);
     return { params: { id }, body };
   },
-  deletePatrolRoute: targetRecord(createRoute),
+  deletePatrolRoute: defineRecordRequest(createRoute),
 
   listPatrolSessions: (staff) => buildDatedListRequest(staff, { status: 'in_progress' }),
   async startPatrol(staff) {
     const { id: routeId, versionId: routeVersionId } = await createRoute(staff);
     return { body: { id: randomUUID(), routeId, routeVersionId, startedAt: TIMESTAMP } };
   },
-  getPatrolSession: targetRecord(createSession),
+  getPatrolSession: defineRecordRequest(createSession),
   async scanCheckpoint(staff) {
     const { id, checkpoint } = await createSession(staff);
     return { params: { id }, body: { qrValue: checkpoint.qrValue, scannedAt: LATER_TIMESTAMP } };
   },
-  endPatrol: targetRecord(createSession, { body: { endedAt: LATER_TIMESTAMP, reason: REASON } }),
+  endPatrol: defineRecordRequest(createSession, {
+    body: { endedAt: LATER_TIMESTAMP, reason: REASON },
+  }),
   async addPatrolScan(staff) {
     const { id, checkpoint } = await createSession(staff);
     const body = { checkpointId: checkpoint.id, scannedAt: LATER_TIMESTAMP, reason: REASON };
@@ -76,5 +78,5 @@ export const patrolRequests = {
     await fixtures.scanCheckpoints(staff.guard, { id }, [checkpoint], '10:05');
     return { params: { id }, body: { checkpointId: checkpoint.id, reason: REASON } };
   },
-  deletePatrolSession: targetRecord(createSession, { query: { reason: REASON } }),
+  deletePatrolSession: defineRecordRequest(createSession, { query: { reason: REASON } }),
 };

@@ -7,7 +7,7 @@ import {
   buildListRequest,
   DATE,
   DATE_RANGE,
-  targetRecord,
+  defineRecordRequest,
   TIMESTAMP,
 } from './commonValues.js';
 import { createIncident } from './incidentRequests.js';
@@ -32,8 +32,8 @@ export const reportRequests = {
   'listDailyReports (no siteId)': buildEmptyRequest,
   'listDailyReports (by guard)': (staff) => buildListRequest(staff, { guardId: staff.guard.id }),
   submitDailyReport: (staff) => ({ body: buildDailyReport(staff) }),
-  getDailyReport: targetRecord(createDailyReport),
-  deleteDailyReport: targetRecord(createDailyReport),
+  getDailyReport: defineRecordRequest(createDailyReport),
+  deleteDailyReport: defineRecordRequest(createDailyReport),
   getDailyActivity: ({ site, guard }) => ({
     query: { siteId: site.id, date: DATE, guardId: guard.id },
   }),
@@ -44,7 +44,7 @@ export const reportRequests = {
 
   listReviewItems: buildListRequest,
   'listReviewItems (no siteId)': buildEmptyRequest,
-  markReviewed: targetRecord(createIncident, {
+  markReviewed: defineRecordRequest(createIncident, {
     body: { recordType: 'incident', causes: ['high'] },
   }),
 

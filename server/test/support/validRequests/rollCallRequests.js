@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { getSuccessBody } from '../fixtures.js';
-import { buildListRequest, LATER_TIMESTAMP, targetRecord, TIMESTAMP } from './commonValues.js';
+import {
+  buildListRequest,
+  defineRecordRequest,
+  LATER_TIMESTAMP,
+  TIMESTAMP,
+} from './commonValues.js';
 
 const people = [
   {
@@ -25,10 +30,10 @@ export const rollCallRequests = {
   listRoster: buildListRequest,
   listRollCalls: buildListRequest,
   createRollCall: (staff) => ({ body: { ...buildRollCall(staff), people } }),
-  getRollCall: targetRecord(createRollCall),
-  addRollCallPeople: targetRecord(createRollCall, { body: { people } }),
-  finishRollCall: targetRecord(createRollCall, {
+  getRollCall: defineRecordRequest(createRollCall),
+  addRollCallPeople: defineRecordRequest(createRollCall, { body: { people } }),
+  finishRollCall: defineRecordRequest(createRollCall, {
     body: { finishedAt: LATER_TIMESTAMP, listUpdatedAt: TIMESTAMP },
   }),
-  deleteRollCall: targetRecord(createRollCall),
+  deleteRollCall: defineRecordRequest(createRollCall),
 };

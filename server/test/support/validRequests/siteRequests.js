@@ -4,12 +4,12 @@ import { afterAll } from 'vitest';
 import { startEventReceiver } from '../eventReceiver.js';
 import { getSuccessBody, SITE_FIELDS } from '../fixtures.js';
 import { db } from '../testServer.js';
-import { targetRecord } from './commonValues.js';
+import { defineRecordRequest } from './commonValues.js';
 
 export const receiver = await startEventReceiver();
 
 afterAll(async () => {
-  // Without a link, no later retry connects to the released port.
+  // Clears the URLs, so that no later retry connects to the released port.
   await db.query(`UPDATE sites SET access_control_ref = NULL`);
   await receiver.stopReceiver();
 });
@@ -29,12 +29,14 @@ export const siteRequests = {
   listSites: () => ({ query: { limit: 50 } }),
   listSiteDirectory: () => ({ query: { limit: 50 } }),
   createSite: () => ({ body: { id: randomUUID(), ...SITE_FIELDS, ...LINK } }),
-  getSite: targetRecord(getSite),
-  updateSite: targetRecord(getSite, { body: { name: 'East Wharf', timezone: 'Europe/Berlin' } }),
-  'updateSite (geofence, link)': targetRecord(getSite, { body: { ...GEOFENCE, ...LINK } }),
-  deleteSite: targetRecord(getSite),
+  getSite: defineRecordRequest(getSite),
+  updateSite: defineRecordRequest(getSite, {
+    body: { name: 'East Wharf', timezone: 'Europe/Berlin' },
+  }),
+  'updateSite (geofence, link)': defineRecordRequest(getSite, { body: { ...GEOFENCE, ...LINK } }),
+  deleteSite: defineRecordRequest(getSite),
 
-  getAccessControlSecret: targetRecord(getSite),
-  replaceAccessControlSecret: targetRecord(getSite),
-  sendAccessControlTestEvent: targetRecord(linkSite),
+  getAccessControlSecret: defineRecordRequest(getSite),
+  replaceAccessControlSecret: defineRecordRequest(getSite),
+  sendAccessControlTestEvent: defineRecordRequest(linkSite),
 };

@@ -6,9 +6,9 @@ import {
   buildEmptyRequest,
   buildListRequest,
   DATE_RANGE,
+  defineRecordRequest,
   LATER_TIMESTAMP,
   REASON,
-  targetRecord,
   TIMESTAMP,
 } from './commonValues.js';
 
@@ -39,13 +39,13 @@ export const timeClockRequests = {
       overrideReason: REASON,
     },
   }),
-  getTimeEntry: targetRecord(createClockIn),
-  correctTimeEntry: targetRecord(createClockIn, { body: CORRECTION }),
-  deleteTimeEntry: targetRecord(createClockIn, { query: { reason: REASON } }),
+  getTimeEntry: defineRecordRequest(createClockIn),
+  correctTimeEntry: defineRecordRequest(createClockIn, { body: CORRECTION }),
+  deleteTimeEntry: defineRecordRequest(createClockIn, { query: { reason: REASON } }),
 
   listShifts: buildDatedListRequest,
   'listShifts (by guard)': buildGuardListRequest,
   listShiftTotals: (staff) => buildListRequest(staff, DATE_RANGE),
-  getEntryShift: targetRecord(createClockIn),
-  closeShift: targetRecord(createClockIn, { body: CORRECTION }),
+  getEntryShift: defineRecordRequest(createClockIn),
+  closeShift: defineRecordRequest(createClockIn, { body: CORRECTION }),
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import * as fixtures from '../videoFixtures.js';
-import { targetRecord } from './commonValues.js';
+import { defineRecordRequest } from './commonValues.js';
 
 const VIDEO_FIELDS = { ...fixtures.VIDEO_FIELDS, order: 9 };
 
@@ -13,8 +13,8 @@ export const videoRequests = {
   listVideos: () => ({ query: { limit: 50 } }),
   createVideo: () => ({ body: { id: randomUUID(), ...VIDEO_FIELDS } }),
   reorderVideos: async (staff) => ({ body: { videoIds: [(await createVideo(staff)).id] } }),
-  getVideo: targetRecord(createVideo),
-  updateVideo: targetRecord(createVideo, { body: VIDEO_FIELDS }),
-  deleteVideo: targetRecord(createVideo),
+  getVideo: defineRecordRequest(createVideo),
+  updateVideo: defineRecordRequest(createVideo, { body: VIDEO_FIELDS }),
+  deleteVideo: defineRecordRequest(createVideo),
   getTutorialFile: () => ({ params: { fileName: 'check-in.mp4' } }),
 };

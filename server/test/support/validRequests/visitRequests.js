@@ -5,9 +5,9 @@ import { buildNameHit, createWatchlistEntry } from '../watchlistFixtures.js';
 import {
   buildDatedListRequest,
   buildListRequest,
+  defineRecordRequest,
   LATER_TIMESTAMP,
   REASON,
-  targetRecord,
   TIMESTAMP,
 } from './commonValues.js';
 
@@ -54,11 +54,13 @@ export const visitRequests = {
   listVisitors: buildListRequest,
   'listVisitors (search)': (staff) => buildListRequest(staff, { q: 'diaz' }),
   createVisitor: ({ site }) => ({ body: { id: randomUUID(), siteId: site.id, ...VISITOR_FIELDS } }),
-  getVisitor: targetRecord(createVisitor),
-  updateVisitor: targetRecord(createVisitor, { body: { ...VISITOR_FIELDS, company: 'Jurvik' } }),
-  deleteVisitor: targetRecord(createVisitor),
-  previewVisitorErasure: targetRecord(createVisitor),
-  eraseVisitor: targetRecord(createVisitor),
+  getVisitor: defineRecordRequest(createVisitor),
+  updateVisitor: defineRecordRequest(createVisitor, {
+    body: { ...VISITOR_FIELDS, company: 'Jurvik' },
+  }),
+  deleteVisitor: defineRecordRequest(createVisitor),
+  previewVisitorErasure: defineRecordRequest(createVisitor),
+  eraseVisitor: defineRecordRequest(createVisitor),
 
   listVisits: buildDatedListRequest,
   'listVisits (search)': (staff) => buildDatedListRequest(staff, { q: 'diaz', status: 'on_site' }),
@@ -77,8 +79,8 @@ export const visitRequests = {
     body: { siteId: site.id, dateOrder: 'dmy', dryRun: 'false' },
     file: IMPORT_FILE,
   }),
-  getVisit: targetRecord(createBooking),
-  updateVisit: targetRecord(createBooking, {
+  getVisit: defineRecordRequest(createBooking),
+  updateVisit: defineRecordRequest(createBooking, {
     body: {
       visitor: VISITOR_FIELDS,
       hostName: 'Omar Haddad',
@@ -89,9 +91,11 @@ export const visitRequests = {
       bookingCode: 'K7M2QD',
     },
   }),
-  'updateVisit (completed)': targetRecord(createCompletedVisit, { body: { vehicle: VEHICLE } }),
-  deleteVisit: targetRecord(createBooking),
-  'deleteVisit (completed)': targetRecord(createCompletedVisit),
+  'updateVisit (completed)': defineRecordRequest(createCompletedVisit, {
+    body: { vehicle: VEHICLE },
+  }),
+  deleteVisit: defineRecordRequest(createBooking),
+  'deleteVisit (completed)': defineRecordRequest(createCompletedVisit),
   async checkInVisit(staff) {
     const { id } = await createBooking(staff);
     return { params: { id }, body: await buildArrival(staff) };
@@ -102,17 +106,17 @@ export const visitRequests = {
     const { id } = await fixtures.createWalkIn(staff.guard, fields);
     return { params: { id }, body: { checkOutAt: LATER_TIMESTAMP, parkingRuleVersionId } };
   },
-  cancelVisit: targetRecord(createBooking),
+  cancelVisit: defineRecordRequest(createBooking),
 
   listParkingRules: buildListRequest,
   createParkingRule: ({ supervisor }) => ({
     body: fixtures.buildParkingRule(supervisor, { id: randomUUID() }),
   }),
-  getParkingRule: targetRecord(createParkingRule),
+  getParkingRule: defineRecordRequest(createParkingRule),
   async updateParkingRule(staff) {
     const { id } = await createParkingRule(staff);
     const { siteId, ...body } = fixtures.buildParkingRule(staff.supervisor);
     return { params: { id }, body };
   },
-  deleteParkingRule: targetRecord(createParkingRule),
+  deleteParkingRule: defineRecordRequest(createParkingRule),
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildRefusal, createRefusal, createWatchlistEntry } from '../watchlistFixtures.js';
-import { buildListRequest, REASON, targetRecord, TIMESTAMP } from './commonValues.js';
+import { buildDenial, createDenial, createWatchlistEntry } from '../watchlistFixtures.js';
+import { buildListRequest, defineRecordRequest, REASON, TIMESTAMP } from './commonValues.js';
 import { VISITOR_FIELDS } from './visitRequests.js';
 
 const ENTRY_FIELDS = {
@@ -18,7 +18,7 @@ function createEntry({ supervisor }) {
 }
 
 async function createMatch(staff) {
-  return createRefusal(staff.guard, await createEntry(staff));
+  return createDenial(staff.guard, await createEntry(staff));
 }
 
 export const watchlistRequests = {
@@ -26,13 +26,13 @@ export const watchlistRequests = {
   createWatchlistEntry: ({ site }) => ({
     body: { id: randomUUID(), siteId: site.id, ...ENTRY_FIELDS },
   }),
-  getWatchlistEntry: targetRecord(createEntry),
-  updateWatchlistEntry: targetRecord(createEntry, { body: ENTRY_FIELDS }),
-  deleteWatchlistEntry: targetRecord(createEntry),
+  getWatchlistEntry: defineRecordRequest(createEntry),
+  updateWatchlistEntry: defineRecordRequest(createEntry, { body: ENTRY_FIELDS }),
+  deleteWatchlistEntry: defineRecordRequest(createEntry),
 
   listWatchlistMatches: buildListRequest,
   createWatchlistRefusal: async (staff) => ({
-    body: buildRefusal(await createEntry(staff), {
+    body: buildDenial(await createEntry(staff), {
       id: randomUUID(),
       visitor: { id: randomUUID(), ...VISITOR_FIELDS },
       visitId: randomUUID(),
@@ -40,5 +40,5 @@ export const watchlistRequests = {
       occurredAt: TIMESTAMP,
     }),
   }),
-  getWatchlistMatch: targetRecord(createMatch),
+  getWatchlistMatch: defineRecordRequest(createMatch),
 };
