@@ -3,9 +3,9 @@ import { isSiteMember } from '@gatebook/domain/roles';
 import { getActionType } from './actionTypes';
 import { memoizeByIdentity } from '../utils/memoize';
 
-/** Whether the records that `user` sees include the effect of `action`. */
+/** Whether `action` is applied to the records of `user`, which is null when nobody is signed in. */
 export function isActionVisible(action, user) {
-  if (!isSiteMember(user, action.siteId)) return false;
+  if (!user || !isSiteMember(user, action.siteId)) return false;
   return (
     action.userId === user.id || Boolean(getActionType(action.type).collection.isSharedWithSite)
   );

@@ -22,7 +22,7 @@ import { watchlistActionTypes } from './watchlistActions';
  * @property {(action) => {title: string, details?: string}} describeAction In the guard's words.
  * @property {(action) => {label: string, screen: string} | null} [getCorrection] The form that
  *   corrects a rejected action. It receives the route parameter `actionId`.
- * @property {(record: object) => string | null} [describeResult] A warning for the snackbar.
+ * @property {(record: object) => string | null} [getResponseWarning] A warning for the snackbar.
  */
 
 /** @type {Record<string, ActionType>} */

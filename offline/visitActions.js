@@ -32,15 +32,15 @@ function getCheckInAuthor(action) {
   return { checkInBy: action.userId, checkInByName: action.userName };
 }
 
-function describeAccessControlFailure(visit) {
+function getAccessControlWarning(visit) {
   return visit.accessControlStatus === 'failed' ? NOT_NOTIFIED_MESSAGE : null;
 }
 
-function describeCheckInResult(visit) {
+function getCheckInWarning(visit) {
   return joinParts(
     visit.watchlistMatch?.isFlagged &&
       `${visit.visitor.fullName} is on the watchlist, tell a supervisor`,
-    describeAccessControlFailure(visit)
+    getAccessControlWarning(visit)
   );
 }
 
@@ -75,7 +75,7 @@ export const visitActionTypes = {
       label: 'Correct',
       screen: payload.body.status === 'on_site' ? 'WalkIn' : 'NewBooking',
     }),
-    describeResult: describeCheckInResult,
+    getResponseWarning: getCheckInWarning,
   },
 
   'visit.update': {
@@ -108,7 +108,7 @@ export const visitActionTypes = {
       BOOKING_UNAVAILABLE_ERROR_CODES.includes(lastError?.code)
         ? { label: 'Register as walk-in', screen: 'WalkIn' }
         : null,
-    describeResult: describeCheckInResult,
+    getResponseWarning: getCheckInWarning,
   },
 
   'visit.checkOut': {
@@ -127,7 +127,7 @@ export const visitActionTypes = {
       };
     },
     describeAction: ({ payload }) => ({ title: `Check-out: ${payload.visitorName}` }),
-    describeResult: describeAccessControlFailure,
+    getResponseWarning: getAccessControlWarning,
   },
 
   'visit.cancel': {

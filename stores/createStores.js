@@ -1,3 +1,4 @@
+import { showActionResult } from './actionFeedback';
 import { createChangeNotifier } from './changeNotifier';
 import { createConnectionStore } from './connectionStore';
 import { createCredentials } from './credentials';
@@ -60,7 +61,11 @@ export function createStores(services) {
     queue,
     session,
   };
-  const outbox = createOutbox({ ...stores, createId, showWarning: feedback.showWarning });
+  const outbox = createOutbox({
+    ...stores,
+    createId,
+    onActionResult: (action, result) => showActionResult(stores, action, result),
+  });
   const sync = createSyncStore({ ...stores, services, outbox });
 
   async function loadStores() {

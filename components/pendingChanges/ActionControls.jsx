@@ -4,7 +4,7 @@ import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useSession } from '../../hooks/useSession';
 import { getActionType } from '../../offline/actionTypes';
-import { selectDependentUploads } from '../../offline/uploadActions';
+import { selectDependentUploads } from '../../offline/outbox/uploadActions';
 import { formatCount } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';

@@ -31,7 +31,7 @@ async function getServerPhotoPaths() {
   return incident.photoPaths;
 }
 
-function waitUntilQueueIsEmpty() {
+function waitUntilNoActionIsPending() {
   return waitUntil(() => device.getActions().every((action) => action.status === 'rejected'));
 }
 
@@ -119,7 +119,7 @@ test('a sixth photo stays in the queue as rejected, with its file', async () => 
   const incident = await reportIncident(fixture.guard, { pngs: Array(5).fill(SAMPLE_PNG) });
 
   await submitIncidentEdit(device, incident, { photoCount: 1 });
-  await waitUntilQueueIsEmpty();
+  await waitUntilNoActionIsPending();
 
   expect(device.getActions()).toMatchObject([
     { lastError: { message: 'An incident can have at most 5 photos' } },
@@ -134,7 +134,7 @@ test('an upload whose file is missing is rejected, and the next one proceeds', a
   await device.services.photos.deletePhoto(firstFileName);
 
   await device.goOnline();
-  await waitUntilQueueIsEmpty();
+  await waitUntilNoActionIsPending();
 
   expect(device.getActions()).toMatchObject([{ lastError: { code: 'photo_missing' } }]);
   expect(await listServerIncidents(fixture.guard)).toMatchObject([{ photoPaths: [photoPaths[1]] }]);

@@ -1,5 +1,5 @@
-import { isUploadAction } from './actionSelectors';
-import { getActionType } from './actionTypes';
+import { isUploadAction } from '../actionSelectors';
+import { getActionType } from '../actionTypes';
 
 /** One upload for each of `action.photoPaths`, with the action's record, author and time. */
 export function buildUploads(action) {

@@ -1,7 +1,14 @@
-import { getErrorMessage } from '../utils/errors';
+import { getErrorMessage } from '../../utils/errors';
 
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 30_000;
+
+/**
+ * @typedef {object} ActionResult
+ * @property {'sent' | 'rejected' | 'queued'} status A `queued` action is sent or retried later.
+ * @property {?object} [record] Set when `sent`. It is null when the response has no record.
+ * @property {Error} [error] Set when `rejected`.
+ */
 
 /**
  * Sends actions one at a time, in order, and retries without limit.
@@ -10,16 +17,15 @@ const MAX_BACKOFF_MS = 30_000;
  * @param {() => object | undefined} options.getNextAction
  * @param {(action, requestOptions) => Promise<object | void>} options.sendRequest Resolves with the
  *   record, if the response has one.
- * @param {(action, record: ?object) => Promise<void>} options.cacheResult
- * @param {(action, outcome: object) => void} options.onOutcome `outcome.status` is `sent` (with
- *   `record`), `rejected` (with `error`) or `queued`.
+ * @param {(action, record: ?object) => Promise<void>} options.cacheResponse
+ * @param {(action, result: ActionResult) => void} options.onResult Called after each attempt.
  */
 export function createQueueProcessor({
   queue,
   getNextAction,
   sendRequest,
-  cacheResult,
-  onOutcome,
+  cacheResponse,
+  onResult,
 }) {
   let activeRun = null;
   let isRunRequested = false;
@@ -33,7 +39,7 @@ export function createQueueProcessor({
       lastError: { code: error.code, field: error.field, message: getErrorMessage(error) },
       ...(error.isRejection && { status: 'rejected' }),
     });
-    onOutcome(action, error.isRejection ? { status: 'rejected', error } : { status: 'queued' });
+    onResult(action, error.isRejection ? { status: 'rejected', error } : { status: 'queued' });
   }
 
   /** Throws when the action must be retried after a backoff. */
@@ -42,9 +48,9 @@ export function createQueueProcessor({
       const requestOptions = { headers: { 'Idempotency-Key': action.id } };
       const record = (await sendRequest(action, requestOptions)) ?? null;
       // In this order, the record is always in the cache or the queue, whenever the app is killed.
-      await cacheResult(action, record);
+      await cacheResponse(action, record);
       await queue.removeActions([action]);
-      onOutcome(action, { status: 'sent', record });
+      onResult(action, { status: 'sent', record });
     } catch (error) {
       await recordFailure(action, error);
       // A 401 has removed the author's token, which pauses only that user's actions.

@@ -1,0 +1,74 @@
+import { buildUploads, diffUploads, selectDependentUploads } from './uploadActions';
+import { UserFacingError } from '../../utils/errors';
+
+function throwStorageError(cause) {
+  throw new UserFacingError(
+    'Not saved: this device could not store it. Free some space and try again.',
+    { cause }
+  );
+}
+
+/** Adds, replaces and removes an action in `queue`, together with its uploads. It sends nothing. */
+export function createActionWriter({ queue, session, clock, createId }) {
+  /** Assigns a new `id`: the server rejects a known idempotency key with a different request. */
+  function resetAttemptState(fields) {
+    return { ...fields, id: createId(), status: 'pending', attempts: 0, lastError: null };
+  }
+
+  /** Resolves with the stored `action` and its `uploads`, one for each of `photoPaths`. */
+  async function appendAction(actionInput) {
+    const { user, siteId } = session.getState();
+    const action = resetAttemptState({
+      siteId,
+      ...actionInput,
+      userId: user.id,
+      userName: user.displayName,
+      createdAt: clock.getTimestamp(),
+    });
+    const uploads = buildUploads(action).map(resetAttemptState);
+    await queue.appendActions([action, ...uploads]).catch(throwStorageError);
+    return { action, uploads };
+  }
+
+  /** Assigns `recordId` to the actions that follow `action` on `action.recordId`. */
+  async function retargetLaterActions(action, recordId) {
+    const { actions } = queue.getState();
+    const laterActions = actions.filter(
+      (other) => other.recordId === action.recordId && other.sequence > action.sequence
+    );
+    for (const laterAction of laterActions) {
+      await queue.updateAction(laterAction.id, resetAttemptState({ recordId }));
+    }
+  }
+
+  async function replaceUploads(action, correctedAction) {
+    const { actions } = queue.getState();
+    const { addedUploads, removedUploads } = diffUploads(actions, action, correctedAction);
+    await queue.removeActions(removedUploads);
+    await queue.appendActions(addedUploads.map(resetAttemptState));
+  }
+
+  /**
+   * Keeps the author and `sequence` of `action`, and its uploads unless `actionInput` has
+   * `photoPaths`. Resolves with the action's new ID.
+   */
+  async function replaceAction(action, actionInput) {
+    if (actionInput.photoPaths) {
+      await replaceUploads(action, { ...action, ...actionInput }).catch(throwStorageError);
+    }
+    const changes = resetAttemptState(actionInput);
+    const isReplaced = await queue.updateAction(action.id, changes).catch(throwStorageError);
+    if (!isReplaced) {
+      throw new UserFacingError('The original was sent meanwhile. Edit the record instead.');
+    }
+    if (changes.recordId !== action.recordId) await retargetLaterActions(action, changes.recordId);
+    return changes.id;
+  }
+
+  function removeAction(action) {
+    const uploads = selectDependentUploads(queue.getState().actions, action);
+    return queue.removeActions([...uploads, action]);
+  }
+
+  return { appendAction, replaceAction, removeAction, retargetLaterActions };
+}

@@ -1,0 +1,73 @@
+import { createQueueProcessor } from './queueProcessor';
+import { createResultWaiter } from './resultWaiter';
+import { isUploadAction, selectNextAction } from '../actionSelectors';
+
+/**
+ * Runs one queue processor for records and one for uploads, so that a slow or failing upload delays
+ * only other uploads and the later actions on their records. A record's actions are sent in order
+ * across both processors, so the result of one can unblock the other.
+ */
+export function createDispatcher({ queue, actionSender, responseHandler, onActionResult }) {
+  const resultWaiter = createResultWaiter();
+  const recordProcessor = createQueueProcessor({
+    queue,
+    getNextAction: () => getNextAction({ isUpload: false }),
+    sendRequest: actionSender.sendAction,
+    cacheResponse: responseHandler.cacheRecordResponse,
+    onResult: handleRecordResult,
+  });
+  const uploadProcessor = createQueueProcessor({
+    queue,
+    getNextAction: () => getNextAction({ isUpload: true }),
+    sendRequest: actionSender.sendUpload,
+    cacheResponse: responseHandler.cacheUploadResponse,
+    onResult: handleUploadResult,
+  });
+  const processors = [recordProcessor, uploadProcessor];
+
+  function getNextAction({ isUpload }) {
+    return selectNextAction(
+      queue.getState().actions,
+      (action) => isUploadAction(action) === isUpload && actionSender.canSendAction(action)
+    );
+  }
+
+  function handleRecordResult(action, result) {
+    const isAwaited = resultWaiter.hasWaiter(action.id);
+    onActionResult(action, { ...result, isAwaited });
+    if (result.status === 'queued') {
+      // The failure of `action` also delays the other actions, so no caller keeps waiting.
+      resultWaiter.resolveAllWaiters(result);
+      return;
+    }
+    resultWaiter.resolveWaiter(action.id, result);
+    // The caller that awaits a rejected action may still remove its uploads from the queue.
+    if (result.status === 'sent' || !isAwaited) uploadProcessor.processQueue();
+  }
+
+  function handleUploadResult(action, result) {
+    onActionResult(action, { ...result, isAwaited: false });
+    if (result.status !== 'queued') recordProcessor.processQueue();
+  }
+
+  return {
+    processRecords: recordProcessor.processQueue,
+    processUploads: uploadProcessor.processQueue,
+
+    /** Resolves when no more records can be sent now. It does not wait for uploads. */
+    processQueue() {
+      uploadProcessor.processQueue();
+      return recordProcessor.processQueue();
+    },
+
+    /** Processes the records, and resolves with the ActionResult of the queued `actionId`. */
+    async dispatchAction(actionId) {
+      recordProcessor.processQueue();
+      if (recordProcessor.isInBackoff()) return { status: 'queued' };
+      return resultWaiter.waitForResult(actionId);
+    },
+
+    startProcessors: () => processors.forEach((processor) => processor.startProcessor()),
+    stopProcessors: () => processors.forEach((processor) => processor.stopProcessor()),
+  };
+}

@@ -1,0 +1,86 @@
+import { createActionSender } from './actionSender';
+import { createActionWriter } from './actionWriter';
+import { createDispatcher } from './dispatcher';
+import { createResponseHandler } from './responseHandler';
+
+/**
+ * What a `build…Action` function returns. The outbox adds the author, site and time.
+ *
+ * @typedef {object} ActionInput
+ * @property {string} type A key of the table in actionTypes.js.
+ * @property {string} recordId
+ * @property {object} payload
+ * @property {string[]} [photoPaths] Results of `photoStore.stagePhoto`.
+ */
+
+/**
+ * The one write path of field work, online and offline. `submitAction` and `correctAction` resolve
+ * with a `sent` or `queued` ActionResult, and throw the error of a `rejected` one.
+ *
+ * @param {(action, result: object) => void} options.onActionResult Called after each attempt with
+ *   its ActionResult and `isAwaited`, which is true when one of those two methods receives it too.
+ */
+export function createOutbox({
+  queue,
+  cache,
+  photoStore,
+  session,
+  credentials,
+  clock,
+  createId,
+  onActionResult,
+}) {
+  const actionWriter = createActionWriter({ queue, session, clock, createId });
+  const dispatcher = createDispatcher({
+    queue,
+    actionSender: createActionSender({ credentials, photoStore }),
+    responseHandler: createResponseHandler({ cache, session, actionWriter }),
+    onActionResult,
+  });
+
+  /** For input without a form, such as a scan. Resolves once `actionInput` is stored. */
+  async function enqueueAction(actionInput) {
+    await actionWriter.appendAction(actionInput);
+    dispatcher.processRecords();
+  }
+
+  async function submitAction(actionInput) {
+    const { action, uploads } = await actionWriter.appendAction(actionInput);
+    const result = await dispatcher.dispatchAction(action.id);
+    if (result.status !== 'rejected') return result;
+    // The calling form still holds the values and the staged photos, so nothing is lost.
+    await queue.removeActions([action, ...uploads]);
+    throw result.error;
+  }
+
+  /** Replaces the rejected `action` with `actionInput`. It stays queued if it is rejected again. */
+  async function correctAction(action, actionInput) {
+    const newActionId = await actionWriter.replaceAction(action, actionInput);
+    const result = await dispatcher.dispatchAction(newActionId);
+    if (result.status !== 'rejected') return result;
+    dispatcher.processUploads();
+    throw result.error;
+  }
+
+  async function discardAction(action) {
+    await actionWriter.removeAction(action);
+    dispatcher.processQueue();
+  }
+
+  async function setActionStatus(action, status) {
+    await queue.updateAction(action.id, { status });
+    dispatcher.processQueue();
+  }
+
+  return {
+    processQueue: dispatcher.processQueue,
+    startProcessor: dispatcher.startProcessors,
+    stopProcessor: dispatcher.stopProcessors,
+    enqueueAction,
+    submitAction,
+    correctAction,
+    discardAction,
+    retryAction: (action) => setActionStatus(action, 'pending'),
+    rejectAction: (action) => setActionStatus(action, 'rejected'),
+  };
+}
