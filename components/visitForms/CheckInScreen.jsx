@@ -1,7 +1,7 @@
 import { getVisitTimestamp } from '@gatebook/domain/visits';
 
 import VehicleFields from './VehicleFields';
-import { useArrivalForm } from './useArrivalForm';
+import WatchlistScreening from './WatchlistScreening';
 import { checkInFormSchema } from './visitFormSchemas';
 import { getVehicleFormValues } from './visitFormValues';
 import { useStores } from '../../contexts/storesContext';
@@ -13,32 +13,53 @@ import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import IconButton from '../common/IconButton';
 import RecordHeading from '../common/RecordHeading';
+import { useValidatedForm } from '../common/useValidatedForm';
 import { getVisitBadge } from '../visits/visitBadge';
-import WatchlistScreening from '../watchlist/WatchlistScreening';
+import { useWatchlistScreening } from '../watchlist/useWatchlistScreening';
 
 export default function CheckInScreen({ navigation, route }) {
   const { visit } = route.params;
   const { outbox, clock, feedback } = useStores();
   const { today, getDate, formatDate, formatTimestamp } = useSiteTime();
+  const screening = useWatchlistScreening();
   const scheduledAt = getVisitTimestamp(visit);
 
-  const { form, screening } = useArrivalForm({
-    schema: checkInFormSchema,
+  const form = useValidatedForm({
     defaultValues: { destination: visit.destination, vehicle: getVehicleFormValues(visit.vehicle) },
-    getArrival: ({ vehicle }) => ({ ...visit, vehicle }),
-    confirmCheckIn() {
-      if (getDate(scheduledAt) === today) return true;
-      return feedback.requestConfirmation({
-        title: 'This booking is for another day',
-        message: `${visit.visitor.fullName} is booked for ${formatDate(getDate(scheduledAt))}.`,
-        confirmLabel: 'Check in now',
-      });
-    },
-    submitCheckIn: (values) =>
-      outbox.submitAction(
-        buildCheckInAction(visit, { ...values, checkInAt: clock.getTimestamp() })
-      ),
+    schema: checkInFormSchema,
+    confirmSubmit: requestEntryDecision,
+    onSubmit: submitEntryDecision,
+    onSuccess: () => navigation.goBack(),
   });
+
+  function getArrival({ vehicle }) {
+    return { ...visit, vehicle };
+  }
+
+  function confirmBookingDate() {
+    if (getDate(scheduledAt) === today) return true;
+    return feedback.requestConfirmation({
+      title: 'This booking is for another day',
+      message: `${visit.visitor.fullName} is booked for ${formatDate(getDate(scheduledAt))}.`,
+      confirmLabel: 'Check in now',
+    });
+  }
+
+  async function requestEntryDecision(values) {
+    if (!(await confirmBookingDate())) return null;
+    return screening.requestDecision(getArrival(values));
+  }
+
+  async function submitEntryDecision(values, { isDenied, hits, watchlistAdmission }) {
+    if (isDenied) await screening.denyEntry(getArrival(values), hits);
+    else await checkInVisitor({ ...values, watchlistAdmission });
+  }
+
+  async function checkInVisitor(fields) {
+    const actionInput = buildCheckInAction(visit, { ...fields, checkInAt: clock.getTimestamp() });
+    const actionResult = await outbox.submitAction(actionInput);
+    feedback.showSuccessMessage(`${visit.visitor.fullName} checked in`, actionResult);
+  }
 
   return (
     <FormScreen
@@ -57,7 +78,7 @@ export default function CheckInScreen({ navigation, route }) {
         subtitle={visit.visitor.company}
         badge={getVisitBadge(visit)}
       />
-      <WatchlistScreening screening={screening} />
+      <WatchlistScreening form={form} screening={screening} getArrival={getArrival} />
       <DetailPanel
         rows={{
           Host: visit.hostName,

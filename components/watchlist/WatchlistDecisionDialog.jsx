@@ -12,6 +12,7 @@ import ReasonDialog from '../common/ReasonDialog';
 
 /**
  * @param {{arrival: object, hits: object[], resolve: (decision: ?object) => void}} props.request
+ *   `resolve` takes a WatchlistDecision, or null to cancel.
  * @param {object[]} props.entries The site's entries, whose other values help identify the person.
  */
 export default function WatchlistDecisionDialog({ request: { arrival, hits, resolve }, entries }) {
@@ -29,7 +30,7 @@ export default function WatchlistDecisionDialog({ request: { arrival, hits, reso
         title={`Admit ${fullName}?`}
         message="Supervisors will see the match and your reason."
         confirmLabel="Admit"
-        onSubmit={(reason) => resolve({ watchlistAdmission: { reason, hits } })}
+        onSubmit={(reason) => resolve({ isDenied: false, watchlistAdmission: { reason, hits } })}
         onClose={() => setIsAdmitting(false)}
       />
     );
@@ -51,7 +52,7 @@ export default function WatchlistDecisionDialog({ request: { arrival, hits, reso
         </View>
       ))}
       onClose={() => resolve(null)}>
-      <ActionButton label="Turn away" onPress={() => resolve({ denialHits: hits })} />
+      <ActionButton label="Turn away" onPress={() => resolve({ isDenied: true, hits })} />
       <ButtonRow>
         <ActionButton
           label="Admit with a reason"

@@ -1,33 +1,37 @@
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useNavigation } from '@react-navigation/native';
+import { useFormState, useWatch } from 'react-hook-form';
 
-import WatchlistDecisionDialog from './WatchlistDecisionDialog';
+import { visitFormSchema } from './visitFormSchemas';
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';
-import { visitFormSchema } from '../visitForms/visitFormSchemas';
+import WatchlistDecisionDialog from '../watchlist/WatchlistDecisionDialog';
 
 const IDENTITY_FIELDS = ['visitor', 'vehicle'];
 // The Check in form has no `visitor` field.
 const identitySchema = visitFormSchema.pick({ visitor: true, vehicle: true }).partial();
 
 /**
- * Warns as soon as the enclosing form's values match the watchlist, and shows the dialog that stops
- * its submission.
+ * Renders a warning while the values of `form` match the watchlist, and the dialog of
+ * `screening.requestDecision`.
  *
- * @param {object} props.screening From useArrivalForm.
+ * @param {object} props.form The result of useValidatedForm.
+ * @param {object} props.screening The result of useWatchlistScreening.
+ * @param {(values: object) => object} props.getArrival Converts the form's values to an Arrival.
  */
-export default function WatchlistScreening({ screening }) {
-  const { entries, findHits, getArrival, decisionRequest, denyEntry } = screening;
+export default function WatchlistScreening({ form, screening, getArrival }) {
+  const { entries, findHits, decisionRequest, denyEntry } = screening;
+  const navigation = useNavigation();
   const { feedback } = useStores();
-  const { trigger } = useFormContext();
   const { isSubmitting } = useFormState();
   const [visitor, vehicle] = useWatch({ name: IDENTITY_FIELDS });
   const hits = findHits(getArrival({ visitor, vehicle }));
 
+  // A denial validates only IDENTITY_FIELDS, so the other fields can be empty.
   const [confirmDenial, isDenying] = useCommand(async () => {
-    if (!(await trigger(IDENTITY_FIELDS))) return;
+    if (!(await form.methods.trigger(IDENTITY_FIELDS))) return;
     const arrival = getArrival(identitySchema.parse({ visitor, vehicle }));
     const isConfirmed = await feedback.requestConfirmation({
       title: `Turn ${arrival.visitor.fullName} away?`,
@@ -35,7 +39,9 @@ export default function WatchlistScreening({ screening }) {
       confirmLabel: 'Turn away',
       isDestructive: true,
     });
-    if (isConfirmed) await denyEntry(arrival, hits);
+    if (!isConfirmed) return;
+    await denyEntry(arrival, hits);
+    form.closeForm(navigation.goBack);
   });
 
   return (

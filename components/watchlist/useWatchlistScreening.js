@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useWatchlistMatcher } from './useWatchlistMatcher';
+import { useStores } from '../../contexts/storesContext';
+import { useRecordId } from '../../hooks/useRecordId';
+import { buildDenyEntryAction } from '../../offline/watchlistActions';
+
+/**
+ * @typedef {object} Arrival
+ * @property {object} visitor
+ * @property {?object} vehicle
+ * @property {string} [id] The ID of the booking. A walk-in has none.
+ */
+
+/**
+ * @typedef {object} WatchlistDecision
+ * @property {boolean} isDenied
+ * @property {object[]} [hits] Set when `isDenied` is true.
+ * @property {{reason: string, hits: object[]}} [watchlistAdmission] Set when a match is admitted.
+ */
+
+/** Screens an Arrival against the watchlist. Pass the result to WatchlistScreening. */
+export function useWatchlistScreening() {
+  const { outbox, clock, feedback } = useStores();
+  const { entries, findHits } = useWatchlistMatcher();
+  const matchId = useRecordId();
+  const [decisionRequest, setDecisionRequest] = useState(null);
+
+  /**
+   * Opens the decision dialog when `arrival` matches an entry.
+   *
+   * @returns {Promise<?WatchlistDecision>} Null when the dialog is cancelled.
+   */
+  async function requestDecision(arrival) {
+    const hits = findHits(arrival);
+    if (hits.length === 0) return { isDenied: false };
+    Keyboard.dismiss();
+    const decision = await new Promise((resolve) => setDecisionRequest({ arrival, hits, resolve }));
+    setDecisionRequest(null);
+    return decision;
+  }
+
+  async function denyEntry(arrival, hits) {
+    const occurredAt = clock.getTimestamp();
+    const actionInput = buildDenyEntryAction(matchId, arrival, { hits, occurredAt });
+    const actionResult = await outbox.submitAction(actionInput);
+    feedback.showSuccessMessage(`${arrival.visitor.fullName} turned away`, actionResult);
+  }
+
+  return { entries, findHits, decisionRequest, requestDecision, denyEntry };
+}
