@@ -19,7 +19,7 @@ const CAR = { plate: 'WXY 4821', type: 'car', colour: 'White' };
 const CHECK_IN_AT = '2026-03-02T08:00:00.000Z';
 const CHECK_OUT_AT = '2026-03-02T10:10:00.000Z';
 
-describe('an erasure', () => {
+describe('POST /visitors/:id/erase', () => {
   test('returns the visitor without personal values', async ({ admin }) => {
     const { visitorId } = await createWalkIn(admin);
 
@@ -64,7 +64,7 @@ describe('an erasure', () => {
     expect(await listVisitorNames(admin, { q: 'k7m2' })).toEqual(['Erased visitor']);
   });
 
-  test('is audited once when it is repeated', async ({ admin }) => {
+  test('writes one audit row for two erasures', async ({ admin }) => {
     const { visitorId } = await createWalkIn(admin);
     await eraseVisitor(admin, visitorId);
 
@@ -103,7 +103,7 @@ describe('an erasure', () => {
 });
 
 describe('after an erasure', () => {
-  test('a visitor who is still on site pays the fee at check-out', async ({ admin }) => {
+  test('check-out still calculates the parking fee', async ({ admin }) => {
     await createParkingRule(admin);
     const { id, visitorId } = await createWalkIn(admin, { vehicle: CAR, checkInAt: CHECK_IN_AT });
     await eraseVisitor(admin, visitorId);
@@ -128,7 +128,7 @@ describe('after an erasure', () => {
     expect(response.text).toMatch(/Erased visitor,.*,ERASED,Car,/);
   });
 
-  test('an edit of the visitor returns 409', async ({ admin }) => {
+  test('PATCH /visitors/:id returns 409', async ({ admin }) => {
     const { visitorId } = await createWalkIn(admin);
     await eraseVisitor(admin, visitorId);
 
@@ -137,7 +137,7 @@ describe('after an erasure', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'visitor_erased' } });
   });
 
-  test('deleting the visitor returns 409', async ({ admin }) => {
+  test('DELETE /visitors/:id returns 409', async ({ admin }) => {
     const { id, visitorId } = await createBooking(admin);
     await getSuccessBody(admin.delete(`/visits/${id}`));
     await eraseVisitor(admin, visitorId);
@@ -147,7 +147,7 @@ describe('after an erasure', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'visitor_erased' } });
   });
 
-  test('a new visit with their visitorId returns 409', async ({ admin }) => {
+  test('POST /visits returns 409 for the erased visitorId', async ({ admin }) => {
     const { visitorId } = await createWalkIn(admin);
     await eraseVisitor(admin, visitorId);
 
@@ -159,7 +159,7 @@ describe('after an erasure', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'visitor_erased' } });
   });
 
-  test.for(['jonas', 'erased'])('a search for %s finds no visitor', async (q, { admin, site }) => {
+  test.for(['jonas', 'erased'])('a search for %s returns no items', async (q, { admin, site }) => {
     const { visitorId } = await createWalkIn(admin);
     await eraseVisitor(admin, visitorId);
 
@@ -170,7 +170,7 @@ describe('after an erasure', () => {
 });
 
 describe('watchlist entries', () => {
-  test('the preview counts those that match, expired ones too', async ({ admin }) => {
+  test('the erasure preview counts matching entries, including expired ones', async ({ admin }) => {
     const visitor = buildVisitor('noemi diaz');
     const { visitorId } = await createWalkIn(admin, { visitor, vehicle: CAR });
     await createWatchlistEntry(admin, { expiresAt: CHECK_IN_AT });
@@ -182,7 +182,7 @@ describe('watchlist entries', () => {
     expect(response.body).toEqual({ watchlistEntryCount: 2 });
   });
 
-  test("another person's entry remains", async ({ admin, site }) => {
+  test('an erasure keeps an entry that does not match', async ({ admin, site }) => {
     const { visitorId } = await createWalkIn(admin);
     await createWatchlistEntry(admin);
 
@@ -191,7 +191,7 @@ describe('watchlist entries', () => {
     expect(await countSiteRows('watchlist_entries', site)).toBe(1);
   });
 
-  test("another site's entry remains", async ({ admin, otherSite, otherSiteAdmin }) => {
+  test("an erasure keeps another site's entry", async ({ admin, otherSite, otherSiteAdmin }) => {
     const { visitorId } = await createWalkIn(admin);
     await createWatchlistEntry(otherSiteAdmin, { fullName: 'Jonas Berg' });
 

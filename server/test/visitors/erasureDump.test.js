@@ -47,8 +47,8 @@ async function importBooking(guard) {
   return items[0];
 }
 
-/** One visitor whose current and earlier values are in every table that can hold them. */
-async function createRecords({ guard, supervisor, receiver }) {
+/** Creates a visitor with current and previous personal values in every table that stores any. */
+async function createVisitorRecords({ guard, supervisor, receiver }) {
   const booking = await importBooking(guard);
   const { visitorId } = booking;
   const visitor = { id: visitorId, ...EDITED_FIELDS };
@@ -80,16 +80,16 @@ async function createRecords({ guard, supervisor, receiver }) {
   return { visitor, booking, walkIn, entry, admission };
 }
 
-/** Compares normalized text, so that case, accents and punctuation cannot hide a value. */
+/** Compares normalized text, so that case, accents and punctuation cause no false negative. */
 async function findValuesInDump() {
   const { stdout } = await promisify(execFile)('pg_dump', [database.url], { maxBuffer: Infinity });
   const dump = normalizeSearchText(stdout);
   return PERSONAL_VALUES.filter((value) => dump.includes(normalizeSearchText(value)));
 }
 
-const test = linkedSiteTest.extend('records', createRecords);
+const test = linkedSiteTest.extend('records', createVisitorRecords);
 
-test('a dump holds none of the erased values', async ({ admin, records }) => {
+test('the pg_dump output contains no erased value', async ({ admin, records }) => {
   expect(await findValuesInDump()).toEqual(PERSONAL_VALUES);
 
   await eraseVisitor(admin, records.visitor.id);
@@ -97,7 +97,7 @@ test('a dump holds none of the erased values', async ({ admin, records }) => {
   expect(await findValuesInDump()).toEqual([]);
 });
 
-test('actions that arrive after the erasure restore no value', async ({
+test('writes received after the erasure store no erased value', async ({
   admin,
   guard,
   records,

@@ -59,7 +59,7 @@ describe('search', () => {
     expect(await searchNames(guard, q)).toEqual(expectedNames);
   });
 
-  test('finds a visitor who is not among the recent ones', async ({ guard, site }) => {
+  test('finds a visitor beyond the latest RECENT_VISITOR_COUNT', async ({ guard, site }) => {
     await createVisitors(guard, [{ fullName: 'Noemí Díaz' }]);
     await db.query(
       `INSERT INTO visitors (id, site_id, full_name, search_text)
@@ -84,7 +84,7 @@ describe('search', () => {
     expect(await searchNames(guard, 'lu')).toEqual(['Jonas Lund']);
   });
 
-  test('lists a visitor first after a new visit', async ({ guard }) => {
+  test('sorts the visitor with the newest visit first', async ({ guard }) => {
     const { visitor } = await createCompletedVisit(guard);
     await createVisitors(guard, [{ fullName: 'Joy Tan' }]);
 
@@ -93,7 +93,7 @@ describe('search', () => {
     expect(await searchNames(guard, 'jo')).toEqual(['Jonas Berg', 'Joy Tan']);
   });
 
-  test('continues on the next page', async ({ guard }) => {
+  test('returns the next page for nextCursor', async ({ guard }) => {
     await createVisitors(guard, [{ fullName: 'Ana' }, { fullName: 'Anil' }, { fullName: 'Anya' }]);
     const { nextCursor } = await listVisitors(guard, { q: 'an', limit: 2 });
 
@@ -139,7 +139,7 @@ describe('lastVisit', () => {
   });
 });
 
-test('two walk-ins with the same name and no visitor ID are two visitors', async ({
+test('two walk-ins with the same name and no visitor ID create two visitors', async ({
   guard,
   site,
 }) => {

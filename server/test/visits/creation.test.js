@@ -5,8 +5,8 @@ import { test } from '../support/siteTest.js';
 import { buildWalkIn, createBooking, createWalkIn } from '../support/visitFixtures.js';
 import { createWatchlistEntry } from '../support/watchlistFixtures.js';
 
-describe('a walk-in', () => {
-  test('is on site under the name of its guard', async ({ guard }) => {
+describe('POST /visits with status on_site', () => {
+  test('returns 201 with the signed-in guard as checkInBy', async ({ guard }) => {
     const response = await guard.post('/visits', buildWalkIn(guard));
 
     expect(response.status).toBe(201);
@@ -18,19 +18,19 @@ describe('a walk-in', () => {
     });
   });
 
-  test("keeps the device's check-in time", async ({ guard }) => {
+  test("stores the request's checkInAt", async ({ guard }) => {
     const visit = await createWalkIn(guard, { checkInAt: '2026-03-01T08:00:00+08:00' });
 
     expect(visit.checkInAt).toBe('2026-03-01T00:00:00.000Z');
   });
 
-  test('has its plate normalized', async ({ guard }) => {
+  test('normalizes the plate', async ({ guard }) => {
     const visit = await createWalkIn(guard, { vehicle: { plate: ' mü-ab 12 ', type: 'car' } });
 
     expect(visit.vehicle.plate).toBe('MÜ-AB 12');
   });
 
-  test('has its text trimmed, and a blank optional field stored as null', async ({ guard }) => {
+  test('trims text and stores a blank optional field as null', async ({ guard }) => {
     const visit = await createWalkIn(guard, {
       visitor: { fullName: ' Ana ', phone: '555', company: ' ' },
     });
@@ -38,13 +38,13 @@ describe('a walk-in', () => {
     expect(visit.visitor).toMatchObject({ fullName: 'Ana', company: null });
   });
 
-  test('keeps SQL syntax as text', async ({ guard }) => {
+  test('stores SQL syntax as literal text', async ({ guard }) => {
     const visit = await createWalkIn(guard, { hostName: "O'Brien'); DROP TABLE visits; --" });
 
     expect(visit.hostName).toBe("O'Brien'); DROP TABLE visits; --");
   });
 
-  test('reuses the visitor named by visitorId', async ({ guard, site }) => {
+  test('reuses the visitor referenced by visitorId', async ({ guard, site }) => {
     const { visitorId } = await createWalkIn(guard);
 
     await createWalkIn(guard, { visitor: undefined, visitorId });
@@ -52,7 +52,7 @@ describe('a walk-in', () => {
     expect(await countSiteRows('visitors', site)).toBe(1);
   });
 
-  test('updates the visitor named by visitor.id', async ({ guard }) => {
+  test('updates the visitor referenced by visitor.id', async ({ guard }) => {
     const { visitorId } = await createWalkIn(guard);
 
     const visit = await createWalkIn(guard, {
@@ -76,7 +76,7 @@ describe('a walk-in', () => {
     ['checkInAt', { checkInAt: '2026-02-30T08:00:00Z' }],
     ['status', { status: 'completed' }],
   ])(
-    'with an invalid %s returns 400 and stores nothing',
+    'returns 400 and writes no rows for an invalid %s',
     async ([field, fields], { guard, site }) => {
       const response = await guard.post('/visits', buildWalkIn(guard, fields));
 
@@ -87,20 +87,20 @@ describe('a walk-in', () => {
   );
 });
 
-describe('a booking', () => {
-  test('needs no contact', async ({ guard }) => {
+describe('POST /visits with status expected', () => {
+  test('accepts a visitor without a phone or email', async ({ guard }) => {
     const booking = await createBooking(guard, { visitor: { fullName: 'Ana' } });
 
     expect(booking.status).toBe('expected');
   });
 
-  test('gets a 6-character code without look-alike characters', async ({ guard }) => {
+  test('generates a 6-character bookingCode without ambiguous characters', async ({ guard }) => {
     const booking = await createBooking(guard);
 
     expect(booking.bookingCode).toMatch(/^[2-9A-HJKMNP-Z]{6}$/);
   });
 
-  test('returns 409 for a code that differs only in case', async ({ guard }) => {
+  test('returns 409 for a bookingCode that differs only in case', async ({ guard }) => {
     await createBooking(guard, { bookingCode: 'K7M2QD' });
 
     const response = await guard.post(
@@ -111,7 +111,7 @@ describe('a booking', () => {
     expect(response).toMatchObject({ status: 409, body: { field: 'bookingCode' } });
   });
 
-  test("may repeat another site's code", async ({ guard, otherSiteAdmin }) => {
+  test('accepts a bookingCode that another site uses', async ({ guard, otherSiteAdmin }) => {
     await createBooking(otherSiteAdmin, { bookingCode: 'K7M2QD' });
 
     const booking = await createBooking(guard, { bookingCode: 'K7M2QD' });
@@ -121,7 +121,7 @@ describe('a booking', () => {
 });
 
 describe("a walk-in that omits a returning visitor's stored phone", () => {
-  test('counts it as the contact', async ({ guard }) => {
+  test('passes contact validation with the stored phone', async ({ guard }) => {
     const { visitorId: id } = await createBooking(guard);
     const visitor = { id, fullName: 'Jonas Berg' };
 
@@ -130,7 +130,7 @@ describe("a walk-in that omits a returning visitor's stored phone", () => {
     expect(response.status).toBe(201);
   });
 
-  test('matches it against the watchlist', async ({ guard, supervisor }) => {
+  test('matches the stored phone against the watchlist', async ({ guard, supervisor }) => {
     const { id, phone } = (await createBooking(guard)).visitor;
     await createWatchlistEntry(supervisor, { fullName: null, phone });
     const visitor = { id, fullName: 'Jonas Berg', email: 'jb@example.com' };

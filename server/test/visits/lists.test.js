@@ -23,7 +23,7 @@ describe('GET /visits', () => {
     Third: '2026-03-01T10:00:00Z',
   };
 
-  test('pages on-site visits by oldest check-in', async ({ guard }) => {
+  test('paginates on-site visits by ascending checkInAt', async ({ guard }) => {
     await createVisitsAt(createWalkIn, guard, CHECK_IN_TIMES);
 
     const names = await listVisitorNames(guard, { status: 'on_site', limit: 2 });
@@ -31,7 +31,7 @@ describe('GET /visits', () => {
     expect(names).toEqual(['First', 'Second', 'Third']);
   });
 
-  test('pages completed visits by newest check-in', async ({ guard }) => {
+  test('paginates completed visits by descending checkInAt', async ({ guard }) => {
     await createVisitsAt(createCompletedVisit, guard, CHECK_IN_TIMES);
 
     const names = await listVisitorNames(guard, { status: 'completed', limit: 2 });
@@ -39,7 +39,7 @@ describe('GET /visits', () => {
     expect(names).toEqual(['Third', 'Second', 'First']);
   });
 
-  test("reads from and to as dates in the site's timezone", async ({ guard }) => {
+  test("interprets from and to as dates in the site's timezone", async ({ guard }) => {
     await createVisitsAt(createWalkIn, guard, {
       Before: '2026-02-28T23:59:59+08:00',
       Start: '2026-03-01T00:00:00+08:00',
@@ -52,7 +52,7 @@ describe('GET /visits', () => {
     expect(names).toEqual(['End', 'Start']);
   });
 
-  test('returns 304 for a current ETag', async ({ guard, site }) => {
+  test('returns 304 when If-None-Match equals the ETag', async ({ guard, site }) => {
     const { headers } = await guard.get('/visits', { siteId: site.id });
 
     const response = await guard
@@ -104,7 +104,7 @@ describe.for([
 });
 
 test.for([1, 50])(
-  'search orders on site, expected, then history, at page size %i',
+  'sorts search results as on site, expected, then completed when limit is %i',
   async (limit, { guard }) => {
     await createVisitsAt(createCompletedVisit, guard, {
       'Lee older': addMinutesToNow(-540),
@@ -135,7 +135,7 @@ describe('a search of several years of history', () => {
     'Lee June, 10:00': '2026-06-01T10:00:00Z',
   };
 
-  test.for([1, 3, 50])('pages newest first, at page size %i', async (limit, { guard }) => {
+  test.for([1, 3, 50])('paginates newest first when limit is %i', async (limit, { guard }) => {
     await createVisitsAt(createCompletedVisit, guard, CHECK_IN_TIMES);
 
     const names = await listVisitorNames(guard, { q: 'lee', limit });
@@ -143,7 +143,7 @@ describe('a search of several years of history', () => {
     expect(names).toEqual(['Lee June, 10:00', 'Lee June, 09:00', 'Lee February', 'Lee 1999']);
   });
 
-  test('keeps to the dates from and to', async ({ guard }) => {
+  test('filters the results by from and to', async ({ guard }) => {
     await createVisitsAt(createCompletedVisit, guard, CHECK_IN_TIMES);
 
     const names = await listVisitorNames(guard, { q: 'lee', from: '2026-02-10', to: '2026-05-31' });

@@ -31,7 +31,7 @@ describe('the check-out fee', () => {
     expect(response.body.parkingFeeMinor).toBe(0);
   });
 
-  test('uses the named version after the rule is edited', async ({ supervisor }) => {
+  test('uses parkingRuleVersionId after the rule is updated', async ({ supervisor }) => {
     const rule = await createParkingRule(supervisor);
     await getSuccessBody(supervisor.patch(`/parking-rules/${rule.id}`, { ratePerHourMinor: 3000 }));
 
@@ -40,7 +40,7 @@ describe('the check-out fee', () => {
     expect(response.body.parkingFeeMinor).toBe(6000);
   });
 
-  test('uses the named version after the rule is deleted', async ({ supervisor }) => {
+  test('uses parkingRuleVersionId after the rule is deleted', async ({ supervisor }) => {
     const rule = await createParkingRule(supervisor);
     await getSuccessBody(supervisor.delete(`/parking-rules/${rule.id}`));
 
@@ -49,7 +49,7 @@ describe('the check-out fee', () => {
     expect(response.body.parkingFeeMinor).toBe(6000);
   });
 
-  test('ignores a named version of another vehicle type', async ({ supervisor }) => {
+  test('ignores a parkingRuleVersionId of another vehicle type', async ({ supervisor }) => {
     await createParkingRule(supervisor);
     const motorcycleRule = await createParkingRule(supervisor, {
       vehicleType: 'motorcycle',
@@ -69,7 +69,7 @@ describe('the check-out fee', () => {
     expect(response).toMatchObject({ status: 400, body: { field: 'parkingRuleVersionId' } });
   });
 
-  test('does not change when the rule is edited later', async ({ supervisor }) => {
+  test('does not change when the rule is updated after check-out', async ({ supervisor }) => {
     const rule = await createParkingRule(supervisor);
     const { body: visit } = await checkOutVehicle(supervisor, 'car');
     await getSuccessBody(

@@ -9,12 +9,12 @@ const VISIT_COUNT = 60;
 const VISIT_INTERVAL_MS = 3.5 * 24 * 60 * 60 * 1000;
 const NEWEST_VISIT_MS = Date.parse('2026-06-01T00:00:00Z');
 
-// With three letters, a name often has a term's n-grams without having the term.
+// With a 3-character alphabet, a name often contains a term's n-grams but not the term.
 function createTextArbitrary(minLength, maxLength) {
   return fc.string({ unit: fc.constantFrom('a', 'b', '王'), minLength, maxLength, size: 'max' });
 }
 
-test('a search of the history pages through what a scan finds, newest first', async ({ guard }) => {
+test("paginated search results equal a substring filter's, newest first", async ({ guard }) => {
   const names = fc.sample(createTextArbitrary(12, 30), { numRuns: VISIT_COUNT, seed: FUZZ_SEED });
   for (const [index, name] of names.entries()) {
     const checkInAt = new Date(NEWEST_VISIT_MS - index * VISIT_INTERVAL_MS);

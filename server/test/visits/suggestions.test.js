@@ -22,7 +22,7 @@ test('orders each field by frequency', async ({ guard }) => {
   });
 });
 
-test('returns values that differ in case once, in the most common spelling', async ({ guard }) => {
+test('merges case variants into the most frequent spelling', async ({ guard }) => {
   for (const destination of ['lobby', 'Lobby', 'Lobby']) await createWalkIn(guard, { destination });
 
   expect((await getSuggestions(guard)).destinations).toEqual(['Lobby']);
@@ -40,7 +40,7 @@ test('omits future bookings', async ({ guard }) => {
   expect((await getSuggestions(guard)).hostNames).toEqual([]);
 });
 
-test('counts only the recent visits', async ({ guard, site }) => {
+test('counts only the latest RECENT_VISIT_COUNT visits', async ({ guard, site }) => {
   const { visitorId } = await createWalkIn(guard, { checkInAt: '2026-03-01T08:00:00Z' });
   await db.query(
     `INSERT INTO visits

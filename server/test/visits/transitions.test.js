@@ -22,7 +22,7 @@ describe('POST /visits/:id/check-in', () => {
     });
   });
 
-  test('gives one 200 and nineteen 409s for twenty simultaneous requests', async ({ guard }) => {
+  test('returns 200 to 1 of 20 concurrent requests and 409 to the others', async ({ guard }) => {
     const booking = await createBooking(guard);
 
     const responses = await Promise.all(
@@ -66,7 +66,7 @@ describe('POST /visits/:id/check-in', () => {
 });
 
 describe('POST /visits/:id/check-out', () => {
-  test('replaces a time before the check-in with the check-in time', async ({ guard }) => {
+  test('clamps a checkOutAt that precedes checkInAt', async ({ guard }) => {
     const visit = await createWalkIn(guard, { checkInAt: '2026-03-01T08:00:00Z' });
 
     const response = await guard.post(`/visits/${visit.id}/check-out`, {
@@ -99,7 +99,7 @@ describe('POST /visits/:id/cancel', () => {
 });
 
 describe('PATCH /visits/:id', () => {
-  test('changes only the fields that it names', async ({ guard }) => {
+  test('updates only the fields in the request body', async ({ guard }) => {
     const visit = await createBooking(guard, { vehicle: { plate: 'AB 12', type: 'car' } });
 
     const response = await guard.patch(`/visits/${visit.id}`, { hostName: 'Omar Haddad' });
@@ -152,7 +152,7 @@ describe('DELETE /visits/:id', () => {
     expect(response.status).toBe(409);
   });
 
-  test('lets a supervisor delete a completed visit', async ({ supervisor }) => {
+  test('deletes a completed visit for a supervisor', async ({ supervisor }) => {
     const visit = await createCompletedVisit(supervisor);
     await supervisor.delete(`/visits/${visit.id}`);
 

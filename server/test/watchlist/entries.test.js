@@ -4,7 +4,7 @@ import { selectAuditEntries } from '../support/fixtures.js';
 import { test } from '../support/siteTest.js';
 import { buildWatchlistEntry, createWatchlistEntry } from '../support/watchlistFixtures.js';
 
-test("a guard reads the site's entries", async ({ supervisor, otherSiteAdmin, guard, site }) => {
+test("lists only the site's entries", async ({ supervisor, otherSiteAdmin, guard, site }) => {
   const entry = await createWatchlistEntry(supervisor);
   await createWatchlistEntry(otherSiteAdmin);
 
@@ -13,7 +13,7 @@ test("a guard reads the site's entries", async ({ supervisor, otherSiteAdmin, gu
   expect(response.body.items).toEqual([entry]);
 });
 
-test('the list continues after its cursor', async ({ supervisor, site }) => {
+test('returns the next page for nextCursor', async ({ supervisor, site }) => {
   await Promise.all(['AB 1', 'AB 2'].map((plate) => createWatchlistEntry(supervisor, { plate })));
   const query = { siteId: site.id, limit: 1 };
   const { body: firstPage } = await supervisor.get('/watchlist-entries', query);
@@ -27,13 +27,13 @@ test('the list continues after its cursor', async ({ supervisor, site }) => {
   expect(plates.sort()).toEqual(['AB 1', 'AB 2']);
 });
 
-test('a guard cannot add an entry', async ({ guard }) => {
+test('returns 403 when a guard creates an entry', async ({ guard }) => {
   const response = await guard.post('/watchlist-entries', buildWatchlistEntry(guard));
 
   expect(response.status).toBe(403);
 });
 
-test('a plate alone is an entry, stored in upper case', async ({ supervisor }) => {
+test('accepts an entry with only a plate, and normalizes it', async ({ supervisor }) => {
   const entry = await createWatchlistEntry(supervisor, { fullName: '', plate: ' mü-ab 12 ' });
 
   expect(entry).toMatchObject({ fullName: null, plate: 'MÜ-AB 12' });
@@ -55,7 +55,7 @@ test.for([
   expect(response).toMatchObject({ status: 400, body: { field } });
 });
 
-test('an edit cannot remove the last identifying value', async ({ supervisor }) => {
+test('rejects an update that clears the last identifying field', async ({ supervisor }) => {
   const entry = await createWatchlistEntry(supervisor);
 
   const response = await supervisor.patch(`/watchlist-entries/${entry.id}`, { fullName: null });
@@ -63,7 +63,7 @@ test('an edit cannot remove the last identifying value', async ({ supervisor }) 
   expect(response.body.message).toBe('Enter a name, phone number, email or plate');
 });
 
-test('stores a name that normalization makes many times longer', async ({ supervisor }) => {
+test('stores a 200-character name that expands under normalization', async ({ supervisor }) => {
   const fullName = '\ufdfa'.repeat(200);
 
   const entry = await createWatchlistEntry(supervisor, { fullName });
@@ -82,7 +82,7 @@ test.for(['get', 'patch', 'delete'])(
   }
 );
 
-test('each write is audited', async ({ supervisor }) => {
+test('writes an audit row for a create, an update and a delete', async ({ supervisor }) => {
   const entry = await createWatchlistEntry(supervisor);
   await supervisor.patch(`/watchlist-entries/${entry.id}`, { reason: 'Theft' });
   await supervisor.delete(`/watchlist-entries/${entry.id}`);

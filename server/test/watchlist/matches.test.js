@@ -28,7 +28,7 @@ function getVisitMatch(user, visit) {
   return getSuccessBody(user.get(`/watchlist-matches/${visit.watchlistMatch.id}`));
 }
 
-describe('an admission that the device reported', () => {
+describe('an admission with watchlistAdmission', () => {
   test('is recorded with a walk-in', async ({ guard, entry }) => {
     const visit = await createWalkIn(guard, { visitor, ...buildAdmission(entry) });
 
@@ -51,7 +51,7 @@ describe('an admission that the device reported', () => {
     expect(response.body.watchlistMatch).toMatchObject({ outcome: 'admitted', isFlagged: false });
   });
 
-  test('is not recorded when its check-in is refused', async ({ guard, site, entry }) => {
+  test('is not recorded when its check-in is rejected', async ({ guard, site, entry }) => {
     const booking = await createBooking(guard, { visitor });
     await getSuccessBody(guard.post(`/visits/${booking.id}/cancel`));
 
@@ -60,7 +60,7 @@ describe('an admission that the device reported', () => {
     expect(await countSiteRows('watchlist_matches', site)).toBe(0);
   });
 
-  test('needs a reason', async ({ guard, entry }) => {
+  test('returns 400 for a blank reason', async ({ guard, entry }) => {
     const watchlistAdmission = { reason: ' ', hits: [buildNameHit(entry)] };
 
     const response = await guard.post('/visits', buildWalkIn(guard, { watchlistAdmission }));
@@ -68,7 +68,7 @@ describe('an admission that the device reported', () => {
     expect(response).toMatchObject({ status: 400, body: { field: 'watchlistAdmission.reason' } });
   });
 
-  test('is recorded when its entry was deleted meanwhile', async ({ supervisor, entry }) => {
+  test('is recorded when its entry no longer exists', async ({ supervisor, entry }) => {
     await getSuccessBody(supervisor.delete(`/watchlist-entries/${entry.id}`));
 
     const visit = await createWalkIn(supervisor, { visitor, ...buildAdmission(entry) });
@@ -76,7 +76,7 @@ describe('an admission that the device reported', () => {
     expect((await getVisitMatch(supervisor, visit)).entryReasons).toEqual(['Trespass notice']);
   });
 
-  test('is flagged when another entry matches too', async ({ supervisor, entry }) => {
+  test('is flagged when an unreported entry also matches', async ({ supervisor, entry }) => {
     await createWatchlistEntry(supervisor, { fullName: null, phone: visitor.phone });
 
     const visit = await createWalkIn(supervisor, { visitor, ...buildAdmission(entry) });
@@ -84,7 +84,7 @@ describe('an admission that the device reported', () => {
     expect(visit.watchlistMatch.isFlagged).toBe(true);
   });
 
-  test('puts no personal value in the audit row of the match', async ({ supervisor, entry }) => {
+  test("writes no personal value to the match's audit row", async ({ supervisor, entry }) => {
     await createWatchlistEntry(supervisor, { plate: 'WXY 4821' });
     const vehicle = { plate: 'WXY 4821', type: 'car' };
     const visit = await createWalkIn(supervisor, { visitor, vehicle, ...buildAdmission(entry) });
@@ -95,14 +95,14 @@ describe('an admission that the device reported', () => {
     expect(JSON.stringify(auditEntries)).not.toMatch(/noemi|WXY|Escorted|Trespass/);
   });
 
-  test('puts no reason in the audit row of the visit', async ({ guard, entry }) => {
+  test("writes no reason to the visit's audit row", async ({ guard, entry }) => {
     const visit = await createWalkIn(guard, { visitor, ...buildAdmission(entry) });
 
     expect(JSON.stringify(await selectAuditEntries(visit.id))).not.toMatch(/Escorted|Trespass/);
   });
 });
 
-describe('an admission that the device did not report', () => {
+describe('an admission without watchlistAdmission', () => {
   test('succeeds and is flagged', async ({ guard, entry }) => {
     const visit = await createWalkIn(guard, { visitor });
 
@@ -182,7 +182,7 @@ describe('an admission that the device did not report', () => {
   });
 });
 
-describe('a refusal', () => {
+describe('an entry denial', () => {
   test('stores a walk-in as a visitor without a visit', async ({ guard, site, entry }) => {
     const match = await createDenial(guard, entry);
 
@@ -193,7 +193,7 @@ describe('a refusal', () => {
     expect(await countSiteRows('visits', site)).toBe(0);
   });
 
-  test('shows on its booking, which stays expected', async ({ guard, entry }) => {
+  test("sets the booking's watchlistMatch and keeps its status", async ({ guard, entry }) => {
     const booking = await createBooking(guard, { visitor });
     await createDenial(guard, entry, { visitor: booking.visitor, visitId: booking.id });
 
@@ -205,7 +205,7 @@ describe('a refusal', () => {
     });
   });
 
-  test('is recorded when its booking was deleted meanwhile', async ({ guard, entry }) => {
+  test('is recorded when its booking no longer exists', async ({ guard, entry }) => {
     const booking = await createBooking(guard, { visitor });
     await getSuccessBody(guard.delete(`/visits/${booking.id}`));
 
@@ -265,7 +265,7 @@ describe('a match', () => {
     expect((await getVisitMatch(supervisor, visit)).visitId).toBeNull();
   });
 
-  test('keeps its visitor from being deleted', async ({ guard, entry }) => {
+  test('makes DELETE /visitors/:id return 409', async ({ guard, entry }) => {
     const match = await createDenial(guard, entry);
 
     const response = await guard.delete(`/visitors/${match.visitorId}`);
@@ -277,8 +277,8 @@ describe('a match', () => {
   });
 
   test('is listed newest first, across pages', async ({ supervisor, site, entry }) => {
-    const older = await createDenial(supervisor, entry, { occurredAt: '2026-03-01T09:00:00Z' });
-    const newer = await createDenial(supervisor, entry, { occurredAt: '2026-03-01T10:00:00Z' });
+    const olderMatch = await createDenial(supervisor, entry, { occurredAt: '2026-03-01T09:00:00Z' });
+    const newerMatch = await createDenial(supervisor, entry, { occurredAt: '2026-03-01T10:00:00Z' });
     const query = { siteId: site.id, limit: 1 };
 
     const { body: firstPage } = await supervisor.get('/watchlist-matches', query);
@@ -287,10 +287,10 @@ describe('a match', () => {
       cursor: firstPage.nextCursor,
     });
 
-    expect([...firstPage.items, ...secondPage.items]).toEqual([newer, older]);
+    expect([...firstPage.items, ...secondPage.items]).toEqual([newerMatch, olderMatch]);
   });
 
-  test('is not listed for a guard', async ({ guard, site }) => {
+  test('list request returns 403 for a guard', async ({ guard, site }) => {
     const response = await guard.get('/watchlist-matches', { siteId: site.id });
 
     expect(response.status).toBe(403);
