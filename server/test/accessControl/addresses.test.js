@@ -21,11 +21,11 @@ test.for([
   '0.0.0.0',
   '::',
   '::ffff:0.0.0.0',
-])('never allows the link-local or unspecified address %s', (address) => {
+])('rejects the link-local or unspecified address %s even with allowLoopback', (address) => {
   expect(isAllowedAddress(address, { allowLoopback: true })).toBe(false);
 });
 
-test.for(LOOPBACK_ADDRESSES)('refuses %s without allowLoopback', (address) => {
+test.for(LOOPBACK_ADDRESSES)('rejects %s without allowLoopback', (address) => {
   expect(isAllowedAddress(address, { allowLoopback: false })).toBe(false);
 });
 
@@ -33,6 +33,6 @@ test.for(LOOPBACK_ADDRESSES)('allows %s with allowLoopback', (address) => {
   expect(isAllowedAddress(address, { allowLoopback: true })).toBe(true);
 });
 
-test('refuses text that is not an IP address', () => {
+test('rejects a string that is not an IP address', () => {
   expect(isAllowedAddress('gate.example', { allowLoopback: true })).toBe(false);
 });

@@ -12,7 +12,7 @@ import {
   createWalkIn,
 } from '../support/visitFixtures.js';
 
-test('a site without a link gets not_configured and no job', async ({ guard }) => {
+test('returns not_configured and queues no job without accessControlRef', async ({ guard }) => {
   const visit = await createWalkIn(guard);
 
   expect(visit.accessControlStatus).toBe('not_configured');
@@ -30,7 +30,7 @@ test('a walk-in sends visit.checked_in with the visit', async ({ guard, receiver
   });
 });
 
-test('standardwebhooks verifies the signature', async ({ supervisor, site, receiver }) => {
+test('the signature passes Webhook.verify', async ({ supervisor, site, receiver }) => {
   const { secret } = await getSuccessBody(
     supervisor.get(`/sites/${site.id}/access-control/secret`)
   );
@@ -60,7 +60,7 @@ test('a cancelled booking sends no event', async ({ guard, receiver }) => {
   expect(receiver.requests).toEqual([]);
 });
 
-test('a check-out sends visit.checked_out with its own ID', async ({ guard, receiver }) => {
+test('a check-out sends visit.checked_out with a new webhook-id', async ({ guard, receiver }) => {
   const visit = await createCompletedVisit(guard);
 
   expect(receiver.requests[1]).toMatchObject({
@@ -69,7 +69,7 @@ test('a check-out sends visit.checked_out with its own ID', async ({ guard, rece
   });
 });
 
-test('an edit keeps the status and sends no event', async ({ guard, receiver }) => {
+test('an update keeps accessControlStatus and sends no event', async ({ guard, receiver }) => {
   const visit = await createWalkIn(guard);
 
   const response = await guard.patch(`/visits/${visit.id}`, { destination: 'Dock 2' });
@@ -101,7 +101,7 @@ test('no transaction is open during the first attempt', async ({ guard, receiver
   expect((await queryPromise).rowCount).toBe(0);
 });
 
-test('a redirect is not followed', async ({ guard, receiver }) => {
+test('does not follow a redirect', async ({ guard, receiver }) => {
   receiver.mode = 'redirect';
 
   await createWalkIn(guard);
@@ -110,7 +110,7 @@ test('a redirect is not followed', async ({ guard, receiver }) => {
 });
 
 test.for(['ok', 'error'])(
-  'a repeated idempotency key sends no second event to a receiver in mode %s',
+  'a retried request sends no second event to a receiver in mode %s',
   async (mode, { guard, receiver }) => {
     receiver.mode = mode;
     const sendWalkIn = () => guard.post('/visits', buildWalkIn(guard)).set('Idempotency-Key', 'k');
@@ -123,32 +123,32 @@ test.for(['ok', 'error'])(
   }
 );
 
-test('a repeat during the first attempt sends no second event', async ({ guard, receiver }) => {
+test('a request retried during delivery sends no second event', async ({ guard, receiver }) => {
   const sendWalkIn = () =>
     getSuccessBody(guard.post('/visits', buildWalkIn(guard)).set('Idempotency-Key', 'k'));
-  let repeatPromise;
-  receiver.beforeResponse = () => (repeatPromise ??= sendWalkIn());
+  let retryPromise;
+  receiver.beforeResponse = () => (retryPromise ??= sendWalkIn());
 
   await sendWalkIn();
-  await repeatPromise;
+  await retryPromise;
 
   expect(receiver.requests).toHaveLength(1);
 });
 
-test('a check-in that is 59 minutes old is sent', async ({ guard, receiver }) => {
+test('sends visit.checked_in when checkInAt is 59 minutes old', async ({ guard, receiver }) => {
   await createWalkIn(guard, { checkInAt: addMinutesToNow(-59) });
 
   expect(getEventTypes(receiver)).toEqual(['visit.checked_in']);
 });
 
-test('a check-in that is an hour old fails without being sent', async ({ guard, receiver }) => {
+test('fails without a request when checkInAt is 60 minutes old', async ({ guard, receiver }) => {
   const visit = await createWalkIn(guard, { checkInAt: addMinutesToNow(-60) });
 
   expect(visit.accessControlStatus).toBe('failed');
   expect(receiver.requests).toEqual([]);
 });
 
-test('a check-out is sent at any age', async ({ guard, receiver }) => {
+test('sends visit.checked_out when checkOutAt is over an hour old', async ({ guard, receiver }) => {
   const visit = await createWalkIn(guard, { checkInAt: addMinutesToNow(-300) });
 
   await guard.post(`/visits/${visit.id}/check-out`, { checkOutAt: addMinutesToNow(-200) });

@@ -95,7 +95,7 @@ afterEach(async () => {
   await database.dropDatabase();
 });
 
-test('an event is delivered after a restart', async () => {
+test('delivers a pending event after a restart', async () => {
   await createUndeliveredVisits(await addServer(), 1);
   await stopServers();
   await makeAllJobsDue();
@@ -133,7 +133,7 @@ test('a server that starts during a database outage delivers events after it', a
   expect(receiver.requests).toHaveLength(1);
 });
 
-test('the server recovers from a database outage that starts during a retry', async () => {
+test('reconnects after a database outage that starts during a retry', async () => {
   const client = await addServer();
   await createUndeliveredVisits(client, 1);
   receiver.beforeResponse = () => startDatabaseOutage(database);

@@ -13,7 +13,7 @@ import { db } from '../support/testServer.js';
 import { createCompletedVisit, createWalkIn } from '../support/visitFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-/** Creates a visit while the receiver fails, then leaves the receiver working and empty. */
+/** Calls `createVisit` in receiver mode "error", then resets `mode` and `requests`. */
 async function createUndeliveredVisit(receiver, createVisit) {
   receiver.mode = 'error';
   const visit = await createVisit();
@@ -21,7 +21,7 @@ async function createUndeliveredVisit(receiver, createVisit) {
   return visit;
 }
 
-test('the job holds only IDs and starts after 15 s', async ({ guard, receiver }) => {
+test('queues a job with only IDs and a delay of 15 s', async ({ guard, receiver }) => {
   const visit = await createUndeliveredVisit(receiver, () => createWalkIn(guard));
 
   expect(await selectJobs(visit)).toEqual([
@@ -34,7 +34,7 @@ test('the job holds only IDs and starts after 15 s', async ({ guard, receiver })
 });
 
 test.for(['reset', 'hang', 'redirect', 'error'])(
-  'a receiver that recovers from mode %s gets the event with the same ID',
+  'retries with the same webhook-id after a failure in receiver mode %s',
   async (mode, { guard, receiver }) => {
     receiver.mode = mode;
     const visit = await createWalkIn(guard);
@@ -49,7 +49,7 @@ test.for(['reset', 'hang', 'redirect', 'error'])(
   }
 );
 
-test('a failed retry is retried again', async ({ guard, receiver }) => {
+test('makes a third attempt after the first retry fails', async ({ guard, receiver }) => {
   receiver.mode = 'error';
   const visit = await createWalkIn(guard);
   await makeJobsDue(visit);
@@ -61,7 +61,7 @@ test('a failed retry is retried again', async ({ guard, receiver }) => {
   expect(receiver.requests).toHaveLength(3);
 });
 
-test('a delivered event is not sent again', async ({ guard, receiver }) => {
+test('does not resend a delivered event', async ({ guard, receiver }) => {
   const visit = await createWalkIn(guard);
 
   await finishJobs(visit);
@@ -69,7 +69,7 @@ test('a delivered event is not sent again', async ({ guard, receiver }) => {
   expect(receiver.requests).toHaveLength(1);
 });
 
-test('a check-in is not retried once the visitor has left', async ({ guard, receiver }) => {
+test('does not retry visit.checked_in after check-out', async ({ guard, receiver }) => {
   const visit = await createUndeliveredVisit(receiver, () => createCompletedVisit(guard));
 
   await finishJobs(visit);
@@ -77,7 +77,7 @@ test('a check-in is not retried once the visitor has left', async ({ guard, rece
   expect(getEventTypes(receiver)).toEqual(['visit.checked_out']);
 });
 
-test('a check-in is not retried once it is an hour old', async ({ guard, receiver }) => {
+test('does not retry visit.checked_in when checkInAt is an hour old', async ({ guard, receiver }) => {
   const visit = await createUndeliveredVisit(receiver, () => createWalkIn(guard));
   await db.query(`UPDATE visits SET check_in_at = now() - interval '1 hour' WHERE id = $1`, [
     visit.id,
@@ -88,7 +88,7 @@ test('a check-in is not retried once it is an hour old', async ({ guard, receive
   expect(receiver.requests).toEqual([]);
 });
 
-test('retries end an hour after the first attempt', async ({ guard, receiver }) => {
+test('stops retrying an hour after the first attempt', async ({ guard, receiver }) => {
   const visit = await createUndeliveredVisit(receiver, () => createCompletedVisit(guard));
   await db.query(
     `UPDATE pgboss.job SET created_on = now() - interval '1 hour' WHERE data->>'visitId' = $1`,
@@ -101,7 +101,7 @@ test('retries end an hour after the first attempt', async ({ guard, receiver }) 
   expect(await getDeliveryStatus(guard, visit)).toBe('failed');
 });
 
-test('retries end when the link is removed', async ({ supervisor, site, receiver }) => {
+test('stops retrying when accessControlRef is null', async ({ supervisor, site, receiver }) => {
   const visit = await createUndeliveredVisit(receiver, () => createWalkIn(supervisor));
   await getSuccessBody(supervisor.patch(`/sites/${site.id}`, { accessControlRef: null }));
 
@@ -110,7 +110,7 @@ test('retries end when the link is removed', async ({ supervisor, site, receiver
   expect(receiver.requests).toEqual([]);
 });
 
-test('retries end when the visit is deleted', async ({ supervisor, receiver }) => {
+test('stops retrying when the visit is deleted', async ({ supervisor, receiver }) => {
   const visit = await createUndeliveredVisit(receiver, () => createCompletedVisit(supervisor));
   await getSuccessBody(supervisor.delete(`/visits/${visit.id}`));
 
@@ -119,7 +119,7 @@ test('retries end when the visit is deleted', async ({ supervisor, receiver }) =
   expect(receiver.requests).toEqual([]);
 });
 
-test("a check-in's late success does not hide a failed check-out", async ({ guard, receiver }) => {
+test("a retried check-in does not overwrite a check-out's failure", async ({ guard, receiver }) => {
   const visit = await createUndeliveredVisit(receiver, () => createWalkIn(guard));
   receiver.beforeResponse = () => {
     Object.assign(receiver, { mode: 'error', beforeResponse: null });

@@ -24,20 +24,20 @@ function addCredentials(url) {
   return `${url.replace('//', '//gate:confidential@')}/confidential?key=confidential`;
 }
 
-describe('the URL', () => {
-  test('is accepted with a new site', async ({ admin, receiver }) => {
+describe('accessControlRef', () => {
+  test('is accepted by POST /sites', async ({ admin, receiver }) => {
     const response = await admin.post('/sites', { ...SITE_FIELDS, accessControlRef: receiver.url });
 
     expect(response.body.accessControlRef).toBe(receiver.url);
   });
 
-  test('is kept by an edit of another field', async ({ supervisor, site, receiver }) => {
+  test('is unchanged by a PATCH of another field', async ({ supervisor, site, receiver }) => {
     const response = await supervisor.patch(`/sites/${site.id}`, { geofenceRadiusM: 500 });
 
     expect(response.body.accessControlRef).toBe(receiver.url);
   });
 
-  test('is removed by a blank value', async ({ supervisor, receiver }) => {
+  test('is cleared by a blank value', async ({ supervisor, receiver }) => {
     await saveUrl(supervisor, ' ');
 
     const visit = await createWalkIn(supervisor);
@@ -55,7 +55,7 @@ describe('the URL', () => {
     }
   );
 
-  test('sends its user information as basic authentication', async ({ supervisor, receiver }) => {
+  test('has its userinfo sent as Basic authentication', async ({ supervisor, receiver }) => {
     await saveUrl(supervisor, addCredentials(receiver.url));
 
     await sendTestEvent(supervisor);
@@ -119,7 +119,7 @@ describe('the signing secret', () => {
     }
   );
 
-  test('signs no event once it is replaced', async ({ supervisor, site, receiver }) => {
+  test('signs events with the new value after rotation', async ({ supervisor, site, receiver }) => {
     const oldSecret = await getSecret(supervisor);
     const response = await supervisor.post(`/sites/${site.id}/access-control/secret`);
 
@@ -153,7 +153,7 @@ describe('a test event', () => {
     ['reset', false, 'The server could not connect to the access system'],
     ['hang', false, 'The access system did not answer within 5 seconds'],
   ])(
-    'describes a receiver in mode %s',
+    'returns isDelivered and a message for receiver mode %s',
     async ([mode, isDelivered, message], { supervisor, receiver }) => {
       receiver.mode = mode;
 
@@ -163,7 +163,7 @@ describe('a test event', () => {
     }
   );
 
-  test('returns 409 for a site without a link', async ({ supervisor }) => {
+  test('returns 409 for a site without accessControlRef', async ({ supervisor }) => {
     const response = await sendTestEvent(supervisor);
 
     expect(response).toMatchObject({ status: 409, body: { field: 'accessControlRef' } });

@@ -4,14 +4,14 @@ import { PASSWORD, postSignIn } from '../support/fixtures.js';
 import { test } from '../support/siteTest.js';
 import { createClient, db } from '../support/testServer.js';
 
-function signIn(email, password, ipAddress = '127.0.0.1') {
+function postSignInFromIp(email, password, ipAddress = '127.0.0.1') {
   return postSignIn(email, password).set('X-Forwarded-For', ipAddress);
 }
 
-/** In sequence, since 100 parallel Argon2 hashes could exceed the pool's connection timeout. */
-async function failSignIns(attemptCount, getEmail, ipAddress) {
+/** Sequential, because 100 concurrent Argon2 hashes could exceed the pool's connection timeout. */
+async function sendFailedSignIns(attemptCount, getEmail, ipAddress) {
   for (let index = 0; index < attemptCount; index += 1) {
-    await signIn(getEmail(index), 'incorrect', ipAddress).expect(401);
+    await postSignInFromIp(getEmail(index), 'incorrect', ipAddress).expect(401);
   }
 }
 
@@ -24,7 +24,7 @@ function addTokenIdleTime(user, interval) {
 
 describe('POST /auth/login', () => {
   test('returns a token that authenticates the user', async ({ guard, site }) => {
-    const { body } = await signIn(guard.email, PASSWORD);
+    const { body } = await postSignInFromIp(guard.email, PASSWORD);
 
     const response = await createClient(body.token).get('/auth/me');
 
@@ -32,50 +32,50 @@ describe('POST /auth/login', () => {
   });
 
   test('ignores the case and surrounding spaces of the email', async ({ guard }) => {
-    const response = await signIn(` ${guard.email.toUpperCase()} `, PASSWORD);
+    const response = await postSignInFromIp(` ${guard.email.toUpperCase()} `, PASSWORD);
 
     expect(response.status).toBe(200);
   });
 
   test('returns the same 401 for an incorrect password and an unknown email', async ({ guard }) => {
-    const incorrectPassword = await signIn(guard.email, 'incorrect');
-    const unknownEmail = await signIn('unknown@example.com', PASSWORD);
+    const incorrectPasswordResponse = await postSignInFromIp(guard.email, 'incorrect');
+    const unknownEmailResponse = await postSignInFromIp('unknown@example.com', PASSWORD);
 
-    expect(incorrectPassword.status).toBe(401);
-    expect(incorrectPassword.body.message).toBe('Sign-in failed, try again');
-    expect(unknownEmail.body).toEqual(incorrectPassword.body);
+    expect(incorrectPasswordResponse.status).toBe(401);
+    expect(incorrectPasswordResponse.body.message).toBe('Sign-in failed, try again');
+    expect(unknownEmailResponse.body).toEqual(incorrectPasswordResponse.body);
   });
 
-  test('allows 10 of 15 parallel failures for one email and address', async ({ guard }) => {
+  test('returns 429 to 5 of 15 concurrent failures for one email and IP address', async ({ guard }) => {
     const responses = await Promise.all(
-      Array.from({ length: 15 }, () => signIn(guard.email, 'incorrect', '127.0.1.1'))
+      Array.from({ length: 15 }, () => postSignInFromIp(guard.email, 'incorrect', '127.0.1.1'))
     );
 
     expect(responses.filter(({ status }) => status === 401)).toHaveLength(10);
     expect(responses.filter(({ status }) => status === 429)).toHaveLength(5);
   });
 
-  test('does not throttle the same email at another address', async ({ guard }) => {
-    await failSignIns(10, () => guard.email, '127.0.1.2');
-    await signIn(guard.email, PASSWORD, '127.0.1.2').expect(429);
+  test('does not throttle the same email from another IP address', async ({ guard }) => {
+    await sendFailedSignIns(10, () => guard.email, '127.0.1.2');
+    await postSignInFromIp(guard.email, PASSWORD, '127.0.1.2').expect(429);
 
-    const response = await signIn(guard.email, PASSWORD, '127.0.1.3');
-
-    expect(response.status).toBe(200);
-  });
-
-  test('allows a sign-in after 99 failures from one address', async ({ guard }) => {
-    await failSignIns(99, (index) => `user${index}@example.com`, '127.0.1.5');
-
-    const response = await signIn(guard.email, PASSWORD, '127.0.1.5');
+    const response = await postSignInFromIp(guard.email, PASSWORD, '127.0.1.3');
 
     expect(response.status).toBe(200);
   });
 
-  test('returns 429 after 100 failures from one address', async ({ guard }) => {
-    await failSignIns(100, (index) => `user${index}@example.com`, '127.0.1.4');
+  test('returns 200 after 99 failures from one IP address', async ({ guard }) => {
+    await sendFailedSignIns(99, (index) => `user${index}@example.com`, '127.0.1.5');
 
-    const response = await signIn(guard.email, PASSWORD, '127.0.1.4');
+    const response = await postSignInFromIp(guard.email, PASSWORD, '127.0.1.5');
+
+    expect(response.status).toBe(200);
+  });
+
+  test('returns 429 after 100 failures from one IP address', async ({ guard }) => {
+    await sendFailedSignIns(100, (index) => `user${index}@example.com`, '127.0.1.4');
+
+    const response = await postSignInFromIp(guard.email, PASSWORD, '127.0.1.4');
 
     expect(response).toMatchObject({
       status: 429,
@@ -83,23 +83,23 @@ describe('POST /auth/login', () => {
     });
   });
 
-  test('does not count successful sign-ins', async ({ guard }) => {
-    for (let attempt = 0; attempt < 10; attempt += 1) await signIn(guard.email, PASSWORD);
+  test('does not count successful sign-ins towards the rate limit', async ({ guard }) => {
+    for (let index = 0; index < 10; index += 1) await postSignInFromIp(guard.email, PASSWORD);
 
-    const response = await signIn(guard.email, PASSWORD);
+    const response = await postSignInFromIp(guard.email, PASSWORD);
 
     expect(response.status).toBe(200);
   });
 });
 
-describe('tokens', () => {
-  test('a request without one returns 401', async () => {
+describe('token authentication', () => {
+  test('returns 401 without a token', async () => {
     const response = await createClient().get('/auth/me');
 
     expect(response.status).toBe(401);
   });
 
-  test('are revoked by POST /auth/logout', async ({ guard }) => {
+  test('returns 401 after POST /auth/logout', async ({ guard }) => {
     await guard.post('/auth/logout');
 
     const response = await guard.get('/auth/me');
@@ -107,7 +107,7 @@ describe('tokens', () => {
     expect(response.status).toBe(401);
   });
 
-  test('expire after 30 days without use', async ({ guard }) => {
+  test('returns 401 for a token that has been idle for over 30 days', async ({ guard }) => {
     await addTokenIdleTime(guard, '30 days 1 minute');
 
     const response = await guard.get('/auth/me');
@@ -115,7 +115,7 @@ describe('tokens', () => {
     expect(response.status).toBe(401);
   });
 
-  test('are renewed by use', async ({ guard }) => {
+  test("resets the token's idle timeout on use", async ({ guard }) => {
     await addTokenIdleTime(guard, '29 days');
     await guard.get('/auth/me');
     await addTokenIdleTime(guard, '29 days');

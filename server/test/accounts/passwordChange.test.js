@@ -15,7 +15,7 @@ function changePassword(user, fields) {
 }
 
 describe('POST /auth/password', () => {
-  test('lets the new password sign in', async ({ guard }) => {
+  test('enables sign-in with the new password', async ({ guard }) => {
     await getSuccessBody(changePassword(guard));
 
     const response = await postSignIn(guard.email, NEW_PASSWORD);
@@ -40,7 +40,7 @@ describe('POST /auth/password', () => {
     expect(response.status).toBe(401);
   });
 
-  test("keeps the request's token", async ({ guard }) => {
+  test("does not revoke the request's token", async ({ guard }) => {
     await getSuccessBody(changePassword(guard));
 
     const response = await guard.get('/auth/me');
@@ -68,7 +68,7 @@ describe('POST /auth/password', () => {
     expect(response).toMatchObject({ status: 429, body: { code: 'password_change_throttled' } });
   });
 
-  test('applies one of two simultaneous changes', async ({ guard }) => {
+  test('applies one of two concurrent changes', async ({ guard }) => {
     const responses = await Promise.all([
       changePassword(guard),
       changePassword(guard, { newPassword: 'another replacement' }),
@@ -77,7 +77,7 @@ describe('POST /auth/password', () => {
     expect(responses.map((response) => response.status).sort()).toEqual([204, 400]);
   });
 
-  test('is audited without either password', async ({ guard }) => {
+  test('writes an audit row without either password', async ({ guard }) => {
     await changePassword(guard);
 
     expect(await selectAuditEntries(guard.id)).toEqual([

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { createUser } from '../support/fixtures.js';
 import { test } from '../support/siteTest.js';
 
-test('lists the ID, name and timezone of a site that the supervisor is no member of', async ({
+test("returns the ID, name and timezone of a site outside the supervisor's siteIds", async ({
   supervisor,
   otherSite,
 }) => {

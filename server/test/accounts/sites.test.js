@@ -4,7 +4,7 @@ import { createUser, SITE_FIELDS } from '../support/fixtures.js';
 import { test } from '../support/siteTest.js';
 import { createParkingRule, createWalkIn } from '../support/visitFixtures.js';
 
-test('an admin becomes a member of the site that they create', async () => {
+test('POST /sites adds the admin as a member of the new site', async () => {
   const admin = await createUser('admin', []);
   await admin.post('/sites', SITE_FIELDS);
 
@@ -26,25 +26,25 @@ test.for([
   expect(response).toMatchObject({ status: 400, body: { field } });
 });
 
-test('refuses a change to a timezone that PostgreSQL lacks', async ({ admin, site }) => {
+test('returns 400 for a timezone that is unknown to PostgreSQL', async ({ admin, site }) => {
   const response = await admin.patch(`/sites/${site.id}`, { timezone: 'PST' });
 
   expect(response).toMatchObject({ status: 400, body: { field: 'timezone' } });
 });
 
-test('a supervisor edits the geofence', async ({ supervisor, site }) => {
+test('updates geofenceRadiusM for a supervisor', async ({ supervisor, site }) => {
   const response = await supervisor.patch(`/sites/${site.id}`, { geofenceRadiusM: 500 });
 
   expect(response.body.geofenceRadiusM).toBe(500);
 });
 
-test('a supervisor cannot rename the site', async ({ supervisor, site }) => {
+test('returns 403 when a supervisor renames the site', async ({ supervisor, site }) => {
   const response = await supervisor.patch(`/sites/${site.id}`, { name: 'Renamed' });
 
   expect(response.status).toBe(403);
 });
 
-test('a guard does not receive the access-control link', async ({ guard, site }) => {
+test('omits accessControlRef from the response to a guard', async ({ guard, site }) => {
   const response = await guard.get(`/sites/${site.id}`);
 
   expect(response.status).toBe(200);

@@ -114,7 +114,7 @@ describe('PATCH /users/:id', () => {
     });
   });
 
-  test('returns 403 for the role of an account that also has another site', async ({
+  test('returns 403 for a role change of a user who is also a member of another site', async ({
     admin,
     site,
     otherSite,
@@ -147,7 +147,7 @@ describe('PATCH /users/:id', () => {
     }
   );
 
-  test('deactivates an admin who loses their last membership', async ({ admin, site }) => {
+  test('deactivates an admin whose last membership is removed', async ({ admin, site }) => {
     const secondAdmin = await createUser('admin', [site]);
 
     const response = await admin.patch(`/users/${secondAdmin.id}`, { siteIds: [] });

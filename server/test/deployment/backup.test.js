@@ -75,7 +75,7 @@ describe('a restored backup', () => {
     await db.query(`UPDATE pgboss.job SET start_after = now() + interval '1 day'`);
   });
 
-  test('has every row of every table', async () => {
+  test('contains every row of every table', async () => {
     const tables = await readTables(database.url);
 
     const restoredUrl = await restoreBackup(database.url, createTemporaryDatabase);
@@ -84,7 +84,7 @@ describe('a restored backup', () => {
     expect(await readTables(restoredUrl)).toEqual(tables);
   });
 
-  test('serves a photo byte for byte', async () => {
+  test('serves a byte-identical photo', async () => {
     const photoPath = await addIncidentPhoto(admin, await createIncident(admin));
     const photo = await getSuccessBody(admin.get(photoPath));
     const restoredUrl = await restoreBackup(database.url, createTemporaryDatabase);
@@ -105,8 +105,8 @@ describe('a restored backup', () => {
   });
 });
 
-describe('a role that only owns its database', () => {
-  /** Follows the deployment steps. Returns the first admin, with a site that has a link. */
+describe('an unprivileged role that owns its database', () => {
+  /** Runs the deployment commands. Returns the first admin, whose site has an accessControlRef. */
   async function installServer(databaseUrl) {
     const email = 'first@example.com';
     const variables = { DATABASE_URL: databaseUrl, ADMIN_PASSWORD: PASSWORD };
@@ -133,7 +133,7 @@ describe('a role that only owns its database', () => {
     expect(visit.accessControlStatus).toBe('notified');
   });
 
-  test('makes a backup that another such role restores and serves', async () => {
+  test('creates a backup that another unprivileged role restores and serves', async () => {
     const databaseUrl = await createDatabaseForTest(createOwnedDatabase);
     const admin = await installServer(databaseUrl);
     const visit = await createWalkIn(admin);

@@ -9,14 +9,14 @@ import { createBooking } from '../support/visitFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 describe('start', () => {
-  test('names an invalid variable and exits with status 1', () => {
+  test('prints the name of an invalid environment variable and exits with status 1', () => {
     const result = runCommand('start', [], { PORT: 'eighty' });
 
     expect(result.status).toBe(1);
     expect(result.stderr).toMatch(/^Invalid configuration\. PORT: /);
   });
 
-  test('answers 503 while the database is unavailable', async () => {
+  test('returns 503 while the database is unavailable', async () => {
     const databaseUrl = new URL(database.url);
     databaseUrl.pathname = 'gatebook_missing';
     const { client } = await spawnServer({ DATABASE_URL: databaseUrl.href });
@@ -26,7 +26,7 @@ describe('start', () => {
     expect(response.status).toBe(503);
   });
 
-  test('finishes a request in progress after SIGTERM', async ({ guard }) => {
+  test('completes an in-flight request after SIGTERM', async ({ guard }) => {
     const booking = await createBooking(guard);
     const { child, client, logLines } = await spawnServer();
     const exitPromise = once(child, 'exit');
@@ -63,7 +63,7 @@ describe('create-admin', () => {
     });
   });
 
-  test('names the argument that is invalid', () => {
+  test('prints the validation error of ADMIN_PASSWORD to stderr', () => {
     const result = runCommand('createAdmin', ['--email', 'a@example.com', '--name', 'A'], {
       ADMIN_PASSWORD: 'short',
     });

@@ -37,7 +37,7 @@ function startWriteLoad(servers, guard) {
   const load = { acknowledgedIds: [], statuses: new Set() };
   const keys = Array.from({ length: WRITE_COUNT }, () => randomUUID());
 
-  async function sendUntilAcknowledged(key, firstServerIndex) {
+  async function retryWalkInUntilAcknowledged(key, firstServerIndex) {
     for (let serverIndex = firstServerIndex; ; serverIndex += 1) {
       const { status, body } = await postWalkIn(servers[serverIndex % servers.length], guard, key);
       load.statuses.add(status);
@@ -48,11 +48,11 @@ function startWriteLoad(servers, guard) {
 
   async function runClient() {
     while (keys.length > 0) {
-      load.acknowledgedIds.push(await sendUntilAcknowledged(keys.pop(), keys.length));
+      load.acknowledgedIds.push(await retryWalkInUntilAcknowledged(keys.pop(), keys.length));
     }
   }
 
-  load.completion = Promise.all(Array.from({ length: CLIENT_COUNT }, runClient));
+  load.completionPromise = Promise.all(Array.from({ length: CLIENT_COUNT }, runClient));
   return load;
 }
 
@@ -84,7 +84,7 @@ test(
     servers[0].child.kill('SIGKILL');
     await waitForWriteCount(load, 6000);
     await terminateConnections(database);
-    await load.completion;
+    await load.completionPromise;
 
     const expectedIds = load.acknowledgedIds.sort();
     expect(await selectStoredIds(site)).toEqual({ visitIds: expectedIds, auditedIds: expectedIds });
@@ -92,7 +92,7 @@ test(
   }
 );
 
-test('a process answers 503 during a database outage, and recovers by itself', async ({
+test('returns 503 during a database outage and reconnects after it', async ({
   guard,
 }) => {
   const server = await spawnServer();

@@ -18,7 +18,7 @@ function readDurationSec(mp4) {
   return mp4.readUInt32BE(boxIndex + 20) / mp4.readUInt32BE(boxIndex + 16);
 }
 
-test('a new database lists the five tutorials', async ({ guard }) => {
+test('GET /videos lists the five seeded tutorials', async ({ guard }) => {
   const response = await guard.get('/videos');
 
   expect(response.body.items).toMatchObject(
@@ -26,7 +26,7 @@ test('a new database lists the five tutorials', async ({ guard }) => {
   );
 });
 
-test.for(TUTORIAL_PATHS)('%s lasts 30 s', async (path) => {
+test.for(TUTORIAL_PATHS)('%s has a duration of 30 s', async (path) => {
   const mp4 = await downloadFile(path);
 
   expect(readDurationSec(mp4)).toBe(30);
@@ -44,14 +44,14 @@ test.for(TUTORIAL_PATHS)('%s is smaller than 1 MB', async (path) => {
   expect(mp4.length).toBeLessThan(1_000_000);
 });
 
-test('answers a Range request with 206', async () => {
+test('returns 206 for a Range request', async () => {
   const response = await createClient().get('/tutorials/patrol.mp4').set('Range', 'bytes=0-1');
 
   expect(response.status).toBe(206);
   expect(response.headers['content-length']).toBe('2');
 });
 
-test('answers a Range beyond the file with an error body', async () => {
+test('returns malformed_request for an unsatisfiable Range', async () => {
   const response = await createClient().get('/tutorials/patrol.mp4').set('Range', 'bytes=5000000-');
 
   expect(response.body.code).toBe('malformed_request');

@@ -10,13 +10,13 @@ async function listVideoIds(user) {
 }
 
 describe('tutorial videos', () => {
-  test('a new video is listed last', async ({ admin, guard }) => {
+  test('POST /videos appends the video to the list', async ({ admin, guard }) => {
     const video = await createVideo(admin);
 
     expect((await listVideoIds(guard)).at(-1)).toBe(video.id);
   });
 
-  test('an edit keeps the other fields', async ({ admin }) => {
+  test('PATCH /videos/:id updates only the fields in the request body', async ({ admin }) => {
     const video = await createVideo(admin);
 
     const response = await admin.patch(`/videos/${video.id}`, { title: 'Fire exits' });
@@ -24,7 +24,7 @@ describe('tutorial videos', () => {
     expect(response.body).toEqual({ ...video, title: 'Fire exits' });
   });
 
-  test('a reorder sets the order of the list', async ({ admin }) => {
+  test('POST /videos/reorder sorts the list by videoIds', async ({ admin }) => {
     const videoIds = (await listVideoIds(admin)).reverse();
 
     await admin.post('/videos/reorder', { videoIds });
@@ -32,7 +32,7 @@ describe('tutorial videos', () => {
     expect(await listVideoIds(admin)).toEqual(videoIds);
   });
 
-  test('a deleted video is not listed', async ({ admin }) => {
+  test('DELETE /videos/:id removes the video from the list', async ({ admin }) => {
     const video = await createVideo(admin);
 
     await admin.delete(`/videos/${video.id}`);
@@ -41,7 +41,7 @@ describe('tutorial videos', () => {
   });
 
   test.for(['http://videos.example.com/a.mp4', '//videos.example.com/a.mp4', 'fire-doors.mp4'])(
-    'refuses the videoPath %s',
+    'returns 400 for the videoPath %s',
     async (videoPath, { admin }) => {
       const response = await admin.post('/videos', { ...VIDEO_FIELDS, videoPath });
 
