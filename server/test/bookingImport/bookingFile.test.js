@@ -8,7 +8,7 @@ import { FUZZ_SEED } from '../support/fuzzSeed.js';
 
 const HEADER = 'Name,Host,Purpose,Destination,Date,Time';
 const ROW = 'Noemí Díaz,Priya Nair,Audit,Level 4,2027-03-04,09:30';
-const CLEAN_FILE = `${HEADER}\n${ROW}\n`;
+const VALID_FILE = `${HEADER}\n${ROW}\n`;
 
 const EXPECTED_BOOKING = {
   visitor: { fullName: 'Noemí Díaz', phone: null, email: null, company: null },
@@ -28,48 +28,48 @@ function parseExtraCells(headers, cells) {
   return parseFile(`${HEADER},${headers}\n${ROW},${cells}`).rows[0];
 }
 
-describe('the layout', () => {
+describe('file parsing', () => {
   test.for(
     Object.entries({
-      'no changes': CLEAN_FILE,
+      'no changes': VALID_FILE,
       'the template as its header': IMPORT_TEMPLATE + ROW,
-      semicolons: CLEAN_FILE.replaceAll(',', ';'),
-      tabs: CLEAN_FILE.replaceAll(',', '\t'),
-      CRLF: CLEAN_FILE.replaceAll('\n', '\r\n'),
-      CR: CLEAN_FILE.replaceAll('\n', '\r'),
-      'a byte-order mark': `\ufeff${CLEAN_FILE}`,
-      'a title with another delimiter': `Visitors, March, 2027\n\n${CLEAN_FILE.replaceAll(',', ';')}`,
+      semicolons: VALID_FILE.replaceAll(',', ';'),
+      tabs: VALID_FILE.replaceAll(',', '\t'),
+      CRLF: VALID_FILE.replaceAll('\n', '\r\n'),
+      CR: VALID_FILE.replaceAll('\n', '\r'),
+      'a byte-order mark': `\ufeff${VALID_FILE}`,
+      'a title with another delimiter': `Visitors, March, 2027\n\n${VALID_FILE.replaceAll(',', ';')}`,
       'empty rows': `${HEADER}\n\n,,,,,\n${ROW}\n \n`,
       'a separator line': `${HEADER}\n-----\n${ROW}`,
-      'a repeated header': `${CLEAN_FILE}${HEADER}\n`,
+      'a repeated header': `${VALID_FILE}${HEADER}\n`,
       'trailing delimiters': `${HEADER}\n${ROW},,\n`,
       'an extra column': `Notes,${HEADER}\nVIP,${ROW}`,
       'reversed columns': [HEADER, ROW].map((line) => line.split(',').reverse()).join('\n'),
       'other header spellings': ` VISITOR_NAME ,host name,Purpose*,destination,DATE,time\n${ROW}`,
-      'spaces before quoted values': CLEAN_FILE.replace(',Audit', ', "Audit"'),
-      'decomposed accents': CLEAN_FILE.normalize('NFD'),
-      'non-breaking spaces': CLEAN_FILE.replaceAll(' ', '\u00a0'),
-      'two name columns': CLEAN_FILE.replace('Name', 'Last name,First name').replace(
+      'spaces before quoted values': VALID_FILE.replace(',Audit', ', "Audit"'),
+      'decomposed accents': VALID_FILE.normalize('NFD'),
+      'non-breaking spaces': VALID_FILE.replaceAll(' ', '\u00a0'),
+      'two name columns': VALID_FILE.replace('Name', 'Last name,First name').replace(
         'Noemí Díaz',
         'Díaz,Noemí'
       ),
-      'one column for date and time': CLEAN_FILE.replace('Date,', 'Date & ').replace(',09', ' 09'),
+      'one column for date and time': VALID_FILE.replace('Date,', 'Date & ').replace(',09', ' 09'),
     })
-  )('of a file with %s gives the same booking', ([, content]) => {
+  )('parses the same booking from a file with %s', ([, content]) => {
     expect(parseFile(content).rows.map((row) => row.booking)).toEqual([EXPECTED_BOOKING]);
   });
 
-  test('counts title, empty and continued lines in line numbers', () => {
+  test('counts title lines, empty lines and multiline cells in line numbers', () => {
     const content = `Visitors\n\n${HEADER},Notes\n${ROW},"first\r\nsecond"\n\n${ROW}`;
 
     expect(parseFile(content).rows.map((row) => row.line)).toEqual([4, 7]);
   });
 
-  test('lists the ignored columns', () => {
+  test('returns unknown headers in ignoredColumns', () => {
     expect(parseFile(`${HEADER},Notes\n${ROW},VIP`).ignoredColumns).toEqual(['Notes']);
   });
 
-  test('invalidates a row that an unquoted comma has shifted', () => {
+  test('marks a row invalid when an unquoted comma shifts its cells', () => {
     const { rows } = parseFile(`Date,Time,Name,Host,Purpose,Destination,Company
       2027-03-04,09:30,Díaz, Noemí,Priya Nair,Audit,Level 4,
       2027-03-04,09:30,Jonas Berg,Priya Nair,Audit,Level 4,`);
@@ -78,37 +78,37 @@ describe('the layout', () => {
   });
 
   test.for([
-    ['Windows-1252', Buffer.from(CLEAN_FILE, 'latin1'), 'Save As, then CSV UTF-8'],
-    ['UTF-16', Buffer.from(`\ufeff${CLEAN_FILE}`, 'utf16le'), 'Save As, then CSV UTF-8'],
+    ['Windows-1252', Buffer.from(VALID_FILE, 'latin1'), 'Save As, then CSV UTF-8'],
+    ['UTF-16', Buffer.from(`\ufeff${VALID_FILE}`, 'utf16le'), 'Save As, then CSV UTF-8'],
     ['no content', '', 'This file has no bookings'],
     ['only a header', IMPORT_TEMPLATE, 'This file has no bookings'],
-    ['a missing column', CLEAN_FILE.replace('Host', 'Contact'), 'has no column for: Host'],
+    ['a missing column', VALID_FILE.replace('Host', 'Contact'), 'has no column for: Host'],
     ['a repeated column', `${HEADER},Name\n${ROW},Ana`, '"Name" and "Name" mean the same'],
     ['Name beside Surname', `${HEADER},Surname\n${ROW},Lund`, 'both First name and Last name'],
-    ['an unclosed quote', `${CLEAN_FILE}"${ROW}\n${ROW}`, 'Line 3 has a quotation mark'],
-  ])('with %s is refused with its cause', ([, content, message]) => {
+    ['an unclosed quote', `${VALID_FILE}"${ROW}\n${ROW}`, 'Line 3 has a quotation mark'],
+  ])('throws a specific error for a file with %s', ([, content, message]) => {
     expect(() => parseFile(content)).toThrow(message);
   });
 });
 
-describe('a cell', () => {
+describe('cell parsing', () => {
   test.for([
     ['012-555 0142', '012-555 0142'],
     ["'+60 12 555", '+60 12 555'],
     ['="0125550142"', '0125550142'],
     ['125550142.0', '125550142'],
     ['N/A', null],
-  ])('with the phone %s gives %s', ([cell, phone]) => {
+  ])('parses the phone %s as %s', ([cell, phone]) => {
     expect(parseExtraCells('Phone', cell).booking.visitor.phone).toBe(phone);
   });
 
-  test('with a vehicle type ignores its case', () => {
+  test('parses the vehicle type case-insensitively', () => {
     const { booking } = parseExtraCells('Plate,Vehicle type', 'wxy 4821,VAN');
 
     expect(booking.vehicle).toEqual({ plate: 'WXY 4821', type: 'van', colour: null });
   });
 
-  test('with a plate and no vehicle type says which type is saved', () => {
+  test('defaults the vehicle type to "other" and sets a message', () => {
     expect(parseExtraCells('Plate', 'WXY 4821')).toMatchObject({
       message: 'No vehicle type, so it is saved as Other',
       booking: { vehicle: { type: 'other' } },
@@ -122,7 +122,7 @@ describe('a cell', () => {
     ['Company', 'M\ufffdller', 'A character is unreadable'],
     ['Company', 'a\0b', 'A character is unreadable'],
     ['Plate,Vehicle type', 'WXY 4821,boat', 'Use one of car, motorcycle, truck, van, other'],
-  ])('under %s with %j invalidates its row', ([headers, cells, message]) => {
+  ])('marks a row invalid when %s is %j', ([headers, cells, message]) => {
     expect(parseExtraCells(headers, cells)).toMatchObject({
       status: 'invalid',
       message: expect.stringContaining(message),
@@ -130,12 +130,12 @@ describe('a cell', () => {
   });
 });
 
-test('any edit of a file gives rows or an API error', () => {
+test('returns rows or throws ApiError for any text inserted into a valid file', () => {
   fc.assert(
-    fc.property(fc.nat(CLEAN_FILE.length), fc.string(), (index, text) => {
+    fc.property(fc.nat(VALID_FILE.length), fc.string(), (index, text) => {
       try {
         return (
-          parseFile(CLEAN_FILE.slice(0, index) + text + CLEAN_FILE.slice(index)).rows.length > 0
+          parseFile(VALID_FILE.slice(0, index) + text + VALID_FILE.slice(index)).rows.length > 0
         );
       } catch (error) {
         return error instanceof ApiError;

@@ -25,7 +25,7 @@ test.for([
   '14th of March 2027',
   'Sunday, March 14, 2027',
   '2027-03-14 00:00:00',
-])('reads the date %s', (date) => {
+])('parses the date %s', (date) => {
   expect(parseSchedules([`${date};14:30`])).toEqual(['2027-03-14T13:30']);
 });
 
@@ -38,7 +38,7 @@ test.for([
   '2:30 PM',
   '2.30p.m.',
   '2:30:00\u202fpm',
-])('reads the time %s', (time) => {
+])('parses the time %s', (time) => {
   expect(parseSchedules([`2027-03-14;${time}`])).toEqual(['2027-03-14T13:30']);
 });
 
@@ -51,11 +51,11 @@ test.for([
   '2027-03-14T13:30:00.000Z',
   '2027-03-14 21:30:00+08:00',
   '2027-03-14T10:00-03:30',
-])('reads the date and time %s', (dateTime) => {
+])('parses the date and time %s', (dateTime) => {
   expect(parseSchedules([dateTime])).toEqual(['2027-03-14T13:30']);
 });
 
-test('reads 12 am as midnight and 12 pm as noon', () => {
+test('parses 12 am as 00:00 and 12 pm as 12:00', () => {
   expect(parseSchedules(['2027-03-14;12 am', '2027-03-14;12 pm'])).toEqual([
     '2027-03-13T23:00',
     '2027-03-14T11:00',
@@ -63,7 +63,7 @@ test('reads 12 am as midnight and 12 pm as noon', () => {
 });
 
 test.for(['2027-02-30', '14 March', '46460.6', 'Monday 14 March 2027', '14/03/202'])(
-  'refuses the date %s',
+  'rejects the date %s',
   (date) => {
     expect(parseSchedules([`${date};14:30`])).toEqual([
       `"${date}" is not a date. Write it as YYYY-MM-DD.`,
@@ -72,7 +72,7 @@ test.for(['2027-02-30', '14 March', '46460.6', 'Monday 14 March 2027', '14/03/20
 );
 
 test.for(['2', '9.3', '0.25', '24:00', '13:30 am', '09:00-10:00', '09:00 EST'])(
-  'refuses the time %s',
+  'rejects the time %s',
   (time) => {
     expect(parseSchedules([`2027-03-14;${time}`])).toEqual([
       `"${time}" is not a time. Write it as 14:30 or 2:30 pm.`,
@@ -87,11 +87,11 @@ test.for([
   ['2027-03-14 09:00;14:30', 'This row has two times'],
   ['2027-03-28;02:30', '02:30 does not exist on this date'],
   ['2027-10-31;02:30', '02:30 occurs twice on this date'],
-])('refuses %s with "%s"', ([schedule, message]) => {
+])('rejects %s with "%s"', ([schedule, message]) => {
   expect(parseSchedules([schedule])[0]).toContain(message);
 });
 
-test('refuses a date that may start with a 2-digit year', () => {
+test('rejects a date that may start with a 2-digit year', () => {
   vi.setSystemTime('2027-03-01');
 
   expect(parseSchedules(['27/03/15;14:30'])).toEqual([
@@ -99,31 +99,31 @@ test('refuses a date that may start with a 2-digit year', () => {
   ]);
 });
 
-describe('the date order', () => {
+describe('dateOrder', () => {
   test.for([
     ['13/03/2027', '2027-03-02T08:00'],
     ['03/13/2027', '2027-02-03T08:00'],
-  ])('follows a later row with %s', ([date, scheduledAt]) => {
+  ])('is inferred from a later row with %s', ([date, scheduledAt]) => {
     expect(parseSchedules(['02/03/2027;09:00', `${date};09:00`])[0]).toBe(scheduledAt);
   });
 
-  test('is requested when no row determines it', () => {
+  test('is required when every date is ambiguous', () => {
     expect(() => parseSchedules(['02/03/2027;09:00'])).toThrow(
       'Line 2 has the date 02/03/2027. Is that 2 March (day first) or February 3 (month first)?'
     );
   });
 
-  test('is requested when rows contradict each other', () => {
+  test('is required when rows imply different orders', () => {
     const schedules = ['13/03/2027;09:00', '03/13/2027;09:00', '02/03/2027;09:00'];
 
     expect(() => parseSchedules(schedules)).toThrow('Line 4 has the date');
   });
 
-  test('is not requested when day and month are equal', () => {
+  test('is not required when day and month are equal', () => {
     expect(parseSchedules(['03/03/2027;09:00'])).toEqual(['2027-03-03T08:00']);
   });
 
-  test('of the request invalidates a row that contradicts it', () => {
+  test('"mdy" marks a day-first row invalid', () => {
     expect(parseSchedules(['13/03/2027;09:00'], 'mdy')).toEqual([
       '"13/03/2027" is not a date with the month first',
     ]);

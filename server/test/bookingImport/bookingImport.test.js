@@ -55,21 +55,21 @@ describe('POST /visits/import', () => {
     }
   );
 
-  test('imports the valid rows beside an invalid one', async ({ guard }) => {
+  test('imports the valid rows of a file that has an invalid row', async ({ guard }) => {
     const result = await importRows(guard, [NOEMI_ROW.replace('Priya Nair', ''), JONAS_ROW]);
 
     expect(result.rows[0]).toMatchObject({ line: 2, status: 'invalid', message: 'Enter the host' });
     expect(await listVisitorNames(guard)).toEqual(['Jonas Berg']);
   });
 
-  test('saves nothing in a dry run', async ({ guard, site }) => {
+  test('writes no rows when dryRun is true', async ({ guard, site }) => {
     const result = await importRows(guard, [NOEMI_ROW], { dryRun: 'true' });
 
     expect(result.newCount).toBe(1);
     expect(await countSiteRows('visitors', site)).toBe(0);
   });
 
-  test('writes the audit rows of a single booking', async ({ guard }) => {
+  test('writes audit rows of the same shape as POST /visits', async ({ guard }) => {
     await importRows(guard, [`${NOEMI_ROW},012-555 0142,,WXY 4821,car`]);
     const [importedVisit] = await listVisits(guard);
     const singleVisit = await createBooking(guard, {
@@ -93,7 +93,7 @@ describe('POST /visits/import', () => {
   test.for([
     ['5,000 bookings', buildNumberedRows(5001)],
     ['2 MB', ['x'.repeat(2 * 1024 * 1024)]],
-  ])('returns 413 past %s', async ([limit, lines], { guard }) => {
+  ])('returns 413 for more than %s', async ([limit, lines], { guard }) => {
     const response = await uploadRows(guard, lines);
 
     expect(response).toMatchObject({
@@ -121,8 +121,8 @@ describe('POST /visits/import', () => {
   });
 });
 
-describe('a duplicate', () => {
-  test('in another spelling adds nothing', async ({ guard }) => {
+describe('duplicate detection', () => {
+  test('skips a row that differs only in formatting', async ({ guard }) => {
     await importRows(guard, [`${NOEMI_ROW},+60 12-555 0142`]);
 
     const result = await importRows(
@@ -134,7 +134,7 @@ describe('a duplicate', () => {
     expect(result).toMatchObject({ newCount: 0, duplicateCount: 1 });
   });
 
-  test('in a simultaneous import adds nothing', async ({ guard, supervisor, site }) => {
+  test('creates each booking once in concurrent imports', async ({ guard, supervisor, site }) => {
     const lines = buildNumberedRows(200);
 
     await Promise.all([guard, supervisor, guard].map((user) => importRows(user, lines)));
@@ -145,7 +145,7 @@ describe('a duplicate', () => {
   test.for([
     ['check-in', { vehicle: { plate: 'ABC 1', type: 'van' } }],
     ['cancel', undefined],
-  ])('adds nothing after a %s', async ([action, body], { guard }) => {
+  ])('skips the row of a booking after a %s request', async ([action, body], { guard }) => {
     const lines = [`${NOEMI_ROW},,,WXY 4821,car`];
     await importRows(guard, lines);
     const [visit] = await listVisits(guard);
@@ -158,7 +158,7 @@ describe('a duplicate', () => {
     { scheduledAt: '2027-03-09T02:00:00Z' },
     { hostName: 'Omar Haddad' },
     { visitor: { fullName: 'Noemí Lund', phone: '555 0199' } },
-  ])('adds nothing after the edit %j', async (changes, { guard }) => {
+  ])('skips the row of a booking after the update %j', async (changes, { guard }) => {
     const lines = [`${NOEMI_ROW},555 0100`, `${JONAS_ROW},,CONF-7`];
     await importRows(guard, lines);
     for (const visit of await listVisits(guard)) {
@@ -168,13 +168,13 @@ describe('a duplicate', () => {
     expect(await importRows(guard, lines)).toMatchObject({ newCount: 0, duplicateCount: 2 });
   });
 
-  test('within the file names the first line', async ({ guard }) => {
+  test('reports the first line number of a row that the file repeats', async ({ guard }) => {
     const { rows } = await importRows(guard, [NOEMI_ROW, JONAS_ROW, NOEMI_ROW]);
 
     expect(rows[2]).toMatchObject({ status: 'duplicate', message: 'Same as line 2' });
   });
 
-  test('is not a row with the same name and another phone', async ({ guard }) => {
+  test('imports a row with the same name and a different phone', async ({ guard }) => {
     await importRows(guard, [`${JONAS_ROW},555 0100`]);
 
     const { rows } = await importRows(guard, [`${JONAS_ROW},555 0199`, `${JONAS_ROW},555 0100`]);
@@ -182,15 +182,15 @@ describe('a duplicate', () => {
     expect(rows.map((row) => row.status)).toEqual(['new', 'duplicate']);
   });
 
-  test("is not another site's booking", async ({ guard, otherSiteAdmin }) => {
+  test("ignores another site's bookings", async ({ guard, otherSiteAdmin }) => {
     await importRows(otherSiteAdmin, [`${NOEMI_ROW},,CONF-7`]);
 
     expect(await importRows(guard, [`${NOEMI_ROW},,CONF-7`])).toMatchObject({ newCount: 1 });
   });
 });
 
-describe('a booking code', () => {
-  test('of another booking invalidates its row', async ({ guard }) => {
+describe('a booking code conflict', () => {
+  test('with a stored booking marks the row invalid', async ({ guard }) => {
     await createBooking(guard, { bookingCode: 'CONF-7' });
 
     const { rows } = await importRows(guard, [`${NOEMI_ROW},,conf-7`]);
@@ -200,7 +200,7 @@ describe('a booking code', () => {
     );
   });
 
-  test('of an earlier row invalidates its row', async ({ guard }) => {
+  test('with an earlier row marks the row invalid', async ({ guard }) => {
     const { rows } = await importRows(guard, [`${NOEMI_ROW},,CONF-7`, `${JONAS_ROW},,conf-7`]);
 
     expect(rows[1]).toMatchObject({
@@ -210,22 +210,22 @@ describe('a booking code', () => {
   });
 });
 
-describe('a visitor', () => {
+describe('imported visitors', () => {
   const nextDayRow = JONAS_ROW.replace('03-04', '03-05');
 
-  test('is not shared by rows that have only the name in common', async ({ guard, site }) => {
+  test('are separate for rows that match only by name', async ({ guard, site }) => {
     await importRows(guard, [JONAS_ROW, nextDayRow]);
 
     expect(await countSiteRows('visitors', site)).toBe(2);
   });
 
-  test('is shared by rows with the same name and contact', async ({ guard, site }) => {
+  test('are merged for rows with the same name and contact', async ({ guard, site }) => {
     await importRows(guard, [`${JONAS_ROW},555 0100`, `${nextDayRow},555-0100`]);
 
     expect(await countSiteRows('visitors', site)).toBe(1);
   });
 
-  test('leaves no value in the audit log after an erasure', async ({ admin, site }) => {
+  test('have no personal value in the audit log after an erasure', async ({ admin, site }) => {
     await importRows(admin, [`${JONAS_ROW},555 0100,,WXY 4821,car`]);
     const [visit] = await listVisits(admin);
 
@@ -235,7 +235,7 @@ describe('a visitor', () => {
     expect(JSON.stringify(auditLog)).not.toMatch(/Jonas|555 0100|WXY 4821/);
   });
 
-  test('of an earlier visit is reused for the same name and contact', async ({ guard, site }) => {
+  test('reuse a stored visitor with the same name and contact', async ({ guard, site }) => {
     await createWalkIn(guard, { visitor: { fullName: 'Jonas Berg', phone: '555 0100' } });
 
     const result = await importRows(guard, [`${JONAS_ROW},555 0100`]);

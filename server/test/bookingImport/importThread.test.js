@@ -25,7 +25,7 @@ test('a connection error in the thread maps to a 503', async ({ guard, site }) =
   expect(error).toMatchObject({ status: 503, code: 'database_unavailable' });
 });
 
-test('an import fails when its thread exits, and the next one starts a new thread', async ({
+test('runImport rejects when its thread exits, and the next call starts a new thread', async ({
   guard,
   site,
 }) => {

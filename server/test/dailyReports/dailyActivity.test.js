@@ -30,7 +30,7 @@ test("counts the guard's check-ins, patrols, incidents and minutes", async ({ gu
   });
 });
 
-test("does not count a colleague's work", async ({ guard, supervisor, route }) => {
+test("does not count another user's records", async ({ guard, supervisor, route }) => {
   await createShift(supervisor, '2026-03-01T12:00:00+08:00', '2026-03-01T20:30:00+08:00');
   await createWalkIn(supervisor, { checkInAt: '2026-03-01T13:00:00+08:00' });
   await createIncident(supervisor, { createdAt: '2026-03-01T15:00:00+08:00' });
@@ -44,7 +44,7 @@ test("does not count a colleague's work", async ({ guard, supervisor, route }) =
   });
 });
 
-test("a date starts at the site's midnight", async ({ guard }) => {
+test("starts a date at midnight in the site's timezone", async ({ guard }) => {
   await createWalkIn(guard, { checkInAt: '2026-03-01T23:59:59+08:00' });
   await createWalkIn(guard, { checkInAt: '2026-03-02T00:00:00+08:00' });
 
@@ -55,7 +55,7 @@ test.for([
   [SUNDAY, { checkInCount: 2, workedMinutes: 480 }],
   [MONDAY, { checkInCount: 1, workedMinutes: 0 }],
 ])(
-  "a night shift's work belongs to its start date: %s has %j",
+  "attributes an overnight shift's records to its start date: %s has %j",
   async ([date, expectedActivity], { guard }) => {
     await createShift(guard, '2026-03-01T22:00:00+08:00', '2026-03-02T06:00:00+08:00');
     await createWalkIn(guard, { checkInAt: '2026-03-01T23:00:00+08:00' });
@@ -66,7 +66,7 @@ test.for([
   }
 );
 
-test('an open shift counts its work, and gives its start instead of minutes', async ({ guard }) => {
+test('returns the counts, openShiftStartedAt and 0 minutes for an open shift', async ({ guard }) => {
   await createTimeEntry(guard, 'in', { at: '2026-03-01T22:00:00+08:00' });
   await createWalkIn(guard, { checkInAt: '2026-03-02T05:00:00+08:00' });
 
@@ -77,7 +77,7 @@ test('an open shift counts its work, and gives its start instead of minutes', as
   });
 });
 
-test("a supervisor of another site reads a guard's activity", async ({
+test("returns a guard's activity to another site's admin", async ({
   guard,
   site,
   otherSiteAdmin,
@@ -92,7 +92,7 @@ test("a supervisor of another site reads a guard's activity", async ({
   expect(activity.checkInCount).toBe(1);
 });
 
-test("returns 403 when a guard asks for a colleague's activity", async ({
+test("returns 403 when a guard requests another user's activity", async ({
   guard,
   supervisor,
   site,

@@ -27,8 +27,8 @@ async function listSummaries(user, query) {
   return items.map((report) => report.summary);
 }
 
-describe('submitting', () => {
-  test('creates a report under the ID that the device chose', async ({ guard }) => {
+describe('POST /daily-reports', () => {
+  test('creates a report with the client-generated ID', async ({ guard }) => {
     const id = randomUUID();
 
     const response = await postReport(guard, { id, notes: ' ' });
@@ -45,7 +45,7 @@ describe('submitting', () => {
     });
   });
 
-  test('a second submission edits the first and keeps its ID', async ({ guard }) => {
+  test('updates the existing report of that date and keeps its ID', async ({ guard }) => {
     const { id } = await submitReport(guard, { notes: 'Barrier sticks' });
 
     const report = await submitReport(guard, { id: randomUUID(), summary: 'Busy shift' });
@@ -53,13 +53,13 @@ describe('submitting', () => {
     expect(report).toMatchObject({ id, summary: 'Busy shift', notes: null });
   });
 
-  test('simultaneous submissions give one report', async ({ guard, site }) => {
+  test('creates one report for concurrent submissions', async ({ guard, site }) => {
     await Promise.all(Array.from({ length: 8 }, () => submitReport(guard, { id: randomUUID() })));
 
     expect(await countSiteRows('daily_reports', site)).toBe(1);
   });
 
-  test('each guard and date has its own report', async ({ guard, supervisor, site }) => {
+  test('creates one report per guard and date', async ({ guard, supervisor, site }) => {
     await submitReport(guard);
     await submitReport(guard, { date: '2026-03-03' });
     await submitReport(supervisor);
@@ -67,7 +67,7 @@ describe('submitting', () => {
     expect(await countSiteRows('daily_reports', site)).toBe(3);
   });
 
-  test('a repeated key returns the report as it is now', async ({ guard }) => {
+  test("returns the report's current state to a retry", async ({ guard }) => {
     const { id } = await submitReport(guard);
     const fields = { id: randomUUID(), summary: 'Second' };
     await postReport(guard, fields).set('Idempotency-Key', 'key');
@@ -78,7 +78,7 @@ describe('submitting', () => {
     expect(response.body).toMatchObject({ id, summary: 'Third' });
   });
 
-  test('an older submission that arrives late does not replace a newer one', async ({ guard }) => {
+  test('does not overwrite a report that has a later submittedAt', async ({ guard }) => {
     await submitReport(guard, { summary: 'Newer', submittedAt: '2026-03-02T10:00:00Z' });
 
     const report = await submitReport(guard, {
@@ -89,7 +89,7 @@ describe('submitting', () => {
     expect(report.summary).toBe('Newer');
   });
 
-  test('a submission dated in the future does not block later edits', async ({ guard }) => {
+  test('updates a report whose submittedAt was in the future', async ({ guard }) => {
     await submitReport(guard, { summary: 'Wrong clock', submittedAt: '2999-01-01T00:00:00Z' });
 
     const report = await submitReport(guard, { summary: 'Edited', submittedAt: new Date() });
@@ -97,7 +97,7 @@ describe('submitting', () => {
     expect(report.summary).toBe('Edited');
   });
 
-  test('the audit log keeps the text of every submission', async ({ guard }) => {
+  test('writes the summary of every submission to the audit log', async ({ guard }) => {
     const { id } = await submitReport(guard, { summary: 'First' });
     await submitReport(guard, { summary: 'Second' });
     await submitReport(guard, { summary: 'Older', submittedAt: '2020-01-01T00:00:00Z' });
@@ -109,7 +109,7 @@ describe('submitting', () => {
     ]);
   });
 
-  test("returns 409 for the ID of a colleague's report", async ({ guard, supervisor }) => {
+  test("returns 409 for the ID of another user's report", async ({ guard, supervisor }) => {
     const { id } = await submitReport(supervisor);
 
     const response = await postReport(guard, { id });
@@ -138,21 +138,21 @@ describe('submitting', () => {
   });
 });
 
-describe('reading', () => {
-  test('a guard lists only their own reports', async ({ guard, supervisor }) => {
+describe('GET /daily-reports', () => {
+  test("returns only a guard's own reports", async ({ guard, supervisor }) => {
     await submitReport(guard, { summary: 'Own' });
     await submitReport(supervisor);
 
     expect(await listSummaries(guard)).toEqual(['Own']);
   });
 
-  test("returns 403 when a guard asks for a colleague's reports", async ({ guard, supervisor }) => {
+  test('returns 403 when a guard filters by another guardId', async ({ guard, supervisor }) => {
     const response = await guard.get('/daily-reports', { guardId: supervisor.id });
 
     expect(response.status).toBe(403);
   });
 
-  test("returns 404 when a guard gets a colleague's report", async ({ guard, supervisor }) => {
+  test("returns 404 to a guard for another user's report", async ({ guard, supervisor }) => {
     const { id } = await submitReport(supervisor);
 
     const response = await guard.get(`/daily-reports/${id}`);
@@ -160,7 +160,7 @@ describe('reading', () => {
     expect(response.status).toBe(404);
   });
 
-  test('a supervisor lists the reports of every site', async ({
+  test('returns the reports of every site to a supervisor', async ({
     guard,
     supervisor,
     otherSiteAdmin,
@@ -173,7 +173,7 @@ describe('reading', () => {
     expect(summaries).toEqual(['North Depot', 'Harbour Tower']);
   });
 
-  test('a supervisor filters by a site that they are no member of', async ({
+  test("accepts a siteId outside the supervisor's siteIds", async ({
     guard,
     supervisor,
     otherSite,
@@ -185,13 +185,13 @@ describe('reading', () => {
     expect(await listSummaries(supervisor, { siteId: otherSite.id })).toEqual(['North Depot']);
   });
 
-  test('a supervisor who has no site lists nothing', async ({ guard }) => {
+  test('returns no items to a supervisor with empty siteIds', async ({ guard }) => {
     await submitReport(guard);
 
     expect(await listSummaries(await createUser('supervisor', []))).toEqual([]);
   });
 
-  test('the cursor leads to older reports', async ({ guard }) => {
+  test('returns the next page for nextCursor', async ({ guard }) => {
     await submitReport(guard, { date: '2026-03-01', summary: 'Older' });
     await submitReport(guard, { date: '2026-03-02', summary: 'Newer' });
 
@@ -207,8 +207,8 @@ describe('reading', () => {
   });
 });
 
-describe('deleting', () => {
-  test('the author deletes a report', async ({ guard, site }) => {
+describe('deletion', () => {
+  test('deletes a report for its author', async ({ guard, site }) => {
     const { id } = await submitReport(guard);
 
     await guard.delete(`/daily-reports/${id}`);
@@ -232,7 +232,7 @@ describe('deleting', () => {
     }
   );
 
-  test('a site that has a report cannot be deleted', async ({ admin, site }) => {
+  test('returns site_has_records for a site that has a report', async ({ admin, site }) => {
     await submitReport(admin);
 
     const response = await admin.delete(`/sites/${site.id}`);

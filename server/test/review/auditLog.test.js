@@ -15,7 +15,7 @@ async function listEntries(user, query) {
 }
 
 describe('GET /audit-entries', () => {
-  test('gives the actor, the record and the changed values', async ({ guard, supervisor }) => {
+  test('returns the actor, the record and the changed values', async ({ guard, supervisor }) => {
     const visit = await createWalkIn(guard);
     await guard.patch(`/visits/${visit.id}`, { destination: 'Dock 2' });
 
@@ -31,7 +31,7 @@ describe('GET /audit-entries', () => {
     });
   });
 
-  test('names the sites that a value refers to', async ({ admin, guard, site }) => {
+  test('resolves site IDs in namesById', async ({ admin, guard, site }) => {
     await admin.patch(`/users/${guard.id}`, { siteIds: [] });
 
     const [entry] = await listEntries(admin);
@@ -39,7 +39,7 @@ describe('GET /audit-entries', () => {
     expect(entry.namesById).toEqual({ [site.id]: 'Harbour Tower' });
   });
 
-  test('gives an edited rate the currency that it had then', async ({ supervisor }) => {
+  test("returns the parking rule's currency at the time of each entry", async ({ supervisor }) => {
     const rule = await createParkingRule(supervisor);
     await supervisor.patch(`/parking-rules/${rule.id}`, { ratePerHourMinor: 2500 });
     await supervisor.patch(`/parking-rules/${rule.id}`, { currency: 'JPY' });
@@ -60,7 +60,7 @@ describe('GET /audit-entries', () => {
   test.for([
     ['2026-03-04', 0],
     ['2026-03-05', 1],
-  ])('has, for the site-local date %s, %i entries', async ([date, count], { supervisor }) => {
+  ])('for the site-local date %s returns %i entries', async ([date, count], { supervisor }) => {
     const rule = await createParkingRule(supervisor);
     await db.query(
       `UPDATE audit_entries SET received_at = '2026-03-04T16:00Z' WHERE record_id = $1`,
@@ -70,7 +70,7 @@ describe('GET /audit-entries', () => {
     expect(await listEntries(supervisor, { from: date, to: date })).toHaveLength(count);
   });
 
-  test('pages through entries with the same timestamp', async ({ supervisor, site }) => {
+  test('paginates entries with the same timestamp', async ({ supervisor, site }) => {
     await createWalkIn(supervisor);
     await db.query(`UPDATE audit_entries SET received_at = now() WHERE site_id = $1`, [site.id]);
 
@@ -130,7 +130,7 @@ describe('recordName', () => {
   });
 
   test.for(records)(
-    'of %s stays "%s" after a delete',
+    'of %s is still "%s" after a delete',
     async ([path, name, fields], { admin, site }) => {
       const { id } = await getSuccessBody(admin.post(path, { siteId: site.id, ...fields }));
 
@@ -150,7 +150,7 @@ describe('recordName', () => {
   });
 });
 
-test('the audit table holds no password, hash, token or signing secret', async ({
+test('audit_entries contains no password, hash, token or signing secret', async ({
   admin,
   guard,
   site,
@@ -191,7 +191,7 @@ test.for(['patch', 'delete'])(
   }
 );
 
-test("a record's edit and deletion leave its earlier audit entry unchanged", async ({ admin }) => {
+test("an update and a delete leave a record's earlier audit entry unchanged", async ({ admin }) => {
   const visit = await createBooking(admin);
   const [entry] = await listEntries(admin, { recordType: 'visit' });
 

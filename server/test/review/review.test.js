@@ -30,18 +30,18 @@ function setAccessControlStatus({ id }, status) {
   return db.query(`UPDATE visits SET access_control_status = $2 WHERE id = $1`, [id, status]);
 }
 
-describe('causes', () => {
+describe('review causes', () => {
   test.for([
     ['medium', []],
     ['high', ['high']],
     ['critical', ['critical']],
-  ])('an open %s incident has %j', async ([severity, expectedCauses], { supervisor }) => {
+  ])('for an open %s incident are %j', async ([severity, expectedCauses], { supervisor }) => {
     await createIncident(supervisor, { severity });
 
     expect(await listCauses(supervisor)).toEqual(expectedCauses);
   });
 
-  test('a closed incident has none', async ({ supervisor }) => {
+  test('are empty for a closed incident', async ({ supervisor }) => {
     await closeIncident(supervisor, await createIncident(supervisor));
 
     expect(await listCauses(supervisor)).toEqual([]);
@@ -52,7 +52,7 @@ describe('causes', () => {
     [3, '10:40', ['completed_late']],
     [2, '10:20', ['incomplete']],
   ])(
-    'a patrol that ends with %i scans at %s has %j',
+    'for a patrol that ends with %i scans at %s are %j',
     async ([scanCount, time, expectedCauses], { guard, supervisor, session, checkpoints }) => {
       await scanCheckpoints(guard, session, checkpoints.slice(0, scanCount), time);
       await getSuccessBody(postPatrolEnd(guard, session, time));
@@ -65,7 +65,7 @@ describe('causes', () => {
     [20, []],
     [31, ['overdue']],
   ])(
-    'a 30-minute patrol open for %i minutes has %j',
+    'for a 30-minute patrol open for %i minutes are %j',
     async ([minuteCount, expectedCauses], { supervisor, route }) => {
       const startedAt = addMinutesToNow(-minuteCount);
       await getSuccessBody(supervisor.post('/patrol-sessions', { routeId: route.id, startedAt }));
@@ -78,13 +78,13 @@ describe('causes', () => {
     [0, []],
     [950, ['delayed_sync']],
     [961, ['delayed_sync', 'long_shift']],
-  ])('a clock-in %i minutes ago has %j', async ([minuteCount, expectedCauses], { supervisor }) => {
+  ])('for a clock-in %i minutes ago are %j', async ([minuteCount, expectedCauses], { supervisor }) => {
     await createTimeEntry(supervisor, 'in', { at: addMinutesToNow(-minuteCount) });
 
     expect(await listCauses(supervisor)).toEqual(expectedCauses);
   });
 
-  test('a clock-out resolves a long shift', async ({ supervisor }) => {
+  test('exclude long_shift after the clock-out', async ({ supervisor }) => {
     await createTimeEntry(supervisor, 'in', { at: addMinutesToNow(-961) });
 
     await createTimeEntry(supervisor, 'out');
@@ -96,7 +96,7 @@ describe('causes', () => {
     [710, []],
     [721, ['long_visit']],
   ])(
-    'a visit on site for %i minutes has %j',
+    'for a visit on site for %i minutes are %j',
     async ([minuteCount, expectedCauses], { supervisor }) => {
       await createWalkIn(supervisor, { checkInAt: addMinutesToNow(-minuteCount) });
 
@@ -104,7 +104,7 @@ describe('causes', () => {
     }
   );
 
-  test('a check-out resolves a long visit', async ({ supervisor }) => {
+  test('exclude long_visit after the check-out', async ({ supervisor }) => {
     const { id } = await createWalkIn(supervisor, { checkInAt: addMinutesToNow(-721) });
 
     await supervisor.post(`/visits/${id}/check-out`);
@@ -116,7 +116,7 @@ describe('causes', () => {
     ['failed', ['on_site_not_notified']],
     ['notified', []],
   ])(
-    'a visit whose access notification is %s has %j',
+    'for a visit with accessControlStatus %s are %j',
     async ([status, expectedCauses], { supervisor }) => {
       await setAccessControlStatus(await createWalkIn(supervisor), status);
 
@@ -124,7 +124,7 @@ describe('causes', () => {
     }
   );
 
-  test('a watchlist match has its outcome', async ({ guard, supervisor }) => {
+  test('contain the outcome of a watchlist match', async ({ guard, supervisor }) => {
     const { id } = await createDenial(guard, await createWatchlistEntry(supervisor));
 
     expect(await listItems(supervisor)).toMatchObject([
@@ -138,7 +138,7 @@ describe('causes', () => {
     ]);
   });
 
-  test('an admission that only the server matched has its own cause', async ({ supervisor }) => {
+  test('contain admitted_unchecked for an unreported match', async ({ supervisor }) => {
     await createWatchlistEntry(supervisor);
 
     await createWalkIn(supervisor, { visitor: buildVisitor('noemi diaz') });
@@ -147,27 +147,27 @@ describe('causes', () => {
   });
 });
 
-describe('listing', () => {
-  test("pages through all of the supervisor's sites, newest first", async ({
+describe('GET /review-items', () => {
+  test("paginates across the supervisor's sites, newest first", async ({
     site,
     otherSite,
     guard,
     otherSiteAdmin,
   }) => {
     const supervisor = await createUser('supervisor', [site, otherSite]);
-    const oldest = await createIncident(guard, { createdAt: '2026-03-01T01:00:00Z' });
-    const middle = await createWalkIn(otherSiteAdmin, { checkInAt: '2026-03-01T02:00:00Z' });
+    const oldestIncident = await createIncident(guard, { createdAt: '2026-03-01T01:00:00Z' });
+    const visit = await createWalkIn(otherSiteAdmin, { checkInAt: '2026-03-01T02:00:00Z' });
     await createIncident(guard, { createdAt: '2026-03-01T03:00:00Z' });
 
     const { nextCursor } = await getSuccessBody(supervisor.get('/review-items', { limit: 1 }));
 
     expect(await listItems(supervisor, { cursor: nextCursor })).toMatchObject([
-      { id: middle.id },
-      { id: oldest.id },
+      { id: visit.id },
+      { id: oldestIncident.id },
     ]);
   });
 
-  test('omits a site that the supervisor is no member of', async ({
+  test("omits a site outside the supervisor's siteIds", async ({
     supervisor,
     otherSiteAdmin,
   }) => {
@@ -183,8 +183,8 @@ describe('listing', () => {
   });
 });
 
-describe('marking reviewed', () => {
-  test('removes a record of each type', async ({ guard, supervisor, session }) => {
+describe('POST /review-items/:id/review', () => {
+  test('removes an item of each record type', async ({ guard, supervisor, session }) => {
     await postPatrolEnd(guard, session, '10:20');
     await createIncident(guard);
     await createTimeEntry(guard, 'in', { at: addMinutesToNow(-961) });
@@ -197,7 +197,7 @@ describe('marking reviewed', () => {
     expect(await listItems(supervisor)).toEqual([]);
   });
 
-  test('is audited once when it is repeated', async ({ guard, supervisor }) => {
+  test('writes one audit row for two concurrent requests', async ({ guard, supervisor }) => {
     await createIncident(guard);
     const [item] = await listItems(supervisor);
 
@@ -209,7 +209,7 @@ describe('marking reviewed', () => {
     ]);
   });
 
-  test('an incident is listed again when it becomes critical', async ({ supervisor }) => {
+  test('does not suppress an incident that becomes critical', async ({ supervisor }) => {
     const { id } = await createIncident(supervisor);
     await markAllReviewed(supervisor);
 
@@ -218,7 +218,7 @@ describe('marking reviewed', () => {
     expect(await listCauses(supervisor)).toEqual(['critical']);
   });
 
-  test('an overdue patrol is listed again when it ends incomplete', async ({
+  test('does not suppress an overdue patrol that ends incomplete', async ({
     guard,
     supervisor,
     session,
@@ -230,7 +230,7 @@ describe('marking reviewed', () => {
     expect(await listCauses(supervisor)).toEqual(['incomplete']);
   });
 
-  test("a visit is listed again when its check-out's notification fails too", async ({
+  test('does not suppress a visit whose check-out event fails later', async ({
     supervisor,
   }) => {
     const visit = await createWalkIn(supervisor);
@@ -243,7 +243,7 @@ describe('marking reviewed', () => {
     expect(await listCauses(supervisor)).toEqual(['completed_not_notified']);
   });
 
-  test('keeps a cause that arose after the list was loaded', async ({ supervisor }) => {
+  test('does not suppress a cause that the request omits', async ({ supervisor }) => {
     const { id } = await createIncident(supervisor);
     const [item] = await listItems(supervisor);
     await supervisor.patch(`/incidents/${id}`, { severity: 'critical' });

@@ -20,14 +20,14 @@ function finishRollCall(user, { id }, fields) {
   return getSuccessBody(user.post(`/roll-calls/${id}/finish`, fields));
 }
 
-test('counts the people of every batch', async ({ guard }) => {
+test('sums personCount and safeCount over all batches', async ({ guard }) => {
   const rollCall = await createRollCall(guard, { people: [buildPerson({ safeAt: SAFE_AT })] });
   await postPeople(guard, rollCall, [buildPerson(), buildPerson({ kind: 'staff' })]);
 
   expect(await finishRollCall(guard, rollCall)).toMatchObject({ personCount: 3, safeCount: 1 });
 });
 
-test('a person who is sent again takes the new mark', async ({ guard }) => {
+test('updates safeAt when a person ID is sent again', async ({ guard }) => {
   const person = buildPerson();
   const rollCall = await createRollCall(guard, { people: [person] });
 
@@ -36,7 +36,7 @@ test('a person who is sent again takes the new mark', async ({ guard }) => {
   expect(await finishRollCall(guard, rollCall)).toMatchObject({ people: [{ safeAt: SAFE_AT }] });
 });
 
-test('a batch of 50 with the longest texts fits the body limit', async ({ guard }) => {
+test('accepts a batch of 50 people with maximum-length fields', async ({ guard }) => {
   const text = '𠮷'.repeat(200);
   const people = Array.from({ length: 50 }, () =>
     buildPerson({ fullName: text, destination: text, safeAt: SAFE_AT })
@@ -57,7 +57,7 @@ test.for([
   expect(response).toMatchObject({ status: 400, body: { field: expectedField } });
 });
 
-test('an unfinished upload can start again under its ID', async ({ guard, site }) => {
+test('accepts a second create with the ID of an unfinished roll call', async ({ guard, site }) => {
   const { id } = await createRollCall(guard);
 
   await createRollCall(guard, { id });
@@ -77,7 +77,7 @@ test("returns 409 for the ID of another site's roll call", async ({
   expect(response).toMatchObject({ status: 409, body: { code: 'duplicate_id' } });
 });
 
-test('returns 409 for changing a finished roll call', async ({ guard }) => {
+test('returns 409 for adding people to a finished roll call', async ({ guard }) => {
   const rollCall = await finishRollCall(guard, await createRollCall(guard));
 
   const response = await postPeople(guard, rollCall, [buildPerson()]);
@@ -85,13 +85,13 @@ test('returns 409 for changing a finished roll call', async ({ guard }) => {
   expect(response).toMatchObject({ status: 409, body: { code: 'roll_call_finished' } });
 });
 
-test("returns 403 for changing a colleague's roll call", async ({ guard, supervisor }) => {
+test("returns 403 for adding people to another user's roll call", async ({ guard, supervisor }) => {
   const response = await postPeople(supervisor, await createRollCall(guard), [buildPerson()]);
 
   expect(response.status).toBe(403);
 });
 
-test('replaces a finish time before the start with the start time', async ({ guard }) => {
+test('clamps a finishedAt that precedes startedAt', async ({ guard }) => {
   const rollCall = await createRollCall(guard, { startedAt: '2026-03-02T02:00:00Z' });
 
   const { finishedAt } = await finishRollCall(guard, rollCall, {
@@ -101,7 +101,7 @@ test('replaces a finish time before the start with the start time', async ({ gua
   expect(finishedAt).toBe('2026-03-02T02:00:00.000Z');
 });
 
-test("lists colleagues' roll calls, newest first", async ({ guard, supervisor, site }) => {
+test("lists all users' roll calls, newest first", async ({ guard, supervisor, site }) => {
   await createRollCall(supervisor, { startedAt: '2026-03-01T02:00:00Z' });
   await createRollCall(guard, { startedAt: '2026-03-02T02:00:00Z' });
 
@@ -110,7 +110,7 @@ test("lists colleagues' roll calls, newest first", async ({ guard, supervisor, s
   expect(response.body.items).toMatchObject([{ guardId: guard.id }, { guardId: supervisor.id }]);
 });
 
-test('a supervisor deletes a roll call', async ({ guard, supervisor, site }) => {
+test('deletes a roll call for a supervisor', async ({ guard, supervisor, site }) => {
   const { id } = await createRollCall(guard, { people: [buildPerson()] });
 
   await supervisor.delete(`/roll-calls/${id}`);
@@ -126,7 +126,7 @@ test('returns 403 when a guard deletes their roll call', async ({ guard }) => {
   expect(response.status).toBe(403);
 });
 
-test('audits every write without the name of anyone on the list', async ({ supervisor }) => {
+test('writes an audit row without person names for each write', async ({ supervisor }) => {
   const rollCall = await createRollCall(supervisor, { people: [buildPerson()] });
   await finishRollCall(supervisor, rollCall);
   await supervisor.delete(`/roll-calls/${rollCall.id}`);
@@ -142,7 +142,7 @@ test('audits every write without the name of anyone on the list', async ({ super
   expect(JSON.stringify(entries)).not.toContain('Jonas');
 });
 
-test("a roll call that arrives after an erasure does not restore the visitor's name", async ({
+test("replaces an erased visitor's name with the placeholder", async ({
   guard,
   admin,
 }) => {

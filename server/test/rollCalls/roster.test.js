@@ -19,7 +19,7 @@ test('lists a visitor on site with their phone number and destination', async ({
   ]);
 });
 
-test('shows a guard the name of a colleague on shift', async ({ guard, supervisor }) => {
+test('lists another user who is clocked in', async ({ guard, supervisor }) => {
   await createTimeEntry(supervisor, 'in');
 
   const { items } = await getRoster(guard);
@@ -44,7 +44,7 @@ test("omits another site's people", async ({ guard, otherSiteAdmin }) => {
   expect(await getRoster(guard)).toEqual({ items: [], nextCursor: null });
 });
 
-test('pages through visitors and staff', async ({ guard }) => {
+test('paginates across visitors and staff', async ({ guard }) => {
   await createWalkIn(guard);
   await createTimeEntry(guard, 'in');
   await createWalkIn(guard);
