@@ -20,7 +20,7 @@ test('returns 400 for malformed JSON', async ({ guard }) => {
 test.for([
   ['vehicle', { vehicle: 'car' }],
   ['watchlistAdmission.hits', { watchlistAdmission: { reason: 'Escorted' } }],
-])('returns the fallback validation message for an invalid %s', async ([field, fields], { guard }) => {
+])('returns the fallback message for an invalid %s', async ([field, fields], { guard }) => {
   const response = await guard.post('/visits', buildWalkIn(guard, fields));
 
   expect(response.body).toEqual({ code: 'invalid_input', field, message: 'Check this value' });

@@ -44,7 +44,7 @@ test("a visitor update and that visitor's check-out do not deadlock", async ({ g
   expect(statuses).toEqual([200, 200]);
 });
 
-test('an import and a roll call with the same visitors do not deadlock', async ({ guard, site }) => {
+test('an import and a roll call with shared visitors do not deadlock', async ({ guard, site }) => {
   const ids = [randomUUID(), randomUUID(), randomUUID()].sort();
   const people = ids.map((id, index) => ({
     id,
@@ -85,7 +85,7 @@ test('two erasures that match one watchlist entry do not deadlock', async ({ adm
   expect(statuses).toEqual([200, 200]);
 });
 
-test("a user update and the deletion of that user's site do not deadlock", async ({ admin, guard, site }) => {
+test('a member update and a site deletion do not deadlock', async ({ admin, guard, site }) => {
   const statuses = await sendRequestsDuringRowLock('users', guard.id, [
     admin.patch(`/users/${guard.id}`, { displayName: 'Amir bin Rahman' }),
     admin.delete(`/sites/${site.id}`),

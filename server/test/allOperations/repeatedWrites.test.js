@@ -23,7 +23,7 @@ function sendRequestWithKey(user, request) {
   return sendRequest(user, request).set('Idempotency-Key', 'key-1');
 }
 
-test.for(KEYED_WRITES)('a retry of %s returns the same body and writes no audit row', async (requestName) => {
+test.for(KEYED_WRITES)('%s is idempotent for one Idempotency-Key', async (requestName) => {
   const staff = await createAdminStaff();
   const request = await buildValidRequest(requestName, staff);
   const firstBody = await getSuccessBody(sendRequestWithKey(staff.admin, request));
@@ -72,7 +72,7 @@ test.for(['createVisit', 'checkInVisit'])(
   }
 );
 
-test('returns 403 for an unauthorized request that reuses a stored key', async ({ guard, otherSite }) => {
+test('returns 403 for an unauthorized request with a stored key', async ({ guard, otherSite }) => {
   const request = await buildValidRequest('createIncident', { guard });
   await getSuccessBody(sendRequestWithKey(guard, request));
   const body = { ...request.body, siteId: otherSite.id };

@@ -11,8 +11,8 @@ async function listDescriptions(user, query) {
   return page.items.map((incident) => incident.description);
 }
 
-describe('reporting', () => {
-  test('creates an open incident under the name of the signed-in user', async ({
+describe('POST /incidents', () => {
+  test('creates an open incident with the signed-in user as reporterId', async ({
     guard,
     supervisor,
   }) => {
@@ -27,7 +27,7 @@ describe('reporting', () => {
     });
   });
 
-  test("keeps the device's time", async ({ guard }) => {
+  test("stores the request's createdAt", async ({ guard }) => {
     const incident = await createIncident(guard, { createdAt: '2026-03-02T22:15:00+08:00' });
 
     expect(incident.createdAt).toBe('2026-03-02T14:15:00.000Z');
@@ -58,14 +58,14 @@ describe('reporting', () => {
   });
 });
 
-describe('editing', () => {
-  test('changes only the given fields', async ({ guard, incident }) => {
+describe('PATCH /incidents/:id', () => {
+  test('updates only the fields in the request body', async ({ guard, incident }) => {
     const response = await guard.patch(`/incidents/${incident.id}`, { severity: 'critical' });
 
     expect(response.body).toMatchObject({ severity: 'critical', locationText: 'Loading dock' });
   });
 
-  test('keeps the previous value in the audit log', async ({ supervisor, incident }) => {
+  test('audits the old and new values', async ({ supervisor, incident }) => {
     await supervisor.patch(`/incidents/${incident.id}`, { description: 'Padlock missing' });
 
     expect(await selectLastAuditEntry(incident.id)).toMatchObject({
@@ -82,7 +82,7 @@ describe('editing', () => {
     expect(response.status).toBe(403);
   });
 
-  test('returns 409 once closed, also for a supervisor', async ({ supervisor, incident }) => {
+  test('returns 409 for a closed incident', async ({ supervisor, incident }) => {
     await closeIncident(supervisor, incident);
 
     const response = await supervisor.patch(`/incidents/${incident.id}`, { severity: 'low' });
@@ -94,15 +94,15 @@ describe('editing', () => {
     ['createdAt', '2026-01-01T00:00:00Z'],
     ['closedAt', '2026-01-01T00:00:00Z'],
     ['photoPaths', ['https://example.com/photo.jpg']],
-  ])('refuses a change of %s', async ([field, value], { guard, incident }) => {
+  ])('returns 400 for a change of %s', async ([field, value], { guard, incident }) => {
     const response = await guard.patch(`/incidents/${incident.id}`, { [field]: value });
 
     expect(response).toMatchObject({ status: 400, body: { field } });
   });
 });
 
-describe('closing', () => {
-  test('records the supervisor', async ({ supervisor, incident }) => {
+describe('closing an incident', () => {
+  test('sets closedBy to the supervisor', async ({ supervisor, incident }) => {
     expect(await closeIncident(supervisor, incident)).toMatchObject({
       status: 'closed',
       closedBy: supervisor.id,
@@ -110,7 +110,7 @@ describe('closing', () => {
     });
   });
 
-  test('replaces a time before the report with that of the report', async ({
+  test('clamps a closedAt that precedes createdAt', async ({
     supervisor,
     incident,
   }) => {
@@ -125,7 +125,7 @@ describe('closing', () => {
     expect(response.status).toBe(403);
   });
 
-  test('cannot be undone', async ({ supervisor, incident }) => {
+  test('is irreversible: reopening returns 409', async ({ supervisor, incident }) => {
     await closeIncident(supervisor, incident);
 
     const response = await supervisor.patch(`/incidents/${incident.id}`, { status: 'open' });
@@ -134,8 +134,8 @@ describe('closing', () => {
   });
 });
 
-describe('deleting', () => {
-  test('the reporter deletes an open incident', async ({ guard, incident }) => {
+describe('DELETE /incidents/:id', () => {
+  test('deletes an open incident for its reporter', async ({ guard, incident }) => {
     await guard.delete(`/incidents/${incident.id}`);
 
     expect(await listDescriptions(guard)).toEqual([]);
@@ -155,7 +155,7 @@ describe('deleting', () => {
     expect(response.status).toBe(403);
   });
 
-  test('a supervisor deletes a closed incident', async ({ supervisor, incident }) => {
+  test('returns 204 for a supervisor once closed', async ({ supervisor, incident }) => {
     await closeIncident(supervisor, incident);
 
     const response = await supervisor.delete(`/incidents/${incident.id}`);
@@ -164,8 +164,8 @@ describe('deleting', () => {
   });
 });
 
-describe('listing', () => {
-  test("a guard sees a colleague's incidents", async ({ guard, otherGuard }) => {
+describe('GET /incidents', () => {
+  test("returns another user's incidents to a guard", async ({ guard, otherGuard }) => {
     await createIncident(guard);
 
     expect(await listDescriptions(otherGuard)).toEqual(['Padlock cut']);
@@ -177,7 +177,7 @@ describe('listing', () => {
     [{ severity: 'high' }, ['Open high', 'Closed high']],
     [{ status: 'closed', severity: 'low' }, []],
     [{ from: '2026-03-03', to: '2026-03-03' }, ['Open high']],
-  ])('the filter %j gives %j', async ([filter, expectedDescriptions], { supervisor }) => {
+  ])('with the filter %j returns %j', async ([filter, expectedDescriptions], { supervisor }) => {
     const oldestIncident = await createIncident(supervisor, {
       description: 'Closed high',
       createdAt: '2026-03-02T23:59:00+08:00',
@@ -196,7 +196,7 @@ describe('listing', () => {
     expect(await listDescriptions(supervisor, filter)).toEqual(expectedDescriptions);
   });
 
-  test('the cursor continues after the first page', async ({ guard, site }) => {
+  test('returns the next page for nextCursor', async ({ guard, site }) => {
     await createIncident(guard, { description: 'Older', createdAt: '2026-03-01T00:00:00Z' });
     await createIncident(guard, { description: 'Newer', createdAt: '2026-03-02T00:00:00Z' });
 

@@ -57,7 +57,7 @@ describe('an accepted file', () => {
     expect(await downloadMetadata(guard, path)).toMatchObject({ width: 30, height: 40 });
   });
 
-  test('loses its EXIF metadata', async ({ guard, incident }) => {
+  test('is stripped of its EXIF metadata', async ({ guard, incident }) => {
     const exif = { IFD0: { Model: 'Test phone' }, IFD3: { GPSLatitude: '3/1 9/1 28/1' } };
     const file = await createImage().withExif(exif).jpeg().toBuffer();
 
@@ -92,7 +92,7 @@ describe('an accepted file', () => {
   test.for([
     ['exactly 10 MB', () => createPaddedJpeg(10 * MEGABYTE)],
     ['exactly 50 megapixels', () => createImage(10_000, 5000).jpeg().toBuffer()],
-    ['1 px high and wider than a JPEG can be', () => createImage(70_000, 1).png().toBuffer()],
+    ['1 px high and wider than the JPEG maximum', () => createImage(70_000, 1).png().toBuffer()],
   ])('can be %s', async ([, createFile], { guard, incident }) => {
     const response = await postMedia(guard, { incidentId: incident.id }, await createFile());
 
@@ -100,7 +100,7 @@ describe('an accepted file', () => {
   });
 });
 
-describe('a refused upload', () => {
+describe('a rejected upload', () => {
   test.for([
     ['a text file', () => Buffer.from('Shift notes')],
     ['an empty file', () => Buffer.alloc(0)],
@@ -156,13 +156,13 @@ describe('a refused upload', () => {
     expect(response).toMatchObject({ status: 400, body: { code: 'malformed_request' } });
   });
 
-  test('a request that names no record returns 400', async ({ guard }) => {
+  test('a request without a parent ID returns 400', async ({ guard }) => {
     const response = await postMedia(guard, {});
 
     expect(response).toMatchObject({ status: 400, body: { field: 'incidentId' } });
   });
 
-  test('a request that names two records returns 400', async ({ guard, incident }) => {
+  test('a request with two parent IDs returns 400', async ({ guard, incident }) => {
     const response = await postMedia(guard, { incidentId: incident.id, timeEntryId: incident.id });
 
     expect(response).toMatchObject({ status: 400, body: { field: 'incidentId' } });

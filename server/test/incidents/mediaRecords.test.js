@@ -41,7 +41,7 @@ describe('adding a photo to an incident', () => {
     expect(response.body).toEqual({ path: `/media/${id}` });
   });
 
-  test('refuses the sixth of six simultaneous photos', async ({ guard, incident }) => {
+  test('returns 409 to one of six concurrent uploads', async ({ guard, incident }) => {
     const responses = await Promise.all(
       Array.from({ length: 6 }, () => postMedia(guard, { incidentId: incident.id }))
     );
@@ -51,12 +51,12 @@ describe('adding a photo to an incident', () => {
     ]);
   });
 
-  test('a retried upload adds no second copy', async ({ guard, incident }) => {
-    const uploadWithKey = () =>
+  test('stores no duplicate for a retried upload', async ({ guard, incident }) => {
+    const uploadPhotoWithKey = () =>
       postMedia(guard, { incidentId: incident.id }).set('Idempotency-Key', 'key-1');
-    await uploadWithKey();
+    await uploadPhotoWithKey();
 
-    const { body } = await uploadWithKey();
+    const { body } = await uploadPhotoWithKey();
 
     expect((await getIncident(guard, incident)).photoPaths).toEqual([body.path]);
   });
@@ -101,7 +101,7 @@ describe('adding a photo to an incident', () => {
 });
 
 describe("reading an incident's photo", () => {
-  test('is allowed for every guard of the site', async ({ otherGuard, photoPath }) => {
+  test('returns 200 for another guard of the site', async ({ otherGuard, photoPath }) => {
     expect((await otherGuard.get(photoPath)).status).toBe(200);
   });
 
@@ -129,7 +129,7 @@ describe("removing an incident's photo", () => {
     expect((await getIncident(guard, incident)).photoPaths).toEqual([otherPath]);
   });
 
-  test("is in the incident's audit log", async ({ guard, incident, photoPath }) => {
+  test('writes a remove_photo audit row', async ({ guard, incident, photoPath }) => {
     await guard.delete(photoPath);
 
     expect(await selectAuditEntries(incident.id)).toMatchObject([
@@ -149,7 +149,7 @@ describe("removing an incident's photo", () => {
     expect((await supervisor.delete(photoPath)).status).toBe(409);
   });
 
-  test('follows from deleting the incident', async ({ guard, site, incident }) => {
+  test("cascades from the incident's deletion", async ({ guard, site, incident }) => {
     await addIncidentPhoto(guard, incident);
 
     await guard.delete(`/incidents/${incident.id}`);

@@ -10,9 +10,9 @@ import {
   test,
 } from '../support/patrolFixtures.js';
 
-describe('the QR value', () => {
+describe('qrValue', () => {
   test.for([undefined, null, ' '])(
-    'is random when %j is given',
+    'is generated when the request has %j',
     async (qrValue, { supervisor }) => {
       const checkpoint = await createCheckpoint(supervisor, { qrValue });
 
@@ -20,13 +20,13 @@ describe('the QR value', () => {
     }
   );
 
-  test("can be an existing label's value", async ({ supervisor }) => {
+  test('is trimmed and stored when the request has one', async ({ supervisor }) => {
     const checkpoint = await createCheckpoint(supervisor, { qrValue: ' LEGACY-0042\n' });
 
     expect(checkpoint.qrValue).toBe('LEGACY-0042');
   });
 
-  test('is refused when another checkpoint has it', async ({ site, supervisor }) => {
+  test('returns 409 when another checkpoint has it', async ({ site, supervisor }) => {
     const { qrValue } = await createCheckpoint(supervisor);
 
     const response = await supervisor.post('/checkpoints', { siteId: site.id, name: 'B', qrValue });
@@ -60,7 +60,7 @@ describe('the QR value', () => {
     expect(response.body.qrValue).not.toBe(qrValue);
   });
 
-  test('is kept when the checkpoint is renamed', async ({ supervisor }) => {
+  test('is unchanged when the checkpoint is renamed', async ({ supervisor }) => {
     const { id, qrValue } = await createCheckpoint(supervisor);
 
     const response = await supervisor.patch(`/checkpoints/${id}`, { name: 'North gate' });
@@ -68,7 +68,7 @@ describe('the QR value', () => {
     expect(response.body).toMatchObject({ name: 'North gate', qrValue });
   });
 
-  test('reaches a guard as its SHA-256', async ({ site, guard, supervisor }) => {
+  test('is returned to a guard only as its SHA-256 hash', async ({ site, guard, supervisor }) => {
     const { id } = await createCheckpoint(supervisor, { qrValue: 'abc' });
 
     const response = await guard.get(`/checkpoints/${id}`);
@@ -81,7 +81,7 @@ describe('the QR value', () => {
     });
   });
 
-  test('is in no response to a guard', async ({ site, guard, checkpoints, route, session }) => {
+  test('is absent from every response to a guard', async ({ site, guard, checkpoints, route, session }) => {
     const query = { siteId: site.id };
     const requests = [
       guard.get('/checkpoints', query),
@@ -100,7 +100,7 @@ describe('the QR value', () => {
     expect(JSON.stringify(bodies)).not.toMatch(/qrValue|CP-/);
   });
 
-  test('is in no audit entry', async ({ supervisor }) => {
+  test('is absent from every audit entry', async ({ supervisor }) => {
     const { id } = await createCheckpoint(supervisor);
     await supervisor.post(`/checkpoints/${id}/regenerate-qr-value`);
     await supervisor.delete(`/checkpoints/${id}`);
@@ -112,7 +112,7 @@ describe('the QR value', () => {
   });
 });
 
-test('checkpoints are paged by name', async ({ site, guard, checkpoints }) => {
+test('GET /checkpoints paginates by name', async ({ site, guard, checkpoints }) => {
   const query = { siteId: site.id, limit: 2 };
   const { nextCursor } = await getSuccessBody(guard.get('/checkpoints', query));
 
@@ -121,7 +121,7 @@ test('checkpoints are paged by name', async ({ site, guard, checkpoints }) => {
   expect(response.body).toMatchObject({ items: [{ id: checkpoints[2].id }], nextCursor: null });
 });
 
-test("a rename shows on the checkpoint's routes", async ({ supervisor, checkpoints, route }) => {
+test("a rename updates the checkpoint's routes", async ({ supervisor, checkpoints, route }) => {
   await supervisor.patch(`/checkpoints/${checkpoints[1].id}`, { name: 'Dock' });
 
   const response = await supervisor.get(`/routes/${route.id}`);
@@ -130,7 +130,7 @@ test("a rename shows on the checkpoint's routes", async ({ supervisor, checkpoin
 });
 
 describe('deleting a checkpoint', () => {
-  test('is refused with the names of its routes', async ({ supervisor, checkpoints }) => {
+  test('returns 409 with the names of its routes', async ({ supervisor, checkpoints }) => {
     await createRoute(supervisor, checkpoints);
     await createRoute(supervisor, checkpoints, { name: 'Lobby round' });
 
@@ -142,7 +142,7 @@ describe('deleting a checkpoint', () => {
     );
   });
 
-  test('succeeds once it has left its route', async ({ supervisor, checkpoints, route }) => {
+  test('returns 204 when no route references it', async ({ supervisor, checkpoints, route }) => {
     await supervisor.patch(`/routes/${route.id}`, { checkpointIds: [checkpoints[1].id] });
 
     const response = await supervisor.delete(`/checkpoints/${checkpoints[0].id}`);
@@ -150,7 +150,7 @@ describe('deleting a checkpoint', () => {
     expect(response.status).toBe(204);
   });
 
-  test('and adding it to a route concurrently lets one succeed', async ({ supervisor }) => {
+  test('conflicts with a concurrent route creation that uses it', async ({ supervisor }) => {
     const checkpoint = await createCheckpoint(supervisor);
 
     const responses = await Promise.all([

@@ -14,9 +14,9 @@ import {
   test,
 } from '../support/patrolFixtures.js';
 
-const REPEATED_ID = randomUUID();
+const DUPLICATE_ID = randomUUID();
 
-test('a route keeps the order of its checkpoints', async ({ supervisor, checkpoints }) => {
+test('POST /routes preserves the order of checkpointIds', async ({ supervisor, checkpoints }) => {
   const route = await createRoute(supervisor, [checkpoints[2], checkpoints[0], checkpoints[1]]);
 
   expect(route.checkpoints.map(({ name }) => name)).toEqual(['C', 'A', 'B']);
@@ -24,7 +24,7 @@ test('a route keeps the order of its checkpoints', async ({ supervisor, checkpoi
 
 test.for([
   ['Add at least one checkpoint', { checkpointIds: [] }],
-  ['Add each checkpoint only once', { checkpointIds: [REPEATED_ID, REPEATED_ID.toUpperCase()] }],
+  ['Add each checkpoint only once', { checkpointIds: [DUPLICATE_ID, DUPLICATE_ID.toUpperCase()] }],
   [
     'Use at most 200 checkpoints',
     { checkpointIds: Array.from({ length: 201 }, () => randomUUID()) },
@@ -34,7 +34,7 @@ test.for([
   ['Enter 1 to 1440 minutes', { maxDurationMin: 1441 }],
   ['Enter the route name', { name: ' ' }],
 ])(
-  'an invalid route is refused with "%s"',
+  'POST /routes returns 400 with "%s"',
   async ([message, fields], { supervisor, checkpoints }) => {
     const response = await supervisor.post('/routes', buildRoute(checkpoints, fields));
 
@@ -43,7 +43,7 @@ test.for([
   }
 );
 
-test("a route cannot use another site's checkpoint", async ({
+test("PATCH /routes/:id returns checkpoint_unknown for another site's checkpoint", async ({
   supervisor,
   route,
   otherSiteAdmin,
@@ -55,7 +55,7 @@ test("a route cannot use another site's checkpoint", async ({
   expect(response.body.code).toBe('checkpoint_unknown');
 });
 
-test('a guard cannot create a route', async ({ guard, checkpoints }) => {
+test('POST /routes returns 403 for a guard', async ({ guard, checkpoints }) => {
   const response = await guard.post('/routes', buildRoute(checkpoints));
 
   expect(response.status).toBe(403);
@@ -70,7 +70,7 @@ test.for(['get', 'patch', 'delete'])(
   }
 );
 
-test('routes are paged by name', async ({ site, supervisor, checkpoints, route }) => {
+test('GET /routes paginates by name', async ({ site, supervisor, checkpoints, route }) => {
   await createRoute(supervisor, checkpoints, { name: 'Lobby round' });
   const query = { siteId: site.id, limit: 1 };
   const { nextCursor } = await getSuccessBody(supervisor.get('/routes', query));
@@ -99,7 +99,7 @@ const SETTING_CHANGES = {
 };
 
 describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
-  test('changes no open session', async ({ guard, supervisor, checkpoints, route, session }) => {
+  test('does not affect an open session', async ({ guard, supervisor, checkpoints, route, session }) => {
     await getSuccessBody(changeSetting(supervisor, route));
 
     const response = await postScan(guard, session, checkpoints[0], '10:20');
@@ -110,7 +110,7 @@ describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
     });
   });
 
-  test('changes no past session', async ({ guard, supervisor, checkpoints, route, session }) => {
+  test('does not affect an ended session', async ({ guard, supervisor, checkpoints, route, session }) => {
     await scanCheckpoints(guard, session, checkpoints, '10:20');
     const endedSession = await getSuccessBody(postPatrolEnd(guard, session, '10:21'));
 
@@ -119,7 +119,7 @@ describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
     expect(await fetchSession(guard, session)).toEqual(endedSession);
   });
 
-  test('changes no queued session', async ({ guard, supervisor, checkpoints, route }) => {
+  test('does not affect a session started with the previous routeVersionId', async ({ guard, supervisor, checkpoints, route }) => {
     await getSuccessBody(changeSetting(supervisor, route));
 
     const session = await startPatrol(guard, route, '10:00', { routeVersionId: route.versionId });
@@ -134,7 +134,7 @@ describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
   });
 });
 
-test('a start without a version uses the current one', async ({ guard, supervisor, route }) => {
+test('POST /patrol-sessions defaults to the current route version', async ({ guard, supervisor, route }) => {
   await supervisor.patch(`/routes/${route.id}`, { maxDurationMin: 45 });
 
   const session = await startPatrol(guard, route, '10:00');
@@ -148,19 +148,19 @@ test('a new session accepts only the new QR value', async ({
   checkpoints,
   route,
 }) => {
-  const [oldLabel] = checkpoints;
-  const newLabel = await getSuccessBody(
-    supervisor.post(`/checkpoints/${oldLabel.id}/regenerate-qr-value`)
+  const [oldCheckpoint] = checkpoints;
+  const newCheckpoint = await getSuccessBody(
+    supervisor.post(`/checkpoints/${oldCheckpoint.id}/regenerate-qr-value`)
   );
   const session = await startPatrol(guard, route, '10:00');
 
-  const oldResponse = await postScan(guard, session, oldLabel, '10:05');
-  const newResponse = await postScan(guard, session, newLabel, '10:05');
+  const oldResponse = await postScan(guard, session, oldCheckpoint, '10:05');
+  const newResponse = await postScan(guard, session, newCheckpoint, '10:05');
 
   expect([oldResponse.status, newResponse.status]).toEqual([400, 200]);
 });
 
-test("a start cannot name another route's version", async ({
+test("POST /patrol-sessions returns 400 for another route's routeVersionId", async ({
   guard,
   supervisor,
   checkpoints,
@@ -177,13 +177,13 @@ test("a start cannot name another route's version", async ({
   expect(response.body.field).toBe('routeVersionId');
 });
 
-test('a site with only routes and checkpoints can be deleted', async ({ admin, route }) => {
+test('DELETE /sites/:id returns 204 for a site with only routes and checkpoints', async ({ admin, route }) => {
   const response = await admin.delete(`/sites/${route.siteId}`);
 
   expect(response.status).toBe(204);
 });
 
-test('a site with a patrol session cannot be deleted', async ({ admin, session }) => {
+test('DELETE /sites/:id rejects a site with a patrol session', async ({ admin, session }) => {
   const response = await admin.delete(`/sites/${session.siteId}`);
 
   expect(response.body.code).toBe('site_has_records');

@@ -12,8 +12,8 @@ import {
   test,
 } from '../support/patrolFixtures.js';
 
-describe('a scan', () => {
-  test('of an unknown code is refused and adds nothing', async ({ guard, session }) => {
+describe('POST /patrol-sessions/:id/scans', () => {
+  test('returns 400 and stores no scan for an unknown qrValue', async ({ guard, session }) => {
     const response = await postScan(guard, session, { qrValue: 'unknown' }, '10:05');
 
     expect(response.status).toBe(400);
@@ -24,7 +24,7 @@ describe('a scan', () => {
     expect(await fetchSession(guard, session)).toEqual(session);
   });
 
-  test('of a checkpoint that is not on the route is refused', async ({
+  test('rejects a checkpoint that is not on the route', async ({
     guard,
     supervisor,
     session,
@@ -34,7 +34,7 @@ describe('a scan', () => {
     expect(response.body.code).toBe('checkpoint_not_on_route');
   });
 
-  test('of the hash that the guard holds is refused', async ({ guard, session }) => {
+  test("rejects a checkpoint's qrHash as qrValue", async ({ guard, session }) => {
     const response = await postScan(
       guard,
       session,
@@ -45,7 +45,7 @@ describe('a scan', () => {
     expect(response.body.code).toBe('checkpoint_not_on_route');
   });
 
-  test('that is delayed replaces a later scan of its checkpoint', async ({
+  test("replaces a checkpoint's scan with one that has an earlier scannedAt", async ({
     guard,
     checkpoints,
     session,
@@ -57,7 +57,7 @@ describe('a scan', () => {
     expect(response.body.scans).toMatchObject([{ scannedAt: getPatrolTime('10:05') }]);
   });
 
-  test('with a time before the start gets the start time', async ({
+  test('clamps a scannedAt that precedes startedAt', async ({
     guard,
     checkpoints,
     session,
@@ -67,7 +67,7 @@ describe('a scan', () => {
     expect(response.body.scans).toMatchObject([{ scannedAt: getPatrolTime('10:00') }]);
   });
 
-  test("made before a supervisor's end recomputes the status", async ({
+  test("recomputes the status when scannedAt precedes a supervisor's endedAt", async ({
     guard,
     supervisor,
     checkpoints,
@@ -80,7 +80,7 @@ describe('a scan', () => {
     expect(await fetchSession(guard, session)).toMatchObject({ status: 'completed_on_time' });
   });
 
-  test('made before a start on another device recomputes the status', async ({
+  test("recomputes the status when scannedAt precedes the guard's next session", async ({
     guard,
     checkpoints,
     route,
@@ -93,7 +93,7 @@ describe('a scan', () => {
     expect(await fetchSession(guard, session)).toMatchObject({ status: 'completed_late' });
   });
 
-  test('made after the end is refused', async ({ guard, checkpoints, session }) => {
+  test('returns 409 when scannedAt is after endedAt', async ({ guard, checkpoints, session }) => {
     await postPatrolEnd(guard, session, '10:10');
 
     const response = await postScan(guard, session, checkpoints[0], '10:10:01');
@@ -102,7 +102,7 @@ describe('a scan', () => {
     expect(response.body.message).toBe('This patrol had already ended');
   });
 
-  test('that is concurrent with the end counts in the status', async ({
+  test('counts a scan that is concurrent with the end request', async ({
     guard,
     checkpoints,
     session,
@@ -116,7 +116,7 @@ describe('a scan', () => {
   });
 });
 
-describe('the status', () => {
+describe('the session status', () => {
   test.for([
     ['completed_on_time', '10:30:00'],
     ['completed_late', '10:30:01'],
@@ -146,7 +146,7 @@ describe('the status', () => {
     expect(response.body.status).toBe('completed_on_time');
   });
 
-  test('ignores a repeated scan after the deadline', async ({ guard, checkpoints, session }) => {
+  test('ignores a duplicate scan after the deadline', async ({ guard, checkpoints, session }) => {
     await scanCheckpoints(guard, session, checkpoints, '10:20');
     await getSuccessBody(postScan(guard, session, checkpoints[2], '10:45'));
 
@@ -155,7 +155,7 @@ describe('the status', () => {
     expect(response.body.status).toBe('completed_on_time');
   });
 
-  test('is incomplete for A, A, B, which keeps the first A', async ({
+  test('is incomplete for the scans A, A, B, and only the first A is stored', async ({
     guard,
     checkpoints,
     session,
@@ -174,9 +174,9 @@ describe('the status', () => {
   });
 });
 
-describe('an end', () => {
+describe('POST /patrol-sessions/:id/end', () => {
   test.for(['10:05', '10:15'])(
-    'repeated at %s succeeds and changes nothing',
+    'returns an ended session unchanged for endedAt %s',
     async (time, { guard, session }) => {
       const endedSession = await getSuccessBody(postPatrolEnd(guard, session, '10:10'));
 
@@ -186,7 +186,7 @@ describe('an end', () => {
     }
   );
 
-  test('before the start gets the start time', async ({ guard, session }) => {
+  test('clamps an endedAt that precedes startedAt', async ({ guard, session }) => {
     const response = await postPatrolEnd(guard, session, '09:00');
 
     expect(response.body.endedAt).toBe(getPatrolTime('10:00'));
@@ -196,7 +196,7 @@ describe('an end', () => {
     ['10:21', '10:21', 'Amir Rahman'],
     ['11:30', '11:00', 'Test supervisor'],
   ])(
-    "at %s that arrives after a supervisor's at 11:00 gives %s",
+    "with the guard's endedAt %s after a supervisor's 11:00 stores %s",
     async ([time, expectedTime, endedByName], { guard, supervisor, session }) => {
       await postPatrolEnd(supervisor, session, '11:00', 'No answer on the radio');
 

@@ -11,7 +11,7 @@ import {
   test,
 } from '../support/patrolFixtures.js';
 
-describe('a start', () => {
+describe('POST /patrol-sessions', () => {
   test('opens a session for the signed-in guard', async ({ guard, route }) => {
     const response = await guard.post('/patrol-sessions', { routeId: route.id });
 
@@ -40,19 +40,19 @@ describe('a start', () => {
     expect(await fetchSession(supervisor, session)).toEqual(session);
   });
 
-  test('that is delayed leaves a newer session open', async ({ guard, route, session }) => {
+  test('leaves a session with a later startedAt open', async ({ guard, route, session }) => {
     await startPatrol(guard, route, '09:00');
 
     expect(await fetchSession(guard, session)).toEqual(session);
   });
 
-  test("that is delayed ends at the newer session's start", async ({ guard, route, session }) => {
+  test('ends a delayed session at the next startedAt', async ({ guard, route, session }) => {
     const delayedSession = await startPatrol(guard, route, '09:00');
 
     expect(delayedSession).toMatchObject({ status: 'incomplete', endedAt: session.startedAt });
   });
 
-  test('that is delayed still receives its scans and its end', async ({
+  test('creates a delayed session that accepts scans and an end request', async ({
     guard,
     checkpoints,
     route,
@@ -69,7 +69,7 @@ describe('a start', () => {
     });
   });
 
-  test('from five devices at once leaves one session open', async ({ site, guard, route }) => {
+  test('leaves one session open after five concurrent requests', async ({ site, guard, route }) => {
     const times = ['10:03', '10:01', '10:05', '10:02', '10:04'];
     await Promise.all(times.map((time) => startPatrol(guard, route, time)));
 
@@ -81,18 +81,18 @@ describe('a start', () => {
     expect(response.body.items).toMatchObject([{ startedAt: getPatrolTime('10:05') }]);
   });
 
-  test('that is repeated with its key returns the same open session', async ({ guard, route }) => {
+  test('returns the same open session to a retry', async ({ guard, route }) => {
     const key = randomUUID();
-    const postStart = () =>
+    const postPatrolStart = () =>
       guard.post('/patrol-sessions', { routeId: route.id }).set('Idempotency-Key', key);
-    const session = await getSuccessBody(postStart());
+    const session = await getSuccessBody(postPatrolStart());
 
-    const response = await postStart();
+    const response = await postPatrolStart();
 
     expect(response.body).toEqual(session);
   });
 
-  test('with the ID of an open session leaves it open', async ({ guard, route, session }) => {
+  test("returns 409 for an open session's ID and leaves it open", async ({ guard, route, session }) => {
     const response = await guard.post('/patrol-sessions', { id: session.id, routeId: route.id });
 
     expect(response.status).toBe(409);

@@ -28,15 +28,15 @@ function postCorrection(user, session, action, fields) {
   });
 }
 
-describe('the history', () => {
-  test("has only a guard's own sessions", async ({ guard, supervisor, route }) => {
+describe('GET /patrol-sessions', () => {
+  test("returns only a guard's own sessions", async ({ guard, supervisor, route }) => {
     await startPatrol(guard, route, '10:00');
     await startPatrol(supervisor, route, '11:00');
 
     expect(await listStartTimes(guard)).toEqual(['10:00']);
   });
 
-  test("has everyone's sessions for a supervisor, newest first", async ({
+  test("returns all users' sessions to a supervisor, newest first", async ({
     guard,
     supervisor,
     route,
@@ -47,7 +47,7 @@ describe('the history', () => {
     expect(await listStartTimes(supervisor)).toEqual(['11:00', '10:00']);
   });
 
-  test("is filtered by the site's dates, which begin at 16:00 UTC", async ({ guard, route }) => {
+  test('filters by site-local dates, which start at 16:00 UTC', async ({ guard, route }) => {
     await startPatrol(guard, route, '15:59');
     await startPatrol(guard, route, '16:00');
 
@@ -56,7 +56,7 @@ describe('the history', () => {
     ]);
   });
 
-  test('continues at its cursor', async ({ site, guard, route }) => {
+  test('returns the next page for nextCursor', async ({ site, guard, route }) => {
     for (const time of ['10:00', '11:00', '12:00']) await startPatrol(guard, route, time);
 
     const { body } = await guard.get('/patrol-sessions', { siteId: site.id, limit: 2 });
@@ -82,7 +82,7 @@ describe.for([
   });
 });
 
-test('a supervisor cannot scan in the name of a guard', async ({
+test("returns 403 when a supervisor posts a scan to a guard's session", async ({
   supervisor,
   checkpoints,
   session,
@@ -92,14 +92,14 @@ test('a supervisor cannot scan in the name of a guard', async ({
   expect(response.status).toBe(403);
 });
 
-describe("a supervisor's end", () => {
-  test('needs a reason', async ({ supervisor, session }) => {
+describe('an end request from a supervisor', () => {
+  test('is rejected without a reason', async ({ supervisor, session }) => {
     const response = await postPatrolEnd(supervisor, session, '11:00');
 
     expect(response.body).toMatchObject({ field: 'reason', message: 'Enter the reason' });
   });
 
-  test('of their own session needs no reason', async ({ supervisor, route }) => {
+  test('requires no reason for their own session', async ({ supervisor, route }) => {
     const session = await startPatrol(supervisor, route, '10:00');
 
     const response = await postPatrolEnd(supervisor, session, '10:10');
@@ -129,7 +129,7 @@ describe.for(['add-scan', 'remove-scan'])('%s', (action) => {
   test.for([
     ['reason', ' '],
     ['checkpointId', randomUUID()],
-  ])('refuses an invalid %s', async ([field, value], { supervisor, session }) => {
+  ])('returns 400 for an invalid %s', async ([field, value], { supervisor, session }) => {
     const response = await postCorrection(supervisor, session, action, { [field]: value });
 
     expect(response.status).toBe(400);
@@ -137,7 +137,7 @@ describe.for(['add-scan', 'remove-scan'])('%s', (action) => {
   });
 });
 
-describe('an added scan', () => {
+describe('POST /patrol-sessions/:id/add-scan', () => {
   test('recomputes the status', async ({ guard, supervisor, checkpoints, session }) => {
     await scanCheckpoints(guard, session, checkpoints.slice(1), '10:20');
     await postPatrolEnd(guard, session, '10:21');
@@ -147,7 +147,7 @@ describe('an added scan', () => {
     expect(response.body.status).toBe('completed_on_time');
   });
 
-  test('names its supervisor', async ({ supervisor, session }) => {
+  test('sets addedByName to the supervisor', async ({ supervisor, session }) => {
     const response = await postCorrection(supervisor, session, 'add-scan');
 
     expect(response.body.scans).toMatchObject([{ addedByName: 'Test supervisor' }]);
@@ -164,7 +164,7 @@ describe('an added scan', () => {
   });
 
   test.for(['09:59', '10:22'])(
-    'at %s, outside the patrol, is refused',
+    'returns scan_outside_patrol for scannedAt %s',
     async (time, { guard, supervisor, session }) => {
       await postPatrolEnd(guard, session, '10:21');
 
@@ -176,7 +176,7 @@ describe('an added scan', () => {
     }
   );
 
-  test("does not replace the guard's scan", async ({ guard, supervisor, checkpoints, session }) => {
+  test('returns 409 for a scanned checkpoint', async ({ guard, supervisor, checkpoints, session }) => {
     await postScan(guard, session, checkpoints[0], '10:40');
 
     const response = await postCorrection(supervisor, session, 'add-scan');
@@ -185,7 +185,7 @@ describe('an added scan', () => {
   });
 });
 
-describe('a removed scan', () => {
+describe('POST /patrol-sessions/:id/remove-scan', () => {
   test('recomputes the status', async ({ guard, supervisor, checkpoints, session }) => {
     await scanCheckpoints(guard, session, checkpoints, '10:20');
     await postPatrolEnd(guard, session, '10:21');
@@ -195,7 +195,7 @@ describe('a removed scan', () => {
     expect(response.body.status).toBe('incomplete');
   });
 
-  test('stays in the audit log', async ({ guard, supervisor, checkpoints, session }) => {
+  test('audits the removed scan', async ({ guard, supervisor, checkpoints, session }) => {
     await postScan(guard, session, checkpoints[0], '10:20');
 
     await postCorrection(supervisor, session, 'remove-scan');
@@ -207,33 +207,33 @@ describe('a removed scan', () => {
     });
   });
 
-  test('must exist', async ({ supervisor, session }) => {
+  test('returns 409 for a checkpoint without a scan', async ({ supervisor, session }) => {
     const response = await postCorrection(supervisor, session, 'remove-scan');
 
     expect(response.status).toBe(409);
   });
 });
 
-describe('deleting a session', () => {
+describe('DELETE /patrol-sessions/:id', () => {
   test('returns 403 to its guard', async ({ guard, session }) => {
     const response = await guard.delete(`/patrol-sessions/${session.id}`, { reason: REASON });
 
     expect(response.status).toBe(403);
   });
 
-  test('needs a reason', async ({ supervisor, session }) => {
+  test('rejects a request without a reason', async ({ supervisor, session }) => {
     const response = await supervisor.delete(`/patrol-sessions/${session.id}`);
 
     expect(response.body).toMatchObject({ field: 'reason', message: 'Enter the reason' });
   });
 
-  test('removes it from the history', async ({ supervisor, session }) => {
+  test('removes the session from the list', async ({ supervisor, session }) => {
     await supervisor.delete(`/patrol-sessions/${session.id}`, { reason: REASON });
 
     expect(await listStartTimes(supervisor)).toEqual([]);
   });
 
-  test('keeps its scans in the audit log', async ({ guard, supervisor, checkpoints, session }) => {
+  test('audits the deleted scans', async ({ guard, supervisor, checkpoints, session }) => {
     await postScan(guard, session, checkpoints[0], '10:20');
 
     await supervisor.delete(`/patrol-sessions/${session.id}`, { reason: REASON });

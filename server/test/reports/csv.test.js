@@ -17,7 +17,7 @@ async function exportVisitor(supervisor, visitor) {
   return row;
 }
 
-test('a range with no rows gives a byte-order mark and the header', async ({ supervisor }) => {
+test('contains only a byte-order mark and the header for an empty range', async ({ supervisor }) => {
   const { text } = await requestReport(supervisor, { type: 'visitor' });
 
   expect(text).toBe(
@@ -25,7 +25,7 @@ test('a range with no rows gives a byte-order mark and the header', async ({ sup
   );
 });
 
-test.for([1000, 1001])('%i visits give as many rows, in order', async (count, { supervisor }) => {
+test.for([1000, 1001])('exports %i visits in time order', async (count, { supervisor }) => {
   await insertNumberedVisits(supervisor, count);
 
   const rows = await readCsvRows(supervisor);
@@ -36,7 +36,7 @@ test.for([1000, 1001])('%i visits give as many rows, in order', async (count, { 
 });
 
 test.for(['Gate 1, north', 'He said "stop"', 'One\nTwo', 'One\rTwo', 'One\r\nTwo'])(
-  '%j survives a CSV parser',
+  '%j round-trips through a CSV parser',
   async (description, { supervisor }) => {
     await createIncident(supervisor, { description, createdAt: MARCH_TIMESTAMP });
 
@@ -46,7 +46,7 @@ test.for(['Gate 1, north', 'He said "stop"', 'One\nTwo', 'One\rTwo', 'One\r\nTwo
   }
 );
 
-test('quotes a value with a lone line feed', async ({ supervisor }) => {
+test('quotes a value that contains LF without CR', async ({ supervisor }) => {
   await createIncident(supervisor, { description: 'One\nTwo', createdAt: MARCH_TIMESTAMP });
 
   const { text } = await requestReport(supervisor, { type: 'incident' });
@@ -55,7 +55,7 @@ test('quotes a value with a lone line feed', async ({ supervisor }) => {
 });
 
 test.for(['=1+1', '+1+1', '-1+1', '@SUM(A1)', '＝1+1'])(
-  'the name %s stays text',
+  'escapes the formula prefix of the name %s',
   async (fullName, { supervisor }) => {
     const row = await exportVisitor(supervisor, buildVisitor(fullName));
 
@@ -75,7 +75,7 @@ test.for([
 });
 
 test.for(Object.entries({ ...UNSHAPED_NAMES, ...SHAPED_NAMES }))(
-  'a name in %s is intact',
+  'exports a name in %s unchanged',
   async ([, fullName], { supervisor }) => {
     const row = await exportVisitor(supervisor, buildVisitor(fullName));
 

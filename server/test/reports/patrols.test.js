@@ -4,18 +4,18 @@ import { getSuccessBody } from '../support/fixtures.js';
 import { postPatrolEnd, scanCheckpoints, startPatrol, test } from '../support/patrolFixtures.js';
 import { readCsvRows, readPdfText } from '../support/reportFiles.js';
 
-async function endAfterScans(guard, session, checkpoints, scanTime, endTime) {
+async function endPatrolAfterScans(guard, session, checkpoints, scanTime, endTime) {
   await scanCheckpoints(guard, session, checkpoints, scanTime);
   await getSuccessBody(postPatrolEnd(guard, session, endTime));
 }
 
-test('the patrol CSV names the missed checkpoints', async ({
+test('the patrol CSV lists the missed checkpoints', async ({
   guard,
   supervisor,
   session,
   checkpoints,
 }) => {
-  await endAfterScans(guard, session, [checkpoints[1]], '10:05', '10:20');
+  await endPatrolAfterScans(guard, session, [checkpoints[1]], '10:05', '10:20');
 
   expect(await readCsvRows(supervisor, { type: 'patrol' })).toEqual([
     {
@@ -37,7 +37,7 @@ test('the patrol CSV names the missed checkpoints', async ({
   ]);
 });
 
-test('a patrol that ended without a scan missed every checkpoint', async ({
+test('the patrol CSV lists every checkpoint as missed for a session without scans', async ({
   guard,
   supervisor,
   session,
@@ -49,7 +49,7 @@ test('a patrol that ended without a scan missed every checkpoint', async ({
   ]);
 });
 
-test('a patrol in progress has missed nothing yet', async ({ guard, supervisor, route }) => {
+test('the patrol CSV lists no missed checkpoints for an open session', async ({ guard, supervisor, route }) => {
   await startPatrol(guard, route, '10:00');
 
   expect(await readCsvRows(supervisor, { type: 'patrol' })).toMatchObject([
@@ -64,9 +64,9 @@ test('the patrol PDF has the on-time rate of the ended patrols', async ({
   session,
   checkpoints,
 }) => {
-  await endAfterScans(guard, session, checkpoints, '10:20', '10:21');
+  await endPatrolAfterScans(guard, session, checkpoints, '10:20', '10:21');
   const secondSession = await startPatrol(guard, route, '11:00');
-  await endAfterScans(guard, secondSession, [checkpoints[0]], '11:05', '11:10');
+  await endPatrolAfterScans(guard, secondSession, [checkpoints[0]], '11:05', '11:10');
   await startPatrol(guard, route, '12:00');
 
   const text = await readPdfText(supervisor, { type: 'patrol' });
@@ -74,13 +74,13 @@ test('the patrol PDF has the on-time rate of the ended patrols', async ({
   expect(text).toContain('3 Patrols 50% On-time rate 0 Late 1 Incomplete');
 });
 
-test('the patrol PDF names the missed checkpoints', async ({
+test('the patrol PDF lists the missed checkpoints', async ({
   guard,
   supervisor,
   session,
   checkpoints,
 }) => {
-  await endAfterScans(guard, session, [checkpoints[0]], '10:05', '10:10');
+  await endPatrolAfterScans(guard, session, [checkpoints[0]], '10:05', '10:10');
 
   const text = await readPdfText(supervisor, { type: 'patrol' });
 

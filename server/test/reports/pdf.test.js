@@ -29,11 +29,11 @@ test.for([
   ['patrol', 'No patrols on these dates.'],
   ['incident', 'No incidents on these dates.'],
   ['time_clock', 'No shifts on these dates.'],
-])('an empty %s report is one page that says so', async ([type, notice], { supervisor }) => {
+])('renders an empty %s report as one page with the empty state', async ([type, notice], { supervisor }) => {
   expect(await readPdfPages(supervisor, { type })).toEqual([expect.stringContaining(notice)]);
 });
 
-test('scales the chart to the busiest day, and labels the days', async ({ supervisor }) => {
+test('scales the chart to the maximum daily count and labels the days', async ({ supervisor }) => {
   await insertNumberedVisits(supervisor, 35);
 
   const text = await readPdfText(supervisor, { to: '2026-03-03' });
@@ -41,7 +41,7 @@ test('scales the chart to the busiest day, and labels the days', async ({ superv
   expect(text).toContain('Visits by day 0 20 40 1 Mar 2 Mar 3 Mar');
 });
 
-test('1,001 visits give 1,001 rows, in order', async ({ supervisor }) => {
+test('renders 1,001 visits as 1,001 rows in time order', async ({ supervisor }) => {
   await insertNumberedVisits(supervisor, 1001);
 
   const text = await readPdfText(supervisor);
@@ -61,7 +61,7 @@ test('repeats the header row and numbers every page', async ({ supervisor }) => 
   ]);
 });
 
-test('continues a 10,000-character description over pages', async ({ supervisor }) => {
+test('splits a 10,000-character description across pages', async ({ supervisor }) => {
   const words = Array.from({ length: 1000 }, (_, index) => `word${10_000 + index}`);
   const description = `${words.join(' ')}.`;
   await createIncident(supervisor, { description, createdAt: MARCH_TIMESTAMP });
@@ -72,7 +72,7 @@ test('continues a 10,000-character description over pages', async ({ supervisor 
   expect(pages.join(' ').match(/word\d+/g)).toEqual(words);
 });
 
-test("keeps every character of a site's 200-character name", async () => {
+test('does not truncate a 200-character site name', async () => {
   const supervisor = await createUser('supervisor', [await createSite({ name: 'W'.repeat(200) })]);
 
   const text = await readPdfText(supervisor);
@@ -81,7 +81,7 @@ test("keeps every character of a site's 200-character name", async () => {
 });
 
 test.for(Object.entries(UNSHAPED_NAMES))(
-  'a name in %s is intact',
+  'renders a name in %s as extractable text',
   async ([, fullName], { supervisor }) => {
     await createNamedVisit(supervisor, fullName);
 
@@ -89,13 +89,13 @@ test.for(Object.entries(UNSHAPED_NAMES))(
   }
 );
 
-test.for(['Thai', 'Devanagari'])('a name in %s is intact', async (script, { supervisor }) => {
+test.for(['Thai', 'Devanagari'])('writes a name in %s as ActualText', async (script, { supervisor }) => {
   await createNamedVisit(supervisor, SHAPED_NAMES[script]);
 
   expect(await readPdfActualTexts(supervisor)).toEqual([SHAPED_NAMES[script]]);
 });
 
-test('a name in Arabic is intact, in visual order', async ({ supervisor }) => {
+test('writes a name in Arabic as ActualText in visual order', async ({ supervisor }) => {
   await createNamedVisit(supervisor, SHAPED_NAMES.Arabic);
 
   const [actualText] = await readPdfActualTexts(supervisor);
@@ -110,7 +110,7 @@ test('draws the words of an Arabic name from right to left', async ({ supervisor
   expect(await readPdfText(supervisor)).toContain('محمد صلاح عمر');
 });
 
-test('keeps a character that no font has as ActualText', async ({ supervisor }) => {
+test('writes a character without a glyph as ActualText', async ({ supervisor }) => {
   await createNamedVisit(supervisor, 'முருகன்');
 
   expect(await readPdfActualTexts(supervisor)).toEqual(['முருகன்']);

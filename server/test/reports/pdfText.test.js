@@ -21,11 +21,11 @@ test('wraps between words', () => {
   expect(wrapLines('Loading dock north gate', 60)).toEqual(['Loading dock', 'north gate']);
 });
 
-test('keeps line breaks and blank lines', () => {
+test('preserves line breaks and blank lines', () => {
   expect(wrapLines('One\r\n\nTwo', 60)).toEqual(['One', '', 'Two']);
 });
 
-test('breaks a 200-character word at the width of the cell', () => {
+test('breaks a 200-character word at maxWidth', () => {
   expect(wrapLines('W'.repeat(200), 80)).toEqual(Array(20).fill('WWWWWWWWWW'));
 });
 

@@ -51,7 +51,7 @@ test('returns 404 for an unknown site', async ({ supervisor }) => {
   expect(response.status).toBe(404);
 });
 
-test("gives a supervisor another site's rows, and only those", async ({
+test("returns only the rows of a siteId outside the supervisor's siteIds", async ({
   supervisor,
   otherSite,
   otherSiteAdmin,
@@ -84,7 +84,7 @@ test('accepts a range of 366 days', async ({ supervisor }) => {
   expect(response.status).toBe(200);
 });
 
-test('refuses a PDF of 20,001 rows, and names the limit', async ({ supervisor }) => {
+test('returns 422 with the row limit for a PDF of 20,001 rows', async ({ supervisor }) => {
   await insertNumberedVisits(supervisor, 20_001);
 
   const response = await requestReport(supervisor, { format: 'pdf' });
@@ -99,7 +99,7 @@ test('refuses a PDF of 20,001 rows, and names the limit', async ({ supervisor })
 test.for([
   ['csv', 'text/csv; charset=utf-8'],
   ['pdf', 'application/pdf'],
-])('sends a %s as a named attachment', async ([format, contentType], { supervisor }) => {
+])('sets Content-Type and file name for %s', async ([format, contentType], { supervisor }) => {
   const { headers } = await requestReport(supervisor, { format });
 
   expect(headers['content-type']).toBe(contentType);
@@ -118,7 +118,7 @@ test("encodes a site's name in the file name", async () => {
   expect(headers['content-disposition']).toContain('report-%E6%B8%AF-a-b-2026-03-01');
 });
 
-test("includes both end dates, by the site's timezone", async ({ supervisor }) => {
+test("treats from and to as inclusive dates in the site's timezone", async ({ supervisor }) => {
   await createVisitAt(supervisor, 'Before', '2026-02-28T23:59:59+08:00');
   await createVisitAt(supervisor, 'First', '2026-03-01T00:00:00+08:00');
   await createVisitAt(supervisor, 'Last', '2026-03-31T23:59:59+08:00');

@@ -16,7 +16,7 @@ const BUSY_EXPORT_CONNECTIONS = `
   pg_stat_activity WHERE datname = current_database()
     AND application_name = 'gatebook_export' AND state <> 'idle'`;
 
-// The incident CSV is 50 MB, which no socket buffer holds, so an unread download stays in progress.
+// The 50 MB incident CSV exceeds the socket buffers, so an unread download stays in progress.
 const site = await createSite();
 const supervisor = await createUser('supervisor', [site]);
 await db.query(
@@ -57,7 +57,7 @@ afterEach(async () => {
 });
 
 test.for([{ format: 'csv' }, { format: 'pdf', to: '2026-03-02' }])(
-  'a cancelled $format download frees its connection, and logs no failure',
+  'an aborted $format download releases its connection and logs no failure',
   async (fields) => {
     logLines.length = 0;
     const response = await startExport(fields);
@@ -78,7 +78,7 @@ test('a check-in succeeds while every export connection is in use', async () => 
   expect(response.status).toBe(201);
 });
 
-test('an export is refused when no connection becomes free', async () => {
+test('returns 429 when waiting for an export connection times out', async () => {
   await fillExportPool();
 
   const response = await requestReport(supervisor);
@@ -90,13 +90,13 @@ test('an export is refused when no connection becomes free', async () => {
   });
 });
 
-test('exports beyond the limit wait for a free connection', async () => {
+test('queues exports that exceed MAX_CONCURRENT_EXPORT_COUNT', async () => {
   const responses = await Promise.all(Array.from({ length: 10 }, () => requestReport(supervisor)));
 
   expect(responses.map((response) => response.status)).toEqual(Array(10).fill(200));
 });
 
-test('a database failure during streaming aborts the response instead of ending it', async () => {
+test('aborts the response when the database connection fails during streaming', async () => {
   const response = await startExport();
 
   await db.query(`SELECT pg_terminate_backend(pid) FROM ${BUSY_EXPORT_CONNECTIONS}`);
@@ -104,7 +104,7 @@ test('a database failure during streaming aborts the response instead of ending 
   await expect(readText(response)).rejects.toMatchObject({ code: 'ECONNRESET' });
 });
 
-test('a database failure before the first row is a 503, not a file', async () => {
+test('returns 503 when the database connection fails before the first row', async () => {
   const lockingClient = await db.connect();
   onTestFinished(() => lockingClient.release(true));
   await lockingClient.query('BEGIN; LOCK TABLE incidents');
@@ -122,9 +122,9 @@ test('a database failure before the first row is a 503, not a file', async () =>
   });
 });
 
-test('sendFile stops generating for a client that has stopped reading', async () => {
+test('sendFile closes the generator when the client reads nothing for stallTimeoutMs', async () => {
   let isGeneratorStopped = false;
-  async function* generateEndlessFile() {
+  async function* generateInfiniteChunks() {
     try {
       for (;;) yield Buffer.alloc(1_000_000);
     } finally {
@@ -132,7 +132,7 @@ test('sendFile stops generating for a client that has stopped reading', async ()
     }
   }
   const server = express()
-    .use((_request, response) => sendFile(response, 'report.csv', generateEndlessFile(), 500))
+    .use((_request, response) => sendFile(response, 'report.csv', generateInfiniteChunks(), 500))
     .listen(0, '127.0.0.1');
   onTestFinished(() => server.close());
   await once(server, 'listening');

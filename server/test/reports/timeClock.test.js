@@ -47,7 +47,7 @@ test('the time clock CSV has the flags and the override reason', async ({ guard,
   ]);
 });
 
-test('the time clock CSV shows who corrected a time, and why', async ({ guard, supervisor }) => {
+test("the time clock CSV has a correction's author and reason", async ({ guard, supervisor }) => {
   const { outEntry } = await createShift(guard, MARCH_TIMESTAMP, '2026-03-02T23:00:00+08:00');
   const correction = { at: '2026-03-02T17:00:00+08:00', reason: 'Left at five' };
   await getSuccessBody(supervisor.patch(`/time-entries/${outEntry.id}`, correction));
@@ -78,7 +78,7 @@ test('the time clock PDF has a row for each shift', async ({ guard, supervisor }
   expect(text).toContain('Amir Rahman 2026-03-02 09:00 2026-03-02 09:20 Ended');
 });
 
-test('the time clock PDF keeps two guards of the same name apart', async ({
+test('the time clock PDF totals two guards with the same displayName separately', async ({
   site,
   guard,
   supervisor,

@@ -39,7 +39,7 @@ describe('a shift', () => {
     expect(await listShifts(guard, TUESDAY)).toEqual([]);
   });
 
-  test('that ends at another site belongs to the first', async ({ site, otherSite }) => {
+  test("that ends at another site belongs to the clock-in's site", async ({ site, otherSite }) => {
     const guard = await createUser('guard', [site, otherSite]);
     await createTimeEntry(guard, 'in', { at: START_AT });
 
@@ -49,7 +49,7 @@ describe('a shift', () => {
     expect(await listShifts(guard, { siteId: otherSite.id })).toEqual([]);
   });
 
-  test('does not take the clock-out of the next one', async ({ guard }) => {
+  test("is not paired with the next shift's clock-out", async ({ guard }) => {
     await createTimeEntry(guard, 'in', { at: START_AT });
 
     await createShift(guard, NEXT_START_AT, '2026-03-03T22:00:00Z');
@@ -57,7 +57,7 @@ describe('a shift', () => {
     expect(await listShifts(guard, MONDAY)).toMatchObject([{ endedAt: null, isOpen: false }]);
   });
 
-  test('is paired by time, not by order of arrival', async ({ guard }) => {
+  test('is paired by timestamp, not by insertion order', async ({ guard }) => {
     await createTimeEntry(guard, 'out', { at: END_AT });
 
     await createTimeEntry(guard, 'in', { at: START_AT });
@@ -65,15 +65,15 @@ describe('a shift', () => {
     expect(await listShifts(guard)).toMatchObject([{ endedAt: END_AT, isOpen: false }]);
   });
 
-  test('can end at the instant that it starts', async ({ guard }) => {
+  test('can have a duration of 0', async ({ guard }) => {
     await createShift(guard, START_AT, START_AT);
 
     expect(await listShifts(guard)).toMatchObject([{ endedAt: START_AT, isOpen: false }]);
   });
 });
 
-describe('the totals', () => {
-  test('use absolute time across a daylight saving change', async () => {
+describe('GET /shifts/totals', () => {
+  test('sums elapsed time across a daylight saving change', async () => {
     const site = await createSite({ timezone: 'Europe/Berlin' });
     const supervisor = await createUser('supervisor', [site]);
     await createShift(supervisor, '2026-03-28T22:00:00+01:00', '2026-03-29T06:00:00+02:00');
@@ -83,7 +83,7 @@ describe('the totals', () => {
     expect(response.body.items).toMatchObject([{ workedMinutes: 420 }]);
   });
 
-  test('are paged by name', async ({ guard, supervisor }) => {
+  test('paginates by user name', async ({ guard, supervisor }) => {
     await createShift(supervisor, START_AT, END_AT);
     await createShift(guard, START_AT, END_AT);
     const { nextCursor } = await getSuccessBody(getTotals(supervisor, { ...MONDAY, limit: 1 }));
@@ -96,16 +96,16 @@ describe('the totals', () => {
   test.for([
     ['2026-01-01', 200],
     ['2026-01-02', 400],
-  ])('from 2025-01-01 to %s return %s', async ([to, status], { supervisor }) => {
+  ])('from 2025-01-01 to %s returns %s', async ([to, status], { supervisor }) => {
     expect((await getTotals(supervisor, { from: '2025-01-01', to })).status).toBe(status);
   });
 
-  test('are refused to a guard', async ({ guard }) => {
+  test('returns 403 for a guard', async ({ guard }) => {
     expect((await getTotals(guard, MONDAY)).status).toBe(403);
   });
 });
 
-describe('closing a shift', () => {
+describe('POST /shifts/:id/close', () => {
   test("adds the guard's clock-out, without a position", async ({ guard, supervisor }) => {
     const inEntry = await createTimeEntry(guard, 'in', { at: START_AT });
 
@@ -130,7 +130,7 @@ describe('closing a shift', () => {
     ]);
   });
 
-  test('lets the guard clock in again', async ({ guard, supervisor }) => {
+  test("allows the guard's next clock-in", async ({ guard, supervisor }) => {
     await closeShift(supervisor, await createTimeEntry(guard, 'in', { at: START_AT }));
 
     expect((await postTimeEntry(guard, 'in')).status).toBe(201);
@@ -149,7 +149,7 @@ describe('closing a shift', () => {
     ['entry_before_previous', '2026-03-02T13:00:00Z'],
     ['entry_after_next', NEXT_START_AT],
     ['entry_in_future', '2999-01-01T00:00:00Z'],
-  ])('is refused with %s', async ([code, at], { guard, supervisor }) => {
+  ])('returns 400 with %s', async ([code, at], { guard, supervisor }) => {
     const inEntry = await createTimeEntry(guard, 'in', { at: START_AT });
     await createTimeEntry(guard, 'in', { at: NEXT_START_AT });
 
@@ -158,7 +158,7 @@ describe('closing a shift', () => {
     expect(response).toMatchObject({ status: 400, body: { code, field: 'at' } });
   });
 
-  test('twice at once adds one clock-out', async ({ guard, supervisor, admin }) => {
+  test('returns 409 to one of two concurrent requests', async ({ guard, supervisor, admin }) => {
     const inEntry = await createTimeEntry(guard, 'in', { at: START_AT });
 
     const responses = await Promise.all(
@@ -168,7 +168,7 @@ describe('closing a shift', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
 
-  test('by the ID of a clock-out returns 404', async ({ guard, supervisor }) => {
+  test('returns 404 for the ID of a clock-out', async ({ guard, supervisor }) => {
     const { outEntry } = await createShift(guard, START_AT, END_AT);
 
     expect((await closeShift(supervisor, outEntry)).status).toBe(404);

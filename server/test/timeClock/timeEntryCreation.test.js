@@ -23,14 +23,14 @@ describe('the position', () => {
     expect(entry.outsideZone).toBe(outsideZone);
   });
 
-  test.for(FLAGGED_POSITIONS)('needs a reason for %s', async ([, position], { guard }) => {
+  test.for(FLAGGED_POSITIONS)('requires a reason for %s', async ([, position], { guard }) => {
     const response = await postTimeEntry(guard, 'in', position);
 
     expect(response).toMatchObject({ status: 400, body: { field: 'overrideReason' } });
   });
 
   test.for(FLAGGED_POSITIONS)(
-    'is flagged %s with a reason',
+    'is flagged %s when overrideReason is set',
     async ([flag, position], { guard }) => {
       const entry = await createTimeEntry(guard, 'in', { ...position, overrideReason: ' Escort ' });
 
@@ -38,13 +38,13 @@ describe('the position', () => {
     }
   );
 
-  test('is not overridden by a blank reason', async ({ guard }) => {
+  test('outside the zone returns 400 for a blank overrideReason', async ({ guard }) => {
     const response = await postTimeEntry(guard, 'in', { ...OUTSIDE_POSITION, overrideReason: ' ' });
 
     expect(response).toMatchObject({ status: 400, body: { field: 'overrideReason' } });
   });
 
-  test("ignores the device's own distance and flags", async ({ guard }) => {
+  test("ignores the request's distanceM, outsideZone and flags", async ({ guard }) => {
     const entry = await createTimeEntry(guard, 'in', {
       ...OUTSIDE_POSITION,
       overrideReason: 'Escort',
@@ -71,39 +71,39 @@ test.for([
   expect(response).toMatchObject({ status: 400, body: { field } });
 });
 
-describe('the time', () => {
+describe('the entry timestamp', () => {
   test.for([
     [-6, ['delayed_sync']],
     [-4, []],
     [4, []],
     [6, ['clock_skew']],
-  ])('%s minutes from the receipt has the flags %j', async ([minuteCount, flags], { guard }) => {
+  ])('%s minutes from receivedAt has the flags %j', async ([minuteCount, flags], { guard }) => {
     const entry = await createTimeEntry(guard, 'in', { at: addMinutesToNow(minuteCount) });
 
     expect(entry.flags).toEqual(flags);
   });
 
-  test('is the receipt when the device is ahead', async ({ guard }) => {
+  test('is clamped to receivedAt when it is in the future', async ({ guard }) => {
     const entry = await createTimeEntry(guard, 'in', { at: '2999-01-01T00:00:00.000Z' });
 
     expect(entry).toMatchObject({ at: entry.receivedAt, deviceAt: '2999-01-01T00:00:00.000Z' });
   });
 
-  test("is the device's when the entry is delayed", async ({ guard }) => {
+  test('is unchanged when the entry is delayed', async ({ guard }) => {
     const entry = await createTimeEntry(guard, 'in', { at: '2026-03-02T08:00:00+08:00' });
 
     expect(entry.at).toBe('2026-03-02T00:00:00.000Z');
   });
 
-  test('of a live clock-out is never before its clock-in', async ({ guard }) => {
+  test("of a live clock-out is clamped to its clock-in's", async ({ guard }) => {
     const { inEntry, outEntry } = await createShift(guard, addMinutesToNow(0), addMinutesToNow(-1));
 
     expect(outEntry.at).toBe(inEntry.at);
   });
 });
 
-describe('the sequence', () => {
-  test('refuses a second live clock-in at another site', async ({ site, otherSite }) => {
+describe('sequence validation', () => {
+  test('returns 409 for a second live clock-in at another site', async ({ site, otherSite }) => {
     const guard = await createUser('guard', [site, otherSite]);
     await createTimeEntry(guard, 'in');
 
@@ -112,7 +112,7 @@ describe('the sequence', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'already_clocked_in' } });
   });
 
-  test('refuses a live clock-out without a clock-in', async ({ guard }) => {
+  test('returns 409 for a live clock-out without a clock-in', async ({ guard }) => {
     const response = await postTimeEntry(guard, 'out');
 
     expect(response).toMatchObject({ status: 409, body: { code: 'not_clocked_in' } });
@@ -124,7 +124,7 @@ describe('the sequence', () => {
     expect((await postTimeEntry(supervisor, 'in')).status).toBe(201);
   });
 
-  test('keeps one of simultaneous clock-ins', async ({ site, guard }) => {
+  test('accepts one of six concurrent clock-ins', async ({ site, guard }) => {
     const responses = await Promise.all(
       Array.from({ length: 6 }, () => postTimeEntry(guard, 'in'))
     );
@@ -150,21 +150,21 @@ describe('the sequence', () => {
     expect(entry.flags).toEqual(['delayed_sync', 'out_of_sequence']);
   });
 
-  test('accepts a whole shift that is sent late', async ({ guard }) => {
+  test('flags a delayed clock-out with a clock-in only as delayed_sync', async ({ guard }) => {
     const { outEntry } = await createShift(guard, addMinutesToNow(-600), addMinutesToNow(-120));
 
     expect(outEntry.flags).toEqual(['delayed_sync']);
   });
 });
 
-test('a repeated idempotency key returns the first clock-in', async ({ guard }) => {
+test('returns the first clock-in to a retry', async ({ guard }) => {
   const postClockIn = () => postTimeEntry(guard, 'in').set('Idempotency-Key', 'key-1');
   const { body } = await postClockIn();
 
   expect(await postClockIn()).toMatchObject({ status: 201, body });
 });
 
-test('an entry belongs to the signed-in user', async ({ guard, supervisor }) => {
+test('sets userId to the signed-in user', async ({ guard, supervisor }) => {
   const entry = await createTimeEntry(supervisor, 'in', { userId: guard.id });
 
   expect(entry.userId).toBe(supervisor.id);
@@ -176,7 +176,7 @@ test('returns 403 for another site', async ({ guard, otherSite }) => {
   expect(response.status).toBe(403);
 });
 
-test('a clock-in is audited', async ({ guard }) => {
+test('writes an audit row for a clock-in', async ({ guard }) => {
   const { id } = await createTimeEntry(guard, 'in');
 
   expect(await selectAuditEntries(id)).toMatchObject([{ actorId: guard.id, action: 'create' }]);

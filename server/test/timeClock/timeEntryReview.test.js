@@ -13,8 +13,8 @@ function getIds(response) {
   return response.body.items.map((entry) => entry.id);
 }
 
-describe('reading', () => {
-  test('a guard lists only their own entries', async ({ site, guard, supervisor }) => {
+describe('reading time entries', () => {
+  test("returns only a guard's own entries", async ({ site, guard, supervisor }) => {
     const ownEntry = await createTimeEntry(guard, 'in');
     await createTimeEntry(supervisor, 'in');
 
@@ -22,7 +22,7 @@ describe('reading', () => {
   });
 
   test.for(['/time-entries', '/shifts'])(
-    'a guard cannot filter %s by a colleague',
+    'returns 403 when a guard filters %s by another userId',
     async (path, { site, guard, supervisor }) => {
       const response = await guard.get(path, { siteId: site.id, userId: supervisor.id });
 
@@ -31,7 +31,7 @@ describe('reading', () => {
   );
 
   test.for(['', '/shift'])(
-    "a guard cannot get a colleague's /time-entries/:id%s",
+    "returns 403 to a guard for another user's /time-entries/:id%s",
     async (suffix, { guard, supervisor }) => {
       const { id } = await createTimeEntry(supervisor, 'in');
 
@@ -39,7 +39,7 @@ describe('reading', () => {
     }
   );
 
-  test("a supervisor pages through everyone's entries", async ({ site, guard, supervisor }) => {
+  test("paginates all users' entries for a supervisor", async ({ site, guard, supervisor }) => {
     const { inEntry, outEntry } = await createShift(guard, START_AT, END_AT);
     const ownEntry = await createTimeEntry(supervisor, 'in');
     const query = { siteId: site.id, limit: 2 };
@@ -53,7 +53,7 @@ describe('reading', () => {
     expect([firstPage, secondPage].map(getIds)).toEqual([[ownEntry.id, outEntry.id], [inEntry.id]]);
   });
 
-  test("the date filter uses the site's timezone", async ({ site, guard }) => {
+  test("filters by dates in the site's timezone", async ({ site, guard }) => {
     const { outEntry } = await createShift(guard, '2026-03-02T15:59:59Z', '2026-03-02T16:00:00Z');
 
     const response = await guard.get('/time-entries', { siteId: site.id, from: '2026-03-03' });
@@ -61,7 +61,7 @@ describe('reading', () => {
     expect(getIds(response)).toEqual([outEntry.id]);
   });
 
-  test('an entry has the path of its uploaded selfie', async ({ guard }) => {
+  test("returns the uploaded selfie's path as photoPath", async ({ guard }) => {
     const { id } = await createTimeEntry(guard, 'in');
 
     const { body: photo } = await postMedia(guard, { timeEntryId: id });
@@ -69,7 +69,7 @@ describe('reading', () => {
     expect((await guard.get(`/time-entries/${id}`)).body.photoPath).toBe(photo.path);
   });
 
-  test('the latest entries span sites', async ({ site, otherSite }) => {
+  test('returns the latest entries across sites', async ({ site, otherSite }) => {
     const guard = await createUser('guard', [site, otherSite]);
     const inEntry = await createTimeEntry(guard, 'in');
     const outEntry = await createTimeEntry(guard, 'out', { siteId: otherSite.id });
@@ -78,8 +78,8 @@ describe('reading', () => {
   });
 });
 
-describe('a correction', () => {
-  test("changes the time and keeps the device's", async ({ guard, supervisor }) => {
+describe('a time entry correction', () => {
+  test('updates the timestamp and preserves deviceAt', async ({ guard, supervisor }) => {
     const { inEntry } = await createShift(guard, START_AT, END_AT);
 
     const response = await supervisor.patch(`/time-entries/${inEntry.id}`, CORRECTION);
@@ -92,7 +92,7 @@ describe('a correction', () => {
     });
   });
 
-  test('leaves the original time in the audit log', async ({ guard, supervisor }) => {
+  test('audits the old and new timestamps', async ({ guard, supervisor }) => {
     const { id } = await createTimeEntry(guard, 'in', { at: START_AT });
 
     await supervisor.patch(`/time-entries/${id}`, CORRECTION);
@@ -110,7 +110,7 @@ describe('a correction', () => {
     ['entry_after_next', 'inEntry', '2026-03-02T09:00:00Z'],
     ['entry_before_previous', 'outEntry', '2026-03-01T23:00:00Z'],
     ['entry_in_future', 'outEntry', '2999-01-01T00:00:00Z'],
-  ])('is refused with %s', async ([code, entryName, at], { guard, supervisor }) => {
+  ])('returns 400 with %s', async ([code, entryName, at], { guard, supervisor }) => {
     const { id } = (await createShift(guard, START_AT, END_AT))[entryName];
 
     const response = await supervisor.patch(`/time-entries/${id}`, { ...CORRECTION, at });
@@ -126,7 +126,7 @@ describe('a correction', () => {
     expect(await listShifts(guard)).toMatchObject([{ endedAt: END_AT, isOpen: false }]);
   });
 
-  test('cannot change the position', async ({ guard, supervisor }) => {
+  test('returns 400 for a change of lat', async ({ guard, supervisor }) => {
     const { id } = await createTimeEntry(guard, 'in');
 
     const response = await supervisor.patch(`/time-entries/${id}`, { ...CORRECTION, lat: 1 });
@@ -135,8 +135,8 @@ describe('a correction', () => {
   });
 });
 
-describe('a delete', () => {
-  test('leaves the entry and the reason in the audit log', async ({ guard, supervisor }) => {
+describe('a time entry deletion', () => {
+  test('audits the deleted entry and the reason', async ({ guard, supervisor }) => {
     const { id } = await createTimeEntry(guard, 'in', { at: START_AT });
 
     await supervisor.delete(`/time-entries/${id}`, { reason: 'Duplicate' });
@@ -148,7 +148,7 @@ describe('a delete', () => {
     });
   });
 
-  test('of the last clock-out opens its shift again', async ({ guard, supervisor }) => {
+  test('of the last clock-out reopens its shift', async ({ guard, supervisor }) => {
     const { outEntry } = await createShift(guard, START_AT, END_AT);
 
     await supervisor.delete(`/time-entries/${outEntry.id}`, { reason: 'Pressed by mistake' });
@@ -167,7 +167,7 @@ describe.for([
     return actor[method](path.replace(':id', id), input);
   }
 
-  test('needs a reason', async ({ guard, supervisor }) => {
+  test('returns 400 for a blank reason', async ({ guard, supervisor }) => {
     const response = await changeGuardEntry(supervisor, guard, { ...CORRECTION, reason: ' ' });
 
     expect(response).toMatchObject({ status: 400, body: { field: 'reason' } });
