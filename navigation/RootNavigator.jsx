@@ -51,7 +51,7 @@ export default function RootNavigator() {
 
   if (loadStatus !== 'loaded') return <StorageLoadScreen />;
 
-  // The key discards every screen's state when the user or the site changes.
+  // `key` remounts every screen when the user or the site changes.
   return (
     <NavigationContainer
       key={`${session.user?.id}/${session.site?.id}`}

@@ -28,7 +28,8 @@ export default function AccessControlUrlScreen() {
 
   const deletion = {
     recordName: 'link',
-    consequence: 'The access system will get no more check-ins or check-outs from this site.',
+    confirmationMessage:
+      'The access system will get no more check-ins or check-outs from this site.',
     onDelete: () => saveChanges({ accessControlRef: null }),
   };
 

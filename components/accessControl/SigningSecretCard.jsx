@@ -10,7 +10,7 @@ import AppText from '../common/AppText';
 import ButtonRow from '../common/ButtonRow';
 import Card from '../common/Card';
 
-/** Fetches the secret on request and keeps it in state only, so it is never stored on the device. */
+/** Fetches the signing secret on a press. It is held in component state and never persisted. */
 export default function SigningSecretCard() {
   const { feedback } = useStores();
   const { site } = useSession();

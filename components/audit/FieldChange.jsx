@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import AppText from '../common/AppText';
 
-/** @param {boolean} props.isEdit The entry has both old and new values. */
+/** @param {boolean} props.isEdit True when the entry has both `oldValues` and `newValues`. */
 export default function FieldChange({ label, oldText, newText, isEdit }) {
   return (
     <View accessible style={styles.change}>

@@ -33,9 +33,9 @@ function formatSiteTimestamp(timestamp, { timezone }) {
   return formatFullTimestamp(timestamp, timezone);
 }
 
-/** The API's field names state their type, so these also fit a field that is added later. */
+/** An API field's name implies its type, so these patterns also match fields added later. */
 const FORMATTERS_BY_FIELD_PATTERN = [
-  // What a user typed stays as it is, whatever it looks like.
+  // Free-text fields are never reformatted, even when a value resembles an enum or a timestamp.
   [
     /(names?|text|reason|code)$|^(purpose|destination|company|description|summary|notes|title)$/i,
     String,
@@ -63,7 +63,7 @@ function formatUnknownValue(value, context) {
   return SNAKE_CASE_PATTERN.test(value) ? formatEnum(value) : String(value);
 }
 
-/** Returns no text for an empty value, or for the ID of a record that has no name. */
+/** Returns a falsy value when `value` is empty, or is an ID that `context.namesById` lacks. */
 function formatValue(field, value, context) {
   if (value === null) return null;
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
@@ -80,13 +80,13 @@ function formatValue(field, value, context) {
   return formatScalar(value, context);
 }
 
-/** `guardName` repeats what `guardId` shows, and `checkInByName` what `checkInBy` shows. */
+/** True for a `field` such as `guardName` when `namesById` already resolves `guardId`. */
 function isRepeatedName(field, values, namesById) {
   const [, prefix] = field.match(/^(.+)Name$/) ?? [];
   return Boolean(prefix && namesById[values[prefix] ?? values[`${prefix}Id`]]);
 }
 
-/** Returns the text of each field that has one. */
+/** Returns the formatted text by field name, without hidden and empty fields. */
 function formatValues(values, context) {
   const currency = values.currency ?? values.parkingCurrency ?? context.currency;
   return Object.fromEntries(
@@ -99,7 +99,7 @@ function formatValues(values, context) {
 }
 
 /**
- * Returns the values of an audit entry in words.
+ * Formats `entry.oldValues` and `entry.newValues` for display, sorted by label.
  *
  * @param {import('../../api/schema').AuditEntry} entry
  * @param {{timezone: string, today: string}} siteTime

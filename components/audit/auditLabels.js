@@ -45,7 +45,7 @@ const ACTION_BADGES = {
   send_test_event: { label: 'Test event sent', tone: 'grey' },
 };
 
-/** Only the fields that `humanizeIdentifier` does not label well. */
+/** Overrides the label that `humanizeIdentifier` derives from a field name. */
 const FIELD_LABELS = {
   accessControlOrigin: 'Access system',
   accessControlStatus: 'Access system',
@@ -81,7 +81,7 @@ const FIELD_LABELS = {
   videoPath: 'Video link',
 };
 
-/** "dailyCap" and "daily_cap" both give "Daily cap". */
+/** Returns "Daily cap" for both "dailyCap" and "daily_cap". */
 export function humanizeIdentifier(identifier) {
   const words = identifier
     .replace(/([a-z])([A-Z])/g, '$1 $2')

@@ -3,7 +3,7 @@ import { formatTimezone } from '../../utils/timezones';
 import IconCircle from '../common/IconCircle';
 import RecordCard from '../common/RecordCard';
 
-/** The user's sites. */
+/** Lists the session's `sites`. */
 export default function SiteList({ onSelect }) {
   const { sites, site: currentSite } = useSession();
 

@@ -7,7 +7,7 @@ import Card from '../common/Card';
 import Notice from '../common/Notice';
 
 /**
- * Why a file has no preview, and what to do next.
+ * Renders the `error` of a failed dry run.
  *
  * @param {(dateOrder?: string) => void} props.onRetry
  */

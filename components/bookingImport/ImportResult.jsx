@@ -14,7 +14,7 @@ const STATUS_ORDER = ['invalid', 'new', 'duplicate'];
 const compareRows = compareAscending((row) => STATUS_ORDER.indexOf(row.status));
 
 /**
- * The rows of a preview or of a saved import, with the invalid ones first.
+ * Lists the rows of `result`, from a dry run or a saved import, with the invalid rows first.
  *
  * @param {import('../../api/schema').BookingImportResult} props.result
  * @param {(dateOrder: string) => void} props.onChangeDateOrder

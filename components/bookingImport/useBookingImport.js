@@ -9,7 +9,7 @@ import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
 import { UserFacingError } from '../../utils/errors';
 
-/** Previews a file with a dry run, which gives a `result` or an `error`, and then saves it. */
+/** Previews a file with a dry run, which sets `result` or `error`, and then imports it. */
 export function useBookingImport() {
   const { documentPicker } = useServices();
   const { sync } = useStores();
@@ -17,7 +17,7 @@ export function useBookingImport() {
   const { sendRequest } = useServerWrite();
   const [state, setState] = useState({});
   const { file, result } = state;
-  // The steps share one command, so that only one of them runs at a time.
+  // The steps share one useCommand, which makes them mutually exclusive.
   const [runStep, isBusy] = useCommand((step) => step());
 
   useEffect(() => () => file?.releaseFile(), [file]);

@@ -25,8 +25,8 @@ function isInnerScreenOpen() {
 }
 
 /**
- * Shows the messages of the feedback store over the header, where they cover no content and the
- * keyboard cannot cover them. Presses pass through it.
+ * Renders the feedback store's `message` over the header, so that it overlaps neither the content
+ * nor the keyboard. It ignores pointer events.
  */
 export default function AppSnackbar() {
   const { feedback } = useStores();

@@ -4,7 +4,7 @@ import { colors, typography } from '../../theme';
 
 /**
  * @param {keyof typography} [props.variant]
- * @param {string} [props.color] Overrides the variant's colour.
+ * @param {string} [props.color] Overrides the color of `variant`.
  */
 export default function AppText({ variant = 'body', color, style, ...textProps }) {
   return (

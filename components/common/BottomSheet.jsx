@@ -8,7 +8,7 @@ import { contentStyles } from './contentStyles';
 import { colors, radii, sizes, spacing } from '../../theme';
 
 /**
- * Open while it is mounted. Its children render outside the navigator and any form context.
+ * A modal sheet, visible while mounted. `children` render outside the navigation and form contexts.
  *
  * @param {string} props.title
  * @param {() => void} props.onClose

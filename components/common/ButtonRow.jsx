@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
-/** Buttons that share a row's width, and wrap when their labels do not fit. */
+/** Lays `children` out in a row, which wraps when their labels overflow. */
 export default function ButtonRow({ children }) {
   return (
     <View style={styles.row}>

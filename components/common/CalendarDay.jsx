@@ -5,7 +5,7 @@ import TouchTarget from './TouchTarget';
 import { colors, radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
 
-/** The `dayComponent` of MonthCalendar. The library's own day is too small for a thumb. */
+/** The `dayComponent` of MonthCalendar. The default one is below the minimum touch target. */
 export default function CalendarDay({ date, marking, onPress }) {
   const isRangeEnd = marking?.startingDay || marking?.endingDay;
   return (

@@ -5,7 +5,7 @@ import Icon from './Icon';
 import TouchTarget from './TouchTarget';
 import { colors, radii, spacing } from '../../theme';
 
-// Fits the narrowest screen. A percentage has no effect in a row that scrolls.
+// Fits the narrowest screen. A percentage `maxWidth` has no effect in a horizontal ScrollView.
 const MAX_CHIP_WIDTH = 280;
 
 /**

@@ -5,7 +5,7 @@ import ChoiceChips from './ChoiceChips';
 import SelectField from './SelectField';
 
 /**
- * A list's filter, whose value is chosen in a sheet.
+ * A list filter whose `value` is selected in a BottomSheet.
  *
  * @param {string} props.label
  * @param {Record<string, string>} props.options Labels by value.

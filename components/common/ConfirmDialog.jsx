@@ -7,7 +7,7 @@ import ButtonRow from './ButtonRow';
 import DialogFrame from './DialogFrame';
 import { useStores } from '../../contexts/storesContext';
 
-/** Shows the request of `feedback.requestConfirmation`. App mounts it once. */
+/** Renders the dialog of `feedback.requestConfirmation`. App mounts it once. */
 export default function ConfirmDialog() {
   const { feedback } = useStores();
   const confirmation = useStore(feedback, (state) => state.confirmation);

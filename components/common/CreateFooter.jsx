@@ -1,7 +1,7 @@
 import ActionButton from './ActionButton';
 import ScreenFooter from './ScreenFooter';
 
-/** The main action of a list, which opens the form for a new record. */
+/** The footer of a list screen, whose `onPress` opens the form for a new record. */
 export default function CreateFooter({ label, onPress }) {
   return (
     <ScreenFooter>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import DateRangeSheet from './DateRangeSheet';
 import SelectField from './SelectField';
 
-/** Takes the two values that useDateRange returns. */
+/** `range` and `onChange` are the result of useDateRange. */
 export default function DateRangeField({ range, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
 

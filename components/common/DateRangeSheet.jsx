@@ -18,7 +18,7 @@ export default function DateRangeSheet({ range, onSelect, onClose }) {
   const { from, to } =
     tappedDates.length > 0 ? { from: tappedDates[0], to: tappedDates.at(-1) } : range;
 
-  // The first tap starts a range, and the second completes it.
+  // The first call starts a range at `date`, and the second completes it.
   function selectDate(date) {
     setTappedDates(tappedDates.length === 1 ? [...tappedDates, date].sort() : [date]);
   }

@@ -2,18 +2,18 @@ import IconButton from './IconButton';
 import { useDeleteCommand } from './useDeleteCommand';
 
 /**
- * Deletes a record from its screen's header.
+ * A header button that runs useDeleteCommand.
  *
  * @param {import('./useDeleteCommand').Deletion} deletion
  */
 export default function DeleteButton(deletion) {
-  const confirmAndDelete = useDeleteCommand(deletion);
+  const requestDeletion = useDeleteCommand(deletion);
 
   return (
     <IconButton
       icon="trash-outline"
       label={`Delete ${deletion.recordName}`}
-      onPress={confirmAndDelete}
+      onPress={requestDeletion}
     />
   );
 }

@@ -2,12 +2,12 @@ import MenuRow from './MenuRow';
 import { useDeleteCommand } from './useDeleteCommand';
 
 /**
- * The last row of a record's menu.
+ * A MenuRow that runs useDeleteCommand.
  *
  * @param {import('./useDeleteCommand').Deletion} deletion
  */
 export default function DeleteRow(deletion) {
-  const confirmAndDelete = useDeleteCommand(deletion);
+  const requestDeletion = useDeleteCommand(deletion);
 
   return (
     <MenuRow
@@ -15,7 +15,7 @@ export default function DeleteRow(deletion) {
       icon="trash-outline"
       tone="red"
       isCommand
-      onPress={confirmAndDelete}
+      onPress={requestDeletion}
     />
   );
 }

@@ -23,7 +23,7 @@ export default function DetailPanel({ rows }) {
 }
 
 const styles = StyleSheet.create({
-  // A value that does not fit beside its label moves below it.
+  // A value wraps below its label when the row overflows.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,15 +10,15 @@ import { colors, radii, spacing } from '../../theme';
 const RESERVED_HEIGHT = 56;
 
 /**
- * A dialog that is open while it is mounted, centred above the keyboard. Its text scrolls, and its
- * children stay in view. They render outside the navigator and any form context.
+ * A dialog that is visible while mounted, centered above the keyboard. Its text scrolls, and
+ * `children` are fixed. `children` render outside the navigation and form contexts.
  *
  * @param {string} props.title
- * @param {string} [props.highlight] The one fact that must not be missed, such as a fee.
+ * @param {string} [props.highlight] Emphasized text, such as a fee.
  * @param {string} [props.message]
- * @param {React.ReactNode} [props.details] Scrolls with the message.
- * @param {boolean} [props.hasInput] A press outside, which often only means to hide the keyboard,
- *   then does not close it.
+ * @param {React.ReactNode} [props.details] Scrolls with `message`.
+ * @param {boolean} [props.hasInput] Disables dismissal by a backdrop press, which is often meant to
+ *   dismiss only the keyboard.
  * @param {() => void} props.onClose
  */
 export default function DialogFrame({

@@ -7,7 +7,7 @@ import { colors, radii, spacing } from '../../theme';
 /**
  * @param {string} props.title
  * @param {string} props.hint
- * @param {{label: string, onPress: () => void}} [props.action] What to do next.
+ * @param {{label: string, onPress: () => void}} [props.action] The props of a button.
  */
 export default function EmptyState({ title, hint, action }) {
   return (

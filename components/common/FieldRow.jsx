@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
-/** Fields side by side. They stack below `minFieldWidth`, which scales with the system text. */
+/** A row of fields that wraps below `minFieldWidth`, which is multiplied by the font scale. */
 export default function FieldRow({ minFieldWidth = 136, children }) {
   const { fontScale } = useWindowDimensions();
   const cellStyle = [styles.cell, { flexBasis: minFieldWidth * fontScale }];

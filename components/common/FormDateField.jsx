@@ -6,7 +6,7 @@ import MonthCalendar from './MonthCalendar';
 import SelectField from './SelectField';
 import { useSiteTime } from '../../hooks/useSiteTime';
 
-/** A YYYY-MM-DD field of the enclosing form, chosen on a calendar. It needs a default value. */
+/** A YYYY-MM-DD form field, selected in a MonthCalendar. `defaultValues` must include `name`. */
 export default function FormDateField({ name, label, isRequired }) {
   const { field, fieldState } = useController({ name });
   const { formatDate } = useSiteTime();

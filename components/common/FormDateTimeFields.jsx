@@ -6,13 +6,13 @@ import FormTextField from './FormTextField';
 import { TIME_INPUT } from './inputPresets';
 import { parseTimeOfDay } from '../../utils/dates';
 
-/** The schema of the time input. It yields HH:mm. */
+/** The schema of the time input. Its output is HH:mm. */
 export const timeOfDaySchema = z.preprocess(
   parseTimeOfDay,
   z.string('Enter a time, such as 09:30')
 );
 
-/** The enclosing form's `date`, beside the input for a time of day. */
+/** The form's `date` field, beside the time-of-day field `timeName`. */
 export default function FormDateTimeFields({ timeName, timeLabel = 'Time', nextField }) {
   return (
     <FieldRow>

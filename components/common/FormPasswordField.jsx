@@ -4,7 +4,7 @@ import FormTextField from './FormTextField';
 import IconButton from './IconButton';
 import { colors } from '../../theme';
 
-/** A FormTextField that hides its text, with a button that reveals it. */
+/** A FormTextField with a button that toggles `secureTextEntry`. */
 export default function FormPasswordField(fieldProps) {
   const [isRevealed, setIsRevealed] = useState(false);
   return (

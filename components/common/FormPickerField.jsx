@@ -9,7 +9,7 @@ import SelectField from './SelectField';
 import { colors, fonts, sizes } from '../../theme';
 
 /**
- * A choice of the enclosing form, made with the platform's picker. It needs a default value.
+ * A form field that uses the native Picker. `defaultValues` must include `name`.
  *
  * @param {string} props.name
  * @param {string} props.label
@@ -19,8 +19,8 @@ export default function FormPickerField({ name, label, options, isRequired }) {
   const { field, fieldState } = useController({ name });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
-  // The iOS picker is an inline wheel, so it needs a sheet. Elsewhere the picker opens its own menu,
-  // and lies invisibly over the field to receive the press.
+  // On iOS, Picker is an inline wheel, so it renders in a BottomSheet. On other platforms it opens
+  // its own menu, and is a transparent overlay that receives the field's presses.
   const isWheel = Platform.OS === 'ios';
 
   const picker = (

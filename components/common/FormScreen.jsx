@@ -12,11 +12,12 @@ import { contentStyles } from './contentStyles';
 import { ErrorViewsContext, useErrorScroll } from './useErrorScroll';
 import { useStores } from '../../contexts/storesContext';
 
-// The pinned footer, and room for the error text below the focused field.
+// The height of ScreenFooter, plus that of the FieldError below the focused field.
 const KEYBOARD_CLEARANCE = 130;
 
 /**
- * A screen of form fields with a pinned submit button. Back asks before discarding typed text.
+ * A screen of form fields with a fixed submit button. Leaving it requires confirmation while
+ * `form.hasUnsavedChanges` is true.
  *
  * @param {string} props.title
  * @param {object} props.form The result of useValidatedForm.
@@ -39,7 +40,7 @@ export default function FormScreen({
   const { scrollViewRef, contentRef, errorViews } = useErrorScroll(form.submitCount);
 
   usePreventRemove(form.hasUnsavedChanges || form.isSubmitting, async ({ data }) => {
-    // A submission cannot be discarded, and its rejection needs the form to show in.
+    // A submission cannot be cancelled, and the form must stay mounted to render its error.
     if (form.isSubmitting) return;
     const isConfirmed = await feedback.requestConfirmation({
       title: 'Discard what you entered?',
@@ -51,12 +52,12 @@ export default function FormScreen({
     if (isConfirmed) navigation.dispatch(data.action);
   });
 
-  async function deleteAndClose() {
+  async function handleDelete() {
     await deletion.onDelete();
     form.closeForm(navigation.goBack);
   }
 
-  const deleteButton = deletion && <DeleteButton {...deletion} onDelete={deleteAndClose} />;
+  const deleteButton = deletion && <DeleteButton {...deletion} onDelete={handleDelete} />;
 
   return (
     <FormProvider {...form.methods}>

@@ -7,12 +7,13 @@ import FieldFrame from './FieldFrame';
 import { colors, typography } from '../../theme';
 
 /**
- * A text input of the enclosing form. Other props go to the TextInput.
+ * A text input of the enclosing form. Other props are passed to the TextInput.
  *
  * @param {string} props.name The field's path, as in the API's `field`.
  * @param {string} props.label
  * @param {boolean} [props.isRequired]
- * @param {boolean} [props.isInvalid] Marks the field for an error that is shown elsewhere.
+ * @param {boolean} [props.isInvalid] Applies the error style, for an error that is rendered
+ *   elsewhere.
  * @param {string} [props.nextField] The field that the return key focuses.
  * @param {React.ReactNode} [props.trailing]
  */
@@ -73,7 +74,7 @@ export default function FormTextField({
 }
 
 const styles = StyleSheet.create({
-  // The frame shows the focus, so the input has no outline of its own.
+  // FieldFrame renders the focus state, so the input has no outline.
   input: {
     ...typography.body,
     minHeight: 22,

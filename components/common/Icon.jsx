@@ -3,7 +3,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { colors } from '../../theme';
 
 /**
- * A decorative icon. The control around it carries the accessibility label.
+ * A decorative icon. The parent control has the accessibility label.
  *
  * @param {string} props.name An Ionicons name.
  */

@@ -66,7 +66,7 @@ export default function MonthCalendar({ from, to, onSelectDate }) {
 }
 
 const styles = StyleSheet.create({
-  // Seven days need the gutters too on a narrow screen.
+  // The negative margin makes seven columns fit on a narrow screen.
   calendar: { marginHorizontal: -spacing.gap, paddingLeft: 0, paddingRight: 0 },
   arrow: {
     alignItems: 'center',

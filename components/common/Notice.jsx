@@ -10,7 +10,7 @@ const ICONS_BY_TONE = { green: 'checkmark-circle-outline', grey: 'information-ci
  * @param {string} props.text
  * @param {keyof tones} [props.tone]
  * @param {string} [props.icon] An Ionicons name.
- * @param {number} [props.numberOfLines] For a screen that does not scroll.
+ * @param {number} [props.numberOfLines] Truncates `text`, for a screen that does not scroll.
  */
 export default function Notice({
   text,

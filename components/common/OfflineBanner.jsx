@@ -14,7 +14,7 @@ import { useSiteTime } from '../../hooks/useSiteTime';
 import { spacing, tones } from '../../theme';
 import { formatCount, joinParts } from '../../utils/text';
 
-/** Shows while the server is unreachable or an action has failed, and opens Pending changes. */
+/** Renders while the server is unreachable or an action has failed. It opens PendingChanges. */
 export default function OfflineBanner() {
   const navigation = useNavigation();
   const route = useRoute();

@@ -4,7 +4,7 @@ import TouchTarget from './TouchTarget';
 import { spacing } from '../../theme';
 
 /**
- * A pressable row of a Panel, whose children are its lines of text. Other props go to the
+ * A pressable row of a Panel. `children` are its lines of text. Other props are passed to the
  * TouchTarget.
  *
  * @param {React.ReactNode} [props.leading]

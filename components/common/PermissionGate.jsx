@@ -7,12 +7,14 @@ import { useCommand } from '../../hooks/useCommand';
 import { usePermission } from '../../hooks/usePermission';
 
 /**
- * Renders its children once a device permission is granted, and otherwise a link to the settings.
+ * Renders `children` once `permission` is granted, and a link to the system settings if it is
+ * denied.
  *
  * @param {'camera' | 'location'} props.permission
  * @param {string} props.title Shown when the permission is denied.
  * @param {string} props.hint
- * @param {string} [props.screenTitle] For children that are a whole Screen: the gate's own title.
+ * @param {string} [props.screenTitle] Set it when `children` is a Screen: the fallback then renders
+ *   in a Screen with this title.
  */
 export default function PermissionGate({ permission, title, hint, screenTitle, children }) {
   const status = usePermission(permission);

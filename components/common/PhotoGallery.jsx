@@ -9,7 +9,7 @@ import { spacing } from '../../theme';
  * Thumbnails that open the full-screen viewer.
  *
  * @param {string[]} props.paths
- * @param {string} [props.label] What one photo is called. Several are numbered.
+ * @param {string} [props.label] The label of a photo, numbered when there are several `paths`.
  * @param {(path: string) => void} [props.onRemove] Adds a remove button to each photo.
  */
 export default function PhotoGallery({ paths, label = 'Photo', onRemove }) {

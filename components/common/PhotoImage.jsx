@@ -6,8 +6,8 @@ import { usePhotoSource } from '../../hooks/usePhotoSource';
 import { colors, spacing } from '../../theme';
 
 /**
- * A photo that fills its parent: the local file until it is uploaded, and then the server's copy.
- * Without `isThumbnail` it expects a dark background.
+ * A photo that fills its parent. Its source is the local file until `path` is uploaded, and then
+ * the server. It needs a dark background unless `isThumbnail` is true.
  *
  * @param {string} props.path
  * @param {string} props.label The accessibility label.
@@ -30,7 +30,8 @@ export default function PhotoImage({ path, label, isThumbnail = false }) {
           aria-label={label}
           source={source}
           resizeMode={isThumbnail ? 'cover' : 'contain'}
-          // Android otherwise decodes a local file at the size of the view, which blurs a zoom.
+          // By default Android decodes a local file at the view's size, so a zoomed image is
+          // blurred.
           resizeMethod={isThumbnail ? 'auto' : 'scale'}
           onError={reportFailure}
           style={StyleSheet.absoluteFill}

@@ -11,7 +11,7 @@ const UPLOAD_MARKS = {
 };
 
 /**
- * A square photo, with a mark until it is uploaded.
+ * A square photo, with a status icon while the upload of `path` is in the queue.
  *
  * @param {string} props.path
  * @param {string} props.label The accessibility label.

@@ -10,7 +10,7 @@ import ZoomableView from './ZoomableView';
 import { colors, sizes, spacing } from '../../theme';
 
 /**
- * Shows one of `photos` full screen while it is mounted.
+ * Renders `photos[index]` full screen while mounted.
  *
  * @param {{path: string, label: string}[]} props.photos
  * @param {number} props.index

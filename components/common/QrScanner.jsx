@@ -10,14 +10,14 @@ import { contentStyles } from './contentStyles';
 import { useServices } from '../../contexts/storesContext';
 import { colors, radii, spacing, tones } from '../../theme';
 
-// A code is reported again only after it has been out of view for this long.
+// `onScan` is called again for the same value only after this long without a detection of it.
 const REPEAT_TIMEOUT_MS = 2000;
 
 /**
  * A camera viewfinder that fills the rest of a Screen.
  *
- * @param {(value: string) => void} props.onScan Called once, with the trimmed value, each time that
- *   a code comes into view.
+ * @param {(value: string) => void} props.onScan Called with the trimmed value of a detected code.
+ *   Repeated detections within REPEAT_TIMEOUT_MS are ignored.
  * @param {string} props.permissionHint Shown when the camera permission is denied.
  * @param {React.ReactNode} [props.children] Instructions or the last result, below the viewfinder.
  */

@@ -12,7 +12,8 @@ import { useValidatedForm } from './useValidatedForm';
 const reasonSchema = z.object({ reason: createTextFields(z).reason });
 
 /**
- * Confirms a change that needs a reason. It is open while it is mounted, and a rejection shows in it.
+ * A dialog with a required `reason` field, visible while mounted. It renders an error that
+ * `onSubmit` throws.
  *
  * @param {string} props.title
  * @param {string} [props.message]

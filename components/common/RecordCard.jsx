@@ -12,7 +12,7 @@ import { colors, spacing } from '../../theme';
  * @param {string} props.title
  * @param {string} [props.subtitle]
  * @param {object[]} [props.badges] The props of each StatusBadge.
- * @param {string} [props.figure] The bold figure on the right.
+ * @param {string} [props.figure] A value in bold on the right, such as a time or a fee.
  * @param {string} [props.figureCaption]
  * @param {React.ReactNode} [props.leading] An icon or thumbnail.
  * @param {boolean} [props.isSelected]

@@ -4,11 +4,11 @@ import AppText from './AppText';
 import StatusBadge from './StatusBadge';
 import { spacing } from '../../theme';
 
-// A guard confirms identity from the whole name, so a long one gets smaller type and no ellipsis.
+// A longer `title` gets a smaller font. It is never truncated, since it identifies a person.
 const MAX_HEADING_LENGTH = 60;
 
 /**
- * The top of a detail screen.
+ * The heading of a detail screen.
  *
  * @param {string} props.title
  * @param {string} [props.subtitle]

@@ -14,7 +14,7 @@ function renderFooter({ items, error, hasNextPage }) {
 }
 
 /**
- * A virtualised list with paging, pull-to-refresh and the states of QueryPlaceholder.
+ * A virtualized list with pagination, pull-to-refresh and the states of QueryPlaceholder.
  *
  * @param {object} props.result The result of useQuery.
  * @param {(record: object) => React.ReactNode} props.renderRecord

@@ -10,9 +10,9 @@ import { colors } from '../../theme';
 const TAB_ROOT_EDGES = ['top', 'left', 'right'];
 
 /**
- * The frame of every signed-in screen: safe area, header and offline banner.
+ * The layout of every signed-in screen: safe area, header and offline banner.
  *
- * @param {string} [props.title] Without one, the header has the wordmark and the avatar.
+ * @param {string} [props.title] When omitted, the header is a TabHeader.
  * @param {React.ReactNode} [props.headerActions]
  * @param {boolean} [props.isTabRoot]
  */

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentStyles } from './contentStyles';
 import { colors } from '../../theme';
 
-/** Pins the main action at the bottom of a Screen, above the keyboard. */
+/** Fixes `children` at the bottom of a Screen, above the keyboard. */
 export default function ScreenFooter({ children }) {
   const insets = useSafeAreaInsets();
   return (

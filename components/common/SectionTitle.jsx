@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     gap: spacing.gap,
   },
   titleOnly: { marginTop: spacing.small },
-  // The link's touch target overlaps the gaps, so both forms have the same spacing.
+  // Negative margins offset the touch target of `action`, so the spacing is the same without it.
   withAction: { marginTop: -spacing.tiny, marginBottom: -spacing.gap },
   action: { alignItems: 'flex-end' },
 });

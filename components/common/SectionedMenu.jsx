@@ -10,7 +10,7 @@ import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 
 /**
- * A menu of screens. Its sections stand side by side where the width allows.
+ * A menu of screens. `sections` are laid out in columns when the width allows.
  *
  * @param {{title: string, role?: string, entries: object[]}[]} props.sections `role` is the minimum
  *   role. An entry has a `screen` name and the props of a MenuRow.

@@ -8,7 +8,7 @@ import TouchTarget from './TouchTarget';
 import { colors } from '../../theme';
 
 /**
- * A field whose value is chosen in a sheet or on another screen.
+ * A read-only field that displays `value`. `onPress` opens the sheet or screen that selects it.
  *
  * @param {string} props.label
  * @param {string} props.value The text to show.

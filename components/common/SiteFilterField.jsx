@@ -9,7 +9,7 @@ import { useSession } from '../../hooks/useSession';
 const ALL_SITES = { id: 'all', name: ALL_SITES_LABEL };
 
 /**
- * Chooses one of the organisation's sites, or all of them. For users who pass `canReadAllSites`.
+ * Selects one of the organization's sites, or all of them. It requires `canReadAllSites(user)`.
  *
  * @param {?{id: string, name: string, timezone: string}} props.site Null for all sites.
  * @param {(site: ?object) => void} props.onChange

@@ -10,7 +10,7 @@ export function getBadgeText({ label, isPending }) {
 /**
  * @param {string} props.label
  * @param {keyof tones} props.tone
- * @param {boolean} [props.isPending] The record has an action that is not sent yet.
+ * @param {boolean} [props.isPending] True when the record has a pending action.
  */
 export default function StatusBadge({ label, tone, isPending }) {
   const { background, foreground } = tones[isPending ? 'amber' : tone];

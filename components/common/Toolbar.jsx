@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { contentStyles } from './contentStyles';
 import { spacing } from '../../theme';
 
-/** Search fields and segmented controls that stay above a scrolling list. */
+/** A fixed container above a scrolling list, for search fields and segmented controls. */
 export default function Toolbar({ children }) {
   return <View style={[contentStyles.column, styles.toolbar]}>{children}</View>;
 }

@@ -11,6 +11,6 @@ export default function Wordmark({ size = 34, color = colors.primary }) {
 }
 
 const styles = StyleSheet.create({
-  // The script's last letter extends beyond its advance width.
+  // The font's last glyph extends beyond its advance width, so the padding prevents clipping.
   wordmark: { fontFamily: fonts.wordmark, paddingHorizontal: 4 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../theme';
 
-/** The column that scrolling content and pinned actions share. */
+/** The column layout that scroll content and footers share. */
 export const contentStyles = StyleSheet.create({
   column: {
     alignSelf: 'center',

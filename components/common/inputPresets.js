@@ -1,4 +1,4 @@
-// TextInput props that give each kind of field the right keyboard.
+// TextInput props that select the keyboard for each field type.
 
 export const NAME_INPUT = { autoCapitalize: 'words', autoCorrect: false };
 export const EMAIL_INPUT = { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false };

@@ -5,23 +5,24 @@ import { capitalizeText } from '../../utils/text';
 /**
  * @typedef {object} Deletion
  * @property {string} recordName For example "visit".
- * @property {string} [consequence] Replaces the confirmation's default message.
- * @property {() => Promise<object | void>} onDelete Resolves with the outbox's actionResult, if any.
+ * @property {string} [confirmationMessage] Replaces the confirmation's default message.
+ * @property {() => Promise<object | void>} onDelete Resolves with an ActionResult when it uses the
+ *   outbox.
  */
 
 /**
- * Returns a button handler that asks for confirmation, deletes, and shows the result.
+ * Returns a press handler that requests confirmation, calls `onDelete` and shows a message.
  *
  * @param {Deletion} deletion
  */
-export function useDeleteCommand({ recordName, consequence, onDelete }) {
+export function useDeleteCommand({ recordName, confirmationMessage, onDelete }) {
   const { feedback } = useStores();
 
-  const [confirmAndDelete] = useCommand(async () => {
-    if (!(await feedback.confirmDeletion(recordName, consequence))) return;
+  const [requestDeletion] = useCommand(async () => {
+    if (!(await feedback.confirmDeletion(recordName, confirmationMessage))) return;
     const actionResult = await onDelete();
     feedback.showSuccessMessage(`${capitalizeText(recordName)} deleted`, actionResult ?? {});
   });
 
-  return confirmAndDelete;
+  return requestDeletion;
 }

@@ -1,9 +1,9 @@
 import { createContext, useEffect, useRef, useState } from 'react';
 
-// Room for the field, which is above its error and may have several lines.
+// The scroll offset above a FieldError, which keeps a multiline field visible.
 const FIELD_CLEARANCE = 160;
 
-/** The Set in which each FieldError of a FormScreen keeps its view. */
+/** The Set in which each mounted FieldError of a FormScreen registers its view. */
 export const ErrorViewsContext = createContext(null);
 
 function measureTop(view, ancestorView) {
@@ -11,8 +11,8 @@ function measureTop(view, ancestorView) {
 }
 
 /**
- * Scrolls to the first error after each submission. Focusing its field is not enough: a list or a
- * date cannot take the focus, and an input that already has it causes no scroll.
+ * Scrolls to the first FieldError when `submitCount` changes. Focusing the field is not sufficient:
+ * list and date fields are not focusable, and an input that already has focus causes no scroll.
  */
 export function useErrorScroll(submitCount) {
   const scrollViewRef = useRef(null);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useStores } from '../../contexts/storesContext';
 
-/** The usual `onSuccess` of useValidatedForm: it shows `message` and goes back. */
+/** Returns an `onSuccess` for useValidatedForm that shows `message` and navigates back. */
 export function useSuccessHandler(message) {
   const navigation = useNavigation();
   const { feedback } = useStores();

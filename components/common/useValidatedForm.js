@@ -5,14 +5,17 @@ import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../utils/errors';
 
 /**
- * A form that validates with zod, submits once, and shows a rejection beside its field.
+ * Returns the `form` of a FormScreen. `submitForm` validates with `schema`, then calls
+ * `confirmSubmit`, `onSubmit` and `onSuccess` in that order. It ignores concurrent calls, and sets
+ * a thrown error on the field `error.field`, or else on `errorMessage`.
  *
  * @param {import('zod').ZodType} options.schema
  * @param {object} options.defaultValues
  * @param {(values: object) => unknown} [options.confirmSubmit] A falsy result cancels. May be async.
  * @param {(values: object, confirmation: unknown) => Promise<unknown>} options.onSubmit Receives the
  *   schema's output and the result of `confirmSubmit`.
- * @param {(result: unknown, values: object) => void} [options.onSuccess] Leaves the screen.
+ * @param {(result: unknown, values: object) => void} [options.onSuccess] Navigates away from the
+ *   form.
  */
 export function useValidatedForm({ schema, defaultValues, confirmSubmit, onSubmit, onSuccess }) {
   const methods = useForm({ resolver: zodResolver(schema), defaultValues });
@@ -25,7 +28,7 @@ export function useValidatedForm({ schema, defaultValues, confirmSubmit, onSubmi
     closing?.leaveScreen();
   }, [closing]);
 
-  /** Calls `leaveScreen` after the render that lifts the discard confirmation. */
+  /** Calls `leaveScreen` after the render that disables FormScreen's usePreventRemove. */
   function closeForm(leaveScreen) {
     statusRef.current = 'closed';
     setClosing({ leaveScreen });

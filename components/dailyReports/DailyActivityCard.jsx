@@ -16,7 +16,7 @@ function formatHours({ workedMinutes, openShiftStartedAt }, now) {
   return formatDuration(workedMinutes + Math.max(0, openMinutes));
 }
 
-/** What the server has counted for one guard, site and date. */
+/** Renders the server's activity counts for `siteId`, `guardId` and `date`. */
 export default function DailyActivityCard({ siteId, guardId, date }) {
   const { site } = useSession();
   const now = useNow();

@@ -11,7 +11,7 @@ import RecordLoader from '../common/RecordLoader';
 import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 
-/** Its route parameters are the report's `siteId`, `guardId` and `date`. */
+/** `route.params` has the report's `siteId`, `guardId` and `date`. */
 export default function DailyReportDetailScreen({ route }) {
   const { formatDate } = useSiteTime();
   const now = useNow();

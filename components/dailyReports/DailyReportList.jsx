@@ -6,7 +6,7 @@ import { joinParts } from '../../utils/text';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 
-/** A card names its guard and its site unless `filter` fixes them. */
+/** A card omits the guard when `filter.guardId` is set, and the site when `filter.siteId` is. */
 export default function DailyReportList({ filter, header, emptyState }) {
   const navigation = useNavigation();
   const { formatDate } = useSiteTime();

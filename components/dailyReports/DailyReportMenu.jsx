@@ -12,7 +12,7 @@ export default function DailyReportMenu({ report }) {
   const navigation = useNavigation();
   const { outbox } = useStores();
   const { user, site } = useSession();
-  // The form writes to the selected site.
+  // DailyReportScreen submits to the selected site, so it cannot edit another site's report.
   const canEdit = canEditDailyReport(user, report) && report.siteId === site.id;
 
   function deleteReport() {

@@ -16,7 +16,7 @@ export default function DailyReportScreen({ navigation, route }) {
     initialDate: route.params?.date,
     onSuccess: useSuccessHandler('Daily report saved'),
   });
-  // From its submission on, a first report is also the `existingReport`.
+  // A new report becomes `existingReport` as soon as its action is queued.
   const isClosing = form.isSubmitting || form.methods.formState.isSubmitSuccessful;
 
   return (

@@ -27,7 +27,7 @@ function hasSameText(first, second) {
 /**
  * Returns the form, its current `date`, and the user's `existingReport` for that date.
  *
- * @param {string} [initialDate] Replaces the date that follows from the user's shift.
+ * @param {string} [initialDate] Overrides the default date, which is derived from the latest shift.
  */
 export function useDailyReportForm({ initialDate, onSuccess }) {
   const { clock, feedback } = useStores();
@@ -53,14 +53,14 @@ export function useDailyReportForm({ initialDate, onSuccess }) {
   const date = useWatch({ control, name: 'date' });
   const [existingReport] = useDailyReport({ siteId: site.id, guardId: user.id, date }).items;
 
-  // The report arrives after a request or a change of date, and never replaces typed text.
+  // Prefills the form when `existingReport` changes, unless the text fields have been edited.
   useEffect(() => {
     const savedValues = getTextValues(existingReport);
     const hasOwnText = Boolean(rejectedReport) || !hasSameText(getValues(), prefilledValues);
     if (!hasOwnText && !hasSameText(savedValues, prefilledValues)) reset({ date, ...savedValues });
   }, [date, existingReport, rejectedReport, prefilledValues, getValues, reset]);
 
-  /** Asks before replacing text that the form has not shown. */
+  /** Requests confirmation when the form was not prefilled with the text of `existingReport`. */
   function confirmReplacement() {
     if (!existingReport || hasSameText(getTextValues(existingReport), prefilledValues)) return true;
     return feedback.requestConfirmation({
@@ -73,7 +73,7 @@ export function useDailyReportForm({ initialDate, onSuccess }) {
 
   function submitReport(values) {
     const now = clock.getTimestamp();
-    // The server keeps the latest submission, so an edit must not predate the report it changes.
+    // The server keeps the latest `submittedAt`, so it must not precede that of `existingReport`.
     const submittedAt = clampEndTime(existingReport?.submittedAt ?? now, now);
     const reportId = existingReport?.id ?? newReportId;
     return submitAction(buildSubmitDailyReportAction(reportId, site, { ...values, submittedAt }));

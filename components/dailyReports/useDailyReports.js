@@ -5,7 +5,7 @@ import { createDailyReportListQuery } from '../../caching/dailyReportQueries';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
 
-/** A pending submission will replace the report that another device saved under another ID. */
+/** Omits a cached report that has the key of a pending one. Their IDs can differ. */
 function omitReplacedReports(reports) {
   const pendingKeys = new Set(reports.filter((report) => report.isPending).map(getDailyReportKey));
   return reports.filter(
@@ -25,7 +25,7 @@ export function useDailyReportList({ siteId, guardId, from, to }) {
   return { ...result, items };
 }
 
-/** Finds a report without its ID, which can change when a pending submission is sent. */
+/** Queries a report by its key, since its ID can change when a pending submission is sent. */
 export function useDailyReport({ siteId, guardId, date }) {
   return useDailyReportList({ siteId, guardId, from: date, to: date });
 }

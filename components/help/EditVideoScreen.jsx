@@ -19,7 +19,7 @@ const videoFormSchema = z.object({
   durationSec: z.string().transform(parseVideoDuration).pipe(videoShape.durationSec),
 });
 
-/** Edits `route.params.video`, or adds a video when there is none. */
+/** Edits `route.params.video`, or creates a video when it is undefined. */
 export default function EditVideoScreen({ route }) {
   const video = route.params?.video;
   const id = useRecordId(video?.id);
@@ -41,7 +41,7 @@ export default function EditVideoScreen({ route }) {
 
   const deletion = {
     recordName: 'video',
-    consequence: 'It leaves Help at every site.',
+    confirmationMessage: 'It leaves Help at every site.',
     onDelete: () => deleteRecord(videoCollection, id, (client) => deleteVideo(client, id)),
   };
 

@@ -1,6 +1,6 @@
 const DURATION_PATTERN = /^(?:(\d+)[:.](?=[0-5]\d$))?(\d+)$/;
 
-/** "1:05" for 65. */
+/** Returns "1:05" for a `durationSec` of 65. */
 export function formatVideoDuration(durationSec) {
   return `${Math.floor(durationSec / 60)}:${String(durationSec % 60).padStart(2, '0')}`;
 }

@@ -11,7 +11,10 @@ const MAX_BOOKING_COUNT = 5;
 const LATE_ARRIVAL_WINDOW_MS = 30 * 60_000;
 const REFRESH_INTERVAL_MS = 60_000;
 
-/** The bookings around `now`, so that the morning's no-shows do not fill the list all day. */
+/**
+ * Returns up to MAX_BOOKING_COUNT of `bookings`. Those more than LATE_ARRIVAL_WINDOW_MS before
+ * `now` are included only when there are too few later ones.
+ */
 function selectNextBookings(bookings, now) {
   const earliestTimestamp = new Date(Date.parse(now) - LATE_ARRIVAL_WINDOW_MS).toISOString();
   const overdueCount = bookings.filter(

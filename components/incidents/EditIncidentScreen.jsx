@@ -10,7 +10,7 @@ export default function EditIncidentScreen({ route }) {
   const { correctedAction, submitAction } = useActionSubmitter();
   const initialEdit = correctedAction ?? buildUpdateIncidentAction(route.params.incident, {});
   const { incident } = initialEdit.payload;
-  // The photos of a rejected edit upload regardless, so the server may have them too.
+  // A rejected edit does not block its uploads, so the server may also have its `photoPaths`.
   const knownPaths = [...incident.photoPaths, ...initialEdit.photoPaths];
 
   const form = useValidatedForm({

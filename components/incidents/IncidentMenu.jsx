@@ -18,7 +18,7 @@ export default function IncidentMenu({ incident }) {
     return outbox.submitAction(buildDeleteIncidentAction(incident));
   }
 
-  // Whoever can edit an incident can also delete it.
+  // canEditIncident implies canDeleteIncident, so this check covers both rows.
   if (!canDeleteIncident(user, incident)) return null;
   return (
     <Panel>

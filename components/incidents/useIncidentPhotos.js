@@ -7,7 +7,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { usePhotoStaging } from '../../hooks/usePhotoStaging';
 import { getErrorMessage } from '../../utils/errors';
 
-/** The commands that change the `photoPaths` of a form. It takes the form's `methods`. */
+/** Takes `form.methods`, and returns the handlers that change the form's `photoPaths`. */
 export function useIncidentPhotos({ getValues, setValue }) {
   const { photos, permissions } = useServices();
   const { feedback } = useStores();
@@ -28,7 +28,7 @@ export function useIncidentPhotos({ getValues, setValue }) {
     return [];
   }
 
-  /** One unreadable file does not cancel the others of a selection. */
+  /** Never throws, so that one unreadable `sourceUri` does not abort a multiple selection. */
   async function addPhoto(sourceUri) {
     try {
       const photoPath = await stagePhoto(sourceUri, MAX_PHOTO_SIDE_PX);

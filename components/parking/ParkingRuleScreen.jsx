@@ -35,7 +35,8 @@ export default function ParkingRuleScreen({ route }) {
 
   const deletion = {
     recordName: 'rule',
-    consequence: 'Parking becomes free for this vehicle type. Completed visits keep their fees.',
+    confirmationMessage:
+      'Parking becomes free for this vehicle type. Completed visits keep their fees.',
     onDelete: () =>
       deleteRecord(parkingRuleCollection, rule.id, (client) => deleteParkingRule(client, rule.id)),
   };

@@ -6,7 +6,7 @@ import { formatAmount, parseAmount } from '../../utils/money';
 
 const DEFAULT_GRACE_MINUTES = 15;
 
-/** The inputs are named after the API's fields, and hold amounts as typed, in major units. */
+/** The inputs have the API's field names, but their amounts are strings in major units. */
 function parseNumericInputs({ graceMinutes, ratePerHourMinor, dailyCapMinor, ...values }) {
   const currency = values.currency.trim();
   return {

@@ -12,7 +12,7 @@ import QrScanner from '../common/QrScanner';
 import Screen from '../common/Screen';
 import { useCheckOut } from '../visits/useCheckOut';
 
-// A pass is often still in view when the scanner resumes after its check-in.
+// A scan this soon after a check-in starts no check-out: the camera often detects the pass again.
 const RESCAN_TIMEOUT_MS = 20_000;
 
 const IDLE_NOTICE = {
@@ -22,7 +22,7 @@ const IDLE_NOTICE = {
 };
 const LOOKUP_NOTICE = { tone: 'grey', icon: 'hourglass-outline', text: 'Finding the visit…' };
 
-/** Stays below each check-in and check-out that it opens, so the next visitor needs no tap. */
+/** Stays mounted during each check-in and check-out that it starts, and then resumes scanning. */
 export default function PassScannerScreen({ navigation }) {
   const { clock } = useStores();
   const { haptics } = useServices();
@@ -38,7 +38,7 @@ export default function PassScannerScreen({ navigation }) {
 
   function isRecentCheckIn({ status, checkInAt }) {
     const elapsedMs = Date.parse(clock.getTimestamp()) - Date.parse(checkInAt);
-    // The check-in is in the future when another device's clock was ahead.
+    // `elapsedMs` is negative when the clock of the device that set `checkInAt` was ahead.
     return status === 'on_site' && Math.abs(elapsedMs) < RESCAN_TIMEOUT_MS;
   }
 
@@ -63,7 +63,7 @@ export default function PassScannerScreen({ navigation }) {
     setNotice(LOOKUP_NOTICE);
     try {
       const visit = await getPassVisit(qrValue);
-      // The guard may have opened another screen during a slow lookup.
+      // The screen can lose focus while the lookup is pending.
       if (navigation.isFocused()) await openVisit(visit);
       else setNotice(IDLE_NOTICE);
     } catch (error) {

@@ -25,7 +25,7 @@ p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 1; o
 .name { margin: 1mm 0; font-size: 15pt; font-weight: 700; -webkit-line-clamp: 3; }
 .line { font-size: 9pt; line-height: 1.25; }`;
 
-/** One paragraph for each text that is present. */
+/** Returns a `<p>` element for each non-empty value of `texts`. */
 function buildParagraphs(className, ...texts) {
   return texts
     .filter(Boolean)
@@ -37,7 +37,7 @@ async function buildQrElement(visit) {
   return `<div class="code">${await buildQrSvg(buildPassValue(visit))}</div>`;
 }
 
-/** The page that a visitor shows on arrival. */
+/** Returns the printable HTML of the pass for `booking`, which is scanned at check-in. */
 export async function buildPassHtml(booking, site) {
   const details = [
     booking.scheduledAt && formatFullTimestamp(booking.scheduledAt, site.timezone),
@@ -58,7 +58,7 @@ export async function buildPassHtml(booking, site) {
   });
 }
 
-/** The card that a visitor wears on site. */
+/** Returns the printable HTML of the visitor badge for `visit`. */
 export async function buildBadgeHtml(visit, site) {
   const details = [
     visit.visitor.company,

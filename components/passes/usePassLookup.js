@@ -11,7 +11,7 @@ import { UserFacingError } from '../../utils/errors';
 const NOT_CACHED_MESSAGE =
   'This pass is not saved on this device. Scan it again with a connection, or register a walk-in.';
 
-/** Returns `getPassVisit(qrValue)`, which resolves with the visit or rejects with the reason. */
+/** Returns `getPassVisit(qrValue)`, which resolves with the visit or throws a UserFacingError. */
 export function usePassLookup() {
   const { session, loadQuery } = useStores();
   const { site } = useSession();

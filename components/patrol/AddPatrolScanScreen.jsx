@@ -13,7 +13,7 @@ import FormTextField from '../common/FormTextField';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
-// The time input is named after the API's field, so that a rejection shows beside it.
+// The time input has the API's field name, so that `error.field` matches it.
 const formSchema = z.object({
   date: z.iso.date(),
   scannedAt: timeOfDaySchema,

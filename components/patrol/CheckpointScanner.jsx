@@ -14,10 +14,10 @@ import { getErrorMessage, UserFacingError } from '../../utils/errors';
 import Notice from '../common/Notice';
 import QrScanner from '../common/QrScanner';
 
-// An old result must not be mistaken for that of the next checkpoint.
+// A scan's Notice expires, so that it is not mistaken for the result of the next scan.
 const RESULT_DURATION_MS = 8000;
 
-/** Records the scans of an open patrol session. It never waits for the server. */
+/** Queues the scans of the open `session`. It does not await the server's response. */
 export default function CheckpointScanner({ session }) {
   const { qrScanner, haptics } = useServices();
   const { outbox, clock } = useStores();

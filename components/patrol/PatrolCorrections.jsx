@@ -12,7 +12,7 @@ import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
 import ReasonDialog from '../common/ReasonDialog';
 
-/** A patrol session's checkpoints with a supervisor's controls. Each change needs a reason. */
+/** The checkpoints of `session` with a supervisor's controls. Each change requires a `reason`. */
 export default function PatrolCorrections({ session }) {
   const navigation = useNavigation();
   const { feedback } = useStores();

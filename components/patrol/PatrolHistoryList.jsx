@@ -12,7 +12,7 @@ import { useDateRange } from '../common/useDateRange';
 
 const EMPTY_STATE = { title: 'No patrols', hint: 'Choose other dates to see earlier patrols.' };
 
-/** @param {string} [props.title] For a pane without a header of its own. */
+/** @param {string} [props.title] Set in a side pane, which has no ScreenHeader. */
 export default function PatrolHistoryList({ title }) {
   const { site } = useSession();
   const now = useNow();

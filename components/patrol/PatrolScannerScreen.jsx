@@ -10,7 +10,7 @@ function canScanCheckpoints(session) {
   return Boolean(session) && !session.endedAt && getUnscannedCheckpoints(session).length > 0;
 }
 
-/** Stays open between checkpoints, and closes when nothing is left to scan. */
+/** Stays mounted between scans, and navigates back once `canScanCheckpoints` is false. */
 export default function PatrolScannerScreen({ navigation, route }) {
   const [session] = usePatrolSession(route.params.patrolSessionId).items;
   const isScanning = canScanCheckpoints(session);

@@ -15,7 +15,7 @@ const STATUS_TONES = {
   incomplete: 'red',
 };
 
-/** A started minute counts, so that a late round never shows the route's maximum as its duration. */
+/** Rounds up to a minute, so that a late patrol's duration always exceeds `maxDurationMin`. */
 function formatInterval(startAt, endAt) {
   return formatDuration(Math.ceil((Date.parse(endAt) - Date.parse(startAt)) / 60_000));
 }
@@ -27,7 +27,10 @@ export function getPatrolBadge(session, now) {
   return { label: PATROL_STATUS_LABELS[status], tone: STATUS_TONES[status], isPending };
 }
 
-/** The time left or over while checkpoints are pending, and afterwards the duration of the round. */
+/**
+ * Returns `{text, caption}`: the interval between `now` and the deadline, or the duration of
+ * `session` once it has ended or is fully scanned.
+ */
 export function getPatrolFigure(session, now) {
   const { startedAt, endedAt, scans } = session;
   const isFullyScanned = getUnscannedCheckpoints(session).length === 0;

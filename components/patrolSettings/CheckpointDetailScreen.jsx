@@ -36,7 +36,7 @@ export default function CheckpointDetailScreen({ navigation, route }) {
     feedback.showMessage('QR code replaced. Print the new label.');
   });
 
-  async function deleteAndClose() {
+  async function handleDelete() {
     await deleteRecord(checkpointCollection, checkpointId, (client) =>
       deleteCheckpoint(client, checkpointId)
     );
@@ -66,8 +66,8 @@ export default function CheckpointDetailScreen({ navigation, route }) {
                 />
                 <DeleteRow
                   recordName="checkpoint"
-                  consequence="Past patrols keep their scans."
-                  onDelete={deleteAndClose}
+                  confirmationMessage="Past patrols keep their scans."
+                  onDelete={handleDelete}
                 />
               </Panel>
             </ScrollContent>

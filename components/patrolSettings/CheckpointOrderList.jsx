@@ -15,7 +15,7 @@ function swapWithPrevious(ids, index) {
 }
 
 /**
- * Reorders by dragging, or with a button for one hand and for screen readers.
+ * Reorders `checkpointIds` by a drag gesture, or by a button for one-handed and screen reader use.
  *
  * @param {string[]} props.checkpointIds
  * @param {(id: string) => string} props.getName

@@ -6,7 +6,7 @@ import Notice from '../common/Notice';
 import QrScanner from '../common/QrScanner';
 import Screen from '../common/Screen';
 
-/** Reads an existing label's value into the checkpoint form. */
+/** Scans a label, and passes its value to CheckpointFormScreen as `route.params.scannedLabel`. */
 export default function LabelScannerScreen({ navigation }) {
   const { haptics } = useServices();
 

@@ -21,7 +21,7 @@ const formSchema = z.object({
   maxDurationMin: z.preprocess(Number, routeShape.maxDurationMin),
 });
 
-/** Edits `route.params.patrolRoute`, or creates a route without one. */
+/** Edits `route.params.patrolRoute`, or creates a route when it is undefined. */
 export default function PatrolRouteFormScreen({ route }) {
   const { patrolRoute } = route.params;
   const { site } = useSession();
@@ -46,7 +46,7 @@ export default function PatrolRouteFormScreen({ route }) {
 
   const deletion = {
     recordName: 'route',
-    consequence: 'Open and past patrols are kept.',
+    confirmationMessage: 'Open and past patrols are kept.',
     onDelete: () =>
       deleteRecord(patrolRouteCollection, id, (client) => deletePatrolRoute(client, id)),
   };

@@ -38,7 +38,7 @@ export default function ReportForm() {
   const [rangeSelection, setRangeSelection] = useState({ preset: 'Last 7 days' });
   const [format, setFormat] = useState('csv');
 
-  // A preset follows the date at the chosen site, which may be in another timezone.
+  // Presets are relative to the date at the selected `site`, whose timezone can differ.
   const today = getLocalDate(useNow(), (site ?? currentSite).timezone);
   const range = resolveDateRange(rangeSelection, today);
   const rangeError = findReportRangeError(range);

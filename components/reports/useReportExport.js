@@ -10,7 +10,7 @@ import { getErrorMessage } from '../../utils/errors';
 const IDLE_STATE = { status: 'idle' };
 
 /**
- * Downloads a report and opens the share sheet. Leaving the screen cancels the download.
+ * Downloads the report of `query` and opens the share sheet. Unmounting aborts the download.
  *
  * `state.status` is idle, downloading (with `byteCount`), ready (with `byteCount` and `shareFile`)
  * or failed (with `message`).
@@ -25,7 +25,7 @@ export function useReportExport(query, fileName) {
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  // A result stops showing once the choices describe another report.
+  // A different `fileName` means a different report, so the previous result is reset.
   if (fileName !== previousFileName) {
     setPreviousFileName(fileName);
     if (state.status !== 'downloading') setState(IDLE_STATE);
@@ -48,7 +48,7 @@ export function useReportExport(query, fileName) {
     } catch (error) {
       const message = getErrorMessage(error);
       setState(signal.aborted ? IDLE_STATE : { status: 'failed', message });
-      // The download bypasses the API client, which ends the session on a 401 of its own.
+      // The download bypasses the API client, so a request through that client ends the session.
       if (error.status === 401) session.refreshSession().catch(ignoreError);
     }
   });

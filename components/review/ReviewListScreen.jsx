@@ -18,7 +18,7 @@ export default function ReviewListScreen() {
   const result = useQuery(useMemo(() => createReviewListQuery(site), [site]));
   const openItem = useReviewNavigation();
   const findItemSite = (item) => sites.find(({ id }) => id === item.siteId);
-  // An item of a new membership can arrive before its site does.
+  // After a membership is added, an item can load before the session's `sites` include its site.
   const items = result.items.filter(findItemSite);
 
   return (

@@ -33,7 +33,7 @@ const CAUSE_BADGES = {
   admitted_unchecked: getMatchBadge({ outcome: 'admitted', isFlagged: true }),
 };
 
-/** Any other cause is a flag of a time entry. */
+/** A `cause` that is not in CAUSE_BADGES is a time entry flag. */
 export function getCauseBadge(cause) {
   return CAUSE_BADGES[cause] ?? getFlagBadge(cause);
 }

@@ -9,9 +9,9 @@ import { useSession } from '../../hooks/useSession';
 const MORE_TAB_ROUTE = { name: 'Main', params: { screen: 'More' } };
 
 /**
- * Returns `openItem(item, itemSite)`. A record's screen works on the selected site, so another
- * site's item selects that site. Leaving the list selects the original site again, so that the
- * next check-in is not recorded at the wrong one.
+ * Returns `openItem(item, itemSite)`. Detail screens use the selected site, so it switches to
+ * `itemSite`. Leaving the list restores the original site, so that the next check-in is not
+ * recorded at `itemSite`.
  */
 export function useReviewNavigation() {
   const navigation = useNavigation();

@@ -14,7 +14,7 @@ import TouchTarget from '../common/TouchTarget';
 /**
  * @param {object} props.person
  * @param {boolean} [props.hasLeft] The person checked out or clocked out during the roll call.
- * @param {(personId: string) => void} [props.onToggle] Without it, the card is read-only.
+ * @param {(personId: string) => void} [props.onToggle] When omitted, the card is read-only.
  */
 export default function PersonCard({ person, hasLeft = false, onToggle }) {
   const { formatTime } = useSiteTime();
@@ -66,7 +66,7 @@ export default function PersonCard({ person, hasLeft = false, onToggle }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  // The padding belongs to the checkbox, so that the whole card takes the press.
+  // The padding is on the checkbox, so that the whole card is its touch target.
   markableCard: { gap: 0, paddingVertical: 0, paddingHorizontal: spacing.tiny },
   checkbox: { flex: 1, gap: spacing.gap, paddingVertical: 14, paddingLeft: spacing.gap },
   details: { flex: 1, gap: spacing.tiny },

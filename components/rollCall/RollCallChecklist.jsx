@@ -36,8 +36,8 @@ function collectIds(people) {
  */
 export default function RollCallChecklist({ people, onSiteResult, isTyping, onToggle }) {
   const [searchText, setSearchText] = useState('');
-  // Those who were safe when Missing was pressed. If a row disappeared on its mark, a double tap
-  // would mark the next person safe.
+  // The IDs that had `safeAt` when the `missing` scope was selected. A live filter would remove a
+  // row on its mark, and a double tap would then mark the next person.
   const [hiddenIds, setHiddenIds] = useState(null);
   const sortedPeople = useMemo(() => sortByName(people), [people]);
   const onSiteIds = useMemo(() => collectIds(onSiteResult.items), [onSiteResult.items]);

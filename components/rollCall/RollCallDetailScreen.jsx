@@ -18,7 +18,7 @@ export default function RollCallDetailScreen({ navigation, route }) {
   const result = useQuery(useMemo(() => createRollCallQuery(site, rollCallId), [site, rollCallId]));
   const canDelete = hasRole(user, 'supervisor') && result.items.some(({ isPending }) => !isPending);
 
-  async function deleteAndClose() {
+  async function handleDelete() {
     await deleteRecord(rollCallCollection, rollCallId, (client) =>
       deleteRollCall(client, rollCallId)
     );
@@ -29,7 +29,7 @@ export default function RollCallDetailScreen({ navigation, route }) {
     <Screen
       title="Roll call"
       headerActions={
-        canDelete && <DeleteButton recordName="roll call" onDelete={deleteAndClose} />
+        canDelete && <DeleteButton recordName="roll call" onDelete={handleDelete} />
       }>
       <RecordLoader result={result} recordName="roll call">
         {(rollCall) => <RollCallDetail rollCall={rollCall} onRefresh={result.refreshQuery} />}

@@ -10,7 +10,7 @@ export function getRollCallBadge({ finishedAt, personCount, safeCount, isPending
   return { label: `${personCount - safeCount} missing`, tone: 'red', isPending };
 }
 
-/** The values by label that the detail screen and the PDF both show. */
+/** Returns the values by label that RollCallDetail and the PDF both render. */
 export function getRollCallDetailRows(rollCall, formatTimestamp) {
   const { guardName, startedAt, finishedAt, listUpdatedAt } = rollCall;
   return {

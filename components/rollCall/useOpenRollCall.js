@@ -5,7 +5,7 @@ import { useServices, useStores } from '../../contexts/storesContext';
 import { createRollCallStore } from '../../stores/rollCallStore';
 import { getErrorMessage } from '../../utils/errors';
 
-/** Opens the user's roll call and adds `peopleOnSite` to it. `rollCall` is null until it has loaded. */
+/** Opens the user's roll call and merges `peopleOnSite` into it. `rollCall` is initially null. */
 export function useOpenRollCall(peopleOnSite) {
   const stores = useStores();
   const services = useServices();

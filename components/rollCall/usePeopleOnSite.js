@@ -6,7 +6,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
 import { listPeopleOnSite } from '../../offline/peopleOnSite';
 
-/** A result like that of useQuery, whose `items` are the visitors and staff who are inside. */
+/** Returns a useQuery-shaped result whose `items` are the visitors and staff on site. */
 export function usePeopleOnSite() {
   const { user, site } = useSession();
   const rosterResult = useQuery(useMemo(() => createRosterQuery(site), [site]));

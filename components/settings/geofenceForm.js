@@ -19,14 +19,14 @@ function parseMetres(text) {
 
 const geofenceShape = createGeofenceShape(z);
 
-/** The fields of GeofenceFields, to spread into a form's `z.object`. They yield numbers. */
+/** The fields of GeofenceFields, to spread into a form's `z.object`. They output numbers. */
 export const geofenceFormShape = {
   geofenceLat: z.preprocess(parseDegrees, geofenceShape.geofenceLat),
   geofenceLng: z.preprocess(parseDegrees, geofenceShape.geofenceLng),
   geofenceRadiusM: z.preprocess(parseMetres, geofenceShape.geofenceRadiusM),
 };
 
-/** @param {object} [site] Absent for a new site. */
+/** @param {object} [site] Undefined for a new site. */
 export function getGeofenceFormValues(site) {
   return {
     geofenceLat: String(site?.geofenceLat ?? ''),

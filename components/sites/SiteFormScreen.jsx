@@ -23,7 +23,7 @@ const siteFormSchema = z.object({
   ...geofenceFormShape,
 });
 
-/** Edits `route.params.site`, or creates a site without it. */
+/** Edits `route.params.site`, or creates a site when it is undefined. */
 export default function SiteFormScreen({ navigation, route }) {
   const site = route.params?.site;
   const siteId = useRecordId(site?.id);
@@ -50,7 +50,8 @@ export default function SiteFormScreen({ navigation, route }) {
 
   const deletion = {
     recordName: 'site',
-    consequence: 'Its settings are deleted with it. A site that has records cannot be deleted.',
+    confirmationMessage:
+      'Its settings are deleted with it. A site that has records cannot be deleted.',
     onDelete: () => sendSiteRequest((client) => deleteSite(client, siteId)),
   };
 

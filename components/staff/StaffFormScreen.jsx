@@ -28,7 +28,7 @@ const newAccountSchema = z.object({
 });
 const existingAccountSchema = newAccountSchema.omit({ password: true });
 
-/** Returns the consequence that an edit of `account` needs confirmed, or null. */
+/** Returns the confirmation message when `role` or `siteIds` removes access, or else null. */
 function describeAccessLoss(admin, account, { role, siteIds }) {
   const removedSiteIds = account.siteIds.filter((siteId) => !siteIds.includes(siteId));
   if (role === 'admin' && siteIds.length === 0 && removedSiteIds.length > 0) {
@@ -40,7 +40,7 @@ function describeAccessLoss(admin, account, { role, siteIds }) {
   return null;
 }
 
-/** Edits `route.params.account`, or adds a staff member without it. */
+/** Edits `route.params.account`, or creates an account when it is undefined. */
 export default function StaffFormScreen({ navigation, route }) {
   const account = route.params?.account;
   const accountId = useRecordId(account?.id);

@@ -13,7 +13,7 @@ export function getAccountBadge({ role, isActive }) {
   return isActive ? getRoleBadge(role) : { label: 'Deactivated', tone: 'grey' };
 }
 
-/** @param {object[]} adminSites The sites whose names the admin can read. Others are counted. */
+/** @param {object[]} adminSites These are listed by name, and the other `siteIds` as a count. */
 export function formatAccountSites(account, adminSites) {
   const names = adminSites
     .filter((site) => isSiteMember(account, site.id))

@@ -3,7 +3,7 @@ import { closeShift } from '../../api/shifts';
 import { shiftCollection } from '../../caching/shiftQueries';
 import { useServerWrite } from '../../hooks/useServerWrite';
 
-/** `route.params.entry` is the shift's clock-in. The time starts empty, so that none is invented. */
+/** `route.params.entry` is the shift's clock-in. The time has no default, so it must be entered. */
 export default function CloseShiftScreen({ route }) {
   const { entry } = route.params;
   const { saveRecord } = useServerWrite();

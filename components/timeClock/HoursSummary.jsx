@@ -7,7 +7,10 @@ import { formatCount, joinParts } from '../../utils/text';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 
-/** @param {boolean} props.isIncomplete The list could not be loaded, so `shifts` are cached ones. */
+/**
+ * @param {boolean} props.isIncomplete True when the request failed and `shifts` come from the
+ *   cache.
+ */
 export default function HoursSummary({ shifts, isIncomplete }) {
   const { workedMinutes, shiftCount } = summarizeShifts(shifts);
   const uncountedShiftCount = shifts.filter((shift) => !shift.endedAt).length;

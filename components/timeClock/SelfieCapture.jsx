@@ -9,12 +9,13 @@ import { colors, radii, spacing } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
 
-// The system bars and the rest of the clock screen, so that the shutter needs no scrolling.
+// The height of the system bars and the rest of ClockScreen, so that the shutter button is visible
+// without scrolling.
 const RESERVED_HEIGHT = 410;
 const MIN_FRAME_HEIGHT = 200;
 
 /**
- * @param {?{uri: string, photoPath: string}} props.selfie Null shows the camera.
+ * @param {?{uri: string, photoPath: string}} props.selfie When null, the camera is rendered.
  * @param {(selfie: ?object) => void} props.onChange
  */
 export default function SelfieCapture({ selfie, onChange }) {

@@ -55,7 +55,7 @@ export default function ShiftStatus() {
 }
 
 const styles = StyleSheet.create({
-  // The state takes the spare width, so the button grows only when it wraps to its own line.
+  // The large `flexGrow` takes the free space, so the button grows only after it wraps.
   state: { flexGrow: 100, flexBasis: 90 },
   button: { flexGrow: 1 },
 });

@@ -8,8 +8,8 @@ import Screen from '../common/Screen';
 import { useDateRange } from '../common/useDateRange';
 
 /**
- * The signed-in user's shifts at the site. With `route.params` `{userId, userName, range}`, another
- * person's.
+ * Lists the signed-in user's shifts at the site, or those of `userId` when `route.params` is
+ * `{userId, userName, range}`.
  */
 export default function ShiftsScreen({ navigation, route }) {
   const { user, site } = useSession();

@@ -11,7 +11,7 @@ import RecordHeading from '../common/RecordHeading';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
-// The time input is named `at`, so that the server's errors for that field show beside it.
+// The time input is named `at`, so that the server's `error.field` matches it.
 const correctionFormSchema = z.object({
   date: z.iso.date(),
   at: timeOfDaySchema,
@@ -21,7 +21,7 @@ const correctionFormSchema = z.object({
 /**
  * A screen on which a supervisor enters a time and the reason for it.
  *
- * @param {object} props.entry Named in the heading. Its date is the initial one.
+ * @param {object} props.entry Supplies the heading and the default date.
  * @param {string} [props.initialTime]
  * @param {(correction: import('../../api/schema').TimeCorrection) => Promise<unknown>} props.onSubmit
  */

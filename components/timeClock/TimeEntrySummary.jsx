@@ -24,7 +24,7 @@ export default function TimeEntrySummary({ entry, shift }) {
   const { formatTimestamp } = useSiteTime();
   const isAdded = isAddedBySupervisor(entry);
 
-  /** Returns null for a timestamp that reads the same as the entry's time. */
+  /** Returns null when `timestamp` formats to the same text as the entry's time. */
   function formatOtherTime(timestamp) {
     const text = timestamp && formatTimestamp(timestamp);
     return text === formatTimestamp(entry.at) ? null : text;

@@ -12,12 +12,12 @@ import { useValidatedForm } from '../common/useValidatedForm';
 
 const clockFormSchema = z.object({ overrideReason: createTextFields(z).optionalLine });
 
-/** Returns `{form, needsReason, selectKind}` for the entry that the options describe. */
+/** Returns `{form, needsReason, selectKind}` for a time entry of `kind`. */
 export function useClockForm({ kind, onKindChange, position, isPositionFlagged, photoPath }) {
   const { clock, feedback, outbox, sync } = useStores();
   const shift = useLatestShift();
   const timeEntryId = useRecordId();
-  // The server asks for a reason when the geofence has changed since this device last loaded it.
+  // Set when the server requires `overrideReason`, because the cached geofence is stale.
   const [isReasonRequested, setIsReasonRequested] = useState(false);
   const needsReason = isPositionFlagged || isReasonRequested;
 
@@ -50,7 +50,7 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
     return true;
   }
 
-  /** The device's clock can have moved back since the previous entry. */
+  /** Clamps `now` to the previous entry's time, since the device's clock can move back. */
   function getEntryTime() {
     const now = clock.getTimestamp();
     return shift ? clampEndTime(shift.endedAt ?? shift.startedAt, now) : now;
@@ -69,7 +69,7 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
         photoPaths: [photoPath],
       });
     } catch (error) {
-      // A rejection shows that this device's shift state or geofence is out of date.
+      // A rejection implies that the cached shift state or geofence is stale.
       await sync.syncWithServer();
       if (error.code === 'already_clocked_in') confirmSwitchToClockOut();
       if (error.field === 'overrideReason') setIsReasonRequested(true);
@@ -85,7 +85,7 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
     onSuccess: useSuccessHandler(`Clocked ${kind}`),
   });
 
-  // The rejection of a clock-in does not apply to a clock-out.
+  // Clears the root error when `kind` changes, since it applies to the previous `kind`.
   const { clearErrors } = form.methods;
   useEffect(() => clearErrors('root'), [clearErrors, kind]);
 

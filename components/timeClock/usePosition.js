@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../contexts/storesContext';
 
 const NO_POSITION = { lat: null, lng: null, accuracyM: null };
-// Otherwise a screen that was opened on site could be submitted from anywhere, hours later.
+// A position expires, so that one read on site cannot be submitted later from elsewhere.
 const MAX_POSITION_AGE_MS = 120_000;
 const AGE_CHECK_INTERVAL_MS = 500;
 
@@ -24,7 +24,7 @@ export function usePosition() {
     });
   }, [isLocating, location]);
 
-  // A timeout would not count the time during which the device sleeps.
+  // Polls the device time, because setTimeout does not advance while the device sleeps.
   useEffect(() => {
     if (isLocating) return undefined;
     const readTime = getDeviceTime();

@@ -30,7 +30,7 @@ export function useLatestShift() {
   return useRecentShifts().items.at(-1) ?? null;
 }
 
-/** The result of useQuery for one person's shifts, with those that are waiting to send. */
+/** The result of useQuery for the shifts of `userId`, including those with pending entries. */
 export function useShiftList({ userId, from, to }) {
   const { site } = useSession();
   const query = useMemo(

@@ -6,7 +6,7 @@ import VisitorFields from './VisitorFields';
 import VisitorSuggestions from './VisitorSuggestions';
 import { NAME_FIELD, PHONE_FIELD, useReturningVisitor } from './returningVisitor';
 
-/** The visitor's fields of a new visit, which suggest earlier visitors by name or phone number. */
+/** The visitor fields of a new visit, which suggest existing visitors by name or phone number. */
 export default function NewVisitorFields({ nextField }) {
   const { editedField, selectedVisitor, selectVisitor, clearSelection } = useReturningVisitor();
   const [fullName, phone] = useWatch({ name: [NAME_FIELD, PHONE_FIELD] });

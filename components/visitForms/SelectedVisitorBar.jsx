@@ -5,9 +5,9 @@ import { colors, radii, spacing, tones } from '../../theme';
 import AppText from '../common/AppText';
 import TouchTarget from '../common/TouchTarget';
 
-/** Shows that the form is linked to an earlier visitor. */
+/** Indicates that the form's `visitor.id` is that of the existing `visitor`. */
 export default function SelectedVisitorBar({ visitor, onClear }) {
-  // The vehicle's fields are off screen, and a vehicle that goes unnoticed is charged a fee.
+  // The prefilled plate incurs a parking fee and its field is off screen, so it is repeated here.
   const plate = useWatch({ name: 'vehicle.plate' });
   const { background, foreground } = visitor.isOnSite ? tones.amber : tones.indigo;
   return (

@@ -14,9 +14,9 @@ function selectChips(options, value, isAlwaysVisible) {
 }
 
 /**
- * One row of chips that fill the text field `name` with one tap. Typing narrows them.
+ * A row of chips that set the text field `name`. `options` are filtered by the field's value.
  *
- * @param {boolean} [props.isAlwaysVisible] Keeps the row once the field has one of the `options`.
+ * @param {boolean} [props.isAlwaysVisible] Also renders the row when the value is in `options`.
  */
 export default function SuggestionChips({ name, label, options, isAlwaysVisible = false }) {
   const { setValue } = useFormContext();

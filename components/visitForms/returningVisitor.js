@@ -12,7 +12,7 @@ export function isSameName(firstVisitor, secondVisitor) {
   return normalizeSearchText(firstVisitor.fullName) === normalizeSearchText(secondVisitor.fullName);
 }
 
-/** Pairs of field name and value, for the values that `visitor` has. */
+/** Returns `[fieldName, value]` for each non-empty value of a visitor and its `lastVisit`. */
 function listTextValues({ phone, email, company, lastVisit }) {
   return Object.entries({
     [PHONE_FIELD]: phone,
@@ -25,8 +25,9 @@ function listTextValues({ phone, email, company, lastVisit }) {
 }
 
 /**
- * Links the enclosing form to an earlier visitor. Selecting one fills the blank fields. Typing
- * another name removes the link and the filled values, so that two people's details never mix.
+ * Links the enclosing form to an existing visitor. `selectVisitor` prefills the blank fields. A
+ * change of NAME_FIELD clears `visitor.id` and the prefilled values, so that they are not saved for
+ * another visitor.
  *
  * `editedField` is the name of the field that the user last typed in.
  */

@@ -14,13 +14,13 @@ export function useNewVisit() {
   const initialVisit =
     correctedAction &&
     mergeVisitChanges(correctedAction.payload.visit, correctedAction.payload.body);
-  // A rejected check-in becomes a new visit, because its booking keeps the old ID.
+  // A rejected `visit.checkIn` gets a new visit ID, because its `recordId` is the booking's.
   const visitId = useRecordId(
     correctedAction?.type === 'visit.create' ? correctedAction.recordId : undefined
   );
   const newVisitorId = useRecordId();
 
-  /** @param visitor The form's visitor, which has an `id` when an earlier visitor is selected. */
+  /** @param visitor The form's `visitor`, which has an `id` when an existing one is selected. */
   function getVisitorId(visitor) {
     if (visitor.id) return visitor.id;
     const isInitialVisitor =

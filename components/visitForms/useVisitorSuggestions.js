@@ -7,10 +7,10 @@ import { removeDuplicates } from '../../utils/duplicates';
 import { useVisitorList } from '../visitors/useVisitorList';
 
 const MAX_SUGGESTION_COUNT = 4;
-// The most recent matches are often still on site, and those are listed last.
+// More than are displayed, because recent matches often have `isOnSite` and are sorted last.
 const REQUESTED_VISITOR_COUNT = 10;
 
-/** Earlier visitors who match `searchText`, each with `lastVisit` and `isOnSite`. */
+/** Returns the visitors that match `searchText`, each with `lastVisit` and `isOnSite`. */
 export function useVisitorSuggestions(searchText) {
   const { site } = useSession();
   const { items } = useVisitorList({ q: searchText, limit: REQUESTED_VISITOR_COUNT });

@@ -9,7 +9,7 @@ import { timeOfDaySchema } from '../common/FormDateTimeFields';
 
 const { visitorShape, visitShape, bookingCode } = createVisitFields(z);
 
-/** The type always has a value, so a vehicle is absent when its plate and colour are blank. */
+/** Returns null when `plate` and `colour` are blank. `type` always has a value. */
 function omitBlankVehicle(vehicle) {
   return vehicle.plate.trim() || vehicle.colour.trim() ? vehicle : null;
 }
@@ -19,7 +19,7 @@ const vehicle = z.preprocess(omitBlankVehicle, visitShape.vehicle);
 export const visitorFormSchema = z.object({ visitor: z.object(visitorShape) });
 
 export const visitFormSchema = z.object({
-  // `id` is set while an earlier visitor is selected.
+  // `id` is set while an existing visitor is selected.
   visitor: z.object({ id: z.string().optional(), ...visitorShape }),
   ...visitShape,
   vehicle,
@@ -30,7 +30,7 @@ export const checkInFormSchema = z.object({ destination: visitShape.destination,
 export const walkInFormSchema = visitFormSchema.refine((values) => hasContact(values.visitor), {
   path: ['contact'],
   error: CONTACT_REQUIRED_MESSAGE,
-  // Also when other fields are invalid, so that all errors show at once.
+  // Runs the refinement even when other fields are invalid, so that all errors are reported.
   when: () => true,
 });
 

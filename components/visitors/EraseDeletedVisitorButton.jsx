@@ -7,7 +7,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useSession } from '../../hooks/useSession';
 import ActionButton from '../common/ActionButton';
 
-/** A deleted visitor has no detail screen, so the audit entry of the deletion offers the erasure. */
+/** Erases the visitor that `auditEntry` deleted, since a deleted visitor has no detail screen. */
 export default function EraseDeletedVisitorButton({ auditEntry }) {
   const navigation = useNavigation();
   const { user } = useSession();

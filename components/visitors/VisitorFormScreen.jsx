@@ -11,7 +11,7 @@ import VisitorFields from '../visitForms/VisitorFields';
 import { visitorFormSchema } from '../visitForms/visitFormSchemas';
 import { getVisitorFormValues } from '../visitForms/visitFormValues';
 
-/** Edits `route.params.visitor`, or creates a visitor without it. */
+/** Edits `route.params.visitor`, or creates a visitor when it is undefined. */
 export default function VisitorFormScreen({ route }) {
   const visitor = route.params?.visitor;
   const id = useRecordId(visitor?.id);

@@ -16,7 +16,7 @@ function describeErasure({ watchlistEntryCount }) {
   return `${message}\n\nThis also deletes ${entries}, so guards will no longer be warned.`;
 }
 
-/** Cached history is fetched again only when it is viewed, so it is redacted here. */
+/** Redacts the visitor's cached visits, which are otherwise refetched only when displayed. */
 function redactCachedVisits(cache, { id, siteId, erasedAt }) {
   const visits = [...selectRecords(cache.getState(), siteId, visitCollection).values()];
 
@@ -29,7 +29,7 @@ function redactCachedVisits(cache, { id, siteId, erasedAt }) {
   return Promise.all(visits.filter((visit) => visit.visitorId === id).map(redactVisit));
 }
 
-/** Returns `eraseVisitor()`, which asks for confirmation first. */
+/** Returns `eraseVisitor()`, which requests confirmation first. */
 export function useVisitorErasure({ id, fullName }, onErased) {
   const { cache, feedback, sync } = useStores();
   const { sendRequest, saveRecord } = useServerWrite();

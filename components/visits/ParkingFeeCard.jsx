@@ -9,13 +9,13 @@ import Card from '../common/Card';
 export default function ParkingFeeCard({ visit }) {
   const now = useNow();
   const rule = findParkingRule(useParkingRules(), visit);
-  const { amount, arithmetic } = describeParkingFee(visit, rule, visit.checkOutAt ?? now);
+  const { amount, breakdown } = describeParkingFee(visit, rule, visit.checkOutAt ?? now);
 
   return (
     <Card accessible style={styles.card}>
       <View style={styles.text}>
         <AppText variant="title">{visit.checkOutAt ? 'Parking fee' : 'Parking so far'}</AppText>
-        <AppText variant="secondary">{arithmetic}</AppText>
+        <AppText variant="secondary">{breakdown}</AppText>
       </View>
       <AppText variant="figure" color={colors.primary}>
         {amount}

@@ -7,7 +7,7 @@ import { useStores } from '../../contexts/storesContext';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { useSession } from '../../hooks/useSession';
 
-/** One word is usually part of a name, and a digit belongs to a booking code or a plate. */
+/** True when `searchText` has several words and no digit, which would imply a code or a plate. */
 function isFullName(searchText) {
   return /\s/.test(searchText) && !/\d/.test(searchText);
 }

@@ -13,7 +13,7 @@ import RecordLoader from '../common/RecordLoader';
 import ScreenFooter from '../common/ScreenFooter';
 import ScrollContent from '../common/ScrollContent';
 
-/** The body of the Visit screen, and the detail pane on a tablet. */
+/** The content of VisitDetailScreen, and of the side pane on a tablet. */
 export default function VisitDetail({ visitId, onDeleted }) {
   const navigation = useNavigation();
   const result = useVisit(visitId);

@@ -8,7 +8,7 @@ const VisitRow = memo(function VisitRow({ visit, onSelectVisit, ...cardProps }) 
   return <VisitCard visit={visit} onPress={() => onSelectVisit(visit)} {...cardProps} />;
 });
 
-/** A RecordList of visits. Other props go to the RecordList. */
+/** A RecordList of visits. Other props are passed to the RecordList. */
 export default function VisitList({ selectedVisitId, onSelectVisit, showsSchedule, ...listProps }) {
   return (
     <RecordList

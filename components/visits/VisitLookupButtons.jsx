@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import IconButton from '../common/IconButton';
 
-/** Finds a leaving visitor without scrolling through everyone on site. */
+/** Header buttons that look up a visit by search or by pass scan. */
 export default function VisitLookupButtons() {
   const navigation = useNavigation();
 

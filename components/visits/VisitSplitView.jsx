@@ -8,7 +8,7 @@ import SplitView from '../common/SplitView';
 import { useIsTablet } from '../common/useIsTablet';
 
 /**
- * On a tablet, shows the selected visit beside the list. On a phone, selecting opens Visit detail.
+ * Renders the selected visit in a side pane on a tablet, and navigates to VisitDetail on a phone.
  *
  * @param {(selection: {selectedVisitId, onSelectVisit}) => React.ReactNode} props.children
  */

@@ -18,7 +18,7 @@ export default function VisitSummary({ visit }) {
   const isStayWithoutParking = Boolean(visit.checkInAt) && !hasParking(visit);
   const describeEvent = (timestamp, userName) =>
     timestamp && `${formatTimestamp(timestamp)} by ${userName}`;
-  // The status of a pending check-out is still that of its check-in.
+  // While a check-out is pending, `accessControlStatus` is still that of the check-in.
   const accessControlStatus =
     visit.isPending && visit.checkOutAt ? null : visit.accessControlStatus;
 

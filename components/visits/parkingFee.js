@@ -13,18 +13,18 @@ export function useParkingRules() {
   return useCachedRecords(useMemo(() => createParkingRulesQuery(site), [site]));
 }
 
-/** The rule version that a completed visit was priced with, or else the current rule, or null. */
+/** Returns `visit.parkingRule` once `visit` is completed, or else the matching rule or null. */
 export function findParkingRule(rules, visit) {
   if (visit.status === 'completed') return visit.parkingRule;
   return rules.find((rule) => rule.vehicleType === visit.vehicle?.type) ?? null;
 }
 
-/** A completed visit keeps its fee when its vehicle is removed afterwards. */
+/** Also true without `vehicle` when `parkingRule` is set: removing a vehicle keeps its fee. */
 export function hasParking(visit) {
   return Boolean(visit.checkInAt && (visit.vehicle || visit.parkingRule));
 }
 
-function describeArithmetic(rule, { basis, hourCount, dayCount }) {
+function formatFeeBreakdown(rule, { basis, hourCount, dayCount }) {
   switch (basis) {
     case 'grace':
       return `within the ${rule.graceMinutes} min grace period`;
@@ -37,12 +37,12 @@ function describeArithmetic(rule, { basis, hourCount, dayCount }) {
   }
 }
 
-/** The fee of a stay that ends at `endAt`, and its arithmetic. */
+/** Returns the formatted `amount` and `breakdown` of the fee from `checkInAt` to `endAt`. */
 export function describeParkingFee(visit, rule, endAt) {
   const stayMinutes = calculateStayMinutes(visit.checkInAt, endAt);
   const fee = calculateParkingFee(rule, stayMinutes);
   return {
     amount: rule ? formatMoney(visit.parkingFeeMinor ?? fee.feeMinor, rule.currency) : 'No fee',
-    arithmetic: joinParts(formatDuration(stayMinutes), describeArithmetic(rule, fee)),
+    breakdown: joinParts(formatDuration(stayMinutes), formatFeeBreakdown(rule, fee)),
   };
 }

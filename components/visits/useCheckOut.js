@@ -2,18 +2,18 @@ import { describeParkingFee, findParkingRule, useParkingRules } from './parkingF
 import { useStores } from '../../contexts/storesContext';
 import { buildCheckOutAction } from '../../offline/visitActions';
 
-/** Returns `checkOutVisit(visit)`, which shows the fee and asks for confirmation first. */
+/** Returns `checkOutVisit(visit)`, which requests confirmation of the fee first. */
 export function useCheckOut() {
   const { outbox, feedback, clock } = useStores();
   const parkingRules = useParkingRules();
 
-  /** Returns the time of the confirmation, or null. Asks again if the fee rose while it was open. */
+  /** Resolves with `checkOutAt`, or null on cancel. Repeats if `amount` changed meanwhile. */
   async function confirmCheckOut(visit, parkingRule) {
-    const { amount, arithmetic } = describeParkingFee(visit, parkingRule, clock.getTimestamp());
+    const { amount, breakdown } = describeParkingFee(visit, parkingRule, clock.getTimestamp());
     const isConfirmed = await feedback.requestConfirmation({
       title: `Check out ${visit.visitor.fullName}?`,
       highlight: parkingRule && `Parking fee: ${amount}`,
-      message: parkingRule ? arithmetic : 'There is no parking fee.',
+      message: parkingRule ? breakdown : 'There is no parking fee.',
       confirmLabel: 'Check out',
     });
     if (!isConfirmed) return null;

@@ -10,7 +10,7 @@ import Notice from '../common/Notice';
 import Panel from '../common/Panel';
 import { getBadgeText } from '../common/StatusBadge';
 
-/** The visit's match, if it has one, including a decision that is not sent yet. */
+/** Renders the watchlist match of `visit`, if any, including a pending admission or denial. */
 export default function VisitWatchlistMatch({ visit }) {
   const navigation = useNavigation();
   const { site } = useSession();
@@ -18,7 +18,7 @@ export default function VisitWatchlistMatch({ visit }) {
     useMemo(() => createWatchlistMatchListQuery(site), [site])
   );
 
-  // Only a pending check-in has this field, and its match has no ID yet.
+  // Only a pending check-in has `watchlistAdmission`, and its match has no ID yet.
   if (visit.watchlistAdmission) {
     const text = `Admitted despite a watchlist match: ${visit.watchlistAdmission.reason}`;
     return <Notice tone="red" icon="hand-left-outline" text={text} />;

@@ -13,7 +13,8 @@ import ReasonDialog from '../common/ReasonDialog';
 /**
  * @param {{arrival: object, hits: object[], resolve: (decision: ?object) => void}} props.request
  *   `resolve` takes a WatchlistDecision, or null to cancel.
- * @param {object[]} props.entries The site's entries, whose other values help identify the person.
+ * @param {object[]} props.entries The site's watchlist entries, whose values are shown for each
+ *   hit.
  */
 export default function WatchlistDecisionDialog({ request: { arrival, hits, resolve }, entries }) {
   const [isAdmitting, setIsAdmitting] = useState(false);

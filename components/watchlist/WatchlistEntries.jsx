@@ -21,7 +21,7 @@ const NO_ENTRIES_STATE = {
 };
 const NO_RESULTS_STATE = { title: 'No matching entries', hint: 'Check the spelling.' };
 
-/** Each word matches separately, because a name may be listed in any order. */
+/** Matches each word of `searchText` separately, because the word order of a name varies. */
 function matchesSearch(entry, searchText) {
   const entryText = getEntryValues(entry).map(normalizeSearchText).join(' ');
   return searchText.split(/\s+/).every((word) => entryText.includes(normalizeSearchText(word)));

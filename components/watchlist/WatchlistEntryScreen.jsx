@@ -18,7 +18,7 @@ import { CODE_INPUT, EMAIL_INPUT, NAME_INPUT } from '../common/inputPresets';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
-/** Edits `route.params.entry`, or creates an entry without one. */
+/** Edits `route.params.entry`, or creates an entry when it is undefined. */
 export default function WatchlistEntryScreen({ route }) {
   const entry = route.params?.entry;
   const { site } = useSession();
@@ -39,12 +39,12 @@ export default function WatchlistEntryScreen({ route }) {
     onSuccess: useSuccessHandler('Entry saved'),
   });
 
-  // The error that no value was entered shows at the name.
+  // IDENTITY_REQUIRED_MESSAGE is set on `fullName`, and any identity field resolves it.
   const clearIdentityError = () => form.methods.clearErrors('fullName');
 
   const deletion = {
     recordName: 'entry',
-    consequence: 'It will no longer stop anyone. Its earlier matches stay on record.',
+    confirmationMessage: 'It will no longer stop anyone. Its earlier matches stay on record.',
     onDelete: () =>
       deleteRecord(watchlistEntryCollection, id, (client) => deleteWatchlistEntry(client, id)),
   };

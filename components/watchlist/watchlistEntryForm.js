@@ -35,7 +35,7 @@ export function createEntryFormSchema(initialLastDate, { today, timezone }) {
     .refine(hasWatchlistIdentity, {
       path: ['fullName'],
       error: IDENTITY_REQUIRED_MESSAGE,
-      // Also when other fields are invalid, so that all errors show at once.
+      // Runs the refinement even when other fields are invalid, so that all errors are reported.
       when: () => true,
     })
     .transform(({ lastDate: date, ...fields }) => ({

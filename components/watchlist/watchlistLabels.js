@@ -16,7 +16,7 @@ export function describeMatchedFields(matchedFields) {
   return `Same ${matchedFields.map((field) => FIELD_LABELS[field]).join(' and ')}`;
 }
 
-/** The entry's name, phone, email and plate, without those that it lacks. */
+/** Returns the non-empty values of `fullName`, `phone`, `email` and `plate`. */
 export function getEntryValues(entry) {
   return WATCHLIST_FIELDS.map((field) => entry[field]).filter(Boolean);
 }
