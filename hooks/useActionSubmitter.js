@@ -15,7 +15,7 @@ export function useActionSubmitter() {
 
   function submitAction(actionInput) {
     if (!correctedAction) return outbox.submitAction(actionInput);
-    // Each rejected correction gives the action a new ID, and keeps its sequence number.
+    // Each correction assigns a new `id`, so the action is found by its `sequence`.
     const currentAction = findAction((action) => action.sequence === correctedAction.sequence);
     return outbox.correctAction(currentAction ?? correctedAction, actionInput);
   }

@@ -4,14 +4,14 @@ import { useStores } from '../contexts/storesContext';
 import { getErrorMessage } from '../utils/errors';
 
 /**
- * Wraps the async handler of a button: a press is ignored while it runs, and a failure shows in the
- * snackbar.
+ * Wraps the async press handler `command`. Calls are ignored while it runs, and an error that it
+ * throws is shown in the snackbar.
  *
  * @returns {[(...parameters) => Promise<void>, boolean]} The handler, and whether it is running.
  */
 export function useCommand(command) {
   const { feedback } = useStores();
-  // State alone would let a second press through before the next render.
+  // A ref, because a second press can arrive before `isRunning` is rendered.
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 

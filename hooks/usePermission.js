@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../contexts/storesContext';
 
 /**
- * Requests a device permission on mount, and reads it again on each return from the settings.
+ * Requests the permission `name` on mount, and checks it again on each foreground event.
  *
  * @param {'camera' | 'location'} name
  * @returns {'unknown' | 'granted' | 'denied'}

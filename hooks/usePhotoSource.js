@@ -13,7 +13,7 @@ export function useUploadStatus(photoPath) {
   return useStore(useStores().queue, ({ actions }) => actions.find(isPhotoUpload)?.status);
 }
 
-/** The `source` of a photo's Image. After `reportFailure`, it loads again with the next refresh. */
+/** Resolves the Image `source` of `photoPath`. After `reportFailure`, the next sync retries. */
 export function usePhotoSource(photoPath, isThumbnail) {
   const { photoStore, sync } = useStores();
   // The local file is deleted when its upload ends, so the source is resolved again.

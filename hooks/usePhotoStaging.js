@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 import { useStores } from '../contexts/storesContext';
 
 /**
- * For a form that takes photos. Returns `stagePhoto(sourceUri, maxSidePx)`, which resolves with a
- * path for the `photoPaths` of the form's action. Photos that were not queued are deleted on unmount.
+ * Returns `stagePhoto(sourceUri, maxSidePx)`, which resolves with a path for the `photoPaths` of a
+ * form's action. Staged photos without a queued upload are deleted on unmount.
  */
 export function usePhotoStaging() {
   const { photoStore } = useStores();

@@ -1,7 +1,7 @@
 import { useIsOnline } from './useIsOnline';
 import { useQuery } from './useQuery';
 
-// Cached matches show on each keystroke. Only the request waits.
+// Debounces only the request. Cached records are filtered on each keystroke.
 const DEBOUNCE_MS = 150;
 
 /** useQuery for a query that changes as the user types. Offline, the cached matches are final. */

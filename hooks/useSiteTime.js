@@ -5,7 +5,7 @@ import { useSession } from './useSession';
 import { useStores } from '../contexts/storesContext';
 import { formatDate, formatTime, formatTimestamp, getLocalDate } from '../utils/dates';
 
-/** The corrected current timestamp. The component renders again every `intervalMs`. */
+/** Returns `clock.getTimestamp()`, and renders the component again every `intervalMs`. */
 export function useNow(intervalMs = 10_000) {
   const { clock } = useStores();
   const [now, setNow] = useState(clock.getTimestamp);
@@ -18,11 +18,11 @@ export function useNow(intervalMs = 10_000) {
   return now;
 }
 
-/** Today's date at the site, and formatters for its timezone. The result changes only with them. */
+/** Returns `today` at the site and formatters for its `timezone`, memoized on those two. */
 export function useSiteTime() {
   const { clock, sync } = useStores();
   const timezone = useSession().site?.timezone;
-  // The selector runs on each periodic refresh, so `today` follows midnight.
+  // The selector runs on each periodic refresh, so `today` is updated after midnight.
   const today = useStore(sync, () => getLocalDate(clock.getTimestamp(), timezone));
 
   return useMemo(

@@ -3,7 +3,7 @@ import { isSiteMember } from '@gatebook/domain/roles';
 import { getActionType } from './actionTypes';
 import { memoizeByIdentity } from '../utils/memoize';
 
-/** Whether `action` is applied to the records of `user`, which is null when nobody is signed in. */
+/** Whether `action` is applied to the records that `user` sees. `user` can be null. */
 export function isActionVisible(action, user) {
   if (!user || !isSiteMember(user, action.siteId)) return false;
   return (
@@ -29,7 +29,9 @@ export const selectUnblockedActions = memoizeByIdentity((actions) => {
   return unblockedActions;
 });
 
-/** The first action that `canSendAction` accepts, and that follows no unsent one on its record. */
+/**
+ * Returns the first action that passes `canSendAction` and follows no skipped action on its record.
+ */
 export function selectNextAction(actions, canSendAction) {
   const pausedRecordIds = new Set();
   for (const action of selectUnblockedActions(actions)) {

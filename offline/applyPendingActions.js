@@ -23,8 +23,8 @@ function replayActions(cachedRecords, actions) {
   return records;
 }
 
-/** An action's effect changes only together with its ID, which is its idempotency key. */
-function haveSameEffect(firstActions, secondActions) {
+/** Comparing IDs is sufficient: an action gets a new `id` whenever its request changes. */
+function haveSameIds(firstActions, secondActions) {
   return (
     firstActions.length === secondActions.length &&
     firstActions.every((action, index) => action.id === secondActions[index].id)
@@ -42,19 +42,20 @@ function createScopedReplay({ user, siteId, collection }) {
         getActionType(action.type).collection === collection &&
         isActionVisible(action, user)
     );
-    if (!haveSameEffect(relevantActions, selectedActions)) relevantActions = selectedActions;
+    if (!haveSameIds(relevantActions, selectedActions)) relevantActions = selectedActions;
     return relevantActions;
   });
 
   return (cachedRecords, actions) => replayMemoized(cachedRecords, selectRelevantActions(actions));
 }
 
-// Keyed by the session's user object, so that the records are released with it.
+// Keyed by the session's `user` object, so that the records are garbage-collected with it.
 const getUserReplays = memoizeByIdentity(() => ({}));
 
 /**
- * Returns the records as they will be once the queue is sent. Those that an action other than an
- * upload touches have `isPending`. All callers share one Map until the records of the scope change.
+ * Returns `cachedRecords` with the unblocked `actions` applied. A record has `isPending` when an
+ * action other than an upload changed it. The same Map is returned until the records of `scope`
+ * change.
  *
  * @param {Map<string, object>} cachedRecords The site's records of `scope.collection`, by ID.
  * @param {{user: object, siteId: string, collection: object}} scope

@@ -11,9 +11,9 @@ import { deleteMedia } from '../api/media';
 import { incidentCollection } from '../caching/incidentQueries';
 import { joinParts } from '../utils/text';
 
-// An action on an existing incident has the `incident` as its author saw it.
+// `payload.incident` is a snapshot of the incident from when the action was created.
 
-const FINAL_ERROR_CODES = ['not_found', 'incident_closed'];
+const UNCORRECTABLE_ERROR_CODES = ['not_found', 'incident_closed'];
 
 function formatIncidentName({ category, locationText }) {
   return joinParts(INCIDENT_CATEGORY_LABELS[category], locationText);
@@ -58,7 +58,7 @@ export const incidentActionTypes = {
     uploadType: 'incident.addPhoto',
     async sendAction(client, { recordId, payload: { body, removedPhotoPaths } }, options) {
       for (const photoPath of removedPhotoPaths) await deleteMedia(client, parsePhotoId(photoPath));
-      // An edit that only adds photos must not be rejected when the incident has been closed since.
+      // A photo-only edit sends no PATCH, which the server would reject for a closed incident.
       if (Object.keys(body).length === 0) return incidentsApi.getIncident(client, recordId);
       return incidentsApi.updateIncident(client, recordId, body, options);
     },
@@ -69,7 +69,7 @@ export const incidentActionTypes = {
       details: joinParts(formatIncidentName(body), describeIncidentFields(body)),
     }),
     getCorrection: ({ lastError }) =>
-      FINAL_ERROR_CODES.includes(lastError?.code)
+      UNCORRECTABLE_ERROR_CODES.includes(lastError?.code)
         ? null
         : { label: 'Correct', screen: 'EditIncident' },
   },

@@ -4,7 +4,7 @@ import { isUploadAction } from './actionSelectors';
 import { ignoreError } from '../utils/async';
 import { UserFacingError } from '../utils/errors';
 
-/** A rejection, since no retry can succeed and the uploads behind it would wait forever. */
+/** Has `isRejection`, since no retry can succeed and the later uploads would stay blocked. */
 class MissingPhotoError extends UserFacingError {
   code = 'photo_missing';
   isRejection = true;
@@ -30,7 +30,7 @@ export function createPhotoStore({ services, queue, session, credentials }) {
     return [...stagedPaths, ...selectQueuedPhotoPaths(queue.getState())];
   }
 
-  /** A file that cannot be deleted now is an orphan at the next launch. */
+  /** Ignores failures, since deleteOrphanedFiles retries at the next launch. */
   async function deleteUnusedFiles(fileNames) {
     const usedFileNames = new Set(getLocalPaths().map(getFileName));
     const unusedFileNames = fileNames.filter((fileName) => !usedFileNames.has(fileName));
@@ -61,7 +61,7 @@ export function createPhotoStore({ services, queue, session, credentials }) {
       return deleteUnusedFiles(photoPaths.map(getFileName));
     },
 
-    /** Deletes the files that a killed app left behind. Call it after `queue.loadActions`. */
+    /** Deletes the files that no queued upload refers to. Call it after `queue.loadActions`. */
     async deleteOrphanedFiles() {
       if (queue.getState().hasUnreadableEntries) return;
       await photos.listFileNames().then(deleteUnusedFiles, ignoreError);

@@ -3,10 +3,10 @@ import { countRollCallPeople, MAX_ROLL_CALL_BATCH_SIZE } from '@gatebook/domain/
 import { addRollCallPeople, createRollCall, finishRollCall } from '../api/rollCalls';
 import { rollCallCollection } from '../caching/rollCallQueries';
 
-// A retry resumes at the request that failed. Starting over might never finish on a weak signal.
+// A retry resumes at the failed request. A full restart might never finish on a lossy connection.
 const sentCountByPayload = new WeakMap();
 
-/** A large list exceeds one request. Each request has its own key, so a retry repeats no write. */
+/** Sends `people` in batches of MAX_ROLL_CALL_BATCH_SIZE, each with its own idempotency key. */
 async function uploadRollCall(client, { id, recordId, siteId, payload }) {
   const { startedAt, people, ...finish } = payload;
   const buildOptions = (step) => ({ headers: { 'Idempotency-Key': `${id}/${step}` } });

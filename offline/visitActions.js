@@ -95,7 +95,7 @@ export const visitActionTypes = {
     sendAction: (client, { recordId, payload }, options) =>
       visitsApi.checkInVisit(client, recordId, payload.body, options),
     applyAction(cachedVisit, action) {
-      // The visitor is inside even when the booking has left the cache.
+      // Falls back to `payload.visit`, so the check-in applies even after the booking is evicted.
       const visit = cachedVisit ?? action.payload.visit;
       if (!canApplyTransition(visit, 'on_site')) return visit;
       return { ...visit, ...action.payload.body, ...getCheckInAuthor(action), status: 'on_site' };
@@ -159,7 +159,7 @@ export function buildCheckInAction(visit, body) {
   return { type: 'visit.checkIn', recordId: visit.id, payload: { visit, body } };
 }
 
-/** @param parkingRule The rule that priced the fee which the guard saw, or null. */
+/** @param parkingRule The rule version from which the displayed fee was calculated, or null. */
 export function buildCheckOutAction(visit, checkOutAt, parkingRule) {
   const body = { checkOutAt, parkingRuleVersionId: parkingRule?.versionId };
   return {

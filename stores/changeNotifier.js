@@ -1,10 +1,10 @@
-// Well above the time that a slow phone needs to render, which would otherwise leave none to send.
+// Much longer than a render on a slow phone, so that rendering does not starve the queue processor.
 const THROTTLE_INTERVAL_MS = 3000;
 
 /**
- * Tells screens that the cache or the queue has changed. Each sent action changes both, so while a
- * backlog is being sent, listeners are called once per THROTTLE_INTERVAL_MS. A new, failed or
- * corrected action, and the end of the backlog, are never delayed.
+ * Notifies listeners when `cache` or `queue` changes. Each sent action changes both, so while a
+ * backlog is being sent, notifications are throttled to one per THROTTLE_INTERVAL_MS. A new, failed
+ * or corrected action, and the end of the backlog, notify immediately.
  */
 export function createChangeNotifier({ cache, queue }) {
   const listeners = new Set();

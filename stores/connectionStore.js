@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-/** Whether the server is reachable, from the outcome of requests and the device's own reports. */
+/** Derives `isOnline` from request results and the device's connectivity events. */
 export function createConnectionStore() {
   const store = createStore(() => ({ isOnline: true }));
   let disconnectionCount = 0;
@@ -14,8 +14,8 @@ export function createConnectionStore() {
     },
 
     /**
-     * Call before a request is sent. The returned function reports its outcome, which is obsolete
-     * when the device has lost its connection since.
+     * Call before a request is sent. The returned `reportReachability(isOnline)` is a no-op when
+     * `reportDisconnection` has been called in between.
      */
     beginRequest() {
       const initialDisconnectionCount = disconnectionCount;

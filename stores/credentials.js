@@ -24,7 +24,7 @@ export function createCredentials({ storage, tokenStorage, createClient, onToken
     return storage.setItem(INDEX_KEY, JSON.stringify(index));
   }
 
-  /** False once the user has signed in again, which a late response must not undo. */
+  /** False once a new sign-in has replaced `entry`, so a late response cannot remove its token. */
   function isCurrentEntry(entry) {
     return entries.get(entry.userId) === entry;
   }

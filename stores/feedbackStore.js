@@ -4,12 +4,12 @@ import { createStore } from 'zustand/vanilla';
 export function createFeedbackStore() {
   const store = createStore(() => ({ message: null, confirmation: null }));
 
-  /** A routine confirmation. It never replaces a warning. */
+  /** Sets `message` to `text`, unless the current message has `isWarning`. */
   function showMessage(text) {
     if (!store.getState().message?.isWarning) store.setState({ message: { text } });
   }
 
-  /** Confirms the `actionResult` of `outbox.submitAction`. */
+  /** Shows `text`, with a suffix when `actionResult.status` is `queued`. */
   function showSuccessMessage(text, actionResult) {
     showMessage(actionResult.status === 'queued' ? `${text} · waiting to send` : text);
   }

@@ -7,13 +7,13 @@ import { buildSaveRollCallAction } from '../offline/rollCallActions';
 import { createMutex } from '../utils/async';
 import { pickChanges } from '../utils/changes';
 
-// The marks of a forgotten roll call must not show people as safe in the next emergency.
+// A roll call is not resumed this long after `lastMarkedAt`, so the next one has no stale marks.
 const IDLE_TIMEOUT_MS = 4 * 60 * 60 * 1000;
 
 /**
- * The roll call that the signed-in user is taking at the selected site. `rollCall` is
- * `{id, startedAt, lastMarkedAt, listUpdatedAt, people}`. It is persisted from its first mark, so
- * opening the list only to look leaves nothing behind.
+ * The open roll call of the signed-in user at the selected site. `rollCall` is
+ * `{id, startedAt, lastMarkedAt, listUpdatedAt, people}`. It is persisted only once `lastMarkedAt`
+ * is set.
  */
 export function createRollCallStore(stores, { storage, createId }) {
   const { cache, clock, feedback, outbox, queue, session } = stores;
@@ -72,7 +72,10 @@ export function createRollCallStore(stores, { storage, createId }) {
   return {
     ...store,
 
-    /** Resumes the stored roll call or starts one. After IDLE_TIMEOUT_MS it is submitted. */
+    /**
+     * Resumes the stored roll call or starts a new one. A stored one that exceeds IDLE_TIMEOUT_MS
+     * is submitted, with `lastMarkedAt` as its `finishedAt`.
+     */
     async openRollCall() {
       const storedRollCall = await readStoredRollCall();
       const now = clock.getTimestamp();
@@ -90,7 +93,7 @@ export function createRollCallStore(stores, { storage, createId }) {
         await submitRollCall({ ...storedRollCall, finishedAt: storedRollCall.lastMarkedAt });
     },
 
-    /** Adds arrivals and updates names and phone numbers. It never removes a person. */
+    /** Upserts `peopleOnSite` into `rollCall.people` by ID. It never removes a person. */
     async mergePeople(peopleOnSite) {
       const peopleById = new Map(
         store.getState().rollCall.people.map((person) => [person.id, person])
@@ -115,7 +118,7 @@ export function createRollCallStore(stores, { storage, createId }) {
       return updateRollCall({ people, lastMarkedAt: now });
     },
 
-    /** Resolves with the actionResult of `outbox.submitAction`. */
+    /** Resolves with the ActionResult of `outbox.submitAction`. */
     async finishRollCall() {
       isClosed = true;
       try {

@@ -3,7 +3,7 @@ import { ignoreError } from '../utils/async';
 const STORAGE_KEY = 'clockOffsetMs';
 // The Date header is truncated to seconds, so its expected value is half a second later.
 const DATE_HEADER_BIAS_MS = 500;
-// A smaller difference is measurement noise, and a slower response is too imprecise to use.
+// A smaller offset change is measurement noise, and a longer `roundTripMs` is too imprecise.
 const TOLERANCE_MS = 3000;
 
 /** The device clock, corrected by its last known offset from the server's. */

@@ -40,7 +40,7 @@ export function createSessionStore({ storage, credentials, cache, createClient }
     const json = JSON.stringify(state);
     if (json === JSON.stringify(store.getState())) return;
     store.setState(state);
-    // If this write fails, the next launch starts from the previous state or from Sign in.
+    // If this write fails, the next launch restores the previous state or is signed out.
     await storage.setItem(STORAGE_KEY, json).catch(ignoreError);
   }
 
