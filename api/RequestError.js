@@ -17,7 +17,7 @@ export class RequestError extends UserFacingError {
     return this.status === null || this.status >= 500;
   }
 
-  /** True when the server rejected the request's content, so that a repeat would fail again. */
+  /** True when the server rejected the request's content, so that a retry would fail too. */
   get isRejection() {
     return !this.isServerUnavailable && this.status !== 401 && this.status !== 429;
   }

@@ -5,7 +5,7 @@ import { enableEtagCache } from './etagCache';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-/** A captive portal or proxy answers with HTML, which is neither a success nor a rejection. */
+/** False for the HTML response of a captive portal or proxy: neither a success nor a rejection. */
 function isApiResponse({ status, data }) {
   if (status === 204 || status === 304) return true;
   return status < 300 ? typeof data === 'object' : typeof data?.code === 'string';

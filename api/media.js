@@ -16,7 +16,7 @@ export async function uploadMedia(client, parts, requestOptions) {
   return data;
 }
 
-/** Succeeds also when the photo is already gone, so a repeat needs no idempotency key. */
+/** Treats a 404 as success, so a retry needs no idempotency key. */
 export async function deleteMedia(client, id) {
   try {
     await client.delete(`/media/${id}`);

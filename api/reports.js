@@ -5,7 +5,7 @@ import { RequestError } from './RequestError';
 const INTERRUPTED_MESSAGE =
   'The download did not finish. Check your connection and free storage, then try again.';
 
-/** A captive portal or proxy answers with HTML, which has no message for the user. */
+/** Builds the RequestError of a failed download. The body can be a proxy's HTML instead of JSON. */
 async function readRequestError({ status, contentType, readText }) {
   if (!contentType?.startsWith('application/json')) return new RequestError();
   return new RequestError({ ...JSON.parse(await readText()), status });

@@ -31,7 +31,7 @@ export async function updateUser(client, id, changes) {
   return data;
 }
 
-/** The server deactivates an account that has history instead. */
+/** If other records refer to the account, the server deactivates it instead of deleting it. */
 export async function deleteUser(client, id) {
   await client.delete(`/users/${id}`);
 }

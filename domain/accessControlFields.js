@@ -6,10 +6,10 @@ export const NOT_NOTIFIED_MESSAGE = 'Access system not notified';
 const HTTP_URL_PATTERN = /^https?:\/\/\S+$/i;
 
 /**
- * The rule for a site's `accessControlRef` in both the app's form and the server's requests. A
- * blank value removes the link.
+ * Returns the schema of a site's `accessControlRef`. A blank value parses to null, which disables
+ * the integration.
  *
- * @param z The caller's zod.
+ * @param z The caller's zod module.
  */
 export function createAccessControlRefSchema(z) {
   const text = createTextFields(z);

@@ -3,7 +3,7 @@ import { createTextFields } from './textFields.js';
 
 const RECENT_SHIFT_MS = 4 * 60 * 60 * 1000;
 
-/** @param z The caller's zod. */
+/** @param z The caller's zod module. */
 export function createDailyReportShape(z) {
   const text = createTextFields(z);
   return { summary: text.requireText('Enter a summary'), notes: text.optionalText };
@@ -21,7 +21,7 @@ export function canDeleteDailyReport(user, { siteId, guardId }) {
   return (guardId === user.id || hasRole(user, 'supervisor')) && isSiteMember(user, siteId);
 }
 
-/** Identifies a report on every device. Two devices may give one report different IDs. */
+/** Returns a report's natural key. Two devices can assign different IDs to the same report. */
 export function getDailyReportKey({ siteId, guardId, date }) {
   return `${siteId}:${guardId}:${date}`;
 }

@@ -8,7 +8,7 @@ export const ERASED_VISITOR_FIELDS = {
   company: null,
 };
 
-/** Returns a visit's `fields`, without the plate when `visitor` is erased. Fees need the type. */
+/** Redacts `fields.vehicle.plate` when `visitor` is erased. The fee still needs `vehicle.type`. */
 export function redactErasedPlate(visitor, fields) {
   if (!visitor.erasedAt || !fields.vehicle) return fields;
   return { ...fields, vehicle: { ...fields.vehicle, plate: ERASED_PLATE } };

@@ -1,7 +1,7 @@
 const EARTH_RADIUS_M = 6_371_000;
 
 export const POSITION_TIMEOUT_MS = 15_000;
-/** Past this, an approximate position would count as inside from kilometres away. */
+/** A larger `accuracyM` could make isInsideGeofence true for a position kilometres away. */
 export const MAX_ACCURACY_M = 300;
 
 function convertToRadians(degrees) {
@@ -15,7 +15,7 @@ export function calculateDistanceM({ geofenceLat, geofenceLng }, { lat, lng }) {
     Math.cos(convertToRadians(geofenceLat)) *
       Math.cos(convertToRadians(lat)) *
       Math.sin(convertToRadians(lng - geofenceLng) / 2) ** 2;
-  // Rounding can put the value of antipodal points just above 1.
+  // Floating-point error can make `haversine` exceed 1 for antipodal points.
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }
 

@@ -46,9 +46,9 @@ export function buildIncidentClosure(incident, closedBy, requestedClosedAt) {
 }
 
 /**
- * The incident rules of both the app's form and the server's requests.
+ * Returns the zod shape of an incident, for the app's form and the server's requests.
  *
- * @param z The caller's zod.
+ * @param z The caller's zod module.
  */
 export function createIncidentShape(z) {
   const text = createTextFields(z);

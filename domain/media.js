@@ -7,7 +7,10 @@ export function buildPhotoPath(photoId) {
   return `/media/${photoId}`;
 }
 
-/** Throws for any other path, since a photo's path becomes a file name and an authenticated URL. */
+/**
+ * Throws unless `photoPath` matches PHOTO_PATH_PATTERN, since the ID is used in a file name and an
+ * authenticated URL.
+ */
 export function parsePhotoId(photoPath) {
   const match = PHOTO_PATH_PATTERN.exec(photoPath);
   if (!match) throw new Error(`Invalid photoPath: "${photoPath}"`);
@@ -22,8 +25,8 @@ export function calculateScaledSize({ width, height }, maxSidePx) {
 }
 
 /**
- * A closed incident accepts the photos that were queued before it was closed. Without `queuedAt`, a
- * photo from the reporter counts as part of the original report.
+ * For a closed `incident`, true when `queuedAt` is not after `closedAt`. Without `queuedAt`, true
+ * when `user` is the reporter.
  */
 export function canAttachPhoto(user, incident, queuedAt) {
   if (incident.status === 'open') return true;

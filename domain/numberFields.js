@@ -1,5 +1,5 @@
 /**
- * An inclusive range with one message for every failure.
+ * Returns a schema for `minimum` to `maximum` inclusive, with `message` for every failure.
  *
  * @param createNumberSchema `z.number` or `z.int`.
  */

@@ -1,13 +1,13 @@
 const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_DAY = 1440;
 
-/** A started minute counts. An end before the start is a duration of 0. */
+/** Rounds up to a whole minute. Returns 0 when `checkOutAt` precedes `checkInAt`. */
 export function calculateStayMinutes(checkInAt, checkOutAt) {
   return Math.max(0, Math.ceil((new Date(checkOutAt) - new Date(checkInAt)) / MS_PER_MINUTE));
 }
 
 /**
- * Returns the fee in minor units, with the operands that explain it.
+ * Returns `feeMinor`, with the `basis` and the operands of its calculation.
  *
  * @param {{graceMinutes: number, ratePerHourMinor: number, dailyCapMinor: ?number} | null} rule
  * @param {number} stayMinutes

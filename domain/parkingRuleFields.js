@@ -6,9 +6,9 @@ const CURRENCY_MESSAGE = 'Enter a 3-letter currency code, such as USD';
 const AMOUNT_MESSAGE = 'Enter an amount, such as 20 or 20.00';
 
 /**
- * The parking rule constraints of both the app's form and the server's requests.
+ * Returns the zod shape of a parking rule, for the app's form and the server's requests.
  *
- * @param z The caller's zod.
+ * @param z The caller's zod module.
  * @param {string[]} currencyCodes The ISO 4217 codes.
  */
 export function createParkingRuleShape(z, currencyCodes) {

@@ -7,9 +7,10 @@ const MAX_ROUTE_DURATION_MIN = 1440;
 const NO_CHECKPOINT_MESSAGE = 'Add at least one checkpoint';
 
 /**
- * The checkpoint and route constraints of both the app's forms and the server's requests.
+ * Returns the zod shapes of a checkpoint and a route, for the app's forms and the server's
+ * requests.
  *
- * @param z The caller's zod.
+ * @param z The caller's zod module.
  */
 export function createPatrolFields(z) {
   const { requireLine, optionalLine } = createTextFields(z);

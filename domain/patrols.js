@@ -20,7 +20,7 @@ function getEpochMs(time) {
   return new Date(time).getTime();
 }
 
-/** The timestamp at which `fraction` of the maximum duration has elapsed. */
+/** Returns the timestamp at which `fraction` of `maxDurationMin` has elapsed. */
 function getTimestampAtFraction({ startedAt, maxDurationMin }, fraction) {
   const elapsedMs = Math.round(fraction * maxDurationMin * MINUTE_MS);
   return new Date(getEpochMs(startedAt) + elapsedMs).toISOString();
@@ -30,7 +30,7 @@ export function getPatrolDeadline(session) {
   return getTimestampAtFraction(session, 1);
 }
 
-/** Due windows divide the maximum duration evenly. They do not affect the status. */
+/** Due windows divide `maxDurationMin` evenly. They do not affect `status`. */
 export function getDueWindow(session, checkpointIndex) {
   const checkpointCount = session.checkpoints.length;
   return {
@@ -51,7 +51,7 @@ export function isPatrolOverdue(session, now) {
   return !session.endedAt && isAfterDeadline(session, now);
 }
 
-/** A correction's time is typed in minutes, so the whole minute of the start is accepted. */
+/** Truncates `startedAt` to the minute, because a correction's `time` has minute precision. */
 export function isDuringPatrol(session, time, now) {
   const startMinuteMs = Math.floor(getEpochMs(session.startedAt) / MINUTE_MS) * MINUTE_MS;
   const timeMs = getEpochMs(time);
@@ -74,13 +74,13 @@ export function getUnscannedCheckpoints(session) {
   return session.checkpoints.filter((checkpoint) => !findScan(session, checkpoint.id));
 }
 
-/** Scan time decides, not order of arrival: an offline device can deliver the first scan last. */
+/** Compares `scannedAt`, not request order: an offline device can send the earliest scan last. */
 export function isRepeatedScan(session, { checkpointId, scannedAt }) {
   const storedScan = findScan(session, checkpointId);
   return Boolean(storedScan) && getEpochMs(storedScan.scannedAt) <= getEpochMs(scannedAt);
 }
 
-/** The last scan decides between on time and late, whatever `endedAt` is. */
+/** Lateness depends on the scans' `scannedAt`, and not on `endedAt`. */
 export function getPatrolStatus(session) {
   if (!session.endedAt) return 'in_progress';
   if (getUnscannedCheckpoints(session).length > 0) return 'incomplete';
@@ -93,7 +93,7 @@ function applyChanges(session, changes) {
   return { ...changedSession, status: getPatrolStatus(changedSession) };
 }
 
-/** @param route The version of the route that the session keeps. */
+/** @param route The route version whose fields are copied into the session. */
 export function buildPatrolSession(route, { id, guardId, guardName, startedAt }) {
   return {
     id,
@@ -119,7 +119,7 @@ export function applyScanRemoval(session, checkpointId) {
   return applyChanges(session, { scans });
 }
 
-/** Returns `session` itself for a repeated scan, and for one that was made after the end. */
+/** Returns `session` unchanged for a repeated scan, or when `scannedAt` is after `endedAt`. */
 export function applyScan(session, requestedScan) {
   const scannedAt = clampEndTime(session.startedAt, requestedScan.scannedAt);
   const scan = { ...requestedScan, scannedAt };
@@ -131,8 +131,8 @@ export function applyScan(session, requestedScan) {
 }
 
 /**
- * Returns `session` itself for a repeated end. A guard's delayed end replaces a later one that a
- * supervisor or another start made meanwhile, since the patrol was over by then.
+ * Returns `session` unchanged when it has already ended, with one exception: the guard's own `end`
+ * replaces an end by a supervisor or by a newer session, unless `end.endedAt` is later.
  *
  * @param {{endedAt, endedBy: ?string, endedByName?: string}} end
  */
@@ -145,13 +145,14 @@ export function applyEnd(session, end) {
 }
 
 /**
- * A guard has one open session, so the one that started first ends at the other's start. That is
- * `newSession` when an offline device delivers its start late. Returns both, in the given order.
+ * Ends the session with the earlier `startedAt` at the other's `startedAt`, since a guard can have
+ * only one open session. It is `newSession` when an offline device sends its start late. Returns
+ * `[openSession, newSession]`.
  */
 export function endOlderSession(openSession, newSession) {
-  const endAtStartOf = (older, newer) =>
+  const endSession = (older, newer) =>
     applyEnd(older, { endedAt: newer.startedAt, endedBy: null });
   return getEpochMs(newSession.startedAt) < getEpochMs(openSession.startedAt)
-    ? [openSession, endAtStartOf(newSession, openSession)]
-    : [endAtStartOf(openSession, newSession), newSession];
+    ? [openSession, endSession(newSession, openSession)]
+    : [endSession(openSession, newSession), newSession];
 }

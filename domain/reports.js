@@ -17,7 +17,7 @@ export const REPORT_TYPE_LABELS = {
 
 export const REPORT_MEDIA_TYPES = { csv: 'text/csv', pdf: 'application/pdf' };
 
-/** Returns the message for inclusive dates that a report cannot cover, and otherwise null. */
+/** Returns the error message when the inclusive range `from` to `to` is invalid, or else null. */
 export function findReportRangeError({ from, to }) {
   const dayCount = (Date.parse(to) - Date.parse(from)) / MS_PER_DAY + 1;
   if (dayCount < 1) return 'The end date is before the start date';
@@ -28,7 +28,7 @@ export function findReportRangeError({ from, to }) {
 /**
  * The query of `GET /reports`.
  *
- * @param z The caller's zod.
+ * @param z The caller's zod module.
  * @param {{dateSchema: object, idSchema: object}} schemas
  */
 export function createReportQuerySchema(z, { dateSchema, idSchema }) {

@@ -1,4 +1,4 @@
-/** In ascending order of permissions: each role can do all that the previous one can. */
+/** In ascending order: each role has all permissions of the previous one. */
 export const ROLES = ['guard', 'supervisor', 'admin'];
 
 export function hasRole(user, minimumRole) {
@@ -15,7 +15,7 @@ export function canReadAllSites(user) {
   return hasRole(user, 'supervisor') && user.siteIds.length > 0;
 }
 
-/** An account's email, password, role and active state apply at each of its sites. */
+/** Requires `admin` in all of `account.siteIds`, since a change applies at each of those sites. */
 export function canAdministerAccount(admin, account) {
   return account.siteIds.every((siteId) => isSiteMember(admin, siteId));
 }

@@ -3,9 +3,9 @@ import { createNumberRange } from './numberFields.js';
 import { createTextFields } from './textFields.js';
 
 /**
- * The geofence rules of both the app's forms and the server's requests.
+ * Returns the zod shape of a geofence, for the app's forms and the server's requests.
  *
- * @param z The caller's zod.
+ * @param z The caller's zod module.
  */
 export function createGeofenceShape(z) {
   return {
@@ -21,9 +21,9 @@ export function createGeofenceShape(z) {
 }
 
 /**
- * The site rules of both the app's form and the server's requests.
+ * Returns the zod shape of a site, for the app's form and the server's requests.
  *
- * @param z The caller's zod.
+ * @param z The caller's zod module.
  * @param {(timezone: string) => boolean} isValidTimezone
  */
 export function createSiteShape(z, isValidTimezone) {

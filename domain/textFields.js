@@ -20,10 +20,10 @@ function isValidPhone(phone) {
 }
 
 /**
- * The text rules of both the app's forms and the server's requests. Text is trimmed, and a blank
- * optional field becomes null.
+ * Returns the zod text schemas of the app's forms and the server's requests. Text is trimmed, and a
+ * blank optional field parses to null.
  *
- * @param z The caller's zod, since this package has no dependencies.
+ * @param z The caller's zod module, since this package has no dependencies.
  */
 export function createTextFields(z) {
   function createText(maxLength, typeMessage = 'Enter text') {

@@ -1,4 +1,4 @@
-/** An end time before its start time is replaced by the start time, since the event did happen. */
+/** Returns `endTime`, or `startTime` when `endTime` is earlier, so clock skew rejects no event. */
 export function clampEndTime(startTime, endTime) {
   return new Date(endTime) < new Date(startTime) ? startTime : endTime;
 }

@@ -24,7 +24,7 @@ export const TIME_ENTRY_FLAG_LABELS = {
 };
 export const TIME_ENTRY_FLAGS = Object.keys(TIME_ENTRY_FLAG_LABELS);
 
-/** Whether `user` may read the entries, shifts and selfies of `userId` at a site of their own. */
+/** Whether `user` may read the entries, shifts and selfies of `userId`, given site membership. */
 export function canReadTimeEntries(user, userId) {
   return userId === user.id || hasRole(user, 'supervisor');
 }
@@ -34,7 +34,7 @@ function listTrueKeys(conditions) {
 }
 
 /**
- * Returns `{distanceM, flags}`. An entry with any of these flags needs an override reason.
+ * Returns `{distanceM, flags}`. An entry requires `overrideReason` when `flags` is not empty.
  *
  * @param {{lat: ?number, lng: ?number, accuracyM: ?number, isMockLocation?: boolean}} position
  */
@@ -50,7 +50,7 @@ export function assessPosition(site, position) {
   };
 }
 
-/** Returns `{at, flags}`, where `at` is the earlier of the two times. */
+/** Returns `{at, flags}`, where `at` is the earlier of `deviceAt` and `receivedAt`. */
 export function assessTiming(deviceAt, receivedAt) {
   const delayMs = new Date(receivedAt) - new Date(deviceAt);
   return {
@@ -62,7 +62,7 @@ export function assessTiming(deviceAt, receivedAt) {
   };
 }
 
-/** Oldest first. An entry that the server has not numbered yet follows those of the same time. */
+/** Orders by `at`, then `sequenceNumber`. A pending entry has none, and sorts last in a tie. */
 export function compareTimeEntries(first, second) {
   const getSequenceNumber = (entry) => entry.sequenceNumber ?? Number.MAX_SAFE_INTEGER;
   return (
@@ -93,7 +93,7 @@ export function buildShifts(entries) {
   });
 }
 
-/** Truncates both times to the minute, as the `shifts` view does. Without an end, it is 0. */
+/** Truncates both times to the minute, as the `shifts` view does. Returns 0 without `endedAt`. */
 export function calculateShiftMinutes({ startedAt, endedAt }) {
   const getEpochMinute = (timestamp) => Math.floor(new Date(timestamp) / MS_PER_MINUTE);
   return endedAt ? getEpochMinute(endedAt) - getEpochMinute(startedAt) : 0;

@@ -5,9 +5,9 @@ import { createTextFields } from './textFields.js';
 const CURRENT_PASSWORD_MESSAGE = 'Enter your current password';
 
 /**
- * The account rules of both the app's forms and the server's requests.
+ * Returns the zod schemas of an account, for the app's forms and the server's requests.
  *
- * @param z The caller's zod.
+ * @param z The caller's zod module.
  */
 export function createUserFields(z) {
   const text = createTextFields(z);

@@ -2,7 +2,7 @@ import { createNumberRange } from './numberFields.js';
 import { createTextFields } from './textFields.js';
 
 const MAX_DURATION_SEC = 86_400;
-// Release builds block plain HTTP. The second form names a tutorial that ships with the server.
+// An HTTPS URL, since release builds block plain HTTP, or the path of a tutorial on the server.
 const VIDEO_PATH_PATTERN = /^(https:\/\/[^\s/]+\/\S*|\/tutorials\/[\w-]+\.mp4)$/i;
 
 export function createVideoShape(z) {

@@ -10,9 +10,9 @@ export function hasContact(visitor) {
 }
 
 /**
- * The visitor, visit and vehicle rules of both the app's forms and the server's requests.
+ * Returns the zod schemas of a visitor and a visit, for the app's forms and the server's requests.
  *
- * @param z The caller's zod.
+ * @param z The caller's zod module.
  */
 export function createVisitFields(z) {
   const text = createTextFields(z);

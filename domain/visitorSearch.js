@@ -5,7 +5,7 @@ import { normalizeSearchText } from './search.js';
 const WORD_BOUNDARY_PATTERN = /[\s\p{P}]+|(?=[\u3400-\u9fff\uac00-\ud7a3])/u;
 const DIGITS_PATTERN = /^\p{Nd}+$/u;
 const MAX_WORD_LENGTH = 20;
-// A number is typed with or without its country code or leading 0, so only its end is compared.
+// A query can omit the country code or the leading 0, so only the trailing digits are compared.
 const COMPARED_DIGIT_COUNT = 8;
 const TRIGRAM_LENGTH = 3;
 
@@ -15,8 +15,9 @@ function buildWordTerm(normalizedText) {
 }
 
 /**
- * The name from each of its words on, then the phone's digits. "Tan Wei Ming" with "555-0142" gives
- * " tanweiming weiming ming #5550142", which both "wei ming" and "weiming" match.
+ * Returns each suffix of `fullName` that starts at a word, then the digits of `phone`. "Tan Wei
+ * Ming" with "555-0142" gives `" tanweiming weiming ming #5550142"`, which both "wei ming" and
+ * "weiming" match.
  */
 export function buildVisitorSearchText({ fullName, phone, erasedAt }) {
   if (erasedAt) return '';

@@ -30,12 +30,12 @@ export function canDeleteVisit(user, visit) {
   return visit.status !== 'on_site' && canEditVisit(user, visit);
 }
 
-/** The instant that decides a visit's date and its position in lists. */
+/** Returns the timestamp that determines the date and the sort order of `visit`. */
 export function getVisitTimestamp(visit) {
   return visit.checkInAt ?? visit.scheduledAt ?? visit.createdAt;
 }
 
-/** Returns the fields that a check-out fixes. `parkingRule` is null when none applies. */
+/** Returns the fields that a check-out sets. `parkingRule` is null when none applies. */
 export function calculateCheckOut(visit, requestedCheckOutAt, parkingRule) {
   const checkOutAt = clampEndTime(visit.checkInAt, requestedCheckOutAt);
   const stayMinutes = calculateStayMinutes(visit.checkInAt, checkOutAt);

@@ -2,7 +2,7 @@ import { isSamePhoneNumber, parsePhoneCandidates } from './phoneNumbers.js';
 import { normalizeSearchText } from './search.js';
 
 /**
- * The values by which a watchlist entry, or an arriving visitor, is recognized.
+ * The fields on which a visitor is matched against a watchlist entry.
  *
  * @typedef {{fullName?: ?string, phone?: ?string, email?: ?string, plate?: ?string}} Identity
  */

@@ -4,15 +4,15 @@ import { buildWatchlistKeys } from './watchlist.js';
 
 export const IDENTITY_REQUIRED_MESSAGE = 'Enter a name, phone number, email or plate';
 
-/** False also for values that can match nobody, such as a name of punctuation. */
+/** False also when the values of `entry` normalize to no key, such as a `fullName` of "???". */
 export function hasWatchlistIdentity(entry) {
   return buildWatchlistKeys(entry).length > 0;
 }
 
 /**
- * The watchlist entry rules of both the app's form and the server's requests.
+ * Returns the zod shape of a watchlist entry, for the app's form and the server's requests.
  *
- * @param z The caller's zod.
+ * @param z The caller's zod module.
  */
 export function createWatchlistEntryShape(z) {
   const text = createTextFields(z);

@@ -8,5 +8,5 @@ export function createMutex() {
   };
 }
 
-/** The rejection handler of best-effort work. */
+/** A no-op `catch` handler, for a promise whose failure needs no handling. */
 export function ignoreError() {}

@@ -22,7 +22,7 @@ class CachedZone extends IANAZone {
 
 const zoneByName = new Map();
 
-/** Returns the Luxon zone of an IANA name, or undefined (the device's zone) without one. */
+/** Returns the Luxon zone of the IANA `timezone`, or undefined (the system zone) if it is unset. */
 export function getCachedZone(timezone) {
   if (!timezone) return undefined;
   if (!zoneByName.has(timezone)) zoneByName.set(timezone, new CachedZone(timezone));

@@ -7,7 +7,7 @@ function isSameValue(first, second) {
   return (first ?? null) === (second ?? null);
 }
 
-/** The `fields` that differ from `record`, so that an edit keeps other devices' changes. */
+/** Returns the `fields` that differ from `record`, so that an edit overwrites no other field. */
 export function pickChanges(record, fields) {
   return Object.fromEntries(
     Object.entries(fields).filter(([key, value]) => !isSameValue(record[key], value))

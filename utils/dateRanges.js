@@ -18,7 +18,8 @@ export function getDateRangePresets(today) {
 /**
  * Returns `{from, to, label}`.
  *
- * @param {{preset: string} | {from: string, to: string}} selection A preset follows `today`.
+ * @param {{preset: string} | {from: string, to: string}} selection A `preset` is relative to
+ *   `today`.
  */
 export function resolveDateRange(selection, today) {
   const { preset, from, to } = selection;

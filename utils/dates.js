@@ -53,20 +53,20 @@ export function formatTime(timestamp, timezone) {
   return parseTimestamp(timestamp, timezone).toFormat('HH:mm');
 }
 
-/** "Fri 8 Jan", with the year when it is not that of `today`. */
+/** Returns "Fri 8 Jan", with the year when it differs from that of `today`. */
 export function formatDate(date, today) {
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
   return parseDate(date).toFormat(isCurrentYear ? 'ccc d LLL' : 'ccc d LLL yyyy');
 }
 
-/** "07:50" on `today`, and "Thu 7 Jan, 07:50" on any other date. */
+/** Returns "07:50" when `timestamp` is on `today`, and otherwise "Thu 7 Jan, 07:50". */
 export function formatTimestamp(timestamp, timezone, today) {
   const date = getLocalDate(timestamp, timezone);
   const time = formatTime(timestamp, timezone);
   return date === today ? time : `${formatDate(date, today)}, ${time}`;
 }
 
-/** "Fri 8 Jan 2027, 07:50", for documents that are read on other days. */
+/** Returns "Fri 8 Jan 2027, 07:50", which does not depend on the current date. */
 export function formatFullTimestamp(timestamp, timezone) {
   return parseTimestamp(timestamp, timezone).toFormat('ccc d LLL yyyy, HH:mm');
 }

@@ -1,4 +1,4 @@
-/** An error whose `message` is written for the user. `field` names the form field that it is about. */
+/** An error whose `message` is displayed to the user. `field` is the path of the invalid field. */
 export class UserFacingError extends Error {
   constructor(message, { field = null, cause } = {}) {
     super(message, { cause });

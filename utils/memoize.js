@@ -7,7 +7,7 @@ export function memoizeByIdentity(compute) {
   };
 }
 
-/** Repeats `compute` only when an argument is not identical to that of the previous call. */
+/** Calls `compute` again only when an argument is not identical to that of the previous call. */
 export function memoizeLastCall(compute) {
   let lastCall = null;
   return function getResult(...parameters) {

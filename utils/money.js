@@ -3,7 +3,7 @@ import currencyCodes from 'currency-codes';
 const AMOUNT_PATTERN = /^(\d+)(?:[.,](\d+))?$/;
 const DEFAULT_DIGIT_COUNT = 2;
 
-// From ISO 4217, since Intl disagrees with it for some currencies.
+// Uses the ISO 4217 digit count, from which Intl differs for some currencies.
 function getMinorDigitCount(currency) {
   return currencyCodes.code(currency)?.digits ?? DEFAULT_DIGIT_COUNT;
 }
@@ -21,7 +21,7 @@ export function formatMoney(amountMinor, currency) {
 export function parseAmount(text, currency) {
   const digitCount = getMinorDigitCount(currency);
   const [, units, fraction = ''] = text.trim().match(AMOUNT_PATTERN) ?? [];
-  // "1,000" may mean one thousand, so surplus zeros are accepted only up to two decimals.
+  // "1,000" can mean one thousand, so extra zeros are accepted only up to DEFAULT_DIGIT_COUNT.
   const hasExtraZeros = fraction.length <= DEFAULT_DIGIT_COUNT && Number(fraction) === 0;
   if (!units || (fraction.length > digitCount && !hasExtraZeros)) return NaN;
   return Number(units + fraction.padEnd(digitCount, '0').slice(0, digitCount));

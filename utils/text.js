@@ -1,4 +1,4 @@
-/** Joins the parts that are present with a middle dot. */
+/** Joins the truthy `parts` with a middle dot. */
 export function joinParts(...parts) {
   return parts.filter(Boolean).join(' · ');
 }

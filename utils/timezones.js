@@ -23,7 +23,7 @@ export function getDeviceTimezone() {
   return DateTime.local().zoneName;
 }
 
-/** "Kuala Lumpur · Malaysia Time" */
+/** Returns "Kuala Lumpur · Malaysia Time" for Asia/Kuala_Lumpur. */
 export function formatTimezone(timezone) {
   return joinParts(getCityName(timezone), findZone(timezone)?.alternativeName);
 }
@@ -57,7 +57,7 @@ export function searchTimezoneOptions(options, searchText) {
   return [...new Set([...exactMatches, ...cityMatches, ...matches])];
 }
 
-/** An older phone knows a renamed zone only by its former name, such as Europe/Kiev. */
+/** An older tz database has a renamed zone only under its former name, such as Europe/Kiev. */
 export function findSupportedTimezone(option) {
   return option.names.find(IANAZone.isValidZone);
 }
