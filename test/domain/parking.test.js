@@ -15,11 +15,11 @@ test.each([
   ['2 h 10 min', '2026-03-01T02:10:00Z', 6000],
   ['24 h', '2026-03-02T00:00:00Z', 10000],
   ['25 h', '2026-03-02T01:00:00Z', 20000],
-])('a stay of %s, ending %s, costs %i', (_duration, checkOutAt, expectedFee) => {
+])('feeMinor for a stay of %s that ends at %s is %i', (_duration, checkOutAt, expectedFee) => {
   expect(calculateFee(RULE, CHECK_IN_AT, checkOutAt)).toBe(expectedFee);
 });
 
-test('25 h without a cap costs 50000', () => {
+test('feeMinor for 25 h is 50000 when dailyCapMinor is null', () => {
   expect(calculateFee({ ...RULE, dailyCapMinor: null }, CHECK_IN_AT, '2026-03-02T01:00:00Z')).toBe(
     50000
   );
@@ -29,12 +29,12 @@ test('a stay across a daylight saving change is charged by absolute time', () =>
   expect(calculateFee(RULE, '2026-03-29T01:49:00+01:00', '2026-03-29T03:15:00+02:00')).toBe(2000);
 });
 
-test('2 h 10 min at a rate of 300 costs 900', () => {
+test('feeMinor for 2 h 10 min is 900 when ratePerHourMinor is 300', () => {
   expect(
     calculateFee({ ...RULE, ratePerHourMinor: 300 }, CHECK_IN_AT, '2026-03-01T02:10:00Z')
   ).toBe(900);
 });
 
-test('the fee is 0 without a rule', () => {
+test('feeMinor is 0 when the rule is null', () => {
   expect(calculateFee(null, CHECK_IN_AT, '2026-03-01T02:10:00Z')).toBe(0);
 });

@@ -48,7 +48,7 @@ test('an ended session is never overdue', () => {
   expect(isPatrolOverdue(endSession(buildSession(), '10:45'), getTimestamp('12:00'))).toBe(false);
 });
 
-test('a session with every scan is in progress until it ends', () => {
+test('a fully scanned session stays in_progress until it ends', () => {
   expect(scanAllCheckpoints(buildSession(), getTimestamp('10:20')).status).toBe('in_progress');
 });
 

@@ -14,7 +14,7 @@ test.each([
 test.each([
   ['Süd / Tor 2', 'gatebook-time-clock-report-sud-tor-2-2026-02-01-to-2026-02-28.pdf'],
   ['../..', 'gatebook-time-clock-report-2026-02-01-to-2026-02-28.pdf'],
-])('names the file of the site "%s"', (siteName, expectedFileName) => {
+])('builds the file name for the siteName "%s"', (siteName, expectedFileName) => {
   expect(buildReportFileName(QUERY, siteName)).toBe(expectedFileName);
 });
 

@@ -45,14 +45,14 @@ test.each([
   expect(assessTiming(`2026-03-02T${time}Z`, '2026-03-02T12:00:00Z').flags).toEqual(expected);
 });
 
-test('a pending entry follows a stored one of the same time', () => {
+test('sorts an entry without a sequenceNumber after one with the same timestamp', () => {
   const pendingEntry = { at: '2026-03-02T12:00:00Z' };
   const storedEntry = { ...pendingEntry, sequenceNumber: 7 };
 
   expect([pendingEntry, storedEntry].sort(compareTimeEntries)).toEqual([storedEntry, pendingEntry]);
 });
 
-test('only a clock-in and the clock-out that directly follows it count as hours', () => {
+test('workedMinutes includes only a clock-in that is directly followed by a clock-out', () => {
   const shifts = buildShifts([
     { kind: 'in', at: '2026-03-01T22:00:00Z' },
     { kind: 'in', at: '2026-03-02T22:00:00Z' },

@@ -5,7 +5,7 @@ test.each([
   ['on_site', ['completed']],
   ['completed', []],
   ['cancelled', []],
-])('a visit that is %s can become %j', (status, expectedStatuses) => {
+])('the status %s can transition to %j', (status, expectedStatuses) => {
   const nextStatuses = VISIT_STATUSES.filter((nextStatus) =>
     canTransitionVisit({ status }, nextStatus)
   );

@@ -43,7 +43,7 @@ test.each([
   expect(isMatch({ phone: second }, { phone: first })).toBe(expected);
 });
 
-test('an email matches in any case', () => {
+test('an email matches case-insensitively', () => {
   expect(isMatch({ email: 'Noemi@Example.com' }, { email: 'noemi@example.com' })).toBe(true);
 });
 
@@ -62,7 +62,7 @@ test.each([
   expect(isMatch({ plate: 'AB 1', expiresAt }, { plate: 'AB 1' })).toBe(expected);
 });
 
-test('a hit names only the fields that matched', () => {
+test('matchedFields lists only the fields that matched', () => {
   const entry = { id: 'entry-1', fullName: 'Noemí Díaz', plate: 'WXY 4821', reason: 'Theft' };
 
   const hits = findWatchlistHits([entry], { fullName: 'Ana Diaz', plate: 'WXY4821' }, NOW);

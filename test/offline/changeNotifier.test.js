@@ -24,13 +24,13 @@ function sendActions(actionCount) {
   }
 }
 
-test('reports only the first action of a backlog at once', () => {
+test('notifies immediately for only the first sent action of a backlog', () => {
   sendActions(3);
 
   expect(notifiedQueueLengths).toEqual([4, 3]);
 });
 
-test('reports the later actions of a backlog together after 3 s', () => {
+test('notifies once for the later actions of a backlog after 3 s', () => {
   sendActions(3);
 
   jest.advanceTimersByTime(3000);
@@ -38,13 +38,13 @@ test('reports the later actions of a backlog together after 3 s', () => {
   expect(notifiedQueueLengths).toEqual([4, 3, 1]);
 });
 
-test('reports the end of a backlog at once', () => {
+test('notifies immediately when the queue becomes empty', () => {
   sendActions(4);
 
   expect(notifiedQueueLengths).toEqual([4, 3, 0]);
 });
 
-test('reports a new action at once during a backlog', () => {
+test('notifies immediately when an action is appended during a backlog', () => {
   sendActions(3);
 
   queue.setState(({ actions }) => ({ actions: [...actions, {}] }));
@@ -52,7 +52,7 @@ test('reports a new action at once during a backlog', () => {
   expect(notifiedQueueLengths).toEqual([4, 3, 2]);
 });
 
-test('reports a cache change at once when a backlog has stalled', () => {
+test('notifies immediately of a cache change after the throttle interval has elapsed', () => {
   sendActions(1);
   jest.advanceTimersByTime(3000);
 

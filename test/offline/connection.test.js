@@ -15,7 +15,7 @@ function sendRequest() {
   return getCurrentUser(device.stores.session.getClient());
 }
 
-test('a response in flight when the device loses its connection leaves the app offline', async () => {
+test('isOnline stays false after a response to a request that preceded the disconnection', async () => {
   const delay = createResponseDelay();
   device.network.selectFault = () => delay.fault;
   const request = sendRequest();
@@ -28,7 +28,7 @@ test('a response in flight when the device loses its connection leaves the app o
   expect(device.stores.connection.getState().isOnline).toBe(false);
 });
 
-test('a response to a later request puts the app online, whatever the device reported', async () => {
+test('isOnline is true after a response to a request that followed the disconnection', async () => {
   device.services.connectivity.emitConnection(false);
 
   await sendRequest();
@@ -36,7 +36,7 @@ test('a response to a later request puts the app online, whatever the device rep
   expect(device.stores.connection.getState().isOnline).toBe(true);
 });
 
-test('a request without a response puts the app offline', async () => {
+test('isOnline is false after a request without a response', async () => {
   device.goOffline();
 
   await expect(sendRequest()).rejects.toThrow('No answer from the server');

@@ -30,7 +30,7 @@ describe('an offline submission for a report that another device created', () =>
     await device.submitAction(buildSubmitDailyReportAction(randomUUID(), site, body));
   });
 
-  test('edits that report', async () => {
+  test('updates the existing report', async () => {
     await device.goOnline();
 
     expect(await listServerReports()).toMatchObject([
@@ -46,7 +46,7 @@ describe('an offline submission for a report that another device created', () =>
     ]);
   });
 
-  test("passes the server's ID to a queued delete", async () => {
+  test("retargets a queued delete to the server's ID", async () => {
     const [pendingReport] = device.getVisibleRecords(dailyReportCollection);
     await device.submitAction(buildDeleteDailyReportAction(pendingReport));
 
@@ -56,7 +56,7 @@ describe('an offline submission for a report that another device created', () =>
   });
 });
 
-test('the current report is there after a cold start without a connection', async () => {
+test('restores the current report from the cache after an offline restart', async () => {
   await fixture.guard.post('/daily-reports', buildDailyReport(fixture.site));
   const device = await TestDevice.startDevice(fixture.server, fixture.guard);
   device.goOffline();

@@ -18,7 +18,7 @@ beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
-test('a walk-in whose response is lost makes one visit after the retry', async () => {
+test('a walk-in whose response is lost creates one visit after the retry', async () => {
   device.failQueuedWrites(FAULTS.lostResponse);
   await submitWalkIn(device, 'Jonas Berg');
 
@@ -28,7 +28,7 @@ test('a walk-in whose response is lost makes one visit after the retry', async (
   expect(await listServerVisits(fixture.guard)).toHaveLength(1);
 });
 
-test('an edit whose response is lost leaves the queue, although its visit is deleted', async () => {
+test('an edit whose response is lost is dequeued when it is retried after the visit is deleted', async () => {
   const { record: visit } = await submitWalkIn(device, 'Jonas Berg');
   device.failQueuedWrites(FAULTS.lostResponse);
   await device.submitAction(buildUpdateVisitAction(visit, { destination: 'Dock 2' }));
@@ -54,7 +54,7 @@ test('an action in flight when the app is killed is sent once after the restart'
   expect(await listServerVisits(fixture.guard)).toHaveLength(1);
 });
 
-test("a stay recorded offline keeps the device's times and its quoted fee", async () => {
+test("a visit recorded offline keeps the device's timestamps and parking rule version", async () => {
   const { supervisor, site, guard } = fixture;
   const { id: ruleId } = await supervisor.post('/parking-rules', buildCarParkingRule(site));
   await device.syncWithServer();
@@ -90,7 +90,7 @@ test('actions keep their order when the device clock moves back', async () => {
 });
 
 test.each(['lostRequest', 'serverError', 'rateLimit', 'captivePortal', 'proxyRejection'])(
-  'the fault %s leaves the action pending and counts the attempt',
+  'the fault %s leaves the action pending and increments attempts',
   async (faultName) => {
     device.failQueuedWrites(FAULTS[faultName]);
 
@@ -111,7 +111,7 @@ test('the backoff timer retries without any other trigger', async () => {
   expect(await listServerVisits(fixture.guard)).toHaveLength(1);
 });
 
-test("timestamps are corrected by the server's clock, also after an offline restart", async () => {
+test("restores the server's clock offset after an offline restart", async () => {
   device.clockOffsetMs = DAY_MS;
   await device.syncWithServer();
   device.goOffline();

@@ -14,7 +14,7 @@ function enqueueWalkIn(fields) {
   return device.stores.outbox.enqueueAction(buildWalkInAction(device, 'Jonas Berg', fields));
 }
 
-test('resolves before the server has answered', async () => {
+test('resolves before the server responds', async () => {
   await enqueueWalkIn();
 
   expect(device.getActions()).toMatchObject([{ status: 'pending', attempts: 0 }]);
@@ -37,7 +37,7 @@ test('sends the action without any other trigger', async () => {
   expect(await listServerVisits(fixture.guard)).toHaveLength(1);
 });
 
-test('rejects when the device cannot store the action', async () => {
+test('throws when the storage write fails', async () => {
   device.services.storage.isWritable = false;
 
   await expect(enqueueWalkIn()).rejects.toThrow('Not saved: this device could not store it.');
@@ -55,7 +55,7 @@ describe('an action that the server rejects', () => {
     ]);
   });
 
-  test('is announced, since no form shows the rejection', () => {
+  test('sets a warning in the feedback store', () => {
     const { message } = device.stores.feedback.getState();
 
     expect(message.text).toMatch(/^Not sent\. Walk-in: Jonas Berg\./);

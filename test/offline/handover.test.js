@@ -26,12 +26,15 @@ describe('after the token expires with a walk-in queued', () => {
     await device.goOnline();
   });
 
-  test('the user is signed out and the action is kept', () => {
+  test('the user is signed out', () => {
     expect(device.stores.session.getState().user).toBeNull();
+  });
+
+  test('the action stays pending', () => {
     expect(device.getActions()).toMatchObject([{ status: 'pending' }]);
   });
 
-  test('it is sent when the same user signs in', async () => {
+  test('the action is sent when the same user signs in', async () => {
     await device.signIn(fixture.guard);
 
     expect(await listServerVisits(fixture.guard, { q: 'queued' })).toMatchObject([
@@ -39,13 +42,13 @@ describe('after the token expires with a walk-in queued', () => {
     ]);
   });
 
-  test("it is not sent with another user's token", async () => {
+  test("the action is not sent with another user's token", async () => {
     await device.signIn(fixture.supervisor);
 
     expect(await listServerVisits(fixture.guard, { q: 'queued' })).toEqual([]);
   });
 
-  test("a colleague's check-out of it waits for its author", async () => {
+  test("another user's check-out of that visit is paused until the author signs in", async () => {
     await device.signIn(fixture.supervisor);
     const pendingVisit = device.getVisibleRecords(visitCollection).find((visit) => visit.isPending);
     await submitCheckOut(device, pendingVisit);
@@ -58,7 +61,7 @@ describe('after the token expires with a walk-in queued', () => {
     ]);
   });
 
-  test("a user of another site gets none of the first user's records", async () => {
+  test("a user of another site sees none of the first user's records", async () => {
     const { guard: otherSiteGuard } = await createStaffedSite(fixture.server.baseUrl);
 
     await device.signIn(otherSiteGuard);
@@ -80,13 +83,13 @@ describe('after a guard signs out offline with three walk-ins pending', () => {
     return (await listServerVisits(fixture.guard)).map((visit) => visit.checkInByName);
   }
 
-  test("they arrive under the guard's name while nobody is signed in", async () => {
+  test("the actions are sent with the guard's token while no user is signed in", async () => {
     await device.goOnline();
 
     expect(await listCheckInNames()).toEqual(['Amir Rahman', 'Amir Rahman', 'Amir Rahman']);
   });
 
-  test("they arrive under the guard's name while a colleague is signed in", async () => {
+  test("the actions are sent with the guard's token while another user is signed in", async () => {
     device.failQueuedWrites(FAULTS.lostRequest);
     await device.signIn(fixture.supervisor);
 
@@ -95,7 +98,7 @@ describe('after a guard signs out offline with three walk-ins pending', () => {
     expect(await listCheckInNames()).toEqual(['Amir Rahman', 'Amir Rahman', 'Amir Rahman']);
   });
 
-  test('a colleague sees them while they are pending', async () => {
+  test('the pending visits are visible to another member of the site', async () => {
     device.failQueuedWrites(FAULTS.lostRequest);
 
     await device.signIn(fixture.supervisor);
@@ -103,10 +106,15 @@ describe('after a guard signs out offline with three walk-ins pending', () => {
     expect(device.getVisibleRecords(visitCollection)).toHaveLength(3);
   });
 
-  test("the guard's token is revoked and deleted once they are sent", async () => {
+  test("the guard's token is revoked once the actions are sent", async () => {
     await device.goOnline();
 
     await expect(getCurrentUser(guardTokenClient)).rejects.toMatchObject({ status: 401 });
+  });
+
+  test("the guard's token is deleted from tokenStorage once the actions are sent", async () => {
+    await device.goOnline();
+
     expect(device.services.tokenStorage.tokens.size).toBe(0);
   });
 });

@@ -63,7 +63,7 @@ async function startPatrolAndGoOffline() {
   device.goOffline();
 }
 
-function endAsSupervisor(minute) {
+function endPatrolAsSupervisor(minute) {
   return fixture.supervisor.post(`/patrol-sessions/${getVisibleSession().id}/end`, {
     endedAt: getPatrolTimestamp(minute),
     reason: 'No answer on the radio',
@@ -74,7 +74,7 @@ async function fetchStatuses() {
   return (await fetchPatrolSessions(fixture.supervisor)).map((session) => session.status);
 }
 
-test('a patrol made offline with a restart between scans, and sent the next day, is on time', async () => {
+test('an offline patrol with a restart between scans is completed_on_time when sent a day later', async () => {
   device.goOffline();
   await startPatrol();
   await scanCheckpoint(0, 5);
@@ -88,7 +88,7 @@ test('a patrol made offline with a restart between scans, and sent the next day,
   expect(await fetchStatuses()).toEqual(['completed_on_time']);
 });
 
-test('a patrol whose responses are lost makes one session', async () => {
+test('a patrol whose responses are lost creates one session', async () => {
   device.failQueuedWrites(FAULTS.lostResponse);
   await startPatrol();
   await finishPatrol();
@@ -109,7 +109,7 @@ test("a queued session keeps its route after the device has loaded the route's d
   expect(getVisibleSession()).toMatchObject({ isPending: true, checkpoints: route.checkpoints });
 });
 
-test('a queued patrol is on time after its route is shortened and a QR value is replaced', async () => {
+test('a queued patrol is completed_on_time after its route is shortened and a QR value is replaced', async () => {
   device.goOffline();
   await startPatrol();
   await finishPatrol();
@@ -121,17 +121,17 @@ test('a queued patrol is on time after its route is shortened and a QR value is 
   expect(await fetchStatuses()).toEqual(['completed_on_time']);
 });
 
-test("scans queued before a supervisor's end count", async () => {
+test("scans queued before a supervisor's end are accepted", async () => {
   await startPatrolAndGoOffline();
   await finishPatrol();
-  await endAsSupervisor(60);
+  await endPatrolAsSupervisor(60);
 
   await device.goOnline();
 
   expect(await fetchStatuses()).toEqual(['completed_on_time']);
 });
 
-test('a queued patrol leaves the session of a later start on another device open', async () => {
+test('a queued patrol does not end a newer session from another device', async () => {
   device.goOffline();
   await startPatrol();
   await finishPatrol();
@@ -142,9 +142,9 @@ test('a queued patrol leaves the session of a later start on another device open
   expect(await fetchStatuses()).toEqual(['in_progress', 'completed_on_time']);
 });
 
-test("a scan made after a supervisor's end stays on the device as rejected", async () => {
+test("a scan made after a supervisor's end stays in the queue as rejected", async () => {
   await startPatrolAndGoOffline();
-  await endAsSupervisor(40);
+  await endPatrolAsSupervisor(40);
   await scanCheckpoint(0, 45);
 
   await device.goOnline();

@@ -39,7 +39,7 @@ async function sendInvalidWalkInAndCheckOut() {
   await device.goOnline();
 }
 
-test('a rejection while the form waits is thrown with its field, and removes the action', async () => {
+test('submitAction throws a rejection with its field, and removes the action', async () => {
   await expect(submitWalkIn(device, 'Jonas Berg', WITHOUT_CONTACT)).rejects.toMatchObject({
     field: 'contact',
   });
@@ -47,7 +47,7 @@ test('a rejection while the form waits is thrown with its field, and removes the
   expect(device.getActions()).toEqual([]);
 });
 
-test('a rejected check-in stays in the queue, and the walk-in behind it arrives', async () => {
+test('a rejected check-in stays in the queue with its lastError', async () => {
   await queueCheckInOfCancelledBooking();
   await submitWalkIn(device, 'Jonas Berg');
 
@@ -60,12 +60,20 @@ test('a rejected check-in stays in the queue, and the walk-in behind it arrives'
       lastError: { message: 'This booking was cancelled' },
     },
   ]);
+});
+
+test('a rejected check-in does not block the next action', async () => {
+  await queueCheckInOfCancelledBooking();
+  await submitWalkIn(device, 'Jonas Berg');
+
+  await device.goOnline();
+
   expect(await listServerVisits(fixture.guard, { status: 'on_site' })).toMatchObject([
     { visitor: { fullName: 'Jonas Berg' } },
   ]);
 });
 
-test('the second device to check a booking in gets "Already on site", and its check-out applies', async () => {
+test('a duplicate check-in is rejected without blocking the check-out that follows it', async () => {
   const booking = await createBooking();
   const firstDevice = await TestDevice.startDevice(fixture.server, fixture.supervisor);
   firstDevice.goOffline();
@@ -110,7 +118,7 @@ test('correcting a rejected create sends it and the actions that it blocked', as
   ]);
 });
 
-test('registering a rejected check-in as a walk-in moves its check-out to the new visit', async () => {
+test('correcting a rejected check-in to a walk-in retargets its check-out to the new visit', async () => {
   await submitCheckOut(device, await queueCheckInOfCancelledBooking());
   await device.goOnline();
 
@@ -135,7 +143,7 @@ test('a correction that is rejected again stays in the queue', async () => {
   expect(device.getActions()).toHaveLength(2);
 });
 
-test('rejecting an action that keeps failing lets the next one proceed', async () => {
+test('rejectAction on a failing action unblocks the next action', async () => {
   device.goOffline();
   await submitWalkIn(device, 'Always failing');
   await submitWalkIn(device, 'Jonas Berg');

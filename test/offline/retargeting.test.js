@@ -10,7 +10,7 @@ import { submitWalkIn } from '../support/visitActionSteps';
 
 const fixture = setUpServer(startTemporaryServer);
 
-describe("after an upsert answers with the ID of another device's record", () => {
+describe("after an upsert returns the ID of another device's record", () => {
   let device;
   let serverReport;
   let laterAction;
@@ -42,7 +42,7 @@ describe("after an upsert answers with the ID of another device's record", () =>
     await sendOnlyFirstAction();
   });
 
-  test('only the later actions on that record get its ID, also after a restart', async () => {
+  test('the new recordId is persisted for only the later actions on that record', async () => {
     await device.restartApp();
 
     expect(device.getActions()).toMatchObject([
@@ -55,7 +55,7 @@ describe("after an upsert answers with the ID of another device's record", () =>
     expect(device.getActions().map((action) => action.id)).not.toContain(laterAction.id);
   });
 
-  test('a later action edits that record', async () => {
+  test('a later action updates the existing record', async () => {
     await device.goOnline();
 
     expect(await fixture.guard.get('/daily-reports')).toMatchObject({

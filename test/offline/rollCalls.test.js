@@ -37,7 +37,7 @@ async function sendAndListRollCalls() {
   return items;
 }
 
-test('a mark survives a restart', async () => {
+test('restores safeAt after a restart', async () => {
   await store.toggleMark(person.id);
 
   await device.restartApp();
@@ -46,7 +46,7 @@ test('a mark survives a restart', async () => {
   expect(getPeople()).toMatchObject([{ id: person.id, safeAt: expect.any(String) }]);
 });
 
-test('a corrected name keeps its mark', async () => {
+test('mergePeople keeps safeAt when fullName changes', async () => {
   await store.toggleMark(person.id);
 
   await store.mergePeople([{ ...person, fullName: 'Jonas Lund' }]);
@@ -60,7 +60,7 @@ test('a roll call without marks is not resumed', async () => {
   expect(getPeople()).toEqual([]);
 });
 
-test('warns when a mark cannot be stored', async () => {
+test('sets a warning when the storage write of a mark fails', async () => {
   device.services.storage.isWritable = false;
 
   await store.toggleMark(person.id);
@@ -80,7 +80,7 @@ describe('a roll call whose last mark is 4 hours old', () => {
     expect(getPeople()).toEqual([]);
   });
 
-  test('is saved', async () => {
+  test('is submitted', async () => {
     expect(await sendAndListRollCalls()).toMatchObject([{ personCount: 1, safeCount: 1 }]);
   });
 });
@@ -97,7 +97,7 @@ test('a roll call is not resumed when the app was killed just after it was queue
   expect(getPeople()).toEqual([]);
 });
 
-test('the queued roll call holds no phone number', async () => {
+test('the queued payload omits phone numbers', async () => {
   device.goOffline();
 
   await store.finishRollCall();
@@ -110,7 +110,7 @@ test('the queued roll call holds no phone number', async () => {
 test.each([
   ['a batch', '/700'],
   ['the finish', '/finish'],
-])('2,000 people arrive once when the response to %s is lost', async (_name, keySuffix) => {
+])('2,000 people are saved exactly once when the response to %s is lost', async (_name, keySuffix) => {
   await store.mergePeople(
     Array.from({ length: 1999 }, (_, index) => buildPerson(`Visitor ${index}`))
   );

@@ -25,19 +25,19 @@ beforeEach(async () => {
   initialVisits = replayVisits();
 });
 
-test('a failed attempt keeps the identical result', async () => {
+test('returns the same Map after a failed attempt', async () => {
   await device.syncWithServer();
 
   expect(replayVisits()).toBe(initialVisits);
 });
 
-test('an action on another collection keeps the identical result', async () => {
+test('returns the same Map after an action on another collection', async () => {
   await device.submitAction(buildDeleteDailyReportAction({ id: 'report', date: '2027-01-08' }));
 
   expect(replayVisits()).toBe(initialVisits);
 });
 
-test('an action on another visit keeps the identical record', async () => {
+test('returns the same record object after an action on another visit', async () => {
   const [visit] = initialVisits.values();
 
   await submitWalkIn(device, 'Kofi Mensah');
@@ -45,7 +45,7 @@ test('an action on another visit keeps the identical record', async () => {
   expect(replayVisits().get(visit.id)).toBe(visit);
 });
 
-test('a corrected action changes its record', async () => {
+test('recomputes a record after its action is corrected', async () => {
   const [action] = device.getActions();
   const { recordId } = action;
 

@@ -16,7 +16,7 @@ function submitClockIn(device) {
   return device.submitAction(buildCreateTimeEntryAction(randomUUID(), body));
 }
 
-describe('after a site switch without a connection', () => {
+describe('after an offline site switch', () => {
   let device;
   let otherSite;
   beforeEach(async () => {
@@ -25,7 +25,7 @@ describe('after a site switch without a connection', () => {
     await device.syncWithServer();
   });
 
-  test('a sent clock-in still counts', async () => {
+  test('a sent clock-in is still the latest time entry', async () => {
     await submitClockIn(device);
     device.goOffline();
 
@@ -34,7 +34,7 @@ describe('after a site switch without a connection', () => {
     expect(device.getVisibleRecords(latestTimeEntryCollection)).toMatchObject([{ kind: 'in' }]);
   });
 
-  test('a pending clock-in still counts', async () => {
+  test('a pending clock-in is still the latest time entry', async () => {
     device.goOffline();
     await submitClockIn(device);
 
@@ -46,7 +46,7 @@ describe('after a site switch without a connection', () => {
   });
 });
 
-test('a pending clock-in does not put the next user of the device on shift', async () => {
+test('a pending clock-in is not visible to the next user of the device', async () => {
   const device = await TestDevice.startDevice(fixture.server, fixture.guard);
   device.failQueuedWrites(FAULTS.lostRequest);
   await submitClockIn(device);

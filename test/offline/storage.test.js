@@ -9,7 +9,7 @@ beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
-test('3 MB of actions survive a restart on a store that cannot read a value over 2 MB', async () => {
+test('restores 3 MB of actions from storage that cannot read a value over 2 MB', async () => {
   device.goOffline();
   for (let index = 0; index < 300; index += 1) {
     await submitWalkIn(device, `Visitor ${index}`, { purpose: 'x'.repeat(10_000) });

@@ -6,8 +6,8 @@ import { setUpServer } from '../support/testServers';
 const fixture = setUpServer(startTemporaryServer);
 
 /**
- * Kills and relaunches the app at the start of call `callNumber` of a service's method, which then
- * never settles. Of the storage calls, only those on queue entries count.
+ * Restarts the app at call `callNumber` of `services[serviceName][methodName]`, and leaves that
+ * call pending. Storage calls are counted only for `queue/` keys.
  */
 function restartAppAtCall(device, [serviceName, methodName, callNumber]) {
   const service = device.services[serviceName];
@@ -33,14 +33,14 @@ test.each([
   ['the second upload is acknowledged', ['storage', 'multiRemove', 3]],
   ['the second file is deleted', ['photos', 'deletePhoto', 2]],
 ])(
-  'a kill as %s leaves each photo once on the server and not on the device',
+  'uploads each photo once and deletes its file when the app is killed as %s',
   async (_description, call) => {
     const device = await TestDevice.startDevice(fixture.server, fixture.guard);
     device.goOffline();
     const { photoPaths } = await submitIncident(device, { photoCount: 2 });
 
     const restartPromise = restartAppAtCall(device, call);
-    // Not awaited, since the killed app's synchronization may never end.
+    // Not awaited, since the promise of the killed app may never settle.
     device.goOnline();
     await restartPromise;
     await device.waitUntilQueueIsEmpty();

@@ -19,7 +19,7 @@ beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);
 });
 
-function correctCreate(fields) {
+function correctCreateAction(fields) {
   const [action] = device.getActions();
   const actionInput = buildCreateIncidentAction(action.recordId, { ...INCIDENT_FIELDS, ...fields });
   return device.stores.outbox.correctAction(action, actionInput);
@@ -35,7 +35,7 @@ function waitUntilNoActionIsPending() {
   return waitUntil(() => device.getActions().every((action) => action.status === 'rejected'));
 }
 
-describe('a create that is rejected while the form waits', () => {
+describe('a create that is rejected while submitAction is pending', () => {
   beforeEach(() =>
     expect(submitIncident(device, { description: '', photoCount: 2 })).rejects.toThrow(
       'Describe what happened'
@@ -46,12 +46,12 @@ describe('a create that is rejected while the form waits', () => {
     expect(device.getActions()).toEqual([]);
   });
 
-  test("keeps the form's photo files", () => {
+  test('keeps the staged photo files', () => {
     expect(device.services.photos.files.size).toBe(2);
   });
 });
 
-describe('a create that is rejected later', () => {
+describe('a create that is rejected after submitAction has resolved', () => {
   let photoPaths;
   beforeEach(async () => {
     device.goOffline();
@@ -59,7 +59,7 @@ describe('a create that is rejected later', () => {
     await device.goOnline();
   });
 
-  test('blocks its photos', async () => {
+  test('blocks its uploads', async () => {
     await device.syncWithServer();
 
     expect(device.getActions()).toMatchObject([
@@ -69,7 +69,7 @@ describe('a create that is rejected later', () => {
     ]);
   });
 
-  test("does not block another incident's photo", async () => {
+  test("does not block another incident's upload", async () => {
     const otherActionInput = await submitIncident(device, { photoCount: 1 });
 
     await waitUntil(() => device.getActions().length === 3);
@@ -82,7 +82,7 @@ describe('a create that is rejected later', () => {
   test('keeps its photos through a restart and a correction', async () => {
     await device.restartApp();
 
-    await correctCreate();
+    await correctCreateAction();
 
     expect(await getServerPhotoPaths()).toEqual(photoPaths);
   });
@@ -90,7 +90,7 @@ describe('a create that is rejected later', () => {
   test('can have a photo replaced in the correction', async () => {
     const correctedPaths = [photoPaths[1], ...(await stagePhotos(device, 1))];
 
-    await correctCreate({ photoPaths: correctedPaths });
+    await correctCreateAction({ photoPaths: correctedPaths });
 
     expect(await getServerPhotoPaths()).toEqual(correctedPaths);
   });
@@ -108,7 +108,7 @@ test('discarding a create that the server already has keeps its photo', async ()
   const { photoPaths } = await submitIncident(device, { photoCount: 1 });
   await device.stores.outbox.rejectAction(device.getActions()[0]);
   await device.goOnline();
-  await expect(correctCreate()).rejects.toMatchObject({ code: 'duplicate_id' });
+  await expect(correctCreateAction()).rejects.toMatchObject({ code: 'duplicate_id' });
 
   await device.stores.outbox.discardAction(device.getActions()[0]);
 
@@ -127,7 +127,7 @@ test('a sixth photo stays in the queue as rejected, with its file', async () => 
   expect(device.services.photos.files.size).toBe(1);
 });
 
-test('an upload whose file is missing is rejected, and the next one proceeds', async () => {
+test('an upload whose file is missing is rejected, and the next upload is sent', async () => {
   device.goOffline();
   const { photoPaths } = await submitIncident(device, { photoCount: 2 });
   const [firstFileName] = await device.services.photos.listFileNames();

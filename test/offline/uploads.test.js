@@ -33,7 +33,7 @@ function getVisibleIncident() {
 }
 
 describe('delivery', () => {
-  test('a 500 on the second of two photos and a restart give one incident with two photos', async () => {
+  test('creates one incident with both photos after a 500 on the second upload and a restart', async () => {
     const faults = [FAULTS.none];
     device.failUploads((forwardRequest) => (faults.shift() ?? FAULTS.serverError)(forwardRequest));
     const { photoPaths } = await submitIncident(device, { photoCount: 2 });
@@ -44,7 +44,7 @@ describe('delivery', () => {
     expect(await sendQueue()).toMatchObject([{ photoPaths }]);
   });
 
-  test('an upload in flight when the app is killed adds no second copy', async () => {
+  test('an upload in flight when the app is killed creates no duplicate', async () => {
     const delay = createResponseDelay();
     device.failUploads(delay.fault);
     const { photoPaths } = await submitIncident(device, { photoCount: 1 });
@@ -56,7 +56,7 @@ describe('delivery', () => {
     expect(await sendQueue()).toMatchObject([{ photoPaths }]);
   });
 
-  test('a photo is not attempted before its record is saved', async () => {
+  test('an upload is not attempted before its record is created', async () => {
     device.network.selectFault = ({ url }) =>
       url === '/incidents' ? FAULTS.serverError : FAULTS.none;
     await submitIncident(device, { photoCount: 1 });
@@ -96,7 +96,7 @@ describe('delivery', () => {
   });
 });
 
-describe('order on one record', () => {
+describe('action order on one record', () => {
   test('a photo that is removed while pending is not on the incident', async () => {
     device.goOffline();
     const { photoPaths } = await submitIncident(device, { photoCount: 2 });
@@ -118,7 +118,7 @@ describe('order on one record', () => {
     expect(await sendQueue()).toMatchObject([{ photoPaths: [...keptPaths, ...photoPaths] }]);
   });
 
-  test('a photo queued before the incident was closed still attaches', async () => {
+  test('a photo queued before the incident was closed is attached', async () => {
     const incident = await reportIncident(fixture.guard);
     device.goOffline();
     const { photoPaths } = await submitIncidentEdit(device, incident, { photoCount: 1 });
@@ -138,7 +138,7 @@ describe('order on one record', () => {
     expect(await sendQueue()).toMatchObject([{ status: 'closed', photoPaths }]);
   });
 
-  test('deleting an incident with a pending photo leaves nothing', async () => {
+  test('an incident with a pending upload can be deleted', async () => {
     device.goOffline();
     await submitIncident(device, { photoCount: 1 });
 
@@ -157,7 +157,7 @@ describe('after the author signs out with only a photo pending', () => {
     await device.syncWithServer();
   });
 
-  test('the photo still uploads', async () => {
+  test('the photo is uploaded', async () => {
     expect(await sendQueue()).toMatchObject([{ photoPaths }]);
   });
 
@@ -179,7 +179,7 @@ describe('a photo file', () => {
     expect(device.services.photos.files.size).toBe(0);
   });
 
-  test('of a form that was open when the app was killed is deleted at launch', async () => {
+  test('that was staged when the app was killed is deleted at launch', async () => {
     await stagePhotos(device, 1);
 
     await device.restartApp();
@@ -198,7 +198,7 @@ describe('a photo file', () => {
 });
 
 test.each(['https://example.com/a.jpg', '@example.com/a.jpg', '/media/../auth/me'])(
-  'the path %s gets no authenticated image source',
+  'loadImageSource throws for the photoPath %s',
   async (photoPath) => {
     await expect(device.stores.photoStore.loadImageSource(photoPath, {})).rejects.toThrow(
       'Invalid photoPath'

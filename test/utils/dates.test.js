@@ -18,7 +18,7 @@ test.each([
   ['2027-01-07T23:50:00.000Z', '07:50'],
   ['2027-01-07T15:59:00.000Z', 'Thu 7 Jan, 23:59'],
   ['2026-12-31T01:00:00.000Z', 'Thu 31 Dec 2026, 09:00'],
-])('formatTimestamp shows %s in Kuala Lumpur as %s', (timestamp, expectedText) => {
+])('formatTimestamp formats %s in Kuala Lumpur as %s', (timestamp, expectedText) => {
   expect(formatTimestamp(timestamp, 'Asia/Kuala_Lumpur', '2027-01-08')).toBe(expectedText);
 });
 

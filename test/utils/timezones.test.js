@@ -15,6 +15,6 @@ test.each([
   expect(findSupportedTimezone(option)).toBe(timezone);
 });
 
-test('uses the next name of a zone whose first name the device does not know', () => {
+test('falls back to the next zone name when Intl does not support the first', () => {
   expect(findSupportedTimezone({ names: ['Europe/Renamed', 'Europe/Kiev'] })).toBe('Europe/Kiev');
 });
