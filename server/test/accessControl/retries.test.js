@@ -77,7 +77,10 @@ test('does not retry visit.checked_in after check-out', async ({ guard, receiver
   expect(getEventTypes(receiver)).toEqual(['visit.checked_out']);
 });
 
-test('does not retry visit.checked_in when checkInAt is an hour old', async ({ guard, receiver }) => {
+test('does not retry visit.checked_in when checkInAt is an hour old', async ({
+  guard,
+  receiver,
+}) => {
   const visit = await createUndeliveredVisit(receiver, () => createWalkIn(guard));
   await db.query(`UPDATE visits SET check_in_at = now() - interval '1 hour' WHERE id = $1`, [
     visit.id,

@@ -46,7 +46,9 @@ describe('POST /auth/login', () => {
     expect(unknownEmailResponse.body).toEqual(incorrectPasswordResponse.body);
   });
 
-  test('returns 429 to 5 of 15 concurrent failures for one email and IP address', async ({ guard }) => {
+  test('returns 429 to 5 of 15 concurrent failures for one email and IP address', async ({
+    guard,
+  }) => {
     const responses = await Promise.all(
       Array.from({ length: 15 }, () => postSignInFromIp(guard.email, 'incorrect', '127.0.1.1'))
     );

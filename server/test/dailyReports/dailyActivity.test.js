@@ -66,7 +66,9 @@ test.for([
   }
 );
 
-test('returns the counts, openShiftStartedAt and 0 minutes for an open shift', async ({ guard }) => {
+test('returns the counts, openShiftStartedAt and 0 minutes for an open shift', async ({
+  guard,
+}) => {
   await createTimeEntry(guard, 'in', { at: '2026-03-01T22:00:00+08:00' });
   await createWalkIn(guard, { checkInAt: '2026-03-02T05:00:00+08:00' });
 

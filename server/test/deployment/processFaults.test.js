@@ -92,9 +92,7 @@ test(
   }
 );
 
-test('returns 503 during a database outage and reconnects after it', async ({
-  guard,
-}) => {
+test('returns 503 during a database outage and reconnects after it', async ({ guard }) => {
   const server = await spawnServer();
   const key = randomUUID();
   onTestFinished(() => endDatabaseOutage(database));

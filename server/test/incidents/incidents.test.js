@@ -110,10 +110,7 @@ describe('closing an incident', () => {
     });
   });
 
-  test('clamps a closedAt that precedes createdAt', async ({
-    supervisor,
-    incident,
-  }) => {
+  test('clamps a closedAt that precedes createdAt', async ({ supervisor, incident }) => {
     const { closedAt } = await closeIncident(supervisor, incident, '2020-01-01T00:00:00Z');
 
     expect(closedAt).toBe(incident.createdAt);

@@ -81,7 +81,13 @@ describe('qrValue', () => {
     });
   });
 
-  test('is absent from every response to a guard', async ({ site, guard, checkpoints, route, session }) => {
+  test('is absent from every response to a guard', async ({
+    site,
+    guard,
+    checkpoints,
+    route,
+    session,
+  }) => {
     const query = { siteId: site.id };
     const requests = [
       guard.get('/checkpoints', query),

@@ -33,15 +33,12 @@ test.for([
   ['Enter 1 to 1440 minutes', { maxDurationMin: 0 }],
   ['Enter 1 to 1440 minutes', { maxDurationMin: 1441 }],
   ['Enter the route name', { name: ' ' }],
-])(
-  'POST /routes returns 400 with "%s"',
-  async ([message, fields], { supervisor, checkpoints }) => {
-    const response = await supervisor.post('/routes', buildRoute(checkpoints, fields));
+])('POST /routes returns 400 with "%s"', async ([message, fields], { supervisor, checkpoints }) => {
+  const response = await supervisor.post('/routes', buildRoute(checkpoints, fields));
 
-    expect(response.status).toBe(400);
-    expect(response.body).toMatchObject({ field: Object.keys(fields)[0], message });
-  }
-);
+  expect(response.status).toBe(400);
+  expect(response.body).toMatchObject({ field: Object.keys(fields)[0], message });
+});
 
 test("PATCH /routes/:id returns checkpoint_unknown for another site's checkpoint", async ({
   supervisor,
@@ -99,7 +96,13 @@ const SETTING_CHANGES = {
 };
 
 describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
-  test('does not affect an open session', async ({ guard, supervisor, checkpoints, route, session }) => {
+  test('does not affect an open session', async ({
+    guard,
+    supervisor,
+    checkpoints,
+    route,
+    session,
+  }) => {
     await getSuccessBody(changeSetting(supervisor, route));
 
     const response = await postScan(guard, session, checkpoints[0], '10:20');
@@ -110,7 +113,13 @@ describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
     });
   });
 
-  test('does not affect an ended session', async ({ guard, supervisor, checkpoints, route, session }) => {
+  test('does not affect an ended session', async ({
+    guard,
+    supervisor,
+    checkpoints,
+    route,
+    session,
+  }) => {
     await scanCheckpoints(guard, session, checkpoints, '10:20');
     const endedSession = await getSuccessBody(postPatrolEnd(guard, session, '10:21'));
 
@@ -119,7 +128,12 @@ describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
     expect(await fetchSession(guard, session)).toEqual(endedSession);
   });
 
-  test('does not affect a session started with the previous routeVersionId', async ({ guard, supervisor, checkpoints, route }) => {
+  test('does not affect a session started with the previous routeVersionId', async ({
+    guard,
+    supervisor,
+    checkpoints,
+    route,
+  }) => {
     await getSuccessBody(changeSetting(supervisor, route));
 
     const session = await startPatrol(guard, route, '10:00', { routeVersionId: route.versionId });
@@ -134,7 +148,11 @@ describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
   });
 });
 
-test('POST /patrol-sessions defaults to the current route version', async ({ guard, supervisor, route }) => {
+test('POST /patrol-sessions defaults to the current route version', async ({
+  guard,
+  supervisor,
+  route,
+}) => {
   await supervisor.patch(`/routes/${route.id}`, { maxDurationMin: 45 });
 
   const session = await startPatrol(guard, route, '10:00');
@@ -177,7 +195,10 @@ test("POST /patrol-sessions returns 400 for another route's routeVersionId", asy
   expect(response.body.field).toBe('routeVersionId');
 });
 
-test('DELETE /sites/:id returns 204 for a site with only routes and checkpoints', async ({ admin, route }) => {
+test('DELETE /sites/:id returns 204 for a site with only routes and checkpoints', async ({
+  admin,
+  route,
+}) => {
   const response = await admin.delete(`/sites/${route.siteId}`);
 
   expect(response.status).toBe(204);

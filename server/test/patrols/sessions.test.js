@@ -24,11 +24,7 @@ describe('POST /patrol-sessions/:id/scans', () => {
     expect(await fetchSession(guard, session)).toEqual(session);
   });
 
-  test('rejects a checkpoint that is not on the route', async ({
-    guard,
-    supervisor,
-    session,
-  }) => {
+  test('rejects a checkpoint that is not on the route', async ({ guard, supervisor, session }) => {
     const response = await postScan(guard, session, await createCheckpoint(supervisor), '10:05');
 
     expect(response.body.code).toBe('checkpoint_not_on_route');
@@ -57,11 +53,7 @@ describe('POST /patrol-sessions/:id/scans', () => {
     expect(response.body.scans).toMatchObject([{ scannedAt: getPatrolTime('10:05') }]);
   });
 
-  test('clamps a scannedAt that precedes startedAt', async ({
-    guard,
-    checkpoints,
-    session,
-  }) => {
+  test('clamps a scannedAt that precedes startedAt', async ({ guard, checkpoints, session }) => {
     const response = await postScan(guard, session, checkpoints[0], '09:00');
 
     expect(response.body.scans).toMatchObject([{ scannedAt: getPatrolTime('10:00') }]);

@@ -92,7 +92,11 @@ describe('POST /patrol-sessions', () => {
     expect(response.body).toEqual(session);
   });
 
-  test("returns 409 for an open session's ID and leaves it open", async ({ guard, route, session }) => {
+  test("returns 409 for an open session's ID and leaves it open", async ({
+    guard,
+    route,
+    session,
+  }) => {
     const response = await guard.post('/patrol-sessions', { id: session.id, routeId: route.id });
 
     expect(response.status).toBe(409);

@@ -176,7 +176,12 @@ describe('POST /patrol-sessions/:id/add-scan', () => {
     }
   );
 
-  test('returns 409 for a scanned checkpoint', async ({ guard, supervisor, checkpoints, session }) => {
+  test('returns 409 for a scanned checkpoint', async ({
+    guard,
+    supervisor,
+    checkpoints,
+    session,
+  }) => {
     await postScan(guard, session, checkpoints[0], '10:40');
 
     const response = await postCorrection(supervisor, session, 'add-scan');

@@ -17,7 +17,9 @@ async function exportVisitor(supervisor, visitor) {
   return row;
 }
 
-test('contains only a byte-order mark and the header for an empty range', async ({ supervisor }) => {
+test('contains only a byte-order mark and the header for an empty range', async ({
+  supervisor,
+}) => {
   const { text } = await requestReport(supervisor, { type: 'visitor' });
 
   expect(text).toBe(

@@ -49,7 +49,11 @@ test('the patrol CSV lists every checkpoint as missed for a session without scan
   ]);
 });
 
-test('the patrol CSV lists no missed checkpoints for an open session', async ({ guard, supervisor, route }) => {
+test('the patrol CSV lists no missed checkpoints for an open session', async ({
+  guard,
+  supervisor,
+  route,
+}) => {
   await startPatrol(guard, route, '10:00');
 
   expect(await readCsvRows(supervisor, { type: 'patrol' })).toMatchObject([

@@ -29,9 +29,12 @@ test.for([
   ['patrol', 'No patrols on these dates.'],
   ['incident', 'No incidents on these dates.'],
   ['time_clock', 'No shifts on these dates.'],
-])('renders an empty %s report as one page with the empty state', async ([type, notice], { supervisor }) => {
-  expect(await readPdfPages(supervisor, { type })).toEqual([expect.stringContaining(notice)]);
-});
+])(
+  'renders an empty %s report as one page with the empty state',
+  async ([type, notice], { supervisor }) => {
+    expect(await readPdfPages(supervisor, { type })).toEqual([expect.stringContaining(notice)]);
+  }
+);
 
 test('scales the chart to the maximum daily count and labels the days', async ({ supervisor }) => {
   await insertNumberedVisits(supervisor, 35);
@@ -89,11 +92,14 @@ test.for(Object.entries(UNSHAPED_NAMES))(
   }
 );
 
-test.for(['Thai', 'Devanagari'])('writes a name in %s as ActualText', async (script, { supervisor }) => {
-  await createNamedVisit(supervisor, SHAPED_NAMES[script]);
+test.for(['Thai', 'Devanagari'])(
+  'writes a name in %s as ActualText',
+  async (script, { supervisor }) => {
+    await createNamedVisit(supervisor, SHAPED_NAMES[script]);
 
-  expect(await readPdfActualTexts(supervisor)).toEqual([SHAPED_NAMES[script]]);
-});
+    expect(await readPdfActualTexts(supervisor)).toEqual([SHAPED_NAMES[script]]);
+  }
+);
 
 test('writes a name in Arabic as ActualText in visual order', async ({ supervisor }) => {
   await createNamedVisit(supervisor, SHAPED_NAMES.Arabic);

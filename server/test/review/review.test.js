@@ -78,11 +78,14 @@ describe('review causes', () => {
     [0, []],
     [950, ['delayed_sync']],
     [961, ['delayed_sync', 'long_shift']],
-  ])('for a clock-in %i minutes ago are %j', async ([minuteCount, expectedCauses], { supervisor }) => {
-    await createTimeEntry(supervisor, 'in', { at: addMinutesToNow(-minuteCount) });
+  ])(
+    'for a clock-in %i minutes ago are %j',
+    async ([minuteCount, expectedCauses], { supervisor }) => {
+      await createTimeEntry(supervisor, 'in', { at: addMinutesToNow(-minuteCount) });
 
-    expect(await listCauses(supervisor)).toEqual(expectedCauses);
-  });
+      expect(await listCauses(supervisor)).toEqual(expectedCauses);
+    }
+  );
 
   test('exclude long_shift after the clock-out', async ({ supervisor }) => {
     await createTimeEntry(supervisor, 'in', { at: addMinutesToNow(-961) });
@@ -167,10 +170,7 @@ describe('GET /review-items', () => {
     ]);
   });
 
-  test("omits a site outside the supervisor's siteIds", async ({
-    supervisor,
-    otherSiteAdmin,
-  }) => {
+  test("omits a site outside the supervisor's siteIds", async ({ supervisor, otherSiteAdmin }) => {
     await createIncident(otherSiteAdmin);
 
     expect(await listItems(supervisor)).toEqual([]);
@@ -230,9 +230,7 @@ describe('POST /review-items/:id/review', () => {
     expect(await listCauses(supervisor)).toEqual(['incomplete']);
   });
 
-  test('does not suppress a visit whose check-out event fails later', async ({
-    supervisor,
-  }) => {
+  test('does not suppress a visit whose check-out event fails later', async ({ supervisor }) => {
     const visit = await createWalkIn(supervisor);
     await setAccessControlStatus(visit, 'failed');
     await markAllReviewed(supervisor);

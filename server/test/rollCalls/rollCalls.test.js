@@ -142,10 +142,7 @@ test('writes an audit row without person names for each write', async ({ supervi
   expect(JSON.stringify(entries)).not.toContain('Jonas');
 });
 
-test("replaces an erased visitor's name with the placeholder", async ({
-  guard,
-  admin,
-}) => {
+test("replaces an erased visitor's name with the placeholder", async ({ guard, admin }) => {
   const { visitorId } = await createCompletedVisit(guard);
   await eraseVisitor(admin, visitorId);
 

@@ -277,8 +277,12 @@ describe('a match', () => {
   });
 
   test('is listed newest first, across pages', async ({ supervisor, site, entry }) => {
-    const olderMatch = await createDenial(supervisor, entry, { occurredAt: '2026-03-01T09:00:00Z' });
-    const newerMatch = await createDenial(supervisor, entry, { occurredAt: '2026-03-01T10:00:00Z' });
+    const olderMatch = await createDenial(supervisor, entry, {
+      occurredAt: '2026-03-01T09:00:00Z',
+    });
+    const newerMatch = await createDenial(supervisor, entry, {
+      occurredAt: '2026-03-01T10:00:00Z',
+    });
     const query = { siteId: site.id, limit: 1 };
 
     const { body: firstPage } = await supervisor.get('/watchlist-matches', query);
