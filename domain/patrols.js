@@ -150,8 +150,7 @@ export function applyEnd(session, end) {
  * `[openSession, newSession]`.
  */
 export function endOlderSession(openSession, newSession) {
-  const endSession = (older, newer) =>
-    applyEnd(older, { endedAt: newer.startedAt, endedBy: null });
+  const endSession = (older, newer) => applyEnd(older, { endedAt: newer.startedAt, endedBy: null });
   return getEpochMs(newSession.startedAt) < getEpochMs(openSession.startedAt)
     ? [openSession, endSession(newSession, openSession)]
     : [endSession(openSession, newSession), newSession];

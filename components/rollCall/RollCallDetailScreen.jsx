@@ -28,9 +28,7 @@ export default function RollCallDetailScreen({ navigation, route }) {
   return (
     <Screen
       title="Roll call"
-      headerActions={
-        canDelete && <DeleteButton recordName="roll call" onDelete={handleDelete} />
-      }>
+      headerActions={canDelete && <DeleteButton recordName="roll call" onDelete={handleDelete} />}>
       <RecordLoader result={result} recordName="roll call">
         {(rollCall) => <RollCallDetail rollCall={rollCall} onRefresh={result.refreshQuery} />}
       </RecordLoader>

@@ -16,6 +16,9 @@ test.each([
     { startedAt: STARTED_AT, endedAt: '2026-03-03T05:59:59Z' },
     NOW,
   ],
-])('getDefaultReportTimestamp returns the expected timestamp for %s', (_name, latestShift, expectedTimestamp) => {
-  expect(getDefaultReportTimestamp(latestShift, NOW)).toBe(expectedTimestamp);
-});
+])(
+  'getDefaultReportTimestamp returns the expected timestamp for %s',
+  (_name, latestShift, expectedTimestamp) => {
+    expect(getDefaultReportTimestamp(latestShift, NOW)).toBe(expectedTimestamp);
+  }
+);

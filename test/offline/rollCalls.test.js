@@ -110,18 +110,21 @@ test('the queued payload omits phone numbers', async () => {
 test.each([
   ['a batch', '/700'],
   ['the finish', '/finish'],
-])('2,000 people are saved exactly once when the response to %s is lost', async (_name, keySuffix) => {
-  await store.mergePeople(
-    Array.from({ length: 1999 }, (_, index) => buildPerson(`Visitor ${index}`))
-  );
-  device.network.selectFault = (request) =>
-    request.headers['idempotency-key']?.endsWith(keySuffix) ? FAULTS.lostResponse : FAULTS.none;
-  await store.finishRollCall();
-  await device.syncWithServer();
-  expect(device.getActions()).toMatchObject([{ status: 'pending' }]);
+])(
+  '2,000 people are saved exactly once when the response to %s is lost',
+  async (_name, keySuffix) => {
+    await store.mergePeople(
+      Array.from({ length: 1999 }, (_, index) => buildPerson(`Visitor ${index}`))
+    );
+    device.network.selectFault = (request) =>
+      request.headers['idempotency-key']?.endsWith(keySuffix) ? FAULTS.lostResponse : FAULTS.none;
+    await store.finishRollCall();
+    await device.syncWithServer();
+    expect(device.getActions()).toMatchObject([{ status: 'pending' }]);
 
-  const rollCalls = await sendAndListRollCalls();
+    const rollCalls = await sendAndListRollCalls();
 
-  expect(rollCalls).toMatchObject([{ personCount: 2000, finishedAt: expect.any(String) }]);
-  expect(device.getActions()).toEqual([]);
-});
+    expect(rollCalls).toMatchObject([{ personCount: 2000, finishedAt: expect.any(String) }]);
+    expect(device.getActions()).toEqual([]);
+  }
+);
