@@ -1,5 +1,47 @@
 import js from '@eslint/js';
 import globals from 'globals';
+import { readdirSync } from 'node:fs';
+
+// A directory of src/ may import only those before it. Add a directory when another one imports it.
+const IMPORT_ORDER = [
+  'db',
+  'accounts',
+  'http',
+  'audit',
+  'jobs',
+  'sites',
+  'users',
+  'accessControl',
+  'parkingRules',
+  'visitors',
+  'watchlist',
+  'visits',
+  'patrolRoutes',
+  'checkpoints',
+  'timeEntries',
+  'incidents',
+];
+
+function listSourceDirectories() {
+  return readdirSync(new URL('src', import.meta.url), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map((entry) => entry.name);
+}
+
+function buildImportRule(directory) {
+  const index = IMPORT_ORDER.indexOf(directory);
+  const allowedDirectories = index === -1 ? IMPORT_ORDER : IMPORT_ORDER.slice(0, index);
+  const patterns = listSourceDirectories()
+    .filter((other) => !allowedDirectories.includes(other))
+    .map((other) => ({
+      regex: `^(\\.\\./)+${other}/`,
+      message: `"${other}" must precede "${directory}" in IMPORT_ORDER of eslint.config.js.`,
+    }));
+  return {
+    files: [`src/${directory}/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
 
 export default [
   js.configs.recommended,
@@ -11,4 +53,5 @@ export default [
       'prefer-const': 'error',
     },
   },
+  ...listSourceDirectories().map(buildImportRule),
 ];

@@ -1,9 +1,10 @@
 import { accessControlRoutes } from './accessControl/routes.js';
-import { auditRoutes } from './audit/routes.js';
+import { auditLogRoutes } from './auditLog/routes.js';
 import { authRoutes } from './auth/routes.js';
-import { bookingImportRoutes } from './bookingImport/routes.js';
+import { bookingImportRoute } from './bookingImport/routes.js';
 import { checkpointRoutes } from './checkpoints/routes.js';
 import { dailyReportRoutes } from './dailyReports/routes.js';
+import { erasureRoutes } from './erasure/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { incidentRoutes } from './incidents/routes.js';
 import { mediaRoutes } from './media/routes.js';
@@ -32,6 +33,7 @@ export const routes = [
   ...siteRoutes,
   ...siteDirectoryRoutes,
   ...visitorRoutes,
+  ...erasureRoutes,
   ...visitRoutes,
   ...parkingRuleRoutes,
   ...checkpointRoutes,
@@ -44,11 +46,11 @@ export const routes = [
   ...dailyReportRoutes,
   ...accessControlRoutes,
   ...watchlistRoutes,
-  ...bookingImportRoutes,
+  bookingImportRoute,
   ...visitSuggestionRoutes,
   ...rollCallRoutes,
   ...reviewRoutes,
   ...reportRoutes,
-  ...auditRoutes,
+  ...auditLogRoutes,
   ...videoRoutes,
 ];

@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import { promisify } from 'node:util';
 
-import { startRetryWorker } from './accessControl/retryWorker.js';
 import { createApp } from './app.js';
 import { createSignInThrottle } from './auth/throttle.js';
 import { createImportThread } from './bookingImport/importThread.js';
 import { createPool } from './db/pool.js';
+import { startJobWorker } from './jobs/worker.js';
+import { jobTypes } from './jobTypes.js';
 import { createExportPool } from './reports/exportPool.js';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
@@ -25,7 +26,7 @@ export async function startServer(config, logger) {
   });
   const httpServer = app.listen(config.port, config.host);
   await once(httpServer, 'listening');
-  const { stopWorker } = startRetryWorker({ config, db, logger });
+  const { stopWorker } = startJobWorker(jobTypes, { config, db, logger });
 
   async function stopServer() {
     const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);

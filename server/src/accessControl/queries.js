@@ -14,13 +14,3 @@ export async function findLink(db, siteId) {
 export async function regenerateSecret(db, siteId) {
   await db.query(`UPDATE sites SET access_control_secret = DEFAULT WHERE id = $1`, [siteId]);
 }
-
-/** Has no effect once the visit has a later event, or this one is delivered. */
-export async function updateDeliveryStatus(db, visit, accessControlStatus) {
-  await db.query({
-    name: 'update_access_control_status',
-    text: `UPDATE visits SET access_control_status = $3
-           WHERE id = $1 AND status = $2 AND access_control_status NOT IN ('notified', $3)`,
-    values: [visit.id, visit.status, accessControlStatus],
-  });
-}

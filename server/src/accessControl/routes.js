@@ -1,7 +1,6 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { secretSchema, testResultSchema } from './schemas.js';
-import { getSecret, replaceSecret, sendTestEvent } from './service.js';
+import { getSecret, recordTestEvent, replaceSecret, sendTestEvent } from './service.js';
 
 export const accessControlRoutes = [
   {
@@ -22,7 +21,8 @@ export const accessControlRoutes = [
     role: 'supervisor',
     params: idParamsSchema,
     response: secretSchema,
-    handleRequest: createWriteHandler(replaceSecret, getSecret),
+    writeRecord: replaceSecret,
+    readRecord: getSecret,
   },
   {
     operationId: 'sendAccessControlTestEvent',
@@ -32,6 +32,8 @@ export const accessControlRoutes = [
     role: 'supervisor',
     params: idParamsSchema,
     response: testResultSchema,
-    handleRequest: (context) => sendTestEvent(context, context.user, context.params.id),
+    ignoresIdempotencyKey: true,
+    writeRecord: recordTestEvent,
+    afterCommit: sendTestEvent,
   },
 ];

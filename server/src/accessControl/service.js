@@ -43,11 +43,19 @@ export async function replaceSecret(db, user, siteId) {
   await recordSiteAction(db, user, siteId, 'replace_signing_secret');
 }
 
-export async function sendTestEvent({ db, config }, user, siteId) {
+async function getConfiguredLink(db, user, siteId) {
   const link = await getLink(db, user, siteId);
   if (!link.url) throw new ApiError('access_control_not_configured');
-  await recordSiteAction(db, user, siteId, 'send_test_event');
+  return link;
+}
 
+export async function recordTestEvent(db, user, siteId) {
+  await getConfiguredLink(db, user, siteId);
+  await recordSiteAction(db, user, siteId, 'send_test_event');
+}
+
+export async function sendTestEvent({ db, config, user, params: { id: siteId } }) {
+  const link = await getConfiguredLink(db, user, siteId);
   const event = { id: randomUUID(), type: 'link.test', timestamp: new Date(), data: { siteId } };
   const result = await postEvent(link, event, {
     timeoutMs: TEST_TIMEOUT_SECONDS * 1000,

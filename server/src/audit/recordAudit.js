@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-const COLUMNS = 'site_id, actor_id, record_type, record_id, action, reason, old_values, new_values';
+/** The actor of a change that no user made, such as a job's. */
+export const SYSTEM_ACTOR = { id: null, displayName: 'Gatebook' };
 
 function pickValues(values, keys) {
   return Object.fromEntries(keys.map((key) => [key, values[key] ?? null]));
@@ -14,11 +15,7 @@ function diffValues(oldValues, newValues) {
   return [pickValues(oldValues, changedKeys), pickValues(newValues, changedKeys)];
 }
 
-/**
- * A create passes `newValues`, a delete `oldValues`, and an update the record as `oldValues` and the
- * changes as `newValues`. The record's `id` and `siteId` are read from those values.
- */
-export function buildAuditRow(actor, { recordType, action, oldValues, newValues, reason }) {
+function buildAuditRow(actor, { recordType, action, oldValues, newValues, reason }) {
   const record = oldValues ?? newValues;
   const values = oldValues && newValues ? diffValues(oldValues, newValues) : [oldValues, newValues];
   return {
@@ -33,25 +30,24 @@ export function buildAuditRow(actor, { recordType, action, oldValues, newValues,
   };
 }
 
-/**
- * A frequent write puts this SQL in its own statement's WITH clause, which saves a round trip.
- *
- * @param {string} parameter The placeholder of a JSON array of `buildAuditRow` results.
- */
-export function buildAuditInsert(parameter) {
-  return `INSERT INTO audit_entries (${COLUMNS})
-    SELECT ${COLUMNS} FROM jsonb_populate_recordset(NULL::audit_entries, ${parameter})`;
-}
-
 async function insertAuditRows(db, auditRows) {
   await db.query({
     name: 'insert_audit_rows',
-    text: buildAuditInsert('$1'),
+    text: `INSERT INTO audit_entries
+             (site_id, actor_id, record_type, record_id, action, reason, old_values, new_values)
+           SELECT site_id, actor_id, record_type, record_id, action, reason, old_values, new_values
+           FROM jsonb_populate_recordset(NULL::audit_entries, $1)`,
     values: [JSON.stringify(auditRows)],
   });
 }
 
-/** Inserts `buildAuditRow(actor, change)`. Call it in the transaction of the change. */
+/**
+ * Call it in the transaction of the change. A create passes `newValues`, a delete `oldValues`, and
+ * an update the record as `oldValues` and the changes as `newValues`. The record's `id` and
+ * `siteId` are read from those values.
+ *
+ * @param {{recordType, action, oldValues?, newValues?, reason?}} change
+ */
 export function recordAudit(db, actor, change) {
   return insertAuditRows(db, [buildAuditRow(actor, change)]);
 }

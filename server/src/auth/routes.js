@@ -1,7 +1,13 @@
+import { lockAccounts } from '../accounts/userQueries.js';
 import { userSchema } from '../users/schemas.js';
-import { deleteToken } from './queries.js';
 import { credentialsSchema, passwordChangeSchema, sessionSchema } from './schemas.js';
-import { changePassword, signIn } from './service.js';
+import {
+  changePassword,
+  createSession,
+  deleteSession,
+  preparePasswordChange,
+  verifySignIn,
+} from './service.js';
 
 export const authRoutes = [
   {
@@ -12,10 +18,9 @@ export const authRoutes = [
     role: 'anonymous',
     body: credentialsSchema,
     response: sessionSchema,
-    handleRequest({ db, body, request, throttleSignIn }) {
-      const attempt = { email: body.email, ipAddress: request.ip, errorCode: 'sign_in_throttled' };
-      return throttleSignIn(attempt, () => signIn(db, body));
-    },
+    ignoresIdempotencyKey: true,
+    prepareInput: verifySignIn,
+    writeRecord: createSession,
   },
   {
     operationId: 'signOut',
@@ -23,7 +28,9 @@ export const authRoutes = [
     method: 'post',
     path: '/auth/logout',
     role: 'guard',
-    handleRequest: ({ db, tokenHash }) => deleteToken(db, tokenHash),
+    ignoresIdempotencyKey: true,
+    prepareInput: ({ tokenHash }) => ({ tokenHash }),
+    writeRecord: deleteSession,
   },
   {
     operationId: 'getCurrentUser',
@@ -41,13 +48,9 @@ export const authRoutes = [
     path: '/auth/password',
     role: 'guard',
     body: passwordChangeSchema,
-    handleRequest({ db, user, tokenHash, body, request, throttleSignIn }) {
-      const attempt = {
-        email: user.email,
-        ipAddress: request.ip,
-        errorCode: 'password_change_throttled',
-      };
-      return throttleSignIn(attempt, () => changePassword(db, { user, tokenHash }, body));
-    },
+    ignoresIdempotencyKey: true,
+    prepareInput: preparePasswordChange,
+    acquireLock: lockAccounts,
+    writeRecord: changePassword,
   },
 ];

@@ -1,13 +1,11 @@
-import { runInTransaction } from '../db/pool.js';
+import { generateToken, hashPassword, hashSha256, verifyPassword } from '../accounts/secrets.js';
+import * as tokenQueries from '../accounts/tokenQueries.js';
+import { findCredentials, findUser, updatePasswordHash } from '../accounts/userQueries.js';
 import { ApiError } from '../http/errors.js';
-import { findUser, lockAccounts, updatePasswordHash } from '../users/queries.js';
 import { recordUserAudit } from '../users/service.js';
-import { deleteExpiredTokens, deleteOtherTokens, findCredentials, insertToken } from './queries.js';
-import { generateToken, hashPassword, hashSha256, verifyPassword } from './secrets.js';
 
-/** Argon2 is slow by design, so this runs before the transaction, with no connection held. */
-async function verifyCredentials(pool, { email, password }, errorCode) {
-  const credentials = await findCredentials(pool, email);
+async function verifyCredentials(db, { email, password }, errorCode) {
+  const credentials = await findCredentials(db, email);
   if (!(await verifyPassword(credentials?.passwordHash, password))) throw new ApiError(errorCode);
   return { ...credentials, email };
 }
@@ -17,34 +15,37 @@ async function requireUnchangedCredentials(db, { email, passwordHash }, errorCod
   if (currentCredentials?.passwordHash !== passwordHash) throw new ApiError(errorCode);
 }
 
-export async function signIn(pool, emailAndPassword) {
-  const credentials = await verifyCredentials(pool, emailAndPassword, 'sign_in_failed');
+export function verifySignIn({ db, body, request, throttleSignIn }) {
+  const attempt = { email: body.email, ipAddress: request.ip, errorCode: 'sign_in_throttled' };
+  return throttleSignIn(attempt, () => verifyCredentials(db, body, 'sign_in_failed'));
+}
 
-  return runInTransaction(pool, async (db) => {
-    await requireUnchangedCredentials(db, credentials, 'sign_in_failed');
-    const token = generateToken();
-    await deleteExpiredTokens(db, credentials.userId);
-    await insertToken(db, credentials.userId, hashSha256(token));
-    return { token, user: await findUser(db, credentials.userId) };
-  });
+export async function createSession(db, _user, _id, credentials) {
+  await requireUnchangedCredentials(db, credentials, 'sign_in_failed');
+  const token = generateToken();
+  await tokenQueries.deleteExpiredTokens(db, credentials.userId);
+  await tokenQueries.insertToken(db, credentials.userId, hashSha256(token));
+  return { token, user: await findUser(db, credentials.userId) };
+}
+
+export async function deleteSession(db, _user, _id, { tokenHash }) {
+  await tokenQueries.deleteToken(db, tokenHash);
+}
+
+export async function preparePasswordChange(context) {
+  const { db, user, tokenHash, body, request, throttleSignIn } = context;
+  const { email } = user;
+  const attempt = { email, ipAddress: request.ip, errorCode: 'password_change_throttled' };
+  const credentials = await throttleSignIn(attempt, () =>
+    verifyCredentials(db, { email, password: body.currentPassword }, 'current_password_incorrect')
+  );
+  return { credentials, tokenHash, newPasswordHash: await hashPassword(body.newPassword) };
 }
 
 /** Revokes each of the user's tokens except the one with `tokenHash`. */
-export async function changePassword(pool, { user, tokenHash }, { currentPassword, newPassword }) {
-  const errorCode = 'current_password_incorrect';
-  const emailAndPassword = { email: user.email, password: currentPassword };
-  const credentials = await verifyCredentials(pool, emailAndPassword, errorCode);
-  const newPasswordHash = await hashPassword(newPassword);
-
-  await runInTransaction(pool, async (db) => {
-    await lockAccounts(db);
-    await requireUnchangedCredentials(db, credentials, errorCode);
-    await updatePasswordHash(db, user.id, newPasswordHash);
-    await deleteOtherTokens(db, user.id, tokenHash);
-    await recordUserAudit(db, user, {
-      action: 'change_password',
-      oldValues: user,
-      newValues: user,
-    });
-  });
+export async function changePassword(db, user, _id, { credentials, tokenHash, newPasswordHash }) {
+  await requireUnchangedCredentials(db, credentials, 'current_password_incorrect');
+  await updatePasswordHash(db, user.id, newPasswordHash);
+  await tokenQueries.deleteOtherTokens(db, user.id, tokenHash);
+  await recordUserAudit(db, user, { action: 'change_password', oldValues: user, newValues: user });
 }

@@ -1,7 +1,7 @@
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
 
+import { hashSha256 } from '../accounts/secrets.js';
 import { ApiError } from '../http/errors.js';
-import { hashSha256 } from './secrets.js';
 
 const WINDOW_SECONDS = 15 * 60;
 const MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 10;

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { getColumnLabel } from './columns.js';
 import { readCsvTable } from './csvTable.js';
-import { RowError } from './errors.js';
+import { RowError } from './RowError.js';
 import { inferDateOrder, parseSchedule, resolveScheduledAt } from './schedule.js';
 
 const VEHICLE_TYPE_SYNONYMS = new Map([

@@ -22,11 +22,11 @@ export function createImportThread(config, logger) {
       .on('exit', () => (worker = null));
   }
 
-  /** Calls `importBookings` in the thread. */
-  async function runImport(user, file, options) {
+  /** Calls `runWrite` in the thread, which adds its own `db` to `context`. */
+  async function runImport(context) {
     worker ??= startWorker();
     const { port1: port, port2: replyPort } = new MessageChannel();
-    worker.postMessage({ user, file, options, replyPort }, [replyPort]);
+    worker.postMessage({ context, replyPort }, [replyPort]);
     const reply = await new Promise((resolve, reject) => {
       port.once('message', resolve);
       port.once('close', () => reject(new Error('The import thread exited without a reply')));

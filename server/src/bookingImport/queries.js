@@ -68,7 +68,7 @@ export async function lockSimilarVisitors(db, siteId, visitors) {
   return rows;
 }
 
-export async function touchVisitors(db, ids) {
+export async function updateVisitorsLastUsedAt(db, ids) {
   await db.query(`UPDATE visitors SET last_used_at = now() WHERE id = ANY($1)`, [ids]);
 }
 

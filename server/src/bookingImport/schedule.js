@@ -8,7 +8,7 @@ import {
   parseTime,
   splitDateAndTime,
 } from './dateSpellings.js';
-import { RowError } from './errors.js';
+import { RowError } from './RowError.js';
 
 const DATE_ORDER_LABELS = { dmy: 'day first', mdy: 'month first' };
 const MIDNIGHT = { hour: 0, minute: 0 };

@@ -2,7 +2,6 @@ import { hasContact } from '@gatebook/domain/visitFields';
 import { randomUUID } from 'node:crypto';
 
 import { recordCreationAudits } from '../audit/recordAudit.js';
-import { runInTransaction } from '../db/pool.js';
 import { lockSite } from '../sites/queries.js';
 import { getSite } from '../sites/service.js';
 import { generateBookingCode } from '../visits/bookingCodes.js';
@@ -82,7 +81,7 @@ async function saveVisitors(db, user, siteId, fileVisitors) {
     return visitorsByKey.get(key);
   });
 
-  await queries.touchVisitors(db, reusedIds);
+  await queries.updateVisitorsLastUsedAt(db, reusedIds);
   await queries.insertVisitors(db, newVisitors);
   await recordCreationAudits(db, user, 'visitor', newVisitors);
   return visitors;
@@ -112,22 +111,23 @@ async function saveBookings(db, user, siteId, bookings) {
   );
 }
 
-function saveRows(pool, user, siteId, parsedRows) {
-  return runInTransaction(pool, async (db) => {
-    // Serializes a site's imports, so that each one sees the bookings of the previous one.
-    await lockSite(db, siteId);
-    const rows = await assignBookingCodes(db, siteId, await classifyRows(db, siteId, parsedRows));
-    await saveBookings(db, user, siteId, getNewBookings(rows));
-    return rows;
-  });
+async function saveRows(db, user, siteId, parsedRows) {
+  // Serializes a site's imports, so that each one sees the bookings of the previous one.
+  await lockSite(db, siteId);
+  const rows = await assignBookingCodes(db, siteId, await classifyRows(db, siteId, parsedRows));
+  await saveBookings(db, user, siteId, getNewBookings(rows));
+  return rows;
 }
 
-export async function importBookings(pool, user, file, { siteId, dateOrder, dryRun }) {
-  const { timezone } = await getSite(pool, user, siteId);
-  const parsedFile = parseBookingFile(file, { timezone, dateOrder });
+export async function parseUpload({ db, user, file, body: { siteId, dateOrder, dryRun } }) {
+  const { timezone } = await getSite(db, user, siteId);
+  return { siteId, dryRun, parsedFile: parseBookingFile(file, { timezone, dateOrder }) };
+}
+
+export async function importBookings(db, user, _id, { siteId, dryRun, parsedFile }) {
   const rows = dryRun
-    ? await classifyRows(pool, siteId, parsedFile.rows)
-    : await saveRows(pool, user, siteId, parsedFile.rows);
+    ? await classifyRows(db, siteId, parsedFile.rows)
+    : await saveRows(db, user, siteId, parsedFile.rows);
   return {
     newCount: filterRows(rows, 'new').length,
     duplicateCount: filterRows(rows, 'duplicate').length,

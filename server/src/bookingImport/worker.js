@@ -2,8 +2,9 @@ import { parentPort, workerData as config } from 'node:worker_threads';
 
 import { createPool } from '../db/pool.js';
 import { ApiError } from '../http/errors.js';
+import { runWrite } from '../http/writePath.js';
 import { createLogger } from '../logger.js';
-import { importBookings } from './service.js';
+import { bookingImportRoute } from './routes.js';
 
 const MAX_CONNECTION_COUNT = 5;
 
@@ -18,9 +19,9 @@ function serializeError(error) {
   return { ...error, name, message, stack, isApiError: error instanceof ApiError };
 }
 
-parentPort.on('message', async ({ user, file, options, replyPort }) => {
+parentPort.on('message', async ({ context, replyPort }) => {
   try {
-    replyPort.postMessage({ result: await importBookings(pool, user, file, options) });
+    replyPort.postMessage({ result: await runWrite(bookingImportRoute, { ...context, db: pool }) });
   } catch (error) {
     replyPort.postMessage({ error: serializeError(error) });
   }

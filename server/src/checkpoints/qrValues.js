@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { hashSha256 } from '../auth/secrets.js';
+import { hashSha256 } from '../accounts/secrets.js';
 
 /** 128 random bits. Uppercase text uses QR's alphanumeric mode, which gives larger modules. */
 export function generateQrValue() {

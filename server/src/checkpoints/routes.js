@@ -1,4 +1,3 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
 import * as schemas from './schemas.js';
 import {
@@ -30,7 +29,8 @@ export const checkpointRoutes = [
     body: schemas.createCheckpointSchema,
     response: schemas.checkpointSchema,
     status: 201,
-    handleRequest: createWriteHandler(createCheckpoint, getCheckpoint),
+    writeRecord: createCheckpoint,
+    readRecord: getCheckpoint,
   },
   {
     operationId: 'getCheckpoint',
@@ -51,7 +51,8 @@ export const checkpointRoutes = [
     params: idParamsSchema,
     body: schemas.updateCheckpointSchema,
     response: schemas.checkpointSchema,
-    handleRequest: createWriteHandler(updateCheckpoint, getCheckpoint),
+    writeRecord: updateCheckpoint,
+    readRecord: getCheckpoint,
   },
   {
     operationId: 'regenerateQrValue',
@@ -61,7 +62,8 @@ export const checkpointRoutes = [
     role: 'supervisor',
     params: idParamsSchema,
     response: schemas.checkpointSchema,
-    handleRequest: createWriteHandler(regenerateQrValue, getCheckpoint),
+    writeRecord: regenerateQrValue,
+    readRecord: getCheckpoint,
   },
   {
     operationId: 'deleteCheckpoint',
@@ -70,6 +72,6 @@ export const checkpointRoutes = [
     path: '/checkpoints/:id',
     role: 'supervisor',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteCheckpoint),
+    writeRecord: deleteCheckpoint,
   },
 ];

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { createPageSchema, namePageShape } from '../http/pagination.js';
 import { createPatchSchema, idSchema } from '../http/schemas.js';
+import { routeCheckpointSchema } from '../patrolRoutes/schemas.js';
 
 const { newCheckpointShape, checkpointShape } = createPatrolFields(z);
 
@@ -12,7 +13,7 @@ export const checkpointSchema = z
     siteId: z.guid(),
     name: z.string(),
     qrValue: z.string().optional().meta({ description: 'Absent in responses to guards.' }),
-    qrHash: z.string().meta({ description: 'The SHA-256 of the QR value, in hexadecimal.' }),
+    qrHash: routeCheckpointSchema.shape.qrHash,
   })
   .meta({ id: 'Checkpoint' });
 

@@ -7,7 +7,7 @@ import { convertToApiError } from '../http/errorHandler.js';
 import { parseInput } from '../http/validation.js';
 import { createLogger } from '../logger.js';
 import { createUserSchema } from '../users/schemas.js';
-import { createUser } from '../users/service.js';
+import { addPasswordHash, createUser } from '../users/service.js';
 import { runCommand } from './runCommand.js';
 
 const ARGUMENT_NAMES = { email: '--email', displayName: '--name', password: 'ADMIN_PASSWORD' };
@@ -31,7 +31,8 @@ await runCommand(async (config) => {
       siteIds: [],
       password: await readPassword(),
     });
-    await runInTransaction(pool, (db) => createUser(db, admin, admin.id, admin));
+    const input = await addPasswordHash(admin);
+    await runInTransaction(pool, (db) => createUser(db, admin, admin.id, input));
     console.log(`Created admin ${admin.email}. Sign in to the app to create a site.`);
   } catch (error) {
     const { field, message } = convertToApiError(error);

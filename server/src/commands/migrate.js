@@ -1,4 +1,4 @@
-import { migrateDatabase } from '../db/migrate.js';
+import { migrateDatabase } from '../migrate.js';
 import { runCommand } from './runCommand.js';
 
 await runCommand(async (config) => {

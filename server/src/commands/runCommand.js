@@ -6,7 +6,7 @@ export async function runCommand(command) {
     loadEnvironmentFile();
     await command(parseConfig(process.env));
   } catch (error) {
-    // A refused connection to a dual-stack host is an AggregateError with an empty message.
+    // ECONNREFUSED from a dual-stack host is an AggregateError with an empty message.
     console.error(error.message || `Cannot connect to DATABASE_URL: ${error.code}`);
     process.exit(1);
   }

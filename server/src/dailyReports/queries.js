@@ -42,15 +42,13 @@ export async function selectDailyReports(
   return rows;
 }
 
-/** Returns false on a conflict. It waits for a concurrent insert of the same report to commit. */
 export async function insertDailyReport(db, report) {
   const { id, siteId, guardId, date, summary, notes, submittedAt } = report;
-  const { rowCount } = await db.query(
+  await db.query(
     `INSERT INTO daily_reports (id, site_id, guard_id, date, summary, notes, submitted_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING`,
+     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
     [id, siteId, guardId, date, summary, notes, submittedAt]
   );
-  return rowCount === 1;
 }
 
 export async function updateDailyReportRow(db, id, { summary, notes, submittedAt }) {

@@ -1,4 +1,3 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
 import * as schemas from './schemas.js';
 import {
@@ -6,6 +5,7 @@ import {
   getDailyActivity,
   getDailyReport,
   listDailyReports,
+  resolveDailyReportId,
   submitDailyReport,
 } from './service.js';
 
@@ -30,7 +30,9 @@ export const dailyReportRoutes = [
     body: schemas.submitDailyReportSchema,
     response: schemas.dailyReportSchema,
     status: 201,
-    handleRequest: createWriteHandler(submitDailyReport, getDailyReport),
+    resolveRecordId: resolveDailyReportId,
+    writeRecord: submitDailyReport,
+    readRecord: getDailyReport,
   },
   {
     operationId: 'getDailyReport',
@@ -49,7 +51,7 @@ export const dailyReportRoutes = [
     path: '/daily-reports/:id',
     role: 'guard',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteDailyReport),
+    writeRecord: deleteDailyReport,
   },
   {
     operationId: 'getDailyActivity',

@@ -1,6 +1,7 @@
 import { canDeleteDailyReport, canReadDailyReport } from '@gatebook/domain/dailyReports';
 import { canReadAllSites } from '@gatebook/domain/roles';
 
+import { lockUser } from '../accounts/userQueries.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
@@ -31,18 +32,24 @@ export async function listDailyReports(db, user, query) {
   return buildPage(rows, query.limit, ({ date, id }) => ({ date, id }));
 }
 
-/** Returns the ID of the user's report for the site and date, which is `id` only for a new one. */
+/** Returns the ID of the user's report for the site and date, or `requestedId` if there is none. */
+export async function resolveDailyReportId(db, user, requestedId, { siteId, date }) {
+  await lockUser(db, user.id);
+  const report = await queries.lockDailyReportByKey(db, { guardId: user.id, siteId, date });
+  return report?.id ?? requestedId;
+}
+
 export async function submitDailyReport(db, user, id, submission) {
   const { siteId, date, summary, notes = null, submittedAt } = submission;
   const content = { summary, notes, submittedAt: submittedAt ?? new Date() };
-  const newReport = { id, siteId, guardId: user.id, date, ...content };
-  if (await queries.insertDailyReport(db, newReport)) {
+  const report = await queries.lockDailyReportByKey(db, { guardId: user.id, siteId, date });
+  if (!report) {
+    const newReport = { id, siteId, guardId: user.id, date, ...content };
+    await queries.insertDailyReport(db, newReport);
     await recordAudit(db, user, { recordType, action: 'create', newValues: newReport });
-    return id;
+    return;
   }
 
-  const report = await queries.lockDailyReportByKey(db, newReport);
-  if (!report) throw new ApiError('duplicate_id');
   // A device that was offline must not undo an edit made later on another device. A stored time in
   // the future comes from a wrong clock, and would outdate every edit until then.
   const isOutdated =
@@ -56,7 +63,6 @@ export async function submitDailyReport(db, user, id, submission) {
     oldValues: report,
     newValues: content,
   });
-  return report.id;
 }
 
 export async function deleteDailyReport(db, user, id) {

@@ -1,12 +1,13 @@
-import { hasRole, isSiteMember } from '@gatebook/domain/roles';
+import { canReadAllSites, hasRole, isSiteMember } from '@gatebook/domain/roles';
 
+import { authenticateToken } from './authentication.js';
 import { ApiError } from './errors.js';
 
 export function requireRole(user, minimumRole) {
   if (!hasRole(user, minimumRole)) throw new ApiError('role_not_allowed');
 }
 
-export function requireSiteMember(user, siteId) {
+function requireSiteMember(user, siteId) {
   if (!isSiteMember(user, siteId)) throw new ApiError('site_not_allowed');
 }
 
@@ -14,4 +15,19 @@ export function requireSiteMember(user, siteId) {
 export function requireSiteRecord(user, record) {
   if (!record || !isSiteMember(user, record.siteId)) throw new ApiError('not_found');
   return record;
+}
+
+/** Returns the user of `tokenHash`, who has the route's role. An anonymous route has no user. */
+export async function authorizeUser(db, route, tokenHash) {
+  if (route.role === 'anonymous') return undefined;
+  const user = await authenticateToken(db, tokenHash);
+  requireRole(user, route.role);
+  return user;
+}
+
+export function authorizeSites(route, user, { query, body }) {
+  if (route.readsAllSites && canReadAllSites(user)) return;
+  for (const siteId of [query?.siteId, body?.siteId]) {
+    if (siteId) requireSiteMember(user, siteId);
+  }
 }

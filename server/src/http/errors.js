@@ -1,21 +1,8 @@
-import { accessControlErrors } from '../accessControl/errors.js';
-import { authErrors } from '../auth/errors.js';
-import { bookingImportErrors } from '../bookingImport/errors.js';
-import { checkpointErrors } from '../checkpoints/errors.js';
-import { dailyReportErrors } from '../dailyReports/errors.js';
-import { incidentErrors } from '../incidents/errors.js';
-import { mediaErrors } from '../media/errors.js';
-import { parkingRuleErrors } from '../parkingRules/errors.js';
-import { patrolRouteErrors } from '../patrolRoutes/errors.js';
-import { patrolSessionErrors } from '../patrolSessions/errors.js';
-import { reportErrors } from '../reports/errors.js';
-import { rollCallErrors } from '../rollCalls/errors.js';
-import { siteErrors } from '../sites/errors.js';
-import { timeEntryErrors } from '../timeEntries/errors.js';
-import { userErrors } from '../users/errors.js';
-import { visitorErrors } from '../visitors/errors.js';
-import { visitErrors } from '../visits/errors.js';
-import { watchlistErrors } from '../watchlist/errors.js';
+import { PHOTO_LIMIT_MESSAGE } from '@gatebook/domain/incidents';
+import { MAX_IMPORT_ROW_COUNT, MAX_PDF_ROW_COUNT, MAX_PHOTO_PIXELS } from '@gatebook/domain/limits';
+import { NOT_ON_ROUTE_MESSAGE } from '@gatebook/domain/patrols';
+import { CONTACT_REQUIRED_MESSAGE } from '@gatebook/domain/visitFields';
+import { IDENTITY_REQUIRED_MESSAGE } from '@gatebook/domain/watchlistFields';
 
 /**
  * Every error of the API, by code. `message` is shown to the user. A violation of the database
@@ -40,24 +27,192 @@ export const ERROR_CATALOGUE = {
   internal_error: { status: 500, message: 'Something went wrong on the server' },
   database_unavailable: { status: 503, message: 'The server is unavailable, try again shortly' },
 
-  ...authErrors,
-  ...userErrors,
-  ...siteErrors,
-  ...visitorErrors,
-  ...visitErrors,
-  ...parkingRuleErrors,
-  ...checkpointErrors,
-  ...patrolRouteErrors,
-  ...patrolSessionErrors,
-  ...timeEntryErrors,
-  ...incidentErrors,
-  ...mediaErrors,
-  ...dailyReportErrors,
-  ...accessControlErrors,
-  ...watchlistErrors,
-  ...bookingImportErrors,
-  ...rollCallErrors,
-  ...reportErrors,
+  // Sign-in
+  sign_in_failed: { status: 401, message: 'Sign-in failed, try again' },
+  sign_in_throttled: { status: 429, message: 'Too many failed sign-ins, try again in 15 minutes' },
+  // Not a 401, which would end the app's session.
+  current_password_incorrect: {
+    status: 400,
+    field: 'currentPassword',
+    message: 'This is not your current password',
+  },
+  password_change_throttled: {
+    status: 429,
+    message: 'Too many wrong passwords, try again in 15 minutes',
+  },
+
+  // Staff and sites
+  email_in_use: {
+    status: 409,
+    field: 'email',
+    message: 'Another account uses this email',
+    constraint: 'users_email_unique',
+  },
+  account_not_administered: {
+    status: 403,
+    message: "Only an admin of all this person's sites can change this",
+  },
+  last_admin: { status: 409, message: 'Each site needs at least one active admin' },
+  site_has_records: { status: 409, message: 'This site has records and cannot be deleted' },
+
+  // Visitors and visits
+  visitor_has_visits: { status: 409, message: "Delete this visitor's visits first" },
+  visitor_erased: { status: 409, message: "This visitor's details were erased" },
+  contact_required: { status: 400, field: 'contact', message: CONTACT_REQUIRED_MESSAGE },
+  already_on_site: { status: 409, message: 'Already on site' },
+  visit_not_checked_in: { status: 409, message: 'This visitor has not checked in' },
+  visit_completed: { status: 409, message: 'This visitor has already left' },
+  visit_cancelled: { status: 409, message: 'This booking was cancelled' },
+  visit_on_site: { status: 409, message: 'Check the visitor out first' },
+  booking_code_in_use: {
+    status: 409,
+    field: 'bookingCode',
+    message: 'Another booking uses this code',
+    constraint: 'visits_booking_code_unique',
+  },
+
+  // Parking
+  parking_rule_exists: {
+    status: 409,
+    field: 'vehicleType',
+    message: 'This vehicle type already has a rule',
+    constraint: 'parking_rules_vehicle_type_unique',
+  },
+  parking_rule_unknown: {
+    status: 400,
+    field: 'parkingRuleVersionId',
+    message: 'This parking rule does not belong to the site',
+  },
+
+  // Patrols
+  qr_value_in_use: {
+    status: 409,
+    field: 'qrValue',
+    message: 'Another checkpoint uses this QR value',
+    constraint: 'checkpoints_qr_value_unique',
+  },
+  checkpoint_on_route: { status: 409, message: 'Remove this checkpoint from its routes first' },
+  checkpoint_unknown: {
+    status: 400,
+    field: 'checkpointIds',
+    message: 'One of these checkpoints no longer exists at this site',
+  },
+  route_version_unknown: {
+    status: 400,
+    field: 'routeVersionId',
+    message: 'This version does not belong to the route',
+  },
+  checkpoint_not_on_route: { status: 400, field: 'qrValue', message: NOT_ON_ROUTE_MESSAGE },
+  scan_outside_patrol: {
+    status: 400,
+    field: 'scannedAt',
+    message: 'Enter a time between the start and the end of the patrol',
+  },
+  patrol_ended: { status: 409, message: 'This patrol had already ended' },
+  checkpoint_scanned: { status: 409, message: 'This checkpoint already has a scan' },
+  checkpoint_not_scanned: { status: 409, message: 'This checkpoint has no scan' },
+
+  // Time clock
+  override_reason_required: {
+    status: 400,
+    field: 'overrideReason',
+    message: 'Your location is not confirmed inside the site zone. Enter a reason.',
+  },
+  already_clocked_in: { status: 409, message: 'You are already clocked in' },
+  not_clocked_in: { status: 409, message: 'You are not clocked in' },
+  shift_already_ended: { status: 409, message: 'This shift already has a clock-out' },
+  entry_in_future: { status: 400, field: 'at', message: 'This time is in the future' },
+  entry_before_previous: {
+    status: 400,
+    field: 'at',
+    message: "Choose a time after this person's previous entry",
+  },
+  entry_after_next: {
+    status: 400,
+    field: 'at',
+    message: "Choose a time before this person's next entry",
+  },
+
+  // Incidents and photos
+  incident_closed: { status: 409, message: 'This incident is closed and can no longer be changed' },
+  photo_unreadable: {
+    status: 400,
+    field: 'file',
+    message: 'This file is not a JPEG, PNG or WebP photo, or it is damaged',
+  },
+  photo_limit_reached: { status: 409, field: 'file', message: PHOTO_LIMIT_MESSAGE },
+  selfie_exists: {
+    status: 409,
+    field: 'file',
+    message: 'This time entry already has its photo',
+    constraint: 'media_time_entry_unique',
+  },
+  photo_resolution_too_high: {
+    status: 413,
+    field: 'file',
+    message: `A photo can have at most ${MAX_PHOTO_PIXELS / 1_000_000} megapixels`,
+  },
+
+  // Daily reports
+  daily_report_not_own: {
+    status: 403,
+    field: 'guardId',
+    message: "Only a supervisor can read a colleague's reports",
+  },
+
+  // Access control
+  access_control_not_configured: {
+    status: 409,
+    field: 'accessControlRef',
+    message: "Save the access system's URL first",
+  },
+
+  // Watchlist
+  watchlist_identity_required: {
+    status: 400,
+    field: 'fullName',
+    message: IDENTITY_REQUIRED_MESSAGE,
+  },
+  visitor_has_watchlist_matches: {
+    status: 409,
+    message: 'This visitor has a watchlist match on record and cannot be deleted',
+    constraint: 'watchlist_matches_visitor_key',
+  },
+
+  // Booking import
+  import_not_utf8: {
+    status: 400,
+    field: 'file',
+    message: 'This is not a UTF-8 CSV file. In your spreadsheet, choose Save As, then CSV UTF-8.',
+  },
+  import_unreadable: { status: 400, field: 'file', message: 'This file could not be read' },
+  import_empty: { status: 400, field: 'file', message: 'This file has no bookings' },
+  import_too_many_rows: {
+    status: 413,
+    field: 'file',
+    message: `A file can have at most ${MAX_IMPORT_ROW_COUNT.toLocaleString('en')} bookings. Split it into smaller files.`,
+  },
+  date_order_required: {
+    status: 400,
+    field: 'dateOrder',
+    message: 'Choose whether the day or the month comes first',
+  },
+
+  // Roll calls
+  roll_call_not_own: { status: 403, message: 'Only the person who took a roll call can change it' },
+  roll_call_finished: { status: 409, message: 'This roll call is already finished' },
+
+  // Reports
+  pdf_too_large: {
+    status: 422,
+    field: 'format',
+    message: `A PDF holds at most ${MAX_PDF_ROW_COUNT.toLocaleString('en')} rows. Choose fewer days or CSV.`,
+  },
+  exports_busy: {
+    status: 429,
+    message: 'The server is busy with other reports. Try again in a minute.',
+    headers: { 'Retry-After': 60 },
+  },
 };
 
 export class ApiError extends Error {

@@ -1,18 +1,18 @@
-import { canReadAllSites } from '@gatebook/domain/roles';
 import express from 'express';
 import { promisify } from 'node:util';
 import { z } from 'zod';
 
-import { authenticateRequest } from './authentication.js';
-import { requireRole, requireSiteMember } from './authorization.js';
+import { getTokenHash } from './authentication.js';
+import { authorizeSites, authorizeUser } from './authorization.js';
 import { ApiError } from './errors.js';
-import { isCommittedWrite } from './idempotency.js';
 import { textFields } from './schemas.js';
 import { readUpload } from './uploads.js';
 import { parseInput } from './validation.js';
+import { runWrite } from './writePath.js';
 
 /**
- * One operation of the API. The router and openapi.json are both built from it.
+ * One operation of the API. The router and openapi.json are both built from it. A `get` has
+ * `handleRequest`, and any other method has the WriteSteps of writePath.js.
  *
  * @typedef {object} Route
  * @property {string} operationId
@@ -29,7 +29,10 @@ import { parseInput } from './validation.js';
  * @property {z.ZodType} [response] Absent when the response is a 204.
  * @property {string[]} [fileTypes] The handler writes one of these media types to `context.response`.
  * @property {number} [status]
- * @property {(context: object) => Promise<unknown>} handleRequest Returns the response body.
+ * @property {(context: object) => Promise<unknown>} [handleRequest] Returns the response body.
+ * @property {boolean} [ignoresIdempotencyKey] The write runs again when its request is repeated.
+ * @property {(context: object) => Promise<object>} [runWriteInThread] Has a worker thread call
+ *   `runWrite`, for a write that would block the event loop.
  */
 
 const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
@@ -57,37 +60,20 @@ async function parseRequest(route, request, response) {
     params: route.params && parseParams(route.params, request.params),
     query: route.query && parseInput(route.query, request.query),
     body: route.body && parseInput(route.body, request.body ?? {}),
-    idempotencyKey: parseInput(writeHeadersSchema, request.headers)['idempotency-key'],
+    idempotencyKey: route.ignoresIdempotencyKey
+      ? undefined
+      : parseInput(writeHeadersSchema, request.headers)['idempotency-key'],
   };
 }
 
-async function authorizeRequest(route, db, request) {
-  if (route.role === 'anonymous') return {};
-  const session = await authenticateRequest(db, request);
-  requireRole(session.user, route.role);
-  return session;
+async function runRead(route, context) {
+  authorizeSites(route, context.user, context);
+  return { body: await route.handleRequest(context) };
 }
 
-function authorizeSites(route, { user, query, body }) {
-  if (route.readsAllSites && canReadAllSites(user)) return;
-  for (const siteId of [query?.siteId, body?.siteId]) {
-    if (siteId) requireSiteMember(user, siteId);
-  }
-}
-
-/**
- * Returns the response body. A committed write has none when its record was deleted since, or its
- * user left the site: an error would tell the client that the write was refused.
- */
-async function runHandler(route, context) {
-  try {
-    authorizeSites(route, context);
-    return await route.handleRequest(context);
-  } catch (error) {
-    const isRecordUnreadable = error.status === 403 || error.status === 404;
-    if (isRecordUnreadable && (await isCommittedWrite(context))) return undefined;
-    throw error;
-  }
+function runOperation(route, context) {
+  if (route.method === 'get') return runRead(route, context);
+  return route.runWriteInThread ? route.runWriteInThread(context) : runWrite(route, context);
 }
 
 /** `response.json` also computes an ETag, which only a read can use. */
@@ -97,20 +83,25 @@ function sendJson(route, response, responseBody) {
   else response.setHeader('Content-Type', JSON_CONTENT_TYPE).end(JSON.stringify(responseBody));
 }
 
+async function handleRoute(route, dependencies, request, response) {
+  const { operationId, role } = route;
+  const tokenHash = role === 'anonymous' ? undefined : getTokenHash(request);
+  const user = await authorizeUser(dependencies.db, route, tokenHash);
+  const input = await parseRequest(route, request, response);
+
+  const context = { ...dependencies, ...input, operationId, tokenHash, user, request, response };
+  const { body } = await runOperation(route, context);
+  if (route.fileTypes) return;
+  if (route.response && body) sendJson(route, response, body);
+  else response.status(204).end();
+}
+
 export function createRouter(routes, dependencies) {
   const router = express.Router();
   for (const route of routes) {
-    router[route.method](route.path, async (request, response) => {
-      const session = await authorizeRequest(route, dependencies.db, request);
-      const input = await parseRequest(route, request, response);
-
-      const { operationId } = route;
-      const context = { ...dependencies, ...session, ...input, operationId, request, response };
-      const responseBody = await runHandler(route, context);
-      if (route.fileTypes) return;
-      if (!route.response || !responseBody) response.status(204).end();
-      else sendJson(route, response, responseBody);
-    });
+    router[route.method](route.path, (request, response) =>
+      handleRoute(route, dependencies, request, response)
+    );
   }
   return router;
 }

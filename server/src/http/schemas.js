@@ -34,7 +34,7 @@ export const errorSchema = z
   .object({ code: z.string(), field: z.string().nullable(), message: z.string() })
   .meta({ id: 'ApiError' });
 
-/** A PATCH body: every field is optional, and any other field is refused rather than ignored. */
+/** A PATCH body: every field is optional, and any other field is rejected rather than ignored. */
 export function createPatchSchema(shape) {
   return z.strictObject(shape, 'This cannot be changed').partial();
 }

@@ -1,4 +1,3 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
 import * as schemas from './schemas.js';
 import {
@@ -29,7 +28,8 @@ export const incidentRoutes = [
     body: schemas.createIncidentSchema,
     response: schemas.incidentSchema,
     status: 201,
-    handleRequest: createWriteHandler(createIncident, getIncident),
+    writeRecord: createIncident,
+    readRecord: getIncident,
   },
   {
     operationId: 'getIncident',
@@ -50,7 +50,8 @@ export const incidentRoutes = [
     params: idParamsSchema,
     body: schemas.updateIncidentSchema,
     response: schemas.incidentSchema,
-    handleRequest: createWriteHandler(updateIncident, getIncident),
+    writeRecord: updateIncident,
+    readRecord: getIncident,
   },
   {
     operationId: 'deleteIncident',
@@ -59,6 +60,6 @@ export const incidentRoutes = [
     path: '/incidents/:id',
     role: 'guard',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteIncident),
+    writeRecord: deleteIncident,
   },
 ];

@@ -23,7 +23,7 @@ async function readPixelCount(file) {
 
 /** sharp writes no metadata unless asked to, so the output has no EXIF position or device name. */
 function encodeJpeg(file, sidePx, fit) {
-  // Some phone cameras write JPEGs that decode with a warning, which sharp refuses by default.
+  // Some phone cameras write JPEGs that decode with a warning, which sharp rejects by default.
   return sharp(file, { autoOrient: true, failOn: 'error' })
     .resize(sidePx, sidePx, { fit, withoutEnlargement: true })
     .flatten({ background: 'white' })

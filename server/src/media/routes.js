@@ -1,22 +1,14 @@
 import { MAX_PHOTO_BYTES } from '@gatebook/domain/limits';
 import { buildPhotoPath, MAX_PHOTO_SIDE_PX, MAX_SELFIE_SIDE_PX } from '@gatebook/domain/media';
 
-import { createWriteHandler } from '../http/handlers.js';
-import { runWrite } from '../http/idempotency.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { encodePhoto } from './photoEncoding.js';
 import { createMediaSchema, mediaSchema } from './schemas.js';
-import { addIncidentPhoto, addSelfie, getJpeg, removeIncidentPhoto } from './service.js';
+import { addPhoto, getJpeg, removeIncidentPhoto } from './service.js';
 
-async function handleUpload(context) {
-  const { user, body, file } = context;
-  const addPhoto = body.incidentId ? addIncidentPhoto : addSelfie;
-  // Encoding precedes the transaction, so that it holds no connection or row lock.
+async function encodeUpload({ body, file }) {
   const images = await encodePhoto(file, body.incidentId ? MAX_PHOTO_SIDE_PX : MAX_SELFIE_SIDE_PX);
-  const photoId = await runWrite(context, (db, id) =>
-    addPhoto(db, user, { ...body, ...images, id })
-  );
-  return { path: buildPhotoPath(photoId) };
+  return { ...body, ...images };
 }
 
 function createDownloadRoute({ isThumbnail, ...route }) {
@@ -47,7 +39,9 @@ export const mediaRoutes = [
     body: createMediaSchema,
     response: mediaSchema,
     status: 201,
-    handleRequest: handleUpload,
+    prepareInput: encodeUpload,
+    writeRecord: addPhoto,
+    readRecord: (_db, _user, id) => ({ path: buildPhotoPath(id) }),
   },
   createDownloadRoute({
     operationId: 'getMedia',
@@ -68,6 +62,6 @@ export const mediaRoutes = [
     path: '/media/:id',
     role: 'guard',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(removeIncidentPhoto),
+    writeRecord: removeIncidentPhoto,
   },
 ];

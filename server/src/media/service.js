@@ -26,7 +26,7 @@ export async function getJpeg(db, user, id, { isThumbnail }) {
   return jpeg;
 }
 
-export async function addIncidentPhoto(db, user, media) {
+async function addIncidentPhoto(db, user, media) {
   const incident = await lockIncidentForWrite(db, user, media.incidentId);
   if (!canAttachPhoto(user, incident, media.queuedAt)) throw new ApiError('incident_closed');
   if (incident.photoPaths.length >= MAX_INCIDENT_PHOTO_COUNT) {
@@ -37,7 +37,7 @@ export async function addIncidentPhoto(db, user, media) {
   await saveIncidentChanges(db, user, { action: 'add_photo', incident, changes });
 }
 
-export async function addSelfie(db, user, media) {
+async function addSelfie(db, user, media) {
   const entry = requireSiteRecord(user, await lockTimeEntry(db, media.timeEntryId));
   if (entry.userId !== user.id) {
     throw new ApiError('role_not_allowed', {
@@ -51,6 +51,12 @@ export async function addSelfie(db, user, media) {
     oldValues: entry,
     newValues: { photoPath: buildPhotoPath(media.id) },
   });
+}
+
+export async function addPhoto(db, user, id, fields) {
+  const media = { ...fields, id };
+  if (media.incidentId) await addIncidentPhoto(db, user, media);
+  else await addSelfie(db, user, media);
 }
 
 export async function removeIncidentPhoto(db, user, id) {

@@ -1,4 +1,3 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { buildPage } from '../http/pagination.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { selectParkingRules } from './queries.js';
@@ -33,7 +32,8 @@ export const parkingRuleRoutes = [
     body: schemas.createParkingRuleSchema,
     response: schemas.parkingRuleSchema,
     status: 201,
-    handleRequest: createWriteHandler(createParkingRule, getParkingRule),
+    writeRecord: createParkingRule,
+    readRecord: getParkingRule,
   },
   {
     operationId: 'getParkingRule',
@@ -54,7 +54,8 @@ export const parkingRuleRoutes = [
     params: idParamsSchema,
     body: schemas.updateParkingRuleSchema,
     response: schemas.parkingRuleSchema,
-    handleRequest: createWriteHandler(updateParkingRule, getParkingRule),
+    writeRecord: updateParkingRule,
+    readRecord: getParkingRule,
   },
   {
     operationId: 'deleteParkingRule',
@@ -63,6 +64,6 @@ export const parkingRuleRoutes = [
     path: '/parking-rules/:id',
     role: 'supervisor',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteParkingRule),
+    writeRecord: deleteParkingRule,
   },
 ];

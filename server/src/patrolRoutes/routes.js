@@ -1,4 +1,3 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
 import * as schemas from './schemas.js';
 import { createRoute, deleteRoute, getRoute, listRoutes, updateRoute } from './service.js';
@@ -23,7 +22,8 @@ export const patrolRouteRoutes = [
     body: schemas.createRouteSchema,
     response: schemas.routeSchema,
     status: 201,
-    handleRequest: createWriteHandler(createRoute, getRoute),
+    writeRecord: createRoute,
+    readRecord: getRoute,
   },
   {
     operationId: 'getPatrolRoute',
@@ -44,7 +44,8 @@ export const patrolRouteRoutes = [
     params: idParamsSchema,
     body: schemas.updateRouteSchema,
     response: schemas.routeSchema,
-    handleRequest: createWriteHandler(updateRoute, getRoute),
+    writeRecord: updateRoute,
+    readRecord: getRoute,
   },
   {
     operationId: 'deletePatrolRoute',
@@ -53,6 +54,6 @@ export const patrolRouteRoutes = [
     path: '/routes/:id',
     role: 'supervisor',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteRoute),
+    writeRecord: deleteRoute,
   },
 ];

@@ -1,14 +1,17 @@
 import { createPatrolFields } from '@gatebook/domain/patrolFields';
 import { z } from 'zod';
 
-import { checkpointSchema } from '../checkpoints/schemas.js';
 import { createPageSchema, namePageShape } from '../http/pagination.js';
 import { createPatchSchema, idSchema } from '../http/schemas.js';
 
 const { routeShape } = createPatrolFields(z);
 
-export const routeCheckpointSchema = checkpointSchema
-  .pick({ id: true, name: true, qrHash: true })
+export const routeCheckpointSchema = z
+  .object({
+    id: z.guid(),
+    name: z.string(),
+    qrHash: z.string().meta({ description: 'The SHA-256 of the QR value, in hexadecimal.' }),
+  })
   .meta({ id: 'RouteCheckpoint' });
 
 export const routeSchema = z

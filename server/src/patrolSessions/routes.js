@@ -1,4 +1,3 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema, reasonSchema } from '../http/schemas.js';
 import * as schemas from './schemas.js';
 import {
@@ -32,7 +31,8 @@ export const patrolSessionRoutes = [
     body: schemas.startPatrolSchema,
     response: schemas.patrolSessionSchema,
     status: 201,
-    handleRequest: createWriteHandler(startPatrol, getPatrolSession),
+    writeRecord: startPatrol,
+    readRecord: getPatrolSession,
   },
   {
     operationId: 'getPatrolSession',
@@ -53,7 +53,8 @@ export const patrolSessionRoutes = [
     params: idParamsSchema,
     body: schemas.scanCheckpointSchema,
     response: schemas.patrolSessionSchema,
-    handleRequest: createWriteHandler(scanCheckpoint, getPatrolSession),
+    writeRecord: scanCheckpoint,
+    readRecord: getPatrolSession,
   },
   {
     operationId: 'endPatrol',
@@ -64,7 +65,8 @@ export const patrolSessionRoutes = [
     params: idParamsSchema,
     body: schemas.endPatrolSchema,
     response: schemas.patrolSessionSchema,
-    handleRequest: createWriteHandler(endPatrol, getPatrolSession),
+    writeRecord: endPatrol,
+    readRecord: getPatrolSession,
   },
   {
     operationId: 'addPatrolScan',
@@ -75,7 +77,8 @@ export const patrolSessionRoutes = [
     params: idParamsSchema,
     body: schemas.addScanSchema,
     response: schemas.patrolSessionSchema,
-    handleRequest: createWriteHandler(addScan, getPatrolSession),
+    writeRecord: addScan,
+    readRecord: getPatrolSession,
   },
   {
     operationId: 'removePatrolScan',
@@ -86,7 +89,8 @@ export const patrolSessionRoutes = [
     params: idParamsSchema,
     body: schemas.removeScanSchema,
     response: schemas.patrolSessionSchema,
-    handleRequest: createWriteHandler(removeScan, getPatrolSession),
+    writeRecord: removeScan,
+    readRecord: getPatrolSession,
   },
   {
     operationId: 'deletePatrolSession',
@@ -96,6 +100,6 @@ export const patrolSessionRoutes = [
     role: 'supervisor',
     params: idParamsSchema,
     query: reasonSchema,
-    handleRequest: createWriteHandler(deletePatrolSession),
+    writeRecord: deletePatrolSession,
   },
 ];

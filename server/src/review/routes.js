@@ -1,4 +1,3 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
 import * as schemas from './schemas.js';
 import { listReviewItems, markReviewed } from './service.js';
@@ -22,6 +21,6 @@ export const reviewRoutes = [
     role: 'supervisor',
     params: idParamsSchema,
     body: schemas.reviewSchema,
-    handleRequest: createWriteHandler(markReviewed),
+    writeRecord: markReviewed,
   },
 ];

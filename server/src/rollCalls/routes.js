@@ -1,4 +1,3 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
 import * as schemas from './schemas.js';
 import {
@@ -41,7 +40,8 @@ export const rollCallRoutes = [
     body: schemas.createRollCallSchema,
     response: schemas.rollCallSchema,
     status: 201,
-    handleRequest: createWriteHandler(createRollCall, getRollCall),
+    writeRecord: createRollCall,
+    readRecord: getRollCall,
   },
   {
     operationId: 'getRollCall',
@@ -61,7 +61,7 @@ export const rollCallRoutes = [
     role: 'guard',
     params: idParamsSchema,
     body: schemas.addPeopleSchema,
-    handleRequest: createWriteHandler(addRollCallPeople),
+    writeRecord: addRollCallPeople,
   },
   {
     operationId: 'finishRollCall',
@@ -72,7 +72,8 @@ export const rollCallRoutes = [
     params: idParamsSchema,
     body: schemas.finishRollCallSchema,
     response: schemas.rollCallSchema,
-    handleRequest: createWriteHandler(finishRollCall, getRollCall),
+    writeRecord: finishRollCall,
+    readRecord: getRollCall,
   },
   {
     operationId: 'deleteRollCall',
@@ -81,6 +82,6 @@ export const rollCallRoutes = [
     path: '/roll-calls/:id',
     role: 'supervisor',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteRollCall),
+    writeRecord: deleteRollCall,
   },
 ];

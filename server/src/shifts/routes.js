@@ -1,4 +1,3 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { buildPage } from '../http/pagination.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { timeCorrectionSchema } from '../timeEntries/schemas.js';
@@ -53,6 +52,7 @@ export const shiftRoutes = [
     params: idParamsSchema,
     body: timeCorrectionSchema,
     response: schemas.shiftSchema,
-    handleRequest: createWriteHandler(closeShift, getEntryShift),
+    writeRecord: closeShift,
+    readRecord: getEntryShift,
   },
 ];

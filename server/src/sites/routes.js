@@ -1,7 +1,6 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { buildPage } from '../http/pagination.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { findUser } from '../users/queries.js';
+import { findUser, lockAccounts } from '../accounts/userQueries.js';
 import { selectSites } from './queries.js';
 import * as schemas from './schemas.js';
 import { createSite, deleteSite, getSite, redactSite, updateSite } from './service.js';
@@ -35,7 +34,8 @@ export const siteRoutes = [
     body: schemas.createSiteSchema,
     response: schemas.siteSchema,
     status: 201,
-    handleRequest: createWriteHandler(createSite, getCreatedSite),
+    writeRecord: createSite,
+    readRecord: getCreatedSite,
   },
   {
     operationId: 'getSite',
@@ -56,7 +56,8 @@ export const siteRoutes = [
     params: idParamsSchema,
     body: schemas.updateSiteSchema,
     response: schemas.siteSchema,
-    handleRequest: createWriteHandler(updateSite, getSite),
+    writeRecord: updateSite,
+    readRecord: getSite,
   },
   {
     operationId: 'deleteSite',
@@ -65,6 +66,7 @@ export const siteRoutes = [
     path: '/sites/:id',
     role: 'admin',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteSite),
+    acquireLock: lockAccounts,
+    writeRecord: deleteSite,
   },
 ];

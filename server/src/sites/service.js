@@ -4,7 +4,7 @@ import { recordAudit } from '../audit/recordAudit.js';
 import { isForeignKeyViolation } from '../db/errors.js';
 import { requireRole } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
-import { insertMemberships, lockAccounts } from '../users/queries.js';
+import { insertMemberships } from '../accounts/userQueries.js';
 import {
   deleteSiteRow,
   findSite,
@@ -78,10 +78,8 @@ export async function updateSite(db, user, id, changes) {
   });
 }
 
-/** Settings cascade with the site. The foreign keys of operational records refuse the delete. */
+/** Settings cascade with the site. The foreign keys of operational records prevent the delete. */
 export async function deleteSite(db, user, id) {
-  // The cascade changes memberships. An account change also locks them before the site.
-  await lockAccounts(db);
   const site = requireOwnSite(user, await lockSite(db, id));
   try {
     await deleteSiteRow(db, id);

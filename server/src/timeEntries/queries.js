@@ -1,3 +1,5 @@
+import { lockUser } from '../accounts/userQueries.js';
+
 const SUMMARY_COLUMNS = `
   id, sequence_number AS "sequenceNumber", site_id AS "siteId", user_id AS "userId", kind, at`;
 
@@ -68,19 +70,11 @@ export async function findAdjacentEntries(
   return Object.fromEntries(rows.map(({ side, ...entry }) => [side, entry]));
 }
 
-/** Serializes the writes to one user's entries, since each is checked against the adjacent ones. */
-export async function lockUserEntries(db, userId) {
-  await db.query({
-    name: 'lock_user_entries',
-    text: `SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE`,
-    values: [userId],
-  });
-}
-
+/** Locks the entry's user, since each of their entries is checked against the adjacent ones. */
 export async function lockTimeEntry(db, id) {
   const entry = await findTimeEntry(db, id);
   if (!entry) return undefined;
-  await lockUserEntries(db, entry.userId);
+  await lockUser(db, entry.userId);
   return findTimeEntry(db, id);
 }
 

@@ -1,4 +1,3 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { buildPage } from '../http/pagination.js';
 import { idParamsSchema, reasonSchema } from '../http/schemas.js';
 import { selectLatestTimeEntries, selectTimeEntries } from './queries.js';
@@ -34,7 +33,8 @@ export const timeEntryRoutes = [
     body: schemas.createTimeEntrySchema,
     response: schemas.timeEntrySchema,
     status: 201,
-    handleRequest: createWriteHandler(createTimeEntry, getTimeEntry),
+    writeRecord: createTimeEntry,
+    readRecord: getTimeEntry,
   },
   {
     operationId: 'listLatestTimeEntries',
@@ -66,7 +66,8 @@ export const timeEntryRoutes = [
     params: idParamsSchema,
     body: schemas.timeCorrectionSchema,
     response: schemas.timeEntrySchema,
-    handleRequest: createWriteHandler(correctTimeEntry, getTimeEntry),
+    writeRecord: correctTimeEntry,
+    readRecord: getTimeEntry,
   },
   {
     operationId: 'deleteTimeEntry',
@@ -76,6 +77,6 @@ export const timeEntryRoutes = [
     role: 'supervisor',
     params: idParamsSchema,
     query: reasonSchema,
-    handleRequest: createWriteHandler(deleteTimeEntry),
+    writeRecord: deleteTimeEntry,
   },
 ];

@@ -2,6 +2,7 @@ import { hasRole } from '@gatebook/domain/roles';
 import { clampEndTime } from '@gatebook/domain/time';
 import { assessPosition, assessTiming, canReadTimeEntries } from '@gatebook/domain/timeEntries';
 
+import { lockUser } from '../accounts/userQueries.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
@@ -48,7 +49,7 @@ async function sequenceLiveEntry(db, entry) {
   return latestEntry ? { ...entry, at: clampEndTime(latestEntry.at, entry.at) } : entry;
 }
 
-/** A delayed entry cannot be made again, so it is flagged instead of refused. */
+/** A delayed entry cannot be made again, so it is flagged instead of rejected. */
 async function sequenceDelayedEntry(db, entry) {
   const { previous, next } = await queries.findAdjacentEntries(db, entry);
   const isInSequence = entry.kind === getExpectedKind(previous) && entry.kind !== next?.kind;
@@ -64,7 +65,7 @@ export async function createTimeEntry(db, user, id, fields) {
     throw new ApiError('override_reason_required');
   }
 
-  await queries.lockUserEntries(db, user.id);
+  await lockUser(db, user.id);
   const isDelayed = timing.flags.includes('delayed_sync');
   const sequenceEntry = isDelayed ? sequenceDelayedEntry : sequenceLiveEntry;
   const entry = await sequenceEntry(db, {

@@ -1,9 +1,8 @@
-import { createWriteHandler } from '../http/handlers.js';
+import { findUser, lockAccounts, selectUsers } from '../accounts/userQueries.js';
 import { buildPage } from '../http/pagination.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { findUser, selectUsers } from './queries.js';
 import * as schemas from './schemas.js';
-import { createUser, deleteUser, getUser, updateUser } from './service.js';
+import { addPasswordHash, createUser, deleteUser, getUser, updateUser } from './service.js';
 
 export const userRoutes = [
   {
@@ -29,7 +28,9 @@ export const userRoutes = [
     body: schemas.createUserSchema,
     response: schemas.userSchema,
     status: 201,
-    handleRequest: createWriteHandler(createUser, getUser),
+    prepareInput: ({ body }) => addPasswordHash(body),
+    writeRecord: createUser,
+    readRecord: getUser,
   },
   {
     operationId: 'getUser',
@@ -50,8 +51,11 @@ export const userRoutes = [
     params: idParamsSchema,
     body: schemas.updateUserSchema,
     response: schemas.userSchema,
+    prepareInput: ({ body }) => addPasswordHash(body),
+    acquireLock: lockAccounts,
+    writeRecord: updateUser,
     // Not getUser: the change may remove the account from the admin's sites.
-    handleRequest: createWriteHandler(updateUser, (db, _user, id) => findUser(db, id)),
+    readRecord: (db, _user, id) => findUser(db, id),
   },
   {
     operationId: 'deleteUser',
@@ -60,6 +64,7 @@ export const userRoutes = [
     path: '/users/:id',
     role: 'admin',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteUser),
+    acquireLock: lockAccounts,
+    writeRecord: deleteUser,
   },
 ];

@@ -1,10 +1,10 @@
 import { canAdministerAccount, isSiteMember } from '@gatebook/domain/roles';
 
+import { hashPassword } from '../accounts/secrets.js';
+import { deleteUserTokens } from '../accounts/tokenQueries.js';
+import * as queries from '../accounts/userQueries.js';
 import { recordAudit } from '../audit/recordAudit.js';
-import { deleteUserTokens } from '../auth/queries.js';
-import { hashPassword } from '../auth/secrets.js';
 import { ApiError } from '../http/errors.js';
-import * as queries from './queries.js';
 
 const ACCOUNT_WIDE_FIELDS = ['email', 'password', 'role', 'isActive'];
 
@@ -56,23 +56,26 @@ export async function getUser(db, admin, id) {
   return account;
 }
 
-export async function createUser(db, admin, id, { password, ...fields }) {
+export async function addPasswordHash(fields) {
+  return { ...fields, passwordHash: fields.password && (await hashPassword(fields.password)) };
+}
+
+export async function createUser(db, admin, id, { password, passwordHash, ...fields }) {
   const account = { ...fields, id };
   requireOwnSites(admin, account.siteIds);
-  await queries.insertUser(db, account, await hashPassword(password));
+  await queries.insertUser(db, account, passwordHash);
   await queries.insertMemberships(db, account.id, account.siteIds);
   await recordUserAudit(db, admin, { action: 'create', newValues: account });
 }
 
 export async function updateUser(db, admin, id, changes) {
-  await queries.lockAccounts(db);
   const account = await getUser(db, admin, id);
   const accountWideField = ACCOUNT_WIDE_FIELDS.find(
     (field) => field in changes && changes[field] !== account[field]
   );
   if (accountWideField) requireAllAccountSites(admin, account, accountWideField);
 
-  const { password, siteIds = account.siteIds, ...fields } = changes;
+  const { password, passwordHash, siteIds = account.siteIds, ...fields } = changes;
   const updated = { ...account, ...fields, siteIds: mergeSiteIds(admin, account, siteIds) };
   // An active admin without a site could create one and so regain access.
   const losesLastSite = account.siteIds.length > 0 && updated.siteIds.length === 0;
@@ -81,7 +84,7 @@ export async function updateUser(db, admin, id, changes) {
   await queries.updateUserRow(db, updated);
   await queries.replaceMemberships(db, id, updated.siteIds);
   await requireRemainingAdmin(db, account);
-  if (password) await queries.updatePasswordHash(db, id, await hashPassword(password));
+  if (password) await queries.updatePasswordHash(db, id, passwordHash);
   if (password || !updated.isActive) await deleteUserTokens(db, id);
 
   const action = password ? 'reset_password' : 'update';
@@ -90,7 +93,6 @@ export async function updateUser(db, admin, id, changes) {
 
 /** An account with history is deactivated instead, so that its records keep their author. */
 export async function deleteUser(db, admin, id) {
-  await queries.lockAccounts(db);
   const account = await getUser(db, admin, id);
   requireAllAccountSites(admin, account);
 

@@ -1,4 +1,3 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { buildPage } from '../http/pagination.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { selectVideos } from './queries.js';
@@ -31,7 +30,8 @@ export const videoRoutes = [
     body: schemas.createVideoSchema,
     response: schemas.videoSchema,
     status: 201,
-    handleRequest: createWriteHandler(createVideo, getVideo),
+    writeRecord: createVideo,
+    readRecord: getVideo,
   },
   {
     operationId: 'reorderVideos',
@@ -40,7 +40,7 @@ export const videoRoutes = [
     path: '/videos/reorder',
     role: 'admin',
     body: schemas.reorderVideosSchema,
-    handleRequest: createWriteHandler(reorderVideos),
+    writeRecord: reorderVideos,
   },
   {
     operationId: 'getVideo',
@@ -61,7 +61,8 @@ export const videoRoutes = [
     params: idParamsSchema,
     body: schemas.updateVideoSchema,
     response: schemas.videoSchema,
-    handleRequest: createWriteHandler(updateVideo, getVideo),
+    writeRecord: updateVideo,
+    readRecord: getVideo,
   },
   {
     operationId: 'deleteVideo',
@@ -70,7 +71,7 @@ export const videoRoutes = [
     path: '/videos/:id',
     role: 'admin',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteVideo),
+    writeRecord: deleteVideo,
   },
   {
     operationId: 'getTutorialFile',

@@ -1,8 +1,6 @@
 import { normalizeSearchText } from '@gatebook/domain/search';
 import { buildVisitorSearchText } from '@gatebook/domain/visitorSearch';
 
-import { buildAuditInsert } from '../audit/recordAudit.js';
-
 const VISITOR_COLUMNS = `id, site_id AS "siteId", full_name AS "fullName", phone, email, company,
   created_at AS "createdAt", erased_at AS "erasedAt"`;
 
@@ -47,16 +45,12 @@ export async function selectVisitorProfiles(db, { siteId, cursor, limit }) {
   return rows.map(mapProfileRow);
 }
 
-/** Returns false, and inserts none of `auditRows`, when a visitor already has this ID. */
-export async function insertVisitor(db, visitor, auditRows = []) {
+/** Returns false when a visitor already has this ID. */
+export async function insertVisitor(db, visitor) {
   const { rowCount } = await db.query({
     name: 'insert_visitor',
-    text: `WITH new_visitor AS (
-             INSERT INTO visitors (id, site_id, full_name, phone, email, company, search_text)
-             VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING
-             RETURNING id
-           ), audit AS (${buildAuditInsert('$8')} WHERE EXISTS (SELECT FROM new_visitor))
-           SELECT FROM new_visitor`,
+    text: `INSERT INTO visitors (id, site_id, full_name, phone, email, company, search_text)
+           VALUES ($1, $2, $3, $4, $5, $6, $7) ON CONFLICT DO NOTHING`,
     values: [
       visitor.id,
       visitor.siteId,
@@ -65,7 +59,6 @@ export async function insertVisitor(db, visitor, auditRows = []) {
       visitor.email,
       visitor.company,
       buildVisitorSearchText(visitor),
-      JSON.stringify(auditRows),
     ],
   });
   return rowCount === 1;

@@ -1,6 +1,4 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { eraseVisitor, previewErasure } from './erasureService.js';
 import * as schemas from './schemas.js';
 import {
   createVisitor,
@@ -30,7 +28,8 @@ export const visitorRoutes = [
     body: schemas.createVisitorSchema,
     response: schemas.visitorProfileSchema,
     status: 201,
-    handleRequest: createWriteHandler(createVisitor, getVisitor),
+    writeRecord: createVisitor,
+    readRecord: getVisitor,
   },
   {
     operationId: 'getVisitor',
@@ -51,7 +50,8 @@ export const visitorRoutes = [
     params: idParamsSchema,
     body: schemas.updateVisitorSchema,
     response: schemas.visitorProfileSchema,
-    handleRequest: createWriteHandler(updateVisitor, getVisitor),
+    writeRecord: updateVisitor,
+    readRecord: getVisitor,
   },
   {
     operationId: 'deleteVisitor',
@@ -60,26 +60,6 @@ export const visitorRoutes = [
     path: '/visitors/:id',
     role: 'guard',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteVisitor),
-  },
-  {
-    operationId: 'previewVisitorErasure',
-    summary: "Count the watchlist entries that a visitor's erasure would delete",
-    method: 'get',
-    path: '/visitors/:id/erasure-preview',
-    role: 'admin',
-    params: idParamsSchema,
-    response: schemas.erasurePreviewSchema,
-    handleRequest: ({ db, user, params }) => previewErasure(db, user, params.id),
-  },
-  {
-    operationId: 'eraseVisitor',
-    summary: "Erase a visitor's name, contacts, company and plates from every record",
-    method: 'post',
-    path: '/visitors/:id/erase',
-    role: 'admin',
-    params: idParamsSchema,
-    response: schemas.visitorProfileSchema,
-    handleRequest: createWriteHandler(eraseVisitor, getVisitor),
+    writeRecord: deleteVisitor,
   },
 ];

@@ -59,7 +59,3 @@ export const createVisitorSchema = z
   .meta({ id: 'NewVisitor' });
 
 export const updateVisitorSchema = createPatchSchema(visitorShape).meta({ id: 'VisitorChanges' });
-
-export const erasurePreviewSchema = z
-  .object({ watchlistEntryCount: z.int() })
-  .meta({ id: 'ErasurePreview' });

@@ -1,7 +1,7 @@
 import { hasContact } from '@gatebook/domain/visitFields';
 import { isDeepStrictEqual } from 'node:util';
 
-import { buildAuditRow, recordAudit } from '../audit/recordAudit.js';
+import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
@@ -10,9 +10,11 @@ import { searchVisitorProfiles } from './searchQuery.js';
 
 const recordType = 'visitor';
 
-function createVisitorIfAbsent(db, user, visitor) {
-  const auditRow = buildAuditRow(user, { recordType, action: 'create', newValues: visitor });
-  return queries.insertVisitor(db, visitor, [auditRow]);
+/** Returns false when a visitor already has this ID. */
+async function createVisitorIfAbsent(db, user, visitor) {
+  const isCreated = await queries.insertVisitor(db, visitor);
+  if (isCreated) await recordAudit(db, user, { recordType, action: 'create', newValues: visitor });
+  return isCreated;
 }
 
 async function applyVisitorChanges(db, user, visitor, changes) {

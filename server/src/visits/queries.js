@@ -1,7 +1,5 @@
 import { buildVisitSearchText } from '@gatebook/domain/search';
-import { buildWatchlistKeys, getVisitIdentity } from '@gatebook/domain/watchlist';
 
-import { buildAuditInsert } from '../audit/recordAudit.js';
 import { VERSION_COLUMNS } from '../parkingRules/queries.js';
 
 export const SELECT_VISITS = `
@@ -83,92 +81,77 @@ export async function selectVisits(
   return rows.map(mapVisitRow);
 }
 
-/** The `access_control_status` of a visit that enters the status `$7`. `siteId` is SQL. */
-function buildInitialDeliveryStatus(siteId) {
-  return `CASE
-    WHEN $7 IN ('on_site', 'completed')
-      AND (SELECT access_control_ref IS NOT NULL FROM sites WHERE sites.id = ${siteId})
-    THEN 'pending' ELSE 'not_configured' END`;
-}
-
-/**
- * One statement that runs `writeSql`, inserts the audit row, and reads the visit and its watchlist
- * candidates. The name `visits` makes SELECT_VISITS read the written row instead of the table.
- */
-function buildWriteStatement(writeSql) {
-  return `
-    WITH visits AS (${writeSql} RETURNING *), audit AS (${buildAuditInsert('$15')})
-    SELECT *, (SELECT count(*) FROM watchlist_entries WHERE site_id = "siteId" AND match_keys && $14)
-      AS "watchlistCandidateCount"
-    FROM (${SELECT_VISITS}) AS visit`;
-}
-
-const INSERT_VISIT = buildWriteStatement(`
-  INSERT INTO visits
-    (id, booking_code, host_name, purpose, destination, scheduled_at, status, check_in_at,
-     check_in_by, vehicle_plate, vehicle_type, vehicle_colour, search_text, site_id, visitor_id,
-     access_control_status)
-  VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $16, $17,
-    ${buildInitialDeliveryStatus('$16')})`);
-
-const UPDATE_VISIT = buildWriteStatement(`
-  UPDATE visits
-  SET booking_code = $2, host_name = $3, purpose = $4, destination = $5, scheduled_at = $6,
-    status = $7, check_in_at = $8, check_in_by = $9, vehicle_plate = $10, vehicle_type = $11,
-    vehicle_colour = $12, search_text = $13, check_out_at = $16, check_out_by = $17,
-    parking_fee_minor = $18, parking_currency = $19, parking_rule_version_id = $20,
-    access_control_status = CASE WHEN status = $7 THEN access_control_status
-      ELSE ${buildInitialDeliveryStatus('visits.site_id')} END
-  WHERE id = $1`);
-
-function mapWriteRow({ watchlistCandidateCount, ...row }) {
-  return { savedVisit: mapVisitRow(row), watchlistCandidateCount };
-}
-
-/** Parameters $1 to $15 of both the insert and the update. */
-function getCommonValues(visit, auditRow) {
-  return [
-    visit.id,
-    visit.bookingCode,
-    visit.hostName,
-    visit.purpose,
-    visit.destination,
-    visit.scheduledAt,
-    visit.status,
-    visit.checkInAt,
-    visit.checkInBy,
-    visit.vehicle?.plate,
-    visit.vehicle?.type,
-    visit.vehicle?.colour,
-    buildVisitSearchText(visit),
-    buildWatchlistKeys(getVisitIdentity(visit)),
-    JSON.stringify([auditRow]),
-  ];
-}
-
-export async function insertVisit(db, visit, auditRow) {
-  const { rows } = await db.query({
+export async function insertVisit(db, visit) {
+  await db.query({
     name: 'insert_visit',
-    text: INSERT_VISIT,
-    values: [...getCommonValues(visit, auditRow), visit.siteId, visit.visitorId],
+    text: `INSERT INTO visits
+             (id, site_id, visitor_id, booking_code, host_name, purpose, destination, scheduled_at,
+              status, check_in_at, check_in_by, vehicle_plate, vehicle_type, vehicle_colour,
+              access_control_status, search_text)
+           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)`,
+    values: [
+      visit.id,
+      visit.siteId,
+      visit.visitorId,
+      visit.bookingCode,
+      visit.hostName,
+      visit.purpose,
+      visit.destination,
+      visit.scheduledAt,
+      visit.status,
+      visit.checkInAt,
+      visit.checkInBy,
+      visit.vehicle?.plate,
+      visit.vehicle?.type,
+      visit.vehicle?.colour,
+      visit.accessControlStatus,
+      buildVisitSearchText(visit),
+    ],
   });
-  return mapWriteRow(rows[0]);
 }
 
-export async function updateVisitRow(db, visit, auditRow) {
-  const { rows } = await db.query({
+export async function updateVisitRow(db, visit) {
+  await db.query({
     name: 'update_visit',
-    text: UPDATE_VISIT,
+    text: `UPDATE visits
+           SET booking_code = $2, host_name = $3, purpose = $4, destination = $5, scheduled_at = $6,
+             status = $7, check_in_at = $8, check_in_by = $9, check_out_at = $10,
+             check_out_by = $11, vehicle_plate = $12, vehicle_type = $13, vehicle_colour = $14,
+             parking_fee_minor = $15, parking_currency = $16, parking_rule_version_id = $17,
+             access_control_status = $18, search_text = $19
+           WHERE id = $1`,
     values: [
-      ...getCommonValues(visit, auditRow),
+      visit.id,
+      visit.bookingCode,
+      visit.hostName,
+      visit.purpose,
+      visit.destination,
+      visit.scheduledAt,
+      visit.status,
+      visit.checkInAt,
+      visit.checkInBy,
       visit.checkOutAt,
       visit.checkOutBy,
+      visit.vehicle?.plate,
+      visit.vehicle?.type,
+      visit.vehicle?.colour,
       visit.parkingFeeMinor,
       visit.parkingCurrency,
       visit.parkingRuleVersionId,
+      visit.accessControlStatus,
+      buildVisitSearchText(visit),
     ],
   });
-  return mapWriteRow(rows[0]);
+}
+
+/** Has no effect once the visit has a later event, or this one is delivered. */
+export async function updateDeliveryStatus(db, visit, accessControlStatus) {
+  await db.query({
+    name: 'update_access_control_status',
+    text: `UPDATE visits SET access_control_status = $3
+           WHERE id = $1 AND status = $2 AND access_control_status NOT IN ('notified', $3)`,
+    values: [visit.id, visit.status, accessControlStatus],
+  });
 }
 
 export async function deleteVisitRow(db, id) {

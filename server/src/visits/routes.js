@@ -1,6 +1,5 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { createNotifyingHandler } from './notifyingHandler.js';
+import { notifyAccessSystem } from './accessEvents.js';
 import * as schemas from './schemas.js';
 import {
   cancelVisit,
@@ -33,7 +32,9 @@ export const visitRoutes = [
     body: schemas.createVisitSchema,
     response: schemas.visitSchema,
     status: 201,
-    handleRequest: createNotifyingHandler(createVisit),
+    writeRecord: createVisit,
+    readRecord: getVisit,
+    afterCommit: notifyAccessSystem,
   },
   {
     operationId: 'getVisit',
@@ -54,7 +55,8 @@ export const visitRoutes = [
     params: idParamsSchema,
     body: schemas.updateVisitSchema,
     response: schemas.visitSchema,
-    handleRequest: createWriteHandler(updateVisit, getVisit),
+    writeRecord: updateVisit,
+    readRecord: getVisit,
   },
   {
     operationId: 'deleteVisit',
@@ -63,7 +65,7 @@ export const visitRoutes = [
     path: '/visits/:id',
     role: 'guard',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteVisit),
+    writeRecord: deleteVisit,
   },
   {
     operationId: 'checkInVisit',
@@ -74,7 +76,9 @@ export const visitRoutes = [
     params: idParamsSchema,
     body: schemas.checkInSchema,
     response: schemas.visitSchema,
-    handleRequest: createNotifyingHandler(checkInVisit),
+    writeRecord: checkInVisit,
+    readRecord: getVisit,
+    afterCommit: notifyAccessSystem,
   },
   {
     operationId: 'checkOutVisit',
@@ -85,7 +89,9 @@ export const visitRoutes = [
     params: idParamsSchema,
     body: schemas.checkOutSchema,
     response: schemas.visitSchema,
-    handleRequest: createNotifyingHandler(checkOutVisit),
+    writeRecord: checkOutVisit,
+    readRecord: getVisit,
+    afterCommit: notifyAccessSystem,
   },
   {
     operationId: 'cancelVisit',
@@ -95,6 +101,7 @@ export const visitRoutes = [
     role: 'guard',
     params: idParamsSchema,
     response: schemas.visitSchema,
-    handleRequest: createWriteHandler(cancelVisit, getVisit),
+    writeRecord: cancelVisit,
+    readRecord: getVisit,
   },
 ];

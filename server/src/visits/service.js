@@ -9,8 +9,7 @@ import {
 } from '@gatebook/domain/visits';
 import { randomUUID } from 'node:crypto';
 
-import { enqueueRetry } from '../accessControl/retryQueue.js';
-import { buildAuditRow, recordAudit } from '../audit/recordAudit.js';
+import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
@@ -18,13 +17,14 @@ import { resolveParkingRule } from '../parkingRules/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import { reuseVisitor, updateVisitor, upsertVisitor } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
+import { enqueueAccessEvent } from './accessEvents.js';
 import { generateUnusedBookingCode } from './bookingCodes.js';
 import * as queries from './queries.js';
 import { searchVisits } from './searchQuery.js';
 
 const recordType = 'visit';
 
-/** The error for a refused transition, by the visit's current status. */
+/** The error for a rejected transition, by the visit's current status. */
 const TRANSITION_ERROR_CODES = {
   expected: 'visit_not_checked_in',
   on_site: 'already_on_site',
@@ -48,27 +48,23 @@ async function lockVisitForEdit(db, user, id) {
   });
 }
 
-function saveVisitChanges(db, user, { action, visit, changes }) {
+/** Returns the visit with `changes`. */
+async function saveVisitChanges(db, user, { action, visit, changes }) {
   const newValues = redactErasedPlate(visit.visitor, changes);
-  const auditRow = buildAuditRow(user, { recordType, action, oldValues: visit, newValues });
-  return queries.updateVisitRow(db, { ...visit, ...newValues }, auditRow);
+  const updatedVisit = { ...visit, ...newValues };
+  if (changes.status === 'on_site' || changes.status === 'completed') {
+    updatedVisit.accessControlStatus = await enqueueAccessEvent(db, updatedVisit);
+  }
+  await queries.updateVisitRow(db, updatedVisit);
+  await recordAudit(db, user, { recordType, action, oldValues: visit, newValues });
+  return updatedVisit;
 }
 
-async function enqueuePendingEvent(db, savedVisit) {
-  if (savedVisit.accessControlStatus === 'pending') await enqueueRetry(db, savedVisit);
-}
-
-/** Returns the visit, with its watchlist match if it has one. */
-async function processArrival(
-  db,
-  user,
-  { savedVisit, watchlistCandidateCount },
-  watchlistAdmission
-) {
-  await enqueuePendingEvent(db, savedVisit);
-  if (!watchlistAdmission && watchlistCandidateCount === 0) return savedVisit;
-  await recordAdmission(db, user, savedVisit, watchlistAdmission);
-  return queries.findVisit(db, savedVisit.id);
+async function saveNewVisit(db, user, { visitor, ...visit }) {
+  const accessControlStatus =
+    visit.status === 'on_site' ? await enqueueAccessEvent(db, visit) : 'not_configured';
+  await queries.insertVisit(db, { ...visit, visitor, accessControlStatus });
+  await recordAudit(db, user, { recordType, action: 'create', newValues: visit });
 }
 
 async function resolveVisitor(db, user, { siteId, visitor, visitorId }) {
@@ -96,7 +92,7 @@ export async function listVisits(db, query) {
 export async function createVisit(db, user, id, body) {
   const { visitor: visitorFields, watchlistAdmission, ...fields } = body;
   const visitor = await resolveVisitor(db, user, { ...fields, visitor: visitorFields });
-  const visit = { ...fields, id, visitorId: visitor.id };
+  const visit = { ...fields, id, visitor, visitorId: visitor.id };
   if (visit.status === 'on_site') {
     if (!hasContact(visitor)) throw new ApiError('contact_required');
     visit.checkInAt ??= new Date();
@@ -104,10 +100,8 @@ export async function createVisit(db, user, id, body) {
   } else {
     visit.bookingCode ??= await generateUnusedBookingCode(db, visit.siteId);
   }
-  const auditRow = buildAuditRow(user, { recordType, action: 'create', newValues: visit });
-  const writeResult = await queries.insertVisit(db, { ...visit, visitor }, auditRow);
-  if (visit.status !== 'on_site') return writeResult.savedVisit;
-  return processArrival(db, user, writeResult, watchlistAdmission);
+  await saveNewVisit(db, user, visit);
+  if (visit.status === 'on_site') await recordAdmission(db, user, visit, watchlistAdmission);
 }
 
 export async function updateVisit(db, user, id, { visitor: visitorChanges, ...changes }) {
@@ -126,8 +120,8 @@ export async function updateVisit(db, user, id, { visitor: visitorChanges, ...ch
 export async function checkInVisit(db, user, id, { watchlistAdmission, ...fields }) {
   const visit = await lockVisitForTransition(db, user, id, 'on_site');
   const changes = { checkInAt: new Date(), ...fields, status: 'on_site', checkInBy: user.id };
-  const writeResult = await saveVisitChanges(db, user, { action: 'check_in', visit, changes });
-  return processArrival(db, user, writeResult, watchlistAdmission);
+  const onSiteVisit = await saveVisitChanges(db, user, { action: 'check_in', visit, changes });
+  await recordAdmission(db, user, onSiteVisit, watchlistAdmission);
 }
 
 export async function checkOutVisit(
@@ -143,9 +137,7 @@ export async function checkOutVisit(
     status: 'completed',
     checkOutBy: user.id,
   };
-  const { savedVisit } = await saveVisitChanges(db, user, { action: 'check_out', visit, changes });
-  await enqueuePendingEvent(db, savedVisit);
-  return savedVisit;
+  await saveVisitChanges(db, user, { action: 'check_out', visit, changes });
 }
 
 export async function cancelVisit(db, user, id) {

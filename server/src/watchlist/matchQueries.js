@@ -24,6 +24,14 @@ export async function selectMatches(db, { siteId, cursor, limit }) {
   return rows;
 }
 
+export async function isVisitOfVisitor(db, visitId, visitorId) {
+  const { rowCount } = await db.query(`SELECT FROM visits WHERE id = $1 AND visitor_id = $2`, [
+    visitId,
+    visitorId,
+  ]);
+  return rowCount === 1;
+}
+
 export async function insertMatch(db, match) {
   await db.query(
     `INSERT INTO watchlist_matches

@@ -9,9 +9,8 @@ import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { lockVisitor } from '../visitors/queries.js';
 import { lockSiteVisitor, upsertVisitor } from '../visitors/service.js';
-import { findVisit } from '../visits/queries.js';
 import { selectCandidateEntries } from './entryQueries.js';
-import { findMatch, insertMatch } from './matchQueries.js';
+import { findMatch, insertMatch, isVisitOfVisitor } from './matchQueries.js';
 
 function subtractHits(hits, otherHits) {
   return hits.filter((hit) => otherHits.every((other) => other.entryId !== hit.entryId));
@@ -44,7 +43,7 @@ async function saveMatch(db, user, visitor, fields) {
   });
 }
 
-/** A refusal never changes a stored visitor, whose record may be newer than the device's copy. */
+/** A denial never changes a stored visitor, whose record may be newer than the device's copy. */
 async function lockOrCreateVisitor(db, user, visitor) {
   if (!(await lockVisitor(db, visitor.id))) await upsertVisitor(db, user, visitor);
   return lockSiteVisitor(db, visitor.siteId, visitor.id);
@@ -55,7 +54,7 @@ export async function getMatch(db, user, id) {
 }
 
 /**
- * Records the match of a walk-in or check-in, if it has one. It never refuses the visit, because
+ * Records the match of a walk-in or check-in, if it has one. It never rejects the visit, because
  * the visitor is already inside.
  *
  * @param {{reason: string, hits: object[]}} [admission] Absent when the device found no match.
@@ -82,21 +81,21 @@ export async function recordAdmission(db, user, visit, admission) {
   });
 }
 
-export async function recordRefusal(db, user, id, refusal) {
-  const { siteId, plate, occurredAt = new Date(), hits: reportedHits } = refusal;
+export async function recordDenial(db, user, id, denial) {
+  const { siteId, plate, occurredAt = new Date(), hits: reportedHits } = denial;
   const visitor = await lockOrCreateVisitor(db, user, {
     id: randomUUID(),
-    ...refusal.visitor,
+    ...denial.visitor,
     siteId,
   });
-  const identity = { ...refusal.visitor, plate };
+  const identity = { ...denial.visitor, plate };
   const { hits } = await reconcileHits(db, { visitor, identity, occurredAt, reportedHits });
   // The booking may have been deleted while the device was offline.
-  const booking = refusal.visitId && (await findVisit(db, refusal.visitId));
+  const hasBooking = await isVisitOfVisitor(db, denial.visitId, visitor.id);
 
   await saveMatch(db, user, visitor, {
     id,
-    visitId: booking?.visitorId === visitor.id ? booking.id : null,
+    visitId: hasBooking ? denial.visitId : null,
     occurredAt,
     outcome: 'turned_away',
     isFlagged: false,

@@ -1,10 +1,9 @@
-import { createWriteHandler } from '../http/handlers.js';
 import { buildPage } from '../http/pagination.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { selectEntries } from './entryQueries.js';
 import { createEntry, deleteEntry, getEntry, updateEntry } from './entryService.js';
 import { selectMatches } from './matchQueries.js';
-import { getMatch, recordRefusal } from './matchService.js';
+import { getMatch, recordDenial } from './matchService.js';
 import * as schemas from './schemas.js';
 
 export const watchlistRoutes = [
@@ -30,7 +29,8 @@ export const watchlistRoutes = [
     body: schemas.createEntrySchema,
     response: schemas.entrySchema,
     status: 201,
-    handleRequest: createWriteHandler(createEntry, getEntry),
+    writeRecord: createEntry,
+    readRecord: getEntry,
   },
   {
     operationId: 'getWatchlistEntry',
@@ -51,7 +51,8 @@ export const watchlistRoutes = [
     params: idParamsSchema,
     body: schemas.updateEntrySchema,
     response: schemas.entrySchema,
-    handleRequest: createWriteHandler(updateEntry, getEntry),
+    writeRecord: updateEntry,
+    readRecord: getEntry,
   },
   {
     operationId: 'deleteWatchlistEntry',
@@ -60,7 +61,7 @@ export const watchlistRoutes = [
     path: '/watchlist-entries/:id',
     role: 'supervisor',
     params: idParamsSchema,
-    handleRequest: createWriteHandler(deleteEntry),
+    writeRecord: deleteEntry,
   },
   {
     operationId: 'listWatchlistMatches',
@@ -81,10 +82,11 @@ export const watchlistRoutes = [
     method: 'post',
     path: '/watchlist-matches',
     role: 'guard',
-    body: schemas.refusalSchema,
+    body: schemas.denialSchema,
     response: schemas.matchSchema,
     status: 201,
-    handleRequest: createWriteHandler(recordRefusal, getMatch),
+    writeRecord: recordDenial,
+    readRecord: getMatch,
   },
   {
     operationId: 'getWatchlistMatch',

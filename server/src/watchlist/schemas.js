@@ -85,7 +85,7 @@ export const admissionSchema = z
   .object({ reason: textFields.reason, hits: reportedHitsSchema })
   .meta({ id: 'WatchlistAdmission' });
 
-export const refusalSchema = z
+export const denialSchema = z
   .object({
     id: idSchema.optional(),
     siteId: idSchema,

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import supertest from 'supertest';
 import { afterEach, beforeEach, expect, inject, test } from 'vitest';
 
-import { insertToken } from '../../src/auth/queries.js';
-import { generateToken, hashSha256 } from '../../src/auth/secrets.js';
+import { insertToken } from '../../src/accounts/tokenQueries.js';
+import { generateToken, hashSha256 } from '../../src/accounts/secrets.js';
 import { parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/db/pool.js';
 import { createLogger } from '../../src/logger.js';
 import { startServer } from '../../src/server.js';
 import { insertSite } from '../../src/sites/queries.js';
-import { insertMemberships, insertUser } from '../../src/users/queries.js';
+import { insertMemberships, insertUser } from '../../src/accounts/userQueries.js';
 import {
   createTemporaryDatabase,
   endDatabaseOutage,
@@ -74,7 +74,7 @@ async function areAllVisitsNotified() {
 }
 
 function hasWorkerFailed() {
-  return logLines.some((line) => line.includes('retry worker failed'));
+  return logLines.some((line) => line.includes('Job worker failed'));
 }
 
 beforeEach(async () => {

@@ -1,37 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 
+import { sendRequestsDuringRowLock } from '../support/rowLocks.js';
 import { test } from '../support/siteTest.js';
-import { countBlockedQueries, db } from '../support/testServer.js';
+import { db } from '../support/testServer.js';
 import {
   buildVisitor,
   createVisitor,
   createWalkIn,
   postBookingFile,
 } from '../support/visitFixtures.js';
-import { waitUntil } from '../support/waitUntil.js';
 import { createDenial, createWatchlistEntry } from '../support/watchlistFixtures.js';
-
-/**
- * Locks row `id`, sends each of `requests` once the previous one is blocked, and releases the lock.
- * Requests that acquire their locks in different orders then deadlock. Returns their statuses.
- */
-async function sendRequestsDuringRowLock(tableName, id, requests) {
-  const lockHolder = await db.connect();
-  const statusPromises = [];
-  try {
-    await lockHolder.query('BEGIN');
-    await lockHolder.query(`SELECT FROM ${tableName} WHERE id = $1 FOR UPDATE`, [id]);
-    for (const request of requests) {
-      statusPromises.push(request.then(({ status }) => status));
-      await waitUntil(async () => (await countBlockedQueries()) >= statusPromises.length);
-    }
-  } finally {
-    await lockHolder.query('COMMIT');
-    lockHolder.release();
-  }
-  return Promise.all(statusPromises);
-}
 
 test("a visitor update and that visitor's check-out do not deadlock", async ({ guard }) => {
   const { id, visitorId } = await createWalkIn(guard);

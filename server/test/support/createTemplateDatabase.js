@@ -1,4 +1,4 @@
-import { migrateDatabase } from '../../src/db/migrate.js';
+import { migrateDatabase } from '../../src/migrate.js';
 import { createTemporaryDatabase } from './databases.js';
 
 /** Vitest's global setup: migrates the template database that each test file clones. */

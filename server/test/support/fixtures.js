@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { insertToken } from '../../src/auth/queries.js';
-import { generateToken, hashPassword, hashSha256 } from '../../src/auth/secrets.js';
+import { insertToken } from '../../src/accounts/tokenQueries.js';
+import { generateToken, hashPassword, hashSha256 } from '../../src/accounts/secrets.js';
 import { insertSite } from '../../src/sites/queries.js';
-import { insertMemberships, insertUser } from '../../src/users/queries.js';
+import { insertMemberships, insertUser } from '../../src/accounts/userQueries.js';
 import { createClient, db } from './testServer.js';
 
 export const PASSWORD = generateToken();

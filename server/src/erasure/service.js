@@ -4,9 +4,9 @@ import { buildWatchlistKeys, findWatchlistHits } from '@gatebook/domain/watchlis
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { lockSite } from '../sites/queries.js';
+import { findVisitorProfile, insertVisitor, lockVisitor } from '../visitors/queries.js';
 import { deleteEntry } from '../watchlist/entryService.js';
-import * as queries from './erasureQueries.js';
-import { findVisitorProfile, insertVisitor, lockVisitor } from './queries.js';
+import * as queries from './queries.js';
 
 /** What replaces a value of an audit row, by field name, at any depth. */
 const AUDIT_PLACEHOLDERS = new Map([

@@ -9,7 +9,7 @@ const auditEntrySchema = z
   .object({
     id: z.guid(),
     receivedAt: z.iso.datetime(),
-    actorId: z.guid(),
+    actorId: z.guid().nullable().meta({ description: 'Null when no user made the change.' }),
     actorName: z.string(),
     recordType: z.string(),
     recordId: z.guid(),

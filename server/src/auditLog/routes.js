@@ -1,7 +1,7 @@
 import { auditEntryPageSchema, listAuditEntriesSchema } from './schemas.js';
 import { listAuditEntries } from './service.js';
 
-export const auditRoutes = [
+export const auditLogRoutes = [
   {
     operationId: 'listAuditEntries',
     summary: "List the changes to a site's records, newest first",

@@ -1,3 +1,4 @@
+import { SYSTEM_ACTOR } from '../audit/recordAudit.js';
 import { buildPage } from '../http/pagination.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import { selectAuditEntries, selectStaffAndSiteNames } from './queries.js';
@@ -13,7 +14,11 @@ export async function listAuditEntries(db, query) {
   const names = await selectStaffAndSiteNames(db, [...new Set(rows.flatMap(listReferencedIds))]);
   const entries = rows.map((row) => {
     const namedIds = listReferencedIds(row).filter((id) => names.has(id));
-    return { ...row, namesById: Object.fromEntries(namedIds.map((id) => [id, names.get(id)])) };
+    return {
+      ...row,
+      actorName: row.actorName ?? SYSTEM_ACTOR.displayName,
+      namesById: Object.fromEntries(namedIds.map((id) => [id, names.get(id)])),
+    };
   });
   return buildPage(entries, query.limit, ({ receivedAt, id }) => ({ timestamp: receivedAt, id }));
 }

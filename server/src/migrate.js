@@ -1,9 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 
-import { installRetryQueue } from '../accessControl/retryQueue.js';
+import { installJobTypes } from './jobs/queue.js';
+import { jobTypes } from './jobTypes.js';
 
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 
 /** Applies the pending migrations in one transaction, then pg-boss's own. Returns the former. */
 export async function migrateDatabase(databaseUrl) {
@@ -16,6 +17,6 @@ export async function migrateDatabase(databaseUrl) {
     advisoryLockMode: 'wait',
     log: () => {},
   });
-  await installRetryQueue(databaseUrl);
+  await installJobTypes(databaseUrl, jobTypes);
   return migrations;
 }

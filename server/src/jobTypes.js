@@ -1,0 +1,4 @@
+import { accessEventRetryJob } from './visits/accessEvents.js';
+
+/** @type {import('./jobs/queue.js').JobType[]} */
+export const jobTypes = [accessEventRetryJob];

@@ -1,0 +1,29 @@
+import PgBoss from 'pg-boss';
+
+/**
+ * Background work. Each job is taken by one of the server processes.
+ *
+ * @typedef {object} JobType
+ * @property {string} name The name of its pg-boss queue, which is stored.
+ * @property {string} [cron] A schedule in UTC. A run that falls in a downtime is skipped.
+ * @property {object} [options] The options of pg-boss's `send`, such as `retryLimit`.
+ * @property {(dependencies, job) => Promise<{isRetryNeeded: boolean} | void>} runJob A job that
+ *   throws is retried too.
+ */
+
+/** Installs or upgrades pg-boss's schema, and creates the queues and schedules of `jobTypes`. */
+export async function installJobTypes(databaseUrl, jobTypes) {
+  const boss = new PgBoss({ connectionString: databaseUrl, schedule: false, supervise: false });
+  await boss.start();
+  for (const { name, cron, options } of jobTypes) {
+    await boss.createQueue(name);
+    if (cron) await boss.schedule(name, cron, {}, options);
+  }
+  await boss.stop();
+}
+
+/** Call it in the transaction of the change that needs the job, so that a crash loses neither. */
+export async function enqueueJob(db, { name, options }, data) {
+  const boss = new PgBoss({ db: { executeSql: (text, values) => db.query(text, values) } });
+  await boss.send(name, data, options);
+}

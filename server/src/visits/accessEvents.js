@@ -1,0 +1,104 @@
+import { findLink } from '../accessControl/queries.js';
+import { postEvent } from '../accessControl/webhook.js';
+import { enqueueJob } from '../jobs/queue.js';
+import { findVisit, updateDeliveryStatus } from './queries.js';
+
+// Below the 2 s for which the app's forms wait for a result.
+const FIRST_ATTEMPT_TIMEOUT_MS = 1500;
+const RETRY_TIMEOUT_MS = 10_000;
+const RETRY_DELAY_SECONDS = 30;
+const RETRY_PERIOD_SECONDS = 60 * 60;
+const MAX_CHECK_IN_AGE_MS = 60 * 60 * 1000;
+
+const EVENT_NAMES_BY_STATUS = { on_site: 'checked_in', completed: 'checked_out' };
+
+/** The `webhook-id` of the visit's latest event. A visit enters each status at most once. */
+function getVisitEventId(visit) {
+  return `${visit.id}_${EVENT_NAMES_BY_STATUS[visit.status]}`;
+}
+
+function buildVisitEvent(visit) {
+  return {
+    id: getVisitEventId(visit),
+    type: `visit.${EVENT_NAMES_BY_STATUS[visit.status]}`,
+    timestamp: visit.checkOutAt ?? visit.checkInAt,
+    data: visit,
+  };
+}
+
+/** An old check-in event could open a gate after the visitor has passed it. */
+function isExpiredCheckIn(visit) {
+  return visit.status === 'on_site' && Date.now() - visit.checkInAt >= MAX_CHECK_IN_AGE_MS;
+}
+
+async function attemptDelivery({ db, config, logger }, visit, timeoutMs) {
+  const link = await findLink(db, visit.siteId);
+  if (!link.url || isExpiredCheckIn(visit)) return { status: 'failed', isRetryNeeded: false };
+
+  const event = buildVisitEvent(visit);
+  const { isDelivered, ...failure } = await postEvent(link, event, {
+    timeoutMs,
+    allowLoopback: config.accessControlAllowLoopback,
+  });
+  if (isDelivered) return { status: 'notified', isRetryNeeded: false };
+
+  logger.warn(
+    { siteId: visit.siteId, eventId: event.id, ...failure },
+    'Access-control delivery failed'
+  );
+  return { status: 'failed', isRetryNeeded: true };
+}
+
+/**
+ * Attempts the visit's latest event once, and stores the result as its `accessControlStatus`.
+ *
+ * @param dependencies `db` must be the pool, so that no connection is held during the attempt.
+ * @returns {Promise<{status: 'notified' | 'failed', isRetryNeeded: boolean}>}
+ */
+async function deliverVisitEvent(dependencies, visit, timeoutMs) {
+  const result = await attemptDelivery(dependencies, visit, timeoutMs);
+  await updateDeliveryStatus(dependencies.db, visit, result.status);
+  return result;
+}
+
+async function retryVisitEvent(dependencies, { data: { visitId, eventId }, createdOn }) {
+  const visit = await findVisit(dependencies.db, visitId);
+  const isLatestEvent = visit && getVisitEventId(visit) === eventId;
+  if (!isLatestEvent || visit.accessControlStatus === 'notified') return { isRetryNeeded: false };
+
+  if (Date.now() - createdOn >= RETRY_PERIOD_SECONDS * 1000) {
+    await updateDeliveryStatus(dependencies.db, visit, 'failed');
+    return { isRetryNeeded: false };
+  }
+  return deliverVisitEvent(dependencies, visit, RETRY_TIMEOUT_MS);
+}
+
+/** @type {import('../jobs/queue.js').JobType} */
+export const accessEventRetryJob = {
+  name: 'access_control',
+  options: {
+    startAfter: 15,
+    retryDelay: RETRY_DELAY_SECONDS,
+    retryLimit: RETRY_PERIOD_SECONDS / RETRY_DELAY_SECONDS,
+    expireInSeconds: 30,
+  },
+  runJob: retryVisitEvent,
+};
+
+/**
+ * Call it in the transaction of a check-in or check-out, with the visit's new status. Returns the
+ * visit's `accessControlStatus`.
+ */
+export async function enqueueAccessEvent(db, visit) {
+  const link = await findLink(db, visit.siteId);
+  if (!link.url) return 'not_configured';
+  await enqueueJob(db, accessEventRetryJob, { visitId: visit.id, eventId: getVisitEventId(visit) });
+  return 'pending';
+}
+
+/** Makes the first attempt to deliver an enqueued event. Returns the visit with the result. */
+export async function notifyAccessSystem(dependencies, visit) {
+  if (visit.accessControlStatus !== 'pending') return visit;
+  const { status } = await deliverVisitEvent(dependencies, visit, FIRST_ATTEMPT_TIMEOUT_MS);
+  return { ...visit, accessControlStatus: status };
+}
