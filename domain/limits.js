@@ -16,3 +16,4 @@ export const MAX_REPORT_DAY_COUNT = 366;
 export const MAX_PDF_ROW_COUNT = 20_000;
 export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 5000;
+export const MAX_SYNC_TIMEOUT_SECONDS = 45;

@@ -6,6 +6,7 @@ import { readdirSync } from 'node:fs';
 const IMPORT_ORDER = [
   'db',
   'accounts',
+  'changeLog',
   'http',
   'audit',
   'jobs',
@@ -20,6 +21,7 @@ const IMPORT_ORDER = [
   'checkpoints',
   'timeEntries',
   'incidents',
+  'rollCalls',
 ];
 
 function listSourceDirectories() {

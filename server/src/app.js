@@ -1,3 +1,4 @@
+import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
 import helmet from 'helmet';
@@ -10,9 +11,14 @@ import { logSerializers } from './logger.js';
 import { routes } from './routes.js';
 
 function disableHttpCache(_request, response, next) {
-  // Responses hold personal data. The app revalidates with ETags by itself.
+  // Responses hold personal data.
   response.setHeader('Cache-Control', 'no-store');
   next();
+}
+
+/** A write's response is too small to gain, and a file streams at its client's pace. */
+function isJsonRead(request, response) {
+  return request.method === 'GET' && /^application\/json/.test(response.get('Content-Type'));
 }
 
 function rejectUnknownPath() {
@@ -29,11 +35,12 @@ export function createApp(dependencies) {
   app.use(
     cors({
       origin: config.corsOrigins,
-      exposedHeaders: ['Content-Disposition', 'Date', 'ETag'],
+      exposedHeaders: ['Content-Disposition', 'Date', 'ETag', 'Site-Version'],
       maxAge: 600,
     })
   );
   app.use(disableHttpCache);
+  app.use(compression({ filter: isJsonRead }));
   app.use(createRouter(routes, dependencies));
   app.use(rejectUnknownPath);
   app.use(handleError);

@@ -1,4 +1,5 @@
+import { changeLogPruneJob } from './changeLog/pruneJob.js';
 import { accessEventRetryJob } from './visits/accessEvents.js';
 
 /** @type {import('./jobs/queue.js').JobType[]} */
-export const jobTypes = [accessEventRetryJob];
+export const jobTypes = [accessEventRetryJob, changeLogPruneJob];

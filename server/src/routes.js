@@ -17,6 +17,7 @@ import { rollCallRoutes } from './rollCalls/routes.js';
 import { shiftRoutes } from './shifts/routes.js';
 import { siteDirectoryRoutes } from './siteDirectory/routes.js';
 import { siteRoutes } from './sites/routes.js';
+import { syncRoutes } from './sync/routes.js';
 import { timeEntryRoutes } from './timeEntries/routes.js';
 import { userRoutes } from './users/routes.js';
 import { videoRoutes } from './videos/routes.js';
@@ -53,4 +54,5 @@ export const routes = [
   ...reportRoutes,
   ...auditLogRoutes,
   ...videoRoutes,
+  ...syncRoutes,
 ];

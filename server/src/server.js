@@ -4,10 +4,12 @@ import { promisify } from 'node:util';
 import { createApp } from './app.js';
 import { createSignInThrottle } from './auth/throttle.js';
 import { createImportThread } from './bookingImport/importThread.js';
+import { startChangeListener } from './changeLog/listener.js';
 import { createPool } from './db/pool.js';
 import { startJobWorker } from './jobs/worker.js';
 import { jobTypes } from './jobTypes.js';
 import { createExportPool } from './reports/exportPool.js';
+import { createFeedReader } from './sync/feedReader.js';
 
 const SHUTDOWN_TIMEOUT_MS = 15_000;
 
@@ -16,11 +18,14 @@ export async function startServer(config, logger) {
   const db = createPool(config.databaseUrl, logger);
   const exportPool = createExportPool(config.databaseUrl, logger);
   const { runImport, stopThread } = createImportThread(config, logger);
+  const changeListener = startChangeListener(config.databaseUrl, logger);
   const app = createApp({
+    changeListener,
     config,
     db,
     exportPool,
     logger,
+    readChanges: createFeedReader(db),
     runImport,
     throttleSignIn: createSignInThrottle(db),
   });
@@ -30,7 +35,11 @@ export async function startServer(config, logger) {
 
   async function stopServer() {
     const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await Promise.all([promisify(httpServer.close).call(httpServer), stopWorker()]);
+    await Promise.all([
+      promisify(httpServer.close).call(httpServer),
+      changeListener.stopListener(),
+      stopWorker(),
+    ]);
     clearTimeout(timer);
     await stopThread();
     await exportPool.end();

@@ -1,5 +1,19 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { logRecordChanges } from '../changeLog/writeTransaction.js';
+
+/** The record types that are in the change feed. */
+const COLLECTIONS_BY_RECORD_TYPE = {
+  incident: 'incidents',
+  parking_rule: 'parking-rules',
+  patrol_route: 'routes',
+  roll_call: 'roll-calls',
+  user: 'staff',
+  visit: 'visits',
+  visitor: 'visitors',
+  watchlist_entry: 'watchlist-entries',
+};
+
 /** The actor of a change that no user made, such as a job's. */
 export const SYSTEM_ACTOR = { id: null, displayName: 'Gatebook' };
 
@@ -31,6 +45,10 @@ function buildAuditRow(actor, { recordType, action, oldValues, newValues, reason
 }
 
 async function insertAuditRows(db, auditRows) {
+  for (const row of auditRows) {
+    const collection = COLLECTIONS_BY_RECORD_TYPE[row.record_type];
+    if (collection && row.site_id) logRecordChanges(db, row.site_id, collection, [row.record_id]);
+  }
   await db.query({
     name: 'insert_audit_rows',
     text: `INSERT INTO audit_entries
@@ -42,9 +60,10 @@ async function insertAuditRows(db, auditRows) {
 }
 
 /**
- * Call it in the transaction of the change. A create passes `newValues`, a delete `oldValues`, and
- * an update the record as `oldValues` and the changes as `newValues`. The record's `id` and
- * `siteId` are read from those values.
+ * Writes a change to the audit log and the change feed. Call it in `runWriteTransaction`.
+ *
+ * A create passes `newValues`, a delete `oldValues`, and an update the record as `oldValues` and
+ * the changes as `newValues`. The record's `id` and `siteId` are read from those values.
  *
  * @param {{recordType, action, oldValues?, newValues?, reason?}} change
  */

@@ -1,6 +1,7 @@
 import { hasRole } from '@gatebook/domain/roles';
 
 import { recordAudit } from '../audit/recordAudit.js';
+import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
@@ -48,6 +49,7 @@ export async function updateCheckpoint(db, user, id, changes) {
   await queries.updateCheckpointRow(db, updatedCheckpoint);
   for (const route of await selectRoutesWithCheckpoint(db, checkpoint)) {
     await saveRouteVersion(db, route);
+    logRecordChanges(db, route.siteId, 'routes', [route.id]);
   }
   await recordAudit(db, user, {
     recordType,

@@ -2,7 +2,8 @@ import promptPassword from '@inquirer/password';
 import { randomUUID } from 'node:crypto';
 import { parseArgs } from 'node:util';
 
-import { createPool, runInTransaction } from '../db/pool.js';
+import { runWriteTransaction } from '../changeLog/writeTransaction.js';
+import { createPool } from '../db/pool.js';
 import { convertToApiError } from '../http/errorHandler.js';
 import { parseInput } from '../http/validation.js';
 import { createLogger } from '../logger.js';
@@ -32,7 +33,7 @@ await runCommand(async (config) => {
       password: await readPassword(),
     });
     const input = await addPasswordHash(admin);
-    await runInTransaction(pool, (db) => createUser(db, admin, admin.id, input));
+    await runWriteTransaction(pool, (db) => createUser(db, admin, admin.id, input));
     console.log(`Created admin ${admin.email}. Sign in to the app to create a site.`);
   } catch (error) {
     const { field, message } = convertToApiError(error);

@@ -3,13 +3,17 @@ import { canReadAllSites } from '@gatebook/domain/roles';
 
 import { lockUser } from '../accounts/userQueries.js';
 import { recordAudit } from '../audit/recordAudit.js';
+import { logUserChange } from '../changeLog/writeTransaction.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
 import { requireOrderedDates, resolveDateRange } from '../sites/dateRange.js';
 import { countDailyActivity } from './activityQuery.js';
 import * as queries from './queries.js';
 
-const recordType = 'daily_report';
+async function recordReportAudit(db, user, change) {
+  await recordAudit(db, user, { recordType: 'daily_report', ...change });
+  logUserChange(db, (change.oldValues ?? change.newValues).guardId);
+}
 
 function requireReadableReport(user, report) {
   if (!report || !canReadDailyReport(user, report)) throw new ApiError('not_found');
@@ -46,7 +50,7 @@ export async function submitDailyReport(db, user, id, submission) {
   if (!report) {
     const newReport = { id, siteId, guardId: user.id, date, ...content };
     await queries.insertDailyReport(db, newReport);
-    await recordAudit(db, user, { recordType, action: 'create', newValues: newReport });
+    await recordReportAudit(db, user, { action: 'create', newValues: newReport });
     return;
   }
 
@@ -57,8 +61,7 @@ export async function submitDailyReport(db, user, id, submission) {
     submittedAt < report.submittedAt &&
     report.submittedAt <= new Date();
   if (!isOutdated) await queries.updateDailyReportRow(db, report.id, content);
-  await recordAudit(db, user, {
-    recordType,
+  await recordReportAudit(db, user, {
     action: isOutdated ? 'submit_outdated' : 'update',
     oldValues: report,
     newValues: content,
@@ -69,7 +72,7 @@ export async function deleteDailyReport(db, user, id) {
   const report = requireReadableReport(user, await queries.lockDailyReport(db, id));
   if (!canDeleteDailyReport(user, report)) throw new ApiError('site_not_allowed');
   await queries.deleteDailyReportRow(db, id);
-  await recordAudit(db, user, { recordType, action: 'delete', oldValues: report });
+  await recordReportAudit(db, user, { action: 'delete', oldValues: report });
 }
 
 export async function getDailyActivity(db, user, { siteId, date, guardId = user.id }) {

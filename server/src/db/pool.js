@@ -25,10 +25,10 @@ export function createPool(databaseUrl, logger, poolOptions) {
   return pool;
 }
 
-export async function runInTransaction(pool, callback) {
+export async function runInTransaction(pool, callback, beginStatement = 'BEGIN') {
   const client = await pool.connect();
   try {
-    await client.query('BEGIN');
+    await client.query(beginStatement);
     const result = await callback(client);
     await client.query('COMMIT');
     client.release();
@@ -38,4 +38,9 @@ export async function runInTransaction(pool, callback) {
     await client.query('ROLLBACK').then(() => client.release(), client.release);
     throw error;
   }
+}
+
+/** All reads of `callback(db)` see the same committed state. */
+export function runOnSnapshot(pool, callback) {
+  return runInTransaction(pool, callback, 'BEGIN ISOLATION LEVEL REPEATABLE READ, READ ONLY');
 }

@@ -7,7 +7,7 @@ export function requireRole(user, minimumRole) {
   if (!hasRole(user, minimumRole)) throw new ApiError('role_not_allowed');
 }
 
-function requireSiteMember(user, siteId) {
+export function requireSiteMember(user, siteId) {
   if (!isSiteMember(user, siteId)) throw new ApiError('site_not_allowed');
 }
 

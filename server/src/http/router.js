@@ -90,8 +90,9 @@ async function handleRoute(route, dependencies, request, response) {
   const input = await parseRequest(route, request, response);
 
   const context = { ...dependencies, ...input, operationId, tokenHash, user, request, response };
-  const { body } = await runOperation(route, context);
+  const { body, siteVersion } = await runOperation(route, context);
   if (route.fileTypes) return;
+  if (siteVersion) response.setHeader('Site-Version', siteVersion);
   if (route.response && body) sendJson(route, response, body);
   else response.status(204).end();
 }

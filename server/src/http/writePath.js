@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { runInTransaction } from '../db/pool.js';
+import { runWriteTransaction } from '../changeLog/writeTransaction.js';
 import { authenticateToken } from './authentication.js';
 import { authorizeSites, authorizeUser } from './authorization.js';
 import { ApiError } from './errors.js';
@@ -41,10 +41,14 @@ async function runTransactionSteps(db, route, context, input) {
 async function commitWrite(route, context) {
   authorizeSites(route, context.user, context);
   const input = (await route.prepareInput?.(context)) ?? context.body ?? context.query;
-  const body = await runInTransaction(context.db, (db) =>
+  const { result, versionBySiteId } = await runWriteTransaction(context.db, (db) =>
     runTransactionSteps(db, route, context, input)
   );
-  return { body: route.afterCommit ? await route.afterCommit(context, body) : body };
+  const siteVersions = Object.values(versionBySiteId);
+  return {
+    body: route.afterCommit ? await route.afterCommit(context, result) : result,
+    siteVersion: siteVersions.length === 1 ? siteVersions[0] : versionBySiteId[result?.siteId],
+  };
 }
 
 /**
@@ -61,7 +65,12 @@ async function readRepeatedWrite(route, { db, tokenHash }, recordId) {
   }
 }
 
-/** Runs a write at most once per idempotency key. Returns `{body}`. */
+/**
+ * Runs a write at most once per idempotency key.
+ *
+ * @returns {Promise<{body?: unknown, siteVersion?: number}>} `siteVersion` is absent for a repeat,
+ *   and for a write that is not in the change feed.
+ */
 export async function runWrite(route, context) {
   try {
     return await commitWrite(route, context);

@@ -14,6 +14,7 @@ import {
 import { hasRole } from '@gatebook/domain/roles';
 
 import { recordAudit } from '../audit/recordAudit.js';
+import { logUserChange } from '../changeLog/writeTransaction.js';
 import { hashQrValue } from '../checkpoints/qrValues.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
@@ -23,8 +24,6 @@ import { parseInput } from '../http/validation.js';
 import { resolveRouteVersion } from '../patrolRoutes/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import * as queries from './queries.js';
-
-const recordType = 'patrol_session';
 
 /** Another guard's session gets the same 404 as a missing one. */
 function requireReadableSession(user, session) {
@@ -53,12 +52,16 @@ function getScanAuditValues(session, checkpoint) {
   return { id, siteId, routeName, checkpointName: checkpoint.name, scannedAt, status };
 }
 
+async function recordSessionAudit(db, user, session, change) {
+  await recordAudit(db, user, { recordType: 'patrol_session', ...change });
+  logUserChange(db, session.guardId);
+}
+
 async function saveEnd(db, user, session, endedSession, reason) {
   if (endedSession === session) return;
   const { endedAt, status } = endedSession;
   await queries.updatePatrolSessionRow(db, endedSession);
-  await recordAudit(db, user, {
-    recordType,
+  await recordSessionAudit(db, user, session, {
     action: 'end',
     oldValues: session,
     newValues: { endedAt, status },
@@ -71,8 +74,7 @@ async function saveScan(db, user, session, { checkpoint, scannedAt, addedBy, rea
   if (scannedSession === session) return;
   await queries.upsertScan(db, session.id, findScan(scannedSession, checkpoint.id));
   if (session.endedAt) await queries.updatePatrolSessionRow(db, scannedSession);
-  await recordAudit(db, user, {
-    recordType,
+  await recordSessionAudit(db, user, session, {
     action: addedBy ? 'add_scan' : 'scan',
     newValues: getScanAuditValues(scannedSession, checkpoint),
     reason,
@@ -103,8 +105,7 @@ export async function startPatrol(db, user, id, fields) {
     session = newSession;
   }
   await queries.insertPatrolSession(db, session);
-  await recordAudit(db, user, {
-    recordType,
+  await recordSessionAudit(db, user, session, {
     action: 'start',
     newValues: getSessionAuditValues(session),
   });
@@ -143,11 +144,12 @@ export async function removeScan(db, user, id, { checkpointId, reason }) {
   await queries.deleteScanRow(db, id, checkpointId);
   await queries.updatePatrolSessionRow(db, applyScanRemoval(session, checkpointId));
   const oldValues = getScanAuditValues(session, checkpoint);
-  await recordAudit(db, user, { recordType, action: 'remove_scan', oldValues, reason });
+  await recordSessionAudit(db, user, session, { action: 'remove_scan', oldValues, reason });
 }
 
 export async function deletePatrolSession(db, user, id, { reason }) {
-  const oldValues = getSessionAuditValues(await lockReadableSession(db, user, id));
+  const session = await lockReadableSession(db, user, id);
+  const oldValues = getSessionAuditValues(session);
   await queries.deletePatrolSessionRow(db, id);
-  await recordAudit(db, user, { recordType, action: 'delete', oldValues, reason });
+  await recordSessionAudit(db, user, session, { action: 'delete', oldValues, reason });
 }

@@ -1,4 +1,4 @@
-import { createPool, runInTransaction } from '../db/pool.js';
+import { createPool, runOnSnapshot } from '../db/pool.js';
 import { ApiError } from '../http/errors.js';
 
 export const MAX_CONCURRENT_EXPORT_COUNT = 3;
@@ -21,10 +21,7 @@ export function createExportPool(databaseUrl, logger) {
 /** Runs `callback(db)` on one snapshot of the database, once a connection is free. */
 export async function runInExportTransaction(exportPool, callback) {
   try {
-    await runInTransaction(exportPool, async (db) => {
-      await db.query('SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY');
-      await callback(db);
-    });
+    await runOnSnapshot(exportPool, callback);
   } catch (error) {
     throw error.message === QUEUE_TIMEOUT_MESSAGE ? new ApiError('exports_busy') : error;
   }

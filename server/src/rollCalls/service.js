@@ -38,7 +38,7 @@ export async function listRollCalls(db, query) {
 
 export async function getRollCall(db, user, id) {
   const rollCall = requireSiteRecord(user, await queries.findRollCall(db, id));
-  return { ...rollCall, people: await queries.selectRollCallPeople(db, id) };
+  return queries.loadRollCallPeople(db, rollCall);
 }
 
 export async function addRollCallPeople(db, user, id, { people }) {

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { findAdjacentEntries, insertTimeEntry, lockTimeEntry } from '../timeEntries/queries.js';
-import { getTimeEntry, requireTimeBetween } from '../timeEntries/service.js';
+import { getTimeEntry, recordTimeEntryAudit, requireTimeBetween } from '../timeEntries/service.js';
 import { findShift } from './queries.js';
 
 /** Returns the shift that the entry starts or ends. */
@@ -36,8 +35,7 @@ export async function closeShift(db, user, id, { at, reason }) {
     correctedBy: user.id,
     correctionReason: reason,
   });
-  await recordAudit(db, user, {
-    recordType: 'time_entry',
+  await recordTimeEntryAudit(db, user, {
     action: 'close_shift',
     newValues: { ...outEntry, userName: inEntry.userName },
     reason,

@@ -36,6 +36,13 @@ export async function selectSites(db, { siteIds, cursor, limit }) {
   return rows;
 }
 
+export async function selectMemberIds(db, siteId) {
+  const { rows } = await db.query(`SELECT user_id AS id FROM site_memberships WHERE site_id = $1`, [
+    siteId,
+  ]);
+  return rows.map((row) => row.id);
+}
+
 export async function isDatabaseTimezone(db, timezone) {
   const { rowCount } = await db.query(
     `SELECT FROM pg_timezone_names WHERE lower(name) = lower($1)`,

@@ -1,6 +1,7 @@
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 
 import { recordAudit } from '../audit/recordAudit.js';
+import { logSiteWideChange, logUserChange } from '../changeLog/writeTransaction.js';
 import { isForeignKeyViolation } from '../db/errors.js';
 import { requireRole } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
@@ -11,6 +12,7 @@ import {
   insertSite,
   isDatabaseTimezone,
   lockSite,
+  selectMemberIds,
   updateSiteRow,
 } from './queries.js';
 
@@ -25,6 +27,10 @@ function requireOwnSite(user, site) {
 function getAuditValues({ accessControlRef, ...site }) {
   const accessControlOrigin = accessControlRef ? new URL(accessControlRef).origin : null;
   return { ...site, siteId: site.id, accessControlOrigin };
+}
+
+async function logMemberChanges(db, siteId) {
+  for (const userId of await selectMemberIds(db, siteId)) logUserChange(db, userId);
 }
 
 /** Only supervisors read the access-control link. */
@@ -51,6 +57,8 @@ export async function createSite(db, user, id, fields) {
   const site = { ...fields, id };
   await insertSite(db, site);
   await insertMemberships(db, user.id, [site.id]);
+  logSiteWideChange(db, id);
+  logUserChange(db, user.id);
   await recordAudit(db, user, {
     recordType: 'site',
     action: 'create',
@@ -62,8 +70,13 @@ export async function updateSite(db, user, id, changes) {
   const site = requireOwnSite(user, await lockSite(db, id));
   const updatedSite = { ...site, ...changes };
   if (ADMIN_FIELDS.some((field) => updatedSite[field] !== site[field])) requireRole(user, 'admin');
-  if (updatedSite.timezone !== site.timezone) await requireDatabaseTimezone(db, changes.timezone);
+  if (updatedSite.timezone !== site.timezone) {
+    await requireDatabaseTimezone(db, changes.timezone);
+    // The working set's interval depends on the timezone.
+    logSiteWideChange(db, id);
+  }
   await updateSiteRow(db, updatedSite);
+  await logMemberChanges(db, id);
   await recordAudit(db, user, {
     recordType: 'site',
     action: 'update',
@@ -81,6 +94,7 @@ export async function updateSite(db, user, id, changes) {
 /** Settings cascade with the site. The foreign keys of operational records prevent the delete. */
 export async function deleteSite(db, user, id) {
   const site = requireOwnSite(user, await lockSite(db, id));
+  await logMemberChanges(db, id);
   try {
     await deleteSiteRow(db, id);
   } catch (error) {

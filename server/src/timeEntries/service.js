@@ -4,13 +4,22 @@ import { assessPosition, assessTiming, canReadTimeEntries } from '@gatebook/doma
 
 import { lockUser } from '../accounts/userQueries.js';
 import { recordAudit } from '../audit/recordAudit.js';
+import { logRecordChanges, logUserChange } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import { getSite } from '../sites/service.js';
 import * as queries from './queries.js';
 
-const recordType = 'time_entry';
+/** Call it after the write. An entry at one site can end or reopen a shift at another. */
+export async function recordTimeEntryAudit(db, user, change) {
+  await recordAudit(db, user, { recordType: 'time_entry', ...change });
+  const entry = change.oldValues ?? change.newValues;
+  for (const { siteId } of [entry, ...(await queries.selectLatestTimeEntries(db, entry.userId))]) {
+    logRecordChanges(db, siteId, 'staff', [entry.userId]);
+  }
+  logUserChange(db, entry.userId);
+}
 
 function requireReadAccess(user, userId) {
   if (!canReadTimeEntries(user, userId)) throw new ApiError('role_not_allowed');
@@ -79,7 +88,7 @@ export async function createTimeEntry(db, user, id, fields) {
     flags: [...position.flags, ...timing.flags],
   });
   await queries.insertTimeEntry(db, entry);
-  await recordAudit(db, user, { recordType, action: 'create', newValues: entry });
+  await recordTimeEntryAudit(db, user, { action: 'create', newValues: entry });
 }
 
 export async function correctTimeEntry(db, user, id, { at, reason }) {
@@ -90,8 +99,7 @@ export async function correctTimeEntry(db, user, id, { at, reason }) {
   requireTimeBetween(at, isPaired ? { previous, next } : {});
 
   await queries.updateTimeEntryRow(db, { id, at, correctedBy: user.id, correctionReason: reason });
-  await recordAudit(db, user, {
-    recordType,
+  await recordTimeEntryAudit(db, user, {
     action: 'update',
     oldValues: entry,
     newValues: { at },
@@ -102,5 +110,5 @@ export async function correctTimeEntry(db, user, id, { at, reason }) {
 export async function deleteTimeEntry(db, user, id, { reason }) {
   const entry = requireSiteRecord(user, await queries.lockTimeEntry(db, id));
   await queries.deleteTimeEntryRow(db, id);
-  await recordAudit(db, user, { recordType, action: 'delete', oldValues: entry, reason });
+  await recordTimeEntryAudit(db, user, { action: 'delete', oldValues: entry, reason });
 }

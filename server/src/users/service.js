@@ -4,7 +4,9 @@ import { hashPassword } from '../accounts/secrets.js';
 import { deleteUserTokens } from '../accounts/tokenQueries.js';
 import * as queries from '../accounts/userQueries.js';
 import { recordAudit } from '../audit/recordAudit.js';
+import { logSiteWideChange, logUserChange } from '../changeLog/writeTransaction.js';
 import { ApiError } from '../http/errors.js';
+import { selectAuthoredSiteIds } from './staffQueries.js';
 
 const ACCOUNT_WIDE_FIELDS = ['email', 'password', 'role', 'isActive'];
 
@@ -19,6 +21,11 @@ export async function recordUserAudit(db, actor, { action, oldValues, newValues 
       newValues: newValues && { ...newValues, siteId },
     });
   }
+  logUserChange(db, (oldValues ?? newValues).id);
+}
+
+async function logNameChange(db, userId) {
+  for (const siteId of await selectAuthoredSiteIds(db, userId)) logSiteWideChange(db, siteId);
 }
 
 function requireOwnSites(admin, siteIds) {
@@ -86,6 +93,7 @@ export async function updateUser(db, admin, id, changes) {
   await requireRemainingAdmin(db, account);
   if (password) await queries.updatePasswordHash(db, id, passwordHash);
   if (password || !updated.isActive) await deleteUserTokens(db, id);
+  if (updated.displayName !== account.displayName) await logNameChange(db, id);
 
   const action = password ? 'reset_password' : 'update';
   await recordUserAudit(db, admin, { action, oldValues: account, newValues: updated });

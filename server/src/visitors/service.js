@@ -2,6 +2,7 @@ import { hasContact } from '@gatebook/domain/visitFields';
 import { isDeepStrictEqual } from 'node:util';
 
 import { recordAudit } from '../audit/recordAudit.js';
+import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
@@ -17,6 +18,11 @@ async function createVisitorIfAbsent(db, user, visitor) {
   return isCreated;
 }
 
+/** Each visit embeds its visitor, so it changes with them. */
+export async function logVisitChanges(db, visitor) {
+  logRecordChanges(db, visitor.siteId, 'visits', await queries.selectVisitIds(db, visitor.id));
+}
+
 async function applyVisitorChanges(db, user, visitor, changes) {
   if (visitor.erasedAt && Object.keys(changes).length > 0) throw new ApiError('visitor_erased');
   const updatedVisitor = { ...visitor, ...changes };
@@ -26,6 +32,7 @@ async function applyVisitorChanges(db, user, visitor, changes) {
     if (walkInCount > 0) throw new ApiError('contact_required');
   }
   await queries.updateVisitorRow(db, updatedVisitor);
+  await logVisitChanges(db, visitor);
   if (updatedVisitor.fullName !== visitor.fullName) {
     await queries.updateVisitSearchNames(db, updatedVisitor);
   }

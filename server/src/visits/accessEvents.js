@@ -1,5 +1,6 @@
 import { findLink } from '../accessControl/queries.js';
 import { postEvent } from '../accessControl/webhook.js';
+import { logRecordChanges, runWriteTransaction } from '../changeLog/writeTransaction.js';
 import { enqueueJob } from '../jobs/queue.js';
 import { findVisit, updateDeliveryStatus } from './queries.js';
 
@@ -31,6 +32,13 @@ function isExpiredCheckIn(visit) {
   return visit.status === 'on_site' && Date.now() - visit.checkInAt >= MAX_CHECK_IN_AGE_MS;
 }
 
+function saveDeliveryStatus(pool, visit, status) {
+  return runWriteTransaction(pool, async (db) => {
+    const isUpdated = await updateDeliveryStatus(db, visit, status);
+    if (isUpdated) logRecordChanges(db, visit.siteId, 'visits', [visit.id]);
+  });
+}
+
 async function attemptDelivery({ db, config, logger }, visit, timeoutMs) {
   const link = await findLink(db, visit.siteId);
   if (!link.url || isExpiredCheckIn(visit)) return { status: 'failed', isRetryNeeded: false };
@@ -57,7 +65,7 @@ async function attemptDelivery({ db, config, logger }, visit, timeoutMs) {
  */
 async function deliverVisitEvent(dependencies, visit, timeoutMs) {
   const result = await attemptDelivery(dependencies, visit, timeoutMs);
-  await updateDeliveryStatus(dependencies.db, visit, result.status);
+  await saveDeliveryStatus(dependencies.db, visit, result.status);
   return result;
 }
 
@@ -67,7 +75,7 @@ async function retryVisitEvent(dependencies, { data: { visitId, eventId }, creat
   if (!isLatestEvent || visit.accessControlStatus === 'notified') return { isRetryNeeded: false };
 
   if (Date.now() - createdOn >= RETRY_PERIOD_SECONDS * 1000) {
-    await updateDeliveryStatus(dependencies.db, visit, 'failed');
+    await saveDeliveryStatus(dependencies.db, visit, 'failed');
     return { isRetryNeeded: false };
   }
   return deliverVisitEvent(dependencies, visit, RETRY_TIMEOUT_MS);

@@ -10,6 +10,7 @@ import {
 import { randomUUID } from 'node:crypto';
 
 import { recordAudit } from '../audit/recordAudit.js';
+import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
@@ -21,8 +22,6 @@ import { enqueueAccessEvent } from './accessEvents.js';
 import { generateUnusedBookingCode } from './bookingCodes.js';
 import * as queries from './queries.js';
 import { searchVisits } from './searchQuery.js';
-
-const recordType = 'visit';
 
 /** The error for a rejected transition, by the visit's current status. */
 const TRANSITION_ERROR_CODES = {
@@ -48,6 +47,13 @@ async function lockVisitForEdit(db, user, id) {
   });
 }
 
+async function recordVisitAudit(db, user, change) {
+  await recordAudit(db, user, { recordType: 'visit', ...change });
+  // A visitor's profile shows their last visit.
+  const { siteId, visitorId } = change.oldValues ?? change.newValues;
+  logRecordChanges(db, siteId, 'visitors', [visitorId]);
+}
+
 /** Returns the visit with `changes`. */
 async function saveVisitChanges(db, user, { action, visit, changes }) {
   const newValues = redactErasedPlate(visit.visitor, changes);
@@ -56,7 +62,7 @@ async function saveVisitChanges(db, user, { action, visit, changes }) {
     updatedVisit.accessControlStatus = await enqueueAccessEvent(db, updatedVisit);
   }
   await queries.updateVisitRow(db, updatedVisit);
-  await recordAudit(db, user, { recordType, action, oldValues: visit, newValues });
+  await recordVisitAudit(db, user, { action, oldValues: visit, newValues });
   return updatedVisit;
 }
 
@@ -64,7 +70,7 @@ async function saveNewVisit(db, user, { visitor, ...visit }) {
   const accessControlStatus =
     visit.status === 'on_site' ? await enqueueAccessEvent(db, visit) : 'not_configured';
   await queries.insertVisit(db, { ...visit, visitor, accessControlStatus });
-  await recordAudit(db, user, { recordType, action: 'create', newValues: visit });
+  await recordVisitAudit(db, user, { action: 'create', newValues: visit });
 }
 
 async function resolveVisitor(db, user, { siteId, visitor, visitorId }) {
@@ -149,5 +155,5 @@ export async function deleteVisit(db, user, id) {
   const { visitor, ...visit } = await lockVisitForEdit(db, user, id);
   if (!canDeleteVisit(user, visit)) throw new ApiError('visit_on_site');
   await queries.deleteVisitRow(db, id);
-  await recordAudit(db, user, { recordType, action: 'delete', oldValues: visit });
+  await recordVisitAudit(db, user, { action: 'delete', oldValues: visit });
 }

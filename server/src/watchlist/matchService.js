@@ -6,6 +6,7 @@ import {
 import { randomUUID } from 'node:crypto';
 
 import { recordAudit } from '../audit/recordAudit.js';
+import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { lockVisitor } from '../visitors/queries.js';
 import { lockSiteVisitor, upsertVisitor } from '../visitors/service.js';
@@ -36,6 +37,7 @@ async function saveMatch(db, user, visitor, fields) {
   const match = { ...fields, siteId: visitor.siteId, visitorId: visitor.id, guardId: user.id };
   const { plate, entryReasons, admissionReason, ...redactedMatch } = match;
   await insertMatch(db, visitor.erasedAt ? redactedMatch : match);
+  if (match.visitId) logRecordChanges(db, match.siteId, 'visits', [match.visitId]);
   await recordAudit(db, user, {
     recordType: 'watchlist_match',
     action: 'create',

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
 
 import { recordAudit, SYSTEM_ACTOR } from '../../src/audit/recordAudit.js';
-import { runInTransaction } from '../../src/db/pool.js';
+import { runWriteTransaction } from '../../src/changeLog/writeTransaction.js';
 import { enqueueJob, installJobTypes } from '../../src/jobs/queue.js';
 import { startJobWorker } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
@@ -81,7 +81,7 @@ test('a job that throws is retried', async () => {
 test('a rollback discards the job of its transaction', async () => {
   const jobType = await createJobType();
 
-  const transaction = runInTransaction(db, async (client) => {
+  const transaction = runWriteTransaction(db, async (client) => {
     await enqueueJob(client, jobType, {});
     throw new Error('Simulated failure');
   });
@@ -92,7 +92,7 @@ test('a rollback discards the job of its transaction', async () => {
 
 test('the audit log names "Gatebook" as the actor of a job', async ({ site, supervisor }) => {
   const change = { recordType: 'site', action: 'update', newValues: { ...site, siteId: site.id } };
-  await runInTransaction(db, (client) => recordAudit(client, SYSTEM_ACTOR, change));
+  await runWriteTransaction(db, (client) => recordAudit(client, SYSTEM_ACTOR, change));
 
   const { items } = await getSuccessBody(supervisor.get('/audit-entries', { siteId: site.id }));
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { insertToken } from '../../src/accounts/tokenQueries.js';
 import { generateToken, hashPassword, hashSha256 } from '../../src/accounts/secrets.js';
+import { logSiteWideChange, runWriteTransaction } from '../../src/changeLog/writeTransaction.js';
 import { insertSite } from '../../src/sites/queries.js';
 import { insertMemberships, insertUser } from '../../src/accounts/userQueries.js';
 import { createClient, db } from './testServer.js';
@@ -19,7 +20,10 @@ export const SITE_FIELDS = {
 
 export async function createSite(fields) {
   const site = { id: randomUUID(), ...SITE_FIELDS, ...fields };
-  await insertSite(db, site);
+  await runWriteTransaction(db, async (transaction) => {
+    await insertSite(transaction, site);
+    logSiteWideChange(transaction, site.id);
+  });
   return site;
 }
 

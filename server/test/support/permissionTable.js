@@ -51,6 +51,7 @@ export const PERMISSION_TABLE = {
   listVisits:                     [401, 200, 200, 200, 200, 403],
   'listVisits (search)':          [401, 200, 200, 200, 200, 403],
   getVisitSuggestions:            [401, 200, 200, 200, 200, 403],
+  pullChanges:                    [401, 200, 200, 200, 200, 403],
   createVisit:                    [401, 201, 201, 201, 201, 403],
   'createVisit (booking)':        [401, 201, 201, 201, 201, 403],
   importBookings:                 [401, 200, 200, 200, 200, 403],

@@ -65,6 +65,7 @@ export const visitRequests = {
   listVisits: buildDatedListRequest,
   'listVisits (search)': (staff) => buildDatedListRequest(staff, { q: 'diaz', status: 'on_site' }),
   getVisitSuggestions: ({ site }) => ({ query: { siteId: site.id } }),
+  pullChanges: ({ site }) => ({ query: { siteId: site.id } }),
   async createVisit(staff) {
     const visitor = { id: randomUUID(), ...VISITOR_FIELDS };
     const fields = { id: randomUUID(), visitor, ...(await buildArrival(staff)) };

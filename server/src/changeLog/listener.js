@@ -1,0 +1,99 @@
+import { EventEmitter, once } from 'node:events';
+import pg from 'pg';
+
+import { sleep } from '../sleep.js';
+
+const CHANNEL = 'gatebook_changes';
+const CONNECTION_TIMEOUT_MS = 5000;
+const RECONNECT_DELAY_MS = 1000;
+
+/**
+ * Wakes the subscribers of site and user IDs in every process. Call it after the commit: a NOTIFY
+ * inside a transaction holds a global lock until the commit is flushed.
+ */
+export function notifyListeners(pool, ids) {
+  if (ids.length === 0) return;
+  const statement = {
+    name: 'notify_listeners',
+    text: `SELECT pg_notify($1, id) FROM unnest($2::text[]) AS id`,
+    values: [CHANNEL, ids],
+  };
+  // A lost notification delays a subscriber until its timeout, and loses no data.
+  pool.query(statement).catch(() => {});
+}
+
+/** Listens for `notifyListeners` on one connection, and reconnects when it is lost. */
+export function startChangeListener(databaseUrl, logger) {
+  const events = new EventEmitter().setMaxListeners(Infinity);
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  const subscriptions = new Set();
+
+  async function listenUntilDisconnected() {
+    const client = new pg.Client({
+      connectionString: databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+      application_name: 'gatebook_listener',
+    });
+    client.on('notification', ({ payload }) => events.emit(payload));
+    // `once` below reports the first error. Without a listener, a later one would be uncaught.
+    client.on('error', () => {});
+    try {
+      await client.connect();
+      await client.query(`LISTEN ${CHANNEL}`);
+      // Notifications were lost while there was no connection.
+      subscriptions.forEach((subscription) => subscription.wakeSubscriber());
+      await once(client, 'end', { signal });
+    } catch (error) {
+      if (!signal.aborted) logger.warn({ err: error }, 'Change listener disconnected');
+    } finally {
+      await client.end();
+    }
+  }
+
+  async function runListener() {
+    while (!signal.aborted) {
+      await listenUntilDisconnected();
+      await sleep(RECONNECT_DELAY_MS, signal);
+    }
+  }
+
+  /**
+   * `waitForChange` resolves when one of `ids` has been notified since its previous call, or when
+   * the subscription is closed.
+   */
+  function subscribeToIds(ids) {
+    let resolveChange;
+    const createChangePromise = () => new Promise((resolve) => (resolveChange = resolve));
+    let changePromise = createChangePromise();
+
+    const subscription = {
+      isOpen: () => subscriptions.has(subscription) && !signal.aborted,
+      wakeSubscriber: () => resolveChange(),
+      async waitForChange() {
+        await changePromise;
+        changePromise = createChangePromise();
+      },
+      closeSubscription() {
+        subscriptions.delete(subscription);
+        ids.forEach((id) => events.off(id, subscription.wakeSubscriber));
+        resolveChange();
+      },
+    };
+    subscriptions.add(subscription);
+    ids.forEach((id) => events.on(id, subscription.wakeSubscriber));
+    return subscription;
+  }
+
+  const listenerPromise = runListener();
+  return {
+    subscribeToIds,
+    isStopped: () => signal.aborted,
+    stopListener() {
+      stopController.abort();
+      subscriptions.forEach((subscription) => subscription.closeSubscription());
+      return listenerPromise;
+    },
+  };
+}

@@ -1,0 +1,66 @@
+/**
+ * Returns the site's new version. The counter's row stays locked until the commit, so versions
+ * commit in order. With a sequence, a reader could skip a slower transaction.
+ */
+export async function appendSiteChange(db, siteId, { recordIds, requiresSnapshot }) {
+  const { rows } = await db.query({
+    name: 'append_site_change',
+    text: `WITH counter AS (
+             INSERT INTO site_versions (site_id, version) VALUES ($1, 1)
+             ON CONFLICT (site_id) DO UPDATE SET version = site_versions.version + 1
+             RETURNING version)
+           INSERT INTO site_changes (site_id, version, record_ids, requires_snapshot)
+           SELECT $1, version, $2, $3 FROM counter
+           RETURNING version`,
+    values: [siteId, recordIds, requiresSnapshot],
+  });
+  return rows[0].version;
+}
+
+export async function incrementUserVersions(db, userIds) {
+  await db.query({
+    name: 'increment_user_versions',
+    text: `INSERT INTO user_versions (user_id, version)
+           SELECT user_id, 1 FROM unnest($1::uuid[]) AS user_id ORDER BY user_id
+           ON CONFLICT (user_id) DO UPDATE SET version = user_versions.version + 1`,
+    values: [userIds],
+  });
+}
+
+/** Returns the site's latest change and timezone, and the user's version. */
+export async function findLogHead(db, siteId, userId) {
+  const { rows } = await db.query({
+    name: 'find_log_head',
+    text: `SELECT timezone, coalesce(latest.version, 0) AS "siteVersion", latest.id AS "changeId",
+             coalesce((SELECT version FROM user_versions WHERE user_id = $2), 0) AS "userVersion"
+           FROM sites LEFT JOIN LATERAL (
+             SELECT id, version FROM site_changes WHERE site_id = sites.id
+             ORDER BY version DESC LIMIT 1) AS latest ON true
+           WHERE sites.id = $1`,
+    values: [siteId, userId],
+  });
+  return rows[0];
+}
+
+/** Starts with the change that has `version`, unless it was pruned. */
+export async function selectSiteChanges(db, siteId, version, limit) {
+  const { rows } = await db.query({
+    name: 'select_site_changes',
+    text: `SELECT id, record_ids AS "recordIds", requires_snapshot AS "requiresSnapshot"
+           FROM site_changes WHERE site_id = $1 AND version >= $2
+           ORDER BY version
+           LIMIT $3`,
+    values: [siteId, version, limit],
+  });
+  return rows;
+}
+
+/** Keeps the latest change of each existing site, which current cursors name. */
+export async function deleteOldSiteChanges(db, maxAge) {
+  await db.query(
+    `DELETE FROM site_changes
+     WHERE created_at < now() - $1::interval AND (site_id, version) NOT IN (
+       SELECT site_id, version FROM site_versions JOIN sites ON sites.id = site_id)`,
+    [maxAge]
+  );
+}

@@ -1,0 +1,32 @@
+import { selectIncidentsByIds, selectOpenIncidents } from '../incidents/queries.js';
+import { selectParkingRulesByIds, selectSiteParkingRules } from '../parkingRules/queries.js';
+import { selectRoutesByIds, selectSiteRoutes } from '../patrolRoutes/queries.js';
+import { selectRecentRollCalls, selectRollCallsByIds } from '../rollCalls/queries.js';
+import { selectSiteStaff, selectStaffByIds } from '../users/staffQueries.js';
+import { selectRecentVisitors, selectVisitorsByIds } from '../visitors/queries.js';
+import { selectOpenVisits, selectVisitsByIds } from '../visits/queries.js';
+import { selectEntriesByIds, selectSiteEntries } from '../watchlist/entryQueries.js';
+
+/**
+ * Every member of a site gets the same feed, so a record holds only what a guard may read.
+ *
+ * @typedef {object} FeedCollection
+ * @property {(db, scope: {siteId, startAt, endAt}) => Promise<object[]>} selectWorkingSet The
+ *   interval covers the site dates from yesterday to tomorrow.
+ * @property {(db, siteId, ids) => Promise<object[]>} selectByIds Omits deleted records.
+ */
+
+/** @type {Record<string, FeedCollection>} */
+export const FEED_COLLECTIONS = {
+  visits: { selectWorkingSet: selectOpenVisits, selectByIds: selectVisitsByIds },
+  visitors: { selectWorkingSet: selectRecentVisitors, selectByIds: selectVisitorsByIds },
+  staff: { selectWorkingSet: selectSiteStaff, selectByIds: selectStaffByIds },
+  'parking-rules': {
+    selectWorkingSet: selectSiteParkingRules,
+    selectByIds: selectParkingRulesByIds,
+  },
+  routes: { selectWorkingSet: selectSiteRoutes, selectByIds: selectRoutesByIds },
+  'watchlist-entries': { selectWorkingSet: selectSiteEntries, selectByIds: selectEntriesByIds },
+  incidents: { selectWorkingSet: selectOpenIncidents, selectByIds: selectIncidentsByIds },
+  'roll-calls': { selectWorkingSet: selectRecentRollCalls, selectByIds: selectRollCallsByIds },
+};

@@ -1,0 +1,89 @@
+import { findLogHead, selectSiteChanges } from '../changeLog/queries.js';
+import { runOnSnapshot } from '../db/pool.js';
+import { ApiError } from '../http/errors.js';
+import { resolveDateRange } from '../sites/dateRange.js';
+import { FEED_COLLECTIONS } from './collections.js';
+import { buildCursor, getSiteDate, parseCursor } from './cursors.js';
+
+/** A cursor that is behind by more transactions or records than this gets a snapshot. */
+export const MAX_CHANGE_COUNT = 2000;
+
+export async function getLogHead(db, siteId, userId) {
+  const head = await findLogHead(db, siteId, userId);
+  if (!head) throw new ApiError('site_not_allowed');
+  return { ...head, cursor: buildCursor(head) };
+}
+
+function groupIdsByCollection(siteChanges) {
+  return Object.keys(FEED_COLLECTIONS)
+    .map((collection) => {
+      const ids = siteChanges.flatMap(({ recordIds }) => recordIds[collection] ?? []);
+      return { collection, ids: [...new Set(ids)] };
+    })
+    .filter(({ ids }) => ids.length > 0);
+}
+
+/** Returns `[{collection, ids}]`, or null when the client needs a snapshot. */
+async function findChangedIds(db, siteId, timezone, cursor) {
+  const position = parseCursor(cursor);
+  if (position?.siteDate !== getSiteDate(timezone)) return null;
+
+  const rows = await selectSiteChanges(db, siteId, position.siteVersion, MAX_CHANGE_COUNT + 1);
+  const [cursorChange, ...siteChanges] = rows;
+  if (cursorChange?.id !== position.changeId || rows.length > MAX_CHANGE_COUNT) return null;
+  if (siteChanges.some((siteChange) => siteChange.requiresSnapshot)) return null;
+
+  const changedIds = groupIdsByCollection(siteChanges);
+  return changedIds.flatMap(({ ids }) => ids).length > MAX_CHANGE_COUNT ? null : changedIds;
+}
+
+async function selectChangedRecords(db, siteId, changedIds) {
+  const changeLists = [];
+  for (const { collection, ids } of changedIds) {
+    const records = await FEED_COLLECTIONS[collection].selectByIds(db, siteId, ids);
+    const recordsById = new Map(records.map((record) => [record.id, record]));
+    changeLists.push(ids.map((id) => ({ collection, id, record: recordsById.get(id) ?? null })));
+  }
+  return changeLists.flat();
+}
+
+async function selectSnapshot(db, siteId, timezone) {
+  const dates = { from: getSiteDate(timezone, -1), to: getSiteDate(timezone, 1) };
+  const scope = { siteId, ...(await resolveDateRange(db, { siteId, ...dates })) };
+  const changeLists = [];
+  for (const [collection, { selectWorkingSet }] of Object.entries(FEED_COLLECTIONS)) {
+    const records = await selectWorkingSet(db, scope);
+    changeLists.push(records.map((record) => ({ collection, id: record.id, record })));
+  }
+  return changeLists.flat();
+}
+
+async function readFeed(db, siteId, clientCursor) {
+  const { cursor, siteVersion, timezone } = await getLogHead(db, siteId, null);
+  const changedIds = await findChangedIds(db, siteId, timezone, clientCursor);
+  const changes = changedIds
+    ? await selectChangedRecords(db, siteId, changedIds)
+    : await selectSnapshot(db, siteId, timezone);
+  return { cursor, siteVersion, isSnapshot: !changedIds, changes };
+}
+
+/**
+ * Returns `readChanges(siteId, clientCursor, headCursor)`. One change wakes all of a site's waiting
+ * requests, so concurrent calls with equal arguments share a read. Its result is never older than
+ * `headCursor`.
+ */
+export function createFeedReader(pool) {
+  const readsInProgress = new Map();
+
+  return function readChanges(siteId, clientCursor, headCursor) {
+    const key = `${siteId} ${headCursor} ${clientCursor}`;
+    if (!readsInProgress.has(key)) {
+      const read = runOnSnapshot(pool, (db) => readFeed(db, siteId, clientCursor));
+      readsInProgress.set(
+        key,
+        read.finally(() => readsInProgress.delete(key))
+      );
+    }
+    return readsInProgress.get(key);
+  };
+}
