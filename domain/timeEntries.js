@@ -1,8 +1,8 @@
 import { calculateDistanceM, isInsideGeofence, MAX_ACCURACY_M } from './geofence.js';
 import { hasRole } from './roles.js';
+import { MAX_CLOCK_DIFFERENCE_MS } from './time.js';
 
 const MS_PER_MINUTE = 60_000;
-const MAX_CLOCK_DIFFERENCE_MS = 5 * MS_PER_MINUTE;
 
 export const TIME_ENTRY_KIND_LABELS = { in: 'Clock in', out: 'Clock out' };
 export const TIME_ENTRY_KINDS = Object.keys(TIME_ENTRY_KIND_LABELS);

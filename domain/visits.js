@@ -11,6 +11,18 @@ export const VISIT_STATUS_LABELS = {
 
 export const VISIT_STATUSES = Object.keys(VISIT_STATUS_LABELS);
 
+/** What a supervisor reviews when a guard's observation contradicts the server. */
+export const VISIT_FLAG_LABELS = {
+  booking_cancelled: 'Came on a cancelled booking',
+  booking_deleted: 'Came on a deleted booking',
+  replaced_edit: "Replaced a colleague's change",
+  fee_mismatch: 'Fee differs from the one shown',
+  check_out_mismatch: 'Checked out twice, at different times',
+  clock_skew: 'Device clock ahead',
+};
+
+export const VISIT_FLAGS = Object.keys(VISIT_FLAG_LABELS);
+
 const NEXT_STATUSES = {
   expected: ['on_site', 'cancelled'],
   on_site: ['completed'],
@@ -20,6 +32,12 @@ const NEXT_STATUSES = {
 
 export function canTransitionVisit(visit, nextStatus) {
   return NEXT_STATUSES[visit.status].includes(nextStatus);
+}
+
+/** Whether `visit` already records the stay of someone who was seen entering at `checkInAt`. */
+export function isSameStay(visit, checkInAt) {
+  if (visit.status === 'completed') return new Date(checkInAt) <= new Date(visit.checkOutAt);
+  return visit.status === 'on_site';
 }
 
 export function canEditVisit(user, visit) {

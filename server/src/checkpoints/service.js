@@ -1,5 +1,6 @@
 import { hasRole } from '@gatebook/domain/roles';
 
+import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
@@ -43,8 +44,9 @@ export async function createCheckpoint(db, user, id, fields) {
   await recordAudit(db, user, { recordType, action: 'create', newValues: omitQrValue(checkpoint) });
 }
 
-export async function updateCheckpoint(db, user, id, changes) {
+export async function updateCheckpoint(db, user, id, edit) {
   const checkpoint = await lockPatrolSetting(db, user, id, queries.findCheckpoint);
+  const changes = await checkEdit(db, checkpoint, edit);
   const updatedCheckpoint = addQrHash({ ...checkpoint, ...changes });
   await queries.updateCheckpointRow(db, updatedCheckpoint);
   for (const route of await selectRoutesWithCheckpoint(db, checkpoint)) {

@@ -17,6 +17,7 @@ export const ERROR_CATALOGUE = {
   site_not_allowed: { status: 403, field: 'siteId', message: 'You are not assigned to this site' },
   not_found: { status: 404, message: 'This record no longer exists' },
   duplicate_id: { status: 409, field: 'id', message: 'This record was already saved' },
+  edit_conflict: { status: 409, message: 'Someone else has changed this. Choose what to keep.' },
   related_record_changed: { status: 409, message: 'A related record has just changed, try again' },
   body_too_large: { status: 413, message: 'The request is larger than 100 kB' },
   file_too_large: { status: 413, field: 'file', message: 'This file is too large' },
@@ -218,15 +219,19 @@ export const ERROR_CATALOGUE = {
 export class ApiError extends Error {
   /**
    * @param {keyof ERROR_CATALOGUE} code
-   * @param {{status?: number, field?: string, message?: string, headers?: object}} [overrides]
+   * @param {{status?, field?, message?, headers?, conflict?}} [overrides]
    */
   constructor(code, overrides) {
     if (!ERROR_CATALOGUE[code]) throw new Error(`Unknown error code: "${code}"`);
-    const { status, field, message, headers } = { ...ERROR_CATALOGUE[code], ...overrides };
+    const { status, field, message, headers, conflict } = {
+      ...ERROR_CATALOGUE[code],
+      ...overrides,
+    };
     super(message);
     this.code = code;
     this.status = status;
     this.field = field ?? null;
     this.headers = headers ?? {};
+    this.conflict = conflict;
   }
 }

@@ -8,7 +8,9 @@ function omitPasswords(key, value) {
 
 /** Devices retry across upgrades, so the hash of a request must never change. */
 function hashRequest({ operationId, params, query, body, file }) {
-  const requestParts = [operationId, params, query, body, file && hashSha256(file)];
+  // An empty query hashes like an absent one, so a route can gain an optional parameter.
+  const usedQuery = Object.keys(query ?? {}).length > 0 ? query : undefined;
+  const requestParts = [operationId, params, usedQuery, body, file && hashSha256(file)];
   return hashSha256(JSON.stringify(requestParts, omitPasswords));
 }
 

@@ -30,11 +30,40 @@ export const dateRangeShape = { from: dateSchema.optional(), to: dateSchema.opti
 /** The query of a delete, or the body of an action, that the audit log must explain. */
 export const reasonSchema = z.object({ reason: textFields.reason });
 
+const fieldValuesSchema = z.record(z.string(), z.unknown());
+
+const conflictSchema = z
+  .object({
+    currentValues: fieldValuesSchema,
+    changedByName: z.string().nullish(),
+    changedAt: z.iso.datetime().optional(),
+  })
+  .meta({ id: 'EditConflict' });
+
 export const errorSchema = z
-  .object({ code: z.string(), field: z.string().nullable(), message: z.string() })
+  .object({
+    code: z.string(),
+    field: z.string().nullable(),
+    message: z.string(),
+    conflict: conflictSchema.optional(),
+  })
   .meta({ id: 'ApiError' });
 
-/** A PATCH body: every field is optional, and any other field is rejected rather than ignored. */
-export function createPatchSchema(shape) {
+export const expectedValuesSchema = fieldValuesSchema
+  .optional()
+  .meta({ description: "The value that each changed field had on the user's screen." });
+
+/** Every field is optional, and any other field is rejected rather than ignored. */
+export function createPartialSchema(shape) {
   return z.strictObject(shape, 'This cannot be changed').partial();
+}
+
+/** A PATCH body. Its service passes it to `checkEdit`. */
+export function createPatchSchema(shape) {
+  return createPartialSchema({ ...shape, expectedValues: expectedValuesSchema });
+}
+
+/** The query of a delete. Its service passes it to `checkDeletion`. */
+export function createDeletionSchema(statuses) {
+  return z.object({ expectedStatus: z.enum(statuses).optional() });
 }

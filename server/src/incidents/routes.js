@@ -60,6 +60,7 @@ export const incidentRoutes = [
     path: '/incidents/:id',
     role: 'guard',
     params: idParamsSchema,
+    query: schemas.deleteIncidentSchema,
     writeRecord: deleteIncident,
   },
 ];

@@ -7,7 +7,13 @@ import {
 import { z } from 'zod';
 
 import { createPageSchema, timestampPageShape } from '../http/pagination.js';
-import { createPatchSchema, dateRangeShape, idSchema, timestampSchema } from '../http/schemas.js';
+import {
+  createDeletionSchema,
+  createPatchSchema,
+  dateRangeShape,
+  idSchema,
+  timestampSchema,
+} from '../http/schemas.js';
 
 const incidentShape = createIncidentShape(z);
 const statusSchema = z.enum(INCIDENT_STATUSES, 'Choose open or closed');
@@ -61,3 +67,5 @@ export const updateIncidentSchema = createPatchSchema({
     error: 'An open incident has no closing time',
   })
   .meta({ id: 'IncidentChanges' });
+
+export const deleteIncidentSchema = createDeletionSchema(INCIDENT_STATUSES);

@@ -6,6 +6,7 @@ import {
   isReporterOrSupervisor,
 } from '@gatebook/domain/incidents';
 
+import { checkDeletion, checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
@@ -14,6 +15,11 @@ import { resolveDateRange } from '../sites/dateRange.js';
 import * as queries from './queries.js';
 
 const recordType = 'incident';
+
+const EVENTS_BY_STATUS = {
+  open: 'this incident is still open',
+  closed: 'a supervisor has closed this incident',
+};
 
 /** Locks an incident, open or closed, for its reporter or a supervisor. */
 export async function lockIncidentForWrite(db, user, id) {
@@ -51,8 +57,9 @@ export async function createIncident(db, user, id, fields) {
   await recordAudit(db, user, { recordType, action: 'create', newValues: incident });
 }
 
-export async function updateIncident(db, user, id, { status, closedAt = new Date(), ...fields }) {
+export async function updateIncident(db, user, id, { status, closedAt = new Date(), ...edit }) {
   const incident = await lockIncidentForEdit(db, user, id);
+  const fields = await checkEdit(db, incident, edit);
   if (status !== 'closed') {
     await saveIncidentChanges(db, user, { action: 'update', incident, changes: fields });
     return;
@@ -64,8 +71,9 @@ export async function updateIncident(db, user, id, { status, closedAt = new Date
   await saveIncidentChanges(db, user, { action: 'close', incident, changes });
 }
 
-export async function deleteIncident(db, user, id) {
+export async function deleteIncident(db, user, id, query) {
   const incident = await lockIncidentForWrite(db, user, id);
+  await checkDeletion(db, incident, query, EVENTS_BY_STATUS);
   if (!canDeleteIncident(user, incident)) {
     throw new ApiError('role_not_allowed', {
       message: 'Only a supervisor can delete a closed incident',

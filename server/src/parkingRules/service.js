@@ -1,3 +1,4 @@
+import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
@@ -31,8 +32,9 @@ export async function createParkingRule(db, user, id, fields) {
   await recordAudit(db, user, { recordType, action: 'create', newValues: rule });
 }
 
-export async function updateParkingRule(db, user, id, changes) {
+export async function updateParkingRule(db, user, id, edit) {
   const rule = requireSiteRecord(user, await queries.lockParkingRule(db, id));
+  const changes = await checkEdit(db, rule, edit);
   await queries.updateParkingRuleRow(db, { ...rule, ...changes });
   await recordAudit(db, user, {
     recordType,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
@@ -62,8 +63,9 @@ export async function createRoute(db, user, id, fields) {
   await recordAudit(db, user, { recordType, action: 'create', newValues });
 }
 
-export async function updateRoute(db, user, id, changes) {
+export async function updateRoute(db, user, id, edit) {
   const route = await lockPatrolSetting(db, user, id, queries.findRoute);
+  const changes = await checkEdit(db, route, edit);
   await saveRouteVersion(db, { ...route, ...changes });
   await recordAudit(db, user, {
     recordType,

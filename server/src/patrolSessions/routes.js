@@ -1,4 +1,4 @@
-import { idParamsSchema, reasonSchema } from '../http/schemas.js';
+import { idParamsSchema } from '../http/schemas.js';
 import * as schemas from './schemas.js';
 import {
   addScan,
@@ -99,7 +99,7 @@ export const patrolSessionRoutes = [
     path: '/patrol-sessions/:id',
     role: 'supervisor',
     params: idParamsSchema,
-    query: reasonSchema,
+    query: schemas.deletePatrolSessionSchema,
     writeRecord: deletePatrolSession,
   },
 ];

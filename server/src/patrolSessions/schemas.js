@@ -2,7 +2,14 @@ import { PATROL_STATUSES } from '@gatebook/domain/patrols';
 import { z } from 'zod';
 
 import { createPageSchema, timestampPageShape } from '../http/pagination.js';
-import { dateRangeShape, idSchema, textFields, timestampSchema } from '../http/schemas.js';
+import {
+  createDeletionSchema,
+  dateRangeShape,
+  idSchema,
+  reasonSchema,
+  textFields,
+  timestampSchema,
+} from '../http/schemas.js';
 import { routeCheckpointSchema } from '../patrolRoutes/schemas.js';
 
 const scanSchema = z
@@ -82,3 +89,7 @@ export const addScanSchema = z
 export const removeScanSchema = z
   .object({ checkpointId: idSchema, reason: textFields.reason })
   .meta({ id: 'PatrolScanRemoval' });
+
+export const deletePatrolSessionSchema = createDeletionSchema(PATROL_STATUSES).extend(
+  reasonSchema.shape
+);

@@ -13,6 +13,7 @@ import {
 } from '@gatebook/domain/patrols';
 import { hasRole } from '@gatebook/domain/roles';
 
+import { checkDeletion } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logUserChange } from '../changeLog/writeTransaction.js';
 import { hashQrValue } from '../checkpoints/qrValues.js';
@@ -24,6 +25,13 @@ import { parseInput } from '../http/validation.js';
 import { resolveRouteVersion } from '../patrolRoutes/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import * as queries from './queries.js';
+
+const EVENTS_BY_STATUS = {
+  in_progress: 'this patrol is still in progress',
+  completed_on_time: 'this patrol has been completed on time',
+  completed_late: 'this patrol has been completed late',
+  incomplete: 'this patrol has ended incomplete',
+};
 
 /** Another guard's session gets the same 404 as a missing one. */
 function requireReadableSession(user, session) {
@@ -147,8 +155,9 @@ export async function removeScan(db, user, id, { checkpointId, reason }) {
   await recordSessionAudit(db, user, session, { action: 'remove_scan', oldValues, reason });
 }
 
-export async function deletePatrolSession(db, user, id, { reason }) {
+export async function deletePatrolSession(db, user, id, { reason, ...query }) {
   const session = await lockReadableSession(db, user, id);
+  await checkDeletion(db, session, query, EVENTS_BY_STATUS);
   const oldValues = getSessionAuditValues(session);
   await queries.deletePatrolSessionRow(db, id);
   await recordSessionAudit(db, user, session, { action: 'delete', oldValues, reason });

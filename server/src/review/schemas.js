@@ -1,4 +1,5 @@
 import { TIME_ENTRY_FLAGS } from '@gatebook/domain/timeEntries';
+import { VISIT_FLAGS } from '@gatebook/domain/visits';
 import { z } from 'zod';
 
 import { createPageSchema, timestampPageShape } from '../http/pagination.js';
@@ -8,7 +9,7 @@ import { RECORD_TYPES } from './queries.js';
 const CAUSES_BY_RECORD_TYPE = {
   incident: ['high', 'critical'],
   patrol_session: ['overdue', 'completed_late', 'incomplete'],
-  time_entry: [...TIME_ENTRY_FLAGS, 'long_shift'],
+  time_entry: [...new Set([...TIME_ENTRY_FLAGS, ...VISIT_FLAGS]), 'long_shift'],
   visit: ['long_visit', 'on_site_not_notified', 'completed_not_notified'],
   watchlist_match: ['turned_away', 'admitted', 'admitted_unchecked'],
 };

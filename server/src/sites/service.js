@@ -1,5 +1,6 @@
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 
+import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logSiteWideChange, logUserChange } from '../changeLog/writeTransaction.js';
 import { isForeignKeyViolation } from '../db/errors.js';
@@ -66,8 +67,9 @@ export async function createSite(db, user, id, fields) {
   });
 }
 
-export async function updateSite(db, user, id, changes) {
+export async function updateSite(db, user, id, edit) {
   const site = requireOwnSite(user, await lockSite(db, id));
+  const changes = await checkEdit(db, site, edit);
   const updatedSite = { ...site, ...changes };
   if (ADMIN_FIELDS.some((field) => updatedSite[field] !== site[field])) requireRole(user, 'admin');
   if (updatedSite.timezone !== site.timezone) {

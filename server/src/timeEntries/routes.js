@@ -64,7 +64,7 @@ export const timeEntryRoutes = [
     path: '/time-entries/:id',
     role: 'supervisor',
     params: idParamsSchema,
-    body: schemas.timeCorrectionSchema,
+    body: schemas.correctTimeEntrySchema,
     response: schemas.timeEntrySchema,
     writeRecord: correctTimeEntry,
     readRecord: getTimeEntry,

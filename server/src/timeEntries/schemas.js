@@ -3,7 +3,13 @@ import { TIME_ENTRY_FLAGS, TIME_ENTRY_KINDS } from '@gatebook/domain/timeEntries
 import { z } from 'zod';
 
 import { createPageSchema, timestampPageShape } from '../http/pagination.js';
-import { dateRangeShape, idSchema, textFields, timestampSchema } from '../http/schemas.js';
+import {
+  dateRangeShape,
+  expectedValuesSchema,
+  idSchema,
+  textFields,
+  timestampSchema,
+} from '../http/schemas.js';
 
 const ACCURACY_MESSAGE = 'Enter the accuracy in metres';
 
@@ -80,3 +86,7 @@ export const createTimeEntrySchema = z
 export const timeCorrectionSchema = z
   .strictObject({ reason: textFields.reason, at: timestampSchema }, 'This cannot be changed')
   .meta({ id: 'TimeCorrection' });
+
+export const correctTimeEntrySchema = timeCorrectionSchema
+  .extend({ expectedValues: expectedValuesSchema })
+  .meta({ id: 'TimeEntryChanges' });

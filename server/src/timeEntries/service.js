@@ -3,6 +3,7 @@ import { clampEndTime } from '@gatebook/domain/time';
 import { assessPosition, assessTiming, canReadTimeEntries } from '@gatebook/domain/timeEntries';
 
 import { lockUser } from '../accounts/userQueries.js';
+import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges, logUserChange } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
@@ -91,8 +92,9 @@ export async function createTimeEntry(db, user, id, fields) {
   await recordTimeEntryAudit(db, user, { action: 'create', newValues: entry });
 }
 
-export async function correctTimeEntry(db, user, id, { at, reason }) {
+export async function correctTimeEntry(db, user, id, { reason, ...edit }) {
   const entry = requireSiteRecord(user, await queries.lockTimeEntry(db, id));
+  const { at } = await checkEdit(db, entry, edit);
   const { previous, next } = await queries.findAdjacentEntries(db, entry);
   // Moving an entry past another would split its shift. An unpaired entry may need exactly that move.
   const isPaired = entry.kind === 'in' ? next?.kind === 'out' : previous?.kind === 'in';

@@ -3,6 +3,7 @@ import { canAdministerAccount, isSiteMember } from '@gatebook/domain/roles';
 import { hashPassword } from '../accounts/secrets.js';
 import { deleteUserTokens } from '../accounts/tokenQueries.js';
 import * as queries from '../accounts/userQueries.js';
+import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logSiteWideChange, logUserChange } from '../changeLog/writeTransaction.js';
 import { ApiError } from '../http/errors.js';
@@ -75,8 +76,9 @@ export async function createUser(db, admin, id, { password, passwordHash, ...fie
   await recordUserAudit(db, admin, { action: 'create', newValues: account });
 }
 
-export async function updateUser(db, admin, id, changes) {
+export async function updateUser(db, admin, id, edit) {
   const account = await getUser(db, admin, id);
+  const changes = await checkEdit(db, account, edit);
   const accountWideField = ACCOUNT_WIDE_FIELDS.find(
     (field) => field in changes && changes[field] !== account[field]
   );

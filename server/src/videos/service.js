@@ -1,3 +1,4 @@
+import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { ApiError } from '../http/errors.js';
 import * as queries from './queries.js';
@@ -17,9 +18,10 @@ export async function createVideo(db, user, id, fields) {
   await recordAudit(db, user, { recordType, action: 'create', newValues: video });
 }
 
-export async function updateVideo(db, user, id, changes) {
+export async function updateVideo(db, user, id, edit) {
   await queries.lockVideos(db);
   const video = await getVideo(db, user, id);
+  const changes = await checkEdit(db, video, edit);
   await queries.updateVideoRow(db, { ...video, ...changes });
   await recordAudit(db, user, {
     recordType,

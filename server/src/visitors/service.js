@@ -1,6 +1,7 @@
 import { hasContact } from '@gatebook/domain/visitFields';
 import { isDeepStrictEqual } from 'node:util';
 
+import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
@@ -12,7 +13,7 @@ import { searchVisitorProfiles } from './searchQuery.js';
 const recordType = 'visitor';
 
 /** Returns false when a visitor already has this ID. */
-async function createVisitorIfAbsent(db, user, visitor) {
+export async function createVisitorIfAbsent(db, user, visitor) {
   const isCreated = await queries.insertVisitor(db, visitor);
   if (isCreated) await recordAudit(db, user, { recordType, action: 'create', newValues: visitor });
   return isCreated;
@@ -23,7 +24,7 @@ export async function logVisitChanges(db, visitor) {
   logRecordChanges(db, visitor.siteId, 'visits', await queries.selectVisitIds(db, visitor.id));
 }
 
-async function applyVisitorChanges(db, user, visitor, changes) {
+export async function applyVisitorChanges(db, user, visitor, changes) {
   if (visitor.erasedAt && Object.keys(changes).length > 0) throw new ApiError('visitor_erased');
   const updatedVisitor = { ...visitor, ...changes };
   if (isDeepStrictEqual(updatedVisitor, visitor)) return;
@@ -78,16 +79,9 @@ export async function createVisitor(db, user, id, fields) {
   if (!isCreated) throw new ApiError('duplicate_id');
 }
 
-/** Returns the saved visitor, who keeps the stored value of each field that `visitor` omits. */
-export async function upsertVisitor(db, user, visitor) {
-  if (await createVisitorIfAbsent(db, user, visitor)) return visitor;
-  const storedVisitor = await reuseVisitor(db, visitor.siteId, visitor.id);
-  await applyVisitorChanges(db, user, storedVisitor, visitor);
-  return { ...storedVisitor, ...visitor };
-}
-
-export async function updateVisitor(db, user, id, changes) {
+export async function updateVisitor(db, user, id, edit) {
   const visitor = requireSiteRecord(user, await queries.lockVisitor(db, id));
+  const changes = await checkEdit(db, visitor, edit);
   await applyVisitorChanges(db, user, visitor, changes);
 }
 

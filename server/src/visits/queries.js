@@ -18,6 +18,10 @@ export const SELECT_VISITS = `
     (SELECT to_json(version) FROM (
       SELECT ${VERSION_COLUMNS} FROM parking_rule_versions AS versions
       WHERE versions.id = parking_rule_version_id) AS version) AS "parkingRule",
+    quoted_fee_minor AS "quotedFeeMinor", quoted_currency AS "quotedCurrency", visits.flags,
+    visits.booking_id AS "bookingId",
+    (SELECT id FROM visits AS arrivals WHERE arrivals.booking_id = visits.id
+     ORDER BY arrivals.check_in_at DESC LIMIT 1) AS "arrivalVisitId",
     access_control_status AS "accessControlStatus",
     (SELECT json_build_object('id', matches.id, 'outcome', outcome, 'isFlagged', is_flagged)
      FROM watchlist_matches AS matches WHERE matches.visit_id = visits.id
@@ -107,8 +111,8 @@ export async function insertVisit(db, visit) {
     text: `INSERT INTO visits
              (id, site_id, visitor_id, booking_code, host_name, purpose, destination, scheduled_at,
               status, check_in_at, check_in_by, vehicle_plate, vehicle_type, vehicle_colour,
-              access_control_status, search_text)
-           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16)`,
+              access_control_status, search_text, booking_id, flags)
+           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18)`,
     values: [
       visit.id,
       visit.siteId,
@@ -126,6 +130,8 @@ export async function insertVisit(db, visit) {
       visit.vehicle?.colour,
       visit.accessControlStatus,
       buildVisitSearchText(visit),
+      visit.bookingId,
+      visit.flags ?? [],
     ],
   });
 }
@@ -138,7 +144,8 @@ export async function updateVisitRow(db, visit) {
              status = $7, check_in_at = $8, check_in_by = $9, check_out_at = $10,
              check_out_by = $11, vehicle_plate = $12, vehicle_type = $13, vehicle_colour = $14,
              parking_fee_minor = $15, parking_currency = $16, parking_rule_version_id = $17,
-             access_control_status = $18, search_text = $19
+             access_control_status = $18, search_text = $19, quoted_fee_minor = $20,
+             quoted_currency = $21, flags = $22
            WHERE id = $1`,
     values: [
       visit.id,
@@ -160,6 +167,9 @@ export async function updateVisitRow(db, visit) {
       visit.parkingRuleVersionId,
       visit.accessControlStatus,
       buildVisitSearchText(visit),
+      visit.quotedFeeMinor,
+      visit.quotedCurrency,
+      visit.flags,
     ],
   });
 }

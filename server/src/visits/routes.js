@@ -1,10 +1,10 @@
 import { idParamsSchema } from '../http/schemas.js';
 import { notifyAccessSystem } from './accessEvents.js';
+import { checkInVisit, recordDelayedCheckIn, resolveDelayedVisitId } from './checkInService.js';
+import { checkOutVisit, resolveCheckOutVisitId } from './checkOutService.js';
 import * as schemas from './schemas.js';
 import {
   cancelVisit,
-  checkInVisit,
-  checkOutVisit,
   createVisit,
   deleteVisit,
   getVisit,
@@ -65,6 +65,7 @@ export const visitRoutes = [
     path: '/visits/:id',
     role: 'guard',
     params: idParamsSchema,
+    query: schemas.deleteVisitSchema,
     writeRecord: deleteVisit,
   },
   {
@@ -81,6 +82,19 @@ export const visitRoutes = [
     afterCommit: notifyAccessSystem,
   },
   {
+    operationId: 'recordDelayedCheckIn',
+    summary: 'Record an arrival whose booking was cancelled, deleted or checked in meanwhile',
+    method: 'post',
+    path: '/visits/delayed-check-ins',
+    role: 'guard',
+    body: schemas.delayedCheckInSchema,
+    response: schemas.visitSchema,
+    resolveRecordId: resolveDelayedVisitId,
+    writeRecord: recordDelayedCheckIn,
+    readRecord: getVisit,
+    afterCommit: notifyAccessSystem,
+  },
+  {
     operationId: 'checkOutVisit',
     summary: 'Check a visitor out and fix the parking fee',
     method: 'post',
@@ -89,6 +103,7 @@ export const visitRoutes = [
     params: idParamsSchema,
     body: schemas.checkOutSchema,
     response: schemas.visitSchema,
+    resolveRecordId: resolveCheckOutVisitId,
     writeRecord: checkOutVisit,
     readRecord: getVisit,
     afterCommit: notifyAccessSystem,

@@ -1,13 +1,16 @@
 import { ACCESS_CONTROL_STATUSES } from '@gatebook/domain/accessControlFields';
 import { MIN_SEARCH_LENGTH } from '@gatebook/domain/limits';
 import { createVisitFields } from '@gatebook/domain/visitFields';
-import { VISIT_STATUSES } from '@gatebook/domain/visits';
+import { VISIT_FLAGS, VISIT_STATUSES } from '@gatebook/domain/visits';
 import { z } from 'zod';
 
 import { createPageSchema, createPageShape, cursorTimestampSchema } from '../http/pagination.js';
 import {
+  createDeletionSchema,
+  createPartialSchema,
   createPatchSchema,
   dateRangeShape,
+  expectedValuesSchema,
   idSchema,
   textFields,
   timestampSchema,
@@ -43,6 +46,19 @@ export const visitSchema = z
     parkingRule: parkingRuleVersionSchema
       .nullable()
       .meta({ description: 'The version that priced the check-out.' }),
+    quotedFeeMinor: z.int().nullable().meta({ description: 'The fee that the guard was shown.' }),
+    quotedCurrency: z.string().nullable(),
+    flags: z.array(z.enum(VISIT_FLAGS)).meta({ description: 'Each is a cause on the review list.' }),
+    bookingId: z
+      .guid()
+      .nullable()
+      .meta({
+        description: 'The cancelled, deleted or used booking on which the visitor arrived.',
+      }),
+    arrivalVisitId: z
+      .guid()
+      .nullable()
+      .meta({ description: "The latest visit whose `bookingId` is this visit's ID." }),
     accessControlStatus: z.enum(ACCESS_CONTROL_STATUSES).meta({
       description: 'The delivery of the latest event. `not_configured` for a visit that has none.',
     }),
@@ -79,13 +95,17 @@ export const createVisitSchema = z
     visitor: z
       .object({ id: idSchema.optional(), ...visitorShape })
       .optional()
-      .meta({ description: 'Creates the visitor, or updates the one that has this `id`.' }),
+      .meta({
+        description:
+          'Creates the visitor, or updates the one that has this `id`. With `expectedValues`, only the fields of `expectedValues.visitor` are updated.',
+      }),
     visitorId: idSchema.optional(),
     ...visitShape,
     scheduledAt: timestampSchema.nullish(),
     bookingCode,
     checkInAt: timestampSchema.nullish(),
     watchlistAdmission: admissionSchema.optional(),
+    expectedValues: expectedValuesSchema,
   })
   .refine((visit) => Boolean(visit.visitor) !== Boolean(visit.visitorId), {
     path: ['visitor'],
@@ -102,7 +122,7 @@ export const createVisitSchema = z
   .meta({ id: 'NewVisit' });
 
 export const updateVisitSchema = createPatchSchema({
-  visitor: createPatchSchema(visitorShape),
+  visitor: createPartialSchema(visitorShape),
   ...visitShape,
   scheduledAt: timestampSchema,
   bookingCode,
@@ -114,8 +134,20 @@ export const checkInSchema = z
     destination: visitShape.destination.optional(),
     vehicle: visitShape.vehicle,
     watchlistAdmission: admissionSchema.optional(),
+    expectedValues: expectedValuesSchema,
   })
   .meta({ id: 'CheckIn' });
+
+export const delayedCheckInSchema = z
+  .object({
+    id: idSchema.optional().meta({ description: 'The ID of the new visit, if one is needed.' }),
+    siteId: idSchema,
+    booking: z
+      .object({ id: idSchema, visitor: z.object({ id: idSchema, ...visitorShape }), ...visitShape })
+      .meta({ description: 'As the device saw it. Its values are used only if it was deleted.' }),
+    checkIn: checkInSchema,
+  })
+  .meta({ id: 'DelayedCheckIn' });
 
 export const checkOutSchema = z
   .object({
@@ -123,5 +155,18 @@ export const checkOutSchema = z
     parkingRuleVersionId: idSchema.nullish().meta({
       description: 'The version that the device quoted. Without one, the current version applies.',
     }),
+    quotedFeeMinor: z
+      .int()
+      .min(0)
+      .optional()
+      .meta({
+        description: 'The fee that the guard was shown. A supervisor reviews a difference.',
+      }),
+    isDelayed: z
+      .boolean()
+      .optional()
+      .meta({ description: 'Also accepts a visit that another gate has checked out meanwhile.' }),
   })
   .meta({ id: 'CheckOut' });
+
+export const deleteVisitSchema = createDeletionSchema(VISIT_STATUSES);

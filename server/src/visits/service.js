@@ -1,81 +1,64 @@
-import { redactErasedPlate } from '@gatebook/domain/erasure';
+import { pickFields } from '@gatebook/domain/edits';
+import { assessDeviceTime } from '@gatebook/domain/time';
 import { hasContact } from '@gatebook/domain/visitFields';
-import {
-  calculateCheckOut,
-  canDeleteVisit,
-  canEditVisit,
-  canTransitionVisit,
-  getVisitTimestamp,
-} from '@gatebook/domain/visits';
+import { canDeleteVisit, canEditVisit, getVisitTimestamp } from '@gatebook/domain/visits';
 import { randomUUID } from 'node:crypto';
 
-import { recordAudit } from '../audit/recordAudit.js';
-import { logRecordChanges } from '../changeLog/writeTransaction.js';
+import { checkDeletion, checkEdit } from '../audit/editConflicts.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
-import { resolveParkingRule } from '../parkingRules/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
-import { reuseVisitor, updateVisitor, upsertVisitor } from '../visitors/service.js';
+import {
+  applyVisitorChanges,
+  createVisitorIfAbsent,
+  reuseVisitor,
+  updateVisitor,
+} from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
-import { enqueueAccessEvent } from './accessEvents.js';
 import { generateUnusedBookingCode } from './bookingCodes.js';
 import * as queries from './queries.js';
 import { searchVisits } from './searchQuery.js';
+import {
+  flagReplacedEdit,
+  lockSiteVisit,
+  recordVisitAudit,
+  requireTransition,
+  saveNewVisit,
+  saveVisitChanges,
+} from './writeSteps.js';
 
-/** The error for a rejected transition, by the visit's current status. */
-const TRANSITION_ERROR_CODES = {
-  expected: 'visit_not_checked_in',
-  on_site: 'already_on_site',
-  completed: 'visit_completed',
-  cancelled: 'visit_cancelled',
+const EVENTS_BY_STATUS = {
+  expected: 'this visitor is still expected',
+  on_site: 'this visitor has checked in and is on site',
+  completed: 'this visitor has come and left',
+  cancelled: 'this booking has been cancelled',
 };
 
-async function lockVisitForTransition(db, user, id, nextStatus) {
-  const visit = requireSiteRecord(user, await queries.lockVisit(db, id));
-  if (canTransitionVisit(visit, nextStatus)) return visit;
-  // A 409 from a check-in always means "Already on site".
-  const status = nextStatus === 'on_site' && visit.status !== 'on_site' ? 422 : 409;
-  throw new ApiError(TRANSITION_ERROR_CODES[visit.status], { status });
-}
-
-async function lockVisitForEdit(db, user, id) {
-  const visit = requireSiteRecord(user, await queries.lockVisit(db, id));
+function requireEditableVisit(user, visit) {
   if (canEditVisit(user, visit)) return visit;
   throw new ApiError('role_not_allowed', {
     message: 'Only a supervisor can change a completed visit',
   });
 }
 
-async function recordVisitAudit(db, user, change) {
-  await recordAudit(db, user, { recordType: 'visit', ...change });
-  // A visitor's profile shows their last visit.
-  const { siteId, visitorId } = change.oldValues ?? change.newValues;
-  logRecordChanges(db, siteId, 'visitors', [visitorId]);
-}
+/**
+ * Creates the visitor of a new visit, or updates the existing one. With `expectedValues`, only the
+ * fields that it lists are updated. Returns `{visitor, flags}`.
+ */
+async function saveVisitor(db, user, { siteId, visitor: fields, visitorId, expectedValues }) {
+  if (visitorId) return { visitor: await reuseVisitor(db, siteId, visitorId), flags: [] };
+  const newVisitor = { id: randomUUID(), ...fields, siteId };
+  if (await createVisitorIfAbsent(db, user, newVisitor)) return { visitor: newVisitor, flags: [] };
 
-/** Returns the visit with `changes`. */
-async function saveVisitChanges(db, user, { action, visit, changes }) {
-  const newValues = redactErasedPlate(visit.visitor, changes);
-  const updatedVisit = { ...visit, ...newValues };
-  if (changes.status === 'on_site' || changes.status === 'completed') {
-    updatedVisit.accessControlStatus = await enqueueAccessEvent(db, updatedVisit);
-  }
-  await queries.updateVisitRow(db, updatedVisit);
-  await recordVisitAudit(db, user, { action, oldValues: visit, newValues });
-  return updatedVisit;
-}
-
-async function saveNewVisit(db, user, { visitor, ...visit }) {
-  const accessControlStatus =
-    visit.status === 'on_site' ? await enqueueAccessEvent(db, visit) : 'not_configured';
-  await queries.insertVisit(db, { ...visit, visitor, accessControlStatus });
-  await recordVisitAudit(db, user, { action: 'create', newValues: visit });
-}
-
-async function resolveVisitor(db, user, { siteId, visitor, visitorId }) {
-  if (visitorId) return reuseVisitor(db, siteId, visitorId);
-  return upsertVisitor(db, user, { id: randomUUID(), ...visitor, siteId });
+  const visitor = await reuseVisitor(db, siteId, newVisitor.id);
+  const isEdited = (name) => !expectedValues || expectedValues.visitor?.[name] !== undefined;
+  const changes = pickFields(fields, Object.keys(fields).filter(isEdited));
+  await applyVisitorChanges(db, user, visitor, changes);
+  return {
+    visitor: { ...visitor, ...changes },
+    flags: flagReplacedEdit({ visitor }, { visitor: changes, expectedValues }),
+  };
 }
 
 export async function getVisit(db, user, id) {
@@ -96,22 +79,27 @@ export async function listVisits(db, query) {
 }
 
 export async function createVisit(db, user, id, body) {
-  const { visitor: visitorFields, watchlistAdmission, ...fields } = body;
-  const visitor = await resolveVisitor(db, user, { ...fields, visitor: visitorFields });
+  const { watchlistAdmission, expectedValues, ...fields } = body;
+  const { visitor, flags } = await saveVisitor(db, user, body);
   const visit = { ...fields, id, visitor, visitorId: visitor.id };
-  if (visit.status === 'on_site') {
-    if (!hasContact(visitor)) throw new ApiError('contact_required');
-    visit.checkInAt ??= new Date();
-    visit.checkInBy = user.id;
-  } else {
+  if (visit.status === 'expected') {
     visit.bookingCode ??= await generateUnusedBookingCode(db, visit.siteId);
+    await saveNewVisit(db, user, visit, flags);
+    return;
   }
-  await saveNewVisit(db, user, visit);
-  if (visit.status === 'on_site') await recordAdmission(db, user, visit, watchlistAdmission);
+
+  // The guard's form can show a contact that a colleague has removed since.
+  if (!hasContact(visitor) && !hasContact(body.visitor ?? {}))
+    throw new ApiError('contact_required');
+  const checkInTime = assessDeviceTime(visit.checkInAt);
+  const walkIn = { ...visit, checkInAt: checkInTime.at, checkInBy: user.id };
+  await saveNewVisit(db, user, walkIn, [...flags, ...checkInTime.flags]);
+  await recordAdmission(db, user, walkIn, watchlistAdmission);
 }
 
-export async function updateVisit(db, user, id, { visitor: visitorChanges, ...changes }) {
-  const visit = await lockVisitForEdit(db, user, id);
+export async function updateVisit(db, user, id, edit) {
+  const visit = requireEditableVisit(user, await lockSiteVisit(db, user, id));
+  const { visitor: visitorChanges, ...changes } = await checkEdit(db, visit, edit);
   if (changes.bookingCode === null && visit.bookingCode) {
     throw new ApiError('invalid_input', {
       field: 'bookingCode',
@@ -123,36 +111,16 @@ export async function updateVisit(db, user, id, { visitor: visitorChanges, ...ch
   await saveVisitChanges(db, user, { action: 'update', visit: { ...visit, visitor }, changes });
 }
 
-export async function checkInVisit(db, user, id, { watchlistAdmission, ...fields }) {
-  const visit = await lockVisitForTransition(db, user, id, 'on_site');
-  const changes = { checkInAt: new Date(), ...fields, status: 'on_site', checkInBy: user.id };
-  const onSiteVisit = await saveVisitChanges(db, user, { action: 'check_in', visit, changes });
-  await recordAdmission(db, user, onSiteVisit, watchlistAdmission);
-}
-
-export async function checkOutVisit(
-  db,
-  user,
-  id,
-  { checkOutAt = new Date(), parkingRuleVersionId }
-) {
-  const visit = await lockVisitForTransition(db, user, id, 'completed');
-  const parkingRule = await resolveParkingRule(db, visit, parkingRuleVersionId);
-  const changes = {
-    ...calculateCheckOut(visit, checkOutAt, parkingRule),
-    status: 'completed',
-    checkOutBy: user.id,
-  };
-  await saveVisitChanges(db, user, { action: 'check_out', visit, changes });
-}
-
 export async function cancelVisit(db, user, id) {
-  const visit = await lockVisitForTransition(db, user, id, 'cancelled');
+  const visit = await lockSiteVisit(db, user, id);
+  requireTransition(visit, 'cancelled');
   await saveVisitChanges(db, user, { action: 'cancel', visit, changes: { status: 'cancelled' } });
 }
 
-export async function deleteVisit(db, user, id) {
-  const { visitor, ...visit } = await lockVisitForEdit(db, user, id);
+export async function deleteVisit(db, user, id, query) {
+  const { visitor, ...visit } = await lockSiteVisit(db, user, id);
+  await checkDeletion(db, visit, query, EVENTS_BY_STATUS);
+  requireEditableVisit(user, visit);
   if (!canDeleteVisit(user, visit)) throw new ApiError('visit_on_site');
   await queries.deleteVisitRow(db, id);
   await recordVisitAudit(db, user, { action: 'delete', oldValues: visit });

@@ -1,5 +1,6 @@
 import { hasWatchlistIdentity } from '@gatebook/domain/watchlistFields';
 
+import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
@@ -22,8 +23,9 @@ export async function createEntry(db, user, id, fields) {
   await recordAudit(db, user, { recordType, action: 'create', newValues: entry });
 }
 
-export async function updateEntry(db, user, id, changes) {
+export async function updateEntry(db, user, id, edit) {
   const entry = requireSiteRecord(user, await queries.lockEntry(db, id));
+  const changes = await checkEdit(db, entry, edit);
   await queries.updateEntryRow(db, requireIdentity({ ...entry, ...changes }));
   await recordAudit(db, user, {
     recordType,

@@ -8,8 +8,7 @@ import { randomUUID } from 'node:crypto';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
-import { lockVisitor } from '../visitors/queries.js';
-import { lockSiteVisitor, upsertVisitor } from '../visitors/service.js';
+import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
 import { selectCandidateEntries } from './entryQueries.js';
 import { findMatch, insertMatch, isVisitOfVisitor } from './matchQueries.js';
 
@@ -47,7 +46,7 @@ async function saveMatch(db, user, visitor, fields) {
 
 /** A denial never changes a stored visitor, whose record may be newer than the device's copy. */
 async function lockOrCreateVisitor(db, user, visitor) {
-  if (!(await lockVisitor(db, visitor.id))) await upsertVisitor(db, user, visitor);
+  await createVisitorIfAbsent(db, user, visitor);
   return lockSiteVisitor(db, visitor.siteId, visitor.id);
 }
 

@@ -61,6 +61,7 @@ export const PERMISSION_TABLE = {
   deleteVisit:                    [401, 204, 204, 204, 204, 404],
   'deleteVisit (completed)':      [401, 403, 403, 204, 204, 404],
   checkInVisit:                   [401, 200, 200, 200, 200, 404],
+  recordDelayedCheckIn:           [401, 200, 200, 200, 200, 403],
   checkOutVisit:                  [401, 200, 200, 200, 200, 404],
   cancelVisit:                    [401, 200, 200, 200, 200, 404],
 

@@ -25,6 +25,22 @@ export async function createCompletedVisit(user, fields) {
   return getSuccessBody(user.post(`/visits/${visit.id}/check-out`));
 }
 
+export function cancelBooking(user, booking) {
+  return getSuccessBody(user.post(`/visits/${booking.id}/cancel`));
+}
+
+export function buildDelayedCheckIn(booking, checkIn) {
+  const { id, siteId, hostName, purpose, destination, vehicle } = booking;
+  const visitor = { id: booking.visitor.id, fullName: booking.visitor.fullName };
+  return { siteId, booking: { id, visitor, hostName, purpose, destination, vehicle }, checkIn };
+}
+
+/** Returns the causes for which the review list shows `record`. */
+export async function listReviewCauses(supervisor, record) {
+  const { items } = await getSuccessBody(supervisor.get('/review-items'));
+  return items.find((item) => item.id === record.id)?.causes ?? [];
+}
+
 export function buildParkingRule(supervisor, fields) {
   return {
     siteId: supervisor.siteIds[0],

@@ -101,6 +101,16 @@ export const visitRequests = {
     const { id } = await createBooking(staff);
     return { params: { id }, body: await buildArrival(staff) };
   },
+  async recordDelayedCheckIn(staff) {
+    const { id } = await createBooking(staff);
+    const booking = await fixtures.cancelBooking(staff.guard, { id });
+    return {
+      body: {
+        id: randomUUID(),
+        ...fixtures.buildDelayedCheckIn(booking, await buildArrival(staff)),
+      },
+    };
+  },
   async checkOutVisit(staff) {
     const { versionId: parkingRuleVersionId } = await createParkingRule(staff);
     const fields = { checkInAt: TIMESTAMP, vehicle: VEHICLE };

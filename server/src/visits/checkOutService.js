@@ -1,0 +1,94 @@
+import { assessDeviceTime, MAX_CLOCK_DIFFERENCE_MS } from '@gatebook/domain/time';
+import { calculateCheckOut } from '@gatebook/domain/visits';
+import { randomUUID } from 'node:crypto';
+
+import { findParkingRuleVersion } from '../parkingRules/queries.js';
+import { resolveParkingRule } from '../parkingRules/service.js';
+import { deleteMergedCheckIns, insertMergedCheckIn, selectBookingVisits } from './stayQueries.js';
+import {
+  buildBookingArrival,
+  lockSiteVisit,
+  requireTransition,
+  saveNewVisit,
+  saveVisitChanges,
+} from './writeSteps.js';
+
+/** A delayed check-out of a completed visit ends the visitor's later stay on that booking, if any. */
+export async function resolveCheckOutVisitId(db, user, id, { isDelayed, checkOutAt }) {
+  if (!isDelayed) return id;
+  const visit = await lockSiteVisit(db, user, id);
+  if (visit.status !== 'completed') return id;
+  const { at } = assessDeviceTime(checkOutAt);
+  const visits = await selectBookingVisits(db, visit.visitorId, visit.bookingId ?? id);
+  return visits.findLast((other) => other.checkInAt && other.checkInAt <= at)?.id ?? id;
+}
+
+function flagFeeMismatch({ quotedFeeMinor }, parkingFeeMinor) {
+  return (quotedFeeMinor ?? parkingFeeMinor) === parkingFeeMinor ? [] : ['fee_mismatch'];
+}
+
+async function buildQuote(db, visit, { quotedFeeMinor, parkingRuleVersionId }) {
+  if (quotedFeeMinor === undefined) return {};
+  const quotedRule =
+    parkingRuleVersionId && (await findParkingRuleVersion(db, visit.siteId, parkingRuleVersionId));
+  return { quotedFeeMinor, quotedCurrency: quotedRule?.currency };
+}
+
+/** Another gate has recorded the departure. Its time and fee stay. */
+async function mergeCheckOut(db, user, visit, checkOut) {
+  const { at, flags: clockFlags } = assessDeviceTime(checkOut.checkOutAt);
+  const feeFlags = flagFeeMismatch(checkOut, visit.parkingFeeMinor);
+  const isSameTime = Math.abs(at - visit.checkOutAt) <= MAX_CLOCK_DIFFERENCE_MS;
+  await saveVisitChanges(db, user, {
+    action: 'repeat_check_out',
+    visit,
+    changes: {
+      observedAt: at,
+      ...(feeFlags.length > 0 && (await buildQuote(db, visit, checkOut))),
+    },
+    flags: [...clockFlags, ...feeFlags, ...(isSameTime ? [] : ['check_out_mismatch'])],
+  });
+}
+
+/**
+ * Two gates' check-ins were merged as one stay. A check-out between them shows that they were two.
+ * Returns the check-ins of the stay that ends at `checkOutAt`, and those of the next one.
+ */
+async function separateCheckIns(db, visit, checkOutAt) {
+  const ownCheckIn = { checkInAt: visit.checkInAt, checkInBy: visit.checkInBy };
+  const checkIns = [ownCheckIn, ...(await deleteMergedCheckIns(db, visit.id))];
+  checkIns.sort((first, second) => first.checkInAt - second.checkInAt);
+  const laterCheckIns = checkIns.filter(({ checkInAt }) => checkInAt > checkOutAt);
+  if (laterCheckIns.length === checkIns.length) return { checkIn: ownCheckIn, laterCheckIns: [] };
+  return { checkIn: laterCheckIns.includes(ownCheckIn) ? checkIns[0] : ownCheckIn, laterCheckIns };
+}
+
+async function openLaterStay(db, user, visit, [firstCheckIn, ...otherCheckIns]) {
+  const arrival = buildBookingArrival(visit, { id: randomUUID(), ...firstCheckIn });
+  await saveNewVisit(db, user, arrival);
+  for (const checkIn of otherCheckIns) await insertMergedCheckIn(db, arrival.id, checkIn);
+}
+
+async function completeVisit(db, user, visit, checkOut) {
+  requireTransition(visit, 'completed');
+  const { at, flags: clockFlags } = assessDeviceTime(checkOut.checkOutAt);
+  const { checkIn, laterCheckIns } = await separateCheckIns(db, visit, at);
+  const parkingRule = await resolveParkingRule(db, visit, checkOut.parkingRuleVersionId);
+  const changes = {
+    ...checkIn,
+    ...calculateCheckOut(checkIn, at, parkingRule),
+    ...(await buildQuote(db, visit, checkOut)),
+    status: 'completed',
+    checkOutBy: user.id,
+  };
+  const flags = [...clockFlags, ...flagFeeMismatch(checkOut, changes.parkingFeeMinor)];
+  await saveVisitChanges(db, user, { action: 'check_out', visit, changes, flags });
+  if (laterCheckIns.length > 0) await openLaterStay(db, user, visit, laterCheckIns);
+}
+
+export async function checkOutVisit(db, user, id, checkOut) {
+  const visit = await lockSiteVisit(db, user, id);
+  if (checkOut.isDelayed && visit.status === 'completed')
+    await mergeCheckOut(db, user, visit, checkOut);
+  else await completeVisit(db, user, visit, checkOut);
+}

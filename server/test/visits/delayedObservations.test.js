@@ -1,0 +1,249 @@
+import { describe, expect } from 'vitest';
+
+import { expectFeedToFollow } from '../support/feedAssertions.js';
+import { countSiteRows, getSuccessBody } from '../support/fixtures.js';
+import { test } from '../support/siteTest.js';
+import {
+  buildDelayedCheckIn,
+  cancelBooking,
+  createBooking,
+  createParkingRule,
+  createWalkIn,
+  eraseVisitor,
+  listReviewCauses,
+} from '../support/visitFixtures.js';
+
+const CAR = { plate: 'WW 77', type: 'car', colour: null };
+const NOW_MS = Date.now();
+
+function getPastTimestamp(minuteCount) {
+  return new Date(NOW_MS - minuteCount * 60_000).toISOString();
+}
+
+function postCheckIn(user, booking, minuteCount) {
+  return getSuccessBody(
+    user.post(`/visits/${booking.id}/check-in`, { checkInAt: getPastTimestamp(minuteCount) })
+  );
+}
+
+function postDelayedCheckIn(user, booking, minuteCount, fields) {
+  const body = buildDelayedCheckIn(booking, {
+    checkInAt: getPastTimestamp(minuteCount),
+    ...fields,
+  });
+  return getSuccessBody(user.post('/visits/delayed-check-ins', body));
+}
+
+function postCheckOut(user, visit, minuteCount, fields) {
+  return getSuccessBody(
+    user.post(`/visits/${visit.id}/check-out`, {
+      checkOutAt: getPastTimestamp(minuteCount),
+      ...fields,
+    })
+  );
+}
+
+async function listStays(user) {
+  const { items } = await getSuccessBody(user.get('/visits', { siteId: user.siteIds[0] }));
+  return items.reverse().map(({ checkInAt, checkOutAt }) => [checkInAt, checkOutAt]);
+}
+
+describe('a delayed check-in of a cancelled booking', () => {
+  test("creates a visit with the device's time and the booking's current details", async ({
+    guard,
+  }) => {
+    const booking = await createBooking(guard, { visitor: { fullName: 'Kofi Mensah' } });
+    await getSuccessBody(guard.patch(`/visits/${booking.id}`, { destination: 'Level 9' }));
+    await cancelBooking(guard, booking);
+
+    const visit = await postDelayedCheckIn(guard, booking, 30);
+
+    expect(visit).toMatchObject({
+      status: 'on_site',
+      bookingId: booking.id,
+      visitorId: booking.visitorId,
+      destination: 'Level 9',
+      checkInAt: getPastTimestamp(30),
+    });
+  });
+
+  test('is named by the booking', async ({ guard }) => {
+    const booking = await cancelBooking(guard, await createBooking(guard));
+
+    const visit = await postDelayedCheckIn(guard, booking, 30);
+
+    const response = await guard.get(`/visits/${booking.id}`);
+    expect(response.body).toMatchObject({ status: 'cancelled', arrivalVisitId: visit.id });
+  });
+
+  test('is on the review list', async ({ guard, supervisor }) => {
+    const booking = await cancelBooking(guard, await createBooking(guard));
+
+    const visit = await postDelayedCheckIn(guard, booking, 30);
+
+    expect(await listReviewCauses(supervisor, visit)).toEqual(['booking_cancelled']);
+  });
+
+  test('from two gates creates one visit', async ({ guard, otherGuard, site }) => {
+    const booking = await cancelBooking(guard, await createBooking(guard));
+
+    await Promise.all([
+      postDelayedCheckIn(guard, booking, 30),
+      postDelayedCheckIn(otherGuard, booking, 29),
+    ]);
+
+    expect(await countSiteRows('visits', site)).toBe(2);
+  });
+
+  test('keeps an erased visitor erased', async ({ guard, admin }) => {
+    const booking = await cancelBooking(guard, await createBooking(guard));
+    await eraseVisitor(admin, booking.visitorId);
+
+    const visit = await postDelayedCheckIn(guard, booking, 30, { vehicle: CAR });
+
+    expect(visit).toMatchObject({
+      visitor: { fullName: 'Erased visitor' },
+      vehicle: { plate: 'ERASED' },
+    });
+  });
+});
+
+test('a delayed check-in restores a deleted booking and visitor from the request', async ({
+  guard,
+}) => {
+  const booking = await createBooking(guard);
+  await getSuccessBody(guard.delete(`/visits/${booking.id}`));
+  await getSuccessBody(guard.delete(`/visitors/${booking.visitorId}`));
+
+  const visit = await postDelayedCheckIn(guard, booking, 30);
+
+  expect(visit).toMatchObject({
+    status: 'on_site',
+    hostName: 'Priya Nair',
+    visitor: { fullName: 'Jonas Berg' },
+    flags: ['booking_deleted'],
+  });
+});
+
+describe('after another gate has checked the booking in', () => {
+  const bookingTest = test.extend('booking', async ({ otherGuard }) =>
+    postCheckIn(otherGuard, await createBooking(otherGuard), 120)
+  );
+
+  bookingTest('a delayed check-in adds its plate to that visit', async ({ guard, booking }) => {
+    const visit = await postDelayedCheckIn(guard, booking, 118, { vehicle: CAR });
+
+    expect(visit).toMatchObject({ id: booking.id, checkInAt: booking.checkInAt, vehicle: CAR });
+  });
+
+  bookingTest(
+    'a delayed check-in from before the check-out adds no visit',
+    async ({ guard, booking }) => {
+      await postCheckOut(guard, booking, 60);
+
+      await postDelayedCheckIn(guard, booking, 118);
+
+      expect(await listStays(guard)).toEqual([[getPastTimestamp(120), getPastTimestamp(60)]]);
+    }
+  );
+
+  bookingTest(
+    'a delayed check-in from after the check-out is a new visit',
+    async ({ guard, booking }) => {
+      await postCheckOut(guard, booking, 60);
+
+      await postDelayedCheckIn(guard, booking, 30);
+
+      expect(await listStays(guard)).toEqual([
+        [getPastTimestamp(120), getPastTimestamp(60)],
+        [getPastTimestamp(30), null],
+      ]);
+    }
+  );
+
+  bookingTest(
+    'a check-out from before a merged check-in leaves the later stay open',
+    async ({ guard, booking }) => {
+      await postDelayedCheckIn(guard, booking, 30);
+
+      await postCheckOut(guard, booking, 60);
+
+      expect(await listStays(guard)).toEqual([
+        [getPastTimestamp(120), getPastTimestamp(60)],
+        [getPastTimestamp(30), null],
+      ]);
+    }
+  );
+
+  bookingTest('a whole earlier stay leaves the later one open', async ({ guard, booking }) => {
+    await postDelayedCheckIn(guard, booking, 240);
+
+    await postCheckOut(guard, booking, 180);
+
+    expect(await listStays(guard)).toEqual([
+      [getPastTimestamp(240), getPastTimestamp(180)],
+      [getPastTimestamp(120), null],
+    ]);
+  });
+
+  bookingTest(
+    'the change feed follows a split into two stays',
+    async ({ guard, booking, site }) => {
+      await postDelayedCheckIn(guard, booking, 30);
+
+      await expectFeedToFollow(site, () => postCheckOut(guard, booking, 60));
+    }
+  );
+
+  bookingTest('a delayed check-out ends the later stay', async ({ guard, booking }) => {
+    await postCheckOut(guard, booking, 60);
+    const laterVisit = await postDelayedCheckIn(guard, booking, 30);
+
+    const visit = await postCheckOut(guard, booking, 10, { isDelayed: true });
+
+    expect(visit).toMatchObject({ id: laterVisit.id, checkOutAt: getPastTimestamp(10) });
+  });
+
+  bookingTest.for([
+    [58, []],
+    [10, ['check_out_mismatch']],
+  ])(
+    'a second check-out from %i minutes ago keeps the first time, with flags %j',
+    async ([minuteCount, flags], { guard, booking }) => {
+      await postCheckOut(guard, booking, 60);
+
+      const visit = await postCheckOut(guard, booking, minuteCount, { isDelayed: true });
+
+      expect(visit).toMatchObject({ checkOutAt: getPastTimestamp(60), flags });
+    }
+  );
+});
+
+describe('a check-out after 130 minutes with a fee of 60.00', () => {
+  const parkingTest = test.extend('visit', async ({ supervisor }) => {
+    await createParkingRule(supervisor);
+    return createWalkIn(supervisor, { vehicle: CAR, checkInAt: getPastTimestamp(130) });
+  });
+
+  parkingTest.for([
+    [6000, []],
+    [0, ['fee_mismatch']],
+  ])(
+    'and a quote of %i has the review causes %j',
+    async ([quotedFeeMinor, causes], { guard, supervisor, visit }) => {
+      const completedVisit = await postCheckOut(guard, visit, 0, { quotedFeeMinor });
+
+      expect(completedVisit).toMatchObject({ parkingFeeMinor: 6000, quotedFeeMinor });
+      expect(await listReviewCauses(supervisor, visit)).toEqual(causes);
+    }
+  );
+
+  parkingTest(
+    'dated a year ahead uses the time of receipt and is flagged',
+    async ({ guard, visit }) => {
+      const completedVisit = await postCheckOut(guard, visit, -365 * 24 * 60);
+
+      expect(completedVisit).toMatchObject({ parkingFeeMinor: 6000, flags: ['clock_skew'] });
+    }
+  );
+});
