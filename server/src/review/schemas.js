@@ -9,17 +9,16 @@ import { RECORD_TYPES } from './queries.js';
 const CAUSES_BY_RECORD_TYPE = {
   incident: ['high', 'critical'],
   patrol_session: ['overdue', 'completed_late', 'incomplete'],
-  time_entry: [...new Set([...TIME_ENTRY_FLAGS, ...VISIT_FLAGS]), 'long_shift'],
-  visit: ['long_visit', 'on_site_not_notified', 'completed_not_notified'],
+  time_entry: [...TIME_ENTRY_FLAGS, 'long_shift'],
+  visit: [...VISIT_FLAGS, 'long_visit', 'on_site_not_notified', 'completed_not_notified'],
   watchlist_match: ['turned_away', 'admitted', 'admitted_unchecked'],
 };
 
+const CAUSES = [...new Set(Object.values(CAUSES_BY_RECORD_TYPE).flat())];
 const CAUSES_MESSAGE = 'List the causes that you reviewed';
 
 const recordTypeSchema = z.enum(RECORD_TYPES, 'Choose a record type');
-const causesSchema = z
-  .array(z.enum(Object.values(CAUSES_BY_RECORD_TYPE).flat(), CAUSES_MESSAGE), CAUSES_MESSAGE)
-  .min(1, CAUSES_MESSAGE);
+const causesSchema = z.array(z.enum(CAUSES, CAUSES_MESSAGE), CAUSES_MESSAGE).min(1, CAUSES_MESSAGE);
 
 const reviewItemSchema = z
   .object({
