@@ -96,13 +96,7 @@ const SETTING_CHANGES = {
 };
 
 describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
-  test('does not affect an open session', async ({
-    guard,
-    supervisor,
-    checkpoints,
-    route,
-    session,
-  }) => {
+  test('preserves an open session', async ({ guard, supervisor, checkpoints, route, session }) => {
     await getSuccessBody(changeSetting(supervisor, route));
 
     const response = await postScan(guard, session, checkpoints[0], '10:20');
@@ -113,13 +107,7 @@ describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
     });
   });
 
-  test('does not affect an ended session', async ({
-    guard,
-    supervisor,
-    checkpoints,
-    route,
-    session,
-  }) => {
+  test('preserves an ended session', async ({ guard, supervisor, checkpoints, route, session }) => {
     await scanCheckpoints(guard, session, checkpoints, '10:20');
     const endedSession = await getSuccessBody(postPatrolEnd(guard, session, '10:21'));
 
@@ -128,12 +116,7 @@ describe.for(Object.entries(SETTING_CHANGES))('%s', ([, changeSetting]) => {
     expect(await fetchSession(guard, session)).toEqual(endedSession);
   });
 
-  test('does not affect a session started with the previous routeVersionId', async ({
-    guard,
-    supervisor,
-    checkpoints,
-    route,
-  }) => {
+  test('preserves the old route version', async ({ guard, supervisor, checkpoints, route }) => {
     await getSuccessBody(changeSetting(supervisor, route));
 
     const session = await startPatrol(guard, route, '10:00', { routeVersionId: route.versionId });
