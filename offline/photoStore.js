@@ -63,7 +63,7 @@ export function createPhotoStore({ services, queue, session, credentials }) {
 
     /** Deletes the files that no queued upload refers to. Call it after `queue.loadActions`. */
     async deleteOrphanedFiles() {
-      if (queue.getState().hasUnreadableEntries) return;
+      if (queue.getState().unreadableEntries.length > 0) return;
       await photos.listFileNames().then(deleteUnusedFiles, ignoreError);
     },
 

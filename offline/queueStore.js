@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import { isKnownActionType } from './actionTypes';
+import { getActionType } from './actionTypes';
+import { createJournaledStorage } from './journaledStorage';
+import { buildUnreadableEntry } from './unreadableEntries';
 import { createMutex } from '../utils/async';
 
 /**
@@ -23,27 +25,49 @@ import { createMutex } from '../utils/async';
 
 // Android cannot read an AsyncStorage value over 2 MB, so each action has its own key.
 const KEY_PREFIX = 'queue/';
+const JOURNAL_KEY = 'queueJournal';
 const FORMAT_VERSION = 1;
+const STRING_FIELDS = ['id', 'recordId', 'createdAt', 'userId', 'userName', 'siteId', 'status'];
 
 function getStorageKey(action) {
   return `${KEY_PREFIX}${action.sequence}`;
 }
 
-/** Returns null for an entry that this release cannot read. Such an entry stays in storage. */
-function parseAction(json) {
+function parseSequence(key) {
+  return Number(key.slice(KEY_PREFIX.length)) || 0;
+}
+
+function buildStorageEntry(action) {
+  return [getStorageKey(action), JSON.stringify(action)];
+}
+
+function sortBySequence(items) {
+  return [...items].sort((first, second) => first.sequence - second.sequence);
+}
+
+/** Returns null unless `text` is an action that this release can show, send and remove. */
+function parseAction({ key, text }) {
   try {
-    const action = JSON.parse(json);
-    return action.formatVersion === FORMAT_VERSION && isKnownActionType(action.type)
-      ? action
-      : null;
+    const action = JSON.parse(text);
+    // Throws for an unknown `type` or an incomplete `payload`.
+    getActionType(action.type).describeAction(action);
+    const isValid =
+      action.formatVersion === FORMAT_VERSION &&
+      getStorageKey(action) === key &&
+      STRING_FIELDS.every((field) => typeof action[field] === 'string');
+    return isValid ? action : null;
   } catch {
     return null;
   }
 }
 
-/** The actions of every user of the device, in order. State changes only after storage has. */
-export function createQueueStore(storage) {
-  const store = createStore(() => ({ actions: [], hasUnreadableEntries: false }));
+/**
+ * The `actions` of every user of the device, in order, and the `unreadableEntries` stored beside
+ * them. State changes only after storage has, and a write that rejects has stored nothing.
+ */
+export function createQueueStore(asyncStorage) {
+  const storage = createJournaledStorage(asyncStorage, JOURNAL_KEY);
+  const store = createStore(() => ({ actions: [], unreadableEntries: [] }));
   const runExclusively = createMutex();
   let lastSequence = null;
 
@@ -51,58 +75,94 @@ export function createQueueStore(storage) {
     return store.getState().actions.find((action) => action.id === id);
   }
 
-  function setActions(getActions) {
-    store.setState(({ actions }) => ({ actions: getActions(actions) }));
+  /** The current versions of `actions`, without those that have left the queue. */
+  function findActions(actions) {
+    return actions.map(({ id }) => findAction(id)).filter(Boolean);
+  }
+
+  function getOtherActions(excludedActions) {
+    return store.getState().actions.filter((action) => !excludedActions.includes(action));
+  }
+
+  /** One read per key, since `multiGet` rejects as a whole. Returns null for an absent key. */
+  async function readEntry(key) {
+    const sequence = parseSequence(key);
+    try {
+      const text = await storage.getValue(key);
+      return text === null ? null : { key, sequence, text };
+    } catch {
+      return { key, sequence, text: null };
+    }
   }
 
   async function loadActions() {
-    const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-    const actions = (await storage.multiGet(keys)).map(([, json]) => parseAction(json));
-    lastSequence = Math.max(0, ...keys.map((key) => Number(key.slice(KEY_PREFIX.length))));
-    store.setState({
-      actions: actions.filter(Boolean).sort((first, second) => first.sequence - second.sequence),
-      hasUnreadableEntries: actions.includes(null),
-    });
+    await storage.recoverJournal();
+    const keys = (await storage.getKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+    const entries = (await Promise.all(keys.map(readEntry))).filter(Boolean);
+    const actions = [];
+    const unreadableEntries = [];
+    for (const entry of sortBySequence(entries)) {
+      const action = parseAction(entry);
+      if (action) actions.push(action);
+      else unreadableEntries.push(buildUnreadableEntry(entry));
+    }
+    lastSequence = Math.max(0, ...keys.map(parseSequence));
+    store.setState({ actions, unreadableEntries });
   }
 
-  async function appendActions(fieldSets) {
+  function buildActions(fieldSets) {
     if (lastSequence === null) throw new Error('appendActions was called before loadActions');
-    if (fieldSets.length === 0) return;
-    const newActions = fieldSets.map((fields, index) => ({
+    return fieldSets.map((fields, index) => ({
       ...fields,
       formatVersion: FORMAT_VERSION,
       sequence: lastSequence + index + 1,
     }));
-    lastSequence += newActions.length;
-    await storage.multiSet(
-      newActions.map((action) => [getStorageKey(action), JSON.stringify(action)])
-    );
-    setActions((actions) => [...actions, ...newActions]);
   }
 
-  async function updateAction(id, changes) {
+  async function replaceActions(oldActions, newActions) {
+    await storage.replaceEntries(
+      oldActions.map(buildStorageEntry),
+      newActions.map(buildStorageEntry)
+    );
+    lastSequence = Math.max(lastSequence, ...newActions.map((action) => action.sequence));
+    store.setState({ actions: sortBySequence([...getOtherActions(oldActions), ...newActions]) });
+  }
+
+  async function updateAction(id, changes, { addedFieldSets = [], removedActions = [] } = {}) {
     const action = findAction(id);
     if (!action) return false;
-    const updatedAction = { ...action, ...changes };
-    await storage.setItem(getStorageKey(action), JSON.stringify(updatedAction));
-    setActions((actions) => actions.map((other) => (other === action ? updatedAction : other)));
+    await replaceActions(
+      [action, ...findActions(removedActions)],
+      [{ ...action, ...changes }, ...buildActions(addedFieldSets)]
+    );
     return true;
   }
 
-  async function removeActions(ids) {
-    const storageKeys = ids.map(findAction).filter(Boolean).map(getStorageKey);
-    if (storageKeys.length === 0) return;
-    await storage.multiRemove(storageKeys);
-    setActions((actions) => actions.filter((action) => !ids.includes(action.id)));
+  async function removeActions(actions) {
+    if (actions.length === 0) return;
+    await storage.removeKeys(actions.map(getStorageKey));
+    store.setState({ actions: getOtherActions(actions) });
+  }
+
+  async function removeUnreadableEntry({ key }) {
+    await storage.removeKeys([key]);
+    store.setState(({ unreadableEntries }) => ({
+      unreadableEntries: unreadableEntries.filter((entry) => entry.key !== key),
+    }));
   }
 
   return {
     ...store,
     loadActions: () => runExclusively(loadActions),
-    /** Stores the actions in one write, so that a record is never queued without its photos. */
-    appendActions: (fieldSets) => runExclusively(() => appendActions(fieldSets)),
-    /** Resolves with false when the action is no longer in the queue. */
-    updateAction: (id, changes) => runExclusively(() => updateAction(id, changes)),
-    removeActions: (actions) => runExclusively(() => removeActions(actions.map(({ id }) => id))),
+    /** Stores all of `fieldSets` or none, so that a record is never queued without its photos. */
+    appendActions: (fieldSets) => runExclusively(() => replaceActions([], buildActions(fieldSets))),
+    /**
+     * Resolves with false when the action is no longer in the queue. The same write appends
+     * `options.addedFieldSets` and removes `options.removedActions`.
+     */
+    updateAction: (id, changes, options) =>
+      runExclusively(() => updateAction(id, changes, options)),
+    removeActions: (actions) => runExclusively(() => removeActions(findActions(actions))),
+    removeUnreadableEntry: (entry) => runExclusively(() => removeUnreadableEntry(entry)),
   };
 }

@@ -41,11 +41,11 @@ export function createActionWriter({ queue, session, clock, createId }) {
     }
   }
 
-  async function replaceUploads(action, correctedAction) {
+  function buildUploadChanges(action, actionInput) {
     const { actions } = queue.getState();
+    const correctedAction = { ...action, ...actionInput };
     const { addedUploads, removedUploads } = diffUploads(actions, action, correctedAction);
-    await queue.removeActions(removedUploads);
-    await queue.appendActions(addedUploads.map(resetAttemptState));
+    return { addedFieldSets: addedUploads.map(resetAttemptState), removedActions: removedUploads };
   }
 
   /**
@@ -53,11 +53,11 @@ export function createActionWriter({ queue, session, clock, createId }) {
    * `photoPaths`. Resolves with the action's new ID.
    */
   async function replaceAction(action, actionInput) {
-    if (actionInput.photoPaths) {
-      await replaceUploads(action, { ...action, ...actionInput }).catch(throwStorageError);
-    }
     const changes = resetAttemptState(actionInput);
-    const isReplaced = await queue.updateAction(action.id, changes).catch(throwStorageError);
+    const uploadChanges = actionInput.photoPaths ? buildUploadChanges(action, actionInput) : {};
+    const isReplaced = await queue
+      .updateAction(action.id, changes, uploadChanges)
+      .catch(throwStorageError);
     if (!isReplaced) {
       throw new UserFacingError('The original was sent meanwhile. Edit the record instead.');
     }

@@ -34,7 +34,7 @@ export function selectDependentUploads(actions, action) {
 export function diffUploads(actions, action, correctedAction) {
   const previousPaths = action.photoPaths ?? [];
   const queuedUploads = selectRecordUploads(actions, action.recordId);
-  // A correction that failed midway has queued uploads that `action` does not list.
+  // A stored queue can have uploads of this record that `action` does not list.
   const knownPaths = [...previousPaths, ...queuedUploads.map(({ payload }) => payload.photoPath)];
   return {
     addedUploads: buildUploads(correctedAction).filter(

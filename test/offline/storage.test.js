@@ -1,5 +1,7 @@
 import { startFakeServer } from '../../dev/fakeServer';
 import { TestDevice } from '../support/TestDevice';
+import { listServerIncidents, stagePhotos, submitIncident } from '../support/incidentActionSteps';
+import { createIosMemoryStorage } from '../support/memoryStorage';
 import { setUpServer } from '../support/testServers';
 import { listServerVisits, submitWalkIn } from '../support/visitActionSteps';
 
@@ -29,6 +31,37 @@ test('an action whose storage write fails is neither queued nor sent', async () 
 
   await device.syncWithServer();
   expect(await listServerVisits(fixture.guard)).toEqual([]);
+});
+
+test('an incident with photos that a full iPhone did not save is not sent after a restart', async () => {
+  const storage = createIosMemoryStorage();
+  const iosDevice = await TestDevice.startDevice(fixture.server, fixture.guard, { storage });
+  storage.canWriteFile = () => false;
+  await expect(submitIncident(iosDevice, { photoCount: 2 })).rejects.toThrow(/^Not saved/);
+  storage.canWriteFile = () => true;
+  await storage.setItem('otherKey', 'value');
+
+  await iosDevice.restartApp();
+  await iosDevice.syncWithServer();
+
+  expect(await listServerIncidents(fixture.guard)).toEqual([]);
+  expect(iosDevice.getActions()).toEqual([]);
+});
+
+test('a correction whose storage write fails keeps the original photo', async () => {
+  device.goOffline();
+  const actionInput = await submitIncident(device, { photoCount: 1 });
+  const [action] = device.getActions();
+  const correctedInput = { ...actionInput, photoPaths: await stagePhotos(device, 1) };
+  device.services.storage.isWritable = false;
+
+  const correction = device.stores.outbox.correctAction(action, correctedInput);
+
+  await expect(correction).rejects.toThrow(/^Not saved/);
+  expect(device.getActions()).toMatchObject([
+    { id: action.id },
+    { payload: { photoPath: actionInput.photoPaths[0] } },
+  ]);
 });
 
 test.each([
