@@ -37,7 +37,10 @@ function throwSignInError(error) {
 export default function SignInScreen() {
   const { session, queue } = useStores();
   const isOnline = useIsOnline();
-  const actionCount = useStore(queue, (state) => state.actions.length);
+  const actionCount = useStore(
+    queue,
+    (state) => state.actions.length + state.unreadableEntries.length
+  );
   const form = useValidatedForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },

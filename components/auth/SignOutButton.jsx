@@ -5,15 +5,18 @@ import { selectUnblockedActions } from '../../offline/actionSelectors';
 import { formatCount } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 
-function buildSignOutWarning(actions, user, isOnline) {
+function buildSignOutWarning({ actions, unreadableEntries }, user, isOnline) {
   const isOwnAction = (action) => action.userId === user.id;
   const pendingCount = selectUnblockedActions(actions).filter(isOwnAction).length;
   const rejectedCount = actions.filter(isOwnAction).length - pendingCount;
+  const unreadableCount = unreadableEntries.filter((entry) => entry.userId === user.id).length;
   return [
     pendingCount > 0 &&
       `${formatCount(pendingCount, 'change')} waiting to send will be sent under your name, whoever signs in next.`,
     rejectedCount > 0 &&
       `${formatCount(rejectedCount, 'change')} not sent will stay on this device until you sign in again.`,
+    unreadableCount > 0 &&
+      `${formatCount(unreadableCount, 'change')} that cannot be read will stay on this device for a supervisor.`,
     !isOnline && 'Nobody can sign in until the connection returns.',
   ]
     .filter(Boolean)
@@ -25,11 +28,7 @@ export default function SignOutButton() {
   const { user } = useSession();
 
   const [signOut] = useCommand(async () => {
-    const message = buildSignOutWarning(
-      queue.getState().actions,
-      user,
-      connection.getState().isOnline
-    );
+    const message = buildSignOutWarning(queue.getState(), user, connection.getState().isOnline);
     const isConfirmed =
       !message ||
       (await feedback.requestConfirmation({

@@ -18,24 +18,27 @@ import { formatCount, joinParts } from '../../utils/text';
 export default function OfflineBanner() {
   const navigation = useNavigation();
   const route = useRoute();
-  const { cache } = useStores();
+  const { cache, queue } = useStores();
   const { site } = useSession();
   const { formatTimestamp } = useSiteTime();
   const isOnline = useIsOnline();
   const actions = useOfflineState((state) => state.actions);
+  const unreadableCount = useStore(queue, (state) => state.unreadableEntries.length);
   const lastUpdatedAt = useStore(cache, (state) => selectLastUpdatedAt(state, site?.id));
 
-  if (isOnline && actions.every((action) => action.attempts === 0)) return null;
+  const hasFailure = unreadableCount > 0 || actions.some((action) => action.attempts > 0);
+  if (isOnline && !hasFailure) return null;
 
   const rejectedCount = actions.filter((action) => action.status === 'rejected').length;
   const pendingCount = actions.length - rejectedCount;
+  const notSentCount = rejectedCount + unreadableCount;
   const text = joinParts(
     !isOnline && 'Offline',
-    rejectedCount > 0 && `${formatCount(rejectedCount, 'change')} not sent`,
+    notSentCount > 0 && `${formatCount(notSentCount, 'change')} not sent`,
     pendingCount > 0 && `${formatCount(pendingCount, 'change')} waiting to send`,
     !isOnline && lastUpdatedAt && `last updated ${formatTimestamp(lastUpdatedAt)}`
   );
-  const { background, foreground } = rejectedCount > 0 ? tones.red : tones.amber;
+  const { background, foreground } = notSentCount > 0 ? tones.red : tones.amber;
   const opensPendingChanges = route.name !== 'PendingChanges';
 
   return (

@@ -1,7 +1,9 @@
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 import { SectionList } from 'react-native';
+import { useStore } from 'zustand';
 
 import PendingActionCard from './PendingActionCard';
+import UnreadableEntryCard from './UnreadableEntryCard';
 import { useServices, useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useOfflineState } from '../../hooks/useOfflineState';
@@ -18,21 +20,27 @@ import { useRefreshControl } from '../common/useRefreshControl';
 
 const SECTION_TITLES = { rejected: 'Not sent', pending: 'Waiting to send' };
 
-function buildSections(actions) {
-  return Object.entries(SECTION_TITLES)
-    .map(([status, title]) => ({
-      key: status,
-      title,
-      data: actions.filter((action) => action.status === status),
-    }))
-    .filter((section) => section.data.length > 0);
+function buildSections(actions, unreadableEntries) {
+  const unreadableSection = {
+    key: 'unreadable',
+    title: 'Cannot be read',
+    data: unreadableEntries,
+    renderItem: ({ item }) => <UnreadableEntryCard entry={item} />,
+  };
+  const actionSections = Object.entries(SECTION_TITLES).map(([status, title]) => ({
+    key: status,
+    title,
+    data: actions.filter((action) => action.status === status),
+  }));
+  return [unreadableSection, ...actionSections].filter((section) => section.data.length > 0);
 }
 
 export default function PendingChangesScreen() {
-  const { sync } = useStores();
+  const { queue, sync } = useStores();
   const { sharing } = useServices();
   const { user } = useSession();
   const actions = useOfflineState((state) => state.actions);
+  const unreadableEntries = useStore(queue, (state) => state.unreadableEntries);
   const unblockedActions = new Set(selectUnblockedActions(actions));
   const shareableActions = hasRole(user, 'supervisor')
     ? actions.filter((action) => isSiteMember(user, action.siteId))
@@ -56,7 +64,7 @@ export default function PendingChangesScreen() {
         )
       }>
       <SectionList
-        sections={buildSections(actions)}
+        sections={buildSections(actions, unreadableEntries)}
         renderSectionHeader={({ section }) => <SectionTitle title={section.title} />}
         renderItem={({ item }) => (
           <PendingActionCard
