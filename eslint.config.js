@@ -51,7 +51,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', 'dev/**', 'e2e/**', 'test/**'],
+    files: ['*.config.js', 'dev/**', 'e2e/**', 'plugins/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['dev/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
