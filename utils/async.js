@@ -10,3 +10,7 @@ export function createMutex() {
 
 /** A no-op `catch` handler, for a promise whose failure needs no handling. */
 export function ignoreError() {}
+
+export function sleep(durationMs) {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}

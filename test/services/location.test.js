@@ -3,7 +3,11 @@ import { Platform } from 'react-native';
 
 import { location } from '../../services/location';
 
-jest.mock('expo-location', () => ({ Accuracy: { High: 4 }, getCurrentPositionAsync: jest.fn() }));
+jest.mock('expo-location', () => ({
+  Accuracy: { Balanced: 3, High: 4 },
+  getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: jest.fn(),
+}));
 
 function buildLocationResult(latitude, fields) {
   return { coords: { latitude, longitude: 101.7, accuracy: 12 }, timestamp: Date.now(), ...fields };
@@ -11,6 +15,7 @@ function buildLocationResult(latitude, fields) {
 
 beforeEach(() => {
   jest.useFakeTimers();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.getCurrentPositionAsync.mockReset().mockResolvedValue(buildLocationResult(3.15));
 });
 
@@ -45,7 +50,42 @@ test('skips a position that iOS cached earlier', async () => {
   const cachedResult = buildLocationResult(50, { timestamp: Date.now() - 60_000 });
   Location.getCurrentPositionAsync.mockResolvedValueOnce(cachedResult);
 
-  expect(await location.readPosition()).toMatchObject({ lat: 3.15 });
+  const positionPromise = location.readPosition();
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(await positionPromise).toMatchObject({ lat: 3.15 });
+});
+
+test('retries every 500 ms while iOS returns a cached position', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  Location.getCurrentPositionAsync.mockResolvedValue(buildLocationResult(50, { timestamp: 0 }));
+
+  location.readPosition();
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(30);
+});
+
+test('returns a cached position on iOS when Precise Location is off', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ ios: { accuracy: 'reduced' } });
+  Location.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 3.15, longitude: 101.7, accuracy: 5000 },
+    timestamp: Date.now() - 15 * 60_000,
+  });
+
+  expect(await location.readPosition()).toMatchObject({ accuracyM: 5000 });
+});
+
+test('accepts a position of 30 minutes ago on Android with only coarse location', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ android: { accuracy: 'coarse' } });
+
+  await location.readPosition();
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith({
+    accuracy: 3,
+    timeInterval: 1_800_000,
+  });
 });
 
 test.each([
