@@ -18,7 +18,7 @@ async function readRequestError({ status, contentType, readText }) {
  * @param {import('./schema').operations['getReport']['parameters']['query']} params
  * @param {{downloads: object, token: string, fileName: string, signal: AbortSignal,
  *   onProgress: (byteCount: number) => void}} options
- * @returns {Promise<{byteCount: number, shareFile: () => Promise<void>}>}
+ * @returns {Promise<{byteCount: number, shareFile: () => Promise<void>, releaseFile: () => void}>}
  */
 export async function downloadReport(client, params, { downloads, token, ...options }) {
   const url = client.getUri({ url: '/reports', params });
@@ -29,6 +29,7 @@ export async function downloadReport(client, params, { downloads, token, ...opti
 
   const mediaType = REPORT_MEDIA_TYPES[params.format];
   const isReport = download.status === 200 && download.contentType?.startsWith(mediaType);
-  if (!isReport) throw await readRequestError(download);
-  return { byteCount: download.byteCount, shareFile: () => download.shareFile(mediaType) };
+  if (!isReport) throw await readRequestError(download).finally(download.releaseFile);
+  const { byteCount, releaseFile } = download;
+  return { byteCount, releaseFile, shareFile: () => download.shareFile(mediaType) };
 }

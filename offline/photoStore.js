@@ -20,7 +20,7 @@ function selectQueuedPhotoPaths({ actions }) {
 
 /**
  * The photo files on this device. A photo is identified by the path that it has, or will have, on
- * the server. Its file is kept while an open form has staged it or its upload is in the queue.
+ * the server. Its file is kept while a form or draft has staged it or its upload is in the queue.
  */
 export function createPhotoStore({ services, queue, session, credentials }) {
   const { apiUrl, createId, photos } = services;
@@ -56,12 +56,17 @@ export function createPhotoStore({ services, queue, session, credentials }) {
       return photoPath;
     },
 
+    /** Stages the photos that `stagePhoto` stored before this launch. */
+    restoreStagedPhotos(photoPaths) {
+      photoPaths.forEach((photoPath) => stagedPaths.add(photoPath));
+    },
+
     unstagePhotos(photoPaths) {
       photoPaths.forEach((photoPath) => stagedPaths.delete(photoPath));
       return deleteUnusedFiles(photoPaths.map(getFileName));
     },
 
-    /** Deletes the files that no queued upload refers to. Call it after `queue.loadActions`. */
+    /** Deletes the files that no draft or queued upload refers to. Call it after loading both. */
     async deleteOrphanedFiles() {
       if (queue.getState().unreadableEntries.length > 0) return;
       await photos.listFileNames().then(deleteUnusedFiles, ignoreError);
@@ -75,7 +80,7 @@ export function createPhotoStore({ services, queue, session, credentials }) {
       return part;
     },
 
-    /** Resolves with the `source` of an Image: the local file if there is one, or else the server's. */
+    /** Resolves with the `source` of a PhotoView: the local file if there is one, or the server's. */
     async loadImageSource(photoPath, { isThumbnail }) {
       if (getLocalPaths().includes(photoPath))
         return photos.loadLocalSource(getFileName(photoPath));

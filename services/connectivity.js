@@ -1,20 +1,19 @@
 import NetInfo from '@react-native-community/netinfo';
 
-export function createConnectivity(apiUrl) {
-  // The default probe is a Google address, which a network without internet access cannot reach.
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.status === 200,
-    useNativeReachability: false,
-  });
+/** Reports whether the device has a network. Only requests show whether the server is reachable. */
+export function createConnectivity() {
+  // NetInfo would otherwise poll a Google address, and emit a second event for reachability.
+  NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false });
 
   return {
-    /** Calls `listener(isConnected)` on each change. Returns the function that unsubscribes. */
+    /**
+     * Calls `listener(isConnected)` with the current state and on each change of network, also from
+     * one connected network to another. Returns the function that unsubscribes.
+     */
     subscribeToConnection(listener) {
-      return NetInfo.addEventListener((state) => {
-        // Both values are null while they are unknown.
-        listener(state.isConnected !== false && state.isInternetReachable !== false);
-      });
+      // `isInternetReachable` is false on an Android LAN without internet access, and `isConnected`
+      // is false for a network of unknown type.
+      return NetInfo.addEventListener(({ type }) => listener(type !== 'none'));
     },
   };
 }

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+
+import { deleteCachedCopy } from './temporaryFiles';
 
 export const documentPicker = {
   /**
@@ -17,10 +18,7 @@ export const documentPicker = {
       name,
       size,
       uploadPart: { uri, name: 'upload', type: 'application/octet-stream' },
-      releaseFile() {
-        const copy = new File(uri);
-        if (copy.exists) copy.delete();
-      },
+      releaseFile: () => deleteCachedCopy(uri),
     };
   },
 };

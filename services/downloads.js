@@ -1,26 +1,19 @@
-import { Directory, File, Paths } from 'expo-file-system';
 // The current API discards the body of a non-2xx response, which holds the server's message, and
 // File.downloadFileAsync times out after 10 s without data on Android. This one allows 60 s.
 import { createDownloadResumable, FileSystemSessionType } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 
-/** Only the latest download is kept: another app may still read it after the share sheet closes. */
-function createEmptyDirectory() {
-  const directory = new Directory(Paths.cache, 'downloads');
-  if (directory.exists) directory.delete();
-  directory.create();
-  return directory;
-}
+import { allocateSharedFile, deleteEntry, releaseSharedFile } from './temporaryFiles';
 
 export const downloads = {
   /**
    * Writes the response body to a file, whatever its status. Rejects, and leaves no file, when the
-   * transfer is interrupted or `signal` aborts it.
+   * transfer is interrupted or `signal` aborts it. Call `releaseFile` after the file's last use.
    *
    * @param {(byteCount: number) => void} options.onProgress
    */
   async downloadFile({ url, headers, fileName, signal, onProgress }) {
-    const file = new File(createEmptyDirectory(), fileName);
+    const file = allocateSharedFile(fileName);
     const task = createDownloadResumable(
       url,
       file.uri,
@@ -39,9 +32,10 @@ export const downloads = {
         byteCount: file.size,
         readText: () => file.text(),
         shareFile: (mimeType) => shareAsync(file.uri, { mimeType }),
+        releaseFile: () => releaseSharedFile(file),
       };
     } catch (error) {
-      if (file.exists) file.delete();
+      deleteEntry(file.parentDirectory);
       throw error;
     }
   },

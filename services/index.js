@@ -15,6 +15,7 @@ import { printing } from './printing';
 import { qrScanner } from './qrScanner';
 import { selfieCamera } from './selfieCamera';
 import { sharing } from './sharing';
+import { temporaryFiles } from './temporaryFiles';
 import { tokenStorage } from './tokenStorage';
 import { videoPlayer } from './videoPlayer';
 
@@ -27,7 +28,7 @@ export function createDeviceServices() {
     apiUrl,
     appLifecycle,
     // Before the crash reporter: configuring NetInfo removes the listeners that Bugsnag adds.
-    connectivity: createConnectivity(apiUrl),
+    connectivity: createConnectivity(),
     crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
     createId: randomUUID,
     dialer,
@@ -43,6 +44,7 @@ export function createDeviceServices() {
     selfieCamera,
     sharing,
     storage: AsyncStorage,
+    temporaryFiles,
     tokenStorage,
     videoPlayer,
   };

@@ -1,11 +1,16 @@
 import { calculateScaledSize } from '@gatebook/domain/media';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
 
 const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8 };
 
-function getAssetUris({ canceled, assets }) {
-  return canceled ? [] : assets.map((asset) => asset.uri);
+/** A cancelled or failed result has no `assets`. */
+function getAssetUris(pickerResult) {
+  return pickerResult?.assets?.map((asset) => asset.uri) ?? [];
 }
 
 /** Opens the system camera, which needs the camera permission. Resolves with one URI or none. */
@@ -17,6 +22,11 @@ export async function takePhoto() {
 export async function pickPhotos(selectionLimit) {
   const options = { mediaTypes: 'images', allowsMultipleSelection: true, selectionLimit };
   return getAssetUris(await launchImageLibraryAsync(options));
+}
+
+/** The result of `takePhoto` or `pickPhotos` that arrived after Android destroyed the activity. */
+export async function getPendingPhotos() {
+  return getAssetUris(await getPendingResultAsync());
 }
 
 /** Writes an upright JPEG of at most `maxSidePx` to the cache directory, and returns its URI. */

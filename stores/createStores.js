@@ -3,6 +3,7 @@ import { createChangeNotifier } from './changeNotifier';
 import { createConnectionStore } from './connectionStore';
 import { createCredentials } from './credentials';
 import { createFeedbackStore } from './feedbackStore';
+import { createFormDraftStore } from './formDraftStore';
 import { createServerClock } from './serverClock';
 import { createSessionStore } from './sessionStore';
 import { createSyncStore } from './syncStore';
@@ -67,11 +68,32 @@ export function createStores(services) {
     onActionResult: (action, result) => showActionResult(stores, action, result),
   });
   const sync = createSyncStore({ ...stores, services, outbox });
+  const formDrafts = createFormDraftStore({ ...stores, services });
+
+  function deleteTemporaryFiles() {
+    formDrafts.waitForPhotos().then(services.temporaryFiles.deleteAllFiles).catch(ignoreError);
+  }
+
+  session.subscribe(({ user }, { user: previousUser }) => {
+    if (previousUser && previousUser.id !== user?.id) deleteTemporaryFiles();
+  });
+
+  services.appLifecycle.subscribeToForeground(async () => {
+    if (await credentials.reloadUnreadableTokens()) outbox.processQueue();
+  });
+
+  /** The drafts load first, since they own photo files and recover one from the cache directory. */
+  async function loadDraftsAndDeleteUnusedFiles() {
+    const { hasUnreadableDrafts } = await formDrafts.loadDrafts();
+    if (!hasUnreadableDrafts) await photoStore.deleteOrphanedFiles();
+    deleteTemporaryFiles();
+  }
 
   async function loadStores() {
     await Promise.all([clock.loadOffset(), queue.loadActions(), credentials.loadTokens()]);
-    await Promise.all([session.restoreSession(), photoStore.deleteOrphanedFiles()]);
+    await loadDraftsAndDeleteUnusedFiles();
+    await session.restoreSession();
   }
 
-  return { ...stores, outbox, sync, loadStores };
+  return { ...stores, formDrafts, outbox, sync, loadStores };
 }

@@ -1,27 +1,45 @@
 import { signOut } from '../api/auth';
-import { createMutex, ignoreError } from '../utils/async';
+import { createMutex, ignoreError, sleep } from '../utils/async';
 
 // SecureStore cannot list its keys, so this entry holds `{userId, isRetired}` for each token.
 // `isRetired` is the stored name of `isSignedOut`.
 const INDEX_KEY = 'tokenIndex';
+const READ_RETRY_DELAY_MS = 300;
 
 /**
  * The tokens on this device, each with its API client. The token of a signed-out user is kept only
  * until that user's actions are sent.
+ *
+ * Any call of `tokenStorage` can fail, and none blocks the app. A token that cannot be read counts
+ * as signed out until a retry succeeds. One that cannot be written lasts until the app is closed.
  *
  * @param {(options: object) => object} options.createClient
  * @param {(userId: string) => void} options.onTokenExpired
  */
 export function createCredentials({ storage, tokenStorage, createClient, onTokenExpired }) {
   const entries = new Map();
+  const unreadableUserIds = new Set();
   const runExclusively = createMutex();
 
-  function saveIndex() {
-    const index = [...entries.values()].map(({ userId, isSignedOut }) => ({
-      userId,
-      isRetired: isSignedOut,
-    }));
-    return storage.setItem(INDEX_KEY, JSON.stringify(index));
+  async function saveIndex() {
+    const userIds = [...entries.keys(), ...unreadableUserIds];
+    const index = userIds.map((userId) => ({ userId, isRetired: !isSignedIn(userId) }));
+    await storage.setItem(INDEX_KEY, JSON.stringify(index));
+    await tokenStorage.setUserIds(userIds).catch(ignoreError);
+  }
+
+  /** After a reinstall on iOS, only `tokenStorage` lists its tokens. They count as signed out. */
+  async function readIndex() {
+    const index = JSON.parse(await storage.getItem(INDEX_KEY)) ?? [];
+    const storedUserIds = await tokenStorage.getUserIds().catch(() => []);
+    const orphanedUserIds = storedUserIds.filter(
+      (id) => !index.some(({ userId }) => userId === id)
+    );
+    return [...index, ...orphanedUserIds.map((userId) => ({ userId, isRetired: true }))];
+  }
+
+  function isSignedIn(userId) {
+    return entries.get(userId)?.isSignedOut === false;
   }
 
   /** False once a new sign-in has replaced `entry`, so a late response cannot remove its token. */
@@ -48,6 +66,26 @@ export function createCredentials({ storage, tokenStorage, createClient, onToken
       onUnauthorized: () => handleUnauthorized(entry),
     });
     entries.set(userId, entry);
+    unreadableUserIds.delete(userId);
+  }
+
+  /** Retries once, because a failure ends the user's session and a sign-in needs a connection. */
+  async function loadEntry({ userId, isRetired: isSignedOut }) {
+    const readToken = () => tokenStorage.getToken(userId);
+    try {
+      const token = await readToken().catch(() => sleep(READ_RETRY_DELAY_MS).then(readToken));
+      if (token) addEntry(userId, token, isSignedOut);
+    } catch {
+      unreadableUserIds.add(userId);
+    }
+  }
+
+  async function reloadEntry(userId) {
+    const token = await tokenStorage.getToken(userId);
+    // A sign-in during the read has replaced this token.
+    if (!unreadableUserIds.has(userId)) return;
+    unreadableUserIds.delete(userId);
+    if (token) addEntry(userId, token, true);
   }
 
   async function revokeEntry(entry) {
@@ -62,24 +100,30 @@ export function createCredentials({ storage, tokenStorage, createClient, onToken
 
   return {
     hasToken: (userId) => entries.has(userId),
-    isSignedIn: (userId) => entries.get(userId)?.isSignedOut === false,
+    isSignedIn,
     getToken: (userId) => entries.get(userId)?.token,
     getClient: (userId) => entries.get(userId)?.client,
 
     async loadTokens() {
-      for (const { userId, isRetired: isSignedOut } of JSON.parse(
-        await storage.getItem(INDEX_KEY)
-      ) ?? []) {
-        const token = await tokenStorage.getToken(userId);
-        if (token) addEntry(userId, token, isSignedOut);
-      }
+      const index = await readIndex();
+      if (index.length === 0) return;
+      await Promise.all(index.map(loadEntry));
+      await runExclusively(saveIndex).catch(ignoreError);
+    },
+
+    /** Resolves with whether any token has become readable. */
+    async reloadUnreadableTokens() {
+      const results = await Promise.allSettled([...unreadableUserIds].map(reloadEntry));
+      return results.some(({ status }) => status === 'fulfilled');
     },
 
     async saveToken(userId, token) {
       const previousEntry = entries.get(userId);
       if (previousEntry) await revokeEntry(previousEntry);
       addEntry(userId, token, false);
-      await runExclusively(() => tokenStorage.setToken(userId, token).then(saveIndex));
+      // The index is written first, so that no stored token is missing from it.
+      const storeToken = () => saveIndex().then(() => tokenStorage.setToken(userId, token));
+      await runExclusively(storeToken).catch(ignoreError);
     },
 
     async markTokenSignedOut(userId) {

@@ -15,19 +15,20 @@ export function buildQrSvg(value) {
 /**
  * A complete document for `services.printing`.
  *
- * @param {string} page.title Plain text.
- * @param {string} page.css
- * @param {string} page.bodyHtml Markup in which all user text is already escaped.
+ * @param {string} options.title Plain text.
+ * @param {string} options.css
+ * @param {string} options.bodyHtml Markup in which all user text is already escaped.
+ * @param {import('./pageFormats').PageFormat} options.pageFormat
  */
-export function buildPrintablePage({ title, css, bodyHtml }) {
-  return `<!DOCTYPE html>
+export function buildPrintDocument({ title, css, bodyHtml, pageFormat }) {
+  const html = `<!DOCTYPE html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(title)}</title>
 <style>
-@page { margin: 10mm; }
+@page { margin: ${pageFormat.marginPt}pt; }
 * { box-sizing: border-box; margin: 0; }
 body { font-family: -apple-system, Roboto, Arial, sans-serif; overflow-wrap: anywhere; }
 ${css}
@@ -35,4 +36,5 @@ ${css}
 </head>
 <body>${bodyHtml}</body>
 </html>`;
+  return { html, pageFormat };
 }

@@ -19,6 +19,11 @@ function findZone(timezone) {
   );
 }
 
+/** The ISO 3166 code, or undefined for a zone that is in no country. */
+export function getCountryCode(timezone) {
+  return findZone(timezone)?.countryCode;
+}
+
 export function getDeviceTimezone() {
   return DateTime.local().zoneName;
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -6,7 +7,7 @@ import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/storesContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasNetwork } from '../../hooks/useHasNetwork';
 import { colors, spacing } from '../../theme';
 import { UserFacingError } from '../../utils/errors';
 import { formatCount } from '../../utils/text';
@@ -28,15 +29,10 @@ const signInSchema = z.object({
   password: z.string().min(1, 'Enter your password'),
 });
 
-function throwSignInError(error) {
-  throw error.status === 429
-    ? error
-    : new UserFacingError('Sign-in failed, try again', { cause: error });
-}
-
 export default function SignInScreen() {
   const { session, queue } = useStores();
-  const isOnline = useIsOnline();
+  const hasNetwork = useHasNetwork();
+  const [wasServerUnavailable, setWasServerUnavailable] = useState(false);
   const actionCount = useStore(
     queue,
     (state) => state.actions.length + state.unreadableEntries.length
@@ -44,8 +40,14 @@ export default function SignInScreen() {
   const form = useValidatedForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
-    onSubmit: (credentials) => session.signIn(credentials).catch(throwSignInError),
+    onSubmit: (credentials) => session.signIn(credentials).catch(handleSignInError),
   });
+
+  function handleSignInError(error) {
+    setWasServerUnavailable(Boolean(error.isServerUnavailable));
+    if (error.status === 429) throw error;
+    throw new UserFacingError('Sign-in failed, try again', { cause: error });
+  }
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -80,7 +82,10 @@ export default function SignInScreen() {
           onPress={form.submitForm}
           style={styles.button}
         />
-        {!isOnline && (
+        {hasNetwork && form.errorMessage && wasServerUnavailable && (
+          <Notice text="The server was not available. Wait a moment, or check the network." />
+        )}
+        {!hasNetwork && (
           <Notice icon="cloud-offline-outline" text="Offline. Signing in needs a connection." />
         )}
         {actionCount > 0 && (

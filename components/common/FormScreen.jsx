@@ -20,7 +20,7 @@ const KEYBOARD_CLEARANCE = 130;
  * `form.hasUnsavedChanges` is true.
  *
  * @param {string} props.title
- * @param {object} props.form The result of useValidatedForm.
+ * @param {object} props.form The result of useValidatedForm or useDraftForm.
  * @param {string} props.submitLabel
  * @param {boolean} [props.isSubmitDisabled]
  * @param {React.ReactNode} [props.headerActions]
@@ -49,7 +49,9 @@ export default function FormScreen({
       cancelLabel: 'Keep editing',
       isDestructive: true,
     });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (!isConfirmed) return;
+    form.onDiscard?.();
+    navigation.dispatch(data.action);
   });
 
   async function handleDelete() {

@@ -1,7 +1,8 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import Icon from './Icon';
+import { useServices } from '../../contexts/storesContext';
 import { usePhotoSource } from '../../hooks/usePhotoSource';
 import { colors, spacing } from '../../theme';
 
@@ -14,6 +15,7 @@ import { colors, spacing } from '../../theme';
  * @param {boolean} [props.isThumbnail]
  */
 export default function PhotoImage({ path, label, isThumbnail = false }) {
+  const { photos } = useServices();
   const { source, hasFailed, reportFailure } = usePhotoSource(path, isThumbnail);
   const color = isThumbnail ? colors.muted : colors.onPrimary;
   return (
@@ -25,14 +27,10 @@ export default function PhotoImage({ path, label, isThumbnail = false }) {
         </AppText>
       )}
       {source && (
-        <Image
-          accessible
-          aria-label={label}
+        <photos.PhotoView
           source={source}
-          resizeMode={isThumbnail ? 'cover' : 'contain'}
-          // By default Android decodes a local file at the view's size, so a zoomed image is
-          // blurred.
-          resizeMethod={isThumbnail ? 'auto' : 'scale'}
+          label={label}
+          isThumbnail={isThumbnail}
           onError={reportFailure}
           style={StyleSheet.absoluteFill}
         />

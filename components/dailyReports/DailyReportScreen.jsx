@@ -2,6 +2,7 @@ import DailyActivityCard from './DailyActivityCard';
 import { useDailyReportForm } from './useDailyReportForm';
 import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
+import DraftNotice from '../common/DraftNotice';
 import FormDateField from '../common/FormDateField';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
@@ -21,6 +22,7 @@ export default function DailyReportScreen({ navigation, route }) {
 
   return (
     <FormScreen title="Daily report" form={form} submitLabel="Submit report">
+      <DraftNotice form={form} />
       <SectionTitle
         title="Your shift"
         action={{ label: 'Previous reports', onPress: () => navigation.navigate('DailyReports') }}

@@ -11,7 +11,7 @@ import { useRecordId } from '../../hooks/useRecordId';
 import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildSubmitDailyReportAction } from '../../offline/dailyReportActions';
-import { useValidatedForm } from '../common/useValidatedForm';
+import { useDraftForm } from '../common/useDraftForm';
 import { useLatestShift } from '../timeClock/useShifts';
 
 const formSchema = z.object({ date: z.iso.date(), ...createDailyReportShape(z) });
@@ -33,19 +33,21 @@ export function useDailyReportForm({ initialDate, onSuccess }) {
   const { clock, feedback } = useStores();
   const { user, site } = useSession();
   const { getDate, formatDate } = useSiteTime();
-  const { correctedAction, submitAction } = useActionSubmitter();
+  const { correctedAction } = useActionSubmitter();
   const rejectedReport = correctedAction?.payload.body;
   const shiftDate = getDate(getDefaultReportTimestamp(useLatestShift(), clock.getTimestamp()));
   const newReportId = useRecordId();
 
-  const form = useValidatedForm({
+  const form = useDraftForm({
+    formKey: initialDate ? `dailyReport/${initialDate}` : 'dailyReport',
+    label: 'daily report',
     schema: formSchema,
     defaultValues: {
       date: rejectedReport?.date ?? initialDate ?? shiftDate,
       ...getTextValues(rejectedReport),
     },
     confirmSubmit: confirmReplacement,
-    onSubmit: submitReport,
+    buildAction: buildReportAction,
     onSuccess,
   });
   const { control, getValues, reset, formState } = form.methods;
@@ -71,12 +73,12 @@ export function useDailyReportForm({ initialDate, onSuccess }) {
     });
   }
 
-  function submitReport(values) {
+  function buildReportAction(values) {
     const now = clock.getTimestamp();
     // The server keeps the latest `submittedAt`, so it must not precede that of `existingReport`.
     const submittedAt = clampEndTime(existingReport?.submittedAt ?? now, now);
     const reportId = existingReport?.id ?? newReportId;
-    return submitAction(buildSubmitDailyReportAction(reportId, site, { ...values, submittedAt }));
+    return buildSubmitDailyReportAction(reportId, site, { ...values, submittedAt });
   }
 
   return { form, date, existingReport };

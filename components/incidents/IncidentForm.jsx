@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useIncidentPhotos } from './useIncidentPhotos';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
+import DraftNotice from '../common/DraftNotice';
 import FieldRow from '../common/FieldRow';
 import FormPickerField from '../common/FormPickerField';
 import FormScreen from '../common/FormScreen';
@@ -20,7 +21,7 @@ import SectionTitle from '../common/SectionTitle';
  */
 export default function IncidentForm({ title, form, submitLabel, link }) {
   const photoPaths = useWatch({ control: form.methods.control, name: 'photoPaths' });
-  const { takePhoto, pickPhotos, removePhoto, isAddingPhotos } = useIncidentPhotos(form.methods);
+  const { takePhoto, pickPhotos, removePhoto, isAddingPhotos } = useIncidentPhotos(form);
   const canAddPhotos = !isAddingPhotos && photoPaths.length < MAX_INCIDENT_PHOTO_COUNT;
   const buttonProps = { variant: 'secondary', isCompact: true, disabled: form.isSubmitting };
 
@@ -30,6 +31,7 @@ export default function IncidentForm({ title, form, submitLabel, link }) {
       form={form}
       submitLabel={submitLabel}
       isSubmitDisabled={isAddingPhotos}>
+      <DraftNotice form={form} />
       <SectionTitle title="What happened" action={link} />
       <FormTextField name="locationText" label="Location" nextField="description" />
       <FormTextField name="description" label="Description" isRequired multiline />

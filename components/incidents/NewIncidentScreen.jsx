@@ -3,20 +3,23 @@ import { getIncidentFormValues, incidentFormSchema } from './incidentFormValues'
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 import { useRecordId } from '../../hooks/useRecordId';
 import { buildCreateIncidentAction } from '../../offline/incidentActions';
+import { useDraftForm } from '../common/useDraftForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
-import { useValidatedForm } from '../common/useValidatedForm';
 
 export default function NewIncidentScreen({ navigation }) {
-  const { correctedAction, submitAction } = useActionSubmitter();
+  const { correctedAction } = useActionSubmitter();
   const incidentId = useRecordId(correctedAction?.recordId);
 
-  const form = useValidatedForm({
+  const form = useDraftForm({
+    formKey: 'incident',
+    label: 'incident',
+    context: { incidentId },
     schema: incidentFormSchema,
     defaultValues: getIncidentFormValues({
       ...correctedAction?.payload.body,
       photoPaths: correctedAction?.photoPaths,
     }),
-    onSubmit: (values) => submitAction(buildCreateIncidentAction(incidentId, values)),
+    buildAction: (values, context) => buildCreateIncidentAction(context.incidentId, values),
     onSuccess: useSuccessHandler('Incident reported'),
   });
 

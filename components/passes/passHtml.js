@@ -2,7 +2,8 @@ import { buildPassValue } from '@gatebook/domain/passes';
 
 import { colors } from '../../theme';
 import { formatFullTimestamp } from '../../utils/dates';
-import { buildPrintablePage, buildQrSvg, escapeHtml } from '../../utils/html';
+import { buildPrintDocument, buildQrSvg, escapeHtml } from '../../utils/html';
+import { CARD_FORMAT, getSheetFormat } from '../../utils/pageFormats';
 
 const PASS_CSS = `
 main { max-width: 120mm; margin: auto; padding: 10mm; text-align: center;
@@ -13,16 +14,15 @@ main { max-width: 120mm; margin: auto; padding: 10mm; text-align: center;
 .line { margin-top: 1.5mm; font-size: 13pt; }
 .hint { margin-top: 6mm; font-size: 11pt; color: ${colors.muted}; }`;
 
-// The size of an ID card holder, in black only, for label printers.
+// In black only, for label printers. iOS prints CSS lengths 7% larger, which the height allows for.
 const BADGE_CSS = `
-@page { margin: 3mm; }
-main { display: flex; align-items: center; width: 86mm; height: 54mm; padding-left: 4mm;
+main { display: flex; align-items: center; max-width: 82mm; height: 46mm; padding-left: 3mm;
   border: 0.2mm solid; border-radius: 3mm; }
 .text { flex: 1; min-width: 0; }
-.code { width: 33mm; }
+.code { width: 30mm; }
 p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 1; overflow: hidden; }
 .kind { font-size: 11pt; font-weight: 700; letter-spacing: 0.15em; }
-.name { margin: 1mm 0; font-size: 15pt; font-weight: 700; -webkit-line-clamp: 3; }
+.name { margin: 1mm 0; font-size: 14pt; font-weight: 700; -webkit-line-clamp: 3; }
 .line { font-size: 9pt; line-height: 1.25; }`;
 
 /** Returns a `<p>` element for each non-empty value of `texts`. */
@@ -37,17 +37,18 @@ async function buildQrElement(visit) {
   return `<div class="code">${await buildQrSvg(buildPassValue(visit))}</div>`;
 }
 
-/** Returns the printable HTML of the pass for `booking`, which is scanned at check-in. */
-export async function buildPassHtml(booking, site) {
+/** Returns the print document of the pass for `booking`, which is scanned at check-in. */
+export async function buildPassDocument(booking, site) {
   const details = [
     booking.scheduledAt && formatFullTimestamp(booking.scheduledAt, site.timezone),
     `Host: ${booking.hostName}`,
     `Destination: ${booking.destination}`,
     booking.bookingCode && `Booking code: ${booking.bookingCode}`,
   ];
-  return buildPrintablePage({
+  return buildPrintDocument({
     title: 'Visitor pass',
     css: PASS_CSS,
+    pageFormat: getSheetFormat(site.timezone),
     bodyHtml: `<main>
       ${buildParagraphs('kind', `Visitor pass · ${site.name}`)}
       ${buildParagraphs('name', booking.visitor.fullName)}
@@ -58,8 +59,8 @@ export async function buildPassHtml(booking, site) {
   });
 }
 
-/** Returns the printable HTML of the visitor badge for `visit`. */
-export async function buildBadgeHtml(visit, site) {
+/** Returns the print document of the visitor badge for `visit`. */
+export async function buildBadgeDocument(visit, site) {
   const details = [
     visit.visitor.company,
     `Host: ${visit.hostName}`,
@@ -67,9 +68,10 @@ export async function buildBadgeHtml(visit, site) {
     site.name,
     formatFullTimestamp(visit.checkInAt, site.timezone),
   ];
-  return buildPrintablePage({
+  return buildPrintDocument({
     title: 'Visitor badge',
     css: BADGE_CSS,
+    pageFormat: CARD_FORMAT,
     bodyHtml: `<main>
       <div class="text">
         ${buildParagraphs('kind', 'VISITOR')}

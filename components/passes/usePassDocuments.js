@@ -1,4 +1,4 @@
-import { buildBadgeHtml, buildPassHtml } from './passHtml';
+import { buildBadgeDocument, buildPassDocument } from './passHtml';
 import { useServices } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useSession } from '../../hooks/useSession';
@@ -8,10 +8,10 @@ export function usePassDocuments(visit) {
   const { printing } = useServices();
   const { site } = useSession();
   const [sharePass] = useCommand(async () =>
-    printing.sharePdf({ html: await buildPassHtml(visit, site), fileName: 'visitor-pass.pdf' })
+    printing.sharePdf({ ...(await buildPassDocument(visit, site)), fileName: 'visitor-pass.pdf' })
   );
   const [printBadge] = useCommand(async () =>
-    printing.printHtml(await buildBadgeHtml(visit, site))
+    printing.printHtml(await buildBadgeDocument(visit, site))
   );
   return { sharePass, printBadge };
 }

@@ -1,4 +1,5 @@
-import { buildPrintablePage, buildQrSvg, escapeHtml } from '../../utils/html';
+import { buildPrintDocument, buildQrSvg, escapeHtml } from '../../utils/html';
+import { getSheetFormat } from '../../utils/pageFormats';
 
 // Two columns and three rows fit both A4 and Letter paper.
 const LABEL_CSS = `
@@ -23,9 +24,10 @@ export async function buildLabelSheet(site, checkpoints) {
   const labels = await Promise.all(
     checkpoints.map((checkpoint) => buildLabelHtml(site, checkpoint))
   );
-  return buildPrintablePage({
+  return buildPrintDocument({
     title: `${site.name} checkpoint labels`,
     css: LABEL_CSS,
+    pageFormat: getSheetFormat(site.timezone),
     bodyHtml: labels.join(''),
   });
 }

@@ -12,8 +12,8 @@ export function useLabelCommands(checkpoints) {
     await printing.printHtml(await buildLabelSheet(site, checkpoints));
   });
   const [shareLabels, isSharing] = useCommand(async () => {
-    const html = await buildLabelSheet(site, checkpoints);
-    await printing.sharePdf({ html, fileName: 'checkpoint-labels.pdf' });
+    const labelSheet = await buildLabelSheet(site, checkpoints);
+    await printing.sharePdf({ ...labelSheet, fileName: 'checkpoint-labels.pdf' });
   });
 
   return {

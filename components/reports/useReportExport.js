@@ -24,6 +24,8 @@ export function useReportExport(query, fileName) {
   const [previousFileName, setPreviousFileName] = useState(fileName);
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
+  // Releases a report when its state is replaced, and on unmount.
+  useEffect(() => state.releaseFile, [state.releaseFile]);
 
   // A different `fileName` means a different report, so the previous result is reset.
   if (fileName !== previousFileName) {
@@ -44,7 +46,8 @@ export function useReportExport(query, fileName) {
         onProgress: (byteCount) => setState((current) => ({ ...current, byteCount })),
       });
       setState(signal.aborted ? IDLE_STATE : { ...report, status: 'ready' });
-      if (!signal.aborted) await report.shareFile();
+      if (signal.aborted) report.releaseFile();
+      else await report.shareFile();
     } catch (error) {
       const message = getErrorMessage(error);
       setState(signal.aborted ? IDLE_STATE : { status: 'failed', message });

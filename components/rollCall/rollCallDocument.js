@@ -1,7 +1,8 @@
 import { sortPeopleMissingFirst } from './personOrder';
 import { formatSafeCount, getRollCallDetailRows, PERSON_KIND_LABELS } from './rollCallLabels';
 import { formatTime, getLocalDate } from '../../utils/dates';
-import { buildPrintablePage, escapeHtml } from '../../utils/html';
+import { buildPrintDocument, escapeHtml } from '../../utils/html';
+import { getSheetFormat } from '../../utils/pageFormats';
 
 const CSS = `
 body { font-size: 11pt; }
@@ -40,7 +41,7 @@ ${detailsHtml.join('')}
 </table>`;
 
   return {
-    html: buildPrintablePage({ title, css: CSS, bodyHtml }),
+    ...buildPrintDocument({ title, css: CSS, bodyHtml, pageFormat: getSheetFormat(timezone) }),
     fileName: `roll-call-${formatDateTime(rollCall.startedAt).replace(/\D/g, '-')}.pdf`,
   };
 }

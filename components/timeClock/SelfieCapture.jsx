@@ -1,6 +1,6 @@
 import { MAX_SELFIE_SIDE_PX } from '@gatebook/domain/media';
 import { useRef, useState } from 'react';
-import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
@@ -8,6 +8,7 @@ import { usePhotoStaging } from '../../hooks/usePhotoStaging';
 import { colors, radii, spacing } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
+import PhotoImage from '../common/PhotoImage';
 
 // The height of the system bars and the rest of ClockScreen, so that the shutter button is visible
 // without scrolling.
@@ -15,7 +16,7 @@ const RESERVED_HEIGHT = 410;
 const MIN_FRAME_HEIGHT = 200;
 
 /**
- * @param {?{uri: string, photoPath: string}} props.selfie When null, the camera is rendered.
+ * @param {?{photoPath: string}} props.selfie When null, the camera is rendered.
  * @param {(selfie: ?object) => void} props.onChange
  */
 export default function SelfieCapture({ selfie, onChange }) {
@@ -27,7 +28,7 @@ export default function SelfieCapture({ selfie, onChange }) {
 
   const [takeSelfie, isCapturing] = useCommand(async () => {
     const uri = await cameraRef.current.takePicture();
-    onChange({ uri, photoPath: await stagePhoto(uri, MAX_SELFIE_SIDE_PX) });
+    onChange({ photoPath: await stagePhoto(uri, MAX_SELFIE_SIDE_PX) });
   });
 
   function restartCamera() {
@@ -49,7 +50,9 @@ export default function SelfieCapture({ selfie, onChange }) {
     <View style={[styles.frame, { height: Math.max(height - RESERVED_HEIGHT, MIN_FRAME_HEIGHT) }]}>
       {selfie ? (
         <>
-          <Image source={{ uri: selfie.uri }} alt="Your selfie" style={StyleSheet.absoluteFill} />
+          <View style={StyleSheet.absoluteFill}>
+            <PhotoImage path={selfie.photoPath} label="Your selfie" isThumbnail />
+          </View>
           <ActionButton
             label="Retake"
             icon="camera-reverse-outline"

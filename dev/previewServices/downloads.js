@@ -18,6 +18,7 @@ export const downloads = {
       byteCount: blob.size,
       readText: () => blob.text(),
       shareFile: async () => downloadBlob(blob, fileName),
+      releaseFile() {},
     };
   },
 };

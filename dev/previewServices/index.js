@@ -40,6 +40,8 @@ export function createPreviewServices() {
     selfieCamera,
     sharing,
     storage: AsyncStorage,
+    // A browser has no cache directory.
+    temporaryFiles: { deleteAllFiles: async () => {} },
     tokenStorage,
     videoPlayer,
   };

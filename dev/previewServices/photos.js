@@ -1,4 +1,5 @@
 import { downloadBlob } from './sharing.js';
+import PhotoView from '../../services/PhotoView';
 import { encodeJpeg, pickPhotos, takePhoto } from '../../services/photoCapture';
 
 // Cache Storage holds the files, since a blob URL does not survive a reload.
@@ -12,8 +13,11 @@ async function readFile(fileName) {
 }
 
 export const photos = {
+  PhotoView,
   takePhoto,
   pickPhotos,
+  // A reload also closes the browser's file dialog.
+  recoverPhotos: async () => [],
   createUploadPart: readFile,
 
   async savePhoto(sourceUri, fileName, maxSidePx) {

@@ -6,6 +6,6 @@ function downloadHtml(html, fileName) {
 
 /** The preview downloads the HTML that a phone would print or convert to a PDF. */
 export const printing = {
-  printHtml: async (html) => downloadHtml(html, 'print.html'),
+  printHtml: async ({ html }) => downloadHtml(html, 'print.html'),
   sharePdf: async ({ html, fileName }) => downloadHtml(html, `${fileName}.html`),
 };

@@ -169,6 +169,7 @@ describe('Visit detail', () => {
       expect(sharePdf).toHaveBeenCalledWith({
         fileName: 'visitor-pass.pdf',
         html: expect.stringContaining('Mon 4 Mar 2030, 09:30'),
+        pageFormat: { widthPt: 595, heightPt: 842, marginPt: 28 },
       })
     );
   });
@@ -180,7 +181,10 @@ describe('Visit detail', () => {
     await pressButton('Print badge');
 
     await waitFor(() =>
-      expect(printHtml).toHaveBeenCalledWith(expect.stringContaining('&lt;b&gt;Noemí&lt;/b&gt;'))
+      expect(printHtml).toHaveBeenCalledWith({
+        html: expect.stringContaining('&lt;b&gt;Noemí&lt;/b&gt;'),
+        pageFormat: { widthPt: 244, heightPt: 153, marginPt: 6 },
+      })
     );
   });
 });

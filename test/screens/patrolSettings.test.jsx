@@ -142,7 +142,7 @@ describe('checkpoints', () => {
     await pressButton('Print label');
 
     await waitFor(() => expect(printHtml).toHaveBeenCalled());
-    expect(getLabelNames(printHtml.mock.lastCall[0])).toEqual(['Main gate']);
+    expect(getLabelNames(printHtml.mock.lastCall[0].html)).toEqual(['Main gate']);
   });
 
   test('Share all shares a PDF of every label', async () => {

@@ -117,6 +117,7 @@ test('the PDF lists missing people first, with their names as text', async () =>
   expect(services.printing.sharePdf).toHaveBeenCalledWith({
     html: expect.stringMatching(/Zed &lt;b&gt;.*Missing.*Ana Diaz.*Safe at/),
     fileName: expect.stringMatching(/^roll-call-[\d-]+\.pdf$/),
+    pageFormat: expect.objectContaining({ marginPt: 28 }),
   });
 });
 

@@ -1,33 +1,39 @@
-import NetInfo from '@react-native-community/netinfo';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { createConnectivity } from '../../services/connectivity';
 
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock')
-);
+// Only the native module is mocked, so NetInfo's own state handling runs.
+NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'wifi', isConnected: true });
 
-test("sets reachabilityUrl to the server's /health endpoint", () => {
-  createConnectivity('https://gatebook.example.com');
+let listener;
+let unsubscribe;
+beforeEach(async () => {
+  globalThis.fetch = jest.fn();
+  listener = jest.fn();
+  unsubscribe = createConnectivity().subscribeToConnection(listener);
+  await new Promise(setImmediate);
+});
 
-  expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({
-      reachabilityUrl: 'https://gatebook.example.com/health',
-      useNativeReachability: false,
-    })
-  );
+afterEach(() => unsubscribe());
+
+test('reports the current state on subscription', () => {
+  expect(listener).toHaveBeenLastCalledWith(true);
+});
+
+test('sends no reachability request', () => {
+  expect(globalThis.fetch).not.toHaveBeenCalled();
 });
 
 test.each([
-  [{ isConnected: true, isInternetReachable: true }, true],
-  [{ isConnected: true, isInternetReachable: null }, true],
-  [{ isConnected: true, isInternetReachable: false }, false],
-  [{ isConnected: false, isInternetReachable: false }, false],
-])('maps the NetInfo state %j to isConnected %s', (state, expectedIsConnected) => {
-  const listener = jest.fn();
-  createConnectivity('https://gatebook.example.com').subscribeToConnection(listener);
-  const [emitState] = NetInfo.addEventListener.mock.lastCall;
+  ['a change to cellular', true, { type: 'cellular', isConnected: true }],
+  ['Wi-Fi with internet', true, { type: 'wifi', isConnected: true, isInternetReachable: true }],
+  ['a LAN without internet', true, { type: 'wifi', isConnected: true, isInternetReachable: false }],
+  ['a network of unknown type', true, { type: 'unknown', isConnected: false }],
+  ['no network', false, { type: 'none', isConnected: false, isInternetReachable: false }],
+])('reports %s as isConnected %s', (_name, expectedIsConnected, nativeState) => {
+  listener.mockClear();
 
-  emitState(state);
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', nativeState);
 
-  expect(listener).toHaveBeenCalledWith(expectedIsConnected);
+  expect(listener.mock.calls).toEqual([[expectedIsConnected]]);
 });

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { createDownloadResumable } from 'expo-file-system/legacy';
 import { shareAsync } from 'expo-sharing';
 
@@ -13,7 +13,7 @@ jest.mock('expo-file-system/legacy', () => ({
 const REPORT_URL = 'https://gatebook.example.com/reports';
 
 /** Starts a download whose native task has written `body`, and settles through `task`. */
-function startDownload(body, fileName = 'report.csv') {
+function startDownload(body) {
   const task = {};
   createDownloadResumable.mockImplementation((_url, fileUri, _options, reportProgress) => ({
     downloadAsync() {
@@ -30,21 +30,22 @@ function startDownload(body, fileName = 'report.csv') {
   const downloadPromise = downloads.downloadFile({
     url: REPORT_URL,
     headers: { Authorization: 'Bearer token' },
-    fileName,
+    fileName: 'report.csv',
     signal: abortController.signal,
     onProgress,
   });
   return { task, abortController, onProgress, downloadPromise };
 }
 
-function completeDownload(body, response, fileName) {
-  const { task, downloadPromise } = startDownload(body, fileName);
+function completeDownload(body, response) {
+  const { task, downloadPromise } = startDownload(body);
   task.resolve({ status: 200, headers: {}, ...response });
   return downloadPromise;
 }
 
 function getReportFile() {
-  return new File(Paths.cache, 'downloads', 'report.csv');
+  const [, fileUri] = createDownloadResumable.mock.lastCall;
+  return new File(fileUri);
 }
 
 test('sends the headers in a foreground session', async () => {
@@ -100,10 +101,15 @@ test('deletes the partial file of a cancelled download', async () => {
   expect(getReportFile().exists).toBe(false);
 });
 
-test('deletes the previous download', async () => {
-  await completeDownload('Site');
+test.each([
+  [9, true],
+  [10, false],
+])('%i minutes after releaseFile, the file exists: %s', async (minuteCount, expectedExists) => {
+  jest.useFakeTimers();
+  const download = await completeDownload('Site');
 
-  await completeDownload('%PDF', {}, 'report.pdf');
+  download.releaseFile();
+  jest.advanceTimersByTime(minuteCount * 60_000);
 
-  expect(getReportFile().exists).toBe(false);
+  expect(getReportFile().exists).toBe(expectedExists);
 });

@@ -27,3 +27,9 @@ test('returns null for a deleted token', async () => {
 
   expect(await tokenStorage.getToken(FIRST_USER_ID)).toBeNull();
 });
+
+test('stores the list of user IDs', async () => {
+  await tokenStorage.setUserIds([FIRST_USER_ID, SECOND_USER_ID]);
+
+  expect(await tokenStorage.getUserIds()).toEqual([FIRST_USER_ID, SECOND_USER_ID]);
+});

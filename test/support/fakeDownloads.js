@@ -3,6 +3,7 @@ import axios from 'axios';
 /** A `downloads` service that makes the real request, and appends to `sharedFiles` for a share. */
 export function createFakeDownloads() {
   const sharedFiles = [];
+  const releaseFile = jest.fn();
 
   async function downloadFile({ url, headers, fileName, signal }) {
     const response = await axios.get(url, {
@@ -20,8 +21,9 @@ export function createFakeDownloads() {
       byteCount: Buffer.byteLength(text),
       readText: async () => text,
       shareFile: async (mimeType) => sharedFiles.push({ fileName, mimeType, text }),
+      releaseFile,
     };
   }
 
-  return { sharedFiles, downloadFile: jest.fn(downloadFile) };
+  return { sharedFiles, releaseFile, downloadFile: jest.fn(downloadFile) };
 }

@@ -1,6 +1,12 @@
+import { createElement } from 'react';
+
 import { drawPng, getFenceColor } from '../../dev/sampleData/photos';
 
 export const SAMPLE_PNG = drawPng(40, 30, getFenceColor);
+
+function FakePhotoView({ label, ...props }) {
+  return createElement('Image', { accessible: true, accessibilityLabel: label, ...props });
+}
 
 /**
  * `services.photos` in memory. `files` maps each file name to `{sourceUri, maxSidePx}`, and every
@@ -9,6 +15,8 @@ export const SAMPLE_PNG = drawPng(40, 30, getFenceColor);
 export function createFakePhotos(files = new Map()) {
   return {
     files,
+    PhotoView: FakePhotoView,
+    recoverPhotos: jest.fn(async () => []),
     takePhoto: jest.fn(async () => ['file:///cache/camera.jpg']),
     pickPhotos: jest.fn(async () => ['file:///cache/first.heic', 'file:///cache/second.heic']),
     savePhoto: jest.fn(async (sourceUri, fileName, maxSidePx) => {

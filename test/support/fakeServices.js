@@ -14,9 +14,12 @@ function createEventSource() {
   };
 }
 
-function createMemoryTokenStorage(tokens = new Map()) {
+function createMemoryTokenStorage(tokens = new Map(), userIds = []) {
   return {
     tokens,
+    userIds,
+    getUserIds: async () => userIds,
+    setUserIds: async (newUserIds) => userIds.splice(0, userIds.length, ...newUserIds),
     getToken: async (userId) => tokens.get(userId) ?? null,
     setToken: async (userId, token) => tokens.set(userId, token),
     deleteToken: async (userId) => tokens.delete(userId),
@@ -55,6 +58,7 @@ export function createFakeServices(apiUrl) {
     permissions: createFakePermissions(),
     photos: createFakePhotos(),
     storage: createMemoryStorage(),
+    temporaryFiles: { deleteAllFiles: jest.fn(async () => {}) },
     tokenStorage: createMemoryTokenStorage(),
   };
 }
@@ -65,6 +69,8 @@ export function clonePersistentServices(services) {
     ...services,
     photos: createFakePhotos(new Map(services.photos.files)),
     storage: createMemoryStorage(new Map(services.storage.values)),
-    tokenStorage: createMemoryTokenStorage(new Map(services.tokenStorage.tokens)),
+    tokenStorage: createMemoryTokenStorage(new Map(services.tokenStorage.tokens), [
+      ...services.tokenStorage.userIds,
+    ]),
   };
 }

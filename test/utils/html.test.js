@@ -1,4 +1,5 @@
-import { buildPrintablePage, escapeHtml } from '../../utils/html';
+import { buildPrintDocument, escapeHtml } from '../../utils/html';
+import { CARD_FORMAT } from '../../utils/pageFormats';
 
 test('escapeHtml escapes markup and both quotes', () => {
   expect(escapeHtml(`<b>"Dock" & Guard's</b>`)).toBe(
@@ -6,8 +7,13 @@ test('escapeHtml escapes markup and both quotes', () => {
   );
 });
 
-test('buildPrintablePage escapes the title', () => {
-  const html = buildPrintablePage({ title: '</title>', css: '', bodyHtml: '' });
+test('buildPrintDocument escapes the title', () => {
+  const { html } = buildPrintDocument({
+    title: '</title>',
+    css: '',
+    bodyHtml: '',
+    pageFormat: CARD_FORMAT,
+  });
 
   expect(html).toContain('<title>&lt;/title&gt;</title>');
 });
