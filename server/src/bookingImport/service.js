@@ -2,6 +2,7 @@ import { hasContact } from '@gatebook/domain/visitFields';
 import { randomUUID } from 'node:crypto';
 
 import { recordCreationAudits } from '../audit/recordAudit.js';
+import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { lockSite } from '../sites/queries.js';
 import { getSite } from '../sites/service.js';
 import { generateBookingCode } from '../visits/bookingCodes.js';
@@ -82,6 +83,7 @@ async function saveVisitors(db, user, siteId, fileVisitors) {
   });
 
   await queries.updateVisitorsLastUsedAt(db, reusedIds);
+  logRecordChanges(db, siteId, 'visitors', reusedIds);
   await queries.insertVisitors(db, newVisitors);
   await recordCreationAudits(db, user, 'visitor', newVisitors);
   return visitors;

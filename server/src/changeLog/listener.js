@@ -6,6 +6,8 @@ import { sleep } from '../sleep.js';
 const CHANNEL = 'gatebook_changes';
 const CONNECTION_TIMEOUT_MS = 5000;
 const RECONNECT_DELAY_MS = 1000;
+// The listener sends nothing, so only TCP keep-alive detects a lost peer. Its default is 2 hours.
+const KEEP_ALIVE_DELAY_MS = 30_000;
 
 /**
  * Wakes the subscribers of site and user IDs in every process. Call it after the commit: a NOTIFY
@@ -34,6 +36,7 @@ export function startChangeListener(databaseUrl, logger) {
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
       application_name: 'gatebook_listener',
     });
     client.on('notification', ({ payload }) => events.emit(payload));

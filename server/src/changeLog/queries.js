@@ -43,14 +43,13 @@ export async function findLogHead(db, siteId, userId) {
 }
 
 /** Starts with the change that has `version`, unless it was pruned. */
-export async function selectSiteChanges(db, siteId, version, limit) {
+export async function selectSiteChanges(db, siteId, version) {
   const { rows } = await db.query({
     name: 'select_site_changes',
     text: `SELECT id, record_ids AS "recordIds", requires_snapshot AS "requiresSnapshot"
            FROM site_changes WHERE site_id = $1 AND version >= $2
-           ORDER BY version
-           LIMIT $3`,
-    values: [siteId, version, limit],
+           ORDER BY version`,
+    values: [siteId, version],
   });
   return rows;
 }

@@ -10,6 +10,15 @@ const UNREADABLE_RECORD_RESPONSE = {
   description: 'The write with this key succeeded, but its record is deleted or no longer readable',
 };
 
+const SITE_VERSION_HEADER = {
+  description:
+    'A page of GET /sync whose `siteVersion` is at least this includes the write. ' +
+    'Absent for a repeated request, and for a write that is not in the change feed.',
+  schema: { type: 'integer' },
+};
+
+const WRITE_RESPONSE_HEADERS = { 'Site-Version': { $ref: '#/components/headers/SiteVersion' } };
+
 function describeJson(schema) {
   return schema && { 'application/json': { schema } };
 }
@@ -44,6 +53,7 @@ function describeRoute(route) {
       ...(acceptsIdempotencyKey && { 204: UNREADABLE_RECORD_RESPONSE }),
       [getSuccessStatus(route)]: {
         description: 'Success',
+        ...(route.method !== 'get' && { headers: WRITE_RESPONSE_HEADERS }),
         content: describeResponseContent(route),
       },
       default: { description: 'Error', content: describeJson(errorSchema) },
@@ -54,6 +64,7 @@ function describeRoute(route) {
 export function buildOpenApiDocument(routes) {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'bearerToken', { type: 'http', scheme: 'bearer' });
+  registry.registerComponent('headers', 'SiteVersion', SITE_VERSION_HEADER);
   for (const route of routes) registry.registerPath(describeRoute(route));
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',

@@ -3,6 +3,7 @@ import { buildPhotoPath, canAttachPhoto } from '@gatebook/domain/media';
 import { canReadTimeEntries } from '@gatebook/domain/timeEntries';
 
 import { recordAudit } from '../audit/recordAudit.js';
+import { logUserChange } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import {
@@ -45,6 +46,7 @@ async function addSelfie(db, user, media) {
     });
   }
   await queries.insertMedia(db, { ...media, siteId: entry.siteId });
+  logUserChange(db, entry.userId);
   await recordAudit(db, user, {
     recordType: 'time_entry',
     action: 'add_photo',

@@ -6,7 +6,7 @@ import { FEED_COLLECTIONS } from './collections.js';
 import { buildCursor, getSiteDate, parseCursor } from './cursors.js';
 
 /** A cursor that is behind by more transactions or records than this gets a snapshot. */
-export const MAX_CHANGE_COUNT = 2000;
+const MAX_CHANGE_COUNT = 2000;
 
 export async function getLogHead(db, siteId, userId) {
   const head = await findLogHead(db, siteId, userId);
@@ -24,13 +24,13 @@ function groupIdsByCollection(siteChanges) {
 }
 
 /** Returns `[{collection, ids}]`, or null when the client needs a snapshot. */
-async function findChangedIds(db, siteId, timezone, cursor) {
+async function findChangedIds(db, siteId, head, cursor) {
   const position = parseCursor(cursor);
-  if (position?.siteDate !== getSiteDate(timezone)) return null;
+  if (position?.siteDate !== getSiteDate(head.timezone)) return null;
+  if (head.siteVersion - position.siteVersion > MAX_CHANGE_COUNT) return null;
 
-  const rows = await selectSiteChanges(db, siteId, position.siteVersion, MAX_CHANGE_COUNT + 1);
-  const [cursorChange, ...siteChanges] = rows;
-  if (cursorChange?.id !== position.changeId || rows.length > MAX_CHANGE_COUNT) return null;
+  const [cursorChange, ...siteChanges] = await selectSiteChanges(db, siteId, position.siteVersion);
+  if (cursorChange?.id !== position.changeId) return null;
   if (siteChanges.some((siteChange) => siteChange.requiresSnapshot)) return null;
 
   const changedIds = groupIdsByCollection(siteChanges);
@@ -59,8 +59,9 @@ async function selectSnapshot(db, siteId, timezone) {
 }
 
 async function readFeed(db, siteId, clientCursor) {
-  const { cursor, siteVersion, timezone } = await getLogHead(db, siteId, null);
-  const changedIds = await findChangedIds(db, siteId, timezone, clientCursor);
+  const head = await getLogHead(db, siteId, null);
+  const { cursor, siteVersion, timezone } = head;
+  const changedIds = await findChangedIds(db, siteId, head, clientCursor);
   const changes = changedIds
     ? await selectChangedRecords(db, siteId, changedIds)
     : await selectSnapshot(db, siteId, timezone);

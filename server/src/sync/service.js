@@ -21,6 +21,7 @@ async function pollLogHead(context) {
   const subscription = changeListener.subscribeToIds([query.siteId, user.id]);
   const timer = setTimeout(subscription.closeSubscription, query.timeoutSeconds * 1000);
   response.once('close', subscription.closeSubscription);
+  if (response.closed) subscription.closeSubscription();
   try {
     return await waitForNewHead(context, subscription);
   } finally {

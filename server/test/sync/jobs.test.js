@@ -1,0 +1,48 @@
+import { expect } from 'vitest';
+
+import { parseConfig } from '../../src/config.js';
+import { jobTypes } from '../../src/jobTypes.js';
+import { createLogger } from '../../src/logger.js';
+import { expectFeedToFollow } from '../support/feedAssertions.js';
+import { countSiteRows } from '../support/fixtures.js';
+import { getDeliveryStatus, selectJobs, test } from '../support/linkedSiteTest.js';
+import { database, db } from '../support/testServer.js';
+import { createWalkIn } from '../support/visitFixtures.js';
+
+const config = parseConfig({ DATABASE_URL: database.url, ACCESS_CONTROL_ALLOW_LOOPBACK: 'true' });
+const dependencies = { config, db, logger: createLogger('silent') };
+
+/**
+ * A case creates the records that its job changes. It returns the `job` for `runJob`, and
+ * `expectEffect`, which asserts that the job changed them.
+ */
+const CASES_BY_JOB_NAME = {
+  async access_control({ guard, receiver }) {
+    receiver.mode = 'error';
+    const visit = await createWalkIn(guard);
+    receiver.mode = 'ok';
+    const [{ data }] = await selectJobs(visit);
+    return {
+      job: { data, createdOn: new Date() },
+      expectEffect: async () => expect(await getDeliveryStatus(guard, visit)).toBe('notified'),
+    };
+  },
+
+  async prune_change_log({ guard, site }) {
+    await createWalkIn(guard);
+    await db.query(`UPDATE site_changes SET created_at = now() - interval '3 days'`);
+    return { expectEffect: async () => expect(await countSiteRows('site_changes', site)).toBe(1) };
+  },
+};
+
+test.for(jobTypes)(
+  'a snapshot plus the changes of the job $name equals a new snapshot',
+  async ({ name, runJob }, { site, guard, receiver }) => {
+    expect(Object.keys(CASES_BY_JOB_NAME)).toContain(name);
+    const { job, expectEffect } = await CASES_BY_JOB_NAME[name]({ site, guard, receiver });
+
+    await expectFeedToFollow(site, () => runJob(dependencies, job));
+
+    await expectEffect();
+  }
+);
