@@ -21,6 +21,7 @@ const importZones = [
   })),
   { target: APP_PATHS, from: 'services', message: 'Only entry points import services/.' },
   { target: [...APP_PATHS, 'services', 'index.js'], from: ['dev', 'test', 'e2e', 'server'] },
+  { target: 'dev', from: ['test', 'e2e'], message: 'Tests import dev/, and not the reverse.' },
   { target: 'domain', from: '.', except: ['domain'], message: 'domain/ imports nothing.' },
 ];
 

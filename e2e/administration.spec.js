@@ -1,6 +1,6 @@
-import { AppPage } from './support/AppPage.js';
 import { expect, test } from './support/fixtures.js';
 import { openActiveVisit, registerWalkIn } from './support/visitSteps.js';
+import { AppPage } from '../dev/automation/AppPage.js';
 import { startPreviewServer } from '../dev/localServer/previewServer.js';
 import { buildWalkIn } from '../dev/sampleData/visitBuilders.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/testLogins.js';

@@ -31,7 +31,7 @@ test('a filled template becomes a booking that Search finds', async ({ app }) =>
   await expect(app.getCard('Noemí Díaz')).toContainText('Expected');
 });
 
-test('the preview names the line and cause of an invalid row, and saves nothing', async ({
+test('the preview shows the line and cause of an invalid row, and saves nothing', async ({
   app,
   guard,
 }) => {
@@ -66,7 +66,7 @@ test('a file that is chosen again has only duplicates', async ({ app }) => {
   await expect(app.getText('0 new · 1 duplicate')).toBeVisible();
 });
 
-test('a file that is not UTF-8 gets instructions for saving it', async ({ app }) => {
+test('a file that is not UTF-8 is rejected with instructions for saving it', async ({ app }) => {
   await chooseFile(app, Buffer.from(`${HEADER}\n${NOEMI_ROW}`, 'latin1'));
 
   await expect(app.getText(/choose Save As, then CSV UTF-8/)).toBeVisible();

@@ -1,7 +1,7 @@
 import { buildPassValue } from '@gatebook/domain/passes';
 
 import { expect, test } from './support/fixtures.js';
-import { decodeQrImage, scanQrCode } from './support/scannerSteps.js';
+import { decodeQrImage } from './support/scannerSteps.js';
 import { listVisits, searchVisits } from './support/visitSteps.js';
 import { addMinutesToNow } from '../dev/sampleData/time.js';
 import { buildBooking, buildWalkIn } from '../dev/sampleData/visitBuilders.js';
@@ -33,7 +33,7 @@ test('a shared pass is checked in with the scan and 1 tap', async ({ app, site, 
   const qrValue = await readPrintedQrCode(app, 'Kofi Mensah', 'Share pass');
   await openScanner(app);
 
-  await scanQrCode(app, qrValue);
+  await app.scanQrCode(qrValue);
   await app.pressButton('Check in');
 
   await expect(app.getText('Point the camera at a pass or badge')).toBeVisible();
@@ -51,7 +51,7 @@ test('a printed badge is checked out offline with the scan and 1 tap', async ({
   await openScanner(app);
   await app.setAirplaneMode(true);
 
-  await scanQrCode(app, qrValue);
+  await app.scanQrCode(qrValue);
   await app.pressDialogButton('Check out');
 
   await expect(app.getButton(/^Offline · 1 change waiting to send/)).toBeVisible();
@@ -59,7 +59,7 @@ test('a printed badge is checked out offline with the scan and 1 tap', async ({
   await expect.poll(() => listStatuses(guard)).toEqual(['completed']);
 });
 
-test('a pass that is still in view after its check-in offers no check-out', async ({
+test('a pass that is still in view after its check-in opens no check-out dialog', async ({
   app,
   page,
   site,
@@ -71,12 +71,12 @@ test('a pass that is still in view after its check-in offers no check-out', asyn
   await app.setAirplaneMode(true);
   const firstScanTime = Date.now();
   await page.clock.setFixedTime(firstScanTime);
-  await scanQrCode(app, buildPassValue(booking));
+  await app.scanQrCode(buildPassValue(booking));
   await app.pressButton('Check in');
   await expect(app.getText('Point the camera at a pass or badge')).toBeVisible();
   await page.clock.setFixedTime(firstScanTime + 5000);
 
-  await scanQrCode(app, buildPassValue(booking));
+  await app.scanQrCode(buildPassValue(booking));
 
   await expect(app.getText('Kofi Mensah has just checked in. Scan the next pass.')).toBeVisible();
   await expect(page.getByRole('alertdialog')).toBeHidden();
@@ -98,7 +98,7 @@ test('40 passes are checked in offline in a row, and all 40 arrive', async ({
   await app.setAirplaneMode(true);
 
   for (const booking of bookings) {
-    await scanQrCode(app, buildPassValue(booking));
+    await app.scanQrCode(buildPassValue(booking));
     await app.pressButton('Check in');
   }
   await expect(app.getButton(/^Offline · 40 changes waiting to send/)).toBeVisible();

@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { startPatrol } from './support/patrolSteps.js';
-import { decodeQrImage, scanQrCode } from './support/scannerSteps.js';
+import { decodeQrImage } from './support/scannerSteps.js';
 import { createRouteWithCheckpoints } from '../dev/sampleData/patrolBuilders.js';
 
 /** Replaces the app's page with the sheet that "Print all" produces. */
@@ -48,7 +48,7 @@ test('the QR image in Settings decodes to a value that the scanner accepts', asy
   await startPatrol(app, route.name);
 
   await app.pressButton('Scan');
-  await scanQrCode(app, qrValue);
+  await app.scanQrCode(qrValue);
 
   await expect(app.getText('Scanned: Loading dock')).toBeVisible();
 });

@@ -1,6 +1,5 @@
 import { expect, test as baseTest } from './support/fixtures.js';
 import { scanCheckpoint, startPatrol } from './support/patrolSteps.js';
-import { scanQrCode } from './support/scannerSteps.js';
 import {
   createRouteWithCheckpoints,
   fetchPatrolSessions,
@@ -49,7 +48,7 @@ test('acceptance 7: a code of no checkpoint shows the warning and adds no scan',
   await startPatrol(app, route.name);
 
   await app.pressButton('Scan');
-  await scanQrCode(app, 'PARCEL-88213');
+  await app.scanQrCode('PARCEL-88213');
 
   await expect(app.getText('Checkpoint not on this route')).toBeVisible();
   await expect(app.getText('0 of 3 scanned')).toBeVisible();
@@ -101,7 +100,7 @@ test("in airplane mode, another route's checkpoint shows the warning", async ({
   await startPatrol(app, route.name);
 
   await app.pressButton('Scan');
-  await scanQrCode(app, otherRoute.qrValues[0]);
+  await app.scanQrCode(otherRoute.qrValues[0]);
 
   await expect(app.getText('Checkpoint not on this route')).toBeVisible();
 });

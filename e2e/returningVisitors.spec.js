@@ -111,7 +111,7 @@ test('another name after a selection creates a visitor without the earlier detai
     ]);
 });
 
-test("another name in a correction leaves the booking's visitor unchanged", async ({
+test("a changed name in a correction does not modify the booking's visitor", async ({
   app,
   site,
   guard,

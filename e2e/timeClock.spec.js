@@ -104,7 +104,7 @@ test('an offline shift and its selfies survive a restart', async ({ app, page, g
     ]);
 });
 
-test('a second clock-in asks whether to clock out first', async ({ app, site, guard }) => {
+test('a second clock-in opens the "Clock out first?" dialog', async ({ app, site, guard }) => {
   await app.signIn(guard);
   await takeSelfie(app, 'Clock in');
   await guard.post('/time-entries', buildTimeEntry(site, 'in'));

@@ -8,7 +8,7 @@ async function isPermissionGranted(name) {
   return state !== 'denied';
 }
 
-/** Prompts for the location at once, so that a denial blocks instead of reading as no position. */
+/** Prompts for the location immediately, so that a denial is not reported as a null position. */
 async function requestPermission(name) {
   if (name !== 'location') return isPermissionGranted(name);
   return new Promise((resolve) => {

@@ -1,4 +1,4 @@
-function getTokenKey(userId) {
+export function getTokenKey(userId) {
   return `previewToken/${userId}`;
 }
 

@@ -1,4 +1,4 @@
-import { AppPage } from '../../e2e/support/AppPage.js';
+import { AppPage } from '../automation/AppPage.js';
 import { createStaffedSite } from '../localServer/apiSession.js';
 import { TEST_SITE } from '../testLogins.js';
 

@@ -1,4 +1,3 @@
-import { scanQrCode } from '../../e2e/support/scannerSteps.js';
 import { createRouteWithCheckpoints } from '../sampleData/patrolBuilders.js';
 import { drawPng, getFenceColor } from '../sampleData/photos.js';
 
@@ -50,9 +49,9 @@ async function recordPatrol({ app, recorder, staffedSite }) {
     'Point the camera at the label. Use the torch in the dark.',
     app.getButton('Turn torch on')
   );
-  await scanQrCode(app, route.qrValues[0]);
+  await app.scanQrCode(route.qrValues[0]);
   await recorder.showElement('The phone vibrates. Go on to the next checkpoint.');
-  for (const qrValue of route.qrValues.slice(1)) await scanQrCode(app, qrValue);
+  for (const qrValue of route.qrValues.slice(1)) await app.scanQrCode(qrValue);
   await recorder.pressButton('After the last one, tap End.', 'End');
   await recorder.showElement('The result shows whether you were on time.');
 }

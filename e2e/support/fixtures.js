@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { AppPage } from './AppPage.js';
+import { AppPage } from '../../dev/automation/AppPage.js';
 import { createStaffedSite } from '../../dev/localServer/apiSession.js';
 import { startPreviewServer } from '../../dev/localServer/previewServer.js';
 

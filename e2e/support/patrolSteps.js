@@ -1,5 +1,4 @@
 import { expect } from './fixtures.js';
-import { scanQrCode } from './scannerSteps.js';
 
 export async function startPatrol(app, routeName) {
   await app.openTab('Patrol');
@@ -10,6 +9,6 @@ export async function startPatrol(app, routeName) {
 
 /** Scans in the order of the route, and waits until the scan is counted. */
 export async function scanCheckpoint(app, route, index) {
-  await scanQrCode(app, route.qrValues[index]);
+  await app.scanQrCode(route.qrValues[index]);
   await expect(app.getText(`${index + 1} of ${route.qrValues.length} scanned`)).toBeVisible();
 }

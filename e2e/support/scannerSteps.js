@@ -1,12 +1,6 @@
 import decodeQr from 'jsqr';
 import { PNG } from 'pngjs';
 
-/** Enters `value` in the preview's replacement for the camera. */
-export async function scanQrCode(app, value) {
-  await app.fillFields({ 'Simulated QR code': value });
-  await app.pressButton('Simulate scan');
-}
-
 /** Returns the value of the QR code in a screenshot of `locator`, or undefined without one. */
 export async function decodeQrImage(locator) {
   const { data, width, height } = PNG.sync.read(await locator.screenshot());

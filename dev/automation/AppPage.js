@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
-import { TEST_PASSWORD } from '../../dev/testLogins.js';
+import { createStoredSession, WORKING_SET_KEY_PART } from '../localServer/storedSession.js';
+import { getTokenKey } from '../previewServices/tokenStorage.js';
+import { TEST_PASSWORD } from '../testLogins.js';
 
 /** Finds controls as a screen reader does, among those that are visible. Names match exactly. */
 export class AppPage {
@@ -62,12 +64,19 @@ export class AppPage {
     await this.pressButton('Sign in');
   }
 
-  /** Opens the app, signs in, and waits until the working set is cached. */
+  /** Launches the app with a stored session, and waits until the working set is loaded. */
   async signIn(user) {
+    const { token, storageEntries } = await createStoredSession(this.server.baseUrl, user);
+    const initScript = await this.page.addInitScript(
+      (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
+      [...storageEntries, [getTokenKey(user.id), token]]
+    );
     await this.page.goto(this.server.previewUrl);
-    await this.submitSignIn(user);
-    await this.page.waitForFunction(() =>
-      Object.keys(localStorage).some((key) => key.includes('/syncState/'))
+    // A reload must start from what the app itself has stored.
+    await initScript.dispose();
+    await this.page.waitForFunction(
+      (keyPart) => Object.keys(localStorage).some((key) => key.includes(keyPart)),
+      WORKING_SET_KEY_PART
     );
   }
 
@@ -91,11 +100,17 @@ export class AppPage {
     await fileChooser.setFiles(files);
   }
 
+  /** Enters `value` in the preview's replacement for the camera. */
+  async scanQrCode(value) {
+    await this.fillFields({ 'Simulated QR code': value });
+    await this.pressButton('Simulate scan');
+  }
+
   setAirplaneMode(isEnabled) {
     return this.page.context().setOffline(isEnabled);
   }
 
-  /** The network stays up, so the page can reload, but the API does not answer. */
+  /** Aborts every API request. Other requests succeed, so the page can reload. */
   blockApi() {
     return this.page.route(`${this.server.baseUrl}/**`, (route) => route.abort());
   }
