@@ -12,14 +12,18 @@ const TRANSFORMED_PACKAGES = [
   '@bugsnag',
 ];
 
-function createPlatformProject(platform) {
+// The adapters, the layout, and the components that branch on `Platform`.
+const PLATFORM_TEST_DIRECTORIES = ['services', 'layout', 'platform'];
+const RENDERER_TEST_DIRECTORIES = ['screens', ...PLATFORM_TEST_DIRECTORIES];
+
+function createPlatformProject(platform, testDirectories) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test'],
-    testMatch: ['<rootDir>/test/{screens,services}/**/*.test.{js,jsx}'],
+    testMatch: testDirectories.map((name) => `<rootDir>/test/${name}/**/*.test.{js,jsx}`),
     resolver: 'react-native-worklets/jest/resolver.js',
-    // The Node build of axios, so that screens make real HTTP requests to the fake server.
+    // The Node build of axios, so that screens make real HTTP requests.
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpRenderer.js'],
@@ -28,6 +32,8 @@ function createPlatformProject(platform) {
 }
 
 module.exports = {
+  globalSetup: '<rootDir>/test/support/startSharedServer.js',
+  globalTeardown: '<rootDir>/test/support/stopSharedServer.js',
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // With a cold cache, a worker's first screen test also transforms React Native.
   testTimeout: 300_000,
@@ -36,9 +42,9 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       roots: ['<rootDir>/test'],
-      testPathIgnorePatterns: ['<rootDir>/test/(screens|services)/'],
+      testPathIgnorePatterns: RENDERER_TEST_DIRECTORIES.map((name) => `<rootDir>/test/${name}/`),
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', RENDERER_TEST_DIRECTORIES),
+    createPlatformProject('android', PLATFORM_TEST_DIRECTORIES),
   ],
 };

@@ -2,7 +2,7 @@ import { isSiteMember } from '@gatebook/domain/roles';
 import { randomUUID } from 'node:crypto';
 
 import { addCollectionRoutes } from './collection.js';
-import { throwApiError } from './errors.js';
+import { requireRole, throwApiError } from './errors.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins.js';
 
 /** Every account has the test password. Routes added after these need a token. */
@@ -22,7 +22,7 @@ export function addSignInRoutes(app, tables) {
     const user = [...tables.users.values()].find(
       ({ email }) => email === body.email.trim().toLowerCase()
     );
-    if (!user?.isActive || body.password !== TEST_PASSWORD)
+    if (!user || body.password !== TEST_PASSWORD)
       throwApiError(401, 'sign_in_failed', 'Sign-in failed, try again');
     const token = randomUUID();
     usersByToken.set(token, user);
@@ -31,23 +31,11 @@ export function addSignInRoutes(app, tables) {
 
   app.use((request, _response, next) => {
     request.user = usersByToken.get(getToken(request));
-    if (!request.user?.isActive) throwApiError(401, 'not_signed_in', 'Sign in to continue');
+    if (!request.user) throwApiError(401, 'not_signed_in', 'Sign in to continue');
     next();
   });
 
   app.get('/auth/me', (request, response) => response.json(request.user));
-
-  app.post('/auth/password', ({ body }, response) => {
-    if (body.currentPassword !== TEST_PASSWORD) {
-      throwApiError(
-        400,
-        'current_password_incorrect',
-        'This is not your current password',
-        'currentPassword'
-      );
-    }
-    response.status(204).end();
-  });
 
   app.post('/auth/logout', (request, response) => {
     usersByToken.delete(getToken(request));
@@ -58,11 +46,12 @@ export function addSignInRoutes(app, tables) {
 export function addAccountRoutes(app, tables) {
   tables.sites = new Map();
 
-  addCollectionRoutes(app, '/users', tables.users, {
-    writeRole: 'admin',
-    canRead: (_account, user) => user.role === 'admin',
-    buildRecord: ({ body: { password, ...account } }) => ({ ...account, isActive: true }),
-    buildChanges: (_account, { body: { password, ...changes } }) => changes,
+  // Only for the setup of a test's staff.
+  app.post('/users', ({ user, body: { password, ...fields } }, response) => {
+    requireRole(user, 'admin');
+    const account = { ...fields, id: randomUUID(), isActive: true };
+    tables.users.set(account.id, account);
+    response.sendRecord(201, account);
   });
 
   addCollectionRoutes(app, '/sites', tables.sites, {

@@ -6,8 +6,8 @@ import {
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
-import { addCollectionRoutes, isInDateRange } from './collection.js';
-import { parseBody, requireRole, requireSiteMember } from './errors.js';
+import { addCollectionRoutes } from './collection.js';
+import { parseBody, requireSiteMember } from './errors.js';
 
 const submissionSchema = z.looseObject(createDailyReportShape(z));
 
@@ -39,23 +39,6 @@ function listReports(tables, { query: { siteId, guardId, from, to }, user }) {
     .sort((first, second) => second.date.localeCompare(first.date));
 }
 
-/** It counts check-ins only. */
-function countActivity(tables, { siteId, guardId, date }) {
-  const checkIns = [...tables.visits.values()].filter(
-    (visit) =>
-      visit.siteId === siteId &&
-      visit.checkInBy === guardId &&
-      isInDateRange(visit.checkInAt, { from: date, to: date }, tables.sites.get(siteId))
-  );
-  return {
-    checkInCount: checkIns.length,
-    patrolCount: 0,
-    incidentCount: 0,
-    workedMinutes: 0,
-    openShiftStartedAt: null,
-  };
-}
-
 export function addDailyReportRoutes(app, tables) {
   tables.dailyReports = new Map();
 
@@ -69,17 +52,5 @@ export function addDailyReportRoutes(app, tables) {
   });
   addCollectionRoutes(app, '/daily-reports', tables.dailyReports, {
     canRead: (report, user) => canReadDailyReport(user, report),
-  });
-
-  app.get('/daily-activity', ({ query }, response) => response.json(countActivity(tables, query)));
-
-  app.get('/site-directory', ({ user }, response) => {
-    requireRole(user, 'supervisor');
-    const items = [...tables.sites.values()].map(({ id, name, timezone }) => ({
-      id,
-      name,
-      timezone,
-    }));
-    response.json({ items, nextCursor: null });
   });
 }

@@ -2,10 +2,9 @@ import { throwApiError } from './errors.js';
 
 /**
  * Adds `response.sendRecord(status, record)`, with which writes respond. Routes mutate records in
- * place, so a repeated key returns the record as it is now. The first write with each key is
- * appended to `committedWrites`.
+ * place, so a repeated key returns the record as it is now.
  */
-export function createIdempotencyMiddleware(committedWrites) {
+export function createIdempotencyMiddleware() {
   const results = new Map();
 
   return function replayRepeatedKey(request, response, next) {
@@ -22,10 +21,7 @@ export function createIdempotencyMiddleware(committedWrites) {
     }
 
     response.sendRecord = (status, record) => {
-      if (key) {
-        results.set(resultKey, { fingerprint, status, record });
-        committedWrites.push({ recordId: record?.id, body: request.body });
-      }
+      if (key) results.set(resultKey, { fingerprint, status, record });
       response.status(status).json(record);
     };
     if (result) response.status(result.status).json(result.record);

@@ -1,33 +1,23 @@
 import express from 'express';
-import { once } from 'node:events';
 
 import { addAccountRoutes, addSignInRoutes } from './accounts.js';
 import { addDailyReportRoutes } from './dailyReports.js';
+import { addEmptyListRoutes } from './emptyLists.js';
+import { throwApiError } from './errors.js';
 import { createIdempotencyMiddleware } from './idempotency.js';
 import { addIncidentRoutes } from './incidents.js';
 import { addMediaRoutes } from './media.js';
 import { addPatrolRoutes } from './patrols.js';
 import { addReportRoutes } from './reports.js';
-import { addReviewRoutes } from './review.js';
-import { addRollCallRoutes } from './rollCalls.js';
+import { createSwitches } from './switches.js';
 import { addTimeEntryRoutes } from './timeEntries.js';
 import { addVideoRoutes } from './videos.js';
-import { addVisitSuggestionRoutes } from './visitSuggestions.js';
+import { addVisitorRoutes } from './visitors.js';
 import { addVisitRoutes } from './visits.js';
-import { addWatchlistRoutes } from './watchlist.js';
+import { startLoopbackServer } from '../localServer/loopbackServer.js';
 
-function createSwitchMiddleware(switches) {
-  return function applySwitches(request, response, next) {
-    if (switches.isOffline) request.socket.destroy();
-    else if (switches.isFailing) {
-      response.status(500).json({
-        code: 'internal_error',
-        field: null,
-        message: 'Something went wrong on the server',
-      });
-    } else if (switches.delayMs > 0) setTimeout(next, switches.delayMs).unref();
-    else next();
-  };
+function rejectUnknownRoute({ method, path }) {
+  throwApiError(404, 'not_found', `The fake server does not implement ${method} ${path}`);
 }
 
 function sendError(error, _request, response, _next) {
@@ -36,50 +26,29 @@ function sendError(error, _request, response, _next) {
 }
 
 /**
- * Starts an in-memory fake of the API on loopback, with the test admin as its only record. Set the
- * fields of `switches` to delay every response, drop every connection, or answer 500.
+ * Starts an in-memory fake of the API's core routes on loopback, with the test admin as its only
+ * account. The fields of `switches` delay every request, drop every request, or answer 500.
  */
 export async function startFakeServer() {
-  const switches = { delayMs: 0, isOffline: false, isFailing: false };
+  const { switches, applySwitches } = createSwitches();
   // Each route module adds its own tables, which are Maps of records by ID.
   const tables = {};
-  const committedWrites = [];
   const app = express();
-  app.use(createSwitchMiddleware(switches), express.json());
+  app.use(applySwitches, express.json());
   addSignInRoutes(app, tables);
-  app.use(createIdempotencyMiddleware(committedWrites));
+  app.use(createIdempotencyMiddleware());
   addAccountRoutes(app, tables);
   addVisitRoutes(app, tables);
+  addVisitorRoutes(app, tables);
   addPatrolRoutes(app, tables);
   addTimeEntryRoutes(app, tables);
   addIncidentRoutes(app, tables);
   addMediaRoutes(app, tables);
   addDailyReportRoutes(app, tables);
-  addWatchlistRoutes(app, tables);
-  addVisitSuggestionRoutes(app, tables);
-  addRollCallRoutes(app, tables);
-  addReviewRoutes(app, tables);
   addReportRoutes(app, tables);
-  addVideoRoutes(app, tables);
-  app.use(sendError);
+  addVideoRoutes(app);
+  addEmptyListRoutes(app);
+  app.use(rejectUnknownRoute, sendError);
 
-  const httpServer = app.listen(0, '127.0.0.1');
-  // The fake shares its event loop with the app under test. After a render that blocks the loop for
-  // the default 5 s, the overdue timeout would reset a connection that has just been reused.
-  httpServer.keepAliveTimeout = 0;
-  await once(httpServer, 'listening');
-
-  async function stopServer() {
-    httpServer.close();
-    httpServer.closeAllConnections();
-    await once(httpServer, 'close');
-  }
-
-  return {
-    baseUrl: `http://127.0.0.1:${httpServer.address().port}`,
-    switches,
-    tables,
-    committedWrites,
-    stopServer,
-  };
+  return { ...(await startLoopbackServer(app)), switches };
 }

@@ -1,7 +1,6 @@
 import {
   applyEnd,
   applyScan,
-  applyScanRemoval,
   buildPatrolSession,
   canReadPatrolSession,
   endOlderSession,
@@ -45,7 +44,7 @@ function updateCheckpoint(tables, checkpoint, changes) {
 }
 
 function addSettingRoutes(app, tables) {
-  const addCheckpointAction = addCollectionRoutes(app, '/checkpoints', tables.checkpoints, {
+  addCollectionRoutes(app, '/checkpoints', tables.checkpoints, {
     writeRole: 'supervisor',
     buildRecord: ({ body }) => updateCheckpoint(tables, {}, body),
     buildChanges: (checkpoint, { body }) => updateCheckpoint(tables, checkpoint, body),
@@ -61,9 +60,6 @@ function addSettingRoutes(app, tables) {
       );
     },
   });
-  addCheckpointAction('regenerate-qr-value', (checkpoint) =>
-    updateCheckpoint(tables, checkpoint, { qrValue: null })
-  );
 
   addCollectionRoutes(app, '/routes', tables.patrolRoutes, {
     writeRole: 'supervisor',
@@ -112,10 +108,6 @@ function addSessionRoutes(app, tables) {
   addAction('end', (session, { body: { endedAt = new Date().toISOString() } = {}, user }) =>
     applyEnd(session, { endedAt, endedBy: user.id, endedByName: user.displayName })
   );
-  addAction('add-scan', (session, { body: { checkpointId, scannedAt }, user }) =>
-    applyScan(session, { checkpointId, scannedAt, addedByName: user.displayName })
-  );
-  addAction('remove-scan', (session, { body }) => applyScanRemoval(session, body.checkpointId));
 }
 
 export function addPatrolRoutes(app, tables) {

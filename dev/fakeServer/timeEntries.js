@@ -2,10 +2,8 @@ import { isSiteMember } from '@gatebook/domain/roles';
 import {
   assessPosition,
   assessTiming,
-  buildShifts,
   canReadTimeEntries,
   compareTimeEntries,
-  summarizeShifts,
 } from '@gatebook/domain/timeEntries';
 import { randomUUID } from 'node:crypto';
 
@@ -66,46 +64,6 @@ function buildCorrection({ body, user }) {
   return { at: body.at, correctedByName: user.displayName, correctionReason: body.reason };
 }
 
-function addShiftRoutes(app, tables) {
-  function listShifts(userId, query) {
-    const site = tables.sites.get(query.siteId);
-    return buildShifts(listUserEntries(tables, userId))
-      .filter((shift) => shift.siteId === site.id && isInDateRange(shift.startedAt, query, site))
-      .reverse();
-  }
-
-  function getEntryShift(id) {
-    const shifts = buildShifts(listUserEntries(tables, tables.timeEntries.get(id)?.userId));
-    return (
-      shifts.find((shift) => shift.id === id || shift.outEntryId === id) ??
-      throwApiError(404, 'not_found', 'This record no longer exists')
-    );
-  }
-
-  app.get('/shifts', ({ query }, response) =>
-    response.json({ items: listShifts(query.userId, query), nextCursor: null })
-  );
-
-  app.get('/shifts/totals', ({ query }, response) => {
-    const totals = [...tables.users.values()].map(({ id, displayName }) => ({
-      userId: id,
-      userName: displayName,
-      ...summarizeShifts(listShifts(id, query)),
-    }));
-    response.json({ items: totals.filter((total) => total.shiftCount > 0), nextCursor: null });
-  });
-
-  app.get('/time-entries/:id/shift', ({ params }, response) =>
-    response.json(getEntryShift(params.id))
-  );
-
-  app.post('/shifts/:id/close', (request, response) => {
-    const { id, siteId, userId, userName } = tables.timeEntries.get(request.params.id);
-    insertEntry(tables, { siteId, userId, userName, kind: 'out', ...buildCorrection(request) });
-    response.sendRecord(200, getEntryShift(id));
-  });
-}
-
 export function addTimeEntryRoutes(app, tables) {
   tables.timeEntries = new Map();
 
@@ -129,6 +87,4 @@ export function addTimeEntryRoutes(app, tables) {
     compareRecords: (first, second) => compareTimeEntries(second, first),
     buildChanges: (_entry, request) => buildCorrection(request),
   });
-
-  addShiftRoutes(app, tables);
 }

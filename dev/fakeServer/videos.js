@@ -1,19 +1,15 @@
-import { addCollectionRoutes } from './collection.js';
-import { requireRole } from './errors.js';
+import { randomUUID } from 'node:crypto';
 
-export function addVideoRoutes(app, tables) {
-  tables.videos = new Map();
+const TUTORIAL = {
+  id: randomUUID(),
+  title: 'Check in a booking',
+  durationSec: 30,
+  videoPath: '/tutorials/check-in.mp4',
+  order: 1,
+};
 
-  app.post('/videos/reorder', ({ user, body }, response) => {
-    requireRole(user, 'admin');
-    for (const [index, id] of body.videoIds.entries()) tables.videos.get(id).order = index + 1;
-    response.sendRecord(204);
-  });
-
-  addCollectionRoutes(app, '/videos', tables.videos, {
-    writeRole: 'admin',
-    canRead: () => true,
-    compareRecords: (first, second) => first.order - second.order,
-    buildRecord: ({ body }) => ({ order: tables.videos.size + 1, ...body }),
-  });
+export function addVideoRoutes(app) {
+  app.get('/videos', (_request, response) =>
+    response.json({ items: [TUTORIAL], nextCursor: null })
+  );
 }

@@ -1,4 +1,3 @@
-import { ERASED_VISITOR_FIELDS, redactErasedPlate } from '@gatebook/domain/erasure';
 import {
   buildVisitorSearchTerms,
   buildVisitorSearchText,
@@ -6,7 +5,7 @@ import {
 } from '@gatebook/domain/visitorSearch';
 
 import { addCollectionRoutes } from './collection.js';
-import { requireRole, throwApiError } from './errors.js';
+import { throwApiError } from './errors.js';
 
 function findLatestRecord(records, fieldName) {
   return records
@@ -18,14 +17,14 @@ export function addVisitorRoutes(app, tables) {
   const listVisits = (visitor) =>
     [...tables.visits.values()].filter((visit) => visit.visitorId === visitor.id);
   const getLastUsedAt = (visitor) =>
-    visitor.erasedAt ?? findLatestRecord([visitor, ...listVisits(visitor)], 'createdAt').createdAt;
+    findLatestRecord([visitor, ...listVisits(visitor)], 'createdAt').createdAt;
   const buildProfile = (visitor) => ({
     ...visitor,
     lastUsedAt: getLastUsedAt(visitor),
     lastVisit: findLatestRecord(listVisits(visitor), 'checkInAt') ?? null,
   });
 
-  const addVisitorAction = addCollectionRoutes(app, '/visitors', tables.visitors, {
+  addCollectionRoutes(app, '/visitors', tables.visitors, {
     matchesQuery: (visitor, { q }) =>
       !q || matchesVisitorSearch(buildVisitorSearchText(visitor), buildVisitorSearchTerms(q)),
     compareRecords: (first, second) =>
@@ -37,17 +36,5 @@ export function addVisitorRoutes(app, tables) {
         throwApiError(409, 'visitor_has_visits', "Delete this visitor's visits first");
     },
     presentRecord: buildProfile,
-  });
-
-  app.get('/visitors/:id/erasure-preview', (_request, response) =>
-    response.json({ watchlistEntryCount: 0 })
-  );
-
-  addVisitorAction('erase', (visitor, { user }) => {
-    requireRole(user, 'admin');
-    const changes = { ...ERASED_VISITOR_FIELDS, erasedAt: new Date().toISOString() };
-    for (const visit of listVisits(visitor))
-      Object.assign(visit, redactErasedPlate(changes, visit));
-    return changes;
   });
 }

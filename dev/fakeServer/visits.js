@@ -8,10 +8,8 @@ import { calculateCheckOut, canTransitionVisit, getVisitTimestamp } from '@gateb
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
-import { addAccessControlRoutes, getAccessControlStatus } from './accessControl.js';
 import { addCollectionRoutes, isInDateRange } from './collection.js';
 import { parseBody, throwApiError } from './errors.js';
-import { recordAdmission } from './watchlist.js';
 
 const { visitorShape, visitShape } = createVisitFields(z);
 const newVisitSchema = z.looseObject({ visitor: z.looseObject(visitorShape), ...visitShape });
@@ -33,14 +31,18 @@ function transitionVisit(visit, status) {
   return throwApiError(httpStatus, ...TRANSITION_ERRORS[visit.status]);
 }
 
+/** The fake calls no access system, so every event of a linked site fails. */
+function getAccessControlStatus(tables, { siteId }) {
+  return tables.sites.get(siteId).accessControlRef ? 'failed' : 'not_configured';
+}
+
 function buildCheckIn(tables, visit, { body = {}, user }) {
-  const checkInAt = body.checkInAt ?? getTimestamp();
   return {
-    checkInAt,
+    checkInAt: body.checkInAt ?? getTimestamp(),
     checkInBy: user.id,
     checkInByName: user.displayName,
     accessControlStatus: getAccessControlStatus(tables, visit),
-    watchlistMatch: recordAdmission(tables, { ...visit, checkInAt }, { body, user }),
+    watchlistMatch: null,
   };
 }
 
@@ -53,7 +55,7 @@ function requireUnusedBookingCode(tables, { siteId, bookingCode }) {
 }
 
 function buildVisit(tables, request) {
-  const { watchlistAdmission, ...fields } = parseBody(newVisitSchema, request.body);
+  const fields = parseBody(newVisitSchema, request.body);
   const isWalkIn = fields.status === 'on_site';
   if (isWalkIn && !hasContact(fields.visitor))
     throwApiError(400, 'contact_required', CONTACT_REQUIRED_MESSAGE, 'contact');
@@ -125,18 +127,13 @@ export function addVisitRoutes(app, tables) {
         throwApiError(409, 'visit_on_site', 'Check the visitor out first');
     },
   });
-  addVisitAction('check-in', (visit, request) => {
-    const { watchlistAdmission, ...fields } = request.body ?? {};
-    return {
-      ...fields,
-      ...transitionVisit(visit, 'on_site'),
-      ...buildCheckIn(tables, { ...visit, ...fields }, request),
-    };
-  });
+  addVisitAction('check-in', (visit, request) => ({
+    ...request.body,
+    ...transitionVisit(visit, 'on_site'),
+    ...buildCheckIn(tables, visit, request),
+  }));
   addVisitAction('check-out', (visit, request) => buildCheckOut(tables, visit, request));
   addVisitAction('cancel', (visit) => transitionVisit(visit, 'cancelled'));
-
-  addAccessControlRoutes(app);
 
   addCollectionRoutes(app, '/parking-rules', tables.parkingRules, {
     writeRole: 'supervisor',

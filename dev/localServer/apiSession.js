@@ -1,8 +1,13 @@
 import { create as createHttpClient } from 'axios';
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import { getMorningTimezone } from '../sampleData/time.js';
 import { TEST_LOGINS, TEST_PASSWORD, TEST_SITE } from '../testLogins.js';
+
+// A render can block a test's event loop past the server's keep-alive timeout, after which a pooled
+// connection would be reset on reuse.
+const httpAgent = new Agent({ keepAlive: false });
 
 function describeFailure(error) {
   if (error.response)
@@ -15,7 +20,7 @@ function describeFailure(error) {
  * resolve with the response body and reject for any status but 2xx.
  */
 export async function openApiSession(baseUrl, email) {
-  const client = createHttpClient({ baseURL: baseUrl, adapter: 'http', proxy: false });
+  const client = createHttpClient({ baseURL: baseUrl, adapter: 'http', httpAgent, proxy: false });
   client.interceptors.response.use((response) => response.data, describeFailure);
   const { token, user } = await client.post('/auth/login', { email, password: TEST_PASSWORD });
   client.defaults.headers.Authorization = `Bearer ${token}`;
@@ -27,6 +32,17 @@ export async function openApiSession(baseUrl, email) {
     patch: client.patch,
     delete: client.delete,
   };
+}
+
+/** Creates an account with the name of the role's test login and a unique email. */
+export function createAccount(admin, role, siteIds) {
+  return admin.post('/users', {
+    ...TEST_LOGINS[role],
+    email: `${role}.${randomUUID().slice(0, 8)}@example.com`,
+    role,
+    siteIds,
+    password: TEST_PASSWORD,
+  });
 }
 
 /**
@@ -42,14 +58,7 @@ export async function createStaffedSite(baseUrl, siteFields) {
   });
 
   async function createMember(role) {
-    const email = `${role}.${randomUUID().slice(0, 8)}@example.com`;
-    await rootAdmin.post('/users', {
-      ...TEST_LOGINS[role],
-      email,
-      role,
-      siteIds: [site.id],
-      password: TEST_PASSWORD,
-    });
+    const { email } = await createAccount(rootAdmin, role, [site.id]);
     return openApiSession(baseUrl, email);
   }
 

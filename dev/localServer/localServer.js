@@ -29,7 +29,7 @@ export async function startLocalServer(databaseName, serverVariables) {
   return spawnServer(variables);
 }
 
-/** The same on a new database, which `stopServer` drops. */
+/** `startLocalServer` on a new database, which `stopServer` drops. */
 export async function startTemporaryServer(serverVariables) {
   const databaseName = `gatebook_test_${randomUUID().replaceAll('-', '')}`;
   const server = await startLocalServer(databaseName, serverVariables);

@@ -1,8 +1,8 @@
 import express from 'express';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 
 import { startTemporaryServer } from './localServer.js';
+import { startLoopbackServer } from './loopbackServer.js';
 
 const BUILD_DIRECTORY = 'dev/dist';
 
@@ -10,19 +10,17 @@ const BUILD_DIRECTORY = 'dev/dist';
 export async function startPreviewServer() {
   if (!existsSync(BUILD_DIRECTORY))
     throw new Error(`${BUILD_DIRECTORY} is missing. Run: npm run build:preview`);
-  const staticServer = express().use(express.static(BUILD_DIRECTORY)).listen(0, '127.0.0.1');
-  await once(staticServer, 'listening');
-  const origin = `http://127.0.0.1:${staticServer.address().port}`;
-  const apiServer = await startTemporaryServer({ CORS_ORIGINS: origin });
+  const staticServer = await startLoopbackServer(express().use(express.static(BUILD_DIRECTORY)));
+  const apiServer = await startTemporaryServer({ CORS_ORIGINS: staticServer.baseUrl });
 
   async function stopServer() {
-    staticServer.close();
+    await staticServer.stopServer();
     await apiServer.stopServer();
   }
 
   return {
     baseUrl: apiServer.baseUrl,
-    previewUrl: `${origin}/?apiUrl=${apiServer.baseUrl}`,
+    previewUrl: `${staticServer.baseUrl}/?apiUrl=${apiServer.baseUrl}`,
     stopServer,
   };
 }

@@ -7,7 +7,7 @@ export function buildWatchlistEntry(site, fields) {
   return { siteId: site.id, fullName: 'Díaz, Noemí', reason: 'Trespass notice', ...fields };
 }
 
-/** What a device reports after it matched `field` of `entry`. */
+/** The hit that a device reports after it matched `field` of `entry`. */
 export function buildWatchlistHit(entry, field = 'fullName') {
   return { entryId: entry.id, reason: entry.reason, matchedFields: [field] };
 }

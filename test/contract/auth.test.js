@@ -1,11 +1,10 @@
 import { CONTRACT_SERVERS } from './servers';
 import { getCurrentUser, signIn, signOut } from '../../api/auth';
 import { listSites } from '../../api/sites';
-import { setUpServer } from '../support/testServers';
 import { createUserClient } from '../support/userClient';
 
-describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
-  const fixture = setUpServer(startServer);
+describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
+  const fixture = setUpFixture();
 
   test('rejects an incorrect password', async () => {
     const request = signIn(createUserClient(fixture.server), {

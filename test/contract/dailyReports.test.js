@@ -3,10 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { CONTRACT_SERVERS } from './servers';
 import { createStaffedSite } from '../../dev/localServer/apiSession';
 import { buildDailyReport } from '../../dev/sampleData/dailyReports';
-import { setUpServer } from '../support/testServers';
 
-describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
-  const fixture = setUpServer(startServer);
+describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
+  const fixture = setUpFixture();
   const submitReport = (user, fields) =>
     user.post('/daily-reports', buildDailyReport(fixture.site, fields));
 

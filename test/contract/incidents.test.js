@@ -5,11 +5,10 @@ import * as incidentsApi from '../../api/incidents';
 import { deleteMedia, uploadMedia } from '../../api/media';
 import { INCIDENT_FIELDS } from '../../dev/sampleData/incidents';
 import { SAMPLE_PNG } from '../support/fakePhotos';
-import { setUpServer } from '../support/testServers';
 import { createUserClient } from '../support/userClient';
 
-describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
-  const fixture = setUpServer(startServer);
+describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
+  const fixture = setUpFixture();
   let client;
   let incident;
   beforeEach(async () => {
@@ -63,7 +62,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(page.items).toMatchObject([{ id }]);
   });
 
-  test('names the supervisor who closes an incident', async () => {
+  test('returns the name of the supervisor who closes an incident', async () => {
     expect(await closeIncident()).toMatchObject({
       status: 'closed',
       closedByName: 'Mei Lin Chong',

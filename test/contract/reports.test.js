@@ -3,10 +3,9 @@ import { createApiClient } from '../../api/client';
 import { downloadReport } from '../../api/reports';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { createFakeDownloads } from '../support/fakeDownloads';
-import { setUpServer } from '../support/testServers';
 
-describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
-  const fixture = setUpServer(startServer);
+describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
+  const fixture = setUpFixture();
 
   async function downloadText({ token }, fields) {
     const downloads = createFakeDownloads();
@@ -20,7 +19,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     return downloads.sharedFiles[0].text;
   }
 
-  test('gives a CSV with a row for each visit in the range', async () => {
+  test('returns a CSV with a row for each visit in the range', async () => {
     const { site, guard, supervisor } = fixture;
     await guard.post('/visits', buildWalkIn(site, 'Ana', { checkInAt: '2026-03-10T09:00:00Z' }));
     await guard.post('/visits', buildWalkIn(site, 'Ben', { checkInAt: '2026-04-10T09:00:00Z' }));
@@ -30,7 +29,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(rows).toEqual([expect.stringContaining('Ana')]);
   });
 
-  test('gives a PDF', async () => {
+  test('returns a PDF', async () => {
     expect(await downloadText(fixture.supervisor, { format: 'pdf' })).toMatch(/^%PDF-.+%%EOF\n$/s);
   });
 

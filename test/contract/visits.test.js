@@ -7,11 +7,10 @@ import {
   buildWalkIn,
   SAMPLE_CAR,
 } from '../../dev/sampleData/visitBuilders';
-import { setUpServer } from '../support/testServers';
 import { createUserClient } from '../support/userClient';
 
-describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
-  const fixture = setUpServer(startServer);
+describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
+  const fixture = setUpFixture();
   let client;
   beforeEach(() => {
     client = createUserClient(fixture.server, fixture.guard);
@@ -93,7 +92,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     });
   });
 
-  test('searches without regard to accents', async () => {
+  test('searches accent-insensitively', async () => {
     const visit = await createWalkIn();
 
     const page = await visitsApi.listVisits(client, { siteId: fixture.site.id, q: 'diaz' });
@@ -112,7 +111,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
     expect(secondPage).toEqual({ items: [newerVisit], nextCursor: null });
   });
 
-  test('answers an unchanged list with 304, and the client returns the previous body', async () => {
+  test('returns 304 for an unchanged list, and the client reuses the previous body', async () => {
     const requestOptions = { params: { siteId: fixture.site.id } };
     await createWalkIn();
     const { data } = await client.get('/visits', requestOptions);

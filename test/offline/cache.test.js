@@ -5,7 +5,6 @@ import {
   createOnSiteVisitsQuery,
   visitCollection,
 } from '../../caching/visitQueries';
-import { startFakeServer } from '../../dev/fakeServer';
 import { addMinutesToNow } from '../../dev/sampleData/time';
 import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { getLocalDate } from '../../utils/dates';
@@ -17,7 +16,7 @@ import { submitCheckIn, submitWalkIn } from '../support/visitActionSteps';
 import { waitUntil } from '../support/waitUntil';
 
 describe('the cache', () => {
-  const fixture = setUpServer(startFakeServer);
+  const fixture = setUpServer();
   let device;
   beforeEach(async () => {
     device = await TestDevice.startDevice(fixture.server, fixture.guard);

@@ -1,11 +1,10 @@
 import { getCurrentUser } from '../../api/auth';
-import { startFakeServer } from '../../dev/fakeServer';
 import { TestDevice } from '../support/TestDevice';
 import { createResponseDelay } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
 import { waitUntil } from '../support/waitUntil';
 
-const fixture = setUpServer(startFakeServer);
+const fixture = setUpServer();
 let device;
 beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { dailyReportCollection } from '../../caching/dailyReportQueries';
-import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { buildDailyReport, getSiteDate } from '../../dev/sampleData/dailyReports';
 import {
   buildDeleteDailyReportAction,
@@ -10,7 +9,7 @@ import {
 import { TestDevice } from '../support/TestDevice';
 import { setUpServer } from '../support/testServers';
 
-const fixture = setUpServer(startTemporaryServer);
+const fixture = setUpServer();
 
 async function listServerReports() {
   const { items } = await fixture.guard.get('/daily-reports');

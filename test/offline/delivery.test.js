@@ -1,6 +1,5 @@
 import { parkingRuleCollection } from '../../caching/parkingRuleQueries';
 import { visitCollection } from '../../caching/visitQueries';
-import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { buildCarParkingRule, SAMPLE_CAR } from '../../dev/sampleData/visitBuilders';
 import { buildCheckOutAction, buildUpdateVisitAction } from '../../offline/visitActions';
 import { TestDevice } from '../support/TestDevice';
@@ -12,7 +11,7 @@ import { waitUntil } from '../support/waitUntil';
 const MINUTE_MS = 60_000;
 const DAY_MS = 1440 * MINUTE_MS;
 
-const fixture = setUpServer(startTemporaryServer);
+const fixture = setUpServer();
 let device;
 beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);

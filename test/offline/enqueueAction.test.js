@@ -1,10 +1,9 @@
-import { startFakeServer } from '../../dev/fakeServer';
 import { TestDevice } from '../support/TestDevice';
 import { setUpServer } from '../support/testServers';
 import { buildWalkInAction, listServerVisits } from '../support/visitActionSteps';
 import { waitUntil } from '../support/waitUntil';
 
-const fixture = setUpServer(startFakeServer);
+const fixture = setUpServer();
 let device;
 beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);

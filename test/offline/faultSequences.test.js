@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 
 import { visitCollection } from '../../caching/visitQueries';
-import { startFakeServer } from '../../dev/fakeServer';
-import { createStaffedSite } from '../../dev/localServer/apiSession';
+import { createStaffedSite, listSiteItems } from '../../dev/localServer/apiSession';
 import { buildCheckOutAction, buildUpdateVisitAction } from '../../offline/visitActions';
 import { TestDevice } from '../support/TestDevice';
-import { addCleanup, runCleanups } from '../support/cleanup';
+import { runCleanups } from '../support/cleanup';
 import { FAULTS } from '../support/faultProxy';
+import { sharedServer } from '../support/testServers';
 import { buildWalkInAction } from '../support/visitActionSteps';
 
 const RUN_COUNT = Number(process.env.FAULT_RUN_COUNT ?? 50);
@@ -29,12 +29,16 @@ function buildActionInput(device, { kind, visitIndex }, stepIndex) {
   return buildCheckOutAction(visit, device.getTimestamp(), null);
 }
 
-/** Returns the action inputs that the device confirmed, and the writes that the server committed. */
+/** An audit entry commits with its write, so a repeated write would have a second entry. */
+function buildExpectedAuditEntry({ recordId, payload }) {
+  const { visitor, ...newValues } = JSON.parse(JSON.stringify(payload.body));
+  return { recordId, newValues, ...(visitor && { recordName: visitor.fullName }) };
+}
+
+/** Returns the action inputs that the device confirmed, and the audit entries, oldest first. */
 async function runSequence(steps, faultNames) {
-  const server = await startFakeServer();
-  addCleanup(server.stopServer);
-  const { guard } = await createStaffedSite(server.baseUrl);
-  const device = await TestDevice.startDevice(server, guard);
+  const { guard, supervisor } = await createStaffedSite(sharedServer.baseUrl);
+  const device = await TestDevice.startDevice(sharedServer, guard);
   const remainingFaultNames = [...faultNames];
   device.failQueuedWrites((forwardRequest) =>
     FAULTS[remainingFaultNames.shift() ?? 'none'](forwardRequest)
@@ -54,9 +58,10 @@ async function runSequence(steps, faultNames) {
     }
   }
   await device.goOnline();
+  const auditEntries = await listSiteItems(supervisor, '/audit-entries', { recordType: 'visit' });
   return {
     confirmedInputs,
-    committedWrites: server.committedWrites,
+    auditEntries: auditEntries.reverse(),
     remainingActions: device.getActions(),
   };
 }
@@ -68,16 +73,12 @@ test(
       fc.array(stepArbitrary, { minLength: 1, maxLength: 16, size: 'max' }),
       fc.array(faultArbitrary, { maxLength: 24, size: 'max' }),
       async (steps, faultNames) => {
-        const { confirmedInputs, committedWrites, remainingActions } = await runSequence(
+        const { confirmedInputs, auditEntries, remainingActions } = await runSequence(
           steps,
           faultNames
         );
 
-        const expectedWrites = confirmedInputs.map(({ recordId, payload }) => ({
-          recordId,
-          body: JSON.parse(JSON.stringify(payload.body)),
-        }));
-        expect(committedWrites).toMatchObject(expectedWrites);
+        expect(auditEntries).toMatchObject(confirmedInputs.map(buildExpectedAuditEntry));
         expect(remainingActions).toEqual([]);
       }
     );

@@ -1,14 +1,13 @@
 import { getCurrentUser, signOut } from '../../api/auth';
 import { visitCollection } from '../../caching/visitQueries';
 import { createStaffedSite } from '../../dev/localServer/apiSession';
-import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
 import { createUserClient } from '../support/userClient';
 import { listServerVisits, submitCheckOut, submitWalkIn } from '../support/visitActionSteps';
 
-const fixture = setUpServer(startTemporaryServer);
+const fixture = setUpServer();
 let device;
 let guardTokenClient;
 beforeEach(async () => {

@@ -1,12 +1,11 @@
 import { createVisitQuery, visitCollection } from '../../caching/visitQueries';
-import { startFakeServer } from '../../dev/fakeServer';
 import { addMinutesToNow } from '../../dev/sampleData/time';
 import { TestDevice } from '../support/TestDevice';
 import { setUpServer } from '../support/testServers';
 
 const WEEK_MINUTES = 7 * 1440;
 
-const fixture = setUpServer(startFakeServer);
+const fixture = setUpServer();
 let device;
 beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);

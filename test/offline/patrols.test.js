@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { patrolSessionCollection } from '../../caching/patrolQueries';
-import { startTemporaryServer } from '../../dev/localServer/localServer';
 import {
   createRouteWithCheckpoints,
   fetchPatrolSessions,
@@ -18,7 +17,7 @@ import { setUpServer } from '../support/testServers';
 
 const DAY_MINUTES = 1440;
 
-const fixture = setUpServer(startTemporaryServer);
+const fixture = setUpServer();
 let device;
 let route;
 beforeEach(async () => {

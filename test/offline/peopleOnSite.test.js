@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { startFakeServer } from '../../dev/fakeServer';
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { listPeopleOnSite } from '../../offline/peopleOnSite';
@@ -10,7 +9,7 @@ import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
 import { submitCheckIn, submitCheckOut, submitWalkIn } from '../support/visitActionSteps';
 
-const fixture = setUpServer(startFakeServer);
+const fixture = setUpServer();
 let device;
 beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);
@@ -47,17 +46,9 @@ test('lists visitors on site and staff on shift after a cold start without a con
 });
 
 test('lists 2,000 visitors after a cold start, although their visits exceed the cache', async () => {
-  const visit = await createVisit(buildWalkIn, {
-    purpose: 'p'.repeat(200),
-    hostName: 'h'.repeat(200),
-  });
-  for (let index = 1; index < 2000; index += 1) {
-    const id = randomUUID();
-    fixture.server.tables.visits.set(id, {
-      ...visit,
-      id,
-      visitor: { ...visit.visitor, id: randomUUID() },
-    });
+  const fields = { purpose: 'p'.repeat(200), hostName: 'h'.repeat(200) };
+  for (let batchIndex = 0; batchIndex < 200; batchIndex += 1) {
+    await Promise.all(Array.from({ length: 10 }, () => createVisit(buildWalkIn, fields)));
   }
   await refreshAndGoOffline();
 

@@ -1,5 +1,4 @@
 import { visitCollection } from '../../caching/visitQueries';
-import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { buildBooking } from '../../dev/sampleData/visitBuilders';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
@@ -14,7 +13,7 @@ import {
 
 const WITHOUT_CONTACT = { visitor: { fullName: 'Jonas Berg' } };
 
-const fixture = setUpServer(startTemporaryServer);
+const fixture = setUpServer();
 let device;
 beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);

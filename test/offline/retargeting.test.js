@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { buildDailyReport, getSiteDate } from '../../dev/sampleData/dailyReports';
 import { buildSubmitDailyReportAction } from '../../offline/dailyReportActions';
 import { TestDevice } from '../support/TestDevice';
@@ -8,7 +7,7 @@ import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
 import { submitWalkIn } from '../support/visitActionSteps';
 
-const fixture = setUpServer(startTemporaryServer);
+const fixture = setUpServer();
 
 describe("after an upsert returns the ID of another device's record", () => {
   let device;

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { createRollCallStore } from '../../stores/rollCallStore';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
@@ -8,7 +7,7 @@ import { setUpServer } from '../support/testServers';
 
 const FOUR_HOURS_MS = 4 * 60 * 60 * 1000;
 
-const fixture = setUpServer(startTemporaryServer);
+const fixture = setUpServer();
 const person = buildPerson('Jonas Berg');
 let device;
 let store;

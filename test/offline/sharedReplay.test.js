@@ -1,13 +1,12 @@
 import { selectRecords } from '../../caching/cacheStore';
 import { visitCollection } from '../../caching/visitQueries';
-import { startFakeServer } from '../../dev/fakeServer';
 import { applyPendingActions } from '../../offline/applyPendingActions';
 import { buildDeleteDailyReportAction } from '../../offline/dailyReportActions';
 import { TestDevice } from '../support/TestDevice';
 import { setUpServer } from '../support/testServers';
 import { buildWalkInAction, submitWalkIn } from '../support/visitActionSteps';
 
-const fixture = setUpServer(startFakeServer);
+const fixture = setUpServer();
 let device;
 let initialVisits;
 

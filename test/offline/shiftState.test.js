@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { latestTimeEntryCollection } from '../../caching/timeEntryQueries';
-import { startFakeServer } from '../../dev/fakeServer';
 import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
 import { TEST_SITE } from '../../dev/testLogins';
 import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
@@ -9,7 +8,7 @@ import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
 
-const fixture = setUpServer(startFakeServer);
+const fixture = setUpServer();
 
 function submitClockIn(device) {
   const body = { kind: 'in', at: device.getTimestamp(), ...buildPosition(fixture.site) };

@@ -1,11 +1,10 @@
-import { startFakeServer } from '../../dev/fakeServer';
 import { TestDevice } from '../support/TestDevice';
 import { listServerIncidents, stagePhotos, submitIncident } from '../support/incidentActionSteps';
 import { createIosMemoryStorage } from '../support/memoryStorage';
 import { setUpServer } from '../support/testServers';
 import { listServerVisits, submitWalkIn } from '../support/visitActionSteps';
 
-const fixture = setUpServer(startFakeServer);
+const fixture = setUpServer();
 let device;
 beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);

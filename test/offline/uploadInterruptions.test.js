@@ -1,9 +1,8 @@
-import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { TestDevice } from '../support/TestDevice';
 import { listServerIncidents, submitIncident } from '../support/incidentActionSteps';
 import { setUpServer } from '../support/testServers';
 
-const fixture = setUpServer(startTemporaryServer);
+const fixture = setUpServer();
 
 /**
  * Restarts the app at call `callNumber` of `services[serviceName][methodName]`, and leaves that

@@ -1,4 +1,3 @@
-import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { INCIDENT_FIELDS, reportIncident } from '../../dev/sampleData/incidents';
 import { buildCreateIncidentAction } from '../../offline/incidentActions';
 import { TestDevice } from '../support/TestDevice';
@@ -13,7 +12,7 @@ import {
 import { setUpServer } from '../support/testServers';
 import { waitUntil } from '../support/waitUntil';
 
-const fixture = setUpServer(startTemporaryServer);
+const fixture = setUpServer();
 let device;
 beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);

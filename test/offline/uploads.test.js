@@ -1,5 +1,4 @@
 import { incidentCollection } from '../../caching/incidentQueries';
-import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { reportIncident } from '../../dev/sampleData/incidents';
 import { buildCloseIncidentAction, buildDeleteIncidentAction } from '../../offline/incidentActions';
 import { TestDevice } from '../support/TestDevice';
@@ -15,7 +14,7 @@ import { setUpServer } from '../support/testServers';
 import { submitWalkIn } from '../support/visitActionSteps';
 import { waitUntil } from '../support/waitUntil';
 
-const fixture = setUpServer(startTemporaryServer);
+const fixture = setUpServer();
 let device;
 beforeEach(async () => {
   device = await TestDevice.startDevice(fixture.server, fixture.guard);

@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
+import { startEventReceiver } from '../../server/test/support/eventReceiver';
+import { addCleanup } from '../support/cleanup';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openSetting,
   pressButton,
@@ -12,13 +14,22 @@ import {
 } from '../support/renderApp';
 import { registerWalkIn } from '../support/visitSteps';
 
-// The fake server never calls it, and reports every event as failed.
-const LINK_URL = 'https://gate.example/events';
+// An access system that resets each connection, so that every event fails.
+let receiver;
+beforeEach(async () => {
+  receiver = await startEventReceiver();
+  receiver.mode = 'reset';
+  addCleanup(receiver.stopReceiver);
+});
 
-async function createLinkedSite(accessControlRef = LINK_URL) {
-  const fakeSite = await createFakeSite();
-  await fakeSite.supervisor.patch(`/sites/${fakeSite.site.id}`, { accessControlRef });
-  return fakeSite;
+async function createLinkedSite(url = receiver.url) {
+  const fixture = await createTestSite();
+  const saveUrl = (accessControlRef) =>
+    fixture.supervisor.patch(`/sites/${fixture.site.id}`, { accessControlRef });
+  await saveUrl(url);
+  // Without a link, no later retry connects to the released port.
+  addCleanup(() => saveUrl(null));
+  return fixture;
 }
 
 async function openSettings(accessControlRef) {
@@ -41,9 +52,9 @@ async function showSecret() {
 }
 
 test('a saved URL shows in the settings', async () => {
-  await addUrl(LINK_URL);
+  await addUrl(receiver.url);
 
-  expect(await screen.findByText(LINK_URL)).toBeOnTheScreen();
+  expect(await screen.findByText(receiver.url)).toBeOnTheScreen();
 });
 
 test('a URL without a scheme shows an error beside its field', async () => {
@@ -92,7 +103,7 @@ test('replacing the secret shows the new one', async () => {
   await waitFor(() => expect(screen.getByText(/^whsec_/)).not.toHaveTextContent(oldSecret));
 });
 
-test('the secret needs a connection', async () => {
+test('Show secret shows a connection error while offline', async () => {
   const { server } = await openSettings();
   server.switches.isOffline = true;
 

@@ -1,47 +1,29 @@
 import { screen } from '@testing-library/react-native';
 
-import { RequestError } from '../../api/RequestError';
-import { importBookings } from '../../api/bookingImport';
+import { listSiteItems } from '../../dev/localServer/apiSession';
 import {
-  createFakeSite,
+  createTestSite,
   openMenuEntry,
   pressButton,
   pressLabel,
   renderSignedIn,
 } from '../support/renderApp';
 
-// The fake server parses no CSV. e2e/bookingImport.spec.js runs this screen against the real one.
-jest.mock('../../api/bookingImport');
+const HEADER = 'Name,Host,Purpose,Destination,Date,Time';
+const ROW_WITHOUT_HOST = 'Jonas Berg,,Audit,Lobby,2020-03-04,09:30';
 
-const NEW_ROW = {
-  line: 2,
-  status: 'new',
-  message: null,
-  booking: {
-    visitor: { fullName: 'Noemí Díaz' },
-    hostName: 'Priya Nair',
-    purpose: 'Audit',
-    destination: 'Level 4',
-    scheduledAt: '2020-03-04T01:30:00.000Z',
-  },
-};
-const RESULT = {
-  newCount: 1,
-  duplicateCount: 0,
-  invalidCount: 1,
-  dateOrder: 'mdy',
-  ignoredColumns: [],
-  rows: [NEW_ROW, { line: 3, status: 'invalid', message: 'Enter the host', booking: null }],
-};
+/** A file with one valid row, for `dateText`, and one invalid row. */
+function buildUploadPart(dateText) {
+  const validRow = `Noemí Díaz,Priya Nair,Audit,Level 4,${dateText},09:30`;
+  return new Blob([[HEADER, validRow, ROW_WITHOUT_HOST].join('\n')]);
+}
 
-let file;
-let sharing;
-
+let server, guard, file, sharing;
 beforeEach(async () => {
-  importBookings.mockReset().mockResolvedValue(RESULT);
-  file = { name: 'visitors.csv', size: 120, uploadPart: {}, releaseFile: jest.fn() };
+  const uploadPart = buildUploadPart('2020-03-04');
+  file = { name: 'visitors.csv', size: uploadPart.size, uploadPart, releaseFile: jest.fn() };
   sharing = { shareTextFile: jest.fn() };
-  const { server, guard } = await createFakeSite({ timezone: 'Asia/Kuala_Lumpur' });
+  ({ server, guard } = await createTestSite({ timezone: 'Asia/Kuala_Lumpur' }));
   await renderSignedIn(server, guard, { sharing, documentPicker: { pickFile: async () => file } });
   await openMenuEntry('Import bookings');
 });
@@ -62,24 +44,33 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('saves with the chosen date order, and only after the confirmation', async () => {
-  importBookings.mockRejectedValueOnce(new RequestError({ status: 400, field: 'dateOrder' }));
-  await pressButton('Choose a CSV file');
-  await pressLabel('Month first');
+describe('after a date order is chosen for an ambiguous date', () => {
+  beforeEach(async () => {
+    file.uploadPart = buildUploadPart('03/04/2020');
+    await pressButton('Choose a CSV file');
+    await pressLabel('Month first');
+    await screen.findByText('Book 1 visit');
+  });
 
-  await pressButton('Book 1 visit');
+  test('the preview saves nothing', async () => {
+    expect(await listSiteItems(guard, '/visits')).toEqual([]);
+  });
 
-  await screen.findByText('1 booking imported');
-  expect(importBookings.mock.calls.map((call) => call[2])).toMatchObject([
-    { dryRun: true, dateOrder: undefined },
-    { dryRun: true, dateOrder: 'mdy' },
-    { dryRun: false, dateOrder: 'mdy' },
-  ]);
+  test('the confirmation saves with that order', async () => {
+    await pressButton('Book 1 visit');
+
+    await screen.findByText('1 booking imported');
+    expect(await listSiteItems(guard, '/visits')).toMatchObject([
+      { scheduledAt: '2020-03-04T01:30:00.000Z' },
+    ]);
+  });
 });
 
 test('retries the same file after a connection failure', async () => {
-  importBookings.mockRejectedValueOnce(new RequestError());
+  server.switches.isOffline = true;
   await pressButton('Choose a CSV file');
+  await screen.findByText('Try again');
+  server.switches.isOffline = false;
 
   await pressButton('Try again');
 
@@ -88,11 +79,12 @@ test('retries the same file after a connection failure', async () => {
 
 test('rejects a file over 2 MB without uploading it', async () => {
   file.size = 2 * 1024 * 1024 + 1;
+  const requestSpy = jest.spyOn(server, 'selectFault');
 
   await pressButton('Choose a CSV file');
 
   expect(await screen.findByText(/at most 2 MB/)).toBeOnTheScreen();
-  expect(importBookings).not.toHaveBeenCalled();
+  expect(requestSpy.mock.calls.map(([request]) => request.url)).not.toContain('/visits/import');
 });
 
 test('releases the file when the screen closes', async () => {

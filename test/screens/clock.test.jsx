@@ -4,13 +4,13 @@ import { useEffect } from 'react';
 import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
 import { fillFields, pressButton } from '../support/renderApp';
 import {
-  listStoredEntries,
+  listServerEntries,
   renderGuard,
   submitClockForm,
   submitReason,
   takeSelfie,
+  waitUntilSelfieIsUploaded,
 } from '../support/timeClockSteps';
-import { waitUntil } from '../support/waitUntil';
 
 describe('inside the zone', () => {
   test('clocking in returns to Home, on shift', async () => {
@@ -30,12 +30,12 @@ describe('inside the zone', () => {
   });
 
   test('the selfie is uploaded to the entry', async () => {
-    const { server } = await renderGuard();
+    const { guard } = await renderGuard();
 
     await submitClockForm('Clock in');
 
-    await waitUntil(() => listStoredEntries(server)[0]?.photoPath);
-    expect(listStoredEntries(server)).toMatchObject([
+    await waitUntilSelfieIsUploaded(guard);
+    expect(await listServerEntries(guard)).toMatchObject([
       { photoPath: expect.stringMatching(/^\/media\//) },
     ]);
   });
@@ -79,15 +79,15 @@ describe.each([
   ['No location found', 'no_position', () => null],
 ])('when the screen shows %s', (statusText, flag, getPosition) => {
   async function openClockScreen() {
-    const { server, site, services } = await renderGuard();
+    const { guard, site, services } = await renderGuard();
     services.location.position = getPosition(site);
     await takeSelfie('Clock in');
     await screen.findByText(statusText);
     await screen.findByText('Retake');
-    return server;
+    return guard;
   }
 
-  test('a blank reason leaves the submit button disabled', async () => {
+  test('a blank reason does not enable the submit button', async () => {
     await openClockScreen();
 
     await fillFields({ 'Override reason': '  ' });
@@ -96,19 +96,19 @@ describe.each([
   });
 
   test('a reason stores a flagged entry', async () => {
-    const server = await openClockScreen();
+    const guard = await openClockScreen();
 
     await submitReason('Clock in');
 
     await screen.findByLabelText(/^On shift since .*\d$/);
-    expect(listStoredEntries(server)).toMatchObject([
+    expect(await listServerEntries(guard)).toMatchObject([
       { flags: [flag], overrideReason: 'Escorting a delivery' },
     ]);
   });
 });
 
 describe('the position', () => {
-  test('must arrive before the entry can be submitted', async () => {
+  test('must be read before the submit button is enabled', async () => {
     const location = { readPosition: () => new Promise(() => {}) };
     await renderGuard({ extraServices: { location } });
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { TEST_SITE } from '../../dev/testLogins';
 import {
-  createFakeSite,
+  createTestSite,
   openMenuEntry,
   pressButton,
   pressDialogButton,
@@ -11,17 +11,17 @@ import {
   restoreConnection,
 } from '../support/renderApp';
 import {
-  listStoredEntries,
+  listServerEntries,
   renderAtSite,
   renderGuard,
   submitClockForm,
   submitReason,
   takeSelfie,
+  waitUntilSelfieIsUploaded,
 } from '../support/timeClockSteps';
-import { waitUntil } from '../support/waitUntil';
 
 describe('a second clock-in', () => {
-  test('asks whether to clock out first', async () => {
+  test('opens the "Clock out first?" dialog', async () => {
     await renderGuard({ isOnShift: true });
     await pressButton('Clock out');
 
@@ -30,8 +30,8 @@ describe('a second clock-in', () => {
     expect(await screen.findByText('Clock out first?')).toBeOnTheScreen();
   });
 
-  test('after one on another device can become a clock-out with the same selfie', async () => {
-    const { server, site, guard } = await renderGuard();
+  test('that the server rejects is resubmitted as a clock-out with the same selfie', async () => {
+    const { site, guard } = await renderGuard();
     await takeSelfie('Clock in');
     await screen.findByText('Retake');
     await guard.post('/time-entries', buildTimeEntry(site, 'in'));
@@ -40,12 +40,12 @@ describe('a second clock-in', () => {
     await pressDialogButton('Clock out first?', 'Clock out');
     await pressButton('Clock out');
 
-    await waitUntil(() => listStoredEntries(server)[1]?.photoPath);
-    expect(listStoredEntries(server)).toMatchObject([{ kind: 'in' }, { kind: 'out' }]);
+    await waitUntilSelfieIsUploaded(guard);
+    expect(await listServerEntries(guard)).toMatchObject([{ kind: 'in' }, { kind: 'out' }]);
   });
 });
 
-test('a clock-out without a clock-in asks for confirmation', async () => {
+test('a clock-out without a clock-in requires confirmation', async () => {
   await renderGuard();
   await takeSelfie('Clock in');
   await pressLabel('End shift');
@@ -56,20 +56,20 @@ test('a clock-out without a clock-in asks for confirmation', async () => {
 });
 
 test('Home shows a shift that is open at another site', async () => {
-  const fakeSite = await createFakeSite();
-  const { admin, guard } = fakeSite;
+  const fixture = await createTestSite();
+  const { admin, guard } = fixture;
   const otherSite = await admin.post('/sites', { ...TEST_SITE, name: 'North Depot' });
   await admin.patch(`/users/${guard.id}`, { siteIds: [otherSite.id] });
   await guard.post('/time-entries', buildTimeEntry(otherSite, 'in'));
   await admin.patch(`/users/${guard.id}`, { siteIds: guard.siteIds });
 
-  await renderAtSite(fakeSite, guard);
+  await renderAtSite(fixture, guard);
 
   expect(await screen.findByText('On shift at another site')).toBeOnTheScreen();
 });
 
 describe('offline', () => {
-  test('a clock-in shows on Home as waiting to send', async () => {
+  test('a clock-in shows on Home as pending', async () => {
     const { server } = await renderGuard();
     server.switches.isOffline = true;
 
@@ -105,30 +105,31 @@ describe('offline', () => {
 });
 
 describe('after the geofence has moved', () => {
-  test('the form asks for the reason that the server requires', async () => {
-    const { server, site } = await renderGuard();
+  test('the form shows the reason field after the server rejects the entry', async () => {
+    const { site, guard, supervisor } = await renderGuard();
     await takeSelfie('Clock in');
+    await screen.findByText('Inside site zone');
+    await supervisor.patch(`/sites/${site.id}`, { geofenceLat: 4 });
     await pressButton('Clock in');
-    server.tables.sites.get(site.id).geofenceLat = 4;
 
     await submitReason('Clock in');
 
     await screen.findByLabelText(/^On shift since .*\d$/);
-    expect(listStoredEntries(server)).toMatchObject([{ flags: ['outside_zone'] }]);
+    expect(await listServerEntries(guard)).toMatchObject([{ flags: ['outside_zone'] }]);
   });
 
   test('a queued entry is sent with its selfie once it has a reason', async () => {
-    const { server, site, services } = await renderGuard();
+    const { server, site, guard, supervisor, services } = await renderGuard();
     server.switches.isOffline = true;
     await submitClockForm('Clock in');
     await openMenuEntry('Pending changes');
-    server.tables.sites.get(site.id).geofenceLat = 4;
+    await supervisor.patch(`/sites/${site.id}`, { geofenceLat: 4 });
     restoreConnection(server, services);
 
     await pressButton('Add a reason');
     await submitReason('Send');
 
-    await waitUntil(() => listStoredEntries(server)[0]?.photoPath);
-    expect(listStoredEntries(server)).toMatchObject([{ overrideReason: 'Escorting a delivery' }]);
+    await waitUntilSelfieIsUploaded(guard);
+    expect(await listServerEntries(guard)).toMatchObject([{ overrideReason: 'Escorting a delivery' }]);
   });
 });

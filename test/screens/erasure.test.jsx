@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildWalkIn, SAMPLE_CAR } from '../../dev/sampleData/visitBuilders';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openMenuEntry,
   pressButton,
@@ -11,31 +11,31 @@ import {
   renderSignedIn,
 } from '../support/renderApp';
 
-let fakeSite;
+let fixture;
 let visit;
 beforeEach(async () => {
-  fakeSite = await createFakeSite();
-  visit = await fakeSite.guard.post(
+  fixture = await createTestSite();
+  visit = await fixture.guard.post(
     '/visits',
-    buildWalkIn(fakeSite.site, 'Noemí Díaz', { vehicle: SAMPLE_CAR })
+    buildWalkIn(fixture.site, 'Noemí Díaz', { vehicle: SAMPLE_CAR })
   );
 });
 
 async function openVisitor(user) {
-  await renderSignedIn(fakeSite.server, user);
+  await renderSignedIn(fixture.server, user);
   await openMenuEntry('Visitors');
   await pressLabel(/^Noemí Díaz/);
   await screen.findByText('Edit visitor');
 }
 
 test('a supervisor has no Erase button', async () => {
-  await openVisitor(fakeSite.supervisor);
+  await openVisitor(fixture.supervisor);
 
   expect(screen.queryByText('Erase visitor')).toBeNull();
 });
 
 test('an erased visitor shows no name and cannot be edited', async () => {
-  await openVisitor(fakeSite.admin);
+  await openVisitor(fixture.admin);
 
   await pressButton('Erase visitor');
   await pressDialogButton('Erase Noemí Díaz?', 'Erase');
@@ -45,9 +45,9 @@ test('an erased visitor shows no name and cannot be edited', async () => {
   expect(screen.queryByText('Edit visitor')).toBeNull();
 });
 
-test('Erase says that it needs a connection', async () => {
-  await openVisitor(fakeSite.admin);
-  fakeSite.server.switches.isOffline = true;
+test('Erase shows a connection error while offline', async () => {
+  await openVisitor(fixture.admin);
+  fixture.server.switches.isOffline = true;
 
   await pressButton('Erase visitor');
 
@@ -55,8 +55,8 @@ test('Erase says that it needs a connection', async () => {
 });
 
 test("an erased visitor's walk-in is edited without a contact", async () => {
-  await fakeSite.admin.post(`/visitors/${visit.visitorId}/erase`);
-  await renderSignedIn(fakeSite.server, fakeSite.guard);
+  await fixture.admin.post(`/visitors/${visit.visitorId}/erase`);
+  await renderSignedIn(fixture.server, fixture.guard);
   await pressLabel('Visits');
   await pressLabel(/^Erased visitor/);
   await pressButton('Edit visit');

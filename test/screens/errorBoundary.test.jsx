@@ -16,13 +16,13 @@ function ThrowingView() {
 
 async function cacheVideoList() {
   await pressButton('Help');
-  await screen.findByText('Fire doors');
+  await screen.findByText('Check in a booking');
   await pressButton('Back');
 }
 
 async function openVideo() {
   await pressButton('Help');
-  await pressButton(/^Fire doors/);
+  await pressButton(/^Check in a booking/);
 }
 
 let server;
@@ -30,20 +30,15 @@ let services;
 beforeEach(async () => {
   // React logs every error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
-  const fakeSite = await createFakeSite();
-  server = fakeSite.server;
-  await fakeSite.admin.post('/videos', {
-    title: 'Fire doors',
-    durationSec: 30,
-    videoPath: '/tutorials/fire.mp4',
-  });
-  services = await renderSignedIn(server, fakeSite.guard, {
+  const fixture = await createFakeSite();
+  server = fixture.server;
+  services = await renderSignedIn(server, fixture.guard, {
     videoPlayer: { PlayerView: ThrowingView },
     crashReporter: { reportRenderError: jest.fn() },
   });
 });
 
-test('a render error goes to the crash reporter', async () => {
+test('a render error is passed to the crash reporter', async () => {
   await openVideo();
 
   expect(services.crashReporter.reportRenderError).toHaveBeenCalledWith(
@@ -70,5 +65,5 @@ test('a pending action is sent while the recovery screen shows', async () => {
 
   restoreConnection(server, services);
 
-  await waitFor(() => expect(server.committedWrites).toHaveLength(1));
+  await waitFor(() => expect(server.listCommittedWrites()).toHaveLength(1));
 });

@@ -16,7 +16,7 @@ async function openGeofence(position = POSITION) {
   const location = createFakeLocation(position);
   const { permissions } = await renderSignedIn(server, supervisor, { location });
   await openSetting('Geofence');
-  return { permissions, storedSite: server.tables.sites.get(site.id) };
+  return { permissions, fetchSite: () => supervisor.get(`/sites/${site.id}`) };
 }
 
 async function saveGeofence() {
@@ -25,22 +25,22 @@ async function saveGeofence() {
 }
 
 test('saves the current location as the centre', async () => {
-  const { storedSite } = await openGeofence();
+  const { fetchSite } = await openGeofence();
   await pressButton('Use my current location');
   await screen.findByText('Location found, accurate to 10 m');
 
   await saveGeofence();
 
-  expect(storedSite).toMatchObject({ geofenceLat: -33.8568, geofenceLng: 151.2153 });
+  expect(await fetchSite()).toMatchObject({ geofenceLat: -33.8568, geofenceLng: 151.2153 });
 });
 
 test('accepts a decimal comma, a typographic minus and a degree sign', async () => {
-  const { storedSite } = await openGeofence();
+  const { fetchSite } = await openGeofence();
   await fillFields({ Latitude: ' −33,8568 ', Longitude: '151.2153°', 'Radius in metres': '50' });
 
   await saveGeofence();
 
-  expect(storedSite).toMatchObject({
+  expect(await fetchSite()).toMatchObject({
     geofenceLat: -33.8568,
     geofenceLng: 151.2153,
     geofenceRadiusM: 50,
@@ -63,7 +63,7 @@ test.each([
 test.each([
   [null, /^No location found/],
   [{ ...POSITION, accuracyM: 2000 }, /^Your location is too approximate/],
-])('keeps the centre when the position is %j', async (position, message) => {
+])('does not change the centre when the position is %j', async (position, message) => {
   await openGeofence(position);
 
   await pressButton('Use my current location');

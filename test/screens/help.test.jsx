@@ -1,26 +1,37 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
+import { startTemporaryServer } from '../../dev/localServer/localServer';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openSetting,
   pressButton,
   pressDialogButton,
   renderSignedIn,
 } from '../support/renderApp';
+import { setUpDedicatedServer } from '../support/testServers';
 
 const videoPlayer = { PlayerView: (props) => <View testID="player" {...props} /> };
 
-let fakeSite;
+// Videos belong to no site.
+const backend = setUpDedicatedServer(startTemporaryServer);
+
+async function listVideos() {
+  const { items } = await fixture.admin.get('/videos');
+  return items;
+}
+
+let fixture;
 beforeEach(async () => {
-  fakeSite = await createFakeSite();
-  await fakeSite.admin.post('/videos', {
+  fixture = await createTestSite({}, backend);
+  for (const { id } of await listVideos()) await fixture.admin.delete(`/videos/${id}`);
+  await fixture.admin.post('/videos', {
     title: 'Clock in',
     durationSec: 30,
     videoPath: '/tutorials/clock-in.mp4',
   });
-  await fakeSite.admin.post('/videos', {
+  await fixture.admin.post('/videos', {
     title: 'Fire doors',
     durationSec: 65,
     videoPath: 'https://videos.example.com/fire.mp4',
@@ -30,7 +41,7 @@ beforeEach(async () => {
 describe('Help', () => {
   let services;
   beforeEach(async () => {
-    services = await renderSignedIn(fakeSite.server, fakeSite.guard, { videoPlayer });
+    services = await renderSignedIn(fixture.server, fixture.guard, { videoPlayer });
     await pressButton('Help');
   });
 
@@ -39,7 +50,7 @@ describe('Help', () => {
 
     expect(await screen.findByTestId('player')).toHaveProp(
       'uri',
-      `${fakeSite.server.baseUrl}/tutorials/clock-in.mp4`
+      `${fixture.server.baseUrl}/tutorials/clock-in.mp4`
     );
   });
 
@@ -60,9 +71,9 @@ describe('Help', () => {
     expect(screen.getByText('This video could not be played')).toBeOnTheScreen();
   });
 
-  test('says offline that videos need a connection', async () => {
+  test('renders the offline state instead of the player', async () => {
     await screen.findByText('Fire doors');
-    fakeSite.server.switches.isOffline = true;
+    fixture.server.switches.isOffline = true;
     services.connectivity.emitConnection(false);
 
     await pressButton('Fire doors, 1:05');
@@ -79,7 +90,7 @@ describe('Help videos', () => {
   }
 
   beforeEach(async () => {
-    await renderSignedIn(fakeSite.server, fakeSite.admin);
+    await renderSignedIn(fixture.server, fixture.admin);
     await openSetting('Help videos');
   });
 
@@ -94,9 +105,10 @@ describe('Help videos', () => {
     await pressButton('Save video');
 
     await screen.findByLabelText('Edit Barrier');
-    expect([...fakeSite.server.tables.videos.values()].at(-1)).toMatchObject({
+    expect((await listVideos()).at(-1)).toMatchObject({
       title: 'Barrier',
       durationSec: 135,
+      videoPath: 'https://videos.example.com/barrier.mp4',
     });
   });
 

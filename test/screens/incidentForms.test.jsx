@@ -4,7 +4,7 @@ import { reportIncident } from '../../dev/sampleData/incidents';
 import { SAMPLE_PNG } from '../support/fakePhotos';
 import { listServerIncidents } from '../support/incidentActionSteps';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openMenuEntry,
   pressButton,
@@ -16,18 +16,18 @@ import {
 } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
-let fakeSite;
+let fixture;
 let services;
 beforeEach(async () => {
-  fakeSite = await createFakeSite();
-  services = await renderSignedIn(fakeSite.server, fakeSite.guard);
+  fixture = await createTestSite();
+  services = await renderSignedIn(fixture.server, fixture.guard);
 });
 
 async function getSentIncidents() {
   await waitUntil(
     () => ![...services.storage.values.keys()].some((key) => key.startsWith('queue/'))
   );
-  return listServerIncidents(fakeSite.supervisor);
+  return listServerIncidents(fixture.supervisor);
 }
 
 async function pickPhotos(expectedCount) {
@@ -41,13 +41,13 @@ async function rejectFirstAction() {
   await pressButton('Move to Not sent');
   await pressDialogButton('Stop sending this change?', 'Stop sending');
   await screen.findByText('Not sent');
-  restoreConnection(fakeSite.server, services);
+  restoreConnection(fixture.server, services);
 }
 
 describe('New incident', () => {
   beforeEach(() => pressButton('Incident'));
 
-  test('needs a description', async () => {
+  test('requires a description', async () => {
     await pressButton('Report incident');
 
     expect(await screen.findByText('Describe what happened')).toBeOnTheScreen();
@@ -81,11 +81,11 @@ describe('New incident', () => {
       await pickPhotos(5);
     });
 
-    test('states the limit of five', () => {
+    test('shows the limit of five', () => {
       expect(screen.getByText('An incident can have at most 5 photos')).toBeOnTheScreen();
     });
 
-    test('offers no further photo', () => {
+    test('hides Take photo', () => {
       expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
     });
   });
@@ -130,7 +130,7 @@ describe('New incident', () => {
 
 describe('an incident reported offline with two photos', () => {
   beforeEach(async () => {
-    fakeSite.server.switches.isOffline = true;
+    fixture.server.switches.isOffline = true;
     await pressButton('Incident');
     await fillFields({ Description: 'Barrier hit by a van' });
     await pickPhotos(2);
@@ -162,7 +162,7 @@ describe('an incident reported offline with two photos', () => {
     const [fileName] = await services.photos.listFileNames();
     await services.photos.deletePhoto(fileName);
 
-    restoreConnection(fakeSite.server, services);
+    restoreConnection(fixture.server, services);
     await pressButton('1 change not sent');
 
     expect(await screen.findByText('Photo · Incident: Security')).toBeOnTheScreen();
@@ -170,9 +170,9 @@ describe('an incident reported offline with two photos', () => {
   });
 
   test('lets a supervisor share its photos when the guard is deactivated', async () => {
-    fakeSite.server.tables.users.get(fakeSite.guard.id).isActive = false;
-    restoreConnection(fakeSite.server, services);
-    await submitSignIn(fakeSite.supervisor);
+    await fixture.admin.patch(`/users/${fixture.guard.id}`, { isActive: false });
+    restoreConnection(fixture.server, services);
+    await submitSignIn(fixture.supervisor);
     await pressButton('3 changes waiting to send');
 
     const [shareButton] = await screen.findAllByRole('button', { name: 'Share photo' });
@@ -182,7 +182,7 @@ describe('an incident reported offline with two photos', () => {
     expect(services.photos.sharePhoto).toHaveBeenCalledWith(fileName);
   });
 
-  test('keeps its photos through a correction', async () => {
+  test('preserves its photos through a correction', async () => {
     await rejectFirstAction();
 
     await pressButton('Correct');
@@ -197,7 +197,7 @@ describe('an incident reported offline with two photos', () => {
     ]);
   });
 
-  test('names its photos before it is discarded', async () => {
+  test('shows its photo count in the discard dialog', async () => {
     await rejectFirstAction();
 
     await pressButton('Discard');
@@ -211,7 +211,7 @@ describe('an incident reported offline with two photos', () => {
 describe('Edit incident', () => {
   let incident;
   beforeEach(async () => {
-    incident = await reportIncident(fakeSite.guard, { pngs: [SAMPLE_PNG] });
+    incident = await reportIncident(fixture.guard, { pngs: [SAMPLE_PNG] });
     await openMenuEntry('Incidents');
     await pressLabel(/^Hole cut in the fence/);
     await pressButton('Edit incident');
@@ -229,8 +229,8 @@ describe('Edit incident', () => {
     await screen.findByText(/^Incident saved/);
   }
 
-  test("keeps a supervisor's change of another field", async () => {
-    await fakeSite.supervisor.patch(`/incidents/${incident.id}`, { severity: 'critical' });
+  test("does not overwrite a supervisor's change of another field", async () => {
+    await fixture.supervisor.patch(`/incidents/${incident.id}`, { severity: 'critical' });
 
     await fillFields({ Location: 'West fence' });
     await saveEdit();
@@ -249,8 +249,8 @@ describe('Edit incident', () => {
     ]);
   });
 
-  test('keeps a replaced photo through a correction', async () => {
-    fakeSite.server.switches.isOffline = true;
+  test('preserves a replaced photo through a correction', async () => {
+    fixture.server.switches.isOffline = true;
     await replacePhoto();
     await saveEdit();
     await rejectFirstAction();
@@ -264,7 +264,7 @@ describe('Edit incident', () => {
   });
 
   test('shows the rejection when the incident was closed meanwhile', async () => {
-    await fakeSite.supervisor.patch(`/incidents/${incident.id}`, { status: 'closed' });
+    await fixture.supervisor.patch(`/incidents/${incident.id}`, { status: 'closed' });
 
     await fillFields({ Location: 'West fence' });
     await pressButton('Save incident');

@@ -11,13 +11,13 @@ import {
   renderSignedIn,
 } from '../support/renderApp';
 
-let fakeSite;
+let fixture;
 beforeEach(async () => {
-  fakeSite = await createFakeSite();
+  fixture = await createFakeSite();
 });
 
 async function openIncidents(user) {
-  const services = await renderSignedIn(fakeSite.server, user);
+  const services = await renderSignedIn(fixture.server, user);
   await openMenuEntry('Incidents');
   return services;
 }
@@ -35,7 +35,7 @@ function getActionLabels() {
 
 describe('the list', () => {
   test('opens from the form, and is empty on a new site', async () => {
-    await renderSignedIn(fakeSite.server, fakeSite.guard);
+    await renderSignedIn(fixture.server, fixture.guard);
 
     await pressButton('Incident');
     await pressButton('All incidents');
@@ -47,8 +47,8 @@ describe('the list', () => {
     ['Status', 'Closed'],
     ['Severity', 'Low'],
   ])('hides an open, high incident under the filter %s: %s', async (fieldLabel, optionLabel) => {
-    await reportIncident(fakeSite.guard);
-    await openIncidents(fakeSite.guard);
+    await reportIncident(fixture.guard);
+    await openIncidents(fixture.guard);
     await screen.findByText('Hole cut in the fence');
 
     await pressButton(`${fieldLabel}: Any`);
@@ -58,13 +58,13 @@ describe('the list', () => {
   });
 
   test("loads thumbnails with the user's token", async () => {
-    const { photoPaths } = await reportIncident(fakeSite.guard, { pngs: [SAMPLE_PNG] });
+    const { photoPaths } = await reportIncident(fixture.guard, { pngs: [SAMPLE_PNG] });
 
-    const { tokenStorage } = await openIncidents(fakeSite.guard);
+    const { tokenStorage } = await openIncidents(fixture.guard);
 
     expect(await screen.findByLabelText('First photo')).toHaveProp('source', {
-      uri: `${fakeSite.server.baseUrl}${photoPaths[0]}/thumbnail`,
-      headers: { Authorization: `Bearer ${tokenStorage.tokens.get(fakeSite.guard.id)}` },
+      uri: `${fixture.server.baseUrl}${photoPaths[0]}/thumbnail`,
+      headers: { Authorization: `Bearer ${tokenStorage.tokens.get(fixture.guard.id)}` },
     });
   });
 });
@@ -79,18 +79,18 @@ describe('the detail', () => {
   ])(
     'offers a %s, for an incident that is %s and from the %s, %j',
     async (role, status, reporterRole, expectedLabels) => {
-      const { id } = await reportIncident(fakeSite[reporterRole]);
-      await fakeSite.supervisor.patch(`/incidents/${id}`, { status });
+      const { id } = await reportIncident(fixture[reporterRole]);
+      await fixture.supervisor.patch(`/incidents/${id}`, { status });
 
-      await openIncidentDetail(fakeSite[role]);
+      await openIncidentDetail(fixture[role]);
 
       expect(getActionLabels()).toEqual(expectedLabels);
     }
   );
 
-  test('names the supervisor who closes the incident', async () => {
-    await reportIncident(fakeSite.guard);
-    await openIncidentDetail(fakeSite.supervisor);
+  test('shows the name of the supervisor who closes the incident', async () => {
+    await reportIncident(fixture.guard);
+    await openIncidentDetail(fixture.supervisor);
 
     await pressButton('Close incident');
     await pressDialogButton('Close this incident?', 'Close incident');
@@ -99,8 +99,8 @@ describe('the detail', () => {
   });
 
   test('returns to the list after a delete', async () => {
-    await reportIncident(fakeSite.guard);
-    await openIncidentDetail(fakeSite.guard);
+    await reportIncident(fixture.guard);
+    await openIncidentDetail(fixture.guard);
 
     await pressButton('Delete incident');
     await pressDialogButton('Delete this incident?', 'Delete');
@@ -113,8 +113,8 @@ describe('the photo viewer', () => {
   let photoPaths;
   let services;
   beforeEach(async () => {
-    ({ photoPaths } = await reportIncident(fakeSite.guard, { pngs: [SAMPLE_PNG, SAMPLE_PNG] }));
-    services = await openIncidentDetail(fakeSite.guard);
+    ({ photoPaths } = await reportIncident(fixture.guard, { pngs: [SAMPLE_PNG, SAMPLE_PNG] }));
+    services = await openIncidentDetail(fixture.guard);
     await pressButton('Photo 1 of 2');
   });
 
@@ -122,7 +122,7 @@ describe('the photo viewer', () => {
     await pressButton('Next photo');
 
     const image = await screen.findByLabelText('Photo 2 of 2, full screen');
-    expect(image.props.source.uri).toBe(fakeSite.server.baseUrl + photoPaths[1]);
+    expect(image.props.source.uri).toBe(fixture.server.baseUrl + photoPaths[1]);
   });
 
   test('loads a failed photo again when the connection returns', async () => {

@@ -40,7 +40,7 @@ test('a saved rule appears in the list', async () => {
   expect(await screen.findByText('15 min grace · daily cap 100.00')).toBeOnTheScreen();
 });
 
-test('an unreadable amount shows an error beside its field', async () => {
+test('an unparsable amount shows an error beside its field', async () => {
   await fillNewRule({ 'Rate per hour': 'twenty' });
 
   await pressButton('Save rule');
@@ -53,10 +53,10 @@ test('an unreadable amount shows an error beside its field', async () => {
 describe('an existing rule', () => {
   let server;
   beforeEach(async () => {
-    const fakeSite = await createFakeSite();
-    server = fakeSite.server;
-    await fakeSite.supervisor.post('/parking-rules', buildCarParkingRule(fakeSite.site));
-    await renderSignedIn(server, fakeSite.supervisor);
+    const fixture = await createFakeSite();
+    server = fixture.server;
+    await fixture.supervisor.post('/parking-rules', buildCarParkingRule(fixture.site));
+    await renderSignedIn(server, fixture.supervisor);
     await openSetting('Parking rules');
     await pressLabel(/^Car/);
   });
@@ -68,7 +68,7 @@ describe('an existing rule', () => {
     expect(await screen.findByText('Parking is free')).toBeOnTheScreen();
   });
 
-  test('needs a connection to be saved', async () => {
+  test('shows a connection error when saved offline', async () => {
     server.switches.isOffline = true;
 
     await pressButton('Save rule');

@@ -10,7 +10,7 @@ import {
   SAMPLE_CAR,
 } from '../../dev/sampleData/visitBuilders';
 import {
-  createFakeSite,
+  createTestSite,
   pressButton,
   pressDialogButton,
   pressLabel,
@@ -27,7 +27,7 @@ let guard;
 let supervisor;
 let admin;
 beforeEach(async () => {
-  ({ server, site, guard, supervisor, admin } = await createFakeSite());
+  ({ server, site, guard, supervisor, admin } = await createTestSite());
 });
 
 function createBooking(fields) {
@@ -62,7 +62,7 @@ describe('the scanner', () => {
     expect(await screen.findByText('Point the camera at a pass or badge')).toBeOnTheScreen();
   });
 
-  test('offers no check-out for a pass that has just checked in', async () => {
+  test('opens no check-out dialog for a pass within the rescan timeout', async () => {
     const booking = await createBooking({ scheduledAt: addMinutesToNow(WEEK_MINUTES) });
     await openScanner();
     await guard.post(`/visits/${booking.id}/check-in`);
@@ -82,7 +82,7 @@ describe('the scanner', () => {
 
     await pressDialogButton('Check out Noemí Díaz?', 'Check out');
 
-    await waitFor(() => expect(server.tables.visits.get(visit.id).parkingFeeMinor).toBe(6000));
+    await waitFor(async () => expect(await guard.get(`/visits/${visit.id}`)).toMatchObject({ parkingFeeMinor: 6000 }));
   });
 
   test('fetches a booking that is not cached', async () => {
@@ -94,7 +94,7 @@ describe('the scanner', () => {
     expect(await screen.findByLabelText('Destination')).toHaveDisplayValue('Lobby');
   });
 
-  test('says so when a booking is not cached and the server is unreachable', async () => {
+  test('shows an error when a booking is not cached and the server is unreachable', async () => {
     const booking = await createBooking({ scheduledAt: addMinutesToNow(WEEK_MINUTES) });
     await openScanner();
     server.switches.isOffline = true;

@@ -14,18 +14,18 @@ import {
 } from '../support/renderApp';
 import { createScannerServices, QR_CAMERA_TEST_ID, scanQrCode } from '../support/scannerServices';
 
-let fakeSite;
+let fixture;
 let route;
 let services;
 let deviceTime;
 beforeEach(async () => {
-  fakeSite = await createFakeSite();
-  route = await createRouteWithCheckpoints(fakeSite);
+  fixture = await createFakeSite();
+  route = await createRouteWithCheckpoints(fixture);
   deviceTime = null;
 });
 
 async function openPatrolTab() {
-  services = await renderSignedIn(fakeSite.server, fakeSite.guard, {
+  services = await renderSignedIn(fixture.server, fixture.guard, {
     ...createScannerServices(),
     getDeviceTime: () => deviceTime ?? Date.now(),
   });
@@ -34,7 +34,7 @@ async function openPatrolTab() {
 }
 
 async function continuePatrol(times) {
-  await recordPatrol(fakeSite.guard, route, { startedMinutesAgo: 12, ...times });
+  await recordPatrol(fixture.guard, route, { startedMinutesAgo: 12, ...times });
   await openPatrolTab();
   await pressButton('Continue patrol');
 }
@@ -46,8 +46,8 @@ async function openScanner(times) {
 }
 
 describe('the Patrol tab', () => {
-  test('without a route refers a guard to the supervisor', async () => {
-    await fakeSite.supervisor.delete(`/routes/${route.id}`);
+  test('renders the empty state when the site has no route', async () => {
+    await fixture.supervisor.delete(`/routes/${route.id}`);
 
     await openPatrolTab();
 
@@ -63,7 +63,7 @@ describe('the Patrol tab', () => {
     expect(await screen.findAllByText('Pending')).toHaveLength(3);
   });
 
-  test('offers the open patrol instead of a second start', async () => {
+  test('blocks a second start while a session is open', async () => {
     await continuePatrol();
     await pressButton('Back');
 
@@ -75,7 +75,7 @@ describe('the Patrol tab', () => {
 
 describe('an open patrol', () => {
   test('shows a scan with its due window and time', async () => {
-    const { site, guard, admin } = fakeSite;
+    const { site, guard, admin } = fixture;
     await admin.patch(`/sites/${site.id}`, { timezone: 'Asia/Kuala_Lumpur' });
     const start = { routeId: route.id, startedAt: '2026-03-01T22:00:00+08:00' };
     const { id } = await guard.post('/patrol-sessions', start);
@@ -107,7 +107,7 @@ describe('an open patrol', () => {
 
   test('with every scan shows its result offline, without a confirmation', async () => {
     await continuePatrol({ startedMinutesAgo: 45, scanMinutes: [5, 10, 31] });
-    fakeSite.server.switches.isOffline = true;
+    fixture.server.switches.isOffline = true;
 
     await pressButton('End');
 
@@ -116,19 +116,19 @@ describe('an open patrol', () => {
 });
 
 describe('the scanner', () => {
-  test('names the next pending checkpoint', async () => {
+  test('shows the next pending checkpoint', async () => {
     await openScanner({ scanMinutes: [3] });
 
     expect(screen.getByText('Next: Loading dock')).toBeOnTheScreen();
   });
 
-  test('turns thirty camera events for one code into one scan and one haptic', async () => {
+  test('deduplicates 30 camera events for one code into one scan and one haptic', async () => {
     await openScanner();
 
     await scanQrCode(route.qrValues[0], 30);
 
     await screen.findByText('Scanned: Main gate');
-    await waitFor(() => expect(fakeSite.server.committedWrites).toHaveLength(1));
+    await waitFor(() => expect(fixture.server.listCommittedWrites()).toHaveLength(1));
     expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1);
     expect(services.haptics.playError).not.toHaveBeenCalled();
   });
@@ -150,10 +150,10 @@ describe('the scanner', () => {
     expect(services.haptics.playError).toHaveBeenCalledTimes(expectedHapticCount);
   });
 
-  test("offline, warns of another route's checkpoint", async () => {
-    const otherRoute = await createRouteWithCheckpoints(fakeSite, { name: 'Lobby round' });
+  test("rejects another route's checkpoint while offline", async () => {
+    const otherRoute = await createRouteWithCheckpoints(fixture, { name: 'Lobby round' });
     await openScanner();
-    fakeSite.server.switches.isOffline = true;
+    fixture.server.switches.isOffline = true;
 
     await scanQrCode(otherRoute.qrValues[0]);
 
@@ -179,7 +179,7 @@ describe('the scanner', () => {
 
   test('accepts the next checkpoint while the previous scan is in flight', async () => {
     await openScanner();
-    fakeSite.server.switches.delayMs = 60_000;
+    fixture.server.switches.delayMs = 60_000;
 
     await scanQrCode(route.qrValues[0]);
     await scanQrCode(route.qrValues[1]);
@@ -206,7 +206,7 @@ describe('the scanner', () => {
   });
 
   test('closes when a supervisor has ended the patrol', async () => {
-    const { supervisor } = fakeSite;
+    const { supervisor } = fixture;
     await openScanner();
     const [{ id }] = await fetchPatrolSessions(supervisor);
     await supervisor.post(`/patrol-sessions/${id}/end`, { reason: 'Needed at the gate' });
@@ -224,7 +224,7 @@ describe('the scanner', () => {
     expect(screen.getByTestId(QR_CAMERA_TEST_ID)).toHaveProp('isTorchOn', true);
   });
 
-  test('says so when the camera cannot start', async () => {
+  test('renders the error state when the camera fails to start', async () => {
     await openScanner();
 
     fireEvent(screen.getByTestId(QR_CAMERA_TEST_ID), 'error');

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createRouteWithCheckpoints, recordPatrol } from '../../dev/sampleData/patrolBuilders';
 import { formatTime } from '../../utils/dates';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openMenuEntry,
   pressButton,
@@ -12,22 +12,22 @@ import {
   renderSignedIn,
 } from '../support/renderApp';
 
-let fakeSite;
+let fixture;
 let route;
 beforeEach(async () => {
-  fakeSite = await createFakeSite();
-  route = await createRouteWithCheckpoints(fakeSite);
+  fixture = await createTestSite();
+  route = await createRouteWithCheckpoints(fixture);
 });
 
 async function openHistory(user) {
-  await renderSignedIn(fakeSite.server, user);
+  await renderSignedIn(fixture.server, user);
   await openMenuEntry('Patrol history');
 }
 
 /** Records a patrol of the guard, opens it as the supervisor, and returns it. */
 async function openGuardPatrol(times) {
-  const session = await recordPatrol(fakeSite.guard, route, { startedMinutesAgo: 60, ...times });
-  await openHistory(fakeSite.supervisor);
+  const session = await recordPatrol(fixture.guard, route, { startedMinutesAgo: 60, ...times });
+  await openHistory(fixture.supervisor);
   await pressLabel(/^Night perimeter, Amir Rahman/);
   return session;
 }
@@ -40,26 +40,26 @@ async function confirmWithReason(dialogTitle, buttonName) {
 test.each([
   ['guard', 1],
   ['supervisor', 2],
-])("of a guard's and a supervisor's patrol, the %s sees %i", async (role, expectedCount) => {
-  await recordPatrol(fakeSite.guard, route, { startedMinutesAgo: 60, endMinute: 5 });
-  await recordPatrol(fakeSite.supervisor, route, { startedMinutesAgo: 50, endMinute: 5 });
+])("of a guard's and a supervisor's patrol, the list of the %s has %i", async (role, expectedCount) => {
+  await recordPatrol(fixture.guard, route, { startedMinutesAgo: 60, endMinute: 5 });
+  await recordPatrol(fixture.supervisor, route, { startedMinutesAgo: 50, endMinute: 5 });
 
-  await openHistory(fakeSite[role]);
+  await openHistory(fixture[role]);
 
   expect(await screen.findAllByText('Incomplete')).toHaveLength(expectedCount);
 });
 
 test('the history omits a patrol from before the last 7 days', async () => {
-  await recordPatrol(fakeSite.guard, route, { startedMinutesAgo: 8 * 1440, endMinute: 5 });
+  await recordPatrol(fixture.guard, route, { startedMinutesAgo: 8 * 1440, endMinute: 5 });
 
-  await openHistory(fakeSite.guard);
+  await openHistory(fixture.guard);
 
   expect(await screen.findByText('No patrols')).toBeOnTheScreen();
 });
 
 test('a guard has no controls on an ended patrol', async () => {
-  await recordPatrol(fakeSite.guard, route, { startedMinutesAgo: 60, endMinute: 5 });
-  await openHistory(fakeSite.guard);
+  await recordPatrol(fixture.guard, route, { startedMinutesAgo: 60, endMinute: 5 });
+  await openHistory(fixture.guard);
 
   await pressLabel(/^Night perimeter/);
 
@@ -81,7 +81,7 @@ test('a supervisor adds a missing scan', async () => {
   const { startedAt } = await openGuardPatrol({ scanMinutes: [5, 10], endMinute: 20 });
 
   await pressLabel(/^Roof door, Missed/);
-  await fillFields({ Time: formatTime(startedAt, fakeSite.site.timezone), Reason: 'Label torn' });
+  await fillFields({ Time: formatTime(startedAt, fixture.site.timezone), Reason: 'Label torn' });
   await pressButton('Add scan');
 
   expect(await screen.findByLabelText(/^Roof door, Added/)).toBeOnTheScreen();

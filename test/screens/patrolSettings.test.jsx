@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createRouteWithCheckpoints } from '../../dev/sampleData/patrolBuilders';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openSetting,
   pressButton,
@@ -16,13 +16,13 @@ import { createScannerServices, scanQrCode } from '../support/scannerServices';
 // Babel plugin cannot find.
 jest.mock('react-native-draggable-flatlist', () => require('react-native-draggable-flatlist/src'));
 
-let fakeSite;
+let fixture;
 let route;
 let services;
 beforeEach(async () => {
-  fakeSite = await createFakeSite();
-  route = await createRouteWithCheckpoints(fakeSite);
-  services = await renderSignedIn(fakeSite.server, fakeSite.supervisor, createScannerServices());
+  fixture = await createTestSite();
+  route = await createRouteWithCheckpoints(fixture);
+  services = await renderSignedIn(fixture.server, fixture.supervisor, createScannerServices());
 });
 
 async function openMainGate() {
@@ -45,7 +45,7 @@ async function openRouteForm() {
 async function saveRoute() {
   await pressButton('Save route');
   await screen.findByText('New route');
-  const { checkpoints } = await fakeSite.supervisor.get(`/routes/${route.id}`);
+  const { checkpoints } = await fixture.supervisor.get(`/routes/${route.id}`);
   return checkpoints.map((checkpoint) => checkpoint.name);
 }
 
@@ -62,16 +62,16 @@ describe('checkpoints', () => {
     expect(await screen.findByLabelText('Pump house, Not on a route')).toBeOnTheScreen();
   });
 
-  test('saving offline says that it needs a connection', async () => {
+  test('saving offline shows a connection error', async () => {
     await fillNewCheckpoint();
-    fakeSite.server.switches.isOffline = true;
+    fixture.server.switches.isOffline = true;
 
     await pressButton('Save checkpoint');
 
     expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
   });
 
-  test("scanning an existing label fills its value and keeps the form's name", async () => {
+  test("scanning an existing label fills the QR value and preserves the name", async () => {
     await fillNewCheckpoint();
 
     await pressButton('Scan an existing label');
@@ -113,7 +113,7 @@ describe('checkpoints', () => {
     expect(screen.queryByText(route.qrValues[0])).toBeNull();
   });
 
-  test('deleting one that is on a route names the route', async () => {
+  test('deleting one that is on a route shows an error with the route name', async () => {
     await openMainGate();
 
     await pressButton('Delete checkpoint');
@@ -124,8 +124,8 @@ describe('checkpoints', () => {
     ).toBeOnTheScreen();
   });
 
-  test('a deleted checkpoint leaves the list', async () => {
-    await fakeSite.supervisor.delete(`/routes/${route.id}`);
+  test('a deleted checkpoint is removed from the list', async () => {
+    await fixture.supervisor.delete(`/routes/${route.id}`);
     await openMainGate();
 
     await pressButton('Delete checkpoint');
@@ -169,7 +169,7 @@ describe('routes', () => {
     expect(await screen.findByLabelText('Roof check, 1 checkpoint, 1 h 30 min')).toBeOnTheScreen();
   });
 
-  test('a route needs a checkpoint', async () => {
+  test('a route requires a checkpoint', async () => {
     await openSetting('Patrol routes');
     await pressButton('New route');
 
@@ -178,7 +178,7 @@ describe('routes', () => {
     expect(await screen.findByText('Add at least one checkpoint')).toBeOnTheScreen();
   });
 
-  test('an unreadable duration shows an error beside its field', async () => {
+  test('an unparsable duration shows an error beside its field', async () => {
     await openRouteForm();
     await fillFields({ 'Maximum minutes': 'half an hour' });
 
@@ -205,7 +205,7 @@ describe('routes', () => {
     expect(await saveRoute()).toEqual(['Main gate', 'Loading dock']);
   });
 
-  test('a deleted route leaves the list', async () => {
+  test('a deleted route is removed from the list', async () => {
     await openRouteForm();
 
     await pressButton('Delete route');

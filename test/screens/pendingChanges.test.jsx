@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildBooking, WALK_IN_FIELDS } from '../../dev/sampleData/visitBuilders';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   pressButton,
   pressDialogButton,
@@ -13,19 +13,20 @@ import {
 } from '../support/renderApp';
 import { registerWalkIn } from '../support/visitSteps';
 
-let fakeSite;
+let fixture;
+let booking;
 let services;
 beforeEach(async () => {
-  fakeSite = await createFakeSite();
-  await fakeSite.guard.post(
+  fixture = await createTestSite();
+  booking = await fixture.guard.post(
     '/visits',
-    buildBooking(fakeSite.site, 'Kofi Mensah', { id: 'booking-1', bookingCode: 'K7M2QD' })
+    buildBooking(fixture.site, 'Kofi Mensah', { bookingCode: 'K7M2QD' })
   );
-  services = await renderSignedIn(fakeSite.server, fakeSite.guard, {
+  services = await renderSignedIn(fixture.server, fixture.guard, {
     sharing: { shareTextFile: jest.fn() },
   });
   await screen.findByText('Kofi Mensah');
-  fakeSite.server.switches.isOffline = true;
+  fixture.server.switches.isOffline = true;
 });
 
 test('the banner shows the pending count and the time of the last update', async () => {
@@ -44,7 +45,7 @@ test('a pending visit is marked in the list', async () => {
   expect(await screen.findByText('On site · waiting to send')).toBeOnTheScreen();
 });
 
-test('signing out states the number of pending changes', async () => {
+test('the sign-out dialog shows the pending action count', async () => {
   await registerWalkIn();
 
   await pressButton('Account');
@@ -55,13 +56,13 @@ test('signing out states the number of pending changes', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a rejected check-in stays visible under "Not sent"', async () => {
+test('a rejected check-in is listed under "Not sent"', async () => {
   await pressLabel(/^Kofi Mensah/);
   await pressButton('Check in');
   await screen.findByLabelText('1 on site');
 
-  fakeSite.server.tables.visits.get('booking-1').status = 'cancelled';
-  restoreConnection(fakeSite.server, services);
+  await fixture.supervisor.post(`/visits/${booking.id}/cancel`);
+  restoreConnection(fixture.server, services);
   await pressButton('1 change not sent');
 
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
@@ -75,7 +76,7 @@ test('a rejected booking is corrected in its prefilled form', async () => {
   await fillFields({ ...WALK_IN_FIELDS, Time: '9:30', 'Booking code': 'K7M2QD' });
   await pressButton('Save booking');
   await screen.findByText('Booking saved · waiting to send');
-  restoreConnection(fakeSite.server, services);
+  restoreConnection(fixture.server, services);
   await pressButton('1 change not sent');
 
   await pressButton('Correct');
@@ -83,7 +84,7 @@ test('a rejected booking is corrected in its prefilled form', async () => {
   await pressButton('Save booking');
 
   await screen.findByText(/^P4X9RT · /);
-  expect(fakeSite.server.committedWrites).toMatchObject([
+  expect(fixture.server.listCommittedWrites()).toMatchObject([
     { body: { bookingCode: 'P4X9RT', hostName: 'Priya Nair' } },
   ]);
 });
@@ -105,12 +106,12 @@ describe('Pending changes', () => {
     await pressButton('Move to Not sent');
     await pressDialogButton('Stop sending this change?', 'Stop sending');
     await screen.findByText('Not sent');
-    restoreConnection(fakeSite.server, services);
+    restoreConnection(fixture.server, services);
 
     await pressButton('Retry');
 
     await screen.findByText('Everything is sent');
-    expect(fakeSite.server.committedWrites).toHaveLength(1);
+    expect(fixture.server.listCommittedWrites()).toHaveLength(1);
   });
 
   test('discards an action after a confirmation', async () => {
@@ -124,9 +125,9 @@ describe('Pending changes', () => {
   });
 
   test("lets a supervisor share a deactivated guard's actions as a file", async () => {
-    fakeSite.server.tables.users.get(fakeSite.guard.id).isActive = false;
-    restoreConnection(fakeSite.server, services);
-    await submitSignIn(fakeSite.supervisor);
+    await fixture.admin.patch(`/users/${fixture.guard.id}`, { isActive: false });
+    restoreConnection(fixture.server, services);
+    await submitSignIn(fixture.supervisor);
     await pressButton('1 change waiting to send');
 
     await pressButton('Share as a file');

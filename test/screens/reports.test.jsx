@@ -5,12 +5,12 @@ import { addMinutesToNow } from '../../dev/sampleData/time';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { addDays } from '../../utils/dates';
 import { createFakeDownloads } from '../support/fakeDownloads';
-import { createFakeSite, pressButton, pressLabel, renderSignedIn } from '../support/renderApp';
+import { createTestSite, pressButton, pressLabel, renderSignedIn } from '../support/renderApp';
 import { createUserClient } from '../support/userClient';
 import { waitUntil } from '../support/waitUntil';
 
 async function openReports(role = 'supervisor') {
-  const fixture = await createFakeSite();
+  const fixture = await createTestSite();
   const downloads = createFakeDownloads();
   const services = await renderSignedIn(fixture.server, fixture[role], { downloads });
   await pressButton('Reports');
@@ -18,7 +18,7 @@ async function openReports(role = 'supervisor') {
 }
 
 /** Starts an export that runs until it is aborted. Returns the options of `downloadFile`. */
-async function startEndlessExport(downloads) {
+async function startPendingExport(downloads) {
   downloads.downloadFile.mockImplementationOnce(
     ({ signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject))
   );
@@ -32,7 +32,7 @@ function getRequestedQuery(downloads) {
   return Object.fromEntries(new URL(url).searchParams);
 }
 
-test('tells a guard that reports are for supervisors', async () => {
+test('renders a role notice instead of the export form for a guard', async () => {
   await openReports('guard');
 
   expect(await screen.findByText('Reports are for supervisors')).toBeOnTheScreen();
@@ -92,7 +92,7 @@ test('shares a finished report again without downloading it', async () => {
   expect(downloads.downloadFile).toHaveBeenCalledTimes(1);
 });
 
-test('stops offering a finished report once another type is chosen', async () => {
+test('hides Share for a finished report once another type is chosen', async () => {
   await openReports();
   await pressButton('Export CSV');
   await screen.findByText('Report ready');
@@ -104,7 +104,7 @@ test('stops offering a finished report once another type is chosen', async () =>
 
 test('shows the size downloaded so far', async () => {
   const { downloads } = await openReports();
-  const { onProgress } = await startEndlessExport(downloads);
+  const { onProgress } = await startPendingExport(downloads);
 
   onProgress(2_400_000);
 
@@ -113,7 +113,7 @@ test('shows the size downloaded so far', async () => {
 
 test('cancels a download without an error or a share', async () => {
   const { downloads } = await openReports();
-  await startEndlessExport(downloads);
+  await startPendingExport(downloads);
 
   await pressButton('Cancel');
 
@@ -122,9 +122,9 @@ test('cancels a download without an error or a share', async () => {
   expect(downloads.sharedFiles).toEqual([]);
 });
 
-test('cancels a download when the user leaves the screen', async () => {
+test('aborts a download when the screen unmounts', async () => {
   const { downloads } = await openReports();
-  const { signal } = await startEndlessExport(downloads);
+  const { signal } = await startPendingExport(downloads);
 
   await pressButton('Back');
 
@@ -164,7 +164,7 @@ test("does not share a captive portal's page", async () => {
   expect(shareFile).not.toHaveBeenCalled();
 });
 
-test('says that an interrupted download did not finish', async () => {
+test('shows an error after an interrupted download', async () => {
   const { downloads } = await openReports();
   downloads.downloadFile.mockRejectedValueOnce(new Error('unexpected end of stream'));
 
@@ -187,7 +187,7 @@ test('returns to Sign in when the token has been revoked', async () => {
   expect(await screen.findByLabelText('Work email')).toBeOnTheScreen();
 });
 
-test('says that a connection is needed while offline', async () => {
+test('disables the export with a notice while offline', async () => {
   const { server, services } = await openReports();
 
   server.switches.isOffline = true;

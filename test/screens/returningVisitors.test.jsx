@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { listSiteItems } from '../../dev/localServer/apiSession';
 import { buildWalkIn, SAMPLE_CAR, WALK_IN_FIELDS } from '../../dev/sampleData/visitBuilders';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openMenuEntry,
   pressButton,
@@ -13,10 +14,9 @@ import { registerWalkIn } from '../support/visitSteps';
 
 const SUGGESTION_LABEL = /^Noemí Díaz · Brightline · \+60 12-555 0142 · Last here/;
 
-let server;
+let server, site, guard;
 beforeEach(async () => {
-  const { site, guard, ...fakeSite } = await createFakeSite();
-  server = fakeSite.server;
+  ({ server, site, guard } = await createTestSite());
   const visit = await guard.post('/visits', {
     ...buildWalkIn(site),
     visitor: { fullName: 'Noemí Díaz', phone: '+60 12-555 0142', company: 'Brightline' },
@@ -43,8 +43,9 @@ function getFieldValues(...labels) {
   return labels.map((label) => screen.getByLabelText(label).props.value);
 }
 
-function listStoredVisitors() {
-  return [...server.tables.visitors.values()];
+/** Oldest first. */
+async function listServerVisitors() {
+  return (await listSiteItems(guard, '/visitors')).reverse();
 }
 
 describe('Walk-in', () => {
@@ -69,7 +70,7 @@ describe('Walk-in', () => {
     expect(getFieldValues('Phone')).toEqual(['+60 12-555 0142']);
   });
 
-  test('selecting keeps a host that was already typed', async () => {
+  test('selecting does not overwrite a typed host', async () => {
     await selectSuggestion({ Host: 'Omar Haddad', Name: 'no' });
 
     expect(getFieldValues('Host')).toEqual(['Omar Haddad']);
@@ -81,7 +82,7 @@ describe('Walk-in', () => {
 
     await submitWalkIn();
 
-    expect(listStoredVisitors()).toMatchObject([{ fullName: 'Noemí Díaz', phone: '019 777 3310' }]);
+    expect(await listServerVisitors()).toMatchObject([{ fullName: 'Noemí Díaz', phone: '019 777 3310' }]);
   });
 
   test('the same name without a selection creates another visitor', async () => {
@@ -89,16 +90,16 @@ describe('Walk-in', () => {
 
     await submitWalkIn();
 
-    expect(listStoredVisitors()).toHaveLength(2);
+    expect(await listServerVisitors()).toHaveLength(2);
   });
 
-  test('another name after a selection leaves the earlier visitor unchanged', async () => {
+  test('changing the name after a selection does not modify the selected visitor', async () => {
     await selectSuggestion({ Name: 'no' });
     await fillFields(WALK_IN_FIELDS);
 
     await submitWalkIn();
 
-    expect(listStoredVisitors()).toMatchObject([
+    expect(await listServerVisitors()).toMatchObject([
       { fullName: 'Noemí Díaz', phone: '+60 12-555 0142', company: 'Brightline' },
       { fullName: 'Jonas Berg', phone: '+46 70 555 0142', company: null },
     ]);
@@ -127,14 +128,14 @@ describe('Walk-in', () => {
     ]);
   });
 
-  test('typing narrows the chips', async () => {
+  test('typing filters the chips', async () => {
     await fillFields({ Host: 'Omar', Purpose: 'mee', Destination: 'Roof' });
 
     expect(screen.getByRole('radio')).toHaveAccessibleName('Meeting');
   });
 });
 
-test('suggests the visitor of a walk-in that is not sent yet', async () => {
+test('suggests the visitor of a pending walk-in', async () => {
   server.switches.isOffline = true;
   await registerWalkIn();
   await screen.findByLabelText('1 on site');
@@ -153,7 +154,7 @@ test('New booking reuses the selected visitor', async () => {
   await pressButton('Save booking');
 
   await screen.findByText('Booking saved');
-  expect(listStoredVisitors()).toHaveLength(1);
+  expect(await listServerVisitors()).toHaveLength(1);
 });
 
 test('the Visitors list shows its empty state for a search without a match', async () => {

@@ -3,19 +3,18 @@ import { screen } from '@testing-library/react-native';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { TEST_SITE } from '../../dev/testLogins';
 import {
-  createFakeSite,
+  createTestSite,
   openMenuEntry,
   pressButton,
   pressDialogButton,
   pressLabel,
-  renderApp,
-  submitSignIn,
+  renderSignedIn,
 } from '../support/renderApp';
 
 let server;
 beforeEach(async () => {
-  const { admin, ...fakeSite } = await createFakeSite();
-  server = fakeSite.server;
+  const { admin, ...fixture } = await createTestSite();
+  server = fixture.server;
   const depot = await admin.post('/sites', {
     ...TEST_SITE,
     name: 'North Depot',
@@ -25,9 +24,7 @@ beforeEach(async () => {
     '/visits',
     buildWalkIn(depot, 'Jonas Berg', { checkInAt: '2026-03-02T14:00:00.000Z' })
   );
-  renderApp(server);
-  await submitSignIn(admin);
-  await pressLabel(/^Harbour Tower/);
+  await renderSignedIn(server, admin);
   await openMenuEntry('Review list');
   await screen.findByText('Jonas Berg');
 });
@@ -38,14 +35,14 @@ test("an item shows its site, and its time in that site's timezone", () => {
   ).toBeOnTheScreen();
 });
 
-test('an item leaves the list when it is marked reviewed', async () => {
+test('an item is removed from the list when it is marked reviewed', async () => {
   await pressButton('Mark reviewed: Jonas Berg');
   await pressDialogButton('Mark as reviewed?', 'Mark reviewed');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });
 
-test('an item stays when it is marked without a connection', async () => {
+test('an item remains listed when marking it fails offline', async () => {
   server.switches.isOffline = true;
 
   await pressButton('Mark reviewed: Jonas Berg');
@@ -71,7 +68,7 @@ describe("after another site's item is opened", () => {
     expect(await screen.findByText('On site over 12 h')).toBeOnTheScreen();
   });
 
-  test('leaving the list selects the original site again', async () => {
+  test('closing the list selects the original site again', async () => {
     await pressButton('Back');
     await screen.findByText('On site over 12 h');
 

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { listSiteItems } from '../../dev/localServer/apiSession';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openMenuEntry,
   pressButton,
@@ -11,20 +12,20 @@ import {
   renderSignedIn,
 } from '../support/renderApp';
 
-/** Opens a roll call that lists `names`. Returns the fake site, its `visits` and the `services`. */
+/** Opens a roll call that lists `names`. Returns the fixture, its `visits` and the `services`. */
 async function openRollCall(names, role = 'guard') {
-  const fakeSite = await createFakeSite();
-  const { server, site, guard } = fakeSite;
+  const fixture = await createTestSite();
+  const { server, site, guard } = fixture;
   const visits = await Promise.all(
     names.map((name) => guard.post('/visits', buildWalkIn(site, name)))
   );
-  const services = await renderSignedIn(server, fakeSite[role], {
+  const services = await renderSignedIn(server, fixture[role], {
     dialer: { dialNumber: jest.fn() },
     printing: { sharePdf: jest.fn() },
   });
   await pressButton('Roll call');
   await screen.findByText(/^List updated /);
-  return { ...fakeSite, visits, services };
+  return { ...fixture, visits, services };
 }
 
 async function toggleMark(name) {
@@ -42,7 +43,7 @@ test('a second press removes a mark', async () => {
   expect(await screen.findByText('0 of 1 safe')).toBeOnTheScreen();
 });
 
-test('a visitor who arrives during the roll call is added', async () => {
+test('a visitor who checks in during the roll call is added', async () => {
   const { site, guard, services } = await openRollCall(['Jonas Berg']);
 
   await guard.post('/visits', buildWalkIn(site, 'Kofi Mensah'));
@@ -51,7 +52,7 @@ test('a visitor who arrives during the roll call is added', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Kofi Mensah' })).not.toBeChecked();
 });
 
-test('a visitor who is checked out during the roll call stays listed', async () => {
+test('a visitor who is checked out during the roll call remains listed', async () => {
   const { guard, visits, services } = await openRollCall(['Jonas Berg']);
 
   await guard.post(`/visits/${visits[0].id}/check-out`);
@@ -60,7 +61,7 @@ test('a visitor who is checked out during the roll call stays listed', async () 
   expect(await screen.findByText('Visitor · No longer on site')).toBeOnTheScreen();
 });
 
-test('Missing hides those who were safe, and keeps a row that is marked there', async () => {
+test('the Missing filter hides only the rows that were marked before it was selected', async () => {
   await openRollCall(['Jonas Berg', 'Kofi Mensah']);
   await toggleMark('Jonas Berg');
 
@@ -70,7 +71,7 @@ test('Missing hides those who were safe, and keeps a row that is marked there', 
   expect(screen.getByRole('checkbox')).toHaveAccessibleName('Kofi Mensah');
 });
 
-test('a long list is searched without accents', async () => {
+test('the search of a long list is accent-insensitive', async () => {
   await openRollCall(['Noemí Díaz', ...Array(9).fill('Jonas Berg')]);
 
   await fillFields({ 'Find a name': 'diaz' });
@@ -95,7 +96,7 @@ test('shows the number on a device that cannot make calls', async () => {
   expect(await screen.findByText(/Dial \+60 12-555 0142/)).toBeOnTheScreen();
 });
 
-test('a discarded roll call leaves no marks', async () => {
+test('discarding a roll call clears its marks', async () => {
   await openRollCall(['Jonas Berg']);
   await toggleMark('Jonas Berg');
 
@@ -134,12 +135,12 @@ test('a roll call finished without a connection is in the history', async () => 
 });
 
 test('a supervisor deletes a roll call', async () => {
-  const { server } = await openRollCall([], 'supervisor');
+  const { supervisor } = await openRollCall([], 'supervisor');
   await pressButton('Finish roll call');
 
   await pressButton('Delete roll call');
   await pressDialogButton('Delete this roll call?', 'Delete');
 
   await screen.findByText('Roll call deleted');
-  expect(server.tables.rollCalls.size).toBe(0);
+  expect(await listSiteItems(supervisor, '/roll-calls')).toEqual([]);
 });

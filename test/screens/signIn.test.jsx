@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { TEST_SITE } from '../../dev/testLogins';
 import { createMemoryStorage } from '../support/memoryStorage';
 import {
-  createFakeSite,
+  createTestSite,
   pressButton,
   pressLabel,
   renderApp,
@@ -11,8 +11,8 @@ import {
   submitSignIn,
 } from '../support/renderApp';
 
-test('a user with one site goes straight to Home', async () => {
-  const { server, guard } = await createFakeSite();
+test('skips the site picker for a user with one site', async () => {
+  const { server, guard } = await createTestSite();
   renderApp(server);
 
   await submitSignIn(guard);
@@ -21,7 +21,7 @@ test('a user with one site goes straight to Home', async () => {
 });
 
 test('the token is kept in the token storage and nowhere else', async () => {
-  const { server, guard } = await createFakeSite();
+  const { server, guard } = await createTestSite();
 
   const { tokenStorage, storage } = await renderSignedIn(server, guard);
 
@@ -31,7 +31,7 @@ test('the token is kept in the token storage and nowhere else', async () => {
 });
 
 test('an incorrect password shows the sign-in error', async () => {
-  const { server, guard } = await createFakeSite();
+  const { server, guard } = await createTestSite();
   renderApp(server);
 
   await submitSignIn({ email: guard.email, password: 'incorrect' });
@@ -39,8 +39,8 @@ test('an incorrect password shows the sign-in error', async () => {
   expect(await screen.findByText('Sign-in failed, try again')).toBeOnTheScreen();
 });
 
-test('a user without a site is told to contact their supervisor', async () => {
-  const { server, guard, admin } = await createFakeSite();
+test('renders the no-site message for a user without a site', async () => {
+  const { server, guard, admin } = await createTestSite();
   await admin.patch(`/users/${guard.id}`, { siteIds: [] });
   renderApp(server);
 
@@ -50,7 +50,7 @@ test('a user without a site is told to contact their supervisor', async () => {
 });
 
 test('a user with two sites chooses one', async () => {
-  const { server, admin } = await createFakeSite();
+  const { server, admin } = await createTestSite();
   await admin.post('/sites', { ...TEST_SITE, name: 'North Depot' });
   renderApp(server);
   await submitSignIn(admin);
@@ -61,7 +61,7 @@ test('a user with two sites chooses one', async () => {
 });
 
 test('a 401 returns to Sign in', async () => {
-  const { server, guard, admin } = await createFakeSite();
+  const { server, guard, admin } = await createTestSite();
   const { appLifecycle } = await renderSignedIn(server, guard);
   await admin.patch(`/users/${guard.id}`, { isActive: false });
 
@@ -71,7 +71,7 @@ test('a 401 returns to Sign in', async () => {
 });
 
 test('signing out returns to Sign in', async () => {
-  const { server, guard } = await createFakeSite();
+  const { server, guard } = await createTestSite();
   await renderSignedIn(server, guard);
 
   await pressButton('Account');
@@ -81,7 +81,7 @@ test('signing out returns to Sign in', async () => {
 });
 
 test('unreadable storage at launch can be retried', async () => {
-  const { server } = await createFakeSite();
+  const { server } = await createTestSite();
   const storage = createMemoryStorage();
   jest.spyOn(storage, 'getAllKeys').mockRejectedValueOnce(new Error('Read failed'));
   renderApp(server, { storage });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createAccount } from '../../dev/localServer/apiSession';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openSetting,
   pressButton,
@@ -15,14 +16,14 @@ import {
 const NO_SITE_TITLE = 'No site assigned, contact your supervisor';
 
 async function signInWithoutSite(role) {
-  const fakeSite = await createFakeSite();
-  await fakeSite.admin.patch(`/users/${fakeSite[role].id}`, { siteIds: [] });
-  renderApp(fakeSite.server);
-  await submitSignIn(fakeSite[role]);
+  const { server, admin } = await createTestSite();
+  const account = await createAccount(admin, role, []);
+  renderApp(server);
+  await submitSignIn(account);
   await screen.findByText(NO_SITE_TITLE);
 }
 
-test('an admin without a site creates one and arrives at its Home', async () => {
+test('Home opens after an admin without a site creates one', async () => {
   await signInWithoutSite('admin');
 
   await pressButton('Create site');
@@ -40,13 +41,13 @@ test('a supervisor without a site cannot create one', async () => {
 
 describe('an existing site', () => {
   beforeEach(async () => {
-    const { server, admin } = await createFakeSite();
+    const { server, admin } = await createTestSite();
     await renderSignedIn(server, admin);
     await openSetting('Sites');
     await pressLabel(/^Harbour Tower/);
   });
 
-  test('gets a timezone that is found by another city of its zone', async () => {
+  test('saves a timezone that was searched by another city of the zone', async () => {
     await pressButton(/^Timezone/);
     await fillFields({ 'City or country': 'mumbai' });
     await pressLabel(/^Kolkata/);

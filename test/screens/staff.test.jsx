@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEST_PASSWORD } from '../../dev/testLogins';
+import { openApiSession } from '../../dev/localServer/apiSession';
+import { TEST_LOGINS, TEST_PASSWORD, TEST_SITE } from '../../dev/testLogins';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openSetting,
   pressButton,
@@ -14,14 +15,25 @@ import {
 const NEW_PASSWORD = 'a replacement password';
 
 describe('Staff', () => {
-  let fakeSite;
+  let fixture;
   beforeEach(async () => {
-    fakeSite = await createFakeSite();
-    await renderSignedIn(fakeSite.server, fakeSite.admin);
+    fixture = await createTestSite();
+    await renderSignedIn(fixture.server, fixture.admin);
     await openSetting('Staff');
   });
 
+  /** The unfiltered list also has other tests' accounts that have no site. */
+  function searchStaff(text) {
+    return fillFields({ 'Name, email or site': text });
+  }
+
+  async function openAccount({ email }) {
+    await searchStaff(email);
+    await pressLabel(new RegExp(email));
+  }
+
   test('lists an added guard at the current site', async () => {
+    await searchStaff('kofi');
     await pressButton('New staff member');
     await fillFields({
       Name: 'Kofi Mensah',
@@ -37,16 +49,16 @@ describe('Staff', () => {
   });
 
   test('is filtered by the search text', async () => {
-    await screen.findByText('Amir Rahman');
+    await screen.findAllByText('Amir Rahman');
 
-    await fillFields({ 'Name, email or site': 'chong' });
+    await searchStaff('chong');
 
-    expect(screen.getByText('Mei Lin Chong')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Mei Lin Chong, .* Harbour Tower/)).toBeOnTheScreen();
     expect(screen.queryByText('Amir Rahman')).toBeNull();
   });
 
   test('removes a membership', async () => {
-    await pressLabel(/^Amir Rahman/);
+    await openAccount(fixture.guard);
     await pressButton('Edit details');
     await pressLabel('Harbour Tower');
 
@@ -55,8 +67,8 @@ describe('Staff', () => {
     expect(await screen.findByLabelText(/^Amir Rahman, .* No site/)).toBeOnTheScreen();
   });
 
-  test('offers to reactivate a deactivated account', async () => {
-    await pressLabel(/^Amir Rahman/);
+  test('shows Reactivate for a deactivated account', async () => {
+    await openAccount(fixture.guard);
 
     await pressButton('Deactivate account');
     await pressDialogButton('Deactivate this account?', 'Deactivate');
@@ -65,7 +77,7 @@ describe('Staff', () => {
   });
 
   test('rejects a short password in a reset', async () => {
-    await pressLabel(/^Amir Rahman/);
+    await openAccount(fixture.guard);
     await pressButton('Reset password');
     await fillFields({ 'New password': 'short' });
 
@@ -74,18 +86,20 @@ describe('Staff', () => {
     expect(await screen.findByText('Use 12 to 128 characters')).toBeOnTheScreen();
   });
 
-  test("offers no reset for an account that also has another admin's site", async () => {
-    const { server, guard } = fakeSite;
-    server.tables.users.get(guard.id).siteIds.push('other-site-id');
+  test("hides Reset password for an account that also has another admin's site", async () => {
+    const { server, site, guard } = fixture;
+    const otherAdmin = await openApiSession(server.baseUrl, TEST_LOGINS.admin.email);
+    const otherSite = await otherAdmin.post('/sites', TEST_SITE);
+    await otherAdmin.patch(`/users/${guard.id}`, { siteIds: [site.id, otherSite.id] });
 
-    await pressLabel(/^Amir Rahman/);
+    await openAccount(fixture.guard);
 
     await screen.findByText('Harbour Tower, 1 other site');
     expect(screen.queryByText('Reset password')).toBeNull();
   });
 
-  test('asks before an admin leaves their last site', async () => {
-    await pressLabel(new RegExp(fakeSite.admin.email));
+  test('requires confirmation before the last site of an admin is removed', async () => {
+    await openAccount(fixture.admin);
     await pressButton('Edit details');
     await pressLabel('Harbour Tower');
 
@@ -100,7 +114,7 @@ describe('the next refresh', () => {
     [{ role: 'supervisor' }, 'Settings'],
     [{ siteIds: [] }, 'No site assigned, contact your supervisor'],
   ])('after the change %j shows "%s"', async (changes, expectedText) => {
-    const { server, admin, guard } = await createFakeSite();
+    const { server, admin, guard } = await createTestSite();
     const services = await renderSignedIn(server, guard);
     await pressLabel('More');
     await admin.patch(`/users/${guard.id}`, changes);
@@ -113,7 +127,7 @@ describe('the next refresh', () => {
 
 describe('Change password', () => {
   async function submitPasswords(fields) {
-    const { server, guard } = await createFakeSite();
+    const { server, guard } = await createTestSite();
     await renderSignedIn(server, guard);
     await pressButton('Account');
     await pressButton('Change password');
@@ -135,7 +149,7 @@ describe('Change password', () => {
   test.each([
     ['Current password', 'This is not your current password'],
     ['Repeat new password', 'The two new passwords differ'],
-  ])('shows an error beside a mistyped %s', async (label, message) => {
+  ])('shows an error beside an incorrect %s', async (label, message) => {
     await submitPasswords({ [label]: 'mistyped' });
 
     expect(await screen.findByHintText(message)).toHaveDisplayValue('mistyped');

@@ -4,7 +4,7 @@ import { DateTime } from 'luxon';
 import { buildPosition, buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { TEST_SITE } from '../../dev/testLogins';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openMenuEntry,
   pressButton,
@@ -12,7 +12,7 @@ import {
   pressLabel,
   renderSignedIn,
 } from '../support/renderApp';
-import { listStoredEntries } from '../support/timeClockSteps';
+import { listServerEntries } from '../support/timeClockSteps';
 
 const TIMEZONE = 'Asia/Kuala_Lumpur';
 const FIRST_DAY_START = DateTime.now().setZone(TIMEZONE).minus({ days: 3 }).startOf('day');
@@ -24,10 +24,10 @@ function postEntry({ site, guard }, kind, hour, fields) {
 }
 
 async function createSiteWithNightShift() {
-  const fakeSite = await createFakeSite({ timezone: TIMEZONE });
-  await postEntry(fakeSite, 'in', 22);
-  await postEntry(fakeSite, 'out', 30);
-  return fakeSite;
+  const fixture = await createTestSite({ timezone: TIMEZONE });
+  await postEntry(fixture, 'in', 22);
+  await postEntry(fixture, 'out', 30);
+  return fixture;
 }
 
 async function openOwnShifts({ server, guard }) {
@@ -42,31 +42,31 @@ async function openReview({ server, supervisor }) {
 
 /** Opens, as the supervisor, a clock-in at 07:00 that has no clock-out. */
 async function openClockInDetail(fields) {
-  const fakeSite = await createFakeSite({ timezone: TIMEZONE });
-  await postEntry(fakeSite, 'in', 7, fields);
-  await openReview(fakeSite);
+  const fixture = await createTestSite({ timezone: TIMEZONE });
+  await postEntry(fixture, 'in', 7, fields);
+  await openReview(fixture);
   await pressLabel(/^Amir Rahman, Clock in/);
-  return fakeSite;
+  return fixture;
 }
 
-describe('a guard', () => {
-  test('sees a night shift as one shift', async () => {
+describe('the view of a guard', () => {
+  test('lists a shift that spans midnight as one shift', async () => {
     await openOwnShifts(await createSiteWithNightShift());
 
     expect(await screen.findByLabelText(/22:00 – .*, 06:00, Completed, 8 h$/)).toBeOnTheScreen();
   });
 
-  test('gets no hours for a shift whose clock-out is missing', async () => {
-    const fakeSite = await createSiteWithNightShift();
-    await postEntry(fakeSite, 'in', 7);
+  test('counts no hours for a shift whose clock-out is missing', async () => {
+    const fixture = await createSiteWithNightShift();
+    await postEntry(fixture, 'in', 7);
 
-    await openOwnShifts(fakeSite);
+    await openOwnShifts(fixture);
 
     await screen.findByText('Missing clock-out');
     expect(screen.getByText('8 h worked')).toBeOnTheScreen();
   });
 
-  test('cannot change their own entry', async () => {
+  test('has no controls that change an entry', async () => {
     await openOwnShifts(await createSiteWithNightShift());
 
     await pressLabel(/Completed, 8 h$/);
@@ -76,14 +76,14 @@ describe('a guard', () => {
   });
 });
 
-describe('a supervisor', () => {
+describe('the view of a supervisor', () => {
   test('filters to flagged entries', async () => {
-    const fakeSite = await createFakeSite({ timezone: TIMEZONE });
-    const { site, guard, admin } = fakeSite;
+    const fixture = await createTestSite({ timezone: TIMEZONE });
+    const { site, guard, admin } = fixture;
     await admin.post('/time-entries', buildTimeEntry(site, 'in'));
     const flaggedFields = { ...buildPosition(site, 3000), overrideReason: 'Escort' };
     await guard.post('/time-entries', buildTimeEntry(site, 'in', flaggedFields));
-    await openReview(fakeSite);
+    await openReview(fixture);
     await screen.findByText('Sara Okoye');
 
     await pressLabel('Flagged');
@@ -92,7 +92,7 @@ describe('a supervisor', () => {
     expect(screen.queryByText('Sara Okoye')).toBeNull();
   });
 
-  test('sees the distance, flag and reason of an entry', async () => {
+  test('shows the distance, flag and reason of an entry', async () => {
     await openClockInDetail({ ...buildPosition(TEST_SITE, 3000), overrideReason: 'Escort' });
 
     expect(await screen.findByText('3000 m')).toBeOnTheScreen();
@@ -100,7 +100,7 @@ describe('a supervisor', () => {
     expect(screen.getByText('Escort')).toBeOnTheScreen();
   });
 
-  test('sees "Photo pending" until the selfie arrives', async () => {
+  test('shows "Photo pending" until the selfie is uploaded', async () => {
     await openClockInDetail();
 
     await screen.findByText('Time entry');
@@ -117,17 +117,17 @@ describe('a supervisor', () => {
   });
 
   test("corrects a time in the site's timezone", async () => {
-    const { server } = await openClockInDetail();
+    const { guard } = await openClockInDetail();
     await pressButton('Correct time');
     await fillFields({ 'Clock-in time': '630', Reason: 'Flat battery' });
 
     await pressButton('Save correction');
 
     await screen.findByText('Corrected');
-    expect(listStoredEntries(server)[0].at).toMatch(/T22:30:00.000Z$/);
+    expect((await listServerEntries(guard))[0].at).toMatch(/T22:30:00.000Z$/);
   });
 
-  test('closes a forgotten shift', async () => {
+  test('closes a shift that has no clock-out', async () => {
     await openClockInDetail();
     await pressButton('Close shift');
     await fillFields({ 'Clock-out time': '3:30pm', Reason: 'Forgot to clock out' });
@@ -137,7 +137,7 @@ describe('a supervisor', () => {
     expect(await screen.findByText('8 h 30 min')).toBeOnTheScreen();
   });
 
-  test('must enter the time and the reason to close a shift', async () => {
+  test('requires the time and the reason to close a shift', async () => {
     await openClockInDetail();
     await pressButton('Close shift');
 
@@ -163,7 +163,7 @@ describe('deleting an entry', () => {
     expect(await screen.findByText('Nobody clocked in or out')).toBeOnTheScreen();
   });
 
-  test('needs a reason', async () => {
+  test('requires a reason', async () => {
     await openClockInDetail();
 
     await submitDeletion(' ');
@@ -171,7 +171,7 @@ describe('deleting an entry', () => {
     expect(await screen.findByText('Enter the reason')).toBeOnTheScreen();
   });
 
-  test('offline says that it needs a connection, and keeps the reason', async () => {
+  test('while offline shows a connection error and preserves the reason', async () => {
     const { server } = await openClockInDetail();
     server.switches.isOffline = true;
 

@@ -56,10 +56,10 @@ describe('Walk-in', () => {
     });
 
     expect(await screen.findByLabelText('1 on site')).toBeOnTheScreen();
-    expect(server.committedWrites).toHaveLength(1);
+    expect(server.listCommittedWrites()).toHaveLength(1);
   });
 
-  test('confirms as waiting to send when the server is slow', async () => {
+  test('confirms as pending when the response is delayed', async () => {
     const { server, guard } = await createFakeSite();
     await renderSignedIn(server, guard);
     server.switches.delayMs = 60_000;
@@ -69,7 +69,7 @@ describe('Walk-in', () => {
     expect(await screen.findByText('Jonas Berg checked in · waiting to send')).toBeOnTheScreen();
   });
 
-  test('stays open with its text when the storage write fails', async () => {
+  test('preserves the field values when the storage write fails', async () => {
     const { server, guard } = await createFakeSite();
     const { storage } = await renderSignedIn(server, guard);
     storage.isWritable = false;
@@ -80,7 +80,7 @@ describe('Walk-in', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Jonas Berg');
   });
 
-  test('asks before Back discards typed text', async () => {
+  test('requires confirmation before Back discards the draft', async () => {
     const { server, guard } = await createFakeSite();
     await renderSignedIn(server, guard);
     await fillWalkIn();
@@ -93,7 +93,7 @@ describe('Walk-in', () => {
 });
 
 describe('Check in', () => {
-  test('shows "Already on site" when another device was first', async () => {
+  test('shows "Already on site" after a check-in on another device', async () => {
     const { server, site, guard } = await createFakeSite();
     const booking = await guard.post('/visits', buildBooking(site, 'Kofi Mensah'));
     await renderSignedIn(server, guard);
@@ -105,7 +105,7 @@ describe('Check in', () => {
     expect(await screen.findByText('Already on site')).toBeOnTheScreen();
   });
 
-  test('asks for confirmation when the booking is for another day', async () => {
+  test('requires confirmation when the booking is for another day', async () => {
     const { server, site, guard } = await createFakeSite();
     await guard.post(
       '/visits',

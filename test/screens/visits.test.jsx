@@ -23,7 +23,7 @@ async function openVisit(visitorName) {
 }
 
 describe('Search', () => {
-  test('says so when nothing matches', async () => {
+  test('renders the empty state when the result set is empty', async () => {
     const { server, guard } = await createFakeSite();
     await renderSignedIn(server, guard);
 
@@ -49,7 +49,7 @@ describe('Search', () => {
     }
   );
 
-  test('searches the cache when offline, and says so', async () => {
+  test('shows cached results with a notice when offline', async () => {
     const { server, site, guard } = await createFakeSite();
     await guard.post('/visits', buildWalkIn(site, 'Noemí Díaz'));
     await renderSignedIn(server, guard);
@@ -102,7 +102,7 @@ describe('Visit detail', () => {
     expect(screen.queryByText('Parking so far')).toBeNull();
   });
 
-  test('offers a guard no edit once the visitor is checked out', async () => {
+  test('hides Edit from a guard after the check-out', async () => {
     const { server, site, guard } = await createFakeSite();
     await guard.post('/visits', buildWalkIn(site, 'Ana Ruiz'));
     await renderSignedIn(server, guard);
@@ -123,7 +123,7 @@ describe('Visit detail', () => {
     await pressButton('Save visit');
 
     await screen.findByText('Visit saved');
-    expect(server.committedWrites[0].body).toEqual({ hostName: 'Omar Haddad', visitor: {} });
+    expect(server.listCommittedWrites()[0].body).toEqual({ hostName: 'Omar Haddad', visitor: {} });
   });
 
   test('cancels a booking', async () => {
@@ -165,7 +165,7 @@ describe('Completed', () => {
     expect(await screen.findByText('No completed visits')).toBeOnTheScreen();
   });
 
-  test('says so when it shows only cached visits', async () => {
+  test('shows a notice when the list has only cached visits', async () => {
     const { server, site, guard } = await createFakeSite();
     const visit = await guard.post('/visits', buildWalkIn(site, 'Ana Ruiz'));
     await guard.post(`/visits/${visit.id}/check-out`);
@@ -180,7 +180,7 @@ describe('Completed', () => {
     expect(await screen.findByText('Showing only what is saved on this device')).toBeOnTheScreen();
   });
 
-  test('shows an error state when the server answers 500', async () => {
+  test('renders the error state after a 500 response', async () => {
     const { server, guard } = await createFakeSite();
     await renderSignedIn(server, guard);
     server.switches.isFailing = true;

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { listSiteItems } from '../../dev/localServer/apiSession';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { buildWatchlistEntry } from '../../dev/sampleData/watchlist';
 import { formatTime } from '../../utils/dates';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   openMenuEntry,
   pressButton,
@@ -16,14 +17,14 @@ import {
 const REASON_LABEL = 'Reason, shown to guards';
 
 async function openWatchlist(entries = []) {
-  const fakeSite = await createFakeSite();
-  const { server, site, supervisor } = fakeSite;
+  const fixture = await createTestSite();
+  const { server, site, supervisor } = fixture;
   for (const fields of entries) {
     await supervisor.post('/watchlist-entries', buildWatchlistEntry(site, fields));
   }
   await renderSignedIn(server, supervisor);
   await openMenuEntry('Watchlist');
-  return fakeSite;
+  return fixture;
 }
 
 test('a saved entry appears in the list', async () => {
@@ -50,18 +51,18 @@ test('an empty entry shows both errors', async () => {
 });
 
 test('an entry expires at the end of its last day at the site', async () => {
-  const { server, site } = await openWatchlist([{ fullName: 'Victor Crane' }]);
+  const { site, supervisor } = await openWatchlist([{ fullName: 'Victor Crane' }]);
   await pressLabel(/^Victor Crane/);
   await pressLabel('Until a date');
 
   await pressButton('Save entry');
 
   await screen.findByLabelText(/^Victor Crane.*Until /);
-  const [entry] = server.tables.watchlistEntries.values();
+  const [entry] = await listSiteItems(supervisor, '/watchlist-entries');
   expect(formatTime(entry.expiresAt, site.timezone)).toBe('23:59');
 });
 
-test('an expired entry can be edited, and stays expired', async () => {
+test('editing an expired entry preserves its expiry', async () => {
   await openWatchlist([{ fullName: 'Victor Crane', expiresAt: '2020-06-15T12:00:00.000Z' }]);
   await pressLabel(/^Victor Crane/);
   await fillFields({ [REASON_LABEL]: 'Theft' });
@@ -90,7 +91,7 @@ test('search finds a name in any word order', async () => {
   expect(screen.queryByText('Victor Crane')).toBeNull();
 });
 
-test('a flagged match says that the server found it', async () => {
+test('a flagged match shows that the server detected it', async () => {
   const { site, guard } = await openWatchlist([{ fullName: 'Victor Crane' }]);
   await guard.post('/visits', buildWalkIn(site, 'victor crane'));
   await pressLabel('Matches');
@@ -101,7 +102,7 @@ test('a flagged match says that the server found it', async () => {
 });
 
 test('a guard has no watchlist in the menu', async () => {
-  const { server, guard } = await createFakeSite();
+  const { server, guard } = await createTestSite();
   await renderSignedIn(server, guard);
 
   await pressLabel('More');

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { listSiteItems } from '../../dev/localServer/apiSession';
 import { addMinutesToNow } from '../../dev/sampleData/time';
 import { buildBooking } from '../../dev/sampleData/visitBuilders';
 import { buildWatchlistEntry } from '../../dev/sampleData/watchlist';
 import {
-  createFakeSite,
+  createTestSite,
   fillFields,
   pressButton,
   pressDialogButton,
@@ -17,11 +18,11 @@ const WARNING = 'On the watchlist: Trespass notice';
 
 /** Signs a guard in at a site that has one entry and a booking for Noemí Díaz. */
 async function renderWithEntry(entryFields) {
-  const { server, site, guard, supervisor } = await createFakeSite();
+  const { server, site, guard, supervisor } = await createTestSite();
   await supervisor.post('/watchlist-entries', buildWatchlistEntry(site, entryFields));
   await guard.post('/visits', buildBooking(site, 'Noemí Díaz'));
   await renderSignedIn(server, guard);
-  return server;
+  return { server, supervisor };
 }
 
 async function submitMatchingForm() {
@@ -35,25 +36,25 @@ async function admitVisitor(fullName, reason) {
   await pressDialogButton(`Admit ${fullName}?`, 'Admit');
 }
 
-function getMatches(server) {
-  return [...server.tables.watchlistMatches.values()];
+function listMatches(user) {
+  return listSiteItems(user, '/watchlist-matches');
 }
 
 describe('Walk-in', () => {
-  test('turning a visitor away records a match and no visit', async () => {
-    const server = await renderWithEntry();
+  test('denying entry records a match and no visit', async () => {
+    const { supervisor } = await renderWithEntry();
     await fillWalkIn({ Name: 'noemi diaz' });
     await submitMatchingForm();
 
     await pressDialogButton('Watchlist match', 'Turn away');
 
     await screen.findByText(/^noemi diaz turned away/);
-    expect(getMatches(server)).toMatchObject([{ outcome: 'turned_away' }]);
+    expect(await listMatches(supervisor)).toMatchObject([{ outcome: 'turned_away' }]);
     expect(await screen.findByLabelText('0 on site')).toBeOnTheScreen();
   });
 
-  test('a visitor can be turned away with only the name entered', async () => {
-    const server = await renderWithEntry();
+  test('denying entry requires only the name', async () => {
+    const { supervisor } = await renderWithEntry();
     await pressButton('Walk-in');
     await fillFields({ Name: 'noemi diaz' });
 
@@ -61,10 +62,10 @@ describe('Walk-in', () => {
     await pressDialogButton('Turn noemi diaz away?', 'Turn away');
 
     await screen.findByText(/^noemi diaz turned away/);
-    expect(getMatches(server)).toMatchObject([{ visitorName: 'noemi diaz' }]);
+    expect(await listMatches(supervisor)).toMatchObject([{ visitorName: 'noemi diaz' }]);
   });
 
-  test('an admission needs a reason', async () => {
+  test('an admission requires a reason', async () => {
     await renderWithEntry();
     await fillWalkIn({ Name: 'noemi diaz' });
     await submitMatchingForm();
@@ -74,8 +75,8 @@ describe('Walk-in', () => {
     expect(await screen.findByText('Enter the reason')).toBeOnTheScreen();
   });
 
-  test('Cancel keeps the form and records nothing', async () => {
-    const server = await renderWithEntry();
+  test('Cancel preserves the draft and records no match', async () => {
+    const { supervisor } = await renderWithEntry();
     await fillWalkIn({ Name: 'noemi diaz' });
     await submitMatchingForm();
 
@@ -83,10 +84,10 @@ describe('Walk-in', () => {
 
     await screen.findByRole('button', { name: 'Check in', disabled: false });
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('noemi diaz');
-    expect(getMatches(server)).toEqual([]);
+    expect(await listMatches(supervisor)).toEqual([]);
   });
 
-  test('the dialog names the field that matched', async () => {
+  test('the dialog shows the field that matched', async () => {
     await renderWithEntry({ phone: '+46 70 555 0142' });
     await fillWalkIn({ Phone: '070-555 01 42' });
 
@@ -105,7 +106,7 @@ describe('Walk-in', () => {
 });
 
 describe('Check in', () => {
-  test("Visit detail leads to the guard's reason for an admission", async () => {
+  test("Visit detail links to the guard's reason for an admission", async () => {
     await renderWithEntry();
     await pressLabel(/^Noemí Díaz/);
     await submitMatchingForm();
@@ -119,7 +120,7 @@ describe('Check in', () => {
   });
 
   test('a denial without a connection shows on its booking', async () => {
-    const server = await renderWithEntry();
+    const { server } = await renderWithEntry();
     await pressLabel(/^Noemí Díaz/);
     await submitMatchingForm();
     server.switches.isOffline = true;

@@ -16,7 +16,7 @@ export class TestDevice {
     const device = new TestDevice();
     device.network = await startFaultProxy(server.baseUrl);
     device.services = {
-      ...createFakeServices(device.network.url),
+      ...createFakeServices(device.network.baseUrl),
       getDeviceTime: () => Date.now() + device.clockOffsetMs,
       ...extraServices,
     };
@@ -50,9 +50,10 @@ export class TestDevice {
 
   goOffline() {
     this.network.selectFault = () => FAULTS.lostRequest;
+    this.network.dropOpenRequests();
   }
 
-  /** Applies `fault` to the queue's requests, and leaves reads and sign-in alone. */
+  /** Applies `fault` to the queue's requests, and not to reads or sign-in. */
   failQueuedWrites(fault) {
     this.network.selectFault = (request) =>
       request.headers['idempotency-key'] ? fault : FAULTS.none;

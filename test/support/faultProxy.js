@@ -1,15 +1,21 @@
 import { once } from 'node:events';
-import { createServer, request as sendRequest } from 'node:http';
+import { request as sendRequest } from 'node:http';
 import { buffer as readBuffer } from 'node:stream/consumers';
 
 import { addCleanup } from './cleanup';
+import { createSwitches } from '../../dev/fakeServer/switches';
+import { startLoopbackServer } from '../../dev/localServer/loopbackServer';
 
-function createJsonResponse(status, code, message) {
+function createJsonResponse(status, body) {
   return {
     status,
     headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ code, field: null, message }),
+    body: JSON.stringify(body),
   };
+}
+
+function createErrorResponse(status, code, message) {
+  return createJsonResponse(status, { code, field: null, message });
 }
 
 /** Each takes `forwardRequest`, and returns a response or null to drop the connection. */
@@ -18,8 +24,8 @@ export const FAULTS = {
   lostRequest: () => null,
   lostResponse: (forwardRequest) => forwardRequest().then(() => null),
   serverError: () =>
-    createJsonResponse(500, 'internal_error', 'Something went wrong on the server'),
-  rateLimit: () => createJsonResponse(429, 'rate_limit', 'Too many requests'),
+    createErrorResponse(500, 'internal_error', 'Something went wrong on the server'),
+  rateLimit: () => createErrorResponse(429, 'rate_limit', 'Too many requests'),
   captivePortal: () => ({
     status: 200,
     headers: { 'content-type': 'text/html' },
@@ -47,15 +53,44 @@ export function createResponseDelay() {
   return delay;
 }
 
-/** One device's network, on loopback. Assign `selectFault(request)` to inject faults. */
-export async function startFaultProxy(targetUrl) {
-  const proxy = { selectFault: () => FAULTS.none };
+/** A fault that replaces the JSON body of a 200 response with `transformBody(body)`. */
+export function createBodyTransform(transformBody) {
+  return async (forwardRequest) => {
+    const response = await forwardRequest();
+    if (response.status !== 200) return response;
+    return createJsonResponse(200, transformBody(JSON.parse(response.body)));
+  };
+}
 
-  async function forwardRequest({ url, method, headers }, body) {
+function parseJsonBody({ headers, body }) {
+  return headers['content-type']?.startsWith('application/json') ? JSON.parse(body) : null;
+}
+
+/**
+ * One device's network, on loopback. Assign `selectFault(request)` to inject faults, or set the
+ * same `switches` as the fake server has. `listCommittedWrites()` returns the `{method, url, body}`
+ * of each queued action that the server has accepted, in order.
+ */
+export async function startFaultProxy(targetUrl) {
+  const { switches, applySwitches, dropOpenRequests } = createSwitches();
+  const writesByIdempotencyKey = new Map();
+  const proxy = {
+    switches,
+    dropOpenRequests,
+    selectFault: () => FAULTS.none,
+    listCommittedWrites: () => [...writesByIdempotencyKey.values()],
+  };
+
+  async function forwardRequest({ url, method, headers }, body, signal) {
+    // `agent: false` opens a new connection, which the target's keep-alive timeout cannot reset.
     const [response] = await once(
-      sendRequest(targetUrl + url, { method, headers }).end(body),
+      sendRequest(targetUrl + url, { method, headers, signal, agent: false }).end(body),
       'response'
     );
+    const key = headers['idempotency-key'];
+    if (key && response.statusCode < 300) {
+      writesByIdempotencyKey.set(key, { method, url, body: parseJsonBody({ headers, body }) });
+    }
     return {
       status: response.statusCode,
       headers: response.headers,
@@ -63,20 +98,24 @@ export async function startFaultProxy(targetUrl) {
     };
   }
 
-  async function getResponse(request) {
+  async function getResponse(request, signal) {
     const applyFault = proxy.selectFault(request);
     const body = await readBuffer(request);
-    return applyFault(() => forwardRequest(request, body));
+    return applyFault(() => forwardRequest(request, body, signal));
   }
 
-  const server = createServer(async (request, response) => {
-    const result = await getResponse(request).catch(() => null);
+  async function handleRequest(request, response) {
+    // Ends a long poll on the target when the client's connection closes.
+    const abortController = new AbortController();
+    response.on('close', () => abortController.abort());
+    const result = await getResponse(request, abortController.signal).catch(() => null);
     if (result) response.writeHead(result.status, result.headers).end(result.body);
     else response.destroy();
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  addCleanup(() => server.close().closeAllConnections());
+  }
 
-  proxy.url = `http://127.0.0.1:${server.address().port}`;
-  return proxy;
+  const { baseUrl, stopServer } = await startLoopbackServer((request, response) =>
+    applySwitches(request, response, () => handleRequest(request, response))
+  );
+  addCleanup(stopServer);
+  return Object.assign(proxy, { baseUrl });
 }

@@ -1,17 +1,31 @@
-import { cleanup, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
 
 import { addCleanup } from './cleanup';
 import { createFakeServices } from './fakeServices';
+import { startFaultProxy } from './faultProxy';
+import { sharedServer } from './testServers';
+import { waitUntil } from './waitUntil';
 import App from '../../App';
 import { startFakeServer } from '../../dev/fakeServer';
 import { createStaffedSite } from '../../dev/localServer/apiSession';
+import { createStoredSession, WORKING_SET_KEY_PART } from '../../dev/localServer/storedSession';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 
-/** Starts a fake server for this test. Returns `{server, site, guard, supervisor, admin}`. */
+/**
+ * Creates a site on `backend`, by default the shared real server. Returns `{server, site, guard,
+ * supervisor, admin}`, where `server` is the fault proxy that the app connects to. The users' API
+ * sessions bypass the proxy, so they work while the app is offline.
+ */
+export async function createTestSite(siteFields, backend = sharedServer) {
+  const server = await startFaultProxy(backend.baseUrl);
+  return { server, ...(await createStaffedSite(backend.baseUrl, siteFields)) };
+}
+
+/** `createTestSite` on a new fake server. */
 export async function createFakeSite(siteFields) {
-  const server = await startFakeServer();
-  addCleanup(server.stopServer);
-  return { server, ...(await createStaffedSite(server.baseUrl, siteFields)) };
+  const fakeServer = await startFakeServer();
+  addCleanup(fakeServer.stopServer);
+  return createTestSite(siteFields, fakeServer);
 }
 
 /** Renders the whole app, and returns its services. */
@@ -61,16 +75,23 @@ export async function submitSignIn({ email, password = TEST_PASSWORD }) {
   await pressButton('Sign in');
 }
 
-/** Renders the app, signs in, and waits until the working set is cached. Returns the services. */
+export function waitUntilWorkingSetIsLoaded({ storage }) {
+  return waitUntil(() => [...storage.values.keys()].some((key) => key.includes(WORKING_SET_KEY_PART)));
+}
+
+/** Launches the app with a stored session, and waits until Home has its data. Returns the services. */
 export async function renderSignedIn(server, user, extraServices) {
-  const services = renderApp(server, extraServices);
-  await submitSignIn(user);
+  const services = { ...createFakeServices(server.baseUrl), ...extraServices };
+  const { token, storageEntries } = await createStoredSession(server.baseUrl, user);
+  await services.tokenStorage.setToken(user.id, token);
+  await services.storage.multiSet(storageEntries);
+  renderApp(server, services);
+  await waitUntilWorkingSetIsLoaded(services);
   await screen.findByLabelText(/^\d+ on site$/);
-  await waitFor(() => expect([...services.storage.values.keys()].join()).toContain('/syncState/'));
   return services;
 }
 
-/** Ends the fake server's outage, and emits the event on which the app sends its queue. */
+/** Turns the offline switch off, and emits the event on which the app sends its queue. */
 export function restoreConnection(server, services) {
   server.switches.isOffline = false;
   services.connectivity.emitConnection(true);

@@ -8,7 +8,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default
 );
 
-configure({ asyncUtilTimeout: 60_000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 // HTTP responses update the stores at any time, so not every render can be inside act().
 beforeEach(() => {

@@ -1,7 +1,9 @@
 import { useEffect, useImperativeHandle } from 'react';
 
 import { createFakeLocation } from './fakeLocation';
-import { createFakeSite, fillFields, pressButton, renderSignedIn } from './renderApp';
+import { createTestSite, fillFields, pressButton, renderSignedIn } from './renderApp';
+import { waitUntil } from './waitUntil';
+import { listSiteItems } from '../../dev/localServer/apiSession';
 import { buildPosition, buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 
 function FakeCameraView({ ref, onReady }) {
@@ -20,10 +22,10 @@ export function renderAtSite({ server, site }, user, extraServices) {
 }
 
 export async function renderGuard({ isOnShift = false, extraServices } = {}) {
-  const fakeSite = await createFakeSite();
-  const { site, guard } = fakeSite;
+  const fixture = await createTestSite();
+  const { site, guard } = fixture;
   if (isOnShift) await guard.post('/time-entries', buildTimeEntry(site, 'in'));
-  return { ...fakeSite, services: await renderAtSite(fakeSite, guard, extraServices) };
+  return { ...fixture, services: await renderAtSite(fixture, guard, extraServices) };
 }
 
 export async function submitReason(buttonName) {
@@ -42,6 +44,11 @@ export async function submitClockForm(buttonName) {
   await pressButton(buttonName);
 }
 
-export function listStoredEntries(server) {
-  return [...server.tables.timeEntries.values()];
+/** The time entries that `user` can read on the server, oldest first. */
+export async function listServerEntries(user) {
+  return (await listSiteItems(user, '/time-entries')).reverse();
+}
+
+export function waitUntilSelfieIsUploaded(user) {
+  return waitUntil(async () => (await listServerEntries(user)).at(-1)?.photoPath);
 }

@@ -1,10 +1,8 @@
-import { CONTRACT_SERVERS } from './servers';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { buildWatchlistEntry, buildWatchlistHit } from '../../dev/sampleData/watchlist';
 import { setUpServer } from '../support/testServers';
 
-describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
-  const fixture = setUpServer(startServer);
+const fixture = setUpServer();
   let hits;
   beforeEach(async () => {
     const { supervisor, site } = fixture;
@@ -58,4 +56,3 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, startServer) => {
       entryReasons: ['Trespass notice'],
     });
   });
-});

@@ -1,15 +1,14 @@
 import { fetchAllPages } from '../../api/pagination';
 import { describeChanges } from '../../components/audit/auditChanges';
-import { startTemporaryServer } from '../../dev/localServer/localServer';
 import { seedSampleData } from '../../dev/sampleData';
 import { setUpServer } from '../support/testServers';
 
 const RAW_VALUE_PATTERN =
   /[\da-f]{8}-[\da-f]{4}|\dT\d\d:|[a-z]_[a-z]|\[object|null|undefined|NaN|Invalid/;
 
-const fixture = setUpServer(startTemporaryServer);
+const fixture = setUpServer();
 
-test("the real server's audit entries are described without IDs, ISO timestamps or enum values", async () => {
+test("audit entries are described without IDs, ISO timestamps or enum values", async () => {
   const { site, supervisor } = fixture;
   await seedSampleData(fixture);
   const { items } = await fetchAllPages((page) =>
