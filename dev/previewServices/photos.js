@@ -2,6 +2,9 @@ import { downloadBlob } from './sharing.js';
 import PhotoView from '../../services/PhotoView';
 import { encodeJpeg, pickPhotos, takePhoto } from '../../services/photoCapture';
 
+// The browser's drag of an <img> would cancel a swipe in the photo viewer.
+document.addEventListener('dragstart', (event) => event.preventDefault());
+
 // Cache Storage holds the files, since a blob URL does not survive a reload.
 function openFileCache() {
   return caches.open('photos');

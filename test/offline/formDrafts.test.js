@@ -6,7 +6,6 @@ import { buildCreateIncidentAction } from '../../offline/incidentActions';
 import { TestDevice } from '../support/TestDevice';
 import { listServerIncidents } from '../support/incidentActionSteps';
 import { setUpServer } from '../support/testServers';
-import { waitUntil } from '../support/waitUntil';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DEFAULT_VALUES = { description: '', photoPaths: [] };
@@ -149,7 +148,10 @@ describe('submitDraft', () => {
 
     // The listener runs before the store's asynchronous removal of the draft.
     await new Promise((resolve) => {
-      device.stores.queue.subscribe(() => resolve(device.restartApp()));
+      const unsubscribe = device.stores.queue.subscribe(() => {
+        unsubscribe();
+        resolve(device.restartApp());
+      });
       submitDraft();
     });
 
