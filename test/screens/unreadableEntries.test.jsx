@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { UserFacingError } from '../../utils/errors';
 import { createMemoryStorage } from '../support/memoryStorage';
 import {
-  createFakeSite,
+  createTestSite,
   pressButton,
   pressDialogButton,
   renderApp,
@@ -13,7 +13,7 @@ import {
 
 let fixture;
 beforeEach(async () => {
-  fixture = await createFakeSite();
+  fixture = await createTestSite();
 });
 
 /** The JSON of one of the guard's actions, without its last character. */
