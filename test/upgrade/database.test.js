@@ -1,0 +1,47 @@
+import { createHash } from 'node:crypto';
+
+import { readJsonFixture } from './releaseFixtures';
+import { startUpgradedServer } from './upgradedServer';
+import { addCleanup } from '../support/cleanup';
+import { setUpDedicatedServer } from '../support/testServers';
+import { waitUntil } from '../support/waitUntil';
+
+const manifest = readJsonFixture('manifest.json');
+
+describe("the release's database", () => {
+  const server = setUpDedicatedServer(startUpgradedServer);
+
+  test.each(Object.entries(readJsonFixture('responses.json')))(
+    "returns the release's response for GET %s",
+    async (path, expectedBody) => {
+      expect(await server.admin.get(path)).toMatchObject(expectedBody);
+    }
+  );
+
+  test.each(Object.entries(readJsonFixture('mediaHashes.json')))(
+    "returns the release's bytes for GET %s",
+    async (path, expectedHash) => {
+      const jpeg = await server.admin.get(path, { responseType: 'arraybuffer' });
+
+      expect(createHash('sha256').update(jpeg).digest('hex')).toBe(expectedHash);
+    }
+  );
+
+  test('keeps the access-control link', async () => {
+    const site = await server.admin.get(`/sites/${manifest.linkedSiteId}`);
+
+    expect(site.accessControlRef).toBe(server.accessSystem.baseUrl);
+  });
+});
+
+test("the release's waiting job delivers its access-control event", async () => {
+  const { admin, accessSystem, stopServer } = await startUpgradedServer({ isJobDue: true });
+  addCleanup(stopServer);
+  const visitPath = `/visits/${manifest.unnotifiedVisitId}`;
+
+  await waitUntil(async () => (await admin.get(visitPath)).accessControlStatus === 'notified');
+
+  expect(accessSystem.events).toMatchObject([
+    { type: 'visit.checked_out', data: { id: manifest.unnotifiedVisitId } },
+  ]);
+});

@@ -1,0 +1,151 @@
+import { groupAuditEvents, readJsonFixture } from './releaseFixtures';
+import { sendQueue, startUpgradedDevice } from './upgradedDevice';
+import { startUpgradedServer } from './upgradedServer';
+import { visitCollection } from '../../caching/visitQueries';
+import { createRollCallStore } from '../../stores/rollCallStore';
+import { setUpDedicatedServer } from '../support/testServers';
+import { createUserClient } from '../support/userClient';
+
+const manifest = readJsonFixture('manifest.json');
+const storedActions = Object.entries(readJsonFixture('asyncStorage.json'))
+  .filter(([key]) => key.startsWith('queue/'))
+  .map(([, action]) => action);
+
+const server = setUpDedicatedServer(startUpgradedServer);
+let device;
+
+function getStoredActions(actionIds) {
+  return storedActions.filter((action) => actionIds.includes(action.id));
+}
+
+function getQueuedActions(actionIds) {
+  return device.getActions().filter((action) => actionIds.includes(action.id));
+}
+
+function getSortedIds(records) {
+  return records.map((record) => record.id).sort();
+}
+
+async function listServerItems(path, filter) {
+  const params = { siteId: manifest.siteId, limit: 500, ...filter };
+  return (await server.admin.get(path, { params })).items;
+}
+
+describe("an offline launch on the release's storage", () => {
+  beforeEach(async () => {
+    device = await startUpgradedDevice(server);
+  });
+
+  test('restores the session', () => {
+    expect(device.stores.session.getState()).toMatchObject({
+      user: { id: manifest.signedInUserId },
+      siteId: manifest.siteId,
+    });
+  });
+
+  test('loads every action in order', () => {
+    expect(device.getActions()).toMatchObject(
+      storedActions.map(({ type, recordId, userId }) => ({ type, recordId, userId }))
+    );
+  });
+
+  test('keeps every photo file', async () => {
+    const expectedFileNames = Object.keys(readJsonFixture('photos.json'));
+
+    expect(await device.services.photos.listFileNames()).toEqual(expectedFileNames);
+  });
+
+  test('resumes the open roll call with its marks', async () => {
+    const storageKey = `rollCall/${manifest.signedInUserId}/${manifest.siteId}`;
+    const rollCallStore = createRollCallStore(device.stores, device.services);
+
+    await rollCallStore.openRollCall();
+
+    const { rollCall } = rollCallStore.getState();
+    expect(rollCall).toMatchObject(readJsonFixture('asyncStorage.json')[storageKey]);
+    expect(rollCall.people.filter((person) => person.safeAt)).toMatchObject([
+      { fullName: 'Walk-in Pending' },
+      { fullName: 'Mei Lin Chong' },
+    ]);
+  });
+});
+
+describe("after the release's queue is sent", () => {
+  let writes;
+  beforeAll(async () => {
+    device = await startUpgradedDevice(server);
+    writes = await sendQueue(device);
+  });
+
+  /** A roll call has several requests, whose keys start with the action's ID. */
+  function getResponseStatuses(action) {
+    return writes
+      .filter(({ idempotencyKey }) => idempotencyKey.startsWith(action.id))
+      .map(({ status }) => status);
+  }
+
+  test('the user is still signed in', () => {
+    expect(device.stores.session.getState().user.id).toBe(manifest.signedInUserId);
+  });
+
+  // The server rejects a stored idempotency key whose request has another hash.
+  test.each(getStoredActions(manifest.committedActionIds))(
+    'the committed $type with sequence $sequence has matched its idempotency hash',
+    (action) => {
+      const statuses = getResponseStatuses(action);
+
+      expect(statuses).not.toEqual([]);
+      expect(statuses.filter((status) => status >= 300)).toEqual([]);
+    }
+  );
+
+  test("each action's record has the audit entries that the release writes, and no more", async () => {
+    const expectedEvents = readJsonFixture('auditEventsAfterSync.json');
+
+    const events = groupAuditEvents(await listServerItems('/audit-entries'));
+
+    expect(events).toMatchObject(expectedEvents);
+  });
+
+  test.each(Object.entries(readJsonFixture('responsesAfterSync.json')))(
+    'GET %s returns what it does after the release sends the queue',
+    async (path, expectedBody) => {
+      expect(await server.admin.get(path)).toMatchObject(expectedBody);
+    }
+  );
+
+  test('the rejected actions, and the uploads that they block, are still queued', () => {
+    const expectedActions = getStoredActions(manifest.unsendableActionIds).map(
+      ({ id, status, payload, lastError }) => ({ id, status, payload, lastError })
+    );
+
+    expect(getQueuedActions(manifest.unsendableActionIds)).toMatchObject(expectedActions);
+  });
+
+  test.each([
+    ['pending', 'cancelled', manifest.pendingCheckInIds.cancelledBooking, 'visit_cancelled'],
+    ['pending', 'deleted', manifest.pendingCheckInIds.deletedBooking, 'not_found'],
+    ['rejected', 'cancelled', manifest.rejectedCheckInIds.cancelledBooking, 'visit_cancelled'],
+    ['rejected', 'deleted', manifest.rejectedCheckInIds.deletedBooking, 'not_found'],
+  ])('the %s check-in of a %s booking is kept as rejected', (_status, _change, id, code) => {
+    expect(getQueuedActions([id])).toMatchObject([{ status: 'rejected', lastError: { code } }]);
+  });
+
+  test("the signed-out author's token is revoked", async () => {
+    const token = readJsonFixture('tokens.json')[manifest.signedOutUserId];
+
+    const request = createUserClient(server, { token }).get('/auth/me');
+
+    await expect(request).rejects.toMatchObject({ status: 401 });
+  });
+
+  test('the device and the server have the same visits on site', async () => {
+    const serverVisits = await listServerItems('/visits', { status: 'on_site' });
+
+    const visits = device.getVisibleRecords(visitCollection);
+
+    expect(getSortedIds(visits.filter((visit) => visit.status === 'on_site'))).toEqual(
+      getSortedIds(serverVisits)
+    );
+  });
+});
