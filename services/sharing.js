@@ -1,12 +1,17 @@
-import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { allocateSharedFile, releaseSharedFile } from './temporaryFiles';
+
 export const sharing = {
-  /** Writes `text` to the cache directory and opens the share sheet for that file. */
+  /** Writes `text` to a temporary file and opens the share sheet for it. */
   async shareTextFile({ fileName, mimeType, text }) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
-    file.write(text);
-    await shareAsync(file.uri, { mimeType });
+    const file = allocateSharedFile(fileName);
+    try {
+      file.create();
+      file.write(text);
+      await shareAsync(file.uri, { mimeType });
+    } finally {
+      releaseSharedFile(file);
+    }
   },
 };

@@ -5,7 +5,11 @@ import { sharing } from '../../services/sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-test('shareTextFile overwrites a previous file with the same fileName', async () => {
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
+test('shareTextFile shares the new text when fileName was used before', async () => {
   const file = { fileName: 'changes.json', mimeType: 'application/json' };
   await sharing.shareTextFile({ ...file, text: '["previous"]' });
 
@@ -14,4 +18,13 @@ test('shareTextFile overwrites a previous file with the same fileName', async ()
   const [uri, options] = shareAsync.mock.lastCall;
   expect(await new File(uri).text()).toBe('[]');
   expect(options).toEqual({ mimeType: 'application/json' });
+});
+
+test('shareTextFile deletes the file after 10 minutes', async () => {
+  await sharing.shareTextFile({ fileName: 'change.txt', mimeType: 'text/plain', text: '{' });
+  const [uri] = shareAsync.mock.lastCall;
+
+  jest.advanceTimersByTime(10 * 60_000);
+
+  expect(new File(uri).exists).toBe(false);
 });
