@@ -1,18 +1,18 @@
 import { create as createHttpClient } from 'axios';
 
 import { RequestError } from './RequestError';
-import { enableEtagCache } from './etagCache';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
 
 /** False for the HTML response of a captive portal or proxy: neither a success nor a rejection. */
 function isApiResponse({ status, data }) {
-  if (status === 204 || status === 304) return true;
+  if (status === 204) return true;
   return status < 300 ? typeof data === 'object' : typeof data?.code === 'string';
 }
 
 /**
- * Returns an axios instance whose every failure is a RequestError.
+ * Returns an axios instance whose every failure is a RequestError. The request option
+ * `onSiteVersion` receives the site's version after a write that is in the change feed.
  *
  * @param {string} options.baseUrl
  * @param {() => string | undefined} [options.getToken]
@@ -29,7 +29,7 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, beginReques
   });
 
   function failRequest(config, error) {
-    config?.reportReachability?.(!error.isServerUnavailable);
+    if (!config?.signal?.aborted) config?.reportReachability?.(!error.isServerUnavailable);
     if (error.status === 401) onUnauthorized?.();
     throw error;
   }
@@ -40,6 +40,7 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, beginReques
     if (headers.date) onServerDate?.(headers.date, Date.now() - config.startTime);
     if (status >= 400) failRequest(config, new RequestError({ ...data, status }));
     config.reportReachability?.(true);
+    if (headers['site-version']) config.onSiteVersion?.(Number(headers['site-version']));
     return response;
   }
 
@@ -51,6 +52,5 @@ export function createApiClient({ baseUrl, getToken, onUnauthorized, beginReques
   client.interceptors.response.use(handleResponse, ({ config }) =>
     failRequest(config, new RequestError())
   );
-  enableEtagCache(client);
   return client;
 }

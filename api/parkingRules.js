@@ -1,13 +1,4 @@
 /**
- * @param {import('./schema').operations['listParkingRules']['parameters']['query']} params
- * @returns {Promise<import('./schema').ParkingRulePage>}
- */
-export async function listParkingRules(client, params) {
-  const { data } = await client.get('/parking-rules', { params });
-  return data;
-}
-
-/**
  * @param {import('./schema').NewParkingRule} rule
  * @returns {Promise<import('./schema').ParkingRule>}
  */

@@ -1,13 +1,4 @@
 /**
- * @param {import('./schema').operations['listPatrolRoutes']['parameters']['query']} params
- * @returns {Promise<import('./schema').PatrolRoutePage>}
- */
-export async function listPatrolRoutes(client, params) {
-  const { data } = await client.get('/routes', { params });
-  return data;
-}
-
-/**
  * @param {import('./schema').NewPatrolRoute} route
  * @returns {Promise<import('./schema').PatrolRoute>}
  */

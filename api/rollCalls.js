@@ -1,13 +1,4 @@
 /**
- * @param {import('./schema').operations['listRoster']['parameters']['query']} params
- * @returns {Promise<import('./schema').RosterEntryPage>}
- */
-export async function listRoster(client, params) {
-  const { data } = await client.get('/roster', { params });
-  return data;
-}
-
-/**
  * @param {import('./schema').operations['listRollCalls']['parameters']['query']} params
  * @returns {Promise<import('./schema').RollCallSummaryPage>}
  */

@@ -1,13 +1,4 @@
 /**
- * @param {import('./schema').operations['listWatchlistEntries']['parameters']['query']} params
- * @returns {Promise<import('./schema').WatchlistEntryPage>}
- */
-export async function listWatchlistEntries(client, params) {
-  const { data } = await client.get('/watchlist-entries', { params });
-  return data;
-}
-
-/**
  * @param {import('./schema').NewWatchlistEntry} entry
  * @returns {Promise<import('./schema').WatchlistEntry>}
  */

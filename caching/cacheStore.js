@@ -1,128 +1,83 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createCacheStorage } from './cacheStorage';
+import { createCacheStorage, getSitePrefix, getUserPrefix } from './cacheStorage';
+import { getCollectionKey } from './collections';
+import { createHistory } from './history';
+import { createWorkingSets } from './workingSets';
 import { memoizeByIdentity } from '../utils/memoize';
 
-/**
- * A kind of cached record.
- *
- * @typedef {object} Collection
- * @property {string} name
- * @property {(record: object) => object} getCachePriority See cachePriority.js.
- * @property {boolean} [isSharedWithSite] Every member of the site may read every record, so one
- *   user's pending actions show to the next user of the device.
- * @property {boolean} [spansSites] Every site shows the same records.
- * @property {boolean} [isMemoryOnly] Its records are never persisted, so it has no `getCachePriority`.
- */
-
 const NO_RECORDS = new Map();
-const serializeRecord = memoizeByIdentity(JSON.stringify);
 
-function getCollectionKey(siteId, collection) {
-  return `${collection.spansSites ? 'allSites' : siteId}/${collection.name}`;
-}
-
-function isSameRecord(first, second) {
-  if (!first || !second) return !first && !second;
-  return serializeRecord(first) === serializeRecord(second);
-}
+/** The feed's record, or its null, replaces that of the history. Equal inputs give the same Map. */
+const mergeRecords = memoizeByIdentity((historyRecords) =>
+  memoizeByIdentity((feedRecords) => {
+    const records = new Map(historyRecords);
+    feedRecords.forEach((record, id) => (record ? records.set(id, record) : records.delete(id)));
+    return records;
+  })
+);
 
 /** Returns a Map of records by ID. */
-export function selectRecords(cacheState, siteId, collection) {
-  return cacheState.collections[getCollectionKey(siteId, collection)] ?? NO_RECORDS;
+export function selectRecords({ history, workingSets }, siteId, collection) {
+  const historyRecords = history[getCollectionKey(siteId, collection)] ?? NO_RECORDS;
+  const feedRecords = collection.isInFeed && workingSets[siteId]?.collections[collection.name];
+  return feedRecords ? mergeRecords(historyRecords)(feedRecords) : historyRecords;
 }
 
-/** The server's records as the signed-in user last saw them. Pending actions never change it. */
-export function createCacheStore({ storage, clock }) {
-  const store = createStore(() => ({ collections: {} }));
-  const cacheStorage = createCacheStorage(storage, clock);
-  let ownerId = null;
-  // `version` counts acknowledged writes and resets, which orders them against reads in flight.
-  let version = 0;
-  let resetVersion = 0;
-  const writeVersionById = new Map();
+/** Null unless the device has the site's whole working set. */
+export function selectFeedPosition(cacheState, siteId) {
+  return cacheState.workingSets[siteId]?.position ?? null;
+}
 
-  function resetState(userId, collections) {
-    ownerId = userId;
-    version += 1;
-    resetVersion = version;
-    writeVersionById.clear();
-    store.setState({ collections });
-  }
+export function selectLastUpdatedAt(cacheState, siteId) {
+  return selectFeedPosition(cacheState, siteId)?.updatedAt ?? null;
+}
 
-  /** @param {[string, object | null][]} changes Pairs of ID and record; null removes the record. */
-  async function applyChanges(siteId, collection, changes) {
-    const currentRecords = selectRecords(store.getState(), siteId, collection);
-    const effectiveChanges = changes.filter(
-      ([id, record]) => !isSameRecord(currentRecords.get(id), record)
+/** The server's records as the device last saw them. Pending actions never change it. */
+export function createCacheStore(storage) {
+  const store = createStore(() => ({ workingSets: {}, history: {}, evictionCount: 0 }));
+  const cacheStorage = createCacheStorage(storage);
+  const { loadWorkingSet, ...workingSets } = createWorkingSets(store, cacheStorage);
+  const { loadHistory, saveHistory, ...history } = createHistory(store, cacheStorage);
+
+  /** Removes all but the working sets of `siteIds`, and the history of `userId` if it is given. */
+  function pruneCache({ siteIds, userId }) {
+    const keptEntries = Object.entries(store.getState().workingSets).filter(([siteId]) =>
+      siteIds.includes(siteId)
     );
-    if (effectiveChanges.length === 0) return;
-
-    const collectionKey = getCollectionKey(siteId, collection);
-    const records = new Map(currentRecords);
-    for (const [id, record] of effectiveChanges) {
-      if (record) records.set(id, record);
-      else records.delete(id);
-    }
-    store.setState(({ collections }) => ({
-      collections: { ...collections, [collectionKey]: records },
-    }));
-    if (collection.isMemoryOnly) return;
-    await cacheStorage.saveEntries(
-      ownerId,
-      effectiveChanges.map(([id, record]) => ({
-        collectionKey,
-        id,
-        record,
-        priority: record && collection.getCachePriority(record),
-      }))
-    );
+    store.setState({ workingSets: Object.fromEntries(keptEntries) });
+    const userPrefixes = userId ? [getUserPrefix(userId)] : [];
+    return cacheStorage.removeEntriesExcept([...siteIds.map(getSitePrefix), ...userPrefixes]);
   }
 
   return {
     ...store,
+    ...workingSets,
+    ...history,
+    pruneCache,
 
-    async openCache(userId) {
-      const collections = {};
-      for (const { collectionKey, record } of await cacheStorage.loadEntries(userId)) {
-        collections[collectionKey] ??= new Map();
-        collections[collectionKey].set(record.id, record);
-      }
-      resetState(userId, collections);
+    /** A stored site opens only for its members. */
+    async openCache({ id: userId, siteIds }) {
+      await pruneCache({ siteIds, userId });
+      await Promise.all([loadHistory(userId), ...siteIds.map(loadWorkingSet)]);
     },
 
-    clearCache() {
-      resetState(ownerId, {});
-      return cacheStorage.clearEntries();
+    /** Removes what `user` may no longer read after a change of role or the loss of a site. */
+    async restrictCache({ id: userId, siteIds }) {
+      await Promise.all([pruneCache({ siteIds }), loadHistory(userId)]);
     },
 
-    isRecordPersisted(siteId, collection, id) {
-      return cacheStorage.hasEntry(ownerId, getCollectionKey(siteId, collection), id);
+    async clearCache() {
+      await Promise.all([pruneCache({ siteIds: [] }), loadHistory(null)]);
     },
 
-    removeRecords(siteId, collection, ids) {
-      const changes = ids.map((id) => [id, null]);
-      return applyChanges(siteId, collection, changes);
+    /** Writes whatever is not stored yet. */
+    async saveCache() {
+      const siteIds = Object.keys(store.getState().workingSets);
+      await Promise.all([saveHistory(), ...siteIds.map(workingSets.saveWorkingSet)]);
     },
 
-    /** Stores the response of an acknowledged write; `record` is null after a delete. */
-    saveWriteResult(siteId, collection, id, record) {
-      version += 1;
-      writeVersionById.set(id, version);
-      return applyChanges(siteId, collection, [[id, record]]);
-    },
-
-    /**
-     * Call before a read is sent. The returned function stores its changes, except those that a
-     * write acknowledged since then has made obsolete.
-     */
-    beginRead(siteId, collection) {
-      const readVersion = version;
-      return async function saveReadResult(changes) {
-        if (resetVersion > readVersion) return;
-        const isCurrent = ([id]) => (writeVersionById.get(id) ?? 0) <= readVersion;
-        await applyChanges(siteId, collection, changes.filter(isCurrent));
-      };
-    },
+    /** Frees the cache's storage. The records stay in memory, and the next save stores them again. */
+    releaseStorage: () => cacheStorage.removeEntriesExcept([]),
   };
 }

@@ -1,21 +1,13 @@
 import { getDailyReportKey } from '@gatebook/domain/dailyReports';
 
-import { getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
 import { getDailyActivity, listDailyReports } from '../api/dailyReports';
 import { compareDescending } from '../utils/comparators';
-import { addDays } from '../utils/dates';
 
 /** A supervisor's list also caches other sites' reports here, so a query must filter by site. */
-export const dailyReportCollection = {
-  name: 'dailyReports',
-  getCachePriority: (report) => getHistoryPriority(report.submittedAt),
-};
+export const dailyReportCollection = { name: 'dailyReports' };
 
-const dailyActivityCollection = {
-  name: 'dailyActivity',
-  getCachePriority: (activity) => getHistoryPriority(activity.date),
-};
+const dailyActivityCollection = { name: 'dailyActivity' };
 
 /** @param {{siteId?: string, guardId?: string, from?: string, to?: string}} filter */
 export function createDailyReportListQuery(selectedSite, filter) {
@@ -42,10 +34,4 @@ export function createDailyActivityQuery(selectedSite, params) {
     getDailyReportKey(params),
     async (client, id) => ({ ...(await getDailyActivity(client, params)), id, date: params.date })
   );
-}
-
-/** From yesterday, which is the date of a night shift's report. */
-export function createDailyReportWorkingSet({ user, site, today }) {
-  const filter = { siteId: site.id, guardId: user.id, from: addDays(today, -1) };
-  return [{ ...createDailyReportListQuery(site, filter), isWorkingSet: true }];
 }

@@ -1,14 +1,9 @@
-import { getHistoryPriority, getUpcomingPriority } from './cachePriority';
+import { defineFeedCollection } from './collections';
 import { createRecordQuery } from './recordQuery';
 import { getIncident, listIncidents } from '../api/incidents';
 import { compareDescending } from '../utils/comparators';
 
-export const incidentCollection = {
-  name: 'incidents',
-  isSharedWithSite: true,
-  getCachePriority: ({ status, createdAt }) =>
-    status === 'open' ? getUpcomingPriority(createdAt) : getHistoryPriority(createdAt),
-};
+export const incidentCollection = defineFeedCollection('incidents');
 
 /** @param {{status?: string, severity?: string}} filter */
 export function createIncidentListQuery(site, filter) {

@@ -1,16 +1,12 @@
-import { getHighPriority } from './cachePriority';
-import { listParkingRules } from '../api/parkingRules';
+import { defineFeedCollection } from './collections';
 import { compareAscending } from '../utils/comparators';
 
-export const parkingRuleCollection = { name: 'parkingRules', getCachePriority: getHighPriority };
+export const parkingRuleCollection = defineFeedCollection('parking-rules');
 
 export function createParkingRulesQuery(site) {
   return {
-    key: 'all',
     siteId: site.id,
     collection: parkingRuleCollection,
-    isWorkingSet: true,
-    fetchPage: (client, page) => listParkingRules(client, { siteId: site.id, ...page }),
     matchesRecord: () => true,
     compareRecords: compareAscending((rule) => rule.vehicleType),
   };

@@ -1,8 +1,9 @@
-import { getHighPriority, getHistoryPriority } from './cachePriority';
+import { MAX_PAGE_SIZE } from '@gatebook/domain/limits';
+
+import { defineFeedCollection } from './collections';
 import { createRecordQuery } from './recordQuery';
 import { getCheckpoint, listCheckpoints } from '../api/checkpoints';
 import { fetchAllPages } from '../api/pagination';
-import { listPatrolRoutes } from '../api/patrolRoutes';
 import { getPatrolSession, listPatrolSessions } from '../api/patrolSessions';
 import { compareDescending } from '../utils/comparators';
 import { createDateRangeFilter } from '../utils/dates';
@@ -14,18 +15,11 @@ function compareNames(first, second) {
   return nameCollator.compare(first.name, second.name);
 }
 
-export const checkpointCollection = {
-  name: 'checkpoints',
-  getCachePriority: () => getHistoryPriority(null),
-};
+export const checkpointCollection = { name: 'checkpoints' };
 
-export const patrolRouteCollection = { name: 'patrolRoutes', getCachePriority: getHighPriority };
+export const patrolRouteCollection = defineFeedCollection('routes');
 
-export const patrolSessionCollection = {
-  name: 'patrolSessions',
-  getCachePriority: (session) =>
-    session.endedAt ? getHistoryPriority(session.startedAt) : getHighPriority(),
-};
+export const patrolSessionCollection = { name: 'patrolSessions' };
 
 /** Loads every page, since the label sheet and the route editor need all checkpoints. */
 export function createCheckpointsQuery(site) {
@@ -46,11 +40,8 @@ export function createCheckpointQuery(site, checkpointId) {
 
 export function createPatrolRoutesQuery(site) {
   return {
-    key: 'all',
     siteId: site.id,
     collection: patrolRouteCollection,
-    isWorkingSet: true,
-    fetchPage: (client, page) => listPatrolRoutes(client, { siteId: site.id, ...page }),
     matchesRecord: () => true,
     compareRecords: compareNames,
   };
@@ -71,7 +62,7 @@ function createSessionListQuery(site, filter, matchesRecord) {
 /** A guard's own open patrol session, or everyone's for a supervisor. */
 export function createOpenPatrolSessionsQuery(site) {
   const isOpen = (session) => !session.endedAt;
-  return { ...createSessionListQuery(site, { status: 'in_progress' }, isOpen), isWorkingSet: true };
+  return createSessionListQuery(site, { status: 'in_progress', limit: MAX_PAGE_SIZE }, isOpen);
 }
 
 export function createPatrolHistoryQuery(site, { from, to }) {
@@ -81,8 +72,4 @@ export function createPatrolHistoryQuery(site, { from, to }) {
 
 export function createPatrolSessionQuery(site, patrolSessionId) {
   return createRecordQuery(site, patrolSessionCollection, patrolSessionId, getPatrolSession);
-}
-
-export function createPatrolWorkingSet({ site }) {
-  return [createPatrolRoutesQuery(site), createOpenPatrolSessionsQuery(site)];
 }

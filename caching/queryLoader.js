@@ -1,18 +1,17 @@
 import { selectRecords } from './cacheStore';
-import { fetchAllPages } from '../api/pagination';
 
 /**
  * A list of records. The server and the device both evaluate it: `matchesRecord` and
  * `compareRecords` must agree with the filter and the order of `fetchPage`.
  *
  * @typedef {object} Query
- * @property {string} key Distinguishes the query within its site and collection.
+ * @property {string} [key] Distinguishes the query within its site and collection.
  * @property {string} siteId
  * @property {import('./cacheStore').Collection} collection
- * @property {(client, page: {cursor?: string, limit?: number}) => Promise<object>} fetchPage
+ * @property {(client, page: {cursor?: string, limit?: number}) => Promise<object>} [fetchPage]
+ *   Absent, like `key`, when the working set holds every matching record.
  * @property {(record: object) => boolean} matchesRecord
  * @property {(first: object, second: object) => number} compareRecords
- * @property {boolean} [isWorkingSet] Loads every page, so that the list is complete offline.
  */
 
 export function getQueryId({ siteId, collection, key }) {
@@ -34,9 +33,7 @@ export function createQueryLoader(cache) {
 
   async function fetchIntoCache(client, query, cursor) {
     const saveReadResult = cache.beginRead(query.siteId, query.collection);
-    const page = query.isWorkingSet
-      ? await fetchAllPages((pageParameters) => query.fetchPage(client, pageParameters))
-      : await query.fetchPage(client, { cursor });
+    const page = await query.fetchPage(client, { cursor });
     const obsoleteRecords = cursor ? [] : findObsoleteRecords(query, page);
     await saveReadResult([
       ...page.items.map((item) => [item.id, item]),
@@ -46,7 +43,7 @@ export function createQueryLoader(cache) {
   }
 
   return function loadQuery(client, query, cursor) {
-    const requestId = `${getQueryId(query)}/${cursor}`;
+    const requestId = `${getQueryId(query)}/${cursor}/${cache.getState().evictionCount}`;
     const requestInFlight = requestsInFlight.get(requestId);
     if (requestInFlight?.client === client) return requestInFlight.promise;
 

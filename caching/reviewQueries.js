@@ -1,13 +1,10 @@
 import { MAX_PAGE_SIZE } from '@gatebook/domain/limits';
 
-import { getHistoryPriority } from './cachePriority';
 import { listReviewItems } from '../api/review';
 import { compareDescending } from '../utils/comparators';
 
-export const reviewItemCollection = {
-  name: 'reviewItems',
-  getCachePriority: (item) => getHistoryPriority(item.occurredAt),
-};
+// The items name visitors of sites whose erasures the device does not follow.
+export const reviewItemCollection = { name: 'reviewItems', isMemoryOnly: true };
 
 /** The items of all the user's sites, cached under `selectedSite`. */
 export function createReviewListQuery(selectedSite) {

@@ -1,27 +1,20 @@
-import { getHighestPriority, getHistoryPriority } from './cachePriority';
+import { defineFeedCollection } from './collections';
 import { createRecordQuery } from './recordQuery';
-import { getRollCall, listRollCalls, listRoster } from '../api/rollCalls';
+import { getRollCall, listRollCalls } from '../api/rollCalls';
 import { compareAscending, compareDescending } from '../utils/comparators';
 
-/** It repeats the visitors on site in a short form, because 2,000 whole visits exceed the cache. */
-export const rosterCollection = { name: 'roster', getCachePriority: getHighestPriority };
+/** `{id, displayName, shiftStartedAt}` of the site's members and of anyone on shift there. */
+export const siteStaffCollection = defineFeedCollection('staff');
 
-/** A record has `people` unless the list loaded it last. */
-export const rollCallCollection = {
-  name: 'rollCalls',
-  isSharedWithSite: true,
-  getCachePriority: (rollCall) => getHistoryPriority(rollCall.startedAt),
-};
+/** A record that only the list has loaded has no `people`. */
+export const rollCallCollection = defineFeedCollection('roll-calls');
 
-export function createRosterQuery(site) {
+export function createStaffOnShiftQuery(site) {
   return {
-    key: 'all',
     siteId: site.id,
-    collection: rosterCollection,
-    isWorkingSet: true,
-    fetchPage: (client, page) => listRoster(client, { siteId: site.id, ...page }),
-    matchesRecord: () => true,
-    compareRecords: compareAscending((entry) => entry.arrivedAt),
+    collection: siteStaffCollection,
+    matchesRecord: (staffMember) => Boolean(staffMember.shiftStartedAt),
+    compareRecords: compareAscending((staffMember) => staffMember.shiftStartedAt),
   };
 }
 
@@ -41,8 +34,4 @@ export function createRollCallQuery(site, rollCallId) {
     ...createRecordQuery(site, rollCallCollection, rollCallId, getRollCall),
     matchesRecord: (rollCall) => rollCall.id === rollCallId && Boolean(rollCall.people),
   };
-}
-
-export function createRollCallWorkingSet({ site }) {
-  return [createRosterQuery(site)];
 }

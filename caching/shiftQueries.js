@@ -1,19 +1,12 @@
-import { getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
 import { fetchAllPages } from '../api/pagination';
 import { getEntryShift, listShifts, listShiftTotals } from '../api/shifts';
 import { compareDescending } from '../utils/comparators';
 import { createDateRangeFilter } from '../utils/dates';
 
-export const shiftCollection = {
-  name: 'shifts',
-  getCachePriority: (shift) => getHistoryPriority(shift.startedAt),
-};
+export const shiftCollection = { name: 'shifts' };
 
-const shiftTotalCollection = {
-  name: 'shiftTotals',
-  getCachePriority: (total) => getHistoryPriority(total.to),
-};
+const shiftTotalCollection = { name: 'shiftTotals' };
 
 /**
  * One person's shifts. It loads every page, since the screen adds up their hours.

@@ -1,12 +1,8 @@
-import { getHistoryPriority } from './cachePriority';
 import { fetchAllPages } from '../api/pagination';
 import { listSiteDirectory } from '../api/siteDirectory';
 import { compareAscending } from '../utils/comparators';
 
-const siteDirectoryCollection = {
-  name: 'siteDirectory',
-  getCachePriority: () => getHistoryPriority(null),
-};
+const siteDirectoryCollection = { name: 'siteDirectory' };
 
 /** Every site of the organisation, cached under `selectedSite`. */
 export function createSiteDirectoryQuery(selectedSite) {

@@ -1,6 +1,5 @@
 import { normalizeSearchText } from '@gatebook/domain/search';
 
-import { getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
 import { fetchAllPages } from '../api/pagination';
 import { getUser, listUsers } from '../api/users';
@@ -9,7 +8,7 @@ import { memoizeByIdentity } from '../utils/memoize';
 
 const getSortName = memoizeByIdentity((account) => normalizeSearchText(account.displayName));
 
-export const staffCollection = { name: 'staff', getCachePriority: () => getHistoryPriority(null) };
+export const staffCollection = { name: 'users' };
 
 /** The staff of all the admin's sites, loaded whole so that the device can search them. */
 export function createStaffListQuery(site) {

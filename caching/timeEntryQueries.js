@@ -1,29 +1,20 @@
 import { compareTimeEntries } from '@gatebook/domain/timeEntries';
 
-import { getHighPriority, getHistoryPriority } from './cachePriority';
 import { createRecordQuery } from './recordQuery';
 import { getTimeEntry, listLatestTimeEntries, listTimeEntries } from '../api/timeEntries';
 import { compareDescending } from '../utils/comparators';
 import { createDateRangeFilter } from '../utils/dates';
 
 /** The signed-in user's last entries, which give their shift state. */
-export const latestTimeEntryCollection = {
-  name: 'latestTimeEntries',
-  spansSites: true,
-  getCachePriority: getHighPriority,
-};
+export const latestTimeEntryCollection = { name: 'latestTimeEntries', spansSites: true };
 
-export const timeEntryCollection = {
-  name: 'timeEntries',
-  getCachePriority: (entry) => getHistoryPriority(entry.at),
-};
+export const timeEntryCollection = { name: 'timeEntries' };
 
 export function createLatestTimeEntriesQuery(site) {
   return {
     key: 'all',
     siteId: site.id,
     collection: latestTimeEntryCollection,
-    isWorkingSet: true,
     fetchPage: listLatestTimeEntries,
     matchesRecord: () => true,
     compareRecords: compareTimeEntries,
@@ -49,8 +40,4 @@ export function createTimeEntryListQuery(site, filter) {
 
 export function createTimeEntryQuery(site, timeEntryId) {
   return createRecordQuery(site, timeEntryCollection, timeEntryId, getTimeEntry);
-}
-
-export function createTimeEntryWorkingSet({ site }) {
-  return [createLatestTimeEntriesQuery(site)];
 }

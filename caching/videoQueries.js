@@ -1,9 +1,8 @@
-import { getHighPriority } from './cachePriority';
 import { fetchAllPages } from '../api/pagination';
 import { listVideos } from '../api/videos';
 import { compareAscending } from '../utils/comparators';
 
-export const videoCollection = { name: 'videos', getCachePriority: getHighPriority };
+export const videoCollection = { name: 'videos' };
 
 export function createVideosQuery(site) {
   return {

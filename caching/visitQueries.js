@@ -1,11 +1,11 @@
 import { buildVisitSearchText, normalizeSearchText } from '@gatebook/domain/search';
 import { getVisitTimestamp } from '@gatebook/domain/visits';
 
-import { getHistoryPriority, getActivePriority, getUpcomingPriority } from './cachePriority';
+import { defineFeedCollection } from './collections';
 import { createRecordQuery } from './recordQuery';
 import { getVisit, listVisits } from '../api/visits';
 import { compareAscending, compareDescending } from '../utils/comparators';
-import { addDays, createDateRangeFilter } from '../utils/dates';
+import { createDateRangeFilter } from '../utils/dates';
 import { memoizeByIdentity } from '../utils/memoize';
 
 const SEARCH_RANKS = { on_site: 2, expected: 1, completed: 0, cancelled: 0 };
@@ -15,17 +15,7 @@ const compareNewestFirst = compareDescending(getVisitTimestamp);
 const getVisitTimeMs = memoizeByIdentity((visit) => Date.parse(getVisitTimestamp(visit)));
 const getSearchText = memoizeByIdentity(buildVisitSearchText);
 
-export const visitCollection = {
-  name: 'visits',
-  isSharedWithSite: true,
-  getCachePriority(visit) {
-    if (visit.status === 'on_site') return getActivePriority();
-    const timestamp = getVisitTimestamp(visit);
-    return visit.status === 'expected'
-      ? getUpcomingPriority(timestamp)
-      : getHistoryPriority(timestamp);
-  },
-};
+export const visitCollection = defineFeedCollection('visits');
 
 /** @param {{status?: string, visitorId?: string, from?: string, to?: string}} filter */
 export function createVisitListQuery(site, filter) {
@@ -43,16 +33,6 @@ export function createVisitListQuery(site, filter) {
     compareRecords:
       status === 'on_site' || status === 'expected' ? compareOldestFirst : compareNewestFirst,
   };
-}
-
-export function createOnSiteVisitsQuery(site) {
-  return { ...createVisitListQuery(site, { status: 'on_site' }), isWorkingSet: true };
-}
-
-/** Bookings from yesterday to tomorrow. */
-export function createCurrentBookingsQuery(site, today) {
-  const filter = { status: 'expected', from: addDays(today, -1), to: addDays(today, 1) };
-  return { ...createVisitListQuery(site, filter), isWorkingSet: true };
 }
 
 export function createVisitSearchQuery(site, text, now) {

@@ -1,26 +1,16 @@
-import { getHighPriority, getHistoryPriority } from './cachePriority';
+import { defineFeedCollection } from './collections';
 import { createRecordQuery } from './recordQuery';
-import { getWatchlistMatch, listWatchlistEntries, listWatchlistMatches } from '../api/watchlist';
+import { getWatchlistMatch, listWatchlistMatches } from '../api/watchlist';
 import { compareDescending } from '../utils/comparators';
 
-export const watchlistEntryCollection = {
-  name: 'watchlistEntries',
-  getCachePriority: getHighPriority,
-};
+export const watchlistEntryCollection = defineFeedCollection('watchlist-entries');
 
-export const watchlistMatchCollection = {
-  name: 'watchlistMatches',
-  isSharedWithSite: true,
-  getCachePriority: (match) => getHistoryPriority(match.occurredAt),
-};
+export const watchlistMatchCollection = { name: 'watchlistMatches', isSharedWithSite: true };
 
 export function createWatchlistEntriesQuery(site) {
   return {
-    key: 'all',
     siteId: site.id,
     collection: watchlistEntryCollection,
-    isWorkingSet: true,
-    fetchPage: (client, page) => listWatchlistEntries(client, { siteId: site.id, ...page }),
     matchesRecord: () => true,
     compareRecords: compareDescending((entry) => entry.createdAt),
   };
@@ -39,8 +29,4 @@ export function createWatchlistMatchListQuery(site) {
 
 export function createWatchlistMatchQuery(site, matchId) {
   return createRecordQuery(site, watchlistMatchCollection, matchId, getWatchlistMatch);
-}
-
-export function createWatchlistWorkingSet({ site }) {
-  return [createWatchlistEntriesQuery(site)];
 }

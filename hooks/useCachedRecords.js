@@ -1,9 +1,7 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useOfflineState } from './useOfflineState';
 import { useSession } from './useSession';
-import { selectRecords } from '../caching/cacheStore';
-import { useStores } from '../contexts/storesContext';
 import { applyPendingActions } from '../offline/applyPendingActions';
 
 /**
@@ -13,14 +11,8 @@ import { applyPendingActions } from '../offline/applyPendingActions';
  */
 export function useCachedRecords(query) {
   const { siteId, collection } = query;
-  const { memoryTrimmer } = useStores();
   const { user } = useSession();
-  const records = useOfflineState(({ cacheState, actions }) => {
-    const cachedRecords = selectRecords(cacheState, siteId, collection);
-    return applyPendingActions(cachedRecords, actions, { user, siteId, collection });
-  });
-
-  useEffect(() => memoryTrimmer.pinQuery(query), [memoryTrimmer, query]);
+  const records = useOfflineState((state) => applyPendingActions(state, { user, siteId, collection }));
 
   return useMemo(
     () => [...records.values()].filter(query.matchesRecord).sort(query.compareRecords),

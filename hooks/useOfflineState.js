@@ -1,16 +1,17 @@
 import { useSyncExternalStore } from 'react';
 
 import { useStores } from '../contexts/storesContext';
+import { getOfflineState } from '../offline/applyPendingActions';
 
 /**
  * Selects from the cache and the queue, without a render for each action of a backlog.
  *
- * @param {(state: {cacheState: object, actions: object[]}) => *} selectValue Must return the
- *   identical value for the same state.
+ * @param {(offlineState: object) => *} selectValue Receives the result of `getOfflineState`, and
+ *   must return the identical value for the same state.
  */
 export function useOfflineState(selectValue) {
-  const { cache, queue, changeNotifier } = useStores();
-  return useSyncExternalStore(changeNotifier.subscribe, () =>
-    selectValue({ cacheState: cache.getState(), actions: queue.getState().actions })
+  const stores = useStores();
+  return useSyncExternalStore(stores.changeNotifier.subscribe, () =>
+    selectValue(getOfflineState(stores))
   );
 }

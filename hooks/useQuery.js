@@ -4,8 +4,9 @@ import { useStore } from 'zustand';
 
 import { useCachedRecords } from './useCachedRecords';
 import { getQueryId } from '../caching/queryLoader';
-import { selectLastUpdatedAt } from '../caching/workingSet';
-import { useStores } from '../contexts/storesContext';
+import { useServices, useStores } from '../contexts/storesContext';
+
+const POLL_INTERVAL_MS = 15_000;
 
 const INITIAL_STATE = {
   isSettled: false,
@@ -15,7 +16,7 @@ const INITIAL_STATE = {
   hasLaterPages: false,
 };
 
-/** A periodic reload of the first page keeps the position that later pages have reached. */
+/** A reload of the first page keeps the position that later pages have reached. */
 function applyPage(state, page, cursor) {
   const position = {
     nextCursor: page.nextCursor,
@@ -31,28 +32,29 @@ function applyPage(state, page, cursor) {
 }
 
 /**
- * Shows `query` from the cache at once, and reloads it on focus and with each periodic refresh.
+ * Shows `query` from the cache at once, and reloads it on focus and after a reconnection.
  * Pass the result to RecordList, or to RecordLoader for the query of one record.
  *
  * @param {import('../caching/queryLoader').Query} query Memoized by the caller.
  * @param {number} [options.debounceMs] Delays the request after `query` changes.
+ * @param {boolean} [options.isPolled] For other people's records that are not in the change feed.
  */
-export function useQuery(query, { debounceMs = 0 } = {}) {
+export function useQuery(query, { debounceMs = 0, isPolled = false } = {}) {
   const { cache, session, sync, loadQuery } = useStores();
+  const { appLifecycle } = useServices();
   const records = useCachedRecords(query);
+  const evictionCount = useStore(cache, (state) => state.evictionCount);
   const queryId = getQueryId(query);
-  const [stateByQueryId, setStateByQueryId] = useState({});
-  const { isSettled, error, nextCursor, lastItem } = stateByQueryId[queryId] ?? INITIAL_STATE;
-  const isPrefetched = useStore(cache, (state) =>
-    Boolean(query.isWorkingSet && selectLastUpdatedAt(state, query.siteId))
-  );
+  const stateKey = `${queryId}/${evictionCount}`;
+  const [stateByKey, setStateByKey] = useState({});
+  const { isSettled, error, nextCursor, lastItem } = stateByKey[stateKey] ?? INITIAL_STATE;
 
   const loadPage = useCallback(
     async (cursor) => {
       const updateState = (getState) =>
-        setStateByQueryId((states) => ({
+        setStateByKey((states) => ({
           ...states,
-          [queryId]: getState(states[queryId] ?? INITIAL_STATE),
+          [stateKey]: getState(states[stateKey] ?? INITIAL_STATE),
         }));
       try {
         const page = await loadQuery(session.getClient(), query, cursor);
@@ -61,18 +63,28 @@ export function useQuery(query, { debounceMs = 0 } = {}) {
         updateState((state) => ({ ...state, isSettled: true, error: loadError }));
       }
     },
-    [loadQuery, session, query, queryId]
+    [loadQuery, session, query, stateKey]
   );
 
   useFocusEffect(
     useCallback(() => {
       const timer = setTimeout(() => loadPage(), debounceMs);
-      const unsubscribe = sync.subscribe(() => loadPage());
+      const unsubscribe = sync.subscribe((state, previousState) => {
+        if (state.refreshCount > previousState.refreshCount) loadPage();
+      });
       return () => {
         clearTimeout(timer);
         unsubscribe();
       };
     }, [sync, loadPage, debounceMs])
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isPolled) return undefined;
+      const timer = setInterval(() => appLifecycle.isInForeground() && loadPage(), POLL_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [appLifecycle, isPolled, loadPage])
   );
 
   // Cached records beyond the last loaded page may have gaps, so they show only after a failure.
@@ -85,9 +97,10 @@ export function useQuery(query, { debounceMs = 0 } = {}) {
   );
 
   return {
+    queryId,
     items,
-    isLoading: !isSettled && !isPrefetched,
-    error: isPrefetched ? null : error,
+    isLoading: !isSettled,
+    error,
     hasNextPage: Boolean(nextCursor) && !error,
     loadNextPage: () => loadPage(nextCursor),
     refreshQuery: () => Promise.all([sync.syncWithServer(), loadPage()]),

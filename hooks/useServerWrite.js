@@ -7,7 +7,7 @@ import { UserFacingError } from '../utils/errors';
  * work uses the outbox instead.
  */
 export function useServerWrite() {
-  const { cache, session } = useStores();
+  const { cache, session, sync } = useStores();
   const { site } = useSession();
 
   async function sendRequest(request) {
@@ -24,8 +24,10 @@ export function useServerWrite() {
   async function sendWriteRequest(collection, id, request) {
     const client = session.getClient();
     const record = (await sendRequest(request)) ?? null;
-    const isSameSession = client === session.getClient();
-    if (isSameSession) await cache.saveWriteResult(site.id, collection, id ?? record.id, record);
+    if (client !== session.getClient()) return record;
+    // Only the change feed writes the working set.
+    if (collection.isInFeed) await sync.pullChanges();
+    else await cache.saveWriteResult(site.id, collection, id ?? record.id, record);
     return record;
   }
 

@@ -22,7 +22,7 @@ export function useNow(intervalMs = 10_000) {
 export function useSiteTime() {
   const { clock, sync } = useStores();
   const timezone = useSession().site?.timezone;
-  // The selector runs on each periodic refresh, so `today` is updated after midnight.
+  // The selector runs after each pull, so `today` follows midnight.
   const today = useStore(sync, () => getLocalDate(clock.getTimestamp(), timezone));
 
   return useMemo(

@@ -9,7 +9,7 @@ export function useSiteWrite() {
 
   return async function sendSiteRequest(request) {
     await sendRequest(request);
-    // A failure is ignored: the write has succeeded, and the periodic refresh retries the read.
+    // A failure is ignored: the write has succeeded, and the next pull retries the read.
     await session.refreshSession().catch(ignoreError);
   };
 }

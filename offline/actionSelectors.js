@@ -11,6 +11,12 @@ export function isActionVisible(action, user) {
   );
 }
 
+/** A rejected action is replayed only when it records something that did happen. */
+export function isActionReplayed(action) {
+  const { isReplayedWhenRejected } = getActionType(action.type);
+  return action.status !== 'rejected' || Boolean(isReplayedWhenRejected?.(action));
+}
+
 export function isUploadAction(action) {
   return Boolean(getActionType(action.type).isUpload);
 }

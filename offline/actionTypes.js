@@ -19,6 +19,8 @@ import { watchlistActionTypes } from './watchlistActions';
  *   the record, or with nothing after a delete.
  * @property {(record: object | undefined, action) => object | undefined} applyAction Returns the
  *   record as the server will have it. `record` may already include the action's effect.
+ * @property {(action) => boolean} [isReplayedWhenRejected] True for an arrival or a departure, so
+ *   that the lists of people on site stay true.
  * @property {(action) => {title: string, details?: string}} describeAction Returns display text.
  * @property {(action) => {label: string, screen: string} | null} [getCorrection] The form that
  *   corrects a rejected action. It receives the route parameter `actionId`.

@@ -1,10 +1,13 @@
-import { isActionVisible, isUploadAction, selectUnblockedActions } from './actionSelectors';
+import { isActionReplayed, isActionVisible, isUploadAction } from './actionSelectors';
 import { getActionType } from './actionTypes';
+import { selectRecords } from '../caching/cacheStore';
 import { memoizeByIdentity, memoizeLastCall } from '../utils/memoize';
 
 function applyAction(previousRecord, action) {
-  const record = getActionType(action.type).applyAction(previousRecord, action);
-  return record && !isUploadAction(action) ? { ...record, isPending: true } : record;
+  const record = action.record ?? getActionType(action.type).applyAction(previousRecord, action);
+  if (!record || action.status === 'acknowledged' || isUploadAction(action)) return record;
+  if (action.status === 'pending') return { ...record, isPending: true };
+  return record === previousRecord ? record : { ...record, isPending: true, isRejected: true };
 }
 
 // A replay recomputes only the records that have changed, and the others keep their identity.
@@ -23,11 +26,11 @@ function replayActions(cachedRecords, actions) {
   return records;
 }
 
-/** Comparing IDs is sufficient: an action gets a new `id` whenever its request changes. */
-function haveSameIds(firstActions, secondActions) {
+/** An action gets a new `id` whenever its request changes. */
+function haveSameEffect(firstActions, secondActions) {
   return (
     firstActions.length === secondActions.length &&
-    firstActions.every((action, index) => action.id === secondActions[index].id)
+    firstActions.every(({ id, status }, index) => id === secondActions[index].id && status === secondActions[index].status)
   );
 }
 
@@ -35,34 +38,48 @@ function createScopedReplay({ user, siteId, collection }) {
   const replayMemoized = memoizeLastCall(replayActions);
   let relevantActions = [];
 
-  const selectRelevantActions = memoizeLastCall((actions) => {
-    const selectedActions = selectUnblockedActions(actions).filter(
+  const selectRelevantActions = memoizeLastCall((acknowledgedActions, actions) => {
+    const selectedActions = [...acknowledgedActions, ...actions].filter(
       (action) =>
         (collection.spansSites || action.siteId === siteId) &&
         getActionType(action.type).collection === collection &&
-        isActionVisible(action, user)
+        isActionVisible(action, user) &&
+        isActionReplayed(action)
     );
-    if (!haveSameIds(relevantActions, selectedActions)) relevantActions = selectedActions;
+    if (!haveSameEffect(relevantActions, selectedActions)) relevantActions = selectedActions;
     return relevantActions;
   });
 
-  return (cachedRecords, actions) => replayMemoized(cachedRecords, selectRelevantActions(actions));
+  return ({ cacheState, acknowledgedActions, actions }) =>
+    replayMemoized(
+      selectRecords(cacheState, siteId, collection),
+      selectRelevantActions(acknowledgedActions, actions)
+    );
 }
 
 // Keyed by the session's `user` object, so that the records are garbage-collected with it.
 const getUserReplays = memoizeByIdentity(() => ({}));
 
+/** The state from which screens derive their records. */
+export function getOfflineState({ cache, acknowledged, queue }) {
+  return {
+    cacheState: cache.getState(),
+    acknowledgedActions: acknowledged.getState().actions,
+    actions: queue.getState().actions,
+  };
+}
+
 /**
- * Returns `cachedRecords` with the unblocked `actions` applied. A record has `isPending` when an
- * action other than an upload changed it. The same Map is returned until the records of `scope`
- * change.
+ * Returns the cached records of `scope` by ID, with the device's actions applied. A record has
+ * `isPending` when an unsent action other than an upload changed it, and `isRejected` when that
+ * action is rejected. The same Map is returned until the records of `scope` change.
  *
- * @param {Map<string, object>} cachedRecords The site's records of `scope.collection`, by ID.
+ * @param offlineState The result of `getOfflineState`.
  * @param {{user: object, siteId: string, collection: object}} scope
  */
-export function applyPendingActions(cachedRecords, actions, scope) {
+export function applyPendingActions(offlineState, scope) {
   const replays = getUserReplays(scope.user);
   const key = `${scope.siteId}/${scope.collection.name}`;
   replays[key] ??= createScopedReplay(scope);
-  return replays[key](cachedRecords, actions);
+  return replays[key](offlineState);
 }

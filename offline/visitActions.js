@@ -1,5 +1,5 @@
 import { NOT_NOTIFIED_MESSAGE } from '@gatebook/domain/accessControlFields';
-import { calculateCheckOut, canTransitionVisit } from '@gatebook/domain/visits';
+import { calculateCheckOut, canTransitionVisit, isSameStay } from '@gatebook/domain/visits';
 
 import * as visitsApi from '../api/visits';
 import { visitCollection } from '../caching/visitQueries';
@@ -67,6 +67,7 @@ export const visitActionTypes = {
         visitorId: payload.body.visitor.id,
       };
     },
+    isReplayedWhenRejected: ({ payload }) => payload.body.status === 'on_site',
     describeAction: ({ payload: { body } }) => ({
       title: `${body.status === 'on_site' ? 'Walk-in' : 'Booking'}: ${body.visitor.fullName}`,
       details: describeVisitFields(body),
@@ -95,11 +96,13 @@ export const visitActionTypes = {
     sendAction: (client, { recordId, payload }, options) =>
       visitsApi.checkInVisit(client, recordId, payload.body, options),
     applyAction(cachedVisit, action) {
-      // Falls back to `payload.visit`, so the check-in applies even after the booking is evicted.
-      const visit = cachedVisit ?? action.payload.visit;
-      if (!canApplyTransition(visit, 'on_site')) return visit;
-      return { ...visit, ...action.payload.body, ...getCheckInAuthor(action), status: 'on_site' };
+      const { visit: booking, body } = action.payload;
+      if (cachedVisit && isSameStay(cachedVisit, body.checkInAt)) return cachedVisit;
+      // The visitor is inside even when the booking was cancelled, deleted or used meanwhile.
+      const visit = canApplyTransition(cachedVisit, 'on_site') ? cachedVisit : booking;
+      return { ...visit, ...body, ...getCheckInAuthor(action), status: 'on_site' };
     },
+    isReplayedWhenRejected: () => true,
     describeAction: ({ payload: { visit, body } }) => ({
       title: `Check-in: ${visit.visitor.fullName}`,
       details: describeVisitFields({ ...visit, ...body }),
@@ -126,6 +129,7 @@ export const visitActionTypes = {
         checkOutByName: userName,
       };
     },
+    isReplayedWhenRejected: () => true,
     describeAction: ({ payload }) => ({ title: `Check-out: ${payload.visitorName}` }),
     getResponseWarning: getAccessControlWarning,
   },

@@ -6,7 +6,7 @@ const THROTTLE_INTERVAL_MS = 3000;
  * backlog is being sent, notifications are throttled to one per THROTTLE_INTERVAL_MS. A new, failed
  * or corrected action, and the end of the backlog, notify immediately.
  */
-export function createChangeNotifier({ cache, queue }) {
+export function createChangeNotifier({ cache, acknowledged, queue }) {
   const listeners = new Set();
   let throttleTimer = null;
   let hasDelayedChange = false;
@@ -23,11 +23,13 @@ export function createChangeNotifier({ cache, queue }) {
     if (hasDelayedChange) notifyListeners({ startsThrottle: true });
   }
 
-  cache.subscribe(() => {
+  function handleRecordChange() {
     if (throttleTimer) hasDelayedChange = true;
     else notifyListeners({ startsThrottle: false });
-  });
+  }
 
+  cache.subscribe(handleRecordChange);
+  acknowledged.subscribe(handleRecordChange);
   queue.subscribe(({ actions }, previousState) => {
     const isSendingBacklog = actions.length > 0 && actions.length < previousState.actions.length;
     if (isSendingBacklog && throttleTimer) hasDelayedChange = true;

@@ -9,21 +9,24 @@ import { createSessionStore } from './sessionStore';
 import { createSyncStore } from './syncStore';
 import { createApiClient } from '../api/client';
 import { createCacheStore } from '../caching/cacheStore';
-import { createMemoryTrimmer } from '../caching/memoryTrimmer';
 import { createQueryLoader } from '../caching/queryLoader';
+import { createAcknowledgedStore } from '../offline/acknowledgedStore';
 import { createOutbox } from '../offline/outbox';
 import { createPhotoStore } from '../offline/photoStore';
+import { createPriorityStorage } from '../offline/priorityStorage';
 import { createQueueStore } from '../offline/queueStore';
 import { ignoreError } from '../utils/async';
 
 /** Creates all app state from `services`. Call `loadStores`, then `sync.startSync`. */
 export function createStores(services) {
-  const { apiUrl, storage, tokenStorage, createId } = services;
+  const { apiUrl, tokenStorage, createId } = services;
+  const cache = createCacheStore(services.storage);
+  const storage = createPriorityStorage(services.storage, cache);
   const clock = createServerClock(services);
   const connection = createConnectionStore();
   const feedback = createFeedbackStore();
   const queue = createQueueStore(storage);
-  const cache = createCacheStore({ storage, clock });
+  const acknowledged = createAcknowledgedStore(storage);
   const loadQuery = createQueryLoader(cache);
 
   function createClient(options) {
@@ -50,17 +53,18 @@ export function createStores(services) {
   const session = createSessionStore({ storage, credentials, cache, createClient });
   const photoStore = createPhotoStore({ services, queue, session, credentials });
   const stores = {
+    acknowledged,
     cache,
-    changeNotifier: createChangeNotifier({ cache, queue }),
+    changeNotifier: createChangeNotifier({ cache, acknowledged, queue }),
     clock,
     connection,
     credentials,
     feedback,
     loadQuery,
-    memoryTrimmer: createMemoryTrimmer({ cache, clock }),
     photoStore,
     queue,
     session,
+    storage,
   };
   const outbox = createOutbox({
     ...stores,
@@ -90,7 +94,7 @@ export function createStores(services) {
   }
 
   async function loadStores() {
-    await Promise.all([clock.loadOffset(), queue.loadActions(), credentials.loadTokens()]);
+    await Promise.all([clock.loadOffset(), queue.loadActions(), acknowledged.loadActions(), credentials.loadTokens()]);
     await loadDraftsAndDeleteUnusedFiles();
     await session.restoreSession();
   }

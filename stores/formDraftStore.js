@@ -42,8 +42,8 @@ function getAddedPhotoPaths({ values: { photoPaths = [] }, defaultValues }) {
 }
 
 /** The unsubmitted forms of every user of the device. Each change is persisted at once. */
-export function createFormDraftStore({ services, clock, feedback, photoStore, queue, session }) {
-  const { createId, photos, storage } = services;
+export function createFormDraftStore({ services, clock, feedback, photoStore, queue, session, storage }) {
+  const { createId, photos } = services;
   const draftsById = new Map();
   const storedDraftsById = new Map();
   const openDraftIds = new Set();

@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { selectRecords } from '../caching/cacheStore';
+import { selectLastUpdatedAt, selectRecords } from '../caching/cacheStore';
 import { rollCallCollection } from '../caching/rollCallQueries';
-import { selectLastUpdatedAt } from '../caching/workingSet';
 import { buildSaveRollCallAction } from '../offline/rollCallActions';
 import { createMutex } from '../utils/async';
 import { pickChanges } from '../utils/changes';
@@ -15,8 +14,8 @@ const IDLE_TIMEOUT_MS = 4 * 60 * 60 * 1000;
  * `{id, startedAt, lastMarkedAt, listUpdatedAt, people}`. It is persisted only once `lastMarkedAt`
  * is set.
  */
-export function createRollCallStore(stores, { storage, createId }) {
-  const { cache, clock, feedback, outbox, queue, session } = stores;
+export function createRollCallStore(stores, { createId }) {
+  const { acknowledged, cache, clock, feedback, outbox, queue, session, storage } = stores;
   const { user, siteId } = session.getState();
   const storageKey = `rollCall/${user.id}/${siteId}`;
   const store = createStore(() => ({ rollCall: null }));
@@ -45,8 +44,9 @@ export function createRollCallStore(stores, { storage, createId }) {
 
   /** True when the app was killed between queueing a roll call and removing `storageKey`. */
   function isSubmitted({ id }) {
+    const actions = [...acknowledged.getState().actions, ...queue.getState().actions];
     return (
-      queue.getState().actions.some((action) => action.recordId === id) ||
+      actions.some((action) => action.recordId === id) ||
       selectRecords(cache.getState(), siteId, rollCallCollection).get(id)?.finishedAt
     );
   }

@@ -57,11 +57,12 @@ export function createSessionStore({ storage, credentials, cache, createClient }
     ...store,
     endSession,
     getClient,
+    getSite: () => selectSite(store.getState()),
 
     async restoreSession() {
       const state = JSON.parse(await storage.getItem(STORAGE_KEY));
       if (state && credentials.isSignedIn(state.user.id)) {
-        await cache.openCache(state.user.id);
+        await cache.openCache(state.user);
         store.setState(state);
       } else {
         await endSession();
@@ -72,7 +73,7 @@ export function createSessionStore({ storage, credentials, cache, createClient }
       const { token, user } = await authApi.signIn(createClient(), emailAndPassword);
       const sites = await fetchSites(createClient({ getToken: () => token }));
       await credentials.saveToken(user.id, token);
-      await cache.openCache(user.id);
+      await cache.openCache(user);
       await saveState(buildSessionState(user, sites, null));
     },
 
@@ -98,7 +99,7 @@ export function createSessionStore({ storage, credentials, cache, createClient }
       appliedRefreshNumber = refreshNumber;
       const previousState = store.getState();
       await Promise.all([
-        isAccessChanged(previousState.user, user) && cache.clearCache(),
+        isAccessChanged(previousState.user, user) && cache.restrictCache(user),
         saveState(buildSessionState(user, sites, previousState.siteId)),
       ]);
     },

@@ -1,43 +1,53 @@
+import { isSiteMember } from '@gatebook/domain/roles';
 import { createStore } from 'zustand/vanilla';
 
-import { selectSite } from './sessionStore';
-import { createWorkingSetQueries, syncStateCollection } from '../caching/workingSet';
 import { selectUnblockedActions } from '../offline/actionSelectors';
+import { createPullScheduler } from '../offline/feed/pullScheduler';
+import { createSitePuller } from '../offline/feed/sitePuller';
 import { ignoreError } from '../utils/async';
-import { getLocalDate } from '../utils/dates';
-
-const REFRESH_INTERVAL_MS = 15_000;
 
 /**
- * Decides when the queue is sent and the cache is refreshed. `refreshCount` increases with each
- * refresh, which makes the focused screen reload its own queries.
+ * Decides when the queue is sent and the change feed is pulled. An increment of `refreshCount`
+ * makes the focused screen reload its own queries. `pullCount` increases at least once a minute.
  */
-export function createSyncStore({
-  services,
-  connection,
-  session,
-  credentials,
-  queue,
-  outbox,
-  cache,
-  loadQuery,
-  memoryTrimmer,
-  clock,
-}) {
-  const store = createStore(() => ({ refreshCount: 0 }));
+export function createSyncStore(stores) {
+  const { services, connection, session, credentials, queue, acknowledged, outbox, cache } = stores;
+  const store = createStore(() => ({ refreshCount: 0, pullCount: 0 }));
+  const puller = createSitePuller({ ...stores, onUserChange: refreshScreens });
+  const scheduler = createPullScheduler({
+    runPull,
+    isInForeground: () => services.appLifecycle.isInForeground(),
+  });
+  let otherSitesController;
 
-  async function refreshWorkingSet() {
-    const { user } = session.getState();
-    const site = selectSite(session.getState());
-    if (!site) return;
-    const saveSyncState = cache.beginRead(site.id, syncStateCollection);
-    const today = getLocalDate(clock.getTimestamp(), site.timezone);
-    const queries = createWorkingSetQueries({ user, site, today });
-    await Promise.all(queries.map((query) => loadQuery(session.getClient(), query)));
-    await saveSyncState([[site.id, { id: site.id, updatedAt: clock.getTimestamp() }]]);
-    for (const collection of new Set(queries.map((query) => query.collection))) {
-      await memoryTrimmer.trimCollection(site.id, collection);
+  function refreshScreens() {
+    store.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 }));
+  }
+
+  async function runPull(options) {
+    const { siteId } = session.getState();
+    try {
+      if (!siteId) throw new Error('No site is selected');
+      await puller.pullSelectedSite(options);
+    } catch (error) {
+      // No feed reports the user's changes, so each retry reloads their sites.
+      if (!siteId || error.status === 403) await session.refreshSession();
+      throw error;
+    } finally {
+      store.setState(({ pullCount }) => ({ pullCount: pullCount + 1 }));
+      revokeUnneededTokens();
+      // Repeats the cache writes that have failed, also while offline.
+      await cache.saveCache();
     }
+  }
+
+  /** A failed pull needs no handling here: the API client reports it to the offline banner. */
+  async function pullAllSites() {
+    otherSitesController?.abort();
+    otherSitesController = new AbortController();
+    const { signal } = otherSitesController;
+    await scheduler.pullNow();
+    if (!signal.aborted) puller.pullOtherSites(signal).catch(ignoreError);
   }
 
   function revokeUnneededTokens() {
@@ -46,18 +56,9 @@ export function createSyncStore({
     );
   }
 
-  /** A failed read needs no handling here: the API client reports it to the offline banner. */
-  async function refreshAllData() {
-    store.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 }));
-    await Promise.allSettled([
-      session.refreshSession(),
-      refreshWorkingSet(),
-      revokeUnneededTokens(),
-    ]);
-  }
-
   async function syncWithServer() {
-    await Promise.all([outbox.processQueue().then(revokeUnneededTokens), refreshAllData()]);
+    refreshScreens();
+    await Promise.all([outbox.processQueue().then(revokeUnneededTokens), pullAllSites()]);
   }
 
   function handleConnectivity(isConnected) {
@@ -66,23 +67,23 @@ export function createSyncStore({
   }
 
   function handleReachability({ isOnline }, previousState) {
-    if (isOnline && !previousState.isOnline) outbox.processQueue();
-  }
-
-  function handleSessionChange() {
+    if (isOnline === previousState.isOnline) return;
+    scheduler.handleReachability(isOnline);
+    if (!isOnline) return;
     outbox.processQueue();
-    revokeUnneededTokens();
-    refreshWorkingSet().catch(ignoreError);
+    refreshScreens();
   }
 
-  function handleInterval() {
-    if (services.appLifecycle.isInForeground()) refreshAllData();
+  function handleSessionChange({ user }) {
+    acknowledged.removeActions((action) => !user || !isSiteMember(user, action.siteId));
+    puller.resetUserVersion();
+    syncWithServer();
   }
 
   /** Returns the function that stops all background work. */
   function startSync() {
     outbox.startProcessor();
-    const intervalTimer = setInterval(handleInterval, REFRESH_INTERVAL_MS);
+    scheduler.startScheduler();
     const unsubscribeFunctions = [
       services.connectivity.subscribeToConnection(handleConnectivity),
       services.appLifecycle.subscribeToForeground(syncWithServer),
@@ -90,14 +91,15 @@ export function createSyncStore({
       session.subscribe(handleSessionChange),
       queue.subscribe(revokeUnneededTokens),
     ];
-    syncWithServer();
+    handleSessionChange(session.getState());
 
     return function stopSync() {
       outbox.stopProcessor();
-      clearInterval(intervalTimer);
+      scheduler.stopScheduler();
+      otherSitesController.abort();
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     };
   }
 
-  return { ...store, startSync, syncWithServer };
+  return { ...store, startSync, syncWithServer, pullChanges: scheduler.pullNow };
 }

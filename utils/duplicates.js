@@ -3,3 +3,10 @@ export function removeDuplicates(items, getKey) {
   const keys = items.map(getKey);
   return items.filter((_item, index) => keys.indexOf(keys[index]) === index);
 }
+
+/** Returns the distinct `values`, most frequent first. */
+export function sortByFrequency(values) {
+  const counts = new Map();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return [...counts.keys()].sort((first, second) => counts.get(second) - counts.get(first));
+}

@@ -5,12 +5,12 @@ import { useStore } from 'zustand';
 import AppText from './AppText';
 import Icon from './Icon';
 import TouchTarget from './TouchTarget';
-import { selectLastUpdatedAt } from '../../caching/workingSet';
 import { useStores } from '../../contexts/storesContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOfflineState } from '../../hooks/useOfflineState';
 import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
+import { useLastUpdatedAt } from '../../hooks/useWorkingSet';
 import { spacing, tones } from '../../theme';
 import { formatCount, joinParts } from '../../utils/text';
 
@@ -18,13 +18,13 @@ import { formatCount, joinParts } from '../../utils/text';
 export default function OfflineBanner() {
   const navigation = useNavigation();
   const route = useRoute();
-  const { cache, queue } = useStores();
+  const { queue } = useStores();
   const { site } = useSession();
   const { formatTimestamp } = useSiteTime();
   const isOnline = useIsOnline();
   const actions = useOfflineState((state) => state.actions);
   const unreadableCount = useStore(queue, (state) => state.unreadableEntries.length);
-  const lastUpdatedAt = useStore(cache, (state) => selectLastUpdatedAt(state, site?.id));
+  const lastUpdatedAt = useLastUpdatedAt();
 
   const hasFailure = unreadableCount > 0 || actions.some((action) => action.attempts > 0);
   if (isOnline && !hasFailure) return null;
@@ -36,7 +36,8 @@ export default function OfflineBanner() {
     !isOnline && 'Offline',
     notSentCount > 0 && `${formatCount(notSentCount, 'change')} not sent`,
     pendingCount > 0 && `${formatCount(pendingCount, 'change')} waiting to send`,
-    !isOnline && lastUpdatedAt && `last updated ${formatTimestamp(lastUpdatedAt)}`
+    !isOnline && lastUpdatedAt && `last updated ${formatTimestamp(lastUpdatedAt)}`,
+    !isOnline && site && !lastUpdatedAt && "this site's records are not loaded"
   );
   const { background, foreground } = notSentCount > 0 ? tones.red : tones.amber;
   const opensPendingChanges = route.name !== 'PendingChanges';

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import QueryPlaceholder from './QueryPlaceholder';
 import ScrollContent from './ScrollContent';
 
@@ -8,7 +10,11 @@ import ScrollContent from './ScrollContent';
  * @param {string} props.recordName For example "visit".
  */
 export default function RecordLoader({ result, recordName, children }) {
-  const [record] = result.items;
+  // An evicted record stays on screen while it is reloaded, so that an open form keeps its text.
+  const [lastRecord, setLastRecord] = useState();
+  const isUnconfirmed = lastRecord?.queryId === result.queryId && (result.isLoading || result.error);
+  const record = result.items[0] ?? (isUnconfirmed ? lastRecord?.record : undefined);
+  if (record !== lastRecord?.record) setLastRecord({ queryId: result.queryId, record });
   if (record) return children(record);
 
   const emptyState = {

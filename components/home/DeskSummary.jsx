@@ -10,16 +10,15 @@ import { useOnSiteVisits } from '../visits/useVisits';
 
 export default function DeskSummary() {
   const navigation = useNavigation();
-  const { items, isLoading, error } = useOnSiteVisits();
-  const isCountKnown = items.length > 0 || (!isLoading && !error);
+  const { itemCount } = useOnSiteVisits();
 
   return (
     <Card style={styles.card}>
       <TouchTarget
-        label={isCountKnown ? `${items.length} on site` : 'Visitors on site'}
+        label={itemCount === null ? 'Visitors on site' : `${itemCount} on site`}
         onPress={() => navigation.navigate('Visits', { screen: 'Active' })}>
         <AppText variant="heading" color={colors.primary}>
-          {isCountKnown ? items.length : '–'}
+          {itemCount ?? '–'}
         </AppText>
         <AppText variant="secondary">on site</AppText>
       </TouchTarget>

@@ -27,7 +27,7 @@ export default function ExpectedToday() {
   const navigation = useNavigation();
   const result = useTodaysBookings();
   const bookings = selectNextBookings(result.items, useNow(REFRESH_INTERVAL_MS));
-  const seeAllLabel = bookings.length > 0 ? `See all ${result.items.length}` : 'See all';
+  const seeAllLabel = result.itemCount ? `See all ${result.itemCount}` : 'See all';
   const emptyState = {
     title: 'Nobody else is expected today',
     hint: 'Bookings for today appear here.',

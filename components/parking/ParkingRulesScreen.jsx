@@ -2,8 +2,8 @@ import { VEHICLE_TYPE_LABELS, VEHICLE_TYPES } from '@gatebook/domain/vehicles';
 import { useMemo } from 'react';
 
 import { createParkingRulesQuery } from '../../caching/parkingRuleQueries';
-import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
+import { useWorkingSet } from '../../hooks/useWorkingSet';
 import { formatAmount, formatMoney } from '../../utils/money';
 import { joinParts } from '../../utils/text';
 import CreateFooter from '../common/CreateFooter';
@@ -19,7 +19,7 @@ function describeRule({ graceMinutes, dailyCapMinor, currency }) {
 
 export default function ParkingRulesScreen({ navigation }) {
   const { site } = useSession();
-  const result = useQuery(useMemo(() => createParkingRulesQuery(site), [site]));
+  const result = useWorkingSet(useMemo(() => createParkingRulesQuery(site), [site]));
   const unusedVehicleType = VEHICLE_TYPES.find((type) =>
     result.items.every((rule) => rule.vehicleType !== type)
   );

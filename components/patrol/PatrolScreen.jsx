@@ -14,6 +14,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
 import { useNow } from '../../hooks/useSiteTime';
+import { useWorkingSet } from '../../hooks/useWorkingSet';
 import { buildStartPatrolAction } from '../../offline/patrolActions';
 import { formatDuration } from '../../utils/dates';
 import ActionButton from '../common/ActionButton';
@@ -30,8 +31,8 @@ export default function PatrolScreen({ navigation }) {
   const { user, site } = useSession();
   const now = useNow();
   const isTablet = useIsTablet();
-  const routesResult = useQuery(useMemo(() => createPatrolRoutesQuery(site), [site]));
-  const openSessions = useQuery(useMemo(() => createOpenPatrolSessionsQuery(site), [site])).items;
+  const routesResult = useWorkingSet(useMemo(() => createPatrolRoutesQuery(site), [site]));
+  const { items: openSessions } = useQuery(useMemo(() => createOpenPatrolSessionsQuery(site), [site]), { isPolled: hasRole(user, 'supervisor') });
   const ownSession = openSessions.find((session) => session.guardId === user.id);
 
   function showSession(patrolSessionId) {

@@ -1,3 +1,4 @@
+import { hasRole } from '@gatebook/domain/roles';
 import { useMemo } from 'react';
 
 import { createPatrolSessionQuery } from '../../caching/patrolQueries';
@@ -6,8 +7,9 @@ import { useSession } from '../../hooks/useSession';
 
 /** Returns the result of useQuery for one patrol session. */
 export function usePatrolSession(patrolSessionId) {
-  const { site } = useSession();
+  const { user, site } = useSession();
   return useQuery(
-    useMemo(() => createPatrolSessionQuery(site, patrolSessionId), [site, patrolSessionId])
+    useMemo(() => createPatrolSessionQuery(site, patrolSessionId), [site, patrolSessionId]),
+    { isPolled: hasRole(user, 'supervisor') }
   );
 }

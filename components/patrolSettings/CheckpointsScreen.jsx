@@ -4,6 +4,7 @@ import { useLabelCommands } from './useLabelCommands';
 import { createCheckpointsQuery, createPatrolRoutesQuery } from '../../caching/patrolQueries';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
+import { useWorkingSet } from '../../hooks/useWorkingSet';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
@@ -28,7 +29,7 @@ function describeRoutes(checkpoint, patrolRoutes) {
 export default function CheckpointsScreen({ navigation }) {
   const { site } = useSession();
   const result = useQuery(useMemo(() => createCheckpointsQuery(site), [site]));
-  const patrolRoutes = useQuery(useMemo(() => createPatrolRoutesQuery(site), [site])).items;
+  const patrolRoutes = useWorkingSet(useMemo(() => createPatrolRoutesQuery(site), [site])).items;
   const { printProps, shareProps } = useLabelCommands(result.items);
 
   const labelButtons = (

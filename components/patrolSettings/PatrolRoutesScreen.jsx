@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { createPatrolRoutesQuery } from '../../caching/patrolQueries';
-import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
+import { useWorkingSet } from '../../hooks/useWorkingSet';
 import CreateFooter from '../common/CreateFooter';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
@@ -15,7 +15,7 @@ const EMPTY_STATE = {
 
 export default function PatrolRoutesScreen({ navigation }) {
   const { site } = useSession();
-  const result = useQuery(useMemo(() => createPatrolRoutesQuery(site), [site]));
+  const result = useWorkingSet(useMemo(() => createPatrolRoutesQuery(site), [site]));
   const openForm = (patrolRoute) => navigation.navigate('PatrolRouteForm', { patrolRoute });
 
   return (

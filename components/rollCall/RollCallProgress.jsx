@@ -1,24 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { formatSafeCount } from './rollCallLabels';
-import { selectLastUpdatedAt } from '../../caching/workingSet';
-import { useStores } from '../../contexts/storesContext';
-import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
+import { useLastUpdatedAt } from '../../hooks/useWorkingSet';
 import { colors, spacing } from '../../theme';
 import AppText from '../common/AppText';
 
 export default function RollCallProgress({ counts }) {
-  const { cache } = useStores();
-  const { site } = useSession();
   const { formatTimestamp } = useSiteTime();
-  const updatedAt = useStore(cache, (state) => selectLastUpdatedAt(state, site.id));
+  const updatedAt = useLastUpdatedAt();
 
   return (
     <View style={styles.row}>
       <AppText variant="heading" color={colors.primary} aria-live="polite">
-        {formatSafeCount(counts)}
+        {updatedAt ? formatSafeCount(counts) : `${counts.safeCount} safe`}
       </AppText>
       {updatedAt ? (
         <AppText variant="secondary">{`List updated ${formatTimestamp(updatedAt)}`}</AppText>

@@ -1,20 +1,22 @@
 import { useMemo } from 'react';
 
-import { createRosterQuery } from '../../caching/rollCallQueries';
+import { createStaffOnShiftQuery } from '../../caching/rollCallQueries';
+import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useOfflineState } from '../../hooks/useOfflineState';
-import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
 import { listPeopleOnSite } from '../../offline/peopleOnSite';
+import { useOnSiteVisits } from '../visits/useVisits';
 
-/** Returns a useQuery-shaped result whose `items` are the visitors and staff on site. */
+/** A result like that of useQuery, whose `items` are the visitors and staff who are inside. */
 export function usePeopleOnSite() {
-  const { user, site } = useSession();
-  const rosterResult = useQuery(useMemo(() => createRosterQuery(site), [site]));
-  const cacheState = useOfflineState((state) => state.cacheState);
-  const actions = useOfflineState((state) => state.actions);
-  const items = useMemo(
-    () => listPeopleOnSite(cacheState, actions, { user, siteId: site.id }),
-    [cacheState, actions, user, site.id]
-  );
-  return { ...rosterResult, items };
+  const { site } = useSession();
+  const { items: visits, ...result } = useOnSiteVisits();
+  const staffOnShift = useCachedRecords(useMemo(() => createStaffOnShiftQuery(site), [site]));
+  const acknowledgedActions = useOfflineState((state) => state.acknowledgedActions);
+  const queuedActions = useOfflineState((state) => state.actions);
+  const items = useMemo(() => {
+    const actions = [...acknowledgedActions, ...queuedActions];
+    return listPeopleOnSite({ siteId: site.id, visits, staffOnShift, actions });
+  }, [site.id, visits, staffOnShift, acknowledgedActions, queuedActions]);
+  return { ...result, items };
 }

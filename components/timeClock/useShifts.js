@@ -5,11 +5,12 @@ import { createShiftListQuery } from '../../caching/shiftQueries';
 import { createLatestTimeEntriesQuery } from '../../caching/timeEntryQueries';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
+import { useWorkingSet } from '../../hooks/useWorkingSet';
 
 /** The result of useQuery for the signed-in user's last shifts at any site, oldest first. */
 export function useRecentShifts() {
   const { site } = useSession();
-  const result = useQuery(useMemo(() => createLatestTimeEntriesQuery(site), [site]));
+  const result = useWorkingSet(useMemo(() => createLatestTimeEntriesQuery(site), [site]));
   const entries = result.items;
   const items = useMemo(() => {
     const pendingIds = entries.filter((entry) => entry.isPending).map((entry) => entry.id);

@@ -4,6 +4,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { visitFormSchema } from './visitFormSchemas';
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
+import { useIsSiteLoaded } from '../../hooks/useWorkingSet';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';
@@ -25,6 +26,7 @@ export default function WatchlistScreening({ form, screening, getArrival }) {
   const { entries, findHits, decisionRequest, denyEntry } = screening;
   const navigation = useNavigation();
   const { feedback } = useStores();
+  const isSiteLoaded = useIsSiteLoaded();
   const { isSubmitting } = useFormState();
   const [visitor, vehicle] = useWatch({ name: IDENTITY_FIELDS });
   const hits = findHits(getArrival({ visitor, vehicle }));
@@ -46,6 +48,9 @@ export default function WatchlistScreening({ form, screening, getArrival }) {
 
   return (
     <>
+      {!isSiteLoaded && (
+        <Notice text="The watchlist is not loaded on this device, so you will not be warned of a match" />
+      )}
       {hits.length > 0 && (
         <>
           <Notice

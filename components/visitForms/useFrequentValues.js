@@ -1,19 +1,36 @@
 import { useMemo } from 'react';
 
-import { createVisitSuggestionsQuery } from '../../caching/visitSuggestionQueries';
+import { createVisitListQuery } from '../../caching/visitQueries';
+import { createVisitorListQuery } from '../../caching/visitorQueries';
 import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useSession } from '../../hooks/useSession';
-import { removeDuplicates } from '../../utils/duplicates';
+import { removeDuplicates, sortByFrequency } from '../../utils/duplicates';
 
+const MAX_VALUE_COUNT = 30;
 const DEFAULT_PURPOSES = ['Delivery', 'Meeting', 'Maintenance'];
-const NO_VALUES = { hostNames: [], purposes: [], destinations: [] };
 
-/** The site's frequent `hostNames`, `purposes` and `destinations`, from the working set. */
+/** Values that differ only in case are listed once, in their most frequent spelling. */
+function listFrequentValues(visits, fieldName, defaultValues = []) {
+  const values = sortByFrequency(visits.map((visit) => visit[fieldName])).slice(0, MAX_VALUE_COUNT);
+  return removeDuplicates([...values, ...defaultValues], (value) => value.toLowerCase());
+}
+
+/** The frequent `hostNames`, `purposes` and `destinations` of the visits that the device knows. */
 export function useFrequentValues() {
   const { site } = useSession();
-  const [values = NO_VALUES] = useCachedRecords(
-    useMemo(() => createVisitSuggestionsQuery(site), [site])
-  );
-  const purposes = [...values.purposes, ...DEFAULT_PURPOSES];
-  return { ...values, purposes: removeDuplicates(purposes, (purpose) => purpose.toLowerCase()) };
+  const visits = useCachedRecords(useMemo(() => createVisitListQuery(site, {}), [site]));
+  const visitors = useCachedRecords(useMemo(() => createVisitorListQuery(site, {}), [site]));
+
+  return useMemo(() => {
+    const countedVisitorIds = new Set(visits.map((visit) => visit.visitorId));
+    const earlierVisits = visitors
+      .filter((visitor) => visitor.lastVisit && !countedVisitorIds.has(visitor.id))
+      .map((visitor) => visitor.lastVisit);
+    const knownVisits = [...visits, ...earlierVisits];
+    return {
+      hostNames: listFrequentValues(knownVisits, 'hostName'),
+      purposes: listFrequentValues(knownVisits, 'purpose', DEFAULT_PURPOSES),
+      destinations: listFrequentValues(knownVisits, 'destination'),
+    };
+  }, [visits, visitors]);
 }

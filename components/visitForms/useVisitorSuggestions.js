@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { createCurrentVisitsQuery } from '../../caching/visitSuggestionQueries';
+import { createCurrentVisitsQuery } from '../../caching/visitorQueries';
 import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useSession } from '../../hooks/useSession';
 import { removeDuplicates } from '../../utils/duplicates';

@@ -1,14 +1,20 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeParkingFee, findParkingRule, useParkingRules } from './parkingFee';
+import { describeParkingFee, FEES_NOT_LOADED_MESSAGE, findParkingRule, useParkingRules } from './parkingFee';
 import { useNow } from '../../hooks/useSiteTime';
+import { useIsSiteLoaded } from '../../hooks/useWorkingSet';
 import { colors } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
+import Notice from '../common/Notice';
 
 export default function ParkingFeeCard({ visit }) {
   const now = useNow();
   const rule = findParkingRule(useParkingRules(), visit);
+  const isSiteLoaded = useIsSiteLoaded();
+  const isFeeFinal = visit.checkOutAt && !visit.isPending;
+  if (!rule && !isSiteLoaded && !isFeeFinal) return <Notice text={FEES_NOT_LOADED_MESSAGE} />;
+
   const { amount, breakdown } = describeParkingFee(visit, rule, visit.checkOutAt ?? now);
 
   return (

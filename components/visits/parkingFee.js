@@ -8,6 +8,9 @@ import { formatDuration } from '../../utils/dates';
 import { formatAmount, formatMoney } from '../../utils/money';
 import { formatCount, joinParts } from '../../utils/text';
 
+export const FEES_NOT_LOADED_MESSAGE =
+  'Parking fees are not loaded on this device. A fee may be due.';
+
 export function useParkingRules() {
   const { site } = useSession();
   return useCachedRecords(useMemo(() => createParkingRulesQuery(site), [site]));

@@ -1,11 +1,17 @@
-import { describeParkingFee, findParkingRule, useParkingRules } from './parkingFee';
+import { describeParkingFee, FEES_NOT_LOADED_MESSAGE, findParkingRule, useParkingRules } from './parkingFee';
 import { useStores } from '../../contexts/storesContext';
+import { useIsSiteLoaded } from '../../hooks/useWorkingSet';
 import { buildCheckOutAction } from '../../offline/visitActions';
 
 /** Returns `checkOutVisit(visit)`, which requests confirmation of the fee first. */
 export function useCheckOut() {
   const { outbox, feedback, clock } = useStores();
   const parkingRules = useParkingRules();
+  const isSiteLoaded = useIsSiteLoaded();
+
+  function describeMissingFee(visit) {
+    return visit.vehicle && !isSiteLoaded ? FEES_NOT_LOADED_MESSAGE : 'There is no parking fee.';
+  }
 
   /** Resolves with `checkOutAt`, or null on cancel. Repeats if `amount` changed meanwhile. */
   async function confirmCheckOut(visit, parkingRule) {
@@ -13,7 +19,7 @@ export function useCheckOut() {
     const isConfirmed = await feedback.requestConfirmation({
       title: `Check out ${visit.visitor.fullName}?`,
       highlight: parkingRule && `Parking fee: ${amount}`,
-      message: parkingRule ? breakdown : 'There is no parking fee.',
+      message: parkingRule ? breakdown : describeMissingFee(visit),
       confirmLabel: 'Check out',
     });
     if (!isConfirmed) return null;

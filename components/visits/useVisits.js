@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
 import {
-  createCurrentBookingsQuery,
-  createOnSiteVisitsQuery,
   createVisitListQuery,
   createVisitQuery,
 } from '../../caching/visitQueries';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
+import { useWorkingSet } from '../../hooks/useWorkingSet';
+import { addDays, combineDateAndTime } from '../../utils/dates';
 
 export function useVisit(visitId) {
   const { site } = useSession();
@@ -27,17 +27,16 @@ export function useVisitList({ status, visitorId, from, to }) {
 
 export function useOnSiteVisits() {
   const { site } = useSession();
-  return useQuery(useMemo(() => createOnSiteVisitsQuery(site), [site]));
+  return useWorkingSet(useMemo(() => createVisitListQuery(site, { status: 'on_site' }), [site]));
 }
 
-/** A subset of the working set, so that the list is complete offline. */
 export function useTodaysBookings() {
   const { site } = useSession();
   const { today } = useSiteTime();
-  const result = useQuery(useMemo(() => createCurrentBookingsQuery(site, today), [site, today]));
-  const items = useMemo(
-    () => result.items.filter(createVisitListQuery(site, { from: today, to: today }).matchesRecord),
-    [result.items, site, today]
+  const query = useMemo(
+    () => createVisitListQuery(site, { status: 'expected', from: today, to: today }),
+    [site, today]
   );
-  return { ...result, items };
+  // The working set's bookings end on the day after its last pull.
+  return useWorkingSet(query, { minUpdatedAt: combineDateAndTime(addDays(today, -1), '00:00', site.timezone) });
 }

@@ -5,9 +5,9 @@ import { useMemo, useState } from 'react';
 
 import { getEntryValues } from './watchlistLabels';
 import { createWatchlistEntriesQuery } from '../../caching/watchlistQueries';
-import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
 import { useNow, useSiteTime } from '../../hooks/useSiteTime';
+import { useWorkingSet } from '../../hooks/useWorkingSet';
 import { joinParts } from '../../utils/text';
 import CreateFooter from '../common/CreateFooter';
 import RecordCard from '../common/RecordCard';
@@ -33,7 +33,7 @@ export default function WatchlistEntries() {
   const { getDate, formatDate } = useSiteTime();
   const now = useNow();
   const [searchText, setSearchText] = useState('');
-  const result = useQuery(useMemo(() => createWatchlistEntriesQuery(site), [site]));
+  const result = useWorkingSet(useMemo(() => createWatchlistEntriesQuery(site), [site]));
   const hasEntries = result.items.length > 0;
   const items = result.items.filter((entry) => matchesSearch(entry, searchText));
 

@@ -7,8 +7,8 @@ import { useMemo } from 'react';
 
 import { createWatchlistEntriesQuery } from '../../caching/watchlistQueries';
 import { useStores } from '../../contexts/storesContext';
-import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
+import { useWorkingSet } from '../../hooks/useWorkingSet';
 import { memoizeByIdentity } from '../../utils/memoize';
 
 // Matching runs on every keystroke, so each entry is normalized only once.
@@ -18,7 +18,7 @@ const getEntryKeys = memoizeByIdentity(buildWatchlistKeys);
 export function useWatchlistMatcher() {
   const { clock } = useStores();
   const { site } = useSession();
-  const { items: entries } = useQuery(useMemo(() => createWatchlistEntriesQuery(site), [site]));
+  const { items: entries } = useWorkingSet(useMemo(() => createWatchlistEntriesQuery(site), [site]));
 
   function findHits(arrival) {
     const identity = getVisitIdentity(arrival);

@@ -2,7 +2,6 @@ import express from 'express';
 
 import { addAccountRoutes, addSignInRoutes } from './accounts.js';
 import { addDailyReportRoutes } from './dailyReports.js';
-import { addEmptyListRoutes } from './emptyLists.js';
 import { throwApiError } from './errors.js';
 import { createIdempotencyMiddleware } from './idempotency.js';
 import { addIncidentRoutes } from './incidents.js';
@@ -10,6 +9,7 @@ import { addMediaRoutes } from './media.js';
 import { addPatrolRoutes } from './patrols.js';
 import { addReportRoutes } from './reports.js';
 import { createSwitches } from './switches.js';
+import { addSyncRoute } from './sync.js';
 import { addTimeEntryRoutes } from './timeEntries.js';
 import { addVideoRoutes } from './videos.js';
 import { addVisitorRoutes } from './visitors.js';
@@ -37,6 +37,7 @@ export async function startFakeServer() {
   app.use(applySwitches, express.json());
   addSignInRoutes(app, tables);
   app.use(createIdempotencyMiddleware());
+  addSyncRoute(app, tables);
   addAccountRoutes(app, tables);
   addVisitRoutes(app, tables);
   addVisitorRoutes(app, tables);
@@ -47,7 +48,6 @@ export async function startFakeServer() {
   addDailyReportRoutes(app, tables);
   addReportRoutes(app, tables);
   addVideoRoutes(app);
-  addEmptyListRoutes(app);
   app.use(rejectUnknownRoute, sendError);
 
   return { ...(await startLoopbackServer(app)), switches };

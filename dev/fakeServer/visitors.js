@@ -13,16 +13,22 @@ function findLatestRecord(records, fieldName) {
     .sort((first, second) => second[fieldName].localeCompare(first[fieldName]))[0];
 }
 
-export function addVisitorRoutes(app, tables) {
-  const listVisits = (visitor) =>
-    [...tables.visits.values()].filter((visit) => visit.visitorId === visitor.id);
-  const getLastUsedAt = (visitor) =>
-    findLatestRecord([visitor, ...listVisits(visitor)], 'createdAt').createdAt;
-  const buildProfile = (visitor) => ({
+function listVisits(tables, visitor) {
+  return [...tables.visits.values()].filter((visit) => visit.visitorId === visitor.id);
+}
+
+export function buildVisitorProfile(tables, visitor) {
+  const visits = listVisits(tables, visitor);
+  return {
     ...visitor,
-    lastUsedAt: getLastUsedAt(visitor),
-    lastVisit: findLatestRecord(listVisits(visitor), 'checkInAt') ?? null,
-  });
+    lastUsedAt: findLatestRecord([visitor, ...visits], 'createdAt').createdAt,
+    lastVisit: findLatestRecord(visits, 'checkInAt') ?? null,
+  };
+}
+
+export function addVisitorRoutes(app, tables) {
+  const buildProfile = (visitor) => buildVisitorProfile(tables, visitor);
+  const getLastUsedAt = (visitor) => buildProfile(visitor).lastUsedAt;
 
   addCollectionRoutes(app, '/visitors', tables.visitors, {
     matchesQuery: (visitor, { q }) =>
@@ -32,7 +38,7 @@ export function addVisitorRoutes(app, tables) {
       second.id.localeCompare(first.id),
     buildRecord: ({ body }) => ({ ...body, createdAt: new Date().toISOString() }),
     checkDelete(visitor) {
-      if (listVisits(visitor).length > 0)
+      if (listVisits(tables, visitor).length > 0)
         throwApiError(409, 'visitor_has_visits', "Delete this visitor's visits first");
     },
     presentRecord: buildProfile,

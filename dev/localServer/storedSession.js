@@ -1,7 +1,7 @@
 import { openApiSession } from './apiSession.js';
 
 /** A storage key contains this once the working set is loaded. Screen and e2e tests wait for it. */
-export const WORKING_SET_KEY_PART = '/syncState/';
+export const WORKING_SET_KEY_PART = '/position';
 
 /**
  * Signs in through the API, and returns what the app stores after a sign-in: the `token`, and the

@@ -22,6 +22,7 @@ import { createResponseHandler } from './responseHandler';
  */
 export function createOutbox({
   queue,
+  acknowledged,
   cache,
   photoStore,
   session,
@@ -34,7 +35,7 @@ export function createOutbox({
   const dispatcher = createDispatcher({
     queue,
     actionSender: createActionSender({ credentials, photoStore }),
-    responseHandler: createResponseHandler({ cache, session, actionWriter }),
+    responseHandler: createResponseHandler({ cache, acknowledged, session, actionWriter }),
     onActionResult,
   });
 

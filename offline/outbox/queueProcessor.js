@@ -17,7 +17,7 @@ const MAX_BACKOFF_MS = 30_000;
  * @param {() => object | undefined} options.getNextAction
  * @param {(action, requestOptions) => Promise<object | void>} options.sendRequest Resolves with the
  *   record, if the response has one.
- * @param {(action, record: ?object) => Promise<void>} options.cacheResponse
+ * @param {(action, response: {record, siteVersion}) => Promise<void>} options.cacheResponse
  * @param {(action, result: ActionResult) => void} options.onResult Called after each attempt.
  */
 export function createQueueProcessor({
@@ -45,10 +45,14 @@ export function createQueueProcessor({
   /** Throws when the action must be retried after a backoff. */
   async function sendAction(action) {
     try {
-      const requestOptions = { headers: { 'Idempotency-Key': action.id } };
+      let siteVersion;
+      const requestOptions = {
+        headers: { 'Idempotency-Key': action.id },
+        onSiteVersion: (version) => (siteVersion = version),
+      };
       const record = (await sendRequest(action, requestOptions)) ?? null;
       // In this order, the record is always in the cache or the queue, whenever the app is killed.
-      await cacheResponse(action, record);
+      await cacheResponse(action, { record, siteVersion });
       await queue.removeActions([action]);
       onResult(action, { status: 'sent', record });
     } catch (error) {

@@ -1,24 +1,47 @@
-import { selectRecords } from '../../caching/cacheStore';
+import { isSiteMember } from '@gatebook/domain/roles';
+
+import { selectFeedPosition, selectRecords } from '../../caching/cacheStore';
 import { isActionVisible } from '../actionSelectors';
 import { getActionType } from '../actionTypes';
 
 /** Stores the server's response to an action, before the action is removed from the queue. */
-export function createResponseHandler({ cache, session, actionWriter }) {
-  /** @param {?object} record Null after a delete. */
-  async function cacheRecordResponse(action, record) {
+export function createResponseHandler({ cache, acknowledged, session, actionWriter }) {
+  /** A response never enters the working set, where a slow one could replace a newer record. */
+  async function replayUntilPulled(action, response) {
+    const { user } = session.getState();
+    if (!user || !isSiteMember(user, action.siteId)) return;
+    const position = selectFeedPosition(cache.getState(), action.siteId);
+    const storing = acknowledged.addAction({ ...action, ...response });
+    if (response.siteVersion <= position?.siteVersion) {
+      acknowledged.stopReplay(({ id }) => id === action.id);
+    }
+    await storing;
+  }
+
+  /** `record` is null after a delete. */
+  async function cacheRecordResponse(action, { record, siteVersion }) {
     const recordId = record?.id ?? action.recordId;
     // An upsert can return the ID of a record that another device created.
     if (recordId !== action.recordId) await actionWriter.retargetLaterActions(action, recordId);
-    if (!isActionVisible(action, session.getState().user)) return;
+
     const { collection } = getActionType(action.type);
-    await cache.saveWriteResult(action.siteId, collection, recordId, record);
+    if (collection.isInFeed || siteVersion) {
+      await replayUntilPulled({ ...action, recordId }, { record, siteVersion });
+    }
+    if (!collection.isInFeed && isActionVisible(action, session.getState().user)) {
+      await cache.saveWriteResult(action.siteId, collection, recordId, record);
+    }
   }
 
   /** The response to an upload has no record, so `action` is applied to the cached one. */
-  async function cacheUploadResponse(action) {
+  async function cacheUploadResponse(action, response) {
     const { collection, applyAction } = getActionType(action.type);
+    if (collection.isInFeed) {
+      await replayUntilPulled(action, response);
+      return;
+    }
     const record = selectRecords(cache.getState(), action.siteId, collection).get(action.recordId);
-    if (record) await cacheRecordResponse(action, applyAction(record, action));
+    if (record) await cacheRecordResponse(action, { record: applyAction(record, action) });
   }
 
   return { cacheRecordResponse, cacheUploadResponse };

@@ -23,9 +23,9 @@ const guardClient = createUserClient(fixture.server, fixture.guard);
       route.checkpointIds[0]
     );
 
-    const { items } = await routesApi.listPatrolRoutes(guardClient, { siteId: route.siteId });
+    const { data } = await guardClient.get(`/routes/${route.id}`);
 
-    expect(items[0].checkpoints[0].qrHash).toBe(qrHash);
+    expect(data.checkpoints[0].qrHash).toBe(qrHash);
   });
 
   test("adds a supervisor's scan", async () => {

@@ -1,5 +1,6 @@
 import { CONTRACT_SERVERS } from './servers';
 import { createParkingRule } from '../../api/parkingRules';
+import { pullChanges } from '../../api/sync';
 import * as visitsApi from '../../api/visits';
 import {
   buildBooking,
@@ -111,12 +112,12 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
     expect(secondPage).toEqual({ items: [newerVisit], nextCursor: null });
   });
 
-  test('returns 304 for an unchanged list, and the client reuses the previous body', async () => {
-    const requestOptions = { params: { siteId: fixture.site.id } };
-    await createWalkIn();
-    const { data } = await client.get('/visits', requestOptions);
+  test('includes a visit on site in the snapshot', async () => {
+    const { id } = await fixture.guard.post('/visits', buildWalkIn(fixture.site, 'Jonas Berg'));
 
-    expect(await client.get('/visits', requestOptions)).toMatchObject({ status: 304, data });
+    const { changes } = await pullChanges(client, { siteId: fixture.site.id });
+
+    expect(changes.filter(({ collection }) => collection === 'visits')).toMatchObject([{ id, record: { status: 'on_site' } }]);
   });
 
   test("rejects a guard's parking rule", async () => {

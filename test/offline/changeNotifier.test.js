@@ -11,9 +11,11 @@ beforeEach(() => {
   cache = createStore(() => ({ collections: {} }));
   queue = createStore(() => ({ actions: [{}, {}, {}, {}] }));
   notifiedQueueLengths = [];
-  createChangeNotifier({ cache, queue }).subscribe(() =>
-    notifiedQueueLengths.push(queue.getState().actions.length)
-  );
+  createChangeNotifier({
+    cache,
+    acknowledged: createStore(() => ({ actions: [] })),
+    queue,
+  }).subscribe(() => notifiedQueueLengths.push(queue.getState().actions.length));
 });
 afterEach(() => jest.useRealTimers());
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { siteStaffCollection } from '../../caching/rollCallQueries';
+import { visitCollection } from '../../caching/visitQueries';
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { listPeopleOnSite } from '../../offline/peopleOnSite';
@@ -16,12 +18,18 @@ beforeEach(async () => {
 });
 
 function listNames() {
-  const { cache, session } = device.stores;
-  const people = listPeopleOnSite(cache.getState(), device.getActions(), session.getState());
+  const people = listPeopleOnSite({
+    siteId: fixture.site.id,
+    visits: device.getVisibleRecords(visitCollection).filter(({ status }) => status === 'on_site'),
+    staffOnShift: device
+      .getVisibleRecords(siteStaffCollection)
+      .filter(({ shiftStartedAt }) => shiftStartedAt),
+    actions: [...device.stores.acknowledged.getState().actions, ...device.getActions()],
+  });
   return people.map((person) => person.fullName);
 }
 
-async function refreshAndGoOffline() {
+async function pullAndGoOffline() {
   await device.syncWithServer();
   device.goOffline();
 }
@@ -38,23 +46,38 @@ function submitTimeEntry(kind) {
 test('lists visitors on site and staff on shift after a cold start without a connection', async () => {
   await createVisit(buildWalkIn);
   await fixture.supervisor.post('/time-entries', buildTimeEntry(fixture.site, 'in'));
-  await refreshAndGoOffline();
+  await pullAndGoOffline();
 
   await device.restartApp();
 
   expect(listNames()).toEqual(['Kofi Mensah', 'Mei Lin Chong']);
 });
 
-test('lists 2,000 visitors after a cold start, although their visits exceed the cache', async () => {
+test('lists 5,000 visitors after a cold start, with 5,000 bookings stored too', async () => {
   const fields = { purpose: 'p'.repeat(200), hostName: 'h'.repeat(200) };
-  for (let batchIndex = 0; batchIndex < 200; batchIndex += 1) {
-    await Promise.all(Array.from({ length: 10 }, () => createVisit(buildWalkIn, fields)));
-  }
-  await refreshAndGoOffline();
+  const visits = [await createVisit(buildWalkIn, fields), await createVisit(buildBooking, fields)];
+  const copyVisit = (visit) => ({
+    ...visit,
+    id: randomUUID(),
+    visitor: { ...visit.visitor, id: randomUUID() },
+  });
+  const changes = visits
+    .flatMap((visit) => Array.from({ length: 5000 }, () => copyVisit(visit)))
+    .map((record) => ({ collection: 'visits', id: record.id, record }));
+  const page = await fixture.guard.get(`/sync?siteId=${fixture.site.id}`);
+  const snapshotResponse = {
+    status: 200,
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify({ ...page, changes }),
+  };
+  device.network.selectFault = ({ url }) =>
+    url.startsWith('/sync') ? () => snapshotResponse : FAULTS.none;
+  await pullAndGoOffline();
 
   await device.restartApp();
 
-  expect(listNames()).toHaveLength(2000);
+  expect(listNames()).toHaveLength(5000);
+  expect(device.getVisibleRecords(visitCollection)).toHaveLength(10_000);
 });
 
 test('lists a visitor with two visits once', async () => {
@@ -66,7 +89,7 @@ test('lists a visitor with two visits once', async () => {
   expect(listNames()).toEqual(['Kofi Mensah']);
 });
 
-test('lists a walk-in that was sent after the last refresh', async () => {
+test('lists a walk-in that was sent after the last pull', async () => {
   await submitWalkIn(device, 'Jonas Berg');
 
   expect(listNames()).toEqual(['Jonas Berg']);
@@ -84,7 +107,7 @@ test('lists a rejected walk-in', async () => {
 
 test('omits a visitor whose check-out is pending', async () => {
   const visit = await createVisit(buildWalkIn);
-  await refreshAndGoOffline();
+  await pullAndGoOffline();
 
   await submitCheckOut(device, visit);
 
@@ -95,7 +118,7 @@ describe('an offline check-in', () => {
   let booking;
   beforeEach(async () => {
     booking = await createVisit(buildBooking);
-    await refreshAndGoOffline();
+    await pullAndGoOffline();
     await submitCheckIn(device, booking);
   });
 
@@ -131,7 +154,7 @@ describe('an offline check-in', () => {
   });
 });
 
-test('lists a clock-in that was sent after the last refresh', async () => {
+test('lists a clock-in that was sent after the last pull', async () => {
   await submitTimeEntry('in');
 
   expect(listNames()).toEqual(['Amir Rahman']);
@@ -149,7 +172,7 @@ test('lists the pending clock-in of the previous user of the device', async () =
 
 test('omits a guard whose clock-out is pending', async () => {
   await submitTimeEntry('in');
-  await refreshAndGoOffline();
+  await pullAndGoOffline();
 
   await submitTimeEntry('out');
 

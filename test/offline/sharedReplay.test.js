@@ -1,6 +1,5 @@
-import { selectRecords } from '../../caching/cacheStore';
 import { visitCollection } from '../../caching/visitQueries';
-import { applyPendingActions } from '../../offline/applyPendingActions';
+import { applyPendingActions, getOfflineState } from '../../offline/applyPendingActions';
 import { buildDeleteDailyReportAction } from '../../offline/dailyReportActions';
 import { TestDevice } from '../support/TestDevice';
 import { setUpServer } from '../support/testServers';
@@ -12,9 +11,8 @@ let initialVisits;
 
 function replayVisits() {
   const { user, siteId } = device.stores.session.getState();
-  const cachedVisits = selectRecords(device.stores.cache.getState(), siteId, visitCollection);
   const scope = { user, siteId, collection: visitCollection };
-  return applyPendingActions(cachedVisits, device.getActions(), scope);
+  return applyPendingActions(getOfflineState(device.stores), scope);
 }
 
 beforeEach(async () => {

@@ -2,9 +2,8 @@ import { addCleanup } from './cleanup';
 import { clonePersistentServices, createFakeServices } from './fakeServices';
 import { FAULTS, startFaultProxy } from './faultProxy';
 import { waitUntil } from './waitUntil';
-import { selectRecords } from '../../caching/cacheStore';
 import { TEST_PASSWORD } from '../../dev/testLogins';
-import { applyPendingActions } from '../../offline/applyPendingActions';
+import { applyPendingActions, getOfflineState } from '../../offline/applyPendingActions';
 import { createStores } from '../../stores/createStores';
 
 /** The app without its screens, on fake storage and a network that can fail. */
@@ -89,13 +88,7 @@ export class TestDevice {
   /** The records that the screens would show. */
   getVisibleRecords(collection) {
     const { user, siteId } = this.stores.session.getState();
-    const cachedRecords = selectRecords(this.stores.cache.getState(), siteId, collection);
-    return [
-      ...applyPendingActions(cachedRecords, this.getActions(), {
-        user,
-        siteId,
-        collection,
-      }).values(),
-    ];
+    const scope = { user, siteId, collection };
+    return [...applyPendingActions(getOfflineState(this.stores), scope).values()];
   }
 }

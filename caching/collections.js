@@ -1,0 +1,20 @@
+/**
+ * A kind of cached record.
+ *
+ * @typedef {object} Collection
+ * @property {string} name
+ * @property {boolean} [isInFeed] `name` is a collection of the server's change feed.
+ * @property {boolean} [isSharedWithSite] Every member of the site may read every record, so one
+ *   user's pending actions show to the next user of the device.
+ * @property {boolean} [spansSites] Every site shows the same records.
+ * @property {boolean} [isMemoryOnly] Its records are never persisted.
+ */
+
+/** @returns {Collection} */
+export function defineFeedCollection(name) {
+  return { name, isInFeed: true, isSharedWithSite: true };
+}
+
+export function getCollectionKey(siteId, collection) {
+  return `${collection.spansSites ? 'allSites' : siteId}/${collection.name}`;
+}

@@ -1,0 +1,154 @@
+import { getUserPrefix } from './cacheStorage';
+import { getCollectionKey } from './collections';
+import { memoizeByIdentity } from '../utils/memoize';
+
+const MAX_RECORD_COUNT = 20_000;
+// At 3 bytes a character, this is below the 2 MB that Android can read.
+const MAX_STORED_LENGTH = 600_000;
+
+const serializeValue = memoizeByIdentity(JSON.stringify);
+
+/** Such a record can show values that the change feed has since replaced, such as an erased name. */
+function dependsOnFeed(collection) {
+  return Boolean(collection.isSharedWithSite || collection.isMemoryOnly);
+}
+
+function haveSameRecords(first, second) {
+  return first.size === second?.size && [...first].every(([id, record]) => second.get(id) === record);
+}
+
+/**
+ * The methods of the cache store that manage `state.history`: the records that the signed-in user's
+ * own requests returned, by collection key. The least recently used are evicted first.
+ */
+export function createHistory(store, cacheStorage) {
+  // `{collectionKey, collection, record}` by entry key, least recently used first.
+  const entries = new Map();
+  let storageKey = null;
+  let pinnedQueries = [];
+  // `version` counts acknowledged writes and resets, which orders them against reads in flight.
+  let version = 0;
+  let resetVersion = 0;
+  const writeVersionById = new Map();
+
+  /** Makes `entry` the most recently used one, or removes it when its `record` is null. */
+  function putEntry(id, entry) {
+    const key = `${entry.collectionKey}/${id}`;
+    entries.delete(key);
+    if (entry.record) entries.set(key, entry);
+    if (entries.size > MAX_RECORD_COUNT) entries.delete(entries.keys().next().value);
+  }
+
+  /** An unchanged collection keeps its Map, so that its screens do not render again. */
+  function publishEntries() {
+    const previousHistory = store.getState().history;
+    const history = {};
+    for (const { collectionKey, record } of entries.values()) {
+      history[collectionKey] ??= new Map();
+      history[collectionKey].set(record.id, record);
+    }
+    for (const [key, records] of Object.entries(history)) {
+      if (haveSameRecords(records, previousHistory[key])) history[key] = previousHistory[key];
+    }
+    cacheStorage.invalidateKey(storageKey);
+    store.setState({ history });
+  }
+
+  function isPinned({ collectionKey, record }) {
+    return pinnedQueries.some(
+      ({ siteId, collection, matchesRecord }) =>
+        getCollectionKey(siteId, collection) === collectionKey && matchesRecord(record)
+    );
+  }
+
+  function serializeEntries() {
+    const texts = [];
+    let totalLength = 0;
+    for (const entry of [...entries.values()].reverse()) {
+      const text = entry.collection.isMemoryOnly ? '' : serializeValue(entry);
+      if (!text || totalLength + text.length > MAX_STORED_LENGTH) continue;
+      totalLength += text.length;
+      texts.push(text);
+    }
+    return `[${texts.reverse().join()}]`;
+  }
+
+  function saveHistory() {
+    return cacheStorage.saveEntries(() => (storageKey ? [[storageKey, serializeEntries]] : []));
+  }
+
+  /** @param {[id: string, record: ?object][]} changes A null record is removed. */
+  async function applyChanges(siteId, collection, changes) {
+    const collectionKey = getCollectionKey(siteId, collection);
+    const records = store.getState().history[collectionKey];
+    let isChanged = false;
+    for (const [id, fields] of changes) {
+      const cachedRecord = records?.get(id) ?? null;
+      // A list can return fewer fields than the record's own request did.
+      const record = fields && { ...cachedRecord, ...fields };
+      const isSame = JSON.stringify(record) === JSON.stringify(cachedRecord);
+      putEntry(id, { collectionKey, collection, record: isSame ? cachedRecord : record });
+      isChanged ||= !isSame;
+    }
+    for (const entry of [...entries.values()].filter(isPinned)) putEntry(entry.record.id, entry);
+    if (!isChanged) return;
+    publishEntries();
+    await saveHistory();
+  }
+
+  return {
+    saveHistory,
+
+    /** Replaces the history with the stored one of `userId`, or with none when that is null. */
+    async loadHistory(userId) {
+      version += 1;
+      resetVersion = version;
+      writeVersionById.clear();
+      entries.clear();
+      storageKey = null;
+      publishEntries();
+      if (!userId) return;
+      const userKey = `${getUserPrefix(userId)}history`;
+      for (const entry of (await cacheStorage.readEntry(userKey)) ?? []) putEntry(entry.record.id, entry);
+      storageKey = userKey;
+      publishEntries();
+    },
+
+    /** The records of `queries` are never evicted. */
+    pinQueries(queries) {
+      pinnedQueries = queries;
+    },
+
+    /** Evicts the site's records that the change feed cannot update. Open screens reload them. */
+    evictSiteHistory(siteId) {
+      for (const [key, { collection }] of entries) {
+        if (key.startsWith(siteId) && dependsOnFeed(collection)) entries.delete(key);
+      }
+      store.setState(({ evictionCount }) => ({ evictionCount: evictionCount + 1 }));
+      publishEntries();
+      return saveHistory();
+    },
+
+    /** Stores the response of an acknowledged write; `record` is null after a delete. */
+    saveWriteResult(siteId, collection, id, record) {
+      version += 1;
+      writeVersionById.set(id, version);
+      return applyChanges(siteId, collection, [[id, record]]);
+    },
+
+    /**
+     * Call before a read is sent. The returned function stores its changes, except those that a
+     * write or an eviction has made obsolete since.
+     */
+    beginRead(siteId, collection) {
+      const readVersion = version;
+      const { evictionCount } = store.getState();
+      return async function saveReadResult(changes) {
+        const isEvicted = dependsOnFeed(collection) && store.getState().evictionCount > evictionCount;
+        if (isEvicted || resetVersion > readVersion) return;
+        const isCurrent = ([id]) => (writeVersionById.get(id) ?? 0) <= readVersion;
+        await applyChanges(siteId, collection, changes.filter(isCurrent));
+      };
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import { createDailyReportListQuery } from './dailyReportQueries';
+import { createOpenPatrolSessionsQuery } from './patrolQueries';
+import { createLatestTimeEntriesQuery } from './timeEntryQueries';
+import { addDays } from '../utils/dates';
+
+/** The user's own records that field work needs offline. `userVersion` changes with each of them. */
+export function createPersonalQueries({ user, site, today }) {
+  // A night shift's report has yesterday's date.
+  const reportFilter = { siteId: site.id, guardId: user.id, from: addDays(today, -1) };
+  return [
+    createLatestTimeEntriesQuery(site),
+    createOpenPatrolSessionsQuery(site),
+    createDailyReportListQuery(site, reportFilter),
+  ];
+}

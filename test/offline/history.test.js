@@ -1,0 +1,151 @@
+import { createCacheStore, selectRecords } from '../../caching/cacheStore';
+import { createVisitListQuery, visitCollection } from '../../caching/visitQueries';
+import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
+import { TestDevice } from '../support/TestDevice';
+import { createResponseDelay, FAULTS } from '../support/faultProxy';
+import { createMemoryStorage } from '../support/memoryStorage';
+import { setUpServer } from '../support/testServers';
+import { submitCheckIn } from '../support/visitActionSteps';
+import { waitUntil } from '../support/waitUntil';
+
+describe('with a server', () => {
+  const fixture = setUpServer();
+  let device;
+  let completedVisit;
+
+  function loadVisits(status) {
+    const { loadQuery, session } = device.stores;
+    return loadQuery(session.getClient(), createVisitListQuery(fixture.site, { status }));
+  }
+
+  function getStoredText() {
+    return [...device.services.storage.values.values()].join();
+  }
+
+  /** Resolves once the server has answered. The returned function delivers that response. */
+  async function startSlowRead(status) {
+    const delay = createResponseDelay();
+    device.network.selectFault = ({ url }) =>
+      url.startsWith('/visits?') ? delay.fault : FAULTS.none;
+    const read = loadVisits(status);
+    await waitUntil(() => delay.responseCount > 0);
+    return function finishRead() {
+      delay.releaseResponses();
+      return read;
+    };
+  }
+
+  beforeEach(async () => {
+    const { id } = await fixture.guard.post('/visits', buildWalkIn(fixture.site, 'Jonas Berg'));
+    completedVisit = await fixture.guard.post(`/visits/${id}/check-out`);
+    device = await TestDevice.startDevice(fixture.server, fixture.guard);
+  });
+
+  test.each(['on_site', 'expected'])(
+    'a slow list of %s visits does not undo a later check-in',
+    async (status) => {
+      const booking = await fixture.guard.post(
+        '/visits',
+        buildBooking(fixture.site, 'Kofi Mensah')
+      );
+      const finishRead = await startSlowRead(status);
+      await submitCheckIn(device, booking);
+
+      await finishRead();
+
+      expect(device.getVisibleRecords(visitCollection)).toMatchObject([
+        { id: booking.id, status: 'on_site' },
+      ]);
+    }
+  );
+
+  test('a response that arrives after sign-out is not stored', async () => {
+    const finishRead = await startSlowRead('completed');
+    await device.stores.session.signOut();
+
+    await finishRead();
+
+    expect(getStoredText()).not.toContain('Jonas Berg');
+  });
+
+  test('a deletion in the feed removes a cached visit', async () => {
+    await loadVisits('completed');
+    await fixture.supervisor.delete(`/visits/${completedVisit.id}`);
+    await device.syncWithServer();
+    device.goOffline();
+
+    await device.restartApp();
+
+    expect(device.getVisibleRecords(visitCollection)).toEqual([]);
+  });
+
+  test('an erasure removes the name from storage, despite a slow read', async () => {
+    await loadVisits('completed');
+    const finishRead = await startSlowRead('completed');
+    await fixture.admin.post(`/visitors/${completedVisit.visitorId}/erase`);
+
+    await device.syncWithServer();
+    await finishRead();
+
+    expect(getStoredText()).not.toContain('Jonas Berg');
+  });
+
+  test('a change of role clears the history', async () => {
+    await loadVisits('completed');
+    await fixture.admin.patch(`/users/${fixture.guard.id}`, { role: 'supervisor' });
+
+    await device.stores.session.refreshSession();
+
+    expect(device.getVisibleRecords(visitCollection)).toEqual([]);
+  });
+});
+
+describe('with room for two records in storage', () => {
+  const USER = { id: 'user', siteIds: [] };
+  const collection = { name: 'notes' };
+  let storage;
+  let cache;
+
+  async function openCache() {
+    cache = createCacheStore(storage);
+    await cache.openCache(USER);
+  }
+
+  async function readRecords(ids, fields = { padding: 'x'.repeat(250_000) }) {
+    for (const id of ids) await cache.beginRead('site', collection)([[id, { id, ...fields }]]);
+  }
+
+  async function listStoredRecords() {
+    await openCache();
+    return [...selectRecords(cache.getState(), 'site', collection).values()];
+  }
+
+  beforeEach(() => {
+    storage = createMemoryStorage();
+    return openCache();
+  });
+
+  test('evicts the least recently used record', async () => {
+    await readRecords(['first', 'second', 'first', 'third']);
+
+    expect((await listStoredRecords()).map(({ id }) => id)).toEqual(['first', 'third']);
+  });
+
+  test('keeps the record of a pinned query', async () => {
+    cache.pinQueries([{ siteId: 'site', collection, matchesRecord: ({ id }) => id === 'first' }]);
+
+    await readRecords(['first', 'second', 'third']);
+
+    expect((await listStoredRecords()).map(({ id }) => id)).toEqual(['third', 'first']);
+  });
+
+  test('keeps the fields that a later list response omits', async () => {
+    await readRecords(['first'], { people: ['Jonas Berg'] });
+
+    await readRecords(['first'], { safeCount: 1 });
+
+    expect(await listStoredRecords()).toEqual([
+      { id: 'first', people: ['Jonas Berg'], safeCount: 1 },
+    ]);
+  });
+});
