@@ -6,11 +6,13 @@ export class RequestError extends UserFacingError {
     status = null,
     code = 'no_response',
     field,
+    conflict,
     message = 'No answer from the server',
   } = {}) {
     super(message, { field });
     this.status = status;
     this.code = code;
+    this.conflict = conflict;
   }
 
   get isServerUnavailable() {

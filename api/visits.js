@@ -41,6 +41,15 @@ export async function checkInVisit(client, id, checkIn, requestOptions) {
 }
 
 /**
+ * @param {import('./schema').DelayedCheckIn} delayedCheckIn
+ * @returns {Promise<import('./schema').Visit>}
+ */
+export async function recordDelayedCheckIn(client, delayedCheckIn, requestOptions) {
+  const { data } = await client.post('/visits/delayed-check-ins', delayedCheckIn, requestOptions);
+  return data;
+}
+
+/**
  * @param {import('./schema').CheckOut} checkOut
  * @returns {Promise<import('./schema').Visit>}
  */

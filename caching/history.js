@@ -14,7 +14,9 @@ function dependsOnFeed(collection) {
 }
 
 function haveSameRecords(first, second) {
-  return first.size === second?.size && [...first].every(([id, record]) => second.get(id) === record);
+  return (
+    first.size === second?.size && [...first].every(([id, record]) => second.get(id) === record)
+  );
 }
 
 /**
@@ -109,7 +111,8 @@ export function createHistory(store, cacheStorage) {
       publishEntries();
       if (!userId) return;
       const userKey = `${getUserPrefix(userId)}history`;
-      for (const entry of (await cacheStorage.readEntry(userKey)) ?? []) putEntry(entry.record.id, entry);
+      for (const entry of (await cacheStorage.readEntry(userKey)) ?? [])
+        putEntry(entry.record.id, entry);
       storageKey = userKey;
       publishEntries();
     },
@@ -144,7 +147,8 @@ export function createHistory(store, cacheStorage) {
       const readVersion = version;
       const { evictionCount } = store.getState();
       return async function saveReadResult(changes) {
-        const isEvicted = dependsOnFeed(collection) && store.getState().evictionCount > evictionCount;
+        const isEvicted =
+          dependsOnFeed(collection) && store.getState().evictionCount > evictionCount;
         if (isEvicted || resetVersion > readVersion) return;
         const isCurrent = ([id]) => (writeVersionById.get(id) ?? 0) <= readVersion;
         await applyChanges(siteId, collection, changes.filter(isCurrent));

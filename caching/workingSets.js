@@ -50,7 +50,9 @@ function splitIntoShards(collections) {
 /** The methods of the cache store that manage `state.workingSets`, by site ID. */
 export function createWorkingSets(store, cacheStorage) {
   function setWorkingSet(siteId, workingSet) {
-    store.setState(({ workingSets }) => ({ workingSets: { ...workingSets, [siteId]: workingSet } }));
+    store.setState(({ workingSets }) => ({
+      workingSets: { ...workingSets, [siteId]: workingSet },
+    }));
   }
 
   /** The position is last, so that a stored cursor is never ahead of the stored records. */

@@ -12,7 +12,9 @@ import { applyPendingActions } from '../offline/applyPendingActions';
 export function useCachedRecords(query) {
   const { siteId, collection } = query;
   const { user } = useSession();
-  const records = useOfflineState((state) => applyPendingActions(state, { user, siteId, collection }));
+  const records = useOfflineState((state) =>
+    applyPendingActions(state, { user, siteId, collection })
+  );
 
   return useMemo(
     () => [...records.values()].filter(query.matchesRecord).sort(query.compareRecords),

@@ -82,7 +82,10 @@ export function useQuery(query, { debounceMs = 0, isPolled = false } = {}) {
   useFocusEffect(
     useCallback(() => {
       if (!isPolled) return undefined;
-      const timer = setInterval(() => appLifecycle.isInForeground() && loadPage(), POLL_INTERVAL_MS);
+      const timer = setInterval(
+        () => appLifecycle.isInForeground() && loadPage(),
+        POLL_INTERVAL_MS
+      );
       return () => clearInterval(timer);
     }, [appLifecycle, isPolled, loadPage])
   );

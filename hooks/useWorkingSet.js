@@ -19,9 +19,9 @@ export function useLastUpdatedAt() {
 export function useIsSiteLoaded(minUpdatedAt = '') {
   const { site } = useSession();
   return useStore(useStores().cache, (state) => {
- const updatedAt = selectLastUpdatedAt(state, site?.id);
- return updatedAt !== null && updatedAt >= minUpdatedAt;
-});
+    const updatedAt = selectLastUpdatedAt(state, site?.id);
+    return updatedAt !== null && updatedAt >= minUpdatedAt;
+  });
 }
 
 /**

@@ -22,6 +22,8 @@ import { watchlistActionTypes } from './watchlistActions';
  * @property {(action) => boolean} [isReplayedWhenRejected] True for an arrival or a departure, so
  *   that the lists of people on site stay true.
  * @property {(action) => {title: string, details?: string}} describeAction Returns display text.
+ * @property {(action, errorCode) => ?{type, payload}} [getFollowUp] Replaces an action that is
+ *   rejected while no form waits for it, so that its author has nothing to resolve.
  * @property {(action) => {label: string, screen: string} | null} [getCorrection] The form that
  *   corrects a rejected action. It receives the route parameter `actionId`.
  * @property {(record: object) => string | null} [getResponseWarning] A warning for the snackbar.

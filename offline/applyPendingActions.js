@@ -30,7 +30,10 @@ function replayActions(cachedRecords, actions) {
 function haveSameEffect(firstActions, secondActions) {
   return (
     firstActions.length === secondActions.length &&
-    firstActions.every(({ id, status }, index) => id === secondActions[index].id && status === secondActions[index].status)
+    firstActions.every(
+      ({ id, status }, index) =>
+        id === secondActions[index].id && status === secondActions[index].status
+    )
   );
 }
 

@@ -12,9 +12,8 @@ export function createPriorityStorage(storage, cache) {
     }
   }
 
-  return {
-    ...storage,
+  return Object.assign(Object.create(storage), {
     setItem: (key, value) => writeWithRetry(() => storage.setItem(key, value)),
     multiSet: (pairs) => writeWithRetry(() => storage.multiSet(pairs)),
-  };
+  });
 }

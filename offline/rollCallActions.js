@@ -9,7 +9,10 @@ const sentCountByPayload = new WeakMap();
 /** Sends `people` in batches of MAX_ROLL_CALL_BATCH_SIZE, each with its own idempotency key. */
 async function uploadRollCall(client, { id, recordId, siteId, payload }, requestOptions) {
   const { startedAt, people, ...finish } = payload;
-  const buildOptions = (step) => ({ ...requestOptions, headers: { 'Idempotency-Key': `${id}/${step}` } });
+  const buildOptions = (step) => ({
+    ...requestOptions,
+    headers: { 'Idempotency-Key': `${id}/${step}` },
+  });
 
   if (!sentCountByPayload.has(payload)) {
     await createRollCall(client, { id: recordId, siteId, startedAt }, buildOptions('create'));

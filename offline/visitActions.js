@@ -1,4 +1,5 @@
 import { NOT_NOTIFIED_MESSAGE } from '@gatebook/domain/accessControlFields';
+import { pickFields } from '@gatebook/domain/edits';
 import { calculateCheckOut, canTransitionVisit, isSameStay } from '@gatebook/domain/visits';
 
 import * as visitsApi from '../api/visits';
@@ -9,7 +10,13 @@ import { joinParts } from '../utils/text';
 // Each payload has the request's `body`. An action on an existing visit also has `visitorName`, or
 // the whole `visit` where a correction needs it.
 
-const BOOKING_UNAVAILABLE_ERROR_CODES = ['not_found', 'visit_cancelled', 'visit_completed'];
+const BOOKING_CHANGED_ERROR_CODES = [
+  'not_found',
+  'visit_cancelled',
+  'visit_completed',
+  'already_on_site',
+];
+const BOOKING_FIELD_PATHS = ['id', 'hostName', 'purpose', 'destination', 'vehicle', 'visitor'];
 
 function describeVisitFields({ visitor, hostName, purpose, destination, vehicle, bookingCode }) {
   return joinParts(
@@ -47,6 +54,23 @@ function getCheckInWarning(visit) {
 export function mergeVisitChanges(visit, changes) {
   return { ...visit, ...changes, visitor: { ...visit?.visitor, ...changes?.visitor } };
 }
+
+const checkInType = {
+  collection: visitCollection,
+  applyAction(cachedVisit, action) {
+    const { visit: booking, body } = action.payload;
+    if (cachedVisit && isSameStay(cachedVisit, body.checkInAt)) return cachedVisit;
+    // The visitor is inside even when the booking was cancelled, deleted or used meanwhile.
+    const visit = canApplyTransition(cachedVisit, 'on_site') ? cachedVisit : booking;
+    return { ...visit, ...body, ...getCheckInAuthor(action), status: 'on_site' };
+  },
+  isReplayedWhenRejected: () => true,
+  describeAction: ({ payload: { visit, body } }) => ({
+    title: `Check-in: ${visit.visitor.fullName}`,
+    details: describeVisitFields({ ...visit, ...body }),
+  }),
+  getResponseWarning: getCheckInWarning,
+};
 
 export const visitActionTypes = {
   'visit.create': {
@@ -88,30 +112,28 @@ export const visitActionTypes = {
       title: `Edit visit: ${visit.visitor.fullName}`,
       details: joinParts(body.visitor?.fullName, describeVisitFields(body)),
     }),
-    getCorrection: () => ({ label: 'Correct', screen: 'EditVisit' }),
+    getCorrection: ({ lastError }) => ({
+      label: lastError?.conflict ? 'Choose' : 'Correct',
+      screen: 'EditVisit',
+    }),
   },
 
   'visit.checkIn': {
-    collection: visitCollection,
+    ...checkInType,
     sendAction: (client, { recordId, payload }, options) =>
       visitsApi.checkInVisit(client, recordId, payload.body, options),
-    applyAction(cachedVisit, action) {
-      const { visit: booking, body } = action.payload;
-      if (cachedVisit && isSameStay(cachedVisit, body.checkInAt)) return cachedVisit;
-      // The visitor is inside even when the booking was cancelled, deleted or used meanwhile.
-      const visit = canApplyTransition(cachedVisit, 'on_site') ? cachedVisit : booking;
-      return { ...visit, ...body, ...getCheckInAuthor(action), status: 'on_site' };
-    },
-    isReplayedWhenRejected: () => true,
-    describeAction: ({ payload: { visit, body } }) => ({
-      title: `Check-in: ${visit.visitor.fullName}`,
-      details: describeVisitFields({ ...visit, ...body }),
-    }),
-    getCorrection: ({ lastError }) =>
-      BOOKING_UNAVAILABLE_ERROR_CODES.includes(lastError?.code)
-        ? { label: 'Register as walk-in', screen: 'WalkIn' }
+    getFollowUp: ({ payload }, errorCode) =>
+      BOOKING_CHANGED_ERROR_CODES.includes(errorCode)
+        ? { type: 'visit.delayedCheckIn', payload }
         : null,
-    getResponseWarning: getCheckInWarning,
+  },
+
+  'visit.delayedCheckIn': {
+    ...checkInType,
+    sendAction(client, { siteId, payload: { visit, body: checkIn } }, options) {
+      const booking = pickFields(visit, BOOKING_FIELD_PATHS);
+      return visitsApi.recordDelayedCheckIn(client, { siteId, booking, checkIn }, options);
+    },
   },
 
   'visit.checkOut': {
@@ -130,6 +152,10 @@ export const visitActionTypes = {
       };
     },
     isReplayedWhenRejected: () => true,
+    getFollowUp: ({ type, payload }, errorCode) =>
+      errorCode === 'visit_completed' && !payload.body.isDelayed
+        ? { type, payload: { ...payload, body: { ...payload.body, isDelayed: true } } }
+        : null,
     describeAction: ({ payload }) => ({ title: `Check-out: ${payload.visitorName}` }),
     getResponseWarning: getAccessControlWarning,
   },
@@ -144,8 +170,11 @@ export const visitActionTypes = {
 
   'visit.delete': {
     collection: visitCollection,
-    sendAction: (client, { recordId }, options) => visitsApi.deleteVisit(client, recordId, options),
-    applyAction: (visit) => (visit?.status === 'on_site' ? visit : undefined),
+    sendAction: (client, { recordId, payload: { expectedStatus } }, options) =>
+      visitsApi.deleteVisit(client, recordId, { ...options, params: { expectedStatus } }),
+    applyAction(visit, { payload: { expectedStatus = visit?.status } }) {
+      return visit?.status === 'on_site' || visit?.status !== expectedStatus ? visit : undefined;
+    },
     describeAction: ({ payload }) => ({ title: `Delete visit: ${payload.visitorName}` }),
   },
 };
@@ -165,7 +194,8 @@ export function buildCheckInAction(visit, body) {
 
 /** @param parkingRule The rule version from which the displayed fee was calculated, or null. */
 export function buildCheckOutAction(visit, checkOutAt, parkingRule) {
-  const body = { checkOutAt, parkingRuleVersionId: parkingRule?.versionId };
+  const { parkingFeeMinor: quotedFeeMinor } = calculateCheckOut(visit, checkOutAt, parkingRule);
+  const body = { checkOutAt, parkingRuleVersionId: parkingRule?.versionId, quotedFeeMinor };
   return {
     type: 'visit.checkOut',
     recordId: visit.id,
@@ -185,6 +215,6 @@ export function buildDeleteVisitAction(visit) {
   return {
     type: 'visit.delete',
     recordId: visit.id,
-    payload: { visitorName: visit.visitor.fullName },
+    payload: { visitorName: visit.visitor.fullName, expectedStatus: visit.status },
   };
 }

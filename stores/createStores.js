@@ -94,8 +94,10 @@ export function createStores(services) {
   }
 
   async function loadStores() {
-    await Promise.all([clock.loadOffset(), queue.loadActions(), acknowledged.loadActions(), credentials.loadTokens()]);
+    await Promise.all([clock.loadOffset(), queue.loadActions(), credentials.loadTokens()]);
     await loadDraftsAndDeleteUnusedFiles();
+    await outbox.queueFollowUps().catch(ignoreError);
+    await acknowledged.loadActions();
     await session.restoreSession();
   }
 

@@ -42,7 +42,15 @@ function getAddedPhotoPaths({ values: { photoPaths = [] }, defaultValues }) {
 }
 
 /** The unsubmitted forms of every user of the device. Each change is persisted at once. */
-export function createFormDraftStore({ services, clock, feedback, photoStore, queue, session, storage }) {
+export function createFormDraftStore({
+  services,
+  clock,
+  feedback,
+  photoStore,
+  queue,
+  session,
+  storage,
+}) {
   const { createId, photos } = services;
   const draftsById = new Map();
   const storedDraftsById = new Map();

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import ActionButton from './ActionButton';
 import DeleteButton from './DeleteButton';
+import EditConflictScreen from './EditConflictScreen';
 import Notice from './Notice';
 import Screen from './Screen';
 import ScreenFooter from './ScreenFooter';
@@ -20,7 +21,7 @@ const KEYBOARD_CLEARANCE = 130;
  * `form.hasUnsavedChanges` is true.
  *
  * @param {string} props.title
- * @param {object} props.form The result of useValidatedForm or useDraftForm.
+ * @param {object} props.form The result of useValidatedForm, useEditForm or useDraftForm.
  * @param {string} props.submitLabel
  * @param {boolean} [props.isSubmitDisabled]
  * @param {React.ReactNode} [props.headerActions]
@@ -42,6 +43,10 @@ export default function FormScreen({
   usePreventRemove(form.hasUnsavedChanges || form.isSubmitting, async ({ data }) => {
     // A submission cannot be cancelled, and the form must stay mounted to render its error.
     if (form.isSubmitting) return;
+    if (form.conflict) {
+      form.conflict.onClose();
+      return;
+    }
     const isConfirmed = await feedback.requestConfirmation({
       title: 'Discard what you entered?',
       message: 'It has not been saved.',
@@ -58,6 +63,9 @@ export default function FormScreen({
     await deletion.onDelete();
     form.closeForm(navigation.goBack);
   }
+
+  if (form.conflict)
+    return <EditConflictScreen conflict={form.conflict} submitLabel={submitLabel} />;
 
   const deleteButton = deletion && <DeleteButton {...deletion} onDelete={handleDelete} />;
 

@@ -12,7 +12,8 @@ import ScrollContent from './ScrollContent';
 export default function RecordLoader({ result, recordName, children }) {
   // An evicted record stays on screen while it is reloaded, so that an open form keeps its text.
   const [lastRecord, setLastRecord] = useState();
-  const isUnconfirmed = lastRecord?.queryId === result.queryId && (result.isLoading || result.error);
+  const isUnconfirmed =
+    lastRecord?.queryId === result.queryId && (result.isLoading || result.error);
   const record = result.items[0] ?? (isUnconfirmed ? lastRecord?.record : undefined);
   if (record !== lastRecord?.record) setLastRecord({ queryId: result.queryId, record });
   if (record) return children(record);

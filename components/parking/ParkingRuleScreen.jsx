@@ -4,31 +4,45 @@ import FeePreview from './FeePreview';
 import { getParkingRuleFormValues, parkingRuleFormSchema } from './parkingRuleForm';
 import { createParkingRule, deleteParkingRule, updateParkingRule } from '../../api/parkingRules';
 import { parkingRuleCollection } from '../../caching/parkingRuleQueries';
+import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
+import { formatMoney } from '../../utils/money';
 import FieldRow from '../common/FieldRow';
 import FormPickerField from '../common/FormPickerField';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import SectionTitle from '../common/SectionTitle';
 import { CODE_INPUT } from '../common/inputPresets';
+import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
-import { useValidatedForm } from '../common/useValidatedForm';
+
+const formatRuleAmount = (amountMinor, rule) => formatMoney(amountMinor, rule.currency);
+
+const FIELD_VIEWS = {
+  vehicleType: { label: 'Vehicle type', format: (type) => VEHICLE_TYPE_LABELS[type] },
+  currency: { label: 'Currency code' },
+  graceMinutes: { label: 'Grace minutes' },
+  ratePerHourMinor: { label: 'Rate per hour', format: formatRuleAmount },
+  dailyCapMinor: { label: 'Daily cap', format: formatRuleAmount },
+};
 
 /** Edits `route.params.rule`, or creates it when it has no ID. */
 export default function ParkingRuleScreen({ route }) {
-  const { rule } = route.params;
+  const rule = useLiveRecord(parkingRuleCollection, route.params.rule);
   const { site } = useSession();
   const { saveRecord, deleteRecord } = useServerWrite();
 
-  const form = useValidatedForm({
+  const form = useEditForm({
     schema: parkingRuleFormSchema,
-    defaultValues: getParkingRuleFormValues(rule),
-    onSubmit: (values) =>
+    record: rule,
+    fieldViews: FIELD_VIEWS,
+    getFormValues: getParkingRuleFormValues,
+    onSave: (edit) =>
       saveRecord(parkingRuleCollection, (client) =>
         rule.id
-          ? updateParkingRule(client, rule.id, values)
-          : createParkingRule(client, { ...values, siteId: site.id })
+          ? updateParkingRule(client, rule.id, edit)
+          : createParkingRule(client, { ...edit, siteId: site.id })
       ),
     onSuccess: useSuccessHandler('Rule saved'),
   });

@@ -32,7 +32,10 @@ export default function PatrolScreen({ navigation }) {
   const now = useNow();
   const isTablet = useIsTablet();
   const routesResult = useWorkingSet(useMemo(() => createPatrolRoutesQuery(site), [site]));
-  const { items: openSessions } = useQuery(useMemo(() => createOpenPatrolSessionsQuery(site), [site]), { isPolled: hasRole(user, 'supervisor') });
+  const { items: openSessions } = useQuery(
+    useMemo(() => createOpenPatrolSessionsQuery(site), [site]),
+    { isPolled: hasRole(user, 'supervisor') }
+  );
   const ownSession = openSessions.find((session) => session.guardId === user.id);
 
   function showSession(patrolSessionId) {

@@ -15,7 +15,10 @@ const EMPTY_STATE = {
 
 export default function ReviewListScreen() {
   const { site, sites } = useSession();
-  const result = useQuery(useMemo(() => createReviewListQuery(site), [site]), { isPolled: true });
+  const result = useQuery(
+    useMemo(() => createReviewListQuery(site), [site]),
+    { isPolled: true }
+  );
   const openItem = useReviewNavigation();
   const findItemSite = (item) => sites.find(({ id }) => id === item.siteId);
   // After a membership is added, an item can load before the session's `sites` include its site.

@@ -1,10 +1,10 @@
-import { getVisitTimestamp } from '@gatebook/domain/visits';
-
 import VehicleFields from './VehicleFields';
 import WatchlistScreening from './WatchlistScreening';
 import { checkInFormSchema } from './visitFormSchemas';
 import { getVehicleFormValues } from './visitFormValues';
+import { visitCollection } from '../../caching/visitQueries';
 import { useStores } from '../../contexts/storesContext';
+import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildCheckInAction } from '../../offline/visitActions';
 import { joinParts } from '../../utils/text';
@@ -13,22 +13,26 @@ import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import IconButton from '../common/IconButton';
 import RecordHeading from '../common/RecordHeading';
-import { useValidatedForm } from '../common/useValidatedForm';
+import { useEditForm } from '../common/useEditForm';
 import { getVisitBadge } from '../visits/visitBadge';
 import { useWatchlistScreening } from '../watchlist/useWatchlistScreening';
 
 export default function CheckInScreen({ navigation, route }) {
-  const { visit } = route.params;
+  const visit = useLiveRecord(visitCollection, route.params.visit);
   const { outbox, clock, feedback } = useStores();
   const { today, getDate, formatDate, formatTimestamp } = useSiteTime();
   const screening = useWatchlistScreening();
-  const scheduledAt = getVisitTimestamp(visit);
+  const scheduledAt = visit.scheduledAt ?? visit.createdAt;
 
-  const form = useValidatedForm({
-    defaultValues: { destination: visit.destination, vehicle: getVehicleFormValues(visit.vehicle) },
+  const form = useEditForm({
+    record: visit,
+    getFormValues: ({ destination, vehicle }) => ({
+      destination,
+      vehicle: getVehicleFormValues(vehicle),
+    }),
     schema: checkInFormSchema,
     confirmSubmit: requestEntryDecision,
-    onSubmit: submitEntryDecision,
+    onSave: submitEntryDecision,
     onSuccess: () => navigation.goBack(),
   });
 
@@ -50,9 +54,9 @@ export default function CheckInScreen({ navigation, route }) {
     return screening.requestDecision(getArrival(values));
   }
 
-  async function submitEntryDecision(values, { isDenied, hits, watchlistAdmission }) {
+  async function submitEntryDecision(edit, values, { isDenied, hits, watchlistAdmission }) {
     if (isDenied) await screening.denyEntry(getArrival(values), hits);
-    else await checkInVisitor({ ...values, watchlistAdmission });
+    else await checkInVisitor({ ...edit, watchlistAdmission });
   }
 
   async function checkInVisitor(fields) {

@@ -1,35 +1,50 @@
 import VisitFields from './VisitFields';
 import { bookingFormSchema, visitFormSchema, walkInFormSchema } from './visitFormSchemas';
 import { getBookingFields, getBookingFormValues } from './visitFormValues';
+import { visitCollection } from '../../caching/visitQueries';
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
+import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useSiteTime } from '../../hooks/useSiteTime';
-import { buildUpdateVisitAction, mergeVisitChanges } from '../../offline/visitActions';
-import { pickChanges } from '../../utils/changes';
+import { buildUpdateVisitAction } from '../../offline/visitActions';
+import { formatVehicle } from '../../utils/labels';
 import FormScreen from '../common/FormScreen';
+import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
-import { useValidatedForm } from '../common/useValidatedForm';
+
+const FIELD_VIEWS = {
+  'visitor.fullName': { label: 'Name' },
+  'visitor.phone': { label: 'Phone' },
+  'visitor.email': { label: 'Email' },
+  'visitor.company': { label: 'Company' },
+  hostName: { label: 'Host' },
+  purpose: { label: 'Purpose' },
+  destination: { label: 'Destination' },
+  vehicle: { label: 'Vehicle', format: formatVehicle },
+  bookingCode: { label: 'Booking code' },
+};
 
 export default function EditVisitScreen({ route }) {
   const siteTime = useSiteTime();
   const { correctedAction, submitAction } = useActionSubmitter();
-  const { visit, body: rejectedChanges } = correctedAction?.payload ?? route.params;
+  const visit = useLiveRecord(visitCollection, (correctedAction?.payload ?? route.params).visit);
   const isBooking = Boolean(visit.scheduledAt || visit.bookingCode);
   const isErased = visit.visitor.erasedAt || correctedAction?.lastError?.code === 'visitor_erased';
-  const walkInSchema = isErased ? visitFormSchema : walkInFormSchema;
+  const walkInSchema = isErased || visit.bookingId ? visitFormSchema : walkInFormSchema;
 
-  const form = useValidatedForm({
+  const form = useEditForm({
+    record: visit,
+    correctedAction,
     schema: isBooking ? bookingFormSchema : walkInSchema,
-    defaultValues: getBookingFormValues(mergeVisitChanges(visit, rejectedChanges), siteTime),
-    onSubmit(values) {
-      const { visitor, ...fields } = isBooking
-        ? getBookingFields(values, siteTime.timezone)
-        : values;
-      const changes = {
-        ...pickChanges(visit, fields),
-        visitor: isErased ? {} : pickChanges(visit.visitor, visitor),
-      };
-      return submitAction(buildUpdateVisitAction(visit, changes));
+    fieldViews: {
+      ...FIELD_VIEWS,
+      scheduledAt: { label: 'Date and time', format: siteTime.formatTimestamp },
     },
+    getFormValues: (record) => getBookingFormValues(record, siteTime),
+    getFields(values) {
+      const fields = isBooking ? getBookingFields(values, siteTime.timezone) : values;
+      return isErased ? { ...fields, visitor: {} } : fields;
+    },
+    onSave: (edit) => submitAction(buildUpdateVisitAction(visit, edit)),
     onSuccess: useSuccessHandler('Visit saved'),
   });
 

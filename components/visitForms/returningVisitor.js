@@ -42,6 +42,7 @@ export function useReturningVisitor() {
     const vehicle = isFillable('vehicle.plate') ? visitor.lastVisit?.vehicle : null;
 
     setValue('visitor.id', visitor.id);
+    setValue('selectedVisitor', visitor);
     setValue(NAME_FIELD, visitor.fullName);
     for (const [name, value] of textValues) setValue(name, value);
     if (vehicle) setValue('vehicle', getVehicleFormValues(vehicle));
@@ -52,6 +53,7 @@ export function useReturningVisitor() {
 
   const clearSelection = useCallback(() => {
     setValue('visitor.id', undefined);
+    setValue('selectedVisitor', undefined);
     for (const [name, value] of selection.textValues) {
       if (getValues(name) === value) setValue(name, '');
     }

@@ -1,8 +1,10 @@
+import { buildEdit } from '@gatebook/domain/edits';
+
 import { isSameName } from './returningVisitor';
 import { useStores } from '../../contexts/storesContext';
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 import { useRecordId } from '../../hooks/useRecordId';
-import { buildCreateVisitAction, mergeVisitChanges } from '../../offline/visitActions';
+import { buildCreateVisitAction } from '../../offline/visitActions';
 
 /**
  * For the forms that create a visit. `initialVisit` is the content of the rejected action that the
@@ -11,13 +13,8 @@ import { buildCreateVisitAction, mergeVisitChanges } from '../../offline/visitAc
 export function useNewVisit() {
   const { feedback } = useStores();
   const { correctedAction, submitAction } = useActionSubmitter();
-  const initialVisit =
-    correctedAction &&
-    mergeVisitChanges(correctedAction.payload.visit, correctedAction.payload.body);
-  // A rejected `visit.checkIn` gets a new visit ID, because its `recordId` is the booking's.
-  const visitId = useRecordId(
-    correctedAction?.type === 'visit.create' ? correctedAction.recordId : undefined
-  );
+  const initialVisit = correctedAction?.payload.body;
+  const visitId = useRecordId(correctedAction?.recordId);
   const newVisitorId = useRecordId();
 
   /** @param visitor The form's `visitor`, which has an `id` when an existing one is selected. */
@@ -30,10 +27,16 @@ export function useNewVisit() {
     return isInitialVisitor ? initialVisit.visitor.id : newVisitorId;
   }
 
-  function submitVisit(fields, visitorId) {
-    return submitAction(
-      buildCreateVisitAction(visitId, { ...fields, visitor: { ...fields.visitor, id: visitorId } })
-    );
+  /** The server changes only those fields of an earlier visitor that the user has changed. */
+  function submitVisit({ selectedVisitor, ...fields }, visitorId) {
+    const visitor = { ...fields.visitor, id: visitorId };
+    const seenVisitor = selectedVisitor ?? {
+      ...initialVisit?.visitor,
+      ...initialVisit?.expectedValues?.visitor,
+    };
+    const { expectedValues } =
+      seenVisitor.id === visitorId ? buildEdit({ visitor: seenVisitor }, { visitor }) : {};
+    return submitAction(buildCreateVisitAction(visitId, { ...fields, visitor, expectedValues }));
   }
 
   function confirmNewVisitor() {

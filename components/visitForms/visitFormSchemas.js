@@ -21,6 +21,7 @@ export const visitorFormSchema = z.object({ visitor: z.object(visitorShape) });
 export const visitFormSchema = z.object({
   // `id` is set while an existing visitor is selected.
   visitor: z.object({ id: z.string().optional(), ...visitorShape }),
+  selectedVisitor: z.unknown().optional(),
   ...visitShape,
   vehicle,
 });

@@ -27,9 +27,7 @@ export function useVisitorErasure({ id, fullName }, onErased) {
     });
     if (!isConfirmed) return;
 
-    await saveRecord(visitorCollection, (client) =>
-      visitorsApi.eraseVisitor(client, id)
-    );
+    await saveRecord(visitorCollection, (client) => visitorsApi.eraseVisitor(client, id));
     feedback.showMessage('Visitor erased');
     onErased?.();
   };

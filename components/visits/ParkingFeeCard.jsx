@@ -1,6 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { describeParkingFee, FEES_NOT_LOADED_MESSAGE, findParkingRule, useParkingRules } from './parkingFee';
+import {
+  describeParkingFee,
+  FEES_NOT_LOADED_MESSAGE,
+  findParkingRule,
+  useParkingRules,
+} from './parkingFee';
 import { useNow } from '../../hooks/useSiteTime';
 import { useIsSiteLoaded } from '../../hooks/useWorkingSet';
 import { colors } from '../../theme';

@@ -1,4 +1,9 @@
-import { describeParkingFee, FEES_NOT_LOADED_MESSAGE, findParkingRule, useParkingRules } from './parkingFee';
+import {
+  describeParkingFee,
+  FEES_NOT_LOADED_MESSAGE,
+  findParkingRule,
+  useParkingRules,
+} from './parkingFee';
 import { useStores } from '../../contexts/storesContext';
 import { useIsSiteLoaded } from '../../hooks/useWorkingSet';
 import { buildCheckOutAction } from '../../offline/visitActions';

@@ -1,9 +1,6 @@
 import { useMemo } from 'react';
 
-import {
-  createVisitListQuery,
-  createVisitQuery,
-} from '../../caching/visitQueries';
+import { createVisitListQuery, createVisitQuery } from '../../caching/visitQueries';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
@@ -38,5 +35,7 @@ export function useTodaysBookings() {
     [site, today]
   );
   // The working set's bookings end on the day after its last pull.
-  return useWorkingSet(query, { minUpdatedAt: combineDateAndTime(addDays(today, -1), '00:00', site.timezone) });
+  return useWorkingSet(query, {
+    minUpdatedAt: combineDateAndTime(addDays(today, -1), '00:00', site.timezone),
+  });
 }

@@ -18,7 +18,9 @@ const getEntryKeys = memoizeByIdentity(buildWatchlistKeys);
 export function useWatchlistMatcher() {
   const { clock } = useStores();
   const { site } = useSession();
-  const { items: entries } = useWorkingSet(useMemo(() => createWatchlistEntriesQuery(site), [site]));
+  const { items: entries } = useWorkingSet(
+    useMemo(() => createWatchlistEntriesQuery(site), [site])
+  );
 
   function findHits(arrival) {
     const identity = getVisitIdentity(arrival);

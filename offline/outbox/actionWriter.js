@@ -1,5 +1,6 @@
 import { buildUploads, diffUploads, selectDependentUploads } from './uploadActions';
 import { UserFacingError } from '../../utils/errors';
+import { getActionType } from '../actionTypes';
 
 function throwStorageError(cause) {
   throw new UserFacingError(
@@ -65,10 +66,16 @@ export function createActionWriter({ queue, session, clock, createId }) {
     return changes.id;
   }
 
+  /** Resolves with false when the type of the rejected `action` has no follow-up for `error`. */
+  async function replaceWithFollowUp(action, error) {
+    const followUp = getActionType(action.type).getFollowUp?.(action, error?.code);
+    return Boolean(followUp) && queue.updateAction(action.id, resetAttemptState(followUp));
+  }
+
   function removeAction(action) {
     const uploads = selectDependentUploads(queue.getState().actions, action);
     return queue.removeActions([...uploads, action]);
   }
 
-  return { appendAction, replaceAction, removeAction, retargetLaterActions };
+  return { appendAction, replaceAction, replaceWithFollowUp, removeAction, retargetLaterActions };
 }

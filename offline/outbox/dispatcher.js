@@ -7,7 +7,13 @@ import { isUploadAction, selectNextAction } from '../actionSelectors';
  * only other uploads and the later actions on their records. A record's actions are sent in order
  * across both processors, so the result of one can unblock the other.
  */
-export function createDispatcher({ queue, actionSender, responseHandler, onActionResult }) {
+export function createDispatcher({
+  queue,
+  actionSender,
+  actionWriter,
+  responseHandler,
+  onActionResult,
+}) {
   const resultWaiter = createResultWaiter();
   const recordProcessor = createQueueProcessor({
     queue,
@@ -32,8 +38,11 @@ export function createDispatcher({ queue, actionSender, responseHandler, onActio
     );
   }
 
-  function handleRecordResult(action, result) {
+  async function handleRecordResult(action, result) {
     const isAwaited = resultWaiter.hasWaiter(action.id);
+    const needsFollowUp = result.status === 'rejected' && !isAwaited;
+    if (needsFollowUp && (await actionWriter.replaceWithFollowUp(action, result.error))) return;
+
     onActionResult(action, { ...result, isAwaited });
     if (result.status === 'queued') {
       // The failure of `action` also delays the other actions, so no caller keeps waiting.

@@ -35,6 +35,7 @@ export function createOutbox({
   const dispatcher = createDispatcher({
     queue,
     actionSender: createActionSender({ credentials, photoStore }),
+    actionWriter,
     responseHandler: createResponseHandler({ cache, acknowledged, session, actionWriter }),
     onActionResult,
   });
@@ -63,6 +64,14 @@ export function createOutbox({
     throw result.error;
   }
 
+  /** Call it at launch: an earlier release, or a killed form, can leave such rejections. */
+  async function queueFollowUps() {
+    for (const action of queue.getState().actions) {
+      if (action.status === 'rejected')
+        await actionWriter.replaceWithFollowUp(action, action.lastError);
+    }
+  }
+
   async function discardAction(action) {
     await actionWriter.removeAction(action);
     dispatcher.processQueue();
@@ -80,6 +89,7 @@ export function createOutbox({
     enqueueAction,
     submitAction,
     correctAction,
+    queueFollowUps,
     discardAction,
     retryAction: (action) => setActionStatus(action, 'pending'),
     rejectAction: (action) => setActionStatus(action, 'rejected'),

@@ -18,7 +18,8 @@ const MAX_BACKOFF_MS = 30_000;
  * @param {(action, requestOptions) => Promise<object | void>} options.sendRequest Resolves with the
  *   record, if the response has one.
  * @param {(action, response: {record, siteVersion}) => Promise<void>} options.cacheResponse
- * @param {(action, result: ActionResult) => void} options.onResult Called after each attempt.
+ * @param {(action, result: ActionResult) => unknown} options.onResult Called after each attempt.
+ *   After a failure, the next action waits for it.
  */
 export function createQueueProcessor({
   queue,
@@ -36,10 +37,18 @@ export function createQueueProcessor({
   async function recordFailure(action, error) {
     await queue.updateAction(action.id, {
       attempts: action.attempts + 1,
-      lastError: { code: error.code, field: error.field, message: getErrorMessage(error) },
+      lastError: {
+        code: error.code,
+        field: error.field,
+        message: getErrorMessage(error),
+        conflict: error.conflict,
+      },
       ...(error.isRejection && { status: 'rejected' }),
     });
-    onResult(action, error.isRejection ? { status: 'rejected', error } : { status: 'queued' });
+    await onResult(
+      action,
+      error.isRejection ? { status: 'rejected', error } : { status: 'queued' }
+    );
   }
 
   /** Throws when the action must be retried after a backoff. */

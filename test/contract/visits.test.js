@@ -117,7 +117,9 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
 
     const { changes } = await pullChanges(client, { siteId: fixture.site.id });
 
-    expect(changes.filter(({ collection }) => collection === 'visits')).toMatchObject([{ id, record: { status: 'on_site' } }]);
+    expect(changes.filter(({ collection }) => collection === 'visits')).toMatchObject([
+      { id, record: { status: 'on_site' } },
+    ]);
   });
 
   test("rejects a guard's parking rule", async () => {

@@ -56,18 +56,20 @@ test('the sign-out dialog shows the pending action count', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a rejected check-in is listed under "Not sent"', async () => {
+test('a rejected cancellation is listed under "Not sent"', async () => {
   await pressLabel(/^Kofi Mensah/);
-  await pressButton('Check in');
-  await screen.findByLabelText('1 on site');
+  await pressButton('Booking details');
+  await pressButton('Cancel booking');
+  await pressDialogButton('Cancel this booking?', 'Cancel booking');
+  await screen.findByText('Cancelled · waiting to send');
 
-  await fixture.supervisor.post(`/visits/${booking.id}/cancel`);
+  await fixture.supervisor.post(`/visits/${booking.id}/check-in`);
   restoreConnection(fixture.server, services);
   await pressButton('1 change not sent');
 
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
-  expect(screen.getByText('Check-in: Kofi Mensah')).toBeOnTheScreen();
-  expect(screen.getByText('This booking was cancelled')).toBeOnTheScreen();
+  expect(screen.getByText('Cancel booking: Kofi Mensah')).toBeOnTheScreen();
+  expect(screen.getByText('Already on site')).toBeOnTheScreen();
 });
 
 test('a rejected booking is corrected in its prefilled form', async () => {

@@ -123,7 +123,10 @@ describe('Visit detail', () => {
     await pressButton('Save visit');
 
     await screen.findByText('Visit saved');
-    expect(server.listCommittedWrites()[0].body).toEqual({ hostName: 'Omar Haddad', visitor: {} });
+    expect(server.listCommittedWrites()[0].body).toEqual({
+      hostName: 'Omar Haddad',
+      expectedValues: { hostName: 'Priya Nair' },
+    });
   });
 
   test('cancels a booking', async () => {

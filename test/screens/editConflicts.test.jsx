@@ -1,0 +1,95 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildBooking } from '../../dev/sampleData/visitBuilders';
+import {
+  createTestSite,
+  fillFields,
+  pressButton,
+  pressLabel,
+  renderSignedIn,
+  restoreConnection,
+} from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
+
+const CAR = { plate: 'WW 77', type: 'car', colour: null };
+
+/** Opens the Check in form of a new booking. */
+async function openBooking() {
+  const { server, site, guard, supervisor } = await createTestSite();
+  const { id } = await guard.post('/visits', buildBooking(site, 'Kofi Mensah'));
+  const services = await renderSignedIn(server, guard);
+  await pressLabel(/^Kofi Mensah/);
+  return {
+    server,
+    services,
+    editAsColleague: (changes) => supervisor.patch(`/visits/${id}`, changes),
+    fetchVisit: () => supervisor.get(`/visits/${id}`),
+  };
+}
+
+async function openEditForm() {
+  const context = await openBooking();
+  await pressButton('Booking details');
+  await pressButton(/^Edit/);
+  await screen.findByText('Edit visit');
+  return context;
+}
+
+describe('Edit visit', () => {
+  test("shows a colleague's change in an untouched field, and keeps the typed one", async () => {
+    const { editAsColleague } = await openEditForm();
+    await fillFields({ Purpose: 'Audit' });
+
+    await editAsColleague({ destination: 'Level 9', purpose: 'Interview' });
+
+    expect(await screen.findByDisplayValue('Level 9')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Purpose')).toHaveDisplayValue('Audit');
+  });
+
+  test.each([
+    ["Mei Lin Chong's: Level 9", 'Level 9'],
+    ['Yours: Level 2', 'Level 2'],
+  ])('saves the choice "%s" of a conflict with the other edits', async (option, destination) => {
+    const { editAsColleague, fetchVisit } = await openEditForm();
+    await fillFields({ Destination: 'Level 2', Purpose: 'Audit' });
+    await editAsColleague({ destination: 'Level 9' });
+    await pressButton('Save visit');
+
+    fireEvent.press(await screen.findByLabelText(option));
+    await pressButton('Save visit');
+
+    await screen.findByText('Visit saved');
+    expect(await fetchVisit()).toMatchObject({ destination, purpose: 'Audit' });
+  });
+
+  test('opens the conflict of a queued edit from Pending changes', async () => {
+    const { server, services, editAsColleague, fetchVisit } = await openEditForm();
+    server.switches.isOffline = true;
+    await fillFields({ Destination: 'Level 2' });
+    await pressButton('Save visit');
+    await screen.findByText('Visit saved · waiting to send');
+    await editAsColleague({ destination: 'Level 9' });
+    restoreConnection(server, services);
+    await pressLabel(/1 change not sent/);
+
+    await pressButton('Choose');
+    await pressLabel('Yours: Level 2');
+    await pressButton('Save visit');
+
+    await waitUntil(async () => (await fetchVisit()).destination !== 'Level 9');
+    expect((await fetchVisit()).destination).toBe('Level 2');
+  });
+});
+
+test("an offline check-in keeps a colleague's destination and vehicle", async () => {
+  const { server, services, editAsColleague, fetchVisit } = await openBooking();
+  server.switches.isOffline = true;
+  await editAsColleague({ destination: 'Level 9', vehicle: CAR });
+
+  await pressButton('Check in');
+  await screen.findByText('Kofi Mensah checked in · waiting to send');
+  restoreConnection(server, services);
+
+  await waitUntil(async () => (await fetchVisit()).status === 'on_site');
+  expect(await fetchVisit()).toMatchObject({ destination: 'Level 9', vehicle: CAR, flags: [] });
+});
