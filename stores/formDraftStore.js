@@ -155,7 +155,7 @@ export function createFormDraftStore({
   session.subscribe(({ user, siteId }, previousState) => {
     if (user?.id === previousState.user?.id && siteId === previousState.siteId) return;
     const draft = listResumableDrafts().find((other) => getAgeMs(other) < REMINDER_PERIOD_MS);
-    if (draft) feedback.showMessage(`Your unfinished ${draft.label} is kept as a draft`);
+    if (draft) feedback.showMessage(`Your ${draft.label} draft was kept`);
   });
 
   return {

@@ -58,9 +58,7 @@ describe('a new incident after a restart', () => {
   });
 
   test('shows a reminder on Home', async () => {
-    expect(
-      await screen.findByText('Your unfinished incident is kept as a draft')
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Your incident draft was kept')).toBeOnTheScreen();
   });
 
   test('opens with its text and the draft notice', async () => {
