@@ -10,6 +10,10 @@ const manifest = readJsonFixture('manifest.json');
 const storedActions = Object.entries(readJsonFixture('asyncStorage.json'))
   .filter(([key]) => key.startsWith('queue/'))
   .map(([, action]) => action);
+// The release left these for the guard to resolve. The app now sends a follow-up for each.
+const rejectedObservations = storedActions.filter(
+  ({ type, status }) => status === 'rejected' && ['visit.checkIn', 'visit.checkOut'].includes(type)
+);
 
 const server = setUpDedicatedServer(startUpgradedServer);
 let device;
@@ -18,8 +22,8 @@ function getStoredActions(actionIds) {
   return storedActions.filter((action) => actionIds.includes(action.id));
 }
 
-function getQueuedActions(actionIds) {
-  return device.getActions().filter((action) => actionIds.includes(action.id));
+function findRejectedObservation(errorCode) {
+  return rejectedObservations.find((action) => action.lastError.code === errorCode);
 }
 
 function getSortedIds(records) {
@@ -45,7 +49,11 @@ describe("an offline launch on the release's storage", () => {
 
   test('loads every action in order', () => {
     expect(device.getActions()).toMatchObject(
-      storedActions.map(({ type, recordId, userId }) => ({ type, recordId, userId }))
+      storedActions.map(({ type, status, recordId, userId }) => ({
+        type: type === 'visit.checkIn' && status === 'rejected' ? 'visit.delayedCheckIn' : type,
+        recordId,
+        userId,
+      }))
     );
   });
 
@@ -99,8 +107,12 @@ describe("after the release's queue is sent", () => {
     }
   );
 
-  test("each action's record has the audit entries that the release writes, and no more", async () => {
+  test("each action's record has the release's audit entries, those of follow-ups, and no more", async () => {
     const expectedEvents = readJsonFixture('auditEventsAfterSync.json');
+    const checkIn = findRejectedObservation('already_on_site');
+    const checkOut = findRejectedObservation('visit_completed');
+    expectedEvents[checkIn.recordId].push('visit repeat_check_in by Amir Rahman');
+    expectedEvents[checkOut.recordId].push('visit repeat_check_out by Amir Rahman');
 
     const events = groupAuditEvents(await listServerItems('/audit-entries'));
 
@@ -114,21 +126,27 @@ describe("after the release's queue is sent", () => {
     }
   );
 
-  test('the rejected actions, and the uploads that they block, are still queued', () => {
-    const expectedActions = getStoredActions(manifest.unsendableActionIds).map(
-      ({ id, status, payload, lastError }) => ({ id, status, payload, lastError })
-    );
+  test('the other rejected actions, and the uploads that they block, are still queued', () => {
+    const expectedActions = getStoredActions(manifest.unsendableActionIds)
+      .filter((action) => !rejectedObservations.includes(action))
+      .map(({ id, status, payload, lastError }) => ({ id, status, payload, lastError }));
 
-    expect(getQueuedActions(manifest.unsendableActionIds)).toMatchObject(expectedActions);
+    expect(device.getActions()).toMatchObject(expectedActions);
   });
 
   test.each([
-    ['pending', 'cancelled', manifest.pendingCheckInIds.cancelledBooking, 'visit_cancelled'],
-    ['pending', 'deleted', manifest.pendingCheckInIds.deletedBooking, 'not_found'],
-    ['rejected', 'cancelled', manifest.rejectedCheckInIds.cancelledBooking, 'visit_cancelled'],
-    ['rejected', 'deleted', manifest.rejectedCheckInIds.deletedBooking, 'not_found'],
-  ])('the %s check-in of a %s booking is kept as rejected', (_status, _change, id, code) => {
-    expect(getQueuedActions([id])).toMatchObject([{ status: 'rejected', lastError: { code } }]);
+    ['pending', 'cancelled', manifest.pendingCheckInIds.cancelledBooking, 'booking_cancelled'],
+    ['pending', 'deleted', manifest.pendingCheckInIds.deletedBooking, 'booking_deleted'],
+    ['rejected', 'cancelled', manifest.rejectedCheckInIds.cancelledBooking, 'booking_cancelled'],
+    ['rejected', 'deleted', manifest.rejectedCheckInIds.deletedBooking, 'booking_deleted'],
+  ])('the %s check-in of a %s booking is a visit on site', async (_status, _change, id, flag) => {
+    const [{ recordId, userId, payload }] = getStoredActions([id]);
+
+    const visits = await listServerItems('/visits', { status: 'on_site' });
+
+    expect(visits.filter((visit) => visit.bookingId === recordId)).toMatchObject([
+      { checkInAt: payload.body.checkInAt, checkInBy: userId, flags: [flag] },
+    ]);
   });
 
   test("the signed-out author's token is revoked", async () => {
@@ -139,13 +157,16 @@ describe("after the release's queue is sent", () => {
     await expect(request).rejects.toMatchObject({ status: 401 });
   });
 
-  test('the device and the server have the same visits on site', async () => {
+  test('the device has the visits that are on site on the server, and its rejected walk-in', async () => {
     const serverVisits = await listServerItems('/visits', { status: 'on_site' });
+    const walkIn = storedActions.find(
+      ({ payload }) => payload.body?.visitor?.fullName === 'Walk-in Rejected'
+    );
 
     const visits = device.getVisibleRecords(visitCollection);
 
     expect(getSortedIds(visits.filter((visit) => visit.status === 'on_site'))).toEqual(
-      getSortedIds(serverVisits)
+      getSortedIds([...serverVisits, { id: walkIn.recordId }])
     );
   });
 });
