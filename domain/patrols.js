@@ -1,5 +1,5 @@
 import { hasRole } from './roles.js';
-import { clampEndTime } from './time.js';
+import { clampEndTime, CLOCK_FLAG_LABELS } from './time.js';
 
 // A time is a Date on the server and an ISO string in the app.
 
@@ -13,6 +13,9 @@ export const PATROL_STATUS_LABELS = {
 };
 
 export const PATROL_STATUSES = Object.keys(PATROL_STATUS_LABELS);
+
+export const PATROL_FLAG_LABELS = { ...CLOCK_FLAG_LABELS, scan_after_end: 'Scanned after the end' };
+export const PATROL_FLAGS = Object.keys(PATROL_FLAG_LABELS);
 
 export const NOT_ON_ROUTE_MESSAGE = 'Checkpoint not on this route';
 
@@ -119,11 +122,11 @@ export function applyScanRemoval(session, checkpointId) {
   return applyChanges(session, { scans });
 }
 
-/** Returns `session` unchanged for a repeated scan, or when `scannedAt` is after `endedAt`. */
+/** Returns `session` unchanged for a repeated scan. */
 export function applyScan(session, requestedScan) {
   const scannedAt = clampEndTime(session.startedAt, requestedScan.scannedAt);
   const scan = { ...requestedScan, scannedAt };
-  if (isRepeatedScan(session, scan) || isAfterPatrolEnd(session, scannedAt)) return session;
+  if (isRepeatedScan(session, scan)) return session;
 
   const scans = [...applyScanRemoval(session, scan.checkpointId).scans, scan];
   scans.sort((first, second) => getEpochMs(first.scannedAt) - getEpochMs(second.scannedAt));

@@ -1,14 +1,18 @@
 export const MAX_CLOCK_DIFFERENCE_MS = 5 * 60_000;
 
+/** The flags that any record with a device's time can have. */
+export const CLOCK_FLAG_LABELS = { clock_skew: 'Device clock ahead' };
+export const CLOCK_FLAGS = Object.keys(CLOCK_FLAG_LABELS);
+
 /** Returns `endTime`, or `startTime` when `endTime` is earlier, so clock skew rejects no event. */
 export function clampEndTime(startTime, endTime) {
   return new Date(endTime) < new Date(startTime) ? startTime : endTime;
 }
 
-/** Returns `{at, flags}`. A device time that is too far ahead is replaced by the time of receipt. */
+/** Returns `{at, deviceAt, flags}`. `at` is `receivedAt` when `deviceAt` is absent or too far ahead. */
 export function assessDeviceTime(deviceAt, receivedAt = new Date()) {
   const isAhead = new Date(deviceAt ?? receivedAt) - receivedAt > MAX_CLOCK_DIFFERENCE_MS;
   return isAhead
-    ? { at: receivedAt, flags: ['clock_skew'] }
-    : { at: deviceAt ?? receivedAt, flags: [] };
+    ? { at: receivedAt, deviceAt, flags: ['clock_skew'] }
+    : { at: deviceAt ?? receivedAt, deviceAt, flags: [] };
 }

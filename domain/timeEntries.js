@@ -1,6 +1,6 @@
 import { calculateDistanceM, isInsideGeofence, MAX_ACCURACY_M } from './geofence.js';
 import { hasRole } from './roles.js';
-import { MAX_CLOCK_DIFFERENCE_MS } from './time.js';
+import { CLOCK_FLAG_LABELS, MAX_CLOCK_DIFFERENCE_MS } from './time.js';
 
 const MS_PER_MINUTE = 60_000;
 
@@ -19,7 +19,7 @@ export const TIME_ENTRY_FLAG_LABELS = {
   mock_location: 'Simulated location',
   no_position: 'No location',
   out_of_sequence: 'Out of sequence',
-  clock_skew: 'Device clock ahead',
+  ...CLOCK_FLAG_LABELS,
   delayed_sync: 'Sent late',
 };
 export const TIME_ENTRY_FLAGS = Object.keys(TIME_ENTRY_FLAG_LABELS);

@@ -1,6 +1,6 @@
 import { calculateParkingFee, calculateStayMinutes } from './parking.js';
 import { hasRole } from './roles.js';
-import { clampEndTime } from './time.js';
+import { clampEndTime, CLOCK_FLAG_LABELS } from './time.js';
 
 export const VISIT_STATUS_LABELS = {
   expected: 'Expected',
@@ -18,7 +18,7 @@ export const VISIT_FLAG_LABELS = {
   replaced_edit: "Replaced a colleague's change",
   fee_mismatch: 'Fee differs from the one shown',
   check_out_mismatch: 'Checked out twice, at different times',
-  clock_skew: 'Device clock ahead',
+  ...CLOCK_FLAG_LABELS,
 };
 
 export const VISIT_FLAGS = Object.keys(VISIT_FLAG_LABELS);

@@ -9,6 +9,7 @@ const IMPORT_ORDER = [
   'changeLog',
   'http',
   'audit',
+  'review',
   'jobs',
   'sites',
   'users',

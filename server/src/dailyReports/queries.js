@@ -1,6 +1,6 @@
 const SELECT_REPORTS = `
   SELECT id, site_id AS "siteId", guard_id AS "guardId", date, summary, notes,
-    submitted_at AS "submittedAt",
+    submitted_at AS "submittedAt", flags,
     (SELECT name FROM sites WHERE id = site_id) AS "siteName",
     (SELECT timezone FROM sites WHERE id = site_id) AS "siteTimezone",
     (SELECT display_name FROM users WHERE id = guard_id) AS "guardName"

@@ -1,8 +1,15 @@
 import { createDailyReportShape } from '@gatebook/domain/dailyReports';
+import { CLOCK_FLAGS } from '@gatebook/domain/time';
 import { z } from 'zod';
 
 import { createPageSchema, createPageShape } from '../http/pagination.js';
-import { dateRangeShape, dateSchema, idSchema, timestampSchema } from '../http/schemas.js';
+import {
+  createFlagsSchema,
+  dateRangeShape,
+  dateSchema,
+  idSchema,
+  timestampSchema,
+} from '../http/schemas.js';
 
 export const dailyReportSchema = z
   .object({
@@ -16,6 +23,7 @@ export const dailyReportSchema = z
     summary: z.string(),
     notes: z.string().nullable(),
     submittedAt: z.iso.datetime(),
+    flags: createFlagsSchema(CLOCK_FLAGS),
   })
   .meta({ id: 'DailyReport' });
 

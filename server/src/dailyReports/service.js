@@ -1,11 +1,13 @@
 import { canDeleteDailyReport, canReadDailyReport } from '@gatebook/domain/dailyReports';
 import { canReadAllSites } from '@gatebook/domain/roles';
+import { assessDeviceTime } from '@gatebook/domain/time';
 
 import { lockUser } from '../accounts/userQueries.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logUserChange } from '../changeLog/writeTransaction.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
+import { flagRecord } from '../review/service.js';
 import { requireOrderedDates, resolveDateRange } from '../sites/dateRange.js';
 import { countDailyActivity } from './activityQuery.js';
 import * as queries from './queries.js';
@@ -43,9 +45,9 @@ export async function resolveDailyReportId(db, user, requestedId, { siteId, date
   return report?.id ?? requestedId;
 }
 
-export async function submitDailyReport(db, user, id, submission) {
+async function saveSubmission(db, user, id, submission) {
   const { siteId, date, summary, notes = null, submittedAt } = submission;
-  const content = { summary, notes, submittedAt: submittedAt ?? new Date() };
+  const content = { summary, notes, submittedAt };
   const report = await queries.lockDailyReportByKey(db, { guardId: user.id, siteId, date });
   if (!report) {
     const newReport = { id, siteId, guardId: user.id, date, ...content };
@@ -56,16 +58,19 @@ export async function submitDailyReport(db, user, id, submission) {
 
   // A device that was offline must not undo an edit made later on another device. A stored time in
   // the future comes from a wrong clock, and would outdate every edit until then.
-  const isOutdated =
-    submittedAt !== undefined &&
-    submittedAt < report.submittedAt &&
-    report.submittedAt <= new Date();
+  const isOutdated = submittedAt < report.submittedAt && report.submittedAt <= new Date();
   if (!isOutdated) await queries.updateDailyReportRow(db, report.id, content);
   await recordReportAudit(db, user, {
     action: isOutdated ? 'submit_outdated' : 'update',
     oldValues: report,
     newValues: content,
   });
+}
+
+export async function submitDailyReport(db, user, id, submission) {
+  const submissionTime = assessDeviceTime(submission.submittedAt);
+  await saveSubmission(db, user, id, { ...submission, submittedAt: submissionTime.at });
+  await flagRecord(db, user, 'daily_report', id, submissionTime);
 }
 
 export async function deleteDailyReport(db, user, id) {

@@ -46,7 +46,9 @@ function describeRoute(route) {
     request: {
       params: route.params,
       query: route.query,
-      headers: acceptsIdempotencyKey ? writeHeadersSchema : undefined,
+      headers: acceptsIdempotencyKey
+        ? writeHeadersSchema.extend({ ...route.headers?.shape })
+        : undefined,
       body: route.body && { content: describeRequestContent(route) },
     },
     responses: {

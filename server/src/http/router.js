@@ -23,6 +23,7 @@ import { runWrite } from './writePath.js';
  * @property {z.ZodType} [params]
  * @property {z.ZodType} [query] A `siteId` here or in `body` must be one of the user's sites.
  * @property {boolean} [readsAllSites] Lets a supervisor name any site.
+ * @property {z.ZodType} [headers] A write's own request headers, by lowercase name.
  * @property {z.ZodType} [body]
  * @property {{maxBytes: number, sizeMessage: string}} [upload] The request is multipart: `body`
  *   describes its text parts, and `context.file` is the content of its `file` part.
@@ -59,6 +60,7 @@ async function parseRequest(route, request, response) {
     file,
     params: route.params && parseParams(route.params, request.params),
     query: route.query && parseInput(route.query, request.query),
+    headers: route.headers && parseInput(route.headers, request.headers),
     body: route.body && parseInput(route.body, request.body ?? {}),
     idempotencyKey: route.ignoresIdempotencyKey
       ? undefined

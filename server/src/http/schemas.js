@@ -30,6 +30,10 @@ export const dateRangeShape = { from: dateSchema.optional(), to: dateSchema.opti
 /** The query of a delete, or the body of an action, that the audit log must explain. */
 export const reasonSchema = z.object({ reason: textFields.reason });
 
+export function createFlagsSchema(flags) {
+  return z.array(z.enum(flags)).meta({ description: 'Each is a cause on the review list.' });
+}
+
 const fieldValuesSchema = z.record(z.string(), z.unknown());
 
 const conflictSchema = z

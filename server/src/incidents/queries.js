@@ -6,7 +6,7 @@ const SELECT_INCIDENTS = `
     category, severity, location_text AS "locationText", description,
     ARRAY(SELECT path FROM media WHERE incident_id = incidents.id ORDER BY upload_order)
       AS "photoPaths",
-    status, created_at AS "createdAt", updated_at AS "updatedAt",
+    status, flags, created_at AS "createdAt", updated_at AS "updatedAt",
     closed_at AS "closedAt", closed_by AS "closedBy",
     (SELECT display_name FROM users WHERE id = closed_by) AS "closedByName"
   FROM incidents`;

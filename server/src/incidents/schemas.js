@@ -4,11 +4,13 @@ import {
   INCIDENT_SEVERITIES,
   INCIDENT_STATUSES,
 } from '@gatebook/domain/incidents';
+import { CLOCK_FLAGS } from '@gatebook/domain/time';
 import { z } from 'zod';
 
 import { createPageSchema, timestampPageShape } from '../http/pagination.js';
 import {
   createDeletionSchema,
+  createFlagsSchema,
   createPatchSchema,
   dateRangeShape,
   idSchema,
@@ -35,6 +37,7 @@ export const incidentSchema = z
     closedAt: z.iso.datetime().nullable(),
     closedBy: z.guid().nullable(),
     closedByName: z.string().nullable(),
+    flags: createFlagsSchema(CLOCK_FLAGS),
   })
   .meta({ id: 'Incident' });
 

@@ -5,12 +5,14 @@ import {
   canEditIncident,
   isReporterOrSupervisor,
 } from '@gatebook/domain/incidents';
+import { assessDeviceTime } from '@gatebook/domain/time';
 
 import { checkDeletion, checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
+import { flagRecord } from '../review/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import * as queries from './queries.js';
 
@@ -52,12 +54,14 @@ export async function listIncidents(db, query) {
 }
 
 export async function createIncident(db, user, id, fields) {
-  const incident = { createdAt: new Date(), ...fields, id, reporterId: user.id };
+  const creationTime = assessDeviceTime(fields.createdAt);
+  const incident = { ...fields, id, reporterId: user.id, createdAt: creationTime.at };
   await queries.insertIncident(db, incident);
   await recordAudit(db, user, { recordType, action: 'create', newValues: incident });
+  await flagRecord(db, user, recordType, id, creationTime);
 }
 
-export async function updateIncident(db, user, id, { status, closedAt = new Date(), ...edit }) {
+export async function updateIncident(db, user, id, { status, closedAt, ...edit }) {
   const incident = await lockIncidentForEdit(db, user, id);
   const fields = await checkEdit(db, incident, edit);
   if (status !== 'closed') {
@@ -67,8 +71,10 @@ export async function updateIncident(db, user, id, { status, closedAt = new Date
   if (!canCloseIncident(user, incident)) {
     throw new ApiError('role_not_allowed', { message: 'Only a supervisor can close an incident' });
   }
-  const changes = { ...fields, ...buildIncidentClosure(incident, user.id, closedAt) };
+  const closingTime = assessDeviceTime(closedAt);
+  const changes = { ...fields, ...buildIncidentClosure(incident, user.id, closingTime.at) };
   await saveIncidentChanges(db, user, { action: 'close', incident, changes });
+  await flagRecord(db, user, recordType, id, closingTime);
 }
 
 export async function deleteIncident(db, user, id, query) {

@@ -1,5 +1,6 @@
 import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
 import { buildPhotoPath, canAttachPhoto } from '@gatebook/domain/media';
+import { assessDeviceTime } from '@gatebook/domain/time';
 import { canReadTimeEntries } from '@gatebook/domain/timeEntries';
 
 import { recordAudit } from '../audit/recordAudit.js';
@@ -11,6 +12,7 @@ import {
   lockIncidentForWrite,
   saveIncidentChanges,
 } from '../incidents/service.js';
+import { flagRecord } from '../review/service.js';
 import { lockTimeEntry } from '../timeEntries/queries.js';
 import * as queries from './queries.js';
 
@@ -29,13 +31,17 @@ export async function getJpeg(db, user, id, { isThumbnail }) {
 
 async function addIncidentPhoto(db, user, media) {
   const incident = await lockIncidentForWrite(db, user, media.incidentId);
-  if (!canAttachPhoto(user, incident, media.queuedAt)) throw new ApiError('incident_closed');
+  const queueTime = assessDeviceTime(media.queuedAt);
+  // A time from a wrong clock cannot show that the photo was added after the closure.
+  const queuedAt = queueTime.flags.length > 0 ? undefined : media.queuedAt;
+  if (!canAttachPhoto(user, incident, queuedAt)) throw new ApiError('incident_closed');
   if (incident.photoPaths.length >= MAX_INCIDENT_PHOTO_COUNT) {
     throw new ApiError('photo_limit_reached');
   }
   await queries.insertMedia(db, { ...media, siteId: incident.siteId });
   const changes = { photoPaths: [...incident.photoPaths, buildPhotoPath(media.id)] };
   await saveIncidentChanges(db, user, { action: 'add_photo', incident, changes });
+  await flagRecord(db, user, 'incident', incident.id, queueTime);
 }
 
 async function addSelfie(db, user, media) {
@@ -53,6 +59,7 @@ async function addSelfie(db, user, media) {
     oldValues: entry,
     newValues: { photoPath: buildPhotoPath(media.id) },
   });
+  await flagRecord(db, user, 'time_entry', entry.id, assessDeviceTime(media.queuedAt));
 }
 
 export async function addPhoto(db, user, id, fields) {

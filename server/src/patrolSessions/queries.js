@@ -7,7 +7,7 @@ const SELECT_SESSIONS = `
     versions.max_duration_min AS "maxDurationMin", ${VERSION_CHECKPOINTS} AS checkpoints,
     guard_id AS "guardId", (SELECT display_name FROM users WHERE id = guard_id) AS "guardName",
     started_at AS "startedAt", ended_at AS "endedAt", ended_by AS "endedBy",
-    (SELECT display_name FROM users WHERE id = ended_by) AS "endedByName", status,
+    (SELECT display_name FROM users WHERE id = ended_by) AS "endedByName", status, flags,
     (SELECT coalesce(json_agg(
        json_strip_nulls(json_build_object(
          'checkpointId', checkpoint_id,

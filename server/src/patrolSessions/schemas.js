@@ -1,9 +1,10 @@
-import { PATROL_STATUSES } from '@gatebook/domain/patrols';
+import { PATROL_FLAGS, PATROL_STATUSES } from '@gatebook/domain/patrols';
 import { z } from 'zod';
 
 import { createPageSchema, timestampPageShape } from '../http/pagination.js';
 import {
   createDeletionSchema,
+  createFlagsSchema,
   dateRangeShape,
   idSchema,
   reasonSchema,
@@ -43,6 +44,7 @@ export const patrolSessionSchema = z
     endedByName: z.string().nullable(),
     status: z.enum(PATROL_STATUSES),
     scans: z.array(scanSchema).meta({ description: 'One per scanned checkpoint, oldest first.' }),
+    flags: createFlagsSchema(PATROL_FLAGS),
   })
   .meta({ id: 'PatrolSession' });
 
@@ -70,6 +72,10 @@ export const scanCheckpointSchema = z
   .object({
     qrValue: textFields.requireLine('Scan a checkpoint label'),
     scannedAt: timestampSchema.optional(),
+    isDelayed: z
+      .boolean()
+      .optional()
+      .meta({ description: "Also accepts, and flags, a scan from after the patrol's end." }),
   })
   .meta({ id: 'NewPatrolScan' });
 

@@ -12,6 +12,7 @@ import {
   isRepeatedScan,
 } from '@gatebook/domain/patrols';
 import { hasRole } from '@gatebook/domain/roles';
+import { assessDeviceTime } from '@gatebook/domain/time';
 
 import { checkDeletion } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
@@ -23,8 +24,11 @@ import { buildPage } from '../http/pagination.js';
 import { reasonSchema } from '../http/schemas.js';
 import { parseInput } from '../http/validation.js';
 import { resolveRouteVersion } from '../patrolRoutes/service.js';
+import { flagRecord } from '../review/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import * as queries from './queries.js';
+
+const recordType = 'patrol_session';
 
 const EVENTS_BY_STATUS = {
   in_progress: 'this patrol is still in progress',
@@ -61,7 +65,7 @@ function getScanAuditValues(session, checkpoint) {
 }
 
 async function recordSessionAudit(db, user, session, change) {
-  await recordAudit(db, user, { recordType: 'patrol_session', ...change });
+  await recordAudit(db, user, { recordType, ...change });
   logUserChange(db, session.guardId);
 }
 
@@ -100,11 +104,11 @@ export async function listPatrolSessions(db, user, query) {
   return buildPage(rows, query.limit, ({ startedAt, id }) => ({ timestamp: startedAt, id }));
 }
 
-export async function startPatrol(db, user, id, fields) {
-  const { routeId, routeVersionId, startedAt = new Date() } = fields;
+export async function startPatrol(db, user, id, { routeId, routeVersionId, startedAt }) {
+  const startTime = assessDeviceTime(startedAt);
   const route = await resolveRouteVersion(db, user, routeId, routeVersionId);
   const guard = { guardId: user.id, guardName: user.displayName };
-  let session = buildPatrolSession(route, { id, ...guard, startedAt });
+  let session = buildPatrolSession(route, { id, ...guard, startedAt: startTime.at });
 
   const openSession = await queries.lockOpenPatrolSession(db, user.id);
   if (openSession) {
@@ -117,24 +121,34 @@ export async function startPatrol(db, user, id, fields) {
     action: 'start',
     newValues: getSessionAuditValues(session),
   });
+  await flagRecord(db, user, recordType, id, startTime);
 }
 
-export async function scanCheckpoint(db, user, id, { qrValue, scannedAt = new Date() }) {
+export async function scanCheckpoint(db, user, id, { qrValue, scannedAt, isDelayed }) {
   const session = await lockReadableSession(db, user, id);
   if (session.guardId !== user.id) {
     throw new ApiError('role_not_allowed', { message: 'Only the guard on this patrol can scan' });
   }
   const checkpoint = findCheckpointByHash(session, hashQrValue(qrValue));
   if (!checkpoint) throw new ApiError('checkpoint_not_on_route');
-  if (isRepeatedScan(session, { checkpointId: checkpoint.id, scannedAt })) return;
-  if (isAfterPatrolEnd(session, scannedAt)) throw new ApiError('patrol_ended');
-  await saveScan(db, user, session, { checkpoint, scannedAt });
+  const scanTime = assessDeviceTime(scannedAt);
+  if (isRepeatedScan(session, { checkpointId: checkpoint.id, scannedAt: scanTime.at })) return;
+  if (isAfterPatrolEnd(session, scanTime.at)) {
+    if (!isDelayed) throw new ApiError('patrol_ended');
+    await flagRecord(db, user, recordType, id, { flags: ['scan_after_end'] });
+  }
+  await saveScan(db, user, session, { checkpoint, scannedAt: scanTime.at });
+  await flagRecord(db, user, recordType, id, scanTime);
 }
 
-export async function endPatrol(db, user, id, { endedAt = new Date(), reason }) {
+export async function endPatrol(db, user, id, { endedAt, reason }) {
   const session = await lockReadableSession(db, user, id);
   if (session.guardId !== user.id && !session.endedAt) parseInput(reasonSchema, { reason });
-  await saveEnd(db, user, session, applyEnd(session, { endedAt, endedBy: user.id }), reason);
+  const endTime = assessDeviceTime(endedAt);
+  const endedSession = applyEnd(session, { endedAt: endTime.at, endedBy: user.id });
+  if (endedSession === session) return;
+  await saveEnd(db, user, session, endedSession, reason);
+  await flagRecord(db, user, recordType, id, endTime);
 }
 
 export async function addScan(db, user, id, { checkpointId, scannedAt, reason }) {

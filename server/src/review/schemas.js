@@ -1,3 +1,5 @@
+import { PATROL_FLAGS } from '@gatebook/domain/patrols';
+import { CLOCK_FLAGS } from '@gatebook/domain/time';
 import { TIME_ENTRY_FLAGS } from '@gatebook/domain/timeEntries';
 import { VISIT_FLAGS } from '@gatebook/domain/visits';
 import { z } from 'zod';
@@ -7,11 +9,13 @@ import { idSchema } from '../http/schemas.js';
 import { RECORD_TYPES } from './queries.js';
 
 const CAUSES_BY_RECORD_TYPE = {
-  incident: ['high', 'critical'],
-  patrol_session: ['overdue', 'completed_late', 'incomplete'],
+  daily_report: CLOCK_FLAGS,
+  incident: ['high', 'critical', ...CLOCK_FLAGS],
+  patrol_session: ['overdue', 'completed_late', 'incomplete', ...PATROL_FLAGS],
+  roll_call: CLOCK_FLAGS,
   time_entry: [...TIME_ENTRY_FLAGS, 'long_shift'],
   visit: [...VISIT_FLAGS, 'long_visit', 'on_site_not_notified', 'completed_not_notified'],
-  watchlist_match: ['turned_away', 'admitted', 'admitted_unchecked'],
+  watchlist_match: ['turned_away', 'admitted', 'admitted_unchecked', ...CLOCK_FLAGS],
 };
 
 const CAUSES = [...new Set(Object.values(CAUSES_BY_RECORD_TYPE).flat())];

@@ -9,6 +9,25 @@ export async function listReviewItems(db, user, query) {
   return buildPage(rows, query.limit, ({ occurredAt, id }) => ({ timestamp: occurredAt, id }));
 }
 
+/**
+ * Adds `flags` to a stored record, which puts it on the review list. The last argument is usually
+ * the result of `assessDeviceTime`, whose replaced `deviceAt` the audit log then keeps.
+ */
+export async function flagRecord(db, user, recordType, id, { flags: addedFlags, deviceAt }) {
+  if (addedFlags.length === 0) return;
+  const record = await queries.lockReviewedRecord(db, recordType, id);
+  const flags = [...new Set([...record.flags, ...addedFlags])];
+  if (flags.length === record.flags.length) return;
+
+  await queries.updateFlags(db, recordType, id, flags);
+  await recordAudit(db, user, {
+    recordType,
+    action: 'flag',
+    oldValues: record,
+    newValues: { flags, deviceAt },
+  });
+}
+
 /** Marks only the `causes` that the supervisor saw: one that arose since keeps the record listed. */
 export async function markReviewed(db, user, id, { recordType, causes }) {
   const record = requireSiteRecord(user, await queries.lockReviewedRecord(db, recordType, id));

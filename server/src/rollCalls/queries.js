@@ -2,7 +2,7 @@ const SELECT_ROLL_CALLS = `
   SELECT id, site_id AS "siteId", guard_id AS "guardId",
     (SELECT display_name FROM users WHERE id = guard_id) AS "guardName",
     started_at AS "startedAt", finished_at AS "finishedAt", list_updated_at AS "listUpdatedAt",
-    person_count AS "personCount", safe_count AS "safeCount"
+    person_count AS "personCount", safe_count AS "safeCount", flags
   FROM roll_calls`;
 
 /**

@@ -1,8 +1,9 @@
 import { MAX_ROLL_CALL_BATCH_SIZE, PERSON_KINDS } from '@gatebook/domain/rollCalls';
+import { CLOCK_FLAGS } from '@gatebook/domain/time';
 import { z } from 'zod';
 
 import { createPageSchema, timestampPageShape } from '../http/pagination.js';
-import { idSchema, textFields, timestampSchema } from '../http/schemas.js';
+import { createFlagsSchema, idSchema, textFields, timestampSchema } from '../http/schemas.js';
 
 const personShape = {
   kind: z.enum(PERSON_KINDS),
@@ -34,6 +35,7 @@ const summaryShape = {
   listUpdatedAt: z.iso.datetime().nullable(),
   personCount: z.int(),
   safeCount: z.int(),
+  flags: createFlagsSchema(CLOCK_FLAGS),
 };
 
 export const rollCallPageSchema = createPageSchema(

@@ -1,10 +1,11 @@
 import { ERASED_NAME } from '@gatebook/domain/erasure';
-import { clampEndTime } from '@gatebook/domain/time';
+import { assessDeviceTime, clampEndTime } from '@gatebook/domain/time';
 
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
+import { flagRecord } from '../review/service.js';
 import * as queries from './queries.js';
 
 // Audit rows hold counts and no person of the list, so an erasure does not need to rewrite them.
@@ -26,6 +27,14 @@ async function redactErasedVisitors(db, siteId, people) {
   );
 }
 
+/** Returns the time to store for an optional `deviceAt`, and flags the roll call if it replaces it. */
+async function acceptOptionalTime(db, user, id, deviceAt) {
+  if (!deviceAt) return null;
+  const time = assessDeviceTime(deviceAt);
+  await flagRecord(db, user, recordType, id, time);
+  return time.at;
+}
+
 export async function listRoster(db, query) {
   const rows = await queries.selectRoster(db, query);
   return buildPage(rows, query.limit, ({ arrivedAt, id }) => ({ timestamp: arrivedAt, id }));
@@ -43,8 +52,12 @@ export async function getRollCall(db, user, id) {
 
 export async function addRollCallPeople(db, user, id, { people }) {
   const rollCall = await lockRollCallForEdit(db, user, id);
-  const redactedPeople = await redactErasedVisitors(db, rollCall.siteId, people);
-  await queries.upsertRollCallPeople(db, id, redactedPeople);
+  const acceptedPeople = [];
+  for (const person of await redactErasedVisitors(db, rollCall.siteId, people)) {
+    const safeAt = await acceptOptionalTime(db, user, id, person.safeAt);
+    acceptedPeople.push({ ...person, safeAt });
+  }
+  await queries.upsertRollCallPeople(db, id, acceptedPeople);
   const counts = await queries.updateRollCallCounts(db, id);
   await recordAudit(db, user, {
     recordType,
@@ -55,10 +68,12 @@ export async function addRollCallPeople(db, user, id, { people }) {
 }
 
 /** The ID of the user's own unfinished roll call is accepted, so that an upload can start again. */
-export async function createRollCall(db, user, id, { siteId, startedAt = new Date(), people }) {
-  const rollCall = { id, siteId, guardId: user.id, startedAt };
+export async function createRollCall(db, user, id, { siteId, startedAt, people }) {
+  const startTime = assessDeviceTime(startedAt);
+  const rollCall = { id, siteId, guardId: user.id, startedAt: startTime.at };
   if (await queries.insertRollCall(db, rollCall)) {
     await recordAudit(db, user, { recordType, action: 'create', newValues: rollCall });
+    await flagRecord(db, user, recordType, id, startTime);
   } else {
     const stored = await queries.lockRollCall(db, id);
     const isRestart = stored?.guardId === user.id && stored.siteId === siteId && !stored.finishedAt;
@@ -67,9 +82,13 @@ export async function createRollCall(db, user, id, { siteId, startedAt = new Dat
   if (people) await addRollCallPeople(db, user, id, { people });
 }
 
-export async function finishRollCall(db, user, id, { finishedAt = new Date(), listUpdatedAt }) {
+export async function finishRollCall(db, user, id, { finishedAt, listUpdatedAt }) {
   const rollCall = await lockRollCallForEdit(db, user, id);
-  const changes = { finishedAt: clampEndTime(rollCall.startedAt, finishedAt), listUpdatedAt };
+  const finishTime = assessDeviceTime(finishedAt);
+  const changes = {
+    finishedAt: clampEndTime(rollCall.startedAt, finishTime.at),
+    listUpdatedAt: await acceptOptionalTime(db, user, id, listUpdatedAt),
+  };
   await queries.updateRollCallFinish(db, id, changes);
   await recordAudit(db, user, {
     recordType,
@@ -77,6 +96,7 @@ export async function finishRollCall(db, user, id, { finishedAt = new Date(), li
     oldValues: rollCall,
     newValues: changes,
   });
+  await flagRecord(db, user, recordType, id, finishTime);
 }
 
 export async function deleteRollCall(db, user, id) {

@@ -76,12 +76,23 @@ export const createTimeEntrySchema = z
     accuracyM: z.number(ACCURACY_MESSAGE).min(0, ACCURACY_MESSAGE).nullable(),
     isMockLocation: z.boolean('Use true or false').optional(),
     overrideReason: textFields.optionalLine,
+    isDelayed: z
+      .boolean()
+      .optional()
+      .meta({ description: 'Also accepts, and flags, an entry that is out of sequence.' }),
   })
   .refine(isPositionConsistent, {
     path: ['lat'],
     error: 'A location needs its latitude, longitude and accuracy',
   })
   .meta({ id: 'NewTimeEntry' });
+
+// A header, because its value differs between the attempts of one idempotent request.
+export const createTimeEntryHeadersSchema = z.object({
+  'sent-at': timestampSchema.optional().meta({
+    description: "The device's time at this attempt. It distinguishes a slow clock from a retry.",
+  }),
+});
 
 export const timeCorrectionSchema = z
   .strictObject({ reason: textFields.reason, at: timestampSchema }, 'This cannot be changed')

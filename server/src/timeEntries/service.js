@@ -12,6 +12,9 @@ import { resolveDateRange } from '../sites/dateRange.js';
 import { getSite } from '../sites/service.js';
 import * as queries from './queries.js';
 
+// How slow the clock of a client that omits the Sent-At header is taken to be, at most.
+const ASSUMED_CLOCK_LAG_MS = 60_000;
+
 /** Call it after the write. An entry at one site can end or reopen a shift at another. */
 export async function recordTimeEntryAudit(db, user, change) {
   await recordAudit(db, user, { recordType: 'time_entry', ...change });
@@ -50,23 +53,34 @@ function getExpectedKind(previousEntry) {
   return previousEntry?.kind === 'in' ? 'out' : 'in';
 }
 
-/** A live entry follows the user's latest one, also when the clocks of two devices differ. */
-async function sequenceLiveEntry(db, entry) {
-  const [latestEntry] = await queries.selectLatestTimeEntries(db, entry.userId);
-  if (entry.kind !== getExpectedKind(latestEntry)) {
-    throw new ApiError(entry.kind === 'in' ? 'already_clocked_in' : 'not_clocked_in');
-  }
-  return latestEntry ? { ...entry, at: clampEndTime(latestEntry.at, entry.at) } : entry;
-}
-
-/** A delayed entry cannot be made again, so it is flagged instead of rejected. */
+/** A delayed entry cannot be made again, so it keeps its time and is flagged instead of rejected. */
 async function sequenceDelayedEntry(db, entry) {
   const { previous, next } = await queries.findAdjacentEntries(db, entry);
   const isInSequence = entry.kind === getExpectedKind(previous) && entry.kind !== next?.kind;
-  return isInSequence ? entry : { ...entry, flags: [...entry.flags, 'out_of_sequence'] };
+  const flags = new Set(entry.flags).add('delayed_sync');
+  if (!isInSequence) flags.add('out_of_sequence');
+  return { ...entry, flags: [...flags] };
 }
 
-export async function createTimeEntry(db, user, id, fields) {
+/** False when only its device's slow clock dates `entry` before the user's latest entry. */
+function isMadeBeforeLatest(entry, [latestEntry, secondLatestEntry], sentAt) {
+  const clockLagMs = sentAt ? Math.max(entry.receivedAt - sentAt, 0) : ASSUMED_CLOCK_LAG_MS;
+  return latestEntry.at - entry.at > clockLagMs || entry.at < secondLatestEntry?.at;
+}
+
+/** A live entry follows the user's latest one, also when the clocks of two devices differ. */
+async function sequenceLiveEntry(db, entry, sentAt) {
+  const latestEntries = await queries.selectLatestTimeEntries(db, entry.userId);
+  const [latestEntry] = latestEntries;
+  if (entry.kind !== getExpectedKind(latestEntry)) {
+    throw new ApiError(entry.kind === 'in' ? 'already_clocked_in' : 'not_clocked_in');
+  }
+  if (!latestEntry) return entry;
+  if (isMadeBeforeLatest(entry, latestEntries, sentAt)) return sequenceDelayedEntry(db, entry);
+  return { ...entry, at: clampEndTime(latestEntry.at, entry.at) };
+}
+
+export async function createTimeEntry(db, user, id, { isDelayed, sentAt, ...fields }) {
   const receivedAt = new Date();
   const deviceAt = fields.at ?? receivedAt;
   const timing = assessTiming(deviceAt, receivedAt);
@@ -76,9 +90,7 @@ export async function createTimeEntry(db, user, id, fields) {
   }
 
   await lockUser(db, user.id);
-  const isDelayed = timing.flags.includes('delayed_sync');
-  const sequenceEntry = isDelayed ? sequenceDelayedEntry : sequenceLiveEntry;
-  const entry = await sequenceEntry(db, {
+  const receivedEntry = {
     ...fields,
     id,
     userId: user.id,
@@ -87,7 +99,11 @@ export async function createTimeEntry(db, user, id, fields) {
     receivedAt,
     distanceM: position.distanceM,
     flags: [...position.flags, ...timing.flags],
-  });
+  };
+  const entry =
+    isDelayed || timing.flags.includes('delayed_sync')
+      ? await sequenceDelayedEntry(db, receivedEntry)
+      : await sequenceLiveEntry(db, receivedEntry, sentAt);
   await queries.insertTimeEntry(db, entry);
   await recordTimeEntryAudit(db, user, { action: 'create', newValues: entry });
 }

@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { createPageSchema, createPageShape, cursorTimestampSchema } from '../http/pagination.js';
 import {
   createDeletionSchema,
+  createFlagsSchema,
   createPartialSchema,
   createPatchSchema,
   dateRangeShape,
@@ -48,13 +49,10 @@ export const visitSchema = z
       .meta({ description: 'The version that priced the check-out.' }),
     quotedFeeMinor: z.int().nullable().meta({ description: 'The fee that the guard was shown.' }),
     quotedCurrency: z.string().nullable(),
-    flags: z.array(z.enum(VISIT_FLAGS)).meta({ description: 'Each is a cause on the review list.' }),
-    bookingId: z
-      .guid()
-      .nullable()
-      .meta({
-        description: 'The cancelled, deleted or used booking on which the visitor arrived.',
-      }),
+    flags: createFlagsSchema(VISIT_FLAGS),
+    bookingId: z.guid().nullable().meta({
+      description: 'The cancelled, deleted or used booking on which the visitor arrived.',
+    }),
     arrivalVisitId: z
       .guid()
       .nullable()
@@ -155,13 +153,9 @@ export const checkOutSchema = z
     parkingRuleVersionId: idSchema.nullish().meta({
       description: 'The version that the device quoted. Without one, the current version applies.',
     }),
-    quotedFeeMinor: z
-      .int()
-      .min(0)
-      .optional()
-      .meta({
-        description: 'The fee that the guard was shown. A supervisor reviews a difference.',
-      }),
+    quotedFeeMinor: z.int().min(0).optional().meta({
+      description: 'The fee that the guard was shown. A supervisor reviews a difference.',
+    }),
     isDelayed: z
       .boolean()
       .optional()

@@ -5,7 +5,7 @@ const SELECT_MATCHES = `
     (SELECT display_name FROM users WHERE users.id = guard_id) AS "guardName",
     occurred_at AS "occurredAt", outcome, is_flagged AS "isFlagged",
     admission_reason AS "admissionReason", entry_ids AS "entryIds",
-    entry_reasons AS "entryReasons", matched_fields AS "matchedFields", plate
+    entry_reasons AS "entryReasons", matched_fields AS "matchedFields", plate, flags
   FROM watchlist_matches`;
 
 export async function findMatch(db, id) {

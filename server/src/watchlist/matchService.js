@@ -1,3 +1,4 @@
+import { assessDeviceTime } from '@gatebook/domain/time';
 import {
   findWatchlistHits,
   getVisitIdentity,
@@ -8,6 +9,7 @@ import { randomUUID } from 'node:crypto';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
+import { flagRecord } from '../review/service.js';
 import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
 import { selectCandidateEntries } from './entryQueries.js';
 import { findMatch, insertMatch, isVisitOfVisitor } from './matchQueries.js';
@@ -83,7 +85,9 @@ export async function recordAdmission(db, user, visit, admission) {
 }
 
 export async function recordDenial(db, user, id, denial) {
-  const { siteId, plate, occurredAt = new Date(), hits: reportedHits } = denial;
+  const { siteId, plate, hits: reportedHits } = denial;
+  const denialTime = assessDeviceTime(denial.occurredAt);
+  const occurredAt = denialTime.at;
   const visitor = await lockOrCreateVisitor(db, user, {
     id: randomUUID(),
     ...denial.visitor,
@@ -102,4 +106,5 @@ export async function recordDenial(db, user, id, denial) {
     isFlagged: false,
     ...summarizeWatchlistHits(hits, identity),
   });
+  await flagRecord(db, user, 'watchlist_match', id, denialTime);
 }

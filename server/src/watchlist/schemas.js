@@ -1,10 +1,17 @@
+import { CLOCK_FLAGS } from '@gatebook/domain/time';
 import { createVisitFields } from '@gatebook/domain/visitFields';
 import { WATCHLIST_FIELDS, WATCHLIST_OUTCOMES } from '@gatebook/domain/watchlist';
 import { createWatchlistEntryShape } from '@gatebook/domain/watchlistFields';
 import { z } from 'zod';
 
 import { createPageSchema, timestampPageShape } from '../http/pagination.js';
-import { createPatchSchema, idSchema, textFields, timestampSchema } from '../http/schemas.js';
+import {
+  createFlagsSchema,
+  createPatchSchema,
+  idSchema,
+  textFields,
+  timestampSchema,
+} from '../http/schemas.js';
 
 const { visitorShape } = createVisitFields(z);
 
@@ -76,6 +83,7 @@ export const matchSchema = matchSummarySchema
     entryReasons: z.array(z.string()),
     matchedFields: matchedFieldsSchema,
     plate: z.string().nullable().meta({ description: 'Set only when the plate matched.' }),
+    flags: createFlagsSchema(CLOCK_FLAGS),
   })
   .meta({ id: 'WatchlistMatch' });
 

@@ -94,6 +94,27 @@ describe('POST /patrol-sessions/:id/scans', () => {
     expect(response.body.message).toBe('This patrol had already ended');
   });
 
+  test('stores and flags a delayed scan that is after endedAt', async ({
+    guard,
+    checkpoints,
+    session,
+  }) => {
+    await postPatrolEnd(guard, session, '10:10');
+    const scannedAt = getPatrolTime('10:15');
+
+    const response = await guard.post(`/patrol-sessions/${session.id}/scans`, {
+      qrValue: checkpoints[0].qrValue,
+      scannedAt,
+      isDelayed: true,
+    });
+
+    expect(response.body).toMatchObject({
+      endedAt: getPatrolTime('10:10'),
+      scans: [{ scannedAt }],
+      flags: ['scan_after_end'],
+    });
+  });
+
   test('counts a scan that is concurrent with the end request', async ({
     guard,
     checkpoints,
