@@ -28,6 +28,8 @@ import { watchlistRoutes } from './watchlist/routes.js';
 
 /** @type {import('./http/router.js').Route[]} */
 export const routes = [
+  // Express tries the routes in order, and this is the most frequent request.
+  ...syncRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...userRoutes,
@@ -54,5 +56,4 @@ export const routes = [
   ...reportRoutes,
   ...auditLogRoutes,
   ...videoRoutes,
-  ...syncRoutes,
 ];

@@ -24,8 +24,8 @@ export async function startServer(config, logger) {
     config,
     db,
     exportPool,
+    feedReader: createFeedReader(db),
     logger,
-    readChanges: createFeedReader(db),
     runImport,
     throttleSignIn: createSignInThrottle(db),
   });

@@ -2,14 +2,18 @@ import { USER_COLUMNS } from './userQueries.js';
 
 const TOKEN_IDLE_LIFETIME = '30 days';
 
+/** A FROM item: the tokens that authenticate, joined with their users. */
+export const VALID_TOKENS = `
+  auth_tokens JOIN users ON users.id = auth_tokens.user_id AND users.is_active
+    AND last_used_at > now() - interval '${TOKEN_IDLE_LIFETIME}'`;
+
 /** `isLastUseStale` limits the `last_used_at` write to one an hour per token. */
 export async function findTokenUser(db, tokenHash) {
   const { rows } = await db.query({
     name: 'find_token_user',
     text: `SELECT ${USER_COLUMNS}, last_used_at < now() - interval '1 hour' AS "isLastUseStale"
-           FROM auth_tokens JOIN users ON users.id = auth_tokens.user_id
-           WHERE token_hash = $1 AND last_used_at > now() - $2::interval AND users.is_active`,
-    values: [tokenHash, TOKEN_IDLE_LIFETIME],
+           FROM ${VALID_TOKENS} WHERE token_hash = $1`,
+    values: [tokenHash],
   });
   return rows[0];
 }

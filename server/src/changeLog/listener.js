@@ -2,27 +2,12 @@ import { EventEmitter, once } from 'node:events';
 import pg from 'pg';
 
 import { sleep } from '../sleep.js';
+import { CHANNEL } from './notifier.js';
 
-const CHANNEL = 'gatebook_changes';
 const CONNECTION_TIMEOUT_MS = 5000;
 const RECONNECT_DELAY_MS = 1000;
 // The listener sends nothing, so only TCP keep-alive detects a lost peer. Its default is 2 hours.
 const KEEP_ALIVE_DELAY_MS = 30_000;
-
-/**
- * Wakes the subscribers of site and user IDs in every process. Call it after the commit: a NOTIFY
- * inside a transaction holds a global lock until the commit is flushed.
- */
-export function notifyListeners(pool, ids) {
-  if (ids.length === 0) return;
-  const statement = {
-    name: 'notify_listeners',
-    text: `SELECT pg_notify($1, id) FROM unnest($2::text[]) AS id`,
-    values: [CHANNEL, ids],
-  };
-  // A lost notification delays a subscriber until its timeout, and loses no data.
-  pool.query(statement).catch(() => {});
-}
 
 /** Listens for `notifyListeners` on one connection, and reconnects when it is lost. */
 export function startChangeListener(databaseUrl, logger) {

@@ -7,5 +7,6 @@ const MAX_CHANGE_AGE = '2 days';
 export const changeLogPruneJob = {
   name: 'prune_change_log',
   cron: '17 * * * *',
+  pollIntervalMs: 60_000,
   runJob: ({ db }) => deleteOldSiteChanges(db, MAX_CHANGE_AGE),
 };

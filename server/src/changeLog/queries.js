@@ -1,3 +1,11 @@
+import { VALID_TOKENS } from '../accounts/tokenQueries.js';
+
+const SELECT_LOG_HEADS = `
+  SELECT timezone, coalesce(latest.version, 0) AS "siteVersion", latest.id AS "changeId"
+  FROM sites LEFT JOIN LATERAL (
+    SELECT id, version FROM site_changes WHERE site_id = sites.id
+    ORDER BY version DESC LIMIT 1) AS latest ON true`;
+
 /**
  * Returns the site's new version. The counter's row stays locked until the commit, so versions
  * commit in order. With a sequence, a reader could skip a slower transaction.
@@ -27,19 +35,39 @@ export async function incrementUserVersions(db, userIds) {
   });
 }
 
-/** Returns the site's latest change and timezone, and the user's version. */
-export async function findLogHead(db, siteId, userId) {
+/** Returns the site's latest change and timezone. */
+export async function findLogHead(db, siteId) {
   const { rows } = await db.query({
     name: 'find_log_head',
-    text: `SELECT timezone, coalesce(latest.version, 0) AS "siteVersion", latest.id AS "changeId",
-             coalesce((SELECT version FROM user_versions WHERE user_id = $2), 0) AS "userVersion"
-           FROM sites LEFT JOIN LATERAL (
-             SELECT id, version FROM site_changes WHERE site_id = sites.id
-             ORDER BY version DESC LIMIT 1) AS latest ON true
-           WHERE sites.id = $1`,
-    values: [siteId, userId],
+    text: `${SELECT_LOG_HEADS} WHERE sites.id = $1`,
+    values: [siteId],
   });
   return rows[0];
+}
+
+/**
+ * Returns a log head and a `userVersion` for each `{tokenHash, siteId}`, in order. `userVersion` is
+ * null when the token is invalid, and `siteVersion` when its user is not a member of the site.
+ */
+export async function selectRequestHeads(db, requests) {
+  // PostgreSQL would plan each execution again if it saw the arrays' lengths, which the subqueries
+  // hide. `LIMIT 1` keeps it from choosing a hash join that reads a whole table.
+  const { rows } = await db.query({
+    name: 'select_request_heads',
+    text: `SELECT head.*, account.version AS "userVersion"
+           FROM unnest((SELECT $1::bytea[]), (SELECT $2::uuid[]))
+             WITH ORDINALITY AS requests (token_hash, site_id, position)
+           LEFT JOIN LATERAL (
+             SELECT users.id, coalesce(version, 0) AS version
+             FROM ${VALID_TOKENS} LEFT JOIN user_versions ON user_versions.user_id = users.id
+             WHERE token_hash = requests.token_hash LIMIT 1) AS account ON true
+           LEFT JOIN LATERAL (
+             ${SELECT_LOG_HEADS} JOIN site_memberships ON site_id = sites.id
+             WHERE sites.id = requests.site_id AND user_id = account.id LIMIT 1) AS head ON true
+           ORDER BY position`,
+    values: [requests.map(({ tokenHash }) => tokenHash), requests.map(({ siteId }) => siteId)],
+  });
+  return rows;
 }
 
 /** Starts with the change that has `version`, unless it was pruned. */

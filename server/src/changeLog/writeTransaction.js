@@ -1,5 +1,5 @@
 import { runInTransaction } from '../db/pool.js';
-import { notifyListeners } from './listener.js';
+import { notifyListeners } from './notifier.js';
 import { appendSiteChange, incrementUserVersions } from './queries.js';
 
 function getSiteChange(db, siteId) {

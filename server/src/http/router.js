@@ -30,7 +30,8 @@ import { runWrite } from './writePath.js';
  * @property {z.ZodType} [response] Absent when the response is a 204.
  * @property {string[]} [fileTypes] The handler writes one of these media types to `context.response`.
  * @property {number} [status]
- * @property {(context: object) => Promise<unknown>} [handleRequest] Returns the response body.
+ * @property {(context: object) => Promise<unknown>} [handleRequest] Returns the response body, or
+ *   ends `context.response` itself.
  * @property {boolean} [ignoresIdempotencyKey] The write runs again when its request is repeated.
  * @property {(context: object) => Promise<object>} [runWriteInThread] Has a worker thread call
  *   `runWrite`, for a write that would block the event loop.
@@ -93,7 +94,7 @@ async function handleRoute(route, dependencies, request, response) {
 
   const context = { ...dependencies, ...input, operationId, tokenHash, user, request, response };
   const { body, siteVersion } = await runOperation(route, context);
-  if (route.fileTypes) return;
+  if (route.fileTypes || response.headersSent) return;
   if (siteVersion) response.setHeader('Site-Version', siteVersion);
   if (route.response && body) sendJson(route, response, body);
   else response.status(204).end();

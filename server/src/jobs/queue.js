@@ -6,6 +6,7 @@ import PgBoss from 'pg-boss';
  * @typedef {object} JobType
  * @property {string} name The name of its pg-boss queue, which is stored.
  * @property {string} [cron] A schedule in UTC. A run that falls in a downtime is skipped.
+ * @property {number} [pollIntervalMs] How long a due job can wait. Each poll costs a statement.
  * @property {object} [options] The options of pg-boss's `send`, such as `retryLimit`.
  * @property {(dependencies, job) => Promise<{isRetryNeeded: boolean} | void>} runJob A job that
  *   throws is retried too.

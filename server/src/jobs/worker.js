@@ -46,7 +46,7 @@ export function startJobWorker(jobTypes, dependencies) {
     while (!signal.aborted) {
       const jobs = await boss.fetch(jobType.name, { batchSize: BATCH_SIZE, includeMetadata: true });
       await Promise.all(jobs.map((job) => processJob(boss, jobType, job)));
-      if (jobs.length < BATCH_SIZE) await sleep(POLL_INTERVAL_MS, signal);
+      if (jobs.length < BATCH_SIZE) await sleep(jobType.pollIntervalMs ?? POLL_INTERVAL_MS, signal);
     }
   }
 

@@ -1,18 +1,15 @@
-import { findLogHead, selectSiteChanges } from '../changeLog/queries.js';
+import DataLoader from 'dataloader';
+
+import { findLogHead, selectRequestHeads, selectSiteChanges } from '../changeLog/queries.js';
 import { runOnSnapshot } from '../db/pool.js';
 import { ApiError } from '../http/errors.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import { FEED_COLLECTIONS } from './collections.js';
-import { buildCursor, getSiteDate, parseCursor } from './cursors.js';
+import { buildCursor, getSiteDate, getWorkingSetDates, parseCursor } from './cursors.js';
+import { encodeSharedFields } from './sharedBody.js';
 
 /** A cursor that is behind by more transactions or records than this gets a snapshot. */
 const MAX_CHANGE_COUNT = 2000;
-
-export async function getLogHead(db, siteId, userId) {
-  const head = await findLogHead(db, siteId, userId);
-  if (!head) throw new ApiError('site_not_allowed');
-  return { ...head, cursor: buildCursor(head) };
-}
 
 function groupIdsByCollection(siteChanges) {
   return Object.keys(FEED_COLLECTIONS)
@@ -48,7 +45,7 @@ async function selectChangedRecords(db, siteId, changedIds) {
 }
 
 async function selectSnapshot(db, siteId, timezone) {
-  const dates = { from: getSiteDate(timezone, -1), to: getSiteDate(timezone, 1) };
+  const dates = getWorkingSetDates(timezone);
   const scope = { siteId, ...(await resolveDateRange(db, { siteId, ...dates })) };
   const changeLists = [];
   for (const [collection, { selectWorkingSet }] of Object.entries(FEED_COLLECTIONS)) {
@@ -58,33 +55,45 @@ async function selectSnapshot(db, siteId, timezone) {
   return changeLists.flat();
 }
 
-async function readFeed(db, siteId, clientCursor) {
-  const head = await getLogHead(db, siteId, null);
-  const { cursor, siteVersion, timezone } = head;
+async function selectPage(db, siteId, clientCursor) {
+  const head = await findLogHead(db, siteId);
+  if (!head) throw new ApiError('site_not_allowed');
   const changedIds = await findChangedIds(db, siteId, head, clientCursor);
   const changes = changedIds
     ? await selectChangedRecords(db, siteId, changedIds)
-    : await selectSnapshot(db, siteId, timezone);
-  return { cursor, siteVersion, isSnapshot: !changedIds, changes };
+    : await selectSnapshot(db, siteId, head.timezone);
+  const { siteVersion } = head;
+  return { cursor: buildCursor(head), siteVersion, isSnapshot: !changedIds, changes };
 }
 
-/**
- * Returns `readChanges(siteId, clientCursor, headCursor)`. One change wakes all of a site's waiting
- * requests, so concurrent calls with equal arguments share a read. Its result is never older than
- * `headCursor`.
- */
+/** One change wakes all of a site's waiting requests, so concurrent calls share their work. */
 export function createFeedReader(pool) {
+  const headLoader = new DataLoader((requests) => selectRequestHeads(pool, requests), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
   const readsInProgress = new Map();
 
-  return function readChanges(siteId, clientCursor, headCursor) {
+  /** Throws unless the token is still valid and its user is still a member of the site. */
+  async function readHead(tokenHash, siteId) {
+    const head = await headLoader.load({ tokenHash, siteId });
+    const { siteVersion, userVersion } = head;
+    if (userVersion === null) throw new ApiError('not_signed_in');
+    if (siteVersion === null) throw new ApiError('site_not_allowed');
+    return { cursor: buildCursor(head), siteVersion, userVersion };
+  }
+
+  /** Returns the result of `encodeSharedFields`, which is never older than `headCursor`. */
+  function readPage(siteId, clientCursor, headCursor) {
     const key = `${siteId} ${headCursor} ${clientCursor}`;
     if (!readsInProgress.has(key)) {
-      const read = runOnSnapshot(pool, (db) => readFeed(db, siteId, clientCursor));
-      readsInProgress.set(
-        key,
-        read.finally(() => readsInProgress.delete(key))
-      );
+      const read = runOnSnapshot(pool, (db) => selectPage(db, siteId, clientCursor))
+        .then(encodeSharedFields)
+        .finally(() => readsInProgress.delete(key));
+      readsInProgress.set(key, read);
     }
     return readsInProgress.get(key);
-  };
+  }
+
+  return { readHead, readPage };
 }

@@ -1,15 +1,12 @@
-import { authenticateToken } from '../http/authentication.js';
-import { requireSiteMember } from '../http/authorization.js';
-import { getLogHead } from './feedReader.js';
+import { sendSharedBody } from './sharedBody.js';
 
 /** Returns the log's head once it differs from the client's, or the subscription is closed. */
-async function waitForNewHead({ db, user, tokenHash, query }, subscription) {
-  let head = await getLogHead(db, query.siteId, user.id);
+async function waitForNewHead({ feedReader, tokenHash, query }, subscription) {
+  let head = await feedReader.readHead(tokenHash, query.siteId);
   const { cursor, userVersion = head.userVersion } = query;
   while (subscription.isOpen() && head.cursor === cursor && head.userVersion === userVersion) {
     await subscription.waitForChange();
-    requireSiteMember(await authenticateToken(db, tokenHash), query.siteId);
-    head = await getLogHead(db, query.siteId, user.id);
+    head = await feedReader.readHead(tokenHash, query.siteId);
   }
   return head;
 }
@@ -33,12 +30,15 @@ async function pollLogHead(context) {
 }
 
 export async function pullChanges(context) {
-  const { db, readChanges, user, query } = context;
-  const { cursor, siteVersion, userVersion } = query.timeoutSeconds
+  const { feedReader, tokenHash, query, response } = context;
+  const head = query.timeoutSeconds
     ? await pollLogHead(context)
-    : await getLogHead(db, query.siteId, user.id);
-  if (cursor === query.cursor) {
-    return { cursor, siteVersion, userVersion, isSnapshot: false, changes: [] };
+    : await feedReader.readHead(tokenHash, query.siteId);
+  if (head.cursor === query.cursor) {
+    // `response.json` would also compute an ETag.
+    response.type('json').end(JSON.stringify({ ...head, isSnapshot: false, changes: [] }));
+  } else {
+    const page = await feedReader.readPage(query.siteId, query.cursor, head.cursor);
+    sendSharedBody(context, page, { userVersion: head.userVersion });
   }
-  return { ...(await readChanges(query.siteId, query.cursor, cursor)), userVersion };
 }

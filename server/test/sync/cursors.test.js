@@ -1,6 +1,5 @@
-import { DateTime } from 'luxon';
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 
 import { changeLogPruneJob } from '../../src/changeLog/pruneJob.js';
 import { logRecordChanges, runWriteTransaction } from '../../src/changeLog/writeTransaction.js';
@@ -66,12 +65,17 @@ test('converges when a cursor is ahead of a restored log', async ({ client, guar
   expect(listVisitKeys(client)).toEqual([]);
 });
 
-test('returns a snapshot for a cursor from the previous site date', async ({ client }) => {
-  const cursor = client.cursor.replace(/^[\d-]+/, (siteDate) =>
-    DateTime.fromISO(siteDate).minus({ days: 1 }).toISODate()
-  );
+test.for([
+  ['2026-03-01T23:59:59+08:00', false],
+  ['2026-03-02T00:00:00+08:00', true],
+])('for a cursor of 1 March, isSnapshot at %s is %s', async ([now, isSnapshot], { client }) => {
+  onTestFinished(() => vi.useRealTimers());
+  vi.setSystemTime('2026-03-01T00:00:00+08:00');
+  await client.pullChanges();
 
-  expect(await client.pullChanges({ cursor })).toMatchObject({ isSnapshot: true });
+  vi.setSystemTime(now);
+
+  expect(await client.pullChanges()).toMatchObject({ isSnapshot });
 });
 
 test.for([

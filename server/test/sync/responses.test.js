@@ -1,9 +1,14 @@
 import { DateTime } from 'luxon';
+import { once } from 'node:events';
+import http from 'node:http';
+import { buffer } from 'node:stream/consumers';
+import { gunzipSync } from 'node:zlib';
 import { describe, expect } from 'vitest';
 
 import { createFeedClient } from '../support/feedClient.js';
 import { createUser, getSuccessBody } from '../support/fixtures.js';
 import { test } from '../support/siteTest.js';
+import { baseUrl } from '../support/testServer.js';
 import { createTimeEntry, postTimeEntry } from '../support/timeEntryFixtures.js';
 import { getOperation } from '../support/validRequests/index.js';
 import {
@@ -96,6 +101,7 @@ describe('compression', () => {
   test.for([
     ['/sync', 'gzip'],
     ['/sync', 'gzip, deflate, br'],
+    ['/sync', 'deflate'],
     ['/visits', 'gzip'],
   ])('GET %s has the same body with %s as without', async ([path, encodings], { site, guard }) => {
     await createWalkIn(guard, { visitor: buildVisitor('王小明') });
@@ -108,5 +114,16 @@ describe('compression', () => {
     expect(encodings.split(', ')).toContain(compressedResponse.headers['content-encoding']);
     expect(plainResponse.headers).not.toHaveProperty('content-encoding');
     expect(compressedResponse.body).toEqual(plainResponse.body);
+  });
+
+  // Unlike supertest, gunzipSync rejects a stream with a missing or wrong trailer.
+  test('GET /sync sends one complete gzip stream', async ({ site, guard }) => {
+    const headers = { Authorization: `Bearer ${guard.token}`, 'Accept-Encoding': 'gzip' };
+    const request = http.get(`${baseUrl}/sync?siteId=${site.id}`, { headers });
+    const [response] = await once(request, 'response');
+
+    const text = gunzipSync(await buffer(response));
+
+    expect(JSON.parse(text)).toMatchObject({ isSnapshot: true, userVersion: 0 });
   });
 });
