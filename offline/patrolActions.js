@@ -1,5 +1,6 @@
 import { applyEnd, applyScan, buildPatrolSession } from '@gatebook/domain/patrols';
 
+import { createDelayedFollowUp } from './delayedFollowUp';
 import { endPatrol, scanCheckpoint, startPatrol } from '../api/patrolSessions';
 import { patrolSessionCollection } from '../caching/patrolQueries';
 
@@ -29,6 +30,7 @@ export const patrolActionTypes = {
       scanCheckpoint(client, recordId, payload.body, options),
     applyAction: (session, { payload: { checkpointId, body } }) =>
       session && applyScan(session, { checkpointId, scannedAt: body.scannedAt }),
+    getFollowUp: createDelayedFollowUp(['patrol_ended']),
     describeAction: ({ payload }) => ({ title: `Scan: ${payload.checkpointName}` }),
   },
 

@@ -1,5 +1,6 @@
 import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 
+import { createDelayedFollowUp } from './delayedFollowUp';
 import { createUploadType } from './uploadType';
 import { createTimeEntry } from '../api/timeEntries';
 import { latestTimeEntryCollection } from '../caching/timeEntryQueries';
@@ -17,6 +18,7 @@ export const timeEntryActionTypes = {
       title: TIME_ENTRY_KIND_LABELS[body.kind],
       details: body.overrideReason,
     }),
+    getFollowUp: createDelayedFollowUp(['already_clocked_in', 'not_clocked_in']),
     getCorrection: ({ lastError }) =>
       lastError?.field === 'overrideReason'
         ? { label: 'Add a reason', screen: 'OverrideReason' }

@@ -2,6 +2,7 @@ import { NOT_NOTIFIED_MESSAGE } from '@gatebook/domain/accessControlFields';
 import { pickFields } from '@gatebook/domain/edits';
 import { calculateCheckOut, canTransitionVisit, isSameStay } from '@gatebook/domain/visits';
 
+import { createDelayedFollowUp } from './delayedFollowUp';
 import * as visitsApi from '../api/visits';
 import { visitCollection } from '../caching/visitQueries';
 import { formatVehicle } from '../utils/labels';
@@ -152,10 +153,7 @@ export const visitActionTypes = {
       };
     },
     isReplayedWhenRejected: () => true,
-    getFollowUp: ({ type, payload }, errorCode) =>
-      errorCode === 'visit_completed' && !payload.body.isDelayed
-        ? { type, payload: { ...payload, body: { ...payload.body, isDelayed: true } } }
-        : null,
+    getFollowUp: createDelayedFollowUp(['visit_completed']),
     describeAction: ({ payload }) => ({ title: `Check-out: ${payload.visitorName}` }),
     getResponseWarning: getAccessControlWarning,
   },

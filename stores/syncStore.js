@@ -87,6 +87,8 @@ export function createSyncStore(stores) {
     const unsubscribeFunctions = [
       services.connectivity.subscribeToConnection(handleConnectivity),
       services.appLifecycle.subscribeToForeground(syncWithServer),
+      // The response to the pull measures the clock's offset again.
+      stores.clock.startMonitor(scheduler.pullNow),
       connection.subscribe(handleReachability),
       session.subscribe(handleSessionChange),
       queue.subscribe(revokeUnneededTokens),

@@ -1,7 +1,7 @@
 import { getActionType } from '../actionTypes';
 
 /** Makes the request of one action, with the token of `action.userId`. */
-export function createActionSender({ credentials, photoStore }) {
+export function createActionSender({ credentials, photoStore, clock }) {
   /** False after a 401, until the author signs in again. */
   function canSendAction(action) {
     return credentials.hasToken(action.userId);
@@ -9,7 +9,8 @@ export function createActionSender({ credentials, photoStore }) {
 
   function sendAction(action, requestOptions) {
     const client = credentials.getClient(action.userId);
-    return getActionType(action.type).sendAction(client, action, requestOptions);
+    const headers = { ...requestOptions.headers, 'Sent-At': clock.getTimestamp() };
+    return getActionType(action.type).sendAction(client, action, { ...requestOptions, headers });
   }
 
   async function sendUpload(action, requestOptions) {

@@ -34,7 +34,7 @@ export function createOutbox({
   const actionWriter = createActionWriter({ queue, session, clock, createId });
   const dispatcher = createDispatcher({
     queue,
-    actionSender: createActionSender({ credentials, photoStore }),
+    actionSender: createActionSender({ credentials, photoStore, clock }),
     actionWriter,
     responseHandler: createResponseHandler({ cache, acknowledged, session, actionWriter }),
     onActionResult,
@@ -60,6 +60,11 @@ export function createOutbox({
     const newActionId = await actionWriter.replaceAction(action, actionInput);
     const result = await dispatcher.dispatchAction(newActionId);
     if (result.status !== 'rejected') return result;
+    // The form cannot correct an error that has a follow-up.
+    if (await actionWriter.replaceWithFollowUp({ ...actionInput, id: newActionId }, result.error)) {
+      dispatcher.processRecords();
+      return { status: 'queued' };
+    }
     dispatcher.processUploads();
     throw result.error;
   }

@@ -141,14 +141,15 @@ test('a queued patrol does not end a newer session from another device', async (
   expect(await fetchStatuses()).toEqual(['in_progress', 'completed_on_time']);
 });
 
-test("a scan made after a supervisor's end stays in the queue as rejected", async () => {
+test("a scan made after a supervisor's end is stored and flagged", async () => {
   await startPatrolAndGoOffline();
   await endPatrolAsSupervisor(40);
   await scanCheckpoint(0, 45);
 
   await device.goOnline();
 
-  expect(device.getActions()).toMatchObject([
-    { status: 'rejected', lastError: { code: 'patrol_ended' } },
+  expect(device.getActions()).toEqual([]);
+  expect(await fetchPatrolSessions(fixture.supervisor)).toMatchObject([
+    { scans: [{ checkpointId: route.checkpointIds[0] }], flags: ['scan_after_end'] },
   ]);
 });
