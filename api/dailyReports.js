@@ -7,6 +7,12 @@ export async function listDailyReports(client, params) {
   return data;
 }
 
+/** @returns {Promise<import('./schema').DailyReport>} */
+export async function getDailyReport(client, id) {
+  const { data } = await client.get(`/daily-reports/${id}`);
+  return data;
+}
+
 /**
  * @param {import('./schema').DailyReportSubmission} submission
  * @returns {Promise<import('./schema').DailyReport>} An existing report keeps its own ID.

@@ -11,6 +11,15 @@ export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Returns "Daily cap" for both "dailyCap" and "daily_cap". */
+export function humanizeIdentifier(identifier) {
+  const words = identifier
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replaceAll('_', ' ')
+    .toLowerCase();
+  return capitalizeText(words);
+}
+
 export function getFirstName(displayName) {
   return displayName.split(/\s+/)[0];
 }

@@ -1,15 +1,16 @@
-import { TIME_ENTRY_FLAG_LABELS, TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
+import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 import { VISIT_STATUS_LABELS } from '@gatebook/domain/visits';
 
-import { getFieldLabel, humanizeIdentifier } from './auditLabels';
+import { getFieldLabel } from './auditLabels';
 import { compareAscending } from '../../utils/comparators';
 import { formatDate, formatDuration, formatFullTimestamp } from '../../utils/dates';
 import { formatVehicle, ROLE_LABELS } from '../../utils/labels';
 import { formatAmount, formatMoney } from '../../utils/money';
-import { formatCount } from '../../utils/text';
+import { formatCount, humanizeIdentifier } from '../../utils/text';
 import { getCauseBadge } from '../review/reviewLabels';
 
-const HIDDEN_FIELD_PATTERN = /^(id|siteId|parkingCurrency|parkingRule|photoPath)$|Hash$/;
+const HIDDEN_FIELD_PATTERN =
+  /^(id|siteId|parkingCurrency|quotedCurrency|parkingRule|photoPath)$|Hash$/;
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
 const SNAKE_CASE_PATTERN = /^[a-z]+(_[a-z]+)+$/;
@@ -18,7 +19,6 @@ const ENUM_LABELS = {
   ...ROLE_LABELS,
   ...VISIT_STATUS_LABELS,
   ...TIME_ENTRY_KIND_LABELS,
-  ...TIME_ENTRY_FLAG_LABELS,
 };
 
 function formatEnum(value) {
@@ -27,6 +27,10 @@ function formatEnum(value) {
 
 function formatMinorUnits(amountMinor, { currency }) {
   return currency ? formatMoney(amountMinor, currency) : formatAmount(amountMinor, '');
+}
+
+function formatQuotedFee(amountMinor, { quotedCurrency, currency }) {
+  return formatMinorUnits(amountMinor, { currency: quotedCurrency ?? currency });
 }
 
 function formatSiteTimestamp(timestamp, { timezone }) {
@@ -42,13 +46,14 @@ const FORMATTERS_BY_FIELD_PATTERN = [
   ],
   [/^at$|At$/, formatSiteTimestamp],
   [/^date$|Date$/, (date, { today }) => formatDate(date, today)],
+  [/^quotedFeeMinor$/, formatQuotedFee],
   [/Minor$/, formatMinorUnits],
   [/Min(utes)?$/, formatDuration],
   [/^(lat|lng)$|(Lat|Lng)$/, (degrees) => `${Number(degrees.toFixed(6))}°`],
   [/Sec$/, (seconds) => `${seconds} s`],
   [/M$/, (metres) => `${Math.round(metres)} m`],
-  [/(status|type|role|kind|category|severity|outcome|flags)$/i, formatEnum],
-  [/^reviewedCauses$/, (cause) => getCauseBadge(cause).label],
+  [/(status|type|role|kind|category|severity|outcome)$/i, formatEnum],
+  [/^(flags|reviewedCauses)$/, (cause) => getCauseBadge(cause).label],
   [/Fields$/, getFieldLabel],
   [/^vehicle$/, formatVehicle],
 ];
@@ -89,11 +94,12 @@ function isRepeatedName(field, values, namesById) {
 /** Returns the formatted text by field name, without hidden and empty fields. */
 function formatValues(values, context) {
   const currency = values.currency ?? values.parkingCurrency ?? context.currency;
+  const valueContext = { ...context, currency, quotedCurrency: values.quotedCurrency };
   return Object.fromEntries(
     Object.entries(values)
       .filter(([field]) => !HIDDEN_FIELD_PATTERN.test(field))
       .filter(([field]) => !isRepeatedName(field, values, context.namesById))
-      .map(([field, value]) => [field, formatValue(field, value, { ...context, currency })])
+      .map(([field, value]) => [field, formatValue(field, value, valueContext)])
       .filter(([, text]) => text)
   );
 }

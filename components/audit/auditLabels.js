@@ -1,4 +1,4 @@
-import { capitalizeText } from '../../utils/text';
+import { humanizeIdentifier } from '../../utils/text';
 
 export const RECORD_TYPE_LABELS = {
   visit: 'Visit',
@@ -23,9 +23,12 @@ const ACTION_BADGES = {
   update: { label: 'Edited', tone: 'amber' },
   delete: { label: 'Deleted', tone: 'red' },
   erase: { label: 'Erased', tone: 'red' },
+  flag: { label: 'Flagged', tone: 'amber' },
   review: { label: 'Reviewed', tone: 'grey' },
   check_in: { label: 'Checked in', tone: 'indigo' },
   check_out: { label: 'Checked out', tone: 'indigo' },
+  repeat_check_in: { label: 'Also checked in', tone: 'grey' },
+  repeat_check_out: { label: 'Also checked out', tone: 'grey' },
   cancel: { label: 'Cancelled', tone: 'grey' },
   start: { label: 'Started', tone: 'green' },
   scan: { label: 'Scanned', tone: 'indigo' },
@@ -71,8 +74,10 @@ const FIELD_LABELS = {
   locationText: 'Location',
   matchedFields: 'Matched on',
   maxDurationMin: 'Time allowed',
+  observedAt: 'Time at this gate',
   personCount: 'People',
   photoPaths: 'Photos',
+  quotedFeeMinor: 'Fee shown at the gate',
   reviewedCauses: 'Reviewed for',
   routeName: 'Route',
   safeCount: 'Marked safe',
@@ -80,15 +85,6 @@ const FIELD_LABELS = {
   userId: 'Staff member',
   videoPath: 'Video link',
 };
-
-/** Returns "Daily cap" for both "dailyCap" and "daily_cap". */
-export function humanizeIdentifier(identifier) {
-  const words = identifier
-    .replace(/([a-z])([A-Z])/g, '$1 $2')
-    .replaceAll('_', ' ')
-    .toLowerCase();
-  return capitalizeText(words);
-}
 
 export function getRecordTypeLabel(recordType) {
   return RECORD_TYPE_LABELS[recordType] ?? humanizeIdentifier(recordType);

@@ -10,6 +10,7 @@ import RecordHeading from '../common/RecordHeading';
 import RecordLoader from '../common/RecordLoader';
 import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
+import FlagNotices from '../review/FlagNotices';
 
 /** `route.params` has the report's `siteId`, `guardId` and `date`. */
 export default function DailyReportDetailScreen({ route }) {
@@ -42,6 +43,7 @@ export default function DailyReportDetailScreen({ route }) {
               </Card>
             )}
             <DailyActivityCard {...route.params} />
+            <FlagNotices flags={report.flags} />
             <DetailPanel
               rows={{ Site: report.siteName, 'Last submitted': formatSubmittedAt(report) }}
             />

@@ -9,6 +9,7 @@ import DetailPanel from '../common/DetailPanel';
 import PhotoGallery from '../common/PhotoGallery';
 import RecordHeading from '../common/RecordHeading';
 import StatusBadge from '../common/StatusBadge';
+import FlagNotices from '../review/FlagNotices';
 
 export default function IncidentSummary({ incident }) {
   const { formatTimestamp } = useSiteTime();
@@ -22,6 +23,7 @@ export default function IncidentSummary({ incident }) {
         subtitle={incident.locationText}
         badge={getStatusBadge(incident)}
       />
+      <FlagNotices flags={incident.flags} />
       <Card style={styles.description}>
         <StatusBadge label={`${severityBadge.label} severity`} tone={severityBadge.tone} />
         <AppText selectable style={styles.descriptionText}>

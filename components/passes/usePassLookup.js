@@ -29,13 +29,30 @@ export function usePassLookup() {
     }
   }
 
+  async function findVisit(visitId) {
+    return cachedVisits.find(({ id }) => id === visitId) ?? fetchVisit(visitId);
+  }
+
+  function findOnSiteArrival(bookingId) {
+    return cachedVisits.find(
+      (visit) => visit.bookingId === bookingId && visit.status === 'on_site'
+    );
+  }
+
+  /** A visitor who came on a cancelled, deleted or used booking still holds its pass. */
+  async function findCurrentVisit(visitId) {
+    const visit = findOnSiteArrival(visitId) ?? (await findVisit(visitId));
+    if (!visit || visit.status === 'on_site') return visit;
+    if (visit.arrivalVisitId) return (await findVisit(visit.arrivalVisitId)) ?? visit;
+    return (visit.bookingId && findOnSiteArrival(visit.bookingId)) ?? visit;
+  }
+
   return async function getPassVisit(qrValue) {
     const pass = parsePassValue(qrValue);
     if (!pass) throw new UserFacingError('This code is not a Gatebook pass or badge');
     if (pass.siteId !== site.id) throw new UserFacingError('This pass is for another site');
 
-    const visit =
-      cachedVisits.find(({ id }) => id === pass.visitId) ?? (await fetchVisit(pass.visitId));
+    const visit = await findCurrentVisit(pass.visitId);
     if (!visit) throw new UserFacingError('The booking of this pass was deleted');
     return visit;
   };

@@ -9,6 +9,7 @@ import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import DetailPanel from '../common/DetailPanel';
 import RecordHeading from '../common/RecordHeading';
 import ScrollContent from '../common/ScrollContent';
+import FlagNotices from '../review/FlagNotices';
 
 /** The result of an ended patrol session, or a supervisor's view of another guard's open one. */
 export default function PatrolRecord({ session, onRefresh }) {
@@ -25,6 +26,7 @@ export default function PatrolRecord({ session, onRefresh }) {
         subtitle={formatDate(getDate(startedAt))}
         badge={getPatrolBadge(session, now)}
       />
+      <FlagNotices flags={session.flags} />
       <PatrolProgress session={session} />
       <DetailPanel rows={{ Ended: endedAt && `${formatTimestamp(endedAt)} ${endCause}` }} />
       {hasRole(user, 'supervisor') && !session.isPending ? (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getCauseBadge, RECORD_TYPES } from './reviewLabels';
+import { getCauseBadge } from './reviewLabels';
 import { markReviewed } from '../../api/review';
 import { reviewItemCollection } from '../../caching/reviewQueries';
 import { useStores } from '../../contexts/storesContext';
@@ -9,6 +9,7 @@ import { useServerWrite } from '../../hooks/useServerWrite';
 import { spacing } from '../../theme';
 import { formatTimestamp, getLocalDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
+import { getRecordTypeLabel } from '../audit/auditLabels';
 import AppText from '../common/AppText';
 import IconCircle from '../common/IconCircle';
 import RecordCard from '../common/RecordCard';
@@ -42,7 +43,7 @@ export default function ReviewItemRow({ item, itemSite, showsSite, onOpen }) {
         <RecordCard
           title={item.title}
           subtitle={joinParts(
-            RECORD_TYPES[item.recordType].label,
+            getRecordTypeLabel(item.recordType),
             formatTimestamp(item.occurredAt, timezone, today),
             item.staffName
           )}

@@ -1,22 +1,13 @@
+import { PATROL_FLAG_LABELS } from '@gatebook/domain/patrols';
+import { TIME_ENTRY_FLAGS } from '@gatebook/domain/timeEntries';
+import { VISIT_FLAG_LABELS } from '@gatebook/domain/visits';
+
+import { humanizeIdentifier } from '../../utils/text';
 import { getSeverityBadge } from '../incidents/incidentBadges';
 import { getFlagBadge } from '../timeClock/timeClockText';
 import { getMatchBadge } from '../watchlist/watchlistLabels';
 
-export const RECORD_TYPES = {
-  incident: { label: 'Incident', screen: 'IncidentDetail', idParameter: 'incidentId' },
-  patrol_session: {
-    label: 'Patrol',
-    screen: 'PatrolSessionDetail',
-    idParameter: 'patrolSessionId',
-  },
-  time_entry: { label: 'Time entry', screen: 'TimeEntryDetail', idParameter: 'timeEntryId' },
-  visit: { label: 'Visit', screen: 'VisitDetail', idParameter: 'visitId' },
-  watchlist_match: {
-    label: 'Watchlist match',
-    screen: 'WatchlistMatchDetail',
-    idParameter: 'matchId',
-  },
-};
+const FLAG_LABELS = { ...VISIT_FLAG_LABELS, ...PATROL_FLAG_LABELS };
 
 const CAUSE_BADGES = {
   high: { ...getSeverityBadge({ severity: 'high' }), label: 'High severity' },
@@ -33,7 +24,10 @@ const CAUSE_BADGES = {
   admitted_unchecked: getMatchBadge({ outcome: 'admitted', isFlagged: true }),
 };
 
-/** A `cause` that is not in CAUSE_BADGES is a time entry flag. */
+/** Also labels a `cause` that only a later server knows. */
 export function getCauseBadge(cause) {
-  return CAUSE_BADGES[cause] ?? getFlagBadge(cause);
+  if (TIME_ENTRY_FLAGS.includes(cause)) return getFlagBadge(cause);
+  return (
+    CAUSE_BADGES[cause] ?? { label: FLAG_LABELS[cause] ?? humanizeIdentifier(cause), tone: 'amber' }
+  );
 }

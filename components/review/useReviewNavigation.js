@@ -1,9 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 
-import { RECORD_TYPES } from './reviewLabels';
+import { resolveItemRoute } from './itemRoutes';
 import { SiteSwitchContext } from './siteSwitchContext';
 import { useStores } from '../../contexts/storesContext';
+import { useCommand } from '../../hooks/useCommand';
+import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
 
 const MORE_TAB_ROUTE = { name: 'Main', params: { screen: 'More' } };
@@ -17,6 +19,7 @@ export function useReviewNavigation() {
   const navigation = useNavigation();
   const { feedback } = useStores();
   const { site } = useSession();
+  const { sendRequest } = useServerWrite();
   const switchSiteAndOpen = useContext(SiteSwitchContext);
   const originalSiteId = useRoute().params?.originalSiteId ?? site.id;
 
@@ -27,18 +30,18 @@ export function useReviewNavigation() {
     );
   }, [navigation, switchSiteAndOpen, originalSiteId, site.id]);
 
-  return function openItem(item, itemSite) {
-    const { screen, idParameter } = RECORD_TYPES[item.recordType];
-    const params = { [idParameter]: item.id };
+  const [openItem] = useCommand(async (item, itemSite) => {
+    const { name, params } = await sendRequest((client) => resolveItemRoute(client, item));
     if (itemSite.id === site.id) {
-      navigation.navigate(screen, params);
+      navigation.navigate(name, params);
       return;
     }
     switchSiteAndOpen(itemSite.id, [
       MORE_TAB_ROUTE,
       { name: 'ReviewList', params: { originalSiteId } },
-      { name: screen, params },
+      { name, params },
     ]);
     feedback.showMessage(`Showing ${itemSite.name}`);
-  };
+  });
+  return openItem;
 }

@@ -13,6 +13,7 @@ import DetailPanel from '../common/DetailPanel';
 import RecordHeading from '../common/RecordHeading';
 import RecordList from '../common/RecordList';
 import ScreenFooter from '../common/ScreenFooter';
+import FlagNotices from '../review/FlagNotices';
 
 const EMPTY_STATE = { title: 'Nobody was on site', hint: 'No visitors or staff were listed.' };
 
@@ -34,6 +35,7 @@ export default function RollCallDetail({ rollCall, onRefresh }) {
         header={
           <>
             <RecordHeading title={formatSafeCount(rollCall)} badge={getRollCallBadge(rollCall)} />
+            <FlagNotices flags={rollCall.flags} />
             <DetailPanel rows={getRollCallDetailRows(rollCall, formatTimestamp)} />
           </>
         }

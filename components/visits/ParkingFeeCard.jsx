@@ -4,6 +4,7 @@ import {
   describeParkingFee,
   FEES_NOT_LOADED_MESSAGE,
   findParkingRule,
+  formatDifferingQuote,
   useParkingRules,
 } from './parkingFee';
 import { useNow } from '../../hooks/useSiteTime';
@@ -21,17 +22,23 @@ export default function ParkingFeeCard({ visit }) {
   if (!rule && !isSiteLoaded && !isFeeFinal) return <Notice text={FEES_NOT_LOADED_MESSAGE} />;
 
   const { amount, breakdown } = describeParkingFee(visit, rule, visit.checkOutAt ?? now);
+  const quotedAmount = formatDifferingQuote(visit);
 
   return (
-    <Card accessible style={styles.card}>
-      <View style={styles.text}>
-        <AppText variant="title">{visit.checkOutAt ? 'Parking fee' : 'Parking so far'}</AppText>
-        <AppText variant="secondary">{breakdown}</AppText>
-      </View>
-      <AppText variant="figure" color={colors.primary}>
-        {amount}
-      </AppText>
-    </Card>
+    <>
+      <Card accessible style={styles.card}>
+        <View style={styles.text}>
+          <AppText variant="title">{visit.checkOutAt ? 'Parking fee' : 'Parking so far'}</AppText>
+          <AppText variant="secondary">{breakdown}</AppText>
+        </View>
+        <AppText variant="figure" color={colors.primary}>
+          {amount}
+        </AppText>
+      </Card>
+      {quotedAmount && (
+        <Notice icon="pricetag-outline" text={`Shown at the gate: ${quotedAmount}`} />
+      )}
+    </>
   );
 }
 

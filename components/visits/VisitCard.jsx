@@ -1,6 +1,6 @@
 import { getVisitTimestamp } from '@gatebook/domain/visits';
 
-import { getVisitBadge } from './visitBadge';
+import { getArrivalBadge, getVisitBadge } from './visitBadge';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
 import RecordCard from '../common/RecordCard';
@@ -11,6 +11,7 @@ export default function VisitCard({ visit, showsSchedule = false, isSelected, on
   const siteTime = useSiteTime();
   const hasScheduleText = showsSchedule && visit.checkInAt && visit.scheduledAt;
   const purposeOrDestination = visit.checkInAt ? visit.destination : visit.purpose;
+  const arrivalBadges = visit.arrivalVisitId ? [getArrivalBadge(visit)] : [];
   return (
     <RecordCard
       title={visit.visitor.fullName}
@@ -20,7 +21,7 @@ export default function VisitCard({ visit, showsSchedule = false, isSelected, on
           ? `Booked for ${siteTime.formatTimestamp(visit.scheduledAt)}`
           : purposeOrDestination
       )}
-      badges={[getVisitBadge(visit)]}
+      badges={[getVisitBadge(visit), ...arrivalBadges]}
       {...getTimeFigureProps(getVisitTimestamp(visit), siteTime)}
       isSelected={isSelected}
       onPress={onPress}

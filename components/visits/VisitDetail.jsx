@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import CheckOutButton from './CheckOutButton';
 import ParkingFeeCard from './ParkingFeeCard';
 import VisitMenu from './VisitMenu';
+import VisitObservations from './VisitObservations';
 import VisitSummary from './VisitSummary';
 import { hasParking } from './parkingFee';
 import { useVisit } from './useVisits';
@@ -28,6 +29,7 @@ export default function VisitDetail({ visitId, onDeleted }) {
               subtitle={visit.visitor.company}
               badge={getVisitBadge(visit)}
             />
+            <VisitObservations visit={visit} />
             {hasParking(visit) && <ParkingFeeCard visit={visit} />}
             <VisitSummary visit={visit} />
             <VisitMenu visit={visit} onDeleted={onDeleted} />

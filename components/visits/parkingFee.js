@@ -22,9 +22,22 @@ export function findParkingRule(rules, visit) {
   return rules.find((rule) => rule.vehicleType === visit.vehicle?.type) ?? null;
 }
 
-/** Also true without `vehicle` when `parkingRule` is set: removing a vehicle keeps its fee. */
+export function formatFee(feeMinor, currency) {
+  if (currency) return formatMoney(feeMinor, currency);
+  return feeMinor > 0 ? formatAmount(feeMinor, '') : 'No fee';
+}
+
+/** Returns the fee that the guard was shown at check-out, or null when it equals the stored one. */
+export function formatDifferingQuote({ quotedFeeMinor, quotedCurrency, parkingFeeMinor }) {
+  const isDifferent = (quotedFeeMinor ?? parkingFeeMinor) !== parkingFeeMinor;
+  return isDifferent ? formatFee(quotedFeeMinor, quotedCurrency) : null;
+}
+
+/** Can be true without `vehicle`: removing a vehicle keeps its fee and its quote. */
 export function hasParking(visit) {
-  return Boolean(visit.checkInAt && (visit.vehicle || visit.parkingRule));
+  return Boolean(
+    visit.checkInAt && (visit.vehicle || visit.parkingCurrency || formatDifferingQuote(visit))
+  );
 }
 
 function formatFeeBreakdown(rule, { basis, hourCount, dayCount }) {
@@ -45,7 +58,10 @@ export function describeParkingFee(visit, rule, endAt) {
   const stayMinutes = calculateStayMinutes(visit.checkInAt, endAt);
   const fee = calculateParkingFee(rule, stayMinutes);
   return {
-    amount: rule ? formatMoney(visit.parkingFeeMinor ?? fee.feeMinor, rule.currency) : 'No fee',
+    amount: formatFee(
+      visit.parkingFeeMinor ?? fee.feeMinor,
+      visit.parkingCurrency ?? rule?.currency
+    ),
     breakdown: joinParts(formatDuration(stayMinutes), formatFeeBreakdown(rule, fee)),
   };
 }

@@ -13,6 +13,7 @@ import RecordHeading from '../common/RecordHeading';
 import RecordLoader from '../common/RecordLoader';
 import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
+import FlagNotices from '../review/FlagNotices';
 
 const FLAGGED_EXPLANATION =
   "The server found an entry that the guard's device did not show. The device may have been offline when the entry was added.";
@@ -30,6 +31,7 @@ export default function WatchlistMatchDetailScreen({ navigation, route }) {
           <ScrollContent onRefresh={result.refreshQuery}>
             <RecordHeading title={match.visitorName} badge={getMatchBadge(match)} />
             {match.isFlagged && <Notice tone="red" text={FLAGGED_EXPLANATION} />}
+            <FlagNotices flags={match.flags} />
             <DetailPanel
               rows={{
                 'Listed for': match.entryReasons.join('\n'),

@@ -22,6 +22,10 @@ export function buildBooking(site, fullName, fields) {
   });
 }
 
+export function buildDelayedCheckIn(booking, checkIn = {}) {
+  return { siteId: booking.siteId, booking, checkIn };
+}
+
 /** 15 minutes of grace, 20.00 an hour, and a daily cap of 100.00. */
 export function buildCarParkingRule(site) {
   return {

@@ -71,13 +71,19 @@ describe('offline, with a stored offset for a clock that is 5 hours fast', () =>
   test.each([
     ['earlier', 'drops', 0, 0],
     ['later', 'keeps', 7, 2],
-  ])('a clock that is %s at launch %s the offset', async (_clock, _result, hourCount, expectedHours) => {
-    device.services = { ...device.services, getDeviceTime: () => Date.now() + hourCount * HOUR_MS };
+  ])(
+    'a clock that is %s at launch %s the offset',
+    async (_clock, _result, hourCount, expectedHours) => {
+      device.services = {
+        ...device.services,
+        getDeviceTime: () => Date.now() + hourCount * HOUR_MS,
+      };
 
-    await device.restartApp();
+      await device.restartApp();
 
-    expect(getHoursAhead()).toBe(expectedHours);
-  });
+      expect(getHoursAhead()).toBe(expectedHours);
+    }
+  );
 });
 
 test('a jump during a long poll starts a pull that measures the offset', async () => {

@@ -6,6 +6,7 @@ import { addMinutesToNow } from '../../dev/sampleData/time';
 import {
   buildBooking,
   buildCarParkingRule,
+  buildDelayedCheckIn,
   buildWalkIn,
   SAMPLE_CAR,
 } from '../../dev/sampleData/visitBuilders';
@@ -36,6 +37,11 @@ function createBooking(fields) {
 
 function createWalkIn(fields) {
   return guard.post('/visits', buildWalkIn(site, 'Noemí Díaz', fields));
+}
+
+function recordArrival(booking) {
+  const checkIn = { checkInAt: addMinutesToNow(-10) };
+  return guard.post('/visits/delayed-check-ins', buildDelayedCheckIn(booking, checkIn));
 }
 
 describe('the scanner', () => {
@@ -82,7 +88,9 @@ describe('the scanner', () => {
 
     await pressDialogButton('Check out Noemí Díaz?', 'Check out');
 
-    await waitFor(async () => expect(await guard.get(`/visits/${visit.id}`)).toMatchObject({ parkingFeeMinor: 6000 }));
+    await waitFor(async () =>
+      expect(await guard.get(`/visits/${visit.id}`)).toMatchObject({ parkingFeeMinor: 6000 })
+    );
   });
 
   test('fetches a booking that is not cached', async () => {
@@ -137,6 +145,33 @@ describe('the scanner', () => {
     await scanPass(booking);
 
     expect(await screen.findByText('The booking for Kofi Mensah was cancelled')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['cancelled', ({ id }) => guard.post(`/visits/${id}/cancel`)],
+    ['deleted', ({ id }) => guard.delete(`/visits/${id}`)],
+  ])('finds, offline, the visitor who came on a %s booking', async (_change, changeBooking) => {
+    const booking = await createBooking();
+    await changeBooking(booking);
+    await recordArrival(booking);
+    await openScanner();
+    server.switches.isOffline = true;
+
+    await scanPass(booking);
+
+    expect(await screen.findByText('Check out Kofi Mensah?')).toBeOnTheScreen();
+  });
+
+  test('reports the departure of a visitor who came on a cancelled booking', async () => {
+    const booking = await createBooking();
+    await guard.post(`/visits/${booking.id}/cancel`);
+    const arrival = await recordArrival(booking);
+    await guard.post(`/visits/${arrival.id}/check-out`);
+    await openScanner();
+
+    await scanPass(booking);
+
+    expect(await screen.findByText(/^Kofi Mensah has already left/)).toBeOnTheScreen();
   });
 
   test('rejects the badge of a completed visit', async () => {

@@ -19,8 +19,9 @@ function formatRows(rows) {
 function getCsvFields(type) {
   return {
     Site: '(SELECT name FROM sites WHERE id = $1)',
-    ...getReportFields(type),
+    ...getReportFields(type, (column) => !column.isLastInCsv),
     Timezone: '(SELECT timezone FROM sites WHERE id = $1)',
+    ...getReportFields(type, (column) => column.isLastInCsv),
   };
 }
 

@@ -11,14 +11,14 @@ import {
 } from '../support/visitFixtures.js';
 
 /** The stay is 2 h 10 min. */
-async function createParkedVisit(guard, vehicleType = 'car') {
+async function createParkedVisit(guard, vehicleType = 'car', quote = {}) {
   const visit = await createWalkIn(guard, {
     visitor: { fullName: 'Noemí Díaz', company: 'Brightline', email: 'noemi@example.com' },
     vehicle: { plate: 'WXY 4821', type: vehicleType, colour: 'White' },
     checkInAt: MARCH_TIMESTAMP,
   });
   const checkOutAt = '2026-03-02T11:10:00+08:00';
-  await getSuccessBody(guard.post(`/visits/${visit.id}/check-out`, { checkOutAt }));
+  await getSuccessBody(guard.post(`/visits/${visit.id}/check-out`, { checkOutAt, ...quote }));
 }
 
 /** Jonas Berg visits twice in March and once in April. Ana Costa has only a booking. */
@@ -64,8 +64,45 @@ test('the visit CSV has names, local times, the duration and the fee', async ({
       'Parking fee': '60.00',
       Currency: 'MYR',
       Timezone: 'Asia/Kuala_Lumpur',
+      'Quoted fee': '',
+      'Quoted currency': '',
     },
   ]);
+});
+
+test('the visit CSV has the stored fee beside a quote of no fee', async ({ supervisor }) => {
+  await createParkingRule(supervisor);
+  await createParkedVisit(supervisor, 'car', { quotedFeeMinor: 0 });
+
+  expect(await readCsvRows(supervisor)).toMatchObject([
+    { 'Parking fee': '60.00', 'Quoted fee': '0.00', 'Quoted currency': 'MYR' },
+  ]);
+});
+
+test("the visit CSV shows a quote in its own rule's currency", async ({ supervisor }) => {
+  await createParkingRule(supervisor);
+  const vanRule = await createParkingRule(supervisor, { vehicleType: 'van', currency: 'JPY' });
+  const quote = { quotedFeeMinor: 900, parkingRuleVersionId: vanRule.versionId };
+  await createParkedVisit(supervisor, 'car', quote);
+
+  expect(await readCsvRows(supervisor)).toMatchObject([
+    { 'Quoted fee': '900', 'Quoted currency': 'JPY' },
+  ]);
+});
+
+test("the visit CSV keeps the released columns' indexes", async ({ supervisor }) => {
+  await createParkedVisit(supervisor);
+
+  const [row] = await readCsvRows(supervisor);
+
+  expect(Object.keys(row).slice(20, 23)).toEqual(['Currency', 'Timezone', 'Quoted fee']);
+});
+
+test('the visit PDF has the stored and the quoted fee', async ({ supervisor }) => {
+  await createParkingRule(supervisor);
+  await createParkedVisit(supervisor, 'car', { quotedFeeMinor: 4000 });
+
+  expect(await readPdfText(supervisor)).toContain('130 60.00 MYR 40.00 MYR');
 });
 
 test('the visit CSV lists a booking on its scheduled date', async ({ supervisor }) => {

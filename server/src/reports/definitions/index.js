@@ -10,6 +10,8 @@ import { visitReport } from './visitReport.js';
  * @property {Record<string, string>} fields SQL expressions by header.
  * @property {number} width Relative to the other columns.
  * @property {'right'} [align]
+ * @property {boolean} [isLastInCsv] Its fields follow Timezone. Set it on each new column, since a
+ *   program may read the CSV's columns by index.
  *
  * @typedef {object} ReportSummary
  * @property {Record<string, string>} figures Four values by label.
@@ -34,6 +36,7 @@ export const REPORT_DEFINITIONS = {
   time_clock: timeClockReport,
 };
 
-export function getReportFields(type) {
-  return Object.assign({}, ...REPORT_DEFINITIONS[type].columns.map((column) => column.fields));
+export function getReportFields(type, isColumnIncluded = () => true) {
+  const columns = REPORT_DEFINITIONS[type].columns.filter(isColumnIncluded);
+  return Object.assign({}, ...columns.map((column) => column.fields));
 }

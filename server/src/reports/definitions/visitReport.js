@@ -20,8 +20,21 @@ import {
 const DIGIT_COUNTS_JSON = JSON.stringify(
   Object.fromEntries(currencyCodes.data.map(({ code, digits }) => [code, digits]))
 );
-// ISO 4217 drops a withdrawn currency, while its completed visits remain.
-const DIGIT_COUNT_SQL = `coalesce(('${DIGIT_COUNTS_JSON}'::jsonb -> parking_currency)::int, 2)`;
+
+function countDigitsSql(currency) {
+  // ISO 4217 drops a withdrawn currency, while its completed visits remain.
+  return `coalesce(('${DIGIT_COUNTS_JSON}'::jsonb -> ${currency})::int, 2)`;
+}
+
+function formatAmountSql(amountMinor, currency) {
+  const digitCount = countDigitsSql(currency);
+  return `CASE WHEN ${currency} IS NOT NULL THEN
+    round(${amountMinor} / (10 ^ ${digitCount})::numeric, ${digitCount}) END`;
+}
+
+// A quote of "no fee" has no currency of its own.
+const QUOTED_CURRENCY_SQL = `CASE WHEN quoted_fee_minor IS NOT NULL THEN
+  coalesce(quoted_currency, parking_currency) END`;
 
 function summarizeCurrency(rows) {
   const [{ Currency: currency, digitCount }] = rows;
@@ -80,9 +93,17 @@ export const visitReport = {
       width: 9,
       align: 'right',
       fields: {
-        'Parking fee': `CASE WHEN parking_currency IS NOT NULL THEN
-          round(parking_fee_minor / (10 ^ ${DIGIT_COUNT_SQL})::numeric, ${DIGIT_COUNT_SQL}) END`,
+        'Parking fee': formatAmountSql('parking_fee_minor', 'parking_currency'),
         Currency: 'parking_currency',
+      },
+    },
+    {
+      width: 11,
+      align: 'right',
+      isLastInCsv: true,
+      fields: {
+        'Quoted fee': formatAmountSql('quoted_fee_minor', QUOTED_CURRENCY_SQL),
+        'Quoted currency': QUOTED_CURRENCY_SQL,
       },
     },
   ],
@@ -97,7 +118,7 @@ export const visitReport = {
     date: formatDateSql('sort_timestamp'),
     status: 'status',
     feeMinor: 'parking_fee_minor',
-    digitCount: DIGIT_COUNT_SQL,
+    digitCount: countDigitsSql('parking_currency'),
   },
 
   summarizeRows(rows) {

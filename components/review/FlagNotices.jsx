@@ -1,0 +1,17 @@
+import { getCauseBadge } from './reviewLabels';
+import Notice from '../common/Notice';
+
+const FLAG_EXPLANATIONS = {
+  clock_skew: 'The time it reached the server was recorded instead.',
+  replaced_edit: 'The audit log has both values.',
+  check_out_mismatch: 'The audit log has both times.',
+};
+
+function describeFlag(flag) {
+  return [getCauseBadge(flag).label, FLAG_EXPLANATIONS[flag]].filter(Boolean).join('. ');
+}
+
+/** @param {string[]} [props.flags] Absent for a record that has not been sent. */
+export default function FlagNotices({ flags = [] }) {
+  return flags.map((flag) => <Notice key={flag} icon="flag-outline" text={describeFlag(flag)} />);
+}
