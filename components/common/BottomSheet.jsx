@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,14 +15,22 @@ import { colors, radii, sizes, spacing } from '../../theme';
  * @param {React.ReactNode} [props.footer]
  */
 export default function BottomSheet({ title, onClose, footer, children }) {
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
+  // Not percentages: on iOS, Paper applies `width` and the maximums to two different views.
+  const sheetSize = {
+    width: Math.min(width, sizes.maxContentWidth),
+    maxHeight: height - insets.top - spacing.section,
+    paddingBottom: insets.bottom,
+  };
+
   return (
     <Portal>
       <Modal
         visible
         onDismiss={onClose}
         style={styles.modal}
-        contentContainerStyle={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        contentContainerStyle={[styles.sheet, sheetSize]}>
         <View style={styles.header}>
           <AppText variant="section" role="heading">
             {title}
@@ -40,9 +48,6 @@ const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
     alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.maxContentWidth,
-    maxHeight: '95%',
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,

@@ -6,8 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from './AppText';
 import { colors, radii, spacing } from '../../theme';
 
-// Paper's padding above the content, and a margin around the dialog.
-const RESERVED_HEIGHT = 56;
+const MAX_WIDTH = 420;
 
 /**
  * A dialog that is visible while mounted, centered above the keyboard. Its text scrolls, and
@@ -30,10 +29,17 @@ export default function DialogFrame({
   onClose,
   children,
 }) {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const maxHeight = height - insets.top - insets.bottom - keyboardHeight - RESERVED_HEIGHT;
+  const safeAreaHeight = height - insets.top - insets.bottom;
+  const keyboardOverlap = Math.max(keyboardHeight - insets.bottom, 0);
+  // Not percentages: on iOS, Paper applies `width` and the maximums to two different views.
+  const dialogSize = {
+    width: Math.min(width - 2 * spacing.gutter, MAX_WIDTH),
+    maxHeight: safeAreaHeight - keyboardOverlap - 2 * spacing.gutter,
+    marginBottom: keyboardOverlap,
+  };
 
   return (
     <Portal>
@@ -42,12 +48,8 @@ export default function DialogFrame({
         dismissable={!hasInput}
         dismissableBackButton
         onDismiss={onClose}
-        style={[styles.dialog, { marginBottom: keyboardHeight }]}>
-        <View
-          role="alertdialog"
-          aria-label={title}
-          aria-modal
-          style={[styles.content, { maxHeight }]}>
+        style={[styles.dialog, dialogSize]}>
+        <View role="alertdialog" aria-label={title} aria-modal style={styles.content}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
             <AppText variant="section" role="heading" numberOfLines={4}>
               {title}
@@ -70,11 +72,15 @@ export default function DialogFrame({
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    width: '90%',
-    maxWidth: 420,
     marginTop: 0,
+    marginHorizontal: 0,
     borderRadius: radii.card,
   },
-  content: { gap: spacing.gap, paddingHorizontal: spacing.section, paddingBottom: spacing.section },
+  content: {
+    flexShrink: 1,
+    gap: spacing.gap,
+    paddingHorizontal: spacing.section,
+    paddingBottom: spacing.section,
+  },
   text: { gap: spacing.gap, paddingBottom: spacing.tiny },
 });

@@ -26,7 +26,11 @@ export default function PhotoViewer({ photos, index, onChangeIndex, onClose }) {
 
   return (
     <Portal>
-      <Modal visible onDismiss={onClose} style={styles.modal} contentContainerStyle={styles.viewer}>
+      <Modal
+        visible
+        onDismiss={onClose}
+        style={styles.modal}
+        contentContainerStyle={styles.surface}>
         <StatusBar style="light" />
         <SafeAreaView style={styles.viewer}>
           <View style={styles.bar}>
@@ -68,6 +72,8 @@ export default function PhotoViewer({ photos, index, onChangeIndex, onClose }) {
 
 const styles = StyleSheet.create({
   modal: { marginTop: 0, marginBottom: 0 },
+  // On iOS, Paper applies `flex` only to the outer of the surface's two views.
+  surface: { height: '100%' },
   viewer: { flex: 1, backgroundColor: colors.text },
   bar: {
     flexDirection: 'row',
