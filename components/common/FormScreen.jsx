@@ -1,9 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import ActionButton from './ActionButton';
+import ButtonRow from './ButtonRow';
 import DeleteButton from './DeleteButton';
 import EditConflictScreen from './EditConflictScreen';
 import Notice from './Notice';
@@ -24,6 +25,8 @@ const KEYBOARD_CLEARANCE = 130;
  * @param {object} props.form The result of useValidatedForm, useEditForm or useDraftForm.
  * @param {string} props.submitLabel
  * @param {boolean} [props.isSubmitDisabled]
+ * @param {React.ReactNode} [props.footerAction] A button that precedes the submit button.
+ * @param {boolean} [props.isFullHeight] Lets a child with `flexGrow` take the remaining height.
  * @param {React.ReactNode} [props.headerActions]
  * @param {import('./useDeleteCommand').Deletion} [props.deletion] Adds a delete button.
  */
@@ -32,6 +35,8 @@ export default function FormScreen({
   form,
   submitLabel,
   isSubmitDisabled,
+  footerAction,
+  isFullHeight = false,
   headerActions,
   deletion,
   children,
@@ -75,21 +80,32 @@ export default function FormScreen({
         <KeyboardAwareScrollView
           ref={scrollViewRef}
           bottomOffset={KEYBOARD_CLEARANCE}
+          contentContainerStyle={isFullHeight && styles.fullHeight}
           keyboardShouldPersistTaps="handled">
-          <View ref={contentRef} collapsable={false} style={contentStyles.column}>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[contentStyles.column, isFullHeight && styles.fullHeight]}>
             <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
           </View>
         </KeyboardAwareScrollView>
         <ScreenFooter>
           {form.errorMessage && <Notice tone="red" text={form.errorMessage} />}
-          <ActionButton
-            label={submitLabel}
-            isBusy={form.isSubmitting}
-            disabled={isSubmitDisabled}
-            onPress={form.submitForm}
-          />
+          <ButtonRow>
+            {footerAction}
+            <ActionButton
+              label={submitLabel}
+              isBusy={form.isSubmitting}
+              disabled={isSubmitDisabled}
+              onPress={form.submitForm}
+            />
+          </ButtonRow>
         </ScreenFooter>
       </Screen>
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  fullHeight: { flexGrow: 1 },
+});

@@ -1,12 +1,13 @@
 import { assessPosition, TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import OverrideReasonField from './OverrideReasonField';
-import SelfieCapture from './SelfieCapture';
+import SelfieButton from './SelfieButton';
+import SelfiePreview from './SelfiePreview';
 import ZoneStatus from './ZoneStatus';
 import { useClockForm } from './useClockForm';
 import { usePosition } from './usePosition';
+import { useSelfie } from './useSelfie';
 import { useSession } from '../../hooks/useSession';
 import FormScreen from '../common/FormScreen';
 import SegmentedControl from '../common/SegmentedControl';
@@ -16,14 +17,14 @@ const KIND_OPTIONS = { in: 'Start shift', out: 'End shift' };
 export default function ClockForm({ kind, onKindChange }) {
   const { site } = useSession();
   const { position, isLocating, refreshPosition } = usePosition();
-  const [selfie, setSelfie] = useState(null);
+  const selfie = useSelfie();
   const assessment = position && assessPosition(site, position);
   const { form, needsReason, selectKind } = useClockForm({
     kind,
     onKindChange,
     position,
     isPositionFlagged: assessment?.flags.length > 0,
-    photoPath: selfie?.photoPath,
+    photoPath: selfie.photoPath,
   });
   const overrideReason = useWatch({ control: form.methods.control, name: 'overrideReason' });
 
@@ -32,11 +33,13 @@ export default function ClockForm({ kind, onKindChange }) {
       title={TIME_ENTRY_KIND_LABELS[kind]}
       form={form}
       submitLabel={TIME_ENTRY_KIND_LABELS[kind]}
-      isSubmitDisabled={isLocating || !selfie || (needsReason && !overrideReason.trim())}>
+      footerAction={<SelfieButton selfie={selfie} />}
+      isFullHeight
+      isSubmitDisabled={isLocating || !selfie.photoPath || (needsReason && !overrideReason.trim())}>
       <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={selectKind} />
       <ZoneStatus assessment={isLocating ? null : assessment} onRefresh={refreshPosition} />
       {needsReason && <OverrideReasonField />}
-      <SelfieCapture selfie={selfie} onChange={setSelfie} />
+      <SelfiePreview selfie={selfie} />
     </FormScreen>
   );
 }
