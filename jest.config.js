@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@bugsnag',
+  'yoga-layout',
 ];
 
 // The adapters, the layout, and the components that branch on `Platform`.

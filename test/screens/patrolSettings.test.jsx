@@ -12,10 +12,6 @@ import {
 } from '../support/renderApp';
 import { createScannerServices, scanQrCode } from '../support/scannerServices';
 
-// Metro loads the package's `react-native` entry. Jest would load its `main`, whose worklets the
-// Babel plugin cannot find.
-jest.mock('react-native-draggable-flatlist', () => require('react-native-draggable-flatlist/src'));
-
 let fixture;
 let route;
 let services;

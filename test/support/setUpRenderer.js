@@ -7,6 +7,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default
 );
+// Metro loads the package's `react-native` entry. Jest would load its `main`, whose worklets the
+// Babel plugin cannot find.
+jest.mock('react-native-draggable-flatlist', () => require('react-native-draggable-flatlist/src'));
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -1,0 +1,56 @@
+import { WATCHLISTED_NAME } from './support/layoutSite';
+import { listSiteItems } from '../../dev/localServer/apiSession';
+
+/** Returns `route.params` by screen name, for the screens that show or edit one sample record. */
+export async function loadRouteParams({ site, user, rejectedAction }) {
+  async function findRecord(path, filter, predicate = () => true) {
+    const record = (await listSiteItems(user, path, filter)).find(predicate);
+    if (!record) throw new Error(`No sample record at ${path} matches ${predicate}`);
+    return record;
+  }
+
+  const booking = await findRecord('/visits', { q: WATCHLISTED_NAME });
+  const visit = await findRecord('/visits', { status: 'on_site' }, ({ vehicle }) => vehicle);
+  const incident = await findRecord('/incidents', {}, ({ photoPaths }) => photoPaths.length > 0);
+  const patrolSession = await findRecord('/patrol-sessions', {}, ({ endedAt }) => !endedAt);
+  const timeEntry = await findRecord('/time-entries', {}, ({ outsideZone }) => outsideZone);
+  const clockInEntry = await findRecord('/time-entries', {}, ({ kind }) => kind === 'in');
+  const checkpoint = await findRecord('/checkpoints');
+  const visitor = await findRecord('/visitors');
+  const account = await findRecord('/users', {}, ({ id }) => id === user.id);
+  const { guardId, date } = await findRecord('/daily-reports');
+  const [video] = (await user.get('/videos')).items;
+
+  return {
+    AddPatrolScan: { session: patrolSession, checkpoint },
+    AuditEntry: { entry: await findRecord('/audit-entries') },
+    CheckIn: { visit: booking },
+    CheckpointDetail: { checkpointId: checkpoint.id },
+    CheckpointForm: { checkpoint },
+    Clock: { kind: 'out' },
+    CloseShift: { entry: clockInEntry },
+    CorrectTimeEntry: { entry: timeEntry },
+    DailyReportDetail: { siteId: site.id, guardId, date },
+    EditIncident: { incident },
+    EditVideo: { video },
+    EditVisit: { visit },
+    IncidentDetail: { incidentId: incident.id },
+    OverrideReason: { actionId: rejectedAction.id },
+    ParkingRule: { rule: await findRecord('/parking-rules') },
+    PatrolRouteForm: { patrolRoute: await findRecord('/routes') },
+    PatrolScanner: { patrolSessionId: patrolSession.id },
+    PatrolSessionDetail: { patrolSessionId: patrolSession.id },
+    ResetPassword: { account },
+    RollCallDetail: { rollCallId: (await findRecord('/roll-calls')).id },
+    SiteForm: { site },
+    StaffDetail: { userId: account.id },
+    StaffForm: { account },
+    TimeEntryDetail: { timeEntryId: timeEntry.id },
+    VideoPlayer: { video },
+    VisitDetail: { visitId: visit.id },
+    VisitorDetail: { visitorId: visitor.id },
+    VisitorForm: { visitor },
+    WatchlistEntry: { entry: await findRecord('/watchlist-entries') },
+    WatchlistMatchDetail: { matchId: (await findRecord('/watchlist-matches')).id },
+  };
+}

@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { fillFields } from '../support/renderApp';
+
+/**
+ * @typedef {object} ScreenState
+ * @property {string} screenName
+ * @property {() => Promise<unknown>} enterState Runs once the screen is open and loaded.
+ * @property {boolean} [isKeyboardOpen]
+ * @property {'ios' | 'android'} [platform] For a state that only one platform has.
+ */
+
+/** A thumbnail's button and its image have the same label. */
+async function pressFirst(label) {
+  const [element] = await screen.findAllByLabelText(label);
+  fireEvent.press(element);
+}
+
+/** @type {Record<string, ScreenState>} By the name of the component that renders the modal. */
+export const MODAL_STATES = {
+  ChoiceField: { screenName: 'AuditLog', enterState: () => pressFirst(/^Record type: /) },
+  ConfirmDialog: { screenName: 'VisitDetail', enterState: () => pressFirst('Check out') },
+  DateRangeSheet: { screenName: 'Reports', enterState: () => pressFirst(/^Dates: /) },
+  FormDateField: { screenName: 'CorrectTimeEntry', enterState: () => pressFirst(/^Date: /) },
+  FormPickerField: {
+    screenName: 'NewIncident',
+    enterState: () => pressFirst(/^Category: /),
+    platform: 'ios',
+  },
+  PhotoViewer: { screenName: 'IncidentDetail', enterState: () => pressFirst(/^Photo/) },
+  ReasonDialog: {
+    screenName: 'TimeEntryDetail',
+    enterState: () => pressFirst('Delete entry'),
+    isKeyboardOpen: true,
+  },
+  WatchlistDecisionDialog: { screenName: 'CheckIn', enterState: () => pressFirst('Check in') },
+};
+
+/** @type {Record<string, ScreenState>} Content that a screen renders only after input. */
+export const CONTENT_STATES = {
+  ImportResult: { screenName: 'BookingImport', enterState: () => pressFirst(/^Choose a/) },
+  SearchResults: {
+    screenName: 'Search',
+    enterState: () => fillFields({ 'Name, booking code or plate': 'Noemi' }),
+  },
+  ShiftTotalList: { screenName: 'TimeClockReview', enterState: () => pressFirst('Hours') },
+  WatchlistMatches: { screenName: 'Watchlist', enterState: () => pressFirst('Matches') },
+};

@@ -1,0 +1,34 @@
+import { act } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { create } from 'zustand';
+
+import { DEVICES } from './devices';
+
+const useDevice = create(() => ({ ...DEVICES[0], keyboardHeight: 0 }));
+
+const safeAreaMock = jest.requireMock('react-native-safe-area-context');
+const { SafeAreaProvider } = safeAreaMock;
+
+function DeviceSafeAreaProvider({ children }) {
+  const { width, height, insets } = useDevice();
+  const frame = { x: 0, y: 0, width, height };
+  return <SafeAreaProvider initialMetrics={{ frame, insets }}>{children}</SafeAreaProvider>;
+}
+
+function useDeviceKeyboardState(selector = (state) => state) {
+  const height = useDevice((device) => device.keyboardHeight);
+  return selector({ height, isVisible: height > 0 });
+}
+
+safeAreaMock.SafeAreaProvider = DeviceSafeAreaProvider;
+useKeyboardState.mockImplementation(useDeviceKeyboardState);
+
+/** Reports the window size, the insets and the keyboard height of `device` to the rendered app. */
+export function setDevice(device) {
+  const size = { width: device.width, height: device.height, scale: 2, fontScale: 1 };
+  act(() => {
+    Dimensions.set({ window: size, screen: size });
+    useDevice.setState(device);
+  });
+}
