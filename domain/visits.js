@@ -17,6 +17,7 @@ export const VISIT_FLAG_LABELS = {
   booking_deleted: 'Came on a deleted booking',
   replaced_edit: "Replaced a colleague's change",
   fee_mismatch: 'Fee differs from the one shown',
+  check_in_mismatch: 'Checked in twice, with different details',
   check_out_mismatch: 'Checked out twice, at different times',
   ...CLOCK_FLAG_LABELS,
 };

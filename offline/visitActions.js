@@ -11,12 +11,8 @@ import { joinParts } from '../utils/text';
 // Each payload has the request's `body`. An action on an existing visit also has `visitorName`, or
 // the whole `visit` where a correction needs it.
 
-const BOOKING_CHANGED_ERROR_CODES = [
-  'not_found',
-  'visit_cancelled',
-  'visit_completed',
-  'already_on_site',
-];
+const VISIT_CLOSED_ERROR_CODES = ['visit_cancelled', 'visit_completed'];
+const BOOKING_CHANGED_ERROR_CODES = [...VISIT_CLOSED_ERROR_CODES, 'not_found', 'already_on_site'];
 const BOOKING_FIELD_PATHS = ['id', 'hostName', 'purpose', 'destination', 'vehicle', 'visitor'];
 
 function describeVisitFields({ visitor, hostName, purpose, destination, vehicle, bookingCode }) {
@@ -153,7 +149,7 @@ export const visitActionTypes = {
       };
     },
     isReplayedWhenRejected: () => true,
-    getFollowUp: createDelayedFollowUp(['visit_completed']),
+    getFollowUp: createDelayedFollowUp(VISIT_CLOSED_ERROR_CODES),
     describeAction: ({ payload }) => ({ title: `Check-out: ${payload.visitorName}` }),
     getResponseWarning: getAccessControlWarning,
   },

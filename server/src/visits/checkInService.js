@@ -1,9 +1,11 @@
+import { listChangedPaths, pickFields } from '@gatebook/domain/edits';
+import { redactErasedPlate } from '@gatebook/domain/erasure';
 import { assessDeviceTime } from '@gatebook/domain/time';
 import { isSameStay } from '@gatebook/domain/visits';
 
 import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
-import { insertMergedCheckIn, selectBookingVisits } from './stayQueries.js';
+import { insertMergedCheckIn, selectRelatedVisits } from './stayQueries.js';
 import {
   buildBookingArrival,
   flagReplacedEdit,
@@ -27,32 +29,52 @@ export async function checkInVisit(db, user, id, checkIn) {
   await recordAdmission(db, user, onSiteVisit, watchlistAdmission);
 }
 
+function selectCheckInVisits(db, booking, checkInAt) {
+  return selectRelatedVisits(db, {
+    visitorId: booking.visitor.id,
+    bookingId: booking.id,
+    observedAt: checkInAt,
+  });
+}
+
 /** Returns the ID of the visit that already records the stay, or can, and otherwise `newVisitId`. */
 export async function resolveDelayedVisitId(db, user, newVisitId, { siteId, booking, checkIn }) {
   // The visitor can be deleted together with the booking. An erased visitor's row always exists.
   await createVisitorIfAbsent(db, user, { ...booking.visitor, siteId });
   await lockSiteVisitor(db, siteId, booking.visitor.id);
   const { at: checkInAt } = assessDeviceTime(checkIn.checkInAt);
-  const visits = await selectBookingVisits(db, booking.visitor.id, booking.id);
+  const visits = await selectCheckInVisits(db, booking, checkInAt);
   const visit = visits.find((other) => other.status === 'expected' || isSameStay(other, checkInAt));
   return visit?.id ?? newVisitId;
 }
 
-/** Another gate has recorded the stay. */
-async function mergeCheckIn(db, user, visit, { checkInAt, vehicle, watchlistAdmission }) {
+function pickChangedFields(record, fields) {
+  return pickFields(fields, listChangedPaths(record, fields));
+}
+
+/** A check-in without `expectedValues` also has the fields that the guard left as they were. */
+function pickTypedFields(booking, { checkInAt, watchlistAdmission, expectedValues, ...fields }) {
+  return pickChangedFields({ ...booking, ...expectedValues }, fields);
+}
+
+/** Another gate has recorded the stay. Its values stay, and the audit log gets those that differ. */
+async function mergeCheckIn(db, user, visit, { checkInAt, watchlistAdmission }, fields) {
   const { at, flags } = assessDeviceTime(checkInAt);
   if (visit.status === 'on_site') {
     await insertMergedCheckIn(db, visit.id, { checkInAt: at, checkInBy: user.id });
   }
+  const vehicle = visit.vehicle ?? fields.vehicle;
+  const observedDetails = pickChangedFields({ ...visit, vehicle }, fields);
+  const isMismatch = Object.keys(observedDetails).length > 0;
   const mergedVisit = await saveVisitChanges(db, user, {
     action: 'repeat_check_in',
     visit,
-    changes: { vehicle: visit.vehicle ?? vehicle, observedAt: at },
-    flags,
+    changes: { vehicle, observedAt: at, ...(isMismatch && { observedDetails }) },
+    flags: isMismatch ? [...flags, 'check_in_mismatch'] : flags,
   });
   // The first gate's match, if any, covers everything but a new plate or this guard's decision.
   if (watchlistAdmission || visit.watchlistMatch?.outcome !== 'admitted') {
-    await recordAdmission(db, user, mergedVisit, watchlistAdmission);
+    await recordAdmission(db, user, { ...mergedVisit, ...fields }, watchlistAdmission);
   }
 }
 
@@ -64,19 +86,19 @@ function flagMissingBooking(storedBooking) {
 /** Records an arrival whose check-in was rejected, because the booking had changed meanwhile. */
 export async function recordDelayedCheckIn(db, user, id, { siteId, booking, checkIn }) {
   const visitor = await lockSiteVisitor(db, siteId, booking.visitor.id);
-  const visits = await selectBookingVisits(db, visitor.id, booking.id);
+  const checkInTime = assessDeviceTime(checkIn.checkInAt);
+  const visits = await selectCheckInVisits(db, booking, checkInTime.at);
+  const fields = redactErasedPlate(visitor, pickTypedFields(booking, checkIn));
   const existingVisit = visits.find((visit) => visit.id === id);
   if (existingVisit?.status === 'expected') return checkInVisit(db, user, id, checkIn);
-  if (existingVisit) return mergeCheckIn(db, user, existingVisit, checkIn);
+  if (existingVisit) return mergeCheckIn(db, user, existingVisit, checkIn, fields);
 
-  const { checkInAt, watchlistAdmission, expectedValues, ...fields } = checkIn;
   const storedBooking = visits.find((visit) => visit.id === booking.id);
-  const checkInTime = assessDeviceTime(checkInAt);
   const arrival = buildBookingArrival(
     { ...booking, ...storedBooking, ...fields, siteId, visitor },
     { id, checkInAt: checkInTime.at, checkInBy: user.id }
   );
   const flags = [...checkInTime.flags, ...flagMissingBooking(storedBooking)];
   const visit = await saveNewVisit(db, user, arrival, flags);
-  return recordAdmission(db, user, visit, watchlistAdmission);
+  return recordAdmission(db, user, visit, checkIn.watchlistAdmission);
 }

@@ -1,10 +1,10 @@
-import { assessDeviceTime, MAX_CLOCK_DIFFERENCE_MS } from '@gatebook/domain/time';
+import { assessDeviceTime, clampEndTime, MAX_CLOCK_DIFFERENCE_MS } from '@gatebook/domain/time';
 import { calculateCheckOut } from '@gatebook/domain/visits';
 import { randomUUID } from 'node:crypto';
 
 import { findParkingRuleVersion } from '../parkingRules/queries.js';
 import { resolveParkingRule } from '../parkingRules/service.js';
-import { deleteMergedCheckIns, insertMergedCheckIn, selectBookingVisits } from './stayQueries.js';
+import { deleteMergedCheckIns, insertMergedCheckIn, selectRelatedVisits } from './stayQueries.js';
 import {
   buildBookingArrival,
   lockSiteVisit,
@@ -13,13 +13,17 @@ import {
   saveVisitChanges,
 } from './writeSteps.js';
 
-/** A delayed check-out of a completed visit ends the visitor's later stay on that booking, if any. */
+/** A delayed check-out of a visit that is not on site belongs to the visitor's stay at that time. */
 export async function resolveCheckOutVisitId(db, user, id, { isDelayed, checkOutAt }) {
   if (!isDelayed) return id;
   const visit = await lockSiteVisit(db, user, id);
-  if (visit.status !== 'completed') return id;
+  if (visit.status === 'on_site') return id;
   const { at } = assessDeviceTime(checkOutAt);
-  const visits = await selectBookingVisits(db, visit.visitorId, visit.bookingId ?? id);
+  const visits = await selectRelatedVisits(db, {
+    visitorId: visit.visitorId,
+    bookingId: visit.bookingId ?? id,
+    observedAt: at,
+  });
   return visits.findLast((other) => other.checkInAt && other.checkInAt <= at)?.id ?? id;
 }
 
@@ -58,8 +62,8 @@ async function separateCheckIns(db, visit, checkOutAt) {
   const ownCheckIn = { checkInAt: visit.checkInAt, checkInBy: visit.checkInBy };
   const checkIns = [ownCheckIn, ...(await deleteMergedCheckIns(db, visit.id))];
   checkIns.sort((first, second) => first.checkInAt - second.checkInAt);
-  const laterCheckIns = checkIns.filter(({ checkInAt }) => checkInAt > checkOutAt);
-  if (laterCheckIns.length === checkIns.length) return { checkIn: ownCheckIn, laterCheckIns: [] };
+  const stayEndAt = clampEndTime(checkIns[0].checkInAt, checkOutAt);
+  const laterCheckIns = checkIns.filter(({ checkInAt }) => checkInAt > stayEndAt);
   return { checkIn: laterCheckIns.includes(ownCheckIn) ? checkIns[0] : ownCheckIn, laterCheckIns };
 }
 

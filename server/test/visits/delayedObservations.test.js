@@ -95,6 +95,35 @@ describe('a delayed check-in of a cancelled booking', () => {
     expect(await countSiteRows('visits', site)).toBe(2);
   });
 
+  test.for([
+    ['10 minutes later', 20, 2],
+    ['two days earlier', 2 * 24 * 60, 3],
+  ])(
+    "counts the visitor's walk-in from %s as the same stay only within 12 hours",
+    async ([, minuteCount, visitCount], { guard, site }) => {
+      const booking = await cancelBooking(guard, await createBooking(guard));
+      const { visitorId } = booking;
+      const checkInAt = getPastTimestamp(minuteCount);
+      await createWalkIn(guard, { visitor: undefined, visitorId, checkInAt });
+
+      await postDelayedCheckIn(guard, booking, 30);
+
+      expect(await countSiteRows('visits', site)).toBe(visitCount);
+    }
+  );
+
+  test("does not replace a colleague's value with one that the guard left as it was", async ({
+    guard,
+  }) => {
+    const booking = await createBooking(guard);
+    await getSuccessBody(guard.patch(`/visits/${booking.id}`, { vehicle: CAR }));
+    await cancelBooking(guard, booking);
+
+    const visit = await postDelayedCheckIn(guard, booking, 30, { vehicle: null });
+
+    expect(visit.vehicle).toEqual(CAR);
+  });
+
   test('keeps an erased visitor erased', async ({ guard, admin }) => {
     const booking = await cancelBooking(guard, await createBooking(guard));
     await eraseVisitor(admin, booking.visitorId);
@@ -136,6 +165,23 @@ describe('after another gate has checked the booking in', () => {
     expect(visit).toMatchObject({ id: booking.id, checkInAt: booking.checkInAt, vehicle: CAR });
   });
 
+  describe('a delayed check-in with a second plate', () => {
+    const plateTest = bookingTest.extend('visit', async ({ guard, booking }) => {
+      await postDelayedCheckIn(guard, booking, 119, { vehicle: CAR });
+      return postDelayedCheckIn(guard, booking, 118, { vehicle: { ...CAR, plate: 'WW 78' } });
+    });
+
+    plateTest('keeps the first plate, and is flagged', ({ visit }) => {
+      expect(visit).toMatchObject({ vehicle: CAR, flags: ['check_in_mismatch'] });
+    });
+
+    plateTest('has that plate in the audit log', async ({ supervisor, visit }) => {
+      const response = await supervisor.get('/audit-entries', { siteId: visit.siteId });
+
+      expect(response.body.items[0].newValues.observedDetails.vehicle.plate).toBe('WW 78');
+    });
+  });
+
   bookingTest(
     'a delayed check-in from before the check-out adds no visit',
     async ({ guard, booking }) => {
@@ -170,6 +216,20 @@ describe('after another gate has checked the booking in', () => {
 
       expect(await listStays(guard)).toEqual([
         [getPastTimestamp(120), getPastTimestamp(60)],
+        [getPastTimestamp(30), null],
+      ]);
+    }
+  );
+
+  bookingTest(
+    'a check-out dated before every check-in leaves the later stay open',
+    async ({ guard, booking }) => {
+      await postDelayedCheckIn(guard, booking, 30);
+
+      await postCheckOut(guard, booking, 600);
+
+      expect(await listStays(guard)).toEqual([
+        [getPastTimestamp(120), getPastTimestamp(120)],
         [getPastTimestamp(30), null],
       ]);
     }
