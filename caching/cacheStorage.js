@@ -37,12 +37,17 @@ export function createCacheStorage(storage) {
     }
   }
 
+  async function readEntry(key) {
+    const value = JSON.parse(await storage.getItem(key));
+    if (value) savedKeys.add(key);
+    return value;
+  }
+
   return {
     invalidateKey: (key) => savedKeys.delete(key),
 
     /** Resolves with null for a missing or unreadable entry. */
-    readEntry: (key) =>
-      runExclusively(async () => JSON.parse(await storage.getItem(key))).catch(() => null),
+    readEntry: (key) => runExclusively(() => readEntry(key)).catch(() => null),
 
     /**
      * Writes the entries that are not current, in order, and stops at the first failure.

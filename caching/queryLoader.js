@@ -1,4 +1,5 @@
 import { selectRecords } from './cacheStore';
+import { ignoreError } from '../utils/async';
 
 /**
  * A list of records. The server and the device both evaluate it: `matchesRecord` and
@@ -7,7 +8,7 @@ import { selectRecords } from './cacheStore';
  * @typedef {object} Query
  * @property {string} [key] Distinguishes the query within its site and collection.
  * @property {string} siteId
- * @property {import('./cacheStore').Collection} collection
+ * @property {import('./collections').Collection} collection
  * @property {(client, page: {cursor?: string, limit?: number}) => Promise<object>} [fetchPage]
  *   Absent, like `key`, when the working set holds every matching record.
  * @property {(record: object) => boolean} matchesRecord
@@ -18,7 +19,10 @@ export function getQueryId({ siteId, collection, key }) {
   return `${siteId}/${collection.name}/${key}`;
 }
 
-/** Returns `loadQuery(client, query, cursor)`, which fetches a page into the cache. */
+/**
+ * Returns `loadQuery(client, query, {cursor, needsNewRequest})`, which fetches a page into the
+ * cache. Without `needsNewRequest` it shares a request in flight, which can precede a known change.
+ */
 export function createQueryLoader(cache) {
   const requestsInFlight = new Map();
 
@@ -42,8 +46,9 @@ export function createQueryLoader(cache) {
     return page;
   }
 
-  return function loadQuery(client, query, cursor) {
+  return async function loadQuery(client, query, { cursor, needsNewRequest } = {}) {
     const requestId = `${getQueryId(query)}/${cursor}/${cache.getState().evictionCount}`;
+    if (needsNewRequest) await requestsInFlight.get(requestId)?.promise.catch(ignoreError);
     const requestInFlight = requestsInFlight.get(requestId);
     if (requestInFlight?.client === client) return requestInFlight.promise;
 

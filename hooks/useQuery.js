@@ -57,7 +57,7 @@ export function useQuery(query, { debounceMs = 0, isPolled = false } = {}) {
           [stateKey]: getState(states[stateKey] ?? INITIAL_STATE),
         }));
       try {
-        const page = await loadQuery(session.getClient(), query, cursor);
+        const page = await loadQuery(session.getClient(), query, { cursor });
         updateState((state) => applyPage(state, page, cursor));
       } catch (loadError) {
         updateState((state) => ({ ...state, isSettled: true, error: loadError }));

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { isKnownActionType } from './actionTypes';
+import { selectFeedPosition } from '../caching/cacheStore';
 import { ignoreError } from '../utils/async';
 
 const KEY_PREFIX = 'acknowledged/';
@@ -14,7 +15,7 @@ function getStorageKey(action) {
  * Screens replay them, and they are never sent again. Each has the `record` and `siteVersion` of
  * its response, if that had them. A storage failure is ignored, since the server has the record.
  */
-export function createAcknowledgedStore(storage) {
+export function createAcknowledgedStore(storage, cache) {
   const store = createStore(() => ({ actions: [] }));
   // These include the actions that are no longer replayed, until the working set is stored.
   let storedActions = [];
@@ -26,6 +27,10 @@ export function createAcknowledgedStore(storage) {
     }
   }
 
+  function isPulled({ siteId, siteVersion }) {
+    return siteVersion <= selectFeedPosition(cache.getState(), siteId)?.siteVersion;
+  }
+
   async function readActions() {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
     return (await storage.multiGet(keys))
@@ -34,11 +39,14 @@ export function createAcknowledgedStore(storage) {
       .sort((first, second) => first.sequence - second.sequence);
   }
 
+  cache.subscribe(() => stopReplay(isPulled));
+
   return {
     ...store,
     stopReplay,
     getStoredActions: () => storedActions,
 
+    /** Call it before the cache is opened. */
     async loadActions() {
       storedActions = await readActions().catch(() => []);
       store.setState({ actions: storedActions });
@@ -48,7 +56,7 @@ export function createAcknowledgedStore(storage) {
       const sequence = (storedActions.at(-1)?.sequence ?? 0) + 1;
       const action = { ...fields, status: 'acknowledged', sequence };
       storedActions = [...storedActions, action];
-      store.setState(({ actions }) => ({ actions: [...actions, action] }));
+      if (!isPulled(action)) store.setState(({ actions }) => ({ actions: [...actions, action] }));
       await storage.setItem(getStorageKey(action), JSON.stringify(action)).catch(ignoreError);
     },
 

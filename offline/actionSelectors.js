@@ -35,6 +35,17 @@ export const selectUnblockedActions = memoizeByIdentity((actions) => {
   return unblockedActions;
 });
 
+/** A rejected action with a follow-up counts, since it is stored as rejected before it is replaced. */
+export function hasSendableAction(actions, userId) {
+  const hasFollowUp = (action) =>
+    getActionType(action.type).getFollowUp?.(action, action.lastError?.code);
+  const isOwnAction = (action) => action.userId === userId;
+  return (
+    selectUnblockedActions(actions).some(isOwnAction) ||
+    actions.filter(isOwnAction).some(hasFollowUp)
+  );
+}
+
 /**
  * Returns the first action that passes `canSendAction` and follows no skipped action on its record.
  */

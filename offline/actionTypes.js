@@ -11,7 +11,7 @@ import { watchlistActionTypes } from './watchlistActions';
  * devices, so a change to either needs a new format version in queueStore.js.
  *
  * @typedef {object} ActionType
- * @property {import('../caching/cacheStore').Collection} collection
+ * @property {import('../caching/collections').Collection} collection
  * @property {boolean} [createsRecord] When rejected, it blocks the record's later actions.
  * @property {string} [uploadType] The type of the actions that upload its `photoPaths`.
  * @property {boolean} [isUpload] Set by createUploadType. `requestOptions` then has the `file`.

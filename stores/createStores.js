@@ -26,7 +26,7 @@ export function createStores(services) {
   const connection = createConnectionStore();
   const feedback = createFeedbackStore();
   const queue = createQueueStore(storage);
-  const acknowledged = createAcknowledgedStore(storage);
+  const acknowledged = createAcknowledgedStore(storage, cache);
   const loadQuery = createQueryLoader(cache);
 
   function createClient(options) {

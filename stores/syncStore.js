@@ -1,7 +1,7 @@
 import { isSiteMember } from '@gatebook/domain/roles';
 import { createStore } from 'zustand/vanilla';
 
-import { selectUnblockedActions } from '../offline/actionSelectors';
+import { hasSendableAction } from '../offline/actionSelectors';
 import { createPullScheduler } from '../offline/feed/pullScheduler';
 import { createSitePuller } from '../offline/feed/sitePuller';
 import { ignoreError } from '../utils/async';
@@ -26,9 +26,11 @@ export function createSyncStore(stores) {
 
   async function runPull(options) {
     const { siteId } = session.getState();
+    // Only a response ends the offline state, and a long poll can have none for 45 s.
+    const isLongPoll = options.isLongPoll && connection.getState().isOnline;
     try {
       if (!siteId) throw new Error('No site is selected');
-      await puller.pullSelectedSite(options);
+      await puller.pullSelectedSite({ ...options, isLongPoll });
     } catch (error) {
       // No feed reports the user's changes, so each retry reloads their sites.
       if (!siteId || error.status === 403) await session.refreshSession();
@@ -52,7 +54,7 @@ export function createSyncStore(stores) {
 
   function revokeUnneededTokens() {
     return credentials.revokeSignedOutTokens((userId) =>
-      selectUnblockedActions(queue.getState().actions).some((action) => action.userId === userId)
+      hasSendableAction(queue.getState().actions, userId)
     );
   }
 

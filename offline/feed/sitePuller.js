@@ -27,7 +27,9 @@ export function createSitePuller({ session, cache, acknowledged, clock, loadQuer
   }
 
   async function loadPersonalRecords(client) {
-    const loads = pinPersonalQueries().map((query) => loadQuery(client, query));
+    const loads = pinPersonalQueries().map((query) =>
+      loadQuery(client, query, { needsNewRequest: true })
+    );
     await Promise.all([session.refreshSession(), ...loads]);
   }
 

@@ -1,6 +1,6 @@
 import { isSiteMember } from '@gatebook/domain/roles';
 
-import { selectFeedPosition, selectRecords } from '../../caching/cacheStore';
+import { selectRecords } from '../../caching/cacheStore';
 import { isActionVisible } from '../actionSelectors';
 import { getActionType } from '../actionTypes';
 
@@ -10,12 +10,7 @@ export function createResponseHandler({ cache, acknowledged, session, actionWrit
   async function replayUntilPulled(action, response) {
     const { user } = session.getState();
     if (!user || !isSiteMember(user, action.siteId)) return;
-    const position = selectFeedPosition(cache.getState(), action.siteId);
-    const storing = acknowledged.addAction({ ...action, ...response });
-    if (response.siteVersion <= position?.siteVersion) {
-      acknowledged.stopReplay(({ id }) => id === action.id);
-    }
-    await storing;
+    await acknowledged.addAction({ ...action, ...response });
   }
 
   /** `record` is null after a delete. */

@@ -1,5 +1,8 @@
 import { selectLastUpdatedAt } from '../../caching/cacheStore';
-import { latestTimeEntryCollection } from '../../caching/timeEntryQueries';
+import {
+  createLatestTimeEntriesQuery,
+  latestTimeEntryCollection,
+} from '../../caching/timeEntryQueries';
 import { visitCollection } from '../../caching/visitQueries';
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
@@ -60,6 +63,24 @@ describe('the long poll', () => {
   });
 });
 
+test("a pull loads a new time entry while a screen's earlier read is in flight", async () => {
+  const { loadQuery, session, sync } = device.stores;
+  const delay = createResponseDelay();
+  device.network.selectFault = ({ url }) =>
+    url.startsWith('/time-entries') ? delay.fault : FAULTS.none;
+  loadQuery(session.getClient(), createLatestTimeEntriesQuery(fixture.site));
+  await waitUntil(() => delay.responseCount > 0);
+  await fixture.guard.post('/time-entries', buildTimeEntry(fixture.site, 'in'));
+  const updatedAt = getLastUpdatedAt();
+  const pull = sync.pullChanges();
+  await waitUntil(() => getLastUpdatedAt() !== updatedAt);
+
+  delay.releaseResponses();
+  await pull;
+
+  expect(device.getVisibleRecords(latestTimeEntryCollection)).toMatchObject([{ kind: 'in' }]);
+});
+
 describe('an acknowledged action', () => {
   test('is replayed after a restart while the feed is behind', async () => {
     failPulls();
@@ -79,18 +100,27 @@ describe('an acknowledged action', () => {
     expect(listStorageKeys('acknowledged/')).toEqual([]);
   });
 
-  test('does not replace a newer record when its response is slow', async () => {
-    const delay = createResponseDelay();
-    device.failQueuedWrites(delay.fault);
-    submitWalkIn(device, 'Jonas Berg');
-    await waitUntil(() => delay.responseCount > 0);
-    await fixture.supervisor.post(`/visits/${device.getActions()[0].recordId}/check-out`);
-    await device.stores.sync.pullChanges();
+  describe('whose response arrives after a newer record', () => {
+    beforeEach(async () => {
+      const delay = createResponseDelay();
+      device.failQueuedWrites(delay.fault);
+      submitWalkIn(device, 'Jonas Berg');
+      await waitUntil(() => delay.responseCount > 0);
+      await fixture.supervisor.post(`/visits/${device.getActions()[0].recordId}/check-out`);
+      await device.stores.sync.pullChanges();
+      delay.releaseResponses();
+      await device.waitUntilQueueIsEmpty();
+    });
 
-    delay.releaseResponses();
-    await device.waitUntilQueueIsEmpty();
+    test('does not replace that record', () => {
+      expect(listStatuses()).toEqual(['completed']);
+    });
 
-    expect(listStatuses()).toEqual(['completed']);
+    test('does not replace that record after a restart', async () => {
+      await restartOffline();
+
+      expect(listStatuses()).toEqual(['completed']);
+    });
   });
 });
 
@@ -106,6 +136,15 @@ describe('the stored working set', () => {
     await device.restartApp();
 
     expect(listStatuses()).toEqual(['on_site']);
+  });
+
+  test('is not written again by a launch', async () => {
+    await restartOffline();
+    const setItem = jest.spyOn(device.services.storage, 'setItem');
+
+    await device.syncWithServer();
+
+    expect(setItem.mock.calls.filter(([key]) => key.includes(fixture.site.id))).toEqual([]);
   });
 
   test('keeps its earlier update time while writes fail', async () => {

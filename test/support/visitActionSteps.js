@@ -1,3 +1,4 @@
+import { buildEdit } from '@gatebook/domain/edits';
 import { randomUUID } from 'node:crypto';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
@@ -23,8 +24,10 @@ export function submitWalkIn(device, fullName, fields) {
   return device.submitAction(buildWalkInAction(device, fullName, fields));
 }
 
-export function submitCheckIn(device, booking) {
-  return device.submitAction(buildCheckInAction(booking, { checkInAt: device.getTimestamp() }));
+/** @param fields The values of the Check in form. */
+export function submitCheckIn(device, booking, fields = {}) {
+  const body = { ...buildEdit(booking, fields), checkInAt: device.getTimestamp() };
+  return device.submitAction(buildCheckInAction(booking, body));
 }
 
 export function submitCheckOut(device, visit) {
@@ -33,4 +36,9 @@ export function submitCheckOut(device, visit) {
 
 export function listServerVisits(user, filter) {
   return listSiteItems(user, '/visits', filter);
+}
+
+export async function listReviewCauses(supervisor) {
+  const { items } = await supervisor.get('/review-items');
+  return items.flatMap((item) => item.causes);
 }
