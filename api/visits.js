@@ -58,6 +58,15 @@ export async function checkOutVisit(client, id, checkOut, requestOptions) {
   return data;
 }
 
+/**
+ * @param {import('./schema').VisitCorrection} correction
+ * @returns {Promise<import('./schema').Visit>}
+ */
+export async function correctVisit(client, id, correction) {
+  const { data } = await client.post(`/visits/${id}/correct`, correction);
+  return data;
+}
+
 /** @returns {Promise<import('./schema').Visit>} */
 export async function cancelVisit(client, id, requestOptions) {
   const { data } = await client.post(`/visits/${id}/cancel`, {}, requestOptions);

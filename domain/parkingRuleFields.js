@@ -5,6 +5,14 @@ import { VEHICLE_TYPES } from './vehicles.js';
 const CURRENCY_MESSAGE = 'Enter a 3-letter currency code, such as USD';
 const AMOUNT_MESSAGE = 'Enter an amount, such as 20 or 20.00';
 
+/** @param z The caller's zod module. */
+export function createAmountSchema(z) {
+  return z
+    .int(AMOUNT_MESSAGE)
+    .min(0, AMOUNT_MESSAGE)
+    .max(MAX_AMOUNT_MINOR, 'This amount is too large');
+}
+
 /**
  * Returns the zod shape of a parking rule, for the app's form and the server's requests.
  *
@@ -12,10 +20,7 @@ const AMOUNT_MESSAGE = 'Enter an amount, such as 20 or 20.00';
  * @param {string[]} currencyCodes The ISO 4217 codes.
  */
 export function createParkingRuleShape(z, currencyCodes) {
-  const amountMinor = z
-    .int(AMOUNT_MESSAGE)
-    .min(0, AMOUNT_MESSAGE)
-    .max(MAX_AMOUNT_MINOR, 'This amount is too large');
+  const amountMinor = createAmountSchema(z);
   return {
     vehicleType: z.enum(VEHICLE_TYPES, 'Choose a vehicle type'),
     currency: z

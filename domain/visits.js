@@ -45,6 +45,10 @@ export function canEditVisit(user, visit) {
   return visit.status !== 'completed' || hasRole(user, 'supervisor');
 }
 
+export function canCorrectVisit(user, visit) {
+  return visit.status === 'completed' && hasRole(user, 'supervisor');
+}
+
 export function canDeleteVisit(user, visit) {
   return visit.status !== 'on_site' && canEditVisit(user, visit);
 }
@@ -63,5 +67,32 @@ export function calculateCheckOut(visit, requestedCheckOutAt, parkingRule) {
     parkingFeeMinor: calculateParkingFee(parkingRule, stayMinutes).feeMinor,
     parkingCurrency: parkingRule?.currency ?? null,
     parkingRuleVersionId: parkingRule?.versionId ?? null,
+  };
+}
+
+/**
+ * Returns the `parkingRule` of a completed `visit` whose vehicle has `vehicleType` after a
+ * correction, and the `currency` of a fixed fee. Only another type takes one of `currentRules`.
+ */
+export function selectCorrectedPricing(visit, vehicleType, currentRules) {
+  const currentRule = currentRules.find((rule) => rule.vehicleType === vehicleType) ?? null;
+  const isSameType = [visit.vehicle?.type, visit.parkingRule?.vehicleType].includes(vehicleType);
+  const parkingRule = isSameType ? visit.parkingRule : currentRule;
+  const currency =
+    parkingRule?.currency ?? visit.parkingCurrency ?? currentRule?.currency ?? visit.quotedCurrency;
+  return { parkingRule, currency };
+}
+
+/** Returns the fee's fields for a completed `visit` after the corrected `changes`. */
+export function calculateCorrectedFee(visit, changes, currentRules) {
+  const { checkInAt, checkOutAt, vehicle, fixedFeeMinor } = { ...visit, ...changes };
+  const { parkingRule, currency } = selectCorrectedPricing(visit, vehicle?.type, currentRules);
+  return {
+    ...calculateCheckOut({ checkInAt }, checkOutAt, parkingRule),
+    ...(Number.isInteger(fixedFeeMinor) && {
+      parkingFeeMinor: fixedFeeMinor,
+      parkingCurrency: currency,
+    }),
+    parkingRule,
   };
 }

@@ -21,6 +21,7 @@ export const RECORD_TYPE_LABELS = {
 const ACTION_BADGES = {
   create: { label: 'Created', tone: 'green' },
   update: { label: 'Edited', tone: 'amber' },
+  correct: { label: 'Corrected', tone: 'violet' },
   delete: { label: 'Deleted', tone: 'red' },
   erase: { label: 'Erased', tone: 'red' },
   flag: { label: 'Flagged', tone: 'amber' },
@@ -64,6 +65,7 @@ const FIELD_LABELS = {
   deviceAt: 'Time on the device',
   displayName: 'Name',
   distanceM: 'Distance from the site',
+  fixedFeeMinor: 'Fee set by a supervisor',
   fullName: 'Name',
   geofenceLat: 'Zone latitude',
   geofenceLng: 'Zone longitude',

@@ -12,11 +12,17 @@ export const timeOfDaySchema = z.preprocess(
   z.string('Enter a time, such as 09:30')
 );
 
-/** The form's `date` field, beside the time-of-day field `timeName`. */
-export default function FormDateTimeFields({ timeName, timeLabel = 'Time', nextField }) {
+/** The date field `dateName`, beside the time-of-day field `timeName`. */
+export default function FormDateTimeFields({
+  dateName = 'date',
+  dateLabel = 'Date',
+  timeName,
+  timeLabel = 'Time',
+  nextField,
+}) {
   return (
     <FieldRow>
-      <FormDateField name="date" label="Date" isRequired />
+      <FormDateField name={dateName} label={dateLabel} isRequired />
       <FormTextField
         name={timeName}
         label={timeLabel}

@@ -1,4 +1,9 @@
-import { canDeleteVisit, canEditVisit, canTransitionVisit } from '@gatebook/domain/visits';
+import {
+  canCorrectVisit,
+  canDeleteVisit,
+  canEditVisit,
+  canTransitionVisit,
+} from '@gatebook/domain/visits';
 import { useNavigation } from '@react-navigation/native';
 
 import { useStores } from '../../contexts/storesContext';
@@ -60,6 +65,14 @@ export default function VisitMenu({ visit, onDeleted }) {
           title="Edit visit"
           icon="create-outline"
           onPress={() => navigation.navigate('EditVisit', { visit })}
+        />
+      )}
+      {canCorrectVisit(user, visit) && !visit.isPending && (
+        <MenuRow
+          title="Correct times, vehicle or fee"
+          icon="time-outline"
+          tone="amber"
+          onPress={() => navigation.navigate('CorrectVisit', { visit })}
         />
       )}
       {!visit.isPending && (

@@ -25,6 +25,13 @@ export default function VisitSummary({ visit }) {
   return (
     <>
       <VisitWatchlistMatch visit={visit} />
+      {Boolean(visit.correctedAt) && (
+        <Notice
+          tone="violet"
+          icon="create-outline"
+          text={`Corrected ${describeEvent(visit.correctedAt, visit.correctedByName)}: ${visit.correctionReason}`}
+        />
+      )}
       {accessControlStatus === 'failed' && <Notice text={NOT_NOTIFIED_MESSAGE} />}
       <DetailPanel
         rows={{

@@ -57,11 +57,14 @@ function formatFeeBreakdown(rule, { basis, hourCount, dayCount }) {
 export function describeParkingFee(visit, rule, endAt) {
   const stayMinutes = calculateStayMinutes(visit.checkInAt, endAt);
   const fee = calculateParkingFee(rule, stayMinutes);
+  const basisText = Number.isInteger(visit.fixedFeeMinor)
+    ? 'set by a supervisor'
+    : formatFeeBreakdown(rule, fee);
   return {
     amount: formatFee(
       visit.parkingFeeMinor ?? fee.feeMinor,
       visit.parkingCurrency ?? rule?.currency
     ),
-    breakdown: joinParts(formatDuration(stayMinutes), formatFeeBreakdown(rule, fee)),
+    breakdown: joinParts(formatDuration(stayMinutes), basisText),
   };
 }

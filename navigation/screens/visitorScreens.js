@@ -13,6 +13,7 @@ import VisitorDetailScreen from '../../components/visitors/VisitorDetailScreen';
 import VisitorFormScreen from '../../components/visitors/VisitorFormScreen';
 import VisitorsScreen from '../../components/visitors/VisitorsScreen';
 import BookingsScreen from '../../components/visits/BookingsScreen';
+import CorrectVisitScreen from '../../components/visits/CorrectVisitScreen';
 import SearchScreen from '../../components/visits/SearchScreen';
 import VisitDetailScreen from '../../components/visits/VisitDetailScreen';
 import WatchlistEntryScreen from '../../components/watchlist/WatchlistEntryScreen';
@@ -28,6 +29,7 @@ export const visitorScreens = [
   { name: 'Search', component: SearchScreen },
   { name: 'VisitDetail', component: VisitDetailScreen },
   { name: 'EditVisit', component: EditVisitScreen },
+  { name: 'CorrectVisit', component: CorrectVisitScreen, role: 'supervisor' },
   { name: 'Visitors', component: VisitorsScreen },
   { name: 'VisitorDetail', component: VisitorDetailScreen },
   { name: 'VisitorForm', component: VisitorFormScreen },

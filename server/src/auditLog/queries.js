@@ -53,11 +53,12 @@ const DELETED_RECORD_NAME = `(
   LIMIT 1)`;
 
 // An edit stores only the changed fields, so the currency of its amounts is in an earlier row.
-const PARKING_RULE_CURRENCY = `
-  CASE WHEN record_type = 'parking_rule' THEN (
-    SELECT earlier.new_values->>'currency' FROM audit_entries AS earlier
+const AMOUNT_CURRENCY = `
+  CASE WHEN record_type = 'parking_rule' OR action = 'correct' THEN (
+    SELECT coalesce(earlier.new_values->>'currency', earlier.new_values->>'parkingCurrency')
+    FROM audit_entries AS earlier
     WHERE earlier.record_id = entries.record_id AND earlier.received_at <= entries.received_at
-      AND earlier.new_values ? 'currency'
+      AND earlier.new_values ?| '{currency,parkingCurrency}'
     ORDER BY earlier.received_at DESC
     LIMIT 1)
   END`;
@@ -84,7 +85,7 @@ export async function selectAuditEntries(
        record_type AS "recordType", record_id AS "recordId",
        coalesce(${DELETED_RECORD_NAME}, ${CURRENT_RECORD_NAME}) AS "recordName",
        action, reason, old_values AS "oldValues", new_values AS "newValues",
-       ${PARKING_RULE_CURRENCY} AS currency
+       ${AMOUNT_CURRENCY} AS currency
      FROM (
        ${buildPageQuery('site_id = $1')}
        UNION ALL

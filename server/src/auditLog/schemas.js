@@ -21,7 +21,10 @@ const auditEntrySchema = z
     namesById: z
       .record(z.string(), z.string())
       .meta({ description: 'The staff and sites that the values refer to.' }),
-    currency: z.string().nullable().meta({ description: "A parking rule's currency at the time." }),
+    currency: z
+      .string()
+      .nullable()
+      .meta({ description: "A parking rule's or a corrected visit's currency at the time." }),
   })
   .meta({ id: 'AuditEntry' });
 

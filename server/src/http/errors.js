@@ -65,6 +65,17 @@ export const ERROR_CATALOGUE = {
   visit_completed: { status: 409, message: 'This visitor has already left' },
   visit_cancelled: { status: 409, message: 'This booking was cancelled' },
   visit_on_site: { status: 409, message: 'Check the visitor out first' },
+  visit_not_completed: { status: 409, message: 'Only a completed visit can be corrected' },
+  visit_time_in_future: { status: 400, message: 'This time is in the future' },
+  check_out_before_check_in: {
+    status: 400,
+    message: 'The check-out cannot be before the check-in',
+  },
+  fee_currency_unknown: {
+    status: 400,
+    field: 'fixedFeeMinor',
+    message: 'A fee needs a vehicle whose type has a parking rule',
+  },
   booking_code_in_use: {
     status: 409,
     field: 'bookingCode',

@@ -19,7 +19,9 @@ export const SELECT_VISITS = `
       SELECT ${VERSION_COLUMNS} FROM parking_rule_versions AS versions
       WHERE versions.id = parking_rule_version_id) AS version) AS "parkingRule",
     quoted_fee_minor AS "quotedFeeMinor", quoted_currency AS "quotedCurrency", visits.flags,
-    visits.booking_id AS "bookingId",
+    fixed_fee_minor AS "fixedFeeMinor", corrected_at AS "correctedAt",
+    (SELECT display_name FROM users WHERE id = corrected_by) AS "correctedByName",
+    correction_reason AS "correctionReason", visits.booking_id AS "bookingId",
     (SELECT id FROM visits AS arrivals WHERE arrivals.booking_id = visits.id
      ORDER BY arrivals.check_in_at DESC LIMIT 1) AS "arrivalVisitId",
     access_control_status AS "accessControlStatus",
@@ -145,7 +147,7 @@ export async function updateVisitRow(db, visit) {
              check_out_by = $11, vehicle_plate = $12, vehicle_type = $13, vehicle_colour = $14,
              parking_fee_minor = $15, parking_currency = $16, parking_rule_version_id = $17,
              access_control_status = $18, search_text = $19, quoted_fee_minor = $20,
-             quoted_currency = $21, flags = $22
+             quoted_currency = $21, flags = $22, fixed_fee_minor = $23
            WHERE id = $1`,
     values: [
       visit.id,
@@ -170,8 +172,16 @@ export async function updateVisitRow(db, visit) {
       visit.quotedFeeMinor,
       visit.quotedCurrency,
       visit.flags,
+      visit.fixedFeeMinor,
     ],
   });
+}
+
+export async function updateLatestCorrection(db, id, { correctedBy, reason }) {
+  await db.query(
+    `UPDATE visits SET corrected_at = now(), corrected_by = $2, correction_reason = $3 WHERE id = $1`,
+    [id, correctedBy, reason]
+  );
 }
 
 /** Returns false, and has no effect, once the visit has a later event or this one is delivered. */

@@ -2,6 +2,7 @@ import { idParamsSchema } from '../http/schemas.js';
 import { notifyAccessSystem } from './accessEvents.js';
 import { checkInVisit, recordDelayedCheckIn, resolveDelayedVisitId } from './checkInService.js';
 import { checkOutVisit, resolveCheckOutVisitId } from './checkOutService.js';
+import { correctVisit } from './correctionService.js';
 import * as schemas from './schemas.js';
 import {
   cancelVisit,
@@ -107,6 +108,18 @@ export const visitRoutes = [
     writeRecord: checkOutVisit,
     readRecord: getVisit,
     afterCommit: notifyAccessSystem,
+  },
+  {
+    operationId: 'correctVisit',
+    summary: "Correct a completed visit's times, vehicle or fee, with a reason",
+    method: 'post',
+    path: '/visits/:id/correct',
+    role: 'supervisor',
+    params: idParamsSchema,
+    body: schemas.correctVisitSchema,
+    response: schemas.visitSchema,
+    writeRecord: correctVisit,
+    readRecord: getVisit,
   },
   {
     operationId: 'cancelVisit',

@@ -1,5 +1,6 @@
 import { ACCESS_CONTROL_STATUSES } from '@gatebook/domain/accessControlFields';
 import { MIN_SEARCH_LENGTH } from '@gatebook/domain/limits';
+import { createAmountSchema } from '@gatebook/domain/parkingRuleFields';
 import { createVisitFields } from '@gatebook/domain/visitFields';
 import { VISIT_FLAGS, VISIT_STATUSES } from '@gatebook/domain/visits';
 import { z } from 'zod';
@@ -49,6 +50,10 @@ export const visitSchema = z
       .meta({ description: 'The version that priced the check-out.' }),
     quotedFeeMinor: z.int().nullable().meta({ description: 'The fee that the guard was shown.' }),
     quotedCurrency: z.string().nullable(),
+    fixedFeeMinor: z.int().nullable().meta({ description: 'The fee that a supervisor set.' }),
+    correctedAt: z.iso.datetime().nullable().meta({ description: 'Of the latest correction.' }),
+    correctedByName: z.string().nullable(),
+    correctionReason: z.string().nullable(),
     flags: createFlagsSchema(VISIT_FLAGS),
     bookingId: z.guid().nullable().meta({
       description: 'The cancelled, deleted or used booking on which the visitor arrived.',
@@ -125,6 +130,17 @@ export const updateVisitSchema = createPatchSchema({
   scheduledAt: timestampSchema,
   bookingCode,
 }).meta({ id: 'VisitChanges' });
+
+export const correctVisitSchema = createPatchSchema({
+  checkInAt: timestampSchema,
+  checkOutAt: timestampSchema,
+  vehicle: visitShape.vehicle,
+  fixedFeeMinor: createAmountSchema(z)
+    .nullable()
+    .meta({ description: 'Replaces the calculated fee, until it is set to null.' }),
+})
+  .extend({ reason: textFields.reason })
+  .meta({ id: 'VisitCorrection' });
 
 export const checkInSchema = z
   .object({

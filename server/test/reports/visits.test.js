@@ -18,7 +18,7 @@ async function createParkedVisit(guard, vehicleType = 'car', quote = {}) {
     checkInAt: MARCH_TIMESTAMP,
   });
   const checkOutAt = '2026-03-02T11:10:00+08:00';
-  await getSuccessBody(guard.post(`/visits/${visit.id}/check-out`, { checkOutAt, ...quote }));
+  return getSuccessBody(guard.post(`/visits/${visit.id}/check-out`, { checkOutAt, ...quote }));
 }
 
 /** Jonas Berg visits twice in March and once in April. Ana Costa has only a booking. */
@@ -66,6 +66,7 @@ test('the visit CSV has names, local times, the duration and the fee', async ({
       Timezone: 'Asia/Kuala_Lumpur',
       'Quoted fee': '',
       'Quoted currency': '',
+      'Corrected by': '',
     },
   ]);
 });
@@ -96,6 +97,16 @@ test("the visit CSV keeps the released columns' indexes", async ({ supervisor })
   const [row] = await readCsvRows(supervisor);
 
   expect(Object.keys(row).slice(20, 23)).toEqual(['Currency', 'Timezone', 'Quoted fee']);
+});
+
+test('the visit CSV names the supervisor who corrected a fee', async ({ supervisor }) => {
+  await createParkingRule(supervisor);
+  const { id } = await createParkedVisit(supervisor);
+  await supervisor.post(`/visits/${id}/correct`, { fixedFeeMinor: 500, reason: 'Contractor' });
+
+  expect(await readCsvRows(supervisor)).toMatchObject([
+    { 'Parking fee': '5.00', 'Corrected by': 'Test supervisor' },
+  ]);
 });
 
 test('the visit PDF has the stored and the quoted fee', async ({ supervisor }) => {

@@ -63,6 +63,7 @@ export const PERMISSION_TABLE = {
   checkInVisit:                   [401, 200, 200, 200, 200, 404],
   recordDelayedCheckIn:           [401, 200, 200, 200, 200, 403],
   checkOutVisit:                  [401, 200, 200, 200, 200, 404],
+  correctVisit:                   [401, 403, 403, 200, 200, 404],
   cancelVisit:                    [401, 200, 200, 200, 200, 404],
 
   // Parking rule, checkpoint and route

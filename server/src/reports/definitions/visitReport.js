@@ -104,6 +104,7 @@ export const visitReport = {
       fields: {
         'Quoted fee': formatAmountSql('quoted_fee_minor', QUOTED_CURRENCY_SQL),
         'Quoted currency': QUOTED_CURRENCY_SQL,
+        'Corrected by': 'corrector.display_name',
       },
     },
   ],
@@ -112,6 +113,7 @@ export const visitReport = {
     JOIN visitors ON visitors.id = visitor_id
     LEFT JOIN users AS check_in_guard ON check_in_guard.id = check_in_by
     LEFT JOIN users AS check_out_guard ON check_out_guard.id = check_out_by
+    LEFT JOIN users AS corrector ON corrector.id = corrected_by
     WHERE visits.site_id = $1 AND sort_timestamp >= $2 AND sort_timestamp < $3
     ORDER BY sort_timestamp, visits.id`,
   summaryFields: {

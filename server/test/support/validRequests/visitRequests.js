@@ -117,6 +117,13 @@ export const visitRequests = {
     const { id } = await fixtures.createWalkIn(staff.guard, fields);
     return { params: { id }, body: { checkOutAt: LATER_TIMESTAMP, parkingRuleVersionId } };
   },
+  async correctVisit(staff) {
+    const vehicle = { ...VEHICLE, type: 'truck' };
+    await fixtures.createParkingRule(staff.supervisor, { vehicleType: vehicle.type });
+    const { id } = await createCompletedVisit(staff);
+    const times = { checkInAt: TIMESTAMP, checkOutAt: LATER_TIMESTAMP };
+    return { params: { id }, body: { ...times, vehicle, fixedFeeMinor: 500, reason: REASON } };
+  },
   cancelVisit: defineRecordRequest(createBooking),
 
   listParkingRules: buildListRequest,
