@@ -15,15 +15,24 @@ function isApiResponse({ status, data }) {
  * `onSiteVersion` receives the site's version after a write that is in the change feed.
  *
  * @param {string} options.baseUrl
+ * @param {Record<string, string>} [options.headers] Sent with every request.
  * @param {() => string | undefined} [options.getToken]
  * @param {() => void} [options.onUnauthorized] Called for a 401.
  * @param {() => (isReachable: boolean) => void} [options.beginRequest] Called before each request.
  *   The function that it returns is called after that request.
  * @param {(dateHeader: string, roundTripMs: number) => void} [options.onServerDate]
  */
-export function createApiClient({ baseUrl, getToken, onUnauthorized, beginRequest, onServerDate }) {
+export function createApiClient({
+  baseUrl,
+  headers: commonHeaders,
+  getToken,
+  onUnauthorized,
+  beginRequest,
+  onServerDate,
+}) {
   const client = createHttpClient({
     baseURL: baseUrl,
+    headers: commonHeaders,
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });

@@ -1,6 +1,8 @@
 /** In ascending order: each role has all permissions of the previous one. */
 export const ROLES = ['guard', 'supervisor', 'admin'];
 
+export const NOT_SITE_MEMBER_MESSAGE = 'You are not assigned to this site';
+
 export function hasRole(user, minimumRole) {
   if (!ROLES.includes(minimumRole)) throw new Error(`Unknown minimumRole: "${minimumRole}"`);
   return ROLES.indexOf(user.role) >= ROLES.indexOf(minimumRole);

@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures.js';
 import { openActiveVisit, registerWalkIn } from './support/visitSteps.js';
 import { AppPage } from '../dev/automation/AppPage.js';
+import { createAccount } from '../dev/localServer/apiSession.js';
 import { startPreviewServer } from '../dev/localServer/previewServer.js';
 import { buildWalkIn } from '../dev/sampleData/visitBuilders.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../dev/testLogins.js';
@@ -117,14 +118,16 @@ test('deleting a guard with records keeps their name on the records', async ({
   await expect(app.getText(/by Amir Rahman$/)).toBeVisible();
 });
 
-test('deleting a guard without records removes them from the list', async ({ app, admin }) => {
-  await openStaffMember(app, admin, 'Amir Rahman');
+test('deleting a guard who never signed in removes them from the list', async ({ app, admin }) => {
+  const { id } = await createAccount(admin, 'guard', admin.siteIds);
+  await admin.patch(`/users/${id}`, { displayName: 'Ana Costa' });
+  await openStaffMember(app, admin, 'Ana Costa');
 
   await app.pressButton('Delete account');
   await app.pressDialogButton('Delete');
 
   await expect(app.getCard('Mei Lin Chong')).toBeVisible();
-  await expect(app.getCard('Amir Rahman')).toBeHidden();
+  await expect(app.getCard('Ana Costa')).toBeHidden();
 });
 
 test('a reactivated guard signs in with a reset password', async ({ app, admin, guard }) => {

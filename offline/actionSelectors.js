@@ -17,17 +17,26 @@ export function isActionReplayed(action) {
   return action.status !== 'rejected' || Boolean(isReplayedWhenRejected?.(action));
 }
 
+export function isAuthorRemoved(action) {
+  return action.status === 'rejected' && action.lastError?.code === 'site_not_allowed';
+}
+
+/** Whether the rejected `action` blocks the later actions on its record. */
+export function blocksLaterActions(action) {
+  return Boolean(getActionType(action.type).createsRecord) || isAuthorRemoved(action);
+}
+
 export function isUploadAction(action) {
   return Boolean(getActionType(action.type).isUpload);
 }
 
-/** The pending actions that do not follow a rejected create of their record. */
+/** The pending actions that do not follow a blocking action on their record. */
 export const selectUnblockedActions = memoizeByIdentity((actions) => {
   const blockedRecordIds = new Set();
   const unblockedActions = [];
   for (const action of actions) {
     if (action.status === 'rejected') {
-      if (getActionType(action.type).createsRecord) blockedRecordIds.add(action.recordId);
+      if (blocksLaterActions(action)) blockedRecordIds.add(action.recordId);
     } else if (!blockedRecordIds.has(action.recordId)) {
       unblockedActions.push(action);
     }
@@ -39,7 +48,7 @@ export const selectUnblockedActions = memoizeByIdentity((actions) => {
 export function hasSendableAction(actions, userId) {
   const hasFollowUp = (action) =>
     getActionType(action.type).getFollowUp?.(action, action.lastError?.code);
-  const isOwnAction = (action) => action.userId === userId;
+  const isOwnAction = (action) => [action.userId, action.delegateId].includes(userId);
   return (
     selectUnblockedActions(actions).some(isOwnAction) ||
     actions.filter(isOwnAction).some(hasFollowUp)

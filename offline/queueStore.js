@@ -15,8 +15,9 @@ import { createMutex } from '../utils/async';
  * @property {object} payload
  * @property {string[]} [photoPaths] Each has its own upload action, later in the queue.
  * @property {string} createdAt
- * @property {string} userId The author, whose token alone may send the action.
+ * @property {string} userId The author, whose token sends the action.
  * @property {string} userName
+ * @property {?string} [delegateId] The supervisor whose token sends it, after the author lost access.
  * @property {string} siteId
  * @property {'pending' | 'rejected'} status
  * @property {number} attempts

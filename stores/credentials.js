@@ -59,12 +59,17 @@ export function createCredentials({ storage, tokenStorage, createClient, onToken
     onTokenExpired(entry.userId);
   }
 
-  function addEntry(userId, token, isSignedOut) {
-    const entry = { userId, token, isSignedOut, revocation: null };
-    entry.client = createClient({
-      getToken: () => token,
+  function createEntryClient(entry, headers) {
+    return createClient({
+      headers,
+      getToken: () => entry.token,
       onUnauthorized: () => handleUnauthorized(entry),
     });
+  }
+
+  function addEntry(userId, token, isSignedOut) {
+    const entry = { userId, token, isSignedOut, revocation: null };
+    entry.client = createEntryClient(entry);
     entries.set(userId, entry);
     unreadableUserIds.delete(userId);
   }
@@ -103,6 +108,7 @@ export function createCredentials({ storage, tokenStorage, createClient, onToken
     isSignedIn,
     getToken: (userId) => entries.get(userId)?.token,
     getClient: (userId) => entries.get(userId)?.client,
+    createClientWithHeaders: (userId, headers) => createEntryClient(entries.get(userId), headers),
 
     async loadTokens() {
       const index = await readIndex();

@@ -33,6 +33,7 @@ export default function AuditEntryScreen({ route }) {
         <DetailPanel
           rows={{
             By: entry.actorName,
+            'Sent for them by': entry.delegateName,
             Received: formatFullTimestamp(entry.receivedAt, siteTime.timezone),
             Reason: entry.reason,
           }}

@@ -43,6 +43,7 @@ export default function AuditLogScreen({ navigation }) {
         subtitle={joinParts(
           getRecordTypeLabel(entry.recordType),
           `by ${entry.actorName}`,
+          entry.delegateName && `sent by ${entry.delegateName}`,
           entry.reason
         )}
         badges={[getActionBadge(entry.action)]}

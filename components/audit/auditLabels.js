@@ -77,6 +77,7 @@ const FIELD_LABELS = {
   matchedFields: 'Matched on',
   maxDurationMin: 'Time allowed',
   observedAt: 'Time at this gate',
+  observedDetails: 'Details at this gate',
   personCount: 'People',
   photoPaths: 'Photos',
   quotedFeeMinor: 'Fee shown at the gate',

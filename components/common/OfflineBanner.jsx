@@ -14,11 +14,11 @@ import { useLastUpdatedAt } from '../../hooks/useWorkingSet';
 import { spacing, tones } from '../../theme';
 import { formatCount, joinParts } from '../../utils/text';
 
-/** Renders while the server is unreachable or an action has failed. It opens PendingChanges. */
+/** Renders while the server is unreachable or an action is stuck. It opens PendingChanges. */
 export default function OfflineBanner() {
   const navigation = useNavigation();
   const route = useRoute();
-  const { queue } = useStores();
+  const { queue, outbox } = useStores();
   const { site } = useSession();
   const { formatTimestamp } = useSiteTime();
   const isOnline = useIsOnline();
@@ -26,7 +26,9 @@ export default function OfflineBanner() {
   const unreadableCount = useStore(queue, (state) => state.unreadableEntries.length);
   const lastUpdatedAt = useLastUpdatedAt();
 
-  const hasFailure = unreadableCount > 0 || actions.some((action) => action.attempts > 0);
+  const hasFailure =
+    unreadableCount > 0 ||
+    actions.some((action) => action.attempts > 0 || !outbox.canSendAction(action));
   if (isOnline && !hasFailure) return null;
 
   const rejectedCount = actions.filter((action) => action.status === 'rejected').length;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import SendForAuthorButton from './SendForAuthorButton';
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useSession } from '../../hooks/useSession';
@@ -9,8 +10,11 @@ import { formatCount } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
 
-/** Only the author changes or sends an action. A supervisor can discard one that its author left. */
-export default function ActionControls({ action, isAuthor }) {
+/**
+ * Only the author changes an action. A supervisor can discard one that its author left, and send it
+ * if `isAccessLost`.
+ */
+export default function ActionControls({ action, isAuthor, isAccessLost }) {
   const navigation = useNavigation();
   const { outbox, queue, feedback } = useStores();
   const { site } = useSession();
@@ -66,6 +70,7 @@ export default function ActionControls({ action, isAuthor }) {
       {isAuthor && (
         <ActionButton label="Retry" variant="secondary" isCompact onPress={retryAction} />
       )}
+      {!isAuthor && isAccessLost && <SendForAuthorButton action={action} />}
       <ActionButton label="Discard" variant="destructive" isCompact onPress={discardAction} />
     </ButtonRow>
   );

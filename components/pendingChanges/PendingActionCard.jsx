@@ -3,25 +3,29 @@ import { View } from 'react-native';
 
 import ActionControls from './ActionControls';
 import QueuedPhoto from './QueuedPhoto';
-import { useStores } from '../../contexts/storesContext';
+import WaitNotice from './WaitNotice';
 import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { isActionVisible, isUploadAction } from '../../offline/actionSelectors';
 import { getActionType } from '../../offline/actionTypes';
+import { isAuthorAccessLost } from '../../offline/outbox/waitReasons';
 import { formatCount, joinParts } from '../../utils/text';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
 
-/** @param {boolean} props.isBlocked The create of the action's record was rejected. */
-export default function PendingActionCard({ action, isBlocked }) {
-  const { credentials } = useStores();
+// Their messages address the author, and WaitNotice explains them to everyone.
+const HIDDEN_ERROR_CODES = ['not_signed_in', 'site_not_allowed'];
+
+/** @param {?import('../../offline/outbox/waitReasons').WaitReason} props.waitReason */
+export default function PendingActionCard({ action, waitReason }) {
   const { user } = useSession();
   const { formatTimestamp } = useSiteTime();
   const isAuthor = action.userId === user.id;
   const isSiteSupervisor = hasRole(user, 'supervisor') && isSiteMember(user, action.siteId);
   const isRejected = action.status === 'rejected';
-  const needsAuthor = !isAuthor && (isRejected || !credentials.hasToken(action.userId));
+  const isAccessLost = isAuthorAccessLost(waitReason);
+  const showsError = action.lastError && !HIDDEN_ERROR_CODES.includes(action.lastError.code);
   const canRead = isAuthor || isSiteSupervisor || isActionVisible(action, user);
   const { title, details } = canRead
     ? getActionType(action.type).describeAction(action)
@@ -46,19 +50,19 @@ export default function PendingActionCard({ action, isBlocked }) {
       {canRead && isUploadAction(action) && (
         <QueuedPhoto path={action.payload.photoPath} canShare={isSiteSupervisor} />
       )}
-      {canRead && action.lastError && (
+      {canRead && showsError && (
         <Notice tone={isRejected ? 'red' : 'amber'} text={action.lastError.message} />
       )}
-      {isBlocked && <Notice tone="grey" text="Waits for an earlier change that was not sent" />}
-      {needsAuthor && (
+      {waitReason && <WaitNotice action={action} waitReason={waitReason} />}
+      {!waitReason && !isAuthor && (
         <Notice
           tone="grey"
           icon="person-outline"
           text={`${action.userName} must sign in to send this`}
         />
       )}
-      {(isAuthor || (isSiteSupervisor && needsAuthor)) && (
-        <ActionControls action={action} isAuthor={isAuthor} />
+      {(isAuthor || (isSiteSupervisor && (isRejected || isAccessLost))) && (
+        <ActionControls action={action} isAuthor={isAuthor} isAccessLost={isAccessLost} />
       )}
     </Card>
   );

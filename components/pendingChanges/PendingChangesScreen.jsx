@@ -8,7 +8,7 @@ import { useServices, useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useOfflineState } from '../../hooks/useOfflineState';
 import { useSession } from '../../hooks/useSession';
-import { selectUnblockedActions } from '../../offline/actionSelectors';
+import { selectWaitReasons } from '../../offline/outbox/waitReasons';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
 import IconButton from '../common/IconButton';
@@ -36,12 +36,13 @@ function buildSections(actions, unreadableEntries) {
 }
 
 export default function PendingChangesScreen() {
-  const { queue, sync } = useStores();
+  const { queue, outbox, sync } = useStores();
   const { sharing } = useServices();
   const { user } = useSession();
   const actions = useOfflineState((state) => state.actions);
   const unreadableEntries = useStore(queue, (state) => state.unreadableEntries);
-  const unblockedActions = new Set(selectUnblockedActions(actions));
+  const waitReasons = selectWaitReasons(actions, outbox.canSendAction);
+  const hasSendableAction = actions.some((action) => waitReasons.get(action)?.cause === 'queue');
   const shareableActions = hasRole(user, 'supervisor')
     ? actions.filter((action) => isSiteMember(user, action.siteId))
     : [];
@@ -67,10 +68,7 @@ export default function PendingChangesScreen() {
         sections={buildSections(actions, unreadableEntries)}
         renderSectionHeader={({ section }) => <SectionTitle title={section.title} />}
         renderItem={({ item }) => (
-          <PendingActionCard
-            action={item}
-            isBlocked={item.status === 'pending' && !unblockedActions.has(item)}
-          />
+          <PendingActionCard action={item} waitReason={waitReasons.get(item)} />
         )}
         ListEmptyComponent={
           <EmptyState
@@ -82,7 +80,7 @@ export default function PendingChangesScreen() {
         stickySectionHeadersEnabled={false}
         refreshControl={useRefreshControl(sync.syncWithServer)}
       />
-      {unblockedActions.size > 0 && (
+      {hasSendableAction && (
         <ScreenFooter>
           <ActionButton label="Send now" isBusy={isSending} onPress={sendPendingActions} />
         </ScreenFooter>

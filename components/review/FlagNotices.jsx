@@ -4,6 +4,7 @@ import Notice from '../common/Notice';
 const FLAG_EXPLANATIONS = {
   clock_skew: 'The time it reached the server was recorded instead.',
   replaced_edit: 'The audit log has both values.',
+  check_in_mismatch: 'The audit log has both.',
   check_out_mismatch: 'The audit log has both times.',
 };
 

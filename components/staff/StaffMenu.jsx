@@ -35,7 +35,7 @@ export default function StaffMenu({ account }) {
   });
 
   const [deleteAccount] = useCommand(async () => {
-    const message = 'This cannot be undone. An account that has records is deactivated instead.';
+    const message = 'This cannot be undone. An account that has been used is deactivated instead.';
     if (!(await feedback.confirmDeletion('account', message))) return;
     const remainingAccount = await deleteRecord(staffCollection, account.id, async (client) => {
       await deleteUser(client, account.id);
@@ -43,7 +43,7 @@ export default function StaffMenu({ account }) {
       return items[0];
     });
     feedback.showMessage(
-      remainingAccount ? 'This account has records, so it was deactivated' : 'Account deleted'
+      remainingAccount ? 'This account has been used, so it was deactivated' : 'Account deleted'
     );
     navigation.goBack();
   });

@@ -1,16 +1,43 @@
+import { isSiteMember, NOT_SITE_MEMBER_MESSAGE } from '@gatebook/domain/roles';
+
+import { RequestError } from '../../api/RequestError';
+import { getCurrentUser } from '../../api/auth';
 import { getActionType } from '../actionTypes';
 
-/** Makes the request of one action, with the token of `action.userId`. */
+/** The server answers 404 both for a deleted record and for one at a site that its user has left. */
+async function requireSiteMember(client, siteId) {
+  if (isSiteMember(await getCurrentUser(client), siteId)) return;
+  throw new RequestError({
+    status: 403,
+    code: 'site_not_allowed',
+    message: NOT_SITE_MEMBER_MESSAGE,
+  });
+}
+
+/** Makes the request of one action, with the token of its delegate or else of its author. */
 export function createActionSender({ credentials, photoStore, clock }) {
-  /** False after a 401, until the author signs in again. */
-  function canSendAction(action) {
-    return credentials.hasToken(action.userId);
+  /** False after a 401, until the author signs in again or a supervisor becomes the delegate. */
+  function canSendAction({ delegateId, userId }) {
+    return credentials.hasToken(delegateId) || credentials.hasToken(userId);
   }
 
-  function sendAction(action, requestOptions) {
-    const client = credentials.getClient(action.userId);
+  async function sendAction(action, requestOptions) {
+    const { type, userId, siteId, delegateId } = action;
     const headers = { ...requestOptions.headers, 'Sent-At': clock.getTimestamp() };
-    return getActionType(action.type).sendAction(client, action, { ...requestOptions, headers });
+    const sendRequest = (client) =>
+      getActionType(type).sendAction(client, action, { ...requestOptions, headers });
+
+    if (credentials.hasToken(delegateId)) {
+      const authorHeaders = { 'Author-Id': userId, 'Author-Site-Id': siteId };
+      return sendRequest(credentials.createClientWithHeaders(delegateId, authorHeaders));
+    }
+    const authorClient = credentials.getClient(userId);
+    try {
+      return await sendRequest(authorClient);
+    } catch (error) {
+      if (error.status === 404) await requireSiteMember(authorClient, siteId);
+      throw error;
+    }
   }
 
   async function sendUpload(action, requestOptions) {

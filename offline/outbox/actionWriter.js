@@ -1,4 +1,5 @@
 import { buildUploads, diffUploads, selectDependentUploads } from './uploadActions';
+import { selectDelegableActions } from './waitReasons';
 import { UserFacingError } from '../../utils/errors';
 import { getActionType } from '../actionTypes';
 
@@ -72,10 +73,27 @@ export function createActionWriter({ queue, session, clock, createId }) {
     return Boolean(followUp) && queue.updateAction(action.id, resetAttemptState(followUp));
   }
 
+  /**
+   * Applies to all the unsent work of `action`'s author at its site. Each action keeps its `id`, so
+   * that the server does not repeat one that it has committed.
+   */
+  async function setDelegate(action, delegateId) {
+    for (const { id } of selectDelegableActions(queue.getState().actions, action)) {
+      await queue.updateAction(id, { delegateId, status: 'pending' }).catch(throwStorageError);
+    }
+  }
+
   function removeAction(action) {
     const uploads = selectDependentUploads(queue.getState().actions, action);
     return queue.removeActions([...uploads, action]);
   }
 
-  return { appendAction, replaceAction, replaceWithFollowUp, removeAction, retargetLaterActions };
+  return {
+    appendAction,
+    replaceAction,
+    replaceWithFollowUp,
+    setDelegate,
+    removeAction,
+    retargetLaterActions,
+  };
 }

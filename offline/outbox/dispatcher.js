@@ -2,6 +2,11 @@ import { createQueueProcessor } from './queueProcessor';
 import { createResultWaiter } from './resultWaiter';
 import { isUploadAction, selectNextAction } from '../actionSelectors';
 
+/** The action itself is not rejected then: it waits for its author again. */
+function isDelegateRejected({ error }) {
+  return error?.code === 'delegation_not_allowed';
+}
+
 /**
  * Runs one queue processor for records and one for uploads, so that a slow or failing upload delays
  * only other uploads and the later actions on their records. A record's actions are sent in order
@@ -39,6 +44,10 @@ export function createDispatcher({
   }
 
   async function handleRecordResult(action, result) {
+    if (isDelegateRejected(result)) {
+      await actionWriter.setDelegate(action, null);
+      return;
+    }
     const isAwaited = resultWaiter.hasWaiter(action.id);
     const needsFollowUp = result.status === 'rejected' && !isAwaited;
     if (needsFollowUp && (await actionWriter.replaceWithFollowUp(action, result.error))) return;
@@ -54,7 +63,11 @@ export function createDispatcher({
     if (result.status === 'sent' || !isAwaited) uploadProcessor.processQueue();
   }
 
-  function handleUploadResult(action, result) {
+  async function handleUploadResult(action, result) {
+    if (isDelegateRejected(result)) {
+      await actionWriter.setDelegate(action, null);
+      return;
+    }
     onActionResult(action, { ...result, isAwaited: false });
     if (result.status !== 'queued') recordProcessor.processQueue();
   }

@@ -32,9 +32,10 @@ export function createOutbox({
   onActionResult,
 }) {
   const actionWriter = createActionWriter({ queue, session, clock, createId });
+  const actionSender = createActionSender({ credentials, photoStore, clock });
   const dispatcher = createDispatcher({
     queue,
-    actionSender: createActionSender({ credentials, photoStore, clock }),
+    actionSender,
     actionWriter,
     responseHandler: createResponseHandler({ cache, acknowledged, session, actionWriter }),
     onActionResult,
@@ -82,6 +83,12 @@ export function createOutbox({
     dispatcher.processQueue();
   }
 
+  /** The signed-in supervisor sends the work of `action`'s author, who has lost access to its site. */
+  async function sendAsDelegate(action) {
+    await actionWriter.setDelegate(action, session.getState().user.id);
+    dispatcher.processQueue();
+  }
+
   async function setActionStatus(action, status) {
     await queue.updateAction(action.id, { status });
     dispatcher.processQueue();
@@ -96,6 +103,8 @@ export function createOutbox({
     correctAction,
     queueFollowUps,
     discardAction,
+    sendAsDelegate,
+    canSendAction: actionSender.canSendAction,
     retryAction: (action) => setActionStatus(action, 'pending'),
     rejectAction: (action) => setActionStatus(action, 'rejected'),
   };

@@ -104,6 +104,10 @@ describe('Pending changes', () => {
     expect(screen.getByText('No answer from the server')).toBeOnTheScreen();
   });
 
+  test('shows that an action waits for a connection', () => {
+    expect(screen.getByText('Waits for a connection')).toBeOnTheScreen();
+  });
+
   test('retries an action that was moved to "Not sent"', async () => {
     await pressButton('Move to Not sent');
     await pressDialogButton('Stop sending this change?', 'Stop sending');

@@ -35,6 +35,7 @@ function buildAuditRow(actor, { recordType, action, oldValues, newValues, reason
   return {
     site_id: record.siteId,
     actor_id: actor.id,
+    delegate_id: actor.delegateId,
     record_type: recordType,
     record_id: record.id,
     action,
@@ -52,8 +53,10 @@ async function insertAuditRows(db, auditRows) {
   await db.query({
     name: 'insert_audit_rows',
     text: `INSERT INTO audit_entries
-             (site_id, actor_id, record_type, record_id, action, reason, old_values, new_values)
-           SELECT site_id, actor_id, record_type, record_id, action, reason, old_values, new_values
+             (site_id, actor_id, delegate_id, record_type, record_id, action, reason, old_values,
+              new_values)
+           SELECT site_id, actor_id, delegate_id, record_type, record_id, action, reason, old_values,
+             new_values
            FROM jsonb_populate_recordset(NULL::audit_entries, $1)`,
     values: [JSON.stringify(auditRows)],
   });

@@ -1,6 +1,11 @@
 import { generateToken, hashPassword, hashSha256, verifyPassword } from '../accounts/secrets.js';
 import * as tokenQueries from '../accounts/tokenQueries.js';
-import { findCredentials, findUser, updatePasswordHash } from '../accounts/userQueries.js';
+import {
+  findCredentials,
+  findUser,
+  markUserSignedIn,
+  updatePasswordHash,
+} from '../accounts/userQueries.js';
 import { ApiError } from '../http/errors.js';
 import { recordUserAudit } from '../users/service.js';
 
@@ -25,6 +30,7 @@ export async function createSession(db, _user, _id, credentials) {
   const token = generateToken();
   await tokenQueries.deleteExpiredTokens(db, credentials.userId);
   await tokenQueries.insertToken(db, credentials.userId, hashSha256(token));
+  await markUserSignedIn(db, credentials.userId);
   return { token, user: await findUser(db, credentials.userId) };
 }
 

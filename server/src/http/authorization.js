@@ -1,6 +1,7 @@
 import { canReadAllSites, hasRole, isSiteMember } from '@gatebook/domain/roles';
 
 import { authenticateToken } from './authentication.js';
+import { authorizeDelegation } from './delegation.js';
 import { ApiError } from './errors.js';
 
 export function requireRole(user, minimumRole) {
@@ -17,10 +18,14 @@ export function requireSiteRecord(user, record) {
   return record;
 }
 
-/** Returns the user of `tokenHash`, who has the route's role. An anonymous route has no user. */
-export async function authorizeUser(db, route, tokenHash) {
+/**
+ * Returns the user of `tokenHash`, or the author of `delegation`, who has the route's role. An
+ * anonymous route has no user.
+ */
+export async function authorizeUser(db, route, tokenHash, delegation) {
   if (route.role === 'anonymous') return undefined;
-  const user = await authenticateToken(db, tokenHash);
+  const sender = await authenticateToken(db, tokenHash);
+  const user = delegation ? await authorizeDelegation(db, route, sender, delegation) : sender;
   requireRole(user, route.role);
   return user;
 }

@@ -1,6 +1,7 @@
 import { PHOTO_LIMIT_MESSAGE } from '@gatebook/domain/incidents';
 import { MAX_IMPORT_ROW_COUNT, MAX_PDF_ROW_COUNT, MAX_PHOTO_PIXELS } from '@gatebook/domain/limits';
 import { NOT_ON_ROUTE_MESSAGE } from '@gatebook/domain/patrols';
+import { NOT_SITE_MEMBER_MESSAGE } from '@gatebook/domain/roles';
 import { CONTACT_REQUIRED_MESSAGE } from '@gatebook/domain/visitFields';
 import { IDENTITY_REQUIRED_MESSAGE } from '@gatebook/domain/watchlistFields';
 
@@ -14,7 +15,8 @@ export const ERROR_CATALOGUE = {
   file_required: { status: 400, field: 'file', message: 'Choose a file' },
   not_signed_in: { status: 401, message: 'Sign in to continue' },
   role_not_allowed: { status: 403, message: 'Your role does not allow this' },
-  site_not_allowed: { status: 403, field: 'siteId', message: 'You are not assigned to this site' },
+  site_not_allowed: { status: 403, field: 'siteId', message: NOT_SITE_MEMBER_MESSAGE },
+  delegation_not_allowed: { status: 403, message: 'You cannot send this for its author' },
   not_found: { status: 404, message: 'This record no longer exists' },
   duplicate_id: { status: 409, field: 'id', message: 'This record was already saved' },
   edit_conflict: { status: 409, message: 'Someone else has changed this. Choose what to keep.' },

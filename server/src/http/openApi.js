@@ -1,6 +1,7 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 
+import { delegationHeadersSchema } from './delegation.js';
 import { getSuccessStatus, writeHeadersSchema } from './router.js';
 import { errorSchema } from './schemas.js';
 
@@ -33,6 +34,11 @@ function describeResponseContent({ fileTypes, response }) {
   return Object.fromEntries(fileTypes.map((mediaType) => [mediaType, { schema: binarySchema }]));
 }
 
+function describeWriteHeaders({ isFieldWork, headers }) {
+  const delegationShape = isFieldWork && delegationHeadersSchema.partial().shape;
+  return writeHeadersSchema.extend({ ...delegationShape, ...headers?.shape });
+}
+
 function describeRoute(route) {
   const isAnonymous = route.role === 'anonymous';
   const acceptsIdempotencyKey = route.method !== 'get' && !route.path.startsWith('/auth/');
@@ -46,9 +52,7 @@ function describeRoute(route) {
     request: {
       params: route.params,
       query: route.query,
-      headers: acceptsIdempotencyKey
-        ? writeHeadersSchema.extend({ ...route.headers?.shape })
-        : undefined,
+      headers: acceptsIdempotencyKey ? describeWriteHeaders(route) : undefined,
       body: route.body && { content: describeRequestContent(route) },
     },
     responses: {

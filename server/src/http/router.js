@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { getTokenHash } from './authentication.js';
 import { authorizeSites, authorizeUser } from './authorization.js';
+import { parseDelegation } from './delegation.js';
 import { ApiError } from './errors.js';
 import { textFields } from './schemas.js';
 import { readUpload } from './uploads.js';
@@ -20,6 +21,7 @@ import { runWrite } from './writePath.js';
  * @property {'get' | 'post' | 'patch' | 'delete'} method
  * @property {string} path
  * @property {'anonymous' | 'guard' | 'supervisor' | 'admin'} role The minimum role.
+ * @property {boolean} [isFieldWork] Devices queue this write, so it accepts a delegation.
  * @property {z.ZodType} [params]
  * @property {z.ZodType} [query] A `siteId` here or in `body` must be one of the user's sites.
  * @property {boolean} [readsAllSites] Lets a supervisor name any site.
@@ -89,10 +91,20 @@ function sendJson(route, response, responseBody) {
 async function handleRoute(route, dependencies, request, response) {
   const { operationId, role } = route;
   const tokenHash = role === 'anonymous' ? undefined : getTokenHash(request);
-  const user = await authorizeUser(dependencies.db, route, tokenHash);
+  const delegation = parseDelegation(route, request);
+  const user = await authorizeUser(dependencies.db, route, tokenHash, delegation);
   const input = await parseRequest(route, request, response);
 
-  const context = { ...dependencies, ...input, operationId, tokenHash, user, request, response };
+  const context = {
+    ...dependencies,
+    ...input,
+    operationId,
+    tokenHash,
+    delegation,
+    user,
+    request,
+    response,
+  };
   const { body, siteVersion } = await runOperation(route, context);
   if (route.fileTypes || response.headersSent) return;
   if (siteVersion) response.setHeader('Site-Version', siteVersion);

@@ -27,7 +27,7 @@ import { claimIdempotencyKey, findCommittedRecordId } from './idempotency.js';
 async function runTransactionSteps(db, route, context, input) {
   await route.acquireLock?.(db);
   // The user can lose access while the body is read or the input is prepared.
-  const user = await authorizeUser(db, route, context.tokenHash);
+  const user = await authorizeUser(db, route, context.tokenHash, context.delegation);
   authorizeSites(route, user, context);
 
   const requestedId = context.params?.id ?? context.body?.id ?? randomUUID();

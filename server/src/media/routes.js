@@ -32,6 +32,7 @@ export const mediaRoutes = [
     method: 'post',
     path: '/media',
     role: 'guard',
+    isFieldWork: true,
     upload: {
       maxBytes: MAX_PHOTO_BYTES,
       sizeMessage: `A photo can be at most ${MAX_PHOTO_BYTES / 1024 / 1024} MB`,
@@ -61,6 +62,7 @@ export const mediaRoutes = [
     method: 'delete',
     path: '/media/:id',
     role: 'guard',
+    isFieldWork: true,
     params: idParamsSchema,
     writeRecord: removeIncidentPhoto,
   },

@@ -30,6 +30,7 @@ export const timeEntryRoutes = [
     method: 'post',
     path: '/time-entries',
     role: 'guard',
+    isFieldWork: true,
     headers: schemas.createTimeEntryHeadersSchema,
     body: schemas.createTimeEntrySchema,
     response: schemas.timeEntrySchema,

@@ -59,7 +59,7 @@ export const userRoutes = [
   },
   {
     operationId: 'deleteUser',
-    summary: 'Delete a staff member, or deactivate one who has history',
+    summary: 'Delete a staff member, or deactivate one who has ever signed in',
     method: 'delete',
     path: '/users/:id',
     role: 'admin',

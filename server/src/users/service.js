@@ -29,6 +29,11 @@ async function logNameChange(db, userId) {
   for (const siteId of await selectAuthoredSiteIds(db, userId)) logSiteWideChange(db, siteId);
 }
 
+async function revokeTokens(db, userId) {
+  await deleteUserTokens(db, userId);
+  await queries.markTokensRevoked(db, userId);
+}
+
 function requireOwnSites(admin, siteIds) {
   if (!siteIds.every((siteId) => isSiteMember(admin, siteId))) {
     throw new ApiError('site_not_allowed', { field: 'siteIds' });
@@ -94,19 +99,19 @@ export async function updateUser(db, admin, id, edit) {
   await queries.replaceMemberships(db, id, updated.siteIds);
   await requireRemainingAdmin(db, account);
   if (password) await queries.updatePasswordHash(db, id, passwordHash);
-  if (password || !updated.isActive) await deleteUserTokens(db, id);
+  if (password || !updated.isActive) await revokeTokens(db, id);
   if (updated.displayName !== account.displayName) await logNameChange(db, id);
 
   const action = password ? 'reset_password' : 'update';
   await recordUserAudit(db, admin, { action, oldValues: account, newValues: updated });
 }
 
-/** An account with history is deactivated instead, so that its records keep their author. */
+/** An account that has signed in is deactivated instead: a device can still hold its records. */
 export async function deleteUser(db, admin, id) {
   const account = await getUser(db, admin, id);
   requireAllAccountSites(admin, account);
 
-  const isDeleted = id !== admin.id && (await queries.deleteUnreferencedUser(db, id));
+  const isDeleted = id !== admin.id && (await queries.deleteUnusedUser(db, id));
   if (!isDeleted) {
     await updateUser(db, admin, id, { isActive: false });
     return;

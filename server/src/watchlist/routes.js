@@ -82,6 +82,7 @@ export const watchlistRoutes = [
     method: 'post',
     path: '/watchlist-matches',
     role: 'guard',
+    isFieldWork: true,
     body: schemas.denialSchema,
     response: schemas.matchSchema,
     status: 201,

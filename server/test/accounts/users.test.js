@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
-import { createUser, PASSWORD, postSignIn, selectAuditEntries } from '../support/fixtures.js';
+import {
+  createUser,
+  getSuccessBody,
+  PASSWORD,
+  postSignIn,
+  selectAuditEntries,
+} from '../support/fixtures.js';
 import { test } from '../support/siteTest.js';
-import { db } from '../support/testServer.js';
+import { createClient, db } from '../support/testServer.js';
 import { createWalkIn } from '../support/visitFixtures.js';
 
 function buildUser(site, fields) {
@@ -157,12 +163,22 @@ describe('PATCH /users/:id', () => {
 });
 
 describe('DELETE /users/:id', () => {
-  test('deletes an account without history', async ({ admin, guard }) => {
+  test('deletes an account that has never signed in', async ({ admin, guard }) => {
     await admin.delete(`/users/${guard.id}`);
 
     const response = await admin.get(`/users/${guard.id}`);
 
     expect(response.status).toBe(404);
+  });
+
+  test('deactivates an account that has signed in and out', async ({ admin, guard }) => {
+    const { token } = await getSuccessBody(postSignIn(guard.email, PASSWORD));
+    await getSuccessBody(createClient(token).post('/auth/logout'));
+    await admin.delete(`/users/${guard.id}`);
+
+    const response = await admin.get(`/users/${guard.id}`);
+
+    expect(response.body.isActive).toBe(false);
   });
 
   test('deactivates an account with history', async ({ admin, guard }) => {
