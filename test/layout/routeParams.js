@@ -30,6 +30,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     Clock: { kind: 'out' },
     CloseShift: { entry: clockInEntry },
     CorrectTimeEntry: { entry: timeEntry },
+    CorrectVisit: { visit: await findRecord('/visits', { status: 'completed' }) },
     DailyReportDetail: { siteId: site.id, guardId, date },
     EditIncident: { incident },
     EditVideo: { video },
