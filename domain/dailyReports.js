@@ -1,12 +1,28 @@
+import { isSameValue, pickFields } from './edits.js';
 import { canReadAllSites, hasRole, isSiteMember } from './roles.js';
 import { createTextFields } from './textFields.js';
 
 const RECENT_SHIFT_MS = 4 * 60 * 60 * 1000;
+const TEXT_FIELDS = ['summary', 'notes'];
 
 /** @param z The caller's zod module. */
 export function createDailyReportShape(z) {
   const text = createTextFields(z);
   return { summary: text.requireText('Enter a summary'), notes: text.optionalText };
+}
+
+export function pickReportText(report) {
+  return pickFields(report, TEXT_FIELDS);
+}
+
+export function hasSameReportText(first, second) {
+  return isSameValue(pickReportText(first), pickReportText(second));
+}
+
+/** A submission has both texts, but edits only those that its `expectedValues` lists. */
+export function getReportEdit({ expectedValues, ...submission }) {
+  const editedFields = TEXT_FIELDS.filter((name) => name in expectedValues);
+  return { ...pickFields(submission, editedFields), expectedValues };
 }
 
 export function canEditDailyReport(user, { siteId, guardId }) {

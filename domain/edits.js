@@ -41,6 +41,22 @@ export function pickFields(fields, paths) {
   );
 }
 
+/** Returns a copy of `record` that has the values of `fields`. */
+export function applyFields(record, fields) {
+  return listFieldPaths(fields).reduce(
+    (result, path) => setFieldValue(result, path, getFieldValue(fields, path)),
+    record
+  );
+}
+
+export function getChanges({ expectedValues, ...changes }) {
+  return changes;
+}
+
+export function hasChanges(edit) {
+  return listFieldPaths(getChanges(edit)).length > 0;
+}
+
 /** The paths of `fields` whose value differs in `record`. */
 export function listChangedPaths(record, fields) {
   return listFieldPaths(fields).filter(
@@ -52,8 +68,14 @@ export function buildEdit(record, fields, changedPaths = listChangedPaths(record
   return { ...pickFields(fields, changedPaths), expectedValues: pickFields(record, changedPaths) };
 }
 
+/** The edited paths at which `record` no longer has the expected value. */
+export function listOutdatedPaths(record, { expectedValues = {}, ...changes }) {
+  const editedPaths = listFieldPaths(changes);
+  return listChangedPaths(record, expectedValues).filter((path) => editedPaths.includes(path));
+}
+
 /** The edited paths at which `record` has a third value: neither the expected nor the new one. */
-export function listConflictPaths(record, { expectedValues = {}, ...changes }) {
-  const outdatedPaths = listChangedPaths(record, expectedValues);
-  return listChangedPaths(record, changes).filter((path) => outdatedPaths.includes(path));
+export function listConflictPaths(record, edit) {
+  const outdatedPaths = listOutdatedPaths(record, edit);
+  return listChangedPaths(record, getChanges(edit)).filter((path) => outdatedPaths.includes(path));
 }

@@ -3,7 +3,7 @@ import { isSiteMember } from '@gatebook/domain/roles';
 import { DateTime } from 'luxon';
 import { randomUUID } from 'node:crypto';
 
-import { requireRole, requireSiteMember, throwApiError } from './errors.js';
+import { checkEdit, requireRole, requireSiteMember, throwApiError } from './errors.js';
 
 const DEFAULT_OPTIONS = {
   writeRole: 'guard',
@@ -78,11 +78,19 @@ export function addCollectionRoutes(app, path, table, overrides) {
     response.json(options.presentRecord(getRecord(request), request.user))
   );
 
-  app.patch(`${path}/:id`, createUpdateHandler(options.buildChanges));
+  app.patch(
+    `${path}/:id`,
+    createUpdateHandler((record, { body, user }) =>
+      options.buildChanges(record, { body: checkEdit(record, body), user })
+    )
+  );
 
   app.delete(`${path}/:id`, (request, response) => {
     requireRole(request.user, options.writeRole);
-    options.checkDelete(getRecord(request), request);
+    const record = getRecord(request);
+    const { expectedStatus = record.status } = request.query;
+    checkEdit(record, { status: null, expectedValues: { status: expectedStatus } });
+    options.checkDelete(record, request);
     table.delete(request.params.id);
     response.sendRecord(204);
   });

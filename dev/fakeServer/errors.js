@@ -1,7 +1,13 @@
+import {
+  getChanges,
+  listConflictPaths,
+  listOutdatedPaths,
+  pickFields,
+} from '@gatebook/domain/edits';
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 
-export function throwApiError(status, code, message, field) {
-  throw Object.assign(new Error(message), { status, code, field });
+export function throwApiError(status, code, message, field, conflict) {
+  throw Object.assign(new Error(message), { status, code, field, conflict });
 }
 
 export function requireRole(user, role) {
@@ -19,4 +25,13 @@ export function parseBody(schema, body) {
   if (error)
     throwApiError(400, 'invalid_input', error.issues[0].message, error.issues[0].path.join('.'));
   return data;
+}
+
+/** Returns the fields that `edit` changes. The fake has no audit log, so a conflict names nobody. */
+export function checkEdit(record, edit) {
+  const [field] = listConflictPaths(record, edit);
+  if (!field) return getChanges(edit);
+  const message = 'Not saved: this was changed after you last saw it';
+  const currentValues = pickFields(record, listOutdatedPaths(record, edit));
+  return throwApiError(409, 'edit_conflict', message, field, { currentValues });
 }

@@ -21,8 +21,8 @@ function rejectUnknownRoute({ method, path }) {
 }
 
 function sendError(error, _request, response, _next) {
-  const { status = 500, code = 'internal_error', field = null, message } = error;
-  response.status(status).json({ code, field, message });
+  const { status = 500, code = 'internal_error', field = null, message, conflict } = error;
+  response.status(status).json({ code, field, message, conflict });
 }
 
 /**

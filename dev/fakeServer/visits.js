@@ -1,3 +1,4 @@
+import { getChanges, pickFields } from '@gatebook/domain/edits';
 import { buildVisitSearchText, normalizeSearchText } from '@gatebook/domain/search';
 import {
   CONTACT_REQUIRED_MESSAGE,
@@ -55,7 +56,7 @@ function requireUnusedBookingCode(tables, { siteId, bookingCode }) {
 }
 
 function buildVisit(tables, request) {
-  const fields = parseBody(newVisitSchema, request.body);
+  const { expectedValues, ...fields } = parseBody(newVisitSchema, request.body);
   const isWalkIn = fields.status === 'on_site';
   if (isWalkIn && !hasContact(fields.visitor))
     throwApiError(400, 'contact_required', CONTACT_REQUIRED_MESSAGE, 'contact');
@@ -66,8 +67,10 @@ function buildVisit(tables, request) {
     id: randomUUID(),
     siteId: fields.siteId,
     createdAt,
+    ...fields.visitor,
   };
-  Object.assign(visitor, fields.visitor);
+  const editedValues = expectedValues ? (expectedValues.visitor ?? {}) : fields.visitor;
+  Object.assign(visitor, pickFields(fields.visitor, Object.keys(editedValues)));
   tables.visitors.set(visitor.id, visitor);
   const statusFields = isWalkIn
     ? buildCheckIn(tables, { ...fields, visitor }, request)
@@ -128,7 +131,7 @@ export function addVisitRoutes(app, tables) {
     },
   });
   addVisitAction('check-in', (visit, request) => ({
-    ...request.body,
+    ...getChanges(request.body ?? {}),
     ...transitionVisit(visit, 'on_site'),
     ...buildCheckIn(tables, visit, request),
   }));

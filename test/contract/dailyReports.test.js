@@ -22,6 +22,33 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
     expect(await listReports(fixture.guard)).toMatchObject([{ id, summary: 'Busy shift' }]);
   });
 
+  test('keeps the replaced text until it is dismissed', async () => {
+    await submitReport(fixture.guard);
+    const { id, replacedTexts } = await submitReport(fixture.guard, { summary: 'Busy shift' });
+
+    const report = await fixture.guard.post(`/daily-reports/${id}/dismiss-replaced-text`, {
+      replacedTextId: replacedTexts[0].id,
+    });
+
+    expect(replacedTexts).toMatchObject([{ summary: 'Quiet shift', notes: null }]);
+    expect(report.replacedTexts).toEqual([]);
+  });
+
+  test('edits only the texts that expectedValues lists', async () => {
+    await submitReport(fixture.guard, { summary: 'Busy shift' });
+
+    const report = await submitReport(fixture.guard, {
+      notes: 'Barrier sticks',
+      expectedValues: { notes: null },
+    });
+
+    expect(report).toMatchObject({
+      summary: 'Busy shift',
+      notes: 'Barrier sticks',
+      replacedTexts: [],
+    });
+  });
+
   test('rejects a blank summary', async () => {
     await expect(submitReport(fixture.guard, { summary: ' ' })).rejects.toMatchObject({
       response: { status: 400, data: { field: 'summary', message: 'Enter a summary' } },

@@ -6,6 +6,7 @@ import {
   createSession,
   deleteSession,
   preparePasswordChange,
+  verifyRepeatedPasswordChange,
   verifySignIn,
 } from './service.js';
 
@@ -48,9 +49,9 @@ export const authRoutes = [
     path: '/auth/password',
     role: 'guard',
     body: passwordChangeSchema,
-    ignoresIdempotencyKey: true,
     prepareInput: preparePasswordChange,
     acquireLock: lockAccounts,
     writeRecord: changePassword,
+    verifyRepeat: verifyRepeatedPasswordChange,
   },
 ];

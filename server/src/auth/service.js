@@ -7,6 +7,7 @@ import {
   updatePasswordHash,
 } from '../accounts/userQueries.js';
 import { ApiError } from '../http/errors.js';
+import { requireUncommittedRequest } from '../http/idempotency.js';
 import { recordUserAudit } from '../users/service.js';
 
 async function verifyCredentials(db, { email, password }, errorCode) {
@@ -38,14 +39,25 @@ export async function deleteSession(db, _user, _id, { tokenHash }) {
   await tokenQueries.deleteToken(db, tokenHash);
 }
 
-export async function preparePasswordChange(context) {
-  const { db, user, tokenHash, body, request, throttleSignIn } = context;
-  const { email } = user;
+function verifyOwnPassword({ db, user: { email }, request, throttleSignIn }, password, errorCode) {
   const attempt = { email, ipAddress: request.ip, errorCode: 'password_change_throttled' };
-  const credentials = await throttleSignIn(attempt, () =>
-    verifyCredentials(db, { email, password: body.currentPassword }, 'current_password_incorrect')
-  );
-  return { credentials, tokenHash, newPasswordHash: await hashPassword(body.newPassword) };
+  return throttleSignIn(attempt, () => verifyCredentials(db, { email, password }, errorCode));
+}
+
+export async function preparePasswordChange(context) {
+  const { currentPassword, newPassword } = context.body;
+  // The `currentPassword` of a repeat is outdated, and must not count as a failed attempt.
+  await requireUncommittedRequest(context.db, context);
+  return {
+    credentials: await verifyOwnPassword(context, currentPassword, 'current_password_incorrect'),
+    newPasswordHash: await hashPassword(newPassword),
+    tokenHash: context.tokenHash,
+  };
+}
+
+/** The request hash omits passwords, so it is the same for every password change. */
+export async function verifyRepeatedPasswordChange(context) {
+  await verifyOwnPassword(context, context.body.newPassword, 'idempotency_key_reused');
 }
 
 /** Revokes each of the user's tokens except the one with `tokenHash`. */

@@ -2,6 +2,7 @@ import { idParamsSchema } from '../http/schemas.js';
 import * as schemas from './schemas.js';
 import {
   deleteDailyReport,
+  dismissReplacedText,
   getDailyActivity,
   getDailyReport,
   listDailyReports,
@@ -44,6 +45,19 @@ export const dailyReportRoutes = [
     params: idParamsSchema,
     response: schemas.dailyReportSchema,
     handleRequest: ({ db, user, params }) => getDailyReport(db, user, params.id),
+  },
+  {
+    operationId: 'dismissReplacedText',
+    summary: 'Remove one of the `replacedTexts` of a daily report, as its author',
+    method: 'post',
+    path: '/daily-reports/:id/dismiss-replaced-text',
+    role: 'guard',
+    isFieldWork: true,
+    params: idParamsSchema,
+    body: schemas.dismissReplacedTextSchema,
+    response: schemas.dailyReportSchema,
+    writeRecord: dismissReplacedText,
+    readRecord: getDailyReport,
   },
   {
     operationId: 'deleteDailyReport',

@@ -7,9 +7,16 @@ import {
   createFlagsSchema,
   dateRangeShape,
   dateSchema,
+  expectedValuesSchema,
   idSchema,
   timestampSchema,
 } from '../http/schemas.js';
+
+const textShape = {
+  summary: z.string(),
+  notes: z.string().nullable(),
+  submittedAt: z.iso.datetime(),
+};
 
 export const dailyReportSchema = z
   .object({
@@ -20,9 +27,11 @@ export const dailyReportSchema = z
     guardId: z.guid(),
     guardName: z.string(),
     date: z.iso.date(),
-    summary: z.string(),
-    notes: z.string().nullable(),
-    submittedAt: z.iso.datetime(),
+    ...textShape,
+    replacedTexts: z.array(z.object({ id: z.guid(), ...textShape })).meta({
+      description:
+        'The texts that lost to another submission, until the author restores or dismisses them.',
+    }),
     flags: createFlagsSchema(CLOCK_FLAGS),
   })
   .meta({ id: 'DailyReport' });
@@ -33,6 +42,9 @@ export const listDailyReportsSchema = z.object({
   siteId: idSchema.optional(),
   guardId: idSchema.optional(),
   ...dateRangeShape,
+  includesReplaced: z.stringbool('Use true or false').optional().meta({
+    description: 'Adds the reports of other dates that have `replacedTexts`.',
+  }),
   ...createPageShape({ date: dateSchema, id: idSchema }),
 });
 
@@ -43,10 +55,21 @@ export const submitDailyReportSchema = z
     date: dateSchema,
     ...createDailyReportShape(z),
     submittedAt: timestampSchema.optional().meta({
-      description: 'A submission older than the stored one enters only the audit log.',
+      description:
+        'Without `expectedValues`, the older of this and the stored text goes to `replacedTexts`.',
+    }),
+    expectedValues: expectedValuesSchema.meta({
+      description: 'Makes the submission an edit of the texts that it lists.',
+    }),
+    restoredTextId: idSchema.optional().meta({
+      description: 'The item of `replacedTexts` that this edit restores.',
     }),
   })
   .meta({ id: 'DailyReportSubmission' });
+
+export const dismissReplacedTextSchema = z
+  .object({ replacedTextId: idSchema })
+  .meta({ id: 'ReplacedTextDismissal' });
 
 export const getDailyActivitySchema = z.object({
   siteId: idSchema,

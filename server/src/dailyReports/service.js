@@ -1,8 +1,16 @@
-import { canDeleteDailyReport, canReadDailyReport } from '@gatebook/domain/dailyReports';
+import {
+  canDeleteDailyReport,
+  canEditDailyReport,
+  canReadDailyReport,
+  getReportEdit,
+  hasSameReportText,
+  pickReportText,
+} from '@gatebook/domain/dailyReports';
 import { canReadAllSites } from '@gatebook/domain/roles';
 import { assessDeviceTime } from '@gatebook/domain/time';
 
 import { lockUser } from '../accounts/userQueries.js';
+import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logUserChange } from '../changeLog/writeTransaction.js';
 import { ApiError } from '../http/errors.js';
@@ -45,20 +53,30 @@ export async function resolveDailyReportId(db, user, requestedId, { siteId, date
   return report?.id ?? requestedId;
 }
 
-async function saveSubmission(db, user, id, submission) {
-  const { siteId, date, summary, notes = null, submittedAt } = submission;
-  const content = { summary, notes, submittedAt };
-  const report = await queries.lockDailyReportByKey(db, { guardId: user.id, siteId, date });
-  if (!report) {
-    const newReport = { id, siteId, guardId: user.id, date, ...content };
-    await queries.insertDailyReport(db, newReport);
-    await recordReportAudit(db, user, { action: 'create', newValues: newReport });
-    return;
-  }
+/** A stored time in the future comes from a wrong clock, and would outdate every submission. */
+function isOutdatedSubmission(report, { submittedAt }) {
+  return submittedAt < report.submittedAt && report.submittedAt <= new Date();
+}
 
-  // A device that was offline must not undo an edit made later on another device. A stored time in
-  // the future comes from a wrong clock, and would outdate every edit until then.
-  const isOutdated = submittedAt < report.submittedAt && report.submittedAt <= new Date();
+/** For an author who had loaded `report`. */
+async function editReport(db, user, report, submission) {
+  const changes = await checkEdit(db, report, getReportEdit(submission));
+  if (!isOutdatedSubmission(report, submission)) changes.submittedAt = submission.submittedAt;
+  await queries.updateDailyReportRow(db, report.id, { ...report, ...changes });
+  if (submission.restoredTextId) {
+    await queries.deleteReplacedText(db, report.id, submission.restoredTextId);
+  }
+  await recordReportAudit(db, user, { action: 'update', oldValues: report, newValues: changes });
+}
+
+/** For an author who had not loaded `report`. The later text wins, and the other one is kept. */
+async function replaceReport(db, user, report, content) {
+  const isOutdated = isOutdatedSubmission(report, content);
+  const [currentText, replacedText] = isOutdated ? [report, content] : [content, report];
+  const isKept = [currentText, ...report.replacedTexts].some((text) =>
+    hasSameReportText(text, replacedText)
+  );
+  if (!isKept) await queries.insertReplacedText(db, report.id, replacedText);
   if (!isOutdated) await queries.updateDailyReportRow(db, report.id, content);
   await recordReportAudit(db, user, {
     action: isOutdated ? 'submit_outdated' : 'update',
@@ -67,14 +85,49 @@ async function saveSubmission(db, user, id, submission) {
   });
 }
 
+async function saveSubmission(db, user, id, submission) {
+  const { siteId, date, submittedAt } = submission;
+  const content = { ...pickReportText(submission), submittedAt };
+  const report = await queries.lockDailyReportByKey(db, { guardId: user.id, siteId, date });
+  if (!report) {
+    const newReport = { id, siteId, guardId: user.id, date, ...content };
+    await queries.insertDailyReport(db, newReport);
+    await recordReportAudit(db, user, { action: 'create', newValues: newReport });
+  } else if (submission.expectedValues) {
+    await editReport(db, user, report, submission);
+  } else {
+    await replaceReport(db, user, report, content);
+  }
+}
+
 export async function submitDailyReport(db, user, id, submission) {
   const submissionTime = assessDeviceTime(submission.submittedAt);
   await saveSubmission(db, user, id, { ...submission, submittedAt: submissionTime.at });
   await flagRecord(db, user, 'daily_report', id, submissionTime);
 }
 
-export async function deleteDailyReport(db, user, id) {
+/** Does nothing for a text that has already been restored or dismissed. */
+export async function dismissReplacedText(db, user, id, { replacedTextId }) {
   const report = requireReadableReport(user, await queries.lockDailyReport(db, id));
+  if (!canEditDailyReport(user, report)) {
+    throw new ApiError('role_not_allowed', {
+      message: 'Only its author can change a daily report',
+    });
+  }
+  const replacedText = report.replacedTexts.find((text) => text.id === replacedTextId);
+  if (!replacedText) return;
+  await queries.deleteReplacedText(db, id, replacedTextId);
+  await recordReportAudit(db, user, {
+    action: 'dismiss_replaced_text',
+    oldValues: { id, siteId: report.siteId, guardId: user.id, ...pickReportText(replacedText) },
+  });
+}
+
+export async function deleteDailyReport(db, user, id) {
+  const { replacedTexts, ...report } = requireReadableReport(
+    user,
+    await queries.lockDailyReport(db, id)
+  );
   if (!canDeleteDailyReport(user, report)) throw new ApiError('site_not_allowed');
   await queries.deleteDailyReportRow(db, id);
   await recordReportAudit(db, user, { action: 'delete', oldValues: report });

@@ -19,7 +19,7 @@ export const ERROR_CATALOGUE = {
   delegation_not_allowed: { status: 403, message: 'You cannot send this for its author' },
   not_found: { status: 404, message: 'This record no longer exists' },
   duplicate_id: { status: 409, field: 'id', message: 'This record was already saved' },
-  edit_conflict: { status: 409, message: 'Someone else has changed this. Choose what to keep.' },
+  edit_conflict: { status: 409, message: 'Not saved: this was changed after you last saw it' },
   related_record_changed: { status: 409, message: 'A related record has just changed, try again' },
   body_too_large: { status: 413, message: 'The request is larger than 100 kB' },
   file_too_large: { status: 413, field: 'file', message: 'This file is too large' },

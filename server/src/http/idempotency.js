@@ -34,3 +34,8 @@ export async function findCommittedRecordId(db, context) {
   );
   return rows[0]?.recordId;
 }
+
+/** Rejects a repeat before a step that must not run twice. `runWrite` then answers it as a repeat. */
+export async function requireUncommittedRequest(db, context) {
+  if (await findCommittedRecordId(db, context)) throw new ApiError('idempotency_key_reused');
+}

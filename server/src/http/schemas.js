@@ -38,7 +38,10 @@ const fieldValuesSchema = z.record(z.string(), z.unknown());
 
 const conflictSchema = z
   .object({
-    currentValues: fieldValuesSchema,
+    currentValues: fieldValuesSchema.meta({
+      description: 'The edited fields that no longer have their expected values.',
+    }),
+    changedBy: z.guid().nullish(),
     changedByName: z.string().nullish(),
     changedAt: z.iso.datetime().optional(),
   })

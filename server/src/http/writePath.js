@@ -22,6 +22,8 @@ import { claimIdempotencyKey, findCommittedRecordId } from './idempotency.js';
  *   that can wait behind a change to its own user's access.
  * @property {(db, user, id, input) => Promise<string>} [resolveRecordId] Returns the ID of the
  *   record that an upsert writes.
+ * @property {(context) => Promise<void>} [verifyRepeat] Throws when a repeated request differs in a
+ *   value that the request hash omits.
  */
 
 async function runTransactionSteps(db, route, context, input) {
@@ -79,6 +81,7 @@ export async function runWrite(route, context) {
     const canBeRepeat = error instanceof ApiError && context.idempotencyKey;
     const recordId = canBeRepeat && (await findCommittedRecordId(context.db, context));
     if (!recordId) throw error;
+    await route.verifyRepeat?.(context);
     return readRepeatedWrite(route, context, recordId);
   }
 }

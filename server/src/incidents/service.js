@@ -20,7 +20,7 @@ const recordType = 'incident';
 
 const EVENTS_BY_STATUS = {
   open: 'this incident is still open',
-  closed: 'a supervisor has closed this incident',
+  closed: 'this incident has been closed',
 };
 
 /** Locks an incident, open or closed, for its reporter or a supervisor. */

@@ -23,6 +23,11 @@ export async function selectVideos(db, { cursor, limit }) {
   return rows;
 }
 
+export async function selectVideoIds(db) {
+  const { rows } = await db.query(`SELECT id FROM videos ORDER BY sort_order, id`);
+  return rows.map(({ id }) => id);
+}
+
 /** A video without `order` goes last. */
 export async function insertVideo(db, video) {
   await db.query(

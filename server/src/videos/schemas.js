@@ -4,7 +4,7 @@ import { createVideoShape } from '@gatebook/domain/videoFields';
 import { z } from 'zod';
 
 import { createPageSchema, createPageShape } from '../http/pagination.js';
-import { createPatchSchema, idSchema } from '../http/schemas.js';
+import { createPatchSchema, expectedValuesSchema, idSchema } from '../http/schemas.js';
 
 const MAX_ORDER = 100_000;
 
@@ -38,6 +38,7 @@ export const reorderVideosSchema = z
     videoIds: z
       .array(idSchema, 'List the videos')
       .max(MAX_PAGE_SIZE, `List at most ${MAX_PAGE_SIZE} videos`),
+    expectedValues: expectedValuesSchema,
   })
   .meta({ id: 'TutorialVideoOrder' });
 

@@ -31,8 +31,9 @@ export async function updateVideo(db, user, id, edit) {
   });
 }
 
-export async function reorderVideos(db, user, _id, { videoIds }) {
+export async function reorderVideos(db, user, _id, edit) {
   await queries.lockVideos(db);
+  const { videoIds } = await checkEdit(db, { videoIds: await queries.selectVideoIds(db) }, edit);
   for (const [index, id] of videoIds.entries()) {
     const order = index + 1;
     const video = await getVideo(db, user, id);

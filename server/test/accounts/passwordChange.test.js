@@ -68,6 +68,25 @@ describe('POST /auth/password', () => {
     expect(response).toMatchObject({ status: 429, body: { code: 'password_change_throttled' } });
   });
 
+  test('counts no failed attempt for a retry', async ({ guard }) => {
+    for (let index = 0; index < 12; index += 1) {
+      await changePassword(guard).set('Idempotency-Key', 'key-1').expect(204);
+    }
+
+    const response = await postSignIn(guard.email, NEW_PASSWORD);
+
+    expect(response.status).toBe(200);
+  });
+
+  test('returns 422 when a key is reused with another password', async ({ guard }) => {
+    await changePassword(guard).set('Idempotency-Key', 'key-1').expect(204);
+    const passwords = { currentPassword: NEW_PASSWORD, newPassword: 'another replacement' };
+
+    const response = await changePassword(guard, passwords).set('Idempotency-Key', 'key-1');
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'idempotency_key_reused' } });
+  });
+
   test('applies one of two concurrent changes', async ({ guard }) => {
     const responses = await Promise.all([
       changePassword(guard),

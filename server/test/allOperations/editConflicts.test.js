@@ -9,6 +9,7 @@ import {
   OPERATIONS,
   sendRequest,
 } from '../support/validRequests/index.js';
+import { createBooking } from '../support/visitFixtures.js';
 
 const EDIT_NAMES = OPERATIONS.filter(({ method }) => method === 'patch').map(
   ({ operationId }) => operationId
@@ -61,9 +62,21 @@ describe.for(EDIT_NAMES)('%s', (requestName) => {
 });
 
 test.for([
-  ['deleteVisit (completed)', 'expected', 'Not deleted: this visitor has come and left'],
-  ['deleteIncident (closed)', 'open', 'Not deleted: a supervisor has closed this incident'],
-  ['deletePatrolSession', 'incomplete', 'Not deleted: this patrol is still in progress'],
+  [
+    'deleteVisit (completed)',
+    'expected',
+    'Not deleted: this visitor has come and left (recorded by Test admin)',
+  ],
+  [
+    'deleteIncident (closed)',
+    'open',
+    'Not deleted: this incident has been closed (recorded by Test admin)',
+  ],
+  [
+    'deletePatrolSession',
+    'incomplete',
+    'Not deleted: this patrol is still in progress (recorded by Test admin)',
+  ],
 ])('%s returns 409 for expectedStatus=%s', async ([requestName, expectedStatus, message]) => {
   const staff = await createAdminStaff();
   const request = await buildValidRequest(requestName, staff);
@@ -74,4 +87,37 @@ test.for([
   });
 
   expect(response).toMatchObject({ status: 409, body: { code: 'edit_conflict', message } });
+});
+
+describe('the conflict of an edit of two fields', () => {
+  async function sendEdit(user, { id, purpose, destination }) {
+    const edit = {
+      purpose: 'Audit',
+      destination: 'Level 2',
+      expectedValues: { purpose, destination },
+    };
+    const response = await user.patch(`/visits/${id}`, edit);
+    return response.body.conflict;
+  }
+
+  test('names nobody when two users changed them', async ({ guard, supervisor, admin }) => {
+    const booking = await createBooking(guard);
+    await supervisor.patch(`/visits/${booking.id}`, { purpose: 'Inspection' });
+    await admin.patch(`/visits/${booking.id}`, { destination: 'Level 9' });
+
+    expect(await sendEdit(guard, booking)).toEqual({
+      currentValues: { purpose: 'Inspection', destination: 'Level 9' },
+    });
+  });
+
+  test('includes the field that already has its new value', async ({ guard, supervisor }) => {
+    const booking = await createBooking(guard);
+    const changes = { purpose: 'Audit', destination: 'Level 9' };
+    await supervisor.patch(`/visits/${booking.id}`, changes);
+
+    expect(await sendEdit(guard, booking)).toMatchObject({
+      currentValues: changes,
+      changedBy: supervisor.id,
+    });
+  });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
+import { listSummaries, postReport, submitReport } from '../support/dailyReportFixtures.js';
 import {
   countSiteRows,
   createUser,
@@ -8,24 +9,6 @@ import {
   selectAuditEntries,
 } from '../support/fixtures.js';
 import { test } from '../support/siteTest.js';
-
-function postReport(user, fields) {
-  return user.post('/daily-reports', {
-    siteId: user.siteIds[0],
-    date: '2026-03-02',
-    summary: 'Quiet shift',
-    ...fields,
-  });
-}
-
-function submitReport(user, fields) {
-  return getSuccessBody(postReport(user, fields));
-}
-
-async function listSummaries(user, query) {
-  const { items } = await getSuccessBody(user.get('/daily-reports', query));
-  return items.map((report) => report.summary);
-}
 
 describe('POST /daily-reports', () => {
   test('creates a report with the client-generated ID', async ({ guard }) => {

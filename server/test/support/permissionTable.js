@@ -150,6 +150,7 @@ export const PERMISSION_TABLE = {
   'listDailyReports (by guard)':  [401, 200, 403, 200, 200, 200],
   submitDailyReport:              [401, 201, 201, 201, 201, 403],
   getDailyReport:                 [401, 200, 404, 200, 200, 200],
+  dismissReplacedText:            [401, 200, 404, 403, 403, 403],
   deleteDailyReport:              [401, 204, 404, 204, 204, 403],
   getDailyActivity:               [401, 200, 403, 200, 200, 200],
   getReport:                      [401, 403, 403, 200, 200, 200],

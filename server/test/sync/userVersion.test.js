@@ -28,6 +28,7 @@ test.for([
   ['removePatrolScan', 'supervisor'],
   ['deletePatrolSession', 'supervisor'],
   ['submitDailyReport', 'guard'],
+  ['dismissReplacedText', 'guard'],
   ['deleteDailyReport', 'supervisor'],
 ])(
   "%s by the %s changes only the version of the record's owner",

@@ -32,6 +32,18 @@ describe('tutorial videos', () => {
     expect(await listVideoIds(admin)).toEqual(videoIds);
   });
 
+  test('POST /videos/reorder returns 409 when the order has a third value', async ({ admin }) => {
+    const shownIds = await listVideoIds(admin);
+    await createVideo(admin);
+
+    const response = await admin.post('/videos/reorder', {
+      videoIds: shownIds.toReversed(),
+      expectedValues: { videoIds: shownIds },
+    });
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'edit_conflict' } });
+  });
+
   test('DELETE /videos/:id removes the video from the list', async ({ admin }) => {
     const video = await createVideo(admin);
 

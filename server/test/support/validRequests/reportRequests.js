@@ -23,8 +23,10 @@ function buildDailyReport({ site }) {
   };
 }
 
-function createDailyReport(staff) {
-  return getSuccessBody(staff.guard.post('/daily-reports', buildDailyReport(staff)));
+function createDailyReport(staff, fields) {
+  return getSuccessBody(
+    staff.guard.post('/daily-reports', { ...buildDailyReport(staff), ...fields })
+  );
 }
 
 export const reportRequests = {
@@ -33,6 +35,11 @@ export const reportRequests = {
   'listDailyReports (by guard)': (staff) => buildListRequest(staff, { guardId: staff.guard.id }),
   submitDailyReport: (staff) => ({ body: buildDailyReport(staff) }),
   getDailyReport: defineRecordRequest(createDailyReport),
+  async dismissReplacedText(staff) {
+    await createDailyReport(staff);
+    const { id, replacedTexts } = await createDailyReport(staff, { summary: 'Busy night' });
+    return { params: { id }, body: { replacedTextId: replacedTexts[0].id } };
+  },
   deleteDailyReport: defineRecordRequest(createDailyReport),
   getDailyActivity: ({ site, guard }) => ({
     query: { siteId: site.id, date: DATE, guardId: guard.id },
