@@ -22,6 +22,16 @@ export async function submitDailyReport(client, submission, requestOptions) {
   return data;
 }
 
+/**
+ * @param {import('./schema').ReplacedTextDismissal} dismissal
+ * @returns {Promise<import('./schema').DailyReport>}
+ */
+export async function dismissReplacedText(client, id, dismissal, requestOptions) {
+  const url = `/daily-reports/${id}/dismiss-replaced-text`;
+  const { data } = await client.post(url, dismissal, requestOptions);
+  return data;
+}
+
 export async function deleteDailyReport(client, id, requestOptions) {
   await client.delete(`/daily-reports/${id}`, requestOptions);
 }

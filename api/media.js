@@ -17,9 +17,9 @@ export async function uploadMedia(client, parts, requestOptions) {
 }
 
 /** Treats a 404 as success, so a retry needs no idempotency key. */
-export async function deleteMedia(client, id) {
+export async function deleteMedia(client, id, requestOptions) {
   try {
-    await client.delete(`/media/${id}`);
+    await client.delete(`/media/${id}`, requestOptions);
   } catch (error) {
     if (error.status !== 404) throw error;
   }

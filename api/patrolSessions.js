@@ -58,6 +58,7 @@ export async function removePatrolScan(client, id, removal) {
   return data;
 }
 
-export async function deletePatrolSession(client, id, reason) {
-  await client.delete(`/patrol-sessions/${id}`, { params: { reason } });
+/** @param {import('./schema').operations['deletePatrolSession']['parameters']['query']} params */
+export async function deletePatrolSession(client, id, params) {
+  await client.delete(`/patrol-sessions/${id}`, { params });
 }

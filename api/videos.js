@@ -7,6 +7,12 @@ export async function listVideos(client, params) {
   return data;
 }
 
+/** @returns {Promise<import('./schema').TutorialVideo>} */
+export async function getVideo(client, id) {
+  const { data } = await client.get(`/videos/${id}`);
+  return data;
+}
+
 /**
  * @param {import('./schema').NewTutorialVideo} video
  * @returns {Promise<import('./schema').TutorialVideo>}
@@ -25,8 +31,9 @@ export async function updateVideo(client, id, changes) {
   return data;
 }
 
-export async function reorderVideos(client, videoIds) {
-  await client.post('/videos/reorder', { videoIds });
+/** @param {import('./schema').TutorialVideoOrder} order */
+export async function reorderVideos(client, order) {
+  await client.post('/videos/reorder', order);
 }
 
 export async function deleteVideo(client, id) {

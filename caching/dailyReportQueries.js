@@ -9,9 +9,14 @@ export const dailyReportCollection = { name: 'dailyReports' };
 
 const dailyActivityCollection = { name: 'dailyActivity' };
 
-/** @param {{siteId?: string, guardId?: string, from?: string, to?: string}} filter */
+export function hasReplacedTexts(report) {
+  return report.replacedTexts?.length > 0;
+}
+
+/** @param {import('../api/schema').operations['listDailyReports']['parameters']['query']} filter */
 export function createDailyReportListQuery(selectedSite, filter) {
-  const { siteId, guardId, from, to } = filter;
+  const { siteId, guardId, from, to, includesReplaced } = filter;
+  const isInDateRange = ({ date }) => (!from || date >= from) && (!to || date <= to);
   return {
     key: JSON.stringify(filter),
     siteId: selectedSite.id,
@@ -20,8 +25,7 @@ export function createDailyReportListQuery(selectedSite, filter) {
     matchesRecord: (report) =>
       (!siteId || report.siteId === siteId) &&
       (!guardId || report.guardId === guardId) &&
-      (!from || report.date >= from) &&
-      (!to || report.date <= to),
+      (isInDateRange(report) || (includesReplaced && hasReplacedTexts(report))),
     compareRecords: compareDescending((report) => report.date),
   };
 }

@@ -1,5 +1,5 @@
 /**
- * The query of one record: a list of it alone, which is empty after a 404.
+ * The query of one record: a list of it alone, which is empty after a 404 or without an `id`.
  *
  * @returns {import('./queryLoader').Query}
  */
@@ -9,6 +9,7 @@ export function createRecordQuery(site, collection, id, getRecord) {
     siteId: site.id,
     collection,
     async fetchPage(client) {
+      if (!id) return { items: [], nextCursor: null };
       try {
         return { items: [await getRecord(client, id)], nextCursor: null };
       } catch (error) {

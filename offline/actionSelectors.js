@@ -30,14 +30,21 @@ export function isUploadAction(action) {
   return Boolean(getActionType(action.type).isUpload);
 }
 
-/** The pending actions that do not follow a blocking action on their record. */
+/**
+ * The pending actions, except those that follow a blocking action on their record, and the uploads
+ * of an edit whose conflict is unresolved.
+ */
 export const selectUnblockedActions = memoizeByIdentity((actions) => {
   const blockedRecordIds = new Set();
+  const blockedPhotoPaths = [];
+  const isBlocked = ({ recordId, payload }) =>
+    blockedRecordIds.has(recordId) || blockedPhotoPaths.includes(payload.photoPath);
   const unblockedActions = [];
   for (const action of actions) {
     if (action.status === 'rejected') {
       if (blocksLaterActions(action)) blockedRecordIds.add(action.recordId);
-    } else if (!blockedRecordIds.has(action.recordId)) {
+      if (action.lastError?.conflict) blockedPhotoPaths.push(...(action.photoPaths ?? []));
+    } else if (!isBlocked(action)) {
       unblockedActions.push(action);
     }
   }

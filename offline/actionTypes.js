@@ -13,6 +13,7 @@ import { watchlistActionTypes } from './watchlistActions';
  * @typedef {object} ActionType
  * @property {import('../caching/collections').Collection} collection
  * @property {boolean} [createsRecord] When rejected, it blocks the record's later actions.
+ * @property {boolean} [isCorrectedByEdit] See correctedCreates.js.
  * @property {string} [uploadType] The type of the actions that upload its `photoPaths`.
  * @property {boolean} [isUpload] Set by createUploadType. `requestOptions` then has the `file`.
  * @property {(client, action, requestOptions) => Promise<object | void>} sendAction Resolves with

@@ -1,27 +1,59 @@
-import { deleteDailyReport, submitDailyReport } from '../api/dailyReports';
-import { dailyReportCollection } from '../caching/dailyReportQueries';
+import { getReportEdit, pickReportText } from '@gatebook/domain/dailyReports';
+import { getChanges } from '@gatebook/domain/edits';
+
+import { deleteDailyReport, dismissReplacedText, submitDailyReport } from '../api/dailyReports';
+import { dailyReportCollection, hasReplacedTexts } from '../caching/dailyReportQueries';
 import { formatDate } from '../utils/dates';
 import { joinParts } from '../utils/text';
+
+function omitReplacedText(report, replacedTextId) {
+  return (report?.replacedTexts ?? []).filter(({ id }) => id !== replacedTextId);
+}
+
+function applySubmission(report, { recordId, siteId, userId, userName, payload }) {
+  const { siteName, siteTimezone, body } = payload;
+  const isEdit = report && body.expectedValues;
+  return {
+    ...pickReportText(isEdit ? { ...report, ...getChanges(getReportEdit(body)) } : body),
+    id: recordId,
+    siteId,
+    siteName,
+    siteTimezone,
+    guardId: userId,
+    guardName: userName,
+    date: body.date,
+    submittedAt: body.submittedAt,
+    replacedTexts: omitReplacedText(report, body.restoredTextId),
+  };
+}
 
 export const dailyReportActionTypes = {
   'dailyReport.submit': {
     collection: dailyReportCollection,
     sendAction: (client, { recordId, siteId, payload }, options) =>
       submitDailyReport(client, { ...payload.body, id: recordId, siteId }, options),
-    applyAction: (_report, { recordId, siteId, userId, userName, payload }) => ({
-      ...payload.body,
-      id: recordId,
-      siteId,
-      siteName: payload.siteName,
-      siteTimezone: payload.siteTimezone,
-      guardId: userId,
-      guardName: userName,
-    }),
+    applyAction: applySubmission,
     describeAction: ({ payload: { body } }) => ({
       title: `Daily report: ${formatDate(body.date, body.date)}`,
       details: joinParts(body.summary, body.notes),
     }),
-    getCorrection: () => ({ label: 'Correct', screen: 'DailyReport' }),
+    getCorrection: ({ lastError }) => ({
+      label: lastError?.conflict ? 'Choose' : 'Correct',
+      screen: 'DailyReport',
+    }),
+    getResponseWarning: (report) =>
+      hasReplacedTexts(report) ? 'This daily report has another version. See Home.' : null,
+  },
+
+  'dailyReport.dismissReplacedText': {
+    collection: dailyReportCollection,
+    sendAction: (client, { recordId, payload }, options) =>
+      dismissReplacedText(client, recordId, payload.body, options),
+    applyAction: (report, { payload: { body } }) =>
+      report && { ...report, replacedTexts: omitReplacedText(report, body.replacedTextId) },
+    describeAction: ({ payload: { date } }) => ({
+      title: `Dismiss other version of daily report: ${formatDate(date, date)}`,
+    }),
   },
 
   'dailyReport.delete': {
@@ -42,6 +74,11 @@ export function buildSubmitDailyReportAction(reportId, site, body) {
     recordId: reportId,
     payload: { siteName: site.name, siteTimezone: site.timezone, body },
   };
+}
+
+export function buildDismissReplacedTextAction({ id, date }, replacedTextId) {
+  const payload = { date, body: { replacedTextId } };
+  return { type: 'dailyReport.dismissReplacedText', recordId: id, payload };
 }
 
 export function buildDeleteDailyReportAction({ id, date, guardName }) {

@@ -1,3 +1,4 @@
+import { getChanges, hasChanges } from '@gatebook/domain/edits';
 import {
   buildIncidentClosure,
   INCIDENT_CATEGORY_LABELS,
@@ -5,6 +6,7 @@ import {
 } from '@gatebook/domain/incidents';
 import { parsePhotoId } from '@gatebook/domain/media';
 
+import { buildCorrectionEdit } from './correctedCreates';
 import { createUploadType } from './uploadType';
 import * as incidentsApi from '../api/incidents';
 import { deleteMedia } from '../api/media';
@@ -25,27 +27,52 @@ function describeIncidentFields({ severity, description }) {
 
 export function mergeIncidentChanges(incident, { body, removedPhotoPaths }) {
   const photoPaths = incident.photoPaths.filter((path) => !removedPhotoPaths.includes(path));
-  return { ...incident, ...body, photoPaths };
+  return { ...incident, ...getChanges(body), photoPaths };
+}
+
+function buildNewIncident({ recordId, siteId, createdAt, userId, userName, payload }) {
+  return {
+    ...payload.body,
+    id: recordId,
+    siteId,
+    reporterId: userId,
+    reporterName: userName,
+    status: 'open',
+    photoPaths: [],
+    createdAt,
+  };
+}
+
+/** The fields are sent first, so that a conflict deletes no photo. */
+async function sendIncidentEdit(client, { recordId, payload }, options) {
+  const { body, removedPhotoPaths } = payload;
+  // A photo-only edit sends no PATCH, which the server would reject for a closed incident.
+  if (hasChanges(body)) {
+    const incident = await incidentsApi.updateIncident(client, recordId, body, options);
+    if (!incident || removedPhotoPaths.length === 0) return incident;
+  }
+  for (const photoPath of removedPhotoPaths) {
+    await deleteMedia(client, parsePhotoId(photoPath), { onSiteVersion: options.onSiteVersion });
+  }
+  return incidentsApi.getIncident(client, recordId);
 }
 
 export const incidentActionTypes = {
   'incident.create': {
     collection: incidentCollection,
     createsRecord: true,
+    isCorrectedByEdit: true,
     uploadType: 'incident.addPhoto',
     sendAction: (client, { recordId: id, siteId, createdAt, payload }, options) =>
       incidentsApi.createIncident(client, { ...payload.body, id, siteId, createdAt }, options),
-    applyAction: (incident, { recordId, siteId, createdAt, userId, userName, payload }) =>
-      incident ?? {
-        ...payload.body,
-        id: recordId,
-        siteId,
-        reporterId: userId,
-        reporterName: userName,
-        status: 'open',
-        photoPaths: [],
-        createdAt,
-      },
+    applyAction: (incident, action) => incident ?? buildNewIncident(action),
+    getFollowUp(action, errorCode) {
+      if (errorCode !== 'duplicate_id') return null;
+      const { body: fields, earlierBodies, removedPhotoPaths = [] } = action.payload;
+      const body = buildCorrectionEdit(fields, earlierBodies);
+      const payload = { incident: buildNewIncident(action), body, removedPhotoPaths };
+      return { type: 'incident.update', payload };
+    },
     describeAction: ({ payload: { body } }) => ({
       title: `Incident: ${formatIncidentName(body)}`,
       details: describeIncidentFields(body),
@@ -56,12 +83,7 @@ export const incidentActionTypes = {
   'incident.update': {
     collection: incidentCollection,
     uploadType: 'incident.addPhoto',
-    async sendAction(client, { recordId, payload: { body, removedPhotoPaths } }, options) {
-      for (const photoPath of removedPhotoPaths) await deleteMedia(client, parsePhotoId(photoPath));
-      // A photo-only edit sends no PATCH, which the server would reject for a closed incident.
-      if (Object.keys(body).length === 0) return incidentsApi.getIncident(client, recordId);
-      return incidentsApi.updateIncident(client, recordId, body, options);
-    },
+    sendAction: sendIncidentEdit,
     applyAction: (incident, { payload }) =>
       incident?.status === 'open' ? mergeIncidentChanges(incident, payload) : incident,
     describeAction: ({ payload: { incident, body } }) => ({
@@ -71,7 +93,7 @@ export const incidentActionTypes = {
     getCorrection: ({ lastError }) =>
       UNCORRECTABLE_ERROR_CODES.includes(lastError?.code)
         ? null
-        : { label: 'Correct', screen: 'EditIncident' },
+        : { label: lastError?.conflict ? 'Choose' : 'Correct', screen: 'EditIncident' },
   },
 
   'incident.addPhoto': createUploadType({
@@ -99,9 +121,10 @@ export const incidentActionTypes = {
 
   'incident.delete': {
     collection: incidentCollection,
-    sendAction: (client, { recordId }, options) =>
-      incidentsApi.deleteIncident(client, recordId, options),
-    applyAction: () => undefined,
+    sendAction: (client, { recordId, payload: { expectedStatus } }, options) =>
+      incidentsApi.deleteIncident(client, recordId, { ...options, params: { expectedStatus } }),
+    applyAction: (incident, { payload: { expectedStatus = incident?.status } }) =>
+      incident?.status === expectedStatus ? undefined : incident,
     describeAction: ({ payload }) => ({
       title: `Delete incident: ${formatIncidentName(payload.incident)}`,
     }),
@@ -129,5 +152,6 @@ export function buildCloseIncidentAction(incident) {
 }
 
 export function buildDeleteIncidentAction(incident) {
-  return { type: 'incident.delete', recordId: incident.id, payload: { incident } };
+  const payload = { incident, expectedStatus: incident.status };
+  return { type: 'incident.delete', recordId: incident.id, payload };
 }

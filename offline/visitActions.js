@@ -1,7 +1,8 @@
 import { NOT_NOTIFIED_MESSAGE } from '@gatebook/domain/accessControlFields';
-import { pickFields } from '@gatebook/domain/edits';
+import { applyFields, getChanges, hasChanges, pickFields } from '@gatebook/domain/edits';
 import { calculateCheckOut, canTransitionVisit, isSameStay } from '@gatebook/domain/visits';
 
+import { buildVisitCorrectionEdit, sendNewVisit } from './correctedVisits';
 import { createDelayedFollowUp } from './delayedFollowUp';
 import * as visitsApi from '../api/visits';
 import { visitCollection } from '../caching/visitQueries';
@@ -48,8 +49,11 @@ function getCheckInWarning(visit) {
   );
 }
 
-export function mergeVisitChanges(visit, changes) {
-  return { ...visit, ...changes, visitor: { ...visit?.visitor, ...changes?.visitor } };
+function buildNewVisit(action) {
+  const { recordId: id, siteId, createdAt, payload } = action;
+  const fields = getChanges(payload.body);
+  const author = fields.status === 'on_site' ? getCheckInAuthor(action) : null;
+  return { ...fields, ...author, id, siteId, createdAt, visitorId: fields.visitor.id };
 }
 
 const checkInType = {
@@ -59,7 +63,7 @@ const checkInType = {
     if (cachedVisit && isSameStay(cachedVisit, body.checkInAt)) return cachedVisit;
     // The visitor is inside even when the booking was cancelled, deleted or used meanwhile.
     const visit = canApplyTransition(cachedVisit, 'on_site') ? cachedVisit : booking;
-    return { ...visit, ...body, ...getCheckInAuthor(action), status: 'on_site' };
+    return { ...visit, ...getChanges(body), ...getCheckInAuthor(action), status: 'on_site' };
   },
   isReplayedWhenRejected: () => true,
   describeAction: ({ payload: { visit, body } }) => ({
@@ -73,21 +77,13 @@ export const visitActionTypes = {
   'visit.create': {
     collection: visitCollection,
     createsRecord: true,
-    sendAction: (client, { recordId, siteId, payload }, options) =>
-      visitsApi.createVisit(client, { ...payload.body, id: recordId, siteId }, options),
-    applyAction(visit, action) {
-      if (visit) return visit;
-      const { recordId: id, siteId, createdAt, payload } = action;
-      const author = payload.body.status === 'on_site' ? getCheckInAuthor(action) : null;
-      return {
-        ...payload.body,
-        ...author,
-        id,
-        siteId,
-        createdAt,
-        visitorId: payload.body.visitor.id,
-      };
-    },
+    isCorrectedByEdit: true,
+    sendAction: sendNewVisit,
+    applyAction: (visit, action) => visit ?? buildNewVisit(action),
+    getFollowUp: (action, errorCode) =>
+      errorCode === 'duplicate_id'
+        ? buildUpdateVisitAction(buildNewVisit(action), buildVisitCorrectionEdit(action.payload))
+        : null,
     isReplayedWhenRejected: ({ payload }) => payload.body.status === 'on_site',
     describeAction: ({ payload: { body } }) => ({
       title: `${body.status === 'on_site' ? 'Walk-in' : 'Booking'}: ${body.visitor.fullName}`,
@@ -103,8 +99,10 @@ export const visitActionTypes = {
   'visit.update': {
     collection: visitCollection,
     sendAction: (client, { recordId, payload }, options) =>
-      visitsApi.updateVisit(client, recordId, payload.body, options),
-    applyAction: (visit, { payload }) => visit && mergeVisitChanges(visit, payload.body),
+      hasChanges(payload.body)
+        ? visitsApi.updateVisit(client, recordId, payload.body, options)
+        : visitsApi.getVisit(client, recordId),
+    applyAction: (visit, { payload }) => visit && applyFields(visit, getChanges(payload.body)),
     describeAction: ({ payload: { visit, body } }) => ({
       title: `Edit visit: ${visit.visitor.fullName}`,
       details: joinParts(body.visitor?.fullName, describeVisitFields(body)),

@@ -1,9 +1,9 @@
+import { isSameValue } from '@gatebook/domain/edits';
 import { PHOTO_LIMIT_MESSAGE } from '@gatebook/domain/incidents';
 import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
 import { MAX_PHOTO_SIDE_PX } from '@gatebook/domain/media';
 
 import { createMutex, ignoreError } from '../utils/async';
-import { pickChanges } from '../utils/changes';
 import { getErrorMessage } from '../utils/errors';
 
 /**
@@ -16,6 +16,7 @@ import { getErrorMessage } from '../utils/errors';
  * @property {object} context What the form needs, besides `values`, to build its action.
  * @property {object} defaultValues
  * @property {object} values
+ * @property {object} [seenRecord] The edited record as the user has seen it.
  * @property {string} updatedAt
  * @property {boolean} [isAwaitingPhotos] From opening the camera or picker until its photos are saved.
  * @property {boolean} [isQueued] From queueing its action until the form has the result.
@@ -29,8 +30,7 @@ const RETENTION_MS = 30 * DAY_MS;
 
 function isResumable(draft) {
   if (!draft?.formKey) return false;
-  const changes = pickChanges(draft.defaultValues, draft.values);
-  return draft.isAwaitingPhotos || Object.keys(changes).length > 0;
+  return draft.isAwaitingPhotos || !isSameValue(draft.values, draft.defaultValues);
 }
 
 function shouldPersist(draft) {

@@ -1,10 +1,10 @@
+import { listChangedPaths } from '@gatebook/domain/edits';
 import { createStore } from 'zustand/vanilla';
 
 import { selectLastUpdatedAt, selectRecords } from '../caching/cacheStore';
 import { rollCallCollection } from '../caching/rollCallQueries';
 import { buildSaveRollCallAction } from '../offline/rollCallActions';
 import { createMutex } from '../utils/async';
-import { pickChanges } from '../utils/changes';
 
 // A roll call is not resumed this long after `lastMarkedAt`, so the next one has no stale marks.
 const IDLE_TIMEOUT_MS = 4 * 60 * 60 * 1000;
@@ -99,7 +99,7 @@ export function createRollCallStore(stores, { createId }) {
         store.getState().rollCall.people.map((person) => [person.id, person])
       );
       const changedPeople = peopleOnSite.filter(
-        (person) => Object.keys(pickChanges(peopleById.get(person.id) ?? {}, person)).length > 0
+        (person) => listChangedPaths(peopleById.get(person.id), person).length > 0
       );
       if (changedPeople.length === 0) return;
       for (const person of changedPeople) {

@@ -1,4 +1,5 @@
 import { createAccessControlRefSchema } from '@gatebook/domain/accessControlFields';
+import { buildEdit } from '@gatebook/domain/edits';
 import { z } from 'zod';
 
 import { updateSite } from '../../api/sites';
@@ -8,21 +9,22 @@ import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import { URL_INPUT } from '../common/inputPresets';
+import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
-import { useValidatedForm } from '../common/useValidatedForm';
 
 const urlFormSchema = z.object({ accessControlRef: createAccessControlRefSchema(z) });
 
 export default function AccessControlUrlScreen() {
   const { site } = useSession();
   const sendSiteRequest = useSiteWrite();
-  const saveChanges = (changes) =>
-    sendSiteRequest((client) => updateSite(client, site.id, changes));
+  const saveEdit = (edit) => sendSiteRequest((client) => updateSite(client, site.id, edit));
 
-  const form = useValidatedForm({
+  const form = useEditForm({
     schema: urlFormSchema,
-    defaultValues: { accessControlRef: site.accessControlRef ?? '' },
-    onSubmit: saveChanges,
+    record: site,
+    fieldViews: { accessControlRef: { label: 'URL' } },
+    getFormValues: ({ accessControlRef }) => ({ accessControlRef: accessControlRef ?? '' }),
+    onSave: saveEdit,
     onSuccess: useSuccessHandler('URL saved'),
   });
 
@@ -30,7 +32,8 @@ export default function AccessControlUrlScreen() {
     recordName: 'link',
     confirmationMessage:
       'The access system will get no more check-ins or check-outs from this site.',
-    onDelete: () => saveChanges({ accessControlRef: null }),
+    onDelete: () =>
+      saveEdit(buildEdit(form.getSeenRecord(), { accessControlRef: null }, ['accessControlRef'])),
   };
 
   return (

@@ -14,15 +14,13 @@ import Card from '../common/Card';
 export default function SigningSecretCard() {
   const { feedback } = useStores();
   const { site } = useSession();
-  const { sendRequest } = useServerWrite();
+  const { sendRequest, sendReadRequest } = useServerWrite();
   const [secret, setSecret] = useState(null);
 
-  async function loadSecret(requestSecret) {
-    const response = await sendRequest((client) => requestSecret(client, site.id));
+  const [showSecret, isLoading] = useCommand(async () => {
+    const response = await sendReadRequest((client) => getAccessControlSecret(client, site.id));
     setSecret(response.secret);
-  }
-
-  const [showSecret, isLoading] = useCommand(() => loadSecret(getAccessControlSecret));
+  });
 
   const [replaceSecret] = useCommand(async () => {
     const isConfirmed = await feedback.requestConfirmation({
@@ -33,7 +31,8 @@ export default function SigningSecretCard() {
     });
     if (!isConfirmed) return;
     setSecret(null);
-    await loadSecret(replaceAccessControlSecret);
+    const response = await sendRequest((client) => replaceAccessControlSecret(client, site.id));
+    setSecret(response.secret);
   });
 
   return (

@@ -42,6 +42,7 @@ const ACTION_BADGES = {
   remove_photo: { label: 'Photo removed', tone: 'red' },
   close_shift: { label: 'Clock-out added', tone: 'amber' },
   submit_outdated: { label: 'Older version not applied', tone: 'grey' },
+  dismiss_replaced_text: { label: 'Other version dismissed', tone: 'grey' },
   replace_qr_value: { label: 'QR code replaced', tone: 'violet' },
   reset_password: { label: 'Password reset', tone: 'violet' },
   change_password: { label: 'Password changed', tone: 'violet' },

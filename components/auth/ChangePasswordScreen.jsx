@@ -1,5 +1,6 @@
 import { MIN_PASSWORD_LENGTH } from '@gatebook/domain/limits';
 import { createUserFields } from '@gatebook/domain/userFields';
+import { useRef } from 'react';
 import { z } from 'zod';
 
 import { changePassword } from '../../api/auth';
@@ -19,12 +20,26 @@ const passwordChangeSchema = z
 
 export default function ChangePasswordScreen() {
   const { sendRequest } = useServerWrite();
+  // The new password of the first request that got no response. It may be the current one now.
+  const unansweredPasswordRef = useRef(null);
+
+  async function submitPasswords({ currentPassword, newPassword }) {
+    const sendChange = (password) =>
+      sendRequest((client) => changePassword(client, { currentPassword: password, newPassword }));
+    try {
+      await sendChange(currentPassword);
+    } catch (error) {
+      if (error.isServerUnavailable) unansweredPasswordRef.current ??= newPassword;
+      if (error.code !== 'current_password_incorrect' || !unansweredPasswordRef.current)
+        throw error;
+      await sendChange(unansweredPasswordRef.current);
+    }
+  }
 
   const form = useValidatedForm({
     schema: passwordChangeSchema,
     defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
-    onSubmit: ({ currentPassword, newPassword }) =>
-      sendRequest((client) => changePassword(client, { currentPassword, newPassword })),
+    onSubmit: submitPasswords,
     onSuccess: useSuccessHandler('Password changed'),
   });
 

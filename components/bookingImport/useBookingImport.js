@@ -14,7 +14,7 @@ export function useBookingImport() {
   const { documentPicker } = useServices();
   const { sync } = useStores();
   const { site } = useSession();
-  const { sendRequest } = useServerWrite();
+  const { sendRequest, sendReadRequest } = useServerWrite();
   const [state, setState] = useState({});
   const { file, result } = state;
   // The steps share one useCommand, which makes them mutually exclusive.
@@ -23,7 +23,8 @@ export function useBookingImport() {
   useEffect(() => () => file?.releaseFile(), [file]);
 
   function uploadFile({ uploadPart }, options) {
-    return sendRequest((client) =>
+    const sendUpload = options.dryRun ? sendReadRequest : sendRequest;
+    return sendUpload((client) =>
       importBookings(client, uploadPart, { siteId: site.id, ...options })
     );
   }

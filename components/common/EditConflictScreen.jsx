@@ -1,6 +1,6 @@
-import { getFieldValue, listFieldPaths } from '@gatebook/domain/edits';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { getFieldValue } from '@gatebook/domain/edits';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import ActionButton from './ActionButton';
 import AppText from './AppText';
@@ -9,64 +9,77 @@ import Screen from './Screen';
 import ScreenFooter from './ScreenFooter';
 import ScrollContent from './ScrollContent';
 import SectionTitle from './SectionTitle';
+import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { colors, spacing } from '../../theme';
 
+function describeAuthor({ changedBy, changedByName }, user) {
+  if (changedBy === user.id) return { title: 'Already changed', name: 'You', label: 'Saved now' };
+  return {
+    title: 'Changed by someone else',
+    name: changedByName ?? 'Someone else',
+    label: changedByName ? `${changedByName}'s` : 'Theirs',
+  };
+}
+
+function formatGroup({ mainPath, format = String }, record) {
+  const value = getFieldValue(record, mainPath) ?? null;
+  return value === null ? 'None' : format(value, record);
+}
+
 /**
- * Shows both versions of each conflicting field. The colleague's is selected at first, so that
- * saving without reading replaces nothing.
+ * Shows both versions of each conflicting field. The saved one is selected at first, so that saving
+ * without reading replaces nothing.
  *
  * @param {object} props.conflict The `conflict` of useEditForm's result.
  * @param {string} props.submitLabel
  */
 export default function EditConflictScreen({ conflict, submitLabel }) {
-  const { currentValues, edit, record, fieldViews, changedByName, changedAt, wasQueued } = conflict;
+  const { groups, savedRecord, ownRecord, changedAt, wasQueued } = conflict;
+  const { user } = useSession();
   const { formatTimestamp } = useSiteTime();
-  const [ownPaths, setOwnPaths] = useState([]);
+  const [ownGroups, setOwnGroups] = useState([]);
 
-  function formatField(fields, path) {
-    const value = getFieldValue(fields, path);
-    const { format = String } = fieldViews[path];
-    return value === null ? 'None' : format(value, { ...record, ...fields });
+  useEffect(() => Keyboard.dismiss(), []);
+
+  function selectVersion(group, { isOwn }) {
+    const otherGroups = ownGroups.filter((ownGroup) => ownGroup !== group);
+    setOwnGroups(isOwn ? [...otherGroups, group] : otherGroups);
   }
 
-  function selectVersion(path, { isOwn }) {
-    const otherPaths = ownPaths.filter((ownPath) => ownPath !== path);
-    setOwnPaths(isOwn ? [...otherPaths, path] : otherPaths);
-  }
-
+  const author = describeAuthor(conflict, user);
   const timeText = changedAt ? ` (${formatTimestamp(changedAt)})` : '';
-  const causeText = wasQueued ? 'before your change was sent' : 'while you were editing';
+  const causeText = wasQueued ? 'before this change was sent' : 'while this form was open';
   return (
-    <Screen title="Changed by someone else">
+    <Screen title={author.title}>
       <ScrollContent>
         <AppText color={colors.muted}>
-          {`${changedByName ?? 'Someone'} edited this${timeText} ${causeText}. Choose what to keep.`}
+          {`${author.name} saved another version${timeText} ${causeText}. Choose what to keep.`}
         </AppText>
-        {listFieldPaths(currentValues).map((path) => (
+        {groups.map((group) => (
           <View
-            key={path}
+            key={group.mainPath}
             role="radiogroup"
-            aria-label={fieldViews[path].label}
+            aria-label={group.label}
             style={styles.field}>
-            <SectionTitle title={fieldViews[path].label} />
+            <SectionTitle title={group.label} />
             <RadioCard
-              label={changedByName ? `${changedByName}'s` : 'Theirs'}
-              text={formatField(currentValues, path)}
-              isSelected={!ownPaths.includes(path)}
-              onPress={() => selectVersion(path, { isOwn: false })}
+              label={author.label}
+              text={formatGroup(group, savedRecord)}
+              isSelected={!ownGroups.includes(group)}
+              onPress={() => selectVersion(group, { isOwn: false })}
             />
             <RadioCard
               label="Yours"
-              text={formatField(edit, path)}
-              isSelected={ownPaths.includes(path)}
-              onPress={() => selectVersion(path, { isOwn: true })}
+              text={formatGroup(group, ownRecord)}
+              isSelected={ownGroups.includes(group)}
+              onPress={() => selectVersion(group, { isOwn: true })}
             />
           </View>
         ))}
       </ScrollContent>
       <ScreenFooter>
-        <ActionButton label={submitLabel} onPress={() => conflict.onResolve(ownPaths)} />
+        <ActionButton label={submitLabel} onPress={() => conflict.onResolve(ownGroups)} />
       </ScreenFooter>
     </Screen>
   );

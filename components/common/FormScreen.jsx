@@ -44,39 +44,45 @@ export default function FormScreen({
   const navigation = useNavigation();
   const { feedback } = useStores();
   const { scrollViewRef, contentRef, errorViews } = useErrorScroll(form.submitCount);
+  // Back leads to where the conflict was opened: the form, or Pending changes.
+  const returnsToForm = Boolean(form.conflict) && !form.conflict.wasQueued;
 
-  usePreventRemove(form.hasUnsavedChanges || form.isSubmitting, async ({ data }) => {
-    // A submission cannot be cancelled, and the form must stay mounted to render its error.
-    if (form.isSubmitting) return;
-    if (form.conflict) {
-      form.conflict.onClose();
-      return;
+  usePreventRemove(
+    form.hasUnsavedChanges || form.isSubmitting || returnsToForm,
+    async ({ data }) => {
+      // A submission cannot be cancelled, and the form must stay mounted to render its error.
+      if (form.isSubmitting) return;
+      if (returnsToForm) {
+        form.conflict.onClose();
+        return;
+      }
+      const isConfirmed = await feedback.requestConfirmation({
+        title: 'Discard what you entered?',
+        message: 'It has not been saved.',
+        confirmLabel: 'Discard',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      });
+      if (!isConfirmed) return;
+      form.onDiscard?.();
+      navigation.dispatch(data.action);
     }
-    const isConfirmed = await feedback.requestConfirmation({
-      title: 'Discard what you entered?',
-      message: 'It has not been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    form.onDiscard?.();
-    navigation.dispatch(data.action);
-  });
+  );
 
   async function handleDelete() {
     await deletion.onDelete();
     form.closeForm(navigation.goBack);
   }
 
-  if (form.conflict)
-    return <EditConflictScreen conflict={form.conflict} submitLabel={submitLabel} />;
-
   const deleteButton = deletion && <DeleteButton {...deletion} onDelete={handleDelete} />;
 
   return (
     <FormProvider {...form.methods}>
-      <Screen title={title} headerActions={headerActions ?? deleteButton}>
+      {form.conflict && <EditConflictScreen conflict={form.conflict} submitLabel={submitLabel} />}
+      <Screen
+        title={title}
+        headerActions={headerActions ?? deleteButton}
+        isHidden={Boolean(form.conflict)}>
         <KeyboardAwareScrollView
           ref={scrollViewRef}
           bottomOffset={KEYBOARD_CLEARANCE}

@@ -15,10 +15,19 @@ const TAB_ROOT_EDGES = ['top', 'left', 'right'];
  * @param {string} [props.title] When omitted, the header is a TabHeader.
  * @param {React.ReactNode} [props.headerActions]
  * @param {boolean} [props.isTabRoot]
+ * @param {boolean} [props.isHidden] Its children stay mounted.
  */
-export default function Screen({ title, headerActions, isTabRoot = false, children }) {
+export default function Screen({
+  title,
+  headerActions,
+  isTabRoot = false,
+  isHidden = false,
+  children,
+}) {
   return (
-    <SafeAreaView edges={isTabRoot ? TAB_ROOT_EDGES : undefined} style={styles.screen}>
+    <SafeAreaView
+      edges={isTabRoot ? TAB_ROOT_EDGES : undefined}
+      style={[styles.screen, isHidden && styles.hidden]}>
       {title ? (
         <ScreenHeader title={title} actions={headerActions} />
       ) : (
@@ -32,4 +41,5 @@ export default function Screen({ title, headerActions, isTabRoot = false, childr
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
+  hidden: { display: 'none' },
 });

@@ -1,18 +1,20 @@
-import { useLayoutEffect, useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
-import { useValidatedForm } from './useValidatedForm';
+import { useEditForm } from './useEditForm';
 import { useStores } from '../../contexts/storesContext';
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 
 /**
- * A useValidatedForm whose content is kept as a draft until it is submitted or discarded. A stored
- * draft replaces `defaultValues` and `context`, so the form resumes exactly as it was left. The
+ * A useEditForm whose content is kept as a draft until it is submitted or discarded. A stored draft
+ * replaces `defaultValues`, `initialRecord` and `context`, so the form resumes as it was left. The
  * correction of a rejected action is not stored, since the queue holds that action.
  *
  * @param {string} options.formKey Forms with the same key resume each other's drafts.
  * @param {string} options.label What the user calls the record, such as "incident".
- * @param {object} [options.context] JSON that `buildAction` needs, such as the edited record.
- * @param {(values: object, context: object) => object} options.buildAction Replaces `onSubmit`.
+ * @param {object} options.defaultValues
+ * @param {object} [options.context] JSON that `buildAction` needs, such as a new record's ID.
+ * @param {(submission: {edit, values, seenRecord, context}) => object} options.buildAction Replaces
+ *   `onSave`.
  */
 export function useDraftForm({ formKey, label, context, defaultValues, buildAction, ...options }) {
   const { formDrafts } = useStores();
@@ -21,28 +23,33 @@ export function useDraftForm({ formKey, label, context, defaultValues, buildActi
   const [resumedDraft] = useState(() => formDrafts.findDraft(draftFields.formKey));
   const [draft] = useState(() => resumedDraft ?? formDrafts.buildDraft(draftFields));
 
-  const form = useValidatedForm({
+  const form = useEditForm({
     ...options,
+    correctedAction,
     defaultValues: draft.defaultValues,
-    onSubmit: (values) =>
-      formDrafts.submitDraft(draft.id, buildAction(values, draft.context), submitAction),
+    initialRecord: draft.seenRecord ?? options.initialRecord,
+    onSave(edit, values, { seenRecord }) {
+      const actionInput = buildAction({ edit, values, seenRecord, context: draft.context });
+      return formDrafts.submitDraft(draft.id, actionInput, submitAction);
+    },
   });
   const { reset, setValue, subscribe } = form.methods;
+
+  // react-hook-form mutates its values object, so the draft takes a copy.
+  const saveDraft = useEffectEvent((state) =>
+    formDrafts.updateDraft(draft.id, {
+      values: { ...state.values },
+      defaultValues: state.defaultValues,
+      seenRecord: form.getSeenRecord(),
+    })
+  );
 
   useLayoutEffect(() => formDrafts.openDraft(draft), [formDrafts, draft]);
 
   useLayoutEffect(() => {
     if (resumedDraft) reset(resumedDraft.values, { keepDefaultValues: true, keepFieldsRef: true });
-    return subscribe({
-      formState: { values: true },
-      // react-hook-form mutates its values object, so the draft takes a copy.
-      callback: (state) =>
-        formDrafts.updateDraft(draft.id, {
-          values: { ...state.values },
-          defaultValues: state.defaultValues,
-        }),
-    });
-  }, [formDrafts, draft, resumedDraft, reset, subscribe]);
+    return subscribe({ formState: { values: true }, callback: (state) => saveDraft(state) });
+  }, [resumedDraft, reset, subscribe]);
 
   function addPhotos(getSourceUris) {
     return formDrafts.addPhotos(draft.id, getSourceUris, (photoPaths) =>

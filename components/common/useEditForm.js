@@ -1,125 +1,110 @@
-import {
-  buildEdit,
-  getFieldValue,
-  isSameValue,
-  listChangedPaths,
-  listFieldPaths,
-  setFieldValue,
-} from '@gatebook/domain/edits';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { applyFields, listChangedPaths, pickFields } from '@gatebook/domain/edits';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { listFieldGroups } from './fieldViews';
+import { useEditSender } from './useEditSender';
+import { useSeenRecord } from './useSeenRecord';
 import { useValidatedForm } from './useValidatedForm';
 
-/** Returns the name and value of each input, such as `['vehicle.plate', 'WW 77']`. */
-function listInputs(formValues, namePrefix = '') {
-  return Object.entries(formValues).flatMap(([key, value]) =>
-    value && typeof value === 'object' && !Array.isArray(value)
-      ? listInputs(value, `${namePrefix}${key}.`)
-      : [[namePrefix + key, value]]
-  );
-}
-
-function applyFields(record, fields) {
-  return listFieldPaths(fields).reduce(
-    (result, path) => setFieldValue(result, path, getFieldValue(fields, path)),
-    record
-  );
+/** Adds both versions of the record, and the field `groups` to choose, to an error's `conflict`. */
+function describeConflict({ currentValues, ...change }, seenRecord, ownFields, fieldViews) {
+  const ownRecord = applyFields(seenRecord, ownFields);
+  const unseenValues = pickFields(currentValues, listChangedPaths(seenRecord, currentValues));
+  return {
+    ...change,
+    ownRecord,
+    savedRecord: applyFields(seenRecord, currentValues),
+    groups: listFieldGroups(fieldViews, listChangedPaths(ownRecord, unseenValues)),
+  };
 }
 
 /**
  * useValidatedForm for a record that other people can change too. Untouched inputs follow `record`.
  * It submits only the changed fields, and FormScreen lets the user resolve an `edit_conflict`.
  *
- * @param {object} [options.record] Its current version. Without an `id`, the form creates a record.
+ * @param {object} [options.record] Its current version.
+ * @param {object} [options.initialRecord] The version that the edit starts from, if it is older.
  * @param {(record: object) => object} options.getFormValues
  * @param {(values: object) => object} [options.getFields] Converts the schema's output to the
  *   record's fields.
- * @param {(edit: object, values: object, confirmation: unknown) => Promise<unknown>} options.onSave
- *   `edit` has `expectedValues`. For a new record it has all the fields instead.
- * @param {Record<string, {label: string, format?: Function}>} [options.fieldViews] How a conflict
- *   shows each field, by path. `format(value, record)` returns text.
+ * @param {Record<string, import('./fieldViews').FieldView>} [options.fieldViews] By field path.
+ * @param {(values: object, seenRecord: object) => unknown} [options.confirmSubmit]
+ * @param {(edit: object, values: object, details: {confirmation, seenRecord}) => Promise<unknown>}
+ *   options.onSave `edit` has `expectedValues`.
+ * @param {(fields: object) => Promise<unknown>} [options.onCreate] Called instead when `record` has
+ *   no `id`. `onSave` follows it if the record was created by a request whose response was lost.
  * @param {import('../../offline/queueStore').PendingAction} [options.correctedAction] A rejected
- *   action whose `payload.body` is an edit of `record`.
+ *   action whose `payload.body` is an edit of `initialRecord`.
  */
 export function useEditForm({
   record,
+  initialRecord = record ?? {},
   getFormValues,
   getFields = (values) => values,
+  fieldViews = {},
+  confirmSubmit,
   onSave,
-  fieldViews,
+  onCreate,
   correctedAction,
   ...formOptions
 }) {
   const { expectedValues = {}, ...rejectedChanges } = correctedAction?.payload.body ?? {};
-  // Each field has the value that was on the screen when the user first changed it.
-  const seenRecordRef = useRef(applyFields(record, expectedValues));
+  const seenRecord = applyFields(initialRecord, expectedValues);
+  const [defaultValues] = useState(
+    () => formOptions.defaultValues ?? getFormValues(applyFields(seenRecord, rejectedChanges))
+  );
   const [conflict, setConflict] = useState(() => {
     const storedConflict = correctedAction?.lastError?.conflict;
-    return storedConflict && { ...storedConflict, edit: rejectedChanges, wasQueued: true };
-  });
-  const [defaultValues] = useState(() => getFormValues(applyFields(record, rejectedChanges)));
-  const form = useValidatedForm({ ...formOptions, defaultValues, onSubmit: submitEdit });
-
-  /** The inputs that would show another value if the field at `path` had that of `fields`. */
-  function listAffectedInputs(path, fields) {
-    const seenRecord = seenRecordRef.current;
-    const seenValues = getFormValues(seenRecord);
-    const newValues = getFormValues(setFieldValue(seenRecord, path, getFieldValue(fields, path)));
-    return listInputs(newValues)
-      .map(([name, newValue]) => ({ name, newValue, seenValue: getFieldValue(seenValues, name) }))
-      .filter(({ newValue, seenValue }) => !isSameValue(newValue, seenValue));
-  }
-
-  function markFieldSeen(path, fields) {
-    seenRecordRef.current = setFieldValue(seenRecordRef.current, path, getFieldValue(fields, path));
-  }
-
-  function showField(path, fields) {
-    for (const { name, newValue } of listAffectedInputs(path, fields)) {
-      form.methods.setValue(name, newValue);
-      form.methods.resetField(name, { defaultValue: newValue });
-    }
-    markFieldSeen(path, fields);
-  }
-
-  const followRecord = useEffectEvent(() => {
-    const isUntouched = ({ name, seenValue }) =>
-      isSameValue(form.methods.getValues(name), seenValue);
-    for (const path of listChangedPaths(seenRecordRef.current, record)) {
-      if (listAffectedInputs(path, record).every(isUntouched)) showField(path, record);
-    }
+    if (!storedConflict) return null;
+    const queuedConflict = { ...storedConflict, wasQueued: true };
+    return describeConflict(queuedConflict, seenRecord, rejectedChanges, fieldViews);
   });
 
+  const form = useValidatedForm({
+    ...formOptions,
+    defaultValues,
+    confirmSubmit: confirmSubmit && ((values) => confirmSubmit(values, seen.getSeenRecord())),
+    onSubmit: submitValues,
+    onConflict: (newConflict, values) =>
+      setConflict(
+        describeConflict(newConflict, seen.getSeenRecord(), getFields(values), fieldViews)
+      ),
+  });
+  const seen = useSeenRecord(form.methods, {
+    seenRecord,
+    defaultValues,
+    getFormValues,
+    fieldViews,
+  });
+  const sendFields = useEditSender(seen, fieldViews);
+
+  function followRecord(currentRecord) {
+    // An open conflict holds the seen values from which its choices were made.
+    if (!conflict) seen.followFields(currentRecord);
+  }
+
+  const handleRecordChange = useEffectEvent(() => followRecord(record));
   useEffect(() => {
-    if (record?.id) followRecord();
+    if (record?.id) handleRecordChange();
   }, [record]);
 
-  async function submitEdit(values, confirmation) {
-    const fields = getFields(values);
-    if (!record?.id) return onSave(fields, values, confirmation);
-
-    // An input can show less than its field holds, such as a time without its seconds.
-    const changedPaths = listFieldPaths(fields).filter(
-      (path) => listAffectedInputs(path, fields).length > 0
-    );
-    const edit = buildEdit(seenRecordRef.current, fields, changedPaths);
-    try {
-      return await onSave(edit, values, confirmation);
-    } catch (error) {
-      if (error.conflict) setConflict({ ...error.conflict, edit });
-      throw error;
-    }
+  function submitValues(values, confirmation) {
+    return sendFields(getFields(values), {
+      sendCreate: record?.id ? undefined : onCreate,
+      sendEdit: (edit) => onSave(edit, values, { confirmation, seenRecord: seen.getSeenRecord() }),
+    });
   }
 
-  /** @param {string[]} ownPaths The fields that keep the user's value. */
-  function resolveConflict(ownPaths) {
-    const { currentValues, edit } = conflict;
-    for (const path of listFieldPaths(currentValues)) {
-      if (ownPaths.includes(path)) {
-        markFieldSeen(path, currentValues);
+  /** @param {object[]} ownGroups Those of `conflict.groups` that keep the user's values. */
+  function resolveConflict(ownGroups) {
+    for (const group of conflict.groups) {
+      const savedFields = pickFields(conflict.savedRecord, group.paths);
+      if (ownGroups.includes(group)) {
+        seen.markFieldsSeen(savedFields);
       } else {
-        markFieldSeen(path, edit);
-        showField(path, currentValues);
+        // showFields replaces only the inputs that differ from the seen record.
+        seen.markFieldsSeen(pickFields(conflict.ownRecord, group.paths));
+        seen.showFields(savedFields);
       }
     }
     setConflict(null);
@@ -128,10 +113,10 @@ export function useEditForm({
 
   return {
     ...form,
+    getSeenRecord: seen.getSeenRecord,
+    followRecord,
     conflict: conflict && {
       ...conflict,
-      record,
-      fieldViews,
       onResolve: resolveConflict,
       onClose: () => setConflict(null),
     },

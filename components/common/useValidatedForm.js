@@ -16,8 +16,17 @@ import { getErrorMessage } from '../../utils/errors';
  *   schema's output and the result of `confirmSubmit`.
  * @param {(result: unknown, values: object) => void} [options.onSuccess] Navigates away from the
  *   form.
+ * @param {(conflict: object, values: object) => void} [options.onConflict] Handles an error that has
+ *   a `conflict`, which then is not shown.
  */
-export function useValidatedForm({ schema, defaultValues, confirmSubmit, onSubmit, onSuccess }) {
+export function useValidatedForm({
+  schema,
+  defaultValues,
+  confirmSubmit,
+  onSubmit,
+  onSuccess,
+  onConflict,
+}) {
   const methods = useForm({ resolver: zodResolver(schema), defaultValues });
   const { isDirty, isSubmitting, submitCount, errors } = methods.formState;
   // A ref, because both presses of a double tap can arrive before the next render.
@@ -51,7 +60,8 @@ export function useValidatedForm({ schema, defaultValues, confirmSubmit, onSubmi
       const result = await onSubmit(values, confirmation);
       closeForm(() => onSuccess?.(result, values));
     } catch (error) {
-      showError(error);
+      if (error.conflict && onConflict) onConflict(error.conflict, values);
+      else showError(error);
     }
   }
 

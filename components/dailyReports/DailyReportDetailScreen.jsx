@@ -1,6 +1,7 @@
 import DailyActivityCard from './DailyActivityCard';
 import DailyReportMenu from './DailyReportMenu';
-import { useDailyReport } from './useDailyReports';
+import ReplacedTextCard from './ReplacedTextCard';
+import { useCanEditReport, useDailyReport } from './useDailyReports';
 import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { formatTimestamp, getLocalDate } from '../../utils/dates';
 import AppText from '../common/AppText';
@@ -17,6 +18,7 @@ export default function DailyReportDetailScreen({ route }) {
   const { formatDate } = useSiteTime();
   const now = useNow();
   const result = useDailyReport(route.params);
+  const canEdit = useCanEditReport(route.params);
 
   function formatSubmittedAt({ submittedAt, siteTimezone }) {
     return formatTimestamp(submittedAt, siteTimezone, getLocalDate(now, siteTimezone));
@@ -42,6 +44,10 @@ export default function DailyReportDetailScreen({ route }) {
                 <AppText selectable>{report.notes}</AppText>
               </Card>
             )}
+            {canEdit &&
+              report.replacedTexts?.map((text) => (
+                <ReplacedTextCard key={text.id} report={report} replacedText={text} />
+              ))}
             <DailyActivityCard {...route.params} />
             <FlagNotices flags={report.flags} />
             <DetailPanel

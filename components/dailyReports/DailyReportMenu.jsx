@@ -1,6 +1,7 @@
-import { canDeleteDailyReport, canEditDailyReport } from '@gatebook/domain/dailyReports';
+import { canDeleteDailyReport } from '@gatebook/domain/dailyReports';
 import { useNavigation } from '@react-navigation/native';
 
+import { useCanEditReport } from './useDailyReports';
 import { useStores } from '../../contexts/storesContext';
 import { useSession } from '../../hooks/useSession';
 import { buildDeleteDailyReportAction } from '../../offline/dailyReportActions';
@@ -11,9 +12,8 @@ import Panel from '../common/Panel';
 export default function DailyReportMenu({ report }) {
   const navigation = useNavigation();
   const { outbox } = useStores();
-  const { user, site } = useSession();
-  // DailyReportScreen submits to the selected site, so it cannot edit another site's report.
-  const canEdit = canEditDailyReport(user, report) && report.siteId === site.id;
+  const { user } = useSession();
+  const canEdit = useCanEditReport(report);
 
   function deleteReport() {
     navigation.goBack();

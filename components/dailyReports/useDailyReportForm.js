@@ -1,6 +1,10 @@
-import { createDailyReportShape, getDefaultReportTimestamp } from '@gatebook/domain/dailyReports';
-import { clampEndTime } from '@gatebook/domain/time';
-import { useEffect } from 'react';
+import {
+  createDailyReportShape,
+  getDefaultReportTimestamp,
+  hasSameReportText,
+  pickReportText,
+} from '@gatebook/domain/dailyReports';
+import { useEffect, useEffectEvent } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -16,12 +20,11 @@ import { useLatestShift } from '../timeClock/useShifts';
 
 const formSchema = z.object({ date: z.iso.date(), ...createDailyReportShape(z) });
 
+const EMPTY_REPORT = { summary: null, notes: null };
+const FIELD_VIEWS = { summary: { label: 'Summary' }, notes: { label: 'Notes' } };
+
 function getTextValues(report) {
   return { summary: report?.summary ?? '', notes: report?.notes ?? '' };
-}
-
-function hasSameText(first, second) {
-  return first.summary === second.summary && first.notes === second.notes;
 }
 
 /**
@@ -42,29 +45,38 @@ export function useDailyReportForm({ initialDate, onSuccess }) {
     formKey: initialDate ? `dailyReport/${initialDate}` : 'dailyReport',
     label: 'daily report',
     schema: formSchema,
+    initialRecord: rejectedReport?.expectedValues ? pickReportText(rejectedReport) : EMPTY_REPORT,
     defaultValues: {
       date: rejectedReport?.date ?? initialDate ?? shiftDate,
       ...getTextValues(rejectedReport),
     },
+    fieldViews: FIELD_VIEWS,
+    getFormValues: getTextValues,
+    getFields: pickReportText,
     confirmSubmit: confirmReplacement,
     buildAction: buildReportAction,
     onSuccess,
   });
-  const { control, getValues, reset, formState } = form.methods;
-  const prefilledValues = formState.defaultValues;
-  const date = useWatch({ control, name: 'date' });
+  const date = useWatch({ control: form.methods.control, name: 'date' });
   const [existingReport] = useDailyReport({ siteId: site.id, guardId: user.id, date }).items;
 
-  // Prefills the form when `existingReport` changes, unless the text fields have been edited.
-  useEffect(() => {
-    const savedValues = getTextValues(existingReport);
-    const hasOwnText = Boolean(rejectedReport) || !hasSameText(getValues(), prefilledValues);
-    if (!hasOwnText && !hasSameText(savedValues, prefilledValues)) reset({ date, ...savedValues });
-  }, [date, existingReport, rejectedReport, prefilledValues, getValues, reset]);
+  // The record depends on the `date` input, so useDraftForm cannot be given it.
+  const followReport = useEffectEvent(() => {
+    const seenValues = getTextValues(form.getSeenRecord());
+    // An edited form keeps both texts when its report is deleted.
+    const isEdited = !hasSameReportText(form.methods.getValues(), seenValues);
+    if (existingReport || !isEdited) form.followRecord(existingReport ?? EMPTY_REPORT);
+  });
 
-  /** Requests confirmation when the form was not prefilled with the text of `existingReport`. */
-  function confirmReplacement() {
-    if (!existingReport || hasSameText(getTextValues(existingReport), prefilledValues)) return true;
+  useEffect(() => followReport(), [existingReport]);
+
+  /** True when the user wrote a summary before `existingReport` was loaded. */
+  function replacesUnseenSummary(seenReport) {
+    return Boolean(existingReport) && seenReport.summary === null;
+  }
+
+  function confirmReplacement(_values, seenReport) {
+    if (!replacesUnseenSummary(seenReport)) return true;
     return feedback.requestConfirmation({
       title: `Replace your report for ${formatDate(date)}?`,
       message: `It now reads: ${existingReport.summary}`,
@@ -73,12 +85,14 @@ export function useDailyReportForm({ initialDate, onSuccess }) {
     });
   }
 
-  function buildReportAction(values) {
-    const now = clock.getTimestamp();
-    // The server keeps the latest `submittedAt`, so it must not precede that of `existingReport`.
-    const submittedAt = clampEndTime(existingReport?.submittedAt ?? now, now);
-    const reportId = existingReport?.id ?? newReportId;
-    return buildSubmitDailyReportAction(reportId, site, { ...values, submittedAt });
+  function buildReportAction({ edit, values, seenRecord }) {
+    const body = { ...values, submittedAt: clock.getTimestamp() };
+    if (!existingReport) return buildSubmitDailyReportAction(newReportId, site, body);
+    const confirmedValues = replacesUnseenSummary(seenRecord) && {
+      summary: existingReport.summary,
+    };
+    const expectedValues = { ...edit.expectedValues, ...confirmedValues };
+    return buildSubmitDailyReportAction(existingReport.id, site, { ...body, expectedValues });
   }
 
   return { form, date, existingReport };

@@ -1,4 +1,4 @@
-import { getDailyReportKey } from '@gatebook/domain/dailyReports';
+import { canEditDailyReport, getDailyReportKey } from '@gatebook/domain/dailyReports';
 import { useMemo } from 'react';
 
 import { createDailyReportListQuery } from '../../caching/dailyReportQueries';
@@ -28,4 +28,10 @@ export function useDailyReportList({ siteId, guardId, from, to }) {
 /** Queries a report by its key, since its ID can change when a pending submission is sent. */
 export function useDailyReport({ siteId, guardId, date }) {
   return useDailyReportList({ siteId, guardId, from: date, to: date });
+}
+
+/** A submission goes to the selected site, so it cannot edit another site's report. */
+export function useCanEditReport(report) {
+  const { user, site } = useSession();
+  return canEditDailyReport(user, report) && report.siteId === site.id;
 }

@@ -2,16 +2,17 @@ import { createVideoShape } from '@gatebook/domain/videoFields';
 import { z } from 'zod';
 
 import { formatVideoDuration, parseVideoDuration } from './videoDuration';
-import { createVideo, deleteVideo, updateVideo } from '../../api/videos';
+import { createVideo, deleteVideo, getVideo, updateVideo } from '../../api/videos';
 import { videoCollection } from '../../caching/videoQueries';
+import { usePolledRecord } from '../../hooks/usePolledRecord';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import { TIME_INPUT, URL_INPUT } from '../common/inputPresets';
+import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
-import { useValidatedForm } from '../common/useValidatedForm';
 
 const videoShape = createVideoShape(z);
 const videoFormSchema = z.object({
@@ -19,23 +20,30 @@ const videoFormSchema = z.object({
   durationSec: z.string().transform(parseVideoDuration).pipe(videoShape.durationSec),
 });
 
+const FIELD_VIEWS = {
+  title: { label: 'Title' },
+  durationSec: { label: 'Length', format: formatVideoDuration },
+  videoPath: { label: 'Link' },
+};
+
+function getVideoFormValues({ title = '', videoPath = '', durationSec }) {
+  return { title, videoPath, durationSec: durationSec ? formatVideoDuration(durationSec) : '' };
+}
+
 /** Edits `route.params.video`, or creates a video when it is undefined. */
 export default function EditVideoScreen({ route }) {
-  const video = route.params?.video;
+  const video = usePolledRecord(videoCollection, route.params?.video, getVideo);
   const id = useRecordId(video?.id);
   const { saveRecord, deleteRecord } = useServerWrite();
 
-  const form = useValidatedForm({
+  const form = useEditForm({
     schema: videoFormSchema,
-    defaultValues: {
-      title: video?.title ?? '',
-      videoPath: video?.videoPath ?? '',
-      durationSec: video ? formatVideoDuration(video.durationSec) : '',
-    },
-    onSubmit: (values) =>
-      saveRecord(videoCollection, (client) =>
-        video ? updateVideo(client, id, values) : createVideo(client, { ...values, id })
-      ),
+    record: video,
+    fieldViews: FIELD_VIEWS,
+    getFormValues: getVideoFormValues,
+    onCreate: (fields) =>
+      saveRecord(videoCollection, (client) => createVideo(client, { ...fields, id })),
+    onSave: (edit) => saveRecord(videoCollection, (client) => updateVideo(client, id, edit)),
     onSuccess: useSuccessHandler('Video saved'),
   });
 

@@ -20,9 +20,16 @@ export default function ManageVideosScreen({ navigation }) {
   const videos = result.items;
 
   const [moveVideo] = useCommand(async (video, offset) => {
-    const videoIds = videos.filter((other) => other !== video).map((other) => other.id);
+    const shownIds = videos.map(({ id }) => id);
+    const videoIds = shownIds.filter((id) => id !== video.id);
     videoIds.splice(videos.indexOf(video) + offset, 0, video.id);
-    await sendRequest((client) => reorderVideos(client, videoIds));
+    const edit = { videoIds, expectedValues: { videoIds: shownIds } };
+    try {
+      await sendRequest((client) => reorderVideos(client, edit));
+    } catch (error) {
+      if (error.conflict) await result.refreshQuery();
+      throw error;
+    }
     await result.refreshQuery();
   });
 

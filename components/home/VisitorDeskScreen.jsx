@@ -10,6 +10,7 @@ import { spacing } from '../../theme';
 import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 import { useIsTablet } from '../common/useIsTablet';
+import ReplacedReportReminders from '../dailyReports/ReplacedReportReminders';
 import RollCallButton from '../rollCall/RollCallButton';
 
 export default function VisitorDeskScreen() {
@@ -24,6 +25,7 @@ export default function VisitorDeskScreen() {
           <View style={columnStyle}>
             <Greeting />
             <DeskSummary />
+            <ReplacedReportReminders />
             <DeskTiles />
             {isTablet && <LatestArrivals />}
           </View>

@@ -19,7 +19,8 @@ export default function NewIncidentScreen({ navigation }) {
       ...correctedAction?.payload.body,
       photoPaths: correctedAction?.photoPaths,
     }),
-    buildAction: (values, context) => buildCreateIncidentAction(context.incidentId, values),
+    getFormValues: getIncidentFormValues,
+    buildAction: ({ values, context }) => buildCreateIncidentAction(context.incidentId, values),
     onSuccess: useSuccessHandler('Incident reported'),
   });
 

@@ -5,9 +5,11 @@ import { getParkingRuleFormValues, parkingRuleFormSchema } from './parkingRuleFo
 import { createParkingRule, deleteParkingRule, updateParkingRule } from '../../api/parkingRules';
 import { parkingRuleCollection } from '../../caching/parkingRuleQueries';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
+import { useRecordId } from '../../hooks/useRecordId';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
 import { formatMoney } from '../../utils/money';
+import { joinParts } from '../../utils/text';
 import FieldRow from '../common/FieldRow';
 import FormPickerField from '../common/FormPickerField';
 import FormScreen from '../common/FormScreen';
@@ -17,14 +19,22 @@ import { CODE_INPUT } from '../common/inputPresets';
 import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 
-const formatRuleAmount = (amountMinor, rule) => formatMoney(amountMinor, rule.currency);
+function formatPrice(currency, { ratePerHourMinor, dailyCapMinor }) {
+  return joinParts(
+    `${formatMoney(ratePerHourMinor, currency)} an hour`,
+    dailyCapMinor === null ? 'no daily cap' : `daily cap ${formatMoney(dailyCapMinor, currency)}`
+  );
+}
 
 const FIELD_VIEWS = {
   vehicleType: { label: 'Vehicle type', format: (type) => VEHICLE_TYPE_LABELS[type] },
-  currency: { label: 'Currency code' },
   graceMinutes: { label: 'Grace minutes' },
-  ratePerHourMinor: { label: 'Rate per hour', format: formatRuleAmount },
-  dailyCapMinor: { label: 'Daily cap', format: formatRuleAmount },
+  currency: {
+    label: 'Price',
+    format: formatPrice,
+    linkedPaths: ['ratePerHourMinor', 'dailyCapMinor'],
+    isUnit: true,
+  },
 };
 
 /** Edits `route.params.rule`, or creates it when it has no ID. */
@@ -32,18 +42,19 @@ export default function ParkingRuleScreen({ route }) {
   const rule = useLiveRecord(parkingRuleCollection, route.params.rule);
   const { site } = useSession();
   const { saveRecord, deleteRecord } = useServerWrite();
+  const id = useRecordId(rule.id);
 
   const form = useEditForm({
     schema: parkingRuleFormSchema,
     record: rule,
     fieldViews: FIELD_VIEWS,
     getFormValues: getParkingRuleFormValues,
-    onSave: (edit) =>
+    onCreate: (fields) =>
       saveRecord(parkingRuleCollection, (client) =>
-        rule.id
-          ? updateParkingRule(client, rule.id, edit)
-          : createParkingRule(client, { ...edit, siteId: site.id })
+        createParkingRule(client, { ...fields, id, siteId: site.id })
       ),
+    onSave: (edit) =>
+      saveRecord(parkingRuleCollection, (client) => updateParkingRule(client, id, edit)),
     onSuccess: useSuccessHandler('Rule saved'),
   });
 
@@ -52,7 +63,7 @@ export default function ParkingRuleScreen({ route }) {
     confirmationMessage:
       'Parking becomes free for this vehicle type. Completed visits keep their fees.',
     onDelete: () =>
-      deleteRecord(parkingRuleCollection, rule.id, (client) => deleteParkingRule(client, rule.id)),
+      deleteRecord(parkingRuleCollection, id, (client) => deleteParkingRule(client, id)),
   };
 
   return (

@@ -54,7 +54,7 @@ export default function PatrolCorrections({ session }) {
       isDestructive: true,
       async onSubmit(reason) {
         await deleteRecord(patrolSessionCollection, session.id, (client) =>
-          deletePatrolSession(client, session.id, reason)
+          deletePatrolSession(client, session.id, { reason, expectedStatus: session.status })
         );
         navigation.goBack();
         feedback.showMessage('Patrol deleted');

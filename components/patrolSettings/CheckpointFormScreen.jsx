@@ -3,46 +3,51 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 
 import { QR_REPLACEMENT_CONFIRMATION } from './qrReplacement';
-import { createCheckpoint, updateCheckpoint } from '../../api/checkpoints';
+import { createCheckpoint, getCheckpoint, updateCheckpoint } from '../../api/checkpoints';
 import { checkpointCollection } from '../../caching/patrolQueries';
 import { useStores } from '../../contexts/storesContext';
+import { usePolledRecord } from '../../hooks/usePolledRecord';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
 import { colors } from '../../theme';
-import { pickChanges } from '../../utils/changes';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import IconButton from '../common/IconButton';
+import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
-import { useValidatedForm } from '../common/useValidatedForm';
 
 const { newCheckpointShape, checkpointShape } = createPatrolFields(z);
 const createSchema = z.object(newCheckpointShape);
 const editSchema = z.object(checkpointShape);
 
+const FIELD_VIEWS = { name: { label: 'Name' }, qrValue: { label: 'QR value' } };
+
 /** Edits `route.params.checkpoint`, or creates one. LabelScannerScreen adds `scannedLabel`. */
 export default function CheckpointFormScreen({ navigation, route }) {
-  const { checkpoint, scannedLabel } = route.params ?? {};
+  const scannedLabel = route.params?.scannedLabel;
+  const checkpoint = usePolledRecord(checkpointCollection, route.params?.checkpoint, getCheckpoint);
   const { feedback } = useStores();
   const { site } = useSession();
   const { saveRecord } = useServerWrite();
   const id = useRecordId(checkpoint?.id);
 
-  const form = useValidatedForm({
+  const form = useEditForm({
     schema: checkpoint ? editSchema : createSchema,
-    defaultValues: { name: checkpoint?.name ?? '', qrValue: checkpoint?.qrValue ?? '' },
-    confirmSubmit({ qrValue }) {
-      const isReplacement = checkpoint && qrValue !== checkpoint.qrValue;
+    record: checkpoint,
+    fieldViews: FIELD_VIEWS,
+    getFormValues: ({ name, qrValue }) => ({ name: name ?? '', qrValue: qrValue ?? '' }),
+    confirmSubmit({ qrValue }, seenCheckpoint) {
+      const isReplacement = checkpoint && qrValue !== seenCheckpoint.qrValue;
       return !isReplacement || feedback.requestConfirmation(QR_REPLACEMENT_CONFIRMATION);
     },
-    onSubmit: (values) =>
+    onCreate: (fields) =>
       saveRecord(checkpointCollection, (client) =>
-        checkpoint
-          ? updateCheckpoint(client, id, pickChanges(checkpoint, values))
-          : createCheckpoint(client, { ...values, id, siteId: site.id })
+        createCheckpoint(client, { ...fields, id, siteId: site.id })
       ),
+    onSave: (edit) =>
+      saveRecord(checkpointCollection, (client) => updateCheckpoint(client, id, edit)),
     onSuccess: useSuccessHandler('Checkpoint saved'),
   });
 

@@ -2,16 +2,17 @@ import { createPatrolFields } from '@gatebook/domain/patrolFields';
 import { z } from 'zod';
 
 import RouteCheckpointsField from './RouteCheckpointsField';
+import { useCheckpointNames } from './useCheckpointNames';
 import { createPatrolRoute, deletePatrolRoute, updatePatrolRoute } from '../../api/patrolRoutes';
 import { patrolRouteCollection } from '../../caching/patrolQueries';
+import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
-import { pickChanges } from '../../utils/changes';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
+import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
-import { useValidatedForm } from '../common/useValidatedForm';
 
 const DEFAULT_DURATION_MIN = 30;
 
@@ -21,26 +22,40 @@ const formSchema = z.object({
   maxDurationMin: z.preprocess(Number, routeShape.maxDurationMin),
 });
 
+function getRouteFormValues({
+  name = '',
+  maxDurationMin = DEFAULT_DURATION_MIN,
+  checkpointIds = [],
+}) {
+  return { name, maxDurationMin: String(maxDurationMin), checkpointIds };
+}
+
 /** Edits `route.params.patrolRoute`, or creates a route when it is undefined. */
 export default function PatrolRouteFormScreen({ route }) {
-  const { patrolRoute } = route.params;
+  const patrolRoute = useLiveRecord(patrolRouteCollection, route.params.patrolRoute);
   const { site } = useSession();
   const { saveRecord, deleteRecord } = useServerWrite();
   const id = useRecordId(patrolRoute?.id);
+  const getCheckpointName = useCheckpointNames(patrolRoute);
 
-  const form = useValidatedForm({
+  const form = useEditForm({
     schema: formSchema,
-    defaultValues: {
-      name: patrolRoute?.name ?? '',
-      maxDurationMin: String(patrolRoute?.maxDurationMin ?? DEFAULT_DURATION_MIN),
-      checkpointIds: patrolRoute?.checkpointIds ?? [],
+    record: patrolRoute,
+    fieldViews: {
+      name: { label: 'Name' },
+      maxDurationMin: { label: 'Maximum minutes' },
+      checkpointIds: {
+        label: 'Checkpoints',
+        format: (ids) => ids.map(getCheckpointName).join(', '),
+      },
     },
-    onSubmit: (values) =>
+    getFormValues: getRouteFormValues,
+    onCreate: (fields) =>
       saveRecord(patrolRouteCollection, (client) =>
-        patrolRoute
-          ? updatePatrolRoute(client, id, pickChanges(patrolRoute, values))
-          : createPatrolRoute(client, { ...values, id, siteId: site.id })
+        createPatrolRoute(client, { ...fields, id, siteId: site.id })
       ),
+    onSave: (edit) =>
+      saveRecord(patrolRouteCollection, (client) => updatePatrolRoute(client, id, edit)),
     onSuccess: useSuccessHandler('Route saved'),
   });
 
@@ -59,7 +74,7 @@ export default function PatrolRouteFormScreen({ route }) {
       deletion={patrolRoute && deletion}>
       <FormTextField name="name" label="Name" isRequired nextField="maxDurationMin" />
       <FormTextField name="maxDurationMin" label="Maximum minutes" isRequired inputMode="numeric" />
-      <RouteCheckpointsField savedCheckpoints={patrolRoute?.checkpoints ?? []} />
+      <RouteCheckpointsField getCheckpointName={getCheckpointName} />
     </FormScreen>
   );
 }

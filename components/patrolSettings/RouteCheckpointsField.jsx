@@ -15,21 +15,14 @@ import PanelRow from '../common/PanelRow';
 import QueryPlaceholder from '../common/QueryPlaceholder';
 import SectionTitle from '../common/SectionTitle';
 
-/**
- * The `checkpointIds` of the enclosing form.
- *
- * @param {object[]} props.savedCheckpoints Supplies names until the site's checkpoints have loaded.
- */
-export default function RouteCheckpointsField({ savedCheckpoints }) {
+/** The `checkpointIds` of the enclosing form. */
+export default function RouteCheckpointsField({ getCheckpointName }) {
   const navigation = useNavigation();
   const { site } = useSession();
   const { field, fieldState } = useController({ name: 'checkpointIds' });
   const { value: selectedIds, onChange } = field;
   const result = useQuery(useMemo(() => createCheckpointsQuery(site), [site]));
 
-  const namesById = new Map(
-    [...savedCheckpoints, ...result.items].map(({ id, name }) => [id, name])
-  );
   const unselectedCheckpoints = result.items.filter(({ id }) => !selectedIds.includes(id));
   const emptyState = {
     title: result.items.length > 0 ? 'Every checkpoint is on this route' : 'No checkpoints yet',
@@ -42,7 +35,7 @@ export default function RouteCheckpointsField({ savedCheckpoints }) {
       {selectedIds.length > 0 ? (
         <CheckpointOrderList
           checkpointIds={selectedIds}
-          getName={(id) => namesById.get(id) ?? 'Deleted checkpoint'}
+          getName={getCheckpointName}
           onChange={onChange}
         />
       ) : (

@@ -1,24 +1,26 @@
 import { z } from 'zod';
 
 import GeofenceFields from './GeofenceFields';
-import { geofenceFormShape, getGeofenceFormValues } from './geofenceForm';
+import { GEOFENCE_FIELD_VIEWS, geofenceFormShape, getGeofenceFormValues } from './geofenceForm';
 import { updateSite } from '../../api/sites';
 import { useSession } from '../../hooks/useSession';
 import { useSiteWrite } from '../../hooks/useSiteWrite';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
+import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
-import { useValidatedForm } from '../common/useValidatedForm';
 
 const geofenceFormSchema = z.object(geofenceFormShape);
 
 export default function GeofenceScreen() {
   const { site } = useSession();
   const sendSiteRequest = useSiteWrite();
-  const form = useValidatedForm({
+  const form = useEditForm({
     schema: geofenceFormSchema,
-    defaultValues: getGeofenceFormValues(site),
-    onSubmit: (geofence) => sendSiteRequest((client) => updateSite(client, site.id, geofence)),
+    record: site,
+    fieldViews: GEOFENCE_FIELD_VIEWS,
+    getFormValues: getGeofenceFormValues,
+    onSave: (edit) => sendSiteRequest((client) => updateSite(client, site.id, edit)),
     onSuccess: useSuccessHandler('Geofence saved'),
   });
 

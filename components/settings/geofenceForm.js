@@ -34,3 +34,12 @@ export function getGeofenceFormValues(site) {
     geofenceRadiusM: String(site?.geofenceRadiusM ?? DEFAULT_RADIUS_M),
   };
 }
+
+export const GEOFENCE_FIELD_VIEWS = {
+  geofenceLat: {
+    label: 'Latitude and longitude',
+    format: (latitude, site) => `${latitude}, ${site.geofenceLng}`,
+    linkedPaths: ['geofenceLng'],
+  },
+  geofenceRadiusM: { label: 'Radius in metres' },
+};

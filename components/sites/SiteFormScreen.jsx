@@ -6,45 +6,62 @@ import TimezoneField from './TimezoneField';
 import { createSite, deleteSite, updateSite } from '../../api/sites';
 import { useStores } from '../../contexts/storesContext';
 import { useRecordId } from '../../hooks/useRecordId';
+import { useSession } from '../../hooks/useSession';
 import { useSiteWrite } from '../../hooks/useSiteWrite';
-import { pickChanges } from '../../utils/changes';
-import { getDeviceTimezone } from '../../utils/timezones';
+import { formatTimezone, getDeviceTimezone } from '../../utils/timezones';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import SectionTitle from '../common/SectionTitle';
 import { NAME_INPUT } from '../common/inputPresets';
-import { useValidatedForm } from '../common/useValidatedForm';
+import { useEditForm } from '../common/useEditForm';
 import GeofenceFields from '../settings/GeofenceFields';
-import { geofenceFormShape, getGeofenceFormValues } from '../settings/geofenceForm';
+import {
+  GEOFENCE_FIELD_VIEWS,
+  geofenceFormShape,
+  getGeofenceFormValues,
+} from '../settings/geofenceForm';
 
 const siteFormSchema = z.object({
   ...createSiteShape(z, IANAZone.isValidZone),
   ...geofenceFormShape,
 });
 
+const FIELD_VIEWS = {
+  name: { label: 'Site name' },
+  timezone: { label: 'Timezone', format: (timezone) => formatTimezone(timezone) },
+  ...GEOFENCE_FIELD_VIEWS,
+};
+
+function getSiteFormValues(site) {
+  return {
+    name: site.name ?? '',
+    timezone: site.timezone ?? getDeviceTimezone(),
+    ...getGeofenceFormValues(site),
+  };
+}
+
 /** Edits `route.params.site`, or creates a site when it is undefined. */
 export default function SiteFormScreen({ navigation, route }) {
-  const site = route.params?.site;
+  const initialSite = route.params?.site;
+  const site = useSession().sites.find(({ id }) => id === initialSite?.id) ?? initialSite;
   const siteId = useRecordId(site?.id);
   const { feedback } = useStores();
   const sendSiteRequest = useSiteWrite();
 
-  const form = useValidatedForm({
+  // A user's first site replaces the navigator, which unmounts this form before `onSuccess`.
+  async function saveSite(request) {
+    await sendSiteRequest(request);
+    feedback.showMessage(site ? 'Site saved' : 'Site created. Add its staff in More > Settings.');
+  }
+
+  const form = useEditForm({
     schema: siteFormSchema,
-    defaultValues: {
-      name: site?.name ?? '',
-      timezone: site?.timezone ?? getDeviceTimezone(),
-      ...getGeofenceFormValues(site),
-    },
-    async onSubmit(values) {
-      await sendSiteRequest((client) =>
-        site
-          ? updateSite(client, siteId, pickChanges(site, values))
-          : createSite(client, { ...values, id: siteId })
-      );
-      feedback.showMessage(site ? 'Site saved' : 'Site created. Add its staff in More > Settings.');
-    },
+    record: site,
+    fieldViews: FIELD_VIEWS,
+    getFormValues: getSiteFormValues,
+    onCreate: (fields) => saveSite((client) => createSite(client, { ...fields, id: siteId })),
+    onSave: (edit) => saveSite((client) => updateSite(client, siteId, edit)),
     onSuccess: () => navigation.goBack(),
   });
 

@@ -4,14 +4,15 @@ import { createUserFields } from '@gatebook/domain/userFields';
 import { z } from 'zod';
 
 import SiteMembershipField from './SiteMembershipField';
-import { createUser, updateUser } from '../../api/users';
+import { formatAccountSites } from './staffLabels';
+import { createUser, getUser, updateUser } from '../../api/users';
 import { staffCollection } from '../../caching/staffQueries';
 import { useStores } from '../../contexts/storesContext';
+import { usePolledRecord } from '../../hooks/usePolledRecord';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
 import { ignoreError } from '../../utils/async';
-import { pickChanges } from '../../utils/changes';
 import { ROLE_LABELS } from '../../utils/labels';
 import AppText from '../common/AppText';
 import FormPasswordField from '../common/FormPasswordField';
@@ -20,13 +21,17 @@ import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import SectionTitle from '../common/SectionTitle';
 import { EMAIL_INPUT, NAME_INPUT } from '../common/inputPresets';
-import { useValidatedForm } from '../common/useValidatedForm';
+import { useEditForm } from '../common/useEditForm';
 
 const newAccountSchema = z.object({
   ...createUserFields(z).userShape,
   siteIds: z.array(z.string()),
 });
 const existingAccountSchema = newAccountSchema.omit({ password: true });
+
+function getAccountFormValues({ displayName = '', email = '', password = '', role, siteIds }) {
+  return { displayName, email, password, role, siteIds };
+}
 
 /** Returns the confirmation message when `role` or `siteIds` removes access, or else null. */
 function describeAccessLoss(admin, account, { role, siteIds }) {
@@ -42,24 +47,31 @@ function describeAccessLoss(admin, account, { role, siteIds }) {
 
 /** Edits `route.params.account`, or creates an account when it is undefined. */
 export default function StaffFormScreen({ navigation, route }) {
-  const account = route.params?.account;
+  const account = usePolledRecord(staffCollection, route.params?.account, getUser);
   const accountId = useRecordId(account?.id);
   const { feedback, session } = useStores();
-  const { user, site } = useSession();
+  const { user, site, sites } = useSession();
   const { saveRecord } = useServerWrite();
   const canEditAllFields = !account || canAdministerAccount(user, account);
 
-  const form = useValidatedForm({
+  /** A corrected first password has no expected value, since the server cannot compare one. */
+  function saveEdit({ expectedValues: { password, ...expectedValues }, ...changes }) {
+    const edit = { ...changes, expectedValues };
+    return saveRecord(staffCollection, (client) => updateUser(client, accountId, edit));
+  }
+
+  const form = useEditForm({
     schema: account ? existingAccountSchema : newAccountSchema,
-    defaultValues: account ?? {
-      displayName: '',
-      email: '',
-      password: '',
-      role: 'guard',
-      siteIds: [site.id],
+    record: account ?? { role: 'guard', siteIds: [site.id] },
+    fieldViews: {
+      displayName: { label: 'Name' },
+      email: { label: 'Work email' },
+      role: { label: 'Role', format: (role) => ROLE_LABELS[role] },
+      siteIds: { label: 'Sites', format: (siteIds) => formatAccountSites({ siteIds }, sites) },
     },
-    confirmSubmit(values) {
-      const message = account && describeAccessLoss(user, account, values);
+    getFormValues: getAccountFormValues,
+    confirmSubmit(values, seenAccount) {
+      const message = account && describeAccessLoss(user, seenAccount, values);
       if (!message) return true;
       return feedback.requestConfirmation({
         title: 'Remove this access?',
@@ -68,13 +80,10 @@ export default function StaffFormScreen({ navigation, route }) {
         isDestructive: true,
       });
     },
-    onSubmit: (values) =>
-      saveRecord(staffCollection, (client) =>
-        account
-          ? updateUser(client, accountId, pickChanges(account, values))
-          : createUser(client, { ...values, id: accountId })
-      ),
-    onSuccess({ displayName }) {
+    onCreate: (fields) =>
+      saveRecord(staffCollection, (client) => createUser(client, { ...fields, id: accountId })),
+    onSave: saveEdit,
+    onSuccess(_account, { displayName }) {
       feedback.showMessage(account ? 'Changes saved' : `${displayName} can now sign in`);
       navigation.popTo('Staff');
       if (accountId === user.id) session.refreshSession().catch(ignoreError);

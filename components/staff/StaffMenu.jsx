@@ -18,7 +18,8 @@ export default function StaffMenu({ account }) {
   const canChangeAccess = account.id !== user.id && canAdministerAccount(user, account);
 
   async function saveActiveState(isActive) {
-    await saveRecord(staffCollection, (client) => updateUser(client, account.id, { isActive }));
+    const edit = { isActive, expectedValues: { isActive: account.isActive } };
+    await saveRecord(staffCollection, (client) => updateUser(client, account.id, edit));
     feedback.showMessage(isActive ? 'Account reactivated' : 'Account deactivated');
   }
 

@@ -1,12 +1,11 @@
 import TimeCorrectionForm from './TimeCorrectionForm';
-import { correctTimeEntry } from '../../api/timeEntries';
+import { correctTimeEntry, getTimeEntry } from '../../api/timeEntries';
 import { timeEntryCollection } from '../../caching/timeEntryQueries';
+import { usePolledRecord } from '../../hooks/usePolledRecord';
 import { useServerWrite } from '../../hooks/useServerWrite';
-import { useSiteTime } from '../../hooks/useSiteTime';
 
 export default function CorrectTimeEntryScreen({ route }) {
-  const { entry } = route.params;
-  const { formatTime } = useSiteTime();
+  const entry = usePolledRecord(timeEntryCollection, route.params.entry, getTimeEntry);
   const { saveRecord } = useServerWrite();
   return (
     <TimeCorrectionForm
@@ -14,9 +13,11 @@ export default function CorrectTimeEntryScreen({ route }) {
       submitLabel="Save correction"
       timeLabel={`Clock-${entry.kind} time`}
       entry={entry}
-      initialTime={formatTime(entry.at)}
-      onSubmit={(correction) =>
-        saveRecord(timeEntryCollection, (client) => correctTimeEntry(client, entry.id, correction))
+      editedEntry={entry}
+      onSubmit={(correction, expectedValues) =>
+        saveRecord(timeEntryCollection, (client) =>
+          correctTimeEntry(client, entry.id, { ...correction, expectedValues })
+        )
       }
     />
   );

@@ -8,8 +8,8 @@ import FormDateTimeFields, { timeOfDaySchema } from '../common/FormDateTimeField
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import RecordHeading from '../common/RecordHeading';
+import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
-import { useValidatedForm } from '../common/useValidatedForm';
 
 // The time input is named `at`, so that the server's `error.field` matches it.
 const correctionFormSchema = z.object({
@@ -22,23 +22,33 @@ const correctionFormSchema = z.object({
  * A screen on which a supervisor enters a time and the reason for it.
  *
  * @param {object} props.entry Supplies the heading and the default date.
- * @param {string} [props.initialTime]
- * @param {(correction: import('../../api/schema').TimeCorrection) => Promise<unknown>} props.onSubmit
+ * @param {object} [props.editedEntry] The entry whose time is corrected. Without it, the time starts
+ *   empty.
+ * @param {(correction: import('../../api/schema').TimeCorrection, expectedValues: object) =>
+ *   Promise<unknown>} props.onSubmit
  */
 export default function TimeCorrectionForm({
   title,
   submitLabel,
   timeLabel,
   entry,
-  initialTime = '',
+  editedEntry,
   onSubmit,
 }) {
-  const { timezone, getDate, formatTimestamp } = useSiteTime();
-  const form = useValidatedForm({
+  const { timezone, getDate, formatTime, formatTimestamp } = useSiteTime();
+  const form = useEditForm({
     schema: correctionFormSchema,
-    defaultValues: { date: getDate(entry.at), at: initialTime, reason: '' },
-    onSubmit: ({ date, at, reason }) =>
-      onSubmit({ at: combineDateAndTime(date, at, timezone), reason }),
+    record: editedEntry,
+    fieldViews: { at: { label: timeLabel, format: formatTimestamp } },
+    getFormValues: ({ at }) => ({
+      date: getDate(at ?? entry.at),
+      at: at ? formatTime(at) : '',
+      reason: '',
+    }),
+    getFields: ({ date, at }) => ({ at: combineDateAndTime(date, at, timezone) }),
+    // The server requires `at`, also when only the reason is new.
+    onSave: (edit, { reason }, { seenRecord }) =>
+      onSubmit({ at: edit.at ?? seenRecord.at, reason }, { at: seenRecord.at }),
     onSuccess: useSuccessHandler('Time saved'),
   });
 

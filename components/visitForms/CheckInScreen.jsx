@@ -54,7 +54,8 @@ export default function CheckInScreen({ navigation, route }) {
     return screening.requestDecision(getArrival(values));
   }
 
-  async function submitEntryDecision(edit, values, { isDenied, hits, watchlistAdmission }) {
+  async function submitEntryDecision(edit, values, { confirmation }) {
+    const { isDenied, hits, watchlistAdmission } = confirmation;
     if (isDenied) await screening.denyEntry(getArrival(values), hits);
     else await checkInVisitor({ ...edit, watchlistAdmission });
   }

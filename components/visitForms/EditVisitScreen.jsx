@@ -33,6 +33,7 @@ export default function EditVisitScreen({ route }) {
 
   const form = useEditForm({
     record: visit,
+    initialRecord: correctedAction?.payload.visit,
     correctedAction,
     schema: isBooking ? bookingFormSchema : walkInSchema,
     fieldViews: {

@@ -15,10 +15,12 @@ function describeErasure({ watchlistEntryCount }) {
 /** Returns `eraseVisitor()`, which requests confirmation first. */
 export function useVisitorErasure({ id, fullName }, onErased) {
   const { feedback } = useStores();
-  const { sendRequest, saveRecord } = useServerWrite();
+  const { sendReadRequest, saveRecord } = useServerWrite();
 
   return async function eraseVisitor() {
-    const preview = await sendRequest((client) => visitorsApi.previewVisitorErasure(client, id));
+    const preview = await sendReadRequest((client) =>
+      visitorsApi.previewVisitorErasure(client, id)
+    );
     const isConfirmed = await feedback.requestConfirmation({
       title: `Erase ${fullName}?`,
       message: describeErasure(preview),

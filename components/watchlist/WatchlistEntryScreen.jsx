@@ -6,6 +6,7 @@ import {
   updateWatchlistEntry,
 } from '../../api/watchlist';
 import { watchlistEntryCollection } from '../../caching/watchlistQueries';
+import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
@@ -15,27 +16,38 @@ import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import SectionTitle from '../common/SectionTitle';
 import { CODE_INPUT, EMAIL_INPUT, NAME_INPUT } from '../common/inputPresets';
+import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
-import { useValidatedForm } from '../common/useValidatedForm';
+
+const FIELD_VIEWS = {
+  fullName: { label: 'Full name' },
+  phone: { label: 'Phone' },
+  email: { label: 'Email' },
+  plate: { label: 'Plate' },
+  reason: { label: 'Reason' },
+};
 
 /** Edits `route.params.entry`, or creates an entry when it is undefined. */
 export default function WatchlistEntryScreen({ route }) {
-  const entry = route.params?.entry;
+  const entry = useLiveRecord(watchlistEntryCollection, route.params?.entry);
   const { site } = useSession();
   const siteTime = useSiteTime();
   const { saveRecord, deleteRecord } = useServerWrite();
   const id = useRecordId(entry?.id);
-  const defaultValues = getEntryFormValues(entry, siteTime);
+  const getFormValues = (record) => getEntryFormValues(record, siteTime);
+  const formatLastDay = (expiresAt) => siteTime.formatDate(siteTime.getDate(expiresAt));
 
-  const form = useValidatedForm({
-    schema: createEntryFormSchema(defaultValues.lastDate, siteTime),
-    defaultValues,
-    onSubmit: (values) =>
+  const form = useEditForm({
+    schema: createEntryFormSchema(getFormValues(entry).lastDate, siteTime),
+    record: entry,
+    fieldViews: { ...FIELD_VIEWS, expiresAt: { label: 'Last day', format: formatLastDay } },
+    getFormValues,
+    onCreate: (fields) =>
       saveRecord(watchlistEntryCollection, (client) =>
-        entry
-          ? updateWatchlistEntry(client, id, values)
-          : createWatchlistEntry(client, { ...values, id, siteId: site.id })
+        createWatchlistEntry(client, { ...fields, id, siteId: site.id })
       ),
+    onSave: (edit) =>
+      saveRecord(watchlistEntryCollection, (client) => updateWatchlistEntry(client, id, edit)),
     onSuccess: useSuccessHandler('Entry saved'),
   });
 

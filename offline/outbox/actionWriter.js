@@ -2,6 +2,7 @@ import { buildUploads, diffUploads, selectDependentUploads } from './uploadActio
 import { selectDelegableActions } from './waitReasons';
 import { UserFacingError } from '../../utils/errors';
 import { getActionType } from '../actionTypes';
+import { addEarlierBodies } from '../correctedCreates';
 
 function throwStorageError(cause) {
   throw new UserFacingError(
@@ -56,6 +57,8 @@ export function createActionWriter({ queue, session, clock, createId }) {
    */
   async function replaceAction(action, actionInput) {
     const changes = resetAttemptState(actionInput);
+    if (getActionType(action.type).isCorrectedByEdit)
+      changes.payload = addEarlierBodies(action, changes);
     const uploadChanges = actionInput.photoPaths ? buildUploadChanges(action, actionInput) : {};
     const isReplaced = await queue
       .updateAction(action.id, changes, uploadChanges)

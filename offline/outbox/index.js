@@ -61,8 +61,9 @@ export function createOutbox({
     const newActionId = await actionWriter.replaceAction(action, actionInput);
     const result = await dispatcher.dispatchAction(newActionId);
     if (result.status !== 'rejected') return result;
+    const rejectedAction = queue.getState().actions.find(({ id }) => id === newActionId);
     // The form cannot correct an error that has a follow-up.
-    if (await actionWriter.replaceWithFollowUp({ ...actionInput, id: newActionId }, result.error)) {
+    if (await actionWriter.replaceWithFollowUp(rejectedAction, result.error)) {
       dispatcher.processRecords();
       return { status: 'queued' };
     }

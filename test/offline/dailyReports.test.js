@@ -7,6 +7,7 @@ import {
   buildSubmitDailyReportAction,
 } from '../../offline/dailyReportActions';
 import { TestDevice } from '../support/TestDevice';
+import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
 
 const fixture = setUpServer();
@@ -42,6 +43,29 @@ describe('an offline submission for a report that another device created', () =>
 
     expect(device.getVisibleRecords(dailyReportCollection)).toMatchObject([
       { id: serverReport.id, summary: 'Written offline' },
+    ]);
+  });
+
+  test('has the replaced text after a lost response and a restart', async () => {
+    device.failQueuedWrites(FAULTS.lostResponse);
+    await device.syncWithServer();
+    await device.restartApp();
+
+    await device.goOnline();
+
+    expect(device.getVisibleRecords(dailyReportCollection)).toMatchObject([
+      { replacedTexts: [{ summary: 'Quiet shift' }] },
+    ]);
+  });
+
+  test('has the replaced text at the next sign-in when it was sent after a handover', async () => {
+    await device.stores.session.signOut();
+    await device.goOnline();
+
+    await device.signIn(fixture.guard);
+
+    expect(device.getVisibleRecords(dailyReportCollection)).toMatchObject([
+      { replacedTexts: [{ summary: 'Quiet shift' }] },
     ]);
   });
 

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
+import { selectSeverity } from '../support/pickerSteps';
 import {
   createFakeSite,
   fillFields,
@@ -18,24 +19,11 @@ beforeEach(async () => {
   await renderSignedIn(fixture.server, supervisor);
 });
 
-/** Emits the event of the native picker, which iOS shows in a sheet and Android over the field. */
-const selectCriticalSeverity = Platform.select({
-  async ios() {
-    await pressButton(/^Severity/);
-    const nativeEvent = { newValue: 'critical', newIndex: 3 };
-    fireEvent((await screen.findAllByLabelText('Severity')).at(-1), 'change', { nativeEvent });
-    await pressButton('Done');
-  },
-  async android() {
-    fireEvent(await screen.findByLabelText('Severity'), 'select', { nativeEvent: { position: 3 } });
-  },
-});
-
 test("a form submits the value of the platform's picker", async () => {
   await pressButton('Incident');
   await fillFields({ Description: 'Barrier hit by a van' });
 
-  await selectCriticalSeverity();
+  await selectSeverity('critical');
   await pressButton('Report incident');
 
   await screen.findByText('Incident reported');

@@ -5,6 +5,7 @@ import {
   createTestSite,
   fillFields,
   pressButton,
+  pressDialogButton,
   pressLabel,
   renderSignedIn,
   restoreConnection,
@@ -23,6 +24,7 @@ async function openBooking() {
     server,
     services,
     editAsColleague: (changes) => supervisor.patch(`/visits/${id}`, changes),
+    postAsColleague: (actionName) => supervisor.post(`/visits/${id}/${actionName}`),
     fetchVisit: () => supervisor.get(`/visits/${id}`),
   };
 }
@@ -62,6 +64,30 @@ describe('Edit visit', () => {
     expect(await fetchVisit()).toMatchObject({ destination, purpose: 'Audit' });
   });
 
+  describe('after Back on the conflict screen', () => {
+    beforeEach(async () => {
+      const { editAsColleague } = await openEditForm();
+      await fillFields({ Destination: 'Level 2' });
+      await editAsColleague({ destination: 'Level 9' });
+      await pressButton('Save visit');
+      await screen.findByText('Changed by someone else');
+      await pressButton('Back');
+    });
+
+    test('has the typed value and no error', async () => {
+      expect(await screen.findByDisplayValue('Level 2')).toBeOnTheScreen();
+      expect(screen.queryByRole('alert')).toBeNull();
+    });
+
+    test('shows the conflict again at the next save', async () => {
+      await screen.findByText('Edit visit');
+
+      await pressButton('Save visit');
+
+      expect(await screen.findByLabelText("Mei Lin Chong's: Level 9")).toBeChecked();
+    });
+  });
+
   test('opens the conflict of a queued edit from Pending changes', async () => {
     const { server, services, editAsColleague, fetchVisit } = await openEditForm();
     server.switches.isOffline = true;
@@ -92,4 +118,24 @@ test("an offline check-in keeps a colleague's destination and vehicle", async ()
 
   await waitUntil(async () => (await fetchVisit()).status === 'on_site');
   expect(await fetchVisit()).toMatchObject({ destination: 'Level 9', vehicle: CAR, flags: [] });
+});
+
+test('the card of a rejected delete has the event and its author', async () => {
+  const { server, services, postAsColleague } = await openBooking();
+  await pressButton('Booking details');
+  await pressButton(/^Delete/);
+  server.switches.isOffline = true;
+  await pressDialogButton(/^Delete this/, 'Delete');
+  await screen.findByText(/deleted · waiting to send$/);
+  await postAsColleague('check-in');
+  await postAsColleague('check-out');
+
+  restoreConnection(server, services);
+  await pressLabel(/1 change not sent/);
+
+  expect(
+    await screen.findByText(
+      'Not deleted: this visitor has come and left (recorded by Mei Lin Chong)'
+    )
+  ).toBeOnTheScreen();
 });

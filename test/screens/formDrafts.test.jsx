@@ -117,6 +117,19 @@ test("a resumed incident edit keeps a supervisor's later change of another field
   ]);
 });
 
+test("a resumed incident edit conflicts with a supervisor's later change of its field", async () => {
+  const incident = await reportIncident(guard);
+  await openEditForm(/^Hole cut in the fence/);
+  await fillFields({ Description: 'Hole behind the generator' });
+  await restartAppAfterStoring('Hole behind the generator');
+  await supervisor.patch(`/incidents/${incident.id}`, { description: 'Police ref 4471' });
+
+  await openEditForm(/^Police ref 4471/);
+  await pressButton('Save incident');
+
+  expect(await screen.findByLabelText('Theirs: Police ref 4471')).toBeChecked();
+});
+
 describe('a daily report draft after another device submitted a report', () => {
   beforeEach(async () => {
     await pressButton('Daily report');

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { startTemporaryServer } from '../../dev/localServer/localServer';
+import { blockReads } from '../support/conflictSteps';
 import {
   createTestSite,
   fillFields,
@@ -125,6 +126,35 @@ describe('Help videos', () => {
     await pressButton('Move Fire doors up');
 
     await waitFor(() => expect(getListedTitles()).toEqual(['Fire doors', 'Clock in']));
+  });
+
+  test('reloads the list instead of reordering it when it has changed', async () => {
+    await screen.findByLabelText('Move Fire doors up');
+    const video = {
+      title: 'Patrol',
+      durationSec: 40,
+      videoPath: '/tutorials/patrol.mp4',
+      order: 0,
+    };
+    await fixture.admin.post('/videos', video);
+
+    await pressButton('Move Fire doors up');
+
+    await screen.findByText('Not saved: this was changed after you last saw it');
+    expect(getListedTitles()).toEqual(['Patrol', 'Clock in', 'Fire doors']);
+  });
+
+  test('an edit keeps an unseen change of another field', async () => {
+    await pressButton('Edit Fire doors');
+    await fillFields({ Title: 'Fire exits' });
+    blockReads(fixture.server);
+    const [, { id }] = await listVideos();
+    await fixture.admin.patch(`/videos/${id}`, { durationSec: 90 });
+
+    await pressButton('Save video');
+
+    await screen.findByText('Video saved');
+    expect((await listVideos())[1]).toMatchObject({ title: 'Fire exits', durationSec: 90 });
   });
 
   test('deletes a video', async () => {

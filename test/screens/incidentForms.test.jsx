@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { reportIncident } from '../../dev/sampleData/incidents';
+import { rejectFirstAction } from '../support/conflictSteps';
 import { SAMPLE_PNG } from '../support/fakePhotos';
 import { listServerIncidents } from '../support/incidentActionSteps';
 import {
@@ -33,15 +34,6 @@ async function getSentIncidents() {
 async function pickPhotos(expectedCount) {
   await pressButton('From library');
   await screen.findByText(`Photos (${expectedCount} of 5)`);
-}
-
-/** Rejects the first queued action, and restores the connection. */
-async function rejectFirstAction() {
-  await pressButton(/^Offline/);
-  await pressButton('Move to Not sent');
-  await pressDialogButton('Stop sending this change?', 'Stop sending');
-  await screen.findByText('Not sent');
-  restoreConnection(fixture.server, services);
 }
 
 describe('New incident', () => {
@@ -183,7 +175,7 @@ describe('an incident reported offline with two photos', () => {
   });
 
   test('preserves its photos through a correction', async () => {
-    await rejectFirstAction();
+    await rejectFirstAction(fixture.server, services);
 
     await pressButton('Correct');
     await fillFields({ Description: 'Barrier hit by a truck' });
@@ -198,7 +190,7 @@ describe('an incident reported offline with two photos', () => {
   });
 
   test('shows its photo count in the discard dialog', async () => {
-    await rejectFirstAction();
+    await rejectFirstAction(fixture.server, services);
 
     await pressButton('Discard');
 
@@ -253,7 +245,7 @@ describe('Edit incident', () => {
     fixture.server.switches.isOffline = true;
     await replacePhoto();
     await saveEdit();
-    await rejectFirstAction();
+    await rejectFirstAction(fixture.server, services);
 
     await pressButton('Correct');
     await pressButton('Save incident');

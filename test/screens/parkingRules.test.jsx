@@ -74,7 +74,9 @@ describe('an existing rule', () => {
     await pressButton('Save rule');
 
     expect(
-      await screen.findByText('This needs a connection. Try again when you are online.')
+      await screen.findByText(
+        'No answer from the server, so this may or may not have gone through. It is safe to try again.'
+      )
     ).toBeOnTheScreen();
   });
 });

@@ -40,14 +40,17 @@ async function confirmWithReason(dialogTitle, buttonName) {
 test.each([
   ['guard', 1],
   ['supervisor', 2],
-])("of a guard's and a supervisor's patrol, the list of the %s has %i", async (role, expectedCount) => {
-  await recordPatrol(fixture.guard, route, { startedMinutesAgo: 60, endMinute: 5 });
-  await recordPatrol(fixture.supervisor, route, { startedMinutesAgo: 50, endMinute: 5 });
+])(
+  "of a guard's and a supervisor's patrol, the list of the %s has %i",
+  async (role, expectedCount) => {
+    await recordPatrol(fixture.guard, route, { startedMinutesAgo: 60, endMinute: 5 });
+    await recordPatrol(fixture.supervisor, route, { startedMinutesAgo: 50, endMinute: 5 });
 
-  await openHistory(fixture[role]);
+    await openHistory(fixture[role]);
 
-  expect(await screen.findAllByText('Incomplete')).toHaveLength(expectedCount);
-});
+    expect(await screen.findAllByText('Incomplete')).toHaveLength(expectedCount);
+  }
+);
 
 test('the history omits a patrol from before the last 7 days', async () => {
   await recordPatrol(fixture.guard, route, { startedMinutesAgo: 8 * 1440, endMinute: 5 });
@@ -103,4 +106,18 @@ test('a supervisor deletes a patrol', async () => {
   await confirmWithReason('Delete this patrol?', 'Delete');
 
   expect(await screen.findByText('No patrols')).toBeOnTheScreen();
+});
+
+test('a patrol that has ended since it was shown is not deleted', async () => {
+  const { id } = await openGuardPatrol();
+  await pressButton('Delete patrol');
+  await fixture.guard.post(`/patrol-sessions/${id}/end`);
+
+  await confirmWithReason('Delete this patrol?', 'Delete');
+
+  expect(
+    await screen.findByText(
+      'Not deleted: this patrol has ended incomplete (recorded by Amir Rahman)'
+    )
+  ).toBeOnTheScreen();
 });

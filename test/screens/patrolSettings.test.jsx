@@ -64,10 +64,10 @@ describe('checkpoints', () => {
 
     await pressButton('Save checkpoint');
 
-    expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^No answer from the server/)).toBeOnTheScreen();
   });
 
-  test("scanning an existing label fills the QR value and preserves the name", async () => {
+  test('scanning an existing label fills the QR value and preserves the name', async () => {
     await fillNewCheckpoint();
 
     await pressButton('Scan an existing label');

@@ -48,7 +48,7 @@ test('an item remains listed when marking it fails offline', async () => {
   await pressButton('Mark reviewed: Jonas Berg');
   await pressDialogButton('Mark as reviewed?', 'Mark reviewed');
 
-  await screen.findByText(/^This needs a connection/);
+  await screen.findByText(/^No answer from the server/);
   expect(screen.getByText('Jonas Berg')).toBeOnTheScreen();
 });
 

@@ -127,6 +127,19 @@ describe('the view of a supervisor', () => {
     expect((await listServerEntries(guard))[0].at).toMatch(/T22:30:00.000Z$/);
   });
 
+  test("shows a colleague's correction of the same time as a conflict", async () => {
+    const { guard, admin } = await openClockInDetail();
+    await pressButton('Correct time');
+    await fillFields({ 'Clock-in time': '630', Reason: 'Flat battery' });
+    const [{ id }] = await listServerEntries(guard);
+    const at = FIRST_DAY_START.plus({ hours: 8 }).toISO();
+    await admin.patch(`/time-entries/${id}`, { at, reason: 'Seen on CCTV' });
+
+    await pressButton('Save correction');
+
+    expect(await screen.findByLabelText(/^Sara Okoye's: .*08:00$/)).toBeChecked();
+  });
+
   test('closes a shift that has no clock-out', async () => {
     await openClockInDetail();
     await pressButton('Close shift');
@@ -177,7 +190,7 @@ describe('deleting an entry', () => {
 
     await submitDeletion('Duplicate');
 
-    await screen.findByText(/^This needs a connection/);
+    await screen.findByText(/^No answer from the server/);
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Duplicate');
   });
 });
