@@ -21,20 +21,24 @@ async function loadHistory(observer, site, records) {
  * Asserts that a snapshot from before `runWrite`, plus the changes since, equals a new snapshot. A
  * record outside the working set must equal the response to its own GET.
  *
- * @returns {Promise<object>} The follower's records, keyed by `collection/id`.
+ * @returns {Promise<object>} The working set and the history, keyed by `collection/id`.
  */
 export async function expectFeedToFollow(site, runWrite) {
   const observer = await createUser('guard', [site]);
   const follower = await createFeedClient(observer, site);
-  await loadHistory(observer, site, follower.records);
+  const historyFollower = await createFeedClient(observer, site);
+  await loadHistory(observer, site, historyFollower.records);
 
   await runWrite();
 
-  await follower.pullChanges();
-  const { records: expectedRecords } = await createFeedClient(observer, site);
-  for (const key of Object.keys(follower.records)) {
-    expectedRecords[key] ??= (await observer.get(`/${key}`)).body;
+  const { records: snapshotRecords } = await createFeedClient(observer, site);
+  for (const client of [follower, historyFollower]) {
+    await client.pullChanges();
+    const expectedRecords = { ...snapshotRecords };
+    for (const key of Object.keys(client.records)) {
+      expectedRecords[key] ??= (await observer.get(`/${key}`)).body;
+    }
+    expect(client.records).toEqual(expectedRecords);
   }
-  expect(follower.records).toEqual(expectedRecords);
-  return follower.records;
+  return historyFollower.records;
 }
