@@ -93,9 +93,10 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
   });
 
   test('rejects a photo that was queued after the incident was closed', async () => {
-    await closeIncident();
+    const { closedAt } = await closeIncident();
+    const queuedAt = new Date(Date.parse(closedAt) + 1000).toISOString();
 
-    await expect(uploadPhoto({ queuedAt: '2999-01-01T00:00:00Z' })).rejects.toMatchObject({
+    await expect(uploadPhoto({ queuedAt })).rejects.toMatchObject({
       code: 'incident_closed',
     });
   });

@@ -99,6 +99,8 @@ export async function startFaultProxy(targetUrl) {
   }
 
   async function getResponse(request, signal) {
+    // Faults read response bodies, so the target must not compress them.
+    delete request.headers['accept-encoding'];
     const applyFault = proxy.selectFault(request);
     const body = await readBuffer(request);
     return applyFault(() => forwardRequest(request, body, signal));
