@@ -28,7 +28,11 @@ function createPlatformProject(platform, testDirectories) {
     moduleNameMapper: { '^axios$': require.resolve('axios') },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setUpRenderer.js'],
-    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      // These builds are already compiled.
+      '/node_modules/react-native-(paper|screens|svg)/lib/commonjs/.+\\.js$',
+    ],
   };
 }
 
@@ -36,12 +40,14 @@ module.exports = {
   globalSetup: '<rootDir>/test/support/startSharedServer.js',
   globalTeardown: '<rootDir>/test/support/stopSharedServer.js',
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
-  // With a cold cache, a worker's first screen test also transforms React Native.
-  testTimeout: 300_000,
+  testSequencer: '<rootDir>/test/support/TestSequencer.js',
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // Globals are slow to read in Jest's sandbox, and the sample photos call Math for each pixel.
+      sandboxInjectedGlobals: ['Math'],
       roots: ['<rootDir>/test'],
       testPathIgnorePatterns: RENDERER_TEST_DIRECTORIES.map((name) => `<rootDir>/test/${name}/`),
     },

@@ -76,7 +76,9 @@ export async function submitSignIn({ email, password = TEST_PASSWORD }) {
 }
 
 export function waitUntilWorkingSetIsLoaded({ storage }) {
-  return waitUntil(() => [...storage.values.keys()].some((key) => key.includes(WORKING_SET_KEY_PART)));
+  return waitUntil(() =>
+    [...storage.values.keys()].some((key) => key.includes(WORKING_SET_KEY_PART))
+  );
 }
 
 /** Launches the app with a stored session, and waits until Home has its data. Returns the services. */

@@ -11,6 +11,9 @@ jest.mock(
 // Babel plugin cannot find.
 jest.mock('react-native-draggable-flatlist', () => require('react-native-draggable-flatlist/src'));
 
+// The preset's version is a jest.fn(), which records each of React's many calls.
+performance.now = () => Date.now();
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // HTTP responses update the stores at any time, so not every render can be inside act().
