@@ -1,11 +1,13 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { getChromiumLaunchOptions } from '../dev/localServer/chromium.js';
 
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // Each worker has a server with its own pools. PostgreSQL allows 100 connections by default.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -1,6 +1,7 @@
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell has no browser UI, which saves about a second of CPU time per page.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Playwright's launch options for the Chromium of CHROMIUM_PATH, or else the one on PATH. */
 export function getChromiumLaunchOptions() {
@@ -11,6 +12,6 @@ export function getChromiumLaunchOptions() {
     throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
   return {
     executablePath,
-    args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
+    args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'],
   };
 }
