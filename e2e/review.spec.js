@@ -12,7 +12,11 @@ function createLongVisit(user, site) {
   );
 }
 
-test('an item that is marked reviewed is removed from the list', async ({ app, site, supervisor }) => {
+test('an item that is marked reviewed is removed from the list', async ({
+  app,
+  site,
+  supervisor,
+}) => {
   await createLongVisit(supervisor, site);
   await app.signIn(supervisor);
   await app.openMenuEntry('Review list');

@@ -8,7 +8,7 @@ const RAW_VALUE_PATTERN =
 
 const fixture = setUpServer();
 
-test("audit entries are described without IDs, ISO timestamps or enum values", async () => {
+test('audit entries are described without IDs, ISO timestamps or enum values', async () => {
   const { site, supervisor } = fixture;
   await seedSampleData(fixture);
   const { items } = await fetchAllPages((page) =>

@@ -19,52 +19,51 @@ function createEntry(kind, fields) {
   return fixture.guard.post('/time-entries', buildTimeEntry(fixture.site, kind, fields));
 }
 
-  /** One shift with a missing clock-out, one ended and one open. */
-  async function createThreeShifts() {
-    await createEntry('in', { at: '2026-03-01T00:00:00.000Z' });
-    await createEntry('in', { at: START_AT });
-    await createEntry('out', { at: END_AT });
-    await createEntry('in', { at: '2026-03-03T00:00:00.000Z' });
-  }
+/** One shift with a missing clock-out, one ended and one open. */
+async function createThreeShifts() {
+  await createEntry('in', { at: '2026-03-01T00:00:00.000Z' });
+  await createEntry('in', { at: START_AT });
+  await createEntry('out', { at: END_AT });
+  await createEntry('in', { at: '2026-03-03T00:00:00.000Z' });
+}
 
-  test('pairs entries into shifts', async () => {
-    await createThreeShifts();
+test('pairs entries into shifts', async () => {
+  await createThreeShifts();
 
-    const { items } = await shiftsApi.listShifts(guardClient, {
-      siteId: fixture.site.id,
-      userId: fixture.guard.id,
-    });
-
-    expect(items).toMatchObject([
-      { endedAt: null, isOpen: true },
-      { startedAt: START_AT, endedAt: END_AT, outSiteId: fixture.site.id, isOpen: false },
-      { endedAt: null, isOpen: false },
-    ]);
+  const { items } = await shiftsApi.listShifts(guardClient, {
+    siteId: fixture.site.id,
+    userId: fixture.guard.id,
   });
 
-  test('totals the shifts of each person', async () => {
-    await createThreeShifts();
+  expect(items).toMatchObject([
+    { endedAt: null, isOpen: true },
+    { startedAt: START_AT, endedAt: END_AT, outSiteId: fixture.site.id, isOpen: false },
+    { endedAt: null, isOpen: false },
+  ]);
+});
 
-    const { items } = await shiftsApi.listShiftTotals(supervisorClient, {
-      siteId: fixture.site.id,
-      ...DATE_RANGE,
-    });
+test('totals the shifts of each person', async () => {
+  await createThreeShifts();
 
-    expect(items).toMatchObject([
-      { shiftCount: 3, missingOutCount: 1, hasOpenShift: true, workedMinutes: 480 },
-    ]);
+  const { items } = await shiftsApi.listShiftTotals(supervisorClient, {
+    siteId: fixture.site.id,
+    ...DATE_RANGE,
   });
 
+  expect(items).toMatchObject([
+    { shiftCount: 3, missingOutCount: 1, hasOpenShift: true, workedMinutes: 480 },
+  ]);
+});
 
-  test('finds a closed shift by its added clock-out', async () => {
-    const { id } = await createEntry('in', { at: START_AT });
-    const shift = await shiftsApi.closeShift(supervisorClient, id, {
-      at: END_AT,
-      reason: 'Forgot',
-    });
-
-    expect(await shiftsApi.getEntryShift(guardClient, shift.outEntryId)).toMatchObject({
-      id,
-      endedAt: END_AT,
-    });
+test('finds a closed shift by its added clock-out', async () => {
+  const { id } = await createEntry('in', { at: START_AT });
+  const shift = await shiftsApi.closeShift(supervisorClient, id, {
+    at: END_AT,
+    reason: 'Forgot',
   });
+
+  expect(await shiftsApi.getEntryShift(guardClient, shift.outEntryId)).toMatchObject({
+    id,
+    endedAt: END_AT,
+  });
+});

@@ -12,7 +12,9 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
     await createWalkIn('Noemí Díaz', { vehicle: SAMPLE_CAR });
     await createWalkIn('Kofi Mensah');
 
-    const { items } = await fixture.guard.get('/visitors', { params: { siteId: fixture.site.id, q: 'di' } });
+    const { items } = await fixture.guard.get('/visitors', {
+      params: { siteId: fixture.site.id, q: 'di' },
+    });
 
     expect(items).toMatchObject([
       {

@@ -35,7 +35,8 @@ test('an unknown record type and action get labels from their snake_case values'
     ...page,
     items: [{ ...page.items[0], recordType: 'key_loan', recordName: null, action: 'mark_lost' }],
   }));
-  server.selectFault = ({ url }) => (url.startsWith('/audit-entries') ? addUnknownType : FAULTS.none);
+  server.selectFault = ({ url }) =>
+    url.startsWith('/audit-entries') ? addUnknownType : FAULTS.none;
 
   await openMenuEntry('Audit log');
 

@@ -130,6 +130,8 @@ describe('after the geofence has moved', () => {
     await submitReason('Send');
 
     await waitUntilSelfieIsUploaded(guard);
-    expect(await listServerEntries(guard)).toMatchObject([{ overrideReason: 'Escorting a delivery' }]);
+    expect(await listServerEntries(guard)).toMatchObject([
+      { overrideReason: 'Escorting a delivery' },
+    ]);
   });
 });

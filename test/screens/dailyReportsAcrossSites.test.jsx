@@ -35,24 +35,24 @@ beforeEach(async () => {
   await screen.findByText('Depot shift');
 });
 
-  test("shows another site's report in that site's timezone", async () => {
-    await pressLabel(/Depot shift/);
+test("shows another site's report in that site's timezone", async () => {
+  await pressLabel(/Depot shift/);
 
-    expect(await screen.findByText(/^Mon 2 Mar.*, 15:00$/)).toBeOnTheScreen();
-  });
+  expect(await screen.findByText(/^Mon 2 Mar.*, 15:00$/)).toBeOnTheScreen();
+});
 
-  test("hides Delete for another site's report", async () => {
-    await pressLabel(/Depot shift/);
-    await screen.findByText('Last submitted');
+test("hides Delete for another site's report", async () => {
+  await pressLabel(/Depot shift/);
+  await screen.findByText('Last submitted');
 
-    expect(screen.queryByText('Delete daily report')).toBeNull();
-  });
+  expect(screen.queryByText('Delete daily report')).toBeNull();
+});
 
-  test("does not show another site's cached report as the selected site's", async () => {
-    server.switches.isOffline = true;
+test("does not show another site's cached report as the selected site's", async () => {
+  server.switches.isOffline = true;
 
-    await pressButton('Site: All sites');
-    await pressLabel('Harbour Tower');
+  await pressButton('Site: All sites');
+  await pressLabel('Harbour Tower');
 
-    expect(screen.queryByText('Depot shift')).toBeNull();
-  });
+  expect(screen.queryByText('Depot shift')).toBeNull();
+});

@@ -82,7 +82,9 @@ describe('Walk-in', () => {
 
     await submitWalkIn();
 
-    expect(await listServerVisitors()).toMatchObject([{ fullName: 'Noemí Díaz', phone: '019 777 3310' }]);
+    expect(await listServerVisitors()).toMatchObject([
+      { fullName: 'Noemí Díaz', phone: '019 777 3310' },
+    ]);
   });
 
   test('the same name without a selection creates another visitor', async () => {
