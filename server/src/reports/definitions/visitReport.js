@@ -50,12 +50,12 @@ export const visitReport = {
   recordName: 'Visits',
   columns: [
     {
-      width: 17,
+      width: 16,
       fields: { Visitor: 'full_name', Company: 'company', Phone: 'phone', Email: 'visitors.email' },
     },
     { width: 14, fields: { Host: 'host_name', Purpose: 'purpose', Destination: 'destination' } },
     {
-      width: 11,
+      width: 12,
       fields: {
         Status: getLabelSql('status', VISIT_STATUS_LABELS),
         'Booking code': 'booking_code',
