@@ -113,6 +113,28 @@ test('the reporter removes a photo and adds two', async ({ app, guard }) => {
   expect(await listPhotoCounts(guard)).toEqual([3]);
 });
 
+test("an offline edit keeps a supervisor's police reference after a choice", async ({ app, guard, supervisor }) => {
+  const { id } = await reportIncident(guard);
+  await app.signIn(guard);
+  await openIncident(app);
+  await app.setAirplaneMode(true);
+  await app.pressButton('Edit incident');
+  await app.getControl('combobox', 'Severity').selectOption('Low');
+  await app.fillFields({ Description: 'Fence cut behind the generator' });
+  await app.pressButton('Save incident');
+  await expect(app.getText('Incident saved · waiting to send')).toBeVisible();
+  const description = 'Fence cut, police ref 4471';
+  await supervisor.patch(`/incidents/${id}`, { description, severity: 'critical' });
+
+  await app.setAirplaneMode(false);
+  await app.pressButton('1 change not sent');
+  await app.pressButton('Choose');
+  await app.getControl('radio', 'Yours: Low').click();
+  await app.pressButton('Save incident');
+
+  await expect.poll(() => guard.get(`/incidents/${id}`)).toMatchObject({ description, severity: 'low' });
+});
+
 test('a swipe in the viewer shows the next photo', async ({ app, page, guard }) => {
   await reportIncident(guard, { pngs: [FENCE_PNG, SPILL_PNG] });
   await app.signIn(guard);

@@ -76,7 +76,9 @@ export function useEditForm({
     getFormValues,
     fieldViews,
   });
-  const sendFields = useEditSender(seen, fieldViews);
+  // An action that its user moved to "Not sent" may have been committed.
+  const mayBeCommitted = correctedAction && !correctedAction.lastError?.conflict;
+  const sendFields = useEditSender(seen, fieldViews, mayBeCommitted ? [rejectedChanges] : []);
 
   function followRecord(currentRecord) {
     // An open conflict holds the seen values from which its choices were made.

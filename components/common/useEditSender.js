@@ -14,14 +14,15 @@ import { listFieldGroups } from './fieldViews';
  * response may have been committed, so the next one corrects it.
  *
  * @param seen The result of useSeenRecord.
+ * @param {object[]} earlierFieldSets Those of such requests from before the form was opened.
  */
-export function useEditSender(seen, fieldViews) {
-  const unansweredFieldSetsRef = useRef([]);
+export function useEditSender(seen, fieldViews, earlierFieldSets) {
+  const unansweredFieldSetsRef = useRef(earlierFieldSets);
 
   function buildFormEdit(fields) {
     const editedPaths = [
       ...seen.listEditedPaths(fields),
-      ...unansweredFieldSetsRef.current.flatMap((sent) => listChangedPaths(sent, fields)),
+      ...unansweredFieldSetsRef.current.flatMap((sent) => listChangedPaths(applyFields(fields, sent), fields)),
     ];
     const paths = listFieldGroups(fieldViews, editedPaths).flatMap((group) => group.paths);
     return buildEdit(seen.getSeenRecord(), fields, paths);
@@ -31,7 +32,7 @@ export function useEditSender(seen, fieldViews) {
   function pickOwnValues(currentValues) {
     const isOwnValue = (path) =>
       unansweredFieldSetsRef.current.some(
-        (sent) => !listChangedPaths(sent, currentValues).includes(path)
+        (sent) => listFieldPaths(sent).includes(path) && !listChangedPaths(sent, currentValues).includes(path)
       );
     return pickFields(currentValues, listFieldPaths(currentValues).filter(isOwnValue));
   }

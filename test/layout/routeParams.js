@@ -1,4 +1,5 @@
 import { WATCHLISTED_NAME } from './support/layoutSite';
+import { hasReplacedTexts } from '../../caching/dailyReportQueries';
 import { listSiteItems } from '../../dev/localServer/apiSession';
 
 /** Returns `route.params` by screen name, for the screens that show or edit one sample record. */
@@ -18,7 +19,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
   const checkpoint = await findRecord('/checkpoints');
   const visitor = await findRecord('/visitors');
   const account = await findRecord('/users', {}, ({ id }) => id === user.id);
-  const { guardId, date } = await findRecord('/daily-reports');
+  const { guardId, date } = await findRecord('/daily-reports', {}, hasReplacedTexts);
   const [video] = (await user.get('/videos')).items;
 
   return {

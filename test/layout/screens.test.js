@@ -7,10 +7,11 @@ import { loadRouteParams } from './routeParams';
 import { CONTENT_STATES, MODAL_STATES } from './screenStates';
 import { createLayoutSite, padText } from './support/layoutSite';
 import { checkLayout, openEachTab, openScreen, renderLayoutSite } from './support/layoutSteps';
+import { createAccount, openApiSession } from '../../dev/localServer/apiSession';
 import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
 import { TEST_SITE } from '../../dev/testLogins';
 import { stackScreens } from '../../navigation/screens';
-import { createTestSite, renderApp, submitSignIn } from '../support/renderApp';
+import { createTestSite, fillFields, pressButton, renderApp, submitSignIn } from '../support/renderApp';
 
 const COMPONENTS_DIRECTORY = join(__dirname, '../../components');
 const MODAL_FRAME_NAMES = ['BottomSheet', 'DialogFrame'];
@@ -88,6 +89,23 @@ describe('with a site', () => {
     }
 
     expect(violations).toEqual([]);
+  });
+
+  test('EditConflictScreen has a valid layout', async () => {
+    const { site, user } = layoutSite;
+    const { id, email } = await createAccount(user, 'supervisor', [site.id]);
+    await user.patch(`/users/${id}`, { displayName: padText('Mei Lin Chong') });
+    const colleague = await openApiSession(server.baseUrl, email);
+    await openScreen('EditIncident', routeParams.EditIncident);
+    await fillFields({ Location: padText('West fence') });
+    await colleague.patch(`/incidents/${routeParams.EditIncident.incident.id}`, {
+      locationText: padText('North fence'),
+    });
+
+    await pressButton('Save incident');
+    await screen.findByText('Changed by someone else');
+
+    expect(await checkLayout('EditConflictScreen')).toEqual([]);
   });
 
   test('Clock has a valid layout offline and outside the geofence', async () => {

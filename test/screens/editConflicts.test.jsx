@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBooking } from '../../dev/sampleData/visitBuilders';
+import { failWrites, rejectFirstAction } from '../support/conflictSteps';
+import { FAULTS } from '../support/faultProxy';
 import {
   createTestSite,
   fillFields,
@@ -86,6 +88,25 @@ describe('Edit visit', () => {
 
       expect(await screen.findByLabelText("Mei Lin Chong's: Level 9")).toBeChecked();
     });
+  });
+
+  test('restores the first value when the corrected edit had been committed', async () => {
+    const { server, services, fetchVisit } = await openEditForm();
+    const { destination } = await fetchVisit();
+    failWrites(server, FAULTS.lostResponse);
+    await fillFields({ Destination: 'Level 2' });
+    await pressButton('Save visit');
+    await screen.findByText('Visit saved · waiting to send');
+    server.switches.isOffline = true;
+    failWrites(server, FAULTS.none);
+    await rejectFirstAction(server, services);
+
+    await pressButton('Correct');
+    await fillFields({ Destination: destination });
+    await pressButton('Save visit');
+
+    await screen.findByText('Everything is sent');
+    expect(await fetchVisit()).toMatchObject({ destination });
   });
 
   test('opens the conflict of a queued edit from Pending changes', async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createStaffedSite, openApiSession } from '../../../dev/localServer/apiSession';
 import { seedSampleData } from '../../../dev/sampleData';
+import { buildDailyReport, getSiteDate } from '../../../dev/sampleData/dailyReports';
 import * as samplePhotos from '../../../dev/sampleData/photos';
 import { addMinutesToNow } from '../../../dev/sampleData/time';
 import { buildBooking, SAMPLE_CAR } from '../../../dev/sampleData/visitBuilders';
@@ -40,6 +41,8 @@ async function seedPaddedSampleData({ site, ...staff }) {
   jest.spyOn(samplePhotos, 'drawPng').mockReturnValue(SAMPLE_PNG);
   await seedSampleData({ site, guard, supervisor, admin });
   await guard.post('/visits', buildBooking(site, WATCHLISTED_NAME, { vehicle: SAMPLE_CAR }));
+  // Gives yesterday's sample report a replaced text.
+  await guard.post('/daily-reports', buildDailyReport(site, { date: getSiteDate(site, -1) }));
 }
 
 /** A stored PendingAction. It shows OfflineBanner, which reduces the height of every screen. */
