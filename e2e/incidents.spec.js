@@ -113,7 +113,11 @@ test('the reporter removes a photo and adds two', async ({ app, guard }) => {
   expect(await listPhotoCounts(guard)).toEqual([3]);
 });
 
-test("an offline edit keeps a supervisor's police reference after a choice", async ({ app, guard, supervisor }) => {
+test("an offline edit keeps a supervisor's police reference after a choice", async ({
+  app,
+  guard,
+  supervisor,
+}) => {
   const { id } = await reportIncident(guard);
   await app.signIn(guard);
   await openIncident(app);
@@ -132,7 +136,9 @@ test("an offline edit keeps a supervisor's police reference after a choice", asy
   await app.getControl('radio', 'Yours: Low').click();
   await app.pressButton('Save incident');
 
-  await expect.poll(() => guard.get(`/incidents/${id}`)).toMatchObject({ description, severity: 'low' });
+  await expect
+    .poll(() => guard.get(`/incidents/${id}`))
+    .toMatchObject({ description, severity: 'low' });
 });
 
 test('a swipe in the viewer shows the next photo', async ({ app, page, guard }) => {

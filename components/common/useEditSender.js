@@ -22,7 +22,9 @@ export function useEditSender(seen, fieldViews, earlierFieldSets) {
   function buildFormEdit(fields) {
     const editedPaths = [
       ...seen.listEditedPaths(fields),
-      ...unansweredFieldSetsRef.current.flatMap((sent) => listChangedPaths(applyFields(fields, sent), fields)),
+      ...unansweredFieldSetsRef.current.flatMap((sent) =>
+        listChangedPaths(applyFields(fields, sent), fields)
+      ),
     ];
     const paths = listFieldGroups(fieldViews, editedPaths).flatMap((group) => group.paths);
     return buildEdit(seen.getSeenRecord(), fields, paths);
@@ -32,7 +34,9 @@ export function useEditSender(seen, fieldViews, earlierFieldSets) {
   function pickOwnValues(currentValues) {
     const isOwnValue = (path) =>
       unansweredFieldSetsRef.current.some(
-        (sent) => listFieldPaths(sent).includes(path) && !listChangedPaths(sent, currentValues).includes(path)
+        (sent) =>
+          listFieldPaths(sent).includes(path) &&
+          !listChangedPaths(sent, currentValues).includes(path)
       );
     return pickFields(currentValues, listFieldPaths(currentValues).filter(isOwnValue));
   }

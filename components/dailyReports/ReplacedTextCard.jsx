@@ -80,7 +80,7 @@ export default function ReplacedTextCard({ report, replacedText }) {
         </>
       )}
       <ButtonRow>
-        <ActionButton label="Keep both" isCompact onPress={keepBothTexts} />
+        <ActionButton label="Keep both" variant="secondary" isCompact onPress={keepBothTexts} />
         <ActionButton label="Restore" variant="secondary" isCompact onPress={restoreText} />
         <ActionButton label="Dismiss" variant="destructive" isCompact onPress={dismissText} />
       </ButtonRow>

@@ -11,7 +11,13 @@ import { createAccount, openApiSession } from '../../dev/localServer/apiSession'
 import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
 import { TEST_SITE } from '../../dev/testLogins';
 import { stackScreens } from '../../navigation/screens';
-import { createTestSite, fillFields, pressButton, renderApp, submitSignIn } from '../support/renderApp';
+import {
+  createTestSite,
+  fillFields,
+  pressButton,
+  renderApp,
+  submitSignIn,
+} from '../support/renderApp';
 
 const COMPONENTS_DIRECTORY = join(__dirname, '../../components');
 const MODAL_FRAME_NAMES = ['BottomSheet', 'DialogFrame'];
