@@ -19,7 +19,7 @@ export function useReviewNavigation() {
   const navigation = useNavigation();
   const { feedback } = useStores();
   const { site } = useSession();
-  const { sendRequest } = useServerWrite();
+  const { sendReadRequest } = useServerWrite();
   const switchSiteAndOpen = useContext(SiteSwitchContext);
   const originalSiteId = useRoute().params?.originalSiteId ?? site.id;
 
@@ -31,7 +31,7 @@ export function useReviewNavigation() {
   }, [navigation, switchSiteAndOpen, originalSiteId, site.id]);
 
   const [openItem] = useCommand(async (item, itemSite) => {
-    const { name, params } = await sendRequest((client) => resolveItemRoute(client, item));
+    const { name, params } = await sendReadRequest((client) => resolveItemRoute(client, item));
     if (itemSite.id === site.id) {
       navigation.navigate(name, params);
       return;
