@@ -25,7 +25,6 @@ async function startErasure(app) {
 
 test('an admin erases a visitor, and the device keeps none of their details', async ({
   app,
-  page,
   staffedSite,
   admin,
 }) => {
@@ -38,7 +37,7 @@ test('an admin erases a visitor, and the device keeps none of their details', as
   await app.getCard('Erased visitor').click();
   await expect(app.getText('ERASED · Car · White')).toBeVisible();
   await expect
-    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .poll(async () => (await app.readStorageEntries()).join())
     .not.toMatch(/Noemí|555 0142|WXY 4821/);
 });
 

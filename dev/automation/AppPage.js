@@ -1,8 +1,12 @@
+import { expect } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import { createStoredSession, WORKING_SET_KEY_PART } from '../localServer/storedSession.js';
 import { getTokenKey } from '../previewServices/tokenStorage.js';
 import { TEST_PASSWORD } from '../testLogins.js';
+
+const STORAGE_POLL_INTERVAL_MS = 25;
+const STORAGE_TIMEOUT_MS = 60_000;
 
 /** Finds controls as a screen reader does, among those that are visible. Names match exactly. */
 export class AppPage {
@@ -74,10 +78,22 @@ export class AppPage {
     await this.page.goto(this.server.previewUrl);
     // A reload must start from what the app itself has stored.
     await initScript.dispose();
-    await this.page.waitForFunction(
-      (keyPart) => Object.keys(localStorage).some((key) => key.includes(keyPart)),
-      WORKING_SET_KEY_PART
-    );
+    await this.waitUntilStored(WORKING_SET_KEY_PART);
+  }
+
+  waitUntilStored(keyPart) {
+    const listKeys = () => this.page.evaluate(() => window.previewStorage.getAllKeys());
+    return expect
+      .poll(listKeys, { intervals: [STORAGE_POLL_INTERVAL_MS], timeout: STORAGE_TIMEOUT_MS })
+      .toContainEqual(expect.stringContaining(keyPart));
+  }
+
+  /** Returns every key-value pair that the app has stored. */
+  readStorageEntries() {
+    return this.page.evaluate(async () => {
+      const { getAllKeys, multiGet } = window.previewStorage;
+      return multiGet(await getAllKeys());
+    });
   }
 
   /** The preview replaces printing and sharing with a download. Returns `{fileName, text}`. */

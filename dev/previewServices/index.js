@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { connectivity } from './connectivity.js';
@@ -13,6 +12,7 @@ import { printing } from './printing.js';
 import { qrScanner } from './qrScanner.js';
 import { selfieCamera } from './selfieCamera.js';
 import { sharing } from './sharing.js';
+import { storage } from './storage.js';
 import { tokenStorage } from './tokenStorage.js';
 import { appLifecycle } from '../../services/appLifecycle';
 import { videoPlayer } from '../../services/videoPlayer';
@@ -39,7 +39,7 @@ export function createPreviewServices() {
     qrScanner,
     selfieCamera,
     sharing,
-    storage: AsyncStorage,
+    storage,
     // A browser has no cache directory.
     temporaryFiles: { deleteAllFiles: async () => {} },
     tokenStorage,
