@@ -1,7 +1,11 @@
 /** Keeps the first item of each `getKey(item)`. */
 export function removeDuplicates(items, getKey) {
-  const keys = items.map(getKey);
-  return items.filter((_item, index) => keys.indexOf(keys[index]) === index);
+  const itemsByKey = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!itemsByKey.has(key)) itemsByKey.set(key, item);
+  }
+  return [...itemsByKey.values()];
 }
 
 /** Returns the distinct `values`, most frequent first. */
