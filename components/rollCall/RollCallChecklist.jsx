@@ -42,6 +42,7 @@ export default function RollCallChecklist({ people, onSiteResult, isTyping, onTo
   const sortedPeople = useMemo(() => sortByName(people), [people]);
   const onSiteIds = useMemo(() => collectIds(onSiteResult.items), [onSiteResult.items]);
   const counts = countRollCallPeople(people);
+  const isListComplete = onSiteResult.itemCount !== null;
   const searchTerm = normalizeSearchText(searchText);
   const items = sortedPeople.filter(
     (person) => !hiddenIds?.has(person.id) && getSearchName(person).includes(searchTerm)
@@ -60,7 +61,9 @@ export default function RollCallChecklist({ people, onSiteResult, isTyping, onTo
             <SegmentedControl
               options={{
                 all: 'Everyone',
-                missing: `Missing (${counts.personCount - counts.safeCount})`,
+                missing: isListComplete
+                  ? `Missing (${counts.personCount - counts.safeCount})`
+                  : 'Missing',
               }}
               value={hiddenIds ? 'missing' : 'all'}
               onChange={selectScope}

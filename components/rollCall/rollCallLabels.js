@@ -4,10 +4,12 @@ export function formatSafeCount({ safeCount, personCount }) {
   return `${safeCount} of ${personCount} safe`;
 }
 
-export function getRollCallBadge({ finishedAt, personCount, safeCount, isPending }) {
+export function getRollCallBadge({ finishedAt, listUpdatedAt, personCount, safeCount, isPending }) {
   if (!finishedAt) return { label: 'Partly received', tone: 'amber' };
-  if (safeCount === personCount) return { label: 'All safe', tone: 'green', isPending };
-  return { label: `${personCount - safeCount} missing`, tone: 'red', isPending };
+  const missingCount = personCount - safeCount;
+  if (missingCount > 0) return { label: `${missingCount} missing`, tone: 'red', isPending };
+  if (!listUpdatedAt) return { label: 'List incomplete', tone: 'amber', isPending };
+  return { label: 'All safe', tone: 'green', isPending };
 }
 
 /** Returns the values by label that RollCallDetail and the PDF both render. */
