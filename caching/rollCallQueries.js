@@ -3,7 +3,7 @@ import { createRecordQuery } from './recordQuery';
 import { getRollCall, listRollCalls } from '../api/rollCalls';
 import { compareAscending, compareDescending } from '../utils/comparators';
 
-/** `{id, displayName, shiftStartedAt}` of the site's members and of anyone on shift there. */
+/** `{id, displayName, phone, shiftStartedAt}` of the site's members and of anyone on shift there. */
 export const siteStaffCollection = defineFeedCollection('staff');
 
 /** A record that only the list has loaded has no `people`. */

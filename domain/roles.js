@@ -14,10 +14,24 @@ export function isSiteMember(user, siteId) {
 
 /** The one exception to site membership. It applies to daily reports and exports. */
 export function canReadAllSites(user) {
+  if (user.isOrganisationAdmin) return true;
   return hasRole(user, 'supervisor') && user.siteIds.length > 0;
 }
 
-/** Requires `admin` in all of `account.siteIds`, since a change applies at each of those sites. */
+export function canAssignSite(admin, siteId) {
+  return admin.isOrganisationAdmin || isSiteMember(admin, siteId);
+}
+
+/** Whether `admin` may change the name, phone, employee number and sites of `account`. */
+export function canEditAccount(admin, account) {
+  if (admin.isOrganisationAdmin || admin.id === account.id) return true;
+  if (account.isOrganisationAdmin) return false;
+  // Whoever sets this account's password has access to the sites that it is given later.
+  if (account.siteIds.length === 0) return account.createdBy === admin.id;
+  return account.siteIds.some((siteId) => isSiteMember(admin, siteId));
+}
+
+/** Whether `admin` may also change the fields that apply at every site of `account`. */
 export function canAdministerAccount(admin, account) {
-  return account.siteIds.every((siteId) => isSiteMember(admin, siteId));
+  return canEditAccount(admin, account) && account.siteIds.every((id) => canAssignSite(admin, id));
 }

@@ -18,6 +18,8 @@ export function createUserFields(z) {
       email: text.accountEmail,
       role: z.enum(ROLES, 'Choose a role'),
       password: text.newPassword,
+      phone: text.optionalPhone,
+      employeeNumber: text.optionalLine,
     },
     passwordChangeShape: {
       currentPassword: z

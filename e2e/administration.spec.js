@@ -64,7 +64,7 @@ test('a site with a visit cannot be deleted', async ({ app, admin, site }) => {
   await admin.post('/visits', buildWalkIn(site, 'Jonas Berg'));
   await app.signIn(admin);
   await app.openSetting('Sites');
-  await app.getCard('Harbour Tower').click();
+  await app.getCard(site.name).click();
 
   await app.pressButton('Delete site');
   await app.pressDialogButton('Delete');

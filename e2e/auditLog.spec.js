@@ -27,11 +27,11 @@ test('the audit log, filtered to visits, shows who deleted a booking', async ({
   await guard.delete(`/visits/${booking.id}`);
   await app.signIn(supervisor);
   await app.openMenuEntry('Audit log');
-  await expect(app.getCard('Harbour Tower')).toBeVisible();
+  await expect(app.getCard(site.name)).toBeVisible();
 
   await app.pressButton('Record type: All records');
   await app.getControl('radio', 'Visit').click();
 
   await expect(app.getButton(/^Jonas Berg, Visit · by Amir Rahman, Deleted/)).toBeVisible();
-  await expect(app.getCard('Harbour Tower')).toBeHidden();
+  await expect(app.getCard(site.name)).toBeHidden();
 });

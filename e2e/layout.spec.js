@@ -19,7 +19,7 @@ const LOADED_TEXTS = {
   Visitors: 'Victor Crane',
   Incidents: 'Closed',
   'Patrol history': 'Completed late',
-  'Daily reports': 'Harbour Tower',
+  'Daily reports': /^Harbour Tower \w+$/,
   'Roll calls': 'All safe',
   Help: 'Run a patrol',
 };

@@ -94,7 +94,10 @@ test("in airplane mode, another route's checkpoint shows the warning", async ({
   guard,
   route,
 }) => {
-  const otherRoute = await createRouteWithCheckpoints(staffedSite, { name: 'Lobby round' });
+  const otherRoute = await createRouteWithCheckpoints(staffedSite, {
+    name: 'Lobby round',
+    checkpointNames: ['Reception', 'Lift lobby', 'Mail room'],
+  });
   await app.signIn(guard);
   await app.setAirplaneMode(true);
   await startPatrol(app, route.name);

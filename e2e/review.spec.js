@@ -1,9 +1,9 @@
 import { expect, test } from './support/fixtures.js';
 import { confirmCheckOut } from './support/visitSteps.js';
+import { createDepotSite } from '../dev/localServer/apiSession.js';
 import { seedSampleData } from '../dev/sampleData/index.js';
 import { addMinutesToNow } from '../dev/sampleData/time.js';
 import { buildWalkIn } from '../dev/sampleData/visitBuilders.js';
-import { TEST_SITE } from '../dev/testLogins.js';
 
 function createLongVisit(user, site) {
   return user.post(
@@ -34,7 +34,7 @@ test("another site's item is resolved on its record, and Back returns to the lis
   admin,
 }) => {
   await app.signIn(admin);
-  await createLongVisit(admin, await admin.post('/sites', { ...TEST_SITE, name: 'North Depot' }));
+  await createLongVisit(admin, await createDepotSite(admin));
   await page.reload();
   await app.openMenuEntry('Review list');
 

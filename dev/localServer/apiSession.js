@@ -45,6 +45,20 @@ export function createAccount(admin, role, siteIds) {
   });
 }
 
+/** Tests share a server, on which two sites cannot have the same name. */
+export function createUniqueName(prefix) {
+  return `${prefix} ${randomUUID().slice(0, 8)}`;
+}
+
+/** Creates another site of `admin`, whose name starts with "North Depot". */
+export function createDepotSite(admin, siteFields) {
+  return admin.post('/sites', {
+    ...TEST_SITE,
+    name: createUniqueName('North Depot'),
+    ...siteFields,
+  });
+}
+
 /**
  * Creates an empty site with its own guard, supervisor and admin, each with an API session. It is
  * mid-morning there unless `siteFields` has a timezone, so the date cannot change during a test.
@@ -53,6 +67,7 @@ export async function createStaffedSite(baseUrl, siteFields) {
   const rootAdmin = await openApiSession(baseUrl, TEST_LOGINS.admin.email);
   const site = await rootAdmin.post('/sites', {
     ...TEST_SITE,
+    name: createUniqueName(TEST_SITE.name),
     timezone: getMorningTimezone(),
     ...siteFields,
   });

@@ -22,6 +22,6 @@ test('audit entries are described without IDs, ISO timestamps or enum values', a
     )
   );
 
-  expect(lines).toContain('Harbour Tower, Zone radius:  200 m');
+  expect(lines).toContain(`${site.name}, Zone radius:  200 m`);
   expect(lines.filter((line) => RAW_VALUE_PATTERN.test(line))).toEqual([]);
 });

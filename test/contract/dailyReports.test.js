@@ -66,7 +66,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
     const { supervisor } = await createStaffedSite(fixture.server.baseUrl);
 
     expect(await listReports(supervisor)).toMatchObject([
-      { guardName: 'Amir Rahman', siteName: 'Harbour Tower' },
+      { guardName: 'Amir Rahman', siteName: fixture.site.name },
     ]);
   });
 

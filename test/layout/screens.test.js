@@ -7,9 +7,13 @@ import { loadRouteParams } from './routeParams';
 import { CONTENT_STATES, MODAL_STATES } from './screenStates';
 import { createLayoutSite, padText } from './support/layoutSite';
 import { checkLayout, openEachTab, openScreen, renderLayoutSite } from './support/layoutSteps';
-import { createAccount, openApiSession } from '../../dev/localServer/apiSession';
+import {
+  createAccount,
+  createDepotSite,
+  createUniqueName,
+  openApiSession,
+} from '../../dev/localServer/apiSession';
 import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
-import { TEST_SITE } from '../../dev/testLogins';
 import { stackScreens } from '../../navigation/screens';
 import {
   createTestSite,
@@ -141,7 +145,7 @@ describe('without a site', () => {
   });
 
   test('SitePicker has a valid layout', async () => {
-    await admin.post('/sites', { ...TEST_SITE, name: padText('North Depot') });
+    await createDepotSite(admin, { name: padText(createUniqueName('North Depot')) });
 
     await submitSignIn(admin);
     await screen.findByText('Choose your site');

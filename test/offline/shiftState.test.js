@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { latestTimeEntryCollection } from '../../caching/timeEntryQueries';
+import { createDepotSite } from '../../dev/localServer/apiSession';
 import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
-import { TEST_SITE } from '../../dev/testLogins';
 import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
@@ -20,7 +20,7 @@ describe('after an offline site switch', () => {
   let otherSite;
   beforeEach(async () => {
     device = await TestDevice.startDevice(fixture.server, fixture.admin);
-    otherSite = await fixture.admin.post('/sites', { ...TEST_SITE, name: 'North Depot' });
+    otherSite = await createDepotSite(fixture.admin);
     await device.syncWithServer();
   });
 

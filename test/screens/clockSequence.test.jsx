@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createDepotSite } from '../../dev/localServer/apiSession';
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
-import { TEST_SITE } from '../../dev/testLogins';
 import {
   createTestSite,
   openMenuEntry,
@@ -58,7 +58,7 @@ test('a clock-out without a clock-in requires confirmation', async () => {
 test('Home shows a shift that is open at another site', async () => {
   const fixture = await createTestSite();
   const { admin, guard } = fixture;
-  const otherSite = await admin.post('/sites', { ...TEST_SITE, name: 'North Depot' });
+  const otherSite = await createDepotSite(admin);
   await admin.patch(`/users/${guard.id}`, { siteIds: [otherSite.id] });
   await guard.post('/time-entries', buildTimeEntry(otherSite, 'in'));
   await admin.patch(`/users/${guard.id}`, { siteIds: guard.siteIds });

@@ -52,7 +52,7 @@ test("does not show another site's cached report as the selected site's", async 
   server.switches.isOffline = true;
 
   await pressButton('Site: All sites');
-  await pressLabel('Harbour Tower');
+  await pressLabel(site.name);
 
   expect(screen.queryByText('Depot shift')).toBeNull();
 });

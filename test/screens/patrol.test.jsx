@@ -151,7 +151,10 @@ describe('the scanner', () => {
   });
 
   test("rejects another route's checkpoint while offline", async () => {
-    const otherRoute = await createRouteWithCheckpoints(fixture, { name: 'Lobby round' });
+    const otherRoute = await createRouteWithCheckpoints(fixture, {
+      name: 'Lobby round',
+      checkpointNames: ['Reception', 'Lift lobby', 'Mail room'],
+    });
     await openScanner();
     fixture.server.switches.isOffline = true;
 

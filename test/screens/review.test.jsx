@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { createDepotSite } from '../../dev/localServer/apiSession';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
-import { TEST_SITE } from '../../dev/testLogins';
 import {
   createTestSite,
   openMenuEntry,
@@ -15,11 +15,7 @@ let server;
 beforeEach(async () => {
   const { admin, ...fixture } = await createTestSite();
   server = fixture.server;
-  const depot = await admin.post('/sites', {
-    ...TEST_SITE,
-    name: 'North Depot',
-    timezone: 'Europe/Berlin',
-  });
+  const depot = await createDepotSite(admin, { timezone: 'Europe/Berlin' });
   await admin.post(
     '/visits',
     buildWalkIn(depot, 'Jonas Berg', { checkInAt: '2026-03-02T14:00:00.000Z' })
@@ -31,7 +27,7 @@ beforeEach(async () => {
 
 test("an item shows its site, and its time in that site's timezone", () => {
   expect(
-    screen.getByLabelText(/^Jonas Berg, Visit · Mon 2 Mar.*, 15:00 .*, North Depot$/)
+    screen.getByLabelText(/^Jonas Berg, Visit · Mon 2 Mar.*, 15:00 .*, North Depot \w+$/)
   ).toBeOnTheScreen();
 });
 
@@ -75,6 +71,6 @@ describe("after another site's item is opened", () => {
     await pressButton('Back');
     await pressLabel('Home');
 
-    expect(await screen.findByText(/^Harbour Tower · /)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Harbour Tower \w+ · /)).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { TEST_SITE } from '../../dev/testLogins';
+import { createDepotSite } from '../../dev/localServer/apiSession';
 import { createMemoryStorage } from '../support/memoryStorage';
 import {
   createTestSite,
@@ -51,13 +51,13 @@ test('renders the no-site message for a user without a site', async () => {
 
 test('a user with two sites chooses one', async () => {
   const { server, admin } = await createTestSite();
-  await admin.post('/sites', { ...TEST_SITE, name: 'North Depot' });
+  await createDepotSite(admin);
   renderApp(server);
   await submitSignIn(admin);
 
   await pressLabel(/^North Depot/);
 
-  expect(await screen.findByText(/^North Depot · /)).toBeOnTheScreen();
+  expect(await screen.findByText(/^North Depot \w+ · /)).toBeOnTheScreen();
 });
 
 test('a 401 returns to Sign in', async () => {

@@ -55,7 +55,7 @@ describe('an existing site', () => {
 
     await pressButton('Save site');
 
-    expect(await screen.findByLabelText(/^Harbour Tower, Kolkata/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Harbour Tower \w+, Kolkata/)).toBeOnTheScreen();
   });
 
   test('can be deleted', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openApiSession } from '../../dev/localServer/apiSession';
-import { TEST_LOGINS, TEST_PASSWORD, TEST_SITE } from '../../dev/testLogins';
+import { createDepotSite, openApiSession } from '../../dev/localServer/apiSession';
+import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/testLogins';
 import {
   createTestSite,
   fillFields,
@@ -44,7 +44,7 @@ describe('Staff', () => {
     await pressButton('Save staff member');
 
     expect(
-      await screen.findByLabelText('Kofi Mensah, kofi@example.com · Harbour Tower, Guard')
+      await screen.findByLabelText(`Kofi Mensah, kofi@example.com · ${fixture.site.name}, Guard`)
     ).toBeOnTheScreen();
   });
 
@@ -60,7 +60,7 @@ describe('Staff', () => {
   test('removes a membership', async () => {
     await openAccount(fixture.guard);
     await pressButton('Edit details');
-    await pressLabel('Harbour Tower');
+    await pressLabel(fixture.site.name);
 
     await pressButton('Save staff member');
 
@@ -89,19 +89,19 @@ describe('Staff', () => {
   test("hides Reset password for an account that also has another admin's site", async () => {
     const { server, site, guard } = fixture;
     const otherAdmin = await openApiSession(server.baseUrl, TEST_LOGINS.admin.email);
-    const otherSite = await otherAdmin.post('/sites', TEST_SITE);
+    const otherSite = await createDepotSite(otherAdmin);
     await otherAdmin.patch(`/users/${guard.id}`, { siteIds: [site.id, otherSite.id] });
 
     await openAccount(fixture.guard);
 
-    await screen.findByText('Harbour Tower, 1 other site');
+    await screen.findByText(`${site.name}, 1 other site`);
     expect(screen.queryByText('Reset password')).toBeNull();
   });
 
   test('requires confirmation before the last site of an admin is removed', async () => {
     await openAccount(fixture.admin);
     await pressButton('Edit details');
-    await pressLabel('Harbour Tower');
+    await pressLabel(fixture.site.name);
 
     await pressButton('Save staff member');
 

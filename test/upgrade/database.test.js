@@ -27,6 +27,14 @@ describe("the release's database", () => {
     }
   );
 
+  test('makes only the account from create-admin an organisation admin', async () => {
+    const { items: users } = await server.admin.get('/users');
+
+    const emails = users.filter((user) => user.isOrganisationAdmin).map((user) => user.email);
+
+    expect(emails).toEqual(['admin@example.com']);
+  });
+
   test('keeps the access-control link', async () => {
     const site = await server.admin.get(`/sites/${manifest.linkedSiteId}`);
 

@@ -18,6 +18,15 @@ export async function findTokenUser(db, tokenHash) {
   return rows[0];
 }
 
+export async function isDeactivatedUserToken(db, tokenHash) {
+  const { rowCount } = await db.query(
+    `SELECT FROM auth_tokens JOIN users ON users.id = user_id
+     WHERE token_hash = $1 AND NOT is_active`,
+    [tokenHash]
+  );
+  return rowCount > 0;
+}
+
 export async function insertToken(db, userId, tokenHash) {
   await db.query(`INSERT INTO auth_tokens (user_id, token_hash) VALUES ($1, $2)`, [
     userId,

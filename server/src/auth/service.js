@@ -19,6 +19,8 @@ async function verifyCredentials(db, { email, password }, errorCode) {
 async function requireUnchangedCredentials(db, { email, passwordHash }, errorCode) {
   const currentCredentials = await findCredentials(db, email);
   if (currentCredentials?.passwordHash !== passwordHash) throw new ApiError(errorCode);
+  // Only someone who knows the password learns that the account exists.
+  if (!currentCredentials.isActive) throw new ApiError('account_deactivated');
 }
 
 export function verifySignIn({ db, body, request, throttleSignIn }) {
@@ -48,8 +50,19 @@ export async function preparePasswordChange(context) {
   const { currentPassword, newPassword } = context.body;
   // The `currentPassword` of a repeat is outdated, and must not count as a failed attempt.
   await requireUncommittedRequest(context.db, context);
+  const credentials = await verifyOwnPassword(
+    context,
+    currentPassword,
+    'current_password_incorrect'
+  );
+  if (context.user.isPasswordTemporary && newPassword === currentPassword) {
+    throw new ApiError('invalid_input', {
+      field: 'newPassword',
+      message: 'Choose a password that differs from the temporary one',
+    });
+  }
   return {
-    credentials: await verifyOwnPassword(context, currentPassword, 'current_password_incorrect'),
+    credentials,
     newPasswordHash: await hashPassword(newPassword),
     tokenHash: context.tokenHash,
   };
@@ -63,7 +76,8 @@ export async function verifyRepeatedPasswordChange(context) {
 /** Revokes each of the user's tokens except the one with `tokenHash`. */
 export async function changePassword(db, user, _id, { credentials, tokenHash, newPasswordHash }) {
   await requireUnchangedCredentials(db, credentials, 'current_password_incorrect');
-  await updatePasswordHash(db, user.id, newPasswordHash);
+  const newValues = { isPasswordTemporary: false };
+  await updatePasswordHash(db, user.id, { ...newValues, passwordHash: newPasswordHash });
   await tokenQueries.deleteOtherTokens(db, user.id, tokenHash);
-  await recordUserAudit(db, user, { action: 'change_password', oldValues: user, newValues: user });
+  await recordUserAudit(db, user, { action: 'change_password', oldValues: user, newValues });
 }

@@ -18,6 +18,11 @@ export async function selectCheckpoints(db, { siteId, cursor, limit }) {
   return rows;
 }
 
+export async function selectCheckpointNames(db, siteId) {
+  const { rows } = await db.query(`SELECT id, name FROM checkpoints WHERE site_id = $1`, [siteId]);
+  return rows;
+}
+
 export async function insertCheckpoint(db, { id, siteId, name, qrValue, qrHash }) {
   await db.query(
     `INSERT INTO checkpoints (id, site_id, name, qr_value, qr_hash) VALUES ($1, $2, $3, $4, $5)`,

@@ -1,3 +1,4 @@
+import { isNameTaken } from '@gatebook/domain/names';
 import { hasRole } from '@gatebook/domain/roles';
 
 import { checkEdit } from '../audit/editConflicts.js';
@@ -8,6 +9,7 @@ import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
 import { selectRoutesWithCheckpoint } from '../patrolRoutes/queries.js';
 import { lockPatrolSetting, saveRouteVersion } from '../patrolRoutes/service.js';
+import { lockSite } from '../sites/queries.js';
 import { generateQrValue, hashQrValue } from './qrValues.js';
 import * as queries from './queries.js';
 
@@ -28,6 +30,13 @@ function addQrHash(checkpoint) {
   return { ...checkpoint, qrHash: hashQrValue(checkpoint.qrValue) };
 }
 
+/** The caller has locked the site. */
+async function requireUniqueName(db, checkpoint) {
+  if (isNameTaken(checkpoint, await queries.selectCheckpointNames(db, checkpoint.siteId))) {
+    throw new ApiError('checkpoint_name_in_use');
+  }
+}
+
 export async function getCheckpoint(db, user, id) {
   return redactCheckpoint(user, requireSiteRecord(user, await queries.findCheckpoint(db, id)));
 }
@@ -40,6 +49,8 @@ export async function listCheckpoints(db, user, query) {
 
 export async function createCheckpoint(db, user, id, fields) {
   const checkpoint = addQrHash({ ...fields, id, qrValue: fields.qrValue ?? generateQrValue() });
+  await lockSite(db, checkpoint.siteId);
+  await requireUniqueName(db, checkpoint);
   await queries.insertCheckpoint(db, checkpoint);
   await recordAudit(db, user, { recordType, action: 'create', newValues: omitQrValue(checkpoint) });
 }
@@ -48,6 +59,7 @@ export async function updateCheckpoint(db, user, id, edit) {
   const checkpoint = await lockPatrolSetting(db, user, id, queries.findCheckpoint);
   const changes = await checkEdit(db, checkpoint, edit);
   const updatedCheckpoint = addQrHash({ ...checkpoint, ...changes });
+  await requireUniqueName(db, updatedCheckpoint);
   await queries.updateCheckpointRow(db, updatedCheckpoint);
   for (const route of await selectRoutesWithCheckpoint(db, checkpoint)) {
     await saveRouteVersion(db, route);

@@ -1,5 +1,9 @@
 import { hashSha256 } from '../accounts/secrets.js';
-import { findTokenUser, updateTokenLastUsedAt } from '../accounts/tokenQueries.js';
+import {
+  findTokenUser,
+  isDeactivatedUserToken,
+  updateTokenLastUsedAt,
+} from '../accounts/tokenQueries.js';
 import { ApiError } from './errors.js';
 
 /** Returns the hash of the request's bearer token. */
@@ -9,10 +13,16 @@ export function getTokenHash(request) {
   return hashSha256(token);
 }
 
+/** Throws the 401 for a `tokenHash` that does not authenticate. */
+export async function rejectToken(db, tokenHash) {
+  const isDeactivated = await isDeactivatedUserToken(db, tokenHash);
+  throw new ApiError(isDeactivated ? 'account_deactivated' : 'not_signed_in');
+}
+
 /** Returns the token's user, with their current role and sites. */
 export async function authenticateToken(db, tokenHash) {
   const row = await findTokenUser(db, tokenHash);
-  if (!row) throw new ApiError('not_signed_in');
+  if (!row) await rejectToken(db, tokenHash);
 
   const { isLastUseStale, ...user } = row;
   if (isLastUseStale) await updateTokenLastUsedAt(db, tokenHash);

@@ -36,5 +36,11 @@ export async function authorizeDelegation(db, route, delegate, { authorId, siteI
     });
   }
   const role = hasRole(author, 'supervisor') ? 'supervisor' : author.role;
-  return { ...author, role, siteIds: [siteId], delegateId: delegate.id };
+  return {
+    ...author,
+    role,
+    isOrganisationAdmin: false,
+    siteIds: [siteId],
+    delegateId: delegate.id,
+  };
 }

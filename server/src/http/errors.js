@@ -32,6 +32,10 @@ export const ERROR_CATALOGUE = {
 
   // Sign-in
   sign_in_failed: { status: 401, message: 'Sign-in failed, try again' },
+  account_deactivated: {
+    status: 401,
+    message: 'Your account is deactivated, contact your supervisor',
+  },
   sign_in_throttled: { status: 429, message: 'Too many failed sign-ins, try again in 15 minutes' },
   // Not a 401, which would end the app's session.
   current_password_incorrect: {
@@ -56,6 +60,15 @@ export const ERROR_CATALOGUE = {
     message: "Only an admin of all this person's sites can change this",
   },
   last_admin: { status: 409, message: 'Each site needs at least one active admin' },
+  organisation_admin_required: {
+    status: 403,
+    message: 'Only an organisation admin can change this',
+  },
+  last_organisation_admin: {
+    status: 409,
+    message: 'Make someone else an organisation admin first',
+  },
+  site_name_in_use: { status: 409, field: 'name', message: 'Another site has this name' },
   site_has_records: { status: 409, message: 'This site has records and cannot be deleted' },
 
   // Visitors and visits
@@ -104,6 +117,11 @@ export const ERROR_CATALOGUE = {
     field: 'qrValue',
     message: 'Another checkpoint uses this QR value',
     constraint: 'checkpoints_qr_value_unique',
+  },
+  checkpoint_name_in_use: {
+    status: 409,
+    field: 'name',
+    message: 'Another checkpoint of this site has this name',
   },
   checkpoint_on_route: { status: 409, message: 'Remove this checkpoint from its routes first' },
   checkpoint_unknown: {

@@ -36,6 +36,11 @@ export async function selectSites(db, { siteIds, cursor, limit }) {
   return rows;
 }
 
+export async function selectSiteNames(db) {
+  const { rows } = await db.query(`SELECT id, name FROM sites`);
+  return rows;
+}
+
 export async function selectMemberIds(db, siteId) {
   const { rows } = await db.query(`SELECT user_id AS id FROM site_memberships WHERE site_id = $1`, [
     siteId,

@@ -1,3 +1,4 @@
+import { isNameTaken } from '@gatebook/domain/names';
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 
 import { checkEdit } from '../audit/editConflicts.js';
@@ -14,6 +15,7 @@ import {
   isDatabaseTimezone,
   lockSite,
   selectMemberIds,
+  selectSiteNames,
   updateSiteRow,
 } from './queries.js';
 
@@ -53,9 +55,15 @@ async function requireDatabaseTimezone(db, timezone) {
   });
 }
 
+/** The route holds `lockAccounts`. */
+async function requireUniqueName(db, site) {
+  if (isNameTaken(site, await selectSiteNames(db))) throw new ApiError('site_name_in_use');
+}
+
 export async function createSite(db, user, id, fields) {
   await requireDatabaseTimezone(db, fields.timezone);
   const site = { ...fields, id };
+  await requireUniqueName(db, site);
   await insertSite(db, site);
   await insertMemberships(db, user.id, [site.id]);
   logSiteWideChange(db, id);
@@ -77,6 +85,7 @@ export async function updateSite(db, user, id, edit) {
     // The working set's interval depends on the timezone.
     logSiteWideChange(db, id);
   }
+  if (updatedSite.name !== site.name) await requireUniqueName(db, updatedSite);
   await updateSiteRow(db, updatedSite);
   await logMemberChanges(db, id);
   await recordAudit(db, user, {

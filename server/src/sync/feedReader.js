@@ -2,6 +2,7 @@ import DataLoader from 'dataloader';
 
 import { findLogHead, selectRequestHeads, selectSiteChanges } from '../changeLog/queries.js';
 import { runOnSnapshot } from '../db/pool.js';
+import { rejectToken } from '../http/authentication.js';
 import { ApiError } from '../http/errors.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import { FEED_COLLECTIONS } from './collections.js';
@@ -78,7 +79,7 @@ export function createFeedReader(pool) {
   async function readHead(tokenHash, siteId) {
     const head = await headLoader.load({ tokenHash, siteId });
     const { siteVersion, userVersion } = head;
-    if (userVersion === null) throw new ApiError('not_signed_in');
+    if (userVersion === null) await rejectToken(pool, tokenHash);
     if (siteVersion === null) throw new ApiError('site_not_allowed');
     return { cursor: buildCursor(head), siteVersion, userVersion };
   }

@@ -7,14 +7,15 @@ import { addPasswordHash, createUser, deleteUser, getUser, updateUser } from './
 export const userRoutes = [
   {
     operationId: 'listUsers',
-    summary: "List the staff of the admin's sites, and accounts without a site",
+    summary: 'List the staff of the sites that the admin administers, and accounts without a site',
     method: 'get',
     path: '/users',
     role: 'admin',
     query: schemas.listUsersSchema,
     response: schemas.userPageSchema,
     async handleRequest({ db, user, query }) {
-      const siteIds = query.siteId ? [query.siteId] : user.siteIds;
+      const visibleSiteIds = user.isOrganisationAdmin ? null : user.siteIds;
+      const siteIds = query.siteId ? [query.siteId] : visibleSiteIds;
       const rows = await selectUsers(db, { ...query, siteIds, includeUnassigned: !query.siteId });
       return buildPage(rows, query.limit, ({ displayName, id }) => ({ name: displayName, id }));
     },

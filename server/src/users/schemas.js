@@ -8,6 +8,14 @@ import { createPatchSchema, idSchema } from '../http/schemas.js';
 const userShape = {
   ...createUserFields(z).userShape,
   siteIds: z.array(idSchema, 'Choose the sites').transform((ids) => [...new Set(ids)].sort()),
+  isPasswordTemporary: z
+    .boolean()
+    .optional()
+    .meta({ description: 'Sent with `password`. The app then asks the user for a new one.' }),
+  isOrganisationAdmin: z
+    .boolean()
+    .optional()
+    .meta({ description: 'Only an organisation admin sets it, and only on an admin.' }),
 };
 
 export const userSchema = z
@@ -18,6 +26,11 @@ export const userSchema = z
     role: z.enum(ROLES),
     siteIds: z.array(z.guid()),
     isActive: z.boolean(),
+    phone: z.string().nullable(),
+    employeeNumber: z.string().nullable(),
+    isPasswordTemporary: z.boolean(),
+    isOrganisationAdmin: z.boolean(),
+    createdBy: z.guid().nullable(),
   })
   .meta({ id: 'User' });
 

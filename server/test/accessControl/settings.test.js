@@ -26,7 +26,11 @@ function addCredentials(url) {
 
 describe('accessControlRef', () => {
   test('is accepted by POST /sites', async ({ admin, receiver }) => {
-    const response = await admin.post('/sites', { ...SITE_FIELDS, accessControlRef: receiver.url });
+    const response = await admin.post('/sites', {
+      ...SITE_FIELDS,
+      name: 'West Wharf',
+      accessControlRef: receiver.url,
+    });
 
     expect(response.body.accessControlRef).toBe(receiver.url);
   });

@@ -6,11 +6,11 @@ import { createParkingRule, createWalkIn } from '../support/visitFixtures.js';
 
 test('POST /sites adds the admin as a member of the new site', async () => {
   const admin = await createUser('admin', []);
-  await admin.post('/sites', SITE_FIELDS);
+  await admin.post('/sites', { ...SITE_FIELDS, name: 'West Wharf' });
 
   const response = await admin.get('/sites');
 
-  expect(response.body.items).toMatchObject([{ name: 'Harbour Tower' }]);
+  expect(response.body.items).toMatchObject([{ name: 'West Wharf' }]);
 });
 
 test.for([

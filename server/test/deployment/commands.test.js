@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { describe, expect } from 'vitest';
 
-import { PASSWORD, postSignIn } from '../support/fixtures.js';
+import { createUser, PASSWORD, postSignIn } from '../support/fixtures.js';
 import { runCommand, spawnServer } from '../support/serverProcess.js';
 import { test } from '../support/siteTest.js';
 import { countBlockedQueries, database, db } from '../support/testServer.js';
@@ -59,6 +59,7 @@ describe('create-admin', () => {
     expect(response.body.user).toMatchObject({
       displayName: 'First Admin',
       role: 'admin',
+      isOrganisationAdmin: true,
       siteIds: [],
     });
   });
@@ -69,5 +70,31 @@ describe('create-admin', () => {
     });
 
     expect(result.stderr).toBe('ADMIN_PASSWORD: Use 12 to 128 characters\n');
+  });
+});
+
+describe('create-admin --reset-password', () => {
+  const newPassword = 'a replacement password';
+
+  function resetPassword({ email }) {
+    return runCommand('createAdmin', ['--reset-password', '--email', email], {
+      ADMIN_PASSWORD: newPassword,
+    });
+  }
+
+  test("replaces an organisation admin's password", async ({ site }) => {
+    const admin = await createUser('admin', [site], { isOrganisationAdmin: true });
+    resetPassword(admin);
+
+    const response = await postSignIn(admin.email, newPassword);
+
+    expect(response.body.user).toMatchObject({ id: admin.id, siteIds: [site.id] });
+  });
+
+  test("rejects a site admin's email", ({ admin }) => {
+    expect(resetPassword(admin)).toMatchObject({
+      status: 1,
+      stderr: `--email: No active organisation admin has the email "${admin.email}"\n`,
+    });
   });
 });

@@ -18,6 +18,11 @@ export const SITE_FIELDS = {
   geofenceRadiusM: 200,
 };
 
+/** For a site or checkpoint that is created through the API, which rejects a duplicate name. */
+export function createUniqueName(prefix) {
+  return `${prefix} ${randomUUID()}`;
+}
+
 export async function createSite(fields) {
   const site = { id: randomUUID(), ...SITE_FIELDS, ...fields };
   await runWriteTransaction(db, async (transaction) => {

@@ -59,7 +59,7 @@ describe('a site with every record type', () => {
 
       const staffChanges = changes.filter((change) => change.collection === 'staff');
       const fields = new Set(staffChanges.flatMap(({ record }) => Object.keys(record)));
-      expect(fields).toEqual(new Set(['id', 'displayName', 'shiftStartedAt']));
+      expect(fields).toEqual(new Set(['id', 'displayName', 'phone', 'shiftStartedAt']));
     });
   });
 
@@ -87,7 +87,7 @@ describe('loss of access during a wait', () => {
   }
 
   test.for([
-    ['a deactivation', 401, 'not_signed_in', { isActive: false }],
+    ['a deactivation', 401, 'account_deactivated', { isActive: false }],
     ['a password reset', 401, 'not_signed_in', { password: `new ${PASSWORD}` }],
     ['a membership removal', 403, 'site_not_allowed', { siteIds: [] }],
   ])('%s ends the wait with %i', async ([, status, code, changes], { site, guard, admin }) => {

@@ -64,7 +64,7 @@ test("a new membership changes only its user's version", async ({ site, otherSit
 });
 
 test.for([
-  ['creating', (admin) => admin.post('/sites', SITE_FIELDS)],
+  ['creating', (admin) => admin.post('/sites', { ...SITE_FIELDS, name: 'West Wharf' })],
   ['editing', (admin, { id }) => admin.patch(`/sites/${id}`, { geofenceRadiusM: 300 })],
   ['deleting', (admin, { id }) => admin.delete(`/sites/${id}`)],
 ])(

@@ -1,7 +1,11 @@
 import { MAX_LINE_LENGTH } from '@gatebook/domain/limits';
 import { randomUUID } from 'node:crypto';
 
-import { createStaffedSite, openApiSession } from '../../../dev/localServer/apiSession';
+import {
+  createStaffedSite,
+  createUniqueName,
+  openApiSession,
+} from '../../../dev/localServer/apiSession';
 import { seedSampleData } from '../../../dev/sampleData';
 import { buildDailyReport, getSiteDate } from '../../../dev/sampleData/dailyReports';
 import * as samplePhotos from '../../../dev/sampleData/photos';
@@ -73,7 +77,7 @@ function buildRejectedAction(site, user) {
  */
 export async function createLayoutSite() {
   const staffedSite = await createStaffedSite(sharedServer.baseUrl, {
-    name: padText('Harbour Tower'),
+    name: padText(createUniqueName('Harbour Tower')),
   });
   await seedPaddedSampleData(staffedSite);
 

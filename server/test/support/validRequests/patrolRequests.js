@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createUniqueName } from '../fixtures.js';
 import * as fixtures from '../patrolFixtures.js';
 import {
   buildDatedListRequest,
@@ -11,7 +12,7 @@ import {
 } from './commonValues.js';
 
 function createCheckpoint({ supervisor }) {
-  return fixtures.createCheckpoint(supervisor);
+  return fixtures.createCheckpoint(supervisor, { name: createUniqueName('Main gate') });
 }
 
 function buildCheckpointFields() {

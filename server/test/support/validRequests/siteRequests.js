@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll } from 'vitest';
 
 import { startEventReceiver } from '../eventReceiver.js';
-import { getSuccessBody, SITE_FIELDS } from '../fixtures.js';
+import { createUniqueName, getSuccessBody, SITE_FIELDS } from '../fixtures.js';
 import { db } from '../testServer.js';
 import { defineRecordRequest } from './commonValues.js';
 
@@ -28,10 +28,13 @@ function linkSite({ site, supervisor }) {
 export const siteRequests = {
   listSites: () => ({ query: { limit: 50 } }),
   listSiteDirectory: () => ({ query: { limit: 50 } }),
-  createSite: () => ({ body: { id: randomUUID(), ...SITE_FIELDS, ...LINK } }),
+  createSite: () => ({
+    body: { id: randomUUID(), ...SITE_FIELDS, ...LINK, name: createUniqueName('West Wharf') },
+  }),
   getSite: defineRecordRequest(getSite),
-  updateSite: defineRecordRequest(getSite, {
-    body: { name: 'East Wharf', timezone: 'Europe/Berlin' },
+  updateSite: ({ site }) => ({
+    params: { id: site.id },
+    body: { name: createUniqueName('East Wharf'), timezone: 'Europe/Berlin' },
   }),
   'updateSite (geofence, link)': defineRecordRequest(getSite, { body: { ...GEOFENCE, ...LINK } }),
   deleteSite: defineRecordRequest(getSite),
