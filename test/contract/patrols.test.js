@@ -104,7 +104,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
   test('deletes a session', async () => {
     const { id } = await createOpenSession();
 
-    await sessionsApi.deletePatrolSession(supervisorClient, id, reason);
+    await sessionsApi.deletePatrolSession(supervisorClient, id, { reason });
 
     await expect(sessionsApi.getPatrolSession(guardClient, id)).rejects.toMatchObject({
       status: 404,

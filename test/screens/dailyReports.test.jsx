@@ -73,6 +73,7 @@ describe('the form', () => {
 describe("when another device's report is loaded while the form has a draft", () => {
   beforeEach(async () => {
     const services = await openForm();
+    await screen.findByLabelText('Check-ins: 0');
     await fillFields({ Summary: 'Typed here' });
     await createShiftReport();
     act(() => services.appLifecycle.emitForeground());
