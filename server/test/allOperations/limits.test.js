@@ -16,7 +16,7 @@ import {
 const MEGABYTE = 1024 * 1024;
 
 const PAGINATED_REQUEST_NAMES = REQUEST_NAMES.filter((requestName) =>
-  getOperation(requestName).parameters?.some(({ name }) => name === 'cursor')
+  getOperation(requestName).parameters?.some(({ name }) => name === 'limit')
 );
 
 async function sendRequestWithFields(requestName, partName, fields) {

@@ -16,7 +16,7 @@ import { createClient, database, db } from '../support/testServer.js';
 import { createTimeEntry } from '../support/timeEntryFixtures.js';
 import { createAdminStaff, populateSite } from '../support/validRequests/index.js';
 import { receiver } from '../support/validRequests/siteRequests.js';
-import { buildWalkIn, createWalkIn } from '../support/visitFixtures.js';
+import { buildDelayedCheckIn, buildWalkIn, createWalkIn } from '../support/visitFixtures.js';
 
 const runProgram = promisify(execFile);
 const dumpDirectory = await mkdtemp(join(tmpdir(), 'gatebook-backup-'));
@@ -63,6 +63,16 @@ async function connectUser(user, databaseUrl) {
   return { ...user, ...createClient(user.token, baseUrl) };
 }
 
+/** Fills the tables that only a second device's write of the same record reaches. */
+async function repeatObservations(user, siteId) {
+  const delayedCheckIn = buildDelayedCheckIn(await createWalkIn(user), {});
+  await getSuccessBody(user.post('/visits/delayed-check-ins', delayedCheckIn));
+  for (const summary of ['First text', 'Second text']) {
+    const report = { id: randomUUID(), siteId, date: '2026-01-05', summary };
+    await getSuccessBody(user.post('/daily-reports', report));
+  }
+}
+
 describe('a restored backup', () => {
   let admin;
 
@@ -70,8 +80,10 @@ describe('a restored backup', () => {
     const staff = await createAdminStaff();
     admin = staff.admin;
     await populateSite(staff.site);
+    await repeatObservations(admin, staff.site.id);
     await getSuccessBody(admin.post('/visits', buildWalkIn(admin)).set('Idempotency-Key', 'key-1'));
-    // No worker may run the jobs between the dump and the comparison.
+    // No worker may add or run a job between the dump and the comparison.
+    await db.query(`DELETE FROM pgboss.schedule`);
     await db.query(`UPDATE pgboss.job SET start_after = now() + interval '1 day'`);
   });
 
