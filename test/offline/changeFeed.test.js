@@ -55,6 +55,18 @@ describe('the long poll', () => {
     expect(listStatuses()).toEqual(['completed']);
   });
 
+  test('does not wait after another request has failed during a pull', async () => {
+    const { cache, connection, sync } = device.stores;
+    const unsubscribe = cache.subscribe(() => connection.beginRequest()(false));
+    await sync.pullChanges();
+    unsubscribe();
+    const selectFault = jest.spyOn(device.network, 'selectFault');
+
+    await waitUntil(() => selectFault.mock.calls.length > 0);
+
+    expect(selectFault.mock.calls[0][0].url).toContain('timeoutSeconds=0');
+  });
+
   test("reloads the user's time entries after a clock-in on another device", async () => {
     await fixture.guard.post('/time-entries', buildTimeEntry(fixture.site, 'in'));
     await waitUntil(() => device.getVisibleRecords(latestTimeEntryCollection).length > 0);

@@ -97,7 +97,7 @@ describe('a delete of a booking whose visitor has come and left', () => {
         status: 'rejected',
         lastError: {
           code: 'edit_conflict',
-          message: 'Not deleted: this visitor has come and left',
+          message: 'Not deleted: this visitor has come and left (recorded by Amir Rahman)',
         },
       },
     ]);
