@@ -13,6 +13,8 @@ jest.mock('react-native-draggable-flatlist', () => require('react-native-draggab
 
 // The preset's version is a jest.fn(), which records each of React's many calls.
 performance.now = () => Date.now();
+// React's development build captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 
 configure({ asyncUtilTimeout: 15_000 });
 
