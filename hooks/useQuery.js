@@ -50,14 +50,14 @@ export function useQuery(query, { debounceMs = 0, isPolled = false } = {}) {
   const { isSettled, error, nextCursor, lastItem } = stateByKey[stateKey] ?? INITIAL_STATE;
 
   const loadPage = useCallback(
-    async (cursor) => {
+    async ({ cursor, needsNewRequest } = {}) => {
       const updateState = (getState) =>
         setStateByKey((states) => ({
           ...states,
           [stateKey]: getState(states[stateKey] ?? INITIAL_STATE),
         }));
       try {
-        const page = await loadQuery(session.getClient(), query, { cursor });
+        const page = await loadQuery(session.getClient(), query, { cursor, needsNewRequest });
         updateState((state) => applyPage(state, page, cursor));
       } catch (loadError) {
         updateState((state) => ({ ...state, isSettled: true, error: loadError }));
@@ -70,7 +70,7 @@ export function useQuery(query, { debounceMs = 0, isPolled = false } = {}) {
     useCallback(() => {
       const timer = setTimeout(() => loadPage(), debounceMs);
       const unsubscribe = sync.subscribe((state, previousState) => {
-        if (state.refreshCount > previousState.refreshCount) loadPage();
+        if (state.refreshCount > previousState.refreshCount) loadPage({ needsNewRequest: true });
       });
       return () => {
         clearTimeout(timer);
@@ -105,7 +105,7 @@ export function useQuery(query, { debounceMs = 0, isPolled = false } = {}) {
     isLoading: !isSettled,
     error,
     hasNextPage: Boolean(nextCursor) && !error,
-    loadNextPage: () => loadPage(nextCursor),
+    loadNextPage: () => loadPage({ cursor: nextCursor }),
     refreshQuery: () => Promise.all([sync.syncWithServer(), loadPage()]),
   };
 }
