@@ -39,7 +39,8 @@ function createPlatformProject(platform, testDirectories) {
 module.exports = {
   globalSetup: '<rootDir>/test/support/startSharedServer.js',
   globalTeardown: '<rootDir>/test/support/stopSharedServer.js',
-  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  maxWorkers:
+    Number(process.env.TEST_WORKER_COUNT) || Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testSequencer: '<rootDir>/test/support/TestSequencer.js',
   testTimeout: 120_000,
   projects: [

@@ -6,7 +6,7 @@ export default defineConfig({
     include: ['test/**/*.test.js'],
     globalSetup: 'test/support/createTemplateDatabase.js',
     // Each worker has its own pools, and PostgreSQL allows 100 connections by default.
-    maxWorkers: Math.min(availableParallelism(), 3),
+    maxWorkers: Number(process.env.TEST_WORKER_COUNT) || Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -48,12 +48,15 @@ export async function selectMemberIds(db, siteId) {
   return rows.map((row) => row.id);
 }
 
+// Cached, because pg_timezone_names reads every timezone file.
+let timezoneNames;
+
 export async function isDatabaseTimezone(db, timezone) {
-  const { rowCount } = await db.query(
-    `SELECT FROM pg_timezone_names WHERE lower(name) = lower($1)`,
-    [timezone]
-  );
-  return rowCount > 0;
+  if (!timezoneNames) {
+    const { rows } = await db.query(`SELECT lower(name) AS name FROM pg_timezone_names`);
+    timezoneNames = new Set(rows.map((row) => row.name));
+  }
+  return timezoneNames.has(timezone.toLowerCase());
 }
 
 export async function insertSite(db, site) {
