@@ -43,6 +43,16 @@ export function createCacheStorage(storage) {
     return value;
   }
 
+  async function updateEntry(key, updateValue) {
+    try {
+      const json = await storage.getItem(key);
+      const updatedJson = JSON.stringify(updateValue(JSON.parse(json)));
+      if (updatedJson !== json) await storage.setItem(key, updatedJson);
+    } catch {
+      await storage.removeItem(key);
+    }
+  }
+
   return {
     invalidateKey: (key) => savedKeys.delete(key),
 
@@ -56,6 +66,9 @@ export function createCacheStorage(storage) {
      * @returns {Promise<boolean>} Whether all are stored.
      */
     saveEntries: (listEntries) => runTask(() => writeUnsavedEntries(listEntries())),
+
+    /** For an entry that is not in memory. It is removed if the update fails, as none repeats it. */
+    updateEntry: (key, updateValue) => runTask(() => updateEntry(key, updateValue)),
 
     removeEntriesExcept: (keptPrefixes) =>
       runTask(async () => {

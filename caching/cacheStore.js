@@ -33,21 +33,43 @@ export function selectLastUpdatedAt(cacheState, siteId) {
   return selectFeedPosition(cacheState, siteId)?.updatedAt ?? null;
 }
 
+/** After a change of role or the loss of a site, the history can hold what `user` may not read. */
+function isAccessChanged(previousUser, user) {
+  return (
+    previousUser.role !== user.role ||
+    previousUser.siteIds.some((siteId) => !user.siteIds.includes(siteId))
+  );
+}
+
+function listSiteIds(users) {
+  return [...new Set(users.flatMap((user) => user.siteIds))];
+}
+
 /** The server's records as the device last saw them. Pending actions never change it. */
 export function createCacheStore(storage) {
   const store = createStore(() => ({ workingSets: {}, history: {}, evictionCount: 0 }));
   const cacheStorage = createCacheStorage(storage);
   const { loadWorkingSet, ...workingSets } = createWorkingSets(store, cacheStorage);
-  const { loadHistory, saveHistory, ...history } = createHistory(store, cacheStorage);
+  const { loadHistory, unloadHistory, saveHistory, ...history } = createHistory(
+    store,
+    cacheStorage
+  );
+  let signedInUsers = [];
+  let activeUserId;
 
-  /** Removes all but the working sets of `siteIds`, and the history of `userId` if it is given. */
-  function pruneCache({ siteIds, userId }) {
+  /** Removes all but the working sets of `siteIds` and the histories of `users`. */
+  function pruneCache(siteIds, users = signedInUsers) {
     const keptEntries = Object.entries(store.getState().workingSets).filter(([siteId]) =>
       siteIds.includes(siteId)
     );
     store.setState({ workingSets: Object.fromEntries(keptEntries) });
-    const userPrefixes = userId ? [getUserPrefix(userId)] : [];
+    const userPrefixes = users.map((user) => getUserPrefix(user.id));
     return cacheStorage.removeEntriesExcept([...siteIds.map(getSitePrefix), ...userPrefixes]);
+  }
+
+  function hasValidHistory(user) {
+    const previousUser = signedInUsers.find(({ id }) => id === user.id);
+    return !previousUser || !isAccessChanged(previousUser, user);
   }
 
   return {
@@ -56,19 +78,31 @@ export function createCacheStore(storage) {
     ...history,
     pruneCache,
 
-    /** A stored site opens only for its members. */
-    async openCache({ id: userId, siteIds }) {
-      await pruneCache({ siteIds, userId });
-      await Promise.all([loadHistory(userId), ...siteIds.map(loadWorkingSet)]);
+    /**
+     * Call it whenever a signed-in user changes. It keeps only what these users may read, and only
+     * the history of `activeUser`, which can be null, is in memory.
+     */
+    async openCache(activeUser, lockedUsers = []) {
+      const users = activeUser ? [activeUser, ...lockedUsers] : lockedUsers;
+      const historyUsers = users.filter(hasValidHistory);
+      const isHistoryReplaced =
+        activeUser?.id !== activeUserId || (activeUser && !hasValidHistory(activeUser));
+      const siteIds = listSiteIds(users);
+      const previousSiteIds = listSiteIds(signedInUsers);
+      signedInUsers = users;
+      activeUserId = activeUser?.id;
+
+      if (isHistoryReplaced) unloadHistory();
+      await Promise.all([
+        pruneCache(siteIds, historyUsers),
+        isHistoryReplaced && activeUser && loadHistory(activeUser.id),
+        ...siteIds.filter((siteId) => !previousSiteIds.includes(siteId)).map(loadWorkingSet),
+      ]);
     },
 
-    /** Removes what `user` may no longer read after a change of role or the loss of a site. */
-    async restrictCache({ id: userId, siteIds }) {
-      await Promise.all([pruneCache({ siteIds }), loadHistory(userId)]);
-    },
-
-    async clearCache() {
-      await Promise.all([pruneCache({ siteIds: [] }), loadHistory(null)]);
+    evictSiteHistory(siteId) {
+      const userIds = signedInUsers.map((user) => user.id);
+      return history.evictSiteHistory(siteId, userIds);
     },
 
     /** Writes whatever is not stored yet. */

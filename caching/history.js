@@ -13,6 +13,10 @@ function dependsOnFeed(collection) {
   return Boolean(collection.isSharedWithSite || collection.isMemoryOnly);
 }
 
+function getStorageKey(userId) {
+  return `${getUserPrefix(userId)}history`;
+}
+
 function haveSameRecords(first, second) {
   return (
     first.size === second?.size && [...first].every(([id, record]) => second.get(id) === record)
@@ -20,14 +24,16 @@ function haveSameRecords(first, second) {
 }
 
 /**
- * The methods of the cache store that manage `state.history`: the records that the signed-in user's
- * own requests returned, by collection key. The least recently used are evicted first.
+ * The methods of the cache store that manage `state.history`: the records that the active user's
+ * own requests returned, by collection key. The least recently used are evicted first. The history
+ * of a locked user is only in storage.
  */
 export function createHistory(store, cacheStorage) {
   // `{collectionKey, collection, record}` by entry key, least recently used first.
   const entries = new Map();
   let storageKey = null;
   let pinnedQueries = [];
+  let storedUpdateCount = 0;
   // `version` counts acknowledged writes and resets, which orders them against reads in flight.
   let version = 0;
   let resetVersion = 0;
@@ -98,23 +104,66 @@ export function createHistory(store, cacheStorage) {
     await saveHistory();
   }
 
+  function isLoaded(userId) {
+    return storageKey === getStorageKey(userId);
+  }
+
+  function updateStoredEntries(userId, updateEntries) {
+    storedUpdateCount += 1;
+    return cacheStorage.updateEntry(getStorageKey(userId), (stored) => updateEntries(stored ?? []));
+  }
+
+  /** Reads again when `updateStoredEntries` was called during the read. */
+  async function readStoredEntries(userId) {
+    const initialUpdateCount = storedUpdateCount;
+    const storedEntries = (await cacheStorage.readEntry(getStorageKey(userId))) ?? [];
+    return storedUpdateCount === initialUpdateCount ? storedEntries : readStoredEntries(userId);
+  }
+
+  /** Stores the response of an acknowledged write; `record` is null after a delete. */
+  function saveWriteResult(siteId, collection, id, record) {
+    version += 1;
+    writeVersionById.set(id, version);
+    return applyChanges(siteId, collection, [[id, record]]);
+  }
+
   return {
     saveHistory,
+    saveWriteResult,
 
-    /** Replaces the history with the stored one of `userId`, or with none when that is null. */
-    async loadHistory(userId) {
+    /** Stores the history and removes it from memory. Reads in flight are then discarded. */
+    unloadHistory() {
+      if (storageKey) {
+        const json = serializeEntries();
+        const storageEntry = [storageKey, () => json];
+        cacheStorage.saveEntries(() => [storageEntry]);
+      }
       version += 1;
       resetVersion = version;
       writeVersionById.clear();
       entries.clear();
       storageKey = null;
       publishEntries();
-      if (!userId) return;
-      const userKey = `${getUserPrefix(userId)}history`;
-      for (const entry of (await cacheStorage.readEntry(userKey)) ?? [])
-        putEntry(entry.record.id, entry);
-      storageKey = userKey;
+    },
+
+    /** Call it after `unloadHistory`. */
+    async loadHistory(userId) {
+      const loadVersion = version;
+      const storedEntries = await readStoredEntries(userId);
+      if (resetVersion > loadVersion) return;
+      for (const entry of storedEntries) putEntry(entry.record.id, entry);
+      storageKey = getStorageKey(userId);
       publishEntries();
+    },
+
+    /** It changes with each `unloadHistory`. */
+    getResetVersion: () => resetVersion,
+
+    /** Resolves with the records of `collection` in the history of a locked user. */
+    async readStoredRecords(userId, { siteId, collection }) {
+      return (await readStoredEntries(userId))
+        .filter((entry) => entry.collectionKey === getCollectionKey(siteId, collection))
+        .map((entry) => entry.record);
     },
 
     /** The records of `queries` are never evicted. */
@@ -122,21 +171,35 @@ export function createHistory(store, cacheStorage) {
       pinnedQueries = queries;
     },
 
-    /** Evicts the site's records that the change feed cannot update. Open screens reload them. */
-    evictSiteHistory(siteId) {
-      for (const [key, { collection }] of entries) {
-        if (key.startsWith(siteId) && dependsOnFeed(collection)) entries.delete(key);
+    /**
+     * Evicts the site's records that the change feed cannot update, from the history of each of
+     * `userIds`. Open screens reload them.
+     */
+    evictSiteHistory(siteId, userIds) {
+      const isKept = ({ collectionKey, collection }) =>
+        !collectionKey.startsWith(siteId) || !dependsOnFeed(collection);
+      const storedUpdates = userIds
+        .filter((userId) => !isLoaded(userId))
+        .map((userId) => updateStoredEntries(userId, (stored) => stored.filter(isKept)));
+      for (const [key, entry] of entries) {
+        if (!isKept(entry)) entries.delete(key);
       }
       store.setState(({ evictionCount }) => ({ evictionCount: evictionCount + 1 }));
       publishEntries();
-      return saveHistory();
+      return Promise.all([saveHistory(), ...storedUpdates]);
     },
 
-    /** Stores the response of an acknowledged write; `record` is null after a delete. */
-    saveWriteResult(siteId, collection, id, record) {
-      version += 1;
-      writeVersionById.set(id, version);
-      return applyChanges(siteId, collection, [[id, record]]);
+    /** `saveWriteResult` for the history of `userId`, who can be locked. */
+    saveUserWriteResult(userId, { siteId, collection, id, record }) {
+      if (isLoaded(userId)) return saveWriteResult(siteId, collection, id, record);
+      const collectionKey = getCollectionKey(siteId, collection);
+      const isReplaced = (entry) => entry.collectionKey === collectionKey && entry.record.id === id;
+      return updateStoredEntries(userId, (stored) => {
+        const otherEntries = stored.filter((entry) => !isReplaced(entry));
+        if (!record || collection.isMemoryOnly) return otherEntries;
+        const mergedRecord = { ...stored.find(isReplaced)?.record, ...record };
+        return [...otherEntries, { collectionKey, collection, record: mergedRecord }];
+      });
     },
 
     /**

@@ -48,7 +48,12 @@ export function createQueryLoader(cache) {
 
   return async function loadQuery(client, query, { cursor, needsNewRequest } = {}) {
     const requestId = `${getQueryId(query)}/${cursor}/${cache.getState().evictionCount}`;
+    const resetVersion = cache.getResetVersion();
     if (needsNewRequest) await requestsInFlight.get(requestId)?.promise.catch(ignoreError);
+    // The history can now belong to another user than `client` does.
+    if (cache.getResetVersion() !== resetVersion) {
+      throw new Error(`The history was unloaded before request "${requestId}"`);
+    }
     const requestInFlight = requestsInFlight.get(requestId);
     if (requestInFlight?.client === client) return requestInFlight.promise;
 

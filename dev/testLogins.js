@@ -1,4 +1,5 @@
 export const TEST_PASSWORD = 'gatebook-dev-password';
+export const TEST_PIN = '482913';
 
 export const TEST_LOGINS = {
   guard: { displayName: 'Amir Rahman', email: 'guard@example.com' },

@@ -19,8 +19,7 @@ const installationTest = test.extend({
 
 async function switchUser(app, credentials) {
   await app.page.reload();
-  await app.pressButton('Account');
-  await app.pressButton('Sign out');
+  await app.signOut();
   await app.submitSignIn(credentials);
 }
 

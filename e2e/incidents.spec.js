@@ -49,8 +49,7 @@ test('acceptance 9: an incident with 2 photos filed in airplane mode appears for
   await app.openMenuEntry('Pending changes');
   await expect(app.getText('Everything is sent')).toBeVisible();
   await app.pressButton('Back');
-  await app.pressButton('Account');
-  await app.pressButton('Sign out');
+  await app.signOut();
   await app.submitSignIn(supervisor);
   await openIncident(app);
 

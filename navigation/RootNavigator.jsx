@@ -9,10 +9,12 @@ import NoSiteScreen from '../components/auth/NoSiteScreen';
 import SignInScreen from '../components/auth/SignInScreen';
 import SitePickerScreen from '../components/auth/SitePickerScreen';
 import StorageLoadScreen from '../components/auth/StorageLoadScreen';
+import SwitchUserScreen from '../components/auth/SwitchUserScreen';
 import { navigationRef } from '../components/common/navigationRef';
 import { SiteSwitchContext } from '../components/review/siteSwitchContext';
+import SessionScope from '../contexts/SessionScope';
 import { useLoadStatus, useStores } from '../contexts/storesContext';
-import { useSession } from '../hooks/useSession';
+import { useLockedUsers, useSession } from '../hooks/useSession';
 import { colors } from '../theme';
 
 const Stack = createNativeStackNavigator();
@@ -22,14 +24,17 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.page },
 };
 
+const SIGN_IN_SCREEN = { name: 'SignIn', component: SignInScreen };
+const SWITCH_USER_SCREEN = { name: 'SwitchUser', component: SwitchUserScreen };
+
 function getFirstScreen(site, sites) {
   if (site) return { name: 'Main', component: MainTabs };
   if (sites.length > 0) return { name: 'SitePicker', component: SitePickerScreen };
   return { name: 'NoSite', component: NoSiteScreen };
 }
 
-function getAvailableScreens({ user, site, sites }) {
-  if (!user) return [{ name: 'SignIn', component: SignInScreen }];
+function getAvailableScreens({ user, site, sites }, hasLockedUsers) {
+  if (!user) return hasLockedUsers ? [SWITCH_USER_SCREEN, SIGN_IN_SCREEN] : [SIGN_IN_SCREEN];
   const isAvailable = ({ role = 'guard', worksWithoutSite }) =>
     hasRole(user, role) && (site || worksWithoutSite);
   return [getFirstScreen(site, sites), ...stackScreens.filter(isAvailable)];
@@ -38,6 +43,8 @@ function getAvailableScreens({ user, site, sites }) {
 export default function RootNavigator() {
   const { loadStatus } = useLoadStatus();
   const session = useSession();
+  const hasLockedUsers = useLockedUsers().length > 0;
+  const { idleLock } = useStores();
   const { switchSite } = useStores().session;
   const [initialState, setInitialState] = useState();
 
@@ -53,20 +60,23 @@ export default function RootNavigator() {
 
   // `key` remounts every screen when the user or the site changes.
   return (
-    <NavigationContainer
-      key={`${session.user?.id}/${session.site?.id}`}
-      ref={navigationRef}
-      initialState={initialState}
-      onReady={() => setInitialState(undefined)}
-      theme={NAVIGATION_THEME}
-      documentTitle={{ enabled: false }}>
-      <SiteSwitchContext value={switchSiteAndOpen}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {getAvailableScreens(session).map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
-      </SiteSwitchContext>
-    </NavigationContainer>
+    <SessionScope key={`${session.user?.id}/${session.site?.id}`}>
+      <NavigationContainer
+        ref={navigationRef}
+        initialState={initialState}
+        onReady={() => setInitialState(undefined)}
+        // A screen reader's activation is not a touch.
+        onStateChange={idleLock.recordActivity}
+        theme={NAVIGATION_THEME}
+        documentTitle={{ enabled: false }}>
+        <SiteSwitchContext value={switchSiteAndOpen}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {getAvailableScreens(session, hasLockedUsers).map(({ name, component }) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Navigator>
+        </SiteSwitchContext>
+      </NavigationContainer>
+    </SessionScope>
   );
 }

@@ -15,7 +15,7 @@ const getMemoizedApply = memoizeByIdentity((action) =>
   memoizeLastCall((record) => applyAction(record, action))
 );
 
-function replayActions(cachedRecords, actions) {
+export function replayActions(cachedRecords, actions) {
   if (actions.length === 0) return cachedRecords;
   const records = new Map(cachedRecords);
   for (const action of actions) {

@@ -10,17 +10,28 @@ function getTokenKey(userId) {
   return `token.${userId}`;
 }
 
+function getPinKey(userId) {
+  return `pin.${userId}`;
+}
+
+async function readJson(key) {
+  return JSON.parse(await SecureStore.getItemAsync(key, STORE_OPTIONS));
+}
+
+function writeJson(key, value) {
+  return SecureStore.setItemAsync(key, JSON.stringify(value), STORE_OPTIONS);
+}
+
 export const tokenStorage = {
   getToken: (userId) => SecureStore.getItemAsync(getTokenKey(userId), STORE_OPTIONS),
   setToken: (userId, token) => SecureStore.setItemAsync(getTokenKey(userId), token, STORE_OPTIONS),
   deleteToken: (userId) => SecureStore.deleteItemAsync(getTokenKey(userId), STORE_OPTIONS),
 
-  /** The users who have a token. On iOS this list survives a reinstall, as the tokens do. */
-  async getUserIds() {
-    return JSON.parse(await SecureStore.getItemAsync(USER_IDS_KEY, STORE_OPTIONS)) ?? [];
-  },
+  getPinRecord: (userId) => readJson(getPinKey(userId)),
+  setPinRecord: (userId, record) => writeJson(getPinKey(userId), record),
+  deletePinRecord: (userId) => SecureStore.deleteItemAsync(getPinKey(userId), STORE_OPTIONS),
 
-  async setUserIds(userIds) {
-    await SecureStore.setItemAsync(USER_IDS_KEY, JSON.stringify(userIds), STORE_OPTIONS);
-  },
+  /** The users who have a token. On iOS this list survives a reinstall, as the tokens do. */
+  getUserIds: async () => (await readJson(USER_IDS_KEY)) ?? [],
+  setUserIds: (userIds) => writeJson(USER_IDS_KEY, userIds),
 };

@@ -4,6 +4,8 @@ import { createConnectionStore } from './connectionStore';
 import { createCredentials } from './credentials';
 import { createFeedbackStore } from './feedbackStore';
 import { createFormDraftStore } from './formDraftStore';
+import { createIdleLock } from './idleLock';
+import { createPinStore } from './pinStore';
 import { createServerClock } from './serverClock';
 import { createSessionStore } from './sessionStore';
 import { createSyncStore } from './syncStore';
@@ -39,9 +41,9 @@ export function createStores(services) {
   }
 
   function handleTokenExpired(userId) {
-    if (session.getState().user?.id !== userId) return;
-    session.endSession().catch(ignoreError);
-    feedback.showWarning('Your session has ended. Sign in again.');
+    const isActiveUser = session.getState().user?.id === userId;
+    session.endSession(userId).catch(ignoreError);
+    if (isActiveUser) feedback.showWarning('Your session has ended. Sign in again.');
   }
 
   const credentials = createCredentials({
@@ -50,7 +52,12 @@ export function createStores(services) {
     createClient,
     onTokenExpired: handleTokenExpired,
   });
-  const session = createSessionStore({ storage, credentials, cache, createClient });
+  const pins = createPinStore(services);
+  const session = createSessionStore({ storage, credentials, pins, cache, createClient });
+  // The first listener, since a later one can show a message to the next user.
+  session.subscribe(({ user }, previousState) => {
+    if (user?.id !== previousState.user?.id) feedback.clearFeedback();
+  });
   const photoStore = createPhotoStore({ services, queue, session, credentials });
   const stores = {
     acknowledged,
@@ -60,8 +67,10 @@ export function createStores(services) {
     connection,
     credentials,
     feedback,
+    idleLock: createIdleLock(services, session),
     loadQuery,
     photoStore,
+    pins,
     queue,
     session,
     storage,
@@ -99,6 +108,7 @@ export function createStores(services) {
     await outbox.queueFollowUps().catch(ignoreError);
     await acknowledged.loadActions();
     await session.restoreSession();
+    await stores.idleLock.lockPrivilegedSession();
   }
 
   return { ...stores, formDrafts, outbox, sync, loadStores };

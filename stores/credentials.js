@@ -47,10 +47,16 @@ export function createCredentials({ storage, tokenStorage, createClient, onToken
     return entries.get(entry.userId) === entry;
   }
 
+  /** On iOS, a PIN record survives a reinstall together with its token. */
+  async function deleteSecrets(userId) {
+    await Promise.all([tokenStorage.deleteToken(userId), tokenStorage.deletePinRecord(userId)]);
+    await saveIndex();
+  }
+
   async function removeEntry(entry) {
     if (!isCurrentEntry(entry)) return;
     entries.delete(entry.userId);
-    await runExclusively(() => tokenStorage.deleteToken(entry.userId).then(saveIndex));
+    await runExclusively(() => deleteSecrets(entry.userId));
   }
 
   function handleUnauthorized(entry) {

@@ -46,8 +46,15 @@ export function createFeedbackStore() {
     });
   }
 
+  /** Removes the message, and resolves a pending confirmation as cancelled. */
+  function clearFeedback() {
+    dismissMessage();
+    answerConfirmation(false);
+  }
+
   return {
     ...store,
+    clearFeedback,
     showMessage,
     showSuccessMessage,
     showWarning,

@@ -1,10 +1,11 @@
-import { isSiteMember } from '@gatebook/domain/roles';
 import { createStore } from 'zustand/vanilla';
 
 import { hasSendableAction } from '../offline/actionSelectors';
 import { createPullScheduler } from '../offline/feed/pullScheduler';
 import { createSitePuller } from '../offline/feed/sitePuller';
 import { ignoreError } from '../utils/async';
+
+const PIN_CONFIRMATION_INTERVAL_MS = 5 * 60 * 1000;
 
 /**
  * Decides when the queue is sent and the change feed is pulled. An increment of `refreshCount`
@@ -25,12 +26,13 @@ export function createSyncStore(stores) {
   }
 
   async function runPull(options) {
-    const { siteId } = session.getState();
+    const { siteId } = session.getLastSession();
     // Only a response ends the offline state, and a long poll can have none for 45 s.
     const isLongPoll = options.isLongPoll && connection.getState().isOnline;
     try {
       if (!siteId) throw new Error('No site is selected');
       await puller.pullSelectedSite({ ...options, isLongPoll });
+      if (options.isRetry) session.confirmPinUsers();
     } catch (error) {
       // No feed reports the user's changes, so each retry reloads their sites.
       if (!siteId || error.status === 403) await session.refreshSession();
@@ -60,7 +62,11 @@ export function createSyncStore(stores) {
 
   async function syncWithServer() {
     refreshScreens();
-    await Promise.all([outbox.processQueue().then(revokeUnneededTokens), pullAllSites()]);
+    await Promise.all([
+      outbox.processQueue().then(revokeUnneededTokens),
+      pullAllSites(),
+      session.confirmPinUsers(),
+    ]);
   }
 
   function handleConnectivity(isConnected) {
@@ -76,8 +82,8 @@ export function createSyncStore(stores) {
     refreshScreens();
   }
 
-  function handleSessionChange({ user }) {
-    acknowledged.removeActions((action) => !user || !isSiteMember(user, action.siteId));
+  function handleSessionChange() {
+    acknowledged.removeActions((action) => !session.hasSiteMember(action.siteId));
     puller.resetUserVersion();
     syncWithServer();
   }
@@ -86,7 +92,9 @@ export function createSyncStore(stores) {
   function startSync() {
     outbox.startProcessor();
     scheduler.startScheduler();
+    const confirmationTimer = setInterval(session.confirmPinUsers, PIN_CONFIRMATION_INTERVAL_MS);
     const unsubscribeFunctions = [
+      stores.idleLock.startMonitor(),
       services.connectivity.subscribeToConnection(handleConnectivity),
       services.appLifecycle.subscribeToForeground(syncWithServer),
       // The response to the pull measures the clock's offset again.
@@ -95,12 +103,13 @@ export function createSyncStore(stores) {
       session.subscribe(handleSessionChange),
       queue.subscribe(revokeUnneededTokens),
     ];
-    handleSessionChange(session.getState());
+    handleSessionChange();
 
     return function stopSync() {
       outbox.stopProcessor();
       scheduler.stopScheduler();
       otherSitesController.abort();
+      clearInterval(confirmationTimer);
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     };
   }

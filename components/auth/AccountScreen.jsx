@@ -1,5 +1,6 @@
 import SignOutButton from './SignOutButton';
 import SiteList from './SiteList';
+import SwitchUserButton from './SwitchUserButton';
 import { useStores } from '../../contexts/storesContext';
 import { useSession } from '../../hooks/useSession';
 import MenuRow from '../common/MenuRow';
@@ -13,7 +14,7 @@ import { getRoleBadge } from '../staff/staffLabels';
 
 export default function AccountScreen({ navigation }) {
   const { session } = useStores();
-  const { user, site, sites } = useSession();
+  const { user, site, sites, hasPin } = useSession();
 
   function openSite({ id }) {
     if (id === site?.id) navigation.popTo('Main', { screen: 'Home' });
@@ -33,11 +34,20 @@ export default function AccountScreen({ navigation }) {
             icon="key-outline"
             onPress={() => navigation.navigate('ChangePassword')}
           />
+          {site && (
+            <MenuRow
+              title={hasPin ? 'Change PIN' : 'Set a PIN'}
+              hint="Opens Gatebook on this device, also without signal"
+              icon="keypad-outline"
+              onPress={() => navigation.navigate('SetPin')}
+            />
+          )}
         </Panel>
         {sites.length > 0 && <SectionTitle title={sites.length > 1 ? 'Switch site' : 'Site'} />}
         <SiteList onSelect={openSite} />
       </ScrollContent>
       <ScreenFooter>
+        {site && <SwitchUserButton />}
         <SignOutButton />
       </ScreenFooter>
     </Screen>

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../contexts/storesContext';
 import { useHasNetwork } from '../../hooks/useHasNetwork';
+import { useLockedUsers } from '../../hooks/useSession';
 import { colors, spacing } from '../../theme';
 import { UserFacingError } from '../../utils/errors';
 import { formatCount } from '../../utils/text';
@@ -29,8 +30,9 @@ const signInSchema = z.object({
   password: z.string().min(1, 'Enter your password'),
 });
 
-export default function SignInScreen() {
+export default function SignInScreen({ navigation }) {
   const { session, queue } = useStores();
+  const hasLockedUsers = useLockedUsers().length > 0;
   const hasNetwork = useHasNetwork();
   const [wasServerUnavailable, setWasServerUnavailable] = useState(false);
   const actionCount = useStore(
@@ -82,6 +84,14 @@ export default function SignInScreen() {
           onPress={form.submitForm}
           style={styles.button}
         />
+        {hasLockedUsers && (
+          <ActionButton
+            label="Use a PIN instead"
+            variant="link"
+            isCompact
+            onPress={navigation.goBack}
+          />
+        )}
         {hasNetwork && form.errorMessage && wasServerUnavailable && (
           <Notice text="The server was not available. Wait a moment, or check the network." />
         )}

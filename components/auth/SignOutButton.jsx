@@ -1,11 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
-import { useSession } from '../../hooks/useSession';
+import { useLockedUsers, useSession } from '../../hooks/useSession';
 import { selectUnblockedActions } from '../../offline/actionSelectors';
 import { formatCount } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
+import ButtonRow from '../common/ButtonRow';
+import DialogFrame from '../common/DialogFrame';
+import Notice from '../common/Notice';
 
-function buildSignOutWarning({ actions, unreadableEntries }, user, isOnline) {
+const PIN_OFFER = 'Coming back to this device? With a PIN you need no password and no signal.';
+const PIN_WARNING = 'This removes your PIN from this device. To keep it, use Switch user.';
+
+function describeOfflineSignIn(hasLockedUsers) {
+  return `${hasLockedUsers ? 'You cannot' : 'Nobody can'} sign in until the connection returns.`;
+}
+
+function buildSignOutWarning({ actions, unreadableEntries }, user, offlineWarning) {
   const isOwnAction = (action) => action.userId === user.id;
   const pendingCount = selectUnblockedActions(actions).filter(isOwnAction).length;
   const rejectedCount = actions.filter(isOwnAction).length - pendingCount;
@@ -17,29 +30,55 @@ function buildSignOutWarning({ actions, unreadableEntries }, user, isOnline) {
       `${formatCount(rejectedCount, 'change')} not sent will stay on this device until you sign in again.`,
     unreadableCount > 0 &&
       `${formatCount(unreadableCount, 'change')} that cannot be read will stay on this device for a supervisor.`,
-    !isOnline && 'Nobody can sign in until the connection returns.',
+    offlineWarning,
   ]
     .filter(Boolean)
     .join(' ');
 }
 
 export default function SignOutButton() {
-  const { session, queue, connection, feedback } = useStores();
-  const { user } = useSession();
+  const navigation = useNavigation();
+  const { session, queue, connection } = useStores();
+  const { user, site, hasPin } = useSession();
+  const hasLockedUsers = useLockedUsers().length > 0;
+  const [dialog, setDialog] = useState(null);
+  const [signOut] = useCommand(session.signOut);
+  const closeDialog = () => setDialog(null);
 
-  const [signOut] = useCommand(async () => {
-    const message = buildSignOutWarning(queue.getState(), user, connection.getState().isOnline);
-    const isConfirmed =
-      !message ||
-      (await feedback.requestConfirmation({
-        title: 'Sign out?',
-        message,
-        confirmLabel: 'Sign out',
-      }));
-    if (isConfirmed) await session.signOut();
-  });
+  function requestSignOut() {
+    const offlineWarning = !connection.getState().isOnline && describeOfflineSignIn(hasLockedUsers);
+    const message = buildSignOutWarning(queue.getState(), user, offlineWarning);
+    // A user without a site cannot have a PIN.
+    if (message || site) setDialog({ message });
+    else signOut();
+  }
+
+  function openPinScreen() {
+    closeDialog();
+    navigation.navigate('SetPin', { locksSession: true });
+  }
 
   return (
-    <ActionButton label="Sign out" variant="secondary" icon="log-out-outline" onPress={signOut} />
+    <>
+      <ActionButton
+        label="Sign out"
+        variant="secondary"
+        icon="log-out-outline"
+        onPress={requestSignOut}
+      />
+      {dialog && (
+        <DialogFrame
+          title="Sign out?"
+          message={dialog.message}
+          details={site && <Notice tone="grey" text={hasPin ? PIN_WARNING : PIN_OFFER} />}
+          onClose={closeDialog}>
+          {site && !hasPin && <ActionButton label="Set a PIN" onPress={openPinScreen} />}
+          <ButtonRow>
+            <ActionButton label="Cancel" variant="secondary" onPress={closeDialog} />
+            <ActionButton label="Sign out" variant="destructive" onPress={signOut} />
+          </ButtonRow>
+        </DialogFrame>
+      )}
+    </>
   );
 }

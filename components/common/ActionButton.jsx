@@ -10,6 +10,7 @@ const VARIANTS = {
   primary: { background: colors.primary, foreground: colors.onPrimary },
   secondary: { background: colors.secondary, foreground: colors.text },
   destructive: tones.red,
+  link: { background: 'transparent', foreground: colors.primary },
 };
 
 /**

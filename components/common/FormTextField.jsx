@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 
 import FieldError from './FieldError';
 import FieldFrame from './FieldFrame';
+import { useStores } from '../../contexts/storesContext';
 import { colors, typography } from '../../theme';
 
 /**
@@ -27,12 +28,19 @@ export default function FormTextField({
   multiline,
   ...inputProps
 }) {
+  const { idleLock } = useStores();
   const { setFocus } = useFormContext();
   const { field, fieldState } = useController({ name });
   const { ref: fieldRef, value, onChange, onBlur } = field;
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(fieldRef, () => inputRef.current, []);
+
+  /** The app receives no touch event from the system's keyboard. */
+  function handleChangeText(text) {
+    idleLock.recordActivity();
+    onChange(text);
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -57,7 +65,7 @@ export default function FormTextField({
             aria-label={label}
             accessibilityHint={fieldState.error?.message ?? (isRequired ? 'Required' : undefined)}
             value={value}
-            onChangeText={onChange}
+            onChangeText={handleChangeText}
             onFocus={() => setIsFocused(true)}
             onBlur={handleBlur}
             multiline={multiline}

@@ -1,4 +1,4 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { contentStyles } from './contentStyles';
 import { useRefreshControl } from './useRefreshControl';
@@ -6,14 +6,30 @@ import { useRefreshControl } from './useRefreshControl';
 /**
  * @param {() => Promise<void>} [props.onRefresh] Enables pull-to-refresh.
  * @param {boolean} [props.isFullWidth]
+ * @param {boolean} [props.isFullHeight] Lets a child with `flexGrow` take the remaining height.
  */
-export default function ScrollContent({ onRefresh, isFullWidth = false, children }) {
+export default function ScrollContent({
+  ref,
+  onRefresh,
+  isFullWidth = false,
+  isFullHeight = false,
+  children,
+}) {
   return (
     <ScrollView
-      contentContainerStyle={[contentStyles.column, isFullWidth && contentStyles.fullWidth]}
+      ref={ref}
+      contentContainerStyle={[
+        contentStyles.column,
+        isFullWidth && contentStyles.fullWidth,
+        isFullHeight && styles.fullHeight,
+      ]}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}>
       {children}
     </ScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  fullHeight: { flexGrow: 1 },
+});

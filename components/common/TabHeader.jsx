@@ -16,14 +16,16 @@ export default function TabHeader({ actions }) {
     <View style={styles.header}>
       <Wordmark />
       <View style={styles.actions}>{actions}</View>
-      <TouchTarget
-        label="Account"
-        onPress={() => navigation.navigate('Account')}
-        style={styles.avatar}>
-        <AppText variant="button" color={colors.primary} allowFontScaling={false}>
-          {getInitials(user.displayName)}
-        </AppText>
-      </TouchTarget>
+      {user && (
+        <TouchTarget
+          label="Account"
+          onPress={() => navigation.navigate('Account')}
+          style={styles.avatar}>
+          <AppText variant="button" color={colors.primary} allowFontScaling={false}>
+            {getInitials(user.displayName)}
+          </AppText>
+        </TouchTarget>
+      )}
     </View>
   );
 }

@@ -1,34 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import ColleagueClockRow from './ColleagueClockRow';
 import { colors, spacing } from '../../theme';
 import AppText from '../common/AppText';
-import Card from '../common/Card';
+import Panel from '../common/Panel';
 import TouchTarget from '../common/TouchTarget';
 import ShiftStatus from '../timeClock/ShiftStatus';
+import { useColleagues } from '../timeClock/useColleagues';
 import { useOnSiteVisits } from '../visits/useVisits';
 
 export default function DeskSummary() {
   const navigation = useNavigation();
   const { itemCount } = useOnSiteVisits();
+  const hasColleagues = useColleagues().length > 0;
 
   return (
-    <Card style={styles.card}>
-      <TouchTarget
-        label={itemCount === null ? 'Visitors on site' : `${itemCount} on site`}
-        onPress={() => navigation.navigate('Visits', { screen: 'Active' })}>
-        <AppText variant="heading" color={colors.primary}>
-          {itemCount ?? '–'}
-        </AppText>
-        <AppText variant="secondary">on site</AppText>
-      </TouchTarget>
-      <View style={styles.divider} />
-      <ShiftStatus />
-    </Card>
+    <Panel>
+      <View style={styles.summary}>
+        <TouchTarget
+          label={itemCount === null ? 'Visitors on site' : `${itemCount} on site`}
+          onPress={() => navigation.navigate('Visits', { screen: 'Active' })}>
+          <AppText variant="heading" color={colors.primary}>
+            {itemCount ?? '–'}
+          </AppText>
+          <AppText variant="secondary">on site</AppText>
+        </TouchTarget>
+        <View style={styles.divider} />
+        <ShiftStatus />
+      </View>
+      {hasColleagues && <ColleagueClockRow />}
+    </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.gutter },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.gutter,
+    paddingVertical: 10,
+  },
   divider: { width: 1, height: 44, backgroundColor: colors.divider },
 });

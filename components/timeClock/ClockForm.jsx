@@ -9,12 +9,18 @@ import { useClockForm } from './useClockForm';
 import { usePosition } from './usePosition';
 import { useSelfie } from './useSelfie';
 import { useSession } from '../../hooks/useSession';
+import { joinParts } from '../../utils/text';
 import FormScreen from '../common/FormScreen';
 import SegmentedControl from '../common/SegmentedControl';
 
 const KIND_OPTIONS = { in: 'Start shift', out: 'End shift' };
 
-export default function ClockForm({ kind, onKindChange }) {
+/**
+ * @param {?import('../../api/schema').Shift} props.shift The author's open or latest shift.
+ * @param {import('../../api/schema').User} [props.colleague] The author, if not the active user.
+ * @param {() => Promise<unknown>} props.onRejection Reloads `shift` and the site.
+ */
+export default function ClockForm({ kind, onKindChange, shift, colleague, onRejection }) {
   const { site } = useSession();
   const { position, isLocating, refreshPosition } = usePosition();
   const selfie = useSelfie();
@@ -22,6 +28,9 @@ export default function ClockForm({ kind, onKindChange }) {
   const { form, needsReason, selectKind } = useClockForm({
     kind,
     onKindChange,
+    shift,
+    colleague,
+    onRejection,
     position,
     isPositionFlagged: assessment?.flags.length > 0,
     photoPath: selfie.photoPath,
@@ -30,7 +39,7 @@ export default function ClockForm({ kind, onKindChange }) {
 
   return (
     <FormScreen
-      title={TIME_ENTRY_KIND_LABELS[kind]}
+      title={joinParts(TIME_ENTRY_KIND_LABELS[kind], colleague?.displayName)}
       form={form}
       submitLabel={TIME_ENTRY_KIND_LABELS[kind]}
       footerAction={<SelfieButton selfie={selfie} />}

@@ -1,26 +1,11 @@
-import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
-import { useState } from 'react';
-
-import ClockForm from './ClockForm';
-import PermissionGate from '../common/PermissionGate';
+import ClockSteps from './ClockSteps';
+import { useLatestShift } from './useShifts';
+import { useStores } from '../../contexts/storesContext';
 
 export default function ClockScreen({ route }) {
-  const [kind, setKind] = useState(route.params.kind);
-  const screenTitle = TIME_ENTRY_KIND_LABELS[kind];
-
+  const { sync } = useStores();
+  const shift = useLatestShift();
   return (
-    <PermissionGate
-      permission="location"
-      screenTitle={screenTitle}
-      title={`Location needed to clock ${kind}`}
-      hint="Gatebook checks that you are at the site. It does not track you during your shift.">
-      <PermissionGate
-        permission="camera"
-        screenTitle={screenTitle}
-        title={`Camera needed to clock ${kind}`}
-        hint="A selfie shows your supervisor that it was you.">
-        <ClockForm kind={kind} onKindChange={setKind} />
-      </PermissionGate>
-    </PermissionGate>
+    <ClockSteps initialKind={route.params.kind} shift={shift} onRejection={sync.syncWithServer} />
   );
 }

@@ -3,19 +3,27 @@ import { clampEndTime } from '@gatebook/domain/time';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 
-import { useLatestShift } from './useShifts';
 import { useStores } from '../../contexts/storesContext';
 import { useRecordId } from '../../hooks/useRecordId';
 import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
+import { getFirstName } from '../../utils/text';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 const clockFormSchema = z.object({ overrideReason: createTextFields(z).optionalLine });
 
 /** Returns `{form, needsReason, selectKind}` for a time entry of `kind`. */
-export function useClockForm({ kind, onKindChange, position, isPositionFlagged, photoPath }) {
-  const { clock, feedback, outbox, sync } = useStores();
-  const shift = useLatestShift();
+export function useClockForm({
+  kind,
+  onKindChange,
+  shift,
+  colleague,
+  onRejection,
+  position,
+  isPositionFlagged,
+  photoPath,
+}) {
+  const { clock, feedback, outbox } = useStores();
   const timeEntryId = useRecordId();
   // Set when the server requires `overrideReason`, because the cached geofence is stale.
   const [isReasonRequested, setIsReasonRequested] = useState(false);
@@ -67,10 +75,11 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
       return await outbox.submitAction({
         ...buildCreateTimeEntryAction(timeEntryId, body),
         photoPaths: [photoPath],
+        ...(colleague && { author: colleague }),
       });
     } catch (error) {
       // A rejection implies that the cached shift state or geofence is stale.
-      await sync.syncWithServer();
+      await onRejection();
       if (error.code === 'already_clocked_in') confirmSwitchToClockOut();
       if (error.field === 'overrideReason') setIsReasonRequested(true);
       throw error;
@@ -82,7 +91,9 @@ export function useClockForm({ kind, onKindChange, position, isPositionFlagged, 
     defaultValues: { overrideReason: '' },
     confirmSubmit: confirmEntryOrder,
     onSubmit: submitEntry,
-    onSuccess: useSuccessHandler(`Clocked ${kind}`),
+    onSuccess: useSuccessHandler(
+      colleague ? `${getFirstName(colleague.displayName)} clocked ${kind}` : `Clocked ${kind}`
+    ),
   });
 
   // Clears the root error when `kind` changes, since it applies to the previous `kind`.

@@ -96,6 +96,13 @@ export class AppPage {
     });
   }
 
+  /** From a tab. */
+  async signOut() {
+    await this.pressButton('Account');
+    await this.pressButton('Sign out');
+    await this.pressDialogButton('Sign out');
+  }
+
   /** The preview replaces printing and sharing with a download. Returns `{fileName, text}`. */
   async downloadFile(buttonName) {
     const [download] = await Promise.all([

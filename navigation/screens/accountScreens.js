@@ -1,5 +1,6 @@
 import AccountScreen from '../../components/auth/AccountScreen';
 import ChangePasswordScreen from '../../components/auth/ChangePasswordScreen';
+import SetPinScreen from '../../components/auth/SetPinScreen';
 import EditVideoScreen from '../../components/help/EditVideoScreen';
 import HelpScreen from '../../components/help/HelpScreen';
 import ManageVideosScreen from '../../components/help/ManageVideosScreen';
@@ -11,6 +12,7 @@ export const accountScreens = [
   { name: 'PendingChanges', component: PendingChangesScreen, worksWithoutSite: true },
   { name: 'Account', component: AccountScreen, worksWithoutSite: true },
   { name: 'ChangePassword', component: ChangePasswordScreen, worksWithoutSite: true },
+  { name: 'SetPin', component: SetPinScreen },
 
   { name: 'Help', component: HelpScreen },
   { name: 'VideoPlayer', component: VideoPlayerScreen },

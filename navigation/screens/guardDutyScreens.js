@@ -20,6 +20,7 @@ import ReviewListScreen from '../../components/review/ReviewListScreen';
 import GeofenceScreen from '../../components/settings/GeofenceScreen';
 import ClockScreen from '../../components/timeClock/ClockScreen';
 import CloseShiftScreen from '../../components/timeClock/CloseShiftScreen';
+import ColleagueClockScreen from '../../components/timeClock/ColleagueClockScreen';
 import CorrectTimeEntryScreen from '../../components/timeClock/CorrectTimeEntryScreen';
 import OverrideReasonScreen from '../../components/timeClock/OverrideReasonScreen';
 import ShiftsScreen from '../../components/timeClock/ShiftsScreen';
@@ -45,6 +46,7 @@ export const guardDutyScreens = [
   { name: 'EditIncident', component: EditIncidentScreen },
 
   { name: 'Clock', component: ClockScreen },
+  { name: 'ColleagueClock', component: ColleagueClockScreen },
   { name: 'OverrideReason', component: OverrideReasonScreen },
   { name: 'Shifts', component: ShiftsScreen },
   { name: 'TimeEntryDetail', component: TimeEntryDetailScreen },

@@ -1,4 +1,5 @@
 import { MAX_SYNC_TIMEOUT_SECONDS } from '@gatebook/domain/limits';
+import { isSiteMember } from '@gatebook/domain/roles';
 
 import { createChangeFeed } from './changeFeed';
 import { REQUEST_TIMEOUT_MS } from '../../api/client';
@@ -11,8 +12,12 @@ import { getLocalDate } from '../../utils/dates';
 const MAX_OTHER_SITE_COUNT = 5;
 const LONG_TIMEOUT_MS = MAX_SYNC_TIMEOUT_SECONDS * 1000 + REQUEST_TIMEOUT_MS;
 
-/** Pulls the records that the signed-in user needs offline: their sites' and their own. */
-export function createSitePuller({ session, cache, acknowledged, clock, loadQuery, onUserChange }) {
+/**
+ * Pulls the records that users need offline: their sites', and the active user's own. A locked
+ * device follows the site of its last user, with that user's token.
+ */
+export function createSitePuller(stores) {
+  const { session, credentials, cache, acknowledged, clock, loadQuery, onUserChange } = stores;
   const changeFeed = createChangeFeed({ cache, acknowledged, clock });
   let loadedUserVersion;
 
@@ -34,8 +39,8 @@ export function createSitePuller({ session, cache, acknowledged, clock, loadQuer
   }
 
   async function pullSelectedSite({ isLongPoll, isRetry, signal }) {
-    const { siteId } = session.getState();
-    const client = session.getClient();
+    const { user, siteId } = session.getLastSession();
+    const client = credentials.getClient(user.id);
     // Only a pull that is requested after it ends the replay of an action without a site version.
     const hasUnversionedAction = acknowledged
       .getState()
@@ -59,20 +64,33 @@ export function createSitePuller({ session, cache, acknowledged, clock, loadQuer
     loadedUserVersion = page.userVersion;
   }
 
-  /** Pulls the user's most recently pulled other sites, and removes the rest from the device. */
+  function findMember(siteId, sessions) {
+    return sessions.find(({ user }) => isSiteMember(user, siteId))?.user;
+  }
+
+  /**
+   * Pulls the last user's most recently pulled other sites and the stored sites of the other users,
+   * and removes the rest from the device.
+   */
   async function pullOtherSites(signal) {
-    const { user, sites, siteId: selectedSiteId } = session.getState();
+    const { user, sites, siteId: selectedSiteId } = session.getLastSession();
     if (!user) return;
     const otherSiteIds = sites
       .filter((site) => site.id !== selectedSiteId)
       .sort(compareDescending((site) => selectLastUpdatedAt(cache.getState(), site.id) ?? ''))
       .slice(0, MAX_OTHER_SITE_COUNT)
       .map((site) => site.id);
-    await cache.pruneCache({ siteIds: [selectedSiteId, ...otherSiteIds], userId: user.id });
+    const sessions = session.listSessions();
+    const lockedSiteIds = Object.keys(cache.getState().workingSets).filter(
+      (siteId) => siteId !== selectedSiteId && findMember(siteId, sessions.slice(1))
+    );
     // Oldest first, which preserves their order.
-    for (const siteId of otherSiteIds.reverse()) {
+    const pulledSiteIds = [...new Set([...otherSiteIds, ...lockedSiteIds])].reverse();
+    await cache.pruneCache([selectedSiteId, ...pulledSiteIds]);
+    for (const siteId of pulledSiteIds) {
+      const client = credentials.getClient(findMember(siteId, sessions).id);
       const requestOptions = { signal, timeout: LONG_TIMEOUT_MS };
-      const page = await changeFeed.fetchPage(session.getClient(), { siteId }, requestOptions);
+      const page = await changeFeed.fetchPage(client, { siteId }, requestOptions);
       if (!signal.aborted) await changeFeed.applyPage(page);
     }
   }

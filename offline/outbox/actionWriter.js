@@ -19,13 +19,12 @@ export function createActionWriter({ queue, session, clock, createId }) {
   }
 
   /** Resolves with the stored `action` and its `uploads`, one for each of `photoPaths`. */
-  async function appendAction(actionInput) {
-    const { user, siteId } = session.getState();
+  async function appendAction({ author = session.getState().user, ...actionInput }) {
     const action = resetAttemptState({
-      siteId,
+      siteId: session.getState().siteId,
       ...actionInput,
-      userId: user.id,
-      userName: user.displayName,
+      userId: author.id,
+      userName: author.displayName,
       createdAt: clock.getTimestamp(),
     });
     const uploads = buildUploads(action).map(resetAttemptState);

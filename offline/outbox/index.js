@@ -11,6 +11,7 @@ import { createResponseHandler } from './responseHandler';
  * @property {string} recordId
  * @property {object} payload
  * @property {string[]} [photoPaths] Results of `photoStore.stagePhoto`.
+ * @property {{id: string, displayName: string}} [author] The default is the active user.
  */
 
 /**
@@ -47,10 +48,16 @@ export function createOutbox({
     dispatcher.processRecords();
   }
 
-  async function submitAction(actionInput) {
+  /** A rejected action stays in the queue when `isFormOpen` returns false by then. */
+  async function submitAction(actionInput, { isFormOpen = () => true } = {}) {
     const { action, uploads } = await actionWriter.appendAction(actionInput);
     const result = await dispatcher.dispatchAction(action.id);
     if (result.status !== 'rejected') return result;
+    if (!isFormOpen()) {
+      await queueFollowUps();
+      dispatcher.processQueue();
+      return { status: 'queued' };
+    }
     // The calling form still holds the values and the staged photos, so nothing is lost.
     await queue.removeActions([action, ...uploads]);
     throw result.error;

@@ -1,5 +1,3 @@
-import { isSiteMember } from '@gatebook/domain/roles';
-
 import { selectRecords } from '../../caching/cacheStore';
 import { isActionVisible } from '../actionSelectors';
 import { getActionType } from '../actionTypes';
@@ -8,8 +6,7 @@ import { getActionType } from '../actionTypes';
 export function createResponseHandler({ cache, acknowledged, session, actionWriter }) {
   /** A response never enters the working set, where a slow one could replace a newer record. */
   async function replayUntilPulled(action, response) {
-    const { user } = session.getState();
-    if (!user || !isSiteMember(user, action.siteId)) return;
+    if (!session.hasSiteMember(action.siteId)) return;
     await acknowledged.addAction({ ...action, ...response });
   }
 
@@ -23,9 +20,10 @@ export function createResponseHandler({ cache, acknowledged, session, actionWrit
     if (collection.isInFeed || siteVersion) {
       await replayUntilPulled({ ...action, recordId }, { record, siteVersion });
     }
-    if (!collection.isInFeed && isActionVisible(action, session.getState().user)) {
-      await cache.saveWriteResult(action.siteId, collection, recordId, record);
-    }
+    if (collection.isInFeed) return;
+    const result = { siteId: action.siteId, collection, id: recordId, record };
+    const sessions = session.listSessions().filter(({ user }) => isActionVisible(action, user));
+    await Promise.all(sessions.map(({ user }) => cache.saveUserWriteResult(user.id, result)));
   }
 
   /** The response to an upload has no record, so `action` is applied to the cached one. */

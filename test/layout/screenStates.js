@@ -33,6 +33,7 @@ export const MODAL_STATES = {
     enterState: () => pressFirst('Delete entry'),
     isKeyboardOpen: true,
   },
+  SignOutButton: { screenName: 'Account', enterState: () => pressFirst('Sign out') },
   WatchlistDecisionDialog: { screenName: 'CheckIn', enterState: () => pressFirst('Check in') },
 };
 

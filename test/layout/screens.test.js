@@ -15,6 +15,7 @@ import {
 } from '../../dev/localServer/apiSession';
 import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
 import { stackScreens } from '../../navigation/screens';
+import { setPinAndLock } from '../support/pinSteps';
 import {
   createTestSite,
   fillFields,
@@ -116,6 +117,12 @@ describe('with a site', () => {
     await screen.findByText('Changed by someone else');
 
     expect(await checkLayout('EditConflictScreen')).toEqual([]);
+  });
+
+  test('SwitchUser has a valid layout', async () => {
+    await setPinAndLock();
+
+    expect(await checkLayout('SwitchUser')).toEqual([]);
   });
 
   test('Clock has a valid layout offline and outside the geofence', async () => {

@@ -18,10 +18,6 @@ describe('with a server', () => {
     return loadQuery(session.getClient(), createVisitListQuery(fixture.site, { status }));
   }
 
-  function getStoredText() {
-    return [...device.services.storage.values.values()].join();
-  }
-
   /** Resolves once the server has answered. The returned function delivers that response. */
   async function startSlowRead(status) {
     const delay = createResponseDelay();
@@ -65,7 +61,7 @@ describe('with a server', () => {
 
     await finishRead();
 
-    expect(getStoredText()).not.toContain('Jonas Berg');
+    expect(device.getStoredText()).not.toContain('Jonas Berg');
   });
 
   test('a deletion in the feed removes a cached visit', async () => {
@@ -87,7 +83,7 @@ describe('with a server', () => {
     await device.syncWithServer();
     await finishRead();
 
-    expect(getStoredText()).not.toContain('Jonas Berg');
+    expect(device.getStoredText()).not.toContain('Jonas Berg');
   });
 
   test('a change of role clears the history', async () => {

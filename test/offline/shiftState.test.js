@@ -1,19 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { latestTimeEntryCollection } from '../../caching/timeEntryQueries';
 import { createDepotSite } from '../../dev/localServer/apiSession';
-import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
-import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
+import { submitClockIn } from '../support/timeEntryActionSteps';
 
 const fixture = setUpServer();
-
-function submitClockIn(device) {
-  const body = { kind: 'in', at: device.getTimestamp(), ...buildPosition(fixture.site) };
-  return device.submitAction(buildCreateTimeEntryAction(randomUUID(), body));
-}
 
 describe('after an offline site switch', () => {
   let device;

@@ -5,6 +5,7 @@ import { createMemoryStorage } from '../support/memoryStorage';
 import {
   createTestSite,
   pressButton,
+  pressDialogButton,
   pressLabel,
   renderApp,
   renderSignedIn,
@@ -76,6 +77,7 @@ test('signing out returns to Sign in', async () => {
 
   await pressButton('Account');
   await pressButton('Sign out');
+  await pressDialogButton('Sign out?', 'Sign out');
 
   expect(await screen.findByLabelText('Work email')).toBeOnTheScreen();
 });

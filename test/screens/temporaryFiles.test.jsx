@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeDownloads } from '../support/fakeDownloads';
-import { createFakeSite, pressButton, renderSignedIn } from '../support/renderApp';
+import {
+  createFakeSite,
+  pressButton,
+  pressDialogButton,
+  renderSignedIn,
+} from '../support/renderApp';
 import { renderGuard, takeSelfie } from '../support/timeClockSteps';
 
 test('a launch deletes the temporary files', async () => {
@@ -16,6 +21,7 @@ test('a sign-out deletes the temporary files', async () => {
 
   await pressButton('Account');
   await pressButton('Sign out');
+  await pressDialogButton('Sign out?', 'Sign out');
 
   await waitFor(() => expect(deleteAllFiles).toHaveBeenCalledTimes(1));
 });

@@ -33,3 +33,17 @@ test('stores the list of user IDs', async () => {
 
   expect(await tokenStorage.getUserIds()).toEqual([FIRST_USER_ID, SECOND_USER_ID]);
 });
+
+test('stores a PIN record as JSON', async () => {
+  await tokenStorage.setPinRecord(FIRST_USER_ID, { attemptCount: 2 });
+
+  expect(await tokenStorage.getPinRecord(FIRST_USER_ID)).toEqual({ attemptCount: 2 });
+});
+
+test('returns null for a deleted PIN record', async () => {
+  await tokenStorage.setPinRecord(FIRST_USER_ID, { attemptCount: 2 });
+
+  await tokenStorage.deletePinRecord(FIRST_USER_ID);
+
+  expect(await tokenStorage.getPinRecord(FIRST_USER_ID)).toBeNull();
+});

@@ -2,7 +2,7 @@ import { addCleanup } from './cleanup';
 import { clonePersistentServices, createFakeServices } from './fakeServices';
 import { FAULTS, startFaultProxy } from './faultProxy';
 import { waitUntil } from './waitUntil';
-import { TEST_PASSWORD } from '../../dev/testLogins';
+import { TEST_PASSWORD, TEST_PIN } from '../../dev/testLogins';
 import { applyPendingActions, getOfflineState } from '../../offline/applyPendingActions';
 import { createStores } from '../../stores/createStores';
 
@@ -41,6 +41,26 @@ export class TestDevice {
   async signIn({ email }) {
     await this.stores.session.signIn({ email, password: TEST_PASSWORD });
     await this.syncWithServer();
+  }
+
+  /** Sets TEST_PIN first, if the active user has no PIN. */
+  async lockSession() {
+    const { session } = this.stores;
+    if (!session.getState().hasPin) await session.setPin(TEST_PIN);
+    await session.lockSession();
+  }
+
+  unlockSession(user, pin = TEST_PIN) {
+    return this.stores.session.unlockSession(user.id, pin);
+  }
+
+  getActiveUserId() {
+    return this.stores.session.getState().user?.id ?? null;
+  }
+
+  /** Every value of AsyncStorage. */
+  getStoredText() {
+    return [...this.services.storage.values.values()].join();
   }
 
   syncWithServer() {

@@ -1,7 +1,11 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { createFakePhotos } from './fakePhotos';
 import { createMemoryStorage } from './memoryStorage';
+
+export async function hashSha256(text) {
+  return createHash('sha256').update(text).digest('hex');
+}
 
 function createEventSource() {
   const listeners = new Set();
@@ -14,15 +18,19 @@ function createEventSource() {
   };
 }
 
-function createMemoryTokenStorage(tokens = new Map(), userIds = []) {
+function createMemoryTokenStorage(tokens = new Map(), userIds = [], pinRecords = new Map()) {
   return {
     tokens,
     userIds,
+    pinRecords,
     getUserIds: async () => userIds,
     setUserIds: async (newUserIds) => userIds.splice(0, userIds.length, ...newUserIds),
     getToken: async (userId) => tokens.get(userId) ?? null,
     setToken: async (userId, token) => tokens.set(userId, token),
     deleteToken: async (userId) => tokens.delete(userId),
+    getPinRecord: async (userId) => pinRecords.get(userId) ?? null,
+    setPinRecord: async (userId, record) => pinRecords.set(userId, record),
+    deletePinRecord: async (userId) => pinRecords.delete(userId),
   };
 }
 
@@ -55,6 +63,7 @@ export function createFakeServices(apiUrl) {
     },
     createId: randomUUID,
     getDeviceTime: () => Date.now(),
+    hashSha256,
     permissions: createFakePermissions(),
     photos: createFakePhotos(),
     storage: createMemoryStorage(),
@@ -65,12 +74,11 @@ export function createFakeServices(apiUrl) {
 
 /** Services with a copy of the persisted data, which later writes of a killed app cannot reach. */
 export function clonePersistentServices(services) {
+  const { tokens, userIds, pinRecords } = services.tokenStorage;
   return {
     ...services,
     photos: createFakePhotos(new Map(services.photos.files)),
     storage: createMemoryStorage(new Map(services.storage.values)),
-    tokenStorage: createMemoryTokenStorage(new Map(services.tokenStorage.tokens), [
-      ...services.tokenStorage.userIds,
-    ]),
+    tokenStorage: createMemoryTokenStorage(new Map(tokens), [...userIds], new Map(pinRecords)),
   };
 }

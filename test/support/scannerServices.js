@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createHash } from 'node:crypto';
 import { createElement } from 'react';
 import { View } from 'react-native';
+
+import { hashSha256 } from './fakeServices';
 
 export const QR_CAMERA_TEST_ID = 'qrCamera';
 
@@ -16,7 +17,7 @@ export function createScannerServices() {
     printing: { printHtml: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
     qrScanner: {
       CameraView: FakeCameraView,
-      hashSha256: async (text) => createHash('sha256').update(text).digest('hex'),
+      hashSha256,
     },
   };
 }

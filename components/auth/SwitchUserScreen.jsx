@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import UserPinForm from './UserPinForm';
+import { useStores } from '../../contexts/storesContext';
+import { useLockedUsers } from '../../hooks/useSession';
+import { selectLastSession, selectSite } from '../../stores/sessionStore';
+import { colors, spacing } from '../../theme';
+import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
+import TabHeader from '../common/TabHeader';
+
+export default function SwitchUserScreen({ navigation }) {
+  const { session } = useStores();
+  const users = useLockedUsers();
+  const site = useStore(session, (state) => selectSite(selectLastSession(state)));
+
+  return (
+    <SafeAreaView style={styles.screen}>
+      <TabHeader />
+      <UserPinForm users={users} onSubmit={session.unlockSession}>
+        <View style={styles.heading}>
+          <AppText variant="greeting" role="heading">
+            Who is on duty?
+          </AppText>
+          <AppText variant="secondary" numberOfLines={2}>
+            {site?.name}
+          </AppText>
+        </View>
+      </UserPinForm>
+      <ActionButton
+        label="Sign in with a password"
+        variant="link"
+        isCompact
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  heading: { marginBottom: spacing.small },
+});

@@ -1,0 +1,35 @@
+import { useRef, useState } from 'react';
+
+import PinEntry from './PinEntry';
+import UserPicker from './UserPicker';
+import ScrollContent from '../common/ScrollContent';
+
+/**
+ * Asks for one of `users` and that user's PIN, below `children`. A sole user is preselected.
+ *
+ * @param {import('../../api/schema').User[]} props.users
+ * @param {(userId: string, pin: string) => Promise<void>} props.onSubmit
+ */
+export default function UserPinForm({ users, onSubmit, children }) {
+  const scrollViewRef = useRef(null);
+  const [selectedUserId, setSelectedUserId] = useState(users.length === 1 ? users[0].id : null);
+  const user = users.find(({ id }) => id === selectedUserId);
+
+  function selectUser(userId) {
+    setSelectedUserId(userId);
+    scrollViewRef.current.scrollToEnd();
+  }
+
+  return (
+    <ScrollContent ref={scrollViewRef} isFullHeight>
+      {children}
+      <UserPicker users={users} selectedUserId={selectedUserId} onSelect={selectUser} />
+      <PinEntry
+        key={user?.id}
+        prompt={user ? `${user.displayName}, enter your PIN` : 'Tap your name'}
+        disabled={!user}
+        onSubmit={(pin) => onSubmit(user.id, pin)}
+      />
+    </ScrollContent>
+  );
+}

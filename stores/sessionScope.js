@@ -1,0 +1,40 @@
+/**
+ * Returns `stores` bound to the current user and site, for that user's screens. An async handler
+ * can outlive its screen. After a switch of user, it still queues actions under its own user, and
+ * can neither use the next user's token nor show them a message or dialog.
+ */
+export function bindStoresToSession(stores) {
+  const { feedback, outbox, session } = stores;
+  const { user, siteId } = session.getState();
+  if (!user) return stores;
+
+  const isUserActive = () => session.getState().user?.id === user.id;
+
+  function restrictToActiveUser(method, fallbackResult) {
+    return (...parameters) => (isUserActive() ? method(...parameters) : fallbackResult);
+  }
+
+  function addAuthor(actionInput) {
+    return { author: session.findSession(user.id)?.user ?? user, siteId, ...actionInput };
+  }
+
+  const cancellation = Promise.resolve(false);
+  return {
+    ...stores,
+    feedback: {
+      ...feedback,
+      showMessage: restrictToActiveUser(feedback.showMessage),
+      showSuccessMessage: restrictToActiveUser(feedback.showSuccessMessage),
+      showWarning: restrictToActiveUser(feedback.showWarning),
+      requestConfirmation: restrictToActiveUser(feedback.requestConfirmation, cancellation),
+      confirmDeletion: restrictToActiveUser(feedback.confirmDeletion, cancellation),
+    },
+    outbox: {
+      ...outbox,
+      enqueueAction: (actionInput) => outbox.enqueueAction(addAuthor(actionInput)),
+      submitAction: (actionInput) =>
+        outbox.submitAction(addAuthor(actionInput), { isFormOpen: isUserActive }),
+    },
+    session: { ...session, getClient: restrictToActiveUser(session.getClient) },
+  };
+}
