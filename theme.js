@@ -61,6 +61,7 @@ export const sizes = {
   field: 58,
   tabBar: 70,
   maxContentWidth: 680,
+  maxKeypadWidth: 400,
   tabletBreakpoint: 768,
 };
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import TouchTarget from '../common/TouchTarget';
@@ -46,7 +46,7 @@ export default function PinKeypad({ onDigit, onDelete, disabled }) {
 }
 
 const styles = StyleSheet.create({
-  keypad: { alignSelf: 'center', width: '100%', maxWidth: 400, gap: spacing.gap },
+  keypad: { alignSelf: 'center', width: '100%', maxWidth: sizes.maxKeypadWidth, gap: spacing.gap },
   row: { flexDirection: 'row', gap: spacing.gap },
   key: { flex: 1, alignItems: 'center', minHeight: 60, borderWidth: 1, borderColor: 'transparent' },
   digitKey: { borderColor: colors.border, borderRadius: radii.panel, backgroundColor: colors.card },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -6,7 +6,7 @@ import UserPinForm from './UserPinForm';
 import { useStores } from '../../contexts/storesContext';
 import { useLockedUsers } from '../../hooks/useSession';
 import { selectLastSession, selectSite } from '../../stores/sessionStore';
-import { colors, spacing } from '../../theme';
+import { colors } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import TabHeader from '../common/TabHeader';
@@ -20,14 +20,12 @@ export default function SwitchUserScreen({ navigation }) {
     <SafeAreaView style={styles.screen}>
       <TabHeader />
       <UserPinForm users={users} onSubmit={session.unlockSession}>
-        <View style={styles.heading}>
-          <AppText variant="greeting" role="heading">
-            Who is on duty?
-          </AppText>
-          <AppText variant="secondary" numberOfLines={2}>
-            {site?.name}
-          </AppText>
-        </View>
+        <AppText variant="greeting" role="heading">
+          Who is on duty?
+        </AppText>
+        <AppText variant="secondary" numberOfLines={2}>
+          {site?.name}
+        </AppText>
       </UserPinForm>
       <ActionButton
         label="Sign in with a password"
@@ -41,5 +39,4 @@ export default function SwitchUserScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  heading: { marginBottom: spacing.small },
 });

@@ -1,7 +1,9 @@
 import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import PinEntry from './PinEntry';
 import UserPicker from './UserPicker';
+import { sizes, spacing } from '../../theme';
 import ScrollContent from '../common/ScrollContent';
 
 /**
@@ -22,7 +24,7 @@ export default function UserPinForm({ users, onSubmit, children }) {
 
   return (
     <ScrollContent ref={scrollViewRef} isFullHeight>
-      {children}
+      <View style={styles.heading}>{children}</View>
       <UserPicker users={users} selectedUserId={selectedUserId} onSelect={selectUser} />
       <PinEntry
         key={user?.id}
@@ -33,3 +35,12 @@ export default function UserPinForm({ users, onSubmit, children }) {
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxKeypadWidth,
+    marginBottom: spacing.small,
+  },
+});
