@@ -192,6 +192,7 @@ export function createHistory(store, cacheStorage) {
     /** `saveWriteResult` for the history of `userId`, who can be locked. */
     saveUserWriteResult(userId, { siteId, collection, id, record }) {
       if (isLoaded(userId)) return saveWriteResult(siteId, collection, id, record);
+      version += 1;
       const collectionKey = getCollectionKey(siteId, collection);
       const isReplaced = (entry) => entry.collectionKey === collectionKey && entry.record.id === id;
       return updateStoredEntries(userId, (stored) => {
@@ -200,6 +201,22 @@ export function createHistory(store, cacheStorage) {
         const mergedRecord = { ...stored.find(isReplaced)?.record, ...record };
         return [...otherEntries, { collectionKey, collection, record: mergedRecord }];
       });
+    },
+
+    /**
+     * `beginRead` for a locked user. The returned function replaces all their records of
+     * `collection`, unless there has been a write or a switch of user since.
+     */
+    beginStoredRead(userId, { siteId, collection }) {
+      const readVersion = version;
+      const collectionKey = getCollectionKey(siteId, collection);
+      return async function saveRecords(records) {
+        if (version !== readVersion || isLoaded(userId)) return;
+        await updateStoredEntries(userId, (stored) => [
+          ...stored.filter((entry) => entry.collectionKey !== collectionKey),
+          ...records.map((record) => ({ collectionKey, collection, record })),
+        ]);
+      };
     },
 
     /**

@@ -131,11 +131,6 @@ export function createSessionStore({ storage, credentials, pins, cache, createCl
     await updateSession(user, sites);
   }
 
-  async function confirmPinUser({ user }) {
-    await pins.recordElapsedTime(user.id);
-    await refreshUserSession(user.id);
-  }
-
   return {
     ...store,
     endSession,
@@ -197,7 +192,15 @@ export function createSessionStore({ storage, credentials, pins, cache, createCl
     /** Reloads each user who has a PIN, which renews or ends that PIN. It never rejects. */
     async confirmPinUsers() {
       const pinSessions = listSessions().filter((session) => session.hasPin);
-      await Promise.allSettled(pinSessions.map(confirmPinUser));
+      await Promise.all(pinSessions.map(({ user }) => pins.recordElapsedTime(user.id)));
+      // One at a time, so that many users do not delay the queue's requests.
+      for (const { user } of pinSessions) {
+        try {
+          await refreshUserSession(user.id);
+        } catch (error) {
+          if (error.isServerUnavailable) return;
+        }
+      }
     },
   };
 }

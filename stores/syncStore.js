@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { hasSendableAction } from '../offline/actionSelectors';
+import { pullColleagueShifts } from '../offline/colleagueShift';
 import { createPullScheduler } from '../offline/feed/pullScheduler';
 import { createSitePuller } from '../offline/feed/sitePuller';
 import { ignoreError } from '../utils/async';
@@ -32,7 +33,7 @@ export function createSyncStore(stores) {
     try {
       if (!siteId) throw new Error('No site is selected');
       await puller.pullSelectedSite({ ...options, isLongPoll });
-      if (options.isRetry) session.confirmPinUsers();
+      if (options.isRetry) refreshPinUsers();
     } catch (error) {
       // No feed reports the user's changes, so each retry reloads their sites.
       if (!siteId || error.status === 403) await session.refreshSession();
@@ -54,6 +55,11 @@ export function createSyncStore(stores) {
     if (!signal.aborted) puller.pullOtherSites(signal).catch(ignoreError);
   }
 
+  /** The feed reports the personal changes of only one user. */
+  async function refreshPinUsers() {
+    await Promise.all([session.confirmPinUsers(), pullColleagueShifts(stores)]);
+  }
+
   function revokeUnneededTokens() {
     return credentials.revokeSignedOutTokens((userId) =>
       hasSendableAction(queue.getState().actions, userId)
@@ -65,7 +71,7 @@ export function createSyncStore(stores) {
     await Promise.all([
       outbox.processQueue().then(revokeUnneededTokens),
       pullAllSites(),
-      session.confirmPinUsers(),
+      refreshPinUsers(),
     ]);
   }
 
@@ -92,7 +98,7 @@ export function createSyncStore(stores) {
   function startSync() {
     outbox.startProcessor();
     scheduler.startScheduler();
-    const confirmationTimer = setInterval(session.confirmPinUsers, PIN_CONFIRMATION_INTERVAL_MS);
+    const confirmationTimer = setInterval(refreshPinUsers, PIN_CONFIRMATION_INTERVAL_MS);
     const unsubscribeFunctions = [
       stores.idleLock.startMonitor(),
       services.connectivity.subscribeToConnection(handleConnectivity),

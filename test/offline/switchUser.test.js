@@ -132,6 +132,19 @@ describe('the history of a guard on shift', () => {
     expect(listShiftEntries()).toEqual([]);
   });
 
+  test('is removed by a change of role while the guard is locked', async () => {
+    const { loadQuery, session } = device.stores;
+    await fixture.guard.post(`/visits/${visit.id}/check-out`);
+    const query = createVisitListQuery(fixture.site, {});
+    await loadQuery(session.getClient(), query);
+    await switchUser(fixture.supervisor);
+    await fixture.admin.patch(`/users/${fixture.guard.id}`, { role: 'supervisor' });
+
+    await device.syncWithServer();
+
+    expect(await device.stores.cache.readStoredRecords(fixture.guard.id, query)).toEqual([]);
+  });
+
   describe('after an erasure while the guard is locked', () => {
     beforeEach(async () => {
       const { loadQuery, session } = device.stores;
@@ -220,6 +233,16 @@ describe("a colleague's shift", () => {
     await fixture.supervisor.post('/time-entries', buildTimeEntry(fixture.site, 'in'));
 
     expect(await loadShift()).toMatchObject({ isOpen: true });
+  });
+
+  test('has a clock-in from another device after an offline handover', async () => {
+    await fixture.supervisor.post('/time-entries', buildTimeEntry(fixture.site, 'in'));
+    await device.syncWithServer();
+    device.goOffline();
+
+    await switchUser(fixture.supervisor);
+
+    expect(device.getVisibleRecords(latestTimeEntryCollection)).toMatchObject([{ kind: 'in' }]);
   });
 
   describe('after an offline clock-in', () => {
