@@ -8,6 +8,7 @@ import VisitSummary from './VisitSummary';
 import { hasParking } from './parkingFee';
 import { useVisit } from './useVisits';
 import { getVisitBadge } from './visitBadge';
+import { useCurrentRecordId } from '../../hooks/useCurrentRecordId';
 import ActionButton from '../common/ActionButton';
 import RecordHeading from '../common/RecordHeading';
 import RecordLoader from '../common/RecordLoader';
@@ -17,7 +18,7 @@ import ScrollContent from '../common/ScrollContent';
 /** The content of VisitDetailScreen, and of the side pane on a tablet. */
 export default function VisitDetail({ visitId, onDeleted }) {
   const navigation = useNavigation();
-  const result = useVisit(visitId);
+  const result = useVisit(useCurrentRecordId(visitId));
 
   return (
     <RecordLoader result={result} recordName="visit">

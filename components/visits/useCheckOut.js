@@ -1,26 +1,42 @@
-import {
-  describeParkingFee,
-  FEES_NOT_LOADED_MESSAGE,
-  findParkingRule,
-  useParkingRules,
-} from './parkingFee';
+import { describeParkingFee, FEES_NOT_LOADED_MESSAGE, findParkingRule } from './parkingFee';
+import { parkingRuleCollection } from '../../caching/parkingRuleQueries';
+import { visitCollection } from '../../caching/visitQueries';
 import { useStores } from '../../contexts/storesContext';
+import { useSession } from '../../hooks/useSession';
 import { useIsSiteLoaded } from '../../hooks/useWorkingSet';
+import { applyPendingActions, getOfflineState } from '../../offline/applyPendingActions';
 import { buildCheckOutAction } from '../../offline/visitActions';
 
 /** Returns `checkOutVisit(visit)`, which requests confirmation of the fee first. */
 export function useCheckOut() {
-  const { outbox, feedback, clock } = useStores();
-  const parkingRules = useParkingRules();
+  const stores = useStores();
+  const { outbox, feedback, clock } = stores;
+  const { user, site } = useSession();
   const isSiteLoaded = useIsSiteLoaded();
+
+  // Reads the stores, since the records of a render can change while the dialog is open.
+  function getRecords(collection) {
+    return applyPendingActions(getOfflineState(stores), { user, siteId: site.id, collection });
+  }
+
+  function buildQuote(visit) {
+    const parkingRule = findParkingRule([...getRecords(parkingRuleCollection).values()], visit);
+    const checkOutAt = clock.getTimestamp();
+    return {
+      visit,
+      parkingRule,
+      checkOutAt,
+      ...describeParkingFee(visit, parkingRule, checkOutAt),
+    };
+  }
 
   function describeMissingFee(visit) {
     return visit.vehicle && !isSiteLoaded ? FEES_NOT_LOADED_MESSAGE : 'There is no parking fee.';
   }
 
-  /** Resolves with `checkOutAt`, or null on cancel. Repeats if `amount` changed meanwhile. */
-  async function confirmCheckOut(visit, parkingRule) {
-    const { amount, breakdown } = describeParkingFee(visit, parkingRule, clock.getTimestamp());
+  /** Resolves with the confirmed quote, or null on cancel. Repeats if `amount` changed meanwhile. */
+  async function confirmQuote(getVisit) {
+    const { visit, parkingRule, amount, breakdown } = buildQuote(getVisit());
     const isConfirmed = await feedback.requestConfirmation({
       title: `Check out ${visit.visitor.fullName}?`,
       highlight: parkingRule && `Parking fee: ${amount}`,
@@ -28,15 +44,23 @@ export function useCheckOut() {
       confirmLabel: 'Check out',
     });
     if (!isConfirmed) return null;
-    const checkOutAt = clock.getTimestamp();
-    const isFeeUnchanged = describeParkingFee(visit, parkingRule, checkOutAt).amount === amount;
-    return isFeeUnchanged ? checkOutAt : confirmCheckOut(visit, parkingRule);
+    const quote = buildQuote(getVisit());
+    return quote.amount === amount ? quote : confirmQuote(getVisit);
   }
 
-  return async function checkOutVisit(visit) {
-    const parkingRule = findParkingRule(parkingRules, visit);
-    const checkOutAt = await confirmCheckOut(visit, parkingRule);
-    if (!checkOutAt) return;
+  function confirmCheckOut(shownVisit) {
+    let visitId = shownVisit.id;
+    const unsubscribe = outbox.subscribeToRecordId(visitId, (newId) => (visitId = newId));
+    return confirmQuote(() => {
+      const visit = getRecords(visitCollection).get(visitId);
+      return visit?.status === 'on_site' ? visit : shownVisit;
+    }).finally(unsubscribe);
+  }
+
+  return async function checkOutVisit(shownVisit) {
+    const quote = await confirmCheckOut(shownVisit);
+    if (!quote) return;
+    const { visit, checkOutAt, parkingRule } = quote;
     const actionResult = await outbox.submitAction(
       buildCheckOutAction(visit, checkOutAt, parkingRule)
     );

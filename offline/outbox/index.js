@@ -34,11 +34,12 @@ export function createOutbox({
 }) {
   const actionWriter = createActionWriter({ queue, session, clock, createId });
   const actionSender = createActionSender({ credentials, photoStore, clock });
+  const responseHandler = createResponseHandler({ cache, acknowledged, session, actionWriter });
   const dispatcher = createDispatcher({
     queue,
     actionSender,
     actionWriter,
-    responseHandler: createResponseHandler({ cache, acknowledged, session, actionWriter }),
+    responseHandler,
     onActionResult,
   });
 
@@ -112,6 +113,7 @@ export function createOutbox({
     queueFollowUps,
     discardAction,
     sendAsDelegate,
+    subscribeToRecordId: responseHandler.subscribeToRecordId,
     canSendAction: actionSender.canSendAction,
     retryAction: (action) => setActionStatus(action, 'pending'),
     rejectAction: (action) => setActionStatus(action, 'rejected'),

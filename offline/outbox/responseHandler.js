@@ -4,6 +4,26 @@ import { getActionType } from '../actionTypes';
 
 /** Stores the server's response to an action, before the action is removed from the queue. */
 export function createResponseHandler({ cache, acknowledged, session, actionWriter }) {
+  const recordIdSubscriptions = new Set();
+
+  /**
+   * Calls `listener` with the new ID when the server stores an action on `recordId` as another
+   * record, such as the check-in of a cancelled booking. Returns the function that unsubscribes.
+   */
+  function subscribeToRecordId(recordId, listener) {
+    const subscription = { recordId, listener };
+    recordIdSubscriptions.add(subscription);
+    return () => {
+      recordIdSubscriptions.delete(subscription);
+    };
+  }
+
+  function notifyRecordIdChange(previousId, newId) {
+    for (const { recordId, listener } of recordIdSubscriptions) {
+      if (recordId === previousId) listener(newId);
+    }
+  }
+
   /** A response never enters the working set, where a slow one could replace a newer record. */
   async function replayUntilPulled(action, response) {
     if (!session.hasSiteMember(action.siteId)) return;
@@ -14,12 +34,14 @@ export function createResponseHandler({ cache, acknowledged, session, actionWrit
   async function cacheRecordResponse(action, { record, siteVersion }) {
     const recordId = record?.id ?? action.recordId;
     // An upsert can return the ID of a record that another device created.
-    if (recordId !== action.recordId) await actionWriter.retargetLaterActions(action, recordId);
+    const hasNewId = recordId !== action.recordId;
+    if (hasNewId) await actionWriter.retargetLaterActions(action, recordId);
 
     const { collection } = getActionType(action.type);
     if (collection.isInFeed || siteVersion) {
       await replayUntilPulled({ ...action, recordId }, { record, siteVersion });
     }
+    if (hasNewId) notifyRecordIdChange(action.recordId, recordId);
     if (collection.isInFeed) return;
     const result = { siteId: action.siteId, collection, id: recordId, record };
     const sessions = session.listSessions().filter(({ user }) => isActionVisible(action, user));
@@ -37,5 +59,5 @@ export function createResponseHandler({ cache, acknowledged, session, actionWrit
     if (record) await cacheRecordResponse(action, { record: applyAction(record, action) });
   }
 
-  return { cacheRecordResponse, cacheUploadResponse };
+  return { cacheRecordResponse, cacheUploadResponse, subscribeToRecordId };
 }
