@@ -7,6 +7,7 @@ import { createFormDraftStore } from './formDraftStore';
 import { createIdleLock } from './idleLock';
 import { createPinStore } from './pinStore';
 import { createServerClock } from './serverClock';
+import { showSessionChange } from './sessionFeedback';
 import { createSessionStore } from './sessionStore';
 import { createSyncStore } from './syncStore';
 import { createApiClient } from '../api/client';
@@ -55,9 +56,7 @@ export function createStores(services) {
   const pins = createPinStore(services);
   const session = createSessionStore({ storage, credentials, pins, cache, createClient });
   // The first listener, since a later one can show a message to the next user.
-  session.subscribe(({ user }, previousState) => {
-    if (user?.id !== previousState.user?.id) feedback.clearFeedback();
-  });
+  session.subscribe((state, previousState) => showSessionChange(feedback, state, previousState));
   const photoStore = createPhotoStore({ services, queue, session, credentials });
   const stores = {
     acknowledged,

@@ -46,7 +46,7 @@ export default function SignInScreen({ navigation }) {
   });
 
   function handleSignInError(error) {
-    setWasServerUnavailable(Boolean(error.isServerUnavailable));
+    setWasServerUnavailable(hasNetwork && Boolean(error.isServerUnavailable));
     if (error.status === 429) throw error;
     throw new UserFacingError('Sign-in failed, try again', { cause: error });
   }

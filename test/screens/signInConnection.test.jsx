@@ -35,3 +35,16 @@ test('does not report a wrong password as an unavailable server', async () => {
   await screen.findByText('Sign-in failed, try again');
   expect(screen.queryByText(/^The server was not available/)).toBeNull();
 });
+
+test('does not report an attempt without a network as an unavailable server', async () => {
+  server.switches.isOffline = true;
+  services.connectivity.emitConnection(false);
+  await screen.findByText(OFFLINE_TEXT);
+  await submitSignIn(guard);
+  await screen.findByText('Sign-in failed, try again');
+
+  services.connectivity.emitConnection(true);
+
+  await waitFor(() => expect(screen.queryAllByText(OFFLINE_TEXT).length).toBe(0));
+  expect(screen.queryByText(/^The server was not available/)).toBeNull();
+});
