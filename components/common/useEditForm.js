@@ -65,10 +65,7 @@ export function useEditForm({
     defaultValues,
     confirmSubmit: confirmSubmit && ((values) => confirmSubmit(values, seen.getSeenRecord())),
     onSubmit: submitValues,
-    onConflict: (newConflict, values) =>
-      setConflict(
-        describeConflict(newConflict, seen.getSeenRecord(), getFields(values), fieldViews)
-      ),
+    onConflict: showConflict,
   });
   const seen = useSeenRecord(form.methods, {
     seenRecord,
@@ -95,6 +92,14 @@ export function useEditForm({
       sendCreate: record?.id ? undefined : onCreate,
       sendEdit: (edit) => onSave(edit, values, { confirmation, seenRecord: seen.getSeenRecord() }),
     });
+  }
+
+  function showConflict(newConflict, submittedValues) {
+    // Untouched inputs have taken the values of `newConflict` since the submission.
+    const { data: values = submittedValues } = formOptions.schema.safeParse(
+      form.methods.getValues()
+    );
+    setConflict(describeConflict(newConflict, seen.getSeenRecord(), getFields(values), fieldViews));
   }
 
   /** @param {object[]} ownGroups Those of `conflict.groups` that keep the user's values. */

@@ -172,6 +172,17 @@ describe("a parking rule's new rate", () => {
     expect(await admin.get(path)).toMatchObject({ ratePerHourMinor: 3000, dailyCapMinor: 15_000 });
   });
 
+  test('shows the merged daily cap in its own version of a conflicting price', async () => {
+    blockReads(server);
+    await supervisor.patch(path, { ratePerHourMinor: 2700, dailyCapMinor: 9000 });
+
+    await pressButton('Save rule');
+
+    expect(
+      await screen.findByLabelText('Yours: MYR 30.00 an hour · daily cap MYR 90.00')
+    ).toBeOnTheScreen();
+  });
+
   test('keeps its currency and daily cap when it replaces a price in another currency', async () => {
     await supervisor.patch(path, { currency: 'JPY', dailyCapMinor: 3000, graceMinutes: 5 });
     await screen.findByDisplayValue('5');
