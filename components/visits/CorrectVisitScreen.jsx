@@ -1,3 +1,4 @@
+import { hasChanges, listChangedPaths } from '@gatebook/domain/edits';
 import { calculateCorrectedFee } from '@gatebook/domain/visits';
 import { useWatch } from 'react-hook-form';
 
@@ -13,6 +14,7 @@ import { visitCollection } from '../../caching/visitQueries';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSiteTime } from '../../hooks/useSiteTime';
+import { UserFacingError } from '../../utils/errors';
 import { formatVehicle } from '../../utils/labels';
 import FormDateTimeFields from '../common/FormDateTimeFields';
 import FormScreen from '../common/FormScreen';
@@ -29,6 +31,16 @@ export default function CorrectVisitScreen({ route }) {
   const visit = useLiveRecord(visitCollection, route.params.visit);
   const schema = createCorrectionFormSchema(visit, parkingRules);
 
+  function saveCorrection(edit, values) {
+    // `edit` is also empty in a retry, once the form has followed its own committed correction.
+    const fields = getCorrectedFields(visit, values, siteTime);
+    if (!hasChanges(edit) && listChangedPaths(route.params.visit, fields).length === 0) {
+      throw new UserFacingError('Nothing is changed. Correct a time, the vehicle or the fee.');
+    }
+    const correction = { ...edit, reason: values.reason };
+    return saveRecord(visitCollection, (client) => correctVisit(client, visit.id, correction));
+  }
+
   const form = useEditForm({
     record: visit,
     schema,
@@ -40,8 +52,7 @@ export default function CorrectVisitScreen({ route }) {
     },
     getFormValues: (record) => getCorrectionFormValues(record, siteTime),
     getFields: (values) => getCorrectedFields(visit, values, siteTime),
-    onSave: (edit, { reason }) =>
-      saveRecord(visitCollection, (client) => correctVisit(client, visit.id, { ...edit, reason })),
+    onSave: saveCorrection,
     onSuccess: useSuccessHandler('Visit corrected'),
   });
 

@@ -75,3 +75,9 @@ test("offers both versions after a colleague's correction of the same field", as
   expect(await screen.findByText('Changed by someone else')).toBeOnTheScreen();
   expect(screen.getByText('MYR 7.00')).toBeOnTheScreen();
 });
+
+test('rejects a correction that has only a reason', async () => {
+  await submitCorrection();
+
+  expect(await screen.findByText(/^Nothing is changed/)).toBeOnTheScreen();
+});

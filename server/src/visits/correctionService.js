@@ -18,6 +18,11 @@ function requireValidTimes(visit, changes) {
   }
 }
 
+/** A correction to the fee that the guard was shown resolves `fee_mismatch`. */
+function listRemainingFlags({ flags, quotedFeeMinor }, { parkingFeeMinor }) {
+  return flags.filter((flag) => flag !== 'fee_mismatch' || parkingFeeMinor !== quotedFeeMinor);
+}
+
 export async function correctVisit(db, user, id, { reason, ...edit }) {
   const visit = await lockSiteVisit(db, user, id);
   if (!canCorrectVisit(user, visit)) throw new ApiError('visit_not_completed');
@@ -34,7 +39,7 @@ export async function correctVisit(db, user, id, { reason, ...edit }) {
   await saveVisitChanges(db, user, {
     action: 'correct',
     visit,
-    changes: { ...changes, ...fee },
+    changes: { ...changes, ...fee, flags: listRemainingFlags(visit, fee) },
     reason,
   });
   await updateLatestCorrection(db, id, { correctedBy: user.id, reason });

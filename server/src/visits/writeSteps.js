@@ -51,11 +51,11 @@ export async function saveNewVisit(db, user, { visitor, ...fields }, flags = [])
   return visit;
 }
 
-/** Returns the saved visit. `flags` are added to those that it has. */
+/** Returns the saved visit. `flags` are added to `changes.flags`, or else to those that it has. */
 export async function saveVisitChanges(db, user, { action, visit, changes, flags = [], reason }) {
   const newValues = {
     ...redactErasedPlate(visit.visitor, changes),
-    flags: [...new Set([...visit.flags, ...flags])],
+    flags: [...new Set([...(changes.flags ?? visit.flags), ...flags])],
   };
   const updatedVisit = { ...visit, ...newValues };
   if (changes.status === 'on_site' || changes.status === 'completed') {

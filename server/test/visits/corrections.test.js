@@ -179,3 +179,19 @@ test("an erased visitor's plate stays erased", async ({ admin, visit }) => {
 
   expect(corrected.vehicle.plate).toBe('ERASED');
 });
+
+test.for([
+  [0, []],
+  [500, ['fee_mismatch']],
+])(
+  'a fee corrected to %i after a quote of 0 leaves the flags %j',
+  async ([fixedFeeMinor, expectedFlags], { guard, supervisor, rule }) => {
+    const { id } = await createWalkIn(guard, { vehicle: CAR, checkInAt: CHECK_IN_AT });
+    const checkOut = { parkingRuleVersionId: rule.versionId, quotedFeeMinor: 0 };
+    const visit = await getSuccessBody(guard.post(`/visits/${id}/check-out`, checkOut));
+
+    const corrected = await correctVisit(supervisor, visit, { fixedFeeMinor });
+
+    expect(corrected.flags).toEqual(expectedFlags);
+  }
+);
