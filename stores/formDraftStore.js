@@ -12,6 +12,7 @@ import { getErrorMessage } from '../utils/errors';
  * @property {string} userId
  * @property {string} siteId
  * @property {?string} formKey The form that resumes it. With null, it is never stored.
+ * @property {{name: string, params?: object}} route Opens that form.
  * @property {string} label What the user calls the record, such as "incident".
  * @property {object} context What the form needs, besides `values`, to build its action.
  * @property {object} defaultValues
@@ -24,8 +25,7 @@ import { getErrorMessage } from '../utils/errors';
 
 const KEY_PREFIX = 'formDraft/';
 const DAY_MS = 24 * 60 * 60 * 1000;
-// Both are finite, since a draft outlives a deactivated author or an incident that is closed.
-const REMINDER_PERIOD_MS = DAY_MS;
+// Finite, since a draft outlives a deactivated author.
 const RETENTION_MS = 30 * DAY_MS;
 
 function isResumable(draft) {
@@ -152,15 +152,10 @@ export function createFormDraftStore({
     else if (draft.isAwaitingPhotos) await addPhotos(draft.id, photos.recoverPhotos);
   }
 
-  session.subscribe(({ user, siteId }, previousState) => {
-    if (user?.id === previousState.user?.id && siteId === previousState.siteId) return;
-    const draft = listResumableDrafts().find((other) => getAgeMs(other) < REMINDER_PERIOD_MS);
-    if (draft) feedback.showMessage(`Your ${draft.label} draft was kept`);
-  });
-
   return {
     updateDraft,
     deleteDraft,
+    listResumableDrafts,
 
     /** Call it after `queue.loadActions`. An unreadable draft stays in storage. */
     async loadDrafts() {
@@ -172,7 +167,7 @@ export function createFormDraftStore({
     /** The signed-in user's draft for `formKey` at the selected site. */
     findDraft: (formKey) => listResumableDrafts().find((draft) => draft.formKey === formKey),
 
-    /** @param {Pick<FormDraft, 'formKey' | 'label' | 'context' | 'defaultValues'>} fields */
+    /** @param {Pick<FormDraft, 'formKey' | 'route' | 'label' | 'context' | 'defaultValues'>} fields */
     buildDraft(fields) {
       const { user, siteId } = session.getState();
       return { ...fields, id: createId(), userId: user.id, siteId, values: fields.defaultValues };

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import { useEditForm } from './useEditForm';
@@ -19,7 +20,14 @@ import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 export function useDraftForm({ formKey, label, context, defaultValues, buildAction, ...options }) {
   const { formDrafts } = useStores();
   const { correctedAction, submitAction } = useActionSubmitter();
-  const draftFields = { formKey: correctedAction ? null : formKey, label, context, defaultValues };
+  const { name, params } = useRoute();
+  const draftFields = {
+    formKey: correctedAction ? null : formKey,
+    route: { name, params },
+    label,
+    context,
+    defaultValues,
+  };
   const [resumedDraft] = useState(() => formDrafts.findDraft(draftFields.formKey));
   const [draft] = useState(() => resumedDraft ?? formDrafts.buildDraft(draftFields));
 

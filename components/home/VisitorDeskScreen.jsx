@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import DeskSummary from './DeskSummary';
 import DeskTiles from './DeskTiles';
+import DraftReminders from './DraftReminders';
 import ExpectedToday from './ExpectedToday';
 import Greeting from './Greeting';
 import LatestArrivals from './LatestArrivals';
@@ -25,6 +26,7 @@ export default function VisitorDeskScreen() {
           <View style={columnStyle}>
             <Greeting />
             <DeskSummary />
+            <DraftReminders />
             <ReplacedReportReminders />
             <DeskTiles />
             {isTablet && <LatestArrivals />}

@@ -130,6 +130,18 @@ test("a resumed incident edit conflicts with a supervisor's later change of its 
   expect(await screen.findByLabelText('Theirs: Police ref 4471')).toBeChecked();
 });
 
+test('the reminder on Home opens the edit of an incident that has been closed', async () => {
+  const incident = await reportIncident(guard);
+  await openEditForm(/^Hole cut in the fence/);
+  await fillFields({ Description: 'Hole behind the generator' });
+  await supervisor.patch(`/incidents/${incident.id}`, { status: 'closed' });
+  await restartAppAfterStoring('Hole behind the generator');
+
+  await pressLabel(/^Your incident edit draft was kept/);
+
+  expect(await screen.findByDisplayValue('Hole behind the generator')).toBeOnTheScreen();
+});
+
 describe('a daily report draft after another device submitted a report', () => {
   beforeEach(async () => {
     await pressButton('Daily report');
