@@ -29,12 +29,13 @@ test('the end of a session dismisses its warning', async () => {
 });
 
 test('warns when removal from the site selects the only other site', async () => {
-  const depot = await fixture.admin.post('/sites', { ...TEST_SITE, name: 'Depot' });
+  const name = `Depot of ${fixture.site.name}`;
+  const depot = await fixture.admin.post('/sites', { ...TEST_SITE, name });
   await fixture.admin.patch(`/users/${fixture.guard.id}`, { siteIds: [depot.id] });
 
   await session.refreshSession();
 
   expect(feedback.getState().message.text).toBe(
-    'Harbour Tower is no longer your site. This is now Depot.'
+    `${fixture.site.name} is no longer your site. This is now ${name}.`
   );
 });
