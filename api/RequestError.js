@@ -19,6 +19,10 @@ export class RequestError extends UserFacingError {
     return this.status === null || this.status >= 500;
   }
 
+  get isAccountDeactivated() {
+    return this.code === 'account_deactivated';
+  }
+
   /** True when the server rejected the request's content, so that a retry would fail too. */
   get isRejection() {
     return !this.isServerUnavailable && this.status !== 401 && this.status !== 429;

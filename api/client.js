@@ -17,7 +17,8 @@ function isApiResponse({ status, data }) {
  * @param {string} options.baseUrl
  * @param {Record<string, string>} [options.headers] Sent with every request.
  * @param {() => string | undefined} [options.getToken]
- * @param {() => void} [options.onUnauthorized] Called for a 401.
+ * @param {() => ?string} [options.getDeviceId]
+ * @param {(error: RequestError) => void} [options.onUnauthorized] Called for a 401.
  * @param {() => (isReachable: boolean) => void} [options.beginRequest] Called before each request.
  *   The function that it returns is called after that request.
  * @param {(dateHeader: string, roundTripMs: number) => void} [options.onServerDate]
@@ -26,6 +27,7 @@ export function createApiClient({
   baseUrl,
   headers: commonHeaders,
   getToken,
+  getDeviceId,
   onUnauthorized,
   beginRequest,
   onServerDate,
@@ -39,7 +41,7 @@ export function createApiClient({
 
   function failRequest(config, error) {
     if (!config?.signal?.aborted) config?.reportReachability?.(!error.isServerUnavailable);
-    if (error.status === 401) onUnauthorized?.();
+    if (error.status === 401) onUnauthorized?.(error);
     throw error;
   }
 
@@ -56,6 +58,8 @@ export function createApiClient({
   client.interceptors.request.use((config) => {
     const token = getToken?.();
     if (token) config.headers.setAuthorization(`Bearer ${token}`);
+    const deviceId = getDeviceId?.();
+    if (deviceId) config.headers.set('Device-Id', deviceId);
     return { ...config, startTime: Date.now(), reportReachability: beginRequest?.() };
   });
   client.interceptors.response.use(handleResponse, ({ config }) =>

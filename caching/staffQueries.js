@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@gatebook/domain/search';
 
 import { createRecordQuery } from './recordQuery';
+import { siteStaffCollection } from './rollCallQueries';
 import { fetchAllPages } from '../api/pagination';
 import { getUser, listUsers } from '../api/users';
 import { compareAscending } from '../utils/comparators';
@@ -24,4 +25,14 @@ export function createStaffListQuery(site) {
 
 export function createStaffMemberQuery(site, userId) {
   return createRecordQuery(site, staffCollection, userId, getUser);
+}
+
+/** The site's staff in the change feed, except the user with `userId`. */
+export function createColleaguesQuery(site, userId) {
+  return {
+    siteId: site.id,
+    collection: siteStaffCollection,
+    matchesRecord: (colleague) => colleague.id !== userId,
+    compareRecords: compareAscending(getSortName),
+  };
 }

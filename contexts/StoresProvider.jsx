@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { StoresContext } from './storesContext';
 import { createStores } from '../stores/createStores';
+import { startDeviceReporter } from '../stores/deviceReporter';
 
 export default function StoresProvider({ services, children }) {
   const [stores] = useState(() => createStores(services));
@@ -18,6 +19,11 @@ export default function StoresProvider({ services, children }) {
   useEffect(
     () => (loadStatus === 'loaded' ? stores.sync.startSync() : undefined),
     [stores, loadStatus]
+  );
+
+  useEffect(
+    () => (loadStatus === 'loaded' ? startDeviceReporter(services, stores) : undefined),
+    [services, stores, loadStatus]
   );
 
   const value = useMemo(

@@ -41,7 +41,7 @@ installationTest(
     await app.getCard('Berlin').click();
     await app.pressButton('Save site');
 
-    await app.openSetting('Staff');
+    await app.pressButton('Add staff');
     await app.pressButton('New staff member');
     await app.fillFields({
       Name: 'Kofi Mensah',
@@ -52,6 +52,7 @@ installationTest(
     await expect(app.getCard('Kofi Mensah')).toBeVisible();
 
     await switchUser(app, { email: 'kofi@example.com', password: NEW_PASSWORD });
+    await app.pressButton('Later');
     await registerWalkIn(app);
 
     await app.openTab('Visits');
@@ -129,7 +130,11 @@ test('deleting a guard who never signed in removes them from the list', async ({
   await expect(app.getCard('Ana Costa')).toBeHidden();
 });
 
-test('a reactivated guard signs in with a reset password', async ({ app, admin, guard }) => {
+test('a reactivated guard replaces a reset password after signing in', async ({
+  app,
+  admin,
+  guard,
+}) => {
   await admin.patch(`/users/${guard.id}`, { isActive: false });
   await openStaffMember(app, admin, 'Amir Rahman');
 
@@ -141,6 +146,12 @@ test('a reactivated guard signs in with a reset password', async ({ app, admin, 
   await expect(app.getButton('Edit details')).toBeVisible();
 
   await switchUser(app, { email: guard.email, password: NEW_PASSWORD });
+  await app.fillFields({
+    'Current password': NEW_PASSWORD,
+    'New password': TEST_PASSWORD,
+    'Repeat new password': TEST_PASSWORD,
+  });
+  await app.pressButton('Save password');
   await expect(app.getButton('Walk-in')).toBeVisible();
 });
 

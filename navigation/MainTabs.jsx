@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import VisitsTabs from './VisitsTabs';
+import { useTemporaryPasswordPrompt } from '../components/auth/useTemporaryPasswordPrompt';
 import Icon from '../components/common/Icon';
 import VisitorDeskScreen from '../components/home/VisitorDeskScreen';
 import MoreScreen from '../components/more/MoreScreen';
@@ -15,6 +16,7 @@ const TAB_ICONS = { Home: 'home', Visits: 'people', Patrol: 'shield-checkmark', 
 
 export default function MainTabs() {
   const insets = useSafeAreaInsets();
+  useTemporaryPasswordPrompt();
 
   function getScreenOptions({ route }) {
     const icon = TAB_ICONS[route.name];

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { appLifecycle } from './appLifecycle';
 import { createConnectivity } from './connectivity';
 import { startCrashReporter } from './crashReporter';
+import { deviceInfo } from './deviceInfo';
 import { dialer } from './dialer';
 import { documentPicker } from './documentPicker';
 import { downloads } from './downloads';
@@ -32,6 +33,7 @@ export function createDeviceServices() {
     connectivity: createConnectivity(),
     crashReporter: startCrashReporter(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY),
     createId: randomUUID,
+    deviceInfo,
     dialer,
     documentPicker,
     downloads,

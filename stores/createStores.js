@@ -2,6 +2,7 @@ import { showActionResult } from './actionFeedback';
 import { createChangeNotifier } from './changeNotifier';
 import { createConnectionStore } from './connectionStore';
 import { createCredentials } from './credentials';
+import { createDeviceIdentity } from './deviceIdentity';
 import { createFeedbackStore } from './feedbackStore';
 import { createFormDraftStore } from './formDraftStore';
 import { createIdleLock } from './idleLock';
@@ -20,6 +21,10 @@ import { createPriorityStorage } from '../offline/priorityStorage';
 import { createQueueStore } from '../offline/queueStore';
 import { ignoreError } from '../utils/async';
 
+function describeSessionEnd(error) {
+  return error.isAccountDeactivated ? error.message : 'Your session has ended. Sign in again.';
+}
+
 /** Creates all app state from `services`. Call `loadStores`, then `sync.startSync`. */
 export function createStores(services) {
   const { apiUrl, tokenStorage, createId } = services;
@@ -30,21 +35,23 @@ export function createStores(services) {
   const feedback = createFeedbackStore();
   const queue = createQueueStore(storage);
   const acknowledged = createAcknowledgedStore(storage, cache);
+  const deviceIdentity = createDeviceIdentity({ storage, createId });
   const loadQuery = createQueryLoader(cache);
 
   function createClient(options) {
     return createApiClient({
       baseUrl: apiUrl,
+      getDeviceId: deviceIdentity.getDeviceId,
       beginRequest: connection.beginRequest,
       onServerDate: clock.recordServerDate,
       ...options,
     });
   }
 
-  function handleTokenExpired(userId) {
+  function handleTokenExpired(userId, error) {
     const isActiveUser = session.getState().user?.id === userId;
     session.endSession(userId).catch(ignoreError);
-    if (isActiveUser) feedback.showWarning('Your session has ended. Sign in again.');
+    if (isActiveUser) feedback.showWarning(describeSessionEnd(error));
   }
 
   const credentials = createCredentials({
@@ -65,6 +72,7 @@ export function createStores(services) {
     clock,
     connection,
     credentials,
+    deviceIdentity,
     feedback,
     idleLock: createIdleLock(services, session),
     loadQuery,
@@ -102,6 +110,7 @@ export function createStores(services) {
   }
 
   async function loadStores() {
+    await deviceIdentity.loadDeviceId().catch(ignoreError);
     await Promise.all([clock.loadOffset(), queue.loadActions(), credentials.loadTokens()]);
     await loadDraftsAndDeleteUnusedFiles();
     await outbox.queueFollowUps().catch(ignoreError);

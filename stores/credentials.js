@@ -14,7 +14,7 @@ const READ_RETRY_DELAY_MS = 300;
  * as signed out until a retry succeeds. One that cannot be written lasts until the app is closed.
  *
  * @param {(options: object) => object} options.createClient
- * @param {(userId: string) => void} options.onTokenExpired
+ * @param {(userId: string, error: Error) => void} options.onTokenExpired
  */
 export function createCredentials({ storage, tokenStorage, createClient, onTokenExpired }) {
   const entries = new Map();
@@ -59,17 +59,17 @@ export function createCredentials({ storage, tokenStorage, createClient, onToken
     await runExclusively(() => deleteSecrets(entry.userId));
   }
 
-  function handleUnauthorized(entry) {
+  function handleUnauthorized(entry, error) {
     if (!isCurrentEntry(entry)) return;
     removeEntry(entry).catch(ignoreError);
-    onTokenExpired(entry.userId);
+    onTokenExpired(entry.userId, error);
   }
 
   function createEntryClient(entry, headers) {
     return createClient({
       headers,
       getToken: () => entry.token,
-      onUnauthorized: () => handleUnauthorized(entry),
+      onUnauthorized: (error) => handleUnauthorized(entry, error),
     });
   }
 

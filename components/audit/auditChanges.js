@@ -41,7 +41,7 @@ function formatSiteTimestamp(timestamp, { timezone }) {
 const FORMATTERS_BY_FIELD_PATTERN = [
   // Free-text fields are never reformatted, even when a value resembles an enum or a timestamp.
   [
-    /(names?|text|reason|code)$|^(purpose|destination|company|description|summary|notes|title)$/i,
+    /(names?|text|reason|code|number)$|^(purpose|destination|company|description|summary|notes|title)$/i,
     String,
   ],
   [/^at$|At$/, formatSiteTimestamp],

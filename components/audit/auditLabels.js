@@ -14,6 +14,7 @@ export const RECORD_TYPE_LABELS = {
   checkpoint: 'Checkpoint',
   parking_rule: 'Parking rule',
   user: 'Staff account',
+  device: 'Device',
   site: 'Site',
   video: 'Help video',
 };
@@ -46,6 +47,7 @@ const ACTION_BADGES = {
   replace_qr_value: { label: 'QR code replaced', tone: 'violet' },
   reset_password: { label: 'Password reset', tone: 'violet' },
   change_password: { label: 'Password changed', tone: 'violet' },
+  sign_out: { label: 'Signed out', tone: 'red' },
   replace_signing_secret: { label: 'Signing secret replaced', tone: 'violet' },
   send_test_event: { label: 'Test event sent', tone: 'grey' },
 };
@@ -72,6 +74,7 @@ const FIELD_LABELS = {
   geofenceLng: 'Zone longitude',
   geofenceRadiusM: 'Zone radius',
   hostName: 'Host',
+  isPasswordTemporary: 'Temporary password',
   lat: 'Latitude',
   lng: 'Longitude',
   locationText: 'Location',
@@ -85,6 +88,7 @@ const FIELD_LABELS = {
   reviewedCauses: 'Reviewed for',
   routeName: 'Route',
   safeCount: 'Marked safe',
+  signedOutUserIds: 'People signed out',
   siteIds: 'Sites',
   userId: 'Staff member',
   videoPath: 'Video link',

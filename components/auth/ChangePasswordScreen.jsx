@@ -4,10 +4,14 @@ import { useRef } from 'react';
 import { z } from 'zod';
 
 import { changePassword } from '../../api/auth';
+import { useStores } from '../../contexts/storesContext';
 import { useServerWrite } from '../../hooks/useServerWrite';
+import { ignoreError } from '../../utils/async';
+import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import FormPasswordField from '../common/FormPasswordField';
 import FormScreen from '../common/FormScreen';
+import Notice from '../common/Notice';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
@@ -18,7 +22,10 @@ const passwordChangeSchema = z
     error: 'The two new passwords differ',
   });
 
-export default function ChangePasswordScreen() {
+/** `route.params.isPrompted` is true when the app has opened it for a temporary password. */
+export default function ChangePasswordScreen({ navigation, route }) {
+  const isPrompted = Boolean(route.params?.isPrompted);
+  const { session } = useStores();
   const { sendRequest } = useServerWrite();
   // The new password of the first request that got no response. It may be the current one now.
   const unansweredPasswordRef = useRef(null);
@@ -34,6 +41,8 @@ export default function ChangePasswordScreen() {
         throw error;
       await sendChange(unansweredPasswordRef.current);
     }
+    // Reloads `user.isPasswordTemporary`. After a failure, the next pull does.
+    await session.refreshSession().catch(ignoreError);
   }
 
   const form = useValidatedForm({
@@ -44,7 +53,19 @@ export default function ChangePasswordScreen() {
   });
 
   return (
-    <FormScreen title="Change password" form={form} submitLabel="Save password">
+    <FormScreen
+      title={isPrompted ? 'Choose your password' : 'Change password'}
+      form={form}
+      submitLabel="Save password"
+      footerAction={
+        isPrompted && <ActionButton label="Later" variant="secondary" onPress={navigation.goBack} />
+      }>
+      {isPrompted && (
+        <Notice
+          tone="grey"
+          text="Your password is temporary, and an administrator knows it. Choose one that only you know."
+        />
+      )}
       <FormPasswordField
         name="currentPassword"
         label="Current password"

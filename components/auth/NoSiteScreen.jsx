@@ -1,6 +1,7 @@
 import { hasRole } from '@gatebook/domain/roles';
 
 import SignOutButton from './SignOutButton';
+import { useTemporaryPasswordPrompt } from './useTemporaryPasswordPrompt';
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useSession } from '../../hooks/useSession';
@@ -9,11 +10,16 @@ import EmptyState from '../common/EmptyState';
 import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
 import ScrollContent from '../common/ScrollContent';
+import SectionTitle from '../common/SectionTitle';
+import JoinableSites from '../sites/JoinableSites';
+import SetupSteps from '../sites/SetupSteps';
 
 export default function NoSiteScreen({ navigation }) {
   const { session } = useStores();
-  const isAdmin = hasRole(useSession().user, 'admin');
+  const { user } = useSession();
+  const isAdmin = hasRole(user, 'admin');
   const [refreshSession, isRefreshing] = useCommand(session.refreshSession);
+  useTemporaryPasswordPrompt();
   return (
     <Screen>
       <ScrollContent>
@@ -26,6 +32,13 @@ export default function NoSiteScreen({ navigation }) {
           }
           action={{ label: 'Check again', isBusy: isRefreshing, onPress: refreshSession }}
         />
+        {user.isOrganisationAdmin && (
+          <>
+            <JoinableSites />
+            <SectionTitle title="Set up a site" />
+            <SetupSteps />
+          </>
+        )}
       </ScrollContent>
       <ScreenFooter>
         {isAdmin && (

@@ -47,7 +47,7 @@ export default function SignInScreen({ navigation }) {
 
   function handleSignInError(error) {
     setWasServerUnavailable(hasNetwork && Boolean(error.isServerUnavailable));
-    if (error.status === 429) throw error;
+    if (error.status === 429 || error.isAccountDeactivated) throw error;
     throw new UserFacingError('Sign-in failed, try again', { cause: error });
   }
 

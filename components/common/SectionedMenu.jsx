@@ -14,8 +14,9 @@ import { spacing } from '../../theme';
  *
  * @param {{title: string, role?: string, entries: object[]}[]} props.sections `role` is the minimum
  *   role. An entry has a `screen` name and the props of a MenuRow.
+ * @param {string[]} [props.hiddenScreens] The entries with these `screen` names are omitted.
  */
-export default function SectionedMenu({ sections }) {
+export default function SectionedMenu({ sections, hiddenScreens = [] }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const allowedSections = sections.filter(({ role = 'guard' }) => hasRole(user, role));
@@ -27,9 +28,11 @@ export default function SectionedMenu({ sections }) {
           <View key={title} style={styles.section}>
             <SectionTitle title={title} />
             <Panel>
-              {entries.map(({ screen, ...rowProps }) => (
-                <MenuRow key={screen} {...rowProps} onPress={() => navigation.navigate(screen)} />
-              ))}
+              {entries
+                .filter(({ screen }) => !hiddenScreens.includes(screen))
+                .map(({ screen, ...rowProps }) => (
+                  <MenuRow key={screen} {...rowProps} onPress={() => navigation.navigate(screen)} />
+                ))}
             </Panel>
           </View>
         ))}

@@ -7,15 +7,18 @@ import ExpectedToday from './ExpectedToday';
 import Greeting from './Greeting';
 import LatestArrivals from './LatestArrivals';
 import { useStores } from '../../contexts/storesContext';
+import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 import { useIsTablet } from '../common/useIsTablet';
 import ReplacedReportReminders from '../dailyReports/ReplacedReportReminders';
 import RollCallButton from '../rollCall/RollCallButton';
+import SetupChecklist from '../sites/SetupChecklist';
 
 export default function VisitorDeskScreen() {
   const { sync } = useStores();
+  const { user } = useSession();
   const isTablet = useIsTablet();
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
 
@@ -25,6 +28,7 @@ export default function VisitorDeskScreen() {
         <View style={isTablet ? styles.tabletLayout : styles.phoneLayout}>
           <View style={columnStyle}>
             <Greeting />
+            {user.isOrganisationAdmin && <SetupChecklist />}
             <DeskSummary />
             <DraftReminders />
             <ReplacedReportReminders />

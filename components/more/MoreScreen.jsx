@@ -1,5 +1,6 @@
 import Screen from '../common/Screen';
 import SectionedMenu from '../common/SectionedMenu';
+import { useCallableColleagues } from '../staff/useCallableColleagues';
 
 const SECTIONS = [
   {
@@ -11,6 +12,7 @@ const SECTIONS = [
       { screen: 'TimeClockReview', title: 'Time clock', icon: 'timer-outline', tone: 'green' },
       { screen: 'Reports', title: 'Reports', icon: 'bar-chart-outline', tone: 'violet' },
       { screen: 'Watchlist', title: 'Watchlist', icon: 'hand-left-outline', tone: 'red' },
+      { screen: 'Devices', title: 'Devices', icon: 'phone-portrait-outline', tone: 'indigo' },
       { screen: 'AuditLog', title: 'Audit log', icon: 'reader-outline', tone: 'grey' },
     ],
   },
@@ -50,6 +52,7 @@ const SECTIONS = [
         icon: 'cloud-upload-outline',
         tone: 'amber',
       },
+      { screen: 'Colleagues', title: 'Call a colleague', icon: 'call-outline', tone: 'green' },
       { screen: 'Account', title: 'Your account', icon: 'person-circle-outline', tone: 'violet' },
       { screen: 'Help', title: 'Help', icon: 'play-circle-outline', tone: 'grey' },
     ],
@@ -57,9 +60,13 @@ const SECTIONS = [
 ];
 
 export default function MoreScreen() {
+  const { items: colleagues } = useCallableColleagues();
   return (
     <Screen isTabRoot>
-      <SectionedMenu sections={SECTIONS} />
+      <SectionedMenu
+        sections={SECTIONS}
+        hiddenScreens={colleagues.length === 0 ? ['Colleagues'] : []}
+      />
     </Screen>
   );
 }

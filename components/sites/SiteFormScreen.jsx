@@ -3,9 +3,11 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 import TimezoneField from './TimezoneField';
+import { fetchSiteDeletionMessage } from './siteDeletion';
 import { createSite, deleteSite, updateSite } from '../../api/sites';
 import { useStores } from '../../contexts/storesContext';
 import { useRecordId } from '../../hooks/useRecordId';
+import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
 import { useSiteWrite } from '../../hooks/useSiteWrite';
 import { formatTimezone, getDeviceTimezone } from '../../utils/timezones';
@@ -48,6 +50,7 @@ export default function SiteFormScreen({ navigation, route }) {
   const siteId = useRecordId(site?.id);
   const { feedback } = useStores();
   const sendSiteRequest = useSiteWrite();
+  const { sendReadRequest } = useServerWrite();
 
   // A user's first site replaces the navigator, which unmounts this form before `onSuccess`.
   async function saveSite(request) {
@@ -67,8 +70,8 @@ export default function SiteFormScreen({ navigation, route }) {
 
   const deletion = {
     recordName: 'site',
-    confirmationMessage:
-      'Its settings are deleted with it. A site that has records cannot be deleted.',
+    fetchConfirmationMessage: () =>
+      sendReadRequest((client) => fetchSiteDeletionMessage(client, siteId)),
     onDelete: () => sendSiteRequest((client) => deleteSite(client, siteId)),
   };
 

@@ -1,3 +1,4 @@
+import JoinableSites from './JoinableSites';
 import { useStores } from '../../contexts/storesContext';
 import SiteList from '../auth/SiteList';
 import CreateFooter from '../common/CreateFooter';
@@ -10,6 +11,7 @@ export default function SitesScreen({ navigation }) {
     <Screen title="Sites">
       <ScrollContent onRefresh={sync.syncWithServer}>
         <SiteList onSelect={(site) => navigation.navigate('SiteForm', { site })} />
+        <JoinableSites />
       </ScrollContent>
       <CreateFooter label="New site" onPress={() => navigation.navigate('SiteForm')} />
     </Screen>

@@ -20,7 +20,10 @@ export default function ResetPasswordScreen({ route }) {
   const form = useValidatedForm({
     schema: passwordSchema,
     defaultValues: { password: '' },
-    onSubmit: (changes) => sendRequest((client) => updateUser(client, account.id, changes)),
+    onSubmit: ({ password }) =>
+      sendRequest((client) =>
+        updateUser(client, account.id, { password, isPasswordTemporary: true })
+      ),
     onSuccess: useSuccessHandler('Password reset'),
   });
 
@@ -29,7 +32,8 @@ export default function ResetPasswordScreen({ route }) {
       <RecordHeading title={account.displayName} subtitle={account.email} />
       <FormPasswordField name="password" label="New password" isRequired autoComplete="off" />
       <AppText variant="secondary">
-        Use at least {MIN_PASSWORD_LENGTH} characters. They will be signed out on every device.
+        Use at least {MIN_PASSWORD_LENGTH} characters. They will be signed out on every device, and
+        asked to choose their own password after signing in.
       </AppText>
     </FormScreen>
   );

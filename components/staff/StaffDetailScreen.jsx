@@ -1,8 +1,8 @@
-import { canAdministerAccount } from '@gatebook/domain/roles';
+import { canAdministerAccount, canEditAccount } from '@gatebook/domain/roles';
 import { useMemo } from 'react';
 
 import StaffMenu from './StaffMenu';
-import { formatAccountSites, getAccountBadge } from './staffLabels';
+import { describeAccountRestriction, formatSiteNames, getAccountBadge } from './staffLabels';
 import { createStaffMemberQuery } from '../../caching/staffQueries';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
@@ -12,10 +12,12 @@ import RecordHeading from '../common/RecordHeading';
 import RecordLoader from '../common/RecordLoader';
 import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
+import { useAdministeredSites } from '../sites/useAdministeredSites';
 
 export default function StaffDetailScreen({ route }) {
   const { userId } = route.params;
-  const { user, site, sites } = useSession();
+  const { user, site } = useSession();
+  const { sites } = useAdministeredSites();
   const result = useQuery(useMemo(() => createStaffMemberQuery(site, userId), [site, userId]));
 
   return (
@@ -25,14 +27,17 @@ export default function StaffDetailScreen({ route }) {
           <ScrollContent onRefresh={result.refreshQuery}>
             <RecordHeading title={account.displayName} badge={getAccountBadge(account)} />
             <DetailPanel
-              rows={{ Email: account.email, Sites: formatAccountSites(account, sites) }}
+              rows={{
+                Email: account.email,
+                Phone: account.phone,
+                'Employee number': account.employeeNumber,
+                Sites: formatSiteNames(account.siteIds, sites),
+                Password: account.isPasswordTemporary ? 'Temporary' : null,
+              }}
             />
-            <StaffMenu account={account} />
+            {canEditAccount(user, account) && <StaffMenu account={account} />}
             {!canAdministerAccount(user, account) && (
-              <Notice
-                tone="grey"
-                text="Only an administrator of all this person's sites can change their email, role or password, or deactivate them."
-              />
+              <Notice tone="grey" text={describeAccountRestriction(user, account)} />
             )}
           </ScrollContent>
         )}

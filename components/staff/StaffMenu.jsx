@@ -1,6 +1,7 @@
 import { canAdministerAccount } from '@gatebook/domain/roles';
 import { useNavigation } from '@react-navigation/native';
 
+import { useShiftClosePrompt } from './useShiftClosePrompt';
 import { deleteUser, updateUser } from '../../api/users';
 import { createStaffMemberQuery, staffCollection } from '../../caching/staffQueries';
 import { useStores } from '../../contexts/storesContext';
@@ -15,6 +16,7 @@ export default function StaffMenu({ account }) {
   const { feedback } = useStores();
   const { user, site } = useSession();
   const { saveRecord, deleteRecord } = useServerWrite();
+  const promptShiftClose = useShiftClosePrompt();
   const canChangeAccess = account.id !== user.id && canAdministerAccount(user, account);
 
   async function saveActiveState(isActive) {
@@ -28,11 +30,13 @@ export default function StaffMenu({ account }) {
   const [deactivateAccount] = useCommand(async () => {
     const isConfirmed = await feedback.requestConfirmation({
       title: 'Deactivate this account?',
-      message: `${account.displayName} is signed out at once and cannot sign in. Their records keep their name.`,
+      message: `${account.displayName} is signed out at once and told to contact their supervisor. Their records keep their name.`,
       confirmLabel: 'Deactivate',
       isDestructive: true,
     });
-    if (isConfirmed) await saveActiveState(false);
+    if (!isConfirmed) return;
+    await saveActiveState(false);
+    await promptShiftClose(account);
   });
 
   const [deleteAccount] = useCommand(async () => {
@@ -47,13 +51,14 @@ export default function StaffMenu({ account }) {
       remainingAccount ? 'This account has been used, so it was deactivated' : 'Account deleted'
     );
     navigation.goBack();
+    if (remainingAccount) await promptShiftClose(account);
   });
 
   return (
     <Panel>
       <MenuRow
         title="Edit details"
-        hint="Name, email, role and sites"
+        hint="Name, contact, role and sites"
         icon="create-outline"
         onPress={() => navigation.navigate('StaffForm', { account })}
       />

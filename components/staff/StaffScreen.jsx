@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@gatebook/domain/search';
 import { useMemo, useState } from 'react';
 
-import { formatAccountSites, getAccountBadge } from './staffLabels';
+import { formatSiteNames, getAccountBadge } from './staffLabels';
 import { createStaffListQuery } from '../../caching/staffQueries';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
@@ -12,16 +12,19 @@ import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import SearchField from '../common/SearchField';
 import Toolbar from '../common/Toolbar';
+import { useAdministeredSites } from '../sites/useAdministeredSites';
 
 export default function StaffScreen({ navigation }) {
-  const { site, sites } = useSession();
+  const { site } = useSession();
+  const { sites } = useAdministeredSites();
   const [searchText, setSearchText] = useState('');
   const result = useQuery(useMemo(() => createStaffListQuery(site), [site]));
 
-  const getSubtitle = (account) => joinParts(account.email, formatAccountSites(account, sites));
+  const getSubtitle = (account) =>
+    joinParts(account.employeeNumber, account.email, formatSiteNames(account.siteIds, sites));
   const term = normalizeSearchText(searchText);
   const items = result.items.filter((account) =>
-    [account.displayName, getSubtitle(account)].some((text) =>
+    [account.displayName, account.phone ?? '', getSubtitle(account)].some((text) =>
       normalizeSearchText(text).includes(term)
     )
   );
@@ -29,7 +32,11 @@ export default function StaffScreen({ navigation }) {
   return (
     <Screen title="Staff">
       <Toolbar>
-        <SearchField label="Name, email or site" value={searchText} onChange={setSearchText} />
+        <SearchField
+          label="Name, email, number or site"
+          value={searchText}
+          onChange={setSearchText}
+        />
       </Toolbar>
       <RecordList
         result={{ ...result, items }}

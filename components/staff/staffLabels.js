@@ -1,4 +1,4 @@
-import { isSiteMember } from '@gatebook/domain/roles';
+import { canAdministerAccount, canEditAccount } from '@gatebook/domain/roles';
 
 import { ROLE_LABELS } from '../../utils/labels';
 import { formatCount } from '../../utils/text';
@@ -9,16 +9,26 @@ export function getRoleBadge(role) {
   return { label: ROLE_LABELS[role], tone: ROLE_TONES[role] };
 }
 
-export function getAccountBadge({ role, isActive }) {
-  return isActive ? getRoleBadge(role) : { label: 'Deactivated', tone: 'grey' };
+export function getAccountBadge({ role, isActive, isOrganisationAdmin }) {
+  if (!isActive) return { label: 'Deactivated', tone: 'grey' };
+  return isOrganisationAdmin ? { label: 'Organisation admin', tone: 'violet' } : getRoleBadge(role);
 }
 
-/** @param {object[]} adminSites These are listed by name, and the other `siteIds` as a count. */
-export function formatAccountSites(account, adminSites) {
-  const names = adminSites
-    .filter((site) => isSiteMember(account, site.id))
-    .map((site) => site.name);
-  const otherSiteCount = account.siteIds.length - names.length;
+/** @param {object[]} knownSites These are listed by name, and the other `siteIds` as a count. */
+export function formatSiteNames(siteIds, knownSites) {
+  const names = knownSites.filter((site) => siteIds.includes(site.id)).map((site) => site.name);
+  const otherSiteCount = siteIds.length - names.length;
   if (otherSiteCount > 0) names.push(formatCount(otherSiteCount, 'other site'));
   return names.join(', ') || 'No site';
+}
+
+/** Returns who can make the changes to `account` that `admin` cannot, or else null. */
+export function describeAccountRestriction(admin, account) {
+  if (canAdministerAccount(admin, account)) return null;
+  if (canEditAccount(admin, account)) {
+    return "Only an administrator of all this person's sites can change their email, role or password, or deactivate them.";
+  }
+  return account.isOrganisationAdmin
+    ? 'Only another organisation admin can change this account.'
+    : 'This account has no site, so only its creator or an organisation admin can change it.';
 }

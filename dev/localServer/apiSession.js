@@ -26,6 +26,7 @@ export async function openApiSession(baseUrl, email) {
   client.defaults.headers.Authorization = `Bearer ${token}`;
   return {
     ...user,
+    baseUrl,
     token,
     get: client.get,
     post: client.post,

@@ -28,6 +28,7 @@ export function createPreviewServices() {
     connectivity,
     crashReporter: { reportRenderError: (error) => window.reportError(error) },
     createId: randomUUID,
+    deviceInfo: { modelName: 'Browser', appVersion: 'Preview' },
     dialer,
     documentPicker,
     downloads,

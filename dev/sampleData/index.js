@@ -2,12 +2,14 @@ import { seedDailyReports } from './dailyReports.js';
 import { seedIncidents } from './incidents.js';
 import { seedPatrols } from './patrols.js';
 import { seedRollCalls } from './rollCalls.js';
+import { seedStaffDetails } from './staff.js';
 import { seedTimeEntries } from './timeEntries.js';
 import { seedVisits } from './visits.js';
 import { seedWatchlist } from './watchlist.js';
 
 /** Adds a day of records through the API. `staffedSite` is `{site, guard, supervisor, admin}`. */
 export async function seedSampleData(staffedSite) {
+  await seedStaffDetails(staffedSite);
   await seedVisits(staffedSite);
   await seedPatrols(staffedSite);
   await seedTimeEntries(staffedSite);

@@ -2,8 +2,8 @@ import { addMinutesToNow } from './time.js';
 import { listSiteItems } from '../localServer/apiSession.js';
 
 /**
- * Creates a route and its checkpoints through the API. The result also has `qrValues`, in the
- * order of the route.
+ * Creates a route and its missing checkpoints through the API. The result also has `qrValues`, in
+ * the order of the route.
  */
 export async function createRouteWithCheckpoints({ site, supervisor }, options = {}) {
   const {
@@ -11,9 +11,12 @@ export async function createRouteWithCheckpoints({ site, supervisor }, options =
     maxDurationMin = 30,
     checkpointNames = ['Main gate', 'Loading dock', 'Roof door'],
   } = options;
+  const siteCheckpoints = await listSiteItems(supervisor, '/checkpoints', { siteId: site.id });
   const checkpoints = await Promise.all(
-    checkpointNames.map((checkpointName) =>
-      supervisor.post('/checkpoints', { siteId: site.id, name: checkpointName })
+    checkpointNames.map(
+      (checkpointName) =>
+        siteCheckpoints.find((checkpoint) => checkpoint.name === checkpointName) ??
+        supervisor.post('/checkpoints', { siteId: site.id, name: checkpointName })
     )
   );
   const route = await supervisor.post('/routes', {

@@ -2,16 +2,20 @@ import AccessControlScreen from '../../components/accessControl/AccessControlScr
 import AccessControlUrlScreen from '../../components/accessControl/AccessControlUrlScreen';
 import AuditEntryScreen from '../../components/audit/AuditEntryScreen';
 import AuditLogScreen from '../../components/audit/AuditLogScreen';
+import DeviceDetailScreen from '../../components/devices/DeviceDetailScreen';
+import DeviceNameScreen from '../../components/devices/DeviceNameScreen';
+import DevicesScreen from '../../components/devices/DevicesScreen';
 import SettingsScreen from '../../components/settings/SettingsScreen';
 import SiteFormScreen from '../../components/sites/SiteFormScreen';
 import SitesScreen from '../../components/sites/SitesScreen';
 import TimezonePickerScreen from '../../components/sites/TimezonePickerScreen';
+import ColleaguesScreen from '../../components/staff/ColleaguesScreen';
 import ResetPasswordScreen from '../../components/staff/ResetPasswordScreen';
 import StaffDetailScreen from '../../components/staff/StaffDetailScreen';
 import StaffFormScreen from '../../components/staff/StaffFormScreen';
 import StaffScreen from '../../components/staff/StaffScreen';
 
-/** Settings, sites, staff, the audit log and access control. */
+/** Settings, sites, staff, devices, the audit log and access control. */
 export const administrationScreens = [
   { name: 'Settings', component: SettingsScreen, role: 'supervisor' },
   { name: 'AuditLog', component: AuditLogScreen, role: 'supervisor' },
@@ -28,6 +32,10 @@ export const administrationScreens = [
   { name: 'StaffDetail', component: StaffDetailScreen, role: 'admin' },
   { name: 'StaffForm', component: StaffFormScreen, role: 'admin' },
   { name: 'ResetPassword', component: ResetPasswordScreen, role: 'admin' },
+  { name: 'Colleagues', component: ColleaguesScreen },
+  { name: 'Devices', component: DevicesScreen, role: 'supervisor' },
+  { name: 'DeviceDetail', component: DeviceDetailScreen, role: 'supervisor' },
+  { name: 'DeviceName', component: DeviceNameScreen, role: 'supervisor' },
 
   { name: 'AccessControl', component: AccessControlScreen, role: 'supervisor' },
   { name: 'AccessControlUrl', component: AccessControlUrlScreen, role: 'supervisor' },

@@ -4,6 +4,7 @@ import { authRoutes } from './auth/routes.js';
 import { bookingImportRoute } from './bookingImport/routes.js';
 import { checkpointRoutes } from './checkpoints/routes.js';
 import { dailyReportRoutes } from './dailyReports/routes.js';
+import { deviceRoutes } from './devices/routes.js';
 import { erasureRoutes } from './erasure/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { incidentRoutes } from './incidents/routes.js';
@@ -33,6 +34,7 @@ export const routes = [
   ...healthRoutes,
   ...authRoutes,
   ...userRoutes,
+  ...deviceRoutes,
   ...siteRoutes,
   ...siteDirectoryRoutes,
   ...visitorRoutes,

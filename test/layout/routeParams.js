@@ -17,6 +17,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
   const timeEntry = await findRecord('/time-entries', {}, ({ outsideZone }) => outsideZone);
   const clockInEntry = await findRecord('/time-entries', {}, ({ kind }) => kind === 'in');
   const checkpoint = await findRecord('/checkpoints');
+  const device = await findRecord('/devices', {}, ({ rejectedCount }) => rejectedCount > 0);
   const visitor = await findRecord('/visitors');
   const account = await findRecord('/users', {}, ({ id }) => id === user.id);
   const { guardId, date } = await findRecord('/daily-reports', {}, hasReplacedTexts);
@@ -33,6 +34,8 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     CorrectTimeEntry: { entry: timeEntry },
     CorrectVisit: { visit: await findRecord('/visits', { status: 'completed' }) },
     DailyReportDetail: { siteId: site.id, guardId, date },
+    DeviceDetail: { deviceId: device.id },
+    DeviceName: { device },
     EditIncident: { incident },
     EditVideo: { video },
     EditVisit: { visit },

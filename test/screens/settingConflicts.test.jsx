@@ -67,7 +67,7 @@ async function openAccessUrl() {
 
 async function openStaffMember() {
   await openSetting('Staff');
-  await fillFields({ 'Name, email or site': guard.email });
+  await fillFields({ 'Name, email, number or site': guard.email });
   await pressLabel(new RegExp(guard.email));
   await pressButton('Edit details');
   return `/users/${guard.id}`;

@@ -58,6 +58,14 @@ describe('an existing site', () => {
     expect(await screen.findByLabelText(/^Harbour Tower \w+, Kolkata/)).toBeOnTheScreen();
   });
 
+  test('names its members before it is deleted', async () => {
+    await pressButton('Delete site');
+
+    expect(
+      await screen.findByText(/^Amir Rahman, Mei Lin Chong, .* will lose this site/)
+    ).toBeOnTheScreen();
+  });
+
   test('can be deleted', async () => {
     await pressButton('Delete site');
     await pressDialogButton('Delete this site?', 'Delete');

@@ -24,7 +24,7 @@ describe('Staff', () => {
 
   /** The unfiltered list also has other tests' accounts that have no site. */
   function searchStaff(text) {
-    return fillFields({ 'Name, email or site': text });
+    return fillFields({ 'Name, email, number or site': text });
   }
 
   async function openAccount({ email }) {
@@ -63,6 +63,7 @@ describe('Staff', () => {
     await pressLabel(fixture.site.name);
 
     await pressButton('Save staff member');
+    await pressDialogButton('Remove this access?', 'Remove access');
 
     expect(await screen.findByLabelText(/^Amir Rahman, .* No site/)).toBeOnTheScreen();
   });

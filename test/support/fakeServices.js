@@ -62,6 +62,7 @@ export function createFakeServices(apiUrl) {
       emitConnection: connectionEvents.emitEvent,
     },
     createId: randomUUID,
+    deviceInfo: { modelName: 'Pixel 8a', appVersion: '1.1.0' },
     getDeviceTime: () => Date.now(),
     hashSha256,
     permissions: createFakePermissions(),

@@ -3,6 +3,7 @@ const CURRENT_RECORD_NAME = `
   CASE record_type
     WHEN 'site' THEN (SELECT name FROM sites WHERE id = record_id)
     WHEN 'user' THEN (SELECT display_name FROM users WHERE id = record_id)
+    WHEN 'device' THEN (SELECT name FROM devices WHERE id = record_id)
     WHEN 'visitor' THEN (SELECT full_name FROM visitors WHERE id = record_id)
     WHEN 'visit' THEN (
       SELECT full_name FROM visits JOIN visitors ON visitors.id = visitor_id

@@ -1,4 +1,5 @@
 import { lockAccounts } from '../accounts/userQueries.js';
+import { deviceHeadersSchema } from '../http/authentication.js';
 import { userSchema } from '../users/schemas.js';
 import { credentialsSchema, passwordChangeSchema, sessionSchema } from './schemas.js';
 import {
@@ -17,6 +18,7 @@ export const authRoutes = [
     method: 'post',
     path: '/auth/login',
     role: 'anonymous',
+    headers: deviceHeadersSchema,
     body: credentialsSchema,
     response: sessionSchema,
     ignoresIdempotencyKey: true,

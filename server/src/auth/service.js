@@ -23,16 +23,19 @@ async function requireUnchangedCredentials(db, { email, passwordHash }, errorCod
   if (!currentCredentials.isActive) throw new ApiError('account_deactivated');
 }
 
-export function verifySignIn({ db, body, request, throttleSignIn }) {
+export async function verifySignIn({ db, headers, body, request, throttleSignIn }) {
   const attempt = { email: body.email, ipAddress: request.ip, errorCode: 'sign_in_throttled' };
-  return throttleSignIn(attempt, () => verifyCredentials(db, body, 'sign_in_failed'));
+  const credentials = await throttleSignIn(attempt, () =>
+    verifyCredentials(db, body, 'sign_in_failed')
+  );
+  return { credentials, deviceId: headers['device-id'] };
 }
 
-export async function createSession(db, _user, _id, credentials) {
+export async function createSession(db, _user, _id, { credentials, deviceId }) {
   await requireUnchangedCredentials(db, credentials, 'sign_in_failed');
   const token = generateToken();
   await tokenQueries.deleteExpiredTokens(db, credentials.userId);
-  await tokenQueries.insertToken(db, credentials.userId, hashSha256(token));
+  await tokenQueries.insertToken(db, credentials.userId, hashSha256(token), deviceId);
   await markUserSignedIn(db, credentials.userId);
   return { token, user: await findUser(db, credentials.userId) };
 }

@@ -22,9 +22,9 @@ export function requireSiteRecord(user, record) {
  * Returns the user of `tokenHash`, or the author of `delegation`, who has the route's role. An
  * anonymous route has no user.
  */
-export async function authorizeUser(db, route, tokenHash, delegation) {
+export async function authorizeUser(db, route, tokenHash, delegation, requestHeaders) {
   if (route.role === 'anonymous') return undefined;
-  const sender = await authenticateToken(db, tokenHash);
+  const sender = await authenticateToken(db, tokenHash, requestHeaders);
   const user = delegation ? await authorizeDelegation(db, route, sender, delegation) : sender;
   requireRole(user, route.role);
   return user;

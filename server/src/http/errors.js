@@ -71,6 +71,9 @@ export const ERROR_CATALOGUE = {
   site_name_in_use: { status: 409, field: 'name', message: 'Another site has this name' },
   site_has_records: { status: 409, message: 'This site has records and cannot be deleted' },
 
+  // Devices
+  device_mismatch: { status: 409, message: 'You signed in on another device. Sign in again.' },
+
   // Visitors and visits
   visitor_has_visits: { status: 409, message: "Delete this visitor's visits first" },
   visitor_erased: { status: 409, message: "This visitor's details were erased" },

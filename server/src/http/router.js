@@ -92,7 +92,7 @@ async function handleRoute(route, dependencies, request, response) {
   const { operationId, role } = route;
   const tokenHash = role === 'anonymous' ? undefined : getTokenHash(request);
   const delegation = parseDelegation(route, request);
-  const user = await authorizeUser(dependencies.db, route, tokenHash, delegation);
+  const user = await authorizeUser(dependencies.db, route, tokenHash, delegation, request.headers);
   const input = await parseRequest(route, request, response);
 
   const context = {

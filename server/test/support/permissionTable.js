@@ -26,6 +26,14 @@ export const PERMISSION_TABLE = {
   updateUser:                     [401, 403, 403, 403, 200, 404],
   deleteUser:                     [401, 403, 403, 403, 204, 404],
 
+  // Device
+  listDevices:                    [401, 403, 403, 200, 200, 403],
+  'listDevices (no siteId)':      [401, 403, 403, 200, 200, 200],
+  getDevice:                      [401, 403, 403, 200, 200, 404],
+  updateDevice:                   [401, 403, 403, 200, 200, 404],
+  sendDeviceReport:               [401, 204, 204, 204, 204, 403],
+  signOutDevice:                  [401, 403, 403, 200, 200, 404],
+
   // Site
   listSites:                      [401, 200, 200, 200, 200, 200],
   createSite:                     [401, 403, 403, 403, 201, 201],

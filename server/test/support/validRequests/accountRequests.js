@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildDeviceReport, reportDevice } from '../deviceFixtures.js';
 import { createUser, PASSWORD } from '../fixtures.js';
 import { buildEmptyRequest, buildListRequest, defineRecordRequest } from './commonValues.js';
 
 function createAccount({ site }) {
   return createUser('guard', [site]);
+}
+
+async function createDevice(staff) {
+  return reportDevice(await createAccount(staff));
 }
 
 function buildAccountFields({ site }) {
@@ -13,6 +18,9 @@ function buildAccountFields({ site }) {
     email: `${randomUUID()}@example.com`,
     role: 'guard',
     password: PASSWORD,
+    isPasswordTemporary: true,
+    phone: '+60 12-345 6789',
+    employeeNumber: '00417',
     siteIds: [site.id],
   };
 }
@@ -33,4 +41,14 @@ export const accountRequests = {
     return { params: { id }, body: { ...buildAccountFields(staff), isActive: true } };
   },
   deleteUser: defineRecordRequest(createAccount),
+
+  listDevices: buildListRequest,
+  'listDevices (no siteId)': buildEmptyRequest,
+  getDevice: defineRecordRequest(createDevice),
+  updateDevice: defineRecordRequest(createDevice, { body: { name: 'Desk tablet' } }),
+  sendDeviceReport: ({ guard }) => ({
+    params: { id: randomUUID() },
+    body: buildDeviceReport(guard),
+  }),
+  signOutDevice: defineRecordRequest(createDevice),
 };
