@@ -7,7 +7,7 @@ import { createVisitListQuery } from '../../caching/visitQueries';
 import { addMinutesToNow } from '../../dev/sampleData/time';
 import { buildWalkIn, SAMPLE_CAR } from '../../dev/sampleData/visitBuilders';
 import { buildWatchlistEntry } from '../../dev/sampleData/watchlist';
-import { TEST_SITE } from '../../dev/testLogins';
+import { createDepotSite } from '../../dev/testLogins';
 import { TestDevice } from '../support/TestDevice';
 import { clonePersistentServices } from '../support/fakeServices';
 import { createBodyTransform, FAULTS } from '../support/faultProxy';
@@ -145,7 +145,7 @@ test('Home counts 5,000 people on site and 5,000 bookings', async () => {
 describe("at the guard's second site", () => {
   let otherSite;
   beforeEach(async () => {
-    otherSite = await fixture.admin.post('/sites', { ...TEST_SITE, name: 'North Depot' });
+    otherSite = await createDepotSite(fixture.admin);
     await startDevice();
   });
 

@@ -11,12 +11,9 @@ const auditEntrySchema = z
     receivedAt: z.iso.datetime(),
     actorId: z.guid().nullable().meta({ description: 'Null when no user made the change.' }),
     actorName: z.string(),
-    delegateId: z
-      .guid()
-      .nullable()
-      .meta({
-        description: 'The supervisor who sent the change for an actor who had lost access.',
-      }),
+    delegateId: z.guid().nullable().meta({
+      description: 'The supervisor who sent the change for an actor who had lost access.',
+    }),
     delegateName: z.string().nullable(),
     recordType: z.string(),
     recordId: z.guid(),

@@ -114,9 +114,10 @@ describe('staff', () => {
     expect(records[`visits/${id}`].checkInByName).toBe('Amir Yusof');
   });
 
-  test('a rename updates a site that the user has left', async ({ site, guard, admin }) => {
+  test('a rename updates a site that the user has left', async ({ site, otherSite, guard }) => {
+    const admin = await createUser('admin', [site, otherSite]);
     const { id } = await createWalkIn(guard);
-    await getSuccessBody(admin.patch(`/users/${guard.id}`, { siteIds: [] }));
+    await getSuccessBody(admin.patch(`/users/${guard.id}`, { siteIds: [otherSite.id] }));
 
     const request = admin.patch(`/users/${guard.id}`, { displayName: 'Amir Yusof' });
     const records = await followRequest(site, request);
