@@ -7,6 +7,9 @@ import { createSitePuller } from '../offline/feed/sitePuller';
 import { ignoreError } from '../utils/async';
 
 const PIN_CONFIRMATION_INTERVAL_MS = 5 * 60 * 1000;
+// While only some requests fail, each other response counts as a reconnection. Repeating the failed
+// ones each time would be a loop without a backoff.
+const MIN_RECONNECTION_INTERVAL_MS = 15_000;
 
 /**
  * Decides when the queue is sent and the change feed is pulled. An increment of `refreshCount`
@@ -21,6 +24,7 @@ export function createSyncStore(stores) {
     isInForeground: () => services.appLifecycle.isInForeground(),
   });
   let otherSitesController;
+  let lastReconnectionTime = -Infinity;
 
   function refreshScreens() {
     store.setState(({ refreshCount }) => ({ refreshCount: refreshCount + 1 }));
@@ -83,7 +87,9 @@ export function createSyncStore(stores) {
   function handleReachability({ isOnline }, previousState) {
     if (isOnline === previousState.isOnline) return;
     scheduler.handleReachability(isOnline);
-    if (!isOnline) return;
+    if (!isOnline || performance.now() - lastReconnectionTime < MIN_RECONNECTION_INTERVAL_MS)
+      return;
+    lastReconnectionTime = performance.now();
     outbox.processQueue();
     refreshScreens();
   }
