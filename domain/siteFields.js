@@ -1,4 +1,4 @@
-import { MAX_GEOFENCE_RADIUS_M, MIN_GEOFENCE_RADIUS_M } from './limits.js';
+import { MAX_EMERGENCY_NUMBER_COUNT, MAX_GEOFENCE_RADIUS_M, MIN_GEOFENCE_RADIUS_M } from './limits.js';
 import { createNumberRange } from './numberFields.js';
 import { createTextFields } from './textFields.js';
 
@@ -35,4 +35,16 @@ export function createSiteShape(z, isValidTimezone) {
       .refine(isValidTimezone, 'Choose a timezone from the list'),
     ...createGeofenceShape(z),
   };
+}
+
+/** @param z The caller's zod module. */
+export function createEmergencyNumbersSchema(z) {
+  const text = createTextFields(z);
+  const message = `Enter at most ${MAX_EMERGENCY_NUMBER_COUNT} numbers`;
+  const numberSchema = z.object({
+    name: text.requireLine('Enter who answers this number'),
+    phone: text.phone,
+    acceptsTextMessages: z.boolean('Choose yes or no'),
+  });
+  return z.array(numberSchema, message).max(MAX_EMERGENCY_NUMBER_COUNT, message);
 }

@@ -53,6 +53,10 @@ export function createTextFields(z) {
     return schema.refine((email) => !email || EMAIL_PATTERN.test(email), 'Enter a valid email');
   }
 
+  function refinePhone(schema) {
+    return schema.refine((phone) => !phone || isValidPhone(phone), 'Enter a valid phone number');
+  }
+
   const line = createText(MAX_LINE_LENGTH);
   const passwordMessage = `Use ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters`;
 
@@ -64,9 +68,8 @@ export function createTextFields(z) {
     optionalLine: makeOptional(line),
     optionalText: makeOptional(createText(MAX_TEXT_LENGTH)),
     optionalEmail: makeOptional(refineEmail(line)),
-    optionalPhone: makeOptional(
-      line.refine((phone) => !phone || isValidPhone(phone), 'Enter a valid phone number')
-    ),
+    optionalPhone: makeOptional(refinePhone(line)),
+    phone: refinePhone(requireLine('Enter a phone number')),
     reason: requireLine('Enter the reason'),
     accountEmail: refineEmail(requireLine('Enter an email').toLowerCase()),
     newPassword: z

@@ -14,6 +14,7 @@ const IMPORT_ORDER = [
   'sites',
   'users',
   'accessControl',
+  'alerts',
   'parkingRules',
   'visitors',
   'watchlist',

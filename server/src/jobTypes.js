@@ -1,5 +1,6 @@
+import { alertEventJob } from './alerts/alertEvents.js';
 import { changeLogPruneJob } from './changeLog/pruneJob.js';
 import { accessEventRetryJob } from './visits/accessEvents.js';
 
 /** @type {import('./jobs/queue.js').JobType[]} */
-export const jobTypes = [accessEventRetryJob, changeLogPruneJob];
+export const jobTypes = [accessEventRetryJob, alertEventJob, changeLogPruneJob];

@@ -1,4 +1,5 @@
 import { accessControlRoutes } from './accessControl/routes.js';
+import { alertRoutes } from './alerts/routes.js';
 import { auditLogRoutes } from './auditLog/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { bookingImportRoute } from './bookingImport/routes.js';
@@ -48,6 +49,7 @@ export const routes = [
   ...mediaRoutes,
   ...dailyReportRoutes,
   ...accessControlRoutes,
+  ...alertRoutes,
   ...watchlistRoutes,
   bookingImportRoute,
   ...visitSuggestionRoutes,

@@ -2,7 +2,7 @@
 export async function findLink(db, siteId) {
   const { rows } = await db.query({
     name: 'find_access_control_link',
-    text: `SELECT id AS "siteId", access_control_ref AS url,
+    text: `SELECT id AS "siteId", access_control_ref AS url, access_control_events AS "eventTypes",
              'whsec_' || encode(access_control_secret, 'base64') AS secret
            FROM sites WHERE id = $1`,
     values: [siteId],

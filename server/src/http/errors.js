@@ -181,6 +181,9 @@ export const ERROR_CATALOGUE = {
     message: "Save the access system's URL first",
   },
 
+  // Alerts
+  sos_not_own: { status: 403, message: 'Only the person who raised an SOS can add to it' },
+
   // Watchlist
   watchlist_identity_required: {
     status: 400,

@@ -7,6 +7,7 @@ import {
 } from '@gatebook/domain/incidents';
 import { assessDeviceTime } from '@gatebook/domain/time';
 
+import { raiseAlert, resolveAlertByCause } from '../alerts/service.js';
 import { checkDeletion, checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
@@ -22,6 +23,14 @@ const EVENTS_BY_STATUS = {
   open: 'this incident is still open',
   closed: 'this incident has been closed',
 };
+
+function getAlertCause(incident) {
+  return { type: 'critical_incident', causeId: incident.id };
+}
+
+function raiseIncidentAlert(db, user, incident, raisedAt) {
+  return raiseAlert(db, user, { ...getAlertCause(incident), siteId: incident.siteId, raisedAt });
+}
 
 /** Locks an incident, open or closed, for its reporter or a supervisor. */
 export async function lockIncidentForWrite(db, user, id) {
@@ -59,6 +68,7 @@ export async function createIncident(db, user, id, fields) {
   await queries.insertIncident(db, incident);
   await recordAudit(db, user, { recordType, action: 'create', newValues: incident });
   await flagRecord(db, user, recordType, id, creationTime);
+  if (fields.severity === 'critical') await raiseIncidentAlert(db, user, incident, creationTime.at);
 }
 
 export async function updateIncident(db, user, id, { status, closedAt, ...edit }) {
@@ -66,6 +76,9 @@ export async function updateIncident(db, user, id, { status, closedAt, ...edit }
   const fields = await checkEdit(db, incident, edit);
   if (status !== 'closed') {
     await saveIncidentChanges(db, user, { action: 'update', incident, changes: fields });
+    if (fields.severity === 'critical' && incident.severity !== 'critical') {
+      await raiseIncidentAlert(db, user, incident, new Date());
+    }
     return;
   }
   if (!canCloseIncident(user, incident)) {
@@ -75,6 +88,7 @@ export async function updateIncident(db, user, id, { status, closedAt, ...edit }
   const changes = { ...fields, ...buildIncidentClosure(incident, user.id, closingTime.at) };
   await saveIncidentChanges(db, user, { action: 'close', incident, changes });
   await flagRecord(db, user, recordType, id, closingTime);
+  await resolveAlertByCause(db, user, getAlertCause(incident));
 }
 
 export async function deleteIncident(db, user, id, query) {

@@ -1,6 +1,7 @@
 const SELECT_SITES = `
   SELECT id, name, timezone, geofence_lat AS "geofenceLat", geofence_lng AS "geofenceLng",
-    geofence_radius_m AS "geofenceRadiusM", access_control_ref AS "accessControlRef"
+    geofence_radius_m AS "geofenceRadiusM", access_control_ref AS "accessControlRef",
+    access_control_events AS "accessControlEvents", emergency_numbers AS "emergencyNumbers"
   FROM sites`;
 
 function getSiteValues(site) {
@@ -12,6 +13,8 @@ function getSiteValues(site) {
     site.geofenceLng,
     site.geofenceRadiusM,
     site.accessControlRef,
+    site.accessControlEvents,
+    JSON.stringify(site.emergencyNumbers),
   ];
 }
 
@@ -54,8 +57,9 @@ export async function isDatabaseTimezone(db, timezone) {
 export async function insertSite(db, site) {
   await db.query(
     `INSERT INTO sites
-       (id, name, timezone, geofence_lat, geofence_lng, geofence_radius_m, access_control_ref)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+       (id, name, timezone, geofence_lat, geofence_lng, geofence_radius_m, access_control_ref,
+        access_control_events, emergency_numbers)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
     getSiteValues(site)
   );
 }
@@ -64,7 +68,7 @@ export async function updateSiteRow(db, site) {
   await db.query(
     `UPDATE sites
      SET name = $2, timezone = $3, geofence_lat = $4, geofence_lng = $5, geofence_radius_m = $6,
-       access_control_ref = $7
+       access_control_ref = $7, access_control_events = $8, emergency_numbers = $9
      WHERE id = $1`,
     getSiteValues(site)
   );

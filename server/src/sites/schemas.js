@@ -1,5 +1,9 @@
-import { createAccessControlRefSchema } from '@gatebook/domain/accessControlFields';
-import { createSiteShape } from '@gatebook/domain/siteFields';
+import {
+  ACCESS_CONTROL_EVENTS,
+  createAccessControlEventsSchema,
+  createAccessControlRefSchema,
+} from '@gatebook/domain/accessControlFields';
+import { createEmergencyNumbersSchema, createSiteShape } from '@gatebook/domain/siteFields';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
@@ -9,8 +13,10 @@ import { createPatchSchema, idSchema } from '../http/schemas.js';
 const siteShape = {
   ...createSiteShape(z, IANAZone.isValidZone),
   accessControlRef: createAccessControlRefSchema(z).meta({
-    description: 'The URL that receives check-in and check-out events. Null removes the link.',
+    description: 'The URL that receives `accessControlEvents`. Null removes the link.',
   }),
+  accessControlEvents: createAccessControlEventsSchema(z).optional(),
+  emergencyNumbers: createEmergencyNumbersSchema(z).optional(),
 };
 
 export const siteSchema = z
@@ -22,6 +28,13 @@ export const siteSchema = z
     geofenceLng: z.number(),
     geofenceRadiusM: z.int(),
     accessControlRef: z.string().nullish().meta({ description: 'Absent for guards.' }),
+    accessControlEvents: z
+      .array(z.enum(ACCESS_CONTROL_EVENTS))
+      .optional()
+      .meta({ description: 'Absent for guards.' }),
+    emergencyNumbers: z.array(
+      z.object({ name: z.string(), phone: z.string(), acceptsTextMessages: z.boolean() })
+    ),
   })
   .meta({ id: 'Site' });
 

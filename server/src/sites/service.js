@@ -1,3 +1,4 @@
+import { DEFAULT_ACCESS_CONTROL_EVENTS } from '@gatebook/domain/accessControlFields';
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 
 import { checkEdit } from '../audit/editConflicts.js';
@@ -18,6 +19,7 @@ import {
 } from './queries.js';
 
 const ADMIN_FIELDS = ['name', 'timezone'];
+const SITE_DEFAULTS = { accessControlEvents: DEFAULT_ACCESS_CONTROL_EVENTS, emergencyNumbers: [] };
 
 function requireOwnSite(user, site) {
   if (!site || !isSiteMember(user, site.id)) throw new ApiError('not_found');
@@ -36,7 +38,7 @@ async function logMemberChanges(db, siteId) {
 
 /** Only supervisors read the access-control link. */
 export function redactSite(user, site) {
-  const { accessControlRef, ...publicFields } = site;
+  const { accessControlRef, accessControlEvents, ...publicFields } = site;
   return hasRole(user, 'supervisor') ? site : publicFields;
 }
 
@@ -55,7 +57,7 @@ async function requireDatabaseTimezone(db, timezone) {
 
 export async function createSite(db, user, id, fields) {
   await requireDatabaseTimezone(db, fields.timezone);
-  const site = { ...fields, id };
+  const site = { ...SITE_DEFAULTS, ...fields, id };
   await insertSite(db, site);
   await insertMemberships(db, user.id, [site.id]);
   logSiteWideChange(db, id);

@@ -1,14 +1,15 @@
-import { findLink } from '../accessControl/queries.js';
-import { postEvent } from '../accessControl/webhook.js';
+import {
+  deliverEvent,
+  DELIVERY_JOB_OPTIONS,
+  findSubscribedLink,
+  RETRY_PERIOD_SECONDS,
+} from '../accessControl/delivery.js';
 import { logRecordChanges, runWriteTransaction } from '../changeLog/writeTransaction.js';
 import { enqueueJob } from '../jobs/queue.js';
 import { findVisit, updateDeliveryStatus } from './queries.js';
 
 // Below the 2 s for which the app's forms wait for a result.
 const FIRST_ATTEMPT_TIMEOUT_MS = 1500;
-const RETRY_TIMEOUT_MS = 10_000;
-const RETRY_DELAY_SECONDS = 30;
-const RETRY_PERIOD_SECONDS = 60 * 60;
 const MAX_CHECK_IN_AGE_MS = 60 * 60 * 1000;
 
 const EVENT_NAMES_BY_STATUS = { on_site: 'checked_in', completed: 'checked_out' };
@@ -18,10 +19,14 @@ function getVisitEventId(visit) {
   return `${visit.id}_${EVENT_NAMES_BY_STATUS[visit.status]}`;
 }
 
+function getVisitEventType(visit) {
+  return `visit.${EVENT_NAMES_BY_STATUS[visit.status]}`;
+}
+
 function buildVisitEvent(visit) {
   return {
     id: getVisitEventId(visit),
-    type: `visit.${EVENT_NAMES_BY_STATUS[visit.status]}`,
+    type: getVisitEventType(visit),
     timestamp: visit.checkOutAt ?? visit.checkInAt,
     data: visit,
   };
@@ -39,22 +44,12 @@ function saveDeliveryStatus(pool, visit, status) {
   });
 }
 
-async function attemptDelivery({ db, config, logger }, visit, timeoutMs) {
-  const link = await findLink(db, visit.siteId);
-  if (!link.url || isExpiredCheckIn(visit)) return { status: 'failed', isRetryNeeded: false };
+async function attemptDelivery(dependencies, visit, timeoutMs) {
+  const link = await findSubscribedLink(dependencies.db, visit.siteId, getVisitEventType(visit));
+  if (!link || isExpiredCheckIn(visit)) return { status: 'failed', isRetryNeeded: false };
 
-  const event = buildVisitEvent(visit);
-  const { isDelivered, ...failure } = await postEvent(link, event, {
-    timeoutMs,
-    allowLoopback: config.accessControlAllowLoopback,
-  });
-  if (isDelivered) return { status: 'notified', isRetryNeeded: false };
-
-  logger.warn(
-    { siteId: visit.siteId, eventId: event.id, ...failure },
-    'Access-control delivery failed'
-  );
-  return { status: 'failed', isRetryNeeded: true };
+  const isDelivered = await deliverEvent(dependencies, link, buildVisitEvent(visit), timeoutMs);
+  return { status: isDelivered ? 'notified' : 'failed', isRetryNeeded: !isDelivered };
 }
 
 /**
@@ -84,12 +79,7 @@ async function retryVisitEvent(dependencies, { data: { visitId, eventId }, creat
 /** @type {import('../jobs/queue.js').JobType} */
 export const accessEventRetryJob = {
   name: 'access_control',
-  options: {
-    startAfter: 15,
-    retryDelay: RETRY_DELAY_SECONDS,
-    retryLimit: RETRY_PERIOD_SECONDS / RETRY_DELAY_SECONDS,
-    expireInSeconds: 30,
-  },
+  options: { ...DELIVERY_JOB_OPTIONS, startAfter: 15 },
   runJob: retryVisitEvent,
 };
 
@@ -98,8 +88,8 @@ export const accessEventRetryJob = {
  * visit's `accessControlStatus`.
  */
 export async function enqueueAccessEvent(db, visit) {
-  const link = await findLink(db, visit.siteId);
-  if (!link.url) return 'not_configured';
+  const link = await findSubscribedLink(db, visit.siteId, getVisitEventType(visit));
+  if (!link) return 'not_configured';
   await enqueueJob(db, accessEventRetryJob, { visitId: visit.id, eventId: getVisitEventId(visit) });
   return 'pending';
 }

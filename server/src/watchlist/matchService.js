@@ -6,6 +6,7 @@ import {
 } from '@gatebook/domain/watchlist';
 import { randomUUID } from 'node:crypto';
 
+import { raiseAlert } from '../alerts/service.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
@@ -73,14 +74,21 @@ export async function recordAdmission(db, user, visit, admission) {
   });
   if (hits.length === 0) return;
 
+  const matchId = randomUUID();
   await saveMatch(db, user, visitor, {
-    id: randomUUID(),
+    id: matchId,
     visitId: visit.id,
     occurredAt,
     outcome: 'admitted',
     isFlagged: hasUnreportedHit,
     admissionReason: admission?.reason,
     ...summarizeWatchlistHits(hits, identity),
+  });
+  await raiseAlert(db, user, {
+    siteId: visitor.siteId,
+    type: 'watchlist_admission',
+    causeId: matchId,
+    raisedAt: occurredAt,
   });
 }
 

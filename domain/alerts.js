@@ -1,0 +1,22 @@
+import { hasRole } from './roles.js';
+
+/**
+ * `minimumRole` is the lowest role that receives the type. A type without `isAudible` is shown
+ * without sound or vibration.
+ */
+export const ALERT_TYPES = {
+  sos: { label: 'SOS', minimumRole: 'guard', isAudible: true },
+  evacuation: { label: 'Evacuation', minimumRole: 'guard', isAudible: true },
+  critical_incident: { label: 'Critical incident', minimumRole: 'supervisor', isAudible: true },
+  watchlist_admission: {
+    label: 'Watchlist match admitted',
+    minimumRole: 'supervisor',
+    isAudible: true,
+  },
+};
+
+export const ALERT_STATUSES = ['open', 'resolved'];
+
+export function listReadableAlertTypes(user) {
+  return Object.keys(ALERT_TYPES).filter((type) => hasRole(user, ALERT_TYPES[type].minimumRole));
+}

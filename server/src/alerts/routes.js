@@ -1,0 +1,91 @@
+import { idParamsSchema } from '../http/schemas.js';
+import * as schemas from './schemas.js';
+import {
+  acknowledgeAlert,
+  addSosLocation,
+  getAlert,
+  listAlerts,
+  raiseSos,
+  reportSafe,
+  resolveAlert,
+} from './service.js';
+
+const alertWrite = {
+  method: 'post',
+  isFieldWork: true,
+  response: schemas.alertSchema,
+  readRecord: getAlert,
+};
+
+export const alertRoutes = [
+  {
+    operationId: 'listAlerts',
+    summary: "List the open or resolved alerts of the user's sites and role, newest first",
+    method: 'get',
+    path: '/alerts',
+    role: 'guard',
+    query: schemas.listAlertsSchema,
+    response: schemas.alertPageSchema,
+    handleRequest: ({ db, user, query }) => listAlerts(db, user, query),
+  },
+  {
+    operationId: 'getAlert',
+    summary: 'Get an alert',
+    method: 'get',
+    path: '/alerts/:id',
+    role: 'guard',
+    params: idParamsSchema,
+    response: schemas.alertSchema,
+    handleRequest: ({ db, user, params }) => getAlert(db, user, params.id),
+  },
+  {
+    ...alertWrite,
+    operationId: 'raiseSos',
+    summary: 'Raise an SOS',
+    path: '/alerts',
+    role: 'guard',
+    body: schemas.raiseSosSchema,
+    status: 201,
+    writeRecord: raiseSos,
+  },
+  {
+    ...alertWrite,
+    operationId: 'addSosLocation',
+    summary: "Add a position or the last scanned checkpoint to the user's own SOS",
+    path: '/alerts/:id/location',
+    role: 'guard',
+    params: idParamsSchema,
+    body: schemas.sosLocationSchema,
+    writeRecord: addSosLocation,
+  },
+  {
+    ...alertWrite,
+    operationId: 'reportSafe',
+    summary: 'Report that the user who raised an SOS is safe; the alert stays open',
+    path: '/alerts/:id/safe',
+    role: 'guard',
+    params: idParamsSchema,
+    body: schemas.reportSafeSchema,
+    writeRecord: reportSafe,
+  },
+  {
+    ...alertWrite,
+    operationId: 'acknowledgeAlert',
+    summary: 'Acknowledge an alert: a guard for themselves, a supervisor for everyone',
+    path: '/alerts/:id/acknowledge',
+    role: 'guard',
+    params: idParamsSchema,
+    body: schemas.acknowledgeAlertSchema,
+    writeRecord: acknowledgeAlert,
+  },
+  {
+    ...alertWrite,
+    operationId: 'resolveAlert',
+    summary: 'Resolve an alert',
+    path: '/alerts/:id/resolve',
+    role: 'supervisor',
+    params: idParamsSchema,
+    body: schemas.resolveAlertSchema,
+    writeRecord: resolveAlert,
+  },
+];
