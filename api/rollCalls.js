@@ -1,12 +1,3 @@
-/**
- * @param {import('./schema').operations['listRollCalls']['parameters']['query']} params
- * @returns {Promise<import('./schema').RollCallSummaryPage>}
- */
-export async function listRollCalls(client, params) {
-  const { data } = await client.get('/roll-calls', { params });
-  return data;
-}
-
 /** @returns {Promise<import('./schema').RollCall>} */
 export async function getRollCall(client, id) {
   const { data } = await client.get(`/roll-calls/${id}`);
@@ -23,13 +14,13 @@ export async function addRollCallPeople(client, id, people, requestOptions) {
   await client.post(`/roll-calls/${id}/people`, { people }, requestOptions);
 }
 
-/**
- * @param {import('./schema').RollCallFinish} finish
- * @returns {Promise<import('./schema').RollCall>}
- */
+/** @param {import('./schema').RollCallFinish} finish */
 export async function finishRollCall(client, id, finish, requestOptions) {
-  const { data } = await client.post(`/roll-calls/${id}/finish`, finish, requestOptions);
-  return data;
+  await client.post(`/roll-calls/${id}/finish`, finish, requestOptions);
+}
+
+export async function separateRollCall(client, id) {
+  await client.post(`/roll-calls/${id}/separate`);
 }
 
 export async function deleteRollCall(client, id) {

@@ -1,13 +1,23 @@
 import { defineFeedCollection } from './collections';
 import { createRecordQuery } from './recordQuery';
-import { getRollCall, listRollCalls } from '../api/rollCalls';
+import { getEvacuation, listEvacuations } from '../api/evacuations';
+import { getRollCall } from '../api/rollCalls';
 import { compareAscending, compareDescending } from '../utils/comparators';
 
 /** `{id, displayName, shiftStartedAt}` of the site's members and of anyone on shift there. */
 export const siteStaffCollection = defineFeedCollection('staff');
 
-/** A record that only the list has loaded has no `people`. */
+/** `people` is set only by the device's actions, and holds what those send. */
 export const rollCallCollection = defineFeedCollection('roll-calls');
+
+/** One RollCallEntry for each person of each roll call, so that a mark changes one small record. */
+export const rollCallEntryCollection = defineFeedCollection('roll-call-entries');
+
+/** The server's results. A record that only the list has loaded has no `people`. */
+const evacuationCollection = { name: 'evacuations', isSharedWithSite: true };
+
+// The server derives each result from all of its people.
+const EVACUATION_PAGE_SIZE = 10;
 
 export function createStaffOnShiftQuery(site) {
   return {
@@ -18,20 +28,31 @@ export function createStaffOnShiftQuery(site) {
   };
 }
 
-export function createRollCallListQuery(site) {
+export function hasRollCall(evacuation, rollCallId) {
+  return evacuation.rollCalls.some(({ id }) => id === rollCallId);
+}
+
+export function createEvacuationListQuery(site) {
   return {
     key: 'all',
     siteId: site.id,
-    collection: rollCallCollection,
-    fetchPage: (client, page) => listRollCalls(client, { siteId: site.id, ...page }),
+    collection: evacuationCollection,
+    fetchPage: (client, page) =>
+      listEvacuations(client, { siteId: site.id, limit: EVACUATION_PAGE_SIZE, ...page }),
     matchesRecord: () => true,
-    compareRecords: compareDescending((rollCall) => rollCall.startedAt),
+    compareRecords: compareDescending((evacuation) => evacuation.startedAt),
   };
 }
 
-export function createRollCallQuery(site, rollCallId) {
+async function getRollCallEvacuation(client, rollCallId) {
+  const { evacuationId } = await getRollCall(client, rollCallId);
+  return getEvacuation(client, evacuationId);
+}
+
+/** The evacuation that the roll call `rollCallId` belongs to. */
+export function createEvacuationQuery(site, rollCallId) {
   return {
-    ...createRecordQuery(site, rollCallCollection, rollCallId, getRollCall),
-    matchesRecord: (rollCall) => rollCall.id === rollCallId && Boolean(rollCall.people),
+    ...createRecordQuery(site, evacuationCollection, rollCallId, getRollCallEvacuation),
+    matchesRecord: (evacuation) => hasRollCall(evacuation, rollCallId) && Boolean(evacuation.people),
   };
 }

@@ -1,10 +1,17 @@
-function buildVisitorPerson({ visitor, destination }) {
-  const { id, fullName, phone = null } = visitor;
-  return { id, kind: 'visitor', fullName, destination, phone };
+function buildVisitorPerson({ visitor, destination, hostName }) {
+  const { id, fullName, company } = visitor;
+  return { id, kind: 'visitor', fullName, destination, company, hostName };
 }
 
 function buildStaffPerson({ userId, userName }) {
-  return { id: userId, kind: 'staff', fullName: userName, destination: null, phone: null };
+  return { id: userId, kind: 'staff', fullName: userName };
+}
+
+/** Returns `{userId, userName, siteId, kind, at}` of each time entry among `actions`. */
+export function listActionTimeEntries(actions) {
+  return actions
+    .filter((action) => action.type === 'timeEntry.create')
+    .map((action) => ({ ...action, ...action.payload.body }));
 }
 
 /** @param {{userId, userName, siteId, kind, at}[]} timeEntries Each user's latest one decides. */
@@ -35,9 +42,7 @@ export function listPeopleOnSite({ siteId, visits, staffOnShift, actions }) {
       kind: 'in',
       at: shiftStartedAt,
     })),
-    ...actions
-      .filter((action) => action.type === 'timeEntry.create')
-      .map((action) => ({ ...action, ...action.payload.body })),
+    ...listActionTimeEntries(actions),
   ];
   const people = [
     ...visits.map(buildVisitorPerson),

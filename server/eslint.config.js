@@ -23,6 +23,7 @@ const IMPORT_ORDER = [
   'checkpoints',
   'timeEntries',
   'incidents',
+  'evacuations',
   'rollCalls',
 ];
 

@@ -8,6 +8,7 @@ import { dialer } from './dialer';
 import { documentPicker } from './documentPicker';
 import { downloads } from './downloads';
 import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
 import { location } from './location';
 import { permissions } from './permissions';
 import { photos } from './photos';
@@ -36,6 +37,7 @@ export function createDeviceServices() {
     downloads,
     getDeviceTime: Date.now,
     haptics,
+    keepAwake,
     location,
     permissions,
     photos,

@@ -4,6 +4,7 @@ import { createConnectionStore } from './connectionStore';
 import { createCredentials } from './credentials';
 import { createFeedbackStore } from './feedbackStore';
 import { createFormDraftStore } from './formDraftStore';
+import { createRollCallStore } from './rollCallStore';
 import { createServerClock } from './serverClock';
 import { createSessionStore } from './sessionStore';
 import { createSyncStore } from './syncStore';
@@ -72,6 +73,7 @@ export function createStores(services) {
     onActionResult: (action, result) => showActionResult(stores, action, result),
   });
   const sync = createSyncStore({ ...stores, services, outbox });
+  const rollCalls = createRollCallStore({ ...stores, createId, outbox });
   const formDrafts = createFormDraftStore({ ...stores, services });
 
   function deleteTemporaryFiles() {
@@ -98,8 +100,9 @@ export function createStores(services) {
     await loadDraftsAndDeleteUnusedFiles();
     await outbox.queueFollowUps().catch(ignoreError);
     await acknowledged.loadActions();
+    await rollCalls.loadStartedIds();
     await session.restoreSession();
   }
 
-  return { ...stores, formDrafts, outbox, sync, loadStores };
+  return { ...stores, formDrafts, outbox, rollCalls, sync, loadStores };
 }

@@ -1,141 +1,175 @@
 import { listChangedPaths } from '@gatebook/domain/edits';
+import {
+  getLastActivityAt,
+  getLatestTime,
+  isRollCallOpen,
+  pickPersonDetails,
+} from '@gatebook/domain/rollCalls';
 import { createStore } from 'zustand/vanilla';
 
-import { selectLastUpdatedAt, selectRecords } from '../caching/cacheStore';
-import { rollCallCollection } from '../caching/rollCallQueries';
-import { buildSaveRollCallAction } from '../offline/rollCallActions';
-import { createMutex } from '../utils/async';
+import { selectLastUpdatedAt } from '../caching/cacheStore';
+import { rollCallCollection, rollCallEntryCollection } from '../caching/rollCallQueries';
+import { applyPendingActions, getOfflineState } from '../offline/applyPendingActions';
+import { getEvacuationState, listRollCallEntries } from '../offline/evacuations';
+import {
+  buildAddPeopleActions,
+  buildFinishRollCallAction,
+  buildMarkAction,
+  buildStartRollCallAction,
+} from '../offline/rollCallActions';
+import { createMutex, ignoreError } from '../utils/async';
+import { UserFacingError } from '../utils/errors';
 
-// A roll call is not resumed this long after `lastMarkedAt`, so the next one has no stale marks.
-const IDLE_TIMEOUT_MS = 4 * 60 * 60 * 1000;
+const STARTED_IDS_KEY = 'startedRollCalls';
+const MAX_STARTED_ID_COUNT = 50;
 
 /**
- * The open roll call of the signed-in user at the selected site. `rollCall` is
- * `{id, startedAt, lastMarkedAt, listUpdatedAt, people}`. It is persisted only once `lastMarkedAt`
- * is set.
+ * Queues the roll call of the signed-in user at the selected site. Its state is `startedIds`, the
+ * roll calls that were started on this device, newest first.
  */
-export function createRollCallStore(stores, { createId }) {
-  const { acknowledged, cache, clock, feedback, outbox, queue, session, storage } = stores;
-  const { user, siteId } = session.getState();
-  const storageKey = `rollCall/${user.id}/${siteId}`;
-  const store = createStore(() => ({ rollCall: null }));
+export function createRollCallStore(stores) {
+  const { cache, clock, createId, outbox, queue, session, storage } = stores;
+  const store = createStore(() => ({ startedIds: [] }));
   const runExclusively = createMutex();
-  let isClosed = false;
 
-  function getListUpdatedAt() {
-    return selectLastUpdatedAt(cache.getState(), siteId);
+  /** Returns null for an absent or unreadable value, so that a new roll call can still start. */
+  function readStoredValue(key) {
+    return storage
+      .getItem(key)
+      .then(JSON.parse)
+      .catch(() => null);
   }
 
-  async function updateRollCall(changes) {
-    if (isClosed) return;
-    const rollCall = {
-      ...store.getState().rollCall,
-      ...changes,
-      listUpdatedAt: getListUpdatedAt(),
-    };
-    store.setState({ rollCall });
-    if (!rollCall.lastMarkedAt) return;
-    try {
-      await runExclusively(() => storage.setItem(storageKey, JSON.stringify(rollCall)));
-    } catch {
-      feedback.showWarning('This device could not store the marks. Keep this screen open.');
+  function getRecords(collection) {
+    const { user, siteId } = session.getState();
+    return applyPendingActions(getOfflineState(stores), { user, siteId, collection });
+  }
+
+  function getOwnRollCall() {
+    return getEvacuationState({
+      rollCalls: getRecords(rollCallCollection),
+      startedIds: store.getState().startedIds,
+      userId: session.getState().user.id,
+      now: clock.getTimestamp(),
+    }).ownRollCall;
+  }
+
+  function requireOwnRollCall() {
+    const rollCall = getOwnRollCall();
+    if (!rollCall) throw new UserFacingError('This roll call has ended. Start or join another.');
+    return rollCall;
+  }
+
+  async function enqueueActions({ siteId }, actionInputs) {
+    for (const actionInput of actionInputs) await outbox.enqueueAction({ ...actionInput, siteId });
+  }
+
+  async function enqueueStart({ id, siteId, ...fields }, people) {
+    const startedIds = [id, ...store.getState().startedIds].slice(0, MAX_STARTED_ID_COUNT);
+    store.setState({ startedIds });
+    // Without the stored ID, the device offers to join the evacuation after a restart.
+    await storage.setItem(STARTED_IDS_KEY, JSON.stringify(startedIds)).catch(ignoreError);
+    await enqueueActions({ siteId }, [
+      buildStartRollCallAction(id, fields),
+      ...buildAddPeopleActions(id, people),
+    ]);
+  }
+
+  function enqueueFinish(rollCall, finishedAt, listUpdatedAt = selectLastUpdatedAt(cache.getState(), rollCall.siteId)) {
+    return enqueueActions(rollCall, [
+      buildFinishRollCallAction(rollCall.id, { finishedAt, listUpdatedAt }),
+    ]);
+  }
+
+  function getEntriesByPersonId(rollCall) {
+    const entries = listRollCallEntries(rollCall, getRecords(rollCallEntryCollection));
+    return new Map(entries.map((entry) => [entry.personId, entry]));
+  }
+
+  async function enqueueMark(person, times) {
+    await outbox.enqueueAction(buildMarkAction(requireOwnRollCall().id, person, times));
+  }
+
+  /**
+   * Release 1.0.0 kept an unfinished roll call under its own key. A conversion that is interrupted
+   * runs again, which the server accepts.
+   */
+  async function convertStoredRollCall() {
+    const { user, siteId } = session.getState();
+    const storageKey = `rollCall/${user.id}/${siteId}`;
+    const stored = await readStoredValue(storageKey);
+    if (!stored) return;
+    const { id, startedAt, lastMarkedAt, people } = stored;
+    const isSubmitted =
+      getRecords(rollCallCollection).get(id)?.finishedAt ||
+      queue.getState().actions.some(({ type, recordId }) => type === 'rollCall.save' && recordId === id);
+    if (!isSubmitted) {
+      await enqueueStart({ id, siteId, startedAt }, people);
+      if (!isRollCallOpen(stored, clock.getTimestamp()))
+        await enqueueFinish({ id, siteId }, lastMarkedAt, stored.listUpdatedAt);
     }
-  }
-
-  /** True when the app was killed between queueing a roll call and removing `storageKey`. */
-  function isSubmitted({ id }) {
-    const actions = [...acknowledged.getState().actions, ...queue.getState().actions];
-    return (
-      actions.some((action) => action.recordId === id) ||
-      selectRecords(cache.getState(), siteId, rollCallCollection).get(id)?.finishedAt
-    );
-  }
-
-  /** Returns null for an unreadable entry, so that a new roll call can still start. */
-  async function readStoredRollCall() {
-    try {
-      const rollCall = JSON.parse(await storage.getItem(storageKey));
-      return rollCall && !isSubmitted(rollCall) ? rollCall : null;
-    } catch {
-      return null;
-    }
-  }
-
-  function submitRollCall(rollCall) {
-    return runExclusively(async () => {
-      const actionResult = await outbox.submitAction(buildSaveRollCallAction(rollCall));
-      await storage.removeItem(storageKey);
-      return actionResult;
-    });
+    await storage.removeItem(storageKey);
   }
 
   return {
     ...store,
+    getOwnRollCall,
+    convertStoredRollCall: () => runExclusively(convertStoredRollCall),
+
+    async loadStartedIds() {
+      store.setState({ startedIds: (await readStoredValue(STARTED_IDS_KEY)) ?? [] });
+    },
 
     /**
-     * Resumes the stored roll call or starts a new one. A stored one that exceeds IDLE_TIMEOUT_MS
-     * is submitted, with `lastMarkedAt` as its `finishedAt`.
+     * Finishes the user's open roll call, if any, as of its last mark.
+     *
+     * @param {{assemblyPoint?, evacuationId?, isNewEvacuation?}} fields
      */
-    async openRollCall() {
-      const storedRollCall = await readStoredRollCall();
-      const now = clock.getTimestamp();
-      if (
-        storedRollCall &&
-        Date.parse(now) - Date.parse(storedRollCall.lastMarkedAt) < IDLE_TIMEOUT_MS
-      ) {
-        store.setState({ rollCall: storedRollCall });
-        return;
-      }
-      store.setState({
-        rollCall: { id: createId(), startedAt: now, lastMarkedAt: null, people: [] },
-      });
-      if (storedRollCall)
-        await submitRollCall({ ...storedRollCall, finishedAt: storedRollCall.lastMarkedAt });
+    startRollCall: (fields, peopleOnSite) =>
+      runExclusively(async () => {
+        const previous = getOwnRollCall();
+        if (previous) await enqueueFinish(previous, getLastActivityAt(previous));
+        const { siteId } = session.getState();
+        const rollCall = { ...fields, id: createId(), siteId, startedAt: clock.getTimestamp() };
+        await enqueueStart(rollCall, peopleOnSite);
+      }),
+
+    /** Adds those of `peopleOnSite` whom the roll call does not list yet. */
+    addArrivals: (peopleOnSite) =>
+      runExclusively(async () => {
+        const rollCall = getOwnRollCall();
+        if (!rollCall) return;
+        const entries = getEntriesByPersonId(rollCall);
+        const arrivals = peopleOnSite.filter(({ id }) => !entries.has(id));
+        await enqueueActions(rollCall, buildAddPeopleActions(rollCall.id, arrivals));
+      }),
+
+    /** The mark follows the withdrawal and the check-in that the user saw, whatever the clocks say. */
+    markSafe(person) {
+      const cancelledAt = getLatestTime(person.withdrawnAt, person.checkedInAt);
+      const earliestAt = cancelledAt && new Date(Date.parse(cancelledAt) + 1).toISOString();
+      return enqueueMark(person, { safeAt: getLatestTime(clock.getTimestamp(), earliestAt) });
     },
 
-    /** Upserts `peopleOnSite` into `rollCall.people` by ID. It never removes a person. */
-    async mergePeople(peopleOnSite) {
-      const peopleById = new Map(
-        store.getState().rollCall.people.map((person) => [person.id, person])
-      );
-      const changedPeople = peopleOnSite.filter(
-        (person) => listChangedPaths(peopleById.get(person.id), person).length > 0
-      );
-      if (changedPeople.length === 0) return;
-      for (const person of changedPeople) {
-        peopleById.set(person.id, { safeAt: null, ...peopleById.get(person.id), ...person });
-      }
-      await updateRollCall({ people: [...peopleById.values()] });
-    },
+    withdrawMark: (person) =>
+      enqueueMark(person, { withdrawnAt: getLatestTime(clock.getTimestamp(), person.safeAt) }),
 
-    toggleMark(personId) {
-      const now = clock.getTimestamp();
-      const people = store
-        .getState()
-        .rollCall.people.map((person) =>
-          person.id === personId ? { ...person, safeAt: person.safeAt ? null : now } : person
+    addUnlistedPerson: ({ isSafe, ...details }) =>
+      enqueueMark(
+        { ...details, id: createId(), kind: 'unlisted' },
+        isSafe ? { safeAt: clock.getTimestamp() } : {}
+      ),
+
+    /** Saves the current details of `peopleOnSite` first. */
+    finishRollCall: (peopleOnSite) =>
+      runExclusively(async () => {
+        const rollCall = requireOwnRollCall();
+        const entries = getEntriesByPersonId(rollCall);
+        const changedPeople = peopleOnSite.filter(
+          (person) => listChangedPaths(entries.get(person.id), pickPersonDetails(person)).length > 0
         );
-      return updateRollCall({ people, lastMarkedAt: now });
-    },
-
-    /** Resolves with the ActionResult of `outbox.submitAction`. */
-    async finishRollCall() {
-      isClosed = true;
-      try {
-        return await submitRollCall({
-          ...store.getState().rollCall,
-          finishedAt: clock.getTimestamp(),
-          listUpdatedAt: getListUpdatedAt(),
-        });
-      } catch (error) {
-        isClosed = false;
-        throw error;
-      }
-    },
-
-    discardRollCall() {
-      isClosed = true;
-      return runExclusively(() => storage.removeItem(storageKey));
-    },
+        await enqueueActions(rollCall, buildAddPeopleActions(rollCall.id, changedPeople));
+        await enqueueFinish(rollCall, clock.getTimestamp());
+      }),
   };
 }

@@ -35,6 +35,8 @@ const ACTION_BADGES = {
   scan: { label: 'Scanned', tone: 'indigo' },
   end: { label: 'Ended', tone: 'indigo' },
   finish: { label: 'Finished', tone: 'indigo' },
+  merge: { label: 'Merged', tone: 'violet' },
+  separate: { label: 'Separated', tone: 'violet' },
   close: { label: 'Closed', tone: 'indigo' },
   add_scan: { label: 'Scan added', tone: 'amber' },
   remove_scan: { label: 'Scan removed', tone: 'red' },

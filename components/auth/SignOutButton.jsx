@@ -5,12 +5,13 @@ import { selectUnblockedActions } from '../../offline/actionSelectors';
 import { formatCount } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 
-function buildSignOutWarning({ actions, unreadableEntries }, user, isOnline) {
+function buildSignOutWarning({ actions, unreadableEntries }, { user, isOnline, hasOpenRollCall }) {
   const isOwnAction = (action) => action.userId === user.id;
   const pendingCount = selectUnblockedActions(actions).filter(isOwnAction).length;
   const rejectedCount = actions.filter(isOwnAction).length - pendingCount;
   const unreadableCount = unreadableEntries.filter((entry) => entry.userId === user.id).length;
   return [
+    hasOpenRollCall && 'Your roll call is not finished. Its marks are kept, and the next person can join it.',
     pendingCount > 0 &&
       `${formatCount(pendingCount, 'change')} waiting to send will be sent under your name, whoever signs in next.`,
     rejectedCount > 0 &&
@@ -24,11 +25,12 @@ function buildSignOutWarning({ actions, unreadableEntries }, user, isOnline) {
 }
 
 export default function SignOutButton() {
-  const { session, queue, connection, feedback } = useStores();
+  const { session, queue, connection, feedback, rollCalls } = useStores();
   const { user } = useSession();
 
   const [signOut] = useCommand(async () => {
-    const message = buildSignOutWarning(queue.getState(), user, connection.getState().isOnline);
+    const message = buildSignOutWarning(queue.getState(), {
+ user, isOnline: connection.getState().isOnline, hasOpenRollCall: Boolean(rollCalls.getOwnRollCall()) });
     const isConfirmed =
       !message ||
       (await feedback.requestConfirmation({

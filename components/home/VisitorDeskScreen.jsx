@@ -12,6 +12,7 @@ import ScrollContent from '../common/ScrollContent';
 import { useIsTablet } from '../common/useIsTablet';
 import ReplacedReportReminders from '../dailyReports/ReplacedReportReminders';
 import RollCallButton from '../rollCall/RollCallButton';
+import RollCallReminder from '../rollCall/RollCallReminder';
 
 export default function VisitorDeskScreen() {
   const { sync } = useStores();
@@ -24,6 +25,7 @@ export default function VisitorDeskScreen() {
         <View style={isTablet ? styles.tabletLayout : styles.phoneLayout}>
           <View style={columnStyle}>
             <Greeting />
+            <RollCallReminder />
             <DeskSummary />
             <ReplacedReportReminders />
             <DeskTiles />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import CallButton from './CallButton';
-import { PERSON_KIND_LABELS } from './rollCallLabels';
+import { formatPersonDetails, getPersonBadge } from './rollCallLabels';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { colors, spacing, tones } from '../../theme';
 import { joinParts } from '../../utils/text';
@@ -13,31 +13,30 @@ import TouchTarget from '../common/TouchTarget';
 
 /**
  * @param {object} props.person
- * @param {boolean} [props.hasLeft] The person checked out or clocked out during the roll call.
- * @param {(personId: string) => void} [props.onToggle] When omitted, the card is read-only.
+ * @param {string} [props.phone] Adds a call button while the person is not safe.
+ * @param {boolean} [props.hasStatusBadge] For a result, which has no checkbox to show the status.
+ * @param {(person: object) => void} [props.onPress] When omitted, the card is read-only.
  */
-export default function PersonCard({ person, hasLeft = false, onToggle }) {
+export default function PersonCard({ person, phone, hasStatusBadge = false, onPress }) {
   const { formatTime } = useSiteTime();
-  const { id, kind, fullName, destination, phone, safeAt } = person;
-  const subtitle = joinParts(PERSON_KIND_LABELS[kind], hasLeft ? 'No longer on site' : destination);
-  const badge = safeAt
-    ? { label: `Safe at ${formatTime(safeAt)}`, tone: 'green' }
-    : { label: 'Missing', tone: 'red' };
+  const { fullName, safeAt, checkedOutAt } = person;
+  const subtitle = formatPersonDetails(person);
+  const badge = getPersonBadge(person, formatTime);
   const details = (
     <View style={styles.details}>
       <AppText variant="title" numberOfLines={2}>
         {fullName}
       </AppText>
-      <View style={styles.status}>
-        <StatusBadge {...badge} />
+      {Boolean(subtitle) && (
         <AppText variant="secondary" numberOfLines={2}>
           {subtitle}
         </AppText>
-      </View>
+      )}
+      {Boolean(hasStatusBadge || checkedOutAt) && <StatusBadge {...badge} />}
     </View>
   );
 
-  if (!onToggle)
+  if (!onPress)
     return (
       <Card accessible style={styles.row}>
         {details}
@@ -48,9 +47,9 @@ export default function PersonCard({ person, hasLeft = false, onToggle }) {
       <TouchTarget
         role="checkbox"
         label={fullName}
-        accessibilityHint={`${subtitle}. Checked means safe.`}
+        accessibilityHint={`${joinParts(subtitle, badge.label)}. Checked means safe.`}
         aria-checked={Boolean(safeAt)}
-        onPress={() => onToggle(id)}
+        onPress={() => onPress(person)}
         style={[styles.row, styles.checkbox]}>
         <Icon
           name={safeAt ? 'checkmark-circle' : 'ellipse-outline'}
@@ -59,7 +58,14 @@ export default function PersonCard({ person, hasLeft = false, onToggle }) {
         />
         {details}
       </TouchTarget>
-      {Boolean(phone) && !safeAt && <CallButton fullName={fullName} phone={phone} />}
+      <View style={styles.trailing}>
+        {Boolean(safeAt) && (
+          <AppText variant="caption" color={tones.green.foreground} style={styles.markTime}>
+            {badge.label}
+          </AppText>
+        )}
+        {Boolean(phone) && !safeAt && <CallButton fullName={fullName} phone={phone} />}
+      </View>
     </Card>
   );
 }
@@ -70,5 +76,7 @@ const styles = StyleSheet.create({
   markableCard: { gap: 0, paddingVertical: 0, paddingHorizontal: spacing.tiny },
   checkbox: { flex: 1, gap: spacing.gap, paddingVertical: 14, paddingLeft: spacing.gap },
   details: { flex: 1, gap: spacing.tiny },
-  status: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  // The width is fixed, so that a mark does not change the row's height and move the rows below.
+  trailing: { width: 56, alignItems: 'center' },
+  markTime: { textAlign: 'center' },
 });

@@ -1,10 +1,11 @@
-import { countRollCallPeople } from '@gatebook/domain/rollCalls';
 import { normalizeSearchText } from '@gatebook/domain/search';
 import { useMemo, useState } from 'react';
 
 import PersonCard from './PersonCard';
 import RollCallProgress from './RollCallProgress';
 import { getSearchName, sortByName } from './personOrder';
+import { NO_PEOPLE_STATE } from './rollCallLabels';
+import { usePhonesById } from './useEvacuations';
 import RecordList from '../common/RecordList';
 import SearchField from '../common/SearchField';
 import SegmentedControl from '../common/SegmentedControl';
@@ -12,44 +13,54 @@ import Toolbar from '../common/Toolbar';
 
 const MIN_SEARCHABLE_COUNT = 10;
 
-const NO_PEOPLE_STATE = {
-  title: 'Nobody is on site',
-  hint: 'Visitors who check in and staff who clock in appear here.',
+const NO_MATCH_STATE = {
+  title: 'No matching names',
+  hint: 'Try another part of the name, or add the person with the button at the top.',
 };
-const NO_MATCH_STATE = { title: 'No matching names', hint: 'Try another part of the name.' };
-const ALL_SAFE_STATE = { title: 'Nobody is missing', hint: 'You can finish the roll call.' };
+const EMPTY_STATES_BY_SCOPE = {
+  missing: { title: 'Nobody is missing', hint: 'You can finish the roll call.' },
+  safe: { title: 'Nobody is marked safe yet', hint: 'Under Missing, tap each person you see.' },
+};
 
-function getEmptyState(personCount, searchTerm) {
+function getEmptyState(personCount, searchTerm, scope) {
   if (personCount === 0) return NO_PEOPLE_STATE;
-  return searchTerm ? NO_MATCH_STATE : ALL_SAFE_STATE;
+  return searchTerm ? NO_MATCH_STATE : EMPTY_STATES_BY_SCOPE[scope];
 }
 
-function collectIds(people) {
-  return new Set(people.map((person) => person.id));
+function buildSelection(scope, people) {
+  return { scope, safeAtById: new Map(people.map(({ id, safeAt }) => [id, safeAt])) };
 }
 
 /**
- * @param {object[]} props.people Everyone who has been on site during the roll call.
+ * A row that is marked stays under Missing until a scope is selected again. Removing it at once
+ * would move the next person under the user's finger.
+ */
+function isInSelection({ id, safeAt }, { scope, safeAtById }) {
+  return scope === 'safe' ? Boolean(safeAt) : !safeAt || safeAt !== safeAtById.get(id);
+}
+
+/**
+ * @param {object} props.evacuation The result of useEvacuationResult.
  * @param {object} props.onSiteResult The result of usePeopleOnSite.
  * @param {boolean} props.isTyping Hides the controls, so that matches fit above the keyboard.
- * @param {(personId: string) => void} props.onToggle
+ * @param {(person: object) => void} props.onPressPerson
  */
-export default function RollCallChecklist({ people, onSiteResult, isTyping, onToggle }) {
+export default function RollCallChecklist({ evacuation, onSiteResult, isTyping, onPressPerson }) {
+  const { people, personCount, safeCount } = evacuation;
   const [searchText, setSearchText] = useState('');
-  // The IDs that had `safeAt` when the `missing` scope was selected. A live filter would remove a
-  // row on its mark, and a double tap would then mark the next person.
-  const [hiddenIds, setHiddenIds] = useState(null);
+  const [selection, setSelection] = useState(() => buildSelection('missing', people));
+  const phonesById = usePhonesById();
   const sortedPeople = useMemo(() => sortByName(people), [people]);
-  const onSiteIds = useMemo(() => collectIds(onSiteResult.items), [onSiteResult.items]);
-  const counts = countRollCallPeople(people);
   const isListComplete = onSiteResult.itemCount !== null;
   const searchTerm = normalizeSearchText(searchText);
-  const items = sortedPeople.filter(
-    (person) => !hiddenIds?.has(person.id) && getSearchName(person).includes(searchTerm)
+  // A search covers both scopes, so that it shows everyone who has the same name.
+  const items = sortedPeople.filter((person) =>
+    searchTerm ? getSearchName(person).includes(searchTerm) : isInSelection(person, selection)
   );
 
   function selectScope(scope) {
-    setHiddenIds(scope === 'missing' ? collectIds(people.filter((person) => person.safeAt)) : null);
+    setSearchText('');
+    setSelection(buildSelection(scope, people));
   }
 
   return (
@@ -57,28 +68,26 @@ export default function RollCallChecklist({ people, onSiteResult, isTyping, onTo
       <Toolbar>
         {!isTyping && (
           <>
-            <RollCallProgress counts={counts} />
+            <RollCallProgress evacuation={evacuation} />
             <SegmentedControl
               options={{
-                all: 'Everyone',
-                missing: isListComplete
-                  ? `Missing (${counts.personCount - counts.safeCount})`
-                  : 'Missing',
+                missing: isListComplete ? `Missing (${personCount - safeCount})` : 'Missing',
+                safe: `Safe (${safeCount})`,
               }}
-              value={hiddenIds ? 'missing' : 'all'}
+              value={selection.scope}
               onChange={selectScope}
             />
           </>
         )}
-        {people.length >= MIN_SEARCHABLE_COUNT && (
+        {personCount >= MIN_SEARCHABLE_COUNT && (
           <SearchField label="Find a name" value={searchText} onChange={setSearchText} />
         )}
       </Toolbar>
       <RecordList
         result={{ ...onSiteResult, items }}
-        emptyState={getEmptyState(people.length, searchTerm)}
+        emptyState={getEmptyState(personCount, searchTerm, selection.scope)}
         renderRecord={(person) => (
-          <PersonCard person={person} hasLeft={!onSiteIds.has(person.id)} onToggle={onToggle} />
+          <PersonCard person={person} phone={phonesById.get(person.id)} onPress={onPressPerson} />
         )}
       />
     </>

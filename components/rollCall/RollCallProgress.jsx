@@ -1,37 +1,73 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatSafeCount } from './rollCallLabels';
+import {
+  countSafePeople,
+  formatSafeCount,
+  getRollCallName,
+  INCOMPLETE_LIST_WARNING,
+} from './rollCallLabels';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { useLastUpdatedAt } from '../../hooks/useWorkingSet';
-import { colors, spacing } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
+import { joinParts } from '../../utils/text';
 import AppText from '../common/AppText';
+import Card from '../common/Card';
+import StatusBadge from '../common/StatusBadge';
 
-export default function RollCallProgress({ counts }) {
+/** @param {object} props.evacuation The result of useEvacuationResult. */
+export default function RollCallProgress({ evacuation }) {
   const { formatTimestamp } = useSiteTime();
   const updatedAt = useLastUpdatedAt();
+  const isOnline = useIsOnline();
+  const { startedAt, rollCalls, safeCount, personCount } = evacuation;
+  const countTexts = rollCalls.map(
+    (rollCall) => `${getRollCallName(rollCall)} ${countSafePeople(evacuation, rollCall)}`
+  );
 
   return (
-    <View style={styles.row}>
-      <AppText variant="heading" color={colors.primary} aria-live="polite">
-        {updatedAt ? formatSafeCount(counts) : `${counts.safeCount} safe`}
-      </AppText>
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <AppText variant="section" aria-live="polite">
+          {updatedAt ? formatSafeCount(evacuation) : `${safeCount} safe`}
+        </AppText>
+        {Boolean(updatedAt) && (
+          <StatusBadge
+            label={isOnline ? 'Live' : `List updated ${formatTimestamp(updatedAt)}`}
+            tone={isOnline ? 'green' : 'amber'}
+          />
+        )}
+      </View>
       {updatedAt ? (
-        <AppText variant="secondary">{`List updated ${formatTimestamp(updatedAt)}`}</AppText>
+        <View style={styles.track}>
+          {safeCount > 0 && <View style={[styles.bar, { flex: safeCount / personCount }]} />}
+        </View>
       ) : (
         <AppText variant="label" color={colors.error}>
-          The list has not loaded, so it may be incomplete
+          {INCOMPLETE_LIST_WARNING}
         </AppText>
       )}
-    </View>
+      <AppText variant="secondary" numberOfLines={2}>
+        {joinParts(`Started ${formatTimestamp(startedAt)}`, ...countTexts)}
+      </AppText>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  card: { gap: spacing.small, paddingVertical: spacing.gap },
+  heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.gap,
   },
+  track: {
+    flexDirection: 'row',
+    height: 8,
+    borderRadius: radii.round,
+    backgroundColor: colors.divider,
+  },
+  bar: { minWidth: 8, borderRadius: radii.round, backgroundColor: colors.primary },
 });

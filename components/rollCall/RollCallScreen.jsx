@@ -1,80 +1,35 @@
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useState } from 'react';
 
-import RollCallChecklist from './RollCallChecklist';
-import { useOpenRollCall } from './useOpenRollCall';
-import { usePeopleOnSite } from './usePeopleOnSite';
+import OpenRollCall from './OpenRollCall';
+import RollCallStart from './RollCallStart';
+import { useEvacuationState } from './useEvacuations';
 import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../hooks/useCommand';
-import { formatCount } from '../../utils/text';
-import ActionButton from '../common/ActionButton';
-import IconButton from '../common/IconButton';
-import LoadingState from '../common/LoadingState';
-import Screen from '../common/Screen';
-import ScreenFooter from '../common/ScreenFooter';
 
-export default function RollCallScreen({ navigation }) {
-  const { feedback } = useStores();
-  const isTyping = useKeyboardState((state) => state.isVisible);
-  const onSiteResult = usePeopleOnSite();
-  const { rollCall, toggleMark, finishRollCall, discardRollCall } = useOpenRollCall(
-    onSiteResult.items
-  );
+// The marks of an older roll call may belong to an earlier emergency.
+const MAX_UNCONFIRMED_AGE_MS = 15 * 60_000;
 
-  function confirmIncompleteRollCall() {
-    const missingCount = rollCall.people.filter((person) => !person.safeAt).length;
-    if (missingCount === 0) return true;
-    return feedback.requestConfirmation({
-      title: `Finish with ${formatCount(missingCount, 'person', 'people')} missing?`,
-      message: 'A finished roll call cannot be changed.',
-      confirmLabel: 'Finish',
-      cancelLabel: 'Keep marking',
-      isDestructive: true,
-    });
+/** With the route parameter `isNew`, an open roll call of any age needs a confirmation. */
+export default function RollCallScreen({ route }) {
+  const { clock } = useStores();
+  const evacuationState = useEvacuationState();
+  const { ownRollCall, ownEvacuation, evacuationToJoin } = evacuationState;
+  const [openedAt] = useState(clock.getTimestamp);
+  const [confirmation, setConfirmation] = useState(null);
+
+  function needsChoice() {
+    if (!ownRollCall) return true;
+    if (evacuationToJoin) return confirmation?.offeredEvacuationId !== evacuationToJoin.id;
+    const ageMs = Date.parse(openedAt) - Date.parse(ownRollCall.startedAt);
+    return !confirmation && ageMs > (route.params?.isNew ? 0 : MAX_UNCONFIRMED_AGE_MS);
   }
 
-  const [handleFinish, isFinishing] = useCommand(async () => {
-    if (!(await confirmIncompleteRollCall())) return;
-    feedback.showSuccessMessage('Roll call saved', await finishRollCall());
-    if (navigation.isFocused()) navigation.replace('RollCallDetail', { rollCallId: rollCall.id });
-  });
-
-  const [handleDiscard] = useCommand(async () => {
-    const isConfirmed = await feedback.requestConfirmation({
-      title: 'Discard this roll call?',
-      message: 'Its marks will not be saved.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    navigation.goBack();
-    await discardRollCall();
-  });
-
-  return (
-    <Screen
-      title="Roll call"
-      headerActions={
-        rollCall?.lastMarkedAt && (
-          <IconButton icon="trash-outline" label="Discard roll call" onPress={handleDiscard} />
-        )
-      }>
-      {rollCall ? (
-        <>
-          <RollCallChecklist
-            people={rollCall.people}
-            onSiteResult={onSiteResult}
-            isTyping={isTyping}
-            onToggle={toggleMark}
-          />
-          {!isTyping && (
-            <ScreenFooter>
-              <ActionButton label="Finish roll call" isBusy={isFinishing} onPress={handleFinish} />
-            </ScreenFooter>
-          )}
-        </>
-      ) : (
-        <LoadingState />
-      )}
-    </Screen>
+  return needsChoice() ? (
+    <RollCallStart
+      key={ownRollCall?.id}
+      evacuationState={evacuationState}
+      onConfirm={() => setConfirmation({ offeredEvacuationId: evacuationToJoin?.id })}
+    />
+  ) : (
+    <OpenRollCall key={ownRollCall.id} rollCall={ownRollCall} evacuation={ownEvacuation} />
   );
 }

@@ -1,40 +1,32 @@
-import { useMemo } from 'react';
-
-import { formatSafeCount, getRollCallBadge } from './rollCallLabels';
-import { createRollCallListQuery } from '../../caching/rollCallQueries';
-import { useQuery } from '../../hooks/useQuery';
-import { useSession } from '../../hooks/useSession';
-import { useSiteTime } from '../../hooks/useSiteTime';
+import EvacuationCard from './EvacuationCard';
+import { useEvacuationList } from './useEvacuations';
 import CreateFooter from '../common/CreateFooter';
-import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
-import { getTimeFigureProps } from '../common/timeFigure';
+
+const EMPTY_STATE = { title: 'No roll calls yet', hint: 'Take one in an evacuation or a drill.' };
 
 export default function RollCallsScreen({ navigation }) {
-  const { site } = useSession();
-  const siteTime = useSiteTime();
-  const result = useQuery(useMemo(() => createRollCallListQuery(site), [site]));
+  const result = useEvacuationList();
 
   return (
     <Screen title="Roll calls">
       <RecordList
         result={result}
-        emptyState={{
-          title: 'No roll calls yet',
-          hint: 'Take one in an evacuation or a drill.',
-        }}
-        renderRecord={(rollCall) => (
-          <RecordCard
-            title={formatSafeCount(rollCall)}
-            subtitle={rollCall.guardName}
-            badges={[getRollCallBadge(rollCall)]}
-            {...getTimeFigureProps(rollCall.startedAt, siteTime)}
-            onPress={() => navigation.navigate('RollCallDetail', { rollCallId: rollCall.id })}
+        emptyState={EMPTY_STATE}
+        renderRecord={(evacuation) => (
+          <EvacuationCard
+            evacuation={evacuation}
+            onPress={() =>
+              navigation.navigate('RollCallDetail', { rollCallId: evacuation.rollCalls[0].id })
+            }
           />
         )}
       />
-      <CreateFooter label="New roll call" onPress={() => navigation.navigate('RollCall')} />
+      <CreateFooter
+        label="New roll call"
+        onPress={() => navigation.navigate('RollCall', { isNew: true })}
+      />
     </Screen>
   );
 }

@@ -117,6 +117,14 @@ export class AppPage {
   }
 
   /** Enters `value` in the preview's replacement for the camera. */
+  async startRollCall({ buttonName = 'Start roll call', assemblyPoint = '' } = {}) {
+    await this.openMenuEntry('Roll calls');
+    await this.pressButton('New roll call');
+    await this.fillFields({ 'Your assembly point': assemblyPoint });
+    await this.pressButton(buttonName);
+    await this.getButton('Finish roll call').waitFor();
+  }
+
   async scanQrCode(value) {
     await this.fillFields({ 'Simulated QR code': value });
     await this.pressButton('Simulate scan');

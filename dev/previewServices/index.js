@@ -15,6 +15,7 @@ import { sharing } from './sharing.js';
 import { storage } from './storage.js';
 import { tokenStorage } from './tokenStorage.js';
 import { appLifecycle } from '../../services/appLifecycle';
+import { keepAwake } from '../../services/keepAwake';
 import { videoPlayer } from '../../services/videoPlayer';
 
 /** The browser's equivalents of services/index.js. `?apiUrl=` selects another server. */
@@ -32,6 +33,7 @@ export function createPreviewServices() {
     downloads,
     getDeviceTime: () => Date.now(),
     haptics,
+    keepAwake,
     location,
     permissions,
     photos,

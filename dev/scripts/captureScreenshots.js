@@ -40,6 +40,7 @@ const SCREEN_OPENERS = {
   },
   async 'roll-call'(app) {
     await app.pressButton('Roll call');
+    await app.pressButton('Start roll call');
     await app.setAirplaneMode(true);
     await app.getText('Grace Okafor').click();
   },

@@ -2,9 +2,11 @@ import BookingImportScreen from '../../components/bookingImport/BookingImportScr
 import ParkingRuleScreen from '../../components/parking/ParkingRuleScreen';
 import ParkingRulesScreen from '../../components/parking/ParkingRulesScreen';
 import PassScannerScreen from '../../components/passes/PassScannerScreen';
+import MergeRollCallsScreen from '../../components/rollCall/MergeRollCallsScreen';
 import RollCallDetailScreen from '../../components/rollCall/RollCallDetailScreen';
 import RollCallScreen from '../../components/rollCall/RollCallScreen';
 import RollCallsScreen from '../../components/rollCall/RollCallsScreen';
+import UnlistedPersonScreen from '../../components/rollCall/UnlistedPersonScreen';
 import CheckInScreen from '../../components/visitForms/CheckInScreen';
 import EditVisitScreen from '../../components/visitForms/EditVisitScreen';
 import NewBookingScreen from '../../components/visitForms/NewBookingScreen';
@@ -47,4 +49,6 @@ export const visitorScreens = [
   { name: 'RollCall', component: RollCallScreen },
   { name: 'RollCalls', component: RollCallsScreen },
   { name: 'RollCallDetail', component: RollCallDetailScreen },
+  { name: 'MergeRollCalls', component: MergeRollCallsScreen },
+  { name: 'UnlistedPerson', component: UnlistedPersonScreen },
 ];

@@ -1,6 +1,7 @@
 import { alertEventJob } from './alerts/alertEvents.js';
 import { changeLogPruneJob } from './changeLog/pruneJob.js';
+import { idleEvacuationJob } from './evacuations/evacuationAlert.js';
 import { accessEventRetryJob } from './visits/accessEvents.js';
 
 /** @type {import('./jobs/queue.js').JobType[]} */
-export const jobTypes = [accessEventRetryJob, alertEventJob, changeLogPruneJob];
+export const jobTypes = [accessEventRetryJob, alertEventJob, changeLogPruneJob, idleEvacuationJob];

@@ -6,6 +6,7 @@ import { bookingImportRoute } from './bookingImport/routes.js';
 import { checkpointRoutes } from './checkpoints/routes.js';
 import { dailyReportRoutes } from './dailyReports/routes.js';
 import { erasureRoutes } from './erasure/routes.js';
+import { evacuationRoutes } from './evacuations/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { incidentRoutes } from './incidents/routes.js';
 import { mediaRoutes } from './media/routes.js';
@@ -54,6 +55,7 @@ export const routes = [
   bookingImportRoute,
   ...visitSuggestionRoutes,
   ...rollCallRoutes,
+  ...evacuationRoutes,
   ...reviewRoutes,
   ...reportRoutes,
   ...auditLogRoutes,

@@ -43,6 +43,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     PatrolScanner: { patrolSessionId: patrolSession.id },
     PatrolSessionDetail: { patrolSessionId: patrolSession.id },
     ResetPassword: { account },
+    MergeRollCalls: { evacuationId: (await findRecord('/evacuations')).id },
     RollCallDetail: { rollCallId: (await findRecord('/roll-calls')).id },
     SiteForm: { site },
     StaffDetail: { userId: account.id },

@@ -39,6 +39,13 @@ export const MODAL_STATES = {
 /** @type {Record<string, ScreenState>} Content that a screen renders only after input. */
 export const CONTENT_STATES = {
   ImportResult: { screenName: 'BookingImport', enterState: () => pressFirst(/^Choose a/) },
+  RollCallChecklist: {
+    screenName: 'RollCall',
+    async enterState() {
+      await pressFirst('Start roll call');
+      await screen.findByLabelText('Finish roll call');
+    },
+  },
   SearchResults: {
     screenName: 'Search',
     enterState: () => fillFields({ 'Name, booking code or plate': 'Noemi' }),

@@ -4,7 +4,6 @@ import { listSiteItems } from '../../dev/localServer/apiSession';
 import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { TEST_PASSWORD } from '../../dev/testLogins';
 import { selectWaitReasons } from '../../offline/outbox/waitReasons';
-import { buildSaveRollCallAction } from '../../offline/rollCallActions';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { listServerIncidents, submitIncident } from '../support/incidentActionSteps';
@@ -96,7 +95,7 @@ test('a delegate sends a roll call', async () => {
   const time = device.getTimestamp();
   const people = [{ id: randomUUID(), kind: 'visitor', fullName: 'Jonas Berg', safeAt: time }];
   await device.submitAction(
-    buildSaveRollCallAction({ id: randomUUID(), startedAt: time, finishedAt: time, people })
+    { type: 'rollCall.save', recordId: randomUUID(), payload: { startedAt: time, finishedAt: time, people } }
   );
   await handOverDevice();
 

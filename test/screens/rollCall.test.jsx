@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
@@ -11,6 +12,7 @@ import {
   pressLabel,
   renderSignedIn,
 } from '../support/renderApp';
+import { openNewRollCall, startRollCall } from '../support/rollCallSteps';
 
 /** Opens a roll call that lists `names`. Returns the fixture, its `visits` and the `services`. */
 async function openRollCall(names, role = 'guard') {
@@ -23,24 +25,78 @@ async function openRollCall(names, role = 'guard') {
     dialer: { dialNumber: jest.fn() },
     printing: { sharePdf: jest.fn() },
   });
-  await pressButton('Roll call');
-  await screen.findByText(/^List updated /);
+  await startRollCall();
+  await screen.findByText('Live');
   return { ...fixture, visits, services };
 }
 
-async function toggleMark(name) {
+async function pressPerson(name) {
   const checkbox = await screen.findByRole('checkbox', { name });
   fireEvent.press(checkbox);
 }
 
-test('a second press removes a mark', async () => {
+test('opening the list starts nothing', async () => {
+  const { server, guard } = await createTestSite();
+  await renderSignedIn(server, guard);
+
+  await openNewRollCall();
+  await pressButton('Back');
+
+  expect(await screen.findByText('No roll calls yet')).toBeOnTheScreen();
+});
+
+test('a double tap keeps the mark', async () => {
   await openRollCall(['Jonas Berg']);
-  await toggleMark('Jonas Berg');
+
+  await pressPerson('Jonas Berg');
+  await pressPerson('Jonas Berg');
+
+  expect(await screen.findByText('1 of 1 safe')).toBeOnTheScreen();
+});
+
+test("a confirmed press withdraws another device's mark", async () => {
+  const { site, supervisor, visits } = await openRollCall(['Jonas Berg']);
+  const { visitor } = visits[0];
+  const people = [{ ...visitor, kind: 'visitor', safeAt: new Date().toISOString() }];
+  await supervisor.post('/roll-calls', { siteId: site.id, people });
   await screen.findByText('1 of 1 safe');
 
-  await toggleMark('Jonas Berg');
+  await pressPerson('Jonas Berg');
+  await pressDialogButton('Mark Jonas Berg as missing?', 'Mark missing');
 
   expect(await screen.findByText('0 of 1 safe')).toBeOnTheScreen();
+});
+
+test("another device's new evacuation prompts to join it", async () => {
+  const { site, supervisor } = await openRollCall(['Jonas Berg']);
+  await pressPerson('Jonas Berg');
+
+  await supervisor.post('/roll-calls', { siteId: site.id, isNewEvacuation: true });
+  await screen.findByText('A new roll call has started');
+  await pressButton('Join');
+
+  expect(await screen.findByRole('checkbox', { name: 'Jonas Berg' })).not.toBeChecked();
+});
+
+test('adds an unlisted person', async () => {
+  await openRollCall([]);
+
+  await pressButton('Add someone who is not listed');
+  await fillFields({ Name: 'Kofi Mensah' });
+  await pressButton('Add as safe');
+
+  expect(await screen.findByRole('checkbox', { name: 'Kofi Mensah' })).toBeChecked();
+});
+
+test('sign-out warns of an unfinished roll call', async () => {
+  await openRollCall([]);
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await openMenuEntry('Your account');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^Your roll call is not finished\. Its/)).toBeOnTheScreen();
 });
 
 test('a visitor who checks in during the roll call is added', async () => {
@@ -58,15 +114,15 @@ test('a visitor who is checked out during the roll call remains listed', async (
   await guard.post(`/visits/${visits[0].id}/check-out`);
   act(() => services.appLifecycle.emitForeground());
 
-  expect(await screen.findByText('Visitor · No longer on site')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Checked out at /)).toBeOnTheScreen();
 });
 
 test('the Missing filter hides only the rows that were marked before it was selected', async () => {
   await openRollCall(['Jonas Berg', 'Kofi Mensah']);
-  await toggleMark('Jonas Berg');
+  await pressPerson('Jonas Berg');
 
   await pressLabel('Missing (1)');
-  await toggleMark('Kofi Mensah');
+  await pressPerson('Kofi Mensah');
 
   expect(screen.getByRole('checkbox')).toHaveAccessibleName('Kofi Mensah');
 });
@@ -96,20 +152,20 @@ test('shows the number on a device that cannot make calls', async () => {
   expect(await screen.findByText(/Dial \+60 12-555 0142/)).toBeOnTheScreen();
 });
 
-test('discarding a roll call clears its marks', async () => {
+test('"Start again" begins with no marks', async () => {
   await openRollCall(['Jonas Berg']);
-  await toggleMark('Jonas Berg');
+  await pressPerson('Jonas Berg');
 
-  await pressButton('Discard roll call');
-  await pressDialogButton('Discard this roll call?', 'Discard');
-  await pressButton('Roll call');
+  await pressButton('Back');
+  await pressButton('New roll call');
+  await pressButton('Start again');
 
   expect(await screen.findByText('0 of 1 safe')).toBeOnTheScreen();
 });
 
 test('the PDF lists missing people first, with their names as text', async () => {
   const { services } = await openRollCall(['Ana Diaz', 'Zed <b>']);
-  await toggleMark('Ana Diaz');
+  await pressPerson('Ana Diaz');
   await pressButton('Finish roll call');
   await pressDialogButton('Finish with 1 person missing?', 'Finish');
 
@@ -129,7 +185,6 @@ test('a roll call finished without a connection is in the history', async () => 
   await screen.findByText('Share as PDF');
 
   await pressButton('Back');
-  await openMenuEntry('Roll calls');
 
   expect(await screen.findByText('All safe · waiting to send')).toBeOnTheScreen();
 });
@@ -138,9 +193,26 @@ test('a supervisor deletes a roll call', async () => {
   const { supervisor } = await openRollCall([], 'supervisor');
   await pressButton('Finish roll call');
 
+  await pressLabel('Assembly points');
   await pressButton('Delete roll call');
   await pressDialogButton('Delete this roll call?', 'Delete');
 
   await screen.findByText('Roll call deleted');
   expect(await listSiteItems(supervisor, '/roll-calls')).toEqual([]);
+});
+
+test('a supervisor merges two evacuations', async () => {
+  const { site, guard } = await openRollCall(['Jonas Berg'], 'supervisor');
+  await pressPerson('Jonas Berg');
+  await screen.findByText('1 of 1 safe');
+  await pressButton('Finish roll call');
+  const people = [{ id: randomUUID(), kind: 'unlisted', fullName: 'Kofi Mensah' }];
+  await guard.post('/roll-calls', { siteId: site.id, isNewEvacuation: true, people });
+
+  await pressLabel('Assembly points');
+  await pressButton('Merge with another roll call');
+  await pressLabel(/^0 of 2 safe/);
+  await pressDialogButton('Merge these roll calls?', 'Merge');
+
+  expect(await screen.findByText('1 of 2 safe')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { getSitePrefix } from '../../caching/cacheStorage';
-import { createRollCallListQuery, createRollCallQuery } from '../../caching/rollCallQueries';
+import { createEvacuationListQuery, createEvacuationQuery } from '../../caching/rollCallQueries';
 import { createVisitListQuery } from '../../caching/visitQueries';
 import { addMinutesToNow } from '../../dev/sampleData/time';
 import { buildWalkIn, SAMPLE_CAR } from '../../dev/sampleData/visitBuilders';
@@ -18,6 +18,7 @@ import {
   pressLabel,
   renderApp,
 } from '../support/renderApp';
+import { startRollCall } from '../support/rollCallSteps';
 import { setUpServer } from '../support/testServers';
 import { submitWalkIn } from '../support/visitActionSteps';
 import { searchVisits } from '../support/visitSteps';
@@ -76,7 +77,7 @@ describe('when a part of the stored working set is missing', () => {
   });
 
   test('the roll call shows a notice and no total', async () => {
-    await pressButton('Roll call');
+    await startRollCall();
 
     await screen.findByRole('checkbox', { name: /^Noemí Díaz/ });
     expect(screen.getByText('The list has not loaded, so it may be incomplete')).toBeOnTheScreen();
@@ -85,7 +86,7 @@ describe('when a part of the stored working set is missing', () => {
   });
 
   test('a roll call with every listed person marked is not labelled "All safe"', async () => {
-    await pressButton('Roll call');
+    await startRollCall();
     await pressLabel(/^Noemí Díaz/);
 
     await pressButton('Finish roll call');
@@ -108,7 +109,7 @@ describe('after a cache write has failed once', () => {
   });
 
   test('the roll call lists the visitor', async () => {
-    await pressButton('Roll call');
+    await startRollCall();
 
     expect(await screen.findByText('0 of 1 safe')).toBeOnTheScreen();
   });
@@ -267,9 +268,9 @@ test('a finished roll call from last week that was opened before is available', 
   await guard.post(`/roll-calls/${id}/finish`, { finishedAt: startedAt });
   await startDevice();
   const { loadQuery, session } = device.stores;
-  await loadQuery(session.getClient(), createRollCallQuery(site, id));
+  await loadQuery(session.getClient(), createEvacuationQuery(site, id));
   // Going back reloads the list, whose items have no people.
-  await loadQuery(session.getClient(), createRollCallListQuery(site));
+  await loadQuery(session.getClient(), createEvacuationListQuery(site));
   await renderOffline();
 
   await openMenuEntry('Roll calls');

@@ -55,6 +55,7 @@ export function createFakeServices(apiUrl) {
     },
     createId: randomUUID,
     getDeviceTime: () => Date.now(),
+    keepAwake: { acquireWakeLock: jest.fn(() => jest.fn()) },
     permissions: createFakePermissions(),
     photos: createFakePhotos(),
     storage: createMemoryStorage(),

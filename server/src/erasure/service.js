@@ -2,8 +2,8 @@ import { ERASED_NAME, ERASED_PLATE } from '@gatebook/domain/erasure';
 import { buildWatchlistKeys, findWatchlistHits } from '@gatebook/domain/watchlist';
 
 import { recordAudit } from '../audit/recordAudit.js';
-import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
+import { eraseRollCallPeople } from '../rollCalls/erasure.js';
 import { lockSite } from '../sites/queries.js';
 import { findVisitorProfile, insertVisitor, lockVisitor } from '../visitors/queries.js';
 import { logVisitChanges } from '../visitors/service.js';
@@ -103,8 +103,7 @@ export async function eraseVisitor(db, user, id) {
   await queries.eraseVisitorRow(db, id, erasedAt);
   await queries.eraseVisitRows(db, id);
   await logVisitChanges(db, visitor);
-  const rollCallIds = await queries.eraseRollCallRows(db, id);
-  logRecordChanges(db, siteId, 'roll-calls', rollCallIds);
+  await eraseRollCallPeople(db, visitor, identities);
   await queries.eraseWatchlistMatchRows(db, id);
   await eraseWatchlistEntries(db, user, siteId, identities);
   await redactAuditRows(db, auditRows);

@@ -1,3 +1,4 @@
+import { sitePageQuerySchema } from '../evacuations/schemas.js';
 import { idParamsSchema } from '../http/schemas.js';
 import * as schemas from './schemas.js';
 import {
@@ -8,6 +9,7 @@ import {
   getRollCall,
   listRollCalls,
   listRoster,
+  separateRollCall,
 } from './service.js';
 
 export const rollCallRoutes = [
@@ -17,7 +19,7 @@ export const rollCallRoutes = [
     method: 'get',
     path: '/roster',
     role: 'guard',
-    query: schemas.sitePageQuerySchema,
+    query: sitePageQuerySchema,
     response: schemas.rosterPageSchema,
     handleRequest: ({ db, query }) => listRoster(db, query),
   },
@@ -27,13 +29,13 @@ export const rollCallRoutes = [
     method: 'get',
     path: '/roll-calls',
     role: 'guard',
-    query: schemas.sitePageQuerySchema,
+    query: sitePageQuerySchema,
     response: schemas.rollCallPageSchema,
     handleRequest: ({ db, query }) => listRollCalls(db, query),
   },
   {
     operationId: 'createRollCall',
-    summary: 'Start a roll call',
+    summary: 'Start a roll call, which is one assembly point of an evacuation',
     method: 'post',
     path: '/roll-calls',
     role: 'guard',
@@ -56,7 +58,7 @@ export const rollCallRoutes = [
   },
   {
     operationId: 'addRollCallPeople',
-    summary: "Add people to the user's unfinished roll call, or change their marks",
+    summary: "Add people to the user's unfinished roll call, mark them, or withdraw marks",
     method: 'post',
     path: '/roll-calls/:id/people',
     role: 'guard',
@@ -67,7 +69,7 @@ export const rollCallRoutes = [
   },
   {
     operationId: 'finishRollCall',
-    summary: "Finish the user's roll call, after which it cannot change",
+    summary: "Finish the user's roll call, after which it takes no more marks",
     method: 'post',
     path: '/roll-calls/:id/finish',
     role: 'guard',
@@ -76,6 +78,17 @@ export const rollCallRoutes = [
     body: schemas.finishRollCallSchema,
     response: schemas.rollCallSchema,
     writeRecord: finishRollCall,
+    readRecord: getRollCall,
+  },
+  {
+    operationId: 'separateRollCall',
+    summary: 'Move a roll call into an evacuation of its own',
+    method: 'post',
+    path: '/roll-calls/:id/separate',
+    role: 'supervisor',
+    params: idParamsSchema,
+    response: schemas.rollCallSchema,
+    writeRecord: separateRollCall,
     readRecord: getRollCall,
   },
   {

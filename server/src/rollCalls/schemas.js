@@ -1,23 +1,17 @@
 import { MAX_ROLL_CALL_BATCH_SIZE, PERSON_KINDS } from '@gatebook/domain/rollCalls';
-import { CLOCK_FLAGS } from '@gatebook/domain/time';
 import { z } from 'zod';
 
-import { createPageSchema, timestampPageShape } from '../http/pagination.js';
-import { createFlagsSchema, idSchema, textFields, timestampSchema } from '../http/schemas.js';
-
-const personShape = {
-  kind: z.enum(PERSON_KINDS),
-  fullName: z.string(),
-  destination: z.string().nullable(),
-};
-
-const personIdSchema = z.guid().meta({ description: "The visitor's or the user's ID." });
+import { personShape, rollCallSummarySchema } from '../evacuations/schemas.js';
+import { createPageSchema } from '../http/pagination.js';
+import { idSchema, textFields, timestampSchema } from '../http/schemas.js';
 
 const rosterEntrySchema = z
   .object({
     id: z.guid().meta({ description: "The visit's ID, or that of the time entry." }),
-    personId: personIdSchema,
-    ...personShape,
+    personId: z.guid().meta({ description: "The visitor's or the user's ID." }),
+    kind: z.enum(['visitor', 'staff']),
+    fullName: z.string(),
+    destination: z.string().nullable(),
     phone: z.string().nullable().meta({ description: 'Null for staff.' }),
     arrivedAt: z.iso.datetime(),
   })
@@ -25,42 +19,27 @@ const rosterEntrySchema = z
 
 export const rosterPageSchema = createPageSchema(rosterEntrySchema);
 
-const summaryShape = {
-  id: z.guid(),
-  siteId: z.guid(),
-  guardId: z.guid(),
-  guardName: z.string(),
-  startedAt: z.iso.datetime(),
-  finishedAt: z.iso.datetime().nullable(),
-  listUpdatedAt: z.iso.datetime().nullable(),
-  personCount: z.int(),
-  safeCount: z.int(),
-  flags: createFlagsSchema(CLOCK_FLAGS),
-};
-
-export const rollCallPageSchema = createPageSchema(
-  z.object(summaryShape).meta({ id: 'RollCallSummary' })
-);
+export const rollCallPageSchema = createPageSchema(rollCallSummarySchema);
 
 export const rollCallSchema = z
-  .object({
-    ...summaryShape,
-    people: z.array(
-      z.object({ id: personIdSchema, ...personShape, safeAt: z.iso.datetime().nullable() })
-    ),
-  })
+  .object({ ...rollCallSummarySchema.shape, people: z.array(z.object(personShape)) })
   .meta({ id: 'RollCall' });
-
-export const sitePageQuerySchema = z.object({ siteId: idSchema, ...timestampPageShape });
 
 const peopleSchema = z
   .array(
     z.object({
       id: idSchema,
-      kind: z.enum(PERSON_KINDS, 'Choose visitor or staff'),
+      kind: z.enum(PERSON_KINDS, 'Choose visitor, staff or unlisted'),
       fullName: textFields.requireLine('Enter the name'),
       destination: textFields.optionalLine,
-      safeAt: timestampSchema.nullish(),
+      safeAt: timestampSchema.nullish().meta({
+        description: "The latest one is kept. Null removes this roll call's own mark.",
+      }),
+      withdrawnAt: timestampSchema.nullish().meta({
+        description: 'Cancels the marks up to this time in every roll call of the evacuation.',
+      }),
+      company: textFields.optionalLine,
+      hostName: textFields.optionalLine,
     }),
     'Send a list of people'
   )
@@ -76,6 +55,15 @@ export const createRollCallSchema = z
     siteId: idSchema,
     startedAt: timestampSchema.optional(),
     people: peopleSchema.optional(),
+    assemblyPoint: textFields.optionalLine,
+    evacuationId: idSchema.nullish().meta({
+      description: 'By default, the roll call joins an evacuation that began within 5 minutes of it.',
+    }),
+    isNewEvacuation: z.boolean('Send true or false').optional(),
+  })
+  .refine(({ evacuationId, isNewEvacuation }) => !(evacuationId && isNewEvacuation), {
+    path: ['isNewEvacuation'],
+    error: 'Join an evacuation or start a new one, not both',
   })
   .meta({ id: 'NewRollCall' });
 

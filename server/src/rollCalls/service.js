@@ -1,35 +1,38 @@
-import { ERASED_NAME } from '@gatebook/domain/erasure';
+import { countRollCallPeople, getLastMarkedAt, getLatestTime, mergeEntries } from '@gatebook/domain/rollCalls';
 import { assessDeviceTime, clampEndTime } from '@gatebook/domain/time';
 
 import { recordAudit } from '../audit/recordAudit.js';
+import { logRecordChanges, logSiteWideChange } from '../changeLog/writeTransaction.js';
+import { raiseEvacuationAlert, resolveAlertIfEnded } from '../evacuations/evacuationAlert.js';
+import { assignEvacuation, moveToNewEvacuation } from '../evacuations/membershipService.js';
+import { lockSiteEvacuations, selectEntries } from '../evacuations/queries.js';
+import { loadEvacuations } from '../evacuations/resultService.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
 import { flagRecord } from '../review/service.js';
+import { redactErasedPeople } from './erasure.js';
 import * as queries from './queries.js';
 
 // Audit rows hold counts and no person of the list, so an erasure does not need to rewrite them.
 const recordType = 'roll_call';
 
+async function lockRollCall(db, user, id) {
+  const { siteId } = requireSiteRecord(user, await queries.findRollCall(db, id));
+  await lockSiteEvacuations(db, siteId);
+  return requireSiteRecord(user, await queries.lockRollCall(db, id));
+}
+
 async function lockRollCallForEdit(db, user, id) {
-  const rollCall = requireSiteRecord(user, await queries.lockRollCall(db, id));
+  const rollCall = await lockRollCall(db, user, id);
   if (rollCall.guardId !== user.id) throw new ApiError('roll_call_not_own');
   if (rollCall.finishedAt) throw new ApiError('roll_call_finished');
   return rollCall;
 }
 
-async function redactErasedVisitors(db, siteId, people) {
-  const personIds = people.map(({ id }) => id);
-  const visitors = await queries.lockVisitors(db, siteId, personIds);
-  const erasedIds = new Set(visitors.filter(({ erasedAt }) => erasedAt).map(({ id }) => id));
-  return people.map((person) =>
-    erasedIds.has(person.id) ? { ...person, fullName: ERASED_NAME } : person
-  );
-}
-
 /** Returns the time to store for an optional `deviceAt`, and flags the roll call if it replaces it. */
 async function acceptOptionalTime(db, user, id, deviceAt) {
-  if (!deviceAt) return null;
+  if (!deviceAt) return deviceAt;
   const time = assessDeviceTime(deviceAt);
   await flagRecord(db, user, recordType, id, time);
   return time.at;
@@ -47,18 +50,14 @@ export async function listRollCalls(db, query) {
 
 export async function getRollCall(db, user, id) {
   const rollCall = requireSiteRecord(user, await queries.findRollCall(db, id));
-  return queries.loadRollCallPeople(db, rollCall);
+  const [evacuation] = await loadEvacuations(db, [rollCall.evacuationId]);
+  const scope = { siteId: rollCall.siteId, endedAt: evacuation?.endedAt, rollCalls: [rollCall] };
+  return { ...rollCall, people: mergeEntries(await selectEntries(db, scope)) };
 }
 
-export async function addRollCallPeople(db, user, id, { people }) {
-  const rollCall = await lockRollCallForEdit(db, user, id);
-  const acceptedPeople = [];
-  for (const person of await redactErasedVisitors(db, rollCall.siteId, people)) {
-    const safeAt = await acceptOptionalTime(db, user, id, person.safeAt);
-    acceptedPeople.push({ ...person, safeAt });
-  }
-  await queries.upsertRollCallPeople(db, id, acceptedPeople);
-  const counts = await queries.updateRollCallCounts(db, id);
+async function saveProgress(db, user, rollCall) {
+  const counts = countRollCallPeople(await queries.selectEntryMarks(db, rollCall.id));
+  await queries.updateRollCallProgress(db, { ...rollCall, ...counts });
   await recordAudit(db, user, {
     recordType,
     action: 'update',
@@ -67,17 +66,52 @@ export async function addRollCallPeople(db, user, id, { people }) {
   });
 }
 
+/** A mark stays withdrawn when the roll call that withdrew it is separated or deleted. */
+async function withdrawOtherMarks(db, user, rollCall, people) {
+  const withdrawnPeople = people.filter(({ withdrawnAt }) => withdrawnAt);
+  if (withdrawnPeople.length === 0) return;
+  const entries = await queries.copyWithdrawals(db, rollCall, withdrawnPeople);
+  const entryIds = entries.map(({ id }) => id);
+  logRecordChanges(db, rollCall.siteId, 'roll-call-entries', entryIds);
+  for (const otherId of new Set(entries.map(({ rollCallId }) => rollCallId))) {
+    await saveProgress(db, user, await queries.findRollCall(db, otherId));
+  }
+}
+
+export async function addRollCallPeople(db, user, id, { people }) {
+  const rollCall = await lockRollCallForEdit(db, user, id);
+  const acceptedPeople = [];
+  for (const person of await redactErasedPeople(db, rollCall.siteId, people)) {
+    const safeAt = await acceptOptionalTime(db, user, id, person.safeAt);
+    const withdrawnAt = await acceptOptionalTime(db, user, id, person.withdrawnAt);
+    acceptedPeople.push({ ...person, safeAt, withdrawnAt });
+  }
+  const entryIds = await queries.upsertEntries(db, id, acceptedPeople);
+  logRecordChanges(db, rollCall.siteId, 'roll-call-entries', entryIds);
+  const lastMarkedAt = getLatestTime(rollCall.lastMarkedAt, getLastMarkedAt(acceptedPeople));
+  await saveProgress(db, user, { ...rollCall, lastMarkedAt });
+  await withdrawOtherMarks(db, user, rollCall, acceptedPeople);
+}
+
+async function startRollCall(db, user, id, fields) {
+  const { siteId, assemblyPoint } = fields;
+  const startTime = assessDeviceTime(fields.startedAt);
+  const start = { id, siteId, assemblyPoint, guardId: user.id, startedAt: startTime.at };
+  const rollCall = { ...start, evacuationId: await assignEvacuation(db, start, fields) };
+  await queries.insertRollCall(db, rollCall);
+  await recordAudit(db, user, { recordType, action: 'create', newValues: rollCall });
+  await flagRecord(db, user, recordType, id, startTime);
+  await raiseEvacuationAlert(db, user, rollCall);
+}
+
 /** The ID of the user's own unfinished roll call is accepted, so that an upload can start again. */
-export async function createRollCall(db, user, id, { siteId, startedAt, people }) {
-  const startTime = assessDeviceTime(startedAt);
-  const rollCall = { id, siteId, guardId: user.id, startedAt: startTime.at };
-  if (await queries.insertRollCall(db, rollCall)) {
-    await recordAudit(db, user, { recordType, action: 'create', newValues: rollCall });
-    await flagRecord(db, user, recordType, id, startTime);
-  } else {
-    const stored = await queries.lockRollCall(db, id);
-    const isRestart = stored?.guardId === user.id && stored.siteId === siteId && !stored.finishedAt;
-    if (!isRestart) throw new ApiError('duplicate_id');
+export async function createRollCall(db, user, id, { people, ...fields }) {
+  await lockSiteEvacuations(db, fields.siteId);
+  const stored = await queries.findRollCall(db, id);
+  if (!stored) {
+    await startRollCall(db, user, id, fields);
+  } else if (stored.guardId !== user.id || stored.siteId !== fields.siteId || stored.finishedAt) {
+    throw new ApiError('duplicate_id');
   }
   if (people) await addRollCallPeople(db, user, id, { people });
 }
@@ -97,10 +131,18 @@ export async function finishRollCall(db, user, id, { finishedAt, listUpdatedAt }
     newValues: changes,
   });
   await flagRecord(db, user, recordType, id, finishTime);
+  await resolveAlertIfEnded(db, user, rollCall.evacuationId);
+}
+
+export async function separateRollCall(db, user, id) {
+  await moveToNewEvacuation(db, user, await lockRollCall(db, user, id));
 }
 
 export async function deleteRollCall(db, user, id) {
-  const { guardName, ...rollCall } = requireSiteRecord(user, await queries.lockRollCall(db, id));
+  const { guardName, ...rollCall } = await lockRollCall(db, user, id);
   await queries.deleteRollCallRow(db, id);
   await recordAudit(db, user, { recordType, action: 'delete', oldValues: rollCall });
+  // Removes its entries from the devices.
+  logSiteWideChange(db, rollCall.siteId);
+  await resolveAlertIfEnded(db, user, rollCall.evacuationId);
 }

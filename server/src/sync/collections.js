@@ -1,7 +1,9 @@
+import { selectRollCallsInPeriod } from '../evacuations/queries.js';
+import { loadEntriesByIds, loadEntriesInPeriod } from '../evacuations/resultService.js';
 import { selectIncidentsByIds, selectOpenIncidents } from '../incidents/queries.js';
 import { selectParkingRulesByIds, selectSiteParkingRules } from '../parkingRules/queries.js';
 import { selectRoutesByIds, selectSiteRoutes } from '../patrolRoutes/queries.js';
-import { selectRecentRollCalls, selectRollCallsByIds } from '../rollCalls/queries.js';
+import { selectDependentEntryIds, selectRollCallsByIds } from '../rollCalls/queries.js';
 import { selectSiteStaff, selectStaffByIds } from '../users/staffQueries.js';
 import { selectRecentVisitors, selectVisitorsByIds } from '../visitors/queries.js';
 import { selectOpenVisits, selectVisitsByIds } from '../visits/queries.js';
@@ -14,6 +16,8 @@ import { selectEntriesByIds, selectSiteEntries } from '../watchlist/entryQueries
  * @property {(db, scope: {siteId, startAt, endAt}) => Promise<object[]>} selectWorkingSet The
  *   interval covers the site dates from yesterday to tomorrow.
  * @property {(db, siteId, ids) => Promise<object[]>} selectByIds Omits deleted records.
+ * @property {(db, siteId, idsByCollection) => Promise<string[]>} [selectDependentIds] The records
+ *   that show values of other changed records, when the writer of those does not log them.
  */
 
 /** @type {Record<string, FeedCollection>} */
@@ -28,5 +32,6 @@ export const FEED_COLLECTIONS = {
   routes: { selectWorkingSet: selectSiteRoutes, selectByIds: selectRoutesByIds },
   'watchlist-entries': { selectWorkingSet: selectSiteEntries, selectByIds: selectEntriesByIds },
   incidents: { selectWorkingSet: selectOpenIncidents, selectByIds: selectIncidentsByIds },
-  'roll-calls': { selectWorkingSet: selectRecentRollCalls, selectByIds: selectRollCallsByIds },
+  'roll-calls': { selectWorkingSet: selectRollCallsInPeriod, selectByIds: selectRollCallsByIds },
+  'roll-call-entries': { selectWorkingSet: loadEntriesInPeriod, selectByIds: loadEntriesByIds, selectDependentIds: selectDependentEntryIds },
 };

@@ -11,13 +11,17 @@ import { encodeSharedFields } from './sharedBody.js';
 /** A cursor that is behind by more transactions or records than this gets a snapshot. */
 const MAX_CHANGE_COUNT = 2000;
 
-function groupIdsByCollection(siteChanges) {
-  return Object.keys(FEED_COLLECTIONS)
-    .map((collection) => {
-      const ids = siteChanges.flatMap(({ recordIds }) => recordIds[collection] ?? []);
-      return { collection, ids: [...new Set(ids)] };
-    })
-    .filter(({ ids }) => ids.length > 0);
+async function groupIdsByCollection(db, siteId, siteChanges) {
+  const loggedIds = {};
+  for (const collection of Object.keys(FEED_COLLECTIONS)) {
+    loggedIds[collection] = siteChanges.flatMap(({ recordIds }) => recordIds[collection] ?? []);
+  }
+  const groups = [];
+  for (const [collection, { selectDependentIds }] of Object.entries(FEED_COLLECTIONS)) {
+    const dependentIds = (await selectDependentIds?.(db, siteId, loggedIds)) ?? [];
+    groups.push({ collection, ids: [...new Set([...loggedIds[collection], ...dependentIds])] });
+  }
+  return groups.filter(({ ids }) => ids.length > 0);
 }
 
 /** Returns `[{collection, ids}]`, or null when the client needs a snapshot. */
@@ -30,7 +34,7 @@ async function findChangedIds(db, siteId, head, cursor) {
   if (cursorChange?.id !== position.changeId) return null;
   if (siteChanges.some((siteChange) => siteChange.requiresSnapshot)) return null;
 
-  const changedIds = groupIdsByCollection(siteChanges);
+  const changedIds = await groupIdsByCollection(db, siteId, siteChanges);
   return changedIds.flatMap(({ ids }) => ids).length > MAX_CHANGE_COUNT ? null : changedIds;
 }
 

@@ -1,24 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 
 import { countSiteRows, getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
-import { createRollCall } from '../support/rollCallFixtures.js';
+import { buildPerson, createRollCall, finishRollCall, postPeople } from '../support/rollCallFixtures.js';
 import { test } from '../support/siteTest.js';
 import { createCompletedVisit, eraseVisitor } from '../support/visitFixtures.js';
 
 const SAFE_AT = '2026-03-02T02:05:00.000Z';
-
-function buildPerson(fields) {
-  return { id: randomUUID(), kind: 'visitor', fullName: 'Jonas Berg', ...fields };
-}
-
-function postPeople(user, { id }, people) {
-  return user.post(`/roll-calls/${id}/people`, { people });
-}
-
-function finishRollCall(user, { id }, fields) {
-  return getSuccessBody(user.post(`/roll-calls/${id}/finish`, fields));
-}
 
 test('sums personCount and safeCount over all batches', async ({ guard }) => {
   const rollCall = await createRollCall(guard, { people: [buildPerson({ safeAt: SAFE_AT })] });

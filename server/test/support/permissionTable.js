@@ -141,6 +141,10 @@ export const PERMISSION_TABLE = {
   getRollCall:                    [401, 200, 200, 200, 200, 404],
   addRollCallPeople:              [401, 204, 403, 403, 403, 404],
   finishRollCall:                 [401, 200, 403, 403, 403, 404],
+  separateRollCall:               [401, 403, 403, 200, 200, 404],
+  listEvacuations:                [401, 200, 200, 200, 200, 403],
+  getEvacuation:                  [401, 200, 200, 200, 200, 404],
+  mergeEvacuations:               [401, 403, 403, 200, 200, 404],
   deleteRollCall:                 [401, 403, 403, 204, 204, 404],
 
   // Daily report and export: a supervisor or admin of any site reads them
