@@ -30,6 +30,10 @@ export function isUploadAction(action) {
   return Boolean(getActionType(action.type).isUpload);
 }
 
+export function isUrgentAction(action) {
+  return Boolean(getActionType(action.type).isUrgent);
+}
+
 /**
  * The pending actions, except those that follow a blocking action on their record, and the uploads
  * of an edit whose conflict is unresolved.

@@ -1,3 +1,4 @@
+import { alertActionTypes } from './alertActions';
 import { dailyReportActionTypes } from './dailyReportActions';
 import { incidentActionTypes } from './incidentActions';
 import { patrolActionTypes } from './patrolActions';
@@ -14,6 +15,7 @@ import { watchlistActionTypes } from './watchlistActions';
  * @property {import('../caching/collections').Collection} collection
  * @property {boolean} [createsRecord] When rejected, it blocks the record's later actions.
  * @property {boolean} [isCorrectedByEdit] See correctedCreates.js.
+ * @property {boolean} [isUrgent] It is sent apart from all other actions, even if it cannot be stored.
  * @property {string} [uploadType] The type of the actions that upload its `photoPaths`.
  * @property {boolean} [isUpload] Set by createUploadType. `requestOptions` then has the `file`.
  * @property {(client, action, requestOptions) => Promise<object | void>} sendAction Resolves with
@@ -32,6 +34,7 @@ import { watchlistActionTypes } from './watchlistActions';
 
 /** @type {Record<string, ActionType>} */
 const ACTION_TYPES = {
+  ...alertActionTypes,
   ...visitActionTypes,
   ...patrolActionTypes,
   ...incidentActionTypes,

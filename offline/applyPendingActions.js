@@ -15,7 +15,8 @@ const getMemoizedApply = memoizeByIdentity((action) =>
   memoizeLastCall((record) => applyAction(record, action))
 );
 
-function replayActions(cachedRecords, actions) {
+/** Returns `cachedRecords`, a Map by ID, with `actions` applied in order. */
+export function replayActions(cachedRecords, actions) {
   if (actions.length === 0) return cachedRecords;
   const records = new Map(cachedRecords);
   for (const action of actions) {

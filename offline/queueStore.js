@@ -19,6 +19,7 @@ import { createMutex } from '../utils/async';
  * @property {string} userName
  * @property {?string} [delegateId] The supervisor whose token sends it, after the author lost access.
  * @property {string} siteId
+ * @property {boolean} [isMemoryOnly] An urgent action that could not be stored.
  * @property {'pending' | 'rejected'} status
  * @property {number} attempts
  * @property {{code: string, field: ?string, message: string} | null} lastError
@@ -40,6 +41,10 @@ function parseSequence(key) {
 
 function buildStorageEntry(action) {
   return [getStorageKey(action), JSON.stringify(action)];
+}
+
+function isStoredAction(action) {
+  return !action.isMemoryOnly;
 }
 
 function sortBySequence(items) {
@@ -121,10 +126,12 @@ export function createQueueStore(asyncStorage) {
   }
 
   async function replaceActions(oldActions, newActions) {
-    await storage.replaceEntries(
-      oldActions.map(buildStorageEntry),
-      newActions.map(buildStorageEntry)
-    );
+    if (newActions.some(isStoredAction)) {
+      await storage.replaceEntries(
+        oldActions.map(buildStorageEntry),
+        newActions.map(buildStorageEntry)
+      );
+    }
     lastSequence = Math.max(lastSequence, ...newActions.map((action) => action.sequence));
     store.setState({ actions: sortBySequence([...getOtherActions(oldActions), ...newActions]) });
   }
@@ -141,7 +148,7 @@ export function createQueueStore(asyncStorage) {
 
   async function removeActions(actions) {
     if (actions.length === 0) return;
-    await storage.removeKeys(actions.map(getStorageKey));
+    if (actions.some(isStoredAction)) await storage.removeKeys(actions.map(getStorageKey));
     store.setState({ actions: getOtherActions(actions) });
   }
 

@@ -5,15 +5,14 @@ const EXTENSION_SEPARATOR_PATTERN = /ext\.?|x|#/i;
 const TRUNK_PREFIX_PATTERN = /^(\+\d+\s*)\(0\)/;
 
 /** A comma makes the phone pause before it dials the extension. */
-function buildTelUrl(phone) {
-  const dialString = phone
+export function getDialString(phone) {
+  return phone
     .replace(TRUNK_PREFIX_PATTERN, '$1')
     .replace(EXTENSION_SEPARATOR_PATTERN, ',')
     .replace(/[^\p{Nd}+,]/gu, '');
-  return encodeURI(`tel:${dialString}`);
 }
 
 export const dialer = {
   /** Opens the phone app with the number. Rejects on a device that cannot make calls. */
-  dialNumber: (phone) => openURL(buildTelUrl(phone)),
+  dialNumber: (phone) => openURL(encodeURI(`tel:${getDialString(phone)}`)),
 };

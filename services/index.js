@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { alarm } from './alarm';
 import { appLifecycle } from './appLifecycle';
 import { createConnectivity } from './connectivity';
 import { startCrashReporter } from './crashReporter';
@@ -16,6 +17,7 @@ import { qrScanner } from './qrScanner';
 import { selfieCamera } from './selfieCamera';
 import { sharing } from './sharing';
 import { temporaryFiles } from './temporaryFiles';
+import { textMessages } from './textMessages';
 import { tokenStorage } from './tokenStorage';
 import { videoPlayer } from './videoPlayer';
 
@@ -25,6 +27,7 @@ export function createDeviceServices() {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
 
   return {
+    alarm,
     apiUrl,
     appLifecycle,
     // Before the crash reporter: configuring NetInfo removes the listeners that Bugsnag adds.
@@ -45,6 +48,7 @@ export function createDeviceServices() {
     sharing,
     storage: AsyncStorage,
     temporaryFiles,
+    textMessages,
     tokenStorage,
     videoPlayer,
   };

@@ -104,6 +104,7 @@ test("Android's merged manifest has no microphone, overlay or background locatio
     'ACCESS_WIFI_STATE',
     'CAMERA',
     'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
     'READ_EXTERNAL_STORAGE',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { alarm } from './alarm.js';
 import { connectivity } from './connectivity.js';
 import { dialer } from './dialer.js';
 import { documentPicker } from './documentPicker.js';
@@ -13,6 +14,7 @@ import { printing } from './printing.js';
 import { qrScanner } from './qrScanner.js';
 import { selfieCamera } from './selfieCamera.js';
 import { sharing } from './sharing.js';
+import { textMessages } from './textMessages.js';
 import { tokenStorage } from './tokenStorage.js';
 import { appLifecycle } from '../../services/appLifecycle';
 import { videoPlayer } from '../../services/videoPlayer';
@@ -20,6 +22,7 @@ import { videoPlayer } from '../../services/videoPlayer';
 /** The browser's equivalents of services/index.js. `?apiUrl=` selects another server. */
 export function createPreviewServices() {
   return {
+    alarm,
     apiUrl:
       new URLSearchParams(window.location.search).get('apiUrl') ??
       process.env.EXPO_PUBLIC_PREVIEW_API_URL,
@@ -42,6 +45,7 @@ export function createPreviewServices() {
     storage: AsyncStorage,
     // A browser has no cache directory.
     temporaryFiles: { deleteAllFiles: async () => {} },
+    textMessages,
     tokenStorage,
     videoPlayer,
   };

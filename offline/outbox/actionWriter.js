@@ -1,6 +1,7 @@
 import { buildUploads, diffUploads, selectDependentUploads } from './uploadActions';
 import { selectDelegableActions } from './waitReasons';
 import { UserFacingError } from '../../utils/errors';
+import { isUrgentAction } from '../actionSelectors';
 import { getActionType } from '../actionTypes';
 import { addEarlierBodies } from '../correctedCreates';
 
@@ -29,7 +30,12 @@ export function createActionWriter({ queue, session, clock, createId }) {
       createdAt: clock.getTimestamp(),
     });
     const uploads = buildUploads(action).map(resetAttemptState);
-    await queue.appendActions([action, ...uploads]).catch(throwStorageError);
+    try {
+      await queue.appendActions([action, ...uploads]);
+    } catch (error) {
+      if (!isUrgentAction(action)) throwStorageError(error);
+      await queue.appendActions([{ ...action, isMemoryOnly: true }]);
+    }
     return { action, uploads };
   }
 

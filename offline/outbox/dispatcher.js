@@ -1,6 +1,17 @@
 import { createQueueProcessor } from './queueProcessor';
 import { createResultWaiter } from './resultWaiter';
-import { isUploadAction, selectNextAction } from '../actionSelectors';
+import { isUploadAction, isUrgentAction, selectNextAction } from '../actionSelectors';
+import { getActionType } from '../actionTypes';
+
+const MAX_URGENT_BACKOFF_MS = 3000;
+
+function isRecordAction(action) {
+  return !isUploadAction(action) && !isUrgentAction(action);
+}
+
+function isUrgentCreate(action) {
+  return isUrgentAction(action) && Boolean(getActionType(action.type).createsRecord);
+}
 
 /** The action itself is not rejected then: it waits for its author again. */
 function isDelegateRejected({ error }) {
@@ -10,7 +21,8 @@ function isDelegateRejected({ error }) {
 /**
  * Runs one queue processor for records and one for uploads, so that a slow or failing upload delays
  * only other uploads and the later actions on their records. A record's actions are sent in order
- * across both processors, so the result of one can unblock the other.
+ * across both processors, so the result of one can unblock the other. A third processor sends urgent
+ * actions, which therefore wait for no backlog and no backoff of the others.
  */
 export function createDispatcher({
   queue,
@@ -22,24 +34,33 @@ export function createDispatcher({
   const resultWaiter = createResultWaiter();
   const recordProcessor = createQueueProcessor({
     queue,
-    getNextAction: () => getNextAction({ isUpload: false }),
+    getNextAction: () => getNextAction(isRecordAction),
     sendRequest: actionSender.sendAction,
     cacheResponse: responseHandler.cacheRecordResponse,
     onResult: handleRecordResult,
   });
   const uploadProcessor = createQueueProcessor({
     queue,
-    getNextAction: () => getNextAction({ isUpload: true }),
+    getNextAction: () => getNextAction(isUploadAction),
     sendRequest: actionSender.sendUpload,
     cacheResponse: responseHandler.cacheUploadResponse,
-    onResult: handleUploadResult,
+    onResult: handleUnawaitedResult,
   });
-  const processors = [recordProcessor, uploadProcessor];
+  const urgentProcessor = createQueueProcessor({
+    queue,
+    // An SOS also precedes the responses to other alerts.
+    getNextAction: () => getNextAction(isUrgentCreate) ?? getNextAction(isUrgentAction),
+    sendRequest: actionSender.sendAction,
+    cacheResponse: responseHandler.cacheRecordResponse,
+    onResult: handleUnawaitedResult,
+    maxBackoffMs: MAX_URGENT_BACKOFF_MS,
+  });
+  const processors = [urgentProcessor, recordProcessor, uploadProcessor];
 
-  function getNextAction({ isUpload }) {
+  function getNextAction(isOwnAction) {
     return selectNextAction(
       queue.getState().actions,
-      (action) => isUploadAction(action) === isUpload && actionSender.canSendAction(action)
+      (action) => isOwnAction(action) && actionSender.canSendAction(action)
     );
   }
 
@@ -63,7 +84,7 @@ export function createDispatcher({
     if (result.status === 'sent' || !isAwaited) uploadProcessor.processQueue();
   }
 
-  async function handleUploadResult(action, result) {
+  async function handleUnawaitedResult(action, result) {
     if (isDelegateRejected(result)) {
       await actionWriter.setDelegate(action, null);
       return;
@@ -75,11 +96,13 @@ export function createDispatcher({
   return {
     processRecords: recordProcessor.processQueue,
     processUploads: uploadProcessor.processQueue,
+    processUrgentActions: urgentProcessor.processQueue,
 
     /** Resolves when no more records can be sent now. It does not wait for uploads. */
-    processQueue() {
+    async processQueue() {
+      const urgentRun = urgentProcessor.processQueue();
       uploadProcessor.processQueue();
-      return recordProcessor.processQueue();
+      await Promise.all([urgentRun, recordProcessor.processQueue()]);
     },
 
     /** Processes the records, and resolves with the ActionResult of the queued `actionId`. */

@@ -2,6 +2,7 @@ import { createActionSender } from './actionSender';
 import { createActionWriter } from './actionWriter';
 import { createDispatcher } from './dispatcher';
 import { createResponseHandler } from './responseHandler';
+import { isUrgentAction } from '../actionSelectors';
 
 /**
  * What a `build…Action` function returns. The outbox adds the author, site and time.
@@ -23,6 +24,7 @@ import { createResponseHandler } from './responseHandler';
 export function createOutbox({
   queue,
   acknowledged,
+  alerts,
   cache,
   photoStore,
   session,
@@ -37,14 +39,15 @@ export function createOutbox({
     queue,
     actionSender,
     actionWriter,
-    responseHandler: createResponseHandler({ cache, acknowledged, session, actionWriter }),
+    responseHandler: createResponseHandler({ cache, acknowledged, alerts, session, actionWriter }),
     onActionResult,
   });
 
   /** For input without a form, such as a scan. Resolves once `actionInput` is stored. */
   async function enqueueAction(actionInput) {
     await actionWriter.appendAction(actionInput);
-    dispatcher.processRecords();
+    if (isUrgentAction(actionInput)) dispatcher.processUrgentActions();
+    else dispatcher.processRecords();
   }
 
   async function submitAction(actionInput) {

@@ -20,6 +20,7 @@ const MAX_BACKOFF_MS = 30_000;
  * @param {(action, response: {record, siteVersion}) => Promise<void>} options.cacheResponse
  * @param {(action, result: ActionResult) => unknown} options.onResult Called after each attempt.
  *   After a failure, the next action waits for it.
+ * @param {number} [options.maxBackoffMs]
  */
 export function createQueueProcessor({
   queue,
@@ -27,6 +28,7 @@ export function createQueueProcessor({
   sendRequest,
   cacheResponse,
   onResult,
+  maxBackoffMs = MAX_BACKOFF_MS,
 }) {
   let activeRun = null;
   let isRunRequested = false;
@@ -80,7 +82,7 @@ export function createQueueProcessor({
       }
       failureCount = 0;
     } catch {
-      const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS);
+      const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** failureCount, maxBackoffMs);
       failureCount += 1;
       if (isStarted) backoffTimer = setTimeout(processQueue, backoffMs);
     }

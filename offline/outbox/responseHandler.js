@@ -1,11 +1,12 @@
 import { isSiteMember } from '@gatebook/domain/roles';
 
+import { alertCollection } from '../../caching/alertQueries';
 import { selectRecords } from '../../caching/cacheStore';
 import { isActionVisible } from '../actionSelectors';
 import { getActionType } from '../actionTypes';
 
 /** Stores the server's response to an action, before the action is removed from the queue. */
-export function createResponseHandler({ cache, acknowledged, session, actionWriter }) {
+export function createResponseHandler({ cache, acknowledged, alerts, session, actionWriter }) {
   /** A response never enters the working set, where a slow one could replace a newer record. */
   async function replayUntilPulled(action, response) {
     const { user } = session.getState();
@@ -20,6 +21,7 @@ export function createResponseHandler({ cache, acknowledged, session, actionWrit
     if (recordId !== action.recordId) await actionWriter.retargetLaterActions(action, recordId);
 
     const { collection } = getActionType(action.type);
+    if (collection === alertCollection) await alerts.saveResponse(action, record);
     if (collection.isInFeed || siteVersion) {
       await replayUntilPulled({ ...action, recordId }, { record, siteVersion });
     }

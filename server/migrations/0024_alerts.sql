@@ -9,6 +9,7 @@ CREATE TABLE alerts (
   id uuid PRIMARY KEY,
   site_id uuid NOT NULL REFERENCES sites,
   type text NOT NULL,
+  version integer NOT NULL DEFAULT 1,
   -- The record that caused the alert, in a table that depends on the type. Null for an SOS.
   cause_id uuid,
   raised_by uuid REFERENCES users,

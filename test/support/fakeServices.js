@@ -38,11 +38,25 @@ function createFakePermissions() {
   };
 }
 
+function createFakeAlarm() {
+  const alarm = {
+    isPlaying: false,
+    startAlarm() {
+      alarm.isPlaying = true;
+      return function stopAlarm() {
+        alarm.isPlaying = false;
+      };
+    },
+  };
+  return alarm;
+}
+
 /** In-memory versions of the services that every screen needs. Tests pass any others themselves. */
 export function createFakeServices(apiUrl) {
   const connectionEvents = createEventSource();
   const foregroundEvents = createEventSource();
   return {
+    alarm: createFakeAlarm(),
     apiUrl,
     appLifecycle: {
       isInForeground: () => true,

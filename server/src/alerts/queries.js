@@ -5,7 +5,7 @@ function buildSecondsSinceRaised(column) {
 
 const SELECT_ALERTS = `
   SELECT id, site_id AS "siteId", (SELECT name FROM sites WHERE id = site_id) AS "siteName",
-    type, cause_id AS "causeId",
+    type, version, cause_id AS "causeId",
     CASE WHEN resolved_at IS NULL THEN 'open' ELSE 'resolved' END AS status,
     raised_by AS "raisedBy",
     (SELECT display_name FROM users WHERE id = raised_by) AS "raisedByName",
@@ -95,7 +95,7 @@ export async function updateAlertRow(db, alert) {
     `UPDATE alerts
      SET lat = $2, lng = $3, accuracy_m = $4, checkpoint_id = $5, checkpoint_scanned_at = $6,
        safe_at = $7, acknowledged_at = $8, acknowledged_by = $9, resolved_at = $10,
-       resolved_by = $11
+       resolved_by = $11, version = version + 1
      WHERE id = $1`,
     [
       alert.id,

@@ -17,6 +17,7 @@ export const alertSchema = z
     type: z.string().meta({
       description: `One of ${Object.keys(ALERT_TYPES).join(', ')}. A later release can add types.`,
     }),
+    version: z.int().meta({ description: 'Increases with each change.' }),
     causeId: z
       .guid()
       .nullable()

@@ -1,0 +1,137 @@
+import { listReadableAlertTypes } from '@gatebook/domain/alerts';
+import { isSiteMember } from '@gatebook/domain/roles';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { selectLastSession } from './sessionStore';
+import { listAlerts } from '../api/alerts';
+import { fetchAllPages } from '../api/pagination';
+import { alertCollection, compareAlerts } from '../caching/alertQueries';
+import { isActionReplayed, isActionVisible } from '../offline/actionSelectors';
+import { getActionType } from '../offline/actionTypes';
+import { replayActions } from '../offline/applyPendingActions';
+import { ignoreError } from '../utils/async';
+
+const STORAGE_KEY = 'alerts';
+const MAX_DEVICE_SOS_COUNT = 20;
+
+async function fetchOpenAlerts(client) {
+  try {
+    return (await fetchAllPages((page) => listAlerts(client, page))).items;
+  } catch (error) {
+    // A server that has only the core routes has no alerts.
+    if (error.status === 404) return [];
+    throw error;
+  }
+}
+
+function indexById(alerts) {
+  return new Map(alerts.map((alert) => [alert.id, alert]));
+}
+
+/**
+ * The `openAlerts` of the device's last user, newest first and with the queued actions applied, and
+ * the `deviceSosIds` that this device has raised. They are apart from the cache, which a locked
+ * device closes and which updates screens only every 3 s while a backlog is being sent.
+ */
+export function createAlertStore({ storage, queue, session, credentials }) {
+  const store = createStore(() => ({ openAlerts: [], deviceSosIds: [] }));
+  let serverAlerts = new Map();
+  let replayedActions = [];
+  let startedLoadCount = 0;
+  let appliedLoadNumber = 0;
+
+  const getUser = () => selectLastSession(session.getState()).user;
+
+  function selectAlertActions() {
+    const isAlertAction = (action) => getActionType(action.type).collection === alertCollection;
+    return queue
+      .getState()
+      .actions.filter(isAlertAction)
+      .filter((action) => isActionVisible(action, getUser()) && isActionReplayed(action));
+  }
+
+  function publishAlerts() {
+    replayedActions = selectAlertActions();
+    const alerts = [...replayActions(serverAlerts, replayedActions).values()];
+    store.setState({
+      openAlerts: alerts.filter((alert) => alert.status === 'open').sort(compareAlerts),
+    });
+  }
+
+  /** A storage failure must not stop an alert, and the server can send them again. */
+  function persistState() {
+    const { deviceSosIds } = store.getState();
+    const json = JSON.stringify({ alerts: [...serverAlerts.values()], deviceSosIds });
+    return storage.setItem(STORAGE_KEY, json).catch(ignoreError);
+  }
+
+  async function setServerAlerts(alerts) {
+    if (shallow(serverAlerts, indexById(alerts))) return;
+    serverAlerts = indexById(alerts);
+    publishAlerts();
+    await persistState();
+  }
+
+  /** Responses can arrive in any order. */
+  function selectLatestVersion(alert) {
+    const knownAlert = serverAlerts.get(alert.id);
+    return knownAlert?.version >= alert.version ? knownAlert : alert;
+  }
+
+  async function refreshAlerts() {
+    const userId = getUser()?.id;
+    if (!credentials.hasToken(userId)) return;
+    startedLoadCount += 1;
+    const loadNumber = startedLoadCount;
+    const earlierAlerts = serverAlerts;
+    const alerts = await fetchOpenAlerts(credentials.getClient(userId));
+    if (userId !== getUser()?.id || loadNumber < appliedLoadNumber) return;
+
+    appliedLoadNumber = loadNumber;
+    const addedAlerts = [...serverAlerts.values()].filter(({ id }) => !earlierAlerts.has(id));
+    await setServerAlerts([...addedAlerts, ...alerts.map(selectLatestVersion)]);
+  }
+
+  function removeUnreadableAlerts() {
+    const user = getUser();
+    const isReadable = ({ siteId, type }) =>
+      user && isSiteMember(user, siteId) && listReadableAlertTypes(user).includes(type);
+    setServerAlerts([...serverAlerts.values()].filter(isReadable));
+    publishAlerts();
+  }
+
+  queue.subscribe(() => {
+    if (!shallow(replayedActions, selectAlertActions())) publishAlerts();
+  });
+  session.subscribe((state, previousState) => {
+    if (getUser()?.id !== selectLastSession(previousState).user?.id) removeUnreadableAlerts();
+  });
+
+  return {
+    ...store,
+    refreshAlerts,
+
+    /** Call it before the session is restored. */
+    async loadAlerts() {
+      const storedState = await storage.getItem(STORAGE_KEY).then(JSON.parse).catch(ignoreError);
+      if (!storedState) return;
+      serverAlerts = indexById(storedState.alerts);
+      store.setState({ deviceSosIds: storedState.deviceSosIds });
+    },
+
+    addDeviceSosId(alertId) {
+      store.setState(({ deviceSosIds }) => ({
+        deviceSosIds: [...deviceSosIds, alertId].slice(-MAX_DEVICE_SOS_COUNT),
+      }));
+      persistState();
+    },
+
+    async saveResponse(action, alert) {
+      if (!alert || !isActionVisible(action, getUser())) return;
+      await setServerAlerts([...serverAlerts.values(), selectLatestVersion(alert)]);
+      // A slow response can restore an alert that has been resolved since.
+      refreshAlerts().catch(ignoreError);
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { selectLastSession, selectSite } from './sessionStore';
+import { patrolSessionCollection } from '../caching/patrolQueries';
+import {
+  buildRaiseSosAction,
+  buildSosLastScanAction,
+  buildSosPositionAction,
+} from '../offline/alertActions';
+import { applyPendingActions, getOfflineState } from '../offline/applyPendingActions';
+import { ignoreError } from '../utils/async';
+import { compareDescending } from '../utils/comparators';
+
+function listNamedScans({ scans, checkpoints }) {
+  return scans.map((scan) => ({
+    ...scan,
+    checkpointName: checkpoints.find(({ id }) => id === scan.checkpointId)?.name,
+  }));
+}
+
+function findLastScan(stores, user, siteId) {
+  const scope = { user, siteId, collection: patrolSessionCollection };
+  const [lastScan] = [...applyPendingActions(getOfflineState(stores), scope).values()]
+    .filter((patrolSession) => patrolSession.guardId === user.id)
+    .flatMap(listNamedScans)
+    .sort(compareDescending((scan) => scan.scannedAt));
+  return lastScan;
+}
+
+/** Returns `raiseSos()`, which resolves once the SOS of the device's last user is queued. */
+export function createSosCommand(stores, { createId, location, permissions }) {
+  const { alerts, clock, outbox, session } = stores;
+
+  async function sendLastScan(alert, author) {
+    const lastScan = findLastScan(stores, author, alert.siteId);
+    if (lastScan) await outbox.enqueueAction({ ...buildSosLastScanAction(alert, lastScan), author });
+  }
+
+  /** It requests no permission, because the system's prompt would cover the Call button. */
+  async function sendPosition(alert, author) {
+    if (!(await permissions.isPermissionGranted('location'))) return;
+    const position = await location.readPosition();
+    if (position) await outbox.enqueueAction({ ...buildSosPositionAction(alert, position), author });
+  }
+
+  return async function raiseSos() {
+    const lastSession = selectLastSession(session.getState());
+    const { user: author, siteId } = lastSession;
+    const alert = { id: createId(), siteId };
+    const action = buildRaiseSosAction(alert.id, selectSite(lastSession), {
+      raisedAt: clock.getTimestamp(),
+      isFromLockedDevice: !session.getState().user,
+    });
+    alerts.addDeviceSosId(alert.id);
+    await outbox.enqueueAction({ ...action, author });
+    sendLastScan(alert, author).catch(ignoreError);
+    sendPosition(alert, author).catch(ignoreError);
+  };
+}
