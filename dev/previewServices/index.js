@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { alarm } from './alarm.js';
@@ -15,6 +14,7 @@ import { qrScanner } from './qrScanner.js';
 import { selfieCamera } from './selfieCamera.js';
 import { sharing } from './sharing.js';
 import { textMessages } from './textMessages.js';
+import { storage } from './storage.js';
 import { tokenStorage } from './tokenStorage.js';
 import { appLifecycle } from '../../services/appLifecycle';
 import { videoPlayer } from '../../services/videoPlayer';
@@ -42,7 +42,7 @@ export function createPreviewServices() {
     qrScanner,
     selfieCamera,
     sharing,
-    storage: AsyncStorage,
+    storage,
     // A browser has no cache directory.
     temporaryFiles: { deleteAllFiles: async () => {} },
     textMessages,
