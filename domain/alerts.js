@@ -1,8 +1,8 @@
 import { hasRole } from './roles.js';
 
 /**
- * `minimumRole` is the lowest role that receives the type. A type without `isAudible` is shown
- * without sound or vibration.
+ * Most urgent first. `minimumRole` is the lowest role that receives the type. A type without
+ * `isAudible` is shown without sound or vibration.
  */
 export const ALERT_TYPES = {
   sos: { label: 'SOS', minimumRole: 'guard', isAudible: true },

@@ -34,7 +34,7 @@ function indexById(alerts) {
  * the `deviceSosIds` that this device has raised. They are apart from the cache, which a locked
  * device closes and which updates screens only every 3 s while a backlog is being sent.
  */
-export function createAlertStore({ storage, queue, session, credentials }) {
+export function createAlertStore({ storage, queue, session, credentials, feedback }) {
   const store = createStore(() => ({ openAlerts: [], deviceSosIds: [] }));
   let serverAlerts = new Map();
   let replayedActions = [];
@@ -79,6 +79,17 @@ export function createAlertStore({ storage, queue, session, credentials }) {
     return knownAlert?.version >= alert.version ? knownAlert : alert;
   }
 
+  function isNewSafeReport({ id, safeAt, raisedBy }) {
+    return safeAt && serverAlerts.get(id)?.safeAt === null && raisedBy !== getUser().id;
+  }
+
+  /** The banner of an acknowledged alert is gone, and a locked device shows no names. */
+  function showSafeReport({ isFromLockedDevice, raisedByName, siteName }) {
+    if (!session.getState().user) return;
+    const name = isFromLockedDevice ? 'Whoever raised the SOS' : raisedByName;
+    feedback.showMessage(`${name} at ${siteName} reports being safe`);
+  }
+
   async function refreshAlerts() {
     const userId = getUser()?.id;
     if (!credentials.hasToken(userId)) return;
@@ -89,7 +100,11 @@ export function createAlertStore({ storage, queue, session, credentials }) {
     if (userId !== getUser()?.id || loadNumber < appliedLoadNumber) return;
 
     appliedLoadNumber = loadNumber;
-    const addedAlerts = [...serverAlerts.values()].filter(({ id }) => !earlierAlerts.has(id));
+    alerts.filter(isNewSafeReport).forEach(showSafeReport);
+    // The list can precede an SOS whose own response has arrived meanwhile.
+    const addedAlerts = [...serverAlerts.values()].filter(
+      ({ id }) => !earlierAlerts.has(id) && store.getState().deviceSosIds.includes(id)
+    );
     await setServerAlerts([...addedAlerts, ...alerts.map(selectLatestVersion)]);
   }
 

@@ -1,5 +1,6 @@
 import SigningSecretCard from './SigningSecretCard';
 import TestEventFooter from './TestEventFooter';
+import { formatEvents, getLinkEvents } from './linkEvents';
 import { useSession } from '../../hooks/useSession';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -9,7 +10,9 @@ import ScrollContent from '../common/ScrollContent';
 import SectionTitle from '../common/SectionTitle';
 
 export default function AccessControlScreen({ navigation }) {
-  const url = useSession().site.accessControlRef;
+  const { site } = useSession();
+  const url = site.accessControlRef;
+  const editEvents = () => navigation.navigate('AccessControlEvents');
   const editUrl = () => navigation.navigate('AccessControlUrl');
 
   return (
@@ -21,15 +24,19 @@ export default function AccessControlScreen({ navigation }) {
             <Card>
               <AppText selectable>{url}</AppText>
               <AppText variant="secondary">
-                Each check-in and check-out is sent here. If that fails, the check-in still succeeds
+                The events below are sent here. If that fails, a check-in still succeeds
                 and the server tries again for an hour.
               </AppText>
+            </Card>
+            <SectionTitle title="Events" action={{ label: 'Choose events', onPress: editEvents }} />
+            <Card>
+              <AppText>{formatEvents(getLinkEvents(site))}</AppText>
             </Card>
           </>
         ) : (
           <EmptyState
             title="No access system linked"
-            hint="Add its URL to send it each check-in and check-out at this site."
+            hint="Add its URL to send it each check-in and check-out at this site. You can then add alerts."
             action={{ label: 'Add URL', onPress: editUrl }}
           />
         )}

@@ -16,6 +16,7 @@ const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
 const SNAKE_CASE_PATTERN = /^[a-z]+(_[a-z]+)+$/;
 
 const ENUM_LABELS = {
+  sos: 'SOS',
   ...ROLE_LABELS,
   ...VISIT_STATUS_LABELS,
   ...TIME_ENTRY_KIND_LABELS,

@@ -4,6 +4,7 @@ export const RECORD_TYPE_LABELS = {
   visit: 'Visit',
   visitor: 'Visitor',
   incident: 'Incident',
+  alert: 'Alert',
   patrol_session: 'Patrol',
   time_entry: 'Time entry',
   daily_report: 'Daily report',
@@ -36,6 +37,11 @@ const ACTION_BADGES = {
   end: { label: 'Ended', tone: 'indigo' },
   finish: { label: 'Finished', tone: 'indigo' },
   close: { label: 'Closed', tone: 'indigo' },
+  raise: { label: 'Raised', tone: 'red' },
+  add_location: { label: 'Location added', tone: 'indigo' },
+  report_safe: { label: 'Reported safe', tone: 'green' },
+  acknowledge: { label: 'Acknowledged', tone: 'amber' },
+  resolve: { label: 'Resolved', tone: 'grey' },
   add_scan: { label: 'Scan added', tone: 'amber' },
   remove_scan: { label: 'Scan removed', tone: 'red' },
   add_photo: { label: 'Photo added', tone: 'indigo' },
@@ -52,6 +58,7 @@ const ACTION_BADGES = {
 
 /** Overrides the label that `humanizeIdentifier` derives from a field name. */
 const FIELD_LABELS = {
+  accessControlEvents: 'Events sent',
   accessControlOrigin: 'Access system',
   accessControlStatus: 'Access system',
   accessControlUrlChanged: 'Access system URL changed',
@@ -61,6 +68,7 @@ const FIELD_LABELS = {
   checkInBy: 'Checked in by',
   checkOutAt: 'Checked out',
   checkOutBy: 'Checked out by',
+  checkpointScannedAt: 'Last scan',
   checkpointName: 'Checkpoint',
   checkpointNames: 'Checkpoints',
   deviceAt: 'Time on the device',
@@ -84,6 +92,7 @@ const FIELD_LABELS = {
   quotedFeeMinor: 'Fee shown at the gate',
   reviewedCauses: 'Reviewed for',
   routeName: 'Route',
+  safeAt: 'Reported safe',
   safeCount: 'Marked safe',
   siteIds: 'Sites',
   userId: 'Staff member',

@@ -10,6 +10,8 @@ const VARIANTS = {
   primary: { background: colors.primary, foreground: colors.onPrimary },
   secondary: { background: colors.secondary, foreground: colors.text },
   destructive: tones.red,
+  urgent: { background: tones.red.foreground, foreground: colors.onPrimary },
+  urgentSecondary: { background: colors.card, foreground: tones.red.foreground },
 };
 
 /**

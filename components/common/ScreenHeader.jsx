@@ -7,16 +7,24 @@ import { sizes, spacing } from '../../theme';
 
 /**
  * @param {string} props.title
+ * @param {string} [props.subtitle]
  * @param {React.ReactNode} [props.actions] IconButtons on the right.
  */
-export default function ScreenHeader({ title, actions }) {
+export default function ScreenHeader({ title, subtitle, actions }) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
-      <AppText variant="screenTitle" role="heading" numberOfLines={1} style={styles.title}>
-        {title}
-      </AppText>
+      <View style={styles.title}>
+        <AppText variant="screenTitle" role="heading" numberOfLines={1}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="caption" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
       {actions}
     </View>
   );

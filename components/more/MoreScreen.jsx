@@ -11,6 +11,7 @@ const SECTIONS = [
       { screen: 'TimeClockReview', title: 'Time clock', icon: 'timer-outline', tone: 'green' },
       { screen: 'Reports', title: 'Reports', icon: 'bar-chart-outline', tone: 'violet' },
       { screen: 'Watchlist', title: 'Watchlist', icon: 'hand-left-outline', tone: 'red' },
+      { screen: 'Alerts', title: 'Alerts', icon: 'alert-circle-outline', tone: 'red' },
       { screen: 'AuditLog', title: 'Audit log', icon: 'reader-outline', tone: 'grey' },
     ],
   },

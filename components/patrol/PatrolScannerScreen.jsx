@@ -22,6 +22,6 @@ export default function PatrolScannerScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title="Scan checkpoint">{isScanning && <CheckpointScanner session={session} />}</Screen>
+    <Screen title="Scan checkpoint" hasEmergencyButton>{isScanning && <CheckpointScanner session={session} />}</Screen>
   );
 }

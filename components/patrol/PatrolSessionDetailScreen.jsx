@@ -9,7 +9,7 @@ export default function PatrolSessionDetailScreen({ route }) {
   const { user } = useSession();
   const result = usePatrolSession(route.params.patrolSessionId);
   return (
-    <Screen title={result.items[0]?.routeName ?? 'Patrol'}>
+    <Screen title={result.items[0]?.routeName ?? 'Patrol'} hasEmergencyButton>
       <RecordLoader result={result} recordName="patrol">
         {(session) =>
           session.guardId === user.id && !session.endedAt ? (

@@ -37,6 +37,13 @@ const SECTIONS = [
         tone: 'amber',
       },
       {
+        screen: 'EmergencySettings',
+        title: 'Emergencies',
+        hint: 'Numbers, and who alerts reach',
+        icon: 'call-outline',
+        tone: 'red',
+      },
+      {
         screen: 'AccessControl',
         title: 'Access control',
         hint: 'Link your access system',

@@ -1,7 +1,10 @@
+import AccessControlEventsScreen from '../../components/accessControl/AccessControlEventsScreen';
 import AccessControlScreen from '../../components/accessControl/AccessControlScreen';
 import AccessControlUrlScreen from '../../components/accessControl/AccessControlUrlScreen';
 import AuditEntryScreen from '../../components/audit/AuditEntryScreen';
 import AuditLogScreen from '../../components/audit/AuditLogScreen';
+import EmergencyNumbersScreen from '../../components/emergency/EmergencyNumbersScreen';
+import EmergencySettingsScreen from '../../components/emergency/EmergencySettingsScreen';
 import SettingsScreen from '../../components/settings/SettingsScreen';
 import SiteFormScreen from '../../components/sites/SiteFormScreen';
 import SitesScreen from '../../components/sites/SitesScreen';
@@ -31,4 +34,7 @@ export const administrationScreens = [
 
   { name: 'AccessControl', component: AccessControlScreen, role: 'supervisor' },
   { name: 'AccessControlUrl', component: AccessControlUrlScreen, role: 'supervisor' },
+  { name: 'AccessControlEvents', component: AccessControlEventsScreen, role: 'supervisor' },
+  { name: 'EmergencySettings', component: EmergencySettingsScreen, role: 'supervisor' },
+  { name: 'EmergencyNumbers', component: EmergencyNumbersScreen, role: 'supervisor' },
 ];

@@ -1,6 +1,9 @@
+import AlertDetailScreen from '../../components/alerts/AlertDetailScreen';
+import AlertsScreen from '../../components/alerts/AlertsScreen';
 import DailyReportDetailScreen from '../../components/dailyReports/DailyReportDetailScreen';
 import DailyReportScreen from '../../components/dailyReports/DailyReportScreen';
 import DailyReportsScreen from '../../components/dailyReports/DailyReportsScreen';
+import EmergencyScreen from '../../components/emergency/EmergencyScreen';
 import EditIncidentScreen from '../../components/incidents/EditIncidentScreen';
 import IncidentDetailScreen from '../../components/incidents/IncidentDetailScreen';
 import IncidentsScreen from '../../components/incidents/IncidentsScreen';
@@ -26,8 +29,12 @@ import ShiftsScreen from '../../components/timeClock/ShiftsScreen';
 import TimeClockReviewScreen from '../../components/timeClock/TimeClockReviewScreen';
 import TimeEntryDetailScreen from '../../components/timeClock/TimeEntryDetailScreen';
 
-/** Patrols, incidents, the time clock, daily reports, and their review and export. */
+/** Emergencies, patrols, incidents, the time clock, daily reports, and their review and export. */
 export const guardDutyScreens = [
+  { name: 'Emergency', component: EmergencyScreen },
+  { name: 'AlertDetail', component: AlertDetailScreen },
+  { name: 'Alerts', component: AlertsScreen, role: 'supervisor' },
+
   { name: 'PatrolSessionDetail', component: PatrolSessionDetailScreen },
   { name: 'PatrolScanner', component: PatrolScannerScreen },
   { name: 'PatrolHistory', component: PatrolHistoryScreen },

@@ -9,6 +9,7 @@ const SELECT_ALERTS = `
     CASE WHEN resolved_at IS NULL THEN 'open' ELSE 'resolved' END AS status,
     raised_by AS "raisedBy",
     (SELECT display_name FROM users WHERE id = raised_by) AS "raisedByName",
+    (SELECT work_phone FROM users WHERE id = raised_by) AS "raisedByPhone",
     raised_at AS "raisedAt", received_at AS "receivedAt",
     is_from_locked_device AS "isFromLockedDevice", lat, lng, accuracy_m AS "accuracyM",
     checkpoint_id AS "checkpointId",

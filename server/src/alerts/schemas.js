@@ -25,6 +25,7 @@ export const alertSchema = z
     status: z.enum(ALERT_STATUSES),
     raisedBy: z.guid().nullable(),
     raisedByName: z.string().nullable(),
+    raisedByPhone: z.string().nullable(),
     raisedAt: z.iso.datetime(),
     receivedAt: z.iso.datetime(),
     isFromLockedDevice: z

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+
+import AlertBanner from './AlertBanner';
+import { isAudibleAlert, isDeviceMuted, selectInterruptingAlerts } from './alertRules';
+import { useServices } from '../../contexts/storesContext';
+import { useAlerts, useLastSession } from '../../hooks/useAlerts';
+
+/**
+ * Shows the most urgent alert and plays the alarm. It is a sibling of the navigator and of the
+ * portal host, so it is visible with any dialog or sheet, and it neither covers nor unmounts one.
+ */
+export default function AlertLayer() {
+  const { alarm } = useServices();
+  const { openAlerts, deviceSosIds } = useAlerts();
+  const { user, isLocked } = useLastSession();
+  // Nobody can acknowledge on a locked device, so it only stops its own sound.
+  const [silencedIds, setSilencedIds] = useState([]);
+
+  const viewer = { user, isLocked, deviceSosIds };
+  const alerts = user ? selectInterruptingAlerts(openAlerts, viewer) : [];
+  const isAlarmOn =
+    !isDeviceMuted(openAlerts, viewer) &&
+    alerts.some((alert) => isAudibleAlert(alert, viewer) && !silencedIds.includes(alert.id));
+
+  useEffect(() => (isAlarmOn ? alarm.startAlarm() : undefined), [alarm, isAlarmOn]);
+
+  if (alerts.length === 0) return null;
+  return (
+    <AlertBanner
+      key={alerts[0].id}
+      alert={alerts[0]}
+      otherAlertCount={alerts.length - 1}
+      onSilence={isAlarmOn ? () => setSilencedIds(alerts.map(({ id }) => id)) : undefined}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { ALERT_TYPES } from '@gatebook/domain/alerts';
+
+/**
+ * @typedef {object} Viewer
+ * @property {object} user The active user, or the last user of a locked device.
+ * @property {boolean} isLocked
+ * @property {string[]} deviceSosIds
+ */
+
+const LOCKED_DEVICE_TYPES = ['sos', 'evacuation'];
+
+/** Whether the viewer raised the SOS on this device. */
+export function isOwnSos(alert, { user, deviceSosIds }) {
+  return alert.raisedBy === user.id && deviceSosIds.includes(alert.id);
+}
+
+export function needsAcknowledgement(alert, viewer) {
+  return (
+    alert.status === 'open' &&
+    !alert.acknowledgedAt &&
+    !alert.acknowledgements.some(({ userId }) => userId === viewer.user.id) &&
+    !isOwnSos(alert, viewer)
+  );
+}
+
+function isInterrupting(alert, viewer) {
+  if (viewer.isLocked && !LOCKED_DEVICE_TYPES.includes(alert.type)) return false;
+  // A supervisor who dismissed their own evacuation would silence it on every other device.
+  const isOwnEvacuation = alert.type === 'evacuation' && alert.raisedBy === viewer.user.id;
+  return !isOwnEvacuation && needsAcknowledgement(alert, viewer);
+}
+
+/** An unknown type has the lowest priority. */
+function getPriority({ type }) {
+  return Object.keys(ALERT_TYPES).reverse().indexOf(type);
+}
+
+/**
+ * The alerts that show over the screen, most urgent first.
+ *
+ * @param {Viewer} viewer
+ */
+export function selectInterruptingAlerts(openAlerts, viewer) {
+  return openAlerts
+    .filter((alert) => isInterrupting(alert, viewer))
+    .sort((first, second) => getPriority(second) - getPriority(first));
+}
+
+/** Any sound could reveal someone who has raised an SOS on this device and is hiding. */
+export function isDeviceMuted(openAlerts, { deviceSosIds }) {
+  return openAlerts.some((alert) => deviceSosIds.includes(alert.id) && !alert.safeAt);
+}
+
+export function isAudibleAlert(alert, { user, deviceSosIds }) {
+  const isCausedByViewer =
+    alert.type === 'sos' ? deviceSosIds.includes(alert.id) : alert.raisedBy === user.id;
+  return Boolean(ALERT_TYPES[alert.type]?.isAudible) && !isCausedByViewer;
+}

@@ -1,0 +1,76 @@
+import { ALERT_TYPES } from '@gatebook/domain/alerts';
+
+import { formatDuration } from '../../utils/dates';
+import { humanizeIdentifier, joinParts } from '../../utils/text';
+
+const MIN_LATE_DELAY_MS = 60_000;
+
+export function getAlertTypeLabel({ type }) {
+  return ALERT_TYPES[type]?.label ?? humanizeIdentifier(type);
+}
+
+export function getAlertTitle(alert) {
+  if (alert.type !== 'sos') return getAlertTypeLabel(alert);
+  return `SOS from ${alert.isFromLockedDevice ? 'a locked device' : alert.raisedByName}`;
+}
+
+export function formatSeconds(seconds) {
+  return seconds < 60 ? `${Math.floor(seconds)} s` : formatDuration(Math.floor(seconds / 60));
+}
+
+export function formatPosition({ lat, lng, accuracyM }) {
+  if (typeof lat !== 'number') return null;
+  const accuracyText = accuracyM ? ` (within ${Math.ceil(accuracyM)} m)` : '';
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}${accuracyText}`;
+}
+
+export function formatLastScan({ checkpointName, checkpointScannedAt }, formatTime) {
+  return checkpointName ? `${checkpointName}, ${formatTime(checkpointScannedAt)}` : null;
+}
+
+function formatRaisedTime({ raisedAt, receivedAt }, formatTime) {
+  const delayMs = Date.parse(receivedAt) - Date.parse(raisedAt);
+  const isLate = delayMs >= MIN_LATE_DELAY_MS;
+  const delayText = isLate ? `, arrived ${formatSeconds(delayMs / 1000)} later` : '';
+  return `Raised ${formatTime(raisedAt)}${delayText}`;
+}
+
+export function summarizeAlert(alert, formatTime) {
+  const lastScanText = formatLastScan(alert, formatTime);
+  return joinParts(
+    formatRaisedTime(alert, formatTime),
+    alert.type !== 'sos' && alert.raisedByName,
+    alert.isFromLockedDevice && `last used by ${alert.raisedByName}`,
+    lastScanText && `last scan: ${lastScanText}`,
+    alert.safeAt && `safe since ${formatTime(alert.safeAt)}`
+  );
+}
+
+export function buildSosMessage(alert, formatTime) {
+  const lastScanText = formatLastScan(alert, formatTime);
+  const positionText = formatPosition(alert);
+  return [
+    `${getAlertTitle(alert)} at ${alert.siteName}, ${formatTime(alert.raisedAt)}. I need help.`,
+    lastScanText && `Last scan: ${lastScanText}.`,
+    positionText && `Position: ${positionText}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function getAlertBadge(alert) {
+  if (alert.status === 'resolved') return { label: 'Resolved', tone: 'grey' };
+  if (!alert.receivedAt) return { label: 'Not delivered yet', tone: 'red' };
+  if (alert.safeAt) return { label: 'Reported safe', tone: 'green' };
+  if (alert.acknowledgedAt) return { label: 'Acknowledged', tone: 'amber' };
+  return { label: 'Needs a supervisor', tone: 'red' };
+}
+
+export function formatResponseTimes({ secondsToAcknowledge, secondsToResolve }) {
+  return joinParts(
+    secondsToAcknowledge === null
+      ? 'Not acknowledged'
+      : `Acknowledged in ${formatSeconds(secondsToAcknowledge)}`,
+    secondsToResolve !== null && `resolved in ${formatSeconds(secondsToResolve)}`
+  );
+}
