@@ -49,7 +49,7 @@ export default function AccessControlEventsScreen() {
             key={type}
             label={EVENT_LABELS[type]}
             isChecked={field.value.includes(type)}
-            onPress={() => toggleEvent(type)}
+            onChange={() => toggleEvent(type)}
           />
         ))}
       </Panel>

@@ -19,7 +19,7 @@ export default function EmergencyNumberFields({ index, onRemove }) {
         <CheckboxRow
           label="Receives text messages"
           isChecked={field.value}
-          onPress={() => field.onChange(!field.value)}
+          onChange={field.onChange}
         />
       </Panel>
     </>

@@ -1,3 +1,5 @@
+import { DEFAULT_ACCESS_CONTROL_EVENTS } from '@gatebook/domain/accessControlFields';
+
 const SELECT_SITES = `
   SELECT id, name, timezone, geofence_lat AS "geofenceLat", geofence_lng AS "geofenceLng",
     geofence_radius_m AS "geofenceRadiusM", access_control_ref AS "accessControlRef",
@@ -13,8 +15,8 @@ function getSiteValues(site) {
     site.geofenceLng,
     site.geofenceRadiusM,
     site.accessControlRef,
-    site.accessControlEvents,
-    JSON.stringify(site.emergencyNumbers),
+    site.accessControlEvents ?? DEFAULT_ACCESS_CONTROL_EVENTS,
+    JSON.stringify(site.emergencyNumbers ?? []),
   ];
 }
 

@@ -1,4 +1,3 @@
-import { DEFAULT_ACCESS_CONTROL_EVENTS } from '@gatebook/domain/accessControlFields';
 import { isNameTaken } from '@gatebook/domain/names';
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 
@@ -21,7 +20,6 @@ import {
 } from './queries.js';
 
 const ADMIN_FIELDS = ['name', 'timezone'];
-const SITE_DEFAULTS = { accessControlEvents: DEFAULT_ACCESS_CONTROL_EVENTS, emergencyNumbers: [] };
 
 function requireOwnSite(user, site) {
   if (!site || !isSiteMember(user, site.id)) throw new ApiError('not_found');
@@ -64,7 +62,7 @@ async function requireUniqueName(db, site) {
 
 export async function createSite(db, user, id, fields) {
   await requireDatabaseTimezone(db, fields.timezone);
-  const site = { ...SITE_DEFAULTS, ...fields, id };
+  const site = { ...fields, id };
   await requireUniqueName(db, site);
   await insertSite(db, site);
   await insertMemberships(db, user.id, [site.id]);

@@ -32,6 +32,7 @@ export const PERMISSION_TABLE = {
   getSite:                        [401, 200, 200, 200, 200, 404],
   updateSite:                     [401, 403, 403, 403, 200, 404],
   'updateSite (geofence, link)':  [401, 403, 403, 200, 200, 404],
+  'updateSite (emergencies)':     [401, 403, 403, 200, 200, 404],
   deleteSite:                     [401, 403, 403, 403, 204, 404],
   getAccessControlSecret:         [401, 403, 403, 200, 200, 404],
   replaceAccessControlSecret:     [401, 403, 403, 200, 200, 404],
@@ -120,6 +121,17 @@ export const PERMISSION_TABLE = {
   'uploadMedia (selfie)':         [401, 201, 403, 403, 403, 404],
   'getMedia (selfie)':            [401, 200, 403, 200, 200, 404],
   'getMediaThumbnail (selfie)':   [401, 200, 403, 200, 200, 404],
+
+  // Alert
+  listAlerts:                     [401, 200, 200, 200, 200, 403],
+  'listAlerts (no siteId)':       [401, 200, 200, 200, 200, 200],
+  raiseSos:                       [401, 201, 201, 201, 201, 403],
+  getAlert:                       [401, 200, 200, 200, 200, 404],
+  'getAlert (incident)':          [401, 404, 404, 200, 200, 404],
+  addSosLocation:                 [401, 200, 403, 403, 403, 404],
+  reportSafe:                     [401, 200, 403, 403, 403, 404],
+  acknowledgeAlert:               [401, 200, 200, 200, 200, 404],
+  resolveAlert:                   [401, 403, 403, 200, 200, 404],
 
   // Incident and its photos
   listIncidents:                  [401, 200, 200, 200, 200, 403],

@@ -1,6 +1,7 @@
 import { createSite, createUser, getSuccessBody } from '../fixtures.js';
 import { openApiDocument } from '../openApiAssertions.js';
 import { accountRequests } from './accountRequests.js';
+import { alertRequests } from './alertRequests.js';
 import { incidentRequests } from './incidentRequests.js';
 import { patrolRequests } from './patrolRequests.js';
 import { reportRequests } from './reportRequests.js';
@@ -24,6 +25,7 @@ const REQUEST_BUILDERS = {
   ...patrolRequests,
   ...timeClockRequests,
   ...incidentRequests,
+  ...alertRequests,
   ...rollCallRequests,
   ...reportRequests,
   ...videoRequests,

@@ -37,6 +37,12 @@ export const siteRequests = {
     body: { name: createUniqueName('East Wharf'), timezone: 'Europe/Berlin' },
   }),
   'updateSite (geofence, link)': defineRecordRequest(getSite, { body: { ...GEOFENCE, ...LINK } }),
+  'updateSite (emergencies)': defineRecordRequest(getSite, {
+    body: {
+      accessControlEvents: ['alert.raised'],
+      emergencyNumbers: [{ name: 'Police', phone: '999', acceptsTextMessages: false }],
+    },
+  }),
   deleteSite: defineRecordRequest(getSite),
 
   getAccessControlSecret: defineRecordRequest(getSite),
