@@ -11,6 +11,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import AlertLayer from './components/alerts/AlertLayer';
 import LaunchScreen from './components/auth/LaunchScreen';
 import AppSnackbar from './components/common/AppSnackbar';
 import ConfirmDialog from './components/common/ConfirmDialog';
@@ -39,6 +40,7 @@ export default function App({ services }) {
           <StoresProvider services={services}>
             {/* Inside the stores, so that the queue is still sent after a screen has crashed. */}
             <ErrorBoundary crashReporter={services.crashReporter}>
+              <AlertLayer />
               <PaperProvider theme={paperTheme}>
                 <StatusBar style="dark" />
                 {areFontsLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}

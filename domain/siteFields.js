@@ -1,4 +1,8 @@
-import { MAX_EMERGENCY_NUMBER_COUNT, MAX_GEOFENCE_RADIUS_M, MIN_GEOFENCE_RADIUS_M } from './limits.js';
+import {
+  MAX_EMERGENCY_NUMBER_COUNT,
+  MAX_GEOFENCE_RADIUS_M,
+  MIN_GEOFENCE_RADIUS_M,
+} from './limits.js';
 import { createNumberRange } from './numberFields.js';
 import { createTextFields } from './textFields.js';
 

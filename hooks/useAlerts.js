@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '../contexts/storesContext';
-import { selectLastSession, selectSite } from '../stores/sessionStore';
+import { selectLastSession } from '../stores/lastSession';
+import { selectSite } from '../stores/sessionStore';
 import { formatTimestamp, getLocalDate } from '../utils/dates';
 
 /** Returns `{openAlerts, deviceSosIds}`. */

@@ -21,7 +21,11 @@ function getAcknowledgementChanges(alert, { userId, userName, payload }) {
   const isFirstSupervisor = payload.isSupervisor && !alert.acknowledgedAt;
   return {
     acknowledgements: [...alert.acknowledgements, { userId, userName, acknowledgedAt }],
-    ...(isFirstSupervisor && { acknowledgedAt, acknowledgedBy: userId, acknowledgedByName: userName }),
+    ...(isFirstSupervisor && {
+      acknowledgedAt,
+      acknowledgedBy: userId,
+      acknowledgedByName: userName,
+    }),
   };
 }
 

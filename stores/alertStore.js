@@ -3,7 +3,7 @@ import { isSiteMember } from '@gatebook/domain/roles';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { selectLastSession } from './sessionStore';
+import { selectLastSession } from './lastSession';
 import { listAlerts } from '../api/alerts';
 import { fetchAllPages } from '../api/pagination';
 import { alertCollection, compareAlerts } from '../caching/alertQueries';

@@ -1,4 +1,5 @@
 import { showActionResult } from './actionFeedback';
+import { createAlertStore } from './alertStore';
 import { createChangeNotifier } from './changeNotifier';
 import { createConnectionStore } from './connectionStore';
 import { createCredentials } from './credentials';
@@ -6,6 +7,7 @@ import { createFeedbackStore } from './feedbackStore';
 import { createFormDraftStore } from './formDraftStore';
 import { createServerClock } from './serverClock';
 import { createSessionStore } from './sessionStore';
+import { createSosCommand } from './sos';
 import { createSyncStore } from './syncStore';
 import { createApiClient } from '../api/client';
 import { createCacheStore } from '../caching/cacheStore';
@@ -54,6 +56,7 @@ export function createStores(services) {
   const photoStore = createPhotoStore({ services, queue, session, credentials });
   const stores = {
     acknowledged,
+    alerts: createAlertStore({ storage, queue, session, credentials, feedback }),
     cache,
     changeNotifier: createChangeNotifier({ cache, acknowledged, queue }),
     clock,
@@ -72,6 +75,7 @@ export function createStores(services) {
     onActionResult: (action, result) => showActionResult(stores, action, result),
   });
   const sync = createSyncStore({ ...stores, services, outbox });
+  const raiseSos = createSosCommand({ ...stores, outbox }, services);
   const formDrafts = createFormDraftStore({ ...stores, services });
 
   function deleteTemporaryFiles() {
@@ -97,9 +101,10 @@ export function createStores(services) {
     await Promise.all([clock.loadOffset(), queue.loadActions(), credentials.loadTokens()]);
     await loadDraftsAndDeleteUnusedFiles();
     await outbox.queueFollowUps().catch(ignoreError);
+    await stores.alerts.loadAlerts();
     await acknowledged.loadActions();
     await session.restoreSession();
   }
 
-  return { ...stores, formDrafts, outbox, sync, loadStores };
+  return { ...stores, formDrafts, outbox, raiseSos, sync, loadStores };
 }

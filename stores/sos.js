@@ -1,4 +1,5 @@
-import { selectLastSession, selectSite } from './sessionStore';
+import { selectLastSession } from './lastSession';
+import { selectSite } from './sessionStore';
 import { patrolSessionCollection } from '../caching/patrolQueries';
 import {
   buildRaiseSosAction,
@@ -31,14 +32,16 @@ export function createSosCommand(stores, { createId, location, permissions }) {
 
   async function sendLastScan(alert, author) {
     const lastScan = findLastScan(stores, author, alert.siteId);
-    if (lastScan) await outbox.enqueueAction({ ...buildSosLastScanAction(alert, lastScan), author });
+    if (lastScan)
+      await outbox.enqueueAction({ ...buildSosLastScanAction(alert, lastScan), author });
   }
 
   /** It requests no permission, because the system's prompt would cover the Call button. */
   async function sendPosition(alert, author) {
     if (!(await permissions.isPermissionGranted('location'))) return;
     const position = await location.readPosition();
-    if (position) await outbox.enqueueAction({ ...buildSosPositionAction(alert, position), author });
+    if (position)
+      await outbox.enqueueAction({ ...buildSosPositionAction(alert, position), author });
   }
 
   return async function raiseSos() {

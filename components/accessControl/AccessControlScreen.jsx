@@ -24,8 +24,8 @@ export default function AccessControlScreen({ navigation }) {
             <Card>
               <AppText selectable>{url}</AppText>
               <AppText variant="secondary">
-                The events below are sent here. If that fails, a check-in still succeeds
-                and the server tries again for an hour.
+                The events below are sent here. If that fails, a check-in still succeeds and the
+                server tries again for an hour.
               </AppText>
             </Card>
             <SectionTitle title="Events" action={{ label: 'Choose events', onPress: editEvents }} />

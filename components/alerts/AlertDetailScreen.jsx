@@ -18,7 +18,9 @@ export default function AlertDetailScreen({ route }) {
 
   return (
     <Screen title="Alert">
-      <RecordLoader result={openAlert ? { ...result, items: [openAlert] } : result} recordName="alert">
+      <RecordLoader
+        result={openAlert ? { ...result, items: [openAlert] } : result}
+        recordName="alert">
         {(alert) => (
           <>
             <ScrollContent onRefresh={result.refreshQuery}>

@@ -24,7 +24,8 @@ export default function AlertFooter({ alert }) {
       message: 'It ends on every device, and cannot be opened again.',
       confirmLabel: 'Resolve',
     });
-    if (isConfirmed) await outbox.enqueueAction(buildResolveAlertAction(alert, clock.getTimestamp()));
+    if (isConfirmed)
+      await outbox.enqueueAction(buildResolveAlertAction(alert, clock.getTimestamp()));
   });
 
   if (!canAcknowledge && !canResolve) return null;

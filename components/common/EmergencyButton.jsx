@@ -21,6 +21,10 @@ export default function EmergencyButton({ isNarrow = false, style }) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'center', borderRadius: radii.round, backgroundColor: tones.red.background },
+  button: {
+    alignItems: 'center',
+    borderRadius: radii.round,
+    backgroundColor: tones.red.background,
+  },
   wide: { paddingHorizontal: spacing.gutter },
 });

@@ -34,7 +34,13 @@ export default function Screen({
       edges={isTabRoot ? TAB_ROOT_EDGES : undefined}
       style={[styles.screen, isHidden && styles.hidden]}>
       {title ? (
-        <ScreenHeader title={title} subtitle={subtitle} actions={hasEmergencyButton ? <EmergencyButton style={styles.emergency} /> : headerActions} />
+        <ScreenHeader
+          title={title}
+          subtitle={subtitle}
+          actions={
+            hasEmergencyButton ? <EmergencyButton style={styles.emergency} /> : headerActions
+          }
+        />
       ) : (
         <TabHeader actions={headerActions} />
       )}

@@ -23,13 +23,18 @@ export default function EmergencyFooter({ sos }) {
       confirmLabel: 'I am safe',
     });
     if (!isConfirmed) return;
-    await outbox.enqueueAction({ ...buildReportSafeAction(sos, clock.getTimestamp()), author: user });
+    await outbox.enqueueAction({
+      ...buildReportSafeAction(sos, clock.getTimestamp()),
+      author: user,
+    });
   });
 
   if (!canRaiseSos && !canReportSafe) return null;
   return (
     <ScreenFooter>
-      {canReportSafe && <ActionButton label="I am safe now" variant="secondary" onPress={reportSafe} />}
+      {canReportSafe && (
+        <ActionButton label="I am safe now" variant="secondary" onPress={reportSafe} />
+      )}
       {canRaiseSos && <SosButton />}
     </ScreenFooter>
   );

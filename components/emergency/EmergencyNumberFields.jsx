@@ -13,7 +13,12 @@ export default function EmergencyNumberFields({ index, onRemove }) {
   return (
     <>
       <SectionTitle title={`Number ${index + 1}`} action={{ label: 'Remove', onPress: onRemove }} />
-      <FormTextField name={`${path}.name`} label="Who answers" isRequired nextField={`${path}.phone`} />
+      <FormTextField
+        name={`${path}.name`}
+        label="Who answers"
+        isRequired
+        nextField={`${path}.phone`}
+      />
       <FormTextField name={`${path}.phone`} label="Phone" isRequired inputMode="tel" />
       <Panel>
         <CheckboxRow

@@ -49,7 +49,12 @@ export default function EmergencyNumbersScreen() {
         <EmergencyNumberFields key={id} index={index} onRemove={() => remove(index)} />
       ))}
       {fields.length < MAX_EMERGENCY_NUMBER_COUNT && (
-        <ActionButton label="Add a number" icon="add" variant="secondary" onPress={() => append(EMPTY_NUMBER)} />
+        <ActionButton
+          label="Add a number"
+          icon="add"
+          variant="secondary"
+          onPress={() => append(EMPTY_NUMBER)}
+        />
       )}
     </FormScreen>
   );

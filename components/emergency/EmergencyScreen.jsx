@@ -32,7 +32,10 @@ export default function EmergencyScreen() {
           <EmergencyNumberCard key={index} number={number} messageText={messageText} />
         ))}
         {numbers.length === 0 && (
-          <Notice tone="grey" text="This site has no emergency numbers yet. A supervisor adds them in Settings." />
+          <Notice
+            tone="grey"
+            text="This site has no emergency numbers yet. A supervisor adds them in Settings."
+          />
         )}
         {!isLocked && (
           <>

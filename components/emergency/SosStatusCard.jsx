@@ -46,7 +46,9 @@ export default function SosStatusCard({ sos, numbers, messageText }) {
   const composeText = useTextComposer();
   const needsOtherHelp = sos.acknowledgements.length === 0 && !sos.safeAt;
   const [firstNumber] = numbers;
-  const textPhones = numbers.filter((number) => number.acceptsTextMessages).map(({ phone }) => phone);
+  const textPhones = numbers
+    .filter((number) => number.acceptsTextMessages)
+    .map(({ phone }) => phone);
 
   return (
     <Card aria-live="polite" style={styles.card}>

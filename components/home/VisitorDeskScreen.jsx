@@ -11,7 +11,6 @@ import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 import { useIsTablet } from '../common/useIsTablet';
 import ReplacedReportReminders from '../dailyReports/ReplacedReportReminders';
-import RollCallButton from '../rollCall/RollCallButton';
 
 export default function VisitorDeskScreen() {
   const { sync } = useStores();
@@ -19,7 +18,7 @@ export default function VisitorDeskScreen() {
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
 
   return (
-    <Screen isTabRoot headerActions={<RollCallButton />}>
+    <Screen isTabRoot>
       <ScrollContent isFullWidth onRefresh={sync.syncWithServer}>
         <View style={isTablet ? styles.tabletLayout : styles.phoneLayout}>
           <View style={columnStyle}>

@@ -22,6 +22,8 @@ export default function PatrolScannerScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title="Scan checkpoint" hasEmergencyButton>{isScanning && <CheckpointScanner session={session} />}</Screen>
+    <Screen title="Scan checkpoint" hasEmergencyButton>
+      {isScanning && <CheckpointScanner session={session} />}
+    </Screen>
   );
 }

@@ -12,7 +12,8 @@ const MAX_OTHER_SITE_COUNT = 5;
 const LONG_TIMEOUT_MS = MAX_SYNC_TIMEOUT_SECONDS * 1000 + REQUEST_TIMEOUT_MS;
 
 /** Pulls the records that the signed-in user needs offline: their sites' and their own. */
-export function createSitePuller({ session, cache, acknowledged, clock, loadQuery, onUserChange }) {
+export function createSitePuller(stores) {
+  const { session, cache, acknowledged, clock, loadQuery, onUserChange } = stores;
   const changeFeed = createChangeFeed({ cache, acknowledged, clock });
   let loadedUserVersion;
 
@@ -27,10 +28,12 @@ export function createSitePuller({ session, cache, acknowledged, clock, loadQuer
   }
 
   async function loadPersonalRecords(client) {
+    // The first request, because a device opens only a few connections at a time.
+    const alertLoad = stores.alerts.refreshAlerts();
     const loads = pinPersonalQueries().map((query) =>
       loadQuery(client, query, { needsNewRequest: true })
     );
-    await Promise.all([session.refreshSession(), ...loads]);
+    await Promise.all([alertLoad, session.refreshSession(), ...loads]);
   }
 
   async function pullSelectedSite({ isLongPoll, isRetry, signal }) {

@@ -26,10 +26,14 @@ test('raises no alert for a high incident', async ({ guard, supervisor }) => {
   expect(await listAlerts(supervisor)).toEqual([]);
 });
 
-test('raises one alert for an incident that becomes critical twice', async ({ guard, supervisor }) => {
+test('raises one alert for an incident that becomes critical twice', async ({
+  guard,
+  supervisor,
+}) => {
   const incident = await createIncident(guard, { severity: 'low' });
 
-  for (const severity of ['critical', 'low', 'critical']) await setSeverity(guard, incident, severity);
+  for (const severity of ['critical', 'low', 'critical'])
+    await setSeverity(guard, incident, severity);
 
   expect(await listAlerts(supervisor)).toHaveLength(1);
 });
@@ -37,7 +41,9 @@ test('raises one alert for an incident that becomes critical twice', async ({ gu
 test('resolves the alert when a supervisor closes its incident', async ({ guard, supervisor }) => {
   await closeIncident(supervisor, await createIncident(guard, { severity: 'critical' }));
 
-  expect(await listAlerts(supervisor, { status: 'resolved' })).toMatchObject([{ resolvedBy: supervisor.id }]);
+  expect(await listAlerts(supervisor, { status: 'resolved' })).toMatchObject([
+    { resolvedBy: supervisor.id },
+  ]);
 });
 
 test('keeps the alert open when a guard deletes its incident', async ({ guard, supervisor }) => {
@@ -48,7 +54,10 @@ test('keeps the alert open when a guard deletes its incident', async ({ guard, s
   expect(await listAlerts(supervisor)).toHaveLength(1);
 });
 
-test("raises a watchlist_admission alert without the visitor's name", async ({ guard, supervisor }) => {
+test("raises a watchlist_admission alert without the visitor's name", async ({
+  guard,
+  supervisor,
+}) => {
   await createWatchlistEntry(supervisor, { fullName: 'Noemi Diaz' });
   await createWalkIn(guard, { visitor: buildVisitor('Noemi Diaz') });
 

@@ -7,7 +7,9 @@ import { createWalkIn } from '../support/visitFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 function chooseEvents(supervisor, accessControlEvents) {
-  return getSuccessBody(supervisor.patch(`/sites/${supervisor.siteIds[0]}`, { accessControlEvents }));
+  return getSuccessBody(
+    supervisor.patch(`/sites/${supervisor.siteIds[0]}`, { accessControlEvents })
+  );
 }
 
 test('sends no alert event to a link with the default events', async ({ guard, receiver }) => {
@@ -40,7 +42,11 @@ test('retries alert.raised with the same webhook-id', async ({ guard, supervisor
   expect(receiver.requests).toMatchObject([expectedRequest, expectedRequest]);
 });
 
-test('sends no visit event to a link with only alert events', async ({ guard, supervisor, receiver }) => {
+test('sends no visit event to a link with only alert events', async ({
+  guard,
+  supervisor,
+  receiver,
+}) => {
   await chooseEvents(supervisor, ['alert.raised']);
 
   const visit = await createWalkIn(guard);

@@ -13,7 +13,12 @@ function addSeconds(timestamp, secondCount) {
   return new Date(Date.parse(timestamp) + secondCount * 1000).toISOString();
 }
 
-test("lists the open alerts of all the user's sites", async ({ site, otherSite, guard, otherSiteAdmin }) => {
+test("lists the open alerts of all the user's sites", async ({
+  site,
+  otherSite,
+  guard,
+  otherSiteAdmin,
+}) => {
   const supervisor = await createUser('supervisor', [site, otherSite]);
   const earlierSos = await raiseSos(guard, { raisedAt: TIMESTAMP });
   const laterSos = await raiseSos(otherSiteAdmin);
@@ -22,7 +27,11 @@ test("lists the open alerts of all the user's sites", async ({ site, otherSite, 
   expect(await listAlerts(guard)).toEqual([earlierSos]);
 });
 
-test('ends the long poll of a supervisor who follows another site', async ({ site, otherSite, guard }) => {
+test('ends the long poll of a supervisor who follows another site', async ({
+  site,
+  otherSite,
+  guard,
+}) => {
   const supervisor = await createUser('supervisor', [site, otherSite]);
   const feed = await createFeedClient(supervisor, otherSite);
   const previousVersion = feed.userVersion;
@@ -49,7 +58,11 @@ test('keeps the last scan when the position follows', async ({ guard, supervisor
 
   const alert = await postAlertStep(guard, sos, 'location', { position: POSITION });
 
-  expect(alert).toMatchObject({ ...POSITION, checkpointName: 'Generator room', checkpointScannedAt: TIMESTAMP });
+  expect(alert).toMatchObject({
+    ...POSITION,
+    checkpointName: 'Generator room',
+    checkpointScannedAt: TIMESTAMP,
+  });
 });
 
 test("ignores a scan of another site's checkpoint", async ({ guard, otherSiteAdmin }) => {
@@ -61,10 +74,16 @@ test("ignores a scan of another site's checkpoint", async ({ guard, otherSiteAdm
   expect(alert).toMatchObject({ ...POSITION, checkpointName: null });
 });
 
-test("records a guard's acknowledgement without setting acknowledgedAt", async ({ guard, otherGuard }) => {
+test("records a guard's acknowledgement without setting acknowledgedAt", async ({
+  guard,
+  otherGuard,
+}) => {
   const alert = await postAlertStep(otherGuard, await raiseSos(guard), 'acknowledge');
 
-  expect(alert).toMatchObject({ acknowledgedAt: null, acknowledgements: [{ userId: otherGuard.id }] });
+  expect(alert).toMatchObject({
+    acknowledgedAt: null,
+    acknowledgements: [{ userId: otherGuard.id }],
+  });
 });
 
 test('keeps the first supervisor as acknowledgedBy', async ({ guard, supervisor, admin }) => {
@@ -86,7 +105,9 @@ test('leaves an SOS open and unacknowledged after a safe report', async ({ guard
 
 test('lists a resolved alert with its response times', async ({ guard, supervisor }) => {
   const sos = await raiseSos(guard);
-  await postAlertStep(supervisor, sos, 'acknowledge', { acknowledgedAt: addSeconds(sos.raisedAt, 45) });
+  await postAlertStep(supervisor, sos, 'acknowledge', {
+    acknowledgedAt: addSeconds(sos.raisedAt, 45),
+  });
   await postAlertStep(supervisor, sos, 'resolve', { resolvedAt: addSeconds(sos.raisedAt, 120) });
 
   expect(await listAlerts(supervisor)).toEqual([]);

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { listAlerts, raiseSos } from '../alertFixtures.js';
 import { createIncident } from '../incidentFixtures.js';
-import { defineRecordRequest, LATER_TIMESTAMP, TIMESTAMP, buildListRequest } from './commonValues.js';
+import {
+  defineRecordRequest,
+  LATER_TIMESTAMP,
+  TIMESTAMP,
+  buildListRequest,
+} from './commonValues.js';
 
 function createSos({ guard }) {
   return raiseSos(guard, { raisedAt: TIMESTAMP });
