@@ -40,6 +40,13 @@ export class AppPage {
     return this.getButton(name).click();
   }
 
+  async holdButtonUntil(name, resultLocator) {
+    await this.getButton(name).hover();
+    await this.page.mouse.down();
+    await resultLocator.waitFor();
+    await this.page.mouse.up();
+  }
+
   pressDialogButton(name) {
     return this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
   }

@@ -1,3 +1,4 @@
+import { seedAlerts } from './alerts.js';
 import { seedDailyReports } from './dailyReports.js';
 import { seedIncidents } from './incidents.js';
 import { seedPatrols } from './patrols.js';
@@ -15,4 +16,5 @@ export async function seedSampleData(staffedSite) {
   await seedDailyReports(staffedSite);
   await seedWatchlist(staffedSite);
   await seedRollCalls(staffedSite);
+  await seedAlerts(staffedSite);
 }

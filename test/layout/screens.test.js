@@ -13,6 +13,7 @@ import {
   createUniqueName,
   openApiSession,
 } from '../../dev/localServer/apiSession';
+import { postSos } from '../../dev/sampleData/alerts';
 import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
 import { stackScreens } from '../../navigation/screens';
 import {
@@ -116,6 +117,21 @@ describe('with a site', () => {
     await screen.findByText('Changed by someone else');
 
     expect(await checkLayout('EditConflictScreen')).toEqual([]);
+  });
+
+  test('AlertBanner and the status of an SOS have a valid layout', async () => {
+    const { user } = layoutSite;
+    await openScreen('Emergency');
+    fireEvent(await screen.findByLabelText('Hold for SOS'), 'accessibilityAction');
+    await screen.findByText(/^Reached the server/);
+    await postSos(user, { isFromLockedDevice: true });
+    await screen.findByLabelText('I am on it');
+
+    const violations = await checkLayout('AlertBanner');
+
+    // The next tests share the site.
+    for (const { id } of (await user.get('/alerts')).items) await user.post(`/alerts/${id}/resolve`);
+    expect(violations).toEqual([]);
   });
 
   test('Clock has a valid layout offline and outside the geofence', async () => {

@@ -1,0 +1,11 @@
+import { sendSMSAsync } from 'expo-sms';
+
+import { textMessages } from '../../services/textMessages';
+
+jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn() }));
+
+test('opens the composer with unformatted numbers and the text', async () => {
+  await textMessages.composeMessage(['+60 12-555 0142'], 'SOS at Tom & Co');
+
+  expect(sendSMSAsync).toHaveBeenCalledWith(['+60125550142'], 'SOS at Tom & Co');
+});

@@ -1,0 +1,50 @@
+import {
+  isAudibleAlert,
+  isDeviceMuted,
+  selectInterruptingAlerts,
+} from '../../components/alerts/alertRules';
+import { getAlertTitle, summarizeAlert } from '../../components/alerts/alertText';
+
+const VIEWER = { user: { id: 'viewer' }, isLocked: false, deviceSosIds: [] };
+const SOS = { id: 'sos', type: 'sos', status: 'open', raisedBy: 'other', acknowledgements: [] };
+const UNKNOWN_ALERT = { ...SOS, type: 'flood_warning' };
+
+test.each([
+  ["another guard's acknowledgement", { acknowledgements: [{ userId: 'other' }] }, {}, 1],
+  ["the viewer's acknowledgement", { acknowledgements: [{ userId: 'viewer' }] }, {}, 0],
+  ["a supervisor's acknowledgement", { acknowledgedAt: '2026-03-01T10:00:00Z' }, {}, 0],
+  ['a safe report', { safeAt: '2026-03-01T10:00:00Z' }, {}, 1],
+  ["the viewer's SOS from this device", { raisedBy: 'viewer' }, { deviceSosIds: ['sos'] }, 0],
+  ["the viewer's SOS from another device", { raisedBy: 'viewer' }, {}, 1],
+  ["the viewer's evacuation", { type: 'evacuation', raisedBy: 'viewer' }, {}, 0],
+  ['an evacuation on a locked device', { type: 'evacuation' }, { isLocked: true }, 1],
+  ['an incident on a locked device', { type: 'critical_incident' }, { isLocked: true }, 0],
+])('selectInterruptingAlerts with %s', (_name, alertFields, viewerFields, expectedCount) => {
+  const alerts = selectInterruptingAlerts([{ ...SOS, ...alertFields }], { ...VIEWER, ...viewerFields });
+
+  expect(alerts).toHaveLength(expectedCount);
+});
+
+test('sorts an SOS first and an unknown type last', () => {
+  const alerts = [UNKNOWN_ALERT, { ...SOS, type: 'critical_incident' }, SOS];
+
+  expect(selectInterruptingAlerts(alerts, VIEWER).map(({ type }) => type)).toEqual(['sos', 'critical_incident', 'flood_warning']);
+});
+
+test('an unknown type has a title and no sound', () => {
+  expect(getAlertTitle(UNKNOWN_ALERT)).toBe('Flood warning');
+  expect(isAudibleAlert(UNKNOWN_ALERT, VIEWER)).toBe(false);
+});
+
+test('mutes the device that raised an SOS until its safe report', () => {
+  const viewer = { ...VIEWER, deviceSosIds: ['sos'] };
+
+  expect(isDeviceMuted([SOS], viewer)).toBe(true);
+  expect(isDeviceMuted([{ ...SOS, safeAt: '2026-03-01T10:00:00Z' }], viewer)).toBe(false);
+});
+
+test('the summary of a late alert has its raisedAt and delay', () => {
+  const alert = { ...SOS, raisedAt: '2026-03-01T10:00:00Z', receivedAt: '2026-03-01T10:40:00Z' };
+
+  expect(summarizeAlert(alert, (timestamp) => timestamp.slice(11, 16))).toBe('Raised 10:00, arrived 40 min later');
+});
