@@ -4,13 +4,20 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from './support/fixtures.js';
 import { listVisits } from './support/visitSteps.js';
 import { AppPage } from '../dev/automation/AppPage.js';
-import { createRemoteSupervisor } from '../dev/automation/remoteSupervisor.js';
+import { createAccount, createDepotSite } from '../dev/localServer/apiSession.js';
 import { buildQueueEntries } from '../dev/automation/queueEntries.js';
 import { buildWalkIn } from '../dev/sampleData/visitBuilders.js';
 
 const BACKLOG_LENGTH = 500;
 // The backlog then takes longer than the test's timeout, on a machine of any speed.
 const BACKLOG_REQUEST_DELAY_MS = 200;
+
+/** Returns a supervisor of `site` for `AppPage.signIn`, which then selects another site. */
+async function createRemoteSupervisor({ site, admin }) {
+  const otherSite = await createDepotSite(admin);
+  const siteIds = [otherSite.id, site.id];
+  return { ...(await createAccount(admin, 'supervisor', siteIds)), siteIds };
+}
 
 function buildBacklogEntries(staffedSite) {
   const actionInputs = Array.from({ length: BACKLOG_LENGTH }, (_value, index) => ({
