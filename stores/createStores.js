@@ -1,4 +1,5 @@
 import { showActionResult } from './actionFeedback';
+import { createAlertStore } from './alertStore';
 import { createChangeNotifier } from './changeNotifier';
 import { createConnectionStore } from './connectionStore';
 import { createCredentials } from './credentials';
@@ -7,6 +8,7 @@ import { createFormDraftStore } from './formDraftStore';
 import { createRollCallStore } from './rollCallStore';
 import { createServerClock } from './serverClock';
 import { createSessionStore } from './sessionStore';
+import { createSosCommand } from './sos';
 import { createSyncStore } from './syncStore';
 import { createApiClient } from '../api/client';
 import { createCacheStore } from '../caching/cacheStore';
@@ -55,6 +57,7 @@ export function createStores(services) {
   const photoStore = createPhotoStore({ services, queue, session, credentials });
   const stores = {
     acknowledged,
+    alerts: createAlertStore({ storage, queue, session, credentials, feedback }),
     cache,
     changeNotifier: createChangeNotifier({ cache, acknowledged, queue }),
     clock,
@@ -74,6 +77,7 @@ export function createStores(services) {
   });
   const sync = createSyncStore({ ...stores, services, outbox });
   const rollCalls = createRollCallStore({ ...stores, createId, outbox });
+  const raiseSos = createSosCommand({ ...stores, outbox }, services);
   const formDrafts = createFormDraftStore({ ...stores, services });
 
   function deleteTemporaryFiles() {
@@ -99,10 +103,11 @@ export function createStores(services) {
     await Promise.all([clock.loadOffset(), queue.loadActions(), credentials.loadTokens()]);
     await loadDraftsAndDeleteUnusedFiles();
     await outbox.queueFollowUps().catch(ignoreError);
+    await stores.alerts.loadAlerts();
     await acknowledged.loadActions();
     await rollCalls.loadStartedIds();
     await session.restoreSession();
   }
 
-  return { ...stores, formDrafts, outbox, rollCalls, sync, loadStores };
+  return { ...stores, formDrafts, outbox, raiseSos, rollCalls, sync, loadStores };
 }

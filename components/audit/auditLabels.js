@@ -4,6 +4,7 @@ export const RECORD_TYPE_LABELS = {
   visit: 'Visit',
   visitor: 'Visitor',
   incident: 'Incident',
+  alert: 'Alert',
   patrol_session: 'Patrol',
   time_entry: 'Time entry',
   daily_report: 'Daily report',
@@ -38,6 +39,11 @@ const ACTION_BADGES = {
   merge: { label: 'Merged', tone: 'violet' },
   separate: { label: 'Separated', tone: 'violet' },
   close: { label: 'Closed', tone: 'indigo' },
+  raise: { label: 'Raised', tone: 'red' },
+  add_location: { label: 'Location added', tone: 'indigo' },
+  report_safe: { label: 'Reported safe', tone: 'green' },
+  acknowledge: { label: 'Acknowledged', tone: 'amber' },
+  resolve: { label: 'Resolved', tone: 'grey' },
   add_scan: { label: 'Scan added', tone: 'amber' },
   remove_scan: { label: 'Scan removed', tone: 'red' },
   add_photo: { label: 'Photo added', tone: 'indigo' },
@@ -54,6 +60,7 @@ const ACTION_BADGES = {
 
 /** Overrides the label that `humanizeIdentifier` derives from a field name. */
 const FIELD_LABELS = {
+  accessControlEvents: 'Events sent',
   accessControlOrigin: 'Access system',
   accessControlStatus: 'Access system',
   accessControlUrlChanged: 'Access system URL changed',
@@ -63,6 +70,7 @@ const FIELD_LABELS = {
   checkInBy: 'Checked in by',
   checkOutAt: 'Checked out',
   checkOutBy: 'Checked out by',
+  checkpointScannedAt: 'Last scan',
   checkpointName: 'Checkpoint',
   checkpointNames: 'Checkpoints',
   deviceAt: 'Time on the device',
@@ -86,6 +94,7 @@ const FIELD_LABELS = {
   quotedFeeMinor: 'Fee shown at the gate',
   reviewedCauses: 'Reviewed for',
   routeName: 'Route',
+  safeAt: 'Reported safe',
   safeCount: 'Marked safe',
   siteIds: 'Sites',
   userId: 'Staff member',

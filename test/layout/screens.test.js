@@ -7,9 +7,14 @@ import { loadRouteParams } from './routeParams';
 import { CONTENT_STATES, MODAL_STATES } from './screenStates';
 import { createLayoutSite, padText } from './support/layoutSite';
 import { checkLayout, openEachTab, openScreen, renderLayoutSite } from './support/layoutSteps';
-import { createAccount, openApiSession } from '../../dev/localServer/apiSession';
+import {
+  createAccount,
+  createDepotSite,
+  createUniqueName,
+  openApiSession,
+} from '../../dev/localServer/apiSession';
+import { postSos } from '../../dev/sampleData/alerts';
 import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
-import { TEST_SITE } from '../../dev/testLogins';
 import { stackScreens } from '../../navigation/screens';
 import {
   createTestSite,
@@ -114,6 +119,21 @@ describe('with a site', () => {
     expect(await checkLayout('EditConflictScreen')).toEqual([]);
   });
 
+  test('AlertBanner and the status of an SOS have a valid layout', async () => {
+    const { user } = layoutSite;
+    await openScreen('Emergency');
+    fireEvent(await screen.findByLabelText('Hold for SOS'), 'accessibilityAction');
+    await screen.findByText(/^Reached the server/);
+    await postSos(user, { isFromLockedDevice: true });
+    await screen.findByLabelText('I am on it');
+
+    const violations = await checkLayout('AlertBanner');
+
+    // The next tests share the site.
+    for (const { id } of (await user.get('/alerts')).items) await user.post(`/alerts/${id}/resolve`);
+    expect(violations).toEqual([]);
+  });
+
   test('Clock has a valid layout offline and outside the geofence', async () => {
     services.location.position = buildPosition(layoutSite.site, 3000);
     server.switches.isOffline = true;
@@ -141,7 +161,7 @@ describe('without a site', () => {
   });
 
   test('SitePicker has a valid layout', async () => {
-    await admin.post('/sites', { ...TEST_SITE, name: padText('North Depot') });
+    await createDepotSite(admin, { name: padText(createUniqueName('North Depot')) });
 
     await submitSignIn(admin);
     await screen.findByText('Choose your site');

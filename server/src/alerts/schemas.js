@@ -17,6 +17,7 @@ export const alertSchema = z
     type: z.string().meta({
       description: `One of ${Object.keys(ALERT_TYPES).join(', ')}. A later release can add types.`,
     }),
+    version: z.int().meta({ description: 'Increases with each change.' }),
     causeId: z
       .guid()
       .nullable()
@@ -24,6 +25,7 @@ export const alertSchema = z
     status: z.enum(ALERT_STATUSES),
     raisedBy: z.guid().nullable(),
     raisedByName: z.string().nullable(),
+    raisedByPhone: z.string().nullable(),
     raisedAt: z.iso.datetime(),
     receivedAt: z.iso.datetime(),
     isFromLockedDevice: z

@@ -1,4 +1,4 @@
-import { DEFAULT_ACCESS_CONTROL_EVENTS } from '@gatebook/domain/accessControlFields';
+import { isNameTaken } from '@gatebook/domain/names';
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 
 import { checkEdit } from '../audit/editConflicts.js';
@@ -15,11 +15,11 @@ import {
   isDatabaseTimezone,
   lockSite,
   selectMemberIds,
+  selectSiteNames,
   updateSiteRow,
 } from './queries.js';
 
 const ADMIN_FIELDS = ['name', 'timezone'];
-const SITE_DEFAULTS = { accessControlEvents: DEFAULT_ACCESS_CONTROL_EVENTS, emergencyNumbers: [] };
 
 function requireOwnSite(user, site) {
   if (!site || !isSiteMember(user, site.id)) throw new ApiError('not_found');
@@ -55,9 +55,15 @@ async function requireDatabaseTimezone(db, timezone) {
   });
 }
 
+/** The route holds `lockAccounts`. */
+async function requireUniqueName(db, site) {
+  if (isNameTaken(site, await selectSiteNames(db))) throw new ApiError('site_name_in_use');
+}
+
 export async function createSite(db, user, id, fields) {
   await requireDatabaseTimezone(db, fields.timezone);
-  const site = { ...SITE_DEFAULTS, ...fields, id };
+  const site = { ...fields, id };
+  await requireUniqueName(db, site);
   await insertSite(db, site);
   await insertMemberships(db, user.id, [site.id]);
   logSiteWideChange(db, id);
@@ -79,6 +85,7 @@ export async function updateSite(db, user, id, edit) {
     // The working set's interval depends on the timezone.
     logSiteWideChange(db, id);
   }
+  if (updatedSite.name !== site.name) await requireUniqueName(db, updatedSite);
   await updateSiteRow(db, updatedSite);
   await logMemberChanges(db, id);
   await recordAudit(db, user, {
