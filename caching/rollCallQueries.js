@@ -53,6 +53,7 @@ async function getRollCallEvacuation(client, rollCallId) {
 export function createEvacuationQuery(site, rollCallId) {
   return {
     ...createRecordQuery(site, evacuationCollection, rollCallId, getRollCallEvacuation),
-    matchesRecord: (evacuation) => hasRollCall(evacuation, rollCallId) && Boolean(evacuation.people),
+    matchesRecord: (evacuation) =>
+      hasRollCall(evacuation, rollCallId) && Boolean(evacuation.people),
   };
 }

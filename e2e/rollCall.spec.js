@@ -68,7 +68,15 @@ test.describe('a roll call opened after a cold start without the server', () => 
   });
 });
 
-test('three devices, one offline throughout, end with one count', async ({ app, browser, server, site, guard, supervisor, admin }) => {
+test('three devices, one offline throughout, end with one count', async ({
+  app,
+  browser,
+  server,
+  site,
+  guard,
+  supervisor,
+  admin,
+}) => {
   const names = ['Ana Diaz', 'Jonas Berg', 'Kofi Mensah', 'Noemí Díaz'];
   await Promise.all(names.map((name) => guard.post('/visits', buildWalkIn(site, name))));
   const secondApp = new AppPage(await browser.newPage(), server);

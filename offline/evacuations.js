@@ -70,7 +70,9 @@ function listPresenceEntries({ siteId, endedAt }, { visits, timeEntries }) {
  */
 export function buildEvacuationResult(evacuation, records) {
   const { rollCalls, endedAt } = evacuation;
-  const entryLists = rollCalls.map((rollCall) => listRollCallEntries(rollCall, records.feedEntries));
+  const entryLists = rollCalls.map((rollCall) =>
+    listRollCallEntries(rollCall, records.feedEntries)
+  );
   const peopleOnSite = endedAt ? [] : records.peopleOnSite;
   const entries = [
     ...peopleOnSite.map((person) => ({ ...person, personId: person.id })),

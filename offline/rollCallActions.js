@@ -1,4 +1,10 @@
-import { countRollCallPeople, getLastMarkedAt, getLatestTime, MAX_ROLL_CALL_BATCH_SIZE, pickPersonDetails } from '@gatebook/domain/rollCalls';
+import {
+  countRollCallPeople,
+  getLastMarkedAt,
+  getLatestTime,
+  MAX_ROLL_CALL_BATCH_SIZE,
+  pickPersonDetails,
+} from '@gatebook/domain/rollCalls';
 
 import { addRollCallPeople, createRollCall, finishRollCall } from '../api/rollCalls';
 import { rollCallCollection } from '../caching/rollCallQueries';
@@ -34,7 +40,15 @@ async function uploadRollCall(client, { id, recordId, siteId, payload }, request
 /** A roll call that names no evacuation shows as its own until the server has assigned one. */
 function buildRollCall({ recordId: id, siteId, userId, userName }, fields) {
   const { startedAt, assemblyPoint, evacuationId = id } = fields;
-  return { id, siteId, evacuationId, assemblyPoint, guardId: userId, guardName: userName, startedAt };
+  return {
+    id,
+    siteId,
+    evacuationId,
+    assemblyPoint,
+    guardId: userId,
+    guardName: userName,
+    startedAt,
+  };
 }
 
 function applyPeople(rollCall, people) {

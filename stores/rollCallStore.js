@@ -75,7 +75,11 @@ export function createRollCallStore(stores) {
     ]);
   }
 
-  function enqueueFinish(rollCall, finishedAt, listUpdatedAt = selectLastUpdatedAt(cache.getState(), rollCall.siteId)) {
+  function enqueueFinish(
+    rollCall,
+    finishedAt,
+    listUpdatedAt = selectLastUpdatedAt(cache.getState(), rollCall.siteId)
+  ) {
     return enqueueActions(rollCall, [
       buildFinishRollCallAction(rollCall.id, { finishedAt, listUpdatedAt }),
     ]);
@@ -102,7 +106,9 @@ export function createRollCallStore(stores) {
     const { id, startedAt, lastMarkedAt, people } = stored;
     const isSubmitted =
       getRecords(rollCallCollection).get(id)?.finishedAt ||
-      queue.getState().actions.some(({ type, recordId }) => type === 'rollCall.save' && recordId === id);
+      queue
+        .getState()
+        .actions.some(({ type, recordId }) => type === 'rollCall.save' && recordId === id);
     if (!isSubmitted) {
       await enqueueStart({ id, siteId, startedAt }, people);
       if (!isRollCallOpen(stored, clock.getTimestamp()))

@@ -11,7 +11,8 @@ function buildSignOutWarning({ actions, unreadableEntries }, { user, isOnline, h
   const rejectedCount = actions.filter(isOwnAction).length - pendingCount;
   const unreadableCount = unreadableEntries.filter((entry) => entry.userId === user.id).length;
   return [
-    hasOpenRollCall && 'Your roll call is not finished. Its marks are kept, and the next person can join it.',
+    hasOpenRollCall &&
+      'Your roll call is not finished. Its marks are kept, and the next person can join it.',
     pendingCount > 0 &&
       `${formatCount(pendingCount, 'change')} waiting to send will be sent under your name, whoever signs in next.`,
     rejectedCount > 0 &&
@@ -30,7 +31,10 @@ export default function SignOutButton() {
 
   const [signOut] = useCommand(async () => {
     const message = buildSignOutWarning(queue.getState(), {
- user, isOnline: connection.getState().isOnline, hasOpenRollCall: Boolean(rollCalls.getOwnRollCall()) });
+      user,
+      isOnline: connection.getState().isOnline,
+      hasOpenRollCall: Boolean(rollCalls.getOwnRollCall()),
+    });
     const isConfirmed =
       !message ||
       (await feedback.requestConfirmation({

@@ -30,9 +30,14 @@ export default function OpenRollCall({ rollCall, evacuation }) {
   const result = useEvacuationResult(evacuation);
   const lastPressRef = useRef({});
 
-  const showError = useCallback((error) => feedback.showWarning(getErrorMessage(error)), [feedback]);
+  const showError = useCallback(
+    (error) => feedback.showWarning(getErrorMessage(error)),
+    [feedback]
+  );
 
-  useFocusEffect(useCallback(() => keepAwake.acquireWakeLock(rollCall.id), [keepAwake, rollCall.id]));
+  useFocusEffect(
+    useCallback(() => keepAwake.acquireWakeLock(rollCall.id), [keepAwake, rollCall.id])
+  );
 
   useEffect(() => {
     rollCalls.addArrivals(peopleOnSite).catch(showError);

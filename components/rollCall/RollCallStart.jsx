@@ -49,7 +49,9 @@ function getPrompt({ ownEvacuation, evacuationToJoin }) {
   }
   if (evacuationToJoin) {
     return {
-      title: evacuationToJoin.endedAt ? 'A roll call has just finished' : 'A roll call is under way',
+      title: evacuationToJoin.endedAt
+        ? 'A roll call has just finished'
+        : 'A roll call is under way',
       hint: `Join it to share its marks. ${START_AGAIN_HINT}`,
       choices: ['startAgain', 'join'],
     };

@@ -1,5 +1,11 @@
 import { sortPeopleMissingFirst } from './personOrder';
-import { formatSafeCount, getEvacuationBadge, getPersonBadge, getRollCallDetailRows, PERSON_KIND_LABELS } from './rollCallLabels';
+import {
+  formatSafeCount,
+  getEvacuationBadge,
+  getPersonBadge,
+  getRollCallDetailRows,
+  PERSON_KIND_LABELS,
+} from './rollCallLabels';
 import { formatTime, getLocalDate } from '../../utils/dates';
 import { buildPrintDocument, escapeHtml } from '../../utils/html';
 import { getSheetFormat } from '../../utils/pageFormats';

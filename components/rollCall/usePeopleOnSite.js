@@ -11,7 +11,10 @@ import { useOnSiteVisits } from '../visits/useVisits';
 export function useDeviceActions() {
   const acknowledgedActions = useOfflineState((state) => state.acknowledgedActions);
   const queuedActions = useOfflineState((state) => state.actions);
-  return useMemo(() => [...acknowledgedActions, ...queuedActions], [acknowledgedActions, queuedActions]);
+  return useMemo(
+    () => [...acknowledgedActions, ...queuedActions],
+    [acknowledgedActions, queuedActions]
+  );
 }
 
 /** A result like that of useQuery, whose `items` are the visitors and staff who are inside. */

@@ -39,8 +39,7 @@ const SCREEN_OPENERS = {
     await app.pressButton('Continue patrol');
   },
   async 'roll-call'(app) {
-    await app.pressButton('Roll call');
-    await app.pressButton('Start roll call');
+    await app.startRollCall({ assemblyPoint: 'North car park' });
     await app.setAirplaneMode(true);
     await app.getText('Grace Okafor').click();
   },

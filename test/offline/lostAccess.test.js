@@ -94,9 +94,11 @@ test("a removed author's check-out is not mistaken for that of a deleted visit",
 test('a delegate sends a roll call', async () => {
   const time = device.getTimestamp();
   const people = [{ id: randomUUID(), kind: 'visitor', fullName: 'Jonas Berg', safeAt: time }];
-  await device.submitAction(
-    { type: 'rollCall.save', recordId: randomUUID(), payload: { startedAt: time, finishedAt: time, people } }
-  );
+  await device.submitAction({
+    type: 'rollCall.save',
+    recordId: randomUUID(),
+    payload: { startedAt: time, finishedAt: time, people },
+  });
   await handOverDevice();
 
   await sendAsDelegate();

@@ -185,7 +185,10 @@ describe('an open roll call', () => {
 describe('an unfinished roll call that release 1.0.0 stored', () => {
   async function storeRollCall(ageMinutes) {
     const time = addMinutesToNow(-ageMinutes);
-    const people = [{ ...person, safeAt: time }, { ...buildPerson('Kofi Mensah'), safeAt: null }];
+    const people = [
+      { ...person, safeAt: time },
+      { ...buildPerson('Kofi Mensah'), safeAt: null },
+    ];
     const rollCall = { id: randomUUID(), startedAt: time, lastMarkedAt: time, people };
     const storageKey = `rollCall/${fixture.guard.id}/${fixture.site.id}`;
     await device.services.storage.setItem(storageKey, JSON.stringify(rollCall));
@@ -198,7 +201,9 @@ describe('an unfinished roll call that release 1.0.0 stored', () => {
     await device.stores.rollCalls.convertStoredRollCall();
     await device.stores.rollCalls.convertStoredRollCall();
 
-    expect(await sendAndListEvacuations()).toMatchObject([{ personCount: 2, safeCount: 1, endedAt: null }]);
+    expect(await sendAndListEvacuations()).toMatchObject([
+      { personCount: 2, safeCount: 1, endedAt: null },
+    ]);
   });
 
   test('is finished as of its last mark when that is 4 hours old', async () => {

@@ -30,7 +30,10 @@ export async function getEvacuation(db, user, id) {
 
 export async function listEvacuations(db, query) {
   const starts = await queries.selectEvacuationStarts(db, query);
-  const page = buildPage(starts, query.limit, ({ startedAt, id }) => ({ timestamp: startedAt, id }));
+  const page = buildPage(starts, query.limit, ({ startedAt, id }) => ({
+    timestamp: startedAt,
+    id,
+  }));
   const ids = page.items.map(({ id }) => id);
   const items = [];
   for (const evacuation of await loadEvacuations(db, ids)) {

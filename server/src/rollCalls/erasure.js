@@ -25,7 +25,9 @@ export async function redactErasedPeople(db, siteId, people) {
  * @param {{fullName?: string}[]} identities The visitor's current and earlier names.
  */
 export async function eraseRollCallPeople(db, { id, siteId }, identities) {
-  const names = identities.map(({ fullName }) => normalizeSearchText(fullName ?? '')).filter(Boolean);
+  const names = identities
+    .map(({ fullName }) => normalizeSearchText(fullName ?? ''))
+    .filter(Boolean);
   const unlistedIds = (await queries.selectUnlistedPeople(db, siteId))
     .filter(({ fullName }) => names.includes(normalizeSearchText(fullName)))
     .map((person) => person.id);

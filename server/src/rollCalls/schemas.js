@@ -57,7 +57,8 @@ export const createRollCallSchema = z
     people: peopleSchema.optional(),
     assemblyPoint: textFields.optionalLine,
     evacuationId: idSchema.nullish().meta({
-      description: 'By default, the roll call joins an evacuation that began within 5 minutes of it.',
+      description:
+        'By default, the roll call joins an evacuation that began within 5 minutes of it.',
     }),
     isNewEvacuation: z.boolean('Send true or false').optional(),
   })

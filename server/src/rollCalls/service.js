@@ -1,4 +1,9 @@
-import { countRollCallPeople, getLastMarkedAt, getLatestTime, mergeEntries } from '@gatebook/domain/rollCalls';
+import {
+  countRollCallPeople,
+  getLastMarkedAt,
+  getLatestTime,
+  mergeEntries,
+} from '@gatebook/domain/rollCalls';
 import { assessDeviceTime, clampEndTime } from '@gatebook/domain/time';
 
 import { recordAudit } from '../audit/recordAudit.js';

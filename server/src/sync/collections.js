@@ -33,5 +33,9 @@ export const FEED_COLLECTIONS = {
   'watchlist-entries': { selectWorkingSet: selectSiteEntries, selectByIds: selectEntriesByIds },
   incidents: { selectWorkingSet: selectOpenIncidents, selectByIds: selectIncidentsByIds },
   'roll-calls': { selectWorkingSet: selectRollCallsInPeriod, selectByIds: selectRollCallsByIds },
-  'roll-call-entries': { selectWorkingSet: loadEntriesInPeriod, selectByIds: loadEntriesByIds, selectDependentIds: selectDependentEntryIds },
+  'roll-call-entries': {
+    selectWorkingSet: loadEntriesInPeriod,
+    selectByIds: loadEntriesByIds,
+    selectDependentIds: selectDependentEntryIds,
+  },
 };

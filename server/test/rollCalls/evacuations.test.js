@@ -87,7 +87,8 @@ test('lists each evacuation once across pages, newest first', async ({ guard, si
   await startAt(guard, '02:00:00', { people: [buildPerson()] });
   await startAt(guard, '02:01:00', { people: [buildPerson()] });
   await startAt(guard, '03:00:00');
-  const getPage = (query) => getSuccessBody(guard.get('/evacuations', { siteId: site.id, ...query }));
+  const getPage = (query) =>
+    getSuccessBody(guard.get('/evacuations', { siteId: site.id, ...query }));
 
   const firstPage = await getPage({ limit: 1 });
   const secondPage = await getPage({ cursor: firstPage.nextCursor });
@@ -121,10 +122,17 @@ describe('merging and separating', () => {
     expect(third.evacuationId).toBe(first.evacuationId);
   });
 
-  test("a merge returns 404 for another site's evacuation", async ({ supervisor, otherSiteAdmin }) => {
+  test("a merge returns 404 for another site's evacuation", async ({
+    supervisor,
+    otherSiteAdmin,
+  }) => {
     const target = await createRollCall(supervisor);
 
-    const response = await mergeEvacuations(supervisor, target, await createRollCall(otherSiteAdmin));
+    const response = await mergeEvacuations(
+      supervisor,
+      target,
+      await createRollCall(otherSiteAdmin)
+    );
 
     expect(response.status).toBe(404);
   });
@@ -179,7 +187,10 @@ describe('the evacuation alert', () => {
 
   test('is resolved by the job after 4 hours without a mark', async ({ guard }) => {
     const { id } = await createRollCall(guard);
-    await db.query(`UPDATE roll_calls SET started_at = $2 WHERE id = $1`, [id, addMinutesToNow(-241)]);
+    await db.query(`UPDATE roll_calls SET started_at = $2 WHERE id = $1`, [
+      id,
+      addMinutesToNow(-241),
+    ]);
 
     await idleEvacuationJob.runJob({ db });
 

@@ -11,7 +11,13 @@ import {
 import { test } from '../support/siteTest.js';
 import { addMinutesToNow } from '../support/time.js';
 import { createTimeEntry } from '../support/timeEntryFixtures.js';
-import { createCompletedVisit, createVisitor, createWalkIn, eraseVisitor } from '../support/visitFixtures.js';
+import {
+  buildVisitor,
+  createCompletedVisit,
+  createVisitor,
+  createWalkIn,
+  eraseVisitor,
+} from '../support/visitFixtures.js';
 
 const person = buildPerson();
 
@@ -24,7 +30,11 @@ function markPerson(minutes, fields) {
 }
 
 function checkInVisitor(guard, { id }, minutes) {
-  return createWalkIn(guard, { visitorId: id, visitor: undefined, checkInAt: addMinutesToNow(minutes) });
+  return createWalkIn(guard, {
+    visitorId: id,
+    visitor: undefined,
+    checkInAt: addMinutesToNow(minutes),
+  });
 }
 
 test('a person is safe when any roll call marks them', async ({ guard, supervisor }) => {
@@ -77,7 +87,7 @@ describe('a check-in', () => {
     ['before', 1, -11],
     ['after', 0, -9],
   ])('%s the mark gives safeCount %i', async ([, expectedCount, minutes], { guard }) => {
-    const visitor = await createVisitor(guard);
+    const visitor = await createVisitor(guard, buildVisitor('Jonas Berg'));
     const rollCall = await createRollCallWith(guard, markPerson(-10, { id: visitor.id }));
 
     await checkInVisitor(guard, visitor, minutes);
@@ -86,7 +96,7 @@ describe('a check-in', () => {
   });
 
   test('after the evacuation has ended keeps the mark', async ({ guard }) => {
-    const visitor = await createVisitor(guard);
+    const visitor = await createVisitor(guard, buildVisitor('Jonas Berg'));
     const rollCall = await createRollCallWith(guard, markPerson(-10, { id: visitor.id }));
     await finishRollCall(guard, rollCall, { finishedAt: addMinutesToNow(-5) });
 
@@ -97,7 +107,10 @@ describe('a check-in', () => {
 });
 
 test('a clock-in cancels an earlier mark', async ({ guard }) => {
-  const rollCall = await createRollCallWith(guard, markPerson(-10, { id: guard.id, kind: 'staff' }));
+  const rollCall = await createRollCallWith(
+    guard,
+    markPerson(-10, { id: guard.id, kind: 'staff' })
+  );
 
   await createTimeEntry(guard, 'in', { at: addMinutesToNow(-1) });
 

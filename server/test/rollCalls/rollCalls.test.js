@@ -1,7 +1,12 @@
 import { expect } from 'vitest';
 
 import { countSiteRows, getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
-import { buildPerson, createRollCall, finishRollCall, postPeople } from '../support/rollCallFixtures.js';
+import {
+  buildPerson,
+  createRollCall,
+  finishRollCall,
+  postPeople,
+} from '../support/rollCallFixtures.js';
 import { test } from '../support/siteTest.js';
 import { createCompletedVisit, eraseVisitor } from '../support/visitFixtures.js';
 

@@ -1,8 +1,23 @@
 import { expect } from 'vitest';
 
+import { FEED_COLLECTIONS } from '../../src/sync/collections.js';
 import { createFeedClient } from './feedClient.js';
 import { createUser } from './fixtures.js';
 import { db } from './testServer.js';
+
+// `GET /roll-calls/:id` combines the records of these two.
+const COLLECTIONS_WITHOUT_ROUTE = ['roll-calls', 'roll-call-entries'];
+
+/** Returns undefined for a deleted record. */
+async function readRecord(observer, site, key) {
+  const [collection, id] = key.split('/');
+  if (COLLECTIONS_WITHOUT_ROUTE.includes(collection)) {
+    const records = await FEED_COLLECTIONS[collection].selectByIds(db, site.id, [id]);
+    return JSON.parse(JSON.stringify(records))[0];
+  }
+  const response = await observer.get(`/${key}`);
+  return response.ok ? response.body : undefined;
+}
 
 /** Adds the site's records that are outside the working set, as a device's history cache does. */
 async function loadHistory(observer, site, records) {
@@ -12,8 +27,8 @@ async function loadHistory(observer, site, records) {
     [site.id]
   );
   for (const { key } of rows.filter((row) => !records[row.key])) {
-    const response = await observer.get(`/${key}`);
-    if (response.ok) records[key] = response.body;
+    const record = await readRecord(observer, site, key);
+    if (record) records[key] = record;
   }
 }
 
@@ -36,7 +51,7 @@ export async function expectFeedToFollow(site, runWrite) {
     await client.pullChanges();
     const expectedRecords = { ...snapshotRecords };
     for (const key of Object.keys(client.records)) {
-      expectedRecords[key] ??= (await observer.get(`/${key}`)).body;
+      expectedRecords[key] ??= await readRecord(observer, site, key);
     }
     expect(client.records).toEqual(expectedRecords);
   }
