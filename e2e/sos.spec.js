@@ -4,8 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from './support/fixtures.js';
 import { listVisits } from './support/visitSteps.js';
 import { AppPage } from '../dev/automation/AppPage.js';
-import { createAccount, createDepotSite } from '../dev/localServer/apiSession.js';
 import { buildQueueEntries } from '../dev/automation/queueEntries.js';
+import { createAccount, createDepotSite } from '../dev/localServer/apiSession.js';
 import { buildWalkIn } from '../dev/sampleData/visitBuilders.js';
 
 const BACKLOG_LENGTH = 500;
@@ -41,7 +41,10 @@ test('an SOS overtakes 500 queued actions, and reaches a supervisor on another s
   await supervisorApp.signIn(await createRemoteSupervisor(staffedSite));
   await app.signIn(guard);
   await app.blockApi();
-  await page.evaluate((entries) => window.previewStorage.multiSet(entries), buildBacklogEntries(staffedSite));
+  await page.evaluate(
+    (entries) => window.previewStorage.multiSet(entries),
+    buildBacklogEntries(staffedSite)
+  );
   await page.reload();
   await app.pressButton('Emergency');
   await app.holdButtonUntil('Hold for SOS', app.getText('Not delivered yet. Keep Gatebook open.'));

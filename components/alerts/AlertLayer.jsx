@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import AlertBanner from './AlertBanner';
 import { isAudibleAlert, isDeviceMuted, selectInterruptingAlerts } from './alertRules';
-import { useServices } from '../../contexts/storesContext';
+import { useServices, useStores } from '../../contexts/storesContext';
 import { useAlerts, useLastSession } from '../../hooks/useAlerts';
 
 /**
@@ -11,6 +11,7 @@ import { useAlerts, useLastSession } from '../../hooks/useAlerts';
  */
 export default function AlertLayer() {
   const { alarm } = useServices();
+  const { clock } = useStores();
   const { openAlerts, deviceSosIds } = useAlerts();
   const { user, isLocked } = useLastSession();
   // Nobody can acknowledge on a locked device, so it only stops its own sound.
@@ -19,7 +20,7 @@ export default function AlertLayer() {
   const viewer = { user, isLocked, deviceSosIds };
   const alerts = user ? selectInterruptingAlerts(openAlerts, viewer) : [];
   const isAlarmOn =
-    !isDeviceMuted(openAlerts, viewer) &&
+    !isDeviceMuted(openAlerts, viewer, clock.getTimestamp()) &&
     alerts.some((alert) => isAudibleAlert(alert, viewer) && !silencedIds.includes(alert.id));
 
   useEffect(() => (isAlarmOn ? alarm.startAlarm() : undefined), [alarm, isAlarmOn]);

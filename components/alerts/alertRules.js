@@ -8,6 +8,8 @@ import { ALERT_TYPES } from '@gatebook/domain/alerts';
  */
 
 const LOCKED_DEVICE_TYPES = ['sos', 'evacuation'];
+// Without a limit, an SOS that nobody resolves would mute a shared device for every later shift.
+const MAX_MUTE_DURATION_MS = 2 * 60 * 60 * 1000;
 
 /** Whether the viewer raised the SOS on this device. */
 export function isOwnSos(alert, { user, deviceSosIds }) {
@@ -47,8 +49,13 @@ export function selectInterruptingAlerts(openAlerts, viewer) {
 }
 
 /** Any sound could reveal someone who has raised an SOS on this device and is hiding. */
-export function isDeviceMuted(openAlerts, { deviceSosIds }) {
-  return openAlerts.some((alert) => deviceSosIds.includes(alert.id) && !alert.safeAt);
+export function isDeviceMuted(openAlerts, { deviceSosIds }, now) {
+  return openAlerts.some(
+    ({ id, safeAt, raisedAt }) =>
+      deviceSosIds.includes(id) &&
+      !safeAt &&
+      Date.parse(now) - Date.parse(raisedAt) < MAX_MUTE_DURATION_MS
+  );
 }
 
 export function isAudibleAlert(alert, { user, deviceSosIds }) {

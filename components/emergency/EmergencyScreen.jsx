@@ -41,7 +41,7 @@ export default function EmergencyScreen() {
           <>
             <SectionTitle title="Evacuation" />
             <RollCallCard />
-            <OpenAlertList alerts={openAlerts} />
+            <OpenAlertList alerts={openAlerts.filter((alert) => alert !== sos)} />
           </>
         )}
       </ScrollContent>

@@ -24,7 +24,9 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
 
   return {
     AddPatrolScan: { session: patrolSession, checkpoint },
-    AlertDetail: { alertId: (await findRecord('/alerts', { status: 'resolved' }, ({ lat }) => lat)).id },
+    AlertDetail: {
+      alertId: (await findRecord('/alerts', { status: 'resolved' }, ({ lat }) => lat)).id,
+    },
     AuditEntry: { entry: await findRecord('/audit-entries') },
     CheckIn: { visit: booking },
     CheckpointDetail: { checkpointId: checkpoint.id },

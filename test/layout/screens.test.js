@@ -130,7 +130,8 @@ describe('with a site', () => {
     const violations = await checkLayout('AlertBanner');
 
     // The next tests share the site.
-    for (const { id } of (await user.get('/alerts')).items) await user.post(`/alerts/${id}/resolve`);
+    for (const { id } of (await user.get('/alerts')).items)
+      await user.post(`/alerts/${id}/resolve`);
     expect(violations).toEqual([]);
   });
 

@@ -1,7 +1,7 @@
-import { createRouteWithCheckpoints, recordPatrol } from '../../dev/sampleData/patrolBuilders';
 import { createDepotSite, listSiteItems } from '../../dev/localServer/apiSession';
 import { postSos } from '../../dev/sampleData/alerts';
 import { INCIDENT_FIELDS } from '../../dev/sampleData/incidents';
+import { createRouteWithCheckpoints, recordPatrol } from '../../dev/sampleData/patrolBuilders';
 import { buildAcknowledgeAlertAction } from '../../offline/alertActions';
 import { TestDevice } from '../support/TestDevice';
 import { createFakeLocation } from '../support/fakeLocation';
@@ -122,9 +122,13 @@ test("applies a guard's queued acknowledgement without setting acknowledgedAt", 
   await device.syncWithServer();
   device.goOffline();
 
-  await device.stores.outbox.enqueueAction(buildAcknowledgeAlertAction(sos, guard, device.getTimestamp()));
+  await device.stores.outbox.enqueueAction(
+    buildAcknowledgeAlertAction(sos, guard, device.getTimestamp())
+  );
 
-  expect(getOpenAlerts()).toMatchObject([{ acknowledgedAt: null, acknowledgements: [{ userId: guard.id }] }]);
+  expect(getOpenAlerts()).toMatchObject([
+    { acknowledgedAt: null, acknowledgements: [{ userId: guard.id }] },
+  ]);
 });
 
 test('removes the stored alerts at sign-out', async () => {

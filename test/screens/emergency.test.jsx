@@ -15,7 +15,9 @@ import {
 
 let server, site, guard, supervisor;
 beforeEach(async () => {
-  ({ server, site, guard, supervisor } = await createTestSite({ emergencyNumbers: EMERGENCY_NUMBERS }));
+  ({ server, site, guard, supervisor } = await createTestSite({
+    emergencyNumbers: EMERGENCY_NUMBERS,
+  }));
 });
 
 function renderGuardApp() {
@@ -115,5 +117,9 @@ test("adds alert.raised to the link's events", async () => {
   await pressButton('Save events');
 
   await screen.findByText('Events saved');
-  expect((await supervisor.get(`/sites/${site.id}`)).accessControlEvents).toEqual(['visit.checked_in', 'visit.checked_out', 'alert.raised']);
+  expect((await supervisor.get(`/sites/${site.id}`)).accessControlEvents).toEqual([
+    'visit.checked_in',
+    'visit.checked_out',
+    'alert.raised',
+  ]);
 });

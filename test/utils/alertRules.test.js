@@ -20,7 +20,10 @@ test.each([
   ['an evacuation on a locked device', { type: 'evacuation' }, { isLocked: true }, 1],
   ['an incident on a locked device', { type: 'critical_incident' }, { isLocked: true }, 0],
 ])('selectInterruptingAlerts with %s', (_name, alertFields, viewerFields, expectedCount) => {
-  const alerts = selectInterruptingAlerts([{ ...SOS, ...alertFields }], { ...VIEWER, ...viewerFields });
+  const alerts = selectInterruptingAlerts([{ ...SOS, ...alertFields }], {
+    ...VIEWER,
+    ...viewerFields,
+  });
 
   expect(alerts).toHaveLength(expectedCount);
 });
@@ -28,7 +31,11 @@ test.each([
 test('sorts an SOS first and an unknown type last', () => {
   const alerts = [UNKNOWN_ALERT, { ...SOS, type: 'critical_incident' }, SOS];
 
-  expect(selectInterruptingAlerts(alerts, VIEWER).map(({ type }) => type)).toEqual(['sos', 'critical_incident', 'flood_warning']);
+  expect(selectInterruptingAlerts(alerts, VIEWER).map(({ type }) => type)).toEqual([
+    'sos',
+    'critical_incident',
+    'flood_warning',
+  ]);
 });
 
 test('an unknown type has a title and no sound', () => {
@@ -36,15 +43,23 @@ test('an unknown type has a title and no sound', () => {
   expect(isAudibleAlert(UNKNOWN_ALERT, VIEWER)).toBe(false);
 });
 
-test('mutes the device that raised an SOS until its safe report', () => {
-  const viewer = { ...VIEWER, deviceSosIds: ['sos'] };
+test.each([
+  ["this device's recent SOS", {}, true],
+  ["another device's SOS", { id: 'other' }, false],
+  ['a safe report', { safeAt: '2026-03-01T11:30:00Z' }, false],
+  ['an SOS that is 2 hours old', { raisedAt: '2026-03-01T10:00:00Z' }, false],
+])('isDeviceMuted with %s', (_name, alertFields, expectedResult) => {
+  const alert = { ...SOS, raisedAt: '2026-03-01T11:00:00Z', ...alertFields };
 
-  expect(isDeviceMuted([SOS], viewer)).toBe(true);
-  expect(isDeviceMuted([{ ...SOS, safeAt: '2026-03-01T10:00:00Z' }], viewer)).toBe(false);
+  expect(isDeviceMuted([alert], { deviceSosIds: ['sos'] }, '2026-03-01T12:00:00Z')).toBe(
+    expectedResult
+  );
 });
 
 test('the summary of a late alert has its raisedAt and delay', () => {
   const alert = { ...SOS, raisedAt: '2026-03-01T10:00:00Z', receivedAt: '2026-03-01T10:40:00Z' };
 
-  expect(summarizeAlert(alert, (timestamp) => timestamp.slice(11, 16))).toBe('Raised 10:00, arrived 40 min later');
+  expect(summarizeAlert(alert, (timestamp) => timestamp.slice(11, 16))).toBe(
+    'Raised 10:00, arrived 40 min later'
+  );
 });
