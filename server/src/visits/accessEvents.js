@@ -73,7 +73,7 @@ async function retryVisitEvent(dependencies, { data: { visitId, eventId }, creat
     await saveDeliveryStatus(dependencies.db, visit, 'failed');
     return { isRetryNeeded: false };
   }
-  return deliverVisitEvent(dependencies, visit, RETRY_TIMEOUT_MS);
+  return deliverVisitEvent(dependencies, visit);
 }
 
 /** @type {import('../jobs/queue.js').JobType} */
