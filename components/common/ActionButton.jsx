@@ -12,6 +12,7 @@ const VARIANTS = {
   destructive: tones.red,
   urgent: { background: tones.red.foreground, foreground: colors.onPrimary },
   urgentSecondary: { background: colors.card, foreground: tones.red.foreground },
+  link: { background: 'transparent', foreground: colors.primary },
 };
 
 /**

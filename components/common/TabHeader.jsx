@@ -27,14 +27,16 @@ export default function TabHeader({ actions }) {
         {actions}
         <EmergencyButton isNarrow={isCompact} />
       </View>
-      <TouchTarget
-        label="Account"
-        onPress={() => navigation.navigate('Account')}
-        style={styles.avatar}>
-        <AppText variant="button" color={colors.primary} allowFontScaling={false}>
-          {getInitials(user.displayName)}
-        </AppText>
-      </TouchTarget>
+      {user && (
+        <TouchTarget
+          label="Account"
+          onPress={() => navigation.navigate('Account')}
+          style={styles.avatar}>
+          <AppText variant="button" color={colors.primary} allowFontScaling={false}>
+            {getInitials(user.displayName)}
+          </AppText>
+        </TouchTarget>
+      )}
     </View>
   );
 }

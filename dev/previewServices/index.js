@@ -17,6 +17,7 @@ import { storage } from './storage.js';
 import { textMessages } from './textMessages.js';
 import { tokenStorage } from './tokenStorage.js';
 import { appLifecycle } from '../../services/appLifecycle';
+import { hashSha256 } from '../../services/hashing';
 import { videoPlayer } from '../../services/videoPlayer';
 
 /** The browser's equivalents of services/index.js. `?apiUrl=` selects another server. */
@@ -35,6 +36,7 @@ export function createPreviewServices() {
     downloads,
     getDeviceTime: () => Date.now(),
     haptics,
+    hashSha256,
     location,
     permissions,
     photos,

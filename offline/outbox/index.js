@@ -12,6 +12,7 @@ import { isUrgentAction } from '../actionSelectors';
  * @property {string} recordId
  * @property {object} payload
  * @property {string[]} [photoPaths] Results of `photoStore.stagePhoto`.
+ * @property {{id: string, displayName: string}} [author] The default is the active user.
  */
 
 /**
@@ -50,10 +51,16 @@ export function createOutbox({
     else dispatcher.processRecords();
   }
 
-  async function submitAction(actionInput) {
+  /** A rejected action stays in the queue when `isFormOpen` returns false by then. */
+  async function submitAction(actionInput, { isFormOpen = () => true } = {}) {
     const { action, uploads } = await actionWriter.appendAction(actionInput);
     const result = await dispatcher.dispatchAction(action.id);
     if (result.status !== 'rejected') return result;
+    if (!isFormOpen()) {
+      await queueFollowUps();
+      dispatcher.processQueue();
+      return { status: 'queued' };
+    }
     // The calling form still holds the values and the staged photos, so nothing is lost.
     await queue.removeActions([action, ...uploads]);
     throw result.error;
