@@ -1,8 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '../contexts/storesContext';
-import { selectLastSession } from '../stores/lastSession';
-import { selectSite } from '../stores/sessionStore';
+import { selectLastSession, selectSite } from '../stores/sessionStore';
 import { formatTimestamp, getLocalDate } from '../utils/dates';
 
 /** Returns `{openAlerts, deviceSosIds}`. */

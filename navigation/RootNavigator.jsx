@@ -11,6 +11,7 @@ import SitePickerScreen from '../components/auth/SitePickerScreen';
 import StorageLoadScreen from '../components/auth/StorageLoadScreen';
 import SwitchUserScreen from '../components/auth/SwitchUserScreen';
 import { navigationRef } from '../components/common/navigationRef';
+import EmergencyScreen from '../components/emergency/EmergencyScreen';
 import { SiteSwitchContext } from '../components/review/siteSwitchContext';
 import SessionScope from '../contexts/SessionScope';
 import { useLoadStatus, useStores } from '../contexts/storesContext';
@@ -26,6 +27,7 @@ const NAVIGATION_THEME = {
 
 const SIGN_IN_SCREEN = { name: 'SignIn', component: SignInScreen };
 const SWITCH_USER_SCREEN = { name: 'SwitchUser', component: SwitchUserScreen };
+const EMERGENCY_SCREEN = { name: 'Emergency', component: EmergencyScreen };
 
 function getFirstScreen(site, sites) {
   if (site) return { name: 'Main', component: MainTabs };
@@ -34,7 +36,10 @@ function getFirstScreen(site, sites) {
 }
 
 function getAvailableScreens({ user, site, sites }, hasLockedUsers) {
-  if (!user) return hasLockedUsers ? [SWITCH_USER_SCREEN, SIGN_IN_SCREEN] : [SIGN_IN_SCREEN];
+  if (!user)
+    return hasLockedUsers
+      ? [SWITCH_USER_SCREEN, SIGN_IN_SCREEN, EMERGENCY_SCREEN]
+      : [SIGN_IN_SCREEN];
   const isAvailable = ({ role = 'guard', worksWithoutSite }) =>
     hasRole(user, role) && (site || worksWithoutSite);
   return [getFirstScreen(site, sites), ...stackScreens.filter(isAvailable)];

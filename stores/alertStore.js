@@ -3,7 +3,7 @@ import { isSiteMember } from '@gatebook/domain/roles';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { selectLastSession } from './lastSession';
+import { selectLastSession } from './sessionStore';
 import { listAlerts } from '../api/alerts';
 import { fetchAllPages } from '../api/pagination';
 import { alertCollection, compareAlerts } from '../caching/alertQueries';
@@ -41,7 +41,7 @@ export function createAlertStore({ storage, queue, session, credentials, feedbac
   let startedLoadCount = 0;
   let appliedLoadNumber = 0;
 
-  const getUser = () => selectLastSession(session.getState()).user;
+  const getUser = () => session.getLastSession().user;
 
   function selectAlertActions() {
     const isAlertAction = (action) => getActionType(action.type).collection === alertCollection;

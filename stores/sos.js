@@ -1,4 +1,3 @@
-import { selectLastSession } from './lastSession';
 import { selectSite } from './sessionStore';
 import { patrolSessionCollection } from '../caching/patrolQueries';
 import {
@@ -45,7 +44,7 @@ export function createSosCommand(stores, { createId, location, permissions }) {
   }
 
   return async function raiseSos() {
-    const lastSession = selectLastSession(session.getState());
+    const lastSession = session.getLastSession();
     const { user: author, siteId } = lastSession;
     const alert = { id: createId(), siteId };
     const action = buildRaiseSosAction(alert.id, selectSite(lastSession), {

@@ -3,11 +3,14 @@ import { StyleSheet } from 'react-native';
 
 import AppText from './AppText';
 import TouchTarget from './TouchTarget';
+import { useLastSession } from '../../hooks/useAlerts';
 import { radii, spacing, tones } from '../../theme';
 
 /** @param {boolean} [props.isNarrow] For a header that has no space for the full label. */
 export default function EmergencyButton({ isNarrow = false, style }) {
   const navigation = useNavigation();
+  const { site } = useLastSession();
+  if (!site) return null;
   return (
     <TouchTarget
       label="Emergency"

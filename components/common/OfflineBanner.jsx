@@ -19,7 +19,7 @@ export default function OfflineBanner() {
   const navigation = useNavigation();
   const route = useRoute();
   const { queue, outbox } = useStores();
-  const { site } = useSession();
+  const { user, site } = useSession();
   const { formatTimestamp } = useSiteTime();
   const isOnline = useIsOnline();
   const actions = useOfflineState((state) => state.actions);
@@ -29,7 +29,8 @@ export default function OfflineBanner() {
   const hasFailure =
     unreadableCount > 0 ||
     actions.some((action) => action.attempts > 0 || !outbox.canSendAction(action));
-  if (isOnline && !hasFailure) return null;
+  // A locked device cannot open PendingChanges.
+  if (!user || (isOnline && !hasFailure)) return null;
 
   const rejectedCount = actions.filter((action) => action.status === 'rejected').length;
   const pendingCount = actions.length - rejectedCount;

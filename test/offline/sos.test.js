@@ -28,6 +28,11 @@ async function waitForServerAlert(predicate = Boolean) {
   return fetchAlerts();
 }
 
+function postCriticalIncident() {
+  const { site, guard } = fixture;
+  return guard.post('/incidents', { ...INCIDENT_FIELDS, siteId: site.id, severity: 'critical' });
+}
+
 function failPath(path, fault) {
   device.network.selectFault = (request) => (request.url === path ? fault : FAULTS.none);
 }
@@ -132,13 +137,26 @@ test("applies a guard's queued acknowledgement without setting acknowledgedAt", 
 });
 
 test('removes the stored alerts at sign-out', async () => {
-  const { site, guard, supervisor } = fixture;
-  await guard.post('/incidents', { ...INCIDENT_FIELDS, siteId: site.id, severity: 'critical' });
+  await postCriticalIncident();
   await device.stores.session.signOut();
-  await device.signIn(supervisor);
+  await device.signIn(fixture.supervisor);
   await waitUntil(() => getOpenAlerts().length > 0);
 
   await device.stores.session.signOut();
 
   expect(JSON.parse(device.services.storage.values.get('alerts')).alerts).toEqual([]);
+});
+
+test("a guard who unlocks offline gets none of a supervisor's alerts", async () => {
+  const { guard, supervisor } = fixture;
+  await postCriticalIncident();
+  await device.lockSession();
+  await device.signIn(supervisor);
+  await waitUntil(() => getOpenAlerts().length > 0);
+  device.goOffline();
+
+  await device.lockSession();
+  await device.unlockSession(guard);
+
+  expect(getOpenAlerts()).toEqual([]);
 });

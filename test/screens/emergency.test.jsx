@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { EMERGENCY_NUMBERS, postSos } from '../../dev/sampleData/alerts';
 import { createFakeLocation } from '../support/fakeLocation';
+import { setPinAndLock } from '../support/pinSteps';
 import {
   createTestSite,
   fillFields,
@@ -90,6 +91,31 @@ test('a supervisor opens an alert from its banner and resolves it', async () => 
 
   await screen.findByText(/^Mei Lin Chong · .* · after /);
   expect(await supervisor.get(`/alerts/${sos.id}`)).toMatchObject({ status: 'resolved' });
+});
+
+test("a locked device raises an SOS with its last user's token", async () => {
+  await renderGuardApp();
+  await setPinAndLock();
+
+  await raiseSosByAccessibilityAction();
+
+  await screen.findByText(/^Reached the server/);
+  expect(screen.getByLabelText('Call Duty manager')).toBeOnTheScreen();
+  expect((await supervisor.get('/alerts')).items).toMatchObject([
+    { raisedBy: guard.id, isFromLockedDevice: true },
+  ]);
+});
+
+test('a locked device renders only the type and site of an alert', async () => {
+  const { alarm } = await renderGuardApp();
+  await setPinAndLock();
+
+  await postSos(supervisor);
+
+  expect(await screen.findByLabelText(`SOS, ${site.name}`)).toBeOnTheScreen();
+  expect(screen.queryByText(/Mei Lin/)).toBeNull();
+  await pressButton('Silence');
+  await waitFor(() => expect(alarm.isPlaying).toBe(false));
 });
 
 test('saves a removed and an edited emergency number', async () => {
