@@ -12,6 +12,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import AlertLayer from './components/alerts/AlertLayer';
+import ActivityTracker from './components/auth/ActivityTracker';
 import LaunchScreen from './components/auth/LaunchScreen';
 import AppSnackbar from './components/common/AppSnackbar';
 import ConfirmDialog from './components/common/ConfirmDialog';
@@ -40,13 +41,15 @@ export default function App({ services }) {
           <StoresProvider services={services}>
             {/* Inside the stores, so that the queue is still sent after a screen has crashed. */}
             <ErrorBoundary crashReporter={services.crashReporter}>
-              <AlertLayer />
-              <PaperProvider theme={paperTheme}>
-                <StatusBar style="dark" />
-                {areFontsLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}
-                <ConfirmDialog />
-                <AppSnackbar />
-              </PaperProvider>
+              <ActivityTracker>
+                <AlertLayer />
+                <PaperProvider theme={paperTheme}>
+                  <StatusBar style="dark" />
+                  {areFontsLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}
+                  <ConfirmDialog />
+                  <AppSnackbar />
+                </PaperProvider>
+              </ActivityTracker>
             </ErrorBoundary>
           </StoresProvider>
         </KeyboardProvider>

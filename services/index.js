@@ -9,6 +9,7 @@ import { dialer } from './dialer';
 import { documentPicker } from './documentPicker';
 import { downloads } from './downloads';
 import { haptics } from './haptics';
+import { hashSha256 } from './hashing';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
 import { permissions } from './permissions';
@@ -40,6 +41,7 @@ export function createDeviceServices() {
     downloads,
     getDeviceTime: Date.now,
     haptics,
+    hashSha256,
     keepAwake,
     location,
     permissions,

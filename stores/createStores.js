@@ -5,6 +5,8 @@ import { createConnectionStore } from './connectionStore';
 import { createCredentials } from './credentials';
 import { createFeedbackStore } from './feedbackStore';
 import { createFormDraftStore } from './formDraftStore';
+import { createIdleLock } from './idleLock';
+import { createPinStore } from './pinStore';
 import { createRollCallStore } from './rollCallStore';
 import { createServerClock } from './serverClock';
 import { createSessionStore } from './sessionStore';
@@ -42,9 +44,9 @@ export function createStores(services) {
   }
 
   function handleTokenExpired(userId) {
-    if (session.getState().user?.id !== userId) return;
-    session.endSession().catch(ignoreError);
-    feedback.showWarning('Your session has ended. Sign in again.');
+    const isActiveUser = session.getState().user?.id === userId;
+    session.endSession(userId).catch(ignoreError);
+    if (isActiveUser) feedback.showWarning('Your session has ended. Sign in again.');
   }
 
   const credentials = createCredentials({
@@ -53,7 +55,12 @@ export function createStores(services) {
     createClient,
     onTokenExpired: handleTokenExpired,
   });
-  const session = createSessionStore({ storage, credentials, cache, createClient });
+  const pins = createPinStore(services);
+  const session = createSessionStore({ storage, credentials, pins, cache, createClient });
+  // The first listener, since a later one can show a message to the next user.
+  session.subscribe(({ user }, previousState) => {
+    if (user?.id !== previousState.user?.id) feedback.clearFeedback();
+  });
   const photoStore = createPhotoStore({ services, queue, session, credentials });
   const stores = {
     acknowledged,
@@ -64,8 +71,10 @@ export function createStores(services) {
     connection,
     credentials,
     feedback,
+    idleLock: createIdleLock(services, session),
     loadQuery,
     photoStore,
+    pins,
     queue,
     session,
     storage,
@@ -76,8 +85,8 @@ export function createStores(services) {
     onActionResult: (action, result) => showActionResult(stores, action, result),
   });
   const sync = createSyncStore({ ...stores, services, outbox });
-  const rollCalls = createRollCallStore({ ...stores, createId, outbox });
   const raiseSos = createSosCommand({ ...stores, outbox }, services);
+  const rollCalls = createRollCallStore({ ...stores, createId, outbox });
   const formDrafts = createFormDraftStore({ ...stores, services });
 
   function deleteTemporaryFiles() {
@@ -107,6 +116,7 @@ export function createStores(services) {
     await acknowledged.loadActions();
     await rollCalls.loadStartedIds();
     await session.restoreSession();
+    await stores.idleLock.lockPrivilegedSession();
   }
 
   return { ...stores, formDrafts, outbox, raiseSos, rollCalls, sync, loadStores };

@@ -13,10 +13,11 @@ import { printing } from './printing.js';
 import { qrScanner } from './qrScanner.js';
 import { selfieCamera } from './selfieCamera.js';
 import { sharing } from './sharing.js';
-import { textMessages } from './textMessages.js';
 import { storage } from './storage.js';
+import { textMessages } from './textMessages.js';
 import { tokenStorage } from './tokenStorage.js';
 import { appLifecycle } from '../../services/appLifecycle';
+import { hashSha256 } from '../../services/hashing';
 import { keepAwake } from '../../services/keepAwake';
 import { videoPlayer } from '../../services/videoPlayer';
 
@@ -36,6 +37,7 @@ export function createPreviewServices() {
     downloads,
     getDeviceTime: () => Date.now(),
     haptics,
+    hashSha256,
     keepAwake,
     location,
     permissions,

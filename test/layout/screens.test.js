@@ -16,6 +16,7 @@ import {
 import { postSos } from '../../dev/sampleData/alerts';
 import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
 import { stackScreens } from '../../navigation/screens';
+import { setPinAndLock } from '../support/pinSteps';
 import {
   createTestSite,
   fillFields,
@@ -130,8 +131,15 @@ describe('with a site', () => {
     const violations = await checkLayout('AlertBanner');
 
     // The next tests share the site.
-    for (const { id } of (await user.get('/alerts')).items) await user.post(`/alerts/${id}/resolve`);
+    for (const { id } of (await user.get('/alerts')).items)
+      await user.post(`/alerts/${id}/resolve`);
     expect(violations).toEqual([]);
+  });
+
+  test('SwitchUser has a valid layout', async () => {
+    await setPinAndLock();
+
+    expect(await checkLayout('SwitchUser')).toEqual([]);
   });
 
   test('Clock has a valid layout offline and outside the geofence', async () => {

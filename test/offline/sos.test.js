@@ -1,7 +1,7 @@
-import { createRouteWithCheckpoints, recordPatrol } from '../../dev/sampleData/patrolBuilders';
 import { createDepotSite, listSiteItems } from '../../dev/localServer/apiSession';
 import { postSos } from '../../dev/sampleData/alerts';
 import { INCIDENT_FIELDS } from '../../dev/sampleData/incidents';
+import { createRouteWithCheckpoints, recordPatrol } from '../../dev/sampleData/patrolBuilders';
 import { buildAcknowledgeAlertAction } from '../../offline/alertActions';
 import { TestDevice } from '../support/TestDevice';
 import { createFakeLocation } from '../support/fakeLocation';
@@ -26,6 +26,11 @@ async function waitForServerAlert(predicate = Boolean) {
   const fetchAlerts = () => listSiteItems(fixture.supervisor, '/alerts');
   await waitUntil(async () => (await fetchAlerts()).some(predicate));
   return fetchAlerts();
+}
+
+function postCriticalIncident() {
+  const { site, guard } = fixture;
+  return guard.post('/incidents', { ...INCIDENT_FIELDS, siteId: site.id, severity: 'critical' });
 }
 
 function failPath(path, fault) {
@@ -122,19 +127,36 @@ test("applies a guard's queued acknowledgement without setting acknowledgedAt", 
   await device.syncWithServer();
   device.goOffline();
 
-  await device.stores.outbox.enqueueAction(buildAcknowledgeAlertAction(sos, guard, device.getTimestamp()));
+  await device.stores.outbox.enqueueAction(
+    buildAcknowledgeAlertAction(sos, guard, device.getTimestamp())
+  );
 
-  expect(getOpenAlerts()).toMatchObject([{ acknowledgedAt: null, acknowledgements: [{ userId: guard.id }] }]);
+  expect(getOpenAlerts()).toMatchObject([
+    { acknowledgedAt: null, acknowledgements: [{ userId: guard.id }] },
+  ]);
 });
 
 test('removes the stored alerts at sign-out', async () => {
-  const { site, guard, supervisor } = fixture;
-  await guard.post('/incidents', { ...INCIDENT_FIELDS, siteId: site.id, severity: 'critical' });
+  await postCriticalIncident();
   await device.stores.session.signOut();
-  await device.signIn(supervisor);
+  await device.signIn(fixture.supervisor);
   await waitUntil(() => getOpenAlerts().length > 0);
 
   await device.stores.session.signOut();
 
   expect(JSON.parse(device.services.storage.values.get('alerts')).alerts).toEqual([]);
+});
+
+test("a guard who unlocks offline gets none of a supervisor's alerts", async () => {
+  const { guard, supervisor } = fixture;
+  await postCriticalIncident();
+  await device.lockSession();
+  await device.signIn(supervisor);
+  await waitUntil(() => getOpenAlerts().length > 0);
+  device.goOffline();
+
+  await device.lockSession();
+  await device.unlockSession(guard);
+
+  expect(getOpenAlerts()).toEqual([]);
 });
