@@ -15,6 +15,7 @@ export const RECORD_TYPE_LABELS = {
   checkpoint: 'Checkpoint',
   parking_rule: 'Parking rule',
   user: 'Staff account',
+  device: 'Device',
   site: 'Site',
   video: 'Help video',
 };
@@ -54,6 +55,7 @@ const ACTION_BADGES = {
   replace_qr_value: { label: 'QR code replaced', tone: 'violet' },
   reset_password: { label: 'Password reset', tone: 'violet' },
   change_password: { label: 'Password changed', tone: 'violet' },
+  sign_out: { label: 'Signed out', tone: 'red' },
   replace_signing_secret: { label: 'Signing secret replaced', tone: 'violet' },
   send_test_event: { label: 'Test event sent', tone: 'grey' },
 };
@@ -82,6 +84,7 @@ const FIELD_LABELS = {
   geofenceLng: 'Zone longitude',
   geofenceRadiusM: 'Zone radius',
   hostName: 'Host',
+  isPasswordTemporary: 'Temporary password',
   lat: 'Latitude',
   lng: 'Longitude',
   locationText: 'Location',
@@ -96,6 +99,7 @@ const FIELD_LABELS = {
   routeName: 'Route',
   safeAt: 'Reported safe',
   safeCount: 'Marked safe',
+  signedOutUserIds: 'People signed out',
   siteIds: 'Sites',
   userId: 'Staff member',
   videoPath: 'Video link',

@@ -10,7 +10,12 @@ export default function CheckboxRow({ label, hint, isChecked, onChange }) {
       label={label}
       accessibilityHint={hint}
       aria-checked={isChecked}
-      leading={<Icon name={isChecked ? 'checkbox' : 'square-outline'} color={isChecked ? colors.primary : colors.muted} />}
+      leading={
+        <Icon
+          name={isChecked ? 'checkbox' : 'square-outline'}
+          color={isChecked ? colors.primary : colors.muted}
+        />
+      }
       onPress={() => onChange(!isChecked)}>
       <AppText>{label}</AppText>
       {Boolean(hint) && <AppText variant="secondary">{hint}</AppText>}
