@@ -10,12 +10,12 @@ import { updateSite } from '../../api/sites';
 import { useSession } from '../../hooks/useSession';
 import { useSiteWrite } from '../../hooks/useSiteWrite';
 import AppText from '../common/AppText';
+import CheckboxRow from '../common/CheckboxRow';
 import FieldError from '../common/FieldError';
 import FormScreen from '../common/FormScreen';
 import Panel from '../common/Panel';
 import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
-import CheckboxRow from '../staff/CheckboxRow';
 
 const eventsFormSchema = z.object({ accessControlEvents: createAccessControlEventsSchema(z) });
 

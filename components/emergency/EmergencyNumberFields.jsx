@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 
+import CheckboxRow from '../common/CheckboxRow';
 import FormTextField from '../common/FormTextField';
 import Panel from '../common/Panel';
 import SectionTitle from '../common/SectionTitle';
-import CheckboxRow from '../staff/CheckboxRow';
 
 /** The inputs of the form's `emergencyNumbers[index]`. */
 export default function EmergencyNumberFields({ index, onRemove }) {

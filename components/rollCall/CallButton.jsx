@@ -1,25 +1,16 @@
-import { useServices, useStores } from '../../contexts/storesContext';
+import { useDialer } from '../../hooks/useDialer';
 import { colors } from '../../theme';
 import IconButton from '../common/IconButton';
 
 export default function CallButton({ fullName, phone }) {
-  const { dialer } = useServices();
-  const { feedback } = useStores();
-
-  async function callPerson() {
-    try {
-      await dialer.dialNumber(phone);
-    } catch {
-      feedback.showWarning(`This device could not make the call. Dial ${phone} on a phone.`);
-    }
-  }
+  const callNumber = useDialer();
 
   return (
     <IconButton
       icon="call-outline"
       label={`Call ${fullName}`}
       color={colors.primary}
-      onPress={callPerson}
+      onPress={() => callNumber(phone)}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useController, useWatch } from 'react-hook-form';
 
-import CheckboxRow from './CheckboxRow';
+import CheckboxRow from '../common/CheckboxRow';
 import Panel from '../common/Panel';
 
 /** The form's `isOrganisationAdmin`. It is hidden unless the form's `role` is admin. */

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import CheckboxRow from './CheckboxRow';
+import CheckboxRow from '../common/CheckboxRow';
 import FieldError from '../common/FieldError';
 import Panel from '../common/Panel';
 

@@ -1,7 +1,7 @@
+import AppText from './AppText';
+import Icon from './Icon';
+import PanelRow from './PanelRow';
 import { colors } from '../../theme';
-import AppText from '../common/AppText';
-import Icon from '../common/Icon';
-import PanelRow from '../common/PanelRow';
 
 export default function CheckboxRow({ label, hint, isChecked, onChange }) {
   return (
