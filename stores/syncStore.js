@@ -17,6 +17,7 @@ export function createSyncStore(stores) {
   const store = createStore(() => ({ refreshCount: 0, pullCount: 0 }));
   const puller = createSitePuller({ ...stores, onUserChange: refreshScreens });
   const scheduler = createPullScheduler({
+    hasOpenRollCall: puller.hasOpenRollCall,
     runPull,
     isInForeground: () => services.appLifecycle.isInForeground(),
   });

@@ -6,6 +6,7 @@ import Notice from '../common/Notice';
 
 const CAUSES_BY_TYPE = {
   critical_incident: { name: 'incident', screen: 'IncidentDetail', idParameter: 'incidentId' },
+  evacuation: { name: 'roll call', screen: 'RollCall' },
   watchlist_admission: { name: 'match', screen: 'WatchlistMatchDetail', idParameter: 'matchId' },
 };
 
@@ -23,7 +24,12 @@ export default function AlertCauseButton({ alert }) {
     <ActionButton
       label={`Open the ${cause.name}`}
       variant="secondary"
-      onPress={() => navigation.navigate(cause.screen, { [cause.idParameter]: alert.causeId })}
+      onPress={() =>
+        navigation.navigate(
+          cause.screen,
+          cause.idParameter && { [cause.idParameter]: alert.causeId }
+        )
+      }
     />
   );
 }

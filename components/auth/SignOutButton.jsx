@@ -18,13 +18,18 @@ function describeOfflineSignIn(hasLockedUsers) {
   return `${hasLockedUsers ? 'You cannot' : 'Nobody can'} sign in until the connection returns.`;
 }
 
-function buildSignOutWarning({ actions, unreadableEntries }, user, { offlineWarning, hasOpenRollCall }) {
+function buildSignOutWarning(
+  { actions, unreadableEntries },
+  user,
+  { offlineWarning, hasOpenRollCall }
+) {
   const isOwnAction = (action) => action.userId === user.id;
   const pendingCount = selectUnblockedActions(actions).filter(isOwnAction).length;
   const rejectedCount = actions.filter(isOwnAction).length - pendingCount;
   const unreadableCount = unreadableEntries.filter((entry) => entry.userId === user.id).length;
   return [
-    hasOpenRollCall && 'Your roll call is not finished. Its marks are kept, and the next person can join it.',
+    hasOpenRollCall &&
+      'Your roll call is not finished. Its marks are kept, and the next person can join it.',
     pendingCount > 0 &&
       `${formatCount(pendingCount, 'change')} waiting to send will be sent under your name, whoever signs in next.`,
     rejectedCount > 0 &&
@@ -49,7 +54,10 @@ export default function SignOutButton() {
   function requestSignOut() {
     const offlineWarning = !connection.getState().isOnline && describeOfflineSignIn(hasLockedUsers);
     const hasOpenRollCall = Boolean(rollCalls.getOwnRollCall());
-    const message = buildSignOutWarning(queue.getState(), user, { offlineWarning, hasOpenRollCall });
+    const message = buildSignOutWarning(queue.getState(), user, {
+      offlineWarning,
+      hasOpenRollCall,
+    });
     // A user without a site cannot have a PIN.
     if (message || site) setDialog({ message });
     else signOut();

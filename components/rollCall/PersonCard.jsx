@@ -32,7 +32,11 @@ export default function PersonCard({ person, phone, hasStatusBadge = false, onPr
           {subtitle}
         </AppText>
       )}
-      {Boolean(hasStatusBadge || checkedOutAt) && <StatusBadge {...badge} />}
+      {Boolean(hasStatusBadge || checkedOutAt) && (
+        <View style={styles.row}>
+          <StatusBadge {...badge} />
+        </View>
+      )}
     </View>
   );
 

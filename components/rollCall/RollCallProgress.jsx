@@ -25,18 +25,19 @@ export default function RollCallProgress({ evacuation }) {
     (rollCall) => `${getRollCallName(rollCall)} ${countSafePeople(evacuation, rollCall)}`
   );
 
+  function getSyncBadge() {
+    if (rollCalls.some(({ isRejected }) => isRejected)) return { label: 'Not sent', tone: 'red' };
+    if (isOnline) return { label: 'Live', tone: 'green' };
+    return { label: `List updated ${formatTimestamp(updatedAt)}`, tone: 'amber' };
+  }
+
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
         <AppText variant="section" aria-live="polite">
           {updatedAt ? formatSafeCount(evacuation) : `${safeCount} safe`}
         </AppText>
-        {Boolean(updatedAt) && (
-          <StatusBadge
-            label={isOnline ? 'Live' : `List updated ${formatTimestamp(updatedAt)}`}
-            tone={isOnline ? 'green' : 'amber'}
-          />
-        )}
+        {Boolean(updatedAt) && <StatusBadge {...getSyncBadge()} />}
       </View>
       {updatedAt ? (
         <View style={styles.track}>

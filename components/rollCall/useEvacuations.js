@@ -96,8 +96,11 @@ export function useEvacuationList() {
     const localItems = evacuations
       .map((evacuation) => buildEvacuationResult(evacuation, records))
       .filter(({ hasAllEntries }) => hasAllEntries);
-    const itemsById = new Map([...result.items, ...localItems].map((item) => [item.id, item]));
-    return [...itemsById.values()].sort(query.compareRecords);
+    // A cached item can precede a merge, so it is matched by a roll call and not by its own ID.
+    const olderItems = result.items.filter(({ rollCalls }) =>
+      rollCalls.every(({ id }) => !localItems.some((item) => hasRollCall(item, id)))
+    );
+    return [...localItems, ...olderItems].sort(query.compareRecords);
   }, [evacuations, records, result.items, query]);
   return { ...result, items };
 }

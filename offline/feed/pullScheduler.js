@@ -1,4 +1,6 @@
 const MIN_PULL_INTERVAL_MS = 1000;
+// Short enough that a mark is on the other screens within a second.
+const ROLL_CALL_PULL_INTERVAL_MS = 250;
 const MAX_BACKOFF_MS = 15_000;
 
 /**
@@ -7,8 +9,9 @@ const MAX_BACKOFF_MS = 15_000;
  *
  * @param {(options: {isLongPoll, isRetry, signal}) => Promise<void>} options.runPull
  * @param {() => boolean} options.isInForeground
+ * @param {() => boolean} options.hasOpenRollCall
  */
-export function createPullScheduler({ runPull, isInForeground }) {
+export function createPullScheduler({ runPull, isInForeground, hasOpenRollCall }) {
   let isStarted = false;
   let activePull = null;
   let nextPullTimer;
@@ -41,7 +44,8 @@ export function createPullScheduler({ runPull, isInForeground }) {
       scheduleRetry();
     } else {
       failureCount = 0;
-      schedulePull(MIN_PULL_INTERVAL_MS - (performance.now() - startTime));
+      const intervalMs = hasOpenRollCall() ? ROLL_CALL_PULL_INTERVAL_MS : MIN_PULL_INTERVAL_MS;
+      schedulePull(intervalMs - (performance.now() - startTime));
     }
   }
 

@@ -1,10 +1,12 @@
 import { MAX_SYNC_TIMEOUT_SECONDS } from '@gatebook/domain/limits';
 import { isSiteMember } from '@gatebook/domain/roles';
+import { isRollCallOpen } from '@gatebook/domain/rollCalls';
 
 import { createChangeFeed } from './changeFeed';
 import { REQUEST_TIMEOUT_MS } from '../../api/client';
-import { selectLastUpdatedAt } from '../../caching/cacheStore';
+import { selectLastUpdatedAt, selectRecords } from '../../caching/cacheStore';
 import { createPersonalQueries } from '../../caching/personalQueries';
+import { rollCallCollection } from '../../caching/rollCallQueries';
 import { ignoreError } from '../../utils/async';
 import { compareDescending } from '../../utils/comparators';
 import { getLocalDate } from '../../utils/dates';
@@ -66,6 +68,14 @@ export function createSitePuller(stores) {
     loadedUserVersion = page.userVersion;
   }
 
+  function hasOpenRollCall() {
+    const siteId = session.getLastSession()?.siteId;
+    const rollCalls = selectRecords(cache.getState(), siteId, rollCallCollection);
+    return [...rollCalls.values()].some((rollCall) =>
+      isRollCallOpen(rollCall, clock.getTimestamp())
+    );
+  }
+
   function findMember(siteId, sessions) {
     return sessions.find(({ user }) => isSiteMember(user, siteId))?.user;
   }
@@ -100,6 +110,7 @@ export function createSitePuller(stores) {
   return {
     pullSelectedSite,
     pullOtherSites,
+    hasOpenRollCall,
 
     /** Call it when the user or the selected site changes. */
     resetUserVersion() {

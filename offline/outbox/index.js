@@ -36,7 +36,13 @@ export function createOutbox({
 }) {
   const actionWriter = createActionWriter({ queue, session, clock, createId });
   const actionSender = createActionSender({ credentials, photoStore, clock });
-  const responseHandler = createResponseHandler({ cache, acknowledged, alerts, session, actionWriter });
+  const responseHandler = createResponseHandler({
+    cache,
+    acknowledged,
+    alerts,
+    session,
+    actionWriter,
+  });
   const dispatcher = createDispatcher({
     queue,
     actionSender,

@@ -1,14 +1,20 @@
 import { createPullScheduler } from '../../offline/feed/pullScheduler';
 
+let hasOpenRollCall;
 let isInForeground;
 let runPull;
 let scheduler;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  hasOpenRollCall = false;
   isInForeground = true;
   runPull = jest.fn(async () => {});
-  scheduler = createPullScheduler({ runPull, isInForeground: () => isInForeground });
+  scheduler = createPullScheduler({
+    runPull,
+    isInForeground: () => isInForeground,
+    hasOpenRollCall: () => hasOpenRollCall,
+  });
   scheduler.startScheduler();
 });
 afterEach(() => jest.useRealTimers());
@@ -23,6 +29,15 @@ test('follows a pull that does not wait with at most one long poll a second', as
   await jest.advanceTimersByTimeAsync(2500);
 
   expect(listPullOptions().map(({ isLongPoll }) => isLongPoll)).toEqual([false, true, true]);
+});
+
+test('starts up to four pulls a second during a roll call', async () => {
+  hasOpenRollCall = true;
+  await scheduler.pullNow();
+
+  await jest.advanceTimersByTimeAsync(900);
+
+  expect(runPull).toHaveBeenCalledTimes(4);
 });
 
 test('starts no pull in the background', async () => {

@@ -6,7 +6,7 @@ import {
 import { randomUUID } from 'node:crypto';
 
 import { recordAudit } from '../audit/recordAudit.js';
-import { logRecordChanges, logSiteWideChange } from '../changeLog/writeTransaction.js';
+import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { ApiError } from '../http/errors.js';
 import { resolveAlertIfEnded } from './evacuationAlert.js';
 import * as queries from './queries.js';
@@ -50,6 +50,14 @@ export async function assignEvacuation(db, rollCall, { evacuationId, isNewEvacua
   return evacuation.id;
 }
 
+/** A merge can bring an older evacuation into the working set, so devices get all its records. */
+async function logEvacuationRecords(db, evacuation) {
+  const listIds = (records) => records.map(({ id }) => id);
+  const entries = await queries.selectEntries(db, evacuation);
+  logRecordChanges(db, evacuation.siteId, 'roll-calls', listIds(evacuation.rollCalls));
+  logRecordChanges(db, evacuation.siteId, 'roll-call-entries', listIds(entries));
+}
+
 async function moveRollCall(db, user, { action, rollCall, evacuationId }) {
   await queries.updateRollCallEvacuation(db, rollCall.id, evacuationId);
   await recordAudit(db, user, {
@@ -58,8 +66,6 @@ async function moveRollCall(db, user, { action, rollCall, evacuationId }) {
     oldValues: rollCall,
     newValues: { evacuationId },
   });
-  // The move can bring an older evacuation, with all its entries, into the working set.
-  logSiteWideChange(db, rollCall.siteId);
   await resolveAlertIfEnded(db, user, rollCall.evacuationId);
 }
 
@@ -71,6 +77,8 @@ export async function mergeEvacuations(db, user, id, { evacuationId }) {
   const source = await requireEvacuation(db, user, evacuationId);
   if (source.siteId !== siteId) throw new ApiError('not_found');
   if (source.id === target.id) return;
+  await logEvacuationRecords(db, source);
+  await logEvacuationRecords(db, target);
   await queries.updateMergeTarget(db, source.id, target.id);
   for (const rollCall of source.rollCalls) {
     await moveRollCall(db, user, { action: 'merge', rollCall, evacuationId: target.id });
@@ -79,8 +87,9 @@ export async function mergeEvacuations(db, user, id, { evacuationId }) {
 
 /** Gives `rollCall` its own evacuation, unless it has one. Call `lockSiteEvacuations` first. */
 export async function moveToNewEvacuation(db, user, rollCall) {
-  const rollCalls = await queries.selectEvacuationRollCalls(db, [rollCall.evacuationId]);
-  if (rollCalls.length === 1) return;
+  const evacuation = await requireEvacuation(db, user, rollCall.evacuationId);
+  if (evacuation.rollCalls.length === 1) return;
+  await logEvacuationRecords(db, evacuation);
   const evacuationId = await createEvacuation(db, rollCall);
   await moveRollCall(db, user, { action: 'separate', rollCall, evacuationId });
 }

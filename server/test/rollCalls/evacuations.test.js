@@ -186,11 +186,7 @@ describe('the evacuation alert', () => {
   });
 
   test('is resolved by the job after 4 hours without a mark', async ({ guard }) => {
-    const { id } = await createRollCall(guard);
-    await db.query(`UPDATE roll_calls SET started_at = $2 WHERE id = $1`, [
-      id,
-      addMinutesToNow(-241),
-    ]);
+    await createIdleRollCall(guard);
 
     await idleEvacuationJob.runJob({ db });
 

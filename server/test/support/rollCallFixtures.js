@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getSuccessBody } from './fixtures.js';
+import { db } from './testServer.js';
 
 export function buildPerson(fields) {
   return { id: randomUUID(), kind: 'visitor', fullName: 'Jonas Berg', ...fields };
@@ -8,6 +9,15 @@ export function buildPerson(fields) {
 
 export function createRollCall(user, fields) {
   return getSuccessBody(user.post('/roll-calls', { siteId: user.siteIds[0], ...fields }));
+}
+
+/** An unfinished roll call that raised its alert over 4 hours ago. */
+export async function createIdleRollCall(user) {
+  const { id } = await createRollCall(user);
+  await db.query(
+    `UPDATE roll_calls SET started_at = now() - interval '241 minutes' WHERE id = $1`,
+    [id]
+  );
 }
 
 export function postPeople(user, { id }, people) {

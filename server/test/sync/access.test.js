@@ -4,7 +4,7 @@ import { FEED_COLLECTIONS } from '../../src/sync/collections.js';
 import { createFeedClient } from '../support/feedClient.js';
 import { createSite, createUser, getSuccessBody, PASSWORD } from '../support/fixtures.js';
 import { startLongPoll } from '../support/longPolls.js';
-import { createRollCall } from '../support/rollCallFixtures.js';
+import { buildPerson, createRollCall } from '../support/rollCallFixtures.js';
 import { test } from '../support/siteTest.js';
 import { db } from '../support/testServer.js';
 import { populateSite } from '../support/validRequests/index.js';
@@ -20,7 +20,7 @@ describe('a site with every record type', () => {
     admin = await createUser('admin', [site]);
     cursorsByPageType.changes = (await createFeedClient(guard, site)).cursor;
     await populateSite(site);
-    await createRollCall(admin);
+    await createRollCall(admin, { people: [buildPerson()] });
   });
 
   function pullPage(user, pageType) {
@@ -49,9 +49,20 @@ describe('a site with every record type', () => {
       const { changes } = await pullPage(admin, pageType);
 
       for (const { collection, id, record } of changes) {
-        if (collection === 'staff') continue;
+        if (collection === 'staff' || collection.startsWith('roll-call')) continue;
         expect(record).toEqual(await getSuccessBody(guard.get(`/${collection}/${id}`)));
       }
+    });
+
+    test("has a roll call and its entries as parts of a guard's GET", async () => {
+      const { changes } = await pullPage(admin, pageType);
+      const entryChange = changes.find(({ collection }) => collection === 'roll-call-entries');
+      const { id, rollCallId, personId, ...person } = entryChange.record;
+
+      const { people, ...rollCall } = await getSuccessBody(guard.get(`/roll-calls/${rollCallId}`));
+
+      expect(changes.find((change) => change.id === rollCallId).record).toEqual(rollCall);
+      expect(people).toMatchObject([{ ...person, id: personId }]);
     });
 
     test('has only the name and shift start of staff, who have no GET', async () => {

@@ -6,6 +6,7 @@ import { createLogger } from '../../src/logger.js';
 import { expectFeedToFollow } from '../support/feedAssertions.js';
 import { countSiteRows } from '../support/fixtures.js';
 import { getDeliveryStatus, selectJobs, test } from '../support/linkedSiteTest.js';
+import { createIdleRollCall } from '../support/rollCallFixtures.js';
 import { database, db } from '../support/testServer.js';
 import { createWalkIn } from '../support/visitFixtures.js';
 
@@ -25,6 +26,13 @@ const CASES_BY_JOB_NAME = {
     return {
       job: { data, createdOn: new Date() },
       expectEffect: async () => expect(await getDeliveryStatus(guard, visit)).toBe('notified'),
+    };
+  },
+
+  async resolve_idle_evacuations({ guard }) {
+    await createIdleRollCall(guard);
+    return {
+      expectEffect: async () => expect((await guard.get('/alerts')).body.items).toEqual([]),
     };
   },
 
