@@ -5,6 +5,7 @@ import { idleEvacuationJob } from '../../src/evacuations/evacuationAlert.js';
 import { getSuccessBody } from '../support/fixtures.js';
 import {
   buildPerson,
+  createIdleRollCall,
   createRollCall,
   finishRollCall,
   getEvacuation,

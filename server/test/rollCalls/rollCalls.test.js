@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
 
-import { countSiteRows, getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
+import { countSiteRows, selectAuditEntries } from '../support/fixtures.js';
 import {
   buildPerson,
   createRollCall,
