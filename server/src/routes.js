@@ -5,6 +5,7 @@ import { authRoutes } from './auth/routes.js';
 import { bookingImportRoute } from './bookingImport/routes.js';
 import { checkpointRoutes } from './checkpoints/routes.js';
 import { dailyReportRoutes } from './dailyReports/routes.js';
+import { deviceRoutes } from './devices/routes.js';
 import { erasureRoutes } from './erasure/routes.js';
 import { evacuationRoutes } from './evacuations/routes.js';
 import { healthRoutes } from './health/routes.js';
@@ -35,6 +36,7 @@ export const routes = [
   ...healthRoutes,
   ...authRoutes,
   ...userRoutes,
+  ...deviceRoutes,
   ...siteRoutes,
   ...siteDirectoryRoutes,
   ...visitorRoutes,
