@@ -13,7 +13,7 @@ import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 import { useIsTablet } from '../common/useIsTablet';
 import ReplacedReportReminders from '../dailyReports/ReplacedReportReminders';
-import RollCallButton from '../rollCall/RollCallButton';
+import RollCallReminder from '../rollCall/RollCallReminder';
 import SetupChecklist from '../sites/SetupChecklist';
 
 export default function VisitorDeskScreen() {
@@ -23,11 +23,12 @@ export default function VisitorDeskScreen() {
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
 
   return (
-    <Screen isTabRoot headerActions={<RollCallButton />}>
+    <Screen isTabRoot>
       <ScrollContent isFullWidth onRefresh={sync.syncWithServer}>
         <View style={isTablet ? styles.tabletLayout : styles.phoneLayout}>
           <View style={columnStyle}>
             <Greeting />
+            <RollCallReminder />
             {user.isOrganisationAdmin && <SetupChecklist />}
             <DeskSummary />
             <DraftReminders />

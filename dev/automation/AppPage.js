@@ -40,6 +40,13 @@ export class AppPage {
     return this.getButton(name).click();
   }
 
+  async holdButtonUntil(name, resultLocator) {
+    await this.getButton(name).hover();
+    await this.page.mouse.down();
+    await resultLocator.waitFor();
+    await this.page.mouse.up();
+  }
+
   pressDialogButton(name) {
     return this.page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
   }
@@ -124,6 +131,14 @@ export class AppPage {
   }
 
   /** Enters `value` in the preview's replacement for the camera. */
+  async startRollCall({ buttonName = 'Start roll call', assemblyPoint = '' } = {}) {
+    await this.openMenuEntry('Roll calls');
+    await this.pressButton('New roll call');
+    await this.fillFields({ 'Your assembly point': assemblyPoint });
+    await this.pressButton(buttonName);
+    await this.getButton('Finish roll call').waitFor();
+  }
+
   async scanQrCode(value) {
     await this.fillFields({ 'Simulated QR code': value });
     await this.pressButton('Simulate scan');

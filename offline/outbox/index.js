@@ -2,6 +2,7 @@ import { createActionSender } from './actionSender';
 import { createActionWriter } from './actionWriter';
 import { createDispatcher } from './dispatcher';
 import { createResponseHandler } from './responseHandler';
+import { isUrgentAction } from '../actionSelectors';
 
 /**
  * What a `build…Action` function returns. The outbox adds the author, site and time.
@@ -24,6 +25,7 @@ import { createResponseHandler } from './responseHandler';
 export function createOutbox({
   queue,
   acknowledged,
+  alerts,
   cache,
   photoStore,
   session,
@@ -34,7 +36,13 @@ export function createOutbox({
 }) {
   const actionWriter = createActionWriter({ queue, session, clock, createId });
   const actionSender = createActionSender({ credentials, photoStore, clock });
-  const responseHandler = createResponseHandler({ cache, acknowledged, session, actionWriter });
+  const responseHandler = createResponseHandler({
+    cache,
+    acknowledged,
+    alerts,
+    session,
+    actionWriter,
+  });
   const dispatcher = createDispatcher({
     queue,
     actionSender,
@@ -46,7 +54,8 @@ export function createOutbox({
   /** For input without a form, such as a scan. Resolves once `actionInput` is stored. */
   async function enqueueAction(actionInput) {
     await actionWriter.appendAction(actionInput);
-    dispatcher.processRecords();
+    if (isUrgentAction(actionInput)) dispatcher.processUrgentActions();
+    else dispatcher.processRecords();
   }
 
   /** A rejected action stays in the queue when `isFormOpen` returns false by then. */

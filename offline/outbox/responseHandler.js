@@ -1,9 +1,10 @@
+import { alertCollection } from '../../caching/alertQueries';
 import { selectRecords } from '../../caching/cacheStore';
 import { isActionVisible } from '../actionSelectors';
 import { getActionType } from '../actionTypes';
 
 /** Stores the server's response to an action, before the action is removed from the queue. */
-export function createResponseHandler({ cache, acknowledged, session, actionWriter }) {
+export function createResponseHandler({ cache, acknowledged, alerts, session, actionWriter }) {
   const recordIdSubscriptions = new Set();
 
   /**
@@ -38,6 +39,7 @@ export function createResponseHandler({ cache, acknowledged, session, actionWrit
     if (hasNewId) await actionWriter.retargetLaterActions(action, recordId);
 
     const { collection } = getActionType(action.type);
+    if (collection === alertCollection) await alerts.saveResponse(action, record);
     if (collection.isInFeed || siteVersion) {
       await replayUntilPulled({ ...action, recordId }, { record, siteVersion });
     }

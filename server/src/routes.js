@@ -1,4 +1,5 @@
 import { accessControlRoutes } from './accessControl/routes.js';
+import { alertRoutes } from './alerts/routes.js';
 import { auditLogRoutes } from './auditLog/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { bookingImportRoute } from './bookingImport/routes.js';
@@ -6,6 +7,7 @@ import { checkpointRoutes } from './checkpoints/routes.js';
 import { dailyReportRoutes } from './dailyReports/routes.js';
 import { deviceRoutes } from './devices/routes.js';
 import { erasureRoutes } from './erasure/routes.js';
+import { evacuationRoutes } from './evacuations/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { incidentRoutes } from './incidents/routes.js';
 import { mediaRoutes } from './media/routes.js';
@@ -50,10 +52,12 @@ export const routes = [
   ...mediaRoutes,
   ...dailyReportRoutes,
   ...accessControlRoutes,
+  ...alertRoutes,
   ...watchlistRoutes,
   bookingImportRoute,
   ...visitSuggestionRoutes,
   ...rollCallRoutes,
+  ...evacuationRoutes,
   ...reviewRoutes,
   ...reportRoutes,
   ...auditLogRoutes,

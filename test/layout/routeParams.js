@@ -25,6 +25,9 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
 
   return {
     AddPatrolScan: { session: patrolSession, checkpoint },
+    AlertDetail: {
+      alertId: (await findRecord('/alerts', { status: 'resolved' }, ({ lat }) => lat)).id,
+    },
     AuditEntry: { entry: await findRecord('/audit-entries') },
     CheckIn: { visit: booking },
     CheckpointDetail: { checkpointId: checkpoint.id },
@@ -46,6 +49,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     PatrolScanner: { patrolSessionId: patrolSession.id },
     PatrolSessionDetail: { patrolSessionId: patrolSession.id },
     ResetPassword: { account },
+    MergeRollCalls: { evacuationId: (await findRecord('/evacuations')).id },
     RollCallDetail: { rollCallId: (await findRecord('/roll-calls')).id },
     SiteForm: { site },
     StaffDetail: { userId: account.id },

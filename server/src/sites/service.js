@@ -38,7 +38,7 @@ async function logMemberChanges(db, siteId) {
 
 /** Only supervisors read the access-control link. */
 export function redactSite(user, site) {
-  const { accessControlRef, ...publicFields } = site;
+  const { accessControlRef, accessControlEvents, ...publicFields } = site;
   return hasRole(user, 'supervisor') ? site : publicFields;
 }
 
