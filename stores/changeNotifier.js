@@ -11,10 +11,16 @@ export function createChangeNotifier({ cache, acknowledged, queue }) {
   let throttleTimer = null;
   let hasDelayedChange = false;
 
-  function notifyListeners({ startsThrottle }) {
+  function cancelThrottle() {
     clearTimeout(throttleTimer);
-    throttleTimer = startsThrottle ? setTimeout(endThrottle, THROTTLE_INTERVAL_MS) : null;
+    throttleTimer = null;
     hasDelayedChange = false;
+  }
+
+  function notifyListeners({ startsThrottle }) {
+    cancelThrottle();
+    if (listeners.size === 0) return;
+    if (startsThrottle) throttleTimer = setTimeout(endThrottle, THROTTLE_INTERVAL_MS);
     listeners.forEach((listener) => listener());
   }
 
@@ -39,7 +45,10 @@ export function createChangeNotifier({ cache, acknowledged, queue }) {
   return {
     subscribe(listener) {
       listeners.add(listener);
-      return () => listeners.delete(listener);
+      return function unsubscribe() {
+        listeners.delete(listener);
+        if (listeners.size === 0) cancelThrottle();
+      };
     },
   };
 }

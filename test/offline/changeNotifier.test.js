@@ -5,13 +5,14 @@ import { createChangeNotifier } from '../../stores/changeNotifier';
 let cache;
 let queue;
 let notifiedQueueLengths;
+let unsubscribe;
 
 beforeEach(() => {
   jest.useFakeTimers();
   cache = createStore(() => ({ collections: {} }));
   queue = createStore(() => ({ actions: [{}, {}, {}, {}] }));
   notifiedQueueLengths = [];
-  createChangeNotifier({
+  unsubscribe = createChangeNotifier({
     cache,
     acknowledged: createStore(() => ({ actions: [] })),
     queue,
@@ -61,4 +62,20 @@ test('notifies immediately of a cache change after the throttle interval has ela
   cache.setState({ collections: {} });
 
   expect(notifiedQueueLengths).toEqual([4, 3, 3]);
+});
+
+test('clears its timer when the last listener unsubscribes', () => {
+  sendActions(1);
+
+  unsubscribe();
+
+  expect(jest.getTimerCount()).toBe(0);
+});
+
+test('starts no timer without a listener', () => {
+  unsubscribe();
+
+  sendActions(1);
+
+  expect(jest.getTimerCount()).toBe(0);
 });
