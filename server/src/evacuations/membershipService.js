@@ -9,6 +9,7 @@ import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { ApiError } from '../http/errors.js';
 import { resolveAlertIfEnded } from './evacuationAlert.js';
+import { logEvacuationRecords, logRecordsIfEnded } from './feedChanges.js';
 import * as queries from './queries.js';
 import { requireEvacuation } from './resultService.js';
 
@@ -47,15 +48,8 @@ export async function assignEvacuation(db, rollCall, { evacuationId, isNewEvacua
   const otherRollCalls = await queries.selectEvacuationRollCalls(db, [evacuation.id]);
   const otherIds = otherRollCalls.map(({ id }) => id);
   logRecordChanges(db, rollCall.siteId, 'roll-calls', otherIds);
+  await logRecordsIfEnded(db, evacuation.id);
   return evacuation.id;
-}
-
-/** A merge can bring an older evacuation into the working set, so devices get all its records. */
-async function logEvacuationRecords(db, evacuation) {
-  const listIds = (records) => records.map(({ id }) => id);
-  const entries = await queries.selectEntries(db, evacuation);
-  logRecordChanges(db, evacuation.siteId, 'roll-calls', listIds(evacuation.rollCalls));
-  logRecordChanges(db, evacuation.siteId, 'roll-call-entries', listIds(entries));
 }
 
 async function moveRollCall(db, user, { action, rollCall, evacuationId }) {
@@ -77,6 +71,7 @@ export async function mergeEvacuations(db, user, id, { evacuationId }) {
   const source = await requireEvacuation(db, user, evacuationId);
   if (source.siteId !== siteId) throw new ApiError('not_found');
   if (source.id === target.id) return;
+  // A merge can bring an older evacuation into the working set.
   await logEvacuationRecords(db, source);
   await logEvacuationRecords(db, target);
   await queries.updateMergeTarget(db, source.id, target.id);

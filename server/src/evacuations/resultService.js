@@ -15,6 +15,7 @@ export async function loadEvacuations(db, ids) {
 
 async function loadPeople(db, evacuation) {
   const people = mergeEntries(await queries.selectEntries(db, evacuation));
+  people.sort((first, second) => first.fullName.localeCompare(second.fullName));
   return { ...evacuation, ...countRollCallPeople(people), people };
 }
 

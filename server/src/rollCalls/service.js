@@ -2,6 +2,7 @@ import {
   countRollCallPeople,
   getLastMarkedAt,
   getLatestTime,
+  isRollCallOpen,
   mergeEntries,
 } from '@gatebook/domain/rollCalls';
 import { assessDeviceTime, clampEndTime } from '@gatebook/domain/time';
@@ -9,6 +10,7 @@ import { assessDeviceTime, clampEndTime } from '@gatebook/domain/time';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges, logSiteWideChange } from '../changeLog/writeTransaction.js';
 import { raiseEvacuationAlert, resolveAlertIfEnded } from '../evacuations/evacuationAlert.js';
+import { logRecordsIfEnded } from '../evacuations/feedChanges.js';
 import { assignEvacuation, moveToNewEvacuation } from '../evacuations/membershipService.js';
 import { lockSiteEvacuations, selectEntries } from '../evacuations/queries.js';
 import { loadEvacuations } from '../evacuations/resultService.js';
@@ -94,6 +96,9 @@ export async function addRollCallPeople(db, user, id, { people }) {
   const entryIds = await queries.upsertEntries(db, id, acceptedPeople);
   logRecordChanges(db, rollCall.siteId, 'roll-call-entries', entryIds);
   const lastMarkedAt = getLatestTime(rollCall.lastMarkedAt, getLastMarkedAt(acceptedPeople));
+  if (lastMarkedAt > rollCall.lastMarkedAt && !isRollCallOpen(rollCall, new Date())) {
+    await logRecordsIfEnded(db, rollCall.evacuationId);
+  }
   await saveProgress(db, user, { ...rollCall, lastMarkedAt });
   await withdrawOtherMarks(db, user, rollCall, acceptedPeople);
 }
@@ -136,6 +141,7 @@ export async function finishRollCall(db, user, id, { finishedAt, listUpdatedAt }
     newValues: changes,
   });
   await flagRecord(db, user, recordType, id, finishTime);
+  await logRecordsIfEnded(db, rollCall.evacuationId);
   await resolveAlertIfEnded(db, user, rollCall.evacuationId);
 }
 

@@ -54,6 +54,16 @@ test('stores company and hostName', async ({ guard }) => {
   expect((await getEvacuation(guard, rollCall)).people).toMatchObject([details]);
 });
 
+test("a person's details are those of the earliest roll call", async ({ guard }) => {
+  const details = { fullName: 'Jonas Lund', destination: 'Level 3' };
+  await createRollCallWith(guard, { ...person, destination: 'Lobby' });
+  const people = [{ ...person, ...details }];
+
+  const rollCall = await createRollCall(guard, { startedAt: addMinutesToNow(-21), people });
+
+  expect((await getEvacuation(guard, rollCall)).people).toMatchObject([details]);
+});
+
 describe('a withdrawal', () => {
   const mark = markPerson(-10);
   const withdrawal = { ...person, withdrawnAt: addMinutesToNow(-8) };
@@ -159,6 +169,49 @@ describe('the change feed', () => {
     const { changes } = await feed.pullChanges();
 
     expect(changes.at(-1).record).toMatchObject({ personId: guard.id, checkedOutAt: at });
+  });
+});
+
+describe('the change feed updates checkedInAt', () => {
+  /** The guard is marked safe at the start, and has clocked in since. */
+  async function markAndClockIn(guard, startMinutes) {
+    const people = [markPerson(startMinutes, { id: guard.id, kind: 'staff' })];
+    const rollCall = await createRollCall(guard, { startedAt: people[0].safeAt, people });
+    const { at } = await createTimeEntry(guard, 'in', { at: addMinutesToNow(-2) });
+    return { rollCall, checkedInAt: at };
+  }
+
+  async function pullGuardEntry(feed, guard) {
+    await feed.pullChanges();
+    return Object.values(feed.records).find(({ personId }) => personId === guard.id);
+  }
+
+  test('when a late finish precedes the clock-in', async ({ guard, site }) => {
+    const { rollCall } = await markAndClockIn(guard, -20);
+    const feed = await createFeedClient(guard, site);
+
+    await finishRollCall(guard, rollCall, { finishedAt: addMinutesToNow(-5) });
+
+    expect(await pullGuardEntry(feed, guard)).toMatchObject({ checkedInAt: null });
+  });
+
+  test('when a roll call joins an ended evacuation', async ({ guard, supervisor, site }) => {
+    const { rollCall, checkedInAt } = await markAndClockIn(guard, -20);
+    await finishRollCall(guard, rollCall, { finishedAt: addMinutesToNow(-5) });
+    const feed = await createFeedClient(guard, site);
+
+    await createRollCall(supervisor, { evacuationId: rollCall.evacuationId });
+
+    expect(await pullGuardEntry(feed, guard)).toMatchObject({ checkedInAt });
+  });
+
+  test('when a mark reopens an idle roll call', async ({ guard, site }) => {
+    const { rollCall, checkedInAt } = await markAndClockIn(guard, -241);
+    const feed = await createFeedClient(guard, site);
+
+    await postPeople(guard, rollCall, [markPerson(-1)]);
+
+    expect(await pullGuardEntry(feed, guard)).toMatchObject({ checkedInAt });
   });
 });
 
