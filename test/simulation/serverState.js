@@ -35,6 +35,9 @@ export async function fetchServerState(simulatedSite) {
   for (const { collection } of FEATURES.flatMap((feature) => feature.collections ?? [])) {
     records[collection.name] = await listSiteItems(supervisor, `/${collection.name}`);
   }
+  for (const feature of FEATURES) {
+    Object.assign(records, await feature.fetchRecords?.(simulatedSite));
+  }
   return {
     records,
     reviewItems: await listSiteItems(supervisor, '/review-items'),

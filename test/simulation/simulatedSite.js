@@ -1,5 +1,6 @@
 import { createAccount, createStaffedSite } from '../../dev/localServer/apiSession';
 import { TestDevice } from '../support/TestDevice';
+import { createFakeLocation } from '../support/fakeLocation';
 import { sharedServer } from '../support/testServers';
 
 export const DEVICE_INDEXES = [0, 1, 2];
@@ -8,7 +9,8 @@ export const DEVICE_INDEXES = [0, 1, 2];
 async function startSimulatedDevice(user) {
   const clock = { timeMs: Date.now(), offsetMs: 0 };
   const getDeviceTime = () => clock.timeMs + clock.offsetMs;
-  const device = await TestDevice.startDevice(sharedServer, user, { getDeviceTime });
+  const location = createFakeLocation({ lat: 3.15, lng: 101.7 });
+  const device = await TestDevice.startDevice(sharedServer, user, { getDeviceTime, location });
   device.services.appLifecycle.isInForeground = () => false;
   return Object.assign(device, { clock });
 }

@@ -1,6 +1,9 @@
+import { alertFeature } from './alerts';
 import { deviceFeature } from './devices';
+import { handoverFeature } from './handovers';
 import { incidentFeature } from './incidents';
 import { parkingRuleFeature } from './parkingRules';
+import { rollCallFeature } from './rollCalls';
 import { visitCorrectionFeature } from './visitCorrections';
 import { visitFeature } from './visits';
 
@@ -21,6 +24,8 @@ import { visitFeature } from './visits';
  * @property {(sequence) => Promise<void>} [createRecords] Runs before each sequence. The site still
  *   has the records of earlier ones.
  * @property {{collection, isInWorkingSet?}[]} [collections] Compared between devices and server.
+ * @property {(simulatedSite) => Promise<object>} [fetchRecords] The server's other records that its
+ *   invariants read, by name.
  * @property {string[]} [typedFieldNames] The fields that its steps pass to `sequence.buildEdit`.
  * @property {((sequence, serverState) => void)[]} [invariants]
  */
@@ -32,4 +37,7 @@ export const FEATURES = [
   visitCorrectionFeature,
   incidentFeature,
   parkingRuleFeature,
+  handoverFeature,
+  alertFeature,
+  rollCallFeature,
 ];

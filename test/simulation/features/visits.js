@@ -18,7 +18,7 @@ import { isConfirmed } from '../Sequence';
 import { getUser } from '../simulatedSite';
 
 const isExpected = (visit) => visit.status === 'expected';
-const isOnSite = (visit) => visit.status === 'on_site';
+export const isOnSite = (visit) => visit.status === 'on_site';
 const isOpen = (visit) => isExpected(visit) || isOnSite(visit);
 
 /** Two booked visitors, and a returning one without a booking. */
