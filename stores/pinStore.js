@@ -34,6 +34,14 @@ function throwStorageError(cause) {
   throw new UserFacingError('This device could not use its secure storage. Try again.', { cause });
 }
 
+function isBlocked({ attemptCount }) {
+  return attemptCount >= MAX_ATTEMPT_COUNT;
+}
+
+function isExpired({ unconfirmedMs }) {
+  return unconfirmedMs >= MAX_UNCONFIRMED_MS;
+}
+
 /** The users' PINs on this device. Each is a PinRecord in `tokenStorage`, and nowhere else. */
 export function createPinStore({ tokenStorage, hashSha256, createId, getDeviceTime }) {
   const runExclusively = createMutex();
@@ -63,8 +71,8 @@ export function createPinStore({ tokenStorage, hashSha256, createId, getDeviceTi
 
   async function verifyPin(userId, pin) {
     const record = await readRecord(userId);
-    if (record.attemptCount >= MAX_ATTEMPT_COUNT) throw new UserFacingError(BLOCKED_MESSAGE);
-    if (record.unconfirmedMs >= MAX_UNCONFIRMED_MS) {
+    if (isBlocked(record)) throw new UserFacingError(BLOCKED_MESSAGE);
+    if (isExpired(record)) {
       await writeRecord(userId, record);
       throw new UserFacingError(EXPIRED_MESSAGE);
     }
@@ -95,6 +103,12 @@ export function createPinStore({ tokenStorage, hashSha256, createId, getDeviceTi
 
     /** Rejects with a UserFacingError unless `pin` is correct, not blocked and not expired. */
     verifyPin: (userId, pin) => runExclusively(() => verifyPin(userId, pin)),
+
+    /** Resolves with whether `verifyPin` would accept the correct PIN. */
+    async isPinUsable(userId) {
+      const record = await runExclusively(() => readRecord(userId)).catch(() => null);
+      return record !== null && !isBlocked(record) && !isExpired(record);
+    },
 
     recordElapsedTime: (userId) => updateRecord(userId, {}),
     recordConfirmation: (userId) => updateRecord(userId, { unconfirmedMs: 0 }),

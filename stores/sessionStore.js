@@ -52,6 +52,7 @@ export function createSessionStore({ storage, credentials, pins, cache, createCl
   const store = createStore(() => INITIAL_STATE);
   const appliedRefreshNumbers = new Map();
   let startedRefreshCount = 0;
+  let activationCount = 0;
 
   const getActiveUserId = () => store.getState().user?.id;
   const getLastSession = () => selectLastSession(store.getState());
@@ -86,6 +87,7 @@ export function createSessionStore({ storage, credentials, pins, cache, createCl
 
   /** Loads the cache first, so that the first render has the records of `user`. */
   async function activateSession(user, getSession) {
+    activationCount += 1;
     await openCache({ user, lockedSessions: listLockedSessionsExcept(user.id) });
     // A response can update or end a locked session while the cache loads.
     await updateState({ ...getSession(), lockedSessions: listLockedSessionsExcept(user.id) });
@@ -153,10 +155,19 @@ export function createSessionStore({ storage, credentials, pins, cache, createCl
       store.setState(state);
     },
 
-    /** Replaces the user's locked session and its PIN, if they have one. */
+    /**
+     * Replaces the user's locked session and its PIN, if they have one. It is cancelled when a
+     * session has been activated while its requests were in flight.
+     */
     async signIn(emailAndPassword) {
+      const initialActivationCount = activationCount;
       const { token, user } = await authApi.signIn(createClient(), emailAndPassword);
-      const sites = await fetchSites(createClient({ getToken: () => token }));
+      const client = createClient({ getToken: () => token });
+      const sites = await fetchSites(client);
+      if (activationCount !== initialActivationCount) {
+        await authApi.signOut(client).catch(ignoreError);
+        return;
+      }
       await pins.deletePin(user.id);
       await credentials.saveToken(user.id, token);
       await activateSession(user, () => buildSession(user, sites));

@@ -2,10 +2,12 @@ import { useState } from 'react';
 
 import PinEntry from './PinEntry';
 import { useStores } from '../../contexts/storesContext';
-import { useSession } from '../../hooks/useSession';
+import { useLockedUsers, useSession } from '../../hooks/useSession';
 import { PIN_LENGTH, validateNewPin } from '../../stores/pinStore';
 import { UserFacingError } from '../../utils/errors';
-import AppText from '../common/AppText';
+import { getFirstName } from '../../utils/text';
+import Notice from '../common/Notice';
+import RecordHeading from '../common/RecordHeading';
 import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 
@@ -13,6 +15,8 @@ import ScrollContent from '../common/ScrollContent';
 export default function SetPinScreen({ navigation, route }) {
   const { feedback, pins, session } = useStores();
   const { user, hasPin } = useSession();
+  const locksSession = Boolean(route.params?.locksSession);
+  const hasLockedUsers = useLockedUsers().length > 0;
   const [needsCurrentPin, setNeedsCurrentPin] = useState(hasPin);
   const [newPin, setNewPin] = useState(null);
 
@@ -32,7 +36,7 @@ export default function SetPinScreen({ navigation, route }) {
       throw new UserFacingError('The two PINs were not the same. Start again.');
     }
     await session.setPin(pin);
-    if (route.params?.locksSession) {
+    if (locksSession) {
       await session.lockSession();
     } else {
       feedback.showMessage('PIN saved');
@@ -49,10 +53,15 @@ export default function SetPinScreen({ navigation, route }) {
   return (
     <Screen title="Your PIN">
       <ScrollContent isFullHeight>
-        <AppText>
-          Your name and PIN open Gatebook on this device, also without signal. Keep the PIN to
-          yourself: whatever is recorded with it carries your name.
-        </AppText>
+        <RecordHeading
+          title={user.displayName}
+          subtitle="Your name and PIN open Gatebook on this device, also without signal. Keep the PIN to yourself: whatever is recorded with it carries your name."
+        />
+        {locksSession && hasLockedUsers && (
+          <Notice
+            text={`Not ${getFirstName(user.displayName)}? Go back and tap Sign out. Then use your own PIN.`}
+          />
+        )}
         <PinEntry {...getStep()} />
       </ScrollContent>
     </Screen>

@@ -31,8 +31,8 @@ const signInSchema = z.object({
 });
 
 export default function SignInScreen({ navigation }) {
-  const { session, queue } = useStores();
-  const hasLockedUsers = useLockedUsers().length > 0;
+  const { feedback, session, queue } = useStores();
+  const lockedUserIds = useLockedUsers().map((user) => user.id);
   const hasNetwork = useHasNetwork();
   const [wasServerUnavailable, setWasServerUnavailable] = useState(false);
   const actionCount = useStore(
@@ -42,8 +42,16 @@ export default function SignInScreen({ navigation }) {
   const form = useValidatedForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
-    onSubmit: (credentials) => session.signIn(credentials).catch(handleSignInError),
+    onSubmit: submitCredentials,
   });
+
+  async function submitCredentials(credentials) {
+    await session.signIn(credentials).catch(handleSignInError);
+    const { user, hasPin } = session.getState();
+    if (!hasPin && lockedUserIds.includes(user?.id)) {
+      feedback.showMessage('Your old PIN was removed. Set a new one in Your account.');
+    }
+  }
 
   function handleSignInError(error) {
     setWasServerUnavailable(hasNetwork && Boolean(error.isServerUnavailable));
@@ -84,7 +92,7 @@ export default function SignInScreen({ navigation }) {
           onPress={form.submitForm}
           style={styles.button}
         />
-        {hasLockedUsers && (
+        {lockedUserIds.length > 0 && (
           <ActionButton
             label="Use a PIN instead"
             variant="link"

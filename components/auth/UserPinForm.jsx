@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import PinEntry from './PinEntry';
 import UserPicker from './UserPicker';
 import { sizes, spacing } from '../../theme';
+import EmptyState from '../common/EmptyState';
 import ScrollContent from '../common/ScrollContent';
 
 /**
@@ -20,6 +21,17 @@ export default function UserPinForm({ users, onSubmit, children }) {
   function selectUser(userId) {
     setSelectedUserId(userId);
     scrollViewRef.current.scrollToEnd();
+  }
+
+  if (users.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          title="No PIN to choose from"
+          hint="To set a PIN on this device, sign in with your password."
+        />
+      </ScrollContent>
+    );
   }
 
   return (

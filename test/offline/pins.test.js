@@ -3,6 +3,7 @@ import { validateNewPin } from '../../stores/pinStore';
 import { ignoreError } from '../../utils/async';
 import { TestDevice } from '../support/TestDevice';
 import { hashSha256 } from '../support/fakeServices';
+import { createResponseDelay, FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
 import { listServerVisits, submitWalkIn } from '../support/visitActionSteps';
 import { waitUntil } from '../support/waitUntil';
@@ -46,6 +47,32 @@ describe('with a locked guard', () => {
     device.clockOffsetMs = dayCount * DAY_MS;
     return device.syncWithServer();
   }
+
+  test('a sign-in response that follows an unlock keeps the unlocked user active', async () => {
+    const delay = createResponseDelay();
+    device.network.selectFault = ({ url }) => (url === '/auth/login' ? delay.fault : FAULTS.none);
+    const signInPromise = device.signIn(fixture.supervisor);
+    await unlockGuard();
+
+    delay.releaseResponses();
+    await signInPromise;
+
+    expect(device.getActiveUserId()).toBe(fixture.guard.id);
+  });
+
+  test.each([
+    { wrongPinCount: 4, dayCount: 13, expected: true },
+    { wrongPinCount: 5, dayCount: 0, expected: false },
+    { wrongPinCount: 0, dayCount: 14, expected: false },
+  ])(
+    'isPinUsable is $expected after $wrongPinCount wrong PINs and $dayCount days',
+    async ({ wrongPinCount, dayCount, expected }) => {
+      await enterWrongPins(wrongPinCount);
+      setClockOffset(dayCount);
+
+      expect(await device.stores.pins.isPinUsable(fixture.guard.id)).toBe(expected);
+    }
+  );
 
   test('neither the PIN nor its hash is in AsyncStorage', () => {
     expect(device.getStoredText()).not.toContain(`"${TEST_PIN}"`);

@@ -55,6 +55,51 @@ describe('in the account screen', () => {
 
     expect(await screen.findByText('Wrong PIN. 4 attempts left.')).toBeOnTheScreen();
   });
+
+  test('Switch user requests a confirmation when the PIN is blocked', async () => {
+    await pressButton('Set a PIN');
+    await submitNewPin();
+    await pressButton('Change PIN');
+    for (let index = 0; index < 5; index += 1) await enterPin('Enter your current PIN', '905172');
+    await screen.findByText(/^Too many wrong PINs/);
+    await pressButton('Back');
+
+    await pressButton('Switch user');
+
+    expect(await screen.findByText('Your PIN no longer works')).toBeOnTheScreen();
+  });
+});
+
+test('Switch user names the owner of the PIN that it is about to set', async () => {
+  const { server, guard, admin } = await createTestSite();
+  await renderSignedIn(server, admin);
+  await addDeviceUser(guard);
+
+  await pressButton('Account');
+  await pressButton('Switch user');
+
+  expect(await screen.findByText(/^Not Amir\? Go back and tap Sign out/)).toBeOnTheScreen();
+});
+
+test("a locked user's password sign-in reports that their PIN is removed", async () => {
+  const { server, guard } = await createTestSite();
+  await renderSignedIn(server, guard);
+
+  await addDeviceUser(guard);
+
+  expect(await screen.findByText(/^Your old PIN was removed/)).toBeOnTheScreen();
+});
+
+test("the colleague's clock renders the empty state when its last user is deactivated", async () => {
+  const { server, guard, admin } = await createTestSite();
+  const { appLifecycle } = await renderSignedIn(server, guard);
+  await addDeviceUser(admin);
+  await pressButton('Colleague clocking in or out');
+
+  await admin.patch(`/users/${guard.id}`, { isActive: false });
+  appLifecycle.emitForeground();
+
+  expect(await screen.findByText('No PIN to choose from')).toBeOnTheScreen();
 });
 
 test('a 401 closes an open check-out dialog', async () => {
