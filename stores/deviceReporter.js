@@ -11,19 +11,22 @@ function countActions({ actions, unreadableEntries }) {
 
 /**
  * Reports this device's site, version and queue: REPORT_DELAY_MS after they change, and at each
- * heartbeat. Returns the function that stops it.
+ * heartbeat. A report that is due while offline is sent at the reconnection, which can be shorter
+ * than the delay. Returns the function that stops it.
  */
 export function startDeviceReporter({ deviceInfo, appLifecycle }, stores) {
   const { deviceIdentity, session, credentials, queue, connection } = stores;
   let reportedJson = null;
   let reportTimer = null;
+  let isReportDue = false;
 
-  async function sendChangedReport() {
-    reportTimer = null;
+  async function sendDueReport() {
+    if (!isReportDue || !connection.getState().isOnline) return;
+    isReportDue = false;
     const deviceId = deviceIdentity.getDeviceId();
     const { user, siteId } = session.getLastSession();
     const client = credentials.getClient(user?.id);
-    if (!deviceId || !client || !siteId || !connection.getState().isOnline) return;
+    if (!deviceId || !client || !siteId) return;
 
     const report = {
       siteId,
@@ -41,9 +44,15 @@ export function startDeviceReporter({ deviceInfo, appLifecycle }, stores) {
     }
   }
 
+  function handleReportTimeout() {
+    reportTimer = null;
+    isReportDue = true;
+    sendDueReport();
+  }
+
   /** A running timer is not restarted, so a queue that keeps changing is still reported. */
   function scheduleReport() {
-    reportTimer ??= setTimeout(sendChangedReport, REPORT_DELAY_MS);
+    reportTimer ??= setTimeout(handleReportTimeout, REPORT_DELAY_MS);
   }
 
   function scheduleHeartbeat() {
@@ -55,6 +64,7 @@ export function startDeviceReporter({ deviceInfo, appLifecycle }, stores) {
   const unsubscribeFunctions = [
     queue.subscribe(scheduleReport),
     connection.subscribe(scheduleReport),
+    connection.subscribe(sendDueReport),
     session.subscribe(scheduleHeartbeat),
     appLifecycle.subscribeToForeground(scheduleHeartbeat),
   ];

@@ -19,6 +19,9 @@ export function getQueueBadges({ unsentCount, rejectedCount }) {
 export function describeDeviceSignOut({ name, unsentCount, rejectedCount }) {
   const message = `Everyone on ${name} is signed out as soon as it has a connection, and needs their password to sign in again.`;
   const actionCount = unsentCount + rejectedCount;
-  if (actionCount === 0) return message;
-  return `${message} The device keeps its ${formatCount(actionCount, 'unsent change')}.`;
+  const keptChanges =
+    actionCount > 0
+      ? `its ${formatCount(actionCount, 'unsent change')}`
+      : 'any changes made since its last contact';
+  return `${message} The device keeps ${keptChanges}.`;
 }

@@ -74,3 +74,14 @@ test('repeats a report that got no response after the reconnection', async () =>
 
   expect(listReports()).toMatchObject([{ rejectedCount: 1 }, { rejectedCount: 1 }]);
 });
+
+test('sends a due report during a reconnection that is shorter than the delay', async () => {
+  connection.setState({ isOnline: false });
+  queue.setState({ actions: [{ status: 'pending' }] });
+  await jest.advanceTimersByTimeAsync(REPORT_DELAY_MS);
+
+  connection.setState({ isOnline: true });
+  connection.setState({ isOnline: false });
+
+  expect(listReports()).toMatchObject([{ unsentCount: 1 }]);
+});
