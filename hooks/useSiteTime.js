@@ -18,10 +18,15 @@ export function useNow(intervalMs = 10_000) {
   return now;
 }
 
-/** Returns `today` at the site and formatters for its `timezone`, memoized on those two. */
-export function useSiteTime() {
+/**
+ * Returns `today` at the site and formatters for its `timezone`, memoized on those two.
+ *
+ * @param {string} [siteId] One of the user's sites. The default is the selected one.
+ */
+export function useSiteTime(siteId) {
   const { clock, sync } = useStores();
-  const timezone = useSession().site?.timezone;
+  const { site, sites } = useSession();
+  const timezone = (sites.find(({ id }) => id === siteId) ?? site)?.timezone;
   // The selector runs after each pull, so `today` follows midnight.
   const today = useStore(sync, () => getLocalDate(clock.getTimestamp(), timezone));
 

@@ -5,7 +5,6 @@ import { getTimeEntry } from '../../api/timeEntries';
 import { useStores } from '../../contexts/storesContext';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
-import { useSiteTime } from '../../hooks/useSiteTime';
 import { navigationRef } from '../common/navigationRef';
 
 /** Resolves with the clock-in of the user's open shift at one of `siteIds`, if there is one. */
@@ -20,17 +19,17 @@ async function findOpenClockIn(client, userId, siteIds) {
 /** Returns `promptShiftClose(account)`, for a deactivated account, which cannot clock out. */
 export function useShiftClosePrompt() {
   const { feedback } = useStores();
-  const { user } = useSession();
-  const { formatTimestamp } = useSiteTime();
+  const { user, sites } = useSession();
   const { sendReadRequest } = useServerWrite();
 
   return async function promptShiftClose(account) {
     const siteIds = account.siteIds.filter((siteId) => isSiteMember(user, siteId));
     const entry = await sendReadRequest((client) => findOpenClockIn(client, account.id, siteIds));
     if (!entry) return;
+    const site = sites.find(({ id }) => id === entry.siteId);
     const isConfirmed = await feedback.requestConfirmation({
       title: 'Close their shift?',
-      message: `${account.displayName} is still clocked in (since ${formatTimestamp(entry.at)}) and can no longer clock out.`,
+      message: `${account.displayName} is still clocked in at ${site.name} and can no longer clock out.`,
       confirmLabel: 'Close shift',
       cancelLabel: 'Leave open',
     });

@@ -21,7 +21,7 @@ const correctionFormSchema = z.object({
 /**
  * A screen on which a supervisor enters a time and the reason for it.
  *
- * @param {object} props.entry Supplies the heading and the default date.
+ * @param {object} props.entry Supplies the heading, the timezone and the default date.
  * @param {object} [props.editedEntry] The entry whose time is corrected. Without it, the time starts
  *   empty.
  * @param {(correction: import('../../api/schema').TimeCorrection, expectedValues: object) =>
@@ -35,7 +35,7 @@ export default function TimeCorrectionForm({
   editedEntry,
   onSubmit,
 }) {
-  const { timezone, getDate, formatTime, formatTimestamp } = useSiteTime();
+  const { timezone, getDate, formatTime, formatTimestamp } = useSiteTime(entry.siteId);
   const form = useEditForm({
     schema: correctionFormSchema,
     record: editedEntry,

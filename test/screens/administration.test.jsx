@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { createAccount, createDepotSite, openApiSession } from '../../dev/localServer/apiSession';
 import { createSampleDevice } from '../../dev/sampleData/staff';
+import { addMinutesToNow } from '../../dev/sampleData/time';
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { TEST_LOGINS, TEST_PASSWORD } from '../../dev/testLogins';
 import {
@@ -59,6 +60,23 @@ test('deactivating a guard on shift opens Close shift after a confirmation', asy
   await pressDialogButton('Close their shift?', 'Close shift');
 
   expect(await screen.findByRole('button', { name: 'Add clock-out' })).toBeOnTheScreen();
+});
+
+test("Close shift uses the timezone of the shift's site", async () => {
+  const depot = await createDepotSite(admin, { timezone: 'Asia/Kolkata' });
+  await admin.patch(`/users/${guard.id}`, { siteIds: [site.id, depot.id] });
+  const at = `${addMinutesToNow(0).slice(0, 13)}:00:00.000Z`;
+  await guard.post('/time-entries', buildTimeEntry(depot, 'in', { at }));
+  await renderSignedIn(server, admin);
+  await openSetting('Staff');
+  await pressLabel(new RegExp(`^Amir Rahman, ${guard.email}`));
+  await pressButton('Deactivate account');
+  await pressDialogButton('Deactivate this account?', 'Deactivate');
+
+  await pressDialogButton('Close their shift?', 'Close shift');
+
+  // Asia/Kolkata is UTC+05:30, and the selected site's offset is a whole number of hours.
+  expect(await screen.findByText(/^Clocked in .*:30$/)).toBeOnTheScreen();
 });
 
 test('Sign in shows the cause to a deactivated user', async () => {
