@@ -1,8 +1,8 @@
 function normalizeName(name) {
-  return name.trim().normalize('NFC').toLowerCase();
+  return name.trim().replace(/\s+/g, ' ').normalize('NFC').toLowerCase();
 }
 
-/** Ignores case and surrounding spaces. */
+/** Ignores case, and surrounding or repeated spaces. */
 function isSameName(firstName, secondName) {
   return normalizeName(firstName) === normalizeName(secondName);
 }

@@ -22,6 +22,14 @@ describe('a site name', () => {
     });
   });
 
+  test('is rejected when it differs only in a repeated space', async ({ admin }) => {
+    await createSite({ name: 'East Wharf' });
+
+    const response = await admin.post('/sites', { ...SITE_FIELDS, name: 'East  Wharf' });
+
+    expect(response.body.code).toBe('site_name_in_use');
+  });
+
   test("is rejected in a rename to another site's name", async ({ admin, site, otherSite }) => {
     const response = await admin.patch(`/sites/${site.id}`, { name: otherSite.name });
 
