@@ -178,13 +178,20 @@ test('a write that the author had committed is not repeated', async ({
   expect(await countSiteRows('visits', site)).toBe(1);
 });
 
-test.for(FIELD_WORK.map(({ operationId }) => operationId))(
-  'the audit entry of %s names the author and the delegate',
-  async (requestName, { site, guard, supervisor, admin }) => {
-    const request = await buildValidRequest(requestName, { site, guard, supervisor, admin });
-    await deactivateAccount(admin, guard);
+test.for(FIELD_WORK)(
+  'the audit entry of $operationId names the author and the delegate',
+  async ({ operationId }, { site, supervisor, admin }) => {
+    const role = operationId === 'resolveAlert' ? 'supervisor' : 'guard';
+    const author = await createUser(role, [site], { displayName: 'Amir Rahman' });
+    const request = await buildValidRequest(operationId, {
+      site,
+      guard: author,
+      supervisor,
+      admin,
+    });
+    await deactivateAccount(admin, author);
 
-    await getSuccessBody(sendRequest(supervisor, request).set(getAuthorHeaders(guard)));
+    await getSuccessBody(sendRequest(supervisor, request).set(getAuthorHeaders(author)));
 
     const { items } = await getSuccessBody(admin.get('/audit-entries', { siteId: site.id }));
     expect(items[0]).toMatchObject({ actorName: 'Amir Rahman', delegateName: 'Test supervisor' });

@@ -4,8 +4,8 @@ import { parseConfig } from '../../src/config.js';
 import { jobTypes } from '../../src/jobTypes.js';
 import { createLogger } from '../../src/logger.js';
 import { expectFeedToFollow } from '../support/feedAssertions.js';
-import { countSiteRows } from '../support/fixtures.js';
-import { getDeliveryStatus, selectJobs, test } from '../support/linkedSiteTest.js';
+import { countSiteRows, getSuccessBody } from '../support/fixtures.js';
+import { getDeliveryStatus, getEventTypes, selectJobs, test } from '../support/linkedSiteTest.js';
 import { createIdleRollCall } from '../support/rollCallFixtures.js';
 import { database, db } from '../support/testServer.js';
 import { createWalkIn } from '../support/visitFixtures.js';
@@ -29,6 +29,17 @@ const CASES_BY_JOB_NAME = {
     };
   },
 
+  async alert_event({ site, guard, supervisor, receiver }) {
+    const alert = await getSuccessBody(guard.post('/alerts', { siteId: site.id, type: 'sos' }));
+    await getSuccessBody(
+      supervisor.patch(`/sites/${site.id}`, { accessControlEvents: ['alert.raised'] })
+    );
+    return {
+      job: { data: { alertId: alert.id, eventName: 'raised' } },
+      expectEffect: () => expect(getEventTypes(receiver)).toEqual(['alert.raised']),
+    };
+  },
+
   async resolve_idle_evacuations({ guard }) {
     await createIdleRollCall(guard);
     return {
@@ -45,9 +56,14 @@ const CASES_BY_JOB_NAME = {
 
 test.for(jobTypes)(
   'a snapshot plus the changes of the job $name equals a new snapshot',
-  async ({ name, runJob }, { site, guard, receiver }) => {
+  async ({ name, runJob }, { site, guard, supervisor, receiver }) => {
     expect(Object.keys(CASES_BY_JOB_NAME)).toContain(name);
-    const { job, expectEffect } = await CASES_BY_JOB_NAME[name]({ site, guard, receiver });
+    const { job, expectEffect } = await CASES_BY_JOB_NAME[name]({
+      site,
+      guard,
+      supervisor,
+      receiver,
+    });
 
     await expectFeedToFollow(site, () => runJob(dependencies, job));
 

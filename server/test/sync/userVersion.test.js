@@ -40,7 +40,7 @@ test.for([
   }
 );
 
-test.for(['createVisit', 'createIncident', 'createRollCall', 'updatePatrolRoute'])(
+test.for(['createVisit (booking)', 'createIncident', 'createRollCall', 'updatePatrolRoute'])(
   "%s changes no user's version",
   async (requestName, { site, guard, supervisor }) => {
     const staff = { site, guard, supervisor };
