@@ -11,6 +11,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import AlertLayer from './components/alerts/AlertLayer';
 import ActivityTracker from './components/auth/ActivityTracker';
 import LaunchScreen from './components/auth/LaunchScreen';
 import AppSnackbar from './components/common/AppSnackbar';
@@ -41,6 +42,7 @@ export default function App({ services }) {
             {/* Inside the stores, so that the queue is still sent after a screen has crashed. */}
             <ErrorBoundary crashReporter={services.crashReporter}>
               <ActivityTracker>
+                <AlertLayer />
                 <PaperProvider theme={paperTheme}>
                   <StatusBar style="dark" />
                   {areFontsLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}

@@ -15,6 +15,7 @@ const getMemoizedApply = memoizeByIdentity((action) =>
   memoizeLastCall((record) => applyAction(record, action))
 );
 
+/** Returns `cachedRecords`, a Map by ID, with `actions` applied in order. */
 export function replayActions(cachedRecords, actions) {
   if (actions.length === 0) return cachedRecords;
   const records = new Map(cachedRecords);

@@ -14,6 +14,7 @@ const IMPORT_ORDER = [
   'sites',
   'users',
   'accessControl',
+  'alerts',
   'parkingRules',
   'visitors',
   'watchlist',
@@ -22,6 +23,7 @@ const IMPORT_ORDER = [
   'checkpoints',
   'timeEntries',
   'incidents',
+  'evacuations',
   'rollCalls',
 ];
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
+import { alarm } from './alarm';
 import { appLifecycle } from './appLifecycle';
 import { createConnectivity } from './connectivity';
 import { startCrashReporter } from './crashReporter';
@@ -10,6 +11,7 @@ import { documentPicker } from './documentPicker';
 import { downloads } from './downloads';
 import { haptics } from './haptics';
 import { hashSha256 } from './hashing';
+import { keepAwake } from './keepAwake';
 import { location } from './location';
 import { permissions } from './permissions';
 import { photos } from './photos';
@@ -18,6 +20,7 @@ import { qrScanner } from './qrScanner';
 import { selfieCamera } from './selfieCamera';
 import { sharing } from './sharing';
 import { temporaryFiles } from './temporaryFiles';
+import { textMessages } from './textMessages';
 import { tokenStorage } from './tokenStorage';
 import { videoPlayer } from './videoPlayer';
 
@@ -27,6 +30,7 @@ export function createDeviceServices() {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
 
   return {
+    alarm,
     apiUrl,
     appLifecycle,
     // Before the crash reporter: configuring NetInfo removes the listeners that Bugsnag adds.
@@ -40,6 +44,7 @@ export function createDeviceServices() {
     getDeviceTime: Date.now,
     haptics,
     hashSha256,
+    keepAwake,
     location,
     permissions,
     photos,
@@ -49,6 +54,7 @@ export function createDeviceServices() {
     sharing,
     storage: AsyncStorage,
     temporaryFiles,
+    textMessages,
     tokenStorage,
     videoPlayer,
   };

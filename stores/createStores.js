@@ -1,4 +1,5 @@
 import { showActionResult } from './actionFeedback';
+import { createAlertStore } from './alertStore';
 import { createChangeNotifier } from './changeNotifier';
 import { createConnectionStore } from './connectionStore';
 import { createCredentials } from './credentials';
@@ -7,9 +8,11 @@ import { createFeedbackStore } from './feedbackStore';
 import { createFormDraftStore } from './formDraftStore';
 import { createIdleLock } from './idleLock';
 import { createPinStore } from './pinStore';
+import { createRollCallStore } from './rollCallStore';
 import { createServerClock } from './serverClock';
 import { showSessionChange } from './sessionFeedback';
 import { createSessionStore } from './sessionStore';
+import { createSosCommand } from './sos';
 import { createSyncStore } from './syncStore';
 import { createApiClient } from '../api/client';
 import { createCacheStore } from '../caching/cacheStore';
@@ -67,6 +70,7 @@ export function createStores(services) {
   const photoStore = createPhotoStore({ services, queue, session, credentials });
   const stores = {
     acknowledged,
+    alerts: createAlertStore({ storage, queue, session, credentials, feedback }),
     cache,
     changeNotifier: createChangeNotifier({ cache, acknowledged, queue }),
     clock,
@@ -88,6 +92,8 @@ export function createStores(services) {
     onActionResult: (action, result) => showActionResult(stores, action, result),
   });
   const sync = createSyncStore({ ...stores, services, outbox });
+  const raiseSos = createSosCommand({ ...stores, outbox }, services);
+  const rollCalls = createRollCallStore({ ...stores, createId, outbox });
   const formDrafts = createFormDraftStore({ ...stores, services });
 
   function deleteTemporaryFiles() {
@@ -114,10 +120,12 @@ export function createStores(services) {
     await Promise.all([clock.loadOffset(), queue.loadActions(), credentials.loadTokens()]);
     await loadDraftsAndDeleteUnusedFiles();
     await outbox.queueFollowUps().catch(ignoreError);
+    await stores.alerts.loadAlerts();
     await acknowledged.loadActions();
+    await rollCalls.loadStartedIds();
     await session.restoreSession();
     await stores.idleLock.lockPrivilegedSession();
   }
 
-  return { ...stores, formDrafts, outbox, sync, loadStores };
+  return { ...stores, formDrafts, outbox, raiseSos, rollCalls, sync, loadStores };
 }

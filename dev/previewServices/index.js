@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { alarm } from './alarm.js';
 import { connectivity } from './connectivity.js';
 import { dialer } from './dialer.js';
 import { documentPicker } from './documentPicker.js';
@@ -13,14 +14,17 @@ import { qrScanner } from './qrScanner.js';
 import { selfieCamera } from './selfieCamera.js';
 import { sharing } from './sharing.js';
 import { storage } from './storage.js';
+import { textMessages } from './textMessages.js';
 import { tokenStorage } from './tokenStorage.js';
 import { appLifecycle } from '../../services/appLifecycle';
 import { hashSha256 } from '../../services/hashing';
+import { keepAwake } from '../../services/keepAwake';
 import { videoPlayer } from '../../services/videoPlayer';
 
 /** The browser's equivalents of services/index.js. `?apiUrl=` selects another server. */
 export function createPreviewServices() {
   return {
+    alarm,
     apiUrl:
       new URLSearchParams(window.location.search).get('apiUrl') ??
       process.env.EXPO_PUBLIC_PREVIEW_API_URL,
@@ -35,6 +39,7 @@ export function createPreviewServices() {
     getDeviceTime: () => Date.now(),
     haptics,
     hashSha256,
+    keepAwake,
     location,
     permissions,
     photos,
@@ -45,6 +50,7 @@ export function createPreviewServices() {
     storage,
     // A browser has no cache directory.
     temporaryFiles: { deleteAllFiles: async () => {} },
+    textMessages,
     tokenStorage,
     videoPlayer,
   };

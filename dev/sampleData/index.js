@@ -1,3 +1,4 @@
+import { seedAlerts } from './alerts.js';
 import { seedDailyReports } from './dailyReports.js';
 import { seedIncidents } from './incidents.js';
 import { seedPatrols } from './patrols.js';
@@ -17,4 +18,5 @@ export async function seedSampleData(staffedSite) {
   await seedDailyReports(staffedSite);
   await seedWatchlist(staffedSite);
   await seedRollCalls(staffedSite);
+  await seedAlerts(staffedSite);
 }

@@ -1,3 +1,4 @@
+import AccessControlEventsScreen from '../../components/accessControl/AccessControlEventsScreen';
 import AccessControlScreen from '../../components/accessControl/AccessControlScreen';
 import AccessControlUrlScreen from '../../components/accessControl/AccessControlUrlScreen';
 import AuditEntryScreen from '../../components/audit/AuditEntryScreen';
@@ -5,6 +6,8 @@ import AuditLogScreen from '../../components/audit/AuditLogScreen';
 import DeviceDetailScreen from '../../components/devices/DeviceDetailScreen';
 import DeviceNameScreen from '../../components/devices/DeviceNameScreen';
 import DevicesScreen from '../../components/devices/DevicesScreen';
+import EmergencyNumbersScreen from '../../components/emergency/EmergencyNumbersScreen';
+import EmergencySettingsScreen from '../../components/emergency/EmergencySettingsScreen';
 import SettingsScreen from '../../components/settings/SettingsScreen';
 import SiteFormScreen from '../../components/sites/SiteFormScreen';
 import SitesScreen from '../../components/sites/SitesScreen';
@@ -39,4 +42,7 @@ export const administrationScreens = [
 
   { name: 'AccessControl', component: AccessControlScreen, role: 'supervisor' },
   { name: 'AccessControlUrl', component: AccessControlUrlScreen, role: 'supervisor' },
+  { name: 'AccessControlEvents', component: AccessControlEventsScreen, role: 'supervisor' },
+  { name: 'EmergencySettings', component: EmergencySettingsScreen, role: 'supervisor' },
+  { name: 'EmergencyNumbers', component: EmergencyNumbersScreen, role: 'supervisor' },
 ];

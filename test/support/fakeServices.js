@@ -46,11 +46,25 @@ function createFakePermissions() {
   };
 }
 
+function createFakeAlarm() {
+  const alarm = {
+    isPlaying: false,
+    startAlarm() {
+      alarm.isPlaying = true;
+      return function stopAlarm() {
+        alarm.isPlaying = false;
+      };
+    },
+  };
+  return alarm;
+}
+
 /** In-memory versions of the services that every screen needs. Tests pass any others themselves. */
 export function createFakeServices(apiUrl) {
   const connectionEvents = createEventSource();
   const foregroundEvents = createEventSource();
   return {
+    alarm: createFakeAlarm(),
     apiUrl,
     appLifecycle: {
       isInForeground: () => true,
@@ -65,6 +79,7 @@ export function createFakeServices(apiUrl) {
     deviceInfo: { modelName: 'Pixel 8a', appVersion: '1.1.0' },
     getDeviceTime: () => Date.now(),
     hashSha256,
+    keepAwake: { acquireWakeLock: jest.fn(() => jest.fn()) },
     permissions: createFakePermissions(),
     photos: createFakePhotos(),
     storage: createMemoryStorage(),
