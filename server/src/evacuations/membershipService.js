@@ -31,9 +31,14 @@ async function findConcurrentEvacuation(db, { siteId, startedAt }) {
   return candidates.findLast((evacuation) => evacuation.startedAt <= startedAt) ?? candidates[0];
 }
 
+/** An offline device names an evacuation by a roll call, which can have joined another one since. */
+async function findNamedEvacuation(db, id) {
+  return (await queries.findEvacuation(db, id)) ?? queries.findRollCallEvacuation(db, id);
+}
+
 /** An unknown `evacuationId` is ignored: the roll call that began it may still be unsent. */
 async function findEvacuationToJoin(db, rollCall, evacuationId) {
-  const evacuation = evacuationId && (await queries.findEvacuation(db, evacuationId));
+  const evacuation = evacuationId && (await findNamedEvacuation(db, evacuationId));
   if (!evacuation) return findConcurrentEvacuation(db, rollCall);
   if (evacuation.siteId !== rollCall.siteId) throw new ApiError('not_found');
   return evacuation;

@@ -128,6 +128,9 @@ export async function finishRollCall(db, user, id, { finishedAt, listUpdatedAt }
     finishedAt: clampEndTime(rollCall.startedAt, finishTime.at),
     listUpdatedAt: await acceptOptionalTime(db, user, id, listUpdatedAt),
   };
+  // An offline device does not list later arrivals, and its result must not be "All safe".
+  const omittedPeople = await queries.selectOmittedPeople(db, rollCall, changes.finishedAt);
+  if (omittedPeople.length > 0) await addRollCallPeople(db, user, id, { people: omittedPeople });
   await queries.updateRollCallFinish(db, id, changes);
   await recordAudit(db, user, {
     recordType,

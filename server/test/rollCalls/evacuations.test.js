@@ -55,6 +55,13 @@ describe('a new roll call', () => {
     expect(await startAt(guard, '02:40:00', { evacuationId })).toMatchObject({ evacuationId });
   });
 
+  test('joins the evacuation of the roll call whose ID is evacuationId', async ({ guard }) => {
+    const { evacuationId } = await startAt(guard, '02:00:00');
+    const { id } = await startAt(guard, '02:04:00');
+
+    expect(await startAt(guard, '02:10:00', { evacuationId: id })).toMatchObject({ evacuationId });
+  });
+
   test('does not join with isNewEvacuation', async ({ guard }) => {
     await startAt(guard, '02:00:00');
 

@@ -46,6 +46,34 @@ test('a person is safe when any roll call marks them', async ({ guard, superviso
   expect(await getEvacuation(guard, rollCall)).toMatchObject({ personCount: 2, safeCount: 2 });
 });
 
+describe('finishing a roll call that omits someone on site', () => {
+  test.for([
+    [-15, 1],
+    [-5, 0],
+  ])(
+    'at minute -10 with a check-in at minute %i gives personCount %i',
+    async ([minutes, personCount], { guard }) => {
+      await createWalkIn(guard, { checkInAt: addMinutesToNow(minutes) });
+      const rollCall = await createRollCall(guard, { startedAt: addMinutesToNow(-20) });
+
+      await finishRollCall(guard, rollCall, { finishedAt: addMinutesToNow(-10) });
+
+      expect(await getEvacuation(guard, rollCall)).toMatchObject({ personCount, safeCount: 0 });
+    }
+  );
+
+  test('adds a staff member who is on shift as missing', async ({ guard, supervisor }) => {
+    await createTimeEntry(supervisor, 'in', { at: addMinutesToNow(-15) });
+    const rollCall = await createRollCall(guard);
+
+    await finishRollCall(guard, rollCall);
+
+    expect((await getEvacuation(guard, rollCall)).people).toMatchObject([
+      { id: supervisor.id, kind: 'staff', safeAt: null },
+    ]);
+  });
+});
+
 test('stores company and hostName', async ({ guard }) => {
   const details = { company: 'Northwind', hostName: 'Lena Fischer' };
 
