@@ -4,7 +4,7 @@ import { useStores } from '../contexts/storesContext';
 import { selectLastSession, selectSite } from '../stores/sessionStore';
 import { formatTimestamp, getLocalDate } from '../utils/dates';
 
-/** Returns `{openAlerts, deviceSosIds}`. */
+/** Returns `{openAlerts, deviceSosIds, deviceAcknowledgements}`. */
 export function useAlerts() {
   return useStore(useStores().alerts);
 }
@@ -15,6 +15,14 @@ export function useLastSession() {
   const lastSession = selectLastSession(state);
   const { user, sites } = lastSession;
   return { user, sites, site: selectSite(lastSession), isLocked: !state.user };
+}
+
+/** Returns the Viewer of components/alerts/alertRules.js. */
+export function useAlertViewer() {
+  const { user, isLocked } = useLastSession();
+  const { deviceSosIds, deviceAcknowledgements } = useAlerts();
+  const deviceRollCallIds = useStore(useStores().rollCalls, (state) => state.startedIds);
+  return { user, isLocked, deviceSosIds, deviceAcknowledgements, deviceRollCallIds };
 }
 
 /** Returns a timestamp formatter for the alert's site, which need not be the selected one. */

@@ -14,6 +14,7 @@ import { ignoreError } from '../utils/async';
 
 const STORAGE_KEY = 'alerts';
 const MAX_DEVICE_SOS_COUNT = 20;
+const MAX_DEVICE_ACKNOWLEDGEMENT_COUNT = 200;
 
 async function fetchOpenAlerts(client) {
   try {
@@ -31,11 +32,16 @@ function indexById(alerts) {
 
 /**
  * The `openAlerts` of the device's last user, newest first and with the queued actions applied, and
- * the `deviceSosIds` that this device has raised. They are apart from the cache, which a locked
- * device closes and which updates screens only every 3 s while a backlog is being sent.
+ * the `deviceSosIds` and `deviceAcknowledgements` that were made on this device. They are apart from
+ * the cache, which a locked device closes and which updates screens only every 3 s while a backlog
+ * is being sent.
  */
 export function createAlertStore({ storage, queue, session, credentials, feedback }) {
-  const store = createStore(() => ({ openAlerts: [], deviceSosIds: [] }));
+  const store = createStore(() => ({
+    openAlerts: [],
+    deviceSosIds: [],
+    deviceAcknowledgements: [],
+  }));
   let serverAlerts = new Map();
   let replayedActions = [];
   let startedLoadCount = 0;
@@ -43,12 +49,19 @@ export function createAlertStore({ storage, queue, session, credentials, feedbac
 
   const getUser = () => session.getLastSession().user;
 
+  /** An undelivered SOS outlasts a change of user, so its status shows and the device stays muted. */
+  function isVisibleAction(action) {
+    const user = getUser();
+    const isDeviceSos = store.getState().deviceSosIds.includes(action.recordId);
+    return user && isDeviceSos ? isSiteMember(user, action.siteId) : isActionVisible(action, user);
+  }
+
   function selectAlertActions() {
     const isAlertAction = (action) => getActionType(action.type).collection === alertCollection;
     return queue
       .getState()
       .actions.filter(isAlertAction)
-      .filter((action) => isActionVisible(action, getUser()) && isActionReplayed(action));
+      .filter((action) => isVisibleAction(action) && isActionReplayed(action));
   }
 
   function publishAlerts() {
@@ -61,8 +74,8 @@ export function createAlertStore({ storage, queue, session, credentials, feedbac
 
   /** A storage failure must not stop an alert, and the server can send them again. */
   function persistState() {
-    const { deviceSosIds } = store.getState();
-    const json = JSON.stringify({ alerts: [...serverAlerts.values()], deviceSosIds });
+    const { openAlerts, ...deviceState } = store.getState();
+    const json = JSON.stringify({ alerts: [...serverAlerts.values()], ...deviceState });
     return storage.setItem(STORAGE_KEY, json).catch(ignoreError);
   }
 
@@ -131,8 +144,9 @@ export function createAlertStore({ storage, queue, session, credentials, feedbac
     async loadAlerts() {
       const storedState = await storage.getItem(STORAGE_KEY).then(JSON.parse).catch(ignoreError);
       if (!storedState) return;
-      serverAlerts = indexById(storedState.alerts);
-      store.setState({ deviceSosIds: storedState.deviceSosIds });
+      const { alerts, ...deviceState } = storedState;
+      serverAlerts = indexById(alerts);
+      store.setState(deviceState);
     },
 
     addDeviceSosId(alertId) {
@@ -142,8 +156,16 @@ export function createAlertStore({ storage, queue, session, credentials, feedbac
       persistState();
     },
 
+    addDeviceAcknowledgement(alertId, userId) {
+      const acknowledgements = [...store.getState().deviceAcknowledgements, { alertId, userId }];
+      store.setState({
+        deviceAcknowledgements: acknowledgements.slice(-MAX_DEVICE_ACKNOWLEDGEMENT_COUNT),
+      });
+      persistState();
+    },
+
     async saveResponse(action, alert) {
-      if (!alert || !isActionVisible(action, getUser())) return;
+      if (!alert || !isVisibleAction(action)) return;
       await setServerAlerts([...serverAlerts.values(), selectLatestVersion(alert)]);
       // A slow response can restore an alert that has been resolved since.
       refreshAlerts().catch(ignoreError);

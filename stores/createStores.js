@@ -12,7 +12,7 @@ import { createRollCallStore } from './rollCallStore';
 import { createServerClock } from './serverClock';
 import { showSessionChange } from './sessionFeedback';
 import { createSessionStore } from './sessionStore';
-import { createSosCommand } from './sos';
+import { createSosCommand, reassignQueuedSos } from './sos';
 import { createSyncStore } from './syncStore';
 import { createApiClient } from '../api/client';
 import { createCacheStore } from '../caching/cacheStore';
@@ -53,7 +53,10 @@ export function createStores(services) {
 
   function handleTokenExpired(userId, error) {
     const isActiveUser = session.getState().user?.id === userId;
-    session.endSession(userId).catch(ignoreError);
+    session
+      .endSession(userId)
+      .finally(() => reassignQueuedSos({ ...stores, createId, outbox }, userId))
+      .catch(ignoreError);
     if (isActiveUser) feedback.showWarning(describeSessionEnd(error));
   }
 

@@ -1,3 +1,5 @@
+import { isSiteMember } from '@gatebook/domain/roles';
+
 import { selectSite } from './sessionStore';
 import { patrolSessionCollection } from '../caching/patrolQueries';
 import {
@@ -8,6 +10,14 @@ import {
 import { applyPendingActions, getOfflineState } from '../offline/applyPendingActions';
 import { ignoreError } from '../utils/async';
 import { compareDescending } from '../utils/comparators';
+
+// A dialog, because a snackbar could disappear unread.
+const UNDELIVERED_DIALOG = {
+  title: 'The SOS was not delivered',
+  message: 'The session has ended. Call for help by phone or radio, then sign in again to send it.',
+  confirmLabel: 'Sign in',
+  cancelLabel: 'Close',
+};
 
 function listNamedScans({ scans, checkpoints }) {
   return scans.map((scan) => ({
@@ -56,4 +66,32 @@ export function createSosCommand(stores, { createId, location, permissions }) {
     sendLastScan(alert, author).catch(ignoreError);
     sendPosition(alert, author).catch(ignoreError);
   };
+}
+
+/**
+ * Call it once the server has refused the token of `userId`. Their queued SOS is sent as from the
+ * locked device, with the token of another user who has a PIN on it.
+ */
+export async function reassignQueuedSos({ createId, feedback, outbox, queue, session }, userId) {
+  const actions = queue
+    .getState()
+    .actions.filter((action) => action.userId === userId && action.status === 'pending');
+  for (const sosAction of actions.filter(({ type }) => type === 'alert.raiseSos')) {
+    const { recordId, siteId, payload } = sosAction;
+    const author = session.listSessions().find(({ user }) => isSiteMember(user, siteId))?.user;
+    if (!author) {
+      feedback.requestConfirmation(UNDELIVERED_DIALOG);
+      continue;
+    }
+    const lockedPayload = { ...payload, body: { ...payload.body, isFromLockedDevice: true } };
+    for (const action of actions.filter((other) => other.recordId === recordId)) {
+      await queue.updateAction(action.id, {
+        id: createId(),
+        userId: author.id,
+        userName: author.displayName,
+        payload: action === sosAction ? lockedPayload : action.payload,
+      });
+    }
+    outbox.processQueue();
+  }
 }

@@ -8,11 +8,12 @@ import ActionButton from '../common/ActionButton';
 
 /** Other props are passed to the ActionButton. */
 export default function AcknowledgeButton({ alert, ...buttonProps }) {
-  const { clock, feedback, outbox } = useStores();
+  const { alerts, clock, feedback, outbox } = useStores();
   const { user } = useLastSession();
 
   const [acknowledgeAlert] = useCommand(async () => {
     await outbox.enqueueAction(buildAcknowledgeAlertAction(alert, user, clock.getTimestamp()));
+    alerts.addDeviceAcknowledgement(alert.id, user.id);
     feedback.showMessage('It stays under Emergency until it is resolved');
   });
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import AcknowledgeButton from './AcknowledgeButton';
 import { getAlertTitle, getAlertTypeLabel, summarizeAlert } from './alertText';
 import { useAlertTimeFormatter, useLastSession } from '../../hooks/useAlerts';
 import { useDialer } from '../../hooks/useDialer';
+import { useInputDelay } from '../../hooks/useInputDelay';
 import { colors, spacing, tones } from '../../theme';
 import { formatCount, joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
@@ -14,9 +15,6 @@ import Card from '../common/Card';
 import Icon from '../common/Icon';
 import TouchTarget from '../common/TouchTarget';
 import { navigationRef } from '../common/navigationRef';
-
-// A press that was aimed at the screen, or at the previous alert, must not acknowledge this one.
-const INPUT_DELAY_MS = 700;
 
 const { background, foreground } = tones.red;
 
@@ -29,18 +27,13 @@ export default function AlertBanner({ alert, otherAlertCount, onSilence }) {
   const { site, isLocked } = useLastSession();
   const formatTime = useAlertTimeFormatter(alert);
   const callNumber = useDialer();
-  const [isInputDelayed, setIsInputDelayed] = useState(true);
+  const isInputDelayed = useInputDelay(alert.id);
 
   const title = `${isLocked ? getAlertTypeLabel(alert) : getAlertTitle(alert)}, ${alert.siteName}`;
   const summary = joinParts(
     !isLocked && summarizeAlert(alert, formatTime),
     otherAlertCount > 0 && formatCount(otherAlertCount, 'more alert')
   );
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsInputDelayed(false), INPUT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -67,7 +60,7 @@ export default function AlertBanner({ alert, otherAlertCount, onSilence }) {
           style={styles.message}>
           <Icon name="alert-circle" size={28} color={foreground} />
           <View style={styles.text}>
-            <AppText variant="button" color={foreground} numberOfLines={2}>
+            <AppText variant="button" color={foreground} numberOfLines={3}>
               {title}
             </AppText>
             {Boolean(summary) && (

@@ -3,9 +3,8 @@ import { hasRole } from '@gatebook/domain/roles';
 import AcknowledgeButton from './AcknowledgeButton';
 import { needsAcknowledgement } from './alertRules';
 import { useStores } from '../../contexts/storesContext';
-import { useAlerts } from '../../hooks/useAlerts';
+import { useAlertViewer } from '../../hooks/useAlerts';
 import { useCommand } from '../../hooks/useCommand';
-import { useSession } from '../../hooks/useSession';
 import { buildResolveAlertAction } from '../../offline/alertActions';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
@@ -13,10 +12,9 @@ import ScreenFooter from '../common/ScreenFooter';
 
 export default function AlertFooter({ alert }) {
   const { clock, feedback, outbox } = useStores();
-  const { user } = useSession();
-  const { deviceSosIds } = useAlerts();
-  const canAcknowledge = needsAcknowledgement(alert, { user, deviceSosIds });
-  const canResolve = alert.status === 'open' && hasRole(user, 'supervisor');
+  const viewer = useAlertViewer();
+  const canAcknowledge = needsAcknowledgement(alert, viewer);
+  const canResolve = alert.status === 'open' && hasRole(viewer.user, 'supervisor');
 
   const [resolveAlert] = useCommand(async () => {
     const isConfirmed = await feedback.requestConfirmation({

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import AlertBanner from './AlertBanner';
 import { isAudibleAlert, isDeviceMuted, selectInterruptingAlerts } from './alertRules';
 import { useServices, useStores } from '../../contexts/storesContext';
-import { useAlerts, useLastSession } from '../../hooks/useAlerts';
+import { useAlerts, useAlertViewer } from '../../hooks/useAlerts';
 
 /**
  * Shows the most urgent alert and plays the alarm. It is a sibling of the navigator and of the
@@ -12,13 +12,12 @@ import { useAlerts, useLastSession } from '../../hooks/useAlerts';
 export default function AlertLayer() {
   const { alarm } = useServices();
   const { clock } = useStores();
-  const { openAlerts, deviceSosIds } = useAlerts();
-  const { user, isLocked } = useLastSession();
+  const { openAlerts } = useAlerts();
+  const viewer = useAlertViewer();
   // Nobody can acknowledge on a locked device, so it only stops its own sound.
   const [silencedIds, setSilencedIds] = useState([]);
 
-  const viewer = { user, isLocked, deviceSosIds };
-  const alerts = user ? selectInterruptingAlerts(openAlerts, viewer) : [];
+  const alerts = viewer.user ? selectInterruptingAlerts(openAlerts, viewer) : [];
   const isAlarmOn =
     !isDeviceMuted(openAlerts, viewer, clock.getTimestamp()) &&
     alerts.some((alert) => isAudibleAlert(alert, viewer) && !silencedIds.includes(alert.id));

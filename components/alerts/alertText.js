@@ -39,6 +39,7 @@ export function summarizeAlert(alert, formatTime) {
   const lastScanText = formatLastScan(alert, formatTime);
   return joinParts(
     formatRaisedTime(alert, formatTime),
+    !alert.receivedAt && 'not delivered yet',
     alert.type !== 'sos' && alert.raisedByName,
     alert.isFromLockedDevice && `last used by ${alert.raisedByName}`,
     lastScanText && `last scan: ${lastScanText}`,

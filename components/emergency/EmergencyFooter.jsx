@@ -6,15 +6,18 @@ import { buildReportSafeAction } from '../../offline/alertActions';
 import ActionButton from '../common/ActionButton';
 import ScreenFooter from '../common/ScreenFooter';
 
-/** @param {object} [props.sos] The user's open SOS from this device. */
-export default function EmergencyFooter({ sos }) {
+/** @param {object[]} props.ownAlerts The user's open SOS alerts from this device. */
+export default function EmergencyFooter({ ownAlerts }) {
   const { clock, feedback, outbox } = useStores();
-  const { user, isLocked } = useLastSession();
-  const isSosActive = Boolean(sos) && !sos.safeAt && !sos.isRejected;
-  // An acknowledged SOS no longer sounds anywhere, so another one must be possible.
-  const canRaiseSos = !isSosActive || Boolean(sos.acknowledgedAt);
+  const { user, site, isLocked } = useLastSession();
+  const activeAlerts = ownAlerts.filter(({ safeAt, isRejected }) => !safeAt && !isRejected);
+  // Another SOS adds nothing only while one still sounds on every device of this site.
+  const canRaiseSos = !activeAlerts.some(
+    ({ siteId, acknowledgements }) => siteId === site.id && acknowledgements.length === 0
+  );
   // Without a PIN, nobody can speak for a named user.
-  const canReportSafe = isSosActive && (!isLocked || sos.isFromLockedDevice);
+  const reportableAlerts = activeAlerts.filter((sos) => !isLocked || sos.isFromLockedDevice);
+  const canReportSafe = reportableAlerts.length > 0;
 
   const [reportSafe] = useCommand(async () => {
     const isConfirmed = await feedback.requestConfirmation({
@@ -23,10 +26,12 @@ export default function EmergencyFooter({ sos }) {
       confirmLabel: 'I am safe',
     });
     if (!isConfirmed) return;
-    await outbox.enqueueAction({
-      ...buildReportSafeAction(sos, clock.getTimestamp()),
-      author: user,
-    });
+    for (const sos of reportableAlerts) {
+      await outbox.enqueueAction({
+        ...buildReportSafeAction(sos, clock.getTimestamp()),
+        author: user,
+      });
+    }
   });
 
   if (!canRaiseSos && !canReportSafe) return null;

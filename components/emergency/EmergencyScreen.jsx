@@ -15,7 +15,8 @@ import RollCallCard from '../rollCall/RollCallCard';
 export default function EmergencyScreen() {
   const { user, site, isLocked } = useLastSession();
   const { openAlerts, deviceSosIds } = useAlerts();
-  const sos = openAlerts.find((alert) => isOwnSos(alert, { user, deviceSosIds }));
+  const sos = openAlerts.find(({ id }) => deviceSosIds.includes(id));
+  const ownAlerts = openAlerts.filter((alert) => isOwnSos(alert, { user, deviceSosIds }));
   const formatTime = useAlertTimeFormatter(sos ?? { siteId: site.id });
   // A site that an earlier release stored has no `emergencyNumbers` until it is reloaded.
   const numbers = site.emergencyNumbers ?? [];
@@ -41,11 +42,11 @@ export default function EmergencyScreen() {
           <>
             <SectionTitle title="Evacuation" />
             <RollCallCard />
-            <OpenAlertList alerts={openAlerts.filter((alert) => alert !== sos)} />
+            <OpenAlertList alerts={openAlerts.filter((alert) => !ownAlerts.includes(alert))} />
           </>
         )}
       </ScrollContent>
-      <EmergencyFooter sos={sos} />
+      <EmergencyFooter ownAlerts={ownAlerts} />
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTextComposer } from './useTextComposer';
-import { useAlertTimeFormatter } from '../../hooks/useAlerts';
+import { useAlertTimeFormatter, useAlertViewer } from '../../hooks/useAlerts';
 import { useDialer } from '../../hooks/useDialer';
 import { spacing, tones } from '../../theme';
+import { isAcknowledgedOnDevice } from '../alerts/alertRules';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
@@ -44,7 +45,11 @@ export default function SosStatusCard({ sos, numbers, messageText }) {
   const formatTime = useAlertTimeFormatter(sos);
   const callNumber = useDialer();
   const composeText = useTextComposer();
-  const needsOtherHelp = sos.acknowledgements.length === 0 && !sos.safeAt;
+  const viewer = useAlertViewer();
+  const isSeenElsewhere = sos.acknowledgements.some(
+    ({ userId }) => !isAcknowledgedOnDevice(sos, userId, viewer)
+  );
+  const needsOtherHelp = !isSeenElsewhere && !sos.safeAt;
   const [firstNumber] = numbers;
   const textPhones = numbers
     .filter((number) => number.acceptsTextMessages)

@@ -33,6 +33,10 @@ function postCriticalIncident() {
   return guard.post('/incidents', { ...INCIDENT_FIELDS, siteId: site.id, severity: 'critical' });
 }
 
+function revokeTokens(user) {
+  return fixture.admin.patch(`/users/${user.id}`, { password: 'replacement-Password-91' });
+}
+
 function failPath(path, fault) {
   device.network.selectFault = (request) => (request.url === path ? fault : FAULTS.none);
 }
@@ -159,4 +163,53 @@ test("a guard who unlocks offline gets none of a supervisor's alerts", async () 
   await device.unlockSession(guard);
 
   expect(getOpenAlerts()).toEqual([]);
+});
+
+test('restores deviceAcknowledgements after a restart', async () => {
+  device.stores.alerts.addDeviceAcknowledgement('alert', 'guard');
+
+  await device.restartApp();
+
+  expect(device.stores.alerts.getState().deviceAcknowledgements).toEqual([
+    { alertId: 'alert', userId: 'guard' },
+  ]);
+});
+
+describe('an SOS that a locked device has queued', () => {
+  beforeEach(async () => {
+    await device.lockSession();
+    await device.signIn(fixture.supervisor);
+    await device.lockSession();
+    device.goOffline();
+    await device.stores.raiseSos();
+  });
+
+  test("is among the next user's open alerts", async () => {
+    await device.unlockSession(fixture.guard);
+
+    expect(getOpenAlerts()).toMatchObject([{ raisedBy: fixture.supervisor.id, isPending: true }]);
+  });
+
+  test("is sent with another user's token after a 401", async () => {
+    await revokeTokens(fixture.supervisor);
+
+    await device.goOnline();
+
+    await waitUntil(() => getOpenAlerts()[0]?.receivedAt);
+    expect(await listSiteItems(fixture.guard, '/alerts')).toMatchObject([
+      { raisedBy: fixture.guard.id, isFromLockedDevice: true },
+    ]);
+  });
+});
+
+test('warns of an undelivered SOS after a 401 for the only user', async () => {
+  device.goOffline();
+  await device.stores.raiseSos();
+  await revokeTokens(fixture.guard);
+
+  await device.goOnline();
+
+  const getDialog = () => device.stores.feedback.getState().confirmation;
+  await waitUntil(getDialog);
+  expect(getDialog().title).toBe('The SOS was not delivered');
 });

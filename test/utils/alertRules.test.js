@@ -5,18 +5,49 @@ import {
 } from '../../components/alerts/alertRules';
 import { getAlertTitle, summarizeAlert } from '../../components/alerts/alertText';
 
-const VIEWER = { user: { id: 'viewer' }, isLocked: false, deviceSosIds: [] };
+const VIEWER = {
+  user: { id: 'viewer' },
+  isLocked: false,
+  deviceSosIds: [],
+  deviceRollCallIds: [],
+  deviceAcknowledgements: [],
+};
 const SOS = { id: 'sos', type: 'sos', status: 'open', raisedBy: 'other', acknowledgements: [] };
+const OWN_EVACUATION = { type: 'evacuation', raisedBy: 'viewer', causeId: 'drill' };
 const UNKNOWN_ALERT = { ...SOS, type: 'flood_warning' };
 
 test.each([
   ["another guard's acknowledgement", { acknowledgements: [{ userId: 'other' }] }, {}, 1],
-  ["the viewer's acknowledgement", { acknowledgements: [{ userId: 'viewer' }] }, {}, 0],
+  [
+    "the viewer's acknowledgement on this device",
+    {},
+    { deviceAcknowledgements: [{ alertId: 'sos', userId: 'viewer' }] },
+    0,
+  ],
+  [
+    "the viewer's acknowledgement on another device",
+    { acknowledgements: [{ userId: 'viewer' }] },
+    {},
+    1,
+  ],
+  [
+    "another guard's acknowledgement on this device",
+    {},
+    { deviceAcknowledgements: [{ alertId: 'sos', userId: 'other' }] },
+    1,
+  ],
   ["a supervisor's acknowledgement", { acknowledgedAt: '2026-03-01T10:00:00Z' }, {}, 0],
   ['a safe report', { safeAt: '2026-03-01T10:00:00Z' }, {}, 1],
   ["the viewer's SOS from this device", { raisedBy: 'viewer' }, { deviceSosIds: ['sos'] }, 0],
   ["the viewer's SOS from another device", { raisedBy: 'viewer' }, {}, 1],
-  ["the viewer's evacuation", { type: 'evacuation', raisedBy: 'viewer' }, {}, 0],
+  ["the viewer's evacuation from this device", OWN_EVACUATION, { deviceRollCallIds: ['drill'] }, 0],
+  ["the viewer's evacuation from another device", OWN_EVACUATION, {}, 1],
+  [
+    "this device's evacuation once it is locked",
+    OWN_EVACUATION,
+    { deviceRollCallIds: ['drill'], isLocked: true },
+    1,
+  ],
   ['an evacuation on a locked device', { type: 'evacuation' }, { isLocked: true }, 1],
   ['an incident on a locked device', { type: 'critical_incident' }, { isLocked: true }, 0],
 ])('selectInterruptingAlerts with %s', (_name, alertFields, viewerFields, expectedCount) => {
@@ -37,6 +68,16 @@ test('sorts an SOS first and an unknown type last', () => {
     'flood_warning',
   ]);
 });
+
+test.each([
+  ['this device', ['drill'], false],
+  ['another device', [], true],
+])(
+  "isAudibleAlert with the viewer's evacuation from %s",
+  (_name, deviceRollCallIds, expectedResult) => {
+    expect(isAudibleAlert(OWN_EVACUATION, { ...VIEWER, deviceRollCallIds })).toBe(expectedResult);
+  }
+);
 
 test('an unknown type has a title and no sound', () => {
   expect(getAlertTitle(UNKNOWN_ALERT)).toBe('Flood warning');
