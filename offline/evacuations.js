@@ -1,23 +1,45 @@
 import {
   countRollCallPeople,
+  getLatestTime,
   groupIntoEvacuations,
   isRollCallOpen,
   isWithinJoinWindow,
   mergeEntries,
 } from '@gatebook/domain/rollCalls';
 
-/** Only the latest evacuation is offered, since it replaced the earlier ones. */
-function findEvacuationToJoin(evacuations, ownEvacuation, now) {
-  const latest = evacuations.at(-1);
-  if (!latest || latest === ownEvacuation) return undefined;
-  // The server would add a new roll call to one that has just ended, so the user is asked first.
-  const isJoinable = !latest.endedAt || (!ownEvacuation && isWithinJoinWindow(latest, now));
-  return isJoinable ? latest : undefined;
+const STALE_TIMEOUT_MS = 30 * 60_000;
+
+function getLastProgressAt({ startedAt, rollCalls }) {
+  return getLatestTime(startedAt, ...rollCalls.map(({ lastMarkedAt }) => lastMarkedAt));
 }
 
 /**
- * Returns `{evacuations, ownRollCall, ownEvacuation, evacuationToJoin}`. `ownRollCall` is the open
- * one that the user started on this device.
+ * Whether the marks may belong to an earlier emergency.
+ *
+ * @param {string} [confirmedAt] When the user last chose to keep them.
+ */
+export function isEvacuationStale(evacuation, now, confirmedAt) {
+  const currentAt = getLatestTime(getLastProgressAt(evacuation), confirmedAt);
+  return Date.parse(now) - Date.parse(currentAt) > STALE_TIMEOUT_MS;
+}
+
+/** The latest evacuation has replaced the earlier ones, except one that has had a mark since. */
+function findEvacuationToJoin(evacuations, ownEvacuation, now) {
+  const latest = evacuations.at(-1);
+  if (!latest || latest === ownEvacuation) return undefined;
+  if (!latest.endedAt) return latest;
+  if (ownEvacuation) return undefined;
+  const continuedEvacuation = evacuations.findLast(
+    (evacuation) => !evacuation.endedAt && getLastProgressAt(evacuation) > latest.startedAt
+  );
+  // The server would add a new roll call to one that has just ended, so the user is asked first.
+  return continuedEvacuation ?? (isWithinJoinWindow(latest, now) ? latest : undefined);
+}
+
+/**
+ * Returns `{evacuations, ownRollCall, ownEvacuation, evacuationToJoin, isStale}`. `ownRollCall` is
+ * the open one that the user started on this device. `isStale` means that the user could continue or
+ * join an evacuation, but only a stale one.
  *
  * @param {Map<string, object>} options.rollCalls With the device's actions applied.
  * @param {string[]} options.startedIds The roll calls that were started on this device.
@@ -29,7 +51,9 @@ export function getEvacuationState({ rollCalls, startedIds, userId, now }) {
     .find((rollCall) => rollCall?.guardId === userId && isRollCallOpen(rollCall, now));
   const ownEvacuation = evacuations.find(({ id }) => id === ownRollCall?.evacuationId);
   const evacuationToJoin = findEvacuationToJoin(evacuations, ownEvacuation, now);
-  return { evacuations, ownRollCall, ownEvacuation, evacuationToJoin };
+  const candidates = [ownEvacuation, evacuationToJoin].filter(Boolean);
+  const isStale = candidates.length > 0 && candidates.every((item) => isEvacuationStale(item, now));
+  return { evacuations, ownRollCall, ownEvacuation, evacuationToJoin, isStale };
 }
 
 /** The roll call's RollCallEntries from the change feed, then those of the device's actions. */

@@ -29,7 +29,8 @@ export function createFeedbackStore() {
 
   /**
    * @param {{title: string, highlight?: string, message?: string, confirmLabel: string,
-   *   cancelLabel?: string, isDestructive?: boolean}} options
+   *   cancelLabel?: string, isDestructive?: boolean, hasInputDelay?: boolean}} options With
+   *   `hasInputDelay`, the second press of a double tap cannot confirm.
    * @returns {Promise<boolean>} Whether the user confirmed.
    */
   function requestConfirmation(options) {

@@ -6,11 +6,13 @@ import ActionButton from './ActionButton';
 import ButtonRow from './ButtonRow';
 import DialogFrame from './DialogFrame';
 import { useStores } from '../../contexts/storesContext';
+import { useInputDelay } from '../../hooks/useInputDelay';
 
 /** Renders the dialog of `feedback.requestConfirmation`. App mounts it once. */
 export default function ConfirmDialog() {
   const { feedback } = useStores();
   const confirmation = useStore(feedback, (state) => state.confirmation);
+  const isInputDelayed = useInputDelay(confirmation?.hasInputDelay && confirmation);
 
   useEffect(() => {
     if (confirmation) Keyboard.dismiss();
@@ -34,6 +36,7 @@ export default function ConfirmDialog() {
         <ActionButton
           label={confirmLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
+          disabled={isInputDelayed}
           onPress={() => feedback.answerConfirmation(true)}
         />
       </ButtonRow>

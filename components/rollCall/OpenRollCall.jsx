@@ -49,6 +49,7 @@ export default function OpenRollCall({ rollCall, evacuation }) {
       message: 'The safe mark is withdrawn on every device.',
       confirmLabel: 'Mark missing',
       isDestructive: true,
+      hasInputDelay: true,
     });
     if (isConfirmed) await rollCalls.withdrawMark(person);
   }

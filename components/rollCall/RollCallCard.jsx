@@ -17,7 +17,8 @@ function formatPeopleOnSite({ items, itemCount }) {
   return `${formatCount(items.length - staffCount, 'visitor')} and ${staffCount} staff on site`;
 }
 
-function getActionLabel({ ownEvacuation, evacuationToJoin }) {
+function getActionLabel({ ownEvacuation, evacuationToJoin, isStale }) {
+  if (isStale) return 'Start';
   if (evacuationToJoin) return 'Join';
   return ownEvacuation ? 'Continue' : 'Start';
 }

@@ -32,7 +32,14 @@ const startSchema = z.object({ assemblyPoint: createTextFields(z).optionalLine }
 const START_AGAIN_HINT = 'If this is a new emergency, start again with everyone missing.';
 
 /** `choices` are in display order, and the last one is the primary button. */
-function getPrompt({ ownEvacuation, evacuationToJoin }) {
+function getPrompt({ ownEvacuation, evacuationToJoin, isStale }) {
+  if (isStale) {
+    return {
+      title: 'An earlier roll call is not finished',
+      hint: `Its marks may be out of date. ${START_AGAIN_HINT}`,
+      choices: [evacuationToJoin ? 'join' : 'resume', 'startAgain'],
+    };
+  }
   if (ownEvacuation && evacuationToJoin) {
     return {
       title: 'A new roll call has started',

@@ -54,6 +54,17 @@ test('a double tap keeps the mark', async () => {
   expect(await screen.findByText('1 of 1 safe')).toBeOnTheScreen();
 });
 
+test('the second press of a double tap cannot confirm a withdrawal', async () => {
+  await openRollCall([]);
+  await pressButton('Add someone who is not listed');
+  await fillFields({ Name: 'Kofi Mensah' });
+  await pressButton('Add as safe');
+
+  await pressPerson('Kofi Mensah');
+
+  expect(screen.getByLabelText('Mark missing')).toBeDisabled();
+});
+
 test("a confirmed press withdraws another device's mark", async () => {
   const { site, supervisor, visits } = await openRollCall(['Jonas Berg']);
   const { visitor } = visits[0];

@@ -50,7 +50,8 @@ export async function pressLabel(label) {
 
 export async function pressDialogButton(dialogTitle, name) {
   const dialog = await screen.findByLabelText(dialogTitle);
-  fireEvent.press(within(dialog).getByRole('button', { name }));
+  const button = await within(dialog).findByRole('button', { name, disabled: false });
+  fireEvent.press(button);
 }
 
 export async function openMenuEntry(title) {
