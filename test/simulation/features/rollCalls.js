@@ -53,10 +53,14 @@ function buildDeviceResult(device, evacuation, peopleOnSite) {
   });
 }
 
-/** Omits the visitors of earlier sequences. */
-function listVisitorsOnSite({ site, visitorIds, onSiteVisitorId }, device) {
-  const visits = listVisits({ visitorIds: [...visitorIds, onSiteVisitorId] }, device, isOnSite);
-  return listPeopleOnSite({ siteId: site.id, visits, staffOnShift: [], actions: [] });
+/** Omits the visitors of earlier sequences, who have the same names. */
+function listPersonIds({ onSiteVisitorId, visitorIds }) {
+  return [onSiteVisitorId, ...visitorIds];
+}
+
+function listVisitorsOnSite(sequence, device) {
+  const visits = listVisits({ visitorIds: listPersonIds(sequence) }, device, isOnSite);
+  return listPeopleOnSite({ siteId: sequence.site.id, visits, staffOnShift: [], actions: [] });
 }
 
 /** The request fields of the buttons that the start screen offers. Join is the usual choice. */
@@ -89,7 +93,10 @@ async function toggleMark(sequence, choices) {
   if (!ownRollCall) return;
   const peopleOnSite = listVisitorsOnSite(sequence, device);
   const { people } = buildDeviceResult(device, ownEvacuation, peopleOnSite);
-  const person = pickRecord(people.sort(compareAscending(({ fullName }) => fullName)));
+  const person = pickRecord(
+    listPersonIds(sequence).flatMap((personId) => people.filter(({ id }) => id === personId))
+  );
+  if (!person) return;
   sequence.marks.push({
     personId: person.id,
     rollCallId: ownRollCall.id,
