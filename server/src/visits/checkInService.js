@@ -5,6 +5,7 @@ import { isSameStay } from '@gatebook/domain/visits';
 
 import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
+import { applyReceivedCheckOut } from './checkOutService.js';
 import { insertMergedCheckIn, selectRelatedVisits } from './stayQueries.js';
 import {
   buildBookingArrival,
@@ -100,5 +101,6 @@ export async function recordDelayedCheckIn(db, user, id, { siteId, booking, chec
   );
   const flags = [...checkInTime.flags, ...flagMissingBooking(storedBooking)];
   const visit = await saveNewVisit(db, user, arrival, flags);
-  return recordAdmission(db, user, visit, checkIn.watchlistAdmission);
+  await recordAdmission(db, user, visit, checkIn.watchlistAdmission);
+  return applyReceivedCheckOut(db, visit, visits);
 }

@@ -4,7 +4,13 @@ import { randomUUID } from 'node:crypto';
 
 import { findParkingRuleVersion } from '../parkingRules/queries.js';
 import { resolveParkingRule } from '../parkingRules/service.js';
-import { deleteMergedCheckIns, insertMergedCheckIn, selectRelatedVisits } from './stayQueries.js';
+import { findVisit } from './queries.js';
+import {
+  deleteMergedCheckIns,
+  findRepeatedCheckOut,
+  insertMergedCheckIn,
+  selectRelatedVisits,
+} from './stayQueries.js';
 import {
   buildBookingArrival,
   lockSiteVisit,
@@ -41,6 +47,7 @@ async function buildQuote(db, visit, { quotedFeeMinor, parkingRuleVersionId }) {
 /** Another gate has recorded the departure. Its time and fee stay. */
 async function mergeCheckOut(db, user, visit, checkOut) {
   const { at, flags: clockFlags } = assessDeviceTime(checkOut.checkOutAt);
+  const { quotedFeeMinor, parkingRuleVersionId } = checkOut;
   const feeFlags = flagFeeMismatch(checkOut, visit.parkingFeeMinor);
   const isSameTime = Math.abs(at - visit.checkOutAt) <= MAX_CLOCK_DIFFERENCE_MS;
   await saveVisitChanges(db, user, {
@@ -48,6 +55,7 @@ async function mergeCheckOut(db, user, visit, checkOut) {
     visit,
     changes: {
       observedAt: at,
+      observedDetails: { quotedFeeMinor, parkingRuleVersionId },
       ...(feeFlags.length > 0 && (await buildQuote(db, visit, checkOut))),
     },
     flags: [...clockFlags, ...feeFlags, ...(isSameTime ? [] : ['check_out_mismatch'])],
@@ -88,6 +96,18 @@ async function completeVisit(db, user, visit, checkOut) {
   const flags = [...clockFlags, ...flagFeeMismatch(checkOut, changes.parkingFeeMinor)];
   await saveVisitChanges(db, user, { action: 'check_out', visit, changes, flags });
   if (laterCheckIns.length > 0) await openLaterStay(db, user, visit, laterCheckIns);
+}
+
+/** The new `visit`'s check-out can arrive first, as the second one of an earlier visit. */
+export async function applyReceivedCheckOut(db, visit, earlierVisits) {
+  const visitIds = earlierVisits.map(({ id }) => id);
+  const checkOut = await findRepeatedCheckOut(db, visitIds, visit.checkInAt);
+  if (!checkOut) return;
+  const { checkOutBy, checkOutAt, quote } = checkOut;
+  await completeVisit(db, { id: checkOutBy }, await findVisit(db, visit.id), {
+    ...quote,
+    checkOutAt,
+  });
 }
 
 export async function checkOutVisit(db, user, id, checkOut) {

@@ -264,6 +264,22 @@ describe('after another gate has checked the booking in', () => {
     expect(visit).toMatchObject({ id: laterVisit.id, checkOutAt: getPastTimestamp(10) });
   });
 
+  bookingTest(
+    'a check-out that arrives before its check-in ends the later stay',
+    async ({ guard, otherGuard, booking }) => {
+      await postCheckOut(guard, booking, 60);
+      await postCheckOut(otherGuard, booking, 10, { isDelayed: true });
+
+      const visit = await postDelayedCheckIn(guard, booking, 30);
+
+      expect(visit).toMatchObject({
+        checkInAt: getPastTimestamp(30),
+        checkOutAt: getPastTimestamp(10),
+        checkOutBy: otherGuard.id,
+      });
+    }
+  );
+
   bookingTest.for([
     [58, []],
     [10, ['check_out_mismatch']],
