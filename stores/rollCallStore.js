@@ -81,7 +81,11 @@ export function createRollCallStore(stores) {
     listUpdatedAt = selectLastUpdatedAt(cache.getState(), rollCall.siteId)
   ) {
     return enqueueActions(rollCall, [
-      buildFinishRollCallAction(rollCall.id, { finishedAt, listUpdatedAt }),
+      buildFinishRollCallAction(rollCall.id, {
+        finishedAt,
+        listUpdatedAt,
+        addsOmittedPeople: true,
+      }),
     ]);
   }
 

@@ -4,6 +4,7 @@ import { rollCallCollection, rollCallEntryCollection } from '../../caching/rollC
 import { visitCollection } from '../../caching/visitQueries';
 import { listSiteItems } from '../../dev/localServer/apiSession';
 import { addMinutesToNow } from '../../dev/sampleData/time';
+import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { buildEvacuationResult, getEvacuationState } from '../../offline/evacuations';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
@@ -53,6 +54,19 @@ describe('an open roll call', () => {
     await device.stores.rollCalls.markSafe(person);
 
     expect(await sendAndListEvacuations()).toMatchObject([{ safeCount: 1, endedAt: null }]);
+  });
+
+  test('gains a visitor who checked in elsewhere while the device was offline', async () => {
+    device.goOffline();
+    await fixture.guard.post(
+      '/visits',
+      buildWalkIn(fixture.site, 'Kofi Mensah', { checkInAt: addMinutesToNow(-1) })
+    );
+    await device.stores.rollCalls.markSafe(person);
+
+    await device.stores.rollCalls.finishRollCall([person]);
+
+    expect(await sendAndListEvacuations()).toMatchObject([{ personCount: 2, safeCount: 1 }]);
   });
 
   test('restores safeAt after a restart', async () => {

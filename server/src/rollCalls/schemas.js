@@ -76,5 +76,9 @@ export const finishRollCallSchema = z
     listUpdatedAt: timestampSchema
       .nullish()
       .meta({ description: 'When the device last loaded the people on site.' }),
+    addsOmittedPeople: z.boolean().optional().meta({
+      description:
+        'Adds, as missing, anyone who arrived by `finishedAt`, is still on site and is in no roll call of the evacuation.',
+    }),
   })
   .meta({ id: 'RollCallFinish' });

@@ -126,16 +126,21 @@ export async function createRollCall(db, user, id, { people, ...fields }) {
   if (people) await addRollCallPeople(db, user, id, { people });
 }
 
-export async function finishRollCall(db, user, id, { finishedAt, listUpdatedAt }) {
+/** An offline device does not list later arrivals, and its result must not be "All safe". */
+async function addOmittedPeople(db, user, rollCall, finishedAt) {
+  const people = await queries.selectOmittedPeople(db, rollCall, finishedAt);
+  if (people.length > 0) await addRollCallPeople(db, user, rollCall.id, { people });
+}
+
+export async function finishRollCall(db, user, id, fields) {
+  const { finishedAt, listUpdatedAt, addsOmittedPeople } = fields;
   const rollCall = await lockRollCallForEdit(db, user, id);
   const finishTime = assessDeviceTime(finishedAt);
   const changes = {
     finishedAt: clampEndTime(rollCall.startedAt, finishTime.at),
     listUpdatedAt: await acceptOptionalTime(db, user, id, listUpdatedAt),
   };
-  // An offline device does not list later arrivals, and its result must not be "All safe".
-  const omittedPeople = await queries.selectOmittedPeople(db, rollCall, changes.finishedAt);
-  if (omittedPeople.length > 0) await addRollCallPeople(db, user, id, { people: omittedPeople });
+  if (addsOmittedPeople) await addOmittedPeople(db, user, rollCall, changes.finishedAt);
   await queries.updateRollCallFinish(db, id, changes);
   await recordAudit(db, user, {
     recordType,

@@ -56,7 +56,10 @@ describe('finishing a roll call that omits someone on site', () => {
       await createWalkIn(guard, { checkInAt: addMinutesToNow(minutes) });
       const rollCall = await createRollCall(guard, { startedAt: addMinutesToNow(-20) });
 
-      await finishRollCall(guard, rollCall, { finishedAt: addMinutesToNow(-10) });
+      await finishRollCall(guard, rollCall, {
+        finishedAt: addMinutesToNow(-10),
+        addsOmittedPeople: true,
+      });
 
       expect(await getEvacuation(guard, rollCall)).toMatchObject({ personCount, safeCount: 0 });
     }
@@ -66,7 +69,7 @@ describe('finishing a roll call that omits someone on site', () => {
     await createTimeEntry(supervisor, 'in', { at: addMinutesToNow(-15) });
     const rollCall = await createRollCall(guard);
 
-    await finishRollCall(guard, rollCall);
+    await finishRollCall(guard, rollCall, { addsOmittedPeople: true });
 
     expect((await getEvacuation(guard, rollCall)).people).toMatchObject([
       { id: supervisor.id, kind: 'staff', safeAt: null },
