@@ -1,3 +1,8 @@
+import { ALERT_TYPES } from '@gatebook/domain/alerts';
+import { escapeLiteral } from 'pg';
+
+const ALERT_TYPES_JSON = `${escapeLiteral(JSON.stringify(ALERT_TYPES))}::jsonb`;
+
 // Names are looked up rather than stored with each row, so that an erasure also reaches them.
 const CURRENT_RECORD_NAME = `
   CASE record_type
@@ -22,6 +27,7 @@ const CURRENT_RECORD_NAME = `
       SELECT display_name FROM time_entries JOIN users ON users.id = user_id
       WHERE time_entries.id = record_id)
     WHEN 'incident' THEN (SELECT left(description, 200) FROM incidents WHERE id = record_id)
+    WHEN 'alert' THEN (SELECT ${ALERT_TYPES_JSON}->type->>'label' FROM alerts WHERE id = record_id)
     WHEN 'daily_report' THEN (
       SELECT display_name FROM daily_reports JOIN users ON users.id = guard_id
       WHERE daily_reports.id = record_id)

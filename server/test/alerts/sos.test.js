@@ -151,6 +151,16 @@ test('audits each step once', async ({ site, guard, otherGuard, supervisor }) =>
   ]);
 });
 
+test("names an audit entry by the alert's type", async ({ site, guard, supervisor }) => {
+  await raiseSos(guard);
+
+  const { items } = await getSuccessBody(
+    supervisor.get('/audit-entries', { siteId: site.id, recordType: 'alert' })
+  );
+
+  expect(items).toMatchObject([{ recordName: 'SOS' }]);
+});
+
 test("returns a site's emergency numbers to its guards", async ({ site, guard, supervisor }) => {
   const emergencyNumbers = [{ name: 'Police', phone: '999', acceptsTextMessages: false }];
   await getSuccessBody(supervisor.patch(`/sites/${site.id}`, { emergencyNumbers }));
