@@ -45,6 +45,17 @@ async function acceptOptionalTime(db, user, id, deviceAt) {
   return time.at;
 }
 
+/**
+ * A mark from a clock that is ahead takes the evacuation's start, its earliest possible time. With
+ * the time of receipt, it would override a withdrawal or a check-in that in fact followed it.
+ */
+async function acceptMarkTime(db, user, rollCall, deviceAt) {
+  const acceptedAt = await acceptOptionalTime(db, user, rollCall.id, deviceAt);
+  if (acceptedAt === deviceAt) return deviceAt;
+  const [evacuation] = await loadEvacuations(db, [rollCall.evacuationId]);
+  return evacuation.startedAt;
+}
+
 export async function listRoster(db, query) {
   const rows = await queries.selectRoster(db, query);
   return buildPage(rows, query.limit, ({ arrivedAt, id }) => ({ timestamp: arrivedAt, id }));
@@ -89,7 +100,7 @@ export async function addRollCallPeople(db, user, id, { people }) {
   const rollCall = await lockRollCallForEdit(db, user, id);
   const acceptedPeople = [];
   for (const person of await redactErasedPeople(db, rollCall.siteId, people)) {
-    const safeAt = await acceptOptionalTime(db, user, id, person.safeAt);
+    const safeAt = await acceptMarkTime(db, user, rollCall, person.safeAt);
     const withdrawnAt = await acceptOptionalTime(db, user, id, person.withdrawnAt);
     acceptedPeople.push({ ...person, safeAt, withdrawnAt });
   }

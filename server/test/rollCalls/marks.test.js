@@ -99,6 +99,7 @@ describe('a withdrawal', () => {
   const mark = markPerson(-10);
   const withdrawal = { ...person, withdrawnAt: addMinutesToNow(-8) };
   const laterMark = markPerson(-6);
+  const futureMark = markPerson(60);
 
   test.for([
     ['a mark, then its withdrawal', 0, [mark, withdrawal]],
@@ -106,6 +107,8 @@ describe('a withdrawal', () => {
     ['a withdrawal at the time of the mark', 0, [mark, { ...person, withdrawnAt: mark.safeAt }]],
     ['a withdrawal, then a later mark', 1, [mark, withdrawal, laterMark]],
     ['a later mark, then the withdrawal', 1, [laterMark, withdrawal, mark]],
+    ['a withdrawal, then a mark from a clock that is ahead', 0, [withdrawal, futureMark]],
+    ['only a mark from a clock that is ahead', 1, [futureMark]],
   ])('%s gives safeCount %i', async ([, expectedCount, observations], { guard }) => {
     let rollCall;
     for (const observation of observations) rollCall = await createRollCallWith(guard, observation);
