@@ -69,7 +69,7 @@ export function createSosCommand(stores, { createId, location, permissions }) {
 }
 
 /**
- * Call it once the server has refused the token of `userId`. Their queued SOS is sent as from the
+ * Call it once the server has rejected the token of `userId`. Their queued SOS is sent as from the
  * locked device, with the token of another user who has a PIN on it.
  */
 export async function reassignQueuedSos({ createId, feedback, outbox, queue, session }, userId) {

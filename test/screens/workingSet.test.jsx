@@ -88,6 +88,7 @@ describe('when a part of the stored working set is missing', () => {
   test('a roll call with every listed person marked is not labelled "All safe"', async () => {
     await startRollCall();
     await pressLabel(/^Noemí Díaz/);
+    await screen.findByText('1 safe');
 
     await pressButton('Finish roll call');
 
