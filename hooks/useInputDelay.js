@@ -4,10 +4,10 @@ const INPUT_DELAY_MS = 700;
 
 /**
  * True for a moment after `subject` appears or changes, while a press can still have been aimed at
- * the previous content. It is false without a `subject`.
+ * the previous content. It is false without a `subject`, and while that is still `initialSubject`.
  */
-export function useInputDelay(subject) {
-  const [enabledSubject, setEnabledSubject] = useState(null);
+export function useInputDelay(subject, initialSubject = null) {
+  const [enabledSubject, setEnabledSubject] = useState(initialSubject);
 
   useEffect(() => {
     if (!subject) return undefined;

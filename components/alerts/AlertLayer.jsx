@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import AlertBanner from './AlertBanner';
-import { isAudibleAlert, isDeviceMuted, selectInterruptingAlerts } from './alertRules';
+import { isAudibleAlert, isDeviceMuted } from './alertRules';
+import { useInterruptingAlerts } from './useInterruptingAlerts';
 import { useServices, useStores } from '../../contexts/storesContext';
 import { useAlerts, useAlertViewer } from '../../hooks/useAlerts';
 
@@ -17,7 +18,7 @@ export default function AlertLayer() {
   // Nobody can acknowledge on a locked device, so it only stops its own sound.
   const [silencedIds, setSilencedIds] = useState([]);
 
-  const alerts = viewer.user ? selectInterruptingAlerts(openAlerts, viewer) : [];
+  const alerts = useInterruptingAlerts();
   const isAlarmOn =
     !isDeviceMuted(openAlerts, viewer, clock.getTimestamp()) &&
     alerts.some((alert) => isAudibleAlert(alert, viewer) && !silencedIds.includes(alert.id));

@@ -17,7 +17,7 @@ import TouchTarget from '../common/TouchTarget';
  * @param {boolean} [props.hasStatusBadge] For a result, which has no checkbox to show the status.
  * @param {(person: object) => void} [props.onPress] When omitted, the card is read-only.
  */
-export default function PersonCard({ person, phone, hasStatusBadge = false, onPress }) {
+export default function PersonCard({ person, phone, hasStatusBadge = false, disabled, onPress }) {
   const { formatTime } = useSiteTime();
   const { fullName, safeAt, checkedOutAt } = person;
   const subtitle = formatPersonDetails(person);
@@ -52,6 +52,7 @@ export default function PersonCard({ person, phone, hasStatusBadge = false, onPr
         role="checkbox"
         label={fullName}
         accessibilityHint={`${joinParts(subtitle, badge.label)}. Checked means safe.`}
+        disabled={disabled}
         aria-checked={Boolean(safeAt)}
         onPress={() => onPress(person)}
         style={[styles.row, styles.checkbox]}>

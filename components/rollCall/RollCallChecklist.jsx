@@ -6,6 +6,7 @@ import RollCallProgress from './RollCallProgress';
 import { getSearchName, sortByName } from './personOrder';
 import { NO_PEOPLE_STATE } from './rollCallLabels';
 import { usePhonesById } from './useEvacuations';
+import { useBannerInputDelay } from '../alerts/useInterruptingAlerts';
 import RecordList from '../common/RecordList';
 import SearchField from '../common/SearchField';
 import SegmentedControl from '../common/SegmentedControl';
@@ -50,6 +51,7 @@ export default function RollCallChecklist({ evacuation, onSiteResult, isTyping, 
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState(() => buildSelection('missing', people));
   const phonesById = usePhonesById();
+  const isInputDelayed = useBannerInputDelay();
   const sortedPeople = useMemo(() => sortByName(people), [people]);
   const isListComplete = onSiteResult.itemCount !== null;
   const searchTerm = normalizeSearchText(searchText);
@@ -87,7 +89,12 @@ export default function RollCallChecklist({ evacuation, onSiteResult, isTyping, 
         result={{ ...onSiteResult, items }}
         emptyState={getEmptyState(personCount, searchTerm, selection.scope)}
         renderRecord={(person) => (
-          <PersonCard person={person} phone={phonesById.get(person.id)} onPress={onPressPerson} />
+          <PersonCard
+            person={person}
+            phone={phonesById.get(person.id)}
+            disabled={isInputDelayed}
+            onPress={onPressPerson}
+          />
         )}
       />
     </>

@@ -31,7 +31,7 @@ async function openRollCall(names, role = 'guard') {
 }
 
 async function pressPerson(name) {
-  const checkbox = await screen.findByRole('checkbox', { name });
+  const checkbox = await screen.findByRole('checkbox', { name, disabled: false });
   fireEvent.press(checkbox);
 }
 
@@ -52,6 +52,16 @@ test('a double tap keeps the mark', async () => {
   await pressPerson('Jonas Berg');
 
   expect(await screen.findByText('1 of 1 safe')).toBeOnTheScreen();
+});
+
+test('a row is disabled when an alert banner has just shifted it', async () => {
+  const { site, supervisor } = await openRollCall(['Jonas Berg']);
+
+  await supervisor.post('/alerts', { siteId: site.id, type: 'sos' });
+
+  expect(
+    await screen.findByRole('checkbox', { name: 'Jonas Berg', disabled: true })
+  ).toBeOnTheScreen();
 });
 
 test('the second press of a double tap cannot confirm a withdrawal', async () => {
