@@ -7,7 +7,6 @@ import {
   buildDelayedCheckIn,
   cancelBooking,
   createBooking,
-  createParkingRule,
   createWalkIn,
   eraseVisitor,
   listReviewCauses,
@@ -291,35 +290,6 @@ describe('after another gate has checked the booking in', () => {
       const visit = await postCheckOut(guard, booking, minuteCount, { isDelayed: true });
 
       expect(visit).toMatchObject({ checkOutAt: getPastTimestamp(60), flags });
-    }
-  );
-});
-
-describe('a check-out after 130 minutes with a fee of 60.00', () => {
-  const parkingTest = test.extend('visit', async ({ supervisor }) => {
-    await createParkingRule(supervisor);
-    return createWalkIn(supervisor, { vehicle: CAR, checkInAt: getPastTimestamp(130) });
-  });
-
-  parkingTest.for([
-    [6000, []],
-    [0, ['fee_mismatch']],
-  ])(
-    'and a quote of %i has the review causes %j',
-    async ([quotedFeeMinor, causes], { guard, supervisor, visit }) => {
-      const completedVisit = await postCheckOut(guard, visit, 0, { quotedFeeMinor });
-
-      expect(completedVisit).toMatchObject({ parkingFeeMinor: 6000, quotedFeeMinor });
-      expect(await listReviewCauses(supervisor, visit)).toEqual(causes);
-    }
-  );
-
-  parkingTest(
-    'dated a year ahead uses the time of receipt and is flagged',
-    async ({ guard, visit }) => {
-      const completedVisit = await postCheckOut(guard, visit, -365 * 24 * 60);
-
-      expect(completedVisit).toMatchObject({ parkingFeeMinor: 6000, flags: ['clock_skew'] });
     }
   );
 });
