@@ -1,13 +1,6 @@
 export const ERASED_NAME = 'Erased visitor';
 export const ERASED_PLATE = 'ERASED';
 
-export const ERASED_VISITOR_FIELDS = {
-  fullName: ERASED_NAME,
-  phone: null,
-  email: null,
-  company: null,
-};
-
 /** Redacts `fields.vehicle.plate` when `visitor` is erased. The fee still needs `vehicle.type`. */
 export function redactErasedPlate(visitor, fields) {
   if (!visitor.erasedAt || !fields.vehicle) return fields;
