@@ -69,6 +69,7 @@ test("Close shift uses the timezone of the shift's site", async () => {
   await guard.post('/time-entries', buildTimeEntry(depot, 'in', { at }));
   await renderSignedIn(server, admin);
   await openSetting('Staff');
+  await fillFields({ 'Name, email, number or site': guard.email });
   await pressLabel(new RegExp(`^Amir Rahman, ${guard.email}`));
   await pressButton('Deactivate account');
   await pressDialogButton('Deactivate this account?', 'Deactivate');

@@ -187,6 +187,7 @@ test('"Start again" begins with no marks', async () => {
 test('the PDF lists missing people first, with their names as text', async () => {
   const { services } = await openRollCall(['Ana Diaz', 'Zed <b>']);
   await pressPerson('Ana Diaz');
+  await screen.findByText('Safe (1)');
   await pressButton('Finish roll call');
   await pressDialogButton('Finish with 1 person missing?', 'Finish');
 
