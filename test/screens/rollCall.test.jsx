@@ -91,6 +91,7 @@ test("a confirmed press withdraws another device's mark", async () => {
 test("another device's new evacuation prompts to join it", async () => {
   const { site, supervisor } = await openRollCall(['Jonas Berg']);
   await pressPerson('Jonas Berg');
+  await screen.findByText('1 of 1 safe');
 
   await supervisor.post('/roll-calls', { siteId: site.id, isNewEvacuation: true });
   await screen.findByText('A new roll call has started');
@@ -176,6 +177,7 @@ test('shows the number on a device that cannot make calls', async () => {
 test('"Start again" begins with no marks', async () => {
   await openRollCall(['Jonas Berg']);
   await pressPerson('Jonas Berg');
+  await screen.findByText('1 of 1 safe');
 
   await pressButton('Back');
   await pressButton('New roll call');
