@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     include: ['test/**/*.test.js'],
     globalSetup: 'test/support/createTemplateDatabase.js',
+    isolate: false,
+    setupFiles: 'test/support/resetModules.js',
     // Each worker has its own pools, and PostgreSQL allows 100 connections by default.
     maxWorkers: Number(process.env.TEST_WORKER_COUNT) || Math.min(availableParallelism(), 3),
     testTimeout: 60_000,
