@@ -1,3 +1,4 @@
+import { listTimeOccurrences } from '@gatebook/domain/timeOfDay';
 import { DateTime } from 'luxon';
 
 import { getCachedZone } from './cachedZone';
@@ -6,7 +7,6 @@ import { getCachedZone } from './cachedZone';
 // site-local YYYY-MM-DD.
 
 const LOCALE = 'en-US';
-const TIME_FORMATS = ['H:mm', 'H.mm', 'HHmm', 'Hmm', 'H', 'h:mma', 'h.mma', 'ha'];
 
 function parseTimestamp(timestamp, timezone) {
   const zone = getCachedZone(timezone);
@@ -40,13 +40,9 @@ export function createDateRangeFilter({ from, to }, timezone) {
   return (timestamp) => timestamp >= startAt && timestamp < endAt;
 }
 
-/** Returns HH:mm for input such as 9:30, 0930 or 2pm, and null for anything else. */
-export function parseTimeOfDay(text) {
-  const compactText = text.replace(/\s/g, '');
-  const candidates = TIME_FORMATS.map((format) =>
-    DateTime.fromFormat(compactText, format, { zone: 'utc', locale: LOCALE })
-  );
-  return candidates.find((time) => time.isValid)?.toFormat('HH:mm') ?? null;
+/** Whether a clock change skips `time` on `date`. */
+export function isSkippedTime(date, time, timezone) {
+  return listTimeOccurrences(parseDate(date, getCachedZone(timezone)), time).length === 0;
 }
 
 export function formatTime(timestamp, timezone) {

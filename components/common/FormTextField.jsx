@@ -16,6 +16,7 @@ import { colors, typography } from '../../theme';
  * @param {boolean} [props.isInvalid] Applies the error style, for an error that is rendered
  *   elsewhere.
  * @param {string} [props.nextField] The field that the return key focuses.
+ * @param {string} [props.valueOnBlur] Replaces the value when the input loses the focus.
  * @param {React.ReactNode} [props.trailing]
  */
 export default function FormTextField({
@@ -24,6 +25,7 @@ export default function FormTextField({
   isRequired,
   isInvalid,
   nextField,
+  valueOnBlur,
   trailing,
   multiline,
   ...inputProps
@@ -44,6 +46,7 @@ export default function FormTextField({
 
   function handleBlur() {
     setIsFocused(false);
+    if (valueOnBlur) onChange(valueOnBlur);
     onBlur();
   }
 

@@ -7,7 +7,10 @@ import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { combineDateAndTime } from '../../utils/dates';
 import DetailPanel from '../common/DetailPanel';
-import FormDateTimeFields, { timeOfDaySchema } from '../common/FormDateTimeFields';
+import FormDateTimeFields, {
+  createSkippedTimeCheck,
+  timeOfDaySchema,
+} from '../common/FormDateTimeFields';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import { useSuccessHandler } from '../common/useSuccessHandler';
@@ -26,7 +29,7 @@ export default function AddPatrolScanScreen({ route }) {
   const { saveRecord } = useServerWrite();
 
   const form = useValidatedForm({
-    schema: formSchema,
+    schema: formSchema.check(createSkippedTimeCheck(timezone, 'scannedAt')),
     defaultValues: { date: getDate(session.startedAt), scannedAt: '', reason: '' },
     onSubmit: ({ date, scannedAt, reason }) =>
       saveRecord(patrolSessionCollection, (client) =>

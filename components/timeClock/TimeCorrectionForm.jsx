@@ -4,7 +4,10 @@ import { z } from 'zod';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { combineDateAndTime } from '../../utils/dates';
 import AppText from '../common/AppText';
-import FormDateTimeFields, { timeOfDaySchema } from '../common/FormDateTimeFields';
+import FormDateTimeFields, {
+  createSkippedTimeCheck,
+  timeOfDaySchema,
+} from '../common/FormDateTimeFields';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import RecordHeading from '../common/RecordHeading';
@@ -37,7 +40,7 @@ export default function TimeCorrectionForm({
 }) {
   const { timezone, getDate, formatTime, formatTimestamp } = useSiteTime(entry.siteId);
   const form = useEditForm({
-    schema: correctionFormSchema,
+    schema: correctionFormSchema.check(createSkippedTimeCheck(timezone, 'at')),
     record: editedEntry,
     fieldViews: { at: { label: timeLabel, format: formatTimestamp } },
     getFormValues: ({ at }) => ({

@@ -1,5 +1,5 @@
 import VisitFields from './VisitFields';
-import { bookingFormSchema, visitFormSchema, walkInFormSchema } from './visitFormSchemas';
+import { createBookingFormSchema, visitFormSchema, walkInFormSchema } from './visitFormSchemas';
 import { getBookingFields, getBookingFormValues } from './visitFormValues';
 import { visitCollection } from '../../caching/visitQueries';
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
@@ -35,7 +35,7 @@ export default function EditVisitScreen({ route }) {
     record: visit,
     initialRecord: correctedAction?.payload.visit,
     correctedAction,
-    schema: isBooking ? bookingFormSchema : walkInSchema,
+    schema: isBooking ? createBookingFormSchema(siteTime.timezone) : walkInSchema,
     fieldViews: {
       ...FIELD_VIEWS,
       scheduledAt: { label: 'Date and time', format: siteTime.formatTimestamp },

@@ -1,6 +1,6 @@
 import VisitFields from './VisitFields';
 import { useNewVisit } from './useNewVisit';
-import { bookingFormSchema } from './visitFormSchemas';
+import { createBookingFormSchema } from './visitFormSchemas';
 import { getBookingFields, getBookingFormValues } from './visitFormValues';
 import { useStores } from '../../contexts/storesContext';
 import { useSiteTime } from '../../hooks/useSiteTime';
@@ -12,7 +12,7 @@ export default function NewBookingScreen({ navigation }) {
   const siteTime = useSiteTime();
   const { initialVisit, visitId, createVisit } = useNewVisit();
   const form = useValidatedForm({
-    schema: bookingFormSchema,
+    schema: createBookingFormSchema(siteTime.timezone),
     defaultValues: getBookingFormValues(initialVisit, siteTime),
     onSubmit: (values) =>
       createVisit({ ...getBookingFields(values, siteTime.timezone), status: 'expected' }),

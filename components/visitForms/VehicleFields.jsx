@@ -8,11 +8,11 @@ import { colors, radii, sizes, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import FieldRow from '../common/FieldRow';
 import FormPickerField from '../common/FormPickerField';
+import FormPlateField from '../common/FormPlateField';
 import FormTextField from '../common/FormTextField';
 import Icon from '../common/Icon';
 import SectionTitle from '../common/SectionTitle';
 import TouchTarget from '../common/TouchTarget';
-import { CODE_INPUT } from '../common/inputPresets';
 
 export default function VehicleFields() {
   const { setValue, clearErrors } = useFormContext();
@@ -44,14 +44,12 @@ export default function VehicleFields() {
   return (
     <>
       <SectionTitle title="Vehicle" action={{ label: 'Remove vehicle', onPress: removeVehicle }} />
-      <FormTextField
+      <FormPlateField
         name="vehicle.plate"
-        label="Plate"
         isRequired
         autoFocus={!plate}
         nextField="vehicle.colour"
         onChange={() => setIsEditing(true)}
-        {...CODE_INPUT}
       />
       <FieldRow>
         <FormPickerField name="vehicle.type" label="Type" options={VEHICLE_TYPE_LABELS} />

@@ -1,3 +1,4 @@
+import { compactPlate } from '@gatebook/domain/vehicles';
 import {
   CONTACT_REQUIRED_MESSAGE,
   createVisitFields,
@@ -5,16 +6,17 @@ import {
 } from '@gatebook/domain/visitFields';
 import { z } from 'zod';
 
-import { timeOfDaySchema } from '../common/FormDateTimeFields';
+import { createSkippedTimeCheck, timeOfDaySchema } from '../common/FormDateTimeFields';
 
 const { visitorShape, visitShape, bookingCode } = createVisitFields(z);
 
 /** Returns null when `plate` and `colour` are blank. `type` always has a value. */
-function omitBlankVehicle(vehicle) {
-  return vehicle.plate.trim() || vehicle.colour.trim() ? vehicle : null;
+function parseVehicleInputs(vehicle) {
+  if (!vehicle.plate.trim() && !vehicle.colour.trim()) return null;
+  return { ...vehicle, plate: compactPlate(vehicle.plate) };
 }
 
-const vehicle = z.preprocess(omitBlankVehicle, visitShape.vehicle);
+const vehicle = z.preprocess(parseVehicleInputs, visitShape.vehicle);
 
 export const visitorFormSchema = z.object({ visitor: z.object(visitorShape) });
 
@@ -35,8 +37,12 @@ export const walkInFormSchema = visitFormSchema.refine((values) => hasContact(va
   when: () => true,
 });
 
-export const bookingFormSchema = visitFormSchema.extend({
+const bookingFormSchema = visitFormSchema.extend({
   bookingCode,
   date: z.iso.date(),
   time: timeOfDaySchema,
 });
+
+export function createBookingFormSchema(timezone) {
+  return bookingFormSchema.check(createSkippedTimeCheck(timezone, 'time'));
+}

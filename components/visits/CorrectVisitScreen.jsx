@@ -29,7 +29,7 @@ export default function CorrectVisitScreen({ route }) {
   const { saveRecord } = useServerWrite();
   const parkingRules = useParkingRules();
   const visit = useLiveRecord(visitCollection, route.params.visit);
-  const schema = createCorrectionFormSchema(visit, parkingRules);
+  const schema = createCorrectionFormSchema(visit, parkingRules, siteTime.timezone);
 
   function saveCorrection(edit, values) {
     // `edit` is also empty in a retry, once the form has followed its own committed correction.

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { combineDateAndTime } from '../../utils/dates';
 import { formatAmount, parseAmount } from '../../utils/money';
-import { timeOfDaySchema } from '../common/FormDateTimeFields';
+import { createSkippedTimeCheck, timeOfDaySchema } from '../common/FormDateTimeFields';
 import { checkInFormSchema } from '../visitForms/visitFormSchemas';
 import { getVehicleFormValues } from '../visitForms/visitFormValues';
 
@@ -20,7 +20,7 @@ const inputsSchema = z.object({
   reason: createTextFields(z).reason,
 });
 
-export function createCorrectionFormSchema(visit, parkingRules) {
+export function createCorrectionFormSchema(visit, parkingRules, timezone) {
   function parseFeeInput({ vehicle, fixedFeeMinor: text }) {
     const vehicleType = vehicle.plate.trim() ? vehicle.type : undefined;
     const { currency } = selectCorrectedPricing(visit, vehicleType, parkingRules);
@@ -29,7 +29,10 @@ export function createCorrectionFormSchema(visit, parkingRules) {
 
   return z.preprocess(
     (values) => ({ ...values, fixedFeeMinor: parseFeeInput(values) }),
-    inputsSchema
+    inputsSchema.check(
+      createSkippedTimeCheck(timezone, 'checkInAt', 'checkInDate'),
+      createSkippedTimeCheck(timezone, 'checkOutAt', 'checkOutDate')
+    )
   );
 }
 

@@ -12,10 +12,11 @@ import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import AppText from '../common/AppText';
+import FormPlateField from '../common/FormPlateField';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import SectionTitle from '../common/SectionTitle';
-import { CODE_INPUT, EMAIL_INPUT, NAME_INPUT } from '../common/inputPresets';
+import { EMAIL_INPUT, NAME_INPUT } from '../common/inputPresets';
 import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 
@@ -84,13 +85,7 @@ export default function WatchlistEntryScreen({ route }) {
         onChange={clearIdentityError}
         {...EMAIL_INPUT}
       />
-      <FormTextField
-        name="plate"
-        label="Plate"
-        nextField="reason"
-        onChange={clearIdentityError}
-        {...CODE_INPUT}
-      />
+      <FormPlateField name="plate" nextField="reason" onChange={clearIdentityError} />
       <SectionTitle title="Why and how long" />
       <FormTextField name="reason" label="Reason, shown to guards" isRequired />
       <ExpiryFields />

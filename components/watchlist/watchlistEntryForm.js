@@ -1,3 +1,4 @@
+import { compactPlate } from '@gatebook/domain/vehicles';
 import {
   createWatchlistEntryShape,
   hasWatchlistIdentity,
@@ -30,8 +31,10 @@ export function createEntryFormSchema(initialLastDate, { today, timezone }) {
       'Choose today or a later day'
     );
 
+  const entryShape = createWatchlistEntryShape(z);
+
   return z
-    .object({ ...createWatchlistEntryShape(z), lastDate })
+    .object({ ...entryShape, plate: z.preprocess(compactPlate, entryShape.plate), lastDate })
     .refine(hasWatchlistIdentity, {
       path: ['fullName'],
       error: IDENTITY_REQUIRED_MESSAGE,

@@ -1,17 +1,10 @@
 import { getDateRangePresets } from '../../utils/dateRanges';
-import { createDateRangeFilter, formatTimestamp, parseTimeOfDay } from '../../utils/dates';
+import { combineDateAndTime, createDateRangeFilter, formatTimestamp } from '../../utils/dates';
 
-test.each([
-  ['9:30', '09:30'],
-  ['0930', '09:30'],
-  ['930', '09:30'],
-  ['14.05', '14:05'],
-  ['9', '09:00'],
-  ['2 pm', '14:00'],
-  ['25:00', null],
-  ['', null],
-])('parseTimeOfDay(%j) is %j', (text, expectedTime) => {
-  expect(parseTimeOfDay(text)).toBe(expectedTime);
+test('combineDateAndTime reads 24:00 as the end of the date', () => {
+  expect(combineDateAndTime('2027-03-28', '24:00', 'Europe/Berlin')).toBe(
+    '2027-03-28T22:00:00.000Z'
+  );
 });
 
 test.each([
