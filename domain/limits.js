@@ -8,6 +8,7 @@ export const MAX_PAGE_SIZE = 500;
 export const MIN_GEOFENCE_RADIUS_M = 50;
 export const MAX_GEOFENCE_RADIUS_M = 2000;
 export const MAX_EMERGENCY_NUMBER_COUNT = 6;
+export const MAX_HOST_COUNT = 5000;
 export const MAX_GRACE_MINUTES = 1440;
 export const MAX_AMOUNT_MINOR = 100_000_000;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;

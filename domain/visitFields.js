@@ -39,6 +39,7 @@ export function createVisitFields(z) {
         })
         .nullish(),
     },
+    gateNote: text.optionalLine,
     bookingCode: text.makeOptional(
       text.line.refine(
         (code) => !code || BOOKING_CODE_PATTERN.test(code),

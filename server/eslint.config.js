@@ -16,6 +16,7 @@ const IMPORT_ORDER = [
   'accessControl',
   'alerts',
   'parkingRules',
+  'hosts',
   'visitors',
   'watchlist',
   'visits',

@@ -42,7 +42,7 @@ function formatSiteTimestamp(timestamp, { timezone }) {
 const FORMATTERS_BY_FIELD_PATTERN = [
   // Free-text fields are never reformatted, even when a value resembles an enum or a timestamp.
   [
-    /(names?|text|reason|code|number)$|^(purpose|destination|company|description|summary|notes|title)$/i,
+    /(names?|text|note|reason|code|number)$|^(purpose|destination|company|description|summary|notes|title)$/i,
     String,
   ],
   [/^at$|At$/, formatSiteTimestamp],

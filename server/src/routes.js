@@ -9,6 +9,7 @@ import { deviceRoutes } from './devices/routes.js';
 import { erasureRoutes } from './erasure/routes.js';
 import { evacuationRoutes } from './evacuations/routes.js';
 import { healthRoutes } from './health/routes.js';
+import { hostRoutes } from './hosts/routes.js';
 import { incidentRoutes } from './incidents/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { parkingRuleRoutes } from './parkingRules/routes.js';
@@ -42,6 +43,7 @@ export const routes = [
   ...visitorRoutes,
   ...erasureRoutes,
   ...visitRoutes,
+  ...hostRoutes,
   ...parkingRuleRoutes,
   ...checkpointRoutes,
   ...patrolRouteRoutes,

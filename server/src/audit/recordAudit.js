@@ -4,6 +4,7 @@ import { logRecordChanges } from '../changeLog/writeTransaction.js';
 
 /** The record types that are in the change feed. */
 const COLLECTIONS_BY_RECORD_TYPE = {
+  host: 'hosts',
   incident: 'incidents',
   parking_rule: 'parking-rules',
   patrol_route: 'routes',

@@ -13,6 +13,7 @@ const CURRENT_RECORD_NAME = `
     WHEN 'visit' THEN (
       SELECT full_name FROM visits JOIN visitors ON visitors.id = visitor_id
       WHERE visits.id = record_id)
+    WHEN 'host' THEN (SELECT full_name FROM hosts WHERE id = record_id)
     WHEN 'parking_rule' THEN (SELECT initcap(vehicle_type) FROM parking_rules WHERE id = record_id)
     WHEN 'checkpoint' THEN (SELECT name FROM checkpoints WHERE id = record_id)
     WHEN 'patrol_route' THEN (

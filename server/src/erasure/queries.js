@@ -81,7 +81,7 @@ export async function eraseVisitorRow(db, visitorId, erasedAt) {
 export async function eraseVisitRows(db, visitorId) {
   await db.query(
     `UPDATE visits
-     SET vehicle_plate = CASE WHEN vehicle_plate IS NOT NULL THEN $2 END,
+     SET vehicle_plate = CASE WHEN vehicle_plate IS NOT NULL THEN $2 END, gate_note = NULL,
        search_text = concat_ws(' ', $3::text, split_part(search_text, ' ', 2), '')
      WHERE visitor_id = $1`,
     [visitorId, ERASED_PLATE, normalizeSearchText(ERASED_NAME)]

@@ -18,6 +18,7 @@ const AUDIT_PLACEHOLDERS = new Map([
   ['email', 'Erased'],
   ['company', 'Erased'],
   ['reason', 'Erased'],
+  ['gateNote', 'Erased'],
 ]);
 
 function redactAuditRows(db, auditRows) {

@@ -1,5 +1,10 @@
 import { PHOTO_LIMIT_MESSAGE } from '@gatebook/domain/incidents';
-import { MAX_IMPORT_ROW_COUNT, MAX_PDF_ROW_COUNT, MAX_PHOTO_PIXELS } from '@gatebook/domain/limits';
+import {
+  MAX_HOST_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_PDF_ROW_COUNT,
+  MAX_PHOTO_PIXELS,
+} from '@gatebook/domain/limits';
 import { NOT_ON_ROUTE_MESSAGE } from '@gatebook/domain/patrols';
 import { NOT_SITE_MEMBER_MESSAGE } from '@gatebook/domain/roles';
 import { CONTACT_REQUIRED_MESSAGE } from '@gatebook/domain/visitFields';
@@ -99,6 +104,12 @@ export const ERROR_CATALOGUE = {
     field: 'bookingCode',
     message: 'Another booking uses this code',
     constraint: 'visits_booking_code_unique',
+  },
+
+  // Hosts
+  host_limit_reached: {
+    status: 409,
+    message: `A site can have at most ${MAX_HOST_COUNT.toLocaleString('en')} hosts. Delete those who have left.`,
   },
 
   // Parking

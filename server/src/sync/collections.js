@@ -1,5 +1,6 @@
 import { selectRollCallsInPeriod } from '../evacuations/queries.js';
 import { loadEntriesByIds, loadEntriesInPeriod } from '../evacuations/resultService.js';
+import { selectHostsByIds, selectSiteHosts } from '../hosts/queries.js';
 import { selectIncidentsByIds, selectOpenIncidents } from '../incidents/queries.js';
 import { selectParkingRulesByIds, selectSiteParkingRules } from '../parkingRules/queries.js';
 import { selectRoutesByIds, selectSiteRoutes } from '../patrolRoutes/queries.js';
@@ -24,6 +25,7 @@ import { selectEntriesByIds, selectSiteEntries } from '../watchlist/entryQueries
 export const FEED_COLLECTIONS = {
   visits: { selectWorkingSet: selectOpenVisits, selectByIds: selectVisitsByIds },
   visitors: { selectWorkingSet: selectRecentVisitors, selectByIds: selectVisitorsByIds },
+  hosts: { selectWorkingSet: selectSiteHosts, selectByIds: selectHostsByIds },
   staff: { selectWorkingSet: selectSiteStaff, selectByIds: selectStaffByIds },
   'parking-rules': {
     selectWorkingSet: selectSiteParkingRules,

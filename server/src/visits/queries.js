@@ -1,10 +1,12 @@
 import { buildVisitSearchText } from '@gatebook/domain/search';
 
 import { VERSION_COLUMNS } from '../parkingRules/queries.js';
+import { HOST_CONTACT_ATTEMPTS } from './hostContactQueries.js';
 
 export const SELECT_VISITS = `
   SELECT visits.id, visits.site_id AS "siteId", visitor_id AS "visitorId",
     booking_code AS "bookingCode", host_name AS "hostName", purpose, destination,
+    host_id AS "hostId", ${HOST_CONTACT_ATTEMPTS} AS "hostContactAttempts", gate_note AS "gateNote",
     scheduled_at AS "scheduledAt", visits.status, visits.created_at AS "createdAt",
     check_in_at AS "checkInAt", check_in_by AS "checkInBy",
     (SELECT display_name FROM users WHERE id = check_in_by) AS "checkInByName",
@@ -113,8 +115,9 @@ export async function insertVisit(db, visit) {
     text: `INSERT INTO visits
              (id, site_id, visitor_id, booking_code, host_name, purpose, destination, scheduled_at,
               status, check_in_at, check_in_by, vehicle_plate, vehicle_type, vehicle_colour,
-              access_control_status, search_text, booking_id, flags)
-           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18)`,
+              access_control_status, search_text, booking_id, flags, host_id, gate_note)
+           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18,
+             $19, $20)`,
     values: [
       visit.id,
       visit.siteId,
@@ -134,6 +137,8 @@ export async function insertVisit(db, visit) {
       buildVisitSearchText(visit),
       visit.bookingId,
       visit.flags ?? [],
+      visit.hostId,
+      visit.gateNote,
     ],
   });
 }
@@ -147,7 +152,7 @@ export async function updateVisitRow(db, visit) {
              check_out_by = $11, vehicle_plate = $12, vehicle_type = $13, vehicle_colour = $14,
              parking_fee_minor = $15, parking_currency = $16, parking_rule_version_id = $17,
              access_control_status = $18, search_text = $19, quoted_fee_minor = $20,
-             quoted_currency = $21, flags = $22, fixed_fee_minor = $23
+             quoted_currency = $21, flags = $22, fixed_fee_minor = $23, host_id = $24, gate_note = $25
            WHERE id = $1`,
     values: [
       visit.id,
@@ -173,6 +178,8 @@ export async function updateVisitRow(db, visit) {
       visit.quotedCurrency,
       visit.flags,
       visit.fixedFeeMinor,
+      visit.hostId,
+      visit.gateNote,
     ],
   });
 }

@@ -3,6 +3,7 @@ import { notifyAccessSystem } from './accessEvents.js';
 import { checkInVisit, recordDelayedCheckIn, resolveDelayedVisitId } from './checkInService.js';
 import { checkOutVisit, resolveCheckOutVisitId } from './checkOutService.js';
 import { correctVisit } from './correctionService.js';
+import { recordHostContactAttempt, resolveContactedVisitId } from './hostContactService.js';
 import * as schemas from './schemas.js';
 import {
   cancelVisit,
@@ -99,6 +100,20 @@ export const visitRoutes = [
     writeRecord: recordDelayedCheckIn,
     readRecord: getVisit,
     afterCommit: notifyAccessSystem,
+  },
+  {
+    operationId: 'recordHostContactAttempt',
+    summary: 'Record that the host was told of their visitor, or did not answer',
+    method: 'post',
+    path: '/visits/:id/host-contact-attempts',
+    role: 'guard',
+    isFieldWork: true,
+    params: idParamsSchema,
+    body: schemas.newHostContactAttemptSchema,
+    response: schemas.visitSchema,
+    resolveRecordId: resolveContactedVisitId,
+    writeRecord: recordHostContactAttempt,
+    readRecord: getVisit,
   },
   {
     operationId: 'checkOutVisit',

@@ -1,4 +1,5 @@
 import { ACCESS_CONTROL_STATUSES } from '@gatebook/domain/accessControlFields';
+import { CONTACT_OUTCOMES } from '@gatebook/domain/hosts';
 import { MIN_SEARCH_LENGTH } from '@gatebook/domain/limits';
 import { createAmountSchema } from '@gatebook/domain/parkingRuleFields';
 import { createVisitFields } from '@gatebook/domain/visitFields';
@@ -21,7 +22,17 @@ import { parkingRuleVersionSchema } from '../parkingRules/schemas.js';
 import { vehicleSchema, visitorSchema } from '../visitors/schemas.js';
 import { admissionSchema, matchSummarySchema } from '../watchlist/schemas.js';
 
-const { visitorShape, visitShape, bookingCode } = createVisitFields(z);
+const { visitorShape, visitShape, bookingCode, gateNote } = createVisitFields(z);
+
+const hostContactAttemptSchema = z
+  .object({
+    id: z.guid(),
+    outcome: z.enum(CONTACT_OUTCOMES),
+    attemptedAt: z.iso.datetime(),
+    guardId: z.guid(),
+    guardName: z.string(),
+  })
+  .meta({ id: 'HostContactAttempt' });
 
 export const visitSchema = z
   .object({
@@ -31,6 +42,11 @@ export const visitSchema = z
     visitor: visitorSchema,
     bookingCode: z.string().nullable(),
     hostName: z.string(),
+    hostId: z.guid().nullable().meta({
+      description: 'The chosen one of `/hosts`, who can be deleted. A new `hostName` clears it.',
+    }),
+    hostContactAttempts: z.array(hostContactAttemptSchema).meta({ description: 'Earliest first.' }),
+    gateNote: z.string().nullable(),
     purpose: z.string(),
     destination: z.string(),
     scheduledAt: z.iso.datetime().nullable(),
@@ -104,6 +120,8 @@ export const createVisitSchema = z
       }),
     visitorId: idSchema.optional(),
     ...visitShape,
+    hostId: idSchema.nullish(),
+    gateNote,
     scheduledAt: timestampSchema.nullish(),
     bookingCode,
     checkInAt: timestampSchema.nullish(),
@@ -127,6 +145,8 @@ export const createVisitSchema = z
 export const updateVisitSchema = createPatchSchema({
   visitor: createPartialSchema(visitorShape),
   ...visitShape,
+  hostId: idSchema.nullable(),
+  gateNote,
   scheduledAt: timestampSchema,
   bookingCode,
 }).meta({ id: 'VisitChanges' });
@@ -178,5 +198,13 @@ export const checkOutSchema = z
       .meta({ description: 'Also accepts a visit that another gate has checked out meanwhile.' }),
   })
   .meta({ id: 'CheckOut' });
+
+export const newHostContactAttemptSchema = z
+  .object({
+    id: idSchema.optional(),
+    outcome: z.enum(CONTACT_OUTCOMES, 'Choose Told or No answer'),
+    attemptedAt: timestampSchema.optional(),
+  })
+  .meta({ id: 'NewHostContactAttempt' });
 
 export const deleteVisitSchema = createDeletionSchema(VISIT_STATUSES);

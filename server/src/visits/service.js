@@ -106,6 +106,7 @@ export async function updateVisit(db, user, id, edit) {
       message: 'Enter the booking code',
     });
   }
+  if (changes.hostName && changes.hostName !== visit.hostName) changes.hostId ??= null;
   if (visitorChanges) await updateVisitor(db, user, visit.visitorId, visitorChanges);
   const visitor = { ...visit.visitor, ...visitorChanges };
   await saveVisitChanges(db, user, { action: 'update', visit: { ...visit, visitor }, changes });

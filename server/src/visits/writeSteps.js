@@ -75,6 +75,8 @@ export function buildBookingArrival(booking, { id, checkInAt, checkInBy }) {
     bookingId: booking.bookingId ?? booking.id,
     visitor,
     visitorId: visitor.id,
+    hostId: booking.hostId,
+    gateNote: booking.gateNote,
     hostName,
     purpose,
     destination,

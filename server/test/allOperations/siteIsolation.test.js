@@ -132,6 +132,7 @@ test.for([
   'createUser',
   'createVisitor',
   'createVisit',
+  'createHost',
   'createParkingRule',
   'createWatchlistEntry',
   'createWatchlistRefusal',

@@ -75,6 +75,14 @@ export const PERMISSION_TABLE = {
   correctVisit:                   [401, 403, 403, 200, 200, 404],
   cancelVisit:                    [401, 200, 200, 200, 200, 404],
 
+  // Host
+  listHosts:                      [401, 200, 200, 200, 200, 403],
+  createHost:                     [401, 403, 403, 201, 201, 403],
+  getHost:                        [401, 200, 200, 200, 200, 404],
+  updateHost:                     [401, 403, 403, 200, 200, 404],
+  deleteHost:                     [401, 403, 403, 204, 204, 404],
+  recordHostContactAttempt:       [401, 200, 200, 200, 200, 404],
+
   // Parking rule, checkpoint and route
   listParkingRules:               [401, 200, 200, 200, 200, 403],
   createParkingRule:              [401, 403, 403, 201, 201, 403],

@@ -2,6 +2,7 @@ import { createSite, createUser, getSuccessBody } from '../fixtures.js';
 import { openApiDocument } from '../openApiAssertions.js';
 import { accountRequests } from './accountRequests.js';
 import { alertRequests } from './alertRequests.js';
+import { hostRequests } from './hostRequests.js';
 import { incidentRequests } from './incidentRequests.js';
 import { patrolRequests } from './patrolRequests.js';
 import { reportRequests } from './reportRequests.js';
@@ -21,6 +22,7 @@ const REQUEST_BUILDERS = {
   ...accountRequests,
   ...siteRequests,
   ...visitRequests,
+  ...hostRequests,
   ...watchlistRequests,
   ...patrolRequests,
   ...timeClockRequests,

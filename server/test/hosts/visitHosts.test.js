@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect } from 'vitest';
+
+import { getSuccessBody } from '../support/fixtures.js';
+import { createHost } from '../support/hostFixtures.js';
+import { test } from '../support/siteTest.js';
+import {
+  buildDelayedCheckIn,
+  cancelBooking,
+  createBooking,
+  createCompletedVisit,
+  createWalkIn,
+  eraseVisitor,
+  listReviewCauses,
+} from '../support/visitFixtures.js';
+
+function postDelayedCheckIn(guard, booking) {
+  return getSuccessBody(guard.post('/visits/delayed-check-ins', buildDelayedCheckIn(booking, {})));
+}
+
+describe('hostId', () => {
+  test('a walk-in accepts the ID of a deleted host', async ({ guard, supervisor }) => {
+    const host = await createHost(supervisor);
+    await supervisor.delete(`/hosts/${host.id}`).expect(204);
+
+    const visit = await createWalkIn(guard, { hostId: host.id, hostName: 'Lena Fischer' });
+
+    expect(visit).toMatchObject({ hostId: host.id, hostName: 'Lena Fischer' });
+  });
+
+  test('is cleared by an edit of hostName alone', async ({ guard }) => {
+    const visit = await createWalkIn(guard, { hostId: randomUUID() });
+
+    const response = await guard.patch(`/visits/${visit.id}`, { hostName: 'Omar Haddad' });
+
+    expect(response.body.hostId).toBeNull();
+  });
+
+  test('is replaced by an edit that names another host', async ({ guard, supervisor }) => {
+    const visit = await createWalkIn(guard, { hostId: randomUUID() });
+    const { id: hostId, fullName: hostName } = await createHost(supervisor);
+
+    const response = await guard.patch(`/visits/${visit.id}`, { hostId, hostName });
+
+    expect(response.body.hostId).toBe(hostId);
+  });
+
+  test('is kept by an edit of another field', async ({ guard }) => {
+    const hostId = randomUUID();
+    const visit = await createWalkIn(guard, { hostId });
+
+    const response = await guard.patch(`/visits/${visit.id}`, { purpose: 'Audit' });
+
+    expect(response.body.hostId).toBe(hostId);
+  });
+});
+
+describe('gateNote', () => {
+  const gateNote = 'Mr Berg uses a wheelchair';
+
+  test('is copied to the arrival on a cancelled booking', async ({ guard }) => {
+    const booking = await cancelBooking(guard, await createBooking(guard, { gateNote }));
+
+    const arrival = await postDelayedCheckIn(guard, booking);
+
+    expect(arrival.gateNote).toBe('Mr Berg uses a wheelchair');
+  });
+
+  test('is removed from the visit and the audit log by an erasure', async ({ admin, site }) => {
+    const booking = await createBooking(admin, { gateNote });
+
+    await eraseVisitor(admin, booking.visitorId);
+
+    expect((await admin.get(`/visits/${booking.id}`)).body.gateNote).toBeNull();
+    const auditPage = await getSuccessBody(admin.get('/audit-entries', { siteId: site.id }));
+    expect(JSON.stringify(auditPage)).not.toContain('wheelchair');
+  });
+});
+
+describe('contact attempts', () => {
+  function postAttempt(guard, visit, attempt) {
+    return getSuccessBody(guard.post(`/visits/${visit.id}/host-contact-attempts`, attempt));
+  }
+
+  test('are listed by device time, not by arrival', async ({ guard, otherGuard }) => {
+    const visit = await createWalkIn(guard);
+    const attemptedAt = new Date(Date.now() - 60_000).toISOString();
+    await postAttempt(otherGuard, visit, { outcome: 'told' });
+
+    const updatedVisit = await postAttempt(guard, visit, { outcome: 'no_answer', attemptedAt });
+
+    expect(updatedVisit.hostContactAttempts).toMatchObject([
+      { outcome: 'no_answer', attemptedAt, guardName: 'Amir Rahman' },
+      { outcome: 'told', guardId: otherGuard.id },
+    ]);
+  });
+
+  test('are accepted after the check-out', async ({ guard }) => {
+    const visit = await postAttempt(guard, await createCompletedVisit(guard), { outcome: 'told' });
+
+    expect(visit.hostContactAttempts).toHaveLength(1);
+  });
+
+  test('are added to the arrival on a deleted booking', async ({ guard }) => {
+    const booking = await createBooking(guard);
+    await guard.delete(`/visits/${booking.id}`).expect(204);
+    const arrival = await postDelayedCheckIn(guard, booking);
+
+    const visit = await postAttempt(guard, booking, { outcome: 'told' });
+
+    expect(visit).toMatchObject({ id: arrival.id, hostContactAttempts: [{ outcome: 'told' }] });
+  });
+
+  test('flag the visit when dated in the future', async ({ guard, supervisor }) => {
+    const visit = await createWalkIn(guard);
+
+    await postAttempt(guard, visit, { outcome: 'told', attemptedAt: '2999-01-01T00:00:00Z' });
+
+    expect(await listReviewCauses(supervisor, visit)).toEqual(['clock_skew']);
+  });
+});
