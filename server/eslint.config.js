@@ -20,6 +20,7 @@ const IMPORT_ORDER = [
   'visitors',
   'watchlist',
   'visits',
+  'recurringPasses',
   'patrolRoutes',
   'checkpoints',
   'timeEntries',

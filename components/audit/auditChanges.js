@@ -1,5 +1,6 @@
 import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 import { VISIT_STATUS_LABELS } from '@gatebook/domain/visits';
+import { formatWeekdays } from '@gatebook/domain/weeklyWindows';
 
 import { getFieldLabel } from './auditLabels';
 import { compareAscending } from '../../utils/comparators';
@@ -75,6 +76,7 @@ function formatValue(field, value, context) {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (field === 'photoPaths') return formatCount(value.length, 'photo');
   if (field === 'scans') return formatCount(value.length, 'scan');
+  if (field === 'weekdays') return formatWeekdays(value);
   if (Array.isArray(value)) {
     return value
       .map((item) => formatValue(field, item, context))

@@ -15,6 +15,7 @@ import { mediaRoutes } from './media/routes.js';
 import { parkingRuleRoutes } from './parkingRules/routes.js';
 import { patrolRouteRoutes } from './patrolRoutes/routes.js';
 import { patrolSessionRoutes } from './patrolSessions/routes.js';
+import { recurringPassRoutes } from './recurringPasses/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { reviewRoutes } from './review/routes.js';
 import { rollCallRoutes } from './rollCalls/routes.js';
@@ -44,6 +45,7 @@ export const routes = [
   ...erasureRoutes,
   ...visitRoutes,
   ...hostRoutes,
+  ...recurringPassRoutes,
   ...parkingRuleRoutes,
   ...checkpointRoutes,
   ...patrolRouteRoutes,

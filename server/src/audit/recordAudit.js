@@ -8,6 +8,7 @@ const COLLECTIONS_BY_RECORD_TYPE = {
   incident: 'incidents',
   parking_rule: 'parking-rules',
   patrol_route: 'routes',
+  recurring_pass: 'recurring-passes',
   roll_call: 'roll-calls',
   user: 'staff',
   visit: 'visits',

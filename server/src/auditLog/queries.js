@@ -14,6 +14,9 @@ const CURRENT_RECORD_NAME = `
       SELECT full_name FROM visits JOIN visitors ON visitors.id = visitor_id
       WHERE visits.id = record_id)
     WHEN 'host' THEN (SELECT full_name FROM hosts WHERE id = record_id)
+    WHEN 'recurring_pass' THEN (
+      SELECT full_name FROM recurring_passes JOIN visitors ON visitors.id = visitor_id
+      WHERE recurring_passes.id = record_id)
     WHEN 'parking_rule' THEN (SELECT initcap(vehicle_type) FROM parking_rules WHERE id = record_id)
     WHEN 'checkpoint' THEN (SELECT name FROM checkpoints WHERE id = record_id)
     WHEN 'patrol_route' THEN (

@@ -3,6 +3,7 @@ import { buildWatchlistKeys, findWatchlistHits } from '@gatebook/domain/watchlis
 
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
+import { deleteVisitorPasses } from '../recurringPasses/service.js';
 import { eraseRollCallPeople } from '../rollCalls/erasure.js';
 import { lockSite } from '../sites/queries.js';
 import { findVisitorProfile, insertVisitor, lockVisitor } from '../visitors/queries.js';
@@ -98,6 +99,8 @@ export async function eraseVisitor(db, user, id) {
   if (visitor.erasedAt) return;
   const { siteId } = visitor;
   const erasedAt = new Date();
+  // This comes first, so that `auditRows` include the rows of these deletions.
+  await deleteVisitorPasses(db, user, id);
   const auditRows = await queries.selectVisitorAuditRows(db, visitor);
   const identities = await listVisitorIdentities(db, visitor, auditRows);
 

@@ -6,6 +6,7 @@ import {
   MAX_PHOTO_PIXELS,
 } from '@gatebook/domain/limits';
 import { NOT_ON_ROUTE_MESSAGE } from '@gatebook/domain/patrols';
+import { PASS_DATE_ORDER_MESSAGE } from '@gatebook/domain/recurringPasses';
 import { NOT_SITE_MEMBER_MESSAGE } from '@gatebook/domain/roles';
 import { CONTACT_REQUIRED_MESSAGE } from '@gatebook/domain/visitFields';
 import { IDENTITY_REQUIRED_MESSAGE } from '@gatebook/domain/watchlistFields';
@@ -111,6 +112,23 @@ export const ERROR_CATALOGUE = {
     status: 409,
     message: `A site can have at most ${MAX_HOST_COUNT.toLocaleString('en')} hosts. Delete those who have left.`,
   },
+  // Multi-day passes
+  pass_dates_out_of_order: {
+    status: 400,
+    field: 'lastDate',
+    message: PASS_DATE_ORDER_MESSAGE,
+    constraint: 'recurring_passes_date_order',
+  },
+  visitor_has_passes: {
+    status: 409,
+    message: "Delete this visitor's multi-day passes first",
+    constraint: 'recurring_passes_visitor_key',
+  },
+  pass_not_yet_valid: { status: 422, message: 'This pass is not valid yet' },
+  pass_wrong_weekday: { status: 422, message: 'This pass is not valid on this day of the week' },
+  pass_expired: { status: 422, message: 'This pass has expired' },
+  pass_revoked: { status: 422, message: 'This pass was revoked' },
+  pass_deleted: { status: 422, message: 'This pass was deleted' },
 
   // Parking
   parking_rule_exists: {

@@ -4,6 +4,7 @@ import { selectHostsByIds, selectSiteHosts } from '../hosts/queries.js';
 import { selectIncidentsByIds, selectOpenIncidents } from '../incidents/queries.js';
 import { selectParkingRulesByIds, selectSiteParkingRules } from '../parkingRules/queries.js';
 import { selectRoutesByIds, selectSiteRoutes } from '../patrolRoutes/queries.js';
+import { selectPassesByIds, selectRecentPasses } from '../recurringPasses/queries.js';
 import { selectDependentEntryIds, selectRollCallsByIds } from '../rollCalls/queries.js';
 import { selectSiteStaff, selectStaffByIds } from '../users/staffQueries.js';
 import { selectRecentVisitors, selectVisitorsByIds } from '../visitors/queries.js';
@@ -26,6 +27,7 @@ export const FEED_COLLECTIONS = {
   visits: { selectWorkingSet: selectOpenVisits, selectByIds: selectVisitsByIds },
   visitors: { selectWorkingSet: selectRecentVisitors, selectByIds: selectVisitorsByIds },
   hosts: { selectWorkingSet: selectSiteHosts, selectByIds: selectHostsByIds },
+  'recurring-passes': { selectWorkingSet: selectRecentPasses, selectByIds: selectPassesByIds },
   staff: { selectWorkingSet: selectSiteStaff, selectByIds: selectStaffByIds },
   'parking-rules': {
     selectWorkingSet: selectSiteParkingRules,

@@ -19,9 +19,11 @@ export async function createVisitorIfAbsent(db, user, visitor) {
   return isCreated;
 }
 
-/** Each visit embeds its visitor, so it changes with them. */
+/** Each visit and multi-day pass embeds its visitor, so it changes with them. */
 export async function logVisitChanges(db, visitor) {
   logRecordChanges(db, visitor.siteId, 'visits', await queries.selectVisitIds(db, visitor.id));
+  const passIds = await queries.selectPassIds(db, visitor.id);
+  logRecordChanges(db, visitor.siteId, 'recurring-passes', passIds);
 }
 
 export async function applyVisitorChanges(db, user, visitor, changes) {

@@ -59,8 +59,10 @@ function pickTypedFields(booking, { checkInAt, watchlistAdmission, expectedValue
 }
 
 /** Another gate has recorded the stay. Its values stay, and the audit log gets those that differ. */
-async function mergeCheckIn(db, user, visit, { checkInAt, watchlistAdmission }, fields) {
-  const { at, flags } = assessDeviceTime(checkInAt);
+export async function mergeCheckIn(db, user, visit, checkIn, fields, otherFlags = []) {
+  const { checkInAt, watchlistAdmission } = checkIn;
+  const { at, flags: clockFlags } = assessDeviceTime(checkInAt);
+  const flags = [...clockFlags, ...otherFlags];
   if (visit.status === 'on_site') {
     await insertMergedCheckIn(db, visit.id, { checkInAt: at, checkInBy: user.id });
   }

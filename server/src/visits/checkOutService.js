@@ -19,15 +19,31 @@ import {
   saveVisitChanges,
 } from './writeSteps.js';
 
+function compareCheckIns(first, second) {
+  return first.checkInAt - second.checkInAt;
+}
+
+/** Makes `checkIns`, which were merged with `visit`, a visit of their own. Returns its ID. */
+async function openSeparateStay(db, user, visit, checkIns) {
+  const [firstCheckIn, ...otherCheckIns] = checkIns.toSorted(compareCheckIns);
+  const arrival = buildBookingArrival(visit, { id: randomUUID(), ...firstCheckIn });
+  await saveNewVisit(db, user, arrival);
+  for (const checkIn of otherCheckIns) await insertMergedCheckIn(db, arrival.id, checkIn);
+  return arrival.id;
+}
+
 /** A delayed check-out of a visit that is not on site belongs to the visitor's stay at that time. */
 export async function resolveCheckOutVisitId(db, user, id, { isDelayed, checkOutAt }) {
   if (!isDelayed) return id;
   const visit = await lockSiteVisit(db, user, id);
   if (visit.status === 'on_site') return id;
   const { at } = assessDeviceTime(checkOutAt);
+  const earlierCheckIns = at < visit.checkInAt ? await deleteMergedCheckIns(db, id, at) : [];
+  if (earlierCheckIns.length > 0) return openSeparateStay(db, user, visit, earlierCheckIns);
   const visits = await selectRelatedVisits(db, {
     visitorId: visit.visitorId,
     bookingId: visit.bookingId ?? id,
+    recurringPassId: visit.recurringPassId,
     observedAt: at,
   });
   return visits.findLast((other) => other.checkInAt && other.checkInAt <= at)?.id ?? id;
@@ -69,16 +85,10 @@ async function mergeCheckOut(db, user, visit, checkOut) {
 async function separateCheckIns(db, visit, checkOutAt) {
   const ownCheckIn = { checkInAt: visit.checkInAt, checkInBy: visit.checkInBy };
   const checkIns = [ownCheckIn, ...(await deleteMergedCheckIns(db, visit.id))];
-  checkIns.sort((first, second) => first.checkInAt - second.checkInAt);
+  checkIns.sort(compareCheckIns);
   const stayEndAt = clampEndTime(checkIns[0].checkInAt, checkOutAt);
   const laterCheckIns = checkIns.filter(({ checkInAt }) => checkInAt > stayEndAt);
   return { checkIn: laterCheckIns.includes(ownCheckIn) ? checkIns[0] : ownCheckIn, laterCheckIns };
-}
-
-async function openLaterStay(db, user, visit, [firstCheckIn, ...otherCheckIns]) {
-  const arrival = buildBookingArrival(visit, { id: randomUUID(), ...firstCheckIn });
-  await saveNewVisit(db, user, arrival);
-  for (const checkIn of otherCheckIns) await insertMergedCheckIn(db, arrival.id, checkIn);
 }
 
 async function completeVisit(db, user, visit, checkOut) {
@@ -95,7 +105,7 @@ async function completeVisit(db, user, visit, checkOut) {
   };
   const flags = [...clockFlags, ...flagFeeMismatch(checkOut, changes.parkingFeeMinor)];
   await saveVisitChanges(db, user, { action: 'check_out', visit, changes, flags });
-  if (laterCheckIns.length > 0) await openLaterStay(db, user, visit, laterCheckIns);
+  if (laterCheckIns.length > 0) await openSeparateStay(db, user, visit, laterCheckIns);
 }
 
 /** The new `visit`'s check-out can arrive first, as the second one of an earlier visit. */

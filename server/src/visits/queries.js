@@ -26,7 +26,7 @@ export const SELECT_VISITS = `
     correction_reason AS "correctionReason", visits.booking_id AS "bookingId",
     (SELECT id FROM visits AS arrivals WHERE arrivals.booking_id = visits.id
      ORDER BY arrivals.check_in_at DESC LIMIT 1) AS "arrivalVisitId",
-    access_control_status AS "accessControlStatus",
+    recurring_pass_id AS "recurringPassId", access_control_status AS "accessControlStatus",
     (SELECT json_build_object('id', matches.id, 'outcome', outcome, 'isFlagged', is_flagged)
      FROM watchlist_matches AS matches WHERE matches.visit_id = visits.id
      ORDER BY outcome = 'admitted' DESC, occurred_at DESC LIMIT 1) AS "watchlistMatch",
@@ -115,9 +115,10 @@ export async function insertVisit(db, visit) {
     text: `INSERT INTO visits
              (id, site_id, visitor_id, booking_code, host_name, purpose, destination, scheduled_at,
               status, check_in_at, check_in_by, vehicle_plate, vehicle_type, vehicle_colour,
-              access_control_status, search_text, booking_id, flags, host_id, gate_note)
+              access_control_status, search_text, booking_id, flags, host_id, gate_note,
+              recurring_pass_id)
            VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18,
-             $19, $20)`,
+             $19, $20, $21)`,
     values: [
       visit.id,
       visit.siteId,
@@ -139,6 +140,7 @@ export async function insertVisit(db, visit) {
       visit.flags ?? [],
       visit.hostId,
       visit.gateNote,
+      visit.recurringPassId,
     ],
   });
 }

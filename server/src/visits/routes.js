@@ -4,6 +4,7 @@ import { checkInVisit, recordDelayedCheckIn, resolveDelayedVisitId } from './che
 import { checkOutVisit, resolveCheckOutVisitId } from './checkOutService.js';
 import { correctVisit } from './correctionService.js';
 import { recordHostContactAttempt, resolveContactedVisitId } from './hostContactService.js';
+import { resolvePassEntryId } from './passEntryService.js';
 import * as schemas from './schemas.js';
 import {
   cancelVisit,
@@ -27,7 +28,7 @@ export const visitRoutes = [
   },
   {
     operationId: 'createVisit',
-    summary: 'Register a walk-in or create a booking',
+    summary: 'Register a walk-in or an entry on a multi-day pass, or create a booking',
     method: 'post',
     path: '/visits',
     role: 'guard',
@@ -35,6 +36,7 @@ export const visitRoutes = [
     body: schemas.createVisitSchema,
     response: schemas.visitSchema,
     status: 201,
+    resolveRecordId: resolvePassEntryId,
     writeRecord: createVisit,
     readRecord: getVisit,
     afterCommit: notifyAccessSystem,

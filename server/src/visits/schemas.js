@@ -78,6 +78,7 @@ export const visitSchema = z
       .guid()
       .nullable()
       .meta({ description: "The latest visit whose `bookingId` is this visit's ID." }),
+    recurringPassId: z.guid().nullable().meta({ description: 'The multi-day pass of this entry.' }),
     accessControlStatus: z.enum(ACCESS_CONTROL_STATUSES).meta({
       description: 'The delivery of the latest event. `not_configured` for a visit that has none.',
     }),
@@ -106,6 +107,11 @@ export const listVisitsSchema = z.object({
   }),
 });
 
+export const visitorChoiceCheck = z.refine(
+  ({ visitor, visitorId }) => Boolean(visitor) !== Boolean(visitorId),
+  { path: ['visitor'], error: 'Enter a new visitor or choose an earlier one' }
+);
+
 export const createVisitSchema = z
   .object({
     id: idSchema.optional(),
@@ -127,10 +133,19 @@ export const createVisitSchema = z
     checkInAt: timestampSchema.nullish(),
     watchlistAdmission: admissionSchema.optional(),
     expectedValues: expectedValuesSchema,
+    recurringPassId: idSchema.nullish().meta({
+      description:
+        "Records an entry of this multi-day pass's holder. `visitor` and `visitorId` are used only if the pass was deleted.",
+    }),
+    isDelayed: z.boolean().optional().meta({
+      description:
+        'The holder has already been admitted. An invalid pass then flags the visit, and a stay that another gate has recorded is returned in place of a new visit.',
+    }),
   })
-  .refine((visit) => Boolean(visit.visitor) !== Boolean(visit.visitorId), {
-    path: ['visitor'],
-    error: 'Enter a new visitor or choose an earlier one',
+  .check(visitorChoiceCheck)
+  .refine((visit) => visit.status === 'on_site' || !visit.recurringPassId, {
+    path: ['recurringPassId'],
+    error: 'A multi-day pass needs no booking',
   })
   .refine((visit) => visit.status === 'on_site' || !visit.checkInAt, {
     path: ['checkInAt'],

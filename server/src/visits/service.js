@@ -17,6 +17,7 @@ import {
 } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
 import { generateUnusedBookingCode } from './bookingCodes.js';
+import { recordPassEntry } from './passEntryService.js';
 import * as queries from './queries.js';
 import { searchVisits } from './searchQuery.js';
 import {
@@ -46,7 +47,11 @@ function requireEditableVisit(user, visit) {
  * Creates the visitor of a new visit, or updates the existing one. With `expectedValues`, only the
  * fields that it lists are updated. Returns `{visitor, flags}`.
  */
-async function saveVisitor(db, user, { siteId, visitor: fields, visitorId, expectedValues }) {
+export async function saveVisitor(
+  db,
+  user,
+  { siteId, visitor: fields, visitorId, expectedValues }
+) {
   if (visitorId) return { visitor: await reuseVisitor(db, siteId, visitorId), flags: [] };
   const newVisitor = { id: randomUUID(), ...fields, siteId };
   if (await createVisitorIfAbsent(db, user, newVisitor)) return { visitor: newVisitor, flags: [] };
@@ -79,6 +84,7 @@ export async function listVisits(db, query) {
 }
 
 export async function createVisit(db, user, id, body) {
+  if (body.recurringPassId) return recordPassEntry(db, user, id, body);
   const { watchlistAdmission, expectedValues, ...fields } = body;
   const { visitor, flags } = await saveVisitor(db, user, body);
   const visit = { ...fields, id, visitor, visitorId: visitor.id };

@@ -73,6 +73,7 @@ export function buildBookingArrival(booking, { id, checkInAt, checkInBy }) {
     id,
     siteId,
     bookingId: booking.bookingId ?? booking.id,
+    recurringPassId: booking.recurringPassId,
     visitor,
     visitorId: visitor.id,
     hostId: booking.hostId,

@@ -56,6 +56,15 @@ export const PERMISSION_TABLE = {
   previewVisitorErasure:          [401, 403, 403, 403, 200, 404],
   eraseVisitor:                   [401, 403, 403, 403, 200, 404],
 
+  // Multi-day pass
+  listRecurringPasses:            [401, 200, 200, 200, 200, 403],
+  createRecurringPass:            [401, 201, 201, 201, 201, 403],
+  getRecurringPass:               [401, 200, 200, 200, 200, 404],
+  updateRecurringPass:            [401, 200, 200, 200, 200, 404],
+  revokeRecurringPass:            [401, 200, 200, 200, 200, 404],
+  deleteRecurringPass:            [401, 204, 204, 204, 204, 404],
+  'createVisit (pass entry)':     [401, 201, 201, 201, 201, 403],
+
   // Visit
   listVisits:                     [401, 200, 200, 200, 200, 403],
   'listVisits (search)':          [401, 200, 200, 200, 200, 403],

@@ -5,6 +5,7 @@ import { alertRequests } from './alertRequests.js';
 import { hostRequests } from './hostRequests.js';
 import { incidentRequests } from './incidentRequests.js';
 import { patrolRequests } from './patrolRequests.js';
+import { recurringPassRequests } from './recurringPassRequests.js';
 import { reportRequests } from './reportRequests.js';
 import { rollCallRequests } from './rollCallRequests.js';
 import { siteRequests } from './siteRequests.js';
@@ -23,6 +24,7 @@ const REQUEST_BUILDERS = {
   ...siteRequests,
   ...visitRequests,
   ...hostRequests,
+  ...recurringPassRequests,
   ...watchlistRequests,
   ...patrolRequests,
   ...timeClockRequests,

@@ -1,0 +1,50 @@
+import { createRecurringPassShape } from '@gatebook/domain/recurringPasses';
+import { z } from 'zod';
+
+import { createPageSchema, createPageShape } from '../http/pagination.js';
+import { createPatchSchema, dateSchema, idSchema } from '../http/schemas.js';
+import { createVisitSchema, visitorChoiceCheck, visitSchema } from '../visits/schemas.js';
+
+const { id, siteId, visitor, visitorId, hostId, expectedValues } = createVisitSchema.shape;
+const passShape = { ...createRecurringPassShape(z), hostId };
+
+export const passSchema = visitSchema
+  .pick({
+    id: true,
+    siteId: true,
+    visitorId: true,
+    visitor: true,
+    hostName: true,
+    hostId: true,
+    gateNote: true,
+    purpose: true,
+    destination: true,
+    vehicle: true,
+    createdAt: true,
+  })
+  .extend({
+    firstDate: z.iso.date().meta({ description: "In the site's timezone." }),
+    lastDate: z.iso.date().meta({ description: 'Inclusive.' }),
+    weekdays: z
+      .array(z.int())
+      .nullable()
+      .meta({ description: '1 (Monday) to 7 (Sunday). Null means every day.' }),
+    groupName: z.string().nullable(),
+    revokedAt: z.iso.datetime().nullable(),
+  })
+  .meta({ id: 'RecurringPass' });
+
+export const passPageSchema = createPageSchema(passSchema);
+
+export const listPassesSchema = z.object({
+  siteId,
+  visitorId,
+  ...createPageShape({ lastDate: dateSchema, id: idSchema }),
+});
+
+export const createPassSchema = z
+  .object({ id, siteId, visitor, visitorId, ...passShape, expectedValues })
+  .check(visitorChoiceCheck)
+  .meta({ id: 'NewRecurringPass' });
+
+export const updatePassSchema = createPatchSchema(passShape).meta({ id: 'RecurringPassChanges' });

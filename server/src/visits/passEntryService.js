@@ -1,0 +1,89 @@
+import { redactErasedPlate } from '@gatebook/domain/erasure';
+import { findPassProblem } from '@gatebook/domain/recurringPasses';
+import { assessDeviceTime } from '@gatebook/domain/time';
+import { DateTime } from 'luxon';
+import { randomUUID } from 'node:crypto';
+
+import { ApiError } from '../http/errors.js';
+import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
+import { recordAdmission } from '../watchlist/matchService.js';
+import { mergeCheckIn } from './checkInService.js';
+import { applyReceivedCheckOut } from './checkOutService.js';
+import {
+  findEntryPass,
+  findStayEndingAfter,
+  insertMergedCheckIn,
+  selectRelatedVisits,
+} from './stayQueries.js';
+import { requireTransition, saveNewVisit } from './writeSteps.js';
+
+/** An entry never edits the holder. The request names them in case the pass has been deleted. */
+async function lockHolder(db, user, pass, { siteId, visitor, visitorId }) {
+  const id = pass?.visitorId ?? visitorId ?? visitor.id ?? randomUUID();
+  if (!pass && visitor) await createVisitorIfAbsent(db, user, { ...visitor, id, siteId });
+  return lockSiteVisitor(db, siteId, id);
+}
+
+/** The holder's lock serializes the entries of all gates. */
+async function lockEntryRecords(db, user, entry) {
+  const checkInTime = assessDeviceTime(entry.checkInAt);
+  const pass = await findEntryPass(db, entry.siteId, entry.recurringPassId);
+  const visitor = await lockHolder(db, user, pass, entry);
+  const stay = await findStayEndingAfter(db, visitor.id, checkInTime.at);
+  return { checkInTime, pass, visitor, stay };
+}
+
+/** Returns the ID of the visit that already records a delayed entry's stay, or else `newVisitId`. */
+export async function resolvePassEntryId(db, user, newVisitId, entry) {
+  if (!entry.recurringPassId || !entry.isDelayed) return newVisitId;
+  const { stay } = await lockEntryRecords(db, user, entry);
+  return stay?.id ?? newVisitId;
+}
+
+function findEntryProblem(pass, checkInAt) {
+  if (!pass) return 'pass_deleted';
+  return findPassProblem(pass, DateTime.fromJSDate(checkInAt, { zone: pass.timezone }).toISODate());
+}
+
+async function mergeEntry(db, user, stay, { entry, checkInAt, passFlags }) {
+  const { destination, vehicle } = entry;
+  const fields = redactErasedPlate(stay.visitor, { destination, ...(vehicle && { vehicle }) });
+  await mergeCheckIn(db, user, stay, entry, fields, passFlags);
+  // The device can still send a check-out that makes this entry a separate, earlier stay.
+  if (stay.status === 'completed' && checkInAt < stay.checkInAt) {
+    await insertMergedCheckIn(db, stay.id, { checkInAt, checkInBy: user.id });
+  }
+}
+
+/**
+ * Records an entry on a multi-day pass as a new visit. With `isDelayed`, the holder has already
+ * been admitted, so an invalid pass is a flag, and a stay that another gate recorded is merged.
+ */
+export async function recordPassEntry(db, user, id, entry) {
+  const { siteId, recurringPassId, hostId, hostName, purpose, destination, vehicle } = entry;
+  const { checkInTime, pass, visitor, stay } = await lockEntryRecords(db, user, entry);
+  const checkInAt = checkInTime.at;
+  const problem = findEntryProblem(pass, checkInAt);
+  if (problem && !entry.isDelayed) throw new ApiError(problem);
+  if (stay && !entry.isDelayed) requireTransition(stay, 'on_site');
+
+  const passFlags = problem ? [problem] : [];
+  if (stay) return mergeEntry(db, user, stay, { entry, checkInAt, passFlags });
+
+  const visitorId = visitor.id;
+  const earlierVisits = await selectRelatedVisits(db, {
+    visitorId,
+    recurringPassId,
+    observedAt: checkInAt,
+  });
+  const details = { siteId, recurringPassId, hostId, hostName, purpose, destination, vehicle };
+  const arrival = { status: 'on_site', checkInAt, checkInBy: user.id };
+  const visit = await saveNewVisit(
+    db,
+    user,
+    { ...details, ...arrival, id, visitor, visitorId, gateNote: pass?.gateNote },
+    [...checkInTime.flags, ...passFlags]
+  );
+  await recordAdmission(db, user, visit, entry.watchlistAdmission);
+  return applyReceivedCheckOut(db, visit, earlierVisits);
+}
