@@ -13,6 +13,7 @@ export const ALERT_TYPES = {
     minimumRole: 'supervisor',
     isAudible: true,
   },
+  understaffed: { label: 'Too few guards', minimumRole: 'supervisor' },
 };
 
 export const ALERT_STATUSES = ['open', 'resolved'];

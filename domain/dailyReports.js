@@ -1,6 +1,7 @@
 import { isSameValue, pickFields } from './edits.js';
 import { canReadAllSites, hasRole, isSiteMember } from './roles.js';
 import { createTextFields } from './textFields.js';
+import { isShiftOverMaximum } from './timeEntries.js';
 
 const RECENT_SHIFT_MS = 4 * 60 * 60 * 1000;
 const TEXT_FIELDS = ['summary', 'notes'];
@@ -44,12 +45,12 @@ export function getDailyReportKey({ siteId, guardId, date }) {
 
 /**
  * The instant whose date a new report defaults to: the start of a shift that is open or ended in
- * the last 4 hours, or else `now`.
+ * the last 4 hours, or else `now`. A shift over its maximum is ignored.
  *
- * @param {?{startedAt: string, endedAt: ?string}} latestShift
+ * @param {?object} latestShift An item of `buildShifts`.
  */
 export function getDefaultReportTimestamp(latestShift, now) {
-  if (!latestShift) return now;
+  if (!latestShift || isShiftOverMaximum(latestShift, now)) return now;
   const elapsedMs = Date.parse(now) - Date.parse(latestShift.endedAt ?? now);
   return elapsedMs <= RECENT_SHIFT_MS ? latestShift.startedAt : now;
 }

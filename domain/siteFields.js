@@ -1,6 +1,7 @@
 import {
   MAX_EMERGENCY_NUMBER_COUNT,
   MAX_GEOFENCE_RADIUS_M,
+  MAX_SHIFT_HOURS,
   MIN_GEOFENCE_RADIUS_M,
 } from './limits.js';
 import { createNumberRange } from './numberFields.js';
@@ -39,6 +40,12 @@ export function createSiteShape(z, isValidTimezone) {
       .refine(isValidTimezone, 'Choose a timezone from the list'),
     ...createGeofenceShape(z),
   };
+}
+
+/** @param z The caller's zod module. */
+export function createMaxShiftHoursSchema(z) {
+  const message = `Enter whole hours from 1 to ${MAX_SHIFT_HOURS}`;
+  return createNumberRange(z.int, 1, MAX_SHIFT_HOURS, message);
 }
 
 /** @param z The caller's zod module. */

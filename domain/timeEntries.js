@@ -1,4 +1,5 @@
 import { calculateDistanceM, isInsideGeofence, MAX_ACCURACY_M } from './geofence.js';
+import { DEFAULT_MAX_SHIFT_HOURS } from './limits.js';
 import { hasRole } from './roles.js';
 import { CLOCK_FLAG_LABELS, MAX_CLOCK_DIFFERENCE_MS } from './time.js';
 
@@ -10,6 +11,7 @@ export const TIME_ENTRY_KINDS = Object.keys(TIME_ENTRY_KIND_LABELS);
 export const SHIFT_STATE_LABELS = {
   open: 'On shift',
   missing_out: 'Missing clock-out',
+  over_maximum: 'Too long, not confirmed',
   ended: 'Ended',
 };
 
@@ -21,6 +23,7 @@ export const TIME_ENTRY_FLAG_LABELS = {
   out_of_sequence: 'Out of sequence',
   ...CLOCK_FLAG_LABELS,
   delayed_sync: 'Sent late',
+  own_change: 'Changed own hours',
 };
 export const TIME_ENTRY_FLAGS = Object.keys(TIME_ENTRY_FLAG_LABELS);
 
@@ -70,16 +73,23 @@ export function compareTimeEntries(first, second) {
   );
 }
 
+/** Returns the default without `site`, and for a site that was cached before an upgrade. */
+export function getMaxShiftMinutes(site) {
+  return (site?.maxShiftHours ?? DEFAULT_MAX_SHIFT_HOURS) * 60;
+}
+
 /**
  * The offline equivalent of the database's `shifts` view.
  *
  * @param {object[]} entries Consecutive entries of one user, oldest first.
+ * @param {object[]} [sites] They give the maximum for a clock-in that the server has not stored.
  */
-export function buildShifts(entries) {
+export function buildShifts(entries, sites = []) {
   return entries.flatMap((entry, index) => {
     if (entry.kind !== 'in') return [];
     const nextEntry = entries[index + 1];
     const outEntry = nextEntry?.kind === 'out' ? nextEntry : null;
+    const site = sites.find(({ id }) => id === entry.siteId);
     return {
       id: entry.id,
       siteId: entry.siteId,
@@ -89,6 +99,7 @@ export function buildShifts(entries) {
       outEntryId: outEntry?.id ?? null,
       outSiteId: outEntry?.siteId ?? null,
       isOpen: !nextEntry,
+      maxMinutes: entry.maxShiftMinutes ?? getMaxShiftMinutes(site),
     };
   });
 }
@@ -99,11 +110,21 @@ export function calculateShiftMinutes({ startedAt, endedAt }) {
   return endedAt ? getEpochMinute(endedAt) - getEpochMinute(startedAt) : 0;
 }
 
-export function summarizeShifts(shifts) {
+/** Such a shift counts no hours and no staffing. `now` is needed only for an open shift. */
+export function isShiftOverMaximum(shift, now) {
+  // A record that was cached before an upgrade has no `maxMinutes`.
+  const { startedAt, maxMinutes = getMaxShiftMinutes() } = shift;
+  const endedAt = shift.isOpen ? now : shift.endedAt;
+  return calculateShiftMinutes({ startedAt, endedAt }) > maxMinutes;
+}
+
+export function summarizeShifts(shifts, now) {
+  const countedShifts = shifts.filter((shift) => !isShiftOverMaximum(shift, now));
   return {
     shiftCount: shifts.length,
     missingOutCount: shifts.filter((shift) => !shift.endedAt && !shift.isOpen).length,
+    overMaximumCount: shifts.length - countedShifts.length,
     hasOpenShift: shifts.some((shift) => shift.isOpen),
-    workedMinutes: shifts.reduce((total, shift) => total + calculateShiftMinutes(shift), 0),
+    workedMinutes: countedShifts.reduce((total, shift) => total + calculateShiftMinutes(shift), 0),
   };
 }

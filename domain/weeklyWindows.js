@@ -1,3 +1,5 @@
+import { createNumberRange } from './numberFields.js';
+
 /** By ISO weekday number. */
 export const WEEKDAY_NAMES = {
   1: 'Monday',
@@ -20,7 +22,7 @@ const TIME_MESSAGE = 'Enter a time, such as 09:30';
  */
 export function createWeekdaysSchema(z) {
   return z
-    .array(z.literal(ALL_WEEKDAYS, 'A day is 1 (Monday) to 7 (Sunday)'), WEEKDAYS_MESSAGE)
+    .array(createNumberRange(z.int, 1, 7, 'A day is 1 (Monday) to 7 (Sunday)'), WEEKDAYS_MESSAGE)
     .min(1, WEEKDAYS_MESSAGE)
     .overwrite((weekdays) => ALL_WEEKDAYS.filter((weekday) => weekdays.includes(weekday)));
 }

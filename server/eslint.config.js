@@ -23,6 +23,7 @@ const IMPORT_ORDER = [
   'recurringPasses',
   'patrolRoutes',
   'checkpoints',
+  'staffing',
   'timeEntries',
   'incidents',
   'evacuations',

@@ -1,7 +1,14 @@
 import { alertEventJob } from './alerts/alertEvents.js';
 import { changeLogPruneJob } from './changeLog/pruneJob.js';
 import { idleEvacuationJob } from './evacuations/evacuationAlert.js';
+import { staffingCheckJob } from './staffing/understaffedAlert.js';
 import { accessEventRetryJob } from './visits/accessEvents.js';
 
 /** @type {import('./jobs/queue.js').JobType[]} */
-export const jobTypes = [accessEventRetryJob, alertEventJob, changeLogPruneJob, idleEvacuationJob];
+export const jobTypes = [
+  accessEventRetryJob,
+  alertEventJob,
+  changeLogPruneJob,
+  idleEvacuationJob,
+  staffingCheckJob,
+];

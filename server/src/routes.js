@@ -22,6 +22,7 @@ import { rollCallRoutes } from './rollCalls/routes.js';
 import { shiftRoutes } from './shifts/routes.js';
 import { siteDirectoryRoutes } from './siteDirectory/routes.js';
 import { siteRoutes } from './sites/routes.js';
+import { staffingRuleRoutes } from './staffing/routes.js';
 import { syncRoutes } from './sync/routes.js';
 import { timeEntryRoutes } from './timeEntries/routes.js';
 import { userRoutes } from './users/routes.js';
@@ -52,6 +53,7 @@ export const routes = [
   ...patrolSessionRoutes,
   ...timeEntryRoutes,
   ...shiftRoutes,
+  ...staffingRuleRoutes,
   ...incidentRoutes,
   ...mediaRoutes,
   ...dailyReportRoutes,

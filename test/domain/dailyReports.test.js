@@ -5,7 +5,17 @@ const NOW = '2026-03-03T10:00:00.000Z';
 
 test.each([
   ['no shift', null, NOW],
-  ['an open shift', { startedAt: STARTED_AT, endedAt: null }, STARTED_AT],
+  ['an open shift', { startedAt: STARTED_AT, endedAt: null, isOpen: true }, STARTED_AT],
+  [
+    'an open shift over its maximum',
+    { startedAt: STARTED_AT, endedAt: null, isOpen: true, maxMinutes: 600 },
+    NOW,
+  ],
+  [
+    'an ended shift over its maximum',
+    { startedAt: STARTED_AT, endedAt: NOW, maxMinutes: 600 },
+    NOW,
+  ],
   [
     'a shift that ended 4 h ago',
     { startedAt: STARTED_AT, endedAt: '2026-03-03T06:00:00Z' },

@@ -61,10 +61,27 @@ test('workedMinutes includes only a clock-in that is directly followed by a cloc
     { kind: 'in', at: '2026-03-03T22:00:00Z' },
   ]);
 
-  expect(summarizeShifts(shifts)).toEqual({
+  expect(summarizeShifts(shifts, '2026-03-03T23:00:00Z')).toEqual({
     shiftCount: 3,
     missingOutCount: 1,
+    overMaximumCount: 0,
     hasOpenShift: true,
     workedMinutes: 480,
   });
+});
+
+test.each([
+  ['the default maximum', {}, {}, 0],
+  ["the site's maximum of 24 h", {}, { maxShiftHours: 24 }, 1333],
+  ['a stored maximum of 16 h', { maxShiftMinutes: 960 }, { maxShiftHours: 24 }, 0],
+  ['a confirmed duration', { maxShiftMinutes: 1333 }, { maxShiftHours: 16 }, 1333],
+])('workedMinutes of a 22 h 13 min shift follows %s', (_name, entry, site, expectedMinutes) => {
+  const entries = [
+    { ...entry, siteId: 'site-1', kind: 'in', at: '2026-03-05T22:00:00Z' },
+    { kind: 'out', at: '2026-03-06T20:13:00Z' },
+  ];
+
+  const shifts = buildShifts(entries, [{ ...site, id: 'site-1' }]);
+
+  expect(summarizeShifts(shifts).workedMinutes).toBe(expectedMinutes);
 });

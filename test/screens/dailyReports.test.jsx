@@ -2,8 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
 import { buildDailyReport } from '../../dev/sampleData/dailyReports';
+import { addMinutesToNow, getMorningTimezone } from '../../dev/sampleData/time';
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
+import { addDays, formatDate, getLocalDate } from '../../utils/dates';
 import {
   createTestSite,
   fillFields,
@@ -14,13 +16,15 @@ import {
   renderSignedIn,
 } from '../support/renderApp';
 
-// The form's default date is that of the open shift.
-const SHIFT_START = '2026-03-02T14:00:00.000Z';
-const SHIFT_DATE = '2026-03-02';
+// The form's default date is that of the open shift, which started yesterday evening.
+const TIMEZONE = getMorningTimezone();
+const SHIFT_START = addMinutesToNow(-720);
+const SHIFT_DATE = getLocalDate(SHIFT_START, TIMEZONE);
+const TODAY = addDays(SHIFT_DATE, 1);
 
 let server, site, guard;
 beforeEach(async () => {
-  ({ server, site, guard } = await createTestSite({ timezone: 'Asia/Kuala_Lumpur' }));
+  ({ server, site, guard } = await createTestSite({ timezone: TIMEZONE }));
   await guard.post('/time-entries', buildTimeEntry(site, 'in', { at: SHIFT_START }));
 });
 
@@ -35,11 +39,15 @@ async function openForm() {
   return services;
 }
 
+function findDateField(date) {
+  return screen.findByLabelText(`Date: ${formatDate(date, TODAY)}`);
+}
+
 describe('the form', () => {
   test('defaults to the date of the open shift', async () => {
     await openForm();
 
-    expect(await screen.findByLabelText(/^Date: Mon 2 Mar/)).toBeOnTheScreen();
+    expect(await findDateField(SHIFT_DATE)).toBeOnTheScreen();
   });
 
   test('requires a summary', async () => {

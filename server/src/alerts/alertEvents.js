@@ -18,6 +18,8 @@ function buildAlertEvent(alert, eventName) {
 
 async function deliverAlertEvent(dependencies, { data: { alertId, eventName } }) {
   const alert = await findAlert(dependencies.db, alertId);
+  // The alert was deleted with its site.
+  if (!alert) return { isRetryNeeded: false };
   const event = buildAlertEvent(alert, eventName);
   const link = await findSubscribedLink(dependencies.db, alert.siteId, event.type);
   if (!link) return { isRetryNeeded: false };

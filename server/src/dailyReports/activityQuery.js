@@ -1,7 +1,12 @@
-/** SQL for the instant `midnight`, or the end of the guard's shift that spans it. */
+/**
+ * SQL for the instant `midnight`, or the end of the guard's shift that spans it. A shift ends at
+ * its maximum here, so a forgotten clock-out does not take the work of later dates.
+ */
 function buildBoundarySql(midnight) {
   return `greatest(${midnight}::timestamptz, (
-    SELECT CASE WHEN is_open THEN 'infinity' ELSE ended_at END FROM shifts
+    SELECT CASE WHEN is_open OR is_over_maximum
+      THEN started_at + max_minutes * interval '1 minute' ELSE ended_at END
+    FROM shifts
     WHERE site_id = $1 AND user_id = $2 AND started_at < ${midnight}
     ORDER BY started_at DESC
     LIMIT 1))`;
@@ -17,7 +22,7 @@ export async function countDailyActivity(db, { siteId, guardId, startAt, endAt }
     text: `WITH period AS MATERIALIZED (
              SELECT ${buildBoundarySql('$3')} AS start_at, ${buildBoundarySql('$4')} AS end_at
            ), date_shifts AS (
-             SELECT started_at, worked_minutes, is_open FROM shifts
+             SELECT started_at, worked_minutes, is_open, max_minutes FROM shifts
              WHERE site_id = $1 AND user_id = $2 AND started_at >= $3 AND started_at < $4
            )
            SELECT
@@ -28,7 +33,8 @@ export async function countDailyActivity(db, { siteId, guardId, startAt, endAt }
              (SELECT count(*) FROM incidents WHERE site_id = $1 AND reporter_id = $2
                 AND created_at >= start_at AND created_at < end_at) AS "incidentCount",
              (SELECT coalesce(sum(worked_minutes), 0) FROM date_shifts) AS "workedMinutes",
-             (SELECT started_at FROM date_shifts WHERE is_open) AS "openShiftStartedAt"
+             (SELECT started_at FROM date_shifts WHERE is_open) AS "openShiftStartedAt",
+             (SELECT max_minutes FROM date_shifts WHERE is_open) AS "openShiftMaxMinutes"
            FROM period`,
     values: [siteId, guardId, startAt, endAt],
   });

@@ -82,7 +82,8 @@ export const dailyActivitySchema = z
     checkInCount: z.int(),
     patrolCount: z.int(),
     incidentCount: z.int(),
-    workedMinutes: z.int().meta({ description: 'The total of the shifts that have ended.' }),
+    workedMinutes: z.int().meta({ description: 'The total of the ended shifts that count.' }),
     openShiftStartedAt: z.iso.datetime().nullable(),
+    openShiftMaxMinutes: z.int().nullable(),
   })
   .meta({ id: 'DailyActivity' });

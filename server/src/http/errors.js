@@ -185,6 +185,25 @@ export const ERROR_CATALOGUE = {
   already_clocked_in: { status: 409, message: 'You are already clocked in' },
   not_clocked_in: { status: 409, message: 'You are not clocked in' },
   shift_already_ended: { status: 409, message: 'This shift already has a clock-out' },
+  shift_not_ended: { status: 409, message: 'Close this shift before you confirm it' },
+  shift_changed: { status: 409, message: "This shift's times have changed. Check them again." },
+  shift_not_confirmed: { status: 409, message: 'Open this shift to confirm or correct its hours' },
+  own_hours_not_reviewable: {
+    status: 403,
+    message: 'Another supervisor must review your own hours',
+  },
+  shift_user_unknown: { status: 400, field: 'userId', message: 'Choose someone from this site' },
+  shift_overlaps: { status: 409, message: 'This person already has a shift at that time' },
+  shift_ends_before_start: {
+    status: 400,
+    field: 'endedAt',
+    message: 'Choose a time after the clock-in',
+  },
+  shift_end_required: {
+    status: 400,
+    field: 'endedAt',
+    message: 'This person has a later shift, so enter when this one ended',
+  },
   entry_in_future: { status: 400, field: 'at', message: 'This time is in the future' },
   entry_before_previous: {
     status: 400,

@@ -51,6 +51,14 @@ export async function selectUnreviewedCauses(db, recordType, id) {
   return rows[0]?.causes ?? [];
 }
 
+export async function isOwnTimeEntry(db, id, userId) {
+  const { rowCount } = await db.query(`SELECT FROM time_entries WHERE id = $1 AND user_id = $2`, [
+    id,
+    userId,
+  ]);
+  return rowCount > 0;
+}
+
 export async function updateReviewedCauses(db, recordType, id, reviewedCauses) {
   await db.query(`UPDATE ${TABLE_NAMES[recordType]} SET reviewed_causes = $2 WHERE id = $1`, [
     id,

@@ -1,5 +1,6 @@
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
+import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
 import * as queries from './queries.js';
 
@@ -28,12 +29,23 @@ export async function flagRecord(db, user, recordType, id, { flags: addedFlags, 
   });
 }
 
+/** Omits `long_shift`, which only a confirmation or a correction removes. */
+async function requireMarkableCauses(db, user, id, causes) {
+  if (causes.includes('own_change') && (await queries.isOwnTimeEntry(db, id, user.id))) {
+    throw new ApiError('own_hours_not_reviewable');
+  }
+  const markableCauses = causes.filter((cause) => cause !== 'long_shift');
+  if (markableCauses.length === 0) throw new ApiError('shift_not_confirmed');
+  return markableCauses;
+}
+
 /** Marks only the `causes` that the supervisor saw: one that arose since keeps the record listed. */
 export async function markReviewed(db, user, id, { recordType, causes }) {
   const record = requireSiteRecord(user, await queries.lockReviewedRecord(db, recordType, id));
   const unreviewedCauses = await queries.selectUnreviewedCauses(db, recordType, id);
-  const markedCauses = unreviewedCauses.filter((cause) => causes.includes(cause));
-  if (markedCauses.length === 0) return;
+  const seenCauses = unreviewedCauses.filter((cause) => causes.includes(cause));
+  if (seenCauses.length === 0) return;
+  const markedCauses = await requireMarkableCauses(db, user, id, seenCauses);
 
   const reviewedCauses = [...record.reviewedCauses, ...markedCauses];
   await queries.updateReviewedCauses(db, recordType, id, reviewedCauses);

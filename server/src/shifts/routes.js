@@ -4,7 +4,7 @@ import { timeCorrectionSchema } from '../timeEntries/schemas.js';
 import { resolveListFilter } from '../timeEntries/service.js';
 import { selectShifts, selectShiftTotals } from './queries.js';
 import * as schemas from './schemas.js';
-import { closeShift, getEntryShift } from './service.js';
+import { addShift, closeShift, confirmShift, getEntryShift } from './service.js';
 
 export const shiftRoutes = [
   {
@@ -19,6 +19,18 @@ export const shiftRoutes = [
       const rows = await selectShifts(db, await resolveListFilter(db, user, query));
       return buildPage(rows, query.limit, ({ startedAt, id }) => ({ timestamp: startedAt, id }));
     },
+  },
+  {
+    operationId: 'addShift',
+    summary: 'Add a missed shift or clock-in, with a reason',
+    method: 'post',
+    path: '/shifts',
+    role: 'supervisor',
+    body: schemas.addShiftSchema,
+    response: schemas.shiftSchema,
+    status: 201,
+    writeRecord: addShift,
+    readRecord: getEntryShift,
   },
   {
     operationId: 'listShiftTotals',
@@ -53,6 +65,18 @@ export const shiftRoutes = [
     body: timeCorrectionSchema,
     response: schemas.shiftSchema,
     writeRecord: closeShift,
+    readRecord: getEntryShift,
+  },
+  {
+    operationId: 'confirmShift',
+    summary: "Count the hours of someone else's shift that is over its maximum",
+    method: 'post',
+    path: '/shifts/:id/confirm',
+    role: 'supervisor',
+    params: idParamsSchema,
+    body: schemas.confirmShiftSchema,
+    response: schemas.shiftSchema,
+    writeRecord: confirmShift,
     readRecord: getEntryShift,
   },
 ];

@@ -2,7 +2,7 @@ import { MAX_REPORT_DAY_COUNT } from '@gatebook/domain/limits';
 import { z } from 'zod';
 
 import { createPageSchema, namePageShape } from '../http/pagination.js';
-import { dateSchema, idSchema } from '../http/schemas.js';
+import { dateSchema, idSchema, textFields, timestampSchema } from '../http/schemas.js';
 import { listTimeEntriesSchema } from '../timeEntries/schemas.js';
 
 const MS_PER_DAY = 86_400_000;
@@ -19,12 +19,36 @@ export const shiftSchema = z
     isOpen: z
       .boolean()
       .meta({ description: 'A shift that is not open and has no end is missing its clock-out.' }),
+    maxMinutes: z.int().meta({
+      description: 'A longer shift counts no hours. A confirmation raises this to its duration.',
+    }),
   })
   .meta({ id: 'Shift' });
 
 export const shiftPageSchema = createPageSchema(shiftSchema);
 
 export const listShiftsSchema = listTimeEntriesSchema.omit({ isFlagged: true });
+
+export const addShiftSchema = z
+  .object({
+    id: idSchema.optional(),
+    siteId: idSchema,
+    userId: idSchema,
+    startedAt: timestampSchema,
+    endedAt: timestampSchema
+      .nullish()
+      .meta({ description: 'Without it, only a clock-in is added.' }),
+    reason: textFields.reason,
+  })
+  .meta({ id: 'NewShift' });
+
+export const confirmShiftSchema = z
+  .object({
+    durationMinutes: z
+      .int("Enter the shift's length in minutes")
+      .meta({ description: 'From start to end, each truncated to the minute.' }),
+  })
+  .meta({ id: 'ShiftConfirmation' });
 
 export const shiftTotalPageSchema = createPageSchema(
   z
@@ -33,8 +57,11 @@ export const shiftTotalPageSchema = createPageSchema(
       userName: z.string(),
       shiftCount: z.int(),
       missingOutCount: z.int(),
+      overMaximumCount: z.int(),
       hasOpenShift: z.boolean(),
-      workedMinutes: z.int().meta({ description: 'Counts only the shifts that have an end.' }),
+      workedMinutes: z
+        .int()
+        .meta({ description: 'Omits shifts without an end or over their maximum.' }),
     })
     .meta({ id: 'ShiftTotal' })
 );

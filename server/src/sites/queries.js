@@ -1,9 +1,11 @@
 import { DEFAULT_ACCESS_CONTROL_EVENTS } from '@gatebook/domain/accessControlFields';
+import { DEFAULT_MAX_SHIFT_HOURS } from '@gatebook/domain/limits';
 
 const SELECT_SITES = `
   SELECT id, name, timezone, geofence_lat AS "geofenceLat", geofence_lng AS "geofenceLng",
     geofence_radius_m AS "geofenceRadiusM", access_control_ref AS "accessControlRef",
-    access_control_events AS "accessControlEvents", emergency_numbers AS "emergencyNumbers"
+    access_control_events AS "accessControlEvents", emergency_numbers AS "emergencyNumbers",
+    max_shift_hours AS "maxShiftHours"
   FROM sites`;
 
 function getSiteValues(site) {
@@ -17,6 +19,7 @@ function getSiteValues(site) {
     site.accessControlRef,
     site.accessControlEvents ?? DEFAULT_ACCESS_CONTROL_EVENTS,
     JSON.stringify(site.emergencyNumbers ?? []),
+    site.maxShiftHours ?? DEFAULT_MAX_SHIFT_HOURS,
   ];
 }
 
@@ -68,8 +71,8 @@ export async function insertSite(db, site) {
   await db.query(
     `INSERT INTO sites
        (id, name, timezone, geofence_lat, geofence_lng, geofence_radius_m, access_control_ref,
-        access_control_events, emergency_numbers)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)`,
+        access_control_events, emergency_numbers, max_shift_hours)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
     getSiteValues(site)
   );
 }
@@ -78,10 +81,21 @@ export async function updateSiteRow(db, site) {
   await db.query(
     `UPDATE sites
      SET name = $2, timezone = $3, geofence_lat = $4, geofence_lng = $5, geofence_radius_m = $6,
-       access_control_ref = $7, access_control_events = $8, emergency_numbers = $9
+       access_control_ref = $7, access_control_events = $8, emergency_numbers = $9,
+       max_shift_hours = $10
      WHERE id = $1`,
     getSiteValues(site)
   );
+}
+
+/** Deletes the alerts that a job raised from the site's settings alone. */
+export async function deleteSystemAlerts(db, siteId) {
+  await db.query(
+    `DELETE FROM alert_acknowledgements USING alerts
+     WHERE alerts.id = alert_id AND site_id = $1 AND raised_by IS NULL`,
+    [siteId]
+  );
+  await db.query(`DELETE FROM alerts WHERE site_id = $1 AND raised_by IS NULL`, [siteId]);
 }
 
 export async function deleteSiteRow(db, id) {

@@ -3,7 +3,11 @@ import {
   createAccessControlEventsSchema,
   createAccessControlRefSchema,
 } from '@gatebook/domain/accessControlFields';
-import { createEmergencyNumbersSchema, createSiteShape } from '@gatebook/domain/siteFields';
+import {
+  createEmergencyNumbersSchema,
+  createMaxShiftHoursSchema,
+  createSiteShape,
+} from '@gatebook/domain/siteFields';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
@@ -17,6 +21,7 @@ const siteShape = {
   }),
   accessControlEvents: createAccessControlEventsSchema(z).optional(),
   emergencyNumbers: createEmergencyNumbersSchema(z).optional(),
+  maxShiftHours: createMaxShiftHoursSchema(z).optional(),
 };
 
 export const siteSchema = z
@@ -27,6 +32,7 @@ export const siteSchema = z
     geofenceLat: z.number(),
     geofenceLng: z.number(),
     geofenceRadiusM: z.int(),
+    maxShiftHours: z.int().meta({ description: 'A change applies to later clock-ins.' }),
     accessControlRef: z.string().nullish().meta({ description: 'Absent for guards.' }),
     accessControlEvents: z
       .array(z.enum(ACCESS_CONTROL_EVENTS))

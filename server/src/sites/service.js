@@ -10,6 +10,7 @@ import { ApiError } from '../http/errors.js';
 import { insertMemberships } from '../accounts/userQueries.js';
 import {
   deleteSiteRow,
+  deleteSystemAlerts,
   findSite,
   insertSite,
   isDatabaseTimezone,
@@ -107,6 +108,7 @@ export async function deleteSite(db, user, id) {
   const site = requireOwnSite(user, await lockSite(db, id));
   await logMemberChanges(db, id);
   try {
+    await deleteSystemAlerts(db, id);
     await deleteSiteRow(db, id);
   } catch (error) {
     throw isForeignKeyViolation(error) ? new ApiError('site_has_records') : error;

@@ -1,12 +1,14 @@
 import { lockUser } from '../accounts/userQueries.js';
 
 const SUMMARY_COLUMNS = `
-  id, sequence_number AS "sequenceNumber", site_id AS "siteId", user_id AS "userId", kind, at`;
+  id, sequence_number AS "sequenceNumber", site_id AS "siteId", user_id AS "userId", kind, at,
+  max_shift_minutes AS "maxShiftMinutes"`;
 
 const SELECT_TIME_ENTRIES = `
   SELECT ${SUMMARY_COLUMNS}, device_at AS "deviceAt", received_at AS "receivedAt", lat, lng,
     accuracy_m AS "accuracyM", distance_m AS "distanceM", outside_zone AS "outsideZone", flags,
     override_reason AS "overrideReason", correction_reason AS "correctionReason",
+    left_at AS "leftAt",
     (SELECT display_name FROM users WHERE users.id = user_id) AS "userName",
     (SELECT display_name FROM users WHERE users.id = corrected_by) AS "correctedByName",
     (SELECT path FROM media WHERE time_entry_id = time_entries.id) AS "photoPath"
@@ -83,8 +85,10 @@ export async function insertTimeEntry(db, entry) {
     name: 'insert_time_entry',
     text: `INSERT INTO time_entries
              (id, site_id, user_id, kind, at, device_at, received_at, lat, lng, accuracy_m,
-              distance_m, flags, override_reason, corrected_by, correction_reason)
-           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`,
+              distance_m, flags, override_reason, corrected_by, correction_reason, left_at,
+              max_shift_minutes)
+           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16,
+             (SELECT max_shift_hours * 60 FROM sites WHERE id = $2))`,
     values: [
       entry.id,
       entry.siteId,
@@ -101,6 +105,7 @@ export async function insertTimeEntry(db, entry) {
       entry.overrideReason,
       entry.correctedBy,
       entry.correctionReason,
+      entry.leftAt,
     ],
   });
 }
@@ -109,6 +114,17 @@ export async function updateTimeEntryRow(db, { id, at, correctedBy, correctionRe
   await db.query(
     `UPDATE time_entries SET at = $2, corrected_by = $3, correction_reason = $4 WHERE id = $1`,
     [id, at, correctedBy, correctionReason]
+  );
+}
+
+/** Also returns the entry to the review list when an earlier change was already reviewed. */
+export async function addOwnChangeFlag(db, id) {
+  await db.query(
+    `UPDATE time_entries
+     SET flags = array_append(array_remove(flags, 'own_change'), 'own_change'),
+       reviewed_causes = array_remove(reviewed_causes, 'own_change')
+     WHERE id = $1`,
+    [id]
   );
 }
 

@@ -27,7 +27,7 @@ export const timeEntrySchema = z
     deviceAt: z.iso
       .datetime()
       .nullable()
-      .meta({ description: 'Null for a clock-out that a supervisor added.' }),
+      .meta({ description: 'Null for an entry that a supervisor added.' }),
     receivedAt: z.iso.datetime(),
     lat: z.number().nullable(),
     lng: z.number().nullable(),
@@ -39,6 +39,8 @@ export const timeEntrySchema = z
     photoPath: z.string().nullable(),
     correctedByName: z.string().nullable(),
     correctionReason: z.string().nullable(),
+    leftAt: z.iso.datetime().nullable(),
+    maxShiftMinutes: z.int().meta({ description: "For a clock-in, its shift's `maxMinutes`." }),
   })
   .meta({ id: 'TimeEntry' });
 
@@ -46,7 +48,15 @@ export const timeEntryPageSchema = createPageSchema(timeEntrySchema);
 
 export const timeEntrySummaryPageSchema = createPageSchema(
   timeEntrySchema
-    .pick({ id: true, sequenceNumber: true, siteId: true, userId: true, kind: true, at: true })
+    .pick({
+      id: true,
+      sequenceNumber: true,
+      siteId: true,
+      userId: true,
+      kind: true,
+      at: true,
+      maxShiftMinutes: true,
+    })
     .meta({ id: 'TimeEntrySummary' })
 );
 
@@ -65,6 +75,10 @@ function isPositionConsistent({ lat, lng, accuracyM }) {
   return [lng, accuracyM].every((value) => (value === null) === (lat === null));
 }
 
+function isLeftAtConsistent({ kind, leftAt, at = new Date() }) {
+  return !leftAt || (kind === 'out' && leftAt <= at);
+}
+
 export const createTimeEntrySchema = z
   .object({
     id: idSchema.optional(),
@@ -76,6 +90,9 @@ export const createTimeEntrySchema = z
     accuracyM: z.number(ACCURACY_MESSAGE).min(0, ACCURACY_MESSAGE).nullable(),
     isMockLocation: z.boolean('Use true or false').optional(),
     overrideReason: textFields.optionalLine,
+    leftAt: timestampSchema.optional().meta({
+      description: 'When the user says that they left, for a supervisor. It changes no hours.',
+    }),
     isDelayed: z
       .boolean()
       .optional()
@@ -85,6 +102,7 @@ export const createTimeEntrySchema = z
     path: ['lat'],
     error: 'A location needs its latitude, longitude and accuracy',
   })
+  .refine(isLeftAtConsistent, { path: ['leftAt'], error: 'Choose a time before the clock-out' })
   .meta({ id: 'NewTimeEntry' });
 
 // A header, because its value differs between the attempts of one idempotent request.

@@ -10,19 +10,26 @@ import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import { getSite } from '../sites/service.js';
+import { resolveAlertIfStaffed } from '../staffing/understaffedAlert.js';
 import * as queries from './queries.js';
 
 // How slow the clock of a client that omits the Sent-At header is taken to be, at most.
 const ASSUMED_CLOCK_LAG_MS = 60_000;
 
 /** Call it after the write. An entry at one site can end or reopen a shift at another. */
-export async function recordTimeEntryAudit(db, user, change) {
+export async function recordTimeEntryChange(db, user, change) {
   await recordAudit(db, user, { recordType: 'time_entry', ...change });
   const entry = change.oldValues ?? change.newValues;
   for (const { siteId } of [entry, ...(await queries.selectLatestTimeEntries(db, entry.userId))]) {
     logRecordChanges(db, siteId, 'staff', [entry.userId]);
   }
   logUserChange(db, entry.userId);
+  await resolveAlertIfStaffed(db, entry.siteId);
+}
+
+/** Puts `entry` on the review list when it belongs to the supervisor who made the change. */
+export async function flagOwnChange(db, user, entry) {
+  if (entry.userId === user.id) await queries.addOwnChangeFlag(db, entry.id);
 }
 
 function requireReadAccess(user, userId) {
@@ -105,7 +112,7 @@ export async function createTimeEntry(db, user, id, { isDelayed, sentAt, ...fiel
       ? await sequenceDelayedEntry(db, receivedEntry)
       : await sequenceLiveEntry(db, receivedEntry, sentAt);
   await queries.insertTimeEntry(db, entry);
-  await recordTimeEntryAudit(db, user, { action: 'create', newValues: entry });
+  await recordTimeEntryChange(db, user, { action: 'create', newValues: entry });
 }
 
 export async function correctTimeEntry(db, user, id, { reason, ...edit }) {
@@ -117,7 +124,8 @@ export async function correctTimeEntry(db, user, id, { reason, ...edit }) {
   requireTimeBetween(at, isPaired ? { previous, next } : {});
 
   await queries.updateTimeEntryRow(db, { id, at, correctedBy: user.id, correctionReason: reason });
-  await recordTimeEntryAudit(db, user, {
+  await flagOwnChange(db, user, entry);
+  await recordTimeEntryChange(db, user, {
     action: 'update',
     oldValues: entry,
     newValues: { at },
@@ -127,6 +135,10 @@ export async function correctTimeEntry(db, user, id, { reason, ...edit }) {
 
 export async function deleteTimeEntry(db, user, id, { reason }) {
   const entry = requireSiteRecord(user, await queries.lockTimeEntry(db, id));
+  const { previous, next } = await queries.findAdjacentEntries(db, entry);
   await queries.deleteTimeEntryRow(db, id);
-  await recordTimeEntryAudit(db, user, { action: 'delete', oldValues: entry, reason });
+  // A deleted entry cannot be listed, so the rest of its shift or an adjacent shift takes the flag.
+  const adjacentEntry = entry.kind === 'in' ? (next ?? previous) : (previous ?? next);
+  if (adjacentEntry) await flagOwnChange(db, user, { ...adjacentEntry, userId: entry.userId });
+  await recordTimeEntryChange(db, user, { action: 'delete', oldValues: entry, reason });
 }

@@ -140,6 +140,8 @@ test.for([
   'createPatrolRoute',
   'startPatrol',
   'createTimeEntry',
+  'addShift',
+  'createStaffingRule',
   'createIncident',
   'uploadMedia',
   'createRollCall',

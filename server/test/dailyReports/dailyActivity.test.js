@@ -27,6 +27,7 @@ test("counts the guard's check-ins, patrols, incidents and minutes", async ({ gu
     incidentCount: 1,
     workedMinutes: 510,
     openShiftStartedAt: null,
+    openShiftMaxMinutes: null,
   });
 });
 
@@ -76,8 +77,26 @@ test('returns the counts, openShiftStartedAt and 0 minutes for an open shift', a
     checkInCount: 1,
     workedMinutes: 0,
     openShiftStartedAt: '2026-03-01T14:00:00.000Z',
+    openShiftMaxMinutes: 960,
   });
 });
+
+test('counts 0 minutes for an ended shift over its maximum', async ({ guard }) => {
+  await createShift(guard, '2026-03-01T22:00:00+08:00', '2026-03-02T20:13:00+08:00');
+
+  expect(await getActivity(guard, SUNDAY)).toMatchObject({ workedMinutes: 0 });
+});
+
+test.for([SUNDAY, MONDAY])(
+  "attributes work after a shift's maximum to its own date: %s has 1 check-in",
+  async (date, { guard }) => {
+    await createTimeEntry(guard, 'in', { at: '2026-03-01T22:00:00+08:00' });
+    await createWalkIn(guard, { checkInAt: '2026-03-02T05:00:00+08:00' });
+    await createWalkIn(guard, { checkInAt: '2026-03-02T21:00:00+08:00' });
+
+    expect(await getActivity(guard, date)).toMatchObject({ checkInCount: 1 });
+  }
+);
 
 test("returns a guard's activity to another site's admin", async ({
   guard,

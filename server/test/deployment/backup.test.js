@@ -7,11 +7,13 @@ import { promisify } from 'node:util';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
+import { staffingCheckJob } from '../../src/staffing/understaffedAlert.js';
 import { createTemporaryDatabase } from '../support/databases.js';
 import { getSuccessBody, PASSWORD, SITE_FIELDS } from '../support/fixtures.js';
 import { addIncidentPhoto, createIncident } from '../support/incidentFixtures.js';
 import { createOwnedDatabase } from '../support/ownedDatabase.js';
 import { runCommand, spawnServer } from '../support/serverProcess.js';
+import { createStaffingRule } from '../support/staffingFixtures.js';
 import { createClient, database, db } from '../support/testServer.js';
 import { createTimeEntry } from '../support/timeEntryFixtures.js';
 import { createAdminStaff, populateSite } from '../support/validRequests/index.js';
@@ -73,6 +75,16 @@ async function repeatObservations(user, siteId) {
   }
 }
 
+/** Fills the tables that only a rule's edit and the staffing check reach. */
+async function createStaffingShortfall(supervisor) {
+  const { id } = await createStaffingRule(supervisor, {
+    guardCount: 50,
+    validFrom: '2026-01-05T00:00:00Z',
+  });
+  await getSuccessBody(supervisor.patch(`/staffing-rules/${id}`, { guardCount: 60 }));
+  await staffingCheckJob.runJob({ db });
+}
+
 describe('a restored backup', () => {
   let admin;
 
@@ -81,6 +93,7 @@ describe('a restored backup', () => {
     admin = staff.admin;
     await populateSite(staff.site);
     await repeatObservations(admin, staff.site.id);
+    await createStaffingShortfall(admin);
     await getSuccessBody(admin.post('/visits', buildWalkIn(admin)).set('Idempotency-Key', 'key-1'));
     // No worker may add or run a job between the dump and the comparison.
     await db.query(`DELETE FROM pgboss.schedule`);

@@ -35,6 +35,14 @@ test('a shift without a clock-out has no end and no hours', async ({ guard, supe
   ]);
 });
 
+test('a shift over its maximum has no hours', async ({ guard, supervisor }) => {
+  await createShift(guard, MARCH_TIMESTAMP, '2026-03-03T07:13:00+08:00');
+
+  expect(await readCsvRows(supervisor, MARCH_QUERY)).toMatchObject([
+    { Status: 'Too long, not confirmed', 'Clocked out': '2026-03-03 07:13', Hours: '' },
+  ]);
+});
+
 test('the time clock CSV has the flags and the override reason', async ({ guard, supervisor }) => {
   await createTimeEntry(guard, 'in', {
     at: MARCH_TIMESTAMP,

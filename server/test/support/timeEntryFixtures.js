@@ -21,3 +21,22 @@ export async function listShifts(user, filter) {
   const page = await getSuccessBody(user.get('/shifts', { siteId: user.siteIds[0], ...filter }));
   return page.items;
 }
+
+/** Returns the IDs of the review items that have `cause`. */
+export async function listReviewIds(supervisor, cause) {
+  const { items } = await getSuccessBody(supervisor.get('/review-items'));
+  return items.filter(({ causes }) => causes.includes(cause)).map(({ id }) => id);
+}
+
+export function postEntryReview(supervisor, { id }, causes) {
+  return supervisor.post(`/review-items/${id}/review`, { recordType: 'time_entry', causes });
+}
+
+export function correctEntry(supervisor, { id }, at) {
+  return getSuccessBody(supervisor.patch(`/time-entries/${id}`, { at, reason: 'From the log' }));
+}
+
+export function postMissedShift(supervisor, user, times) {
+  const owner = { siteId: supervisor.siteIds[0], userId: user.id };
+  return supervisor.post('/shifts', { ...owner, reason: 'Phone was broken', ...times });
+}

@@ -7,7 +7,9 @@ import { expectFeedToFollow } from '../support/feedAssertions.js';
 import { countSiteRows, getSuccessBody } from '../support/fixtures.js';
 import { getDeliveryStatus, getEventTypes, selectJobs, test } from '../support/linkedSiteTest.js';
 import { createIdleRollCall } from '../support/rollCallFixtures.js';
+import { createStaffingRule } from '../support/staffingFixtures.js';
 import { database, db } from '../support/testServer.js';
+import { addMinutesToNow } from '../support/time.js';
 import { createWalkIn } from '../support/visitFixtures.js';
 
 const config = parseConfig({ DATABASE_URL: database.url, ACCESS_CONTROL_ALLOW_LOOPBACK: 'true' });
@@ -38,6 +40,11 @@ const CASES_BY_JOB_NAME = {
       job: { data: { alertId: alert.id, eventName: 'raised' } },
       expectEffect: () => expect(getEventTypes(receiver)).toEqual(['alert.raised']),
     };
+  },
+
+  async check_staffing({ site, supervisor }) {
+    await createStaffingRule(supervisor, { validFrom: addMinutesToNow(-20) });
+    return { expectEffect: async () => expect(await countSiteRows('alerts', site)).toBe(1) };
   },
 
   async resolve_idle_evacuations({ guard }) {

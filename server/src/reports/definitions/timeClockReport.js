@@ -12,7 +12,8 @@ import {
 
 const HOURS_SQL = 'worked_minutes / 60.0';
 const STATE_SQL = `
-  CASE WHEN is_open THEN 'open' WHEN ended_at IS NULL THEN 'missing_out' ELSE 'ended' END`;
+  CASE WHEN is_open THEN 'open' WHEN ended_at IS NULL THEN 'missing_out'
+    WHEN is_over_maximum THEN 'over_maximum' ELSE 'ended' END`;
 
 /** @param {string} entry The SQL alias of a time entry. */
 function buildEntryFields(entry, headerPrefix) {
@@ -64,7 +65,7 @@ export const timeClockReport = {
     date: formatDateSql('started_at'),
     guardId: 'shifts.user_id',
     exactHours: HOURS_SQL,
-    isFlagged: `in_entry.flags || out_entry.flags <> '{}'`,
+    isFlagged: `is_over_maximum OR in_entry.flags || out_entry.flags <> '{}'`,
   },
 
   summarizeRows(rows) {

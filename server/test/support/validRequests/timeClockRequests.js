@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { createTimeEntry } from '../timeEntryFixtures.js';
+import { createUser } from '../fixtures.js';
+import { buildStaffingRule, createStaffingRule } from '../staffingFixtures.js';
+import { createShift, createTimeEntry } from '../timeEntryFixtures.js';
 import {
   buildDatedListRequest,
   buildEmptyRequest,
@@ -16,6 +18,17 @@ const CORRECTION = { at: LATER_TIMESTAMP, reason: REASON };
 
 export function createClockIn({ guard }) {
   return createTimeEntry(guard, 'in', { at: TIMESTAMP });
+}
+
+/** It belongs to a new guard, because nobody can confirm their own shift. */
+async function createLongShift({ site }) {
+  const guard = await createUser('guard', [site]);
+  const { inEntry } = await createShift(guard, TIMESTAMP, '2026-03-02T06:00:00Z');
+  return inEntry;
+}
+
+function createSiteRule({ supervisor }) {
+  return createStaffingRule(supervisor);
 }
 
 function buildGuardListRequest(staff) {
@@ -48,4 +61,23 @@ export const timeClockRequests = {
   listShiftTotals: (staff) => buildListRequest(staff, DATE_RANGE),
   getEntryShift: defineRecordRequest(createClockIn),
   closeShift: defineRecordRequest(createClockIn, { body: CORRECTION }),
+  addShift: ({ site, guard }) => ({
+    body: {
+      id: randomUUID(),
+      siteId: site.id,
+      userId: guard.id,
+      startedAt: TIMESTAMP,
+      endedAt: LATER_TIMESTAMP,
+      reason: REASON,
+    },
+  }),
+  confirmShift: defineRecordRequest(createLongShift, { body: { durationMinutes: 1200 } }),
+
+  listStaffingRules: buildListRequest,
+  createStaffingRule: ({ site }) => ({ body: { id: randomUUID(), ...buildStaffingRule(site.id) } }),
+  getStaffingRule: defineRecordRequest(createSiteRule),
+  updateStaffingRule: defineRecordRequest(createSiteRule, {
+    body: { guardCount: 2, weekdays: [6, 7], startTime: '19:00', endTime: '07:00' },
+  }),
+  deleteStaffingRule: defineRecordRequest(createSiteRule),
 };
