@@ -1,5 +1,5 @@
 import { buildVisitSearchText, normalizeSearchText } from '@gatebook/domain/search';
-import { getVisitTimestamp } from '@gatebook/domain/visits';
+import { getVisitTimestamp, isListedOldestFirst } from '@gatebook/domain/visits';
 
 import { defineFeedCollection } from './collections';
 import { createRecordQuery } from './recordQuery';
@@ -12,15 +12,31 @@ const SEARCH_RANKS = { on_site: 2, expected: 1, completed: 0, cancelled: 0 };
 
 const compareOldestFirst = compareAscending(getVisitTimestamp);
 const compareNewestFirst = compareDescending(getVisitTimestamp);
+const compareLatestDepartureFirst = compareDescending((visit) => visit.checkOutAt);
 const getVisitTimeMs = memoizeByIdentity((visit) => Date.parse(getVisitTimestamp(visit)));
 const getSearchText = memoizeByIdentity(buildVisitSearchText);
 
 export const visitCollection = defineFeedCollection('visits');
 
-/** @param {{status?: string, visitorId?: string, from?: string, to?: string}} filter */
+function createVisitDateFilter({ from, to, order }, timezone) {
+  const isFromStart = createDateRangeFilter({ from }, timezone);
+  const isUntilEnd = createDateRangeFilter({ to }, timezone);
+  return function isInDateRange(visit) {
+    const startAt = getVisitTimestamp(visit);
+    const endAt = order === 'departure' ? visit.checkOutAt : startAt;
+    return isUntilEnd(startAt) && isFromStart(endAt);
+  };
+}
+
+function getVisitComparator({ status, order }) {
+  if (order === 'departure') return compareLatestDepartureFirst;
+  return isListedOldestFirst({ status, order }) ? compareOldestFirst : compareNewestFirst;
+}
+
+/** @param {{status?, visitorId?, from?, to?, order?}} filter The parameters of `GET /visits`. */
 export function createVisitListQuery(site, filter) {
-  const { status, visitorId, from } = filter;
-  const isInDateRange = from ? createDateRangeFilter(filter, site.timezone) : () => true;
+  const { status, visitorId } = filter;
+  const isInDateRange = createVisitDateFilter(filter, site.timezone);
   return {
     key: JSON.stringify(filter),
     siteId: site.id,
@@ -29,9 +45,8 @@ export function createVisitListQuery(site, filter) {
     matchesRecord: (visit) =>
       (!status || visit.status === status) &&
       (!visitorId || visit.visitorId === visitorId) &&
-      isInDateRange(getVisitTimestamp(visit)),
-    compareRecords:
-      status === 'on_site' || status === 'expected' ? compareOldestFirst : compareNewestFirst,
+      isInDateRange(visit),
+    compareRecords: getVisitComparator(filter),
   };
 }
 

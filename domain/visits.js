@@ -63,6 +63,11 @@ export function getVisitTimestamp(visit) {
   return visit.checkInAt ?? visit.scheduledAt ?? visit.createdAt;
 }
 
+/** Without an `order`, open visits are listed oldest first, and any other selection newest first. */
+export function isListedOldestFirst({ status, order }) {
+  return !order && (status === 'on_site' || status === 'expected');
+}
+
 /** Returns the fields that a check-out sets. `parkingRule` is null when none applies. */
 export function calculateCheckOut(visit, requestedCheckOutAt, parkingRule) {
   const checkOutAt = clampEndTime(visit.checkInAt, requestedCheckOutAt);

@@ -124,7 +124,7 @@ test("a changed name in a correction does not modify the booking's visitor", asy
   await app.pressButton('New booking');
   await app.fillFields({ Name: 'no' });
   await app.getCard('Noemí Díaz').click();
-  await app.fillFields({ Time: '11:30', 'Booking code': 'K7M2QD' });
+  await app.fillFields({ Time: '23:59', 'Booking code': 'K7M2QD' });
   await app.pressButton('Save booking');
   await expect(app.getText('Booking saved · waiting to send')).toBeVisible();
   await app.setAirplaneMode(false);

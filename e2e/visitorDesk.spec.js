@@ -122,12 +122,12 @@ test("a booking's time is read in the site's timezone", async ({ app, site, guar
   await app.signIn(guard);
   await app.pressButton('New booking');
 
-  await app.fillFields({ ...WALK_IN_FIELDS, Time: '1430' });
+  await app.fillFields({ ...WALK_IN_FIELDS, Time: '2359' });
   await app.pressButton('Save booking');
 
   await expect(app.getText('Expected')).toBeVisible();
   const [{ scheduledAt }] = await listVisits(guard);
-  expect(DateTime.fromISO(scheduledAt, { zone: site.timezone }).toISO()).toContain('T14:30:00');
+  expect(DateTime.fromISO(scheduledAt, { zone: site.timezone }).toISO()).toContain('T23:59:00');
 });
 
 test('a tablet shows the list and the visit side by side', async ({

@@ -22,8 +22,8 @@ export function createFeedbackStore() {
     store.setState({ message: null });
   }
 
-  function answerConfirmation(isConfirmed) {
-    store.getState().confirmation?.resolve(isConfirmed);
+  function answerConfirmation(answer) {
+    store.getState().confirmation?.resolve(answer);
     store.setState({ confirmation: null });
   }
 
@@ -31,7 +31,8 @@ export function createFeedbackStore() {
    * @param {{title: string, highlight?: string, message?: string, confirmLabel: string,
    *   cancelLabel?: string, isDestructive?: boolean, hasInputDelay?: boolean}} options With
    *   `hasInputDelay`, the second press of a double tap cannot confirm.
-   * @returns {Promise<boolean>} Whether the user confirmed.
+   * @param {{label: string, value: unknown}[]} [options.choices] Replace the confirm button.
+   * @returns {Promise<unknown>} False on cancel, and otherwise true or the chosen `value`.
    */
   function requestConfirmation(options) {
     answerConfirmation(false);

@@ -33,11 +33,11 @@ export function combineDateAndTime(date, time, timezone) {
   return parseDate(`${date}T${time}`, getCachedZone(timezone)).toUTC().toISO();
 }
 
-/** Returns a predicate: whether a timestamp is on one of the inclusive dates `from` to `to`. */
+/** Returns a predicate: whether a timestamp is within the inclusive, optional `from` and `to`. */
 export function createDateRangeFilter({ from, to }, timezone) {
-  const startAt = combineDateAndTime(from, '00:00', timezone);
-  const endAt = combineDateAndTime(addDays(to, 1), '00:00', timezone);
-  return (timestamp) => timestamp >= startAt && timestamp < endAt;
+  const startAt = from && combineDateAndTime(from, '00:00', timezone);
+  const endAt = to && combineDateAndTime(addDays(to, 1), '00:00', timezone);
+  return (timestamp) => (!from || timestamp >= startAt) && (!to || timestamp < endAt);
 }
 
 /** Whether a clock change skips `time` on `date`. */

@@ -20,6 +20,7 @@ export default function ConfirmDialog() {
 
   if (!confirmation) return null;
   const {
+    choices,
     confirmLabel,
     cancelLabel = 'Cancel',
     isDestructive,
@@ -28,18 +29,35 @@ export default function ConfirmDialog() {
     message,
   } = confirmation;
   const cancelRequest = () => feedback.answerConfirmation(false);
+  const cancelButton = (
+    <ActionButton label={cancelLabel} variant="secondary" onPress={cancelRequest} />
+  );
+
+  function renderAnswerButton({ label, value }) {
+    return (
+      <ActionButton
+        key={label}
+        label={label}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        disabled={isInputDelayed}
+        onPress={() => feedback.answerConfirmation(value)}
+      />
+    );
+  }
 
   return (
     <DialogFrame title={title} highlight={highlight} message={message} onClose={cancelRequest}>
-      <ButtonRow>
-        <ActionButton label={cancelLabel} variant="secondary" onPress={cancelRequest} />
-        <ActionButton
-          label={confirmLabel}
-          variant={isDestructive ? 'destructive' : 'primary'}
-          disabled={isInputDelayed}
-          onPress={() => feedback.answerConfirmation(true)}
-        />
-      </ButtonRow>
+      {choices ? (
+        <>
+          <ButtonRow>{choices.map(renderAnswerButton)}</ButtonRow>
+          {cancelButton}
+        </>
+      ) : (
+        <ButtonRow>
+          {cancelButton}
+          {renderAnswerButton({ label: confirmLabel, value: true })}
+        </ButtonRow>
+      )}
     </DialogFrame>
   );
 }

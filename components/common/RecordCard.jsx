@@ -11,6 +11,7 @@ import { colors, spacing } from '../../theme';
  *
  * @param {string} props.title
  * @param {string} [props.subtitle]
+ * @param {string} [props.caption] A second line of details.
  * @param {object[]} [props.badges] The props of each StatusBadge.
  * @param {string} [props.figure] A value in bold on the right, such as a time or a fee.
  * @param {string} [props.figureCaption]
@@ -21,6 +22,7 @@ import { colors, spacing } from '../../theme';
 export default function RecordCard({
   title,
   subtitle,
+  caption,
   badges = [],
   figure,
   figureCaption,
@@ -28,7 +30,7 @@ export default function RecordCard({
   isSelected = false,
   onPress,
 }) {
-  const label = [title, subtitle, ...badges.map(getBadgeText), figureCaption, figure]
+  const label = [title, subtitle, caption, ...badges.map(getBadgeText), figureCaption, figure]
     .filter(Boolean)
     .join(', ');
   return (
@@ -42,6 +44,11 @@ export default function RecordCard({
           {Boolean(subtitle) && (
             <AppText variant="secondary" numberOfLines={2}>
               {subtitle}
+            </AppText>
+          )}
+          {Boolean(caption) && (
+            <AppText variant="secondary" numberOfLines={2}>
+              {caption}
             </AppText>
           )}
           {badges.length > 0 && (

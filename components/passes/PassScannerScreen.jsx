@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import ScannedVisitCard from './ScannedVisitCard';
 import { usePassLookup } from './usePassLookup';
 import { useServices, useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
@@ -30,6 +31,7 @@ export default function PassScannerScreen({ navigation }) {
   const getPassVisit = usePassLookup();
   const checkOutVisit = useCheckOut();
   const [notice, setNotice] = useState(IDLE_NOTICE);
+  const [scannedVisit, setScannedVisit] = useState(null);
 
   function showScanError(text) {
     haptics.playError();
@@ -44,6 +46,7 @@ export default function PassScannerScreen({ navigation }) {
 
   async function openVisit(visit) {
     const { fullName } = visit.visitor;
+    setScannedVisit(visit);
     if (visit.status === 'cancelled') {
       showScanError(`The booking for ${fullName} was cancelled`);
     } else if (visit.status === 'completed') {
@@ -61,6 +64,7 @@ export default function PassScannerScreen({ navigation }) {
 
   const [handleScan] = useCommand(async (qrValue) => {
     setNotice(LOOKUP_NOTICE);
+    setScannedVisit(null);
     try {
       const visit = await getPassVisit(qrValue);
       // The screen can lose focus while the lookup is pending.
@@ -76,6 +80,7 @@ export default function PassScannerScreen({ navigation }) {
       <QrScanner
         onScan={handleScan}
         permissionHint="Allow the camera to scan passes and badges, or go back and use Search.">
+        {scannedVisit && <ScannedVisitCard scannedVisit={scannedVisit} />}
         <Notice {...notice} />
         <ButtonRow>
           <ActionButton

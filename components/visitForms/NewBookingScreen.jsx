@@ -1,5 +1,6 @@
 import VisitFields from './VisitFields';
 import { useNewVisit } from './useNewVisit';
+import { useScheduleConfirmation } from './useScheduleConfirmation';
 import { createBookingFormSchema } from './visitFormSchemas';
 import { getBookingFields, getBookingFormValues } from './visitFormValues';
 import { useStores } from '../../contexts/storesContext';
@@ -11,11 +12,17 @@ export default function NewBookingScreen({ navigation }) {
   const { feedback } = useStores();
   const siteTime = useSiteTime();
   const { initialVisit, visitId, createVisit } = useNewVisit();
+  const confirmSchedule = useScheduleConfirmation();
   const form = useValidatedForm({
     schema: createBookingFormSchema(siteTime.timezone),
     defaultValues: getBookingFormValues(initialVisit, siteTime),
-    onSubmit: (values) =>
-      createVisit({ ...getBookingFields(values, siteTime.timezone), status: 'expected' }),
+    confirmSubmit: () => confirmSchedule(form.methods.getValues()),
+    onSubmit: (values, scheduledAt) =>
+      createVisit({
+        ...getBookingFields(values, siteTime.timezone),
+        scheduledAt,
+        status: 'expected',
+      }),
     onSuccess(actionResult) {
       feedback.showSuccessMessage('Booking saved', actionResult);
       navigation.replace('VisitDetail', { visitId });

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 
-import AllBookings from './AllBookings';
+import BookingList from './BookingList';
 import VisitList from './VisitList';
 import { useTodaysBookings } from './useVisits';
+import { useSiteTime } from '../../hooks/useSiteTime';
+import { addDays } from '../../utils/dates';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
 import IconButton from '../common/IconButton';
@@ -11,8 +13,14 @@ import ScreenFooter from '../common/ScreenFooter';
 import SegmentedControl from '../common/SegmentedControl';
 import Toolbar from '../common/Toolbar';
 
+const NO_SHOWS_EMPTY_STATE = {
+  title: 'No missed bookings',
+  hint: 'A booking appears here when its day ends without a check-in.',
+};
+
 export default function BookingsScreen({ navigation }) {
   const [scope, setScope] = useState('today');
+  const { today } = useSiteTime();
   const todaysBookings = useTodaysBookings();
   const listProps = {
     onSelectVisit: (visit) => navigation.navigate('CheckIn', { visit }),
@@ -42,15 +50,23 @@ export default function BookingsScreen({ navigation }) {
       }>
       <Toolbar>
         <SegmentedControl
-          options={{ today: `Today (${todaysBookings.items.length})`, all: 'All dates' }}
+          options={{
+            today: `Today (${todaysBookings.items.length})`,
+            all: 'All dates',
+            noShows: 'No-shows',
+          }}
           value={scope}
           onChange={setScope}
         />
       </Toolbar>
-      {scope === 'today' ? (
-        <VisitList result={todaysBookings} {...listProps} />
-      ) : (
-        <AllBookings {...listProps} />
+      {scope === 'today' && <VisitList result={todaysBookings} {...listProps} />}
+      {scope === 'all' && <BookingList filter={{ from: today }} {...listProps} />}
+      {scope === 'noShows' && (
+        <BookingList
+          filter={{ to: addDays(today, -1), order: 'newest' }}
+          {...listProps}
+          emptyState={NO_SHOWS_EMPTY_STATE}
+        />
       )}
       <ScreenFooter>
         <ButtonRow>

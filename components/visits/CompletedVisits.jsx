@@ -12,7 +12,7 @@ export default function CompletedVisits({ selection }) {
   const [range, setRange] = useDateRange();
   return (
     <VisitList
-      result={useVisitList({ status: 'completed', ...range })}
+      result={useVisitList({ status: 'completed', order: 'departure', ...range })}
       header={<DateRangeField range={range} onChange={setRange} />}
       emptyState={EMPTY_STATE}
       {...selection}

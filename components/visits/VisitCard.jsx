@@ -21,8 +21,9 @@ export default function VisitCard({ visit, showsSchedule = false, isSelected, on
           ? `Booked for ${siteTime.formatTimestamp(visit.scheduledAt)}`
           : purposeOrDestination
       )}
+      caption={visit.status === 'on_site' && joinParts(visit.visitor.company, visit.vehicle?.plate)}
       badges={[getVisitBadge(visit), ...arrivalBadges]}
-      {...getTimeFigureProps(getVisitTimestamp(visit), siteTime)}
+      {...getTimeFigureProps(visit.checkOutAt ?? getVisitTimestamp(visit), siteTime)}
       isSelected={isSelected}
       onPress={onPress}
     />

@@ -12,12 +12,12 @@ export function useVisit(visitId) {
   return useQuery(useMemo(() => createVisitQuery(site, visitId), [site, visitId]));
 }
 
-export function useVisitList({ status, visitorId, from, to }) {
+export function useVisitList({ status, visitorId, from, to, order }) {
   const { site } = useSession();
   return useQuery(
     useMemo(
-      () => createVisitListQuery(site, { status, visitorId, from, to }),
-      [site, status, visitorId, from, to]
+      () => createVisitListQuery(site, { status, visitorId, from, to, order }),
+      [site, status, visitorId, from, to, order]
     )
   );
 }

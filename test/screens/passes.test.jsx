@@ -10,6 +10,7 @@ import {
   buildWalkIn,
   SAMPLE_CAR,
 } from '../../dev/sampleData/visitBuilders';
+import { formatTime } from '../../utils/dates';
 import {
   createTestSite,
   pressButton,
@@ -66,6 +67,30 @@ describe('the scanner', () => {
 
     expect(await screen.findByText('Kofi Mensah checked in')).toBeOnTheScreen();
     expect(await screen.findByText('Point the camera at a pass or badge')).toBeOnTheScreen();
+  });
+
+  test('offers the badge after a check-in', async () => {
+    const booking = await createBooking();
+    await openScanner();
+    await scanPass(booking);
+    await screen.findByLabelText('Destination');
+
+    await pressButton('Check in');
+
+    expect(await screen.findByRole('button', { name: 'Print badge' })).toBeOnTheScreen();
+  });
+
+  test('shows the check-in time at a second scan', async () => {
+    const visit = await createWalkIn({ checkInAt: addMinutesToNow(-10) });
+    await openScanner();
+    await scanPass(visit);
+
+    await pressDialogButton('Check out Noemí Díaz?', 'Cancel');
+
+    const time = formatTime(visit.checkInAt, site.timezone);
+    expect(
+      await screen.findByText(new RegExp(`^Noemí Díaz, on site since .*${time}$`))
+    ).toBeOnTheScreen();
   });
 
   test('opens no check-out dialog for a pass within the rescan timeout', async () => {

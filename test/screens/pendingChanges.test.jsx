@@ -75,7 +75,7 @@ test('a rejected cancellation is listed under "Not sent"', async () => {
 test('a rejected booking is corrected in its prefilled form', async () => {
   await pressButton('Check in');
   await pressButton('New booking');
-  await fillFields({ ...WALK_IN_FIELDS, Time: '9:30', 'Booking code': 'K7M2QD' });
+  await fillFields({ ...WALK_IN_FIELDS, Time: '23:59', 'Booking code': 'K7M2QD' });
   await pressButton('Save booking');
   await screen.findByText('Booking saved · waiting to send');
   restoreConnection(fixture.server, services);

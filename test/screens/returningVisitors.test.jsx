@@ -151,7 +151,7 @@ test('suggests the visitor of a pending walk-in', async () => {
 test('New booking reuses the selected visitor', async () => {
   await pressButton('Check in');
   await pressButton('New booking');
-  await selectSuggestion({ Time: '9:30', Name: 'no' });
+  await selectSuggestion({ Time: '23:59', Name: 'no' });
 
   await pressButton('Save booking');
 

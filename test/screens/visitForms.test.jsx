@@ -130,7 +130,7 @@ describe('New booking', () => {
     await renderSignedIn(server, guard);
     await pressButton('Check in');
     await pressButton('New booking');
-    await fillFields({ ...WALK_IN_FIELDS, Time: '9:30', 'Booking code': 'k7m2qd' });
+    await fillFields({ ...WALK_IN_FIELDS, Time: '23:59', 'Booking code': 'k7m2qd' });
 
     await pressButton('Save booking');
 

@@ -156,7 +156,7 @@ describe('Completed', () => {
       '/visits',
       buildWalkIn(site, 'Ana Ruiz', { checkInAt: addMinutesToNow(-3 * 1440) })
     );
-    await guard.post(`/visits/${visit.id}/check-out`);
+    await guard.post(`/visits/${visit.id}/check-out`, { checkOutAt: addMinutesToNow(-2 * 1440) });
     await renderSignedIn(server, guard);
     await pressLabel('Visits');
     await pressLabel('Completed');

@@ -98,6 +98,10 @@ export const listVisitsSchema = z.object({
     .optional(),
   status: z.enum(VISIT_STATUSES, 'Choose a visit status').optional(),
   visitorId: idSchema.optional(),
+  order: z.enum(['newest', 'departure'], 'Choose newest or departure').optional().meta({
+    description:
+      '`departure` lists completed visits by latest check-out, and matches the dates with any part of the stay. By default, open visits are listed oldest first and others newest first.',
+  }),
   ...dateRangeShape,
   ...createPageShape({
     timestamp: cursorTimestampSchema,

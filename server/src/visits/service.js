@@ -71,12 +71,15 @@ export async function getVisit(db, user, id) {
 }
 
 export async function listVisits(db, query) {
+  if (query.q && query.order) {
+    throw new ApiError('invalid_input', { field: 'order', message: 'A search has its own order' });
+  }
   // Search order depends on the current time, so later pages reuse that of the first page.
   const firstPageAt = query.q ? (query.cursor?.firstPageAt ?? new Date()) : undefined;
   const filter = { ...query, ...(await resolveDateRange(db, query)), firstPageAt };
   const rows = query.q ? await searchVisits(db, filter) : await queries.selectVisits(db, filter);
   return buildPage(rows, query.limit, (visit) => ({
-    timestamp: getVisitTimestamp(visit),
+    timestamp: query.order === 'departure' ? visit.checkOutAt : getVisitTimestamp(visit),
     id: visit.id,
     status: visit.status,
     firstPageAt,

@@ -39,6 +39,47 @@ describe('GET /visits', () => {
     expect(names).toEqual(['Third', 'Second', 'First']);
   });
 
+  describe('in departure order', () => {
+    async function createStays(guard) {
+      const stays = [
+        ['Long stay', '2026-02-10T04:00:00Z', '2026-03-01T06:00:00Z'],
+        ['Earlier', '2026-02-27T04:00:00Z', '2026-02-27T05:00:00Z'],
+        ['Short stay', '2026-03-01T04:00:00Z', '2026-03-01T05:00:00Z'],
+        ['Later', '2026-03-03T04:00:00Z', '2026-03-03T05:00:00Z'],
+      ];
+      for (const [name, checkInAt, checkOutAt] of stays) {
+        const { id } = await createWalkIn(guard, { visitor: buildVisitor(name), checkInAt });
+        await guard.post(`/visits/${id}/check-out`, { checkOutAt });
+      }
+    }
+
+    test('paginates by descending checkOutAt', async ({ guard }) => {
+      await createStays(guard);
+
+      const names = await listVisitorNames(guard, { order: 'departure', limit: 2 });
+
+      expect(names).toEqual(['Later', 'Long stay', 'Short stay', 'Earlier']);
+    });
+
+    test('includes a stay that began before the range', async ({ guard }) => {
+      await createStays(guard);
+
+      const query = { order: 'departure', from: '2026-03-01', to: '2026-03-01' };
+
+      expect(await listVisitorNames(guard, query)).toEqual(['Long stay', 'Short stay']);
+    });
+  });
+
+  test('paginates bookings by descending scheduledAt in newest order', async ({ guard }) => {
+    for (const [name, scheduledAt] of Object.entries(CHECK_IN_TIMES)) {
+      await createBooking(guard, { visitor: buildVisitor(name), scheduledAt });
+    }
+
+    const names = await listVisitorNames(guard, { status: 'expected', order: 'newest', limit: 2 });
+
+    expect(names).toEqual(['Third', 'Second', 'First']);
+  });
+
   test("interprets from and to as dates in the site's timezone", async ({ guard }) => {
     await createVisitsAt(createWalkIn, guard, {
       Before: '2026-02-28T23:59:59+08:00',
