@@ -76,6 +76,12 @@ export function recordAudit(db, actor, change) {
   return insertAuditRows(db, [buildAuditRow(actor, change)]);
 }
 
+/** `recordAudit` for many `changes`, in one statement. */
+export function recordAudits(db, actor, changes) {
+  const auditRows = changes.map((change) => buildAuditRow(actor, change));
+  return insertAuditRows(db, auditRows);
+}
+
 export function recordCreationAudits(db, actor, recordType, records) {
   const buildRow = (newValues) => buildAuditRow(actor, { recordType, action: 'create', newValues });
   return insertAuditRows(db, records.map(buildRow));

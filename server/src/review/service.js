@@ -1,13 +1,26 @@
-import { recordAudit } from '../audit/recordAudit.js';
+import { recordAudit, recordAudits } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
 import * as queries from './queries.js';
 
+function getListedSiteIds(user, { siteId }) {
+  return siteId ? [siteId] : user.siteIds;
+}
+
 export async function listReviewItems(db, user, query) {
-  const siteIds = query.siteId ? [query.siteId] : user.siteIds;
-  const rows = await queries.selectReviewItems(db, { ...query, siteIds });
-  return buildPage(rows, query.limit, ({ occurredAt, id }) => ({ timestamp: occurredAt, id }));
+  const selectItems =
+    query.order === 'priority' ? queries.selectItemsByPriority : queries.selectNewestItems;
+  const rows = await selectItems(db, { ...query, siteIds: getListedSiteIds(user, query) });
+  return buildPage(rows, query.limit, ({ priority, occurredAt, id }) => ({
+    priority,
+    timestamp: occurredAt,
+    id,
+  }));
+}
+
+export async function listReviewCounts(db, user, query) {
+  return { items: await queries.countItemsByCauses(db, getListedSiteIds(user, query)) };
 }
 
 /**
@@ -55,4 +68,21 @@ export async function markReviewed(db, user, id, { recordType, causes }) {
     oldValues: record,
     newValues: { reviewedCauses },
   });
+}
+
+/** Skips an ID that is not listed for `cause` at the user's sites, such as a deleted record's. */
+export async function markCauseReviewed(db, user, _id, { cause, ids }) {
+  for (const recordType of queries.RECORD_TYPES) {
+    const lockedIds = await queries.lockSiteRecords(db, recordType, { ids, siteIds: user.siteIds });
+    if (lockedIds.length === 0) continue;
+
+    const records = await queries.appendReviewedCause(db, recordType, lockedIds, cause);
+    const changes = records.map(({ reviewedCauses, ...record }) => ({
+      recordType,
+      action: 'review',
+      oldValues: { ...record, reviewedCauses: reviewedCauses.slice(0, -1) },
+      newValues: { reviewedCauses },
+    }));
+    await recordAudits(db, user, changes);
+  }
 }

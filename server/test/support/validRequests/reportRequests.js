@@ -49,8 +49,15 @@ export const reportRequests = {
     query: { type: 'visit', format: 'csv', siteId: site.id, ...DATE_RANGE },
   }),
 
-  listReviewItems: buildListRequest,
+  listReviewItems: (staff) =>
+    buildListRequest(staff, { order: 'priority', recordType: 'incident', cause: 'high' }),
   'listReviewItems (no siteId)': buildEmptyRequest,
+  listReviewCounts: ({ site }) => ({ query: { siteId: site.id } }),
+  'listReviewCounts (no siteId)': buildEmptyRequest,
+  async markCauseReviewed(staff) {
+    const { id } = await createIncident(staff);
+    return { body: { cause: 'high', ids: [id] } };
+  },
   markReviewed: defineRecordRequest(createIncident, {
     body: { recordType: 'incident', causes: ['high'] },
   }),
