@@ -106,6 +106,8 @@ export function useQuery(query, { debounceMs = 0, isPolled = false } = {}) {
     error,
     hasNextPage: Boolean(nextCursor) && !error,
     loadNextPage: () => loadPage({ cursor: nextCursor }),
+    /** Call it after a write: a request in flight can precede that write. */
+    reloadQuery: () => loadPage({ needsNewRequest: true }),
     refreshQuery: () => Promise.all([sync.syncWithServer(), loadPage()]),
   };
 }

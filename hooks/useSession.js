@@ -3,10 +3,20 @@ import { useStore } from 'zustand';
 import { useStores } from '../contexts/storesContext';
 import { selectSite } from '../stores/sessionStore';
 
-/** `user` is null while signed out or locked, and `site` is null until one is selected. */
+/**
+ * `user` is null while signed out or locked, and `site` is null until one is selected. On a screen
+ * that was opened for a site, `site` is that one. See ViewedSiteScope.
+ */
 export function useSession() {
   const state = useStore(useStores().session);
   return { user: state.user, sites: state.sites, site: selectSite(state), hasPin: state.hasPin };
+}
+
+/** The site that the screen was opened for. Null when there is none, or the user has no other. */
+export function useViewedSite() {
+  const { viewedSiteId } = useStores();
+  const { site, sites } = useSession();
+  return viewedSiteId && sites.length > 1 ? site : null;
 }
 
 /** The users who can open the device with a PIN, except the active one. */

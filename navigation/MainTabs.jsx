@@ -8,6 +8,7 @@ import Icon from '../components/common/Icon';
 import VisitorDeskScreen from '../components/home/VisitorDeskScreen';
 import MoreScreen from '../components/more/MoreScreen';
 import PatrolScreen from '../components/patrol/PatrolScreen';
+import { useReviewCounts } from '../components/review/useReviewCounts';
 import { colors, fonts, sizes } from '../theme';
 
 const Tabs = createBottomTabNavigator();
@@ -16,6 +17,7 @@ const TAB_ICONS = { Home: 'home', Visits: 'people', Patrol: 'shield-checkmark', 
 
 export default function MainTabs() {
   const insets = useSafeAreaInsets();
+  useReviewCounts();
   useTemporaryPasswordPrompt();
 
   function getScreenOptions({ route }) {

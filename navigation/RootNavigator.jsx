@@ -1,9 +1,9 @@
 import { hasRole } from '@gatebook/domain/roles';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useCallback, useState } from 'react';
 
 import MainTabs from './MainTabs';
+import ViewedSiteScope from './ViewedSiteScope';
 import { stackScreens } from './screens';
 import NoSiteScreen from '../components/auth/NoSiteScreen';
 import SignInScreen from '../components/auth/SignInScreen';
@@ -12,7 +12,6 @@ import StorageLoadScreen from '../components/auth/StorageLoadScreen';
 import SwitchUserScreen from '../components/auth/SwitchUserScreen';
 import { navigationRef } from '../components/common/navigationRef';
 import EmergencyScreen from '../components/emergency/EmergencyScreen';
-import { SiteSwitchContext } from '../components/review/siteSwitchContext';
 import SessionScope from '../contexts/SessionScope';
 import { useLoadStatus, useStores } from '../contexts/storesContext';
 import { useLockedUsers, useSession } from '../hooks/useSession';
@@ -30,7 +29,7 @@ const SWITCH_USER_SCREEN = { name: 'SwitchUser', component: SwitchUserScreen };
 const EMERGENCY_SCREEN = { name: 'Emergency', component: EmergencyScreen };
 
 function getFirstScreen(site, sites) {
-  if (site) return { name: 'Main', component: MainTabs };
+  if (site) return { name: 'Main', component: MainTabs, usesSelectedSite: true };
   if (sites.length > 0) return { name: 'SitePicker', component: SitePickerScreen };
   return { name: 'NoSite', component: NoSiteScreen };
 }
@@ -45,21 +44,22 @@ function getAvailableScreens({ user, site, sites }, hasLockedUsers) {
   return [getFirstScreen(site, sites), ...stackScreens.filter(isAvailable)];
 }
 
+function renderScreenLayout({ children }) {
+  return <ViewedSiteScope>{children}</ViewedSiteScope>;
+}
+
+function renderScreen({ name, component, usesSelectedSite }) {
+  const initialParams = usesSelectedSite ? { viewedSiteId: null } : undefined;
+  return (
+    <Stack.Screen key={name} name={name} component={component} initialParams={initialParams} />
+  );
+}
+
 export default function RootNavigator() {
   const { loadStatus } = useLoadStatus();
   const session = useSession();
   const hasLockedUsers = useLockedUsers().length > 0;
   const { idleLock } = useStores();
-  const { switchSite } = useStores().session;
-  const [initialState, setInitialState] = useState();
-
-  const switchSiteAndOpen = useCallback(
-    (siteId, routes) => {
-      setInitialState({ routes });
-      switchSite(siteId);
-    },
-    [switchSite]
-  );
 
   if (loadStatus !== 'loaded') return <StorageLoadScreen />;
 
@@ -68,19 +68,13 @@ export default function RootNavigator() {
     <SessionScope key={`${session.user?.id}/${session.site?.id}`}>
       <NavigationContainer
         ref={navigationRef}
-        initialState={initialState}
-        onReady={() => setInitialState(undefined)}
         // A screen reader's activation is not a touch.
         onStateChange={idleLock.recordActivity}
         theme={NAVIGATION_THEME}
         documentTitle={{ enabled: false }}>
-        <SiteSwitchContext value={switchSiteAndOpen}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {getAvailableScreens(session, hasLockedUsers).map(({ name, component }) => (
-              <Stack.Screen key={name} name={name} component={component} />
-            ))}
-          </Stack.Navigator>
-        </SiteSwitchContext>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+          {getAvailableScreens(session, hasLockedUsers).map(renderScreen)}
+        </Stack.Navigator>
       </NavigationContainer>
     </SessionScope>
   );

@@ -67,12 +67,26 @@ export function createFormDraftStore({
     return queue.getState().actions.some((action) => action.draftId === draftId);
   }
 
-  /** A draft that one form has open is not offered to a second, which could submit it again. */
-  function listResumableDrafts() {
-    const { user, siteId } = session.getState();
-    return [...draftsById.values()]
-      .filter((draft) => draft.userId === user?.id && draft.siteId === siteId)
-      .filter((draft) => shouldPersist(draft) && !openDraftIds.has(draft.id));
+  /** The methods that depend on the user and the site of `siteSession`. */
+  function createSessionMethods(siteSession) {
+    /** A draft that one form has open is not offered to a second, which could submit it again. */
+    function listResumableDrafts() {
+      const { user, siteId } = siteSession.getState();
+      return [...draftsById.values()]
+        .filter((draft) => draft.userId === user?.id && draft.siteId === siteId)
+        .filter((draft) => shouldPersist(draft) && !openDraftIds.has(draft.id));
+    }
+
+    return {
+      listResumableDrafts,
+      findDraft: (formKey) => listResumableDrafts().find((draft) => draft.formKey === formKey),
+
+      /** @param {Pick<FormDraft, 'formKey' | 'route' | 'label' | 'context' | 'defaultValues'>} fields */
+      buildDraft(fields) {
+        const { user, siteId } = siteSession.getState();
+        return { ...fields, id: createId(), userId: user.id, siteId, values: fields.defaultValues };
+      },
+    };
   }
 
   /** Writes the current state, so the keystrokes during one write share the next. */
@@ -155,22 +169,14 @@ export function createFormDraftStore({
   return {
     updateDraft,
     deleteDraft,
-    listResumableDrafts,
+    createSessionMethods,
+    ...createSessionMethods(session),
 
     /** Call it after `queue.loadActions`. An unreadable draft stays in storage. */
     async loadDrafts() {
       const storageKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
       const results = await Promise.allSettled(storageKeys.map(loadDraft));
       return { hasUnreadableDrafts: results.some(({ status }) => status === 'rejected') };
-    },
-
-    /** The signed-in user's draft for `formKey` at the selected site. */
-    findDraft: (formKey) => listResumableDrafts().find((draft) => draft.formKey === formKey),
-
-    /** @param {Pick<FormDraft, 'formKey' | 'route' | 'label' | 'context' | 'defaultValues'>} fields */
-    buildDraft(fields) {
-      const { user, siteId } = session.getState();
-      return { ...fields, id: createId(), userId: user.id, siteId, values: fields.defaultValues };
     },
 
     /** Returns the function to call when the form unmounts. */

@@ -23,22 +23,17 @@ import { UserFacingError } from '../utils/errors';
 const STARTED_IDS_KEY = 'startedRollCalls';
 const MAX_STARTED_ID_COUNT = 50;
 
-/**
- * Queues the roll call of the signed-in user at the selected site. Its state is `startedIds`, the
- * roll calls that were started on this device, newest first.
- */
-export function createRollCallStore(stores) {
-  const { cache, clock, createId, outbox, queue, session, storage } = stores;
-  const store = createStore(() => ({ startedIds: [] }));
-  const runExclusively = createMutex();
+/** Returns null for an absent or unreadable value, so that a new roll call can still start. */
+function readStoredValue(storage, key) {
+  return storage
+    .getItem(key)
+    .then(JSON.parse)
+    .catch(() => null);
+}
 
-  /** Returns null for an absent or unreadable value, so that a new roll call can still start. */
-  function readStoredValue(key) {
-    return storage
-      .getItem(key)
-      .then(JSON.parse)
-      .catch(() => null);
-  }
+/** Queues the roll call of the user and the site of `stores.session`. */
+function createRollCallMethods(stores, store, runExclusively) {
+  const { cache, clock, createId, outbox, queue, session, storage } = stores;
 
   function getRecords(collection) {
     const { user, siteId } = session.getState();
@@ -105,7 +100,7 @@ export function createRollCallStore(stores) {
   async function convertStoredRollCall() {
     const { user, siteId } = session.getState();
     const storageKey = `rollCall/${user.id}/${siteId}`;
-    const stored = await readStoredValue(storageKey);
+    const stored = await readStoredValue(storage, storageKey);
     if (!stored) return;
     const { id, startedAt, lastMarkedAt, people } = stored;
     const isSubmitted =
@@ -122,13 +117,8 @@ export function createRollCallStore(stores) {
   }
 
   return {
-    ...store,
     getOwnRollCall,
     convertStoredRollCall: () => runExclusively(convertStoredRollCall),
-
-    async loadStartedIds() {
-      store.setState({ startedIds: (await readStoredValue(STARTED_IDS_KEY)) ?? [] });
-    },
 
     /**
      * Finishes the user's open roll call, if any, as of its last mark.
@@ -181,5 +171,24 @@ export function createRollCallStore(stores) {
         await enqueueActions(rollCall, buildAddPeopleActions(rollCall.id, changedPeople));
         await enqueueFinish(rollCall, clock.getTimestamp());
       }),
+  };
+}
+
+/** Its state is `startedIds`, the roll calls that were started on this device, newest first. */
+export function createRollCallStore(stores) {
+  const store = createStore(() => ({ startedIds: [] }));
+  const runExclusively = createMutex();
+  const createSessionMethods = (session) =>
+    createRollCallMethods({ ...stores, session }, store, runExclusively);
+
+  return {
+    ...store,
+    createSessionMethods,
+    ...createSessionMethods(stores.session),
+
+    async loadStartedIds() {
+      const startedIds = await readStoredValue(stores.storage, STARTED_IDS_KEY);
+      store.setState({ startedIds: startedIds ?? [] });
+    },
   };
 }

@@ -1,3 +1,21 @@
+import { selectSite } from './sessionStore';
+import { memoizeByIdentity } from '../utils/memoize';
+
+/** Returns `stores` that behave as if `siteId` were selected. The stored session is unchanged. */
+export function bindStoresToSite(stores, siteId) {
+  const { formDrafts, rollCalls, session } = stores;
+  const replaceSiteId = memoizeByIdentity((state) => ({ ...state, siteId }));
+  const getState = () => replaceSiteId(session.getState());
+  const siteSession = { ...session, getState, getSite: () => selectSite(getState()) };
+  return {
+    ...stores,
+    viewedSiteId: siteId,
+    session: siteSession,
+    formDrafts: { ...formDrafts, ...formDrafts.createSessionMethods(siteSession) },
+    rollCalls: { ...rollCalls, ...rollCalls.createSessionMethods(siteSession) },
+  };
+}
+
 /**
  * Returns `stores` bound to the current user and site, for that user's screens. An async handler
  * can outlive its screen. After a switch of user, it still queues actions under its own user, and

@@ -18,12 +18,19 @@ const MIN_RECONNECTION_INTERVAL_MS = 15_000;
 export function createSyncStore(stores) {
   const { services, connection, session, credentials, queue, acknowledged, outbox, cache } = stores;
   const store = createStore(() => ({ refreshCount: 0, pullCount: 0 }));
-  const puller = createSitePuller({ ...stores, onUserChange: refreshScreens });
+  const puller = createSitePuller({ ...stores, getViewedSiteId, onUserChange: refreshScreens });
+  const isInForeground = () => services.appLifecycle.isInForeground();
   const scheduler = createPullScheduler({
-    hasOpenRollCall: puller.hasOpenRollCall,
+    hasOpenRollCall: () => puller.hasOpenRollCall(session.getLastSession().siteId),
     runPull,
-    isInForeground: () => services.appLifecycle.isInForeground(),
+    isInForeground,
   });
+  const viewedSiteScheduler = createPullScheduler({
+    hasOpenRollCall: () => puller.hasOpenRollCall(viewedSiteId),
+    runPull: puller.pullViewedSite,
+    isInForeground,
+  });
+  let viewedSiteId = null;
   let otherSitesController;
   let lastReconnectionTime = -Infinity;
 
@@ -51,12 +58,32 @@ export function createSyncStore(stores) {
     }
   }
 
+  function getViewedSiteId() {
+    return viewedSiteId;
+  }
+
+  /** Follows the feed of the focused screen's site too. `siteId` is null for the selected site. */
+  function setViewedSiteId(siteId) {
+    if (siteId === viewedSiteId) return;
+    viewedSiteId = siteId;
+    viewedSiteScheduler.stopScheduler();
+    if (!siteId || siteId === session.getState().siteId) return;
+    viewedSiteScheduler.startScheduler();
+    viewedSiteScheduler.pullNow();
+    // Otherwise each site that is viewed would stay in storage.
+    puller.pruneWorkingSets().catch(ignoreError);
+  }
+
+  async function pullChanges() {
+    await Promise.all([scheduler.pullNow(), viewedSiteScheduler.pullNow()]);
+  }
+
   /** A failed pull needs no handling here: the API client reports it to the offline banner. */
   async function pullAllSites() {
     otherSitesController?.abort();
     otherSitesController = new AbortController();
     const { signal } = otherSitesController;
-    await scheduler.pullNow();
+    await pullChanges();
     if (!signal.aborted) puller.pullOtherSites(signal).catch(ignoreError);
   }
 
@@ -101,6 +128,12 @@ export function createSyncStore(stores) {
     syncWithServer();
   }
 
+  /** Every screen remounts when the user or the selected site changes. */
+  function resetViewedSite({ user, siteId }, previousState) {
+    if (user?.id !== previousState.user?.id || siteId !== previousState.siteId)
+      setViewedSiteId(null);
+  }
+
   /** Returns the function that stops all background work. */
   function startSync() {
     outbox.startProcessor();
@@ -113,6 +146,7 @@ export function createSyncStore(stores) {
       // The response to the pull measures the clock's offset again.
       stores.clock.startMonitor(scheduler.pullNow),
       connection.subscribe(handleReachability),
+      session.subscribe(resetViewedSite),
       session.subscribe(handleSessionChange),
       queue.subscribe(revokeUnneededTokens),
     ];
@@ -121,11 +155,12 @@ export function createSyncStore(stores) {
     return function stopSync() {
       outbox.stopProcessor();
       scheduler.stopScheduler();
+      setViewedSiteId(null);
       otherSitesController.abort();
       clearInterval(confirmationTimer);
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     };
   }
 
-  return { ...store, startSync, syncWithServer, pullChanges: scheduler.pullNow };
+  return { ...store, startSync, syncWithServer, pullChanges, getViewedSiteId, setViewedSiteId };
 }

@@ -2,6 +2,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import IconCircle from './IconCircle';
 import PanelRow from './PanelRow';
+import StatusBadge from './StatusBadge';
 import { colors } from '../../theme';
 
 /**
@@ -11,16 +12,31 @@ import { colors } from '../../theme';
  * @param {string} [props.hint]
  * @param {string} props.icon An Ionicons name.
  * @param {string} [props.tone]
+ * @param {number} [props.count] Shown as a badge, unless it is 0.
  * @param {boolean} [props.isCommand] Omits the chevron, since no screen opens.
  * @param {() => void} props.onPress
  */
-export default function MenuRow({ title, hint, icon, tone, isCommand = false, onPress }) {
+export default function MenuRow({
+  title,
+  hint,
+  icon,
+  tone,
+  count = 0,
+  isCommand = false,
+  onPress,
+}) {
   return (
     <PanelRow
       label={title}
       accessibilityHint={hint}
+      aria-valuetext={count > 0 ? String(count) : undefined}
       leading={<IconCircle icon={icon} tone={tone} />}
-      trailing={!isCommand && <Icon name="chevron-forward" size={20} color={colors.muted} />}
+      trailing={
+        <>
+          {count > 0 && <StatusBadge label={String(count)} tone="red" />}
+          {!isCommand && <Icon name="chevron-forward" size={20} color={colors.muted} />}
+        </>
+      }
       onPress={() => onPress()}>
       <AppText variant="title">{title}</AppText>
       {Boolean(hint) && <AppText variant="secondary">{hint}</AppText>}

@@ -15,8 +15,9 @@ import { spacing } from '../../theme';
  * @param {{title: string, role?: string, entries: object[]}[]} props.sections `role` is the minimum
  *   role. An entry has a `screen` name and the props of a MenuRow.
  * @param {string[]} [props.hiddenScreens] The entries with these `screen` names are omitted.
+ * @param {Record<string, number>} [props.countsByScreen] The `count` of each entry that has one.
  */
-export default function SectionedMenu({ sections, hiddenScreens = [] }) {
+export default function SectionedMenu({ sections, hiddenScreens = [], countsByScreen = {} }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const allowedSections = sections.filter(({ role = 'guard' }) => hasRole(user, role));
@@ -31,7 +32,12 @@ export default function SectionedMenu({ sections, hiddenScreens = [] }) {
               {entries
                 .filter(({ screen }) => !hiddenScreens.includes(screen))
                 .map(({ screen, ...rowProps }) => (
-                  <MenuRow key={screen} {...rowProps} onPress={() => navigation.navigate(screen)} />
+                  <MenuRow
+                    key={screen}
+                    {...rowProps}
+                    count={countsByScreen[screen]}
+                    onPress={() => navigation.navigate(screen)}
+                  />
                 ))}
             </Panel>
           </View>

@@ -1,5 +1,6 @@
 import Screen from '../common/Screen';
 import SectionedMenu from '../common/SectionedMenu';
+import { useReviewItemCount } from '../review/useReviewCounts';
 import { useCallableColleagues } from '../staff/useCallableColleagues';
 
 const SECTIONS = [
@@ -62,10 +63,12 @@ const SECTIONS = [
 
 export default function MoreScreen() {
   const { items: colleagues } = useCallableColleagues();
+  const reviewItemCount = useReviewItemCount();
   return (
     <Screen isTabRoot>
       <SectionedMenu
         sections={SECTIONS}
+        countsByScreen={{ ReviewList: reviewItemCount }}
         hiddenScreens={colleagues.length === 0 ? ['Colleagues'] : []}
       />
     </Screen>

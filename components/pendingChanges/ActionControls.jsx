@@ -1,3 +1,4 @@
+import { isSiteMember } from '@gatebook/domain/roles';
 import { useNavigation } from '@react-navigation/native';
 
 import SendForAuthorButton from './SendForAuthorButton';
@@ -17,7 +18,7 @@ import ButtonRow from '../common/ButtonRow';
 export default function ActionControls({ action, isAuthor, isAccessLost }) {
   const navigation = useNavigation();
   const { outbox, queue, feedback } = useStores();
-  const { site } = useSession();
+  const { user, site } = useSession();
   const { describeAction, getCorrection } = getActionType(action.type);
 
   const [retryAction] = useCommand(() => outbox.retryAction(action));
@@ -57,14 +58,20 @@ export default function ActionControls({ action, isAuthor, isAccessLost }) {
     );
   }
 
-  const correction = isAuthor && action.siteId === site?.id ? getCorrection?.(action) : null;
+  const canCorrect = isAuthor && site && isSiteMember(user, action.siteId);
+  const correction = canCorrect ? getCorrection?.(action) : null;
   return (
     <ButtonRow>
       {correction && (
         <ActionButton
           label={correction.label}
           isCompact
-          onPress={() => navigation.navigate(correction.screen, { actionId: action.id })}
+          onPress={() =>
+            navigation.navigate(correction.screen, {
+              actionId: action.id,
+              viewedSiteId: action.siteId,
+            })
+          }
         />
       )}
       {isAuthor && (

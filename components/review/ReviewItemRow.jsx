@@ -20,7 +20,7 @@ import TouchTarget from '../common/TouchTarget';
  * @param {object} props.itemSite
  * @param {boolean} props.showsSite
  */
-export default function ReviewItemRow({ item, itemSite, showsSite, onOpen }) {
+export default function ReviewItemRow({ item, itemSite, showsSite, onOpen, onMarked }) {
   const { clock, feedback } = useStores();
   const { deleteRecord } = useServerWrite();
   const { name, timezone } = itemSite;
@@ -35,6 +35,7 @@ export default function ReviewItemRow({ item, itemSite, showsSite, onOpen }) {
     });
     if (!isConfirmed) return;
     await deleteRecord(reviewItemCollection, item.id, (client) => markReviewed(client, item));
+    await onMarked();
   });
 
   return (
@@ -48,7 +49,7 @@ export default function ReviewItemRow({ item, itemSite, showsSite, onOpen }) {
             item.staffName
           )}
           badges={[...item.causes.map(getCauseBadge), ...siteBadges]}
-          onPress={() => onOpen(item, itemSite)}
+          onPress={() => onOpen(item)}
         />
       </View>
       <TouchTarget

@@ -34,6 +34,6 @@ export function useShiftClosePrompt() {
       cancelLabel: 'Leave open',
     });
     // The caller's screen can have closed by now.
-    if (isConfirmed) navigationRef.navigate('CloseShift', { entry });
+    if (isConfirmed) navigationRef.navigate('CloseShift', { entry, viewedSiteId: site.id });
   };
 }

@@ -9,7 +9,12 @@ import PendingChangesScreen from '../../components/pendingChanges/PendingChanges
 
 /** The user's account, pending changes and help. */
 export const accountScreens = [
-  { name: 'PendingChanges', component: PendingChangesScreen, worksWithoutSite: true },
+  {
+    name: 'PendingChanges',
+    component: PendingChangesScreen,
+    usesSelectedSite: true,
+    worksWithoutSite: true,
+  },
   { name: 'Account', component: AccountScreen, worksWithoutSite: true },
   { name: 'ChangePassword', component: ChangePasswordScreen, worksWithoutSite: true },
   { name: 'SetPin', component: SetPinScreen },

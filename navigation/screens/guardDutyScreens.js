@@ -32,8 +32,8 @@ import TimeEntryDetailScreen from '../../components/timeClock/TimeEntryDetailScr
 
 /** Emergencies, patrols, incidents, the time clock, daily reports, and their review and export. */
 export const guardDutyScreens = [
-  { name: 'Emergency', component: EmergencyScreen },
-  { name: 'AlertDetail', component: AlertDetailScreen },
+  { name: 'Emergency', component: EmergencyScreen, usesSelectedSite: true },
+  { name: 'AlertDetail', component: AlertDetailScreen, usesSelectedSite: true },
   { name: 'Alerts', component: AlertsScreen, role: 'supervisor' },
 
   { name: 'PatrolSessionDetail', component: PatrolSessionDetailScreen },

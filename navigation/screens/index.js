@@ -9,6 +9,7 @@ import { visitorScreens } from './visitorScreens';
  * @property {React.ComponentType} component
  * @property {'guard' | 'supervisor' | 'admin'} [role] The minimum role.
  * @property {boolean} [worksWithoutSite]
+ * @property {boolean} [usesSelectedSite] Also when it is opened from another site's screen.
  */
 
 /** @type {ScreenDefinition[]} The screens that the root stack opens above the tabs. */

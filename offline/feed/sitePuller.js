@@ -19,7 +19,8 @@ const LONG_TIMEOUT_MS = MAX_SYNC_TIMEOUT_SECONDS * 1000 + REQUEST_TIMEOUT_MS;
  * device follows the site of its last user, with that user's token.
  */
 export function createSitePuller(stores) {
-  const { session, credentials, cache, acknowledged, clock, loadQuery, onUserChange } = stores;
+  const { session, credentials, cache, acknowledged, clock, loadQuery } = stores;
+  const { getViewedSiteId, onUserChange } = stores;
   const changeFeed = createChangeFeed({ cache, acknowledged, clock });
   let loadedUserVersion;
 
@@ -68,8 +69,16 @@ export function createSitePuller(stores) {
     loadedUserVersion = page.userVersion;
   }
 
-  function hasOpenRollCall() {
-    const siteId = session.getLastSession()?.siteId;
+  /** Pulls a site of the active user that a screen shows instead of the selected one. */
+  async function pullViewedSite({ isLongPoll, signal }) {
+    const timeoutSeconds = isLongPoll ? MAX_SYNC_TIMEOUT_SECONDS : 0;
+    const params = { siteId: getViewedSiteId(), timeoutSeconds };
+    const requestOptions = { signal, timeout: LONG_TIMEOUT_MS };
+    const page = await changeFeed.fetchPage(session.getClient(), params, requestOptions);
+    if (!signal.aborted) await changeFeed.applyPage(page);
+  }
+
+  function hasOpenRollCall(siteId) {
     const rollCalls = selectRecords(cache.getState(), siteId, rollCallCollection);
     return [...rollCalls.values()].some((rollCall) =>
       isRollCallOpen(rollCall, clock.getTimestamp())
@@ -80,13 +89,9 @@ export function createSitePuller(stores) {
     return sessions.find(({ user }) => isSiteMember(user, siteId))?.user;
   }
 
-  /**
-   * Pulls the last user's most recently pulled other sites and the stored sites of the other users,
-   * and removes the rest from the device.
-   */
-  async function pullOtherSites(signal) {
-    const { user, sites, siteId: selectedSiteId } = session.getLastSession();
-    if (!user) return;
+  /** The last user's most recently pulled other sites, and the stored sites of the other users. */
+  function listOtherSiteIds() {
+    const { sites, siteId: selectedSiteId } = session.getLastSession();
     const otherSiteIds = sites
       .filter((site) => site.id !== selectedSiteId)
       .sort(compareDescending((site) => selectLastUpdatedAt(cache.getState(), site.id) ?? ''))
@@ -96,20 +101,35 @@ export function createSitePuller(stores) {
     const lockedSiteIds = Object.keys(cache.getState().workingSets).filter(
       (siteId) => siteId !== selectedSiteId && findMember(siteId, sessions.slice(1))
     );
+    return [...new Set([...otherSiteIds, ...lockedSiteIds])];
+  }
+
+  /** Removes the working set of each site that is not pulled. */
+  function pruneWorkingSets() {
+    const { siteId } = session.getLastSession();
+    return cache.pruneCache([siteId, getViewedSiteId(), ...listOtherSiteIds()]);
+  }
+
+  async function pullOtherSites(signal) {
+    const sessions = session.listSessions();
+    if (sessions.length === 0) return;
     // Oldest first, which preserves their order.
-    const pulledSiteIds = [...new Set([...otherSiteIds, ...lockedSiteIds])].reverse();
-    await cache.pruneCache([selectedSiteId, ...pulledSiteIds]);
+    const pulledSiteIds = listOtherSiteIds().reverse();
+    await pruneWorkingSets();
     for (const siteId of pulledSiteIds) {
       const client = credentials.getClient(findMember(siteId, sessions).id);
       const requestOptions = { signal, timeout: LONG_TIMEOUT_MS };
       const page = await changeFeed.fetchPage(client, { siteId }, requestOptions);
-      if (!signal.aborted) await changeFeed.applyPage(page);
+      // `pullViewedSite` can have applied a later page.
+      if (!signal.aborted && siteId !== getViewedSiteId()) await changeFeed.applyPage(page);
     }
   }
 
   return {
     pullSelectedSite,
+    pullViewedSite,
     pullOtherSites,
+    pruneWorkingSets,
     hasOpenRollCall,
 
     /** Call it when the user or the selected site changes. */

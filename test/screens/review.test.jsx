@@ -64,7 +64,7 @@ describe("after another site's item is opened", () => {
     expect(await screen.findByText('On site over 12 h')).toBeOnTheScreen();
   });
 
-  test('closing the list selects the original site again', async () => {
+  test('Home shows the selected site', async () => {
     await pressButton('Back');
     await screen.findByText('On site over 12 h');
 
