@@ -22,9 +22,11 @@ export const PRIORITY_BY_CAUSE = {
   completed_not_notified: 'low',
 };
 
-/** False for a long shift, whose hours a supervisor has to confirm or correct. */
+// A long shift needs its hours confirmed, and a change of hours a check by someone else.
+const INDIVIDUALLY_REVIEWED_CAUSES = ['long_shift', 'own_change'];
+
 export function canMarkInBulk(cause) {
-  return cause !== 'long_shift';
+  return !INDIVIDUALLY_REVIEWED_CAUSES.includes(cause);
 }
 
 /** @param {{itemCount: number}[]} counts */

@@ -175,10 +175,10 @@ describe('POST /review-items/review', () => {
     expect(await listItems(supervisor)).toMatchObject([{ id: incident.id }]);
   });
 
-  test('returns 400 for long_shift', async ({ guard, supervisor }) => {
-    const entry = await createTimeEntry(guard, 'in', { at: addMinutesToNow(-961) });
+  test.for(['long_shift', 'own_change'])('returns 400 for %s', async (cause, { supervisor }) => {
+    const entry = await createTimeEntry(supervisor, 'in', { at: addMinutesToNow(-961) });
 
-    const response = await postCauseReview(supervisor, 'long_shift', [entry]);
+    const response = await postCauseReview(supervisor, cause, [entry]);
 
     expect(response).toMatchObject({ status: 400, body: { field: 'cause' } });
   });
