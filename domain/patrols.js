@@ -1,9 +1,10 @@
 import { hasRole } from './roles.js';
-import { clampEndTime, CLOCK_FLAG_LABELS } from './time.js';
+import { clampEndTime, CLOCK_FLAG_LABELS, getEpochMs } from './time.js';
 
 // A time is a Date on the server and an ISO string in the app.
 
 const MINUTE_MS = 60_000;
+const MIN_MEAN_SCAN_INTERVAL_MS = 10_000;
 
 export const PATROL_STATUS_LABELS = {
   in_progress: 'In progress',
@@ -14,14 +15,14 @@ export const PATROL_STATUS_LABELS = {
 
 export const PATROL_STATUSES = Object.keys(PATROL_STATUS_LABELS);
 
-export const PATROL_FLAG_LABELS = { ...CLOCK_FLAG_LABELS, scan_after_end: 'Scanned after the end' };
+export const PATROL_FLAG_LABELS = {
+  ...CLOCK_FLAG_LABELS,
+  scan_after_end: 'Scanned after the end',
+  too_fast: 'Scanned too fast',
+};
 export const PATROL_FLAGS = Object.keys(PATROL_FLAG_LABELS);
 
 export const NOT_ON_ROUTE_MESSAGE = 'Checkpoint not on this route';
-
-function getEpochMs(time) {
-  return new Date(time).getTime();
-}
 
 /** Returns the timestamp at which `fraction` of `maxDurationMin` has elapsed. */
 function getTimestampAtFraction({ startedAt, maxDurationMin }, fraction) {
@@ -51,7 +52,7 @@ export function isAfterPatrolEnd(session, time) {
 }
 
 export function isPatrolOverdue(session, now) {
-  return !session.endedAt && isAfterDeadline(session, now);
+  return getPatrolOutcome(session) === 'in_progress' && isAfterDeadline(session, now);
 }
 
 /** Truncates `startedAt` to the minute, because a correction's `time` has minute precision. */
@@ -83,12 +84,29 @@ export function isRepeatedScan(session, { checkpointId, scannedAt }) {
   return Boolean(storedScan) && getEpochMs(storedScan.scannedAt) <= getEpochMs(scannedAt);
 }
 
-/** Lateness depends on the scans' `scannedAt`, and not on `endedAt`. */
-export function getPatrolStatus(session) {
-  if (!session.endedAt) return 'in_progress';
-  if (getUnscannedCheckpoints(session).length > 0) return 'incomplete';
+/** Null until every checkpoint is scanned. Lateness depends on `scannedAt`, not on `endedAt`. */
+export function getCompletionStatus(session) {
+  if (getUnscannedCheckpoints(session).length > 0) return null;
   const isLate = session.scans.some((scan) => isAfterDeadline(session, scan.scannedAt));
   return isLate ? 'completed_late' : 'completed_on_time';
+}
+
+export function getPatrolStatus(session) {
+  if (!session.endedAt) return 'in_progress';
+  return getCompletionStatus(session) ?? 'incomplete';
+}
+
+/** The session's status, except that a fully scanned session is completed before it has ended. */
+export function getPatrolOutcome(session) {
+  return getCompletionStatus(session) ?? getPatrolStatus(session);
+}
+
+/** Ignores the scans that a supervisor added, whose times are estimates. */
+export function isPatrolTooFast({ scans }) {
+  const times = scans.filter((scan) => !scan.addedByName).map((scan) => getEpochMs(scan.scannedAt));
+  if (times.length < 2) return false;
+  const meanIntervalMs = (Math.max(...times) - Math.min(...times)) / (times.length - 1);
+  return meanIntervalMs < MIN_MEAN_SCAN_INTERVAL_MS;
 }
 
 function applyChanges(session, changes) {

@@ -4,6 +4,14 @@ export const MAX_CLOCK_DIFFERENCE_MS = 5 * 60_000;
 export const CLOCK_FLAG_LABELS = { clock_skew: 'Device clock ahead' };
 export const CLOCK_FLAGS = Object.keys(CLOCK_FLAG_LABELS);
 
+export function getEpochMs(time) {
+  return new Date(time).getTime();
+}
+
+export function addMinutes(time, minuteCount) {
+  return new Date(getEpochMs(time) + minuteCount * 60_000);
+}
+
 /** Returns `endTime`, or `startTime` when `endTime` is earlier, so clock skew rejects no event. */
 export function clampEndTime(startTime, endTime) {
   return new Date(endTime) < new Date(startTime) ? startTime : endTime;

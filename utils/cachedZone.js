@@ -1,30 +1,4 @@
+import { createZoneCache } from '@gatebook/domain/cachedZones';
 import { IANAZone } from 'luxon';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** Luxon derives each offset from Intl.DateTimeFormat, which is too slow for every list row. */
-class CachedZone extends IANAZone {
-  offsetByDayIndex = new Map();
-
-  getDayStartOffset(dayIndex) {
-    if (!this.offsetByDayIndex.has(dayIndex))
-      this.offsetByDayIndex.set(dayIndex, super.offset(dayIndex * DAY_MS));
-    return this.offsetByDayIndex.get(dayIndex);
-  }
-
-  offset(timeMs) {
-    const dayIndex = Math.floor(timeMs / DAY_MS);
-    const startOffset = this.getDayStartOffset(dayIndex);
-    const hasTransition = startOffset !== this.getDayStartOffset(dayIndex + 1);
-    return hasTransition ? super.offset(timeMs) : startOffset;
-  }
-}
-
-const zoneByName = new Map();
-
-/** Returns the Luxon zone of the IANA `timezone`, or undefined (the system zone) if it is unset. */
-export function getCachedZone(timezone) {
-  if (!timezone) return undefined;
-  if (!zoneByName.has(timezone)) zoneByName.set(timezone, new CachedZone(timezone));
-  return zoneByName.get(timezone);
-}
+export const getCachedZone = createZoneCache(IANAZone);

@@ -41,7 +41,9 @@ export function createResponseHandler({ cache, acknowledged, alerts, session, ac
     const { collection } = getActionType(action.type);
     if (collection === alertCollection) await alerts.saveResponse(action, record);
     if (collection.isInFeed || siteVersion) {
-      await replayUntilPulled({ ...action, recordId }, { record, siteVersion });
+      // The history stores any other record, and a replayed copy would hide its later changes.
+      const response = collection.isInFeed ? { record, siteVersion } : { siteVersion };
+      await replayUntilPulled({ ...action, recordId }, response);
     }
     if (hasNewId) notifyRecordIdChange(action.recordId, recordId);
     if (collection.isInFeed) return;

@@ -2,6 +2,7 @@ import { alertEventJob } from './alerts/alertEvents.js';
 import { changeLogPruneJob } from './changeLog/pruneJob.js';
 import { idleEvacuationJob } from './evacuations/evacuationAlert.js';
 import { staffingCheckJob } from './staffing/understaffedAlert.js';
+import { overduePatrolJob } from './overduePatrols/overdueCheck.js';
 import { accessEventRetryJob } from './visits/accessEvents.js';
 
 /** @type {import('./jobs/queue.js').JobType[]} */
@@ -11,4 +12,5 @@ export const jobTypes = [
   changeLogPruneJob,
   idleEvacuationJob,
   staffingCheckJob,
+  overduePatrolJob,
 ];

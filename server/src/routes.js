@@ -14,11 +14,13 @@ import { incidentRoutes } from './incidents/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { parkingRuleRoutes } from './parkingRules/routes.js';
 import { patrolRouteRoutes } from './patrolRoutes/routes.js';
+import { patrolScheduleRoutes } from './patrolSchedules/routes.js';
 import { patrolSessionRoutes } from './patrolSessions/routes.js';
 import { recurringPassRoutes } from './recurringPasses/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { reviewRoutes } from './review/routes.js';
 import { rollCallRoutes } from './rollCalls/routes.js';
+import { scheduledPatrolRoutes } from './scheduledPatrols/routes.js';
 import { shiftRoutes } from './shifts/routes.js';
 import { siteDirectoryRoutes } from './siteDirectory/routes.js';
 import { siteRoutes } from './sites/routes.js';
@@ -51,6 +53,8 @@ export const routes = [
   ...checkpointRoutes,
   ...patrolRouteRoutes,
   ...patrolSessionRoutes,
+  ...patrolScheduleRoutes,
+  ...scheduledPatrolRoutes,
   ...timeEntryRoutes,
   ...shiftRoutes,
   ...staffingRuleRoutes,

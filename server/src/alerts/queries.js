@@ -1,3 +1,5 @@
+import { formatJsonTimestamp, OVERDUE_COLUMNS } from './overdueColumns.js';
+
 function buildSecondsSinceRaised(column) {
   return `CASE WHEN ${column} < raised_at THEN 0
     ELSE extract(epoch FROM ${column} - raised_at)::float8 END`;
@@ -21,11 +23,11 @@ const SELECT_ALERTS = `
     (SELECT display_name FROM users WHERE id = resolved_by) AS "resolvedByName",
     ${buildSecondsSinceRaised('acknowledged_at')} AS "secondsToAcknowledge",
     ${buildSecondsSinceRaised('resolved_at')} AS "secondsToResolve",
+    renewal_count AS "renewalCount", ${OVERDUE_COLUMNS},
     ARRAY(
       SELECT json_build_object(
         'userId', user_id, 'userName', display_name,
-        'acknowledgedAt',
-          to_char(seen.acknowledged_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+        'acknowledgedAt', ${formatJsonTimestamp('seen.acknowledged_at')})
       FROM alert_acknowledgements AS seen JOIN users ON users.id = user_id
       WHERE alert_id = alerts.id
       ORDER BY seen.acknowledged_at, user_id) AS acknowledgements
@@ -96,7 +98,7 @@ export async function updateAlertRow(db, alert) {
     `UPDATE alerts
      SET lat = $2, lng = $3, accuracy_m = $4, checkpoint_id = $5, checkpoint_scanned_at = $6,
        safe_at = $7, acknowledged_at = $8, acknowledged_by = $9, resolved_at = $10,
-       resolved_by = $11, version = version + 1
+       resolved_by = $11, renewal_count = $12, version = version + 1
      WHERE id = $1`,
     [
       alert.id,
@@ -110,8 +112,20 @@ export async function updateAlertRow(db, alert) {
       alert.acknowledgedBy,
       alert.resolvedAt,
       alert.resolvedBy,
+      alert.renewalCount,
     ]
   );
+}
+
+export async function updateDeviceContacts(db, id, deviceContacts) {
+  await db.query(`UPDATE alerts SET device_contacts = $2 WHERE id = $1`, [
+    id,
+    JSON.stringify(deviceContacts),
+  ]);
+}
+
+export async function deleteAcknowledgements(db, alertId) {
+  await db.query(`DELETE FROM alert_acknowledgements WHERE alert_id = $1`, [alertId]);
 }
 
 /** Returns false when the user has already acknowledged the alert. */

@@ -9,6 +9,30 @@ const ACCURACY_MESSAGE = 'Enter the accuracy in metres';
 
 const { geofenceLat: latitudeSchema, geofenceLng: longitudeSchema } = createGeofenceShape(z);
 
+const overduePatrolsSchema = z.object({
+  routeId: z.guid(),
+  routeName: z.string(),
+  unstartedCount: z.int().meta({ description: 'Scheduled patrols whose grace passed unstarted.' }),
+  firstDueAt: z.iso.datetime().nullable(),
+  lastDueAt: z.iso.datetime().nullable(),
+  unfinishedPatrols: z.array(
+    z.object({
+      patrolSessionId: z.guid(),
+      guardName: z.string(),
+      guardPhone: z.string().nullable(),
+      startedAt: z.iso.datetime(),
+      checkpointName: z.string().nullable(),
+      checkpointScannedAt: z.iso.datetime().nullable(),
+    })
+  ),
+});
+
+const deviceContactSchema = z.object({
+  deviceId: z.guid(),
+  deviceName: z.string().nullable(),
+  lastContactAt: z.iso.datetime(),
+});
+
 export const alertSchema = z
   .object({
     id: z.guid(),
@@ -21,7 +45,10 @@ export const alertSchema = z
     causeId: z
       .guid()
       .nullable()
-      .meta({ description: 'The incident, watchlist match or evacuation. Null for an SOS.' }),
+      .meta({
+        description:
+          'The incident, watchlist match or evacuation. Null for an SOS and an overdue patrol.',
+      }),
     status: z.enum(ALERT_STATUSES),
     raisedBy: z.guid().nullable(),
     raisedByName: z.string().nullable(),
@@ -38,6 +65,19 @@ export const alertSchema = z
     checkpointName: z.string().nullable(),
     checkpointScannedAt: z.iso.datetime().nullable(),
     safeAt: z.iso.datetime().nullable(),
+    overduePatrols: overduePatrolsSchema
+      .nullable()
+      .meta({ description: 'What a `patrol_overdue` alert covers.' }),
+    deviceContacts: z.array(deviceContactSchema).meta({
+      description: "As of a `patrol_overdue` alert's last cause. Guards' devices are first.",
+    }),
+    lastDeviceContactAt: z.iso
+      .datetime()
+      .nullable()
+      .meta({ description: 'Of the first of `deviceContacts`.' }),
+    renewalCount: z
+      .int()
+      .meta({ description: 'How often a further cause has cleared the acknowledgements.' }),
     acknowledgements: z
       .array(z.object({ userId: z.guid(), userName: z.string(), acknowledgedAt: z.iso.datetime() }))
       .meta({ description: 'Everyone who has acknowledged the alert, earliest first.' }),
@@ -85,6 +125,11 @@ export const sosLocationSchema = z
 
 export const reportSafeSchema = z.object({ safeAt: timestampSchema.optional() });
 
-export const acknowledgeAlertSchema = z.object({ acknowledgedAt: timestampSchema.optional() });
+export const acknowledgeAlertSchema = z.object({
+  acknowledgedAt: timestampSchema.optional(),
+  renewalCount: z.int('Enter a whole number').optional().meta({
+    description: 'As the user saw it. If the alert was renewed since, nothing is acknowledged.',
+  }),
+});
 
 export const resolveAlertSchema = z.object({ resolvedAt: timestampSchema.optional() });

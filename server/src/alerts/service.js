@@ -1,4 +1,4 @@
-import { listReadableAlertTypes } from '@gatebook/domain/alerts';
+import { isAcknowledgementOutdated, listReadableAlertTypes } from '@gatebook/domain/alerts';
 import { hasRole } from '@gatebook/domain/roles';
 import { assessDeviceTime, clampEndTime } from '@gatebook/domain/time';
 import { randomUUID } from 'node:crypto';
@@ -97,6 +97,20 @@ export async function resolveAlertByCause(db, actor, cause) {
   if (alert) await saveResolution(db, actor, alert);
 }
 
+/** The caller checks the role of `actor`. */
+export async function resolveAlertById(db, actor, id) {
+  await saveResolution(db, actor, await queries.lockAlert(db, id));
+}
+
+/** Clears the acknowledgements of an open alert that has a further cause. */
+export async function renewAlert(db, actor, id) {
+  const alert = await queries.lockAlert(db, id);
+  await queries.deleteAcknowledgements(db, id);
+  const renewalCount = alert.renewalCount + 1;
+  const changes = { renewalCount, acknowledgedAt: null, acknowledgedBy: null };
+  await saveAlertChanges(db, actor, { action: 'renew', alert, changes });
+}
+
 export async function raiseSos(db, user, id, fields) {
   const { at: raisedAt, deviceAt, flags } = assessDeviceTime(fields.raisedAt);
   // The audit row keeps a device time that was replaced.
@@ -125,6 +139,7 @@ export async function reportSafe(db, user, id, { safeAt }) {
 /** Records that the user has seen the alert. The first supervisor acknowledges it for everyone. */
 export async function acknowledgeAlert(db, user, id, fields) {
   const alert = await lockReadableAlert(db, user, id);
+  if (isAcknowledgementOutdated(alert, fields)) return;
   const acknowledgedAt = getResponseTime(alert, fields.acknowledgedAt);
   const isInserted = await queries.insertAcknowledgement(db, id, user.id, acknowledgedAt);
   const isFirstSupervisor = hasRole(user, 'supervisor') && !alert.acknowledgedAt;

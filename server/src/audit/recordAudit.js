@@ -6,9 +6,11 @@ import { logRecordChanges } from '../changeLog/writeTransaction.js';
 const COLLECTIONS_BY_RECORD_TYPE = {
   host: 'hosts',
   incident: 'incidents',
+  missed_patrol_reason: 'missed-patrol-reasons',
   parking_rule: 'parking-rules',
   patrol_route: 'routes',
   recurring_pass: 'recurring-passes',
+  patrol_schedule: 'patrol-schedules',
   roll_call: 'roll-calls',
   user: 'staff',
   visit: 'visits',

@@ -27,6 +27,10 @@ const CURRENT_RECORD_NAME = `
       SELECT name FROM patrol_sessions
       JOIN patrol_route_versions AS versions ON versions.id = route_version_id
       WHERE patrol_sessions.id = record_id)
+    WHEN 'patrol_schedule' THEN (
+      SELECT route_name FROM patrol_schedule_versions WHERE id = record_id)
+    WHEN 'missed_patrol_reason' THEN (
+      SELECT route_name FROM missed_patrol_reasons WHERE id = record_id)
     WHEN 'time_entry' THEN (
       SELECT display_name FROM time_entries JOIN users ON users.id = user_id
       WHERE time_entries.id = record_id)

@@ -175,6 +175,25 @@ export const ERROR_CATALOGUE = {
   patrol_ended: { status: 409, message: 'This patrol had already ended' },
   checkpoint_scanned: { status: 409, message: 'This checkpoint already has a scan' },
   checkpoint_not_scanned: { status: 409, message: 'This checkpoint has no scan' },
+  route_unknown: {
+    status: 400,
+    field: 'routeId',
+    message: 'This route no longer exists at this site',
+  },
+  route_has_schedules: {
+    status: 409,
+    message: "Delete this route's schedules first",
+    constraint: 'patrol_schedules_route_key',
+  },
+  scheduled_patrol_unknown: {
+    status: 400,
+    field: 'dueAt',
+    message: 'No round of this route was due at that time',
+  },
+  missed_patrol_reason_not_own: {
+    status: 403,
+    message: "Only a supervisor can change a colleague's reason",
+  },
 
   // Time clock
   override_reason_required: {

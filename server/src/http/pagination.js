@@ -12,7 +12,7 @@ export function encodeCursor(cursor) {
 }
 
 /** `limit` and `cursor` for a list whose decoded cursor has the fields of `cursorShape`. */
-export function createPageShape(cursorShape) {
+export function createPageShape(cursorShape, defaultLimit = DEFAULT_PAGE_SIZE) {
   const cursorSchema = z.object(cursorShape);
 
   function decodeCursor(text, context) {
@@ -30,7 +30,7 @@ export function createPageShape(cursorShape) {
       .int(LIMIT_MESSAGE)
       .min(1, LIMIT_MESSAGE)
       .max(MAX_PAGE_SIZE, LIMIT_MESSAGE)
-      .default(DEFAULT_PAGE_SIZE),
+      .default(defaultLimit),
     cursor: z.string().transform(decodeCursor).optional(),
   };
 }

@@ -1,3 +1,5 @@
+import { getCompletionStatus } from '@gatebook/domain/patrols';
+
 import { lockUser } from '../accounts/userQueries.js';
 import { VERSION_CHECKPOINTS } from '../patrolRoutes/queries.js';
 
@@ -83,10 +85,12 @@ export async function insertPatrolSession(db, session) {
   );
 }
 
-export async function updatePatrolSessionRow(db, { id, endedAt, endedBy, status }) {
+export async function updatePatrolSessionRow(db, session) {
+  const { id, endedAt, endedBy, status } = session;
   await db.query(
-    `UPDATE patrol_sessions SET ended_at = $2, ended_by = $3, status = $4 WHERE id = $1`,
-    [id, endedAt, endedBy, status]
+    `UPDATE patrol_sessions SET ended_at = $2, ended_by = $3, status = $4, completion_status = $5
+     WHERE id = $1`,
+    [id, endedAt, endedBy, status, getCompletionStatus(session)]
   );
 }
 

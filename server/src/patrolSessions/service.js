@@ -7,8 +7,11 @@ import {
   endOlderSession,
   findCheckpointByHash,
   findScan,
+  getCompletionStatus,
+  getPatrolOutcome,
   isAfterPatrolEnd,
   isDuringPatrol,
+  isPatrolTooFast,
   isRepeatedScan,
 } from '@gatebook/domain/patrols';
 import { hasRole } from '@gatebook/domain/roles';
@@ -16,13 +19,14 @@ import { assessDeviceTime } from '@gatebook/domain/time';
 
 import { checkDeletion } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
-import { logUserChange } from '../changeLog/writeTransaction.js';
+import { logRecordChanges, logUserChange } from '../changeLog/writeTransaction.js';
 import { hashQrValue } from '../checkpoints/qrValues.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
 import { reasonSchema } from '../http/schemas.js';
 import { parseInput } from '../http/validation.js';
+import { resolveOverdueAlerts } from '../overduePatrols/overdueAlert.js';
 import { resolveRouteVersion } from '../patrolRoutes/service.js';
 import { flagRecord } from '../review/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
@@ -69,6 +73,24 @@ async function recordSessionAudit(db, user, session, change) {
   logUserChange(db, session.guardId);
 }
 
+/** The feed has only a summary of the session, which most scans do not change. */
+function logSummaryChange(db, { id, siteId }) {
+  logRecordChanges(db, siteId, 'patrol-sessions', [id]);
+}
+
+async function saveOutcome(db, session, changedSession) {
+  if (getPatrolOutcome(changedSession) === getPatrolOutcome(session)) return;
+  await queries.updatePatrolSessionRow(db, changedSession);
+  logSummaryChange(db, session);
+  await resolveOverdueAlerts(db, [session]);
+}
+
+/** After `clock_skew`, the scans have their times of receipt, which say nothing about the pace. */
+async function flagIfTooFast(db, user, session) {
+  if (session.flags.includes('clock_skew') || !isPatrolTooFast(session)) return;
+  await flagRecord(db, user, recordType, session.id, { flags: ['too_fast'] });
+}
+
 async function saveEnd(db, user, session, endedSession, reason) {
   if (endedSession === session) return;
   const { endedAt, status } = endedSession;
@@ -79,18 +101,22 @@ async function saveEnd(db, user, session, endedSession, reason) {
     newValues: { endedAt, status },
     reason,
   });
+  logSummaryChange(db, session);
+  await flagIfTooFast(db, user, endedSession);
 }
 
+/** Returns the session with the scan. */
 async function saveScan(db, user, session, { checkpoint, scannedAt, addedBy, reason }) {
   const scannedSession = applyScan(session, { checkpointId: checkpoint.id, scannedAt, addedBy });
-  if (scannedSession === session) return;
+  if (scannedSession === session) return session;
   await queries.upsertScan(db, session.id, findScan(scannedSession, checkpoint.id));
-  if (session.endedAt) await queries.updatePatrolSessionRow(db, scannedSession);
   await recordSessionAudit(db, user, session, {
     action: addedBy ? 'add_scan' : 'scan',
     newValues: getScanAuditValues(scannedSession, checkpoint),
     reason,
   });
+  await saveOutcome(db, session, scannedSession);
+  return scannedSession;
 }
 
 export async function getPatrolSession(db, user, id) {
@@ -122,6 +148,8 @@ export async function startPatrol(db, user, id, { routeId, routeVersionId, start
     newValues: getSessionAuditValues(session),
   });
   await flagRecord(db, user, recordType, id, startTime);
+  logSummaryChange(db, session);
+  await resolveOverdueAlerts(db, openSession ? [openSession, session] : [session]);
 }
 
 export async function scanCheckpoint(db, user, id, { qrValue, scannedAt, isDelayed }) {
@@ -137,8 +165,9 @@ export async function scanCheckpoint(db, user, id, { qrValue, scannedAt, isDelay
     if (!isDelayed) throw new ApiError('patrol_ended');
     await flagRecord(db, user, recordType, id, { flags: ['scan_after_end'] });
   }
-  await saveScan(db, user, session, { checkpoint, scannedAt: scanTime.at });
+  const scannedSession = await saveScan(db, user, session, { checkpoint, scannedAt: scanTime.at });
   await flagRecord(db, user, recordType, id, scanTime);
+  if (getCompletionStatus(scannedSession)) await flagIfTooFast(db, user, scannedSession);
 }
 
 export async function endPatrol(db, user, id, { endedAt, reason }) {
@@ -149,6 +178,7 @@ export async function endPatrol(db, user, id, { endedAt, reason }) {
   if (endedSession === session) return;
   await saveEnd(db, user, session, endedSession, reason);
   await flagRecord(db, user, recordType, id, endTime);
+  await resolveOverdueAlerts(db, [session]);
 }
 
 export async function addScan(db, user, id, { checkpointId, scannedAt, reason }) {
@@ -164,7 +194,7 @@ export async function removeScan(db, user, id, { checkpointId, reason }) {
   const checkpoint = requireRouteCheckpoint(session, checkpointId);
   if (!findScan(session, checkpointId)) throw new ApiError('checkpoint_not_scanned');
   await queries.deleteScanRow(db, id, checkpointId);
-  await queries.updatePatrolSessionRow(db, applyScanRemoval(session, checkpointId));
+  await saveOutcome(db, session, applyScanRemoval(session, checkpointId));
   const oldValues = getScanAuditValues(session, checkpoint);
   await recordSessionAudit(db, user, session, { action: 'remove_scan', oldValues, reason });
 }
@@ -175,4 +205,6 @@ export async function deletePatrolSession(db, user, id, { reason, ...query }) {
   const oldValues = getSessionAuditValues(session);
   await queries.deletePatrolSessionRow(db, id);
   await recordSessionAudit(db, user, session, { action: 'delete', oldValues, reason });
+  logSummaryChange(db, session);
+  await resolveOverdueAlerts(db, [session]);
 }

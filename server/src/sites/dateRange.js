@@ -3,7 +3,7 @@ import { DateTime } from 'luxon';
 import { ApiError } from '../http/errors.js';
 import { findSite } from './queries.js';
 
-async function getSiteTimezone(db, siteId) {
+export async function getSiteTimezone(db, siteId) {
   const site = await findSite(db, siteId);
   if (!site) throw new ApiError('not_found');
   return site.timezone;

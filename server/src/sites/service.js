@@ -8,6 +8,7 @@ import { isForeignKeyViolation } from '../db/errors.js';
 import { requireRole } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { insertMemberships } from '../accounts/userQueries.js';
+import { archiveSiteSchedules } from '../patrolSchedules/service.js';
 import {
   deleteSiteRow,
   deleteSystemAlerts,
@@ -83,6 +84,7 @@ export async function updateSite(db, user, id, edit) {
   if (ADMIN_FIELDS.some((field) => updatedSite[field] !== site[field])) requireRole(user, 'admin');
   if (updatedSite.timezone !== site.timezone) {
     await requireDatabaseTimezone(db, changes.timezone);
+    await archiveSiteSchedules(db, id);
     // The working set's interval depends on the timezone.
     logSiteWideChange(db, id);
   }

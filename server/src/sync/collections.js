@@ -5,7 +5,18 @@ import { selectIncidentsByIds, selectOpenIncidents } from '../incidents/queries.
 import { selectParkingRulesByIds, selectSiteParkingRules } from '../parkingRules/queries.js';
 import { selectRoutesByIds, selectSiteRoutes } from '../patrolRoutes/queries.js';
 import { selectPassesByIds, selectRecentPasses } from '../recurringPasses/queries.js';
+import {
+  selectPastSchedulesByIds,
+  selectRecentPastSchedules,
+  selectSchedulesByIds,
+  selectSiteSchedules,
+} from '../patrolSchedules/queries.js';
 import { selectDependentEntryIds, selectRollCallsByIds } from '../rollCalls/queries.js';
+import {
+  selectPatrolSummariesByIds,
+  selectSitePatrolSummaries,
+} from '../scheduledPatrols/patrolQueries.js';
+import { selectReasonsByIds, selectSiteReasons } from '../scheduledPatrols/reasonQueries.js';
 import { selectSiteStaff, selectStaffByIds } from '../users/staffQueries.js';
 import { selectRecentVisitors, selectVisitorsByIds } from '../visitors/queries.js';
 import { selectOpenVisits, selectVisitsByIds } from '../visits/queries.js';
@@ -34,6 +45,16 @@ export const FEED_COLLECTIONS = {
     selectByIds: selectParkingRulesByIds,
   },
   routes: { selectWorkingSet: selectSiteRoutes, selectByIds: selectRoutesByIds },
+  'patrol-schedules': { selectWorkingSet: selectSiteSchedules, selectByIds: selectSchedulesByIds },
+  'past-patrol-schedules': {
+    selectWorkingSet: selectRecentPastSchedules,
+    selectByIds: selectPastSchedulesByIds,
+  },
+  'patrol-sessions': {
+    selectWorkingSet: selectSitePatrolSummaries,
+    selectByIds: selectPatrolSummariesByIds,
+  },
+  'missed-patrol-reasons': { selectWorkingSet: selectSiteReasons, selectByIds: selectReasonsByIds },
   'watchlist-entries': { selectWorkingSet: selectSiteEntries, selectByIds: selectEntriesByIds },
   incidents: { selectWorkingSet: selectOpenIncidents, selectByIds: selectIncidentsByIds },
   'roll-calls': { selectWorkingSet: selectRollCallsInPeriod, selectByIds: selectRollCallsByIds },

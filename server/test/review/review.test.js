@@ -54,8 +54,8 @@ describe('review causes', () => {
   ])(
     'for a patrol that ends with %i scans at %s are %j',
     async ([scanCount, time, expectedCauses], { guard, supervisor, session, checkpoints }) => {
-      await scanCheckpoints(guard, session, checkpoints.slice(0, scanCount), time);
-      await getSuccessBody(postPatrolEnd(guard, session, time));
+      await scanCheckpoints(guard, session, checkpoints.slice(0, scanCount), time, 60);
+      await getSuccessBody(postPatrolEnd(guard, session, '10:45'));
 
       expect(await listCauses(supervisor)).toEqual(expectedCauses);
     }

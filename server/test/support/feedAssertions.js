@@ -5,8 +5,13 @@ import { createFeedClient } from './feedClient.js';
 import { createUser } from './fixtures.js';
 import { db } from './testServer.js';
 
-// `GET /roll-calls/:id` combines the records of these two.
-const COLLECTIONS_WITHOUT_ROUTE = ['roll-calls', 'roll-call-entries'];
+// No GET returns a record of these collections as the feed has it.
+const COLLECTIONS_WITHOUT_ROUTE = [
+  'past-patrol-schedules',
+  'patrol-sessions',
+  'roll-calls',
+  'roll-call-entries',
+];
 
 /** Returns undefined for a deleted record. */
 async function readRecord(observer, site, key) {

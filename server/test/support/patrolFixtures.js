@@ -35,9 +35,11 @@ export function postScan(user, session, { qrValue }, time) {
   return user.post(`/patrol-sessions/${session.id}/scans`, body);
 }
 
-export async function scanCheckpoints(user, session, checkpoints, time) {
-  for (const checkpoint of checkpoints) {
-    await getSuccessBody(postScan(user, session, checkpoint, time));
+/** The first scan is at `time`, and each further one `intervalSeconds` later. */
+export async function scanCheckpoints(user, session, checkpoints, time, intervalSeconds = 0) {
+  for (const [index, { qrValue }] of checkpoints.entries()) {
+    const scannedAt = new Date(Date.parse(getPatrolTime(time)) + index * intervalSeconds * 1000);
+    await getSuccessBody(user.post(`/patrol-sessions/${session.id}/scans`, { qrValue, scannedAt }));
   }
 }
 
@@ -47,6 +49,24 @@ export function postPatrolEnd(user, session, time, reason) {
 
 export function fetchSession(user, session) {
   return getSuccessBody(user.get(`/patrol-sessions/${session.id}`));
+}
+
+/** Hourly on every day. It begins in 2999, so that the server's own job raises no alert. */
+export function buildSchedule(route, fields) {
+  return {
+    siteId: route.siteId,
+    routeId: route.id,
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    startTime: '00:00',
+    endTime: '00:00',
+    intervalMin: 60,
+    validFrom: '2999-01-01T00:00:00.000Z',
+    ...fields,
+  };
+}
+
+export function createSchedule(supervisor, route, fields) {
+  return getSuccessBody(supervisor.post('/patrol-schedules', buildSchedule(route, fields)));
 }
 
 /** Adds the checkpoints A, B and C, their 30-minute route, and the guard's session from 10:00. */

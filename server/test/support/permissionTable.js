@@ -120,6 +120,18 @@ export const PERMISSION_TABLE = {
   createWatchlistRefusal:         [401, 201, 201, 201, 201, 403],
   getWatchlistMatch:              [401, 200, 200, 200, 200, 404],
 
+  // Patrol schedule and scheduled patrol
+  listPatrolSchedules:            [401, 200, 200, 200, 200, 403],
+  createPatrolSchedule:           [401, 403, 403, 201, 201, 403],
+  getPatrolSchedule:              [401, 200, 200, 200, 200, 404],
+  updatePatrolSchedule:           [401, 403, 403, 200, 200, 404],
+  deletePatrolSchedule:           [401, 403, 403, 204, 204, 404],
+  listScheduledPatrols:           [401, 200, 200, 200, 200, 403],
+  createMissedPatrolReason:       [401, 201, 201, 201, 201, 403],
+  getMissedPatrolReason:          [401, 200, 200, 200, 200, 404],
+  updateMissedPatrolReason:       [401, 200, 403, 200, 200, 404],
+  deleteMissedPatrolReason:       [401, 204, 403, 204, 204, 404],
+
   // Patrol session
   listPatrolSessions:             [401, 200, 200, 200, 200, 403],
   startPatrol:                    [401, 201, 201, 201, 201, 404],

@@ -6,6 +6,7 @@ import { createLogger } from '../../src/logger.js';
 import { expectFeedToFollow } from '../support/feedAssertions.js';
 import { countSiteRows, getSuccessBody } from '../support/fixtures.js';
 import { getDeliveryStatus, getEventTypes, selectJobs, test } from '../support/linkedSiteTest.js';
+import { createCheckpoint, createRoute, createSchedule } from '../support/patrolFixtures.js';
 import { createIdleRollCall } from '../support/rollCallFixtures.js';
 import { createStaffingRule } from '../support/staffingFixtures.js';
 import { database, db } from '../support/testServer.js';
@@ -51,6 +52,17 @@ const CASES_BY_JOB_NAME = {
     await createIdleRollCall(guard);
     return {
       expectEffect: async () => expect((await guard.get('/alerts')).body.items).toEqual([]),
+    };
+  },
+
+  async check_overdue_patrols({ supervisor }) {
+    const route = await createRoute(supervisor, [await createCheckpoint(supervisor)]);
+    await createSchedule(supervisor, route, { validFrom: addMinutesToNow(-120) });
+    return {
+      expectEffect: async () =>
+        expect((await supervisor.get('/alerts')).body.items).toMatchObject([
+          { type: 'patrol_overdue' },
+        ]),
     };
   },
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { createUniqueName } from '../fixtures.js';
+import { createUniqueName, getSuccessBody } from '../fixtures.js';
 import * as fixtures from '../patrolFixtures.js';
 import {
   buildDatedListRequest,
   buildListRequest,
+  DATE_RANGE,
   defineRecordRequest,
   LATER_TIMESTAMP,
   REASON,
@@ -29,6 +30,19 @@ async function createRoute(staff) {
 async function createSession(staff) {
   const { checkpoint, ...route } = await createRoute(staff);
   return { ...(await fixtures.startPatrol(staff.guard, route, '10:00')), checkpoint };
+}
+
+async function createSchedule(staff) {
+  return fixtures.createSchedule(staff.supervisor, await createRoute(staff));
+}
+
+async function buildReason(staff) {
+  const { siteId, routeId, validFrom } = await createSchedule(staff);
+  return { id: randomUUID(), siteId, routeId, dueAt: validFrom, reason: 'Attending an alarm' };
+}
+
+async function createReason(staff) {
+  return getSuccessBody(staff.guard.post('/missed-patrol-reasons', await buildReason(staff)));
 }
 
 export const patrolRequests = {
@@ -80,4 +94,20 @@ export const patrolRequests = {
     return { params: { id }, body: { checkpointId: checkpoint.id, reason: REASON } };
   },
   deletePatrolSession: defineRecordRequest(createSession, { query: { reason: REASON } }),
+
+  listPatrolSchedules: buildListRequest,
+  createPatrolSchedule: async (staff) => ({
+    body: fixtures.buildSchedule(await createRoute(staff), { id: randomUUID(), graceMin: 10 }),
+  }),
+  getPatrolSchedule: defineRecordRequest(createSchedule),
+  updatePatrolSchedule: defineRecordRequest(createSchedule, {
+    body: { weekdays: [6, 7], startTime: '20:00', endTime: '06:00', intervalMin: 90, graceMin: 5 },
+  }),
+  deletePatrolSchedule: defineRecordRequest(createSchedule),
+
+  listScheduledPatrols: (staff) => buildListRequest(staff, DATE_RANGE),
+  createMissedPatrolReason: async (staff) => ({ body: await buildReason(staff) }),
+  getMissedPatrolReason: defineRecordRequest(createReason),
+  updateMissedPatrolReason: defineRecordRequest(createReason, { body: { reason: REASON } }),
+  deleteMissedPatrolReason: defineRecordRequest(createReason),
 };

@@ -1,0 +1,65 @@
+import { idParamsSchema } from '../http/schemas.js';
+import * as schemas from './schemas.js';
+import {
+  createSchedule,
+  deleteSchedule,
+  getSchedule,
+  listSchedules,
+  updateSchedule,
+} from './service.js';
+
+export const patrolScheduleRoutes = [
+  {
+    operationId: 'listPatrolSchedules',
+    summary: "List a site's patrol schedules",
+    method: 'get',
+    path: '/patrol-schedules',
+    role: 'guard',
+    query: schemas.listSchedulesSchema,
+    response: schemas.schedulePageSchema,
+    handleRequest: ({ db, query }) => listSchedules(db, query),
+  },
+  {
+    operationId: 'createPatrolSchedule',
+    summary: 'Create a patrol schedule',
+    method: 'post',
+    path: '/patrol-schedules',
+    role: 'supervisor',
+    body: schemas.createScheduleSchema,
+    response: schemas.scheduleSchema,
+    status: 201,
+    writeRecord: createSchedule,
+    readRecord: getSchedule,
+  },
+  {
+    operationId: 'getPatrolSchedule',
+    summary: 'Get a patrol schedule',
+    method: 'get',
+    path: '/patrol-schedules/:id',
+    role: 'guard',
+    params: idParamsSchema,
+    response: schemas.scheduleSchema,
+    handleRequest: ({ db, user, params }) => getSchedule(db, user, params.id),
+  },
+  {
+    operationId: 'updatePatrolSchedule',
+    summary: 'Edit a patrol schedule from now on',
+    method: 'patch',
+    path: '/patrol-schedules/:id',
+    role: 'supervisor',
+    params: idParamsSchema,
+    body: schemas.updateScheduleSchema,
+    response: schemas.scheduleSchema,
+    writeRecord: updateSchedule,
+    readRecord: getSchedule,
+  },
+  {
+    operationId: 'deletePatrolSchedule',
+    summary: 'Delete a patrol schedule, keeping its past scheduled patrols',
+    method: 'delete',
+    path: '/patrol-schedules/:id',
+    role: 'supervisor',
+    params: idParamsSchema,
+    writeRecord: deleteSchedule,
+  },
+];

@@ -1,0 +1,70 @@
+import { MAX_REPORT_DAY_COUNT } from '@gatebook/domain/limits';
+import { MAX_PATROL_INTERVAL_MIN } from '@gatebook/domain/patrolSchedules';
+import {
+  buildScheduledPatrols,
+  EARLY_START_MS,
+  getMaxIntervalMs,
+} from '@gatebook/domain/scheduledPatrols';
+import { addMinutes } from '@gatebook/domain/time';
+import { DateTime } from 'luxon';
+
+import { ApiError } from '../http/errors.js';
+import { buildPage } from '../http/pagination.js';
+import { selectScheduleVersions } from '../patrolSchedules/queries.js';
+import { getSiteTimezone, requireOrderedDates } from '../sites/dateRange.js';
+import { getZonedTime } from '../sites/zonedTime.js';
+import { selectPatrolSummaries } from './patrolQueries.js';
+import { selectReasons } from './reasonQueries.js';
+
+/**
+ * Returns the scheduled patrols of `siteIds` that are due in `[startAt, endAt)`, earliest first, in
+ * at most three queries. The caller authorizes the sites.
+ *
+ * @param {{siteIds: string[], startAt: Date, endAt: Date, now?: Date}} scope
+ * @returns {Promise<import('@gatebook/domain/scheduledPatrols').ScheduledPatrol[]>}
+ */
+export async function loadScheduledPatrols(db, { siteIds, startAt, endAt, now = new Date() }) {
+  const schedules = await selectScheduleVersions(db, {
+    siteIds,
+    startAt: addMinutes(startAt, -MAX_PATROL_INTERVAL_MIN),
+  });
+  if (schedules.length === 0) return [];
+  const patrols = await selectPatrolSummaries(db, {
+    siteIds,
+    startAt: new Date(startAt.getTime() - EARLY_START_MS),
+    endAt: new Date(endAt.getTime() + getMaxIntervalMs(schedules)),
+  });
+  const reasons = await selectReasons(db, { siteIds, startAt, endAt });
+  const records = { schedules, patrols, reasons };
+  return buildScheduledPatrols(records, { startAt, endAt, now }, getZonedTime);
+}
+
+/**
+ * Returns the scheduled patrols whose windows start on the inclusive site dates `from` to `to`.
+ * `to` defaults to today, or to a later `from`, and `from` defaults to `to`.
+ */
+export async function loadScheduledPatrolsByDate(db, { siteId, ...dates }) {
+  const zone = await getSiteTimezone(db, siteId);
+  const today = getZonedTime(Date.now(), zone).toISODate();
+  const to = dates.to ?? (dates.from > today ? dates.from : today);
+  const from = dates.from ?? to;
+  requireOrderedDates({ from, to });
+  const [firstDay, lastDay] = [from, to].map((date) => DateTime.fromISO(date, { zone }));
+  if (lastDay.diff(firstDay, 'days').days >= MAX_REPORT_DAY_COUNT) {
+    const message = `Choose at most ${MAX_REPORT_DAY_COUNT} days`;
+    throw new ApiError('invalid_input', { field: 'to', message });
+  }
+  const scheduledPatrols = await loadScheduledPatrols(db, {
+    siteIds: [siteId],
+    startAt: firstDay.toJSDate(),
+    // The last window can end on the next date.
+    endAt: lastDay.plus({ days: 2 }).toJSDate(),
+  });
+  return scheduledPatrols.filter(({ date }) => date >= from && date <= to);
+}
+
+export async function listScheduledPatrols(db, { cursor, limit, ...filter }) {
+  const scheduledPatrols = await loadScheduledPatrolsByDate(db, filter);
+  const rows = scheduledPatrols.filter(({ id }) => !cursor || id > cursor.id);
+  return buildPage(rows, limit, ({ id }) => ({ id }));
+}
