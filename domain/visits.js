@@ -22,6 +22,7 @@ export const VISIT_FLAG_LABELS = {
   pass_deleted: 'Came on a pass that is now deleted',
   replaced_edit: "Replaced a colleague's change",
   fee_mismatch: 'Fee differs from the one shown',
+  fee_not_collected: 'Fee not collected',
   check_in_mismatch: 'Checked in twice, with different details',
   check_out_mismatch: 'Checked out twice, at different times',
   ...CLOCK_FLAG_LABELS,

@@ -21,6 +21,7 @@ const IMPORT_ORDER = [
   'visitors',
   'watchlist',
   'visits',
+  'feeCollections',
   'recurringPasses',
   'patrolRoutes',
   'checkpoints',

@@ -54,7 +54,7 @@ const FORMATTERS_BY_FIELD_PATTERN = [
   [/^(lat|lng)$|(Lat|Lng)$/, (degrees) => `${Number(degrees.toFixed(6))}°`],
   [/Sec$/, (seconds) => `${seconds} s`],
   [/M$/, (metres) => `${Math.round(metres)} m`],
-  [/(status|type|role|kind|category|severity|outcome)$/i, formatEnum],
+  [/(status|type|role|kind|category|severity|method|outcome)$/i, formatEnum],
   [/^(flags|reviewedCauses)$/, (cause) => getCauseBadge(cause).label],
   [/Fields$/, getFieldLabel],
   [/^vehicle$/, formatVehicle],

@@ -8,6 +8,7 @@ import { dailyReportRoutes } from './dailyReports/routes.js';
 import { deviceRoutes } from './devices/routes.js';
 import { erasureRoutes } from './erasure/routes.js';
 import { evacuationRoutes } from './evacuations/routes.js';
+import { feeCollectionRoutes } from './feeCollections/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { hostRoutes } from './hosts/routes.js';
 import { incidentRoutes } from './incidents/routes.js';
@@ -50,6 +51,7 @@ export const routes = [
   ...hostRoutes,
   ...recurringPassRoutes,
   ...parkingRuleRoutes,
+  ...feeCollectionRoutes,
   ...checkpointRoutes,
   ...patrolRouteRoutes,
   ...patrolSessionRoutes,

@@ -4,6 +4,7 @@ import { logRecordChanges } from '../changeLog/writeTransaction.js';
 
 /** The record types that are in the change feed. */
 const COLLECTIONS_BY_RECORD_TYPE = {
+  fee_collection: 'fee-collections',
   host: 'hosts',
   incident: 'incidents',
   missed_patrol_reason: 'missed-patrol-reasons',

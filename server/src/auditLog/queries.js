@@ -18,6 +18,9 @@ const CURRENT_RECORD_NAME = `
       SELECT full_name FROM recurring_passes JOIN visitors ON visitors.id = visitor_id
       WHERE recurring_passes.id = record_id)
     WHEN 'parking_rule' THEN (SELECT initcap(vehicle_type) FROM parking_rules WHERE id = record_id)
+    WHEN 'fee_collection' THEN (
+      SELECT display_name FROM fee_collections JOIN users ON users.id = guard_id
+      WHERE fee_collections.id = record_id)
     WHEN 'checkpoint' THEN (SELECT name FROM checkpoints WHERE id = record_id)
     WHEN 'patrol_route' THEN (
       SELECT name FROM patrol_routes

@@ -2,6 +2,7 @@ import { ERASED_NAME, ERASED_PLATE } from '@gatebook/domain/erasure';
 import { buildWatchlistKeys, findWatchlistHits } from '@gatebook/domain/watchlist';
 
 import { recordAudit } from '../audit/recordAudit.js';
+import { eraseWaiverReasons } from '../feeCollections/service.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { deleteVisitorPasses } from '../recurringPasses/service.js';
 import { eraseRollCallPeople } from '../rollCalls/erasure.js';
@@ -108,6 +109,11 @@ export async function eraseVisitor(db, user, id) {
   await queries.eraseVisitRows(db, id);
   await logVisitChanges(db, visitor);
   await eraseRollCallPeople(db, visitor, identities);
+  await eraseWaiverReasons(
+    db,
+    siteId,
+    auditRows.map((row) => row.recordId)
+  );
   await queries.eraseWatchlistMatchRows(db, id);
   await eraseWatchlistEntries(db, user, siteId, identities);
   await redactAuditRows(db, auditRows);

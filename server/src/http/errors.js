@@ -137,6 +137,7 @@ export const ERROR_CATALOGUE = {
     message: 'This vehicle type already has a rule',
     constraint: 'parking_rules_vehicle_type_unique',
   },
+  fee_waived: { status: 409, message: 'This fee was waived, so no money was taken' },
   parking_rule_unknown: {
     status: 400,
     field: 'parkingRuleVersionId',

@@ -7,6 +7,7 @@ import {
 /** Each table has `flags` and `reviewed_causes`, and a view named `unreviewed_<table>`. */
 const TABLE_NAMES = {
   daily_report: 'daily_reports',
+  fee_collection: 'fee_collections',
   incident: 'incidents',
   patrol_session: 'patrol_sessions',
   roll_call: 'roll_calls',

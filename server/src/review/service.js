@@ -52,6 +52,28 @@ async function requireMarkableCauses(db, user, id, causes) {
   return markableCauses;
 }
 
+/** Removes the `resolvedFlags` of a stored record. One that is added again is reviewed again. */
+export async function unflagRecord(db, user, recordType, id, resolvedFlags) {
+  const record = await queries.lockReviewedRecord(db, recordType, id);
+  const isUnresolved = (flag) => !resolvedFlags.includes(flag);
+  const flags = record.flags.filter(isUnresolved);
+  if (flags.length === record.flags.length) return;
+
+  await queries.updateFlags(db, recordType, id, flags);
+  await queries.updateReviewedCauses(
+    db,
+    recordType,
+    id,
+    record.reviewedCauses.filter(isUnresolved)
+  );
+  await recordAudit(db, user, {
+    recordType,
+    action: 'unflag',
+    oldValues: record,
+    newValues: { flags },
+  });
+}
+
 /** Marks only the `causes` that the supervisor saw: one that arose since keeps the record listed. */
 export async function markReviewed(db, user, id, { recordType, causes }) {
   const record = requireSiteRecord(user, await queries.lockReviewedRecord(db, recordType, id));

@@ -5,7 +5,7 @@ const SELECT_SITES = `
   SELECT id, name, timezone, geofence_lat AS "geofenceLat", geofence_lng AS "geofenceLng",
     geofence_radius_m AS "geofenceRadiusM", access_control_ref AS "accessControlRef",
     access_control_events AS "accessControlEvents", emergency_numbers AS "emergencyNumbers",
-    max_shift_hours AS "maxShiftHours"
+    max_shift_hours AS "maxShiftHours", guards_collect_fees AS "guardsCollectFees"
   FROM sites`;
 
 function getSiteValues(site) {
@@ -20,6 +20,7 @@ function getSiteValues(site) {
     site.accessControlEvents ?? DEFAULT_ACCESS_CONTROL_EVENTS,
     JSON.stringify(site.emergencyNumbers ?? []),
     site.maxShiftHours ?? DEFAULT_MAX_SHIFT_HOURS,
+    site.guardsCollectFees ?? false,
   ];
 }
 
@@ -71,8 +72,8 @@ export async function insertSite(db, site) {
   await db.query(
     `INSERT INTO sites
        (id, name, timezone, geofence_lat, geofence_lng, geofence_radius_m, access_control_ref,
-        access_control_events, emergency_numbers, max_shift_hours)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+        access_control_events, emergency_numbers, max_shift_hours, guards_collect_fees)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)`,
     getSiteValues(site)
   );
 }
@@ -82,7 +83,7 @@ export async function updateSiteRow(db, site) {
     `UPDATE sites
      SET name = $2, timezone = $3, geofence_lat = $4, geofence_lng = $5, geofence_radius_m = $6,
        access_control_ref = $7, access_control_events = $8, emergency_numbers = $9,
-       max_shift_hours = $10
+       max_shift_hours = $10, guards_collect_fees = $11
      WHERE id = $1`,
     getSiteValues(site)
   );

@@ -22,6 +22,7 @@ const siteShape = {
   accessControlEvents: createAccessControlEventsSchema(z).optional(),
   emergencyNumbers: createEmergencyNumbersSchema(z).optional(),
   maxShiftHours: createMaxShiftHoursSchema(z).optional(),
+  guardsCollectFees: z.boolean('Choose yes or no').optional(),
 };
 
 export const siteSchema = z
@@ -38,6 +39,7 @@ export const siteSchema = z
       .array(z.enum(ACCESS_CONTROL_EVENTS))
       .optional()
       .meta({ description: 'Absent for guards.' }),
+    guardsCollectFees: z.boolean(),
     emergencyNumbers: z.array(
       z.object({ name: z.string(), phone: z.string(), acceptsTextMessages: z.boolean() })
     ),

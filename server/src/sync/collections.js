@@ -1,5 +1,9 @@
 import { selectRollCallsInPeriod } from '../evacuations/queries.js';
 import { loadEntriesByIds, loadEntriesInPeriod } from '../evacuations/resultService.js';
+import {
+  selectFeeCollectionsByIds,
+  selectRecentFeeCollections,
+} from '../feeCollections/queries.js';
 import { selectHostsByIds, selectSiteHosts } from '../hosts/queries.js';
 import { selectIncidentsByIds, selectOpenIncidents } from '../incidents/queries.js';
 import { selectParkingRulesByIds, selectSiteParkingRules } from '../parkingRules/queries.js';
@@ -43,6 +47,10 @@ export const FEED_COLLECTIONS = {
   'parking-rules': {
     selectWorkingSet: selectSiteParkingRules,
     selectByIds: selectParkingRulesByIds,
+  },
+  'fee-collections': {
+    selectWorkingSet: selectRecentFeeCollections,
+    selectByIds: selectFeeCollectionsByIds,
   },
   routes: { selectWorkingSet: selectSiteRoutes, selectByIds: selectRoutesByIds },
   'patrol-schedules': { selectWorkingSet: selectSiteSchedules, selectByIds: selectSchedulesByIds },

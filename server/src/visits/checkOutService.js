@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { findParkingRuleVersion } from '../parkingRules/queries.js';
 import { resolveParkingRule } from '../parkingRules/service.js';
+import { flagUncollectedFee, reconcileFee } from './feeReconciliation.js';
 import { findVisit } from './queries.js';
 import {
   deleteMergedCheckIns,
@@ -103,8 +104,13 @@ async function completeVisit(db, user, visit, checkOut) {
     status: 'completed',
     checkOutBy: user.id,
   };
-  const flags = [...clockFlags, ...flagFeeMismatch(checkOut, changes.parkingFeeMinor)];
+  const flags = [
+    ...clockFlags,
+    ...flagFeeMismatch(checkOut, changes.parkingFeeMinor),
+    ...(await flagUncollectedFee(db, visit, changes.parkingFeeMinor)),
+  ];
   await saveVisitChanges(db, user, { action: 'check_out', visit, changes, flags });
+  await reconcileFee(db, user, visit.siteId, visit.id);
   if (laterCheckIns.length > 0) await openSeparateStay(db, user, visit, laterCheckIns);
 }
 

@@ -4,6 +4,7 @@ import { calculateCorrectedFee, canCorrectVisit } from '@gatebook/domain/visits'
 import { checkEdit } from '../audit/editConflicts.js';
 import { ApiError } from '../http/errors.js';
 import { selectSiteParkingRules } from '../parkingRules/queries.js';
+import { reconcileFee } from './feeReconciliation.js';
 import { updateLatestCorrection } from './queries.js';
 import { lockSiteVisit, saveVisitChanges } from './writeSteps.js';
 
@@ -43,4 +44,5 @@ export async function correctVisit(db, user, id, { reason, ...edit }) {
     reason,
   });
   await updateLatestCorrection(db, id, { correctedBy: user.id, reason });
+  await reconcileFee(db, user, visit.siteId, id);
 }

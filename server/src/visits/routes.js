@@ -3,7 +3,7 @@ import { notifyAccessSystem } from './accessEvents.js';
 import { checkInVisit, recordDelayedCheckIn, resolveDelayedVisitId } from './checkInService.js';
 import { checkOutVisit, resolveCheckOutVisitId } from './checkOutService.js';
 import { correctVisit } from './correctionService.js';
-import { recordHostContactAttempt, resolveContactedVisitId } from './hostContactService.js';
+import { recordHostContactAttempt } from './hostContactService.js';
 import { resolvePassEntryId } from './passEntryService.js';
 import * as schemas from './schemas.js';
 import {
@@ -113,7 +113,6 @@ export const visitRoutes = [
     params: idParamsSchema,
     body: schemas.newHostContactAttemptSchema,
     response: schemas.visitSchema,
-    resolveRecordId: resolveContactedVisitId,
     writeRecord: recordHostContactAttempt,
     readRecord: getVisit,
   },

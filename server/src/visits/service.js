@@ -18,6 +18,7 @@ import {
 import { recordAdmission } from '../watchlist/matchService.js';
 import { generateUnusedBookingCode } from './bookingCodes.js';
 import { recordPassEntry } from './passEntryService.js';
+import { reconcileFee } from './feeReconciliation.js';
 import * as queries from './queries.js';
 import { searchVisits } from './searchQuery.js';
 import {
@@ -134,4 +135,5 @@ export async function deleteVisit(db, user, id, query) {
   if (!canDeleteVisit(user, visit)) throw new ApiError('visit_on_site');
   await queries.deleteVisitRow(db, id);
   await recordVisitAudit(db, user, { action: 'delete', oldValues: visit });
+  await reconcileFee(db, user, visit.siteId, id);
 }

@@ -133,6 +133,7 @@ test.for([
   'createVisitor',
   'createVisit',
   'createHost',
+  'createFeeCollection',
   'createParkingRule',
   'createWatchlistEntry',
   'createWatchlistRefusal',

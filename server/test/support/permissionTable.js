@@ -92,6 +92,14 @@ export const PERMISSION_TABLE = {
   deleteHost:                     [401, 403, 403, 204, 204, 404],
   recordHostContactAttempt:       [401, 200, 200, 200, 200, 404],
 
+  // Fee collection
+  listFeeCollections:             [401, 200, 200, 200, 200, 403],
+  createFeeCollection:            [401, 201, 201, 201, 201, 403],
+  getFeeCollection:               [401, 200, 200, 200, 200, 404],
+  correctFeeCollection:           [401, 403, 403, 200, 200, 404],
+  deleteFeeCollection:            [401, 403, 403, 204, 204, 404],
+  listCollectedFeeTotals:         [401, 403, 403, 200, 200, 403],
+
   // Parking rule, checkpoint and route
   listParkingRules:               [401, 200, 200, 200, 200, 403],
   createParkingRule:              [401, 403, 403, 201, 201, 403],

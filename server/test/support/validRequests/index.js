@@ -2,6 +2,7 @@ import { createSite, createUser, getSuccessBody } from '../fixtures.js';
 import { openApiDocument } from '../openApiAssertions.js';
 import { accountRequests } from './accountRequests.js';
 import { alertRequests } from './alertRequests.js';
+import { feeCollectionRequests } from './feeCollectionRequests.js';
 import { hostRequests } from './hostRequests.js';
 import { incidentRequests } from './incidentRequests.js';
 import { patrolRequests } from './patrolRequests.js';
@@ -24,6 +25,7 @@ const REQUEST_BUILDERS = {
   ...siteRequests,
   ...visitRequests,
   ...hostRequests,
+  ...feeCollectionRequests,
   ...recurringPassRequests,
   ...watchlistRequests,
   ...patrolRequests,

@@ -1,0 +1,103 @@
+import { isWaived } from '@gatebook/domain/feeCollections';
+import { assessDeviceTime } from '@gatebook/domain/time';
+
+import { recordAudit } from '../audit/recordAudit.js';
+import { logRecordChanges } from '../changeLog/writeTransaction.js';
+import { requireSiteRecord } from '../http/authorization.js';
+import { ApiError } from '../http/errors.js';
+import { buildPage } from '../http/pagination.js';
+import { flagRecord } from '../review/service.js';
+import { resolveDateRange } from '../sites/dateRange.js';
+import { resolveCheckOutVisitId } from '../visits/checkOutService.js';
+import { reconcileFee } from '../visits/feeReconciliation.js';
+import { lockVisit } from '../visits/queries.js';
+import * as queries from './queries.js';
+
+const recordType = 'fee_collection';
+const ERASED_REASON = 'Erased';
+
+/** `waiverReason` can name the visitor, so it is only in the row that an erasure rewrites. */
+function getAuditValues({ waiverReason, ...values }) {
+  return values;
+}
+
+export async function getFeeCollection(db, user, id) {
+  return requireSiteRecord(user, await queries.findFeeCollection(db, id));
+}
+
+export async function listFeeCollections(db, query) {
+  const filter = { ...query, ...(await resolveDateRange(db, query)) };
+  const rows = await queries.selectFeeCollections(db, filter);
+  return buildPage(rows, query.limit, ({ collectedAt, id }) => ({ timestamp: collectedAt, id }));
+}
+
+export async function listCollectedFeeTotals(db, query) {
+  const filter = { ...query, ...(await resolveDateRange(db, query)) };
+  return { items: await queries.selectCollectedFeeTotals(db, filter) };
+}
+
+/** Returns undefined when the site has no such visit. */
+async function lockPaidVisit(db, { siteId, visitId }) {
+  const visit = await lockVisit(db, visitId);
+  return visit?.siteId === siteId ? visit : undefined;
+}
+
+/** The visit that the device's check-out will complete, which can differ from the one it names. */
+async function resolvePaidVisitId(db, user, { siteId, visitId }, collectedAt) {
+  if (!(await lockPaidVisit(db, { siteId, visitId }))) return visitId;
+  return resolveCheckOutVisitId(db, user, visitId, { isDelayed: true, checkOutAt: collectedAt });
+}
+
+/** An observation: it is recorded whatever has happened to the visit or the site's setting. */
+export async function createFeeCollection(db, user, id, fields) {
+  const collectionTime = assessDeviceTime(fields.collectedAt);
+  const collectedAt = collectionTime.at;
+  const visitId = await resolvePaidVisitId(db, user, fields, collectedAt);
+  const feeCollection = { ...fields, id, visitId, collectedAt, guardId: user.id };
+  const visit = await lockPaidVisit(db, feeCollection);
+  if (isWaived(feeCollection) && visit?.visitor.erasedAt)
+    feeCollection.waiverReason = ERASED_REASON;
+
+  await queries.insertFeeCollection(db, feeCollection);
+  await recordAudit(db, user, {
+    recordType,
+    action: 'create',
+    newValues: getAuditValues(feeCollection),
+  });
+  await flagRecord(db, user, recordType, id, collectionTime);
+  await reconcileFee(db, user, feeCollection.siteId, visitId);
+}
+
+export async function correctFeeCollection(db, user, id, { method, reason }) {
+  const feeCollection = requireSiteRecord(user, await queries.lockFeeCollection(db, id));
+  if (isWaived(feeCollection)) throw new ApiError('fee_waived');
+  if (feeCollection.method === method) return;
+  await queries.updateMethod(db, id, method);
+  await recordAudit(db, user, {
+    recordType,
+    action: 'correct',
+    oldValues: feeCollection,
+    newValues: { method },
+    reason,
+  });
+}
+
+export async function deleteFeeCollection(db, user, id, { reason }) {
+  // Every writer of both locks the visit first.
+  await lockPaidVisit(db, await getFeeCollection(db, user, id));
+  const feeCollection = requireSiteRecord(user, await queries.lockFeeCollection(db, id));
+  await queries.deleteFeeCollectionRow(db, id);
+  await recordAudit(db, user, {
+    recordType,
+    action: 'delete',
+    oldValues: getAuditValues(feeCollection),
+    reason,
+  });
+  await reconcileFee(db, user, feeCollection.siteId, feeCollection.visitId);
+}
+
+export async function eraseWaiverReasons(db, siteId, visitIds) {
+  const waiverReason = ERASED_REASON;
+  const ids = await queries.replaceWaiverReasons(db, { siteId, visitIds, waiverReason });
+  logRecordChanges(db, siteId, 'fee-collections', ids);
+}
