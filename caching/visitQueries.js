@@ -1,4 +1,4 @@
-import { buildVisitSearchText, normalizeSearchText } from '@gatebook/domain/search';
+import { buildVisitSearchText, isPrimaryMatch, matchesVisitQuery, parseVisitQuery } from '@gatebook/domain/search';
 import { getVisitTimestamp, isListedOldestFirst } from '@gatebook/domain/visits';
 
 import { defineFeedCollection } from './collections';
@@ -51,18 +51,20 @@ export function createVisitListQuery(site, filter) {
 }
 
 export function createVisitSearchQuery(site, text, now) {
-  const term = normalizeSearchText(text);
+  const visitQuery = parseVisitQuery(text);
+  const getMatchRank = memoizeByIdentity((visit) => Number(isPrimaryMatch(getSearchText(visit), visitQuery)));
   const nowMs = Date.parse(now);
   const compareNearestFirst = compareDescending(
     (visit) => -Math.abs(getVisitTimeMs(visit) - nowMs)
   );
   return {
     ...createVisitListQuery(site, { q: text }),
-    matchesRecord: (visit) => term !== '' && getSearchText(visit).includes(term),
+    matchesRecord: (visit) => matchesVisitQuery(getSearchText(visit), visitQuery),
     compareRecords(first, second) {
       const compareWithinRank =
         first.status === 'expected' ? compareNearestFirst : compareNewestFirst;
       return (
+        getMatchRank(second) - getMatchRank(first) ||
         SEARCH_RANKS[second.status] - SEARCH_RANKS[first.status] || compareWithinRank(first, second)
       );
     },

@@ -14,6 +14,11 @@ export const ALERT_TYPES = {
     minimumRole: 'supervisor',
     isAudible: true,
   },
+  watchlist_on_site: {
+    label: 'Watchlist match on site',
+    minimumRole: 'supervisor',
+    isAudible: true,
+  },
   understaffed: { label: 'Too few guards', minimumRole: 'supervisor' },
 };
 

@@ -1,52 +1,68 @@
-const DIGIT_PATTERN = /\p{Nd}/u;
-const EXTENSION_PATTERN = /(x|ext|#).*$/i;
-const COUNTRY_CODE_LENGTHS = [1, 2, 3];
-const MIN_NATIONAL_DIGIT_COUNT = 7;
+import { convertDigitsToAscii } from './characters.js';
 
-/** Unicode encodes the digits of each script as a contiguous range from 0 to 9. */
-function getDigitValue(digit) {
-  const codePoint = digit.codePointAt(0);
-  let offset = 0;
-  while (DIGIT_PATTERN.test(String.fromCodePoint(codePoint - offset - 1))) offset += 1;
-  return offset % 10;
+const PHONE_PATTERN = /^[\p{Nd}\s+()./\p{Pd}]+((x|ext\.?|#) ?\p{Nd}+)?$/iu;
+const EXTENSION_PATTERN = /(x|ext|#).*$/i;
+const MIN_DIGIT_COUNT = 3;
+// The length of the shortest national numbers, which no country code or trunk prefix changes.
+const KEY_DIGIT_COUNT = 6;
+
+/** Removes invisible characters, such as direction marks, and narrows full-width punctuation. */
+export function cleanPhoneNumber(phone) {
+  return phone
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[＋（）．／＃]/g, (character) => character.normalize('NFKC'))
+    .replace(/[\u2212\u30fc]/g, '-')
+    .trim();
 }
 
-function removeLeadingZeros(digits) {
-  return digits.replace(/^0+/, '');
+export function isValidPhoneNumber(cleanedPhone) {
+  const digitCount = cleanedPhone.match(/\p{Nd}/gu)?.length ?? 0;
+  return PHONE_PATTERN.test(cleanedPhone) && digitCount >= MIN_DIGIT_COUNT;
+}
+
+/** Returns the ASCII digits and the plus sign of `phone`, without its extension. */
+export function getDialString(phone) {
+  return convertDigitsToAscii(cleanPhoneNumber(phone))
+    .replace(EXTENSION_PATTERN, '')
+    .replace(/[^\d+]/g, '');
+}
+
+/** A spreadsheet drops the plus sign and the leading zeros. */
+function getSignificantDigits(phone) {
+  return getDialString(phone).replace(/\+/g, '').replace(/^0+/, '');
+}
+
+/** Two numbers that are the same have the same key. It is empty when `phone` has only zeros. */
+export function buildPhoneKey(phone) {
+  return getSignificantDigits(phone).slice(-KEY_DIGIT_COUNT);
 }
 
 /**
- * Returns every way to split `phone` into a country code and a national number without its trunk
- * prefix. `countryCode` is null where the text may have none.
+ * Returns `isSamePhoneNumber(firstPhone, secondPhone)`. A site has no country, so two numbers are
+ * the same if they reach one line when both are dialled from any one country.
  *
- * @returns {{countryCode: ?string, nationalNumber: string}[]}
+ * @param phoneLibrary The caller's libphonenumber-js functions.
  */
-export function parsePhoneCandidates(phone) {
-  const dialString = phone
-    .replace(EXTENSION_PATTERN, '')
-    .replace(/\p{Nd}/gu, getDigitValue)
-    .replace(/[^\d+]/g, '');
-  const digits = removeLeadingZeros(dialString.replace(/\+/g, ''));
-  const nationalCandidate = { countryCode: null, nationalNumber: digits };
-  const internationalCandidates = COUNTRY_CODE_LENGTHS.map((length) => ({
-    countryCode: digits.slice(0, length),
-    nationalNumber: removeLeadingZeros(digits.slice(length)),
-  })).filter(({ nationalNumber }) => nationalNumber.length >= MIN_NATIONAL_DIGIT_COUNT);
+export function createPhoneComparator({ getCountries, parsePhoneNumberFromString: parseNumber }) {
+  /** The result does not depend on the order, but a number's own country is the likeliest. */
+  function listDialOrigins(dialStrings) {
+    const callingCodes = dialStrings.map((text) => parseNumber(text)?.countryCallingCode);
+    return [
+      ...callingCodes.filter(Boolean).map((defaultCallingCode) => ({ defaultCallingCode })),
+      ...getCountries().map((defaultCountry) => ({ defaultCountry })),
+    ];
+  }
 
-  const hasCountryCode = /^(\+|00)/.test(dialString) && internationalCandidates.length > 0;
-  if (hasCountryCode) return internationalCandidates;
-  if (dialString.startsWith('0')) return [nationalCandidate];
-  return [nationalCandidate, ...internationalCandidates];
-}
+  return function isSamePhoneNumber(firstPhone, secondPhone) {
+    const key = buildPhoneKey(firstPhone);
+    if (key === '' || key !== buildPhoneKey(secondPhone)) return false;
+    if (getSignificantDigits(firstPhone) === getSignificantDigits(secondPhone)) return true;
 
-/** A number without a country code equals that national number in any country. */
-export function isSamePhoneNumber(firstPhone, secondPhone) {
-  const secondCandidates = parsePhoneCandidates(secondPhone);
-  return parsePhoneCandidates(firstPhone).some((first) =>
-    secondCandidates.some(
-      (second) =>
-        first.nationalNumber === second.nationalNumber &&
-        (!first.countryCode || !second.countryCode || first.countryCode === second.countryCode)
-    )
-  );
+    const dialStrings = [firstPhone, secondPhone].map(getDialString);
+    const isInternational = dialStrings.every((text) => text.startsWith('+'));
+    return (isInternational ? [{}] : listDialOrigins(dialStrings)).some((origin) => {
+      const [first, second] = dialStrings.map((text) => parseNumber(text, origin)?.number);
+      return first !== undefined && first === second;
+    });
+  };
 }

@@ -1,5 +1,5 @@
+import { simplifyText } from './characters.js';
 import { MAX_REPORT_DAY_COUNT } from './limits.js';
-import { normalizeSearchText } from './search.js';
 
 const MS_PER_DAY = 86_400_000;
 // File systems allow 255 bytes in a name, and a character takes up to 4.
@@ -50,7 +50,7 @@ export function createReportQuerySchema(z, { dateSchema, idSchema }) {
 export function buildReportFileName({ type, from, to, format }, siteName) {
   const siteSlug = siteName
     .split(/[\s/-]/)
-    .map(normalizeSearchText)
+    .map(simplifyText)
     .join('-');
   const shortSiteSlug = [...siteSlug].slice(0, MAX_SITE_SLUG_LENGTH).join('');
   const baseName = `gatebook-${type}-report-${shortSiteSlug}-${from}-to-${to}`;

@@ -4,19 +4,13 @@ import {
   MAX_TEXT_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from './limits.js';
+import { cleanPhoneNumber, isValidPhoneNumber } from './phoneNumbers.js';
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
-const PHONE_PATTERN = /^[\p{Nd}\s+()./\p{Pd}]+((x|ext\.?|#) ?\d+)?$/iu;
-const MIN_PHONE_DIGIT_COUNT = 3;
 
 /** PostgreSQL can store neither NUL nor an unpaired surrogate. */
 function isStorableText(text) {
   return !text.includes('\0') && !/\p{Surrogate}/u.test(text);
-}
-
-function isValidPhone(phone) {
-  const digitCount = phone.match(/\p{Nd}/gu)?.length ?? 0;
-  return PHONE_PATTERN.test(phone) && digitCount >= MIN_PHONE_DIGIT_COUNT;
 }
 
 /**
@@ -54,7 +48,7 @@ export function createTextFields(z) {
   }
 
   function refinePhone(schema) {
-    return schema.refine((phone) => !phone || isValidPhone(phone), 'Enter a valid phone number');
+    return schema.overwrite(cleanPhoneNumber).refine((phone) => !phone || isValidPhoneNumber(phone), 'Enter a valid phone number');
   }
 
   const line = createText(MAX_LINE_LENGTH);

@@ -1,12 +1,9 @@
 import { MAX_LINE_LENGTH } from './limits.js';
-import { normalizeSearchText } from './search.js';
+import { getPhoneSearchDigits, matchesSearchWords, normalizeSearchText, splitSearchWords } from './search.js';
 
 // Chinese and Korean names have no spaces, so each of their characters starts a word.
 const WORD_BOUNDARY_PATTERN = /[\s\p{P}]+|(?=[\u3400-\u9fff\uac00-\ud7a3])/u;
-const DIGITS_PATTERN = /^\p{Nd}+$/u;
 const MAX_WORD_LENGTH = 20;
-// A query can omit the country code or the leading 0, so only the trailing digits are compared.
-const COMPARED_DIGIT_COUNT = 8;
 const TRIGRAM_LENGTH = 3;
 
 /** The leading space marks the start of a word. */
@@ -27,12 +24,8 @@ export function buildVisitorSearchText({ fullName, phone, erasedAt }) {
 }
 
 function splitQuery(query) {
-  const normalizedQuery = normalizeSearchText(query);
-  if (DIGITS_PATTERN.test(normalizedQuery)) {
-    return [normalizedQuery.replace(/^0+(?=.{3})/, '').slice(-COMPARED_DIGIT_COUNT)];
-  }
-  const words = query.split(/[\s,]+/).map(normalizeSearchText);
-  return words.filter(Boolean).map(buildWordTerm);
+  const phoneDigits = getPhoneSearchDigits(query);
+  return phoneDigits ? [phoneDigits] : splitSearchWords(query).map(buildWordTerm);
 }
 
 /**
@@ -50,5 +43,5 @@ export function isVisitorQuery(text) {
 }
 
 export function matchesVisitorSearch(searchText, terms) {
-  return terms.length > 0 && terms.every((term) => searchText.includes(term));
+  return terms.length > 0 && matchesSearchWords(searchText, terms);
 }

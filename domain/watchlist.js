@@ -1,4 +1,6 @@
-import { isSamePhoneNumber, parsePhoneCandidates } from './phoneNumbers.js';
+import { replaceLookAlikeLetters } from './characters.js';
+import { buildPersonNameKeys, isSamePersonName, isSimilarPersonName } from './personNames.js';
+import { buildPhoneKey } from './phoneNumbers.js';
 import { normalizeSearchText } from './search.js';
 
 /**
@@ -7,40 +9,63 @@ import { normalizeSearchText } from './search.js';
  * @typedef {{fullName?: ?string, phone?: ?string, email?: ?string, plate?: ?string}} Identity
  */
 
+/**
+ * @typedef {object} Hit
+ * @property {string} entryId
+ * @property {string} reason
+ * @property {string[]} matchedFields
+ * @property {boolean} [isNameInexact] `fullName` is in `matchedFields`, but is only similar.
+ */
+
 export const WATCHLIST_FIELDS = ['fullName', 'phone', 'email', 'plate'];
 export const WATCHLIST_OUTCOMES = ['turned_away', 'admitted'];
+export const WATCHLIST_MATCH_KINDS = [
+  'arrival',
+  'not_this_person',
+  'matched_after_edit',
+  'listed_on_site',
+];
 
-const WORD_SEPARATOR_PATTERN = /[^\p{L}\p{N}\p{M}]+/u;
-
-/**
- * The sorted words match any word order. The rotations match a family name at either end when the
- * words are also divided differently, as in "Tan Wei Ming" and "Weiming Tan".
- */
-function buildNameVariants(fullName) {
-  const words = fullName.split(WORD_SEPARATOR_PATTERN).map(normalizeSearchText).filter(Boolean);
-  const rotations = words.map((_word, index) => [...words.slice(index), ...words.slice(0, index)]);
-  return [[...words].sort(), ...rotations].map((orderedWords) => orderedWords.join(''));
+function buildEmailKey(email) {
+  return email.split('@').map(normalizeSearchText).join('@');
 }
 
-const VARIANT_BUILDERS = {
-  fullName: buildNameVariants,
-  phone: (phone) => parsePhoneCandidates(phone).map(({ nationalNumber }) => nationalNumber),
-  email: (email) => [email.split('@').map(normalizeSearchText).join('@')],
-  plate: (plate) => [normalizeSearchText(plate)],
+function buildPlateKey(plate) {
+  return replaceLookAlikeLetters(normalizeSearchText(plate)).replace(/o/g, '0').replace(/i/g, '1');
+}
+
+const KEY_BUILDERS = {
+  fullName: buildPersonNameKeys,
+  phone: (phone) => [buildPhoneKey(phone)],
+  email: (email) => [buildEmailKey(email)],
+  plate: (plate) => [buildPlateKey(plate)],
 };
 
-function buildFieldKeys(identity, field) {
-  const variants = identity[field] ? VARIANT_BUILDERS[field](identity[field]) : [];
-  return [...new Set(variants)].filter(Boolean).map((variant) => `${field}:${variant}`);
-}
-
 /**
- * Two identities can match only if they share a key, so the server indexes entries by their keys.
+ * Two identities can match only if they share a key, so entries are indexed by their keys.
  *
  * @param {Identity} identity
  */
 export function buildWatchlistKeys(identity) {
-  return WATCHLIST_FIELDS.flatMap((field) => buildFieldKeys(identity, field));
+  return WATCHLIST_FIELDS.filter((field) => identity[field]).flatMap((field) => {
+    const keys = new Set(KEY_BUILDERS[field](identity[field]));
+    return [...keys].filter(Boolean).map((key) => `${field}:${key}`);
+  });
+}
+
+/** Returns `findCandidates(identity)`, which returns those of `entries` that share a key with it. */
+export function indexWatchlistEntries(entries) {
+  const entriesByKey = new Map();
+  for (const entry of entries) {
+    for (const key of buildWatchlistKeys(entry)) {
+      if (!entriesByKey.has(key)) entriesByKey.set(key, []);
+      entriesByKey.get(key).push(entry);
+    }
+  }
+  return function findCandidates(identity) {
+    const candidates = buildWatchlistKeys(identity).flatMap((key) => entriesByKey.get(key) ?? []);
+    return [...new Set(candidates)];
+  };
 }
 
 /** @returns {Identity} */
@@ -52,38 +77,70 @@ export function isWatchlistEntryActive(entry, timestamp) {
   return !entry.expiresAt || new Date(timestamp) <= new Date(entry.expiresAt);
 }
 
-/**
- * Returns a hit for each entry that is active at `timestamp` and has any value of `identity`.
- *
- * @param {Identity} identity
- * @returns {{entryId: string, reason: string, matchedFields: string[]}[]}
- */
-export function findWatchlistHits(entries, identity, timestamp) {
-  const identityKeys = new Set(buildWatchlistKeys(identity));
-  const isFieldMatch = (entry, field) =>
-    buildFieldKeys(entry, field).some((key) => identityKeys.has(key)) &&
-    // A phone key omits the country code.
-    (field !== 'phone' || isSamePhoneNumber(entry.phone, identity.phone));
+function compareByKey(buildKey) {
+  return (first, second) => buildKey(first) !== '' && buildKey(first) === buildKey(second);
+}
 
-  return entries
-    .filter((entry) => isWatchlistEntryActive(entry, timestamp))
-    .map((entry) => ({
-      entryId: entry.id,
-      reason: entry.reason,
-      matchedFields: WATCHLIST_FIELDS.filter((field) => isFieldMatch(entry, field)),
-    }))
-    .filter((hit) => hit.matchedFields.length > 0);
+/**
+ * Returns `findWatchlistHits(entries, identity, timestamp)`, which returns a Hit for each entry that
+ * is active at `timestamp` and has any value of `identity`.
+ *
+ * @param isSamePhoneNumber The result of createPhoneComparator.
+ */
+export function createWatchlistMatcher(isSamePhoneNumber) {
+  const comparators = {
+    fullName: (first, second) =>
+      isSamePersonName(first, second) || isSimilarPersonName(first, second),
+    phone: isSamePhoneNumber,
+    email: compareByKey(buildEmailKey),
+    plate: compareByKey(buildPlateKey),
+  };
+
+  function buildHit(entry, identity) {
+    const matchedFields = WATCHLIST_FIELDS.filter(
+      (field) =>
+        entry[field] && identity[field] && comparators[field](entry[field], identity[field])
+    );
+    const isNameInexact =
+      matchedFields.includes('fullName') && !isSamePersonName(entry.fullName, identity.fullName);
+    const hit = { entryId: entry.id, reason: entry.reason, matchedFields };
+    return isNameInexact ? { ...hit, isNameInexact } : hit;
+  }
+
+  return function findWatchlistHits(entries, identity, timestamp) {
+    return entries
+      .filter((entry) => isWatchlistEntryActive(entry, timestamp))
+      .map((entry) => buildHit(entry, identity))
+      .filter((hit) => hit.matchedFields.length > 0);
+  };
+}
+
+/** Whether a Hit, or a stored match, has nothing but a similar name. */
+export function isPossibleMatch({ matchedFields, isNameInexact }) {
+  return Boolean(isNameInexact) && matchedFields.length === 1;
+}
+
+/** Returns those of `hits` that match on a field in which the two identities differ. */
+export function filterEditedHits(hits, oldIdentity, newIdentity) {
+  const isEdited = (field) => (oldIdentity[field] || null) !== (newIdentity[field] || null);
+  return hits.filter((hit) => hit.matchedFields.some(isEdited));
+}
+
+/** The `watchlistAdmission` of a check-in whose `hits` are all possible matches of someone else. */
+export function buildNotThisPersonAdmission(hits) {
+  return { reason: 'Not this person', hits, isNotThisPerson: true };
 }
 
 /** Returns the fields that a watchlist match stores of `hits` and `identity`. */
 export function summarizeWatchlistHits(hits, identity) {
-  const matchedFields = WATCHLIST_FIELDS.filter((field) =>
-    hits.some((hit) => hit.matchedFields.includes(field))
-  );
+  const listFieldHits = (field) => hits.filter((hit) => hit.matchedFields.includes(field));
+  const matchedFields = WATCHLIST_FIELDS.filter((field) => listFieldHits(field).length > 0);
+  const nameHits = listFieldHits('fullName');
   return {
     entryIds: hits.map((hit) => hit.entryId),
     entryReasons: [...new Set(hits.map((hit) => hit.reason))],
     matchedFields,
+    isNameInexact: nameHits.length > 0 && nameHits.every((hit) => hit.isNameInexact),
     plate: matchedFields.includes('plate') ? identity.plate : null,
   };
 }

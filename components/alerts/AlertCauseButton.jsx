@@ -2,17 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 
 import ActionButton from '../common/ActionButton';
 
+const WATCHLIST_MATCH_CAUSE = {
+  name: 'match',
+  screen: 'WatchlistMatchDetail',
+  getParams: (matchId) => ({ matchId }),
+};
+
 const CAUSES_BY_TYPE = {
   critical_incident: {
     name: 'incident',
     screen: 'IncidentDetail',
     getParams: (incidentId) => ({ incidentId }),
   },
-  watchlist_admission: {
-    name: 'match',
-    screen: 'WatchlistMatchDetail',
-    getParams: (matchId) => ({ matchId }),
-  },
+  watchlist_admission: WATCHLIST_MATCH_CAUSE,
+  watchlist_on_site: WATCHLIST_MATCH_CAUSE,
   evacuation: { name: 'roll call', screen: 'RollCall', isOnlyWhileOpen: true },
 };
 

@@ -1,6 +1,6 @@
 import {
   buildWatchlistKeys,
-  findWatchlistHits,
+  createWatchlistMatcher,
   getVisitIdentity,
 } from '@gatebook/domain/watchlist';
 import { useMemo } from 'react';
@@ -10,6 +10,9 @@ import { useStores } from '../../contexts/storesContext';
 import { useSession } from '../../hooks/useSession';
 import { useWorkingSet } from '../../hooks/useWorkingSet';
 import { memoizeByIdentity } from '../../utils/memoize';
+import { isSamePhoneNumber } from '../../utils/phoneNumbers';
+
+const findWatchlistHits = createWatchlistMatcher(isSamePhoneNumber);
 
 // Matching runs on every keystroke, so each entry is normalized only once.
 const getEntryKeys = memoizeByIdentity(buildWatchlistKeys);

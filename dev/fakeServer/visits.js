@@ -1,5 +1,5 @@
 import { getChanges, pickFields } from '@gatebook/domain/edits';
-import { buildVisitSearchText, normalizeSearchText } from '@gatebook/domain/search';
+import { buildVisitSearchText, matchesVisitQuery, parseVisitQuery } from '@gatebook/domain/search';
 import {
   CONTACT_REQUIRED_MESSAGE,
   createVisitFields,
@@ -112,7 +112,7 @@ export function addVisitRoutes(app, tables) {
     matchesQuery: (visit, query) =>
       (!query.status || visit.status === query.status) &&
       (!query.visitorId || visit.visitorId === query.visitorId) &&
-      (!query.q || buildVisitSearchText(visit).includes(normalizeSearchText(query.q))) &&
+      (!query.q || matchesVisitQuery(buildVisitSearchText(visit), parseVisitQuery(query.q))) &&
       isInDateRange(getVisitTimestamp(visit), query, tables.sites.get(visit.siteId)),
     compareRecords(first, second, { status }) {
       const order =

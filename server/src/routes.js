@@ -5,6 +5,7 @@ import { authRoutes } from './auth/routes.js';
 import { bookingImportRoute } from './bookingImport/routes.js';
 import { checkpointRoutes } from './checkpoints/routes.js';
 import { dailyReportRoutes } from './dailyReports/routes.js';
+import { denialRoute } from './denials/routes.js';
 import { deviceRoutes } from './devices/routes.js';
 import { erasureRoutes } from './erasure/routes.js';
 import { evacuationRoutes } from './evacuations/routes.js';
@@ -66,6 +67,7 @@ export const routes = [
   ...accessControlRoutes,
   ...alertRoutes,
   ...watchlistRoutes,
+  denialRoute,
   bookingImportRoute,
   ...visitSuggestionRoutes,
   ...rollCallRoutes,

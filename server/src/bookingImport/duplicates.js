@@ -1,5 +1,6 @@
-import { isSamePhoneNumber } from '@gatebook/domain/phoneNumbers';
 import { normalizeSearchText } from '@gatebook/domain/search';
+
+import { isSamePhoneNumber } from '../phoneNumbers.js';
 
 // Bounds the pairwise comparison when thousands of rows have one name, host and time.
 const MAX_COMPARISON_COUNT = 20;

@@ -1,5 +1,5 @@
 import { ERASED_NAME, ERASED_PLATE } from '@gatebook/domain/erasure';
-import { buildWatchlistKeys, findWatchlistHits } from '@gatebook/domain/watchlist';
+import { indexWatchlistEntries, isPossibleMatch } from '@gatebook/domain/watchlist';
 
 import { recordAudit } from '../audit/recordAudit.js';
 import { eraseWaiverReasons } from '../feeCollections/service.js';
@@ -10,6 +10,7 @@ import { lockSite } from '../sites/queries.js';
 import { findVisitorProfile, insertVisitor, lockVisitor } from '../visitors/queries.js';
 import { logVisitChanges } from '../visitors/service.js';
 import { deleteEntry } from '../watchlist/entryService.js';
+import { findWatchlistHits } from '../watchlist/matchService.js';
 import * as queries from './queries.js';
 
 /** What replaces a value of an audit row, by field name, at any depth. */
@@ -47,13 +48,15 @@ async function listVisitorIdentities(db, visitor, auditRows) {
   return [visitor, ...plates, ...listAuditedIdentities(auditRows)];
 }
 
-/** `entries` have no `expiresAt`, so expired ones match too. */
+/**
+ * `entries` have no `expiresAt`, so expired ones match too. A possible match is left out, because
+ * its entry can be about someone else.
+ */
 function findMatchingEntryIds(entries, identities) {
-  const identityKeys = new Set(identities.flatMap(buildWatchlistKeys));
-  const candidates = entries.filter((entry) =>
-    buildWatchlistKeys(entry).some((key) => identityKeys.has(key))
-  );
-  const hits = identities.flatMap((identity) => findWatchlistHits(candidates, identity));
+  const findCandidates = indexWatchlistEntries(entries);
+  const hits = identities
+    .flatMap((identity) => findWatchlistHits(findCandidates(identity), identity))
+    .filter((hit) => !isPossibleMatch(hit));
   return [...new Set(hits.map((hit) => hit.entryId))];
 }
 

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@gatebook/domain/search';
+import { buildVisitSearchText } from '@gatebook/domain/search';
 import { buildVisitorSearchText } from '@gatebook/domain/visitorSearch';
 
 const RECENTLY_USED_COUNT = 200;
@@ -121,12 +121,19 @@ export async function updateLastUsedAt(db, id) {
   await db.query(`UPDATE visitors SET last_used_at = now() WHERE id = $1`, [id]);
 }
 
-/** The name is the first space-separated part of `search_text`. */
-export async function updateVisitSearchNames(db, visitor) {
+/** A visit's `search_text` has its visitor's name and, while it is open, company and phone. */
+export async function updateVisitSearchTexts(db, visitor) {
+  const { rows: visits } = await db.query(
+    `SELECT id, status, booking_code AS "bookingCode", host_name AS "hostName",
+       json_build_object('plate', vehicle_plate) AS vehicle
+     FROM visits WHERE visitor_id = $1`,
+    [visitor.id]
+  );
   await db.query(
-    `UPDATE visits SET search_text = $2 || substr(search_text, strpos(search_text, ' '))
-     WHERE visitor_id = $1`,
-    [visitor.id, normalizeSearchText(visitor.fullName)]
+    `UPDATE visits SET search_text = new_text
+     FROM unnest($1::uuid[], $2::text[]) AS changes (id, new_text)
+     WHERE visits.id = changes.id AND search_text <> new_text`,
+    [visits.map(({ id }) => id), visits.map((visit) => buildVisitSearchText({ ...visit, visitor }))]
   );
 }
 

@@ -7,6 +7,7 @@ import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
+import { screenEditedVisit } from '../watchlist/rescreening.js';
 import * as queries from './queries.js';
 import { searchVisitorProfiles } from './searchQuery.js';
 
@@ -36,9 +37,7 @@ export async function applyVisitorChanges(db, user, visitor, changes) {
   }
   await queries.updateVisitorRow(db, updatedVisitor);
   await logVisitChanges(db, visitor);
-  if (updatedVisitor.fullName !== visitor.fullName) {
-    await queries.updateVisitSearchNames(db, updatedVisitor);
-  }
+  await queries.updateVisitSearchTexts(db, updatedVisitor);
   await recordAudit(db, user, {
     recordType,
     action: 'update',
@@ -85,6 +84,7 @@ export async function updateVisitor(db, user, id, edit) {
   const visitor = requireSiteRecord(user, await queries.lockVisitor(db, id));
   const changes = await checkEdit(db, visitor, edit);
   await applyVisitorChanges(db, user, visitor, changes);
+  await screenEditedVisit(db, user, { visitor });
 }
 
 export async function deleteVisitor(db, user, id) {

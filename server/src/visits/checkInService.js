@@ -5,6 +5,7 @@ import { isSameStay } from '@gatebook/domain/visits';
 
 import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
+import { screenEditedVisit } from '../watchlist/rescreening.js';
 import { applyReceivedCheckOut } from './checkOutService.js';
 import { insertMergedCheckIn, selectRelatedVisits } from './stayQueries.js';
 import {
@@ -78,6 +79,8 @@ export async function mergeCheckIn(db, user, visit, checkIn, fields, otherFlags 
   // The first gate's match, if any, covers everything but a new plate or this guard's decision.
   if (watchlistAdmission || visit.watchlistMatch?.outcome !== 'admitted') {
     await recordAdmission(db, user, { ...mergedVisit, ...fields }, watchlistAdmission);
+  } else {
+    await screenEditedVisit(db, user, visit);
   }
 }
 

@@ -4,6 +4,7 @@ import { calculateCorrectedFee, canCorrectVisit } from '@gatebook/domain/visits'
 import { checkEdit } from '../audit/editConflicts.js';
 import { ApiError } from '../http/errors.js';
 import { selectSiteParkingRules } from '../parkingRules/queries.js';
+import { screenEditedVisit } from '../watchlist/rescreening.js';
 import { reconcileFee } from './feeReconciliation.js';
 import { updateLatestCorrection } from './queries.js';
 import { lockSiteVisit, saveVisitChanges } from './writeSteps.js';
@@ -44,5 +45,6 @@ export async function correctVisit(db, user, id, { reason, ...edit }) {
     reason,
   });
   await updateLatestCorrection(db, id, { correctedBy: user.id, reason });
+  await screenEditedVisit(db, user, visit);
   await reconcileFee(db, user, visit.siteId, id);
 }

@@ -28,9 +28,11 @@ export const SELECT_VISITS = `
     (SELECT id FROM visits AS arrivals WHERE arrivals.booking_id = visits.id
      ORDER BY arrivals.check_in_at DESC LIMIT 1) AS "arrivalVisitId",
     recurring_pass_id AS "recurringPassId", access_control_status AS "accessControlStatus",
-    (SELECT json_build_object('id', matches.id, 'outcome', outcome, 'isFlagged', is_flagged)
+    (SELECT json_build_object('id', matches.id, 'outcome', outcome, 'isFlagged', is_flagged,
+       'kind', kind, 'matchedFields', matched_fields, 'isNameInexact', is_name_inexact)
      FROM watchlist_matches AS matches WHERE matches.visit_id = visits.id
-     ORDER BY outcome = 'admitted' DESC, occurred_at DESC LIMIT 1) AS "watchlistMatch",
+     ORDER BY outcome = 'admitted' DESC, kind = 'not_this_person', occurred_at DESC
+     LIMIT 1) AS "watchlistMatch",
     full_name AS "fullName", phone, email, company, visitors.created_at AS "visitorCreatedAt",
     erased_at AS "erasedAt"
   FROM visits JOIN visitors ON visitors.id = visitor_id`;

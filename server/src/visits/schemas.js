@@ -108,6 +108,7 @@ export const listVisitsSchema = z.object({
     id: idSchema,
     status: z.enum(VISIT_STATUSES),
     firstPageAt: cursorTimestampSchema.optional(),
+    isDetailMatch: z.boolean().optional(),
   }),
 });
 

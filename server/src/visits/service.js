@@ -1,4 +1,4 @@
-import { pickFields } from '@gatebook/domain/edits';
+import { listChangedPaths, pickFields } from '@gatebook/domain/edits';
 import { assessDeviceTime } from '@gatebook/domain/time';
 import { hasContact } from '@gatebook/domain/visitFields';
 import { canDeleteVisit, canEditVisit, getVisitTimestamp } from '@gatebook/domain/visits';
@@ -13,14 +13,14 @@ import {
   applyVisitorChanges,
   createVisitorIfAbsent,
   reuseVisitor,
-  updateVisitor,
 } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
+import { screenEditedVisit } from '../watchlist/rescreening.js';
 import { generateUnusedBookingCode } from './bookingCodes.js';
 import { recordPassEntry } from './passEntryService.js';
 import { reconcileFee } from './feeReconciliation.js';
 import * as queries from './queries.js';
-import { searchVisits } from './searchQuery.js';
+import { isDetailMatch, searchVisits } from './searchQuery.js';
 import {
   flagReplacedEdit,
   lockSiteVisit,
@@ -61,6 +61,7 @@ export async function saveVisitor(
   const isEdited = (name) => !expectedValues || expectedValues.visitor?.[name] !== undefined;
   const changes = pickFields(fields, Object.keys(fields).filter(isEdited));
   await applyVisitorChanges(db, user, visitor, changes);
+  if (listChangedPaths(visitor, changes).length > 0) await screenEditedVisit(db, user, { visitor });
   return {
     visitor: { ...visitor, ...changes },
     flags: flagReplacedEdit({ visitor }, { visitor: changes, expectedValues }),
@@ -84,6 +85,7 @@ export async function listVisits(db, query) {
     id: visit.id,
     status: visit.status,
     firstPageAt,
+    isDetailMatch: query.q && isDetailMatch(visit, query.q),
   }));
 }
 
@@ -117,9 +119,10 @@ export async function updateVisit(db, user, id, edit) {
     });
   }
   if (changes.hostName && changes.hostName !== visit.hostName) changes.hostId ??= null;
-  if (visitorChanges) await updateVisitor(db, user, visit.visitorId, visitorChanges);
+  if (visitorChanges) await applyVisitorChanges(db, user, visit.visitor, visitorChanges);
   const visitor = { ...visit.visitor, ...visitorChanges };
   await saveVisitChanges(db, user, { action: 'update', visit: { ...visit, visitor }, changes });
+  await screenEditedVisit(db, user, visit);
 }
 
 export async function cancelVisit(db, user, id) {

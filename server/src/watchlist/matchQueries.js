@@ -3,9 +3,10 @@ const SELECT_MATCHES = `
     (SELECT full_name FROM visitors WHERE visitors.id = visitor_id) AS "visitorName",
     visit_id AS "visitId", guard_id AS "guardId",
     (SELECT display_name FROM users WHERE users.id = guard_id) AS "guardName",
-    occurred_at AS "occurredAt", outcome, is_flagged AS "isFlagged",
+    occurred_at AS "occurredAt", outcome, kind, is_flagged AS "isFlagged",
     admission_reason AS "admissionReason", entry_ids AS "entryIds",
-    entry_reasons AS "entryReasons", matched_fields AS "matchedFields", plate, flags
+    entry_reasons AS "entryReasons", matched_fields AS "matchedFields",
+    is_name_inexact AS "isNameInexact", plate, flags
   FROM watchlist_matches`;
 
 export async function findMatch(db, id) {
@@ -36,8 +37,8 @@ export async function insertMatch(db, match) {
   await db.query(
     `INSERT INTO watchlist_matches
        (id, site_id, visitor_id, visit_id, guard_id, occurred_at, outcome, is_flagged,
-        admission_reason, entry_ids, entry_reasons, matched_fields, plate)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)`,
+        admission_reason, entry_ids, entry_reasons, matched_fields, plate, kind, is_name_inexact)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15)`,
     [
       match.id,
       match.siteId,
@@ -52,6 +53,8 @@ export async function insertMatch(db, match) {
       match.entryReasons ?? [],
       match.matchedFields,
       match.plate,
+      match.kind,
+      match.isNameInexact,
     ]
   );
 }

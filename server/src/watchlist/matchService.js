@@ -1,7 +1,7 @@
-import { assessDeviceTime } from '@gatebook/domain/time';
 import {
-  findWatchlistHits,
+  createWatchlistMatcher,
   getVisitIdentity,
+  isPossibleMatch,
   summarizeWatchlistHits,
 } from '@gatebook/domain/watchlist';
 import { randomUUID } from 'node:crypto';
@@ -10,10 +10,11 @@ import { raiseAlert } from '../alerts/service.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
-import { flagRecord } from '../review/service.js';
-import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
+import { isSamePhoneNumber } from '../phoneNumbers.js';
 import { selectCandidateEntries } from './entryQueries.js';
-import { findMatch, insertMatch, isVisitOfVisitor } from './matchQueries.js';
+import { findMatch, insertMatch } from './matchQueries.js';
+
+export const findWatchlistHits = createWatchlistMatcher(isSamePhoneNumber);
 
 function subtractHits(hits, otherHits) {
   return hits.filter((hit) => otherHits.every((other) => other.entryId !== hit.entryId));
@@ -23,7 +24,7 @@ function subtractHits(hits, otherHits) {
  * `hits` are the server's own, plus those that only the device reported: their entries were edited
  * or deleted after the guard saw them.
  */
-async function reconcileHits(db, { visitor, identity, occurredAt, reportedHits }) {
+export async function reconcileHits(db, { visitor, identity, occurredAt, reportedHits }) {
   const entries = visitor.erasedAt
     ? []
     : await selectCandidateEntries(db, visitor.siteId, identity);
@@ -35,7 +36,7 @@ async function reconcileHits(db, { visitor, identity, occurredAt, reportedHits }
 }
 
 /** Neither an audit row nor an erased visitor's match holds the fields that can identify a person. */
-async function saveMatch(db, user, visitor, fields) {
+export async function saveMatch(db, user, visitor, fields) {
   const match = { ...fields, siteId: visitor.siteId, visitorId: visitor.id, guardId: user.id };
   const { plate, entryReasons, admissionReason, ...redactedMatch } = match;
   await insertMatch(db, visitor.erasedAt ? redactedMatch : match);
@@ -47,12 +48,6 @@ async function saveMatch(db, user, visitor, fields) {
   });
 }
 
-/** A denial never changes a stored visitor, whose record may be newer than the device's copy. */
-async function lockOrCreateVisitor(db, user, visitor) {
-  await createVisitorIfAbsent(db, user, visitor);
-  return lockSiteVisitor(db, visitor.siteId, visitor.id);
-}
-
 export async function getMatch(db, user, id) {
   return requireSiteRecord(user, await findMatch(db, id));
 }
@@ -61,7 +56,8 @@ export async function getMatch(db, user, id) {
  * Records the match of a walk-in or check-in, if it has one. It never rejects the visit, because
  * the visitor is already inside.
  *
- * @param {{reason: string, hits: object[]}} [admission] Absent when the device found no match.
+ * @param {{reason: string, hits: object[], isNotThisPerson?: boolean}} [admission] Absent when the
+ *   device found no match.
  */
 export async function recordAdmission(db, user, visit, admission) {
   const { visitor, checkInAt: occurredAt } = visit;
@@ -74,45 +70,26 @@ export async function recordAdmission(db, user, visit, admission) {
   });
   if (hits.length === 0) return;
 
+  // The guard saw a possible match, but the entry has since been edited to match exactly.
+  const hasDismissedExactHit = Boolean(admission?.isNotThisPerson) && !hits.every(isPossibleMatch);
+  const isFlagged = hasUnreportedHit || hasDismissedExactHit;
+  const isDismissed = admission?.isNotThisPerson && !isFlagged;
   const matchId = randomUUID();
   await saveMatch(db, user, visitor, {
     id: matchId,
     visitId: visit.id,
     occurredAt,
     outcome: 'admitted',
-    isFlagged: hasUnreportedHit,
+    kind: isDismissed ? 'not_this_person' : 'arrival',
+    isFlagged,
     admissionReason: admission?.reason,
     ...summarizeWatchlistHits(hits, identity),
   });
+  if (isDismissed) return;
   await raiseAlert(db, user, {
     siteId: visitor.siteId,
     type: 'watchlist_admission',
     causeId: matchId,
     raisedAt: occurredAt,
   });
-}
-
-export async function recordDenial(db, user, id, denial) {
-  const { siteId, plate, hits: reportedHits } = denial;
-  const denialTime = assessDeviceTime(denial.occurredAt);
-  const occurredAt = denialTime.at;
-  const visitor = await lockOrCreateVisitor(db, user, {
-    id: randomUUID(),
-    ...denial.visitor,
-    siteId,
-  });
-  const identity = { ...denial.visitor, plate };
-  const { hits } = await reconcileHits(db, { visitor, identity, occurredAt, reportedHits });
-  // The booking may have been deleted while the device was offline.
-  const hasBooking = await isVisitOfVisitor(db, denial.visitId, visitor.id);
-
-  await saveMatch(db, user, visitor, {
-    id,
-    visitId: hasBooking ? denial.visitId : null,
-    occurredAt,
-    outcome: 'turned_away',
-    isFlagged: false,
-    ...summarizeWatchlistHits(hits, identity),
-  });
-  await flagRecord(db, user, 'watchlist_match', id, denialTime);
 }

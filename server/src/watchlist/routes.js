@@ -3,7 +3,7 @@ import { idParamsSchema } from '../http/schemas.js';
 import { selectEntries } from './entryQueries.js';
 import { createEntry, deleteEntry, getEntry, updateEntry } from './entryService.js';
 import { selectMatches } from './matchQueries.js';
-import { getMatch, recordDenial } from './matchService.js';
+import { getMatch } from './matchService.js';
 import * as schemas from './schemas.js';
 
 export const watchlistRoutes = [
@@ -75,19 +75,6 @@ export const watchlistRoutes = [
       const rows = await selectMatches(db, query);
       return buildPage(rows, query.limit, ({ occurredAt, id }) => ({ timestamp: occurredAt, id }));
     },
-  },
-  {
-    operationId: 'createWatchlistRefusal',
-    summary: 'Record that a visitor was turned away; an admission is part of its check-in',
-    method: 'post',
-    path: '/watchlist-matches',
-    role: 'guard',
-    isFieldWork: true,
-    body: schemas.denialSchema,
-    response: schemas.matchSchema,
-    status: 201,
-    writeRecord: recordDenial,
-    readRecord: getMatch,
   },
   {
     operationId: 'getWatchlistMatch',

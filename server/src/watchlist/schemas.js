@@ -1,6 +1,6 @@
 import { CLOCK_FLAGS } from '@gatebook/domain/time';
 import { createVisitFields } from '@gatebook/domain/visitFields';
-import { WATCHLIST_FIELDS, WATCHLIST_OUTCOMES } from '@gatebook/domain/watchlist';
+import { WATCHLIST_FIELDS, WATCHLIST_MATCH_KINDS, WATCHLIST_OUTCOMES } from '@gatebook/domain/watchlist';
 import { createWatchlistEntryShape } from '@gatebook/domain/watchlistFields';
 import { z } from 'zod';
 
@@ -24,12 +24,17 @@ const entryShape = {
 
 const matchedFieldsSchema = z.array(z.enum(WATCHLIST_FIELDS));
 
+const isNameInexactSchema = z.boolean().meta({
+  description: 'The name is only similar. With no other matched field, this is a possible match.',
+});
+
 const reportedHitsSchema = z
   .array(
     z.object({
       entryId: idSchema,
       reason: textFields.reason,
       matchedFields: matchedFieldsSchema.min(1),
+      isNameInexact: isNameInexactSchema.optional(),
     })
   )
   .min(1)
@@ -64,6 +69,12 @@ export const updateEntrySchema = createPatchSchema(entryShape).meta({
 export const matchSummarySchema = z.object({
   id: z.guid(),
   outcome: z.enum(WATCHLIST_OUTCOMES),
+  kind: z.enum(WATCHLIST_MATCH_KINDS).meta({
+    description:
+      'The last two arise after the check-in, from an edit of the visit or a new entry. Their `guardId` is the user who made that change.',
+  }),
+  matchedFields: matchedFieldsSchema,
+  isNameInexact: isNameInexactSchema,
   isFlagged: z.boolean().meta({
     description: 'The visitor was admitted despite an entry that the device did not report.',
   }),
@@ -81,7 +92,6 @@ export const matchSchema = matchSummarySchema
     admissionReason: z.string().nullable(),
     entryIds: z.array(z.guid()),
     entryReasons: z.array(z.string()),
-    matchedFields: matchedFieldsSchema,
     plate: z.string().nullable().meta({ description: 'Set only when the plate matched.' }),
     flags: createFlagsSchema(CLOCK_FLAGS),
   })
@@ -90,7 +100,13 @@ export const matchSchema = matchSummarySchema
 export const matchPageSchema = createPageSchema(matchSchema);
 
 export const admissionSchema = z
-  .object({ reason: textFields.reason, hits: reportedHitsSchema })
+  .object({
+    reason: textFields.reason,
+    hits: reportedHitsSchema,
+    isNotThisPerson: z.boolean().optional().meta({
+      description: 'Raises no alert and needs no review, if every hit is a possible match.',
+    }),
+  })
   .meta({ id: 'WatchlistAdmission' });
 
 export const denialSchema = z

@@ -21,6 +21,10 @@ export function buildNameHit(entry) {
   return { entryId: entry.id, reason: entry.reason, matchedFields: ['fullName'] };
 }
 
+export function buildPossibleHit(entry) {
+  return { ...buildNameHit(entry), isNameInexact: true };
+}
+
 export function buildDenial(entry, fields) {
   return {
     siteId: entry.siteId,
