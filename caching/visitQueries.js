@@ -1,4 +1,9 @@
-import { buildVisitSearchText, isPrimaryMatch, matchesVisitQuery, parseVisitQuery } from '@gatebook/domain/search';
+import {
+  buildVisitSearchText,
+  isPrimaryMatch,
+  matchesVisitQuery,
+  parseVisitQuery,
+} from '@gatebook/domain/search';
 import { getVisitTimestamp, isListedOldestFirst } from '@gatebook/domain/visits';
 
 import { defineFeedCollection } from './collections';
@@ -52,7 +57,9 @@ export function createVisitListQuery(site, filter) {
 
 export function createVisitSearchQuery(site, text, now) {
   const visitQuery = parseVisitQuery(text);
-  const getMatchRank = memoizeByIdentity((visit) => Number(isPrimaryMatch(getSearchText(visit), visitQuery)));
+  const getMatchRank = memoizeByIdentity((visit) =>
+    Number(isPrimaryMatch(getSearchText(visit), visitQuery))
+  );
   const nowMs = Date.parse(now);
   const compareNearestFirst = compareDescending(
     (visit) => -Math.abs(getVisitTimeMs(visit) - nowMs)
@@ -65,7 +72,8 @@ export function createVisitSearchQuery(site, text, now) {
         first.status === 'expected' ? compareNearestFirst : compareNewestFirst;
       return (
         getMatchRank(second) - getMatchRank(first) ||
-        SEARCH_RANKS[second.status] - SEARCH_RANKS[first.status] || compareWithinRank(first, second)
+        SEARCH_RANKS[second.status] - SEARCH_RANKS[first.status] ||
+        compareWithinRank(first, second)
       );
     },
   };

@@ -56,7 +56,10 @@ function listSegments(allWords) {
     words: [words[index], word],
     spellings: words[index].spellings.flatMap((start) => word.spellings.map((end) => start + end)),
   }));
-  return [...words.map((word) => ({ words: [word], spellings: word.spellings })), ...joinedSegments];
+  return [
+    ...words.map((word) => ({ words: [word], spellings: word.spellings })),
+    ...joinedSegments,
+  ];
 }
 
 /** Returns the words of both names that correspond, in one array per pair. Equal words pair first. */
@@ -71,7 +74,9 @@ function pairWords(firstWords, secondWords) {
       const counterpart = secondSegments.find(
         (other) =>
           (segment.words.length === 1 || other.words.length === 1) &&
-          segment.spellings.some((first) => other.spellings.some((second) => isMatch(first, second))) &&
+          segment.spellings.some((first) =>
+            other.spellings.some((second) => isMatch(first, second))
+          ) &&
           isUnpaired(other)
       );
       if (counterpart) pairs.push([...segment.words, ...counterpart.words]);
@@ -152,7 +157,8 @@ export function isSimilarPersonName(firstName, secondName) {
 export function isWhollyDifferentName(firstName, secondName) {
   if (isSamePersonName(firstName, secondName)) return false;
   // A Chinese, Japanese or Korean name is often written as one word.
-  if (isWithinOneEdit(normalizeSearchText(firstName), normalizeSearchText(secondName))) return false;
+  if (isWithinOneEdit(normalizeSearchText(firstName), normalizeSearchText(secondName)))
+    return false;
   const pairs = pairWords(parseNameWords(firstName), parseNameWords(secondName));
   return !pairs.some((pair) => pair.some(isNameWord));
 }

@@ -48,7 +48,9 @@ export function createTextFields(z) {
   }
 
   function refinePhone(schema) {
-    return schema.overwrite(cleanPhoneNumber).refine((phone) => !phone || isValidPhoneNumber(phone), 'Enter a valid phone number');
+    return schema
+      .overwrite(cleanPhoneNumber)
+      .refine((phone) => !phone || isValidPhoneNumber(phone), 'Enter a valid phone number');
   }
 
   const line = createText(MAX_LINE_LENGTH);

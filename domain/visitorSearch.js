@@ -1,5 +1,10 @@
 import { MAX_LINE_LENGTH } from './limits.js';
-import { getPhoneSearchDigits, matchesSearchWords, normalizeSearchText, splitSearchWords } from './search.js';
+import {
+  getPhoneSearchDigits,
+  matchesSearchWords,
+  normalizeSearchText,
+  splitSearchWords,
+} from './search.js';
 
 // Chinese and Korean names have no spaces, so each of their characters starts a word.
 const WORD_BOUNDARY_PATTERN = /[\s\p{P}]+|(?=[\u3400-\u9fff\uac00-\ud7a3])/u;

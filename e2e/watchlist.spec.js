@@ -46,7 +46,7 @@ test('the entry "Díaz, Noemí" stops "noemi diaz"', async ({ app, supervisor })
   expect(await listVisits(supervisor)).toEqual([]);
 });
 
-for (const name of ['Noemi Diaz-Lund', 'Ana Diaz']) {
+for (const name of ['Noemi Lund', 'Ana Diaz']) {
   test(`the entry "Díaz, Noemí" does not stop "${name}"`, async ({ app, staffedSite, guard }) => {
     await createEntry(staffedSite);
     await app.signIn(guard);

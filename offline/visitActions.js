@@ -1,6 +1,7 @@
 import { NOT_NOTIFIED_MESSAGE } from '@gatebook/domain/accessControlFields';
 import { applyFields, getChanges, hasChanges, pickFields } from '@gatebook/domain/edits';
 import { calculateCheckOut, canTransitionVisit, isSameStay } from '@gatebook/domain/visits';
+import { isPossibleMatch } from '@gatebook/domain/watchlist';
 
 import { buildVisitCorrectionEdit, sendNewVisit } from './correctedVisits';
 import { createDelayedFollowUp } from './delayedFollowUp';
@@ -41,12 +42,14 @@ function getAccessControlWarning(visit) {
   return visit.accessControlStatus === 'failed' ? NOT_NOTIFIED_MESSAGE : null;
 }
 
+function getWatchlistWarning({ watchlistMatch, visitor }) {
+  if (!watchlistMatch?.isFlagged) return null;
+  const verb = isPossibleMatch(watchlistMatch) ? 'may be' : 'is';
+  return `${visitor.fullName} ${verb} on the watchlist, tell a supervisor`;
+}
+
 function getCheckInWarning(visit) {
-  return joinParts(
-    visit.watchlistMatch?.isFlagged &&
-      `${visit.visitor.fullName} is on the watchlist, tell a supervisor`,
-    getAccessControlWarning(visit)
-  );
+  return joinParts(getWatchlistWarning(visit), getAccessControlWarning(visit));
 }
 
 function buildNewVisit(action) {
@@ -103,6 +106,7 @@ export const visitActionTypes = {
         ? visitsApi.updateVisit(client, recordId, payload.body, options)
         : visitsApi.getVisit(client, recordId),
     applyAction: (visit, { payload }) => visit && applyFields(visit, getChanges(payload.body)),
+    getResponseWarning: (visit) => (visit.status === 'on_site' ? getWatchlistWarning(visit) : null),
     describeAction: ({ payload: { visit, body } }) => ({
       title: `Edit visit: ${visit.visitor.fullName}`,
       details: joinParts(body.visitor?.fullName, describeVisitFields(body)),

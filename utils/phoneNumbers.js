@@ -1,4 +1,7 @@
 import { createPhoneComparator } from '@gatebook/domain/phoneNumbers';
 import { getCountries, parsePhoneNumberFromString } from 'libphonenumber-js';
 
-export const isSamePhoneNumber = createPhoneComparator({ getCountries, parsePhoneNumberFromString });
+export const isSamePhoneNumber = createPhoneComparator({
+  getCountries,
+  parsePhoneNumberFromString,
+});

@@ -95,6 +95,7 @@ const FIELD_LABELS = {
   hostContactAttempts: 'Contact with the host',
   hostContactOutcome: 'Host',
   hostName: 'Host',
+  isNameInexact: 'Name only similar',
   isPasswordTemporary: 'Temporary password',
   lastDate: 'Last day',
   lat: 'Latitude',

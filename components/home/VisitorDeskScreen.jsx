@@ -15,12 +15,14 @@ import { useIsTablet } from '../common/useIsTablet';
 import ReplacedReportReminders from '../dailyReports/ReplacedReportReminders';
 import RollCallReminder from '../rollCall/RollCallReminder';
 import SetupChecklist from '../sites/SetupChecklist';
+import { useWatchlistPreload } from '../watchlist/useWatchlistMatcher';
 
 export default function VisitorDeskScreen() {
   const { sync } = useStores();
   const { user } = useSession();
   const isTablet = useIsTablet();
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
+  useWatchlistPreload();
 
   return (
     <Screen isTabRoot>

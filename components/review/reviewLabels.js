@@ -23,6 +23,8 @@ const CAUSE_BADGES = {
   turned_away: getMatchBadge({ outcome: 'turned_away' }),
   admitted: getMatchBadge({ outcome: 'admitted' }),
   admitted_unchecked: getMatchBadge({ outcome: 'admitted', isFlagged: true }),
+  matched_after_edit: getMatchBadge({ kind: 'matched_after_edit' }),
+  listed_on_site: getMatchBadge({ kind: 'listed_on_site' }),
 };
 
 /** Also labels a `cause` that only a later server knows. */

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@gatebook/domain/search';
+import { matchesSearchWords, splitSearchWords } from '@gatebook/domain/search';
 import { useMemo, useState } from 'react';
 
 import PersonCard from './PersonCard';
@@ -23,9 +23,9 @@ const EMPTY_STATES_BY_SCOPE = {
   safe: { title: 'Nobody is marked safe yet', hint: 'Under Missing, tap each person you see.' },
 };
 
-function getEmptyState(personCount, searchTerm, scope) {
+function getEmptyState(personCount, isSearching, scope) {
   if (personCount === 0) return NO_PEOPLE_STATE;
-  return searchTerm ? NO_MATCH_STATE : EMPTY_STATES_BY_SCOPE[scope];
+  return isSearching ? NO_MATCH_STATE : EMPTY_STATES_BY_SCOPE[scope];
 }
 
 function buildSelection(scope, people) {
@@ -54,10 +54,13 @@ export default function RollCallChecklist({ evacuation, onSiteResult, isTyping, 
   const isInputDelayed = useBannerInputDelay();
   const sortedPeople = useMemo(() => sortByName(people), [people]);
   const isListComplete = onSiteResult.itemCount !== null;
-  const searchTerm = normalizeSearchText(searchText);
+  const searchWords = splitSearchWords(searchText);
+  const isSearching = searchWords.length > 0;
   // A search covers both scopes, so that it shows everyone who has the same name.
   const items = sortedPeople.filter((person) =>
-    searchTerm ? getSearchName(person).includes(searchTerm) : isInSelection(person, selection)
+    isSearching
+      ? matchesSearchWords(getSearchName(person), searchWords)
+      : isInSelection(person, selection)
   );
 
   function selectScope(scope) {
@@ -87,7 +90,7 @@ export default function RollCallChecklist({ evacuation, onSiteResult, isTyping, 
       </Toolbar>
       <RecordList
         result={{ ...onSiteResult, items }}
-        emptyState={getEmptyState(personCount, searchTerm, selection.scope)}
+        emptyState={getEmptyState(personCount, isSearching, selection.scope)}
         renderRecord={(person) => (
           <PersonCard
             person={person}

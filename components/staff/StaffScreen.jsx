@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@gatebook/domain/search';
+import { buildSearchText, matchesSearchWords, splitSearchWords } from '@gatebook/domain/search';
 import { useMemo, useState } from 'react';
 
 import { formatSiteNames, getAccountBadge } from './staffLabels';
@@ -22,10 +22,11 @@ export default function StaffScreen({ navigation }) {
 
   const getSubtitle = (account) =>
     joinParts(account.employeeNumber, account.email, formatSiteNames(account.siteIds, sites));
-  const term = normalizeSearchText(searchText);
+  const words = splitSearchWords(searchText);
   const items = result.items.filter((account) =>
-    [account.displayName, account.phone ?? '', getSubtitle(account)].some((text) =>
-      normalizeSearchText(text).includes(term)
+    matchesSearchWords(
+      buildSearchText(account.displayName, account.phone, getSubtitle(account)),
+      words
     )
   );
 

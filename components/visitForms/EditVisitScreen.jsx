@@ -10,6 +10,7 @@ import { formatVehicle } from '../../utils/labels';
 import FormScreen from '../common/FormScreen';
 import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
+import WatchlistEditNotice from '../watchlist/WatchlistEditNotice';
 
 const FIELD_VIEWS = {
   'visitor.fullName': { label: 'Name' },
@@ -51,6 +52,7 @@ export default function EditVisitScreen({ route }) {
 
   return (
     <FormScreen title="Edit visit" form={form} submitLabel="Save visit">
+      <WatchlistEditNotice visit={visit} />
       <VisitFields isBooking={isBooking} visitorState={isErased ? 'erased' : 'existing'} />
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import { isPossibleMatch } from '@gatebook/domain/watchlist';
 import { useNavigation } from '@react-navigation/native';
 import { useFormState, useWatch } from 'react-hook-form';
 
@@ -5,10 +6,11 @@ import { visitFormSchema } from './visitFormSchemas';
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useIsSiteLoaded } from '../../hooks/useWorkingSet';
-import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
+import ButtonRow from '../common/ButtonRow';
 import Notice from '../common/Notice';
 import WatchlistDecisionDialog from '../watchlist/WatchlistDecisionDialog';
+import WatchlistNotice from '../watchlist/WatchlistNotice';
 
 const IDENTITY_FIELDS = ['visitor', 'vehicle'];
 // The Check in form has no `visitor` field.
@@ -23,13 +25,15 @@ const identitySchema = visitFormSchema.pick({ visitor: true, vehicle: true }).pa
  * @param {(values: object) => object} props.getArrival Converts the form's values to an Arrival.
  */
 export default function WatchlistScreening({ form, screening, getArrival }) {
-  const { entries, findHits, decisionRequest, denyEntry } = screening;
+  const { entries, findHits, decisionRequest, denyEntry, dismissHits, isDismissed } = screening;
   const navigation = useNavigation();
   const { feedback } = useStores();
   const isSiteLoaded = useIsSiteLoaded();
   const { isSubmitting } = useFormState();
   const [visitor, vehicle] = useWatch({ name: IDENTITY_FIELDS });
-  const hits = findHits(getArrival({ visitor, vehicle }));
+  const typedArrival = getArrival({ visitor, vehicle });
+  const hits = findHits(typedArrival);
+  const hasDismissedHits = hits.length > 0 && isDismissed(typedArrival, hits);
 
   // A denial validates only IDENTITY_FIELDS, so the other fields can be empty.
   const [confirmDenial, isDenying] = useCommand(async () => {
@@ -51,21 +55,31 @@ export default function WatchlistScreening({ form, screening, getArrival }) {
       {!isSiteLoaded && (
         <Notice text="The watchlist is not loaded on this device, so you will not be warned of a match" />
       )}
-      {hits.length > 0 && (
+      {hasDismissedHits && (
+        <Notice tone="grey" text="Not the listed person. Your answer is saved with the check-in." />
+      )}
+      {hits.length > 0 && !hasDismissedHits && (
         <>
-          <Notice
-            tone="red"
-            icon="hand-left-outline"
-            text={`On the watchlist: ${joinParts(...hits.map((hit) => hit.reason))}`}
-          />
-          <ActionButton
-            label="Turn away"
-            variant="secondary"
-            isCompact
-            isBusy={isDenying}
-            disabled={isSubmitting}
-            onPress={confirmDenial}
-          />
+          <WatchlistNotice hits={hits} entries={entries} />
+          <ButtonRow>
+            {hits.every(isPossibleMatch) && (
+              <ActionButton
+                label="Not this person"
+                variant="secondary"
+                isCompact
+                disabled={isSubmitting}
+                onPress={() => dismissHits(typedArrival, hits)}
+              />
+            )}
+            <ActionButton
+              label="Turn away"
+              variant="secondary"
+              isCompact
+              isBusy={isDenying}
+              disabled={isSubmitting}
+              onPress={confirmDenial}
+            />
+          </ButtonRow>
         </>
       )}
       {decisionRequest && <WatchlistDecisionDialog request={decisionRequest} entries={entries} />}

@@ -10,6 +10,7 @@ import { useSuccessHandler } from '../common/useSuccessHandler';
 import VisitorFields from '../visitForms/VisitorFields';
 import { visitorFormSchema } from '../visitForms/visitFormSchemas';
 import { getVisitorFormValues } from '../visitForms/visitFormValues';
+import WatchlistEditNotice from '../watchlist/WatchlistEditNotice';
 
 const FIELD_VIEWS = {
   fullName: { label: 'Name' },
@@ -44,6 +45,7 @@ export default function VisitorFormScreen({ route }) {
       title={visitor ? 'Edit visitor' : 'New visitor'}
       form={form}
       submitLabel="Save visitor">
+      {visitor && <WatchlistEditNotice visit={{ visitor }} />}
       <VisitorFields autoFocus={!visitor} />
     </FormScreen>
   );

@@ -23,6 +23,7 @@ import RecordHeading from '../common/RecordHeading';
 import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import VehicleFields from '../visitForms/VehicleFields';
+import WatchlistEditNotice from '../watchlist/WatchlistEditNotice';
 
 export default function CorrectVisitScreen({ route }) {
   const siteTime = useSiteTime();
@@ -83,6 +84,7 @@ export default function CorrectVisitScreen({ route }) {
       />
       <FormTextField name="reason" label="Reason" isRequired />
       <VehicleFields />
+      <WatchlistEditNotice visit={visit} />
       <FormTextField
         name="fixedFeeMinor"
         label="Fee"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { getMatchBadge } from './watchlistLabels';
+import { getMatchBadge, getMatchHeading } from './watchlistLabels';
 import { createWatchlistMatchListQuery } from '../../caching/watchlistQueries';
 import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useSession } from '../../hooks/useSession';
@@ -19,6 +19,9 @@ export default function VisitWatchlistMatch({ visit }) {
   );
 
   // Only a pending check-in has `watchlistAdmission`, and its match has no ID yet.
+  if (visit.watchlistAdmission?.isNotThisPerson) {
+    return <Notice tone="grey" text="Possible match: not this person" />;
+  }
   if (visit.watchlistAdmission) {
     const text = `Admitted despite a watchlist match: ${visit.watchlistAdmission.reason}`;
     return <Notice tone="red" icon="hand-left-outline" text={text} />;
@@ -29,10 +32,8 @@ export default function VisitWatchlistMatch({ visit }) {
   return (
     <Panel>
       <MenuRow
-        title="Watchlist match"
+        {...getMatchHeading([match])}
         hint={getBadgeText(getMatchBadge(match))}
-        icon="hand-left-outline"
-        tone="red"
         onPress={() => navigation.navigate('WatchlistMatchDetail', { matchId: match.id })}
       />
     </Panel>

@@ -1,7 +1,8 @@
+import { buildNotThisPersonAdmission, isPossibleMatch } from '@gatebook/domain/watchlist';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeMatchedFields, getEntryValues } from './watchlistLabels';
+import { describeMatchedFields, getEntryValues, getMatchHeading } from './watchlistLabels';
 import { radii, spacing, tones } from '../../theme';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
@@ -19,10 +20,26 @@ import ReasonDialog from '../common/ReasonDialog';
 export default function WatchlistDecisionDialog({ request: { arrival, hits, resolve }, entries }) {
   const [isAdmitting, setIsAdmitting] = useState(false);
   const { fullName } = arrival.visitor;
+  const isPossible = hits.every(isPossibleMatch);
 
   function describeEntry({ entryId }) {
     const entry = entries.find(({ id }) => id === entryId);
     return entry ? `Listed as ${joinParts(...getEntryValues(entry))}` : 'No longer listed';
+  }
+
+  function renderHit(hit) {
+    const { background, foreground } = tones[getMatchHeading([hit]).tone];
+    return (
+      <View key={hit.entryId} accessible style={[styles.hit, { backgroundColor: background }]}>
+        <AppText variant="title" color={foreground}>
+          {hit.reason}
+        </AppText>
+        <AppText variant="label">{describeMatchedFields(hit)}</AppText>
+        <AppText variant="secondary" color={tones.grey.foreground}>
+          {describeEntry(hit)}
+        </AppText>
+      </View>
+    );
   }
 
   if (isAdmitting) {
@@ -39,21 +56,23 @@ export default function WatchlistDecisionDialog({ request: { arrival, hits, reso
 
   return (
     <DialogFrame
-      title="Watchlist match"
+      title={getMatchHeading(hits).title}
       message={`Check who this is before you let ${fullName} in.`}
-      details={hits.map((hit) => (
-        <View key={hit.entryId} accessible style={styles.hit}>
-          <AppText variant="title" color={tones.red.foreground}>
-            {hit.reason}
-          </AppText>
-          <AppText variant="label">{describeMatchedFields(hit.matchedFields)}</AppText>
-          <AppText variant="secondary" color={tones.grey.foreground}>
-            {describeEntry(hit)}
-          </AppText>
-        </View>
-      ))}
+      details={hits.map(renderHit)}
       onClose={() => resolve(null)}>
-      <ActionButton label="Turn away" onPress={() => resolve({ isDenied: true, hits })} />
+      {isPossible && (
+        <ActionButton
+          label="Not this person"
+          onPress={() =>
+            resolve({ isDenied: false, watchlistAdmission: buildNotThisPersonAdmission(hits) })
+          }
+        />
+      )}
+      <ActionButton
+        label="Turn away"
+        variant={isPossible ? 'secondary' : 'primary'}
+        onPress={() => resolve({ isDenied: true, hits })}
+      />
       <ButtonRow>
         <ActionButton
           label="Admit with a reason"
@@ -67,10 +86,5 @@ export default function WatchlistDecisionDialog({ request: { arrival, hits, reso
 }
 
 const styles = StyleSheet.create({
-  hit: {
-    gap: spacing.tiny,
-    padding: spacing.gap,
-    borderRadius: radii.control,
-    backgroundColor: tones.red.background,
-  },
+  hit: { gap: spacing.tiny, padding: spacing.gap, borderRadius: radii.control },
 });

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@gatebook/domain/search';
+import { buildSearchText, matchesSearchWords, splitSearchWords } from '@gatebook/domain/search';
 import { isWatchlistEntryActive } from '@gatebook/domain/watchlist';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
@@ -8,6 +8,7 @@ import { createWatchlistEntriesQuery } from '../../caching/watchlistQueries';
 import { useSession } from '../../hooks/useSession';
 import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { useWorkingSet } from '../../hooks/useWorkingSet';
+import { memoizeByIdentity } from '../../utils/memoize';
 import { joinParts } from '../../utils/text';
 import CreateFooter from '../common/CreateFooter';
 import RecordCard from '../common/RecordCard';
@@ -21,11 +22,7 @@ const NO_ENTRIES_STATE = {
 };
 const NO_RESULTS_STATE = { title: 'No matching entries', hint: 'Check the spelling.' };
 
-/** Matches each word of `searchText` separately, because the word order of a name varies. */
-function matchesSearch(entry, searchText) {
-  const entryText = getEntryValues(entry).map(normalizeSearchText).join(' ');
-  return searchText.split(/\s+/).every((word) => entryText.includes(normalizeSearchText(word)));
-}
+const getEntrySearchText = memoizeByIdentity((entry) => buildSearchText(...getEntryValues(entry)));
 
 export default function WatchlistEntries() {
   const navigation = useNavigation();
@@ -35,7 +32,10 @@ export default function WatchlistEntries() {
   const [searchText, setSearchText] = useState('');
   const result = useWorkingSet(useMemo(() => createWatchlistEntriesQuery(site), [site]));
   const hasEntries = result.items.length > 0;
-  const items = result.items.filter((entry) => matchesSearch(entry, searchText));
+  const words = splitSearchWords(searchText);
+  const items = result.items.filter((entry) =>
+    matchesSearchWords(getEntrySearchText(entry), words)
+  );
 
   function getExpiryBadge(entry) {
     const lastDate = formatDate(getDate(entry.expiresAt));

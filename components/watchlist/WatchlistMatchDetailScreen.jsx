@@ -15,8 +15,13 @@ import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 import FlagNotices from '../review/FlagNotices';
 
-const FLAGGED_EXPLANATION =
-  "The server found an entry that the guard's device did not show. The device may have been offline when the entry was added.";
+const FLAGGED_EXPLANATIONS = {
+  arrival:
+    "The server found an entry that the guard's device did not show. The device may have been offline when the entry was added.",
+  matched_after_edit: 'The name, contact or plate was changed to a listed one after the check-in.',
+  listed_on_site: 'This visitor was already on site when the entry was added or changed.',
+};
+const USER_LABELS = { matched_after_edit: 'Edited by', listed_on_site: 'Listed by' };
 
 export default function WatchlistMatchDetailScreen({ navigation, route }) {
   const { matchId } = route.params;
@@ -30,19 +35,21 @@ export default function WatchlistMatchDetailScreen({ navigation, route }) {
         {(match) => (
           <ScrollContent onRefresh={result.refreshQuery}>
             <RecordHeading title={match.visitorName} badge={getMatchBadge(match)} />
-            {match.isFlagged && <Notice tone="red" text={FLAGGED_EXPLANATION} />}
+            {match.isFlagged && (
+              <Notice tone="red" text={FLAGGED_EXPLANATIONS[match.kind ?? 'arrival']} />
+            )}
             <FlagNotices flags={match.flags} />
             <DetailPanel
               rows={{
                 'Listed for': match.entryReasons.join('\n'),
-                Match: describeMatchedFields(match.matchedFields),
+                Match: describeMatchedFields(match),
                 Plate: match.plate,
               }}
             />
             <DetailPanel
               rows={{
                 Time: formatTimestamp(match.occurredAt),
-                Guard: match.guardName,
+                [USER_LABELS[match.kind] ?? 'Guard']: match.guardName,
                 "Guard's reason": match.admissionReason,
               }}
             />

@@ -1,3 +1,5 @@
+import { isSamePersonName } from '@gatebook/domain/personNames';
+import { buildNotThisPersonAdmission, isPossibleMatch } from '@gatebook/domain/watchlist';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -26,15 +28,33 @@ export function useWatchlistScreening() {
   const { entries, findHits } = useWatchlistMatcher();
   const matchId = useRecordId();
   const [decisionRequest, setDecisionRequest] = useState(null);
+  const [dismissal, setDismissal] = useState(null);
+
+  /** Records "Not this person" for the check-in that follows. */
+  function dismissHits(arrival, hits) {
+    setDismissal({ fullName: arrival.visitor.fullName, entryIds: hits.map((hit) => hit.entryId) });
+  }
+
+  /** A dismissal covers neither another name, nor another entry, nor a hit that is now exact. */
+  function isDismissed(arrival, hits) {
+    return (
+      dismissal !== null &&
+      isSamePersonName(dismissal.fullName, arrival.visitor.fullName) &&
+      hits.every((hit) => isPossibleMatch(hit) && dismissal.entryIds.includes(hit.entryId))
+    );
+  }
 
   /**
-   * Opens the decision dialog when `arrival` matches an entry.
+   * Opens the decision dialog when `arrival` has a hit that is not dismissed.
    *
    * @returns {Promise<?WatchlistDecision>} Null when the dialog is cancelled.
    */
   async function requestDecision(arrival) {
     const hits = findHits(arrival);
     if (hits.length === 0) return { isDenied: false };
+    if (isDismissed(arrival, hits)) {
+      return { isDenied: false, watchlistAdmission: buildNotThisPersonAdmission(hits) };
+    }
     Keyboard.dismiss();
     const decision = await new Promise((resolve) => setDecisionRequest({ arrival, hits, resolve }));
     setDecisionRequest(null);
@@ -48,5 +68,13 @@ export function useWatchlistScreening() {
     feedback.showSuccessMessage(`${arrival.visitor.fullName} turned away`, actionResult);
   }
 
-  return { entries, findHits, decisionRequest, requestDecision, denyEntry };
+  return {
+    entries,
+    findHits,
+    decisionRequest,
+    requestDecision,
+    denyEntry,
+    dismissHits,
+    isDismissed,
+  };
 }

@@ -1,4 +1,10 @@
-import { buildVisitSearchText, isPrimaryMatch, matchesVisitQuery, normalizeSearchText, parseVisitQuery } from '@gatebook/domain/search';
+import {
+  buildVisitSearchText,
+  isPrimaryMatch,
+  matchesVisitQuery,
+  normalizeSearchText,
+  parseVisitQuery,
+} from '@gatebook/domain/search';
 
 test.each([
   ['Noemí Díaz', 'noemidiaz'],

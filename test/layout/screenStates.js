@@ -40,6 +40,13 @@ export const MODAL_STATES = {
 /** @type {Record<string, ScreenState>} Content that a screen renders only after input. */
 export const CONTENT_STATES = {
   ImportResult: { screenName: 'BookingImport', enterState: () => pressFirst(/^Choose a/) },
+  PossibleMatch: {
+    screenName: 'WalkIn',
+    async enterState() {
+      await fillFields({ Name: 'Viktor Crane' });
+      await screen.findByLabelText('Not this person');
+    },
+  },
   RollCallChecklist: {
     screenName: 'RollCall',
     async enterState() {

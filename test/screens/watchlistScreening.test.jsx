@@ -132,3 +132,55 @@ describe('Check in', () => {
     expect(await screen.findByText('Turned away · waiting to send')).toBeOnTheScreen();
   });
 });
+
+describe('a possible match', () => {
+  const POSSIBLE_WARNING = 'Possible match: Díaz, Noemí (Trespass notice)';
+
+  async function fillSimilarWalkIn() {
+    const testSite = await renderWithEntry({ phone: '555 0199' });
+    await fillWalkIn({ Name: 'Noemi Maria Diaz' });
+    await screen.findByText(POSSIBLE_WARNING);
+    return testSite;
+  }
+
+  test('that is dismissed on the form is recorded without a dialog', async () => {
+    const { supervisor } = await fillSimilarWalkIn();
+
+    await pressButton('Not this person');
+    await pressButton('Check in');
+
+    await screen.findByText(/^Noemi Maria Diaz checked in/);
+    expect(await listMatches(supervisor)).toMatchObject([{ kind: 'not_this_person' }]);
+  });
+
+  test('that is dismissed in the dialog is checked in', async () => {
+    const { supervisor } = await fillSimilarWalkIn();
+
+    await pressButton('Check in');
+    await pressDialogButton('Possible match', 'Not this person');
+
+    await screen.findByText(/^Noemi Maria Diaz checked in/);
+    expect(await listMatches(supervisor)).toMatchObject([{ kind: 'not_this_person' }]);
+  });
+
+  test('cannot stay dismissed once the phone number matches too', async () => {
+    await fillSimilarWalkIn();
+    await pressButton('Not this person');
+
+    await fillFields({ Phone: '555 0199' });
+
+    expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Not this person' })).not.toBeOnTheScreen();
+  });
+});
+
+test('Edit visit warns of a name that is changed to a listed one', async () => {
+  await renderWithEntry({ fullName: 'Victor Crane' });
+  await pressLabel(/^Noemí Díaz/);
+  await pressButton('Booking details');
+  await pressButton('Edit visit');
+
+  await fillFields({ Name: 'victor crane' });
+
+  expect(await screen.findByText(WARNING)).toBeOnTheScreen();
+});

@@ -19,7 +19,14 @@ const CAUSES_BY_RECORD_TYPE = {
   roll_call: CLOCK_FLAGS,
   time_entry: [...TIME_ENTRY_FLAGS, 'long_shift'],
   visit: [...VISIT_FLAGS, 'long_visit', 'on_site_not_notified', 'completed_not_notified'],
-  watchlist_match: ['turned_away', 'admitted', 'admitted_unchecked', ...CLOCK_FLAGS],
+  watchlist_match: [
+    'turned_away',
+    'admitted',
+    'admitted_unchecked',
+    'matched_after_edit',
+    'listed_on_site',
+    ...CLOCK_FLAGS,
+  ],
 };
 
 const CAUSES = [...new Set(Object.values(CAUSES_BY_RECORD_TYPE).flat())];

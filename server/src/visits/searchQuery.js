@@ -1,4 +1,9 @@
-import { buildVisitSearchText, DETAILS_SEPARATOR, isPrimaryMatch, parseVisitQuery } from '@gatebook/domain/search';
+import {
+  buildVisitSearchText,
+  DETAILS_SEPARATOR,
+  isPrimaryMatch,
+  parseVisitQuery,
+} from '@gatebook/domain/search';
 
 import { mapVisitRow, SELECT_VISITS } from './queries.js';
 
@@ -26,7 +31,12 @@ const PHONE_PATTERN = `(SELECT '%#%' || $13::text || '%')`;
 
 const IS_PRIMARY_MATCH = `split_part(visits.search_text, '${DETAILS_SEPARATOR}', 1) LIKE ALL(${WORD_PATTERNS})`;
 
-const VISIT_SORT_KEY = buildSortKey(IS_PRIMARY_MATCH, 'visits.status', 'visits.sort_timestamp', 'visits.id');
+const VISIT_SORT_KEY = buildSortKey(
+  IS_PRIMARY_MATCH,
+  'visits.status',
+  'visits.sort_timestamp',
+  'visits.id'
+);
 const CURSOR_SORT_KEY = buildSortKey('$14::boolean', '$8::text', '$9::timestamptz', '$10::uuid');
 
 const FILTER_CONDITION = `

@@ -9,11 +9,7 @@ import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
 import { resolveDateRange } from '../sites/dateRange.js';
-import {
-  applyVisitorChanges,
-  createVisitorIfAbsent,
-  reuseVisitor,
-} from '../visitors/service.js';
+import { applyVisitorChanges, createVisitorIfAbsent, reuseVisitor } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
 import { screenEditedVisit } from '../watchlist/rescreening.js';
 import { generateUnusedBookingCode } from './bookingCodes.js';

@@ -1,6 +1,10 @@
 import { CLOCK_FLAGS } from '@gatebook/domain/time';
 import { createVisitFields } from '@gatebook/domain/visitFields';
-import { WATCHLIST_FIELDS, WATCHLIST_MATCH_KINDS, WATCHLIST_OUTCOMES } from '@gatebook/domain/watchlist';
+import {
+  WATCHLIST_FIELDS,
+  WATCHLIST_MATCH_KINDS,
+  WATCHLIST_OUTCOMES,
+} from '@gatebook/domain/watchlist';
 import { createWatchlistEntryShape } from '@gatebook/domain/watchlistFields';
 import { z } from 'zod';
 

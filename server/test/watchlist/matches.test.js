@@ -108,7 +108,7 @@ describe('an admission without watchlistAdmission', () => {
     });
   });
 
-  test.for(['Noemi Diaz-Lund', 'Ana Diaz'])('has no match for %s', async (name, { supervisor }) => {
+  test.for(['Noemi Lund', 'Ana Diaz'])('has no match for %s', async (name, { supervisor }) => {
     await createWatchlistEntry(supervisor, { fullName: 'Díaz, Noemí' });
 
     const visit = await createWalkIn(supervisor, { visitor: buildVisitor(name) });

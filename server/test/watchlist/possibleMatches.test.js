@@ -9,7 +9,11 @@ import {
   eraseVisitor,
   listReviewCauses,
 } from '../support/visitFixtures.js';
-import { buildPossibleHit, createDenial, createWatchlistEntry } from '../support/watchlistFixtures.js';
+import {
+  buildPossibleHit,
+  createDenial,
+  createWatchlistEntry,
+} from '../support/watchlistFixtures.js';
 
 const test = siteTest.extend('entry', ({ supervisor }) => createWatchlistEntry(supervisor));
 

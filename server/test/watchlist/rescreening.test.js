@@ -77,7 +77,9 @@ describe('an edit', () => {
 
     await getSuccessBody(supervisor.patch(`/visitors/${visitorId}`, { phone: '020 7946 0958' }));
 
-    expect(await listMatches(supervisor)).toMatchObject([{ visitId: id, matchedFields: ['phone'] }]);
+    expect(await listMatches(supervisor)).toMatchObject([
+      { visitId: id, matchedFields: ['phone'] },
+    ]);
   });
 
   test('of a visitor by a new booking screens their visit on site', async ({ supervisor }) => {
