@@ -1,4 +1,4 @@
-function normalizeName(name) {
+export function normalizeName(name) {
   return name.trim().replace(/\s+/g, ' ').normalize('NFC').toLowerCase();
 }
 

@@ -5,6 +5,17 @@ import { createWeekdaysSchema } from './weeklyWindows.js';
 /** Devices keep an expired pass for this long, so that they can give the reason offline. */
 export const EXPIRED_PASS_FEED_DAY_COUNT = 30;
 
+/** The results of findPassProblem, and that of a pass which no longer exists. */
+export const PASS_PROBLEM_LABELS = {
+  pass_not_yet_valid: 'Came before the first day of the pass',
+  pass_wrong_weekday: 'Came on a day that the pass excludes',
+  pass_expired: 'Came on an expired pass',
+  pass_revoked: 'Came on a pass that is now revoked',
+  pass_deleted: 'Came on a pass that is now deleted',
+};
+
+export const PASS_PROBLEMS = Object.keys(PASS_PROBLEM_LABELS);
+
 export const PASS_DATE_ORDER_MESSAGE = 'The last day cannot be before the first day';
 
 /**

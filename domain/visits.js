@@ -1,4 +1,5 @@
 import { calculateParkingFee, calculateStayMinutes } from './parking.js';
+import { PASS_PROBLEM_LABELS } from './recurringPasses.js';
 import { hasRole } from './roles.js';
 import { clampEndTime, CLOCK_FLAG_LABELS } from './time.js';
 
@@ -15,11 +16,7 @@ export const VISIT_STATUSES = Object.keys(VISIT_STATUS_LABELS);
 export const VISIT_FLAG_LABELS = {
   booking_cancelled: 'Came on a cancelled booking',
   booking_deleted: 'Came on a deleted booking',
-  pass_not_yet_valid: 'Came before the first day of the pass',
-  pass_wrong_weekday: 'Came on a day that the pass excludes',
-  pass_expired: 'Came on an expired pass',
-  pass_revoked: 'Came on a pass that is now revoked',
-  pass_deleted: 'Came on a pass that is now deleted',
+  ...PASS_PROBLEM_LABELS,
   replaced_edit: "Replaced a colleague's change",
   fee_mismatch: 'Fee differs from the one shown',
   fee_not_collected: 'Fee not collected',

@@ -1,26 +1,15 @@
 import { buildPassValue } from '@gatebook/domain/passes';
 
 import { expect, test } from './support/fixtures.js';
-import { decodeQrImage } from './support/scannerSteps.js';
+import { openPassScanner, readPrintedQrCode } from './support/scannerSteps.js';
 import { listVisits, searchVisits } from './support/visitSteps.js';
 import { addMinutesToNow } from '../dev/sampleData/time.js';
 import { buildBooking, buildWalkIn } from '../dev/sampleData/visitBuilders.js';
 
-async function openScanner(app) {
-  await app.pressButton('Check in');
-  await app.pressButton('Scan');
-}
-
-/** Prints a document from Visit detail, returns to Home, and decodes the rendered QR code. */
-async function readPrintedQrCode(app, visitorName, buttonName) {
+async function readVisitQrCode(app, visitorName, buttonName) {
   await searchVisits(app, visitorName);
   await app.getCard(visitorName).click();
-  const { text: html } = await app.downloadFile(buttonName);
-  await app.page.goto('about:blank');
-  await app.page.setContent(html);
-  const qrValue = await decodeQrImage(app.page.locator('svg'));
-  await app.page.goto(app.server.previewUrl);
-  return qrValue;
+  return readPrintedQrCode(app, buttonName);
 }
 
 async function listStatuses(guard) {
@@ -30,8 +19,8 @@ async function listStatuses(guard) {
 test('a shared pass is checked in with the scan and 1 tap', async ({ app, site, guard }) => {
   await guard.post('/visits', buildBooking(site, 'Kofi Mensah'));
   await app.signIn(guard);
-  const qrValue = await readPrintedQrCode(app, 'Kofi Mensah', 'Share pass');
-  await openScanner(app);
+  const qrValue = await readVisitQrCode(app, 'Kofi Mensah', 'Share pass');
+  await openPassScanner(app);
 
   await app.scanQrCode(qrValue);
   await app.pressButton('Check in');
@@ -47,8 +36,8 @@ test('a printed badge is checked out offline with the scan and 1 tap', async ({
 }) => {
   await guard.post('/visits', buildWalkIn(site, 'Noemí Díaz', { checkInAt: addMinutesToNow(-30) }));
   await app.signIn(guard);
-  const qrValue = await readPrintedQrCode(app, 'Noemí Díaz', 'Print badge');
-  await openScanner(app);
+  const qrValue = await readVisitQrCode(app, 'Noemí Díaz', 'Print badge');
+  await openPassScanner(app);
   await app.setAirplaneMode(true);
 
   await app.scanQrCode(qrValue);
@@ -67,7 +56,7 @@ test('a pass that is still in view after its check-in opens no check-out dialog'
 }) => {
   const booking = await guard.post('/visits', buildBooking(site, 'Kofi Mensah'));
   await app.signIn(guard);
-  await openScanner(app);
+  await openPassScanner(app);
   await app.setAirplaneMode(true);
   const firstScanTime = Date.now();
   await page.clock.setFixedTime(firstScanTime);
@@ -94,7 +83,7 @@ test('40 passes are checked in offline in a row, and all 40 arrive', async ({
     )
   );
   await app.signIn(guard);
-  await openScanner(app);
+  await openPassScanner(app);
   await app.setAirplaneMode(true);
 
   for (const booking of bookings) {

@@ -2,6 +2,7 @@ import { alertActionTypes } from './alertActions';
 import { dailyReportActionTypes } from './dailyReportActions';
 import { incidentActionTypes } from './incidentActions';
 import { patrolActionTypes } from './patrolActions';
+import { recurringPassActionTypes } from './recurringPassActions';
 import { rollCallActionTypes } from './rollCallActions';
 import { timeEntryActionTypes } from './timeEntryActions';
 import { visitActionTypes } from './visitActions';
@@ -36,6 +37,7 @@ import { watchlistActionTypes } from './watchlistActions';
 const ACTION_TYPES = {
   ...alertActionTypes,
   ...visitActionTypes,
+  ...recurringPassActionTypes,
   ...patrolActionTypes,
   ...incidentActionTypes,
   ...timeEntryActionTypes,

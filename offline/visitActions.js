@@ -1,5 +1,6 @@
 import { NOT_NOTIFIED_MESSAGE } from '@gatebook/domain/accessControlFields';
 import { applyFields, getChanges, hasChanges, pickFields } from '@gatebook/domain/edits';
+import { PASS_PROBLEMS } from '@gatebook/domain/recurringPasses';
 import { calculateCheckOut, canTransitionVisit, isSameStay } from '@gatebook/domain/visits';
 import { isPossibleMatch } from '@gatebook/domain/watchlist';
 
@@ -16,6 +17,17 @@ import { joinParts } from '../utils/text';
 const VISIT_CLOSED_ERROR_CODES = ['visit_cancelled', 'visit_completed'];
 const BOOKING_CHANGED_ERROR_CODES = [...VISIT_CLOSED_ERROR_CODES, 'not_found', 'already_on_site'];
 const BOOKING_FIELD_PATHS = ['id', 'hostName', 'purpose', 'destination', 'vehicle', 'visitor'];
+
+const getPassEntryFollowUp = createDelayedFollowUp([
+  ...PASS_PROBLEMS,
+  'already_on_site',
+  'visit_completed',
+]);
+
+function describeVisitKind({ recurringPassId, status }) {
+  if (recurringPassId) return 'Check-in';
+  return status === 'on_site' ? 'Walk-in' : 'Booking';
+}
 
 function describeVisitFields({ visitor, hostName, purpose, destination, vehicle, bookingCode }) {
   return joinParts(
@@ -48,8 +60,17 @@ function getWatchlistWarning({ watchlistMatch, visitor }) {
   return `${visitor.fullName} ${verb} on the watchlist, tell a supervisor`;
 }
 
+function getPassWarning({ flags = [], visitor }) {
+  if (!flags.some((flag) => PASS_PROBLEMS.includes(flag))) return null;
+  return `The pass of ${visitor.fullName} is no longer valid, tell a supervisor`;
+}
+
 function getCheckInWarning(visit) {
-  return joinParts(getWatchlistWarning(visit), getAccessControlWarning(visit));
+  return joinParts(
+    getWatchlistWarning(visit),
+    getPassWarning(visit),
+    getAccessControlWarning(visit)
+  );
 }
 
 function buildNewVisit(action) {
@@ -83,19 +104,21 @@ export const visitActionTypes = {
     isCorrectedByEdit: true,
     sendAction: sendNewVisit,
     applyAction: (visit, action) => visit ?? buildNewVisit(action),
-    getFollowUp: (action, errorCode) =>
-      errorCode === 'duplicate_id'
+    getFollowUp(action, errorCode) {
+      if (action.payload.body.recurringPassId) return getPassEntryFollowUp(action, errorCode);
+      return errorCode === 'duplicate_id'
         ? buildUpdateVisitAction(buildNewVisit(action), buildVisitCorrectionEdit(action.payload))
-        : null,
+        : null;
+    },
     isReplayedWhenRejected: ({ payload }) => payload.body.status === 'on_site',
     describeAction: ({ payload: { body } }) => ({
-      title: `${body.status === 'on_site' ? 'Walk-in' : 'Booking'}: ${body.visitor.fullName}`,
+      title: `${describeVisitKind(body)}: ${body.visitor.fullName}`,
       details: describeVisitFields(body),
     }),
-    getCorrection: ({ payload }) => ({
-      label: 'Correct',
-      screen: payload.body.status === 'on_site' ? 'WalkIn' : 'NewBooking',
-    }),
+    getCorrection: ({ payload: { body } }) =>
+      body.recurringPassId
+        ? null
+        : { label: 'Correct', screen: body.status === 'on_site' ? 'WalkIn' : 'NewBooking' },
     getResponseWarning: getCheckInWarning,
   },
 
@@ -184,7 +207,20 @@ export function buildUpdateVisitAction(visit, body) {
   return { type: 'visit.update', recordId: visit.id, payload: { visit, body } };
 }
 
+/** The next entry on a multi-day `pass`, as an expected visit that only its check-in saves. */
+export function buildPassVisit(pass, visitId) {
+  return { ...pass, id: visitId, recurringPassId: pass.id, status: 'expected', isPending: false };
+}
+
+function buildPassEntryAction(visit, checkIn) {
+  const { recurringPassId, visitor, hostId, hostName, purpose, destination, vehicle } = visit;
+  const fields = { recurringPassId, visitor, hostId, hostName, purpose, destination, vehicle };
+  return buildCreateVisitAction(visit.id, { ...fields, ...getChanges(checkIn), status: 'on_site' });
+}
+
+/** @param visit A booking, or the result of buildPassVisit. */
 export function buildCheckInAction(visit, body) {
+  if (visit.recurringPassId) return buildPassEntryAction(visit, body);
   return { type: 'visit.checkIn', recordId: visit.id, payload: { visit, body } };
 }
 

@@ -49,10 +49,15 @@ export function formatTime(timestamp, timezone) {
   return parseTimestamp(timestamp, timezone).toFormat('HH:mm');
 }
 
+/** Returns "Fri 8 Jan 2027". */
+export function formatFullDate(date) {
+  return parseDate(date).toFormat('ccc d LLL yyyy');
+}
+
 /** Returns "Fri 8 Jan", with the year when it differs from that of `today`. */
 export function formatDate(date, today) {
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  return parseDate(date).toFormat(isCurrentYear ? 'ccc d LLL' : 'ccc d LLL yyyy');
+  return isCurrentYear ? parseDate(date).toFormat('ccc d LLL') : formatFullDate(date);
 }
 
 /** Returns "07:50" when `timestamp` is on `today`, and otherwise "Thu 7 Jan, 07:50". */

@@ -22,9 +22,9 @@ function describeAuthor({ changedBy, changedByName }, user) {
   };
 }
 
-function formatGroup({ mainPath, format = String }, record) {
+function formatGroup({ mainPath, format = String, nullText = 'None' }, record) {
   const value = getFieldValue(record, mainPath) ?? null;
-  return value === null ? 'None' : format(value, record);
+  return value === null ? nullText : format(value, record);
 }
 
 /**

@@ -18,7 +18,7 @@ function renderFooter({ items, error, hasNextPage }) {
  *
  * @param {object} props.result The result of useQuery.
  * @param {(record: object) => React.ReactNode} props.renderRecord
- * @param {object} props.emptyState The props of EmptyState.
+ * @param {?object} props.emptyState The props of EmptyState. Null when `header` has results.
  * @param {React.ReactElement} [props.header]
  */
 export default function RecordList({ result, renderRecord, emptyState, header }) {
@@ -34,7 +34,9 @@ export default function RecordList({ result, renderRecord, emptyState, header })
       onEndReached={result.hasNextPage ? result.loadNextPage : undefined}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={<QueryPlaceholder result={result} emptyState={emptyState} />}
+      ListEmptyComponent={
+        emptyState && <QueryPlaceholder result={result} emptyState={emptyState} />
+      }
       ListFooterComponent={renderFooter(result)}
     />
   );

@@ -4,6 +4,7 @@
  * @typedef {object} FieldView
  * @property {string} label
  * @property {(value: unknown, record: object) => string} [format] Not called for a null value.
+ * @property {string} [nullText] Shown for a null value. The default is "None".
  * @property {string[]} [linkedPaths] The fields that have a meaning only together with this one.
  *   The group is sent, followed and chosen as a whole. Each has an input of the same name.
  * @property {boolean} [isUnit] The linked fields depend only on this one. While it is unchanged,

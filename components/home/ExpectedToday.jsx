@@ -4,6 +4,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useNow } from '../../hooks/useSiteTime';
 import QueryPlaceholder from '../common/QueryPlaceholder';
 import SectionTitle from '../common/SectionTitle';
+import TodaysGroups from '../recurringPasses/TodaysGroups';
+import { useTodaysGroups } from '../recurringPasses/useRecurringPasses';
 import VisitCard from '../visits/VisitCard';
 import { useTodaysBookings } from '../visits/useVisits';
 
@@ -26,6 +28,7 @@ function selectNextBookings(bookings, now) {
 export default function ExpectedToday() {
   const navigation = useNavigation();
   const result = useTodaysBookings();
+  const groups = useTodaysGroups();
   const bookings = selectNextBookings(result.items, useNow(REFRESH_INTERVAL_MS));
   const seeAllLabel = result.itemCount ? `See all ${result.itemCount}` : 'See all';
   const emptyState = {
@@ -40,7 +43,10 @@ export default function ExpectedToday() {
         title="Expected today"
         action={{ label: seeAllLabel, onPress: () => navigation.navigate('Bookings') }}
       />
-      {bookings.length === 0 && <QueryPlaceholder result={result} emptyState={emptyState} />}
+      <TodaysGroups groups={groups} />
+      {bookings.length + groups.length === 0 && (
+        <QueryPlaceholder result={result} emptyState={emptyState} />
+      )}
       {bookings.map((visit) => (
         <VisitCard
           key={visit.id}

@@ -1,5 +1,9 @@
+import { hasRole } from '@gatebook/domain/roles';
+
+import { useSession } from '../../hooks/useSession';
 import Screen from '../common/Screen';
 import SectionedMenu from '../common/SectionedMenu';
+import { useRecurringPasses } from '../recurringPasses/useRecurringPasses';
 import { useReviewItemCount } from '../review/useReviewCounts';
 import { useCallableColleagues } from '../staff/useCallableColleagues';
 
@@ -22,6 +26,12 @@ const SECTIONS = [
     title: 'Records',
     entries: [
       { screen: 'Visitors', title: 'Visitors', icon: 'people-outline', tone: 'violet' },
+      {
+        screen: 'RecurringPasses',
+        title: 'Multi-day passes',
+        icon: 'calendar-outline',
+        tone: 'indigo',
+      },
       { screen: 'Incidents', title: 'Incidents', icon: 'warning-outline', tone: 'red' },
       {
         screen: 'PatrolHistory',
@@ -64,12 +74,18 @@ const SECTIONS = [
 export default function MoreScreen() {
   const { items: colleagues } = useCallableColleagues();
   const reviewItemCount = useReviewItemCount();
+  const { user } = useSession();
+  const { items: passes } = useRecurringPasses();
+  const hiddenScreens = [
+    colleagues.length === 0 && 'Colleagues',
+    passes.length === 0 && !hasRole(user, 'supervisor') && 'RecurringPasses',
+  ].filter(Boolean);
   return (
     <Screen isTabRoot>
       <SectionedMenu
         sections={SECTIONS}
         countsByScreen={{ ReviewList: reviewItemCount }}
-        hiddenScreens={colleagues.length === 0 ? ['Colleagues'] : []}
+        hiddenScreens={hiddenScreens}
       />
     </Screen>
   );

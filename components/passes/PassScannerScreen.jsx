@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import ScannedVisitCard from './ScannedVisitCard';
-import { usePassLookup } from './usePassLookup';
+import { RESCAN_TIMEOUT_MS, usePassLookup } from './usePassLookup';
 import { useServices, useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useSiteTime } from '../../hooks/useSiteTime';
@@ -12,9 +12,6 @@ import Notice from '../common/Notice';
 import QrScanner from '../common/QrScanner';
 import Screen from '../common/Screen';
 import { useCheckOut } from '../visits/useCheckOut';
-
-// A scan this soon after a check-in starts no check-out: the camera often detects the pass again.
-const RESCAN_TIMEOUT_MS = 20_000;
 
 const IDLE_NOTICE = {
   tone: 'indigo',

@@ -1,13 +1,15 @@
-import { buildPassValue } from '@gatebook/domain/passes';
+import { buildPassValue, buildRecurringPassValue } from '@gatebook/domain/passes';
 
 import { colors } from '../../theme';
-import { formatFullTimestamp } from '../../utils/dates';
+import { formatFullDate, formatFullTimestamp } from '../../utils/dates';
 import { buildPrintDocument, buildQrSvg, escapeHtml } from '../../utils/html';
 import { CARD_FORMAT, getSheetFormat } from '../../utils/pageFormats';
+import { describeValidity } from '../recurringPasses/passText';
 
 const PASS_CSS = `
 main { max-width: 120mm; margin: auto; padding: 10mm; text-align: center;
   border: 0.4mm solid ${colors.border}; border-radius: 6mm; }
+main + main { break-before: page; }
 .kind { font-size: 14pt; font-weight: 600; color: ${colors.primary}; }
 .name { margin-top: 4mm; font-size: 24pt; font-weight: 700; }
 .code { max-width: 75mm; margin: auto; }
@@ -33,30 +35,52 @@ function buildParagraphs(className, ...texts) {
     .join('');
 }
 
-async function buildQrElement(visit) {
-  return `<div class="code">${await buildQrSvg(buildPassValue(visit))}</div>`;
+async function buildQrElement(qrValue) {
+  return `<div class="code">${await buildQrSvg(qrValue)}</div>`;
+}
+
+/** @param {{visitor: object, qrValue: string, details: string[]}[]} pages */
+async function buildPassPages(title, site, pages) {
+  const buildPage = async ({ visitor, qrValue, details }) => `<main>
+    ${buildParagraphs('kind', `${title} · ${site.name}`)}
+    ${buildParagraphs('name', visitor.fullName)}
+    ${await buildQrElement(qrValue)}
+    ${buildParagraphs('line', ...details)}
+    ${buildParagraphs('hint', 'Show this code when you arrive and leave.')}
+  </main>`;
+  return buildPrintDocument({
+    title,
+    css: PASS_CSS,
+    pageFormat: getSheetFormat(site.timezone),
+    bodyHtml: (await Promise.all(pages.map(buildPage))).join(''),
+  });
 }
 
 /** Returns the print document of the pass for `booking`, which is scanned at check-in. */
-export async function buildPassDocument(booking, site) {
+export function buildPassDocument(booking, site) {
   const details = [
     booking.scheduledAt && formatFullTimestamp(booking.scheduledAt, site.timezone),
     `Host: ${booking.hostName}`,
     `Destination: ${booking.destination}`,
     booking.bookingCode && `Booking code: ${booking.bookingCode}`,
   ];
-  return buildPrintDocument({
-    title: 'Visitor pass',
-    css: PASS_CSS,
-    pageFormat: getSheetFormat(site.timezone),
-    bodyHtml: `<main>
-      ${buildParagraphs('kind', `Visitor pass · ${site.name}`)}
-      ${buildParagraphs('name', booking.visitor.fullName)}
-      ${await buildQrElement(booking)}
-      ${buildParagraphs('line', ...details)}
-      ${buildParagraphs('hint', 'Show this code when you arrive and leave.')}
-    </main>`,
-  });
+  const page = { visitor: booking.visitor, qrValue: buildPassValue(booking), details };
+  return buildPassPages('Visitor pass', site, [page]);
+}
+
+/** Returns a print document that has one page for each of `passes`. */
+export function buildRecurringPassDocument(passes, site) {
+  const pages = passes.map((pass) => ({
+    visitor: pass.visitor,
+    qrValue: buildRecurringPassValue(pass),
+    details: [
+      describeValidity(pass, { formatDate: formatFullDate }),
+      pass.groupName,
+      `Host: ${pass.hostName}`,
+      `Destination: ${pass.destination}`,
+    ],
+  }));
+  return buildPassPages('Multi-day pass', site, pages);
 }
 
 /** Returns the print document of the visitor badge for `visit`. */
@@ -78,7 +102,7 @@ export async function buildBadgeDocument(visit, site) {
         ${buildParagraphs('name', visit.visitor.fullName)}
         ${buildParagraphs('line', ...details)}
       </div>
-      ${await buildQrElement(visit)}
+      ${await buildQrElement(buildPassValue(visit))}
     </main>`,
   });
 }

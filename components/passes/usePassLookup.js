@@ -1,27 +1,38 @@
 import { parsePassValue } from '@gatebook/domain/passes';
 import { useMemo } from 'react';
 
+import { createRecurringPassQuery } from '../../caching/recurringPassQueries';
 import { createVisitListQuery, createVisitQuery } from '../../caching/visitQueries';
-import { useStores } from '../../contexts/storesContext';
+import { useServices, useStores } from '../../contexts/storesContext';
 import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
+import { buildPassVisit } from '../../offline/visitActions';
 import { UserFacingError } from '../../utils/errors';
+import { describePassProblem } from '../recurringPasses/passText';
+import { useRecurringPasses } from '../recurringPasses/useRecurringPasses';
+
+// The camera often detects a pass again, so a scan this soon after its last use does not reverse it.
+export const RESCAN_TIMEOUT_MS = 20_000;
 
 const NOT_CACHED_MESSAGE =
   'This pass is not saved on this device. Scan it again with a connection, or register a walk-in.';
 
 /** Returns `getPassVisit(qrValue)`, which resolves with the visit or throws a UserFacingError. */
 export function usePassLookup() {
-  const { session, loadQuery } = useStores();
+  const { session, clock, loadQuery } = useStores();
+  const { createId } = useServices();
+  const siteTime = useSiteTime();
   const { site } = useSession();
   const isOnline = useIsOnline();
   const cachedVisits = useCachedRecords(useMemo(() => createVisitListQuery(site, {}), [site]));
+  const { items: cachedPasses } = useRecurringPasses();
 
-  async function fetchVisit(visitId) {
+  async function fetchRecord(query) {
     if (!isOnline) throw new UserFacingError(NOT_CACHED_MESSAGE);
     try {
-      const { items } = await loadQuery(session.getClient(), createVisitQuery(site, visitId));
+      const { items } = await loadQuery(session.getClient(), query);
       return items[0];
     } catch (error) {
       if (!error.isServerUnavailable) throw error;
@@ -30,12 +41,16 @@ export function usePassLookup() {
   }
 
   async function findVisit(visitId) {
-    return cachedVisits.find(({ id }) => id === visitId) ?? fetchVisit(visitId);
+    return (
+      cachedVisits.find(({ id }) => id === visitId) ?? fetchRecord(createVisitQuery(site, visitId))
+    );
   }
 
-  function findOnSiteArrival(bookingId) {
+  /** @param sourceId The ID of a booking or a multi-day pass. */
+  function findOnSiteArrival(sourceId) {
     return cachedVisits.find(
-      (visit) => visit.bookingId === bookingId && visit.status === 'on_site'
+      ({ status, bookingId, recurringPassId }) =>
+        status === 'on_site' && [bookingId, recurringPassId].includes(sourceId)
     );
   }
 
@@ -44,13 +59,43 @@ export function usePassLookup() {
     const visit = findOnSiteArrival(visitId) ?? (await findVisit(visitId));
     if (!visit || visit.status === 'on_site') return visit;
     if (visit.arrivalVisitId) return (await findVisit(visit.arrivalVisitId)) ?? visit;
-    return (visit.bookingId && findOnSiteArrival(visit.bookingId)) ?? visit;
+    const sourceId = visit.recurringPassId ?? visit.bookingId;
+    return (sourceId && findOnSiteArrival(sourceId)) ?? visit;
+  }
+
+  /** False for an earlier day's visit: its forgotten check-out is followed by today's check-in. */
+  function hasJustEnded({ checkInAt, checkOutAt }) {
+    const elapsedMs = Date.parse(clock.getTimestamp()) - Date.parse(checkOutAt);
+    return (
+      Math.abs(elapsedMs) < RESCAN_TIMEOUT_MS && siteTime.getDate(checkInAt) === siteTime.today
+    );
+  }
+
+  /** A holder who is on site can leave, whatever has happened to the pass. */
+  async function getRecurringPassVisit(passId) {
+    const onSiteVisit = findOnSiteArrival(passId);
+    if (onSiteVisit) return onSiteVisit;
+    const pass =
+      cachedPasses.find(({ id }) => id === passId) ??
+      (await fetchRecord(createRecurringPassQuery(site, passId)));
+    if (!pass) throw new UserFacingError('This pass was deleted');
+
+    const holderVisits = cachedVisits.filter(({ visitorId }) => visitorId === pass.visitorId);
+    const currentVisit =
+      holderVisits.find(({ status }) => status === 'on_site') ?? holderVisits.find(hasJustEnded);
+    if (currentVisit) return currentVisit;
+    // The scanner can stay open past midnight without a render.
+    const today = siteTime.getDate(clock.getTimestamp());
+    const problemText = describePassProblem(pass, { ...siteTime, today });
+    if (problemText) throw new UserFacingError(problemText);
+    return buildPassVisit(pass, createId());
   }
 
   return async function getPassVisit(qrValue) {
     const pass = parsePassValue(qrValue);
     if (!pass) throw new UserFacingError('This code is not a Gatebook pass or badge');
     if (pass.siteId !== site.id) throw new UserFacingError('This pass is for another site');
+    if (pass.recurringPassId) return getRecurringPassVisit(pass.recurringPassId);
 
     const visit = await findCurrentVisit(pass.visitId);
     if (!visit) throw new UserFacingError('The booking of this pass was deleted');

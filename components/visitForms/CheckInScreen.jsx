@@ -14,15 +14,18 @@ import FormTextField from '../common/FormTextField';
 import IconButton from '../common/IconButton';
 import RecordHeading from '../common/RecordHeading';
 import { useEditForm } from '../common/useEditForm';
+import { describeValidity } from '../recurringPasses/passText';
 import { getVisitBadge } from '../visits/visitBadge';
 import { useWatchlistScreening } from '../watchlist/useWatchlistScreening';
 
+/** `route.params.visit` is a booking, or the result of buildPassVisit. */
 export default function CheckInScreen({ navigation, route }) {
   const visit = useLiveRecord(visitCollection, route.params.visit);
   const { outbox, clock, feedback } = useStores();
   const { today, getDate, formatDate, formatTimestamp } = useSiteTime();
   const screening = useWatchlistScreening();
   const scheduledAt = visit.scheduledAt ?? visit.createdAt;
+  const passId = visit.recurringPassId;
 
   const form = useEditForm({
     record: visit,
@@ -41,7 +44,7 @@ export default function CheckInScreen({ navigation, route }) {
   }
 
   function confirmBookingDate() {
-    if (getDate(scheduledAt) === today) return true;
+    if (passId || getDate(scheduledAt) === today) return true;
     return feedback.requestConfirmation({
       title: 'This booking is for another day',
       message: `${visit.visitor.fullName} is booked for ${formatDate(getDate(scheduledAt))}.`,
@@ -66,6 +69,11 @@ export default function CheckInScreen({ navigation, route }) {
     feedback.showSuccessMessage(`${visit.visitor.fullName} checked in`, actionResult);
   }
 
+  function openDetails() {
+    if (passId) navigation.popTo('RecurringPassDetail', { passId });
+    else navigation.popTo('VisitDetail', { visitId: visit.id });
+  }
+
   return (
     <FormScreen
       title="Check in"
@@ -74,8 +82,8 @@ export default function CheckInScreen({ navigation, route }) {
       headerActions={
         <IconButton
           icon="ellipsis-horizontal"
-          label="Booking details"
-          onPress={() => navigation.popTo('VisitDetail', { visitId: visit.id })}
+          label={passId ? 'Pass details' : 'Booking details'}
+          onPress={openDetails}
         />
       }>
       <RecordHeading
@@ -88,7 +96,8 @@ export default function CheckInScreen({ navigation, route }) {
         rows={{
           Host: visit.hostName,
           Purpose: visit.purpose,
-          Booking: joinParts(visit.bookingCode, formatTimestamp(scheduledAt)),
+          Booking: !passId && joinParts(visit.bookingCode, formatTimestamp(scheduledAt)),
+          'Multi-day pass': passId && describeValidity(route.params.visit, { formatDate }),
         }}
       />
       <FormTextField name="destination" label="Destination" isRequired />

@@ -30,7 +30,8 @@ export default function EditVisitScreen({ route }) {
   const visit = useLiveRecord(visitCollection, (correctedAction?.payload ?? route.params).visit);
   const isBooking = Boolean(visit.scheduledAt || visit.bookingCode);
   const isErased = visit.visitor.erasedAt || correctedAction?.lastError?.code === 'visitor_erased';
-  const walkInSchema = isErased || visit.bookingId ? visitFormSchema : walkInFormSchema;
+  const walkInSchema =
+    isErased || visit.bookingId || visit.recurringPassId ? visitFormSchema : walkInFormSchema;
 
   const form = useEditForm({
     record: visit,

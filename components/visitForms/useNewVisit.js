@@ -9,8 +9,10 @@ import { buildCreateVisitAction } from '../../offline/visitActions';
 /**
  * For the forms that create a visit. `initialVisit` is the content of the rejected action that the
  * form corrects, if any.
+ *
+ * @param [buildAction] For a record that names its visitor as a visit does, such as a multi-day pass.
  */
-export function useNewVisit() {
+export function useNewVisit(buildAction = buildCreateVisitAction) {
   const { feedback } = useStores();
   const { correctedAction, submitAction } = useActionSubmitter();
   const initialVisit = correctedAction?.payload.body;
@@ -36,7 +38,7 @@ export function useNewVisit() {
     };
     const { expectedValues } =
       seenVisitor.id === visitorId ? buildEdit({ visitor: seenVisitor }, { visitor }) : {};
-    return submitAction(buildCreateVisitAction(visitId, { ...fields, visitor, expectedValues }));
+    return submitAction(buildAction(visitId, { ...fields, visitor, expectedValues }));
   }
 
   function confirmNewVisitor() {

@@ -6,7 +6,7 @@ import { formatCount } from '../../utils/text';
 
 function describeErasure({ watchlistEntryCount }) {
   const message =
-    'Their name, contacts, company and plates are removed from every record, including the audit log. Visit times and fees remain. This cannot be undone.';
+    'Their name, contacts, company and plates are removed from every record, including the audit log. Any multi-day pass is deleted. Visit times and fees remain. This cannot be undone.';
   if (watchlistEntryCount === 0) return message;
   const entries = formatCount(watchlistEntryCount, 'watchlist entry', 'watchlist entries');
   return `${message}\n\nThis also deletes ${entries}, so guards will no longer be warned.`;

@@ -6,6 +6,10 @@ import { createVisitSearchQuery } from '../../caching/visitQueries';
 import { useStores } from '../../contexts/storesContext';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { useSession } from '../../hooks/useSession';
+import RecurringPassCard from '../recurringPasses/RecurringPassCard';
+import { useMatchingPasses } from '../recurringPasses/useMatchingPasses';
+
+const MAX_PASS_COUNT = 8;
 
 /** True when `searchText` has several words and no digit, which would imply a code or a plate. */
 function isFullName(searchText) {
@@ -21,20 +25,24 @@ export default function SearchResults({ searchText, selection }) {
     [site, searchText, clock]
   );
   const result = useSearchQuery(query);
+  const passes = useMatchingPasses(query.matchesRecord).slice(0, MAX_PASS_COUNT);
   const walkInParams = isFullName(searchText) ? { visitor: { fullName: searchText } } : undefined;
+  const emptyState = {
+    title: 'No matching visitors',
+    hint: 'Check the spelling, or try the booking code or plate.',
+    action: {
+      label: 'Register a walk-in',
+      onPress: () => navigation.navigate('WalkIn', walkInParams),
+    },
+  };
+  const passCards = passes.map((pass) => <RecurringPassCard key={pass.id} pass={pass} showsType />);
 
   return (
     <VisitList
       result={result}
       showsSchedule
-      emptyState={{
-        title: 'No matching visitors',
-        hint: 'Check the spelling, or try the booking code or plate.',
-        action: {
-          label: 'Register a walk-in',
-          onPress: () => navigation.navigate('WalkIn', walkInParams),
-        },
-      }}
+      header={passes.length > 0 ? <>{passCards}</> : null}
+      emptyState={passes.length > 0 ? null : emptyState}
       {...selection}
     />
   );

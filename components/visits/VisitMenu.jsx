@@ -75,6 +75,16 @@ export default function VisitMenu({ visit, onDeleted }) {
           onPress={() => navigation.navigate('CorrectVisit', { visit })}
         />
       )}
+      {visit.recurringPassId && (
+        <MenuRow
+          title="Multi-day pass"
+          icon="calendar-outline"
+          tone="violet"
+          onPress={() =>
+            navigation.navigate('RecurringPassDetail', { passId: visit.recurringPassId })
+          }
+        />
+      )}
       {!visit.isPending && (
         <MenuRow
           title="Visitor and earlier visits"

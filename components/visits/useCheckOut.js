@@ -1,34 +1,15 @@
-import { describeParkingFee, FEES_NOT_LOADED_MESSAGE, findParkingRule } from './parkingFee';
-import { parkingRuleCollection } from '../../caching/parkingRuleQueries';
+import { FEES_NOT_LOADED_MESSAGE } from './parkingFee';
+import { useCheckOutQuote } from './useCheckOutQuote';
 import { visitCollection } from '../../caching/visitQueries';
 import { useStores } from '../../contexts/storesContext';
-import { useSession } from '../../hooks/useSession';
 import { useIsSiteLoaded } from '../../hooks/useWorkingSet';
-import { applyPendingActions, getOfflineState } from '../../offline/applyPendingActions';
 import { buildCheckOutAction } from '../../offline/visitActions';
 
 /** Returns `checkOutVisit(visit)`, which requests confirmation of the fee first. */
 export function useCheckOut() {
-  const stores = useStores();
-  const { outbox, feedback, clock } = stores;
-  const { user, site } = useSession();
+  const { outbox, feedback } = useStores();
+  const { getRecords, buildQuote } = useCheckOutQuote();
   const isSiteLoaded = useIsSiteLoaded();
-
-  // Reads the stores, since the records of a render can change while the dialog is open.
-  function getRecords(collection) {
-    return applyPendingActions(getOfflineState(stores), { user, siteId: site.id, collection });
-  }
-
-  function buildQuote(visit) {
-    const parkingRule = findParkingRule([...getRecords(parkingRuleCollection).values()], visit);
-    const checkOutAt = clock.getTimestamp();
-    return {
-      visit,
-      parkingRule,
-      checkOutAt,
-      ...describeParkingFee(visit, parkingRule, checkOutAt),
-    };
-  }
 
   function describeMissingFee(visit) {
     return visit.vehicle && !isSiteLoaded ? FEES_NOT_LOADED_MESSAGE : 'There is no parking fee.';

@@ -4,8 +4,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useWatchlistMatcher } from './useWatchlistMatcher';
-import { useStores } from '../../contexts/storesContext';
-import { useRecordId } from '../../hooks/useRecordId';
+import { useServices, useStores } from '../../contexts/storesContext';
 import { buildDenyEntryAction } from '../../offline/watchlistActions';
 
 /**
@@ -26,7 +25,7 @@ import { buildDenyEntryAction } from '../../offline/watchlistActions';
 export function useWatchlistScreening() {
   const { outbox, clock, feedback } = useStores();
   const { entries, findHits } = useWatchlistMatcher();
-  const matchId = useRecordId();
+  const { createId } = useServices();
   const [decisionRequest, setDecisionRequest] = useState(null);
   const [dismissal, setDismissal] = useState(null);
 
@@ -63,7 +62,7 @@ export function useWatchlistScreening() {
 
   async function denyEntry(arrival, hits) {
     const occurredAt = clock.getTimestamp();
-    const actionInput = buildDenyEntryAction(matchId, arrival, { hits, occurredAt });
+    const actionInput = buildDenyEntryAction(createId(), arrival, { hits, occurredAt });
     const actionResult = await outbox.submitAction(actionInput);
     feedback.showSuccessMessage(`${arrival.visitor.fullName} turned away`, actionResult);
   }

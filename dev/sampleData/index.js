@@ -2,6 +2,7 @@ import { seedAlerts } from './alerts.js';
 import { seedDailyReports } from './dailyReports.js';
 import { seedIncidents } from './incidents.js';
 import { seedPatrols } from './patrols.js';
+import { seedRecurringPasses } from './recurringPasses.js';
 import { seedRollCalls } from './rollCalls.js';
 import { seedStaffDetails } from './staff.js';
 import { seedTimeEntries } from './timeEntries.js';
@@ -12,6 +13,7 @@ import { seedWatchlist } from './watchlist.js';
 export async function seedSampleData(staffedSite) {
   await seedStaffDetails(staffedSite);
   await seedVisits(staffedSite);
+  await seedRecurringPasses(staffedSite);
   await seedPatrols(staffedSite);
   await seedTimeEntries(staffedSite);
   await seedIncidents(staffedSite);

@@ -2,6 +2,13 @@ import BookingImportScreen from '../../components/bookingImport/BookingImportScr
 import ParkingRuleScreen from '../../components/parking/ParkingRuleScreen';
 import ParkingRulesScreen from '../../components/parking/ParkingRulesScreen';
 import PassScannerScreen from '../../components/passes/PassScannerScreen';
+import EditPassGroupScreen from '../../components/recurringPasses/EditPassGroupScreen';
+import EditRecurringPassScreen from '../../components/recurringPasses/EditRecurringPassScreen';
+import GroupChecklistScreen from '../../components/recurringPasses/GroupChecklistScreen';
+import NewRecurringPassScreen from '../../components/recurringPasses/NewRecurringPassScreen';
+import PassGroupScreen from '../../components/recurringPasses/PassGroupScreen';
+import RecurringPassDetailScreen from '../../components/recurringPasses/RecurringPassDetailScreen';
+import RecurringPassesScreen from '../../components/recurringPasses/RecurringPassesScreen';
 import MergeRollCallsScreen from '../../components/rollCall/MergeRollCallsScreen';
 import RollCallDetailScreen from '../../components/rollCall/RollCallDetailScreen';
 import RollCallScreen from '../../components/rollCall/RollCallScreen';
@@ -39,6 +46,13 @@ export const visitorScreens = [
   { name: 'ParkingRule', component: ParkingRuleScreen, role: 'supervisor' },
 
   { name: 'PassScanner', component: PassScannerScreen },
+  { name: 'RecurringPasses', component: RecurringPassesScreen },
+  { name: 'RecurringPassDetail', component: RecurringPassDetailScreen },
+  { name: 'NewRecurringPass', component: NewRecurringPassScreen },
+  { name: 'EditRecurringPass', component: EditRecurringPassScreen },
+  { name: 'PassGroup', component: PassGroupScreen },
+  { name: 'EditPassGroup', component: EditPassGroupScreen },
+  { name: 'GroupChecklist', component: GroupChecklistScreen },
 
   { name: 'BookingImport', component: BookingImportScreen },
 

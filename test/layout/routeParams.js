@@ -19,6 +19,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
   const checkpoint = await findRecord('/checkpoints');
   const device = await findRecord('/devices', {}, ({ rejectedCount }) => rejectedCount > 0);
   const visitor = await findRecord('/visitors');
+  const pass = await findRecord('/recurring-passes', {}, ({ groupName }) => groupName);
   const account = await findRecord('/users', {}, ({ id }) => id === user.id);
   const { guardId, date } = await findRecord('/daily-reports', {}, hasReplacedTexts);
   const [video] = (await user.get('/videos')).items;
@@ -40,14 +41,19 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     DeviceDetail: { deviceId: device.id },
     DeviceName: { device },
     EditIncident: { incident },
+    EditPassGroup: { passes: [pass] },
+    EditRecurringPass: { pass },
     EditVideo: { video },
     EditVisit: { visit },
+    GroupChecklist: { groupName: pass.groupName },
     IncidentDetail: { incidentId: incident.id },
     OverrideReason: { actionId: rejectedAction.id },
     ParkingRule: { rule: await findRecord('/parking-rules') },
+    PassGroup: { groupName: pass.groupName },
     PatrolRouteForm: { patrolRoute: await findRecord('/routes') },
     PatrolScanner: { patrolSessionId: patrolSession.id },
     PatrolSessionDetail: { patrolSessionId: patrolSession.id },
+    RecurringPassDetail: { passId: pass.id },
     ResetPassword: { account },
     MergeRollCalls: { evacuationId: (await findRecord('/evacuations')).id },
     RollCallDetail: { rollCallId: (await findRecord('/roll-calls')).id },

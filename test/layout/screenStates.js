@@ -21,6 +21,10 @@ export const MODAL_STATES = {
   ChoiceField: { screenName: 'AuditLog', enterState: () => pressFirst(/^Record type: /) },
   ConfirmDialog: { screenName: 'VisitDetail', enterState: () => pressFirst('Check out') },
   DateRangeSheet: { screenName: 'Reports', enterState: () => pressFirst(/^Dates: /) },
+  ExtendPassSheet: {
+    screenName: 'RecurringPassDetail',
+    enterState: () => pressFirst('Extend pass'),
+  },
   FormDateField: { screenName: 'CorrectTimeEntry', enterState: () => pressFirst(/^Date: /) },
   FormPickerField: {
     screenName: 'NewIncident',

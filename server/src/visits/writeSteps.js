@@ -72,7 +72,7 @@ export function buildBookingArrival(booking, { id, checkInAt, checkInBy }) {
   return {
     id,
     siteId,
-    bookingId: booking.bookingId ?? booking.id,
+    bookingId: booking.recurringPassId ? undefined : (booking.bookingId ?? booking.id),
     recurringPassId: booking.recurringPassId,
     visitor,
     visitorId: visitor.id,

@@ -3,6 +3,7 @@ import { deviceFeature } from './devices';
 import { handoverFeature } from './handovers';
 import { incidentFeature } from './incidents';
 import { parkingRuleFeature } from './parkingRules';
+import { recurringPassFeature } from './recurringPasses';
 import { rollCallFeature } from './rollCalls';
 import { visitCorrectionFeature } from './visitCorrections';
 import { visitFeature } from './visits';
@@ -35,6 +36,7 @@ export const FEATURES = [
   deviceFeature,
   visitFeature,
   visitCorrectionFeature,
+  recurringPassFeature,
   incidentFeature,
   parkingRuleFeature,
   handoverFeature,

@@ -51,7 +51,7 @@ function buildNewValues(sequence, pickOption) {
   return { destination: `Level ${number}`, vehicle, phone: `555 020${number}` };
 }
 
-async function submitObservation(sequence, device, actionInput, observation) {
+export async function submitObservation(sequence, device, actionInput, observation) {
   const isClockCorrect = sequence.getClockErrorMs(device) === 0;
   if (!(await isConfirmed(device.submitAction(actionInput)))) return;
   sequence.observations.push({ ...observation, userId: getUser(device).id, isClockCorrect });
@@ -71,8 +71,12 @@ async function checkInVisitor(sequence, { device, pickRecord, pickOption }) {
   await submitObservation(sequence, device, actionInput, observation);
 }
 
-async function checkOutVisitor(sequence, { device, pickRecord }) {
-  const visit = pickRecord(listVisits(sequence, device, isOnSite));
+export async function checkOutVisitor(
+  sequence,
+  { device, pickRecord },
+  visitorIds = sequence.visitorIds
+) {
+  const visit = pickRecord(listVisits({ visitorIds }, device, isOnSite));
   if (!visit) return;
   const rules = device.getVisibleRecords(parkingRuleCollection);
   const rule = rules.find(({ vehicleType }) => vehicleType === visit.vehicle?.type) ?? null;

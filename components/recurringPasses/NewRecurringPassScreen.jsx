@@ -1,0 +1,78 @@
+import { useRef } from 'react';
+
+import ValidityFields from './ValidityFields';
+import { buildGroupTemplate, createNewPassFormSchema, getNewPassFormValues } from './passForm';
+import { useStores } from '../../contexts/storesContext';
+import { useSiteTime } from '../../hooks/useSiteTime';
+import { buildCreatePassAction } from '../../offline/recurringPassActions';
+import ActionButton from '../common/ActionButton';
+import FormScreen from '../common/FormScreen';
+import { useValidatedForm } from '../common/useValidatedForm';
+import VisitFields from '../visitForms/VisitFields';
+import { isSameName } from '../visitForms/returningVisitor';
+import { useNewVisit } from '../visitForms/useNewVisit';
+
+/** `route.params.template` is a pass whose fields prefill the form. */
+export default function NewRecurringPassScreen({ navigation, route }) {
+  const { feedback } = useStores();
+  const { today } = useSiteTime();
+  const {
+    initialVisit: correctedPass,
+    visitId: passId,
+    createVisit: createPass,
+  } = useNewVisit(buildCreatePassAction);
+  const hasNextPersonRef = useRef(false);
+
+  const form = useValidatedForm({
+    schema: createNewPassFormSchema(today),
+    defaultValues: getNewPassFormValues(correctedPass ?? route.params?.template, today),
+    onSubmit: savePass,
+    onSuccess: openNextScreen,
+  });
+
+  /** The replacement of a revoked pass belongs to the same visitor, unless the name is changed. */
+  function addTemplateVisitor(values) {
+    const selectedVisitor = route.params?.template?.visitor;
+    if (values.visitor.id || !selectedVisitor?.id || !isSameName(selectedVisitor, values.visitor))
+      return values;
+    return { ...values, selectedVisitor, visitor: { ...values.visitor, id: selectedVisitor.id } };
+  }
+
+  async function savePass(values) {
+    const hasNextPerson = hasNextPersonRef.current;
+    const actionResult = await createPass(addTemplateVisitor(values));
+    feedback.showSuccessMessage(`Pass saved for ${values.visitor.fullName}`, actionResult);
+    return { hasNextPerson };
+  }
+
+  function openNextScreen({ hasNextPerson }, pass) {
+    if (hasNextPerson)
+      navigation.replace('NewRecurringPass', { template: buildGroupTemplate(pass) });
+    else if (pass.groupName) navigation.popTo('PassGroup', { groupName: pass.groupName });
+    else navigation.popTo('RecurringPassDetail', { passId });
+  }
+
+  async function submitAndAddPerson() {
+    hasNextPersonRef.current = true;
+    await form.submitForm();
+    hasNextPersonRef.current = false;
+  }
+
+  return (
+    <FormScreen
+      title="New multi-day pass"
+      form={form}
+      submitLabel="Save pass"
+      footerAction={
+        <ActionButton
+          label="Save, add next"
+          variant="secondary"
+          disabled={form.isSubmitting}
+          onPress={submitAndAddPerson}
+        />
+      }>
+      <VisitFields />
+      <ValidityFields />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,39 @@
+import { getSiteDate } from './dailyReports.js';
+
+export const SAMPLE_GROUP_NAME = 'Lift service crew';
+
+const CREW_NAMES = ['Ana Costa', 'Bilal Karim', 'Chen Wei', 'Dmytro Koval'];
+
+/** A pass that is valid from yesterday for three weeks. */
+export function buildRecurringPass(site, fullName, fields) {
+  return {
+    siteId: site.id,
+    visitor: { fullName, company: 'Apex Lifts' },
+    hostName: 'Omar Haddad',
+    purpose: 'Lift service',
+    destination: 'Plant room',
+    firstDate: getSiteDate(site, -1),
+    lastDate: getSiteDate(site, 19),
+    ...fields,
+  };
+}
+
+export function buildPassEntry(pass, fields) {
+  const { id: recurringPassId, siteId, visitorId, hostName, purpose, destination, vehicle } = pass;
+  const details = { hostName, purpose, destination, vehicle };
+  return { siteId, status: 'on_site', recurringPassId, visitorId, ...details, ...fields };
+}
+
+export async function seedRecurringPasses({ site, supervisor }) {
+  const createPass = (fullName, fields) =>
+    supervisor.post('/recurring-passes', buildRecurringPass(site, fullName, fields));
+  for (const fullName of CREW_NAMES) await createPass(fullName, { groupName: SAMPLE_GROUP_NAME });
+  await createPass(null, {
+    visitor: { fullName: 'Ingrid Solheim', phone: '+60 12-555 0177', company: 'Fernleaf Gardens' },
+    hostName: 'Lena Fischer',
+    purpose: 'Plant care',
+    destination: 'Atrium',
+    vehicle: { plate: 'VGR 2210', type: 'van' },
+    weekdays: [1, 3, 5],
+  });
+}

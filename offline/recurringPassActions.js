@@ -1,0 +1,78 @@
+import { applyFields, getChanges, hasChanges } from '@gatebook/domain/edits';
+
+import * as passesApi from '../api/recurringPasses';
+import { recurringPassCollection } from '../caching/recurringPassQueries';
+import { joinParts } from '../utils/text';
+
+// An entry on a pass has no action of its own: it is a `visit.create` with `recurringPassId`.
+
+function describePassFields({ groupName, hostName, purpose, destination }) {
+  return joinParts(groupName, hostName && `Host: ${hostName}`, purpose, destination);
+}
+
+export const recurringPassActionTypes = {
+  'recurringPass.create': {
+    collection: recurringPassCollection,
+    createsRecord: true,
+    sendAction: (client, { recordId: id, siteId, payload }, options) =>
+      passesApi.createRecurringPass(client, { ...payload.body, id, siteId }, options),
+    applyAction: (pass, { recordId: id, siteId, createdAt, payload: { body } }) =>
+      pass ?? { ...getChanges(body), id, siteId, createdAt, visitorId: body.visitor.id },
+    describeAction: ({ payload: { body } }) => ({
+      title: `Multi-day pass: ${body.visitor.fullName}`,
+      details: describePassFields(body),
+    }),
+    getCorrection: () => ({ label: 'Correct', screen: 'NewRecurringPass' }),
+  },
+
+  'recurringPass.update': {
+    collection: recurringPassCollection,
+    sendAction: (client, { recordId, payload }, options) =>
+      hasChanges(payload.body)
+        ? passesApi.updateRecurringPass(client, recordId, payload.body, options)
+        : passesApi.getRecurringPass(client, recordId),
+    applyAction: (pass, { payload }) => pass && applyFields(pass, getChanges(payload.body)),
+    describeAction: ({ payload: { pass, body } }) => ({
+      title: `Edit pass: ${pass.visitor.fullName}`,
+      details: describePassFields(body),
+    }),
+    getCorrection: ({ lastError }) => ({
+      label: lastError?.conflict ? 'Choose' : 'Correct',
+      screen: 'EditRecurringPass',
+    }),
+  },
+
+  'recurringPass.revoke': {
+    collection: recurringPassCollection,
+    sendAction: (client, { recordId }, options) =>
+      passesApi.revokeRecurringPass(client, recordId, options),
+    applyAction: (pass, { createdAt }) =>
+      pass && { ...pass, revokedAt: pass.revokedAt ?? createdAt },
+    describeAction: ({ payload }) => ({ title: `Revoke pass: ${payload.visitorName}` }),
+  },
+
+  'recurringPass.delete': {
+    collection: recurringPassCollection,
+    sendAction: (client, { recordId }, options) =>
+      passesApi.deleteRecurringPass(client, recordId, options),
+    applyAction: () => undefined,
+    describeAction: ({ payload }) => ({ title: `Delete pass: ${payload.visitorName}` }),
+  },
+};
+
+/** @param {import('../api/schema').NewRecurringPass} body Without `id` and `siteId`; with `visitor.id`. */
+export function buildCreatePassAction(passId, body) {
+  return { type: 'recurringPass.create', recordId: passId, payload: { body } };
+}
+
+export function buildUpdatePassAction(pass, body) {
+  return { type: 'recurringPass.update', recordId: pass.id, payload: { pass, body } };
+}
+
+export function buildRevokePassAction({ id, visitor }) {
+  return { type: 'recurringPass.revoke', recordId: id, payload: { visitorName: visitor.fullName } };
+}
+
+export function buildDeletePassAction({ id, visitor }) {
+  return { type: 'recurringPass.delete', recordId: id, payload: { visitorName: visitor.fullName } };
+}
