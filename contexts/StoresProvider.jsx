@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { StoresContext } from './storesContext';
 import { createStores } from '../stores/createStores';
 import { startDeviceReporter } from '../stores/deviceReporter';
+import { startPatrolReminders } from '../stores/patrolReminders';
 
 export default function StoresProvider({ services, children }) {
   const [stores] = useState(() => createStores(services));
@@ -23,6 +24,11 @@ export default function StoresProvider({ services, children }) {
 
   useEffect(
     () => (loadStatus === 'loaded' ? startDeviceReporter(services, stores) : undefined),
+    [services, stores, loadStatus]
+  );
+
+  useEffect(
+    () => (loadStatus === 'loaded' ? startPatrolReminders(services, stores) : undefined),
     [services, stores, loadStatus]
   );
 

@@ -59,7 +59,7 @@ export function getScheduledPatrolId({ routeId, dueAt }) {
 }
 
 /** Orders by `dueAt`, and then by `routeId`. */
-export function compareScheduledPatrols(first, second) {
+function compareScheduledPatrols(first, second) {
   return Number(first.id > second.id) - Number(first.id < second.id);
 }
 
@@ -185,6 +185,16 @@ export function buildScheduledPatrols(records, { startAt, endAt, now }, getZoned
       });
     })
     .sort(compareScheduledPatrols);
+}
+
+/** Whether it has no patrol, and one can still start for it. */
+export function isAwaitingPatrol({ status }) {
+  return status === 'upcoming' || status === 'due';
+}
+
+/** With a short interval, the next scheduled patrol opens before the grace ends. */
+export function getOnTimeStartLimit({ graceEndsAt, closesAt }) {
+  return graceEndsAt < closesAt ? graceEndsAt : closesAt;
 }
 
 /** Whether its grace has passed without a patrol. */

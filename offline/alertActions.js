@@ -1,3 +1,4 @@
+import { isAcknowledgementOutdated } from '@gatebook/domain/alerts';
 import { hasRole } from '@gatebook/domain/roles';
 
 import { postAlertStep, raiseSos } from '../api/alerts';
@@ -17,6 +18,7 @@ function createStepType({ step, title, getChanges }) {
 
 function getAcknowledgementChanges(alert, { userId, userName, payload }) {
   if (alert.acknowledgements.some((other) => other.userId === userId)) return {};
+  if (isAcknowledgementOutdated(alert, payload.body)) return {};
   const { acknowledgedAt } = payload.body;
   const isFirstSupervisor = payload.isSupervisor && !alert.acknowledgedAt;
   return {
@@ -108,7 +110,8 @@ export function buildReportSafeAction(alert, safeAt) {
 }
 
 export function buildAcknowledgeAlertAction(alert, user, acknowledgedAt) {
-  const payload = { isSupervisor: hasRole(user, 'supervisor'), body: { acknowledgedAt } };
+  const body = { acknowledgedAt, renewalCount: alert.renewalCount };
+  const payload = { isSupervisor: hasRole(user, 'supervisor'), body };
   return buildStepAction('alert.acknowledge', alert, payload);
 }
 

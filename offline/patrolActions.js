@@ -2,7 +2,9 @@ import { applyEnd, applyScan, buildPatrolSession } from '@gatebook/domain/patrol
 
 import { createDelayedFollowUp } from './delayedFollowUp';
 import { endPatrol, scanCheckpoint, startPatrol } from '../api/patrolSessions';
+import { createMissedPatrolReason } from '../api/scheduledPatrols';
 import { patrolSessionCollection } from '../caching/patrolQueries';
+import { missedPatrolReasonCollection } from '../caching/scheduledPatrolQueries';
 
 // Each payload has the request's `body`. A start also has the whole `route`, so that the queued
 // session keeps that version when the cached route is edited or deleted.
@@ -42,6 +44,19 @@ export const patrolActionTypes = {
       session && applyEnd(session, { ...payload.body, endedBy: userId, endedByName: userName }),
     describeAction: ({ payload }) => ({ title: `End patrol: ${payload.routeName}` }),
   },
+
+  'missedPatrolReason.create': {
+    collection: missedPatrolReasonCollection,
+    createsRecord: true,
+    sendAction: (client, { recordId: id, siteId, payload }, options) =>
+      createMissedPatrolReason(client, { ...payload.body, id, siteId }, options),
+    applyAction: (record, { recordId, siteId, userId, userName, payload }) =>
+      record ?? { ...payload.body, id: recordId, siteId, authorId: userId, authorName: userName },
+    describeAction: ({ payload }) => ({
+      title: `Reason for a round: ${payload.routeName}`,
+      details: payload.body.reason,
+    }),
+  },
 };
 
 export function buildStartPatrolAction(patrolSessionId, route, startedAt) {
@@ -64,4 +79,9 @@ export function buildEndPatrolAction(session, endedAt) {
     recordId: session.id,
     payload: { routeName: session.routeName, body: { endedAt } },
   };
+}
+
+export function buildMissedPatrolReasonAction(reasonId, { routeId, routeName, dueAt }, reason) {
+  const payload = { routeName, body: { routeId, dueAt, reason } };
+  return { type: 'missedPatrolReason.create', recordId: reasonId, payload };
 }

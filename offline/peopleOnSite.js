@@ -14,8 +14,18 @@ export function listActionTimeEntries(actions) {
     .map((action) => ({ ...action, ...action.payload.body }));
 }
 
-/** @param {{userId, userName, siteId, kind, at}[]} timeEntries Each user's latest one decides. */
-function selectOpenShiftEntries(timeEntries, siteId) {
+/** The clock-in, `{userId, userName, at}`, of everyone on shift. See `listPeopleOnSite`. */
+export function listOpenShiftEntries({ siteId, staffOnShift, actions }) {
+  const timeEntries = [
+    ...staffOnShift.map(({ id, displayName, shiftStartedAt }) => ({
+      userId: id,
+      userName: displayName,
+      siteId,
+      kind: 'in',
+      at: shiftStartedAt,
+    })),
+    ...listActionTimeEntries(actions),
+  ];
   const latestEntries = new Map();
   for (const entry of timeEntries) {
     const latestEntry = latestEntries.get(entry.userId);
@@ -34,19 +44,9 @@ function selectOpenShiftEntries(timeEntries, siteId) {
  * @param options.actions Those of all the device's users, whose time entries are otherwise personal.
  */
 export function listPeopleOnSite({ siteId, visits, staffOnShift, actions }) {
-  const timeEntries = [
-    ...staffOnShift.map(({ id, displayName, shiftStartedAt }) => ({
-      userId: id,
-      userName: displayName,
-      siteId,
-      kind: 'in',
-      at: shiftStartedAt,
-    })),
-    ...listActionTimeEntries(actions),
-  ];
   const people = [
     ...visits.map(buildVisitorPerson),
-    ...selectOpenShiftEntries(timeEntries, siteId).map(buildStaffPerson),
+    ...listOpenShiftEntries({ siteId, staffOnShift, actions }).map(buildStaffPerson),
   ];
   return [...new Map(people.map((person) => [person.id, person])).values()];
 }

@@ -13,6 +13,7 @@ import { haptics } from './haptics';
 import { hashSha256 } from './hashing';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
+import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { photos } from './photos';
 import { printing } from './printing';
@@ -46,6 +47,7 @@ export function createDeviceServices() {
     hashSha256,
     keepAwake,
     location,
+    notifications,
     permissions,
     photos,
     printing,

@@ -1,6 +1,9 @@
 import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
+import * as Notifications from 'expo-notifications';
+
+import { requestNotificationPermission } from './notifications';
 
 const PERMISSION_APIS = {
   camera: {
@@ -10,6 +13,10 @@ const PERMISSION_APIS = {
   location: {
     getStatus: Location.getForegroundPermissionsAsync,
     requestAccess: Location.requestForegroundPermissionsAsync,
+  },
+  notifications: {
+    getStatus: Notifications.getPermissionsAsync,
+    requestAccess: requestNotificationPermission,
   },
 };
 

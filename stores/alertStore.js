@@ -156,8 +156,11 @@ export function createAlertStore({ storage, queue, session, credentials, feedbac
       persistState();
     },
 
-    addDeviceAcknowledgement(alertId, userId) {
-      const acknowledgements = [...store.getState().deviceAcknowledgements, { alertId, userId }];
+    addDeviceAcknowledgement(alertId, userId, renewalCount) {
+      const acknowledgements = [
+        ...store.getState().deviceAcknowledgements,
+        { alertId, userId, renewalCount },
+      ];
       store.setState({
         deviceAcknowledgements: acknowledgements.slice(-MAX_DEVICE_ACKNOWLEDGEMENT_COUNT),
       });

@@ -52,6 +52,9 @@ export function createServerClock({ storage, getDeviceTime, appLifecycle }) {
       return new Date(getDeviceTime() + offsetMs).toISOString();
     },
 
+    /** What the device clock shows when the server's reaches `timestamp`, in epoch milliseconds. */
+    getDeviceTimeAt: (timestamp) => Date.parse(timestamp) - offsetMs,
+
     async loadOffset() {
       const entries = await storage.multiGet([OFFSET_KEY, LAST_DEVICE_TIME_KEY]);
       [offsetMs, savedDeviceTime] = entries.map(([, text]) => Number(text) || 0);

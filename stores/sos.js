@@ -11,6 +11,9 @@ import { applyPendingActions, getOfflineState } from '../offline/applyPendingAct
 import { ignoreError } from '../utils/async';
 import { compareDescending } from '../utils/comparators';
 
+// Without a limit, an SOS that nobody resolves would mute a shared device for every later shift.
+const MAX_MUTE_DURATION_MS = 2 * 60 * 60 * 1000;
+
 // A dialog, because a snackbar could disappear unread.
 const UNDELIVERED_DIALOG = {
   title: 'The SOS was not delivered',
@@ -94,4 +97,14 @@ export async function reassignQueuedSos({ createId, feedback, outbox, queue, ses
     }
     outbox.processQueue();
   }
+}
+
+/** Any sound could reveal someone who has raised an SOS on this device and is hiding. */
+export function isDeviceMuted(openAlerts, { deviceSosIds }, now) {
+  return openAlerts.some(
+    ({ id, safeAt, raisedAt }) =>
+      deviceSosIds.includes(id) &&
+      !safeAt &&
+      Date.parse(now) - Date.parse(raisedAt) < MAX_MUTE_DURATION_MS
+  );
 }

@@ -105,7 +105,10 @@ test("Android's merged manifest has no microphone, overlay or background locatio
     'CAMERA',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
     'READ_EXTERNAL_STORAGE',
+    'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);

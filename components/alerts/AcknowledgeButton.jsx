@@ -13,7 +13,7 @@ export default function AcknowledgeButton({ alert, ...buttonProps }) {
 
   const [acknowledgeAlert] = useCommand(async () => {
     await outbox.enqueueAction(buildAcknowledgeAlertAction(alert, user, clock.getTimestamp()));
-    alerts.addDeviceAcknowledgement(alert.id, user.id);
+    alerts.addDeviceAcknowledgement(alert.id, user.id, alert.renewalCount);
     feedback.showMessage('It stays under Emergency until it is resolved');
   });
 

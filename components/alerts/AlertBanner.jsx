@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AcknowledgeButton from './AcknowledgeButton';
-import { getAlertTitle, getAlertTypeLabel, summarizeAlert } from './alertText';
+import { getAlertContact, getAlertTitle, getAlertTypeLabel, summarizeAlert } from './alertText';
 import { useAlertTimeFormatter, useLastSession } from '../../hooks/useAlerts';
 import { useDialer } from '../../hooks/useDialer';
 import { useInputDelay } from '../../hooks/useInputDelay';
@@ -29,6 +29,7 @@ export default function AlertBanner({ alert, otherAlertCount, onSilence }) {
   const callNumber = useDialer();
   const isInputDelayed = useInputDelay(alert.id);
 
+  const { phone } = getAlertContact(alert);
   const title = `${isLocked ? getAlertTypeLabel(alert) : getAlertTitle(alert)}, ${alert.siteName}`;
   const summary = joinParts(
     !isLocked && summarizeAlert(alert, formatTime),
@@ -75,11 +76,11 @@ export default function AlertBanner({ alert, otherAlertCount, onSilence }) {
         )}
         {!isLocked && (
           <View style={styles.buttons}>
-            {Boolean(alert.raisedByPhone) && (
+            {Boolean(phone) && (
               <ActionButton
                 label="Call"
                 variant="urgentSecondary"
-                onPress={() => callNumber(alert.raisedByPhone)}
+                onPress={() => callNumber(phone)}
                 {...buttonProps}
               />
             )}

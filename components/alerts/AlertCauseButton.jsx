@@ -16,6 +16,7 @@ const CAUSES_BY_TYPE = {
   },
   watchlist_admission: WATCHLIST_MATCH_CAUSE,
   watchlist_on_site: WATCHLIST_MATCH_CAUSE,
+  patrol_overdue: { name: 'rounds', screen: 'ScheduledPatrols' },
   evacuation: { name: 'roll call', screen: 'RollCall', isOnlyWhileOpen: true },
 };
 

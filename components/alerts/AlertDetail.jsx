@@ -1,9 +1,11 @@
 import AlertCauseButton from './AlertCauseButton';
+import OverduePatrolPanels from './OverduePatrolPanels';
 import {
   formatLastScan,
   formatPosition,
   formatSeconds,
   getAlertBadge,
+  getAlertContact,
   getAlertTitle,
 } from './alertText';
 import { useAlertTimeFormatter } from '../../hooks/useAlerts';
@@ -16,6 +18,7 @@ import RecordHeading from '../common/RecordHeading';
 export default function AlertDetail({ alert }) {
   const formatTime = useAlertTimeFormatter(alert);
   const callNumber = useDialer();
+  const contact = getAlertContact(alert);
 
   function formatStep(timestamp, userName, seconds = null) {
     if (!timestamp) return null;
@@ -30,6 +33,7 @@ export default function AlertDetail({ alert }) {
         subtitle={alert.siteName}
         badge={{ ...getAlertBadge(alert), isPending: alert.isPending }}
       />
+      {alert.overduePatrols && <OverduePatrolPanels alert={alert} />}
       <DetailPanel
         rows={{
           Raised: formatStep(alert.raisedAt),
@@ -53,12 +57,12 @@ export default function AlertDetail({ alert }) {
           Resolved: formatStep(alert.resolvedAt, alert.resolvedByName, alert.secondsToResolve),
         }}
       />
-      {Boolean(alert.raisedByPhone) && (
+      {Boolean(contact.phone) && (
         <ActionButton
-          label={`Call ${alert.raisedByName}`}
+          label={`Call ${contact.name}`}
           icon="call-outline"
           variant="secondary"
-          onPress={() => callNumber(alert.raisedByPhone)}
+          onPress={() => callNumber(contact.phone)}
         />
       )}
       <AlertCauseButton alert={alert} />

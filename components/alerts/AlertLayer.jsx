@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 
 import AlertBanner from './AlertBanner';
-import { isAudibleAlert, isDeviceMuted } from './alertRules';
+import { isAudibleAlert } from './alertRules';
 import { useInterruptingAlerts } from './useInterruptingAlerts';
 import { useServices, useStores } from '../../contexts/storesContext';
 import { useAlerts, useAlertViewer } from '../../hooks/useAlerts';
+import { isDeviceMuted } from '../../stores/sos';
 
 /**
  * Shows the most urgent alert and plays the alarm. It is a sibling of the navigator and of the

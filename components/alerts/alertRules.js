@@ -1,4 +1,4 @@
-import { ALERT_TYPES } from '@gatebook/domain/alerts';
+import { ALERT_TYPES, isAcknowledgementOutdated } from '@gatebook/domain/alerts';
 
 /**
  * @typedef {object} Viewer
@@ -6,13 +6,11 @@ import { ALERT_TYPES } from '@gatebook/domain/alerts';
  * @property {boolean} isLocked
  * @property {string[]} deviceSosIds
  * @property {string[]} deviceRollCallIds An evacuation has the ID of the roll call that began it.
- * @property {{alertId: string, userId: string}[]} deviceAcknowledgements
+ * @property {{alertId: string, userId: string, renewalCount?: number}[]} deviceAcknowledgements
  */
 
 // Everyone at the site must notice these, whoever last used the nearest device.
 const SITE_WIDE_TYPES = ['sos', 'evacuation'];
-// Without a limit, an SOS that nobody resolves would mute a shared device for every later shift.
-const MAX_MUTE_DURATION_MS = 2 * 60 * 60 * 1000;
 
 /** Whether the viewer raised the SOS on this device. */
 export function isOwnSos(alert, { user, deviceSosIds }) {
@@ -20,7 +18,10 @@ export function isOwnSos(alert, { user, deviceSosIds }) {
 }
 
 export function isAcknowledgedOnDevice(alert, userId, { deviceAcknowledgements }) {
-  return deviceAcknowledgements.some((item) => item.alertId === alert.id && item.userId === userId);
+  return deviceAcknowledgements.some(
+    (item) =>
+      item.alertId === alert.id && item.userId === userId && !isAcknowledgementOutdated(alert, item)
+  );
 }
 
 function isRaisedOnDevice({ id, causeId }, { deviceSosIds, deviceRollCallIds }) {
@@ -59,16 +60,6 @@ export function selectInterruptingAlerts(openAlerts, viewer) {
   return openAlerts
     .filter((alert) => isInterrupting(alert, viewer))
     .sort((first, second) => getPriority(second) - getPriority(first));
-}
-
-/** Any sound could reveal someone who has raised an SOS on this device and is hiding. */
-export function isDeviceMuted(openAlerts, { deviceSosIds }, now) {
-  return openAlerts.some(
-    ({ id, safeAt, raisedAt }) =>
-      deviceSosIds.includes(id) &&
-      !safeAt &&
-      Date.parse(now) - Date.parse(raisedAt) < MAX_MUTE_DURATION_MS
-  );
 }
 
 export function isAudibleAlert(alert, viewer) {

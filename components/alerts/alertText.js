@@ -10,6 +10,7 @@ export function getAlertTypeLabel({ type }) {
 }
 
 export function getAlertTitle(alert) {
+  if (alert.overduePatrols) return `${getAlertTypeLabel(alert)}: ${alert.overduePatrols.routeName}`;
   if (alert.type !== 'sos') return getAlertTypeLabel(alert);
   return `SOS from ${alert.isFromLockedDevice ? 'a locked device' : alert.raisedByName}`;
 }
@@ -35,7 +36,37 @@ function formatRaisedTime({ raisedAt, receivedAt }, formatTime) {
   return `Raised ${formatTime(raisedAt)}${delayText}`;
 }
 
+export function formatUnstartedPatrols({ unstartedCount, firstDueAt }, formatTime) {
+  if (unstartedCount === 0) return null;
+  const dueTime = formatTime(firstDueAt);
+  return unstartedCount === 1
+    ? `The ${dueTime} round`
+    : `${unstartedCount} rounds since ${dueTime}`;
+}
+
+function summarizeOverdueAlert({ overduePatrols, lastDeviceContactAt }, formatTime) {
+  const unstartedText = formatUnstartedPatrols(overduePatrols, formatTime);
+  return joinParts(
+    ...overduePatrols.unfinishedPatrols.map(
+      ({ guardName }) => `${guardName} did not finish in time`
+    ),
+    unstartedText && `${unstartedText} did not start`,
+    lastDeviceContactAt
+      ? `last device contact ${formatTime(lastDeviceContactAt)}`
+      : 'no device contact'
+  );
+}
+
+/** The `{name, phone}` of whoever raised the alert, or of the guard of an unfinished patrol. */
+export function getAlertContact({ overduePatrols, raisedByName, raisedByPhone }) {
+  const patrol = overduePatrols?.unfinishedPatrols.at(-1);
+  return patrol
+    ? { name: patrol.guardName, phone: patrol.guardPhone }
+    : { name: raisedByName, phone: raisedByPhone };
+}
+
 export function summarizeAlert(alert, formatTime) {
+  if (alert.overduePatrols) return summarizeOverdueAlert(alert, formatTime);
   const lastScanText = formatLastScan(alert, formatTime);
   return joinParts(
     formatRaisedTime(alert, formatTime),

@@ -6,6 +6,8 @@ import { colors, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Panel from '../common/Panel';
 import TouchTarget from '../common/TouchTarget';
+import CurrentPatrolRow from '../scheduledPatrols/CurrentPatrolRow';
+import { usePatrolSchedules } from '../scheduledPatrols/useScheduledPatrols';
 import ShiftStatus from '../timeClock/ShiftStatus';
 import { useColleagues } from '../timeClock/useColleagues';
 import { useOnSiteVisits } from '../visits/useVisits';
@@ -13,6 +15,7 @@ import { useOnSiteVisits } from '../visits/useVisits';
 export default function DeskSummary() {
   const navigation = useNavigation();
   const { itemCount } = useOnSiteVisits();
+  const hasSchedules = usePatrolSchedules().items.length > 0;
   const hasColleagues = useColleagues().length > 0;
 
   return (
@@ -29,6 +32,7 @@ export default function DeskSummary() {
         <View style={styles.divider} />
         <ShiftStatus />
       </View>
+      {hasSchedules && <CurrentPatrolRow />}
       {hasColleagues && <ColleagueClockRow />}
     </Panel>
   );

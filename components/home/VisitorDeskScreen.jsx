@@ -14,6 +14,9 @@ import ScrollContent from '../common/ScrollContent';
 import { useIsTablet } from '../common/useIsTablet';
 import ReplacedReportReminders from '../dailyReports/ReplacedReportReminders';
 import RollCallReminder from '../rollCall/RollCallReminder';
+import ReminderPermissionCard, {
+  useNeedsReminders,
+} from '../scheduledPatrols/ReminderPermissionCard';
 import SetupChecklist from '../sites/SetupChecklist';
 import { useWatchlistPreload } from '../watchlist/useWatchlistMatcher';
 
@@ -21,6 +24,7 @@ export default function VisitorDeskScreen() {
   const { sync } = useStores();
   const { user } = useSession();
   const isTablet = useIsTablet();
+  const needsReminders = useNeedsReminders();
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
   useWatchlistPreload();
 
@@ -33,6 +37,7 @@ export default function VisitorDeskScreen() {
             <RollCallReminder />
             {user.isOrganisationAdmin && <SetupChecklist />}
             <DeskSummary />
+            {needsReminders && <ReminderPermissionCard />}
             <DraftReminders />
             <ReplacedReportReminders />
             <DeskTiles />

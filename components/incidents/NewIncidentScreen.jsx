@@ -6,16 +6,20 @@ import { buildCreateIncidentAction } from '../../offline/incidentActions';
 import { useDraftForm } from '../common/useDraftForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 
-export default function NewIncidentScreen({ navigation }) {
+/** `route.params.checkpoint` is an optional `{id, name}` that gives the location. */
+export default function NewIncidentScreen({ navigation, route }) {
+  const checkpoint = route.params?.checkpoint;
   const { correctedAction } = useActionSubmitter();
   const incidentId = useRecordId(correctedAction?.recordId);
 
   const form = useDraftForm({
-    formKey: 'incident',
+    // The draft of another incident would replace the checkpoint's location.
+    formKey: checkpoint ? `checkpointIncident/${checkpoint.id}` : 'incident',
     label: 'incident',
     context: { incidentId },
     schema: incidentFormSchema,
     defaultValues: getIncidentFormValues({
+      locationText: checkpoint?.name,
       ...correctedAction?.payload.body,
       photoPaths: correctedAction?.photoPaths,
     }),

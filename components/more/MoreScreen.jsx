@@ -5,6 +5,7 @@ import Screen from '../common/Screen';
 import SectionedMenu from '../common/SectionedMenu';
 import { useRecurringPasses } from '../recurringPasses/useRecurringPasses';
 import { useReviewItemCount } from '../review/useReviewCounts';
+import { usePatrolSchedules } from '../scheduledPatrols/useScheduledPatrols';
 import { useCallableColleagues } from '../staff/useCallableColleagues';
 
 const SECTIONS = [
@@ -39,6 +40,7 @@ const SECTIONS = [
         icon: 'shield-checkmark-outline',
         tone: 'green',
       },
+      { screen: 'ScheduledPatrols', title: 'Rounds', icon: 'alarm-outline', tone: 'amber' },
       {
         screen: 'DailyReports',
         title: 'Daily reports',
@@ -73,6 +75,13 @@ const SECTIONS = [
 
 export default function MoreScreen() {
   const { items: colleagues } = useCallableColleagues();
+  const { user } = useSession();
+  const hasSchedules = usePatrolSchedules().items.length > 0;
+  const hiddenScreens = [
+    colleagues.length === 0 && 'Colleagues',
+    // A supervisor can still read the scheduled patrols of a deleted schedule.
+    !hasSchedules && !hasRole(user, 'supervisor') && 'ScheduledPatrols',
+  ].filter(Boolean);
   const reviewItemCount = useReviewItemCount();
   const { user } = useSession();
   const { items: passes } = useRecurringPasses();

@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import PatrolProgress from './PatrolProgress';
+import ReportProblemButton from './ReportProblemButton';
 import { useServices, useStores } from '../../contexts/storesContext';
 import { buildScanAction } from '../../offline/patrolActions';
 import { getErrorMessage, UserFacingError } from '../../utils/errors';
@@ -62,6 +63,7 @@ export default function CheckpointScanner({ session }) {
     <QrScanner onScan={handleScan} permissionHint="Allow the camera to scan checkpoint labels.">
       <Notice {...(resultNotice ?? nextNotice)} numberOfLines={3} />
       <PatrolProgress session={session} />
+      <ReportProblemButton session={session} />
     </QrScanner>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import CheckpointList from './CheckpointList';
 import PatrolProgress from './PatrolProgress';
+import ReportProblemButton, { useProblemReporter } from './ReportProblemButton';
 import { formatCheckpointCount } from './patrolText';
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
@@ -18,6 +19,7 @@ import ScrollContent from '../common/ScrollContent';
 export default function OpenPatrol({ session, onRefresh }) {
   const navigation = useNavigation();
   const { outbox, feedback, clock } = useStores();
+  const reportProblem = useProblemReporter();
   const unscannedCheckpoints = getUnscannedCheckpoints(session);
   const isFullyScanned = unscannedCheckpoints.length === 0;
 
@@ -40,7 +42,8 @@ export default function OpenPatrol({ session, onRefresh }) {
     <>
       <ScrollContent onRefresh={onRefresh}>
         <PatrolProgress session={session} />
-        <CheckpointList session={session} />
+        <CheckpointList session={session} onPressCheckpoint={reportProblem} />
+        <ReportProblemButton session={session} />
       </ScrollContent>
       {isFullyScanned ? (
         <ScreenFooter>

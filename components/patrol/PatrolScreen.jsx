@@ -1,22 +1,18 @@
 import { hasRole } from '@gatebook/domain/roles';
+import { isAwaitingPatrol } from '@gatebook/domain/scheduledPatrols';
 import { useMemo } from 'react';
 
 import PatrolHistoryList from './PatrolHistoryList';
 import PatrolRouteCard from './PatrolRouteCard';
 import PatrolSessionCard from './PatrolSessionCard';
-import { formatCheckpointCount } from './patrolText';
+import { useOwnOpenPatrol, useStartPatrol } from './useStartPatrol';
 import {
   createOpenPatrolSessionsQuery,
   createPatrolRoutesQuery,
 } from '../../caching/patrolQueries';
-import { useServices, useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../hooks/useCommand';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
-import { useNow } from '../../hooks/useSiteTime';
 import { useWorkingSet } from '../../hooks/useWorkingSet';
-import { buildStartPatrolAction } from '../../offline/patrolActions';
-import { formatDuration } from '../../utils/dates';
 import ActionButton from '../common/ActionButton';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
@@ -24,45 +20,24 @@ import ScreenFooter from '../common/ScreenFooter';
 import SectionTitle from '../common/SectionTitle';
 import SplitView from '../common/SplitView';
 import { useIsTablet } from '../common/useIsTablet';
+import ScheduledPatrolSection from '../scheduledPatrols/ScheduledPatrolSection';
+import { useCurrentScheduledPatrols } from '../scheduledPatrols/useScheduledPatrols';
 
 export default function PatrolScreen({ navigation }) {
-  const { createId } = useServices();
-  const { outbox, feedback, clock } = useStores();
   const { user, site } = useSession();
-  const now = useNow();
+  const { items: scheduledPatrols, now } = useCurrentScheduledPatrols();
   const isTablet = useIsTablet();
   const routesResult = useWorkingSet(useMemo(() => createPatrolRoutesQuery(site), [site]));
   const { items: openSessions } = useQuery(
     useMemo(() => createOpenPatrolSessionsQuery(site), [site]),
     { isPolled: hasRole(user, 'supervisor') }
   );
-  const ownSession = openSessions.find((session) => session.guardId === user.id);
+  const ownSession = useOwnOpenPatrol();
+  const startPatrol = useStartPatrol();
 
-  function showSession(patrolSessionId) {
-    navigation.navigate('PatrolSessionDetail', { patrolSessionId });
+  function findNextScheduledPatrol({ id }) {
+    return scheduledPatrols.find((item) => item.routeId === id && isAwaitingPatrol(item));
   }
-
-  async function confirmPatrolResume() {
-    const isConfirmed = await feedback.requestConfirmation({
-      title: 'You are already on patrol',
-      message: `End ${ownSession.routeName} before you start another.`,
-      confirmLabel: 'Continue patrol',
-    });
-    if (isConfirmed) showSession(ownSession.id);
-  }
-
-  const [startPatrol] = useCommand(async (patrolRoute) => {
-    const { name, checkpoints, maxDurationMin } = patrolRoute;
-    const isConfirmed = await feedback.requestConfirmation({
-      title: `Start ${name}?`,
-      message: `Scan ${formatCheckpointCount(checkpoints)} within ${formatDuration(maxDurationMin)}.`,
-      confirmLabel: 'Start patrol',
-    });
-    if (!isConfirmed) return;
-    const id = createId();
-    await outbox.enqueueAction(buildStartPatrolAction(id, patrolRoute, clock.getTimestamp()));
-    showSession(id);
-  });
 
   const nextStep = hasRole(user, 'supervisor')
     ? {
@@ -74,6 +49,7 @@ export default function PatrolScreen({ navigation }) {
   const historyLink = { label: 'History', onPress: () => navigation.navigate('PatrolHistory') };
   const header = (
     <>
+      <ScheduledPatrolSection scheduledPatrols={scheduledPatrols} now={now} />
       <SectionTitle
         title={openSessions.length > 0 ? 'On patrol now' : 'Start a patrol'}
         action={isTablet ? undefined : historyLink}
@@ -95,13 +71,18 @@ export default function PatrolScreen({ navigation }) {
           renderRecord={(patrolRoute) => (
             <PatrolRouteCard
               patrolRoute={patrolRoute}
-              onPress={ownSession ? confirmPatrolResume : () => startPatrol(patrolRoute)}
+              onPress={() => startPatrol(patrolRoute, findNextScheduledPatrol(patrolRoute))}
             />
           )}
         />
         {ownSession && (
           <ScreenFooter>
-            <ActionButton label="Continue patrol" onPress={() => showSession(ownSession.id)} />
+            <ActionButton
+              label="Continue patrol"
+              onPress={() =>
+                navigation.navigate('PatrolSessionDetail', { patrolSessionId: ownSession.id })
+              }
+            />
           </ScreenFooter>
         )}
       </SplitView>

@@ -1,4 +1,5 @@
 import {
+  getCompletionStatus,
   getPatrolDeadline,
   getUnscannedCheckpoints,
   isPatrolOverdue,
@@ -8,7 +9,7 @@ import {
 import { formatDuration } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
 
-const STATUS_TONES = {
+export const PATROL_STATUS_TONES = {
   in_progress: 'indigo',
   completed_on_time: 'green',
   completed_late: 'amber',
@@ -16,7 +17,7 @@ const STATUS_TONES = {
 };
 
 /** Rounds up to a minute, so that a late patrol's duration always exceeds `maxDurationMin`. */
-function formatInterval(startAt, endAt) {
+export function formatInterval(startAt, endAt) {
   return formatDuration(Math.ceil((Date.parse(endAt) - Date.parse(startAt)) / 60_000));
 }
 
@@ -24,7 +25,12 @@ function formatInterval(startAt, endAt) {
 export function getPatrolBadge(session, now) {
   const { status, isPending } = session;
   if (isPatrolOverdue(session, now)) return { label: 'Overdue', tone: 'red', isPending };
-  return { label: PATROL_STATUS_LABELS[status], tone: STATUS_TONES[status], isPending };
+  const completionStatus = getCompletionStatus(session);
+  if (status === 'in_progress' && completionStatus) {
+    const label = completionStatus === 'completed_late' ? 'All scanned, late' : 'All scanned';
+    return { label, tone: PATROL_STATUS_TONES[completionStatus], isPending };
+  }
+  return { label: PATROL_STATUS_LABELS[status], tone: PATROL_STATUS_TONES[status], isPending };
 }
 
 /**

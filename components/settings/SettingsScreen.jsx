@@ -23,6 +23,13 @@ const SECTIONS = [
         tone: 'green',
       },
       {
+        screen: 'PatrolSchedules',
+        title: 'Patrol schedules',
+        hint: 'When rounds are due',
+        icon: 'alarm-outline',
+        tone: 'indigo',
+      },
+      {
         screen: 'Checkpoints',
         title: 'Checkpoints',
         hint: 'QR labels to print',

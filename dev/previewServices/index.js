@@ -7,6 +7,7 @@ import { documentPicker } from './documentPicker.js';
 import { downloads } from './downloads.js';
 import { haptics } from './haptics.js';
 import { location } from './location.js';
+import { notifications } from './notifications.js';
 import { permissions } from './permissions.js';
 import { photos } from './photos.js';
 import { printing } from './printing.js';
@@ -41,6 +42,7 @@ export function createPreviewServices() {
     hashSha256,
     keepAwake,
     location,
+    notifications,
     permissions,
     photos,
     printing,

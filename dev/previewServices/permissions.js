@@ -1,4 +1,8 @@
-const BROWSER_PERMISSION_NAMES = { camera: 'camera', location: 'geolocation' };
+const BROWSER_PERMISSION_NAMES = {
+  camera: 'camera',
+  location: 'geolocation',
+  notifications: 'notifications',
+};
 // It starts once the user has answered the prompt.
 const PROBE_TIMEOUT_MS = 100;
 
@@ -10,6 +14,7 @@ async function isPermissionGranted(name) {
 
 /** Prompts for the location immediately, so that a denial is not reported as a null position. */
 async function requestPermission(name) {
+  if (name === 'notifications') await window.Notification?.requestPermission();
   if (name !== 'location') return isPermissionGranted(name);
   return new Promise((resolve) => {
     navigator.geolocation.getCurrentPosition(

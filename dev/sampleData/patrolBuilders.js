@@ -1,3 +1,6 @@
+import { ALL_WEEKDAYS } from '@gatebook/domain/weeklyWindows';
+import { DateTime } from 'luxon';
+
 import { addMinutesToNow } from './time.js';
 import { listSiteItems } from '../localServer/apiSession.js';
 
@@ -48,6 +51,34 @@ export async function recordPatrol(guard, route, times) {
   }
   if (endMinute) await guard.post(`${path}/end`, { endedAt: getTimestamp(endMinute) });
   return guard.get(path);
+}
+
+/**
+ * Schedules `route` hourly for 24 hours a day. The result's `validFrom` is its first due time.
+ *
+ * @param {number} firstDueMinute Minutes from now. It is truncated to a whole minute of the clock.
+ */
+export function scheduleRoute({ site, supervisor }, route, firstDueMinute, fields) {
+  const firstDueTime = DateTime.fromISO(addMinutesToNow(firstDueMinute), {
+    zone: site.timezone,
+  }).startOf('minute');
+  const startTime = firstDueTime.toFormat('HH:mm');
+  return supervisor.post('/patrol-schedules', {
+    siteId: site.id,
+    routeId: route.id,
+    weekdays: ALL_WEEKDAYS,
+    startTime,
+    endTime: startTime,
+    intervalMin: 60,
+    validFrom: firstDueTime.toISO(),
+    ...fields,
+  });
+}
+
+/** Those of yesterday and today, earliest first. */
+export function fetchScheduledPatrols(user, site) {
+  const from = DateTime.now().setZone(site.timezone).minus({ days: 1 }).toISODate();
+  return listSiteItems(user, '/scheduled-patrols', { siteId: site.id, from });
 }
 
 export function fetchPatrolSessions(user) {

@@ -1,7 +1,12 @@
-import { createRouteWithCheckpoints, recordPatrol } from './patrolBuilders.js';
+import {
+  createRouteWithCheckpoints,
+  fetchScheduledPatrols,
+  recordPatrol,
+  scheduleRoute,
+} from './patrolBuilders.js';
 
 export async function seedPatrols(staffedSite) {
-  const { guard } = staffedSite;
+  const { site, guard } = staffedSite;
   const perimeter = await createRouteWithCheckpoints(staffedSite, {
     checkpointNames: ['Main gate', 'Loading dock', 'Generator room', 'Basement B2', 'Roof door'],
   });
@@ -27,4 +32,11 @@ export async function seedPatrols(staffedSite) {
     endMinute: 22,
   });
   await recordPatrol(guard, perimeter, { startedMinutesAgo: 12, scanMinutes: [3, 10] });
+
+  // Last, because a schedule without its patrols would raise an alert.
+  await scheduleRoute(staffedSite, perimeter, -425, { intervalMin: 80, graceMin: 20 });
+  const scheduledPatrols = await fetchScheduledPatrols(guard, site);
+  const { routeId, dueAt } = scheduledPatrols.find(({ status }) => status === 'missed');
+  const reason = 'Held at the gate by a delivery';
+  await guard.post('/missed-patrol-reasons', { siteId: site.id, routeId, dueAt, reason });
 }

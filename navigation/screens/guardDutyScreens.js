@@ -18,8 +18,13 @@ import CheckpointsScreen from '../../components/patrolSettings/CheckpointsScreen
 import LabelScannerScreen from '../../components/patrolSettings/LabelScannerScreen';
 import PatrolRouteFormScreen from '../../components/patrolSettings/PatrolRouteFormScreen';
 import PatrolRoutesScreen from '../../components/patrolSettings/PatrolRoutesScreen';
+import PatrolScheduleFormScreen from '../../components/patrolSettings/PatrolScheduleFormScreen';
+import PatrolSchedulesScreen from '../../components/patrolSettings/PatrolSchedulesScreen';
 import ReportsScreen from '../../components/reports/ReportsScreen';
 import ReviewListScreen from '../../components/review/ReviewListScreen';
+import MissedPatrolReasonScreen from '../../components/scheduledPatrols/MissedPatrolReasonScreen';
+import ScheduledPatrolDetailScreen from '../../components/scheduledPatrols/ScheduledPatrolDetailScreen';
+import ScheduledPatrolsScreen from '../../components/scheduledPatrols/ScheduledPatrolsScreen';
 import GeofenceScreen from '../../components/settings/GeofenceScreen';
 import ClockScreen from '../../components/timeClock/ClockScreen';
 import CloseShiftScreen from '../../components/timeClock/CloseShiftScreen';
@@ -46,6 +51,11 @@ export const guardDutyScreens = [
   { name: 'LabelScanner', component: LabelScannerScreen, role: 'supervisor' },
   { name: 'PatrolRoutes', component: PatrolRoutesScreen, role: 'supervisor' },
   { name: 'PatrolRouteForm', component: PatrolRouteFormScreen, role: 'supervisor' },
+  { name: 'PatrolSchedules', component: PatrolSchedulesScreen, role: 'supervisor' },
+  { name: 'PatrolScheduleForm', component: PatrolScheduleFormScreen, role: 'supervisor' },
+  { name: 'ScheduledPatrols', component: ScheduledPatrolsScreen },
+  { name: 'ScheduledPatrolDetail', component: ScheduledPatrolDetailScreen },
+  { name: 'MissedPatrolReason', component: MissedPatrolReasonScreen },
 
   { name: 'Incidents', component: IncidentsScreen },
   { name: 'NewIncident', component: NewIncidentScreen },

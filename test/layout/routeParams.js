@@ -1,6 +1,7 @@
 import { WATCHLISTED_NAME } from './support/layoutSite';
 import { hasReplacedTexts } from '../../caching/dailyReportQueries';
 import { listSiteItems } from '../../dev/localServer/apiSession';
+import { fetchScheduledPatrols } from '../../dev/sampleData/patrolBuilders';
 
 /** Returns `route.params` by screen name, for the screens that show or edit one sample record. */
 export async function loadRouteParams({ site, user, rejectedAction }) {
@@ -22,6 +23,8 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
   const pass = await findRecord('/recurring-passes', {}, ({ groupName }) => groupName);
   const account = await findRecord('/users', {}, ({ id }) => id === user.id);
   const { guardId, date } = await findRecord('/daily-reports', {}, hasReplacedTexts);
+  const scheduledPatrols = await fetchScheduledPatrols(user, site);
+  const scheduledPatrol = scheduledPatrols.find(({ reasons }) => reasons.length > 0);
   const [video] = (await user.get('/videos')).items;
 
   return {
@@ -47,16 +50,19 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     EditVisit: { visit },
     GroupChecklist: { groupName: pass.groupName },
     IncidentDetail: { incidentId: incident.id },
+    MissedPatrolReason: { scheduledPatrol, missedPatrolReason: scheduledPatrol.reasons[0] },
     OverrideReason: { actionId: rejectedAction.id },
     ParkingRule: { rule: await findRecord('/parking-rules') },
     PassGroup: { groupName: pass.groupName },
     PatrolRouteForm: { patrolRoute: await findRecord('/routes') },
     PatrolScanner: { patrolSessionId: patrolSession.id },
+    PatrolScheduleForm: { schedule: await findRecord('/patrol-schedules') },
     PatrolSessionDetail: { patrolSessionId: patrolSession.id },
     RecurringPassDetail: { passId: pass.id },
     ResetPassword: { account },
     MergeRollCalls: { evacuationId: (await findRecord('/evacuations')).id },
     RollCallDetail: { rollCallId: (await findRecord('/roll-calls')).id },
+    ScheduledPatrolDetail: { scheduledPatrol },
     SiteForm: { site },
     StaffDetail: { userId: account.id },
     StaffForm: { account },

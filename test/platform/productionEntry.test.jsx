@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 
 // The services are real. These are the native modules that jest-expo has no mock for.
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('expo-video', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')

@@ -10,6 +10,7 @@ jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
 }));
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 
 test('requests location for the foreground only', async () => {
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });

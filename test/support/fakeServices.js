@@ -59,6 +59,16 @@ function createFakeAlarm() {
   return alarm;
 }
 
+function createFakeNotifications() {
+  const notifications = {
+    items: [],
+    async replaceNotifications(items) {
+      notifications.items = items;
+    },
+  };
+  return notifications;
+}
+
 /** In-memory versions of the services that every screen needs. Tests pass any others themselves. */
 export function createFakeServices(apiUrl) {
   const connectionEvents = createEventSource();
@@ -80,6 +90,7 @@ export function createFakeServices(apiUrl) {
     getDeviceTime: () => Date.now(),
     hashSha256,
     keepAwake: { acquireWakeLock: jest.fn(() => jest.fn()) },
+    notifications: createFakeNotifications(),
     permissions: createFakePermissions(),
     photos: createFakePhotos(),
     storage: createMemoryStorage(),

@@ -1,9 +1,6 @@
-import {
-  isAudibleAlert,
-  isDeviceMuted,
-  selectInterruptingAlerts,
-} from '../../components/alerts/alertRules';
+import { isAudibleAlert, selectInterruptingAlerts } from '../../components/alerts/alertRules';
 import { getAlertTitle, summarizeAlert } from '../../components/alerts/alertText';
+import { isDeviceMuted } from '../../stores/sos';
 
 const VIEWER = {
   user: { id: 'viewer' },
@@ -34,6 +31,12 @@ test.each([
     "another guard's acknowledgement on this device",
     {},
     { deviceAcknowledgements: [{ alertId: 'sos', userId: 'other' }] },
+    1,
+  ],
+  [
+    "a renewal after the viewer's acknowledgement",
+    { renewalCount: 1 },
+    { deviceAcknowledgements: [{ alertId: 'sos', userId: 'viewer', renewalCount: 0 }] },
     1,
   ],
   ["a supervisor's acknowledgement", { acknowledgedAt: '2026-03-01T10:00:00Z' }, {}, 0],
@@ -102,5 +105,17 @@ test('the summary of a late alert has its raisedAt and delay', () => {
 
   expect(summarizeAlert(alert, (timestamp) => timestamp.slice(11, 16))).toBe(
     'Raised 10:00, arrived 40 min later'
+  );
+});
+
+test('the summary of an overdue alert has its patrols and the last device contact', () => {
+  const overduePatrols = {
+    unstartedCount: 2,
+    firstDueAt: '22:00',
+    unfinishedPatrols: [{ guardName: 'Amir' }],
+  };
+
+  expect(summarizeAlert({ overduePatrols, lastDeviceContactAt: '21:12' }, String)).toBe(
+    'Amir did not finish in time · 2 rounds since 22:00 did not start · last device contact 21:12'
   );
 });

@@ -12,6 +12,9 @@ import PgBoss from 'pg-boss';
  *   throws is retried too.
  */
 
+/** The fields of a JobType that raises alerts as time passes. */
+export const PER_MINUTE_SCHEDULE = { cron: '* * * * *', pollIntervalMs: 30_000 };
+
 /** Installs or upgrades pg-boss's schema, and creates the queues and schedules of `jobTypes`. */
 export async function installJobTypes(databaseUrl, jobTypes) {
   const boss = new PgBoss({ connectionString: databaseUrl, schedule: false, supervise: false });

@@ -7,6 +7,7 @@ import {
 import { addMinutes } from '@gatebook/domain/time';
 
 import { runWriteTransaction } from '../changeLog/writeTransaction.js';
+import { PER_MINUTE_SCHEDULE } from '../jobs/queue.js';
 import { loadScheduledPatrols } from '../scheduledPatrols/service.js';
 import { reportOverduePatrols } from './overdueAlert.js';
 import { selectDueChecks, selectUnfinishedPatrols, updateChecks } from './queries.js';
@@ -84,7 +85,6 @@ export async function checkOverduePatrols(pool, now = new Date()) {
 /** @type {import('../jobs/queue.js').JobType} */
 export const overduePatrolJob = {
   name: 'check_overdue_patrols',
-  cron: '* * * * *',
-  pollIntervalMs: 15_000,
+  ...PER_MINUTE_SCHEDULE,
   runJob: ({ db }) => checkOverduePatrols(db),
 };

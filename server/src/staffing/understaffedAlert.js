@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { raiseAlert, resolveAlertByCause } from '../alerts/service.js';
 import { SYSTEM_ACTOR } from '../audit/recordAudit.js';
 import { runWriteTransaction } from '../changeLog/writeTransaction.js';
+import { PER_MINUTE_SCHEDULE } from '../jobs/queue.js';
 import { getCurrentStaffing, loadStaffingPeriods } from './coverageService.js';
 import * as queries from './shortfallQueries.js';
 
@@ -65,7 +66,6 @@ async function checkStaffing({ db: pool }) {
 /** @type {import('../jobs/queue.js').JobType} */
 export const staffingCheckJob = {
   name: 'check_staffing',
-  cron: '* * * * *',
-  pollIntervalMs: 60_000,
+  ...PER_MINUTE_SCHEDULE,
   runJob: checkStaffing,
 };
