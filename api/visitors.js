@@ -35,6 +35,12 @@ export async function deleteVisitor(client, id) {
   await client.delete(`/visitors/${id}`);
 }
 
+/** @returns {Promise<import('./schema').VisitorProfile>} */
+export async function mergeVisitors(client, id, duplicateId) {
+  const { data } = await client.post(`/visitors/${id}/merge`, { duplicateId });
+  return data;
+}
+
 /** @returns {Promise<import('./schema').ErasurePreview>} */
 export async function previewVisitorErasure(client, id) {
   const { data } = await client.get(`/visitors/${id}/erasure-preview`);

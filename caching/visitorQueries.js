@@ -1,3 +1,4 @@
+import { getPlateSearchText } from '@gatebook/domain/search';
 import {
   buildVisitorSearchTerms,
   buildVisitorSearchText,
@@ -10,6 +11,9 @@ import { createVisitListQuery } from './visitQueries';
 import { getVisitor, listVisitors } from '../api/visitors';
 import { compareDescending } from '../utils/comparators';
 import { memoizeByIdentity } from '../utils/memoize';
+
+// More than are displayed, because those who are on site or booked are not offered as visitors.
+const SUGGESTION_PAGE_SIZE = 10;
 
 const getSearchText = memoizeByIdentity(buildVisitorSearchText);
 
@@ -32,15 +36,31 @@ export function createVisitorQuery(site, visitorId) {
   return createRecordQuery(site, visitorCollection, visitorId, getVisitor);
 }
 
-/** The on-site visits and unsent check-ins of the visitors who match `q`, newest first. */
-export function createCurrentVisitsQuery(site, q) {
-  const { matchesRecord: matchesVisitor } = createVisitorListQuery(site, { q });
-  const { siteId, collection, compareRecords } = createVisitListQuery(site, {});
-  const isCurrent = (visit) => visit.status === 'on_site' || (visit.isPending && visit.checkInAt);
+/**
+ * The visits and visitors that a new visit's form suggests for a name or phone number, or with
+ * `isPlate` also for a plate. `visitQuery` is newest first.
+ */
+export function createSuggestionQueries(site, { text, isPlate }) {
+  const visitorQuery = createVisitorListQuery(site, { q: text, limit: SUGGESTION_PAGE_SIZE });
+  const plateText = getPlateSearchText({ plate: text });
+
+  function matchesArrival(visitor, vehicle) {
+    if (visitor.erasedAt) return false;
+    return (
+      (isPlate && getPlateSearchText(vehicle).includes(plateText)) ||
+      visitorQuery.matchesRecord(visitor)
+    );
+  }
+
   return {
-    siteId,
-    collection,
-    matchesRecord: (visit) => isCurrent(visit) && matchesVisitor(visit.visitor),
-    compareRecords,
+    matchesArrival,
+    visitQuery: {
+      ...createVisitListQuery(site, { q: text }),
+      matchesRecord: (visit) => matchesArrival(visit.visitor, visit.vehicle),
+    },
+    visitorQuery: {
+      ...visitorQuery,
+      matchesRecord: (visitor) => matchesArrival(visitor, visitor.lastVisit?.vehicle),
+    },
   };
 }

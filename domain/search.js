@@ -40,6 +40,11 @@ export function getPhoneSearchDigits(query) {
   return digits.replace(/^0+(?=.{3})/, '').slice(-COMPARED_DIGIT_COUNT);
 }
 
+/** Is the same for one plate on any keyboard, and empty without a `vehicle`. */
+export function getPlateSearchText(vehicle) {
+  return replaceLookAlikeLetters(buildSearchText(vehicle?.plate));
+}
+
 /** A plate or booking code with Cyrillic or Greek letters also gets its Latin look-alike. */
 function buildCodeSearchText(code) {
   const text = buildSearchText(code);

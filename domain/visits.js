@@ -21,6 +21,9 @@ export const VISIT_FLAG_LABELS = {
   fee_mismatch: 'Fee differs from the one shown',
   fee_not_collected: 'Fee not collected',
   check_in_mismatch: 'Checked in twice, with different details',
+  possible_duplicate: 'May be on site twice',
+  visitor_renamed: 'Visitor given a different name',
+  visitor_replaced: 'Gate saw another name on the booking',
   check_out_mismatch: 'Checked out twice, at different times',
   ...CLOCK_FLAG_LABELS,
 };
@@ -42,6 +45,10 @@ export function canTransitionVisit(visit, nextStatus) {
 export function isSameStay(visit, checkInAt) {
   if (visit.status === 'completed') return new Date(checkInAt) <= new Date(visit.checkOutAt);
   return visit.status === 'on_site';
+}
+
+export function isWalkIn({ status, bookingCode, bookingId, recurringPassId }) {
+  return status !== 'expected' && !bookingCode && !bookingId && !recurringPassId;
 }
 
 export function canEditVisit(user, visit) {

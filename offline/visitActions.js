@@ -128,7 +128,12 @@ export const visitActionTypes = {
       hasChanges(payload.body)
         ? visitsApi.updateVisit(client, recordId, payload.body, options)
         : visitsApi.getVisit(client, recordId),
-    applyAction: (visit, { payload }) => visit && applyFields(visit, getChanges(payload.body)),
+    applyAction(visit, { payload: { body } }) {
+      if (!visit) return visit;
+      const isSameVisitor = (body.visitorId ?? visit.visitorId) === visit.visitorId;
+      const visitor = isSameVisitor ? visit.visitor : { id: body.visitorId };
+      return applyFields({ ...visit, visitor }, getChanges(body));
+    },
     getResponseWarning: (visit) => (visit.status === 'on_site' ? getWatchlistWarning(visit) : null),
     describeAction: ({ payload: { visit, body } }) => ({
       title: `Edit visit: ${visit.visitor.fullName}`,
@@ -219,8 +224,10 @@ function buildPassEntryAction(visit, checkIn) {
 }
 
 /** @param visit A booking, or the result of buildPassVisit. */
-export function buildCheckInAction(visit, body) {
-  if (visit.recurringPassId) return buildPassEntryAction(visit, body);
+export function buildCheckInAction(visit, checkIn) {
+  if (visit.recurringPassId) return buildPassEntryAction(visit, checkIn);
+  const expectedValues = { ...checkIn.expectedValues, visitorId: visit.visitorId };
+  const body = { ...checkIn, expectedValues, mergesDuplicates: true };
   return { type: 'visit.checkIn', recordId: visit.id, payload: { visit, body } };
 }
 

@@ -43,3 +43,10 @@ export function buildDenyEntryAction(matchId, arrival, { hits, occurredAt }) {
     payload: { body: { visitor, visitId: arrival.id, plate, occurredAt, hits } },
   };
 }
+
+/** The bodies of the site's queued denials, whose visitors the server may not have. */
+export function listUnsentDenials(actions, siteId) {
+  return actions
+    .filter((action) => action.type === 'watchlist.turnAway' && action.siteId === siteId)
+    .map((action) => action.payload.body);
+}

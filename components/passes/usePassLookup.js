@@ -46,11 +46,11 @@ export function usePassLookup() {
     );
   }
 
-  /** @param sourceId The ID of a booking or a multi-day pass. */
+  /** @param sourceId The ID of a booking, a multi-day pass or a merged walk-in. */
   function findOnSiteArrival(sourceId) {
     return cachedVisits.find(
-      ({ status, bookingId, recurringPassId }) =>
-        status === 'on_site' && [bookingId, recurringPassId].includes(sourceId)
+      ({ status, bookingId, recurringPassId, aliasIds = [] }) =>
+        status === 'on_site' && [bookingId, recurringPassId, ...aliasIds].includes(sourceId)
     );
   }
 

@@ -5,6 +5,9 @@ const FLAG_EXPLANATIONS = {
   clock_skew: 'The time it reached the server was recorded instead.',
   replaced_edit: 'The audit log has both values.',
   check_in_mismatch: 'The audit log has both.',
+  possible_duplicate: 'If it is one person, a supervisor merges the two visitors.',
+  visitor_renamed: 'The audit log has the earlier name.',
+  visitor_replaced: 'The booking had been given to a different person. Check who came.',
   check_out_mismatch: 'The audit log has both times.',
 };
 

@@ -20,6 +20,7 @@ import { useWatchlistScreening } from '../watchlist/useWatchlistScreening';
 
 /** `route.params.visit` is a booking, or the result of buildPassVisit. */
 export default function CheckInScreen({ navigation, route }) {
+  const { typedVehicle } = route.params;
   const visit = useLiveRecord(visitCollection, route.params.visit);
   const { outbox, clock, feedback } = useStores();
   const { today, getDate, formatDate, formatTimestamp } = useSiteTime();
@@ -33,6 +34,7 @@ export default function CheckInScreen({ navigation, route }) {
       destination,
       vehicle: getVehicleFormValues(vehicle),
     }),
+    defaultValues: typedVehicle && { destination: visit.destination, vehicle: typedVehicle },
     schema: checkInFormSchema,
     confirmSubmit: requestEntryDecision,
     onSave: submitEntryDecision,

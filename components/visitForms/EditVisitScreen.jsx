@@ -1,4 +1,6 @@
 import VisitFields from './VisitFields';
+import { useScheduleConfirmation } from './useScheduleConfirmation';
+import { useVisitorChoice } from './useVisitorChoice';
 import { createBookingFormSchema, visitFormSchema, walkInFormSchema } from './visitFormSchemas';
 import { getBookingFields, getBookingFormValues } from './visitFormValues';
 import { visitCollection } from '../../caching/visitQueries';
@@ -26,6 +28,8 @@ const FIELD_VIEWS = {
 
 export default function EditVisitScreen({ route }) {
   const siteTime = useSiteTime();
+  const confirmSchedule = useScheduleConfirmation();
+  const chooseVisitor = useVisitorChoice();
   const { correctedAction, submitAction } = useActionSubmitter();
   const visit = useLiveRecord(visitCollection, (correctedAction?.payload ?? route.params).visit);
   const isBooking = Boolean(visit.scheduledAt || visit.bookingCode);
@@ -47,9 +51,36 @@ export default function EditVisitScreen({ route }) {
       const fields = isBooking ? getBookingFields(values, siteTime.timezone) : values;
       return isErased ? { ...fields, visitor: {} } : fields;
     },
-    onSave: (edit) => submitAction(buildUpdateVisitAction(visit, edit)),
+    confirmSubmit: confirmEdit,
+    onSave: saveEdit,
     onSuccess: useSuccessHandler('Visit saved'),
   });
+
+  /** Resolves with `scheduledAt` if it was edited, and with null on cancel. */
+  async function confirmEditedSchedule(seenVisit) {
+    const { date, time } = form.methods.getValues();
+    const seenValues = getBookingFormValues(seenVisit, siteTime);
+    if (visit.status !== 'expected' || (date === seenValues.date && time === seenValues.time))
+      return {};
+    const scheduledAt = await confirmSchedule({ date, time });
+    return scheduledAt && { scheduledAt };
+  }
+
+  /** Resolves with the fields that the user's answers set, and with null on cancel. */
+  async function confirmEdit(values, seenVisit) {
+    const visitorFields = isErased
+      ? {}
+      : await chooseVisitor(form.methods, seenVisit, values.visitor);
+    // A walk-in's different person needs a contact of their own.
+    if (!visitorFields || !(await form.methods.trigger('contact', { shouldFocus: true })))
+      return null;
+    const scheduleFields = await confirmEditedSchedule(seenVisit);
+    return scheduleFields && { ...visitorFields, ...scheduleFields };
+  }
+
+  function saveEdit(edit, _values, { confirmation: answeredFields }) {
+    return submitAction(buildUpdateVisitAction(visit, { ...edit, ...answeredFields }));
+  }
 
   return (
     <FormScreen title="Edit visit" form={form} submitLabel="Save visit">

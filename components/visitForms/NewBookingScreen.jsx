@@ -1,4 +1,5 @@
 import VisitFields from './VisitFields';
+import { addSelectedVisitor } from './returningVisitor';
 import { useNewVisit } from './useNewVisit';
 import { useScheduleConfirmation } from './useScheduleConfirmation';
 import { createBookingFormSchema } from './visitFormSchemas';
@@ -8,14 +9,23 @@ import { useSiteTime } from '../../hooks/useSiteTime';
 import FormScreen from '../common/FormScreen';
 import { useValidatedForm } from '../common/useValidatedForm';
 
-export default function NewBookingScreen({ navigation }) {
+/** The booking's code stays with the cancelled one, and its time is entered again. */
+function getRebookingFormValues({ scheduledAt, bookingCode, ...visit }, siteTime) {
+  return addSelectedVisitor(getBookingFormValues(visit, siteTime), visit.visitor);
+}
+
+/** `route.params.cancelledVisit` prefills the form. */
+export default function NewBookingScreen({ navigation, route }) {
+  const cancelledVisit = route.params?.cancelledVisit;
   const { feedback } = useStores();
   const siteTime = useSiteTime();
   const { initialVisit, visitId, createVisit } = useNewVisit();
   const confirmSchedule = useScheduleConfirmation();
   const form = useValidatedForm({
     schema: createBookingFormSchema(siteTime.timezone),
-    defaultValues: getBookingFormValues(initialVisit, siteTime),
+    defaultValues: cancelledVisit
+      ? getRebookingFormValues(cancelledVisit, siteTime)
+      : getBookingFormValues(initialVisit, siteTime),
     confirmSubmit: () => confirmSchedule(form.methods.getValues()),
     onSubmit: (values, scheduledAt) =>
       createVisit({

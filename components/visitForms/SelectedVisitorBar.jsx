@@ -1,27 +1,24 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, tones } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import TouchTarget from '../common/TouchTarget';
 
-/** Indicates that the form's `visitor.id` is that of the existing `visitor`. */
-export default function SelectedVisitorBar({ visitor, onClear }) {
+/** Indicates that the form's `visitor.id` is that of an existing visitor. */
+export default function SelectedVisitorBar({ onClear }) {
   // The prefilled plate incurs a parking fee and its field is off screen, so it is repeated here.
   const plate = useWatch({ name: 'vehicle.plate' });
-  const { background, foreground } = visitor.isOnSite ? tones.amber : tones.indigo;
   return (
-    <View style={[styles.bar, { backgroundColor: background }]}>
+    <View style={styles.bar}>
       <View accessible aria-live="polite">
-        <AppText variant="label">
-          {visitor.isOnSite ? 'Still on site' : 'Returning visitor'}
-        </AppText>
+        <AppText variant="label">Returning visitor</AppText>
         {plate !== '' && (
           <AppText variant="caption" color={colors.text}>{`Vehicle ${plate}`}</AppText>
         )}
       </View>
       <TouchTarget label="Not this person" onPress={onClear}>
-        <AppText variant="label" color={foreground}>
+        <AppText variant="label" color={colors.primary}>
           Not this person
         </AppText>
       </TouchTarget>
@@ -38,5 +35,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.gap,
     paddingHorizontal: spacing.gutter,
     borderRadius: radii.control,
+    backgroundColor: colors.tint,
   },
 });

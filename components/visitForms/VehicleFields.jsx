@@ -14,7 +14,8 @@ import Icon from '../common/Icon';
 import SectionTitle from '../common/SectionTitle';
 import TouchTarget from '../common/TouchTarget';
 
-export default function VehicleFields() {
+/** @param {React.ReactNode} [props.belowPlate] */
+export default function VehicleFields({ belowPlate }) {
   const { setValue, clearErrors } = useFormContext();
   const plate = useWatch({ name: 'vehicle.plate' });
   const [isEditing, setIsEditing] = useState(false);
@@ -51,6 +52,7 @@ export default function VehicleFields() {
         nextField="vehicle.colour"
         onChange={() => setIsEditing(true)}
       />
+      {belowPlate}
       <FieldRow>
         <FormPickerField name="vehicle.type" label="Type" options={VEHICLE_TYPE_LABELS} />
         <FormTextField name="vehicle.colour" label="Colour" />

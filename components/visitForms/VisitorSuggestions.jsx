@@ -1,51 +1,82 @@
+import { getVisitTimestamp } from '@gatebook/domain/visits';
+
+import SuggestionCard from './SuggestionCard';
 import { useVisitorSuggestions } from './useVisitorSuggestions';
 import { useSiteTime } from '../../hooks/useSiteTime';
-import { colors } from '../../theme';
 import { joinParts } from '../../utils/text';
-import AppText from '../common/AppText';
-import Icon from '../common/Icon';
-import Panel from '../common/Panel';
-import PanelRow from '../common/PanelRow';
 import { describeVisitor } from '../visitors/describeVisitor';
+import { getVisitBadge } from '../visits/visitBadge';
 
-export default function VisitorSuggestions({ searchText, onSelect }) {
-  const visitors = useVisitorSuggestions(searchText);
-  const { getDate, formatDate } = useSiteTime();
-  if (visitors.length === 0) return null;
+const MAX_SUGGESTION_COUNT = 4;
+const MIN_VISITOR_COUNT = 2;
+const ON_SITE_BADGE = { label: 'Already on site', tone: 'amber' };
+const DENIED_BADGE = { label: 'Turned away', tone: 'red' };
 
-  function describeLastVisit({ lastVisit, isOnSite }) {
-    if (!lastVisit) return 'No earlier check-in';
-    return joinParts(
-      isOnSite ? 'On site now' : `Last here ${formatDate(getDate(lastVisit.checkInAt))}`,
-      `Host: ${lastVisit.hostName}`,
-      lastVisit.vehicle?.plate
+/**
+ * Today's bookings first, then the people on site, then earlier visitors.
+ *
+ * @param {{text: string, isPlate: boolean}} props.search
+ * @param {(visitor: object) => void} props.onSelect
+ * @param {(visit: object) => void} [props.onOpenVisit] Without it, only visitors are suggested.
+ */
+export default function VisitorSuggestions({ search, onSelect, onOpenVisit }) {
+  const { bookings, onSiteVisits, visitors } = useVisitorSuggestions(search);
+  const { getDate, formatDate, formatTimestamp } = useSiteTime();
+  const openVisits = onOpenVisit ? [...bookings, ...onSiteVisits] : [];
+
+  /** A booked visitor who has been here before can also come for another reason. */
+  function isSelectable({ id, lastVisit }) {
+    return !openVisits.some((visit) => visit.visitorId === id && (visit.checkInAt || !lastVisit));
+  }
+
+  function describeVisit(timeText, { hostName, vehicle }) {
+    return joinParts(timeText, `Host: ${hostName}`, vehicle?.plate);
+  }
+
+  function describeHistory({ lastVisit, deniedAt }) {
+    if (lastVisit)
+      return describeVisit(`Last here ${formatDate(getDate(lastVisit.checkInAt))}`, lastVisit);
+    return deniedAt ? `At this gate ${formatTimestamp(deniedAt)}` : 'No earlier check-in';
+  }
+
+  function renderVisit(visit) {
+    const isBooking = visit.status === 'expected';
+    const time = formatTimestamp(getVisitTimestamp(visit));
+    return (
+      <SuggestionCard
+        key={visit.id}
+        title={visit.visitor.fullName}
+        lines={[
+          describeVisitor(visit.visitor),
+          describeVisit(isBooking ? `Booked today ${time}` : `Since ${time}`, visit),
+        ]}
+        badge={isBooking ? getVisitBadge(visit) : ON_SITE_BADGE}
+        actionLabel={isBooking ? 'Check in' : 'Open'}
+        isPrimary={isBooking}
+        onPress={() => onOpenVisit(visit)}
+      />
     );
   }
 
   function renderVisitor(visitor) {
-    const details = describeVisitor(visitor);
-    const lastVisitText = describeLastVisit(visitor);
     return (
-      <PanelRow
+      <SuggestionCard
         key={visitor.id}
-        label={joinParts(visitor.fullName, details, lastVisitText)}
-        accessibilityHint="Fills the form for this earlier visitor"
-        trailing={<Icon name="add-circle-outline" color={colors.primary} />}
-        onPress={() => onSelect(visitor)}>
-        <AppText variant="title" numberOfLines={2}>
-          {visitor.fullName}
-        </AppText>
-        {details !== '' && (
-          <AppText variant="secondary" numberOfLines={2}>
-            {details}
-          </AppText>
-        )}
-        <AppText variant="caption" numberOfLines={2}>
-          {lastVisitText}
-        </AppText>
-      </PanelRow>
+        title={visitor.fullName}
+        lines={[describeVisitor(visitor), describeHistory(visitor)]}
+        badge={visitor.deniedAt && DENIED_BADGE}
+        actionLabel="Use"
+        onPress={() => onSelect(visitor)}
+      />
     );
   }
 
-  return <Panel>{visitors.map(renderVisitor)}</Panel>;
+  const visitorCount = Math.max(MAX_SUGGESTION_COUNT - openVisits.length, MIN_VISITOR_COUNT);
+  const shownVisitors = visitors.filter(isSelectable).slice(0, visitorCount);
+  return (
+    <>
+      {openVisits.slice(0, MAX_SUGGESTION_COUNT - shownVisitors.length).map(renderVisit)}
+      {shownVisitors.map(renderVisitor)}
+    </>
+  );
 }

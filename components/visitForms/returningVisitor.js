@@ -1,18 +1,30 @@
-import { normalizeSearchText } from '@gatebook/domain/search';
+import { getPlateSearchText, normalizeSearchText } from '@gatebook/domain/search';
 import { useCallback, useEffect, useState } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { getVehicleFormValues } from './visitFormValues';
+import { isSamePhoneNumber } from '../../utils/phoneNumbers';
 
 export const NAME_FIELD = 'visitor.fullName';
 export const PHONE_FIELD = 'visitor.phone';
+export const PLATE_FIELD = 'vehicle.plate';
+
+const MIN_PHONE_DIGIT_COUNT = 7;
 
 export function isSameName(firstVisitor, secondVisitor) {
   return normalizeSearchText(firstVisitor.fullName) === normalizeSearchText(secondVisitor.fullName);
 }
 
-/** Returns `[fieldName, value]` for each non-empty value of a visitor and its `lastVisit`. */
+/** False for digits that were typed to look someone up: a few, or a part of `storedPhone`. */
+function isNewPhone(typedPhone, storedPhone) {
+  const digits = normalizeSearchText(typedPhone);
+  if (digits.length < MIN_PHONE_DIGIT_COUNT) return false;
+  const isStoredPart = normalizeSearchText(storedPhone).includes(digits.replace(/^0+/, ''));
+  return !isStoredPart && !isSamePhoneNumber(typedPhone, storedPhone);
+}
+
+/** Returns `[fieldName, value]` for each text value of a visitor and its `lastVisit`. */
 function listTextValues({ phone, email, company, lastVisit }) {
   return Object.entries({
     [PHONE_FIELD]: phone,
@@ -21,57 +33,93 @@ function listTextValues({ phone, email, company, lastVisit }) {
     hostName: lastVisit?.hostName,
     purpose: lastVisit?.purpose,
     destination: lastVisit?.destination,
-  }).filter(([, value]) => value);
+  }).map(([name, value]) => [name, value ?? '']);
 }
 
-/**
- * Links the enclosing form to an existing visitor. `selectVisitor` prefills the blank fields. A
- * change of NAME_FIELD clears `visitor.id` and the prefilled values, so that they are not saved for
- * another visitor.
- *
- * `editedField` is the name of the field that the user last typed in.
- */
-export function useReturningVisitor() {
-  const { getValues, setValue, clearErrors, subscribe } = useFormContext();
-  const [editedField, setEditedField] = useState(null);
-  const [selection, setSelection] = useState(null);
+/** Returns `formValues` with `visitor` selected, as the default values of a form. */
+export function addSelectedVisitor(formValues, visitor) {
+  return {
+    ...formValues,
+    visitor: { ...formValues.visitor, id: visitor.id },
+    selectedVisitor: visitor,
+    prefill: { textValues: listTextValues(visitor), plate: formValues.vehicle.plate },
+  };
+}
 
-  function selectVisitor(visitor) {
-    const isFillable = (name) => name === editedField || getValues(name).trim() === '';
-    const textValues = listTextValues(visitor).filter(([name]) => isFillable(name));
-    const vehicle = isFillable('vehicle.plate') ? visitor.lastVisit?.vehicle : null;
+/** Returns `selectVisitor(visitor)`, which links the enclosing form to them and fills its blanks. */
+export function useVisitorSelector() {
+  const { getValues, setValue, clearErrors } = useFormContext();
+
+  function isFillable([name, value]) {
+    return name === PHONE_FIELD
+      ? !isNewPhone(getValues(name), value)
+      : getValues(name).trim() === '';
+  }
+
+  return function selectVisitor(visitor) {
+    const textValues = listTextValues(visitor).filter(isFillable);
+    const lastVehicle = visitor.lastVisit?.vehicle;
+    const hasTypedPlate = getPlateSearchText(lastVehicle).includes(
+      getPlateSearchText(getValues('vehicle'))
+    );
+    const vehicle = hasTypedPlate ? lastVehicle : null;
 
     setValue('visitor.id', visitor.id);
-    setValue('selectedVisitor', visitor);
     setValue(NAME_FIELD, visitor.fullName);
     for (const [name, value] of textValues) setValue(name, value);
     if (vehicle) setValue('vehicle', getVehicleFormValues(vehicle));
+    setValue('prefill', { textValues, plate: vehicle?.plate });
+    setValue('selectedVisitor', visitor);
     clearErrors();
-    setSelection({ visitor, textValues, vehicle });
     Keyboard.dismiss();
-  }
+  };
+}
+
+/**
+ * The visitor whom the enclosing form is linked to. A change of NAME_FIELD clears `visitor.id` and
+ * the prefilled values, so that they are not saved for another visitor.
+ */
+export function useSelectedVisitor() {
+  const { getValues, setValue, subscribe } = useFormContext();
+  const selectedVisitor = useWatch({ name: 'selectedVisitor' });
 
   const clearSelection = useCallback(() => {
-    setValue('visitor.id', undefined);
-    setValue('selectedVisitor', undefined);
-    for (const [name, value] of selection.textValues) {
+    const { textValues = [], plate } = getValues('prefill') ?? {};
+    setValue('visitor.id', '');
+    setValue('selectedVisitor', null);
+    for (const [name, value] of textValues) {
       if (getValues(name) === value) setValue(name, '');
     }
-    if (getValues('vehicle.plate') === selection.vehicle?.plate) {
-      setValue('vehicle', getVehicleFormValues(null));
-    }
-    setSelection(null);
-  }, [getValues, setValue, selection]);
+    if (getValues(PLATE_FIELD) === plate) setValue('vehicle', getVehicleFormValues(null));
+  }, [getValues, setValue]);
 
   useEffect(() => {
-    function handleValuesChange({ type, name, values }) {
+    function handleValuesChange({ type, values }) {
       // setValue emits no `type`.
-      if (type !== 'change') return;
-      setEditedField(name);
-      if (selection && !isSameName(selection.visitor, values.visitor)) clearSelection();
+      if (type !== 'change' || !values.selectedVisitor) return;
+      if (!isSameName(values.selectedVisitor, values.visitor)) clearSelection();
     }
     return subscribe({ formState: { values: true }, callback: handleValuesChange });
-  }, [subscribe, selection, clearSelection]);
+  }, [subscribe, clearSelection]);
 
-  return { editedField, selectedVisitor: selection?.visitor, selectVisitor, clearSelection };
+  return { selectedVisitor, clearSelection };
+}
+
+/** Whether `fieldName` is the field that the user last typed in, since the last submission. */
+export function useIsEditedField(fieldName, isInitiallyEdited) {
+  const { subscribe } = useFormContext();
+  const [isEdited, setIsEdited] = useState(isInitiallyEdited);
+
+  useEffect(() => {
+    function handleFormChange({ type, name, isSubmitting }) {
+      if (isSubmitting) setIsEdited(false);
+      else if (type === 'change') setIsEdited(name === fieldName);
+    }
+    return subscribe({
+      formState: { values: true, isSubmitting: true },
+      callback: handleFormChange,
+    });
+  }, [subscribe, fieldName]);
+
+  return isEdited;
 }

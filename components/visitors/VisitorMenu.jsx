@@ -31,6 +31,15 @@ export default function VisitorMenu({ visitor, hasVisits }) {
         icon="create-outline"
         onPress={() => navigation.navigate('VisitorForm', { visitor })}
       />
+      {hasRole(user, 'supervisor') && (
+        <MenuRow
+          title="Merge a duplicate"
+          hint="For another record of the same person"
+          icon="git-merge-outline"
+          tone="violet"
+          onPress={() => navigation.navigate('MergeVisitors', { visitor })}
+        />
+      )}
       {hasRole(user, 'admin') && (
         <MenuRow
           title="Erase visitor"

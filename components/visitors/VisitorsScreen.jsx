@@ -1,13 +1,11 @@
 import { isVisitorQuery } from '@gatebook/domain/visitorSearch';
 import { useState } from 'react';
 
-import { describeVisitor } from './describeVisitor';
+import VisitorCard from './VisitorCard';
 import { useVisitorList } from './useVisitorList';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import CreateFooter from '../common/CreateFooter';
-import IconCircle from '../common/IconCircle';
 import Notice from '../common/Notice';
-import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import SearchField from '../common/SearchField';
@@ -39,12 +37,8 @@ export default function VisitorsScreen({ navigation }) {
         result={result}
         emptyState={q ? NO_MATCH_STATE : noVisitorsState}
         renderRecord={(visitor) => (
-          <RecordCard
-            title={visitor.fullName}
-            subtitle={describeVisitor(visitor)}
-            leading={
-              <IconCircle icon="person-outline" tone={visitor.erasedAt ? 'grey' : 'violet'} />
-            }
+          <VisitorCard
+            visitor={visitor}
             onPress={() => navigation.navigate('VisitorDetail', { visitorId: visitor.id })}
           />
         )}

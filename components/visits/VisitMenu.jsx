@@ -60,7 +60,14 @@ export default function VisitMenu({ visit, onDeleted }) {
           onPress={printBadge}
         />
       )}
-      {canEditVisit(user, visit) && (
+      {visit.status === 'cancelled' && !visit.visitor.erasedAt && (
+        <MenuRow
+          title="Book again"
+          icon="calendar-outline"
+          onPress={() => navigation.navigate('NewBooking', { cancelledVisit: visit })}
+        />
+      )}
+      {visit.status !== 'cancelled' && canEditVisit(user, visit) && (
         <MenuRow
           title="Edit visit"
           icon="create-outline"

@@ -18,6 +18,7 @@ import CheckInScreen from '../../components/visitForms/CheckInScreen';
 import EditVisitScreen from '../../components/visitForms/EditVisitScreen';
 import NewBookingScreen from '../../components/visitForms/NewBookingScreen';
 import WalkInScreen from '../../components/visitForms/WalkInScreen';
+import MergeVisitorsScreen from '../../components/visitors/MergeVisitorsScreen';
 import VisitorDetailScreen from '../../components/visitors/VisitorDetailScreen';
 import VisitorFormScreen from '../../components/visitors/VisitorFormScreen';
 import VisitorsScreen from '../../components/visitors/VisitorsScreen';
@@ -42,6 +43,7 @@ export const visitorScreens = [
   { name: 'Visitors', component: VisitorsScreen },
   { name: 'VisitorDetail', component: VisitorDetailScreen },
   { name: 'VisitorForm', component: VisitorFormScreen },
+  { name: 'MergeVisitors', component: MergeVisitorsScreen, role: 'supervisor' },
   { name: 'ParkingRules', component: ParkingRulesScreen, role: 'supervisor' },
   { name: 'ParkingRule', component: ParkingRuleScreen, role: 'supervisor' },
 

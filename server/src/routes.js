@@ -31,6 +31,7 @@ import { syncRoutes } from './sync/routes.js';
 import { timeEntryRoutes } from './timeEntries/routes.js';
 import { userRoutes } from './users/routes.js';
 import { videoRoutes } from './videos/routes.js';
+import { visitorMergeRoutes } from './visitorMerge/routes.js';
 import { visitorRoutes } from './visitors/routes.js';
 import { visitRoutes } from './visits/routes.js';
 import { visitSuggestionRoutes } from './visitSuggestions/routes.js';
@@ -47,6 +48,7 @@ export const routes = [
   ...siteRoutes,
   ...siteDirectoryRoutes,
   ...visitorRoutes,
+  ...visitorMergeRoutes,
   ...erasureRoutes,
   ...visitRoutes,
   ...hostRoutes,

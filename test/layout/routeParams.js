@@ -61,6 +61,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     RecurringPassDetail: { passId: pass.id },
     ResetPassword: { account },
     MergeRollCalls: { evacuationId: (await findRecord('/evacuations')).id },
+    MergeVisitors: { visitor },
     RollCallDetail: { rollCallId: (await findRecord('/roll-calls')).id },
     ScheduledPatrolDetail: { scheduledPatrol },
     SiteForm: { site },

@@ -63,5 +63,6 @@ export const CONTENT_STATES = {
     enterState: () => fillFields({ 'Name, booking code or plate': 'Noemi' }),
   },
   ShiftTotalList: { screenName: 'TimeClockReview', enterState: () => pressFirst('Hours') },
+  VisitorSuggestions: { screenName: 'WalkIn', enterState: () => fillFields({ Phone: '555' }) },
   WatchlistMatches: { screenName: 'Watchlist', enterState: () => pressFirst('Matches') },
 };

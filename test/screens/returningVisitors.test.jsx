@@ -1,22 +1,29 @@
 import { screen } from '@testing-library/react-native';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
-import { buildWalkIn, SAMPLE_CAR, WALK_IN_FIELDS } from '../../dev/sampleData/visitBuilders';
+import {
+  buildBooking,
+  buildWalkIn,
+  SAMPLE_CAR,
+  WALK_IN_FIELDS,
+} from '../../dev/sampleData/visitBuilders';
 import {
   createTestSite,
   fillFields,
   openMenuEntry,
   pressButton,
+  pressDialogButton,
   pressLabel,
   renderSignedIn,
 } from '../support/renderApp';
-import { registerWalkIn } from '../support/visitSteps';
+import { listServerVisits } from '../support/visitActionSteps';
+import { registerWalkIn, searchVisits } from '../support/visitSteps';
 
 const SUGGESTION_LABEL = /^Noemí Díaz · Brightline · \+60 12-555 0142 · Last here/;
 
-let server, site, guard;
+let server, site, guard, supervisor;
 beforeEach(async () => {
-  ({ server, site, guard } = await createTestSite());
+  ({ server, site, guard, supervisor } = await createTestSite());
   const visit = await guard.post('/visits', {
     ...buildWalkIn(site),
     visitor: { fullName: 'Noemí Díaz', phone: '+60 12-555 0142', company: 'Brightline' },
@@ -68,6 +75,56 @@ describe('Walk-in', () => {
     await selectSuggestion({ Phone: '0142' });
 
     expect(getFieldValues('Phone')).toEqual(['+60 12-555 0142']);
+  });
+
+  test.each(['555', '012 555 0142'])(
+    'selecting by name after typing %s keeps the stored phone',
+    async (digits) => {
+      await selectSuggestion({ Phone: digits, Name: 'no' });
+
+      await submitWalkIn();
+
+      expect(await listServerVisitors()).toMatchObject([{ phone: '+60 12-555 0142' }]);
+    }
+  );
+
+  test('selecting by a part of the plate fills the visitor and the vehicle', async () => {
+    await pressButton('Add a vehicle');
+
+    await selectSuggestion({ Plate: '4821' });
+
+    expect(getFieldValues('Name', 'Plate')).toEqual(['Noemí Díaz', 'WXY 4821']);
+  });
+
+  test("selecting today's booking checks it in with the typed vehicle", async () => {
+    const { id } = await guard.post('/visits', buildBooking(site, 'Helen Marie Okafor'));
+    await pressButton('Add a vehicle');
+    await fillFields({ Plate: 'HO 77', Name: 'helen oka' });
+    await pressLabel(/^Helen Marie Okafor · .*Booked today/);
+    await screen.findByLabelText('Booking details');
+
+    await submitWalkIn();
+
+    expect(await listServerVisits(guard, { status: 'on_site' })).toMatchObject([
+      { id, vehicle: { plate: 'HO 77' } },
+    ]);
+  });
+
+  test('suggests someone who was turned away offline', async () => {
+    await supervisor.post('/watchlist-entries', {
+      siteId: site.id,
+      fullName: 'Jonas Berg',
+      reason: 'Trespass',
+    });
+    await fillFields({ Name: 'Jonas Berg' });
+    await pressButton('Turn away');
+    server.switches.isOffline = true;
+    await pressDialogButton('Turn Jonas Berg away?', 'Turn away');
+    await pressButton('Walk-in');
+
+    await fillFields({ Name: 'be' });
+
+    expect(await screen.findByLabelText(/^Jonas Berg · .*Turned away/)).toBeOnTheScreen();
   });
 
   test('selecting does not overwrite a typed host', async () => {
@@ -145,7 +202,64 @@ test('suggests the visitor of a pending walk-in', async () => {
 
   await fillFields({ Name: 'be' });
 
-  expect(await screen.findByLabelText(/^Jonas Berg · .* · On site now/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Jonas Berg · .* · Already on site/)).toBeOnTheScreen();
+});
+
+test('suggests visitors for the name that Search prefilled', async () => {
+  await guard.post('/visitors', { siteId: site.id, fullName: 'Helena Okada' });
+  await searchVisits('helena okada');
+
+  await pressButton('Register a walk-in');
+
+  expect(await screen.findByLabelText(/^Helena Okada · No earlier check-in/)).toBeOnTheScreen();
+});
+
+describe('a second walk-in with the same name and phone', () => {
+  beforeEach(async () => {
+    await registerWalkIn();
+    await screen.findByLabelText('1 on site');
+    await registerWalkIn();
+  });
+
+  test('opens the visit that is on site', async () => {
+    await pressDialogButton('Already on site', 'Open the visit');
+
+    expect(await screen.findByRole('button', { name: 'Check out' })).toBeOnTheScreen();
+  });
+
+  test('is saved for a different person', async () => {
+    await pressDialogButton('Already on site', 'A different person');
+
+    expect(await screen.findByLabelText('2 on site')).toBeOnTheScreen();
+  });
+});
+
+describe('Book again', () => {
+  let visitorId;
+  beforeEach(async () => {
+    const booking = await guard.post('/visits', buildBooking(site, 'Kofi Mensah'));
+    ({ visitorId } = await guard.post(`/visits/${booking.id}/cancel`));
+    await searchVisits('kofi');
+    await pressLabel(/^Kofi Mensah.*Cancelled/);
+    await pressButton('Book again');
+  });
+
+  async function submitBooking(fields) {
+    await fillFields({ Time: '23:59', ...fields });
+    await pressButton('Save booking');
+    await screen.findByText('Booking saved');
+    return listServerVisits(guard, { status: 'expected' });
+  }
+
+  test("books a cancelled booking's visitor", async () => {
+    expect(await submitBooking()).toMatchObject([{ visitorId, hostName: 'Priya Nair' }]);
+  });
+
+  test('with another name books a new visitor', async () => {
+    const [{ visitor }] = await submitBooking({ Name: 'Sandra Weiss' });
+
+    expect(visitor).toMatchObject({ id: expect.not.stringMatching(visitorId), phone: null });
+  });
 });
 
 test('New booking reuses the selected visitor', async () => {

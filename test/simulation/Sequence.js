@@ -1,4 +1,5 @@
 import { buildEdit, getFieldValue, listChangedPaths } from '@gatebook/domain/edits';
+import { randomUUID } from 'node:crypto';
 
 import { getUser } from './simulatedSite';
 
@@ -9,6 +10,10 @@ const MAX_ROUNDING_ERROR_MS = 60_000;
 export class Sequence {
   /** `{userId, fieldName, seenValue, newValue}` for each field that a user has changed in a form. */
   typedValues = [];
+  /** The first visitor ID of a person, by each of their other visitor IDs. */
+  personIdByDuplicateId = {};
+  /** Tells this sequence's visitors from their namesakes of earlier sequences. */
+  nameSuffix = randomUUID().slice(0, 8);
   timeMs = 0;
   lastNumber = 0;
 
@@ -20,6 +25,10 @@ export class Sequence {
   getNextNumber() {
     this.lastNumber += 1;
     return this.lastNumber;
+  }
+
+  getPersonId(visitorId) {
+    return this.personIdByDuplicateId[visitorId] ?? visitorId;
   }
 
   getClockErrorMs(device) {

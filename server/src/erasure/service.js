@@ -7,6 +7,7 @@ import { requireSiteRecord } from '../http/authorization.js';
 import { deleteVisitorPasses } from '../recurringPasses/service.js';
 import { eraseRollCallPeople } from '../rollCalls/erasure.js';
 import { lockSite } from '../sites/queries.js';
+import { selectAliases } from '../visitors/mergeQueries.js';
 import { findVisitorProfile, insertVisitor, lockVisitor } from '../visitors/queries.js';
 import { logVisitChanges } from '../visitors/service.js';
 import { deleteEntry } from '../watchlist/entryService.js';
@@ -42,10 +43,31 @@ function listAuditedIdentities(auditRows) {
   );
 }
 
-/** The visitor's current and earlier names, contacts and plates. */
-async function listVisitorIdentities(db, visitor, auditRows) {
+/** A visit's rows up to its last change of visitor have another person's name and plate. */
+function omitEarlierVisitorRows(auditRows) {
+  const replacements = auditRows.filter((row) => row.action === 'replace_visitor');
+  return auditRows.filter((row) =>
+    replacements.every(
+      ({ recordId, receivedAt }) => row.recordId !== recordId || row.receivedAt > receivedAt
+    )
+  );
+}
+
+/**
+ * Returns `visitorRows`, which are the visitor and their merged duplicates, their `auditRows`, and
+ * their `identities`: the current and earlier names, contacts and plates.
+ */
+async function loadVisitorHistory(db, visitor) {
+  const visitorRows = [visitor, ...(await selectAliases(db, visitor.id))];
+  const auditRows = [];
+  for (const row of visitorRows) auditRows.push(...(await queries.selectVisitorAuditRows(db, row)));
   const plates = await queries.selectVisitorPlates(db, visitor.id);
-  return [visitor, ...plates, ...listAuditedIdentities(auditRows)];
+  const identities = [
+    ...visitorRows,
+    ...plates,
+    ...listAuditedIdentities(omitEarlierVisitorRows(auditRows)),
+  ];
+  return { visitorRows, auditRows, identities };
 }
 
 /**
@@ -86,32 +108,34 @@ async function getErasableVisitor(db, user, id) {
 
 export async function previewErasure(db, user, id) {
   const visitor = await getErasableVisitor(db, user, id);
-  const auditRows = await queries.selectVisitorAuditRows(db, visitor);
-  const identities = await listVisitorIdentities(db, visitor, auditRows);
+  const { identities } = await loadVisitorHistory(db, visitor);
   const entryIds = await selectMatchingEntryIds(db, visitor.siteId, identities);
   return { watchlistEntryCount: entryIds.length };
 }
 
 /** Every write that stores a visitor's values locks the visitor first, so none can overlap this. */
-export async function eraseVisitor(db, user, id) {
-  const erasableVisitor = await getErasableVisitor(db, user, id);
+export async function eraseVisitor(db, user, requestedId) {
+  const erasableVisitor = await getErasableVisitor(db, user, requestedId);
   // Serializes a site's erasures, which can share watchlist entries and matches.
   await lockSite(db, erasableVisitor.siteId);
   // Restores a deleted visitor's row, which makes later writes for this ID fail.
   await insertVisitor(db, erasableVisitor);
-  const visitor = requireSiteRecord(user, await lockVisitor(db, id));
+  const visitor = requireSiteRecord(user, await lockVisitor(db, requestedId));
   if (visitor.erasedAt) return;
-  const { siteId } = visitor;
+  const { id, siteId } = visitor;
   const erasedAt = new Date();
   // This comes first, so that `auditRows` include the rows of these deletions.
   await deleteVisitorPasses(db, user, id);
-  const auditRows = await queries.selectVisitorAuditRows(db, visitor);
-  const identities = await listVisitorIdentities(db, visitor, auditRows);
+  const { visitorRows, auditRows, identities } = await loadVisitorHistory(db, visitor);
 
-  await queries.eraseVisitorRow(db, id, erasedAt);
+  for (const row of visitorRows) {
+    await queries.eraseVisitorRow(db, row.id, erasedAt);
+    await eraseRollCallPeople(db, row, identities);
+    await redactAuditRows(db, await queries.selectRemovedVisitAuditRows(db, row.id));
+  }
   await queries.eraseVisitRows(db, id);
+  await queries.eraseMergedWalkInPlates(db, id);
   await logVisitChanges(db, visitor);
-  await eraseRollCallPeople(db, visitor, identities);
   await eraseWaiverReasons(
     db,
     siteId,

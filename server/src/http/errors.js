@@ -82,6 +82,11 @@ export const ERROR_CATALOGUE = {
 
   // Visitors and visits
   visitor_has_visits: { status: 409, message: "Delete this visitor's visits first" },
+  visitor_has_aliases: {
+    status: 409,
+    message: 'A duplicate was merged into this visitor, so they cannot be deleted',
+    constraint: 'visitors_merged_into_key',
+  },
   visitor_erased: { status: 409, message: "This visitor's details were erased" },
   contact_required: { status: 400, field: 'contact', message: CONTACT_REQUIRED_MESSAGE },
   already_on_site: { status: 409, message: 'Already on site' },

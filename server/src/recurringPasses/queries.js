@@ -29,7 +29,8 @@ export async function findPass(db, id) {
 export async function lockPass(db, id) {
   const clauses = 'WHERE passes.id = $1 FOR NO KEY UPDATE OF visitors, passes';
   const [pass] = await queryPasses(db, clauses, [id]);
-  return pass;
+  // The join also has no row when a merge gave the pass another visitor while the query waited.
+  return pass ?? ((await findPass(db, id)) && lockPass(db, id));
 }
 
 export function selectPasses(db, { siteId, visitorId, cursor, limit }) {

@@ -2,6 +2,10 @@ import { ERASED_NAME } from '@gatebook/domain/erasure';
 
 import { SELECT_ROLL_CALLS } from '../evacuations/queries.js';
 
+/** An entry keeps the ID that its device sent, which can be that of a merged visitor. */
+const CURRENT_PERSON_ID = `
+  coalesce((SELECT merged_into_id FROM visitors WHERE visitors.id = person_id), person_id)`;
+
 /**
  * The visitors on site and the staff on shift, in order of arrival. `LIMIT 1` keeps the planner
  * from choosing a hash join that reads every visitor.
@@ -43,7 +47,7 @@ export async function selectOmittedPeople(db, { siteId, evacuationId }, arrivedB
        FROM shifts JOIN users ON users.id = user_id
        WHERE site_id = $1 AND is_open AND started_at <= $3) AS people
      WHERE id NOT IN (
-       SELECT person_id FROM roll_call_people
+       SELECT ${CURRENT_PERSON_ID} FROM roll_call_people
        WHERE roll_call_id IN (SELECT id FROM roll_calls WHERE evacuation_id = $2))`,
     [siteId, evacuationId, arrivedBy]
   );
@@ -175,7 +179,8 @@ export async function selectDependentEntryIds(db, siteId, changedIds) {
            WHERE roll_call_id = ANY(ARRAY(
                SELECT id FROM roll_calls
                WHERE site_id = $1 AND started_at > now() - interval '3 days'))
-             AND person_id = ANY($2::uuid[] || ARRAY(SELECT visitor_id FROM visits WHERE id = ANY($3)))`,
+             AND ${CURRENT_PERSON_ID}
+               = ANY($2::uuid[] || ARRAY(SELECT visitor_id FROM visits WHERE id = ANY($3)))`,
     values: [siteId, personIds, visits],
   });
   return rows.map((row) => row.id);

@@ -59,3 +59,5 @@ export const createVisitorSchema = z
   .meta({ id: 'NewVisitor' });
 
 export const updateVisitorSchema = createPatchSchema(visitorShape).meta({ id: 'VisitorChanges' });
+
+export const mergeVisitorsSchema = z.object({ duplicateId: idSchema }).meta({ id: 'VisitorMerge' });

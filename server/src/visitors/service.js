@@ -9,6 +9,7 @@ import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
 import { screenEditedVisit } from '../watchlist/rescreening.js';
 import * as queries from './queries.js';
+import { flagRename } from './renameReview.js';
 import { searchVisitorProfiles } from './searchQuery.js';
 
 const recordType = 'visitor';
@@ -35,6 +36,7 @@ export async function applyVisitorChanges(db, user, visitor, changes) {
     const { walkInCount } = await queries.countVisitorVisits(db, visitor.id);
     if (walkInCount > 0) throw new ApiError('contact_required');
   }
+  await flagRename(db, user, visitor, updatedVisitor.fullName);
   await queries.updateVisitorRow(db, updatedVisitor);
   await logVisitChanges(db, visitor);
   await queries.updateVisitSearchTexts(db, updatedVisitor);
@@ -91,8 +93,8 @@ export async function deleteVisitor(db, user, id) {
   const visitor = requireSiteRecord(user, await queries.lockVisitor(db, id));
   // Without the erased row, a queued walk-in would create this visitor again.
   if (visitor.erasedAt) throw new ApiError('visitor_erased');
-  const { visitCount } = await queries.countVisitorVisits(db, id);
+  const { visitCount } = await queries.countVisitorVisits(db, visitor.id);
   if (visitCount > 0) throw new ApiError('visitor_has_visits');
-  await queries.deleteVisitorRow(db, id);
+  await queries.deleteVisitorRow(db, visitor.id);
   await recordAudit(db, user, { recordType, action: 'delete', oldValues: visitor });
 }

@@ -3,11 +3,17 @@ import { redactErasedPlate } from '@gatebook/domain/erasure';
 import { assessDeviceTime } from '@gatebook/domain/time';
 import { isSameStay } from '@gatebook/domain/visits';
 
+import { ApiError } from '../http/errors.js';
+import { flagRecord } from '../review/service.js';
 import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
 import { screenEditedVisit } from '../watchlist/rescreening.js';
 import { applyReceivedCheckOut } from './checkOutService.js';
+import { addVisitAliases } from './duplicateQueries.js';
+import { describeMergedWalkIn, linkDuplicateStay, mergeOnSiteWalkIns } from './duplicateService.js';
+import { findCurrentVisitId } from './queries.js';
 import { insertMergedCheckIn, selectRelatedVisits } from './stayQueries.js';
+import { flagReplacedVisitor } from './visitorReplacement.js';
 import {
   buildBookingArrival,
   flagReplacedEdit,
@@ -18,7 +24,7 @@ import {
 } from './writeSteps.js';
 
 export async function checkInVisit(db, user, id, checkIn) {
-  const { checkInAt, watchlistAdmission, expectedValues, ...fields } = checkIn;
+  const { checkInAt, watchlistAdmission, mergesDuplicates, expectedValues, ...fields } = checkIn;
   const visit = await lockSiteVisit(db, user, id);
   requireTransition(visit, 'on_site');
   const checkInTime = assessDeviceTime(checkInAt);
@@ -26,14 +32,24 @@ export async function checkInVisit(db, user, id, checkIn) {
     action: 'check_in',
     visit,
     changes: { ...fields, status: 'on_site', checkInAt: checkInTime.at, checkInBy: user.id },
-    flags: [...checkInTime.flags, ...flagReplacedEdit(visit, { ...fields, expectedValues })],
+    flags: [
+      ...checkInTime.flags,
+      ...flagReplacedEdit(visit, { ...fields, expectedValues }),
+      ...(await flagReplacedVisitor(db, visit, expectedValues?.visitorId)),
+    ],
   });
   await recordAdmission(db, user, onSiteVisit, watchlistAdmission);
+  if (!mergesDuplicates) return;
+
+  // Another gate can have registered the booked visitor as a walk-in.
+  const { stay, flags } = await linkDuplicateStay(db, user, onSiteVisit);
+  if (stay) await mergeOnSiteWalkIns(db, user, stay.visitorId);
+  await flagRecord(db, user, 'visit', id, { flags });
 }
 
-function selectCheckInVisits(db, booking, checkInAt) {
+function selectCheckInVisits(db, booking, visitor, checkInAt) {
   return selectRelatedVisits(db, {
-    visitorId: booking.visitor.id,
+    visitorId: visitor.id,
     bookingId: booking.id,
     observedAt: checkInAt,
   });
@@ -43,9 +59,9 @@ function selectCheckInVisits(db, booking, checkInAt) {
 export async function resolveDelayedVisitId(db, user, newVisitId, { siteId, booking, checkIn }) {
   // The visitor can be deleted together with the booking. An erased visitor's row always exists.
   await createVisitorIfAbsent(db, user, { ...booking.visitor, siteId });
-  await lockSiteVisitor(db, siteId, booking.visitor.id);
+  const visitor = await lockSiteVisitor(db, siteId, booking.visitor.id);
   const { at: checkInAt } = assessDeviceTime(checkIn.checkInAt);
-  const visits = await selectCheckInVisits(db, booking, checkInAt);
+  const visits = await selectCheckInVisits(db, booking, visitor, checkInAt);
   const visit = visits.find((other) => other.status === 'expected' || isSameStay(other, checkInAt));
   return visit?.id ?? newVisitId;
 }
@@ -55,17 +71,19 @@ function pickChangedFields(record, fields) {
 }
 
 /** A check-in without `expectedValues` also has the fields that the guard left as they were. */
-function pickTypedFields(booking, { checkInAt, watchlistAdmission, expectedValues, ...fields }) {
+function pickTypedFields(booking, checkIn) {
+  const { checkInAt, watchlistAdmission, mergesDuplicates, expectedValues, ...fields } = checkIn;
   return pickChangedFields({ ...booking, ...expectedValues }, fields);
 }
 
 /** Another gate has recorded the stay. Its values stay, and the audit log gets those that differ. */
 export async function mergeCheckIn(db, user, visit, checkIn, fields, otherFlags = []) {
-  const { checkInAt, watchlistAdmission } = checkIn;
+  const { checkInAt, watchlistAdmission, walkIn } = checkIn;
   const { at, flags: clockFlags } = assessDeviceTime(checkInAt);
   const flags = [...clockFlags, ...otherFlags];
-  if (visit.status === 'on_site') {
-    await insertMergedCheckIn(db, visit.id, { checkInAt: at, checkInBy: user.id });
+  // A check-out can still show that this check-in began a separate stay.
+  if (visit.status === 'on_site' || (walkIn && at < visit.checkInAt)) {
+    await insertMergedCheckIn(db, visit.id, { checkInAt: at, checkInBy: user.id, walkIn });
   }
   const vehicle = visit.vehicle ?? fields.vehicle;
   const observedDetails = pickChangedFields({ ...visit, vehicle }, fields);
@@ -84,6 +102,32 @@ export async function mergeCheckIn(db, user, visit, checkIn, fields, otherFlags 
   }
 }
 
+async function mergeWalkIn(db, user, stay, { walkIn, watchlistAdmission, flags }) {
+  const { id, checkInAt, hostName, purpose, destination, vehicle } = walkIn;
+  await addVisitAliases(db, stay.id, [id]);
+  const checkIn = { checkInAt, watchlistAdmission, walkIn: describeMergedWalkIn(walkIn, stay) };
+  const fields = { hostName, purpose, destination, ...(vehicle && { vehicle }) };
+  await mergeCheckIn(db, user, stay, checkIn, fields, flags);
+}
+
+/** With `mergesDuplicates`, the walk-in's ID can become an alias of another gate's visit. */
+export async function saveWalkIn(
+  db,
+  user,
+  walkIn,
+  { watchlistAdmission, mergesDuplicates, flags }
+) {
+  if (mergesDuplicates && (await findCurrentVisitId(db, walkIn.id)))
+    throw new ApiError('duplicate_id');
+  const duplicate = mergesDuplicates ? await linkDuplicateStay(db, user, walkIn) : { flags: [] };
+  if (duplicate.stay) {
+    await mergeWalkIn(db, user, duplicate.stay, { walkIn, watchlistAdmission, flags });
+    return;
+  }
+  await saveNewVisit(db, user, walkIn, [...flags, ...duplicate.flags]);
+  await recordAdmission(db, user, walkIn, watchlistAdmission);
+}
+
 function flagMissingBooking(storedBooking) {
   if (!storedBooking) return ['booking_deleted'];
   return storedBooking.status === 'cancelled' ? ['booking_cancelled'] : [];
@@ -93,7 +137,7 @@ function flagMissingBooking(storedBooking) {
 export async function recordDelayedCheckIn(db, user, id, { siteId, booking, checkIn }) {
   const visitor = await lockSiteVisitor(db, siteId, booking.visitor.id);
   const checkInTime = assessDeviceTime(checkIn.checkInAt);
-  const visits = await selectCheckInVisits(db, booking, checkInTime.at);
+  const visits = await selectCheckInVisits(db, booking, visitor, checkInTime.at);
   const fields = redactErasedPlate(visitor, pickTypedFields(booking, checkIn));
   const existingVisit = visits.find((visit) => visit.id === id);
   if (existingVisit?.status === 'expected') return checkInVisit(db, user, id, checkIn);

@@ -4,6 +4,8 @@ import { randomUUID } from 'node:crypto';
 
 import { findParkingRuleVersion } from '../parkingRules/queries.js';
 import { resolveParkingRule } from '../parkingRules/service.js';
+import { isMergedVisit } from './duplicateQueries.js';
+import { restoreWalkIn } from './duplicateService.js';
 import { flagUncollectedFee, reconcileFee } from './feeReconciliation.js';
 import { findVisit } from './queries.js';
 import {
@@ -27,20 +29,30 @@ function compareCheckIns(first, second) {
 /** Makes `checkIns`, which were merged with `visit`, a visit of their own. Returns its ID. */
 async function openSeparateStay(db, user, visit, checkIns) {
   const [firstCheckIn, ...otherCheckIns] = checkIns.toSorted(compareCheckIns);
-  const arrival = buildBookingArrival(visit, { id: randomUUID(), ...firstCheckIn });
-  await saveNewVisit(db, user, arrival);
+  const arrival = firstCheckIn.walkIn
+    ? await restoreWalkIn(db, user, visit.id, firstCheckIn)
+    : await saveNewVisit(
+        db,
+        user,
+        buildBookingArrival(visit, { id: randomUUID(), ...firstCheckIn })
+      );
   for (const checkIn of otherCheckIns) await insertMergedCheckIn(db, arrival.id, checkIn);
   return arrival.id;
 }
 
-/** A delayed check-out of a visit that is not on site belongs to the visitor's stay at that time. */
-export async function resolveCheckOutVisitId(db, user, id, { isDelayed, checkOutAt }) {
-  if (!isDelayed) return id;
-  const visit = await lockSiteVisit(db, user, id);
-  if (visit.status === 'on_site') return id;
+/**
+ * A check-out that precedes the visit's own check-in can end an earlier stay that was merged with it.
+ * Any other delayed one, of a visit that is not on site, belongs to the visitor's stay at that time.
+ */
+export async function resolveCheckOutVisitId(db, user, requestedId, { isDelayed, checkOutAt }) {
+  if (!isDelayed && !(await isMergedVisit(db, requestedId))) return requestedId;
+  const visit = await lockSiteVisit(db, user, requestedId);
+  const { id, status, aliasIds } = visit;
+  if (status === 'on_site' && aliasIds.length === 0) return id;
   const { at } = assessDeviceTime(checkOutAt);
   const earlierCheckIns = at < visit.checkInAt ? await deleteMergedCheckIns(db, id, at) : [];
   if (earlierCheckIns.length > 0) return openSeparateStay(db, user, visit, earlierCheckIns);
+  if (status === 'on_site' || !isDelayed) return id;
   const visits = await selectRelatedVisits(db, {
     visitorId: visit.visitorId,
     bookingId: visit.bookingId ?? id,

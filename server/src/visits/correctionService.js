@@ -44,7 +44,7 @@ export async function correctVisit(db, user, id, { reason, ...edit }) {
     changes: { ...changes, ...fee, flags: listRemainingFlags(visit, fee) },
     reason,
   });
-  await updateLatestCorrection(db, id, { correctedBy: user.id, reason });
+  await updateLatestCorrection(db, visit.id, { correctedBy: user.id, reason });
   await screenEditedVisit(db, user, visit);
-  await reconcileFee(db, user, visit.siteId, id);
+  await reconcileFee(db, user, visit.siteId, visit.id);
 }

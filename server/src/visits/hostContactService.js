@@ -10,7 +10,7 @@ export async function recordHostContactAttempt(db, user, visitId, { id, outcome,
   const attemptTime = assessDeviceTime(attemptedAt);
   await insertHostContactAttempt(db, {
     id: id ?? randomUUID(),
-    visitId,
+    visitId: visit.id,
     guardId: user.id,
     outcome,
     attemptedAt: attemptTime.at,
@@ -20,5 +20,5 @@ export async function recordHostContactAttempt(db, user, visitId, { id, outcome,
     oldValues: visit,
     newValues: { hostContactOutcome: outcome, observedAt: attemptTime.at },
   });
-  await flagRecord(db, user, 'visit', visitId, attemptTime);
+  await flagRecord(db, user, 'visit', visit.id, attemptTime);
 }

@@ -79,6 +79,10 @@ export const visitSchema = z
       .nullable()
       .meta({ description: "The latest visit whose `bookingId` is this visit's ID." }),
     recurringPassId: z.guid().nullable().meta({ description: 'The multi-day pass of this entry.' }),
+    aliasIds: z.array(z.guid()).meta({
+      description:
+        'The IDs of walk-ins that were merged with this visit. Each can replace `id` in a path.',
+    }),
     accessControlStatus: z.enum(ACCESS_CONTROL_STATUSES).meta({
       description: 'The delivery of the latest event. `not_configured` for a visit that has none.',
     }),
@@ -117,6 +121,11 @@ export const visitorChoiceCheck = z.refine(
   { path: ['visitor'], error: 'Enter a new visitor or choose an earlier one' }
 );
 
+const mergesDuplicates = z.boolean('Send true or false').optional().meta({
+  description:
+    'Makes one visit of this arrival and a stay that another gate recorded for the same person: the same visitor, or the same name with the same phone, email or plate.',
+});
+
 export const createVisitSchema = z
   .object({
     id: idSchema.optional(),
@@ -136,6 +145,7 @@ export const createVisitSchema = z
     scheduledAt: timestampSchema.nullish(),
     bookingCode,
     checkInAt: timestampSchema.nullish(),
+    mergesDuplicates,
     watchlistAdmission: admissionSchema.optional(),
     expectedValues: expectedValuesSchema,
     recurringPassId: idSchema.nullish().meta({
@@ -164,6 +174,10 @@ export const createVisitSchema = z
 
 export const updateVisitSchema = createPatchSchema({
   visitor: createPartialSchema(visitorShape),
+  visitorId: idSchema.meta({
+    description:
+      'Gives the visit to a different person. `visitor` then creates them if the ID is new, and changes nobody.',
+  }),
   ...visitShape,
   hostId: idSchema.nullable(),
   gateNote,
@@ -185,6 +199,7 @@ export const correctVisitSchema = createPatchSchema({
 export const checkInSchema = z
   .object({
     checkInAt: timestampSchema.optional(),
+    mergesDuplicates,
     destination: visitShape.destination.optional(),
     vehicle: visitShape.vehicle,
     watchlistAdmission: admissionSchema.optional(),

@@ -10,13 +10,15 @@ import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import { applyVisitorChanges, createVisitorIfAbsent, reuseVisitor } from '../visitors/service.js';
-import { recordAdmission } from '../watchlist/matchService.js';
 import { screenEditedVisit } from '../watchlist/rescreening.js';
 import { generateUnusedBookingCode } from './bookingCodes.js';
+import { saveWalkIn } from './checkInService.js';
+import { lockVisitorName } from './duplicateQueries.js';
 import { recordPassEntry } from './passEntryService.js';
 import { reconcileFee } from './feeReconciliation.js';
 import * as queries from './queries.js';
 import { isDetailMatch, searchVisits } from './searchQuery.js';
+import { replaceVisitor } from './visitorReplacement.js';
 import {
   flagReplacedEdit,
   lockSiteVisit,
@@ -54,8 +56,13 @@ export async function saveVisitor(
   if (await createVisitorIfAbsent(db, user, newVisitor)) return { visitor: newVisitor, flags: [] };
 
   const visitor = await reuseVisitor(db, siteId, newVisitor.id);
-  const isEdited = (name) => !expectedValues || expectedValues.visitor?.[name] !== undefined;
-  const changes = pickFields(fields, Object.keys(fields).filter(isEdited));
+  // The values of an alias do not replace those that its merge kept.
+  const isEdited = (name) =>
+    expectedValues ? expectedValues.visitor?.[name] !== undefined : visitor.id === fields.id;
+  const changes = pickFields(
+    fields,
+    Object.keys(fields).filter((name) => name !== 'id' && isEdited(name))
+  );
   await applyVisitorChanges(db, user, visitor, changes);
   if (listChangedPaths(visitor, changes).length > 0) await screenEditedVisit(db, user, { visitor });
   return {
@@ -64,8 +71,14 @@ export async function saveVisitor(
   };
 }
 
+/** `id` can be an alias, so the result can have another ID. */
 export async function getVisit(db, user, id) {
-  return requireSiteRecord(user, await queries.findVisit(db, id));
+  const visit = await queries.findVisit(db, id);
+  if (visit) return requireSiteRecord(user, visit);
+  return requireSiteRecord(
+    user,
+    await queries.findVisit(db, await queries.findCurrentVisitId(db, id))
+  );
 }
 
 export async function listVisits(db, query) {
@@ -87,7 +100,9 @@ export async function listVisits(db, query) {
 
 export async function createVisit(db, user, id, body) {
   if (body.recurringPassId) return recordPassEntry(db, user, id, body);
-  const { watchlistAdmission, expectedValues, ...fields } = body;
+  const { watchlistAdmission, mergesDuplicates, expectedValues, ...fields } = body;
+  if (mergesDuplicates && body.visitor)
+    await lockVisitorName(db, body.siteId, body.visitor.fullName);
   const { visitor, flags } = await saveVisitor(db, user, body);
   const visit = { ...fields, id, visitor, visitorId: visitor.id };
   if (visit.status === 'expected') {
@@ -101,13 +116,16 @@ export async function createVisit(db, user, id, body) {
     throw new ApiError('contact_required');
   const checkInTime = assessDeviceTime(visit.checkInAt);
   const walkIn = { ...visit, checkInAt: checkInTime.at, checkInBy: user.id };
-  await saveNewVisit(db, user, walkIn, [...flags, ...checkInTime.flags]);
-  await recordAdmission(db, user, walkIn, watchlistAdmission);
+  await saveWalkIn(db, user, walkIn, {
+    watchlistAdmission,
+    mergesDuplicates,
+    flags: [...flags, ...checkInTime.flags],
+  });
 }
 
 export async function updateVisit(db, user, id, edit) {
   const visit = requireEditableVisit(user, await lockSiteVisit(db, user, id));
-  const { visitor: visitorChanges, ...changes } = await checkEdit(db, visit, edit);
+  const { visitorId, visitor: visitorChanges, ...changes } = await checkEdit(db, visit, edit);
   if (changes.bookingCode === null && visit.bookingCode) {
     throw new ApiError('invalid_input', {
       field: 'bookingCode',
@@ -115,9 +133,16 @@ export async function updateVisit(db, user, id, edit) {
     });
   }
   if (changes.hostName && changes.hostName !== visit.hostName) changes.hostId ??= null;
-  if (visitorChanges) await applyVisitorChanges(db, user, visit.visitor, visitorChanges);
-  const visitor = { ...visit.visitor, ...visitorChanges };
-  await saveVisitChanges(db, user, { action: 'update', visit: { ...visit, visitor }, changes });
+  if (visitorId && visitorId !== visit.visitorId) {
+    await replaceVisitor(db, user, visit, {
+      ...changes,
+      visitor: { ...visitorChanges, id: visitorId },
+    });
+  } else {
+    if (visitorChanges) await applyVisitorChanges(db, user, visit.visitor, visitorChanges);
+    const visitor = { ...visit.visitor, ...visitorChanges };
+    await saveVisitChanges(db, user, { action: 'update', visit: { ...visit, visitor }, changes });
+  }
   await screenEditedVisit(db, user, visit);
 }
 
@@ -132,7 +157,7 @@ export async function deleteVisit(db, user, id, query) {
   await checkDeletion(db, visit, query, EVENTS_BY_STATUS);
   requireEditableVisit(user, visit);
   if (!canDeleteVisit(user, visit)) throw new ApiError('visit_on_site');
-  await queries.deleteVisitRow(db, id);
+  await queries.deleteVisitRow(db, visit.id);
   await recordVisitAudit(db, user, { action: 'delete', oldValues: visit });
-  await reconcileFee(db, user, visit.siteId, id);
+  await reconcileFee(db, user, visit.siteId, visit.id);
 }

@@ -58,3 +58,11 @@ export async function insertMatch(db, match) {
     ]
   );
 }
+
+/** For a visit that another person has been given. The denials remain with their visitor. */
+export async function detachDenials(db, visitId) {
+  await db.query(
+    `UPDATE watchlist_matches SET visit_id = NULL WHERE visit_id = $1 AND outcome = 'turned_away'`,
+    [visitId]
+  );
+}

@@ -13,7 +13,7 @@ const COLLECTIONS_WITHOUT_ROUTE = [
   'roll-call-entries',
 ];
 
-/** Returns undefined for a deleted record. */
+/** Returns undefined for a deleted record and for an alias. */
 async function readRecord(observer, site, key) {
   const [collection, id] = key.split('/');
   if (COLLECTIONS_WITHOUT_ROUTE.includes(collection)) {
@@ -21,7 +21,7 @@ async function readRecord(observer, site, key) {
     return JSON.parse(JSON.stringify(records))[0];
   }
   const response = await observer.get(`/${key}`);
-  return response.ok ? response.body : undefined;
+  return response.ok && response.body.id === id ? response.body : undefined;
 }
 
 /** Adds the site's records that are outside the working set, as a device's history cache does. */

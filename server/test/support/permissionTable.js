@@ -53,6 +53,7 @@ export const PERMISSION_TABLE = {
   getVisitor:                     [401, 200, 200, 200, 200, 404],
   updateVisitor:                  [401, 200, 200, 200, 200, 404],
   deleteVisitor:                  [401, 204, 204, 204, 204, 404],
+  mergeVisitors:                  [401, 403, 403, 200, 200, 404],
   previewVisitorErasure:          [401, 403, 403, 403, 200, 404],
   eraseVisitor:                   [401, 403, 403, 403, 200, 404],
 

@@ -89,3 +89,14 @@ export function postBookingFile(user, csvText, fields) {
     .field({ siteId: user.siteIds[0], ...fields })
     .attach('file', Buffer.from(csvText), 'bookings.csv');
 }
+
+export function mergeVisitors(supervisor, visitorId, duplicateId) {
+  return getSuccessBody(supervisor.post(`/visitors/${visitorId}/merge`, { duplicateId }));
+}
+
+export async function listVisits(user, query) {
+  const { items } = await getSuccessBody(
+    user.get('/visits', { siteId: user.siteIds[0], ...query })
+  );
+  return items;
+}

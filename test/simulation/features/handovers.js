@@ -36,9 +36,11 @@ async function switchUserWithPin(sequence, { device }) {
 }
 
 /** The roll call and alert features check the authors of their own records. */
-function expectVisitsToNameTheirAuthors({ observations, visitorIds }, { records }) {
+function expectVisitsToNameTheirAuthors(sequence, { records }) {
+  const { observations, visitorIds } = sequence;
   const storedObservations = records.visits
     .filter(({ visitorId }) => visitorIds.includes(visitorId))
+    .map((visit) => ({ ...visit, visitorId: sequence.getPersonId(visit.visitorId) }))
     .flatMap(({ visitorId, checkInBy, checkOutBy }) => [
       { kind: 'arrival', visitorId, userId: checkInBy },
       { kind: 'departure', visitorId, userId: checkOutBy },

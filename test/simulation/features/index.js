@@ -1,5 +1,6 @@
 import { alertFeature } from './alerts';
 import { deviceFeature } from './devices';
+import { duplicateVisitorFeature } from './duplicateVisitors';
 import { handoverFeature } from './handovers';
 import { incidentFeature } from './incidents';
 import { parkingRuleFeature } from './parkingRules';
@@ -36,6 +37,7 @@ export const FEATURES = [
   deviceFeature,
   visitFeature,
   visitCorrectionFeature,
+  duplicateVisitorFeature,
   recurringPassFeature,
   incidentFeature,
   parkingRuleFeature,

@@ -45,8 +45,8 @@ async function invalidateRecurringPass(sequence, { device, pickOption }) {
   if (pass) await isConfirmed(device.submitAction(buildAction(pass)));
 }
 
-function expectHoldersToBeOnSiteOnce({ holderIds, observations }, serverState) {
-  expectArrivalsToBeOnSiteOnce({ visitorIds: holderIds, observations }, serverState);
+function expectHoldersToBeOnSiteOnce(sequence, serverState) {
+  expectArrivalsToBeOnSiteOnce(sequence, serverState, sequence.holderIds);
 }
 
 export const recurringPassFeature = {

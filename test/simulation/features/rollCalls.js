@@ -53,7 +53,7 @@ function buildDeviceResult(device, evacuation, peopleOnSite) {
   });
 }
 
-/** Omits the visitors of earlier sequences, who have the same names. */
+/** Omits the visitors of earlier sequences. */
 function listPersonIds({ onSiteVisitorId, visitorIds }) {
   return [onSiteVisitorId, ...visitorIds];
 }
@@ -98,7 +98,7 @@ async function toggleMark(sequence, choices) {
   );
   if (!person) return;
   sequence.marks.push({
-    personId: person.id,
+    personId: sequence.getPersonId(person.id),
     rollCallId: ownRollCall.id,
     isSafe: !person.safeAt,
     timeMs: sequence.timeMs,
@@ -162,7 +162,8 @@ function listCheckInTimesMs(visits, personId, { endedAt }) {
 }
 
 /** Uses the order of the steps. After a wrong clock, the server knows it only within a roll call. */
-function hasValidMark(sequence, { evacuation, personId, visits }) {
+function hasValidMark(sequence, { evacuation, visitorId: id, visits }) {
+  const personId = sequence.getPersonId(id);
   const rollCallIds = evacuation.rollCalls.map(({ id }) => id);
   const marks = sequence.marks.filter(
     (mark) => mark.personId === personId && rollCallIds.includes(mark.rollCallId)
@@ -171,7 +172,7 @@ function hasValidMark(sequence, { evacuation, personId, visits }) {
   const isOrderKnown = [...marks, ...observations].every(({ isClockCorrect }) => isClockCorrect);
   const cancellations = [
     ...marks.filter(({ isSafe }) => !isSafe),
-    ...listCheckInTimesMs(visits, personId, evacuation).map((timeMs) => ({ timeMs })),
+    ...listCheckInTimesMs(visits, id, evacuation).map((timeMs) => ({ timeMs })),
   ];
   const isCancelled = (mark) =>
     cancellations.some(
@@ -184,7 +185,7 @@ function hasValidMark(sequence, { evacuation, personId, visits }) {
 function expectSafePeopleToHaveValidMarks(sequence, { records: { evacuations, visits } }) {
   const wrongPeople = evacuations.flatMap((evacuation) =>
     evacuation.people.filter(
-      ({ id, safeAt }) => safeAt && !hasValidMark(sequence, { evacuation, personId: id, visits })
+      ({ id, safeAt }) => safeAt && !hasValidMark(sequence, { evacuation, visitorId: id, visits })
     )
   );
 

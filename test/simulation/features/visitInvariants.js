@@ -1,8 +1,8 @@
-function isDeletedStay({ recordType, action, oldValues }, visitorId) {
+function isDeletedStay({ recordType, action, oldValues }, isOfVisitor) {
   return (
     recordType === 'visit' &&
     action === 'delete' &&
-    oldValues.visitorId === visitorId &&
+    isOfVisitor(oldValues) &&
     oldValues.status === 'completed'
   );
 }
@@ -19,13 +19,18 @@ function listAllowedCounts(observations, hasDeletedStay) {
 }
 
 /** Whoever was last seen entering has one visit on site, and whoever was last seen leaving none. */
-export function expectArrivalsToBeOnSiteOnce(sequence, { records, auditEntries }) {
-  const wrongVisitors = sequence.visitorIds.flatMap((visitorId) => {
-    const isOfVisitor = (item) => item.visitorId === visitorId;
+export function expectArrivalsToBeOnSiteOnce(
+  sequence,
+  { records, auditEntries },
+  visitorIds = sequence.visitorIds
+) {
+  const wrongVisitors = visitorIds.flatMap((visitorId) => {
+    const isOfVisitor = (item) =>
+      sequence.getPersonId(item.visitorId) === sequence.getPersonId(visitorId);
     const observations = sequence.observations.filter(isOfVisitor);
     const visits = records.visits.filter(isOfVisitor);
     const onSiteCount = visits.filter((visit) => visit.status === 'on_site').length;
-    const hasDeletedStay = auditEntries.some((entry) => isDeletedStay(entry, visitorId));
+    const hasDeletedStay = auditEntries.some((entry) => isDeletedStay(entry, isOfVisitor));
     const isAllowed = listAllowedCounts(observations, hasDeletedStay).includes(onSiteCount);
     return isAllowed ? [] : [{ onSiteCount, observations }];
   });
@@ -38,7 +43,7 @@ export function expectFeesToBeQuotedOrReviewed(sequence, { records, reviewItems 
   const isQuoted = (visit) =>
     sequence.observations.some(
       ({ visitorId, userId, shownFeeMinor }) =>
-        visitorId === visit.visitorId &&
+        visitorId === sequence.getPersonId(visit.visitorId) &&
         userId === visit.checkOutBy &&
         shownFeeMinor === visit.parkingFeeMinor
     );

@@ -23,16 +23,24 @@ const isOpen = (visit) => isExpected(visit) || isOnSite(visit);
 
 /** Two booked visitors, and a returning one without a booking. */
 async function createRecords(sequence) {
-  const { site, supervisor } = sequence;
-  const returningVisitor = { siteId: site.id, fullName: 'Noemí Díaz', phone: '555 0100' };
+  const { site, supervisor, nameSuffix } = sequence;
+  sequence.visitorIds = [];
+  const returningVisitor = {
+    siteId: site.id,
+    fullName: `Noemí Díaz ${nameSuffix}`,
+    phone: '555 0100',
+  };
   const [firstBooking, secondBooking, { id }] = await Promise.all([
-    supervisor.post('/visits', buildBooking(site, 'Jonas Berg')),
-    supervisor.post('/visits', buildBooking(site, 'Kofi Mensah', { vehicle: SAMPLE_CAR })),
+    supervisor.post('/visits', buildBooking(site, `Jonas Berg ${nameSuffix}`)),
+    supervisor.post(
+      '/visits',
+      buildBooking(site, `Kofi Mensah ${nameSuffix}`, { vehicle: SAMPLE_CAR })
+    ),
     supervisor.post('/visitors', returningVisitor),
   ]);
   sequence.bookedVisitorIds = [firstBooking.visitorId, secondBooking.visitorId];
   sequence.returningVisitorId = id;
-  sequence.visitorIds = [...sequence.bookedVisitorIds, id];
+  sequence.visitorIds.unshift(...sequence.bookedVisitorIds, id);
   sequence.observations = [];
 }
 
@@ -54,7 +62,12 @@ function buildNewValues(sequence, pickOption) {
 export async function submitObservation(sequence, device, actionInput, observation) {
   const isClockCorrect = sequence.getClockErrorMs(device) === 0;
   if (!(await isConfirmed(device.submitAction(actionInput)))) return;
-  sequence.observations.push({ ...observation, userId: getUser(device).id, isClockCorrect });
+  sequence.observations.push({
+    ...observation,
+    visitorId: sequence.getPersonId(observation.visitorId),
+    userId: getUser(device).id,
+    isClockCorrect,
+  });
 }
 
 async function checkInVisitor(sequence, { device, pickRecord, pickOption }) {
@@ -100,7 +113,7 @@ async function registerFromSuggestion(sequence, { device, pickOption }, visitorI
   await submitObservation(sequence, device, actionInput, { kind: 'arrival', visitorId });
 }
 
-// A walk-in always creates a visit, so neither step registers a visitor who may have an open one.
+// These walk-ins always create a visit, so neither step registers a visitor who may have an open one.
 
 async function registerReturningVisitor(sequence, choices) {
   const { observations, returningVisitorId } = sequence;

@@ -59,6 +59,14 @@ export const visitRequests = {
     body: { ...VISITOR_FIELDS, company: 'Jurvik' },
   }),
   deleteVisitor: defineRecordRequest(createVisitor),
+  async mergeVisitors({ guard }) {
+    const { visitorId: id } = await fixtures.createWalkIn(guard);
+    const duplicate = await fixtures.createWalkIn(guard, {
+      visitor: VISITOR_FIELDS,
+      vehicle: VEHICLE,
+    });
+    return { params: { id }, body: { duplicateId: duplicate.visitorId } };
+  },
   previewVisitorErasure: defineRecordRequest(createVisitor),
   eraseVisitor: defineRecordRequest(createVisitor),
 

@@ -1,0 +1,202 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect } from 'vitest';
+
+import { expectFeedToFollow } from '../support/feedAssertions.js';
+import { getSuccessBody } from '../support/fixtures.js';
+import { buildPerson, createRollCall, getEvacuation } from '../support/rollCallFixtures.js';
+import { test } from '../support/siteTest.js';
+import { addMinutesToNow } from '../support/time.js';
+import {
+  buildWalkIn,
+  createBooking,
+  createWalkIn,
+  listReviewCauses,
+  listVisits,
+  mergeVisitors,
+} from '../support/visitFixtures.js';
+
+const VEHICLE = { plate: 'WXY 4821', type: 'van', colour: null };
+
+/** A gate's walk-in of Jonas Berg, with IDs of its own. */
+function buildGateFields(minuteOffset, { visitor, ...fields } = {}) {
+  return {
+    id: randomUUID(),
+    visitor: { id: randomUUID(), fullName: 'Jonas Berg', phone: '012 555 0142', ...visitor },
+    checkInAt: addMinutesToNow(minuteOffset),
+    mergesDuplicates: true,
+    ...fields,
+  };
+}
+
+function checkOutVisit(user, { id }, minuteOffset, fields) {
+  const checkOut = { checkOutAt: addMinutesToNow(minuteOffset), ...fields };
+  return getSuccessBody(user.post(`/visits/${id}/check-out`, checkOut));
+}
+
+describe('a walk-in that two gates register', () => {
+  test('is one visit of one visitor', async ({ guard, otherGuard, site }) => {
+    const { id, visitorId } = await createWalkIn(guard, buildGateFields(-20));
+    const fields = buildGateFields(-22, { visitor: { fullName: 'berg jonas' } });
+
+    await expectFeedToFollow(site, () => createWalkIn(otherGuard, fields));
+
+    expect(await listVisits(guard)).toMatchObject([
+      { id, visitorId, aliasIds: [fields.id], flags: [] },
+    ]);
+  });
+
+  test('is one visit when the requests are simultaneous', async ({ guard, otherGuard }) => {
+    await Promise.all(
+      [guard, otherGuard, guard].map((user) => createWalkIn(user, buildGateFields(0)))
+    );
+
+    expect(await listVisits(guard)).toHaveLength(1);
+  });
+
+  test("keeps the second gate's observation for review", async ({
+    guard,
+    otherGuard,
+    supervisor,
+    site,
+  }) => {
+    await createWalkIn(guard, buildGateFields(-20));
+    const fields = buildGateFields(-22, { destination: 'Dock 2' });
+
+    await createWalkIn(otherGuard, fields);
+
+    const response = await supervisor.get('/audit-entries', { siteId: site.id });
+    expect(response.body.items.find(({ action }) => action === 'repeat_check_in')).toMatchObject({
+      actorId: otherGuard.id,
+      newValues: {
+        observedAt: fields.checkInAt,
+        observedDetails: { destination: 'Dock 2' },
+        flags: ['check_in_mismatch'],
+      },
+    });
+  });
+
+  test("is one person in the gates' roll calls", async ({ guard, otherGuard }) => {
+    const { visitorId } = await createWalkIn(guard, buildGateFields(-20));
+    const rollCall = await createRollCall(guard, { people: [buildPerson({ id: visitorId })] });
+    const fields = buildGateFields(-22);
+
+    await createWalkIn(otherGuard, fields);
+    await createRollCall(otherGuard, {
+      people: [buildPerson({ id: fields.visitor.id, safeAt: addMinutesToNow(0) })],
+    });
+
+    expect(await getEvacuation(guard, rollCall)).toMatchObject({ personCount: 1, safeCount: 1 });
+  });
+
+  test("is checked out by the second gate's ID", async ({ guard, otherGuard }) => {
+    const { id } = await createWalkIn(guard, buildGateFields(-20));
+    const fields = buildGateFields(-22);
+    await createWalkIn(otherGuard, fields);
+
+    expect(await checkOutVisit(otherGuard, fields, 0)).toMatchObject({ id, status: 'completed' });
+  });
+
+  test('stays completed when the second arrives after the check-out', async ({
+    guard,
+    otherGuard,
+  }) => {
+    await checkOutVisit(guard, await createWalkIn(guard, buildGateFields(-20)), -5);
+
+    await createWalkIn(otherGuard, buildGateFields(-22));
+
+    expect(await listVisits(guard)).toMatchObject([{ status: 'completed' }]);
+  });
+
+  test('returns duplicate_id when the second is sent again as a new request', async ({ guard }) => {
+    await createWalkIn(guard, buildGateFields(-20));
+    const fields = buildGateFields(-22);
+    await createWalkIn(guard, fields);
+
+    const response = await guard.post('/visits', buildWalkIn(guard, fields));
+
+    expect(response.body.code).toBe('duplicate_id');
+  });
+});
+
+describe('a check-out between two merged walk-ins restores both', () => {
+  const OTHER_DETAILS = { hostName: 'Omar Haddad', vehicle: VEHICLE };
+
+  test.for(['on_site', 'completed'])(
+    'when the later stay is %s',
+    async (status, { guard, otherGuard, site }) => {
+      const laterVisit = await createWalkIn(guard, buildGateFields(-20));
+      if (status === 'completed') await checkOutVisit(guard, laterVisit, -5);
+      const fields = buildGateFields(-120, OTHER_DETAILS);
+      await createWalkIn(otherGuard, fields);
+
+      await expectFeedToFollow(site, () =>
+        checkOutVisit(otherGuard, laterVisit, -100, { isDelayed: status === 'completed' })
+      );
+
+      expect(await listVisits(guard)).toMatchObject([
+        { id: laterVisit.id, status, hostName: 'Priya Nair', vehicle: null, aliasIds: [] },
+        { id: fields.id, status: 'completed', checkInBy: otherGuard.id, ...OTHER_DETAILS },
+      ]);
+    }
+  );
+
+  test('when the merged walk-in is the later one', async ({ guard, otherGuard }) => {
+    const earlierVisit = await createWalkIn(guard, buildGateFields(-120));
+    const fields = buildGateFields(-20, OTHER_DETAILS);
+    await createWalkIn(otherGuard, fields);
+
+    await checkOutVisit(guard, earlierVisit, -100);
+
+    expect(await listVisits(guard)).toMatchObject([
+      { id: fields.id, status: 'on_site', ...OTHER_DETAILS },
+      { id: earlierVisit.id, status: 'completed', vehicle: null },
+    ]);
+  });
+});
+
+test('a return after the check-out is a new visit', async ({ guard }) => {
+  await checkOutVisit(guard, await createWalkIn(guard, buildGateFields(-20)), -5);
+
+  await createWalkIn(guard, buildGateFields(0));
+
+  expect(await listVisits(guard)).toMatchObject([{ status: 'on_site' }, { status: 'completed' }]);
+});
+
+test("a booking's check-in takes over that person's walk-in", async ({
+  guard,
+  otherGuard,
+  site,
+}) => {
+  const booking = await createBooking(guard);
+  const walkIn = await createWalkIn(otherGuard, buildGateFields(-5));
+
+  await expectFeedToFollow(site, () =>
+    getSuccessBody(guard.post(`/visits/${booking.id}/check-in`, { mergesDuplicates: true }))
+  );
+
+  expect(await listVisits(guard)).toMatchObject([{ id: booking.id, aliasIds: [walkIn.id] }]);
+});
+
+describe('the same name with another phone', () => {
+  async function createSimilarWalkIns(guard) {
+    return [
+      await createWalkIn(guard, buildGateFields(-20)),
+      await createWalkIn(guard, buildGateFields(0, { visitor: { phone: '019 777 3310' } })),
+    ];
+  }
+
+  test('is a second visit on the review list', async ({ guard, supervisor }) => {
+    const [, secondVisit] = await createSimilarWalkIns(guard);
+
+    expect(await listVisits(guard)).toHaveLength(2);
+    expect(await listReviewCauses(supervisor, secondVisit)).toEqual(['possible_duplicate']);
+  });
+
+  test('leaves the review list with a merge', async ({ guard, supervisor }) => {
+    const [firstVisit, secondVisit] = await createSimilarWalkIns(guard);
+
+    await mergeVisitors(supervisor, firstVisit.visitorId, secondVisit.visitorId);
+
+    expect(await listVisits(guard)).toMatchObject([{ flags: [] }]);
+  });
+});
