@@ -77,16 +77,12 @@ export default function MoreScreen() {
   const { items: colleagues } = useCallableColleagues();
   const { user } = useSession();
   const hasSchedules = usePatrolSchedules().items.length > 0;
+  const reviewItemCount = useReviewItemCount();
+  const { items: passes } = useRecurringPasses();
   const hiddenScreens = [
     colleagues.length === 0 && 'Colleagues',
     // A supervisor can still read the scheduled patrols of a deleted schedule.
     !hasSchedules && !hasRole(user, 'supervisor') && 'ScheduledPatrols',
-  ].filter(Boolean);
-  const reviewItemCount = useReviewItemCount();
-  const { user } = useSession();
-  const { items: passes } = useRecurringPasses();
-  const hiddenScreens = [
-    colleagues.length === 0 && 'Colleagues',
     passes.length === 0 && !hasRole(user, 'supervisor') && 'RecurringPasses',
   ].filter(Boolean);
   return (
