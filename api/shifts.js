@@ -30,3 +30,21 @@ export async function closeShift(client, id, correction) {
   const { data } = await client.post(`/shifts/${id}/close`, correction);
   return data;
 }
+
+/**
+ * @param {import('./schema').NewShift} shift
+ * @returns {Promise<import('./schema').Shift>}
+ */
+export async function addShift(client, shift) {
+  const { data } = await client.post('/shifts', shift);
+  return data;
+}
+
+/**
+ * @param {import('./schema').ShiftConfirmation} confirmation
+ * @returns {Promise<import('./schema').Shift>}
+ */
+export async function confirmShift(client, id, confirmation) {
+  const { data } = await client.post(`/shifts/${id}/confirm`, confirmation);
+  return data;
+}

@@ -30,12 +30,16 @@ export function createDailyReportListQuery(selectedSite, filter) {
   };
 }
 
-/** @param {{siteId: string, guardId: string, date: string}} params */
-export function createDailyActivityQuery(selectedSite, params) {
-  return createRecordQuery(
+/**
+ * @param {{siteId: string, guardId: string, date: string}} params
+ * @param {number} queuedCount Part of the key, so that sending an action reloads the counts.
+ */
+export function createDailyActivityQuery(selectedSite, params, queuedCount) {
+  const query = createRecordQuery(
     selectedSite,
     dailyActivityCollection,
     getDailyReportKey(params),
     async (client, id) => ({ ...(await getDailyActivity(client, params)), id, date: params.date })
   );
+  return { ...query, key: `${query.key}/${queuedCount}` };
 }

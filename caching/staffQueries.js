@@ -27,7 +27,7 @@ export function createStaffMemberQuery(site, userId) {
   return createRecordQuery(site, staffCollection, userId, getUser);
 }
 
-/** The site's staff in the change feed, except the user with `userId`. */
+/** The site's staff in the change feed, except the user with the optional `userId`. */
 export function createColleaguesQuery(site, userId) {
   return {
     siteId: site.id,

@@ -54,3 +54,17 @@ export function getDefaultReportTimestamp(latestShift, now) {
   const elapsedMs = Date.parse(now) - Date.parse(latestShift.endedAt ?? now);
   return elapsedMs <= RECENT_SHIFT_MS ? latestShift.startedAt : now;
 }
+
+/**
+ * The instant whose date the work at `timestamp` counts on: the start of its shift, or `timestamp`
+ * itself outside `shifts` and after a shift's maximum.
+ */
+export function getActivityTimestamp(shifts, timestamp) {
+  const enclosingShift = shifts.find(
+    (shift) =>
+      shift.startedAt <= timestamp &&
+      (shift.isOpen || timestamp < shift.endedAt) &&
+      !isShiftOverMaximum({ ...shift, endedAt: timestamp }, timestamp)
+  );
+  return enclosingShift?.startedAt ?? timestamp;
+}

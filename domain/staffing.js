@@ -20,7 +20,12 @@ function buildInterval(startAt, endAt) {
   };
 }
 
-function listRequirements(rule, rangeStart, rangeEnd) {
+/**
+ * Returns the windows of a rule version that overlap the range, limited to its validity.
+ *
+ * @param {import('luxon').DateTime} rangeStart In the site's timezone.
+ */
+export function listRequirements(rule, rangeStart, rangeEnd) {
   const validity = buildInterval(rule.validFrom, rule.validUntil);
   return listWeeklyWindows(rule, rangeStart, rangeEnd).map(({ startMs, endMs }) => ({
     startMs: Math.max(startMs, validity.startMs),
@@ -30,18 +35,15 @@ function listRequirements(rule, rangeStart, rangeEnd) {
 }
 
 /**
- * Splits `[rangeStart, rangeEnd)` into consecutive periods in which both counts are constant. Where
- * rules overlap, the highest `guardCount` applies.
+ * Splits `[startAt, endAt)` into consecutive periods in which both counts are constant. Where
+ * requirements overlap, the highest `guardCount` applies.
  *
- * @param {object[]} site.rules Rule versions, each with `validFrom` and a nullable `validUntil`.
- * @param {{startedAt, endedAt}[]} site.shifts The shifts that count. An open one has no `endedAt`.
- * @param {import('luxon').DateTime} rangeStart In the site's timezone.
- * @param {import('luxon').DateTime} rangeEnd
+ * @param {object[]} requirements Items of `listRequirements`.
+ * @param {{startedAt, endedAt}[]} shifts The shifts that count. An open one has no `endedAt`.
  * @returns {{startMs: number, endMs: number, requiredCount: number, presentCount: number}[]}
  */
-export function listStaffingPeriods({ rules, shifts }, rangeStart, rangeEnd) {
-  const range = { startMs: rangeStart.toMillis(), endMs: rangeEnd.toMillis() };
-  const requirements = rules.flatMap((rule) => listRequirements(rule, rangeStart, rangeEnd));
+export function listStaffingPeriods(requirements, shifts, { startAt, endAt }) {
+  const range = buildInterval(startAt, endAt);
   const shiftIntervals = shifts.map((shift) => buildInterval(shift.startedAt, shift.endedAt));
   const allBoundaries = [range, ...requirements, ...shiftIntervals]
     .flatMap(({ startMs, endMs }) => [startMs, endMs])

@@ -34,5 +34,5 @@ export async function loadColleagueShift(stores, userId, site) {
     (await pullLatestEntries(stores, userId, query)) ??
     (await stores.cache.readStoredRecords(userId, query));
   const entriesById = replayActions(new Map(entries.map((entry) => [entry.id, entry])), actions);
-  return buildShifts([...entriesById.values()].sort(compareTimeEntries)).at(-1) ?? null;
+  return buildShifts([...entriesById.values()].sort(compareTimeEntries), [site]).at(-1) ?? null;
 }

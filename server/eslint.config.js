@@ -12,6 +12,7 @@ const IMPORT_ORDER = [
   'review',
   'jobs',
   'patrolSchedules',
+  'staffingRules',
   'sites',
   'users',
   'accessControl',

@@ -33,6 +33,12 @@ export function combineDateAndTime(date, time, timezone) {
   return parseDate(`${date}T${time}`, getCachedZone(timezone)).toUTC().toISO();
 }
 
+/** The first date on which the HH:mm `time` is later than `timestamp`. */
+export function getNextDateAtTime(timestamp, time, timezone) {
+  const date = getLocalDate(timestamp, timezone);
+  return combineDateAndTime(date, time, timezone) > timestamp ? date : addDays(date, 1);
+}
+
 /** Returns a predicate: whether a timestamp is within the inclusive, optional `from` and `to`. */
 export function createDateRangeFilter({ from, to }, timezone) {
   const startAt = from && combineDateAndTime(from, '00:00', timezone);

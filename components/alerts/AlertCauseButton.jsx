@@ -17,6 +17,7 @@ const CAUSES_BY_TYPE = {
   watchlist_admission: WATCHLIST_MATCH_CAUSE,
   watchlist_on_site: WATCHLIST_MATCH_CAUSE,
   patrol_overdue: { name: 'rounds', screen: 'ScheduledPatrols' },
+  understaffed: { name: 'time clock', screen: 'TimeClockReview' },
   evacuation: { name: 'roll call', screen: 'RollCall', isOnlyWhileOpen: true },
 };
 

@@ -6,12 +6,13 @@ import { colors, radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
 
 /** The `dayComponent` of MonthCalendar. The default one is below the minimum touch target. */
-export default function CalendarDay({ date, marking, onPress }) {
+export default function CalendarDay({ date, marking, state, onPress }) {
   const isRangeEnd = marking?.startingDay || marking?.endingDay;
   return (
     <TouchTarget
       label={formatDate(date.dateString, date.dateString)}
       aria-selected={Boolean(marking)}
+      disabled={state === 'disabled'}
       onPress={() => onPress(date)}
       style={[
         styles.day,

@@ -6,8 +6,12 @@ import MonthCalendar from './MonthCalendar';
 import SelectField from './SelectField';
 import { useSiteTime } from '../../hooks/useSiteTime';
 
-/** A YYYY-MM-DD form field, selected in a MonthCalendar. `defaultValues` must include `name`. */
-export default function FormDateField({ name, label, isRequired }) {
+/**
+ * A YYYY-MM-DD form field, selected in a MonthCalendar. `defaultValues` must include `name`.
+ *
+ * @param {string} [props.maxDate] The last date that can be selected.
+ */
+export default function FormDateField({ name, label, isRequired, maxDate }) {
   const { field, fieldState } = useController({ name });
   const { formatDate } = useSiteTime();
   const [isOpen, setIsOpen] = useState(false);
@@ -15,6 +19,7 @@ export default function FormDateField({ name, label, isRequired }) {
   function selectDate(date) {
     setIsOpen(false);
     field.onChange(date);
+    field.onBlur();
   }
 
   return (
@@ -29,7 +34,12 @@ export default function FormDateField({ name, label, isRequired }) {
       />
       {isOpen && (
         <BottomSheet title={label} onClose={() => setIsOpen(false)}>
-          <MonthCalendar from={field.value} to={field.value} onSelectDate={selectDate} />
+          <MonthCalendar
+            from={field.value}
+            to={field.value}
+            maxDate={maxDate}
+            onSelectDate={selectDate}
+          />
         </BottomSheet>
       )}
     </>

@@ -28,11 +28,12 @@ export default function FormDateTimeFields({
   dateLabel = 'Date',
   timeName,
   timeLabel = 'Time',
+  maxDate,
   nextField,
 }) {
   return (
     <FieldRow>
-      <FormDateField name={dateName} label={dateLabel} isRequired />
+      <FormDateField name={dateName} label={dateLabel} isRequired maxDate={maxDate} />
       <FormTextField
         name={timeName}
         label={timeLabel}

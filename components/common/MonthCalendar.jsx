@@ -43,14 +43,16 @@ function renderArrow(direction) {
 /**
  * A calendar that marks the inclusive dates `from` to `to`.
  *
+ * @param {string} [props.maxDate] Later dates are disabled.
  * @param {(date: string) => void} props.onSelectDate
  */
-export default function MonthCalendar({ from, to, onSelectDate }) {
+export default function MonthCalendar({ from, to, maxDate, onSelectDate }) {
   const [initialDate] = useState(to);
   const [visibleDate, setVisibleDate] = useState(to);
   return (
     <Calendar
       initialDate={initialDate}
+      maxDate={maxDate}
       firstDay={1}
       hideExtraDays
       markingType="period"

@@ -1,32 +1,27 @@
-import { calculateShiftMinutes } from '@gatebook/domain/timeEntries';
-import { useMemo } from 'react';
+import { calculateShiftMinutes, isShiftOverMaximum } from '@gatebook/domain/timeEntries';
 import { StyleSheet, View } from 'react-native';
 
-import { createDailyActivityQuery } from '../../caching/dailyReportQueries';
-import { useQuery } from '../../hooks/useQuery';
-import { useSession } from '../../hooks/useSession';
+import { useDailyActivity } from './useDailyActivity';
 import { useNow } from '../../hooks/useSiteTime';
 import { colors, spacing } from '../../theme';
 import { formatDuration } from '../../utils/dates';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 
-function formatHours({ workedMinutes, openShiftStartedAt }, now) {
-  const openMinutes = calculateShiftMinutes({ startedAt: openShiftStartedAt ?? now, endedAt: now });
-  return formatDuration(workedMinutes + Math.max(0, openMinutes));
+function formatHours({ workedMinutes, openShiftStartedAt, openShiftMaxMinutes }, now) {
+  const openShift = {
+    startedAt: openShiftStartedAt,
+    endedAt: now,
+    maxMinutes: openShiftMaxMinutes,
+  };
+  if (!openShiftStartedAt || isShiftOverMaximum(openShift)) return formatDuration(workedMinutes);
+  return formatDuration(workedMinutes + Math.max(0, calculateShiftMinutes(openShift)));
 }
 
-/** Renders the server's activity counts for `siteId`, `guardId` and `date`. */
+/** Renders the activity counts for `siteId`, `guardId` and `date`. */
 export default function DailyActivityCard({ siteId, guardId, date }) {
-  const { site } = useSession();
   const now = useNow();
-  const { items, error } = useQuery(
-    useMemo(
-      () => createDailyActivityQuery(site, { siteId, guardId, date }),
-      [site, siteId, guardId, date]
-    )
-  );
-  const [activity] = items;
+  const { activity, error } = useDailyActivity({ siteId, guardId, date });
   const figures = [
     ['Check-ins', activity?.checkInCount],
     ['Patrols', activity?.patrolCount],
@@ -55,7 +50,7 @@ export default function DailyActivityCard({ siteId, guardId, date }) {
       </View>
       {error && (
         <AppText variant="secondary">
-          The latest activity is counted when the connection returns.
+          Counted from what this device has. Any other work is added when the connection returns.
         </AppText>
       )}
     </Card>

@@ -12,7 +12,7 @@ import { useSuccessHandler } from '../common/useSuccessHandler';
 
 export default function DailyReportScreen({ navigation, route }) {
   const { user, site } = useSession();
-  const { formatTimestamp } = useSiteTime();
+  const { today, formatTimestamp } = useSiteTime();
   const { form, date, existingReport } = useDailyReportForm({
     initialDate: route.params?.date,
     onSuccess: useSuccessHandler('Daily report saved'),
@@ -27,7 +27,7 @@ export default function DailyReportScreen({ navigation, route }) {
         title="Your shift"
         action={{ label: 'Previous reports', onPress: () => navigation.navigate('DailyReports') }}
       />
-      <FormDateField name="date" label="Date" isRequired />
+      <FormDateField name="date" label="Date" isRequired maxDate={today} />
       {existingReport && !isClosing && (
         <Notice
           tone="indigo"

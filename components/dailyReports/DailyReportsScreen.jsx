@@ -4,6 +4,7 @@ import { useState } from 'react';
 import AllDailyReports from './AllDailyReports';
 import DailyReportList from './DailyReportList';
 import { useSession } from '../../hooks/useSession';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import CreateFooter from '../common/CreateFooter';
 import Screen from '../common/Screen';
 import SegmentedControl from '../common/SegmentedControl';
@@ -13,6 +14,7 @@ const SCOPE_LABELS = { all: 'Everyone', own: 'Mine' };
 
 export default function DailyReportsScreen({ navigation }) {
   const { user, site } = useSession();
+  const { today } = useSiteTime();
   const [scope, setScope] = useState('all');
   const canReadAll = canReadAllSites(user);
 
@@ -36,7 +38,7 @@ export default function DailyReportsScreen({ navigation }) {
       )}
       <CreateFooter
         label="New daily report"
-        onPress={() => navigation.navigate('DailyReport', undefined, { pop: true })}
+        onPress={() => navigation.navigate('DailyReport', { date: today })}
       />
     </Screen>
   );

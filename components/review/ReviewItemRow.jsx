@@ -38,6 +38,11 @@ export default function ReviewItemRow({ item, itemSite, showsSite, onOpen, onMar
     await onMarked();
   });
 
+  // Only a confirmation or a correction removes a long shift from the list.
+  const action = item.causes.includes('long_shift')
+    ? { label: 'Check hours', icon: 'time-outline', onPress: () => onOpen(item) }
+    : { label: 'Mark reviewed', icon: 'checkmark', onPress: () => markItemReviewed() };
+
   return (
     <View style={styles.row}>
       <View style={styles.card}>
@@ -53,13 +58,13 @@ export default function ReviewItemRow({ item, itemSite, showsSite, onOpen, onMar
         />
       </View>
       <TouchTarget
-        label={`Mark reviewed: ${item.title}`}
+        label={`${action.label}: ${item.title}`}
         disabled={isMarking}
-        onPress={() => markItemReviewed()}
+        onPress={action.onPress}
         style={styles.markButton}>
-        <IconCircle icon="checkmark" />
+        <IconCircle icon={action.icon} />
         <AppText variant="caption" style={styles.markLabel}>
-          {'Mark\nreviewed'}
+          {action.label.replace(' ', '\n')}
         </AppText>
       </TouchTarget>
     </View>

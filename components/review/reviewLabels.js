@@ -5,7 +5,7 @@ import { VISIT_FLAG_LABELS } from '@gatebook/domain/visits';
 
 import { humanizeIdentifier } from '../../utils/text';
 import { getSeverityBadge } from '../incidents/incidentBadges';
-import { getFlagBadge } from '../timeClock/timeClockText';
+import { getFlagBadge, OVER_MAXIMUM_BADGE } from '../timeClock/timeClockText';
 import { getMatchBadge } from '../watchlist/watchlistLabels';
 
 const FLAG_LABELS = { ...VISIT_FLAG_LABELS, ...FEE_DIFFERENCE_LABELS, ...PATROL_FLAG_LABELS };
@@ -16,7 +16,7 @@ const CAUSE_BADGES = {
   overdue: { label: 'Overdue', tone: 'red' },
   completed_late: { label: 'Completed late', tone: 'amber' },
   incomplete: { label: 'Incomplete', tone: 'red' },
-  long_shift: { label: 'On shift over 16 h', tone: 'amber' },
+  long_shift: OVER_MAXIMUM_BADGE,
   long_visit: { label: 'On site over 12 h', tone: 'amber' },
   on_site_not_notified: { label: 'Access system not notified', tone: 'amber' },
   completed_not_notified: { label: 'Access system not notified of check-out', tone: 'amber' },

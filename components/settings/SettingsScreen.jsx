@@ -37,6 +37,13 @@ const SECTIONS = [
         tone: 'violet',
       },
       {
+        screen: 'Staffing',
+        title: 'Staffing',
+        hint: 'Guards needed, longest shift',
+        icon: 'people-outline',
+        tone: 'indigo',
+      },
+      {
         screen: 'Geofence',
         title: 'Geofence',
         hint: 'Where staff can clock in',

@@ -1,6 +1,7 @@
 import { assessPosition, TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 import { useWatch } from 'react-hook-form';
 
+import LeftAtFields from './LeftAtFields';
 import OverrideReasonField from './OverrideReasonField';
 import SelfieButton from './SelfieButton';
 import SelfiePreview from './SelfiePreview';
@@ -25,7 +26,7 @@ export default function ClockForm({ kind, onKindChange, shift, colleague, onReje
   const { position, isLocating, refreshPosition } = usePosition();
   const selfie = useSelfie();
   const assessment = position && assessPosition(site, position);
-  const { form, needsReason, selectKind } = useClockForm({
+  const { form, needsReason, needsLeftAt, selectKind } = useClockForm({
     kind,
     onKindChange,
     shift,
@@ -46,6 +47,7 @@ export default function ClockForm({ kind, onKindChange, shift, colleague, onReje
       isFullHeight
       isSubmitDisabled={isLocating || !selfie.photoPath || (needsReason && !overrideReason.trim())}>
       <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={selectKind} />
+      {needsLeftAt && <LeftAtFields shift={shift} />}
       <ZoneStatus assessment={isLocating ? null : assessment} onRefresh={refreshPosition} />
       {needsReason && <OverrideReasonField />}
       <SelfiePreview selfie={selfie} />

@@ -13,6 +13,7 @@ export default function CloseShiftScreen({ route }) {
       submitLabel="Add clock-out"
       timeLabel="Clock-out time"
       entry={entry}
+      shift={{ siteId: entry.siteId, startedAt: entry.at, maxMinutes: entry.maxShiftMinutes }}
       onSubmit={(correction) =>
         saveRecord(shiftCollection, (client) => closeShift(client, entry.id, correction))
       }

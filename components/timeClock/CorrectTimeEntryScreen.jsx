@@ -14,6 +14,7 @@ export default function CorrectTimeEntryScreen({ route }) {
       timeLabel={`Clock-${entry.kind} time`}
       entry={entry}
       editedEntry={entry}
+      shift={route.params.shift}
       onSubmit={(correction, expectedValues) =>
         saveRecord(timeEntryCollection, (client) =>
           correctTimeEntry(client, entry.id, { ...correction, expectedValues })

@@ -1,4 +1,4 @@
-import { summarizeShifts } from '@gatebook/domain/timeEntries';
+import { isShiftOverMaximum, summarizeShifts } from '@gatebook/domain/timeEntries';
 import { StyleSheet } from 'react-native';
 
 import { colors } from '../../theme';
@@ -11,9 +11,11 @@ import Card from '../common/Card';
  * @param {boolean} props.isIncomplete True when the request failed and `shifts` come from the
  *   cache.
  */
-export default function HoursSummary({ shifts, isIncomplete }) {
-  const { workedMinutes, shiftCount } = summarizeShifts(shifts);
-  const uncountedShiftCount = shifts.filter((shift) => !shift.endedAt).length;
+export default function HoursSummary({ shifts, now, isIncomplete }) {
+  const { workedMinutes, shiftCount, overMaximumCount } = summarizeShifts(shifts, now);
+  const uncountedShiftCount = shifts.filter(
+    (shift) => !shift.endedAt && !isShiftOverMaximum(shift, now)
+  ).length;
   return (
     <Card accessible style={styles.card}>
       <AppText variant="heading" color={colors.primary}>
@@ -23,6 +25,7 @@ export default function HoursSummary({ shifts, isIncomplete }) {
         {joinParts(
           formatCount(shiftCount, 'shift'),
           uncountedShiftCount > 0 && `${uncountedShiftCount} not counted until clocked out`,
+          overMaximumCount > 0 && `${overMaximumCount} not counted until confirmed`,
           isIncomplete && 'only those saved on this device'
         )}
       </AppText>

@@ -1,12 +1,12 @@
-import { calculateShiftMinutes } from '@gatebook/domain/timeEntries';
+import { isShiftOverMaximum } from '@gatebook/domain/timeEntries';
 import { useNavigation } from '@react-navigation/native';
 
-import { getShiftBadge } from './timeClockText';
+import { formatShiftDuration, getShiftBadge } from './timeClockText';
 import { useSiteTime } from '../../hooks/useSiteTime';
-import { formatDuration, formatTimestamp } from '../../utils/dates';
+import { formatTimestamp } from '../../utils/dates';
 import RecordCard from '../common/RecordCard';
 
-export default function ShiftCard({ shift }) {
+export default function ShiftCard({ shift, now }) {
   const navigation = useNavigation();
   const { timezone, getDate, formatDate, formatTime } = useSiteTime();
   const date = getDate(shift.startedAt);
@@ -25,8 +25,8 @@ export default function ShiftCard({ shift }) {
           ? `${startTime} – ${formatTimestamp(shift.endedAt, timezone, date)}`
           : `From ${startTime}`
       }
-      badges={[getShiftBadge(shift)]}
-      figure={shift.endedAt && formatDuration(calculateShiftMinutes(shift))}
+      badges={[getShiftBadge(shift, now)]}
+      figure={shift.endedAt && !isShiftOverMaximum(shift) ? formatShiftDuration(shift) : null}
       onPress={openShift}
     />
   );

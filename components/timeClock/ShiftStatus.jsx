@@ -1,10 +1,10 @@
-import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
+import { isShiftOverMaximum, TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { useRecentShifts } from './useShifts';
 import { useSession } from '../../hooks/useSession';
-import { useSiteTime } from '../../hooks/useSiteTime';
+import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
@@ -15,6 +15,7 @@ export default function ShiftStatus() {
   const navigation = useNavigation();
   const { site, sites } = useSession();
   const { formatTimestamp } = useSiteTime();
+  const now = useNow();
   const { items, isLoading, error } = useRecentShifts();
   const shift = items.at(-1);
   const kind = shift?.isOpen ? 'out' : 'in';
@@ -22,6 +23,7 @@ export default function ShiftStatus() {
   function getTitle() {
     if (!shift && (isLoading || error)) return 'Your shift';
     if (!shift?.isOpen) return 'Off shift';
+    if (isShiftOverMaximum(shift, now)) return 'Still clocked in';
     if (shift.siteId === site.id) return 'On shift';
     return `On shift at ${sites.find(({ id }) => id === shift.siteId)?.name ?? 'another site'}`;
   }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
-import { MISSING_OUT_BADGE, ON_SHIFT_BADGE } from './timeClockText';
+import { MISSING_OUT_BADGE, ON_SHIFT_BADGE, OVER_MAXIMUM_BADGE } from './timeClockText';
 import { createShiftTotalsQuery } from '../../caching/shiftQueries';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
@@ -24,6 +24,7 @@ export default function ShiftTotalList({ range, header }) {
           badges={[
             total.hasOpenShift && ON_SHIFT_BADGE,
             total.missingOutCount > 0 && MISSING_OUT_BADGE,
+            total.overMaximumCount > 0 && OVER_MAXIMUM_BADGE,
           ].filter(Boolean)}
           figure={formatDuration(total.workedMinutes)}
           onPress={() => navigation.navigate('Shifts', { userId, userName, range })}

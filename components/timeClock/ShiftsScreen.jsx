@@ -2,6 +2,7 @@ import HoursSummary from './HoursSummary';
 import ShiftCard from './ShiftCard';
 import { useShiftList } from './useShifts';
 import { useSession } from '../../hooks/useSession';
+import { useNow } from '../../hooks/useSiteTime';
 import DateRangeField from '../common/DateRangeField';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
@@ -17,6 +18,7 @@ export default function ShiftsScreen({ navigation, route }) {
   const [selectedRange, selectRange] = useDateRange();
   const range = inheritedRange ?? selectedRange;
   const result = useShiftList({ userId, ...range });
+  const now = useNow();
 
   function changeRange(selection) {
     navigation.setParams({ range: undefined });
@@ -31,11 +33,11 @@ export default function ShiftsScreen({ navigation, route }) {
           <>
             <DateRangeField range={range} onChange={changeRange} />
             {result.items.length > 0 && (
-              <HoursSummary shifts={result.items} isIncomplete={Boolean(result.error)} />
+              <HoursSummary shifts={result.items} now={now} isIncomplete={Boolean(result.error)} />
             )}
           </>
         }
-        renderRecord={(shift) => <ShiftCard shift={shift} />}
+        renderRecord={(shift) => <ShiftCard shift={shift} now={now} />}
         emptyState={{
           title: 'No shifts on these dates',
           hint: `A shift appears here after a clock-in at ${site.name}.`,

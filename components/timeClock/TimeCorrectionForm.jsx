@@ -1,15 +1,13 @@
 import { createTextFields } from '@gatebook/domain/textFields';
 import { z } from 'zod';
 
+import CorrectedTimeFields from './CorrectedTimeFields';
+import ReasonField from './ReasonField';
+import ShiftEndFields from './ShiftEndFields';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { combineDateAndTime } from '../../utils/dates';
-import AppText from '../common/AppText';
-import FormDateTimeFields, {
-  createSkippedTimeCheck,
-  timeOfDaySchema,
-} from '../common/FormDateTimeFields';
+import { createSkippedTimeCheck, timeOfDaySchema } from '../common/FormDateTimeFields';
 import FormScreen from '../common/FormScreen';
-import FormTextField from '../common/FormTextField';
 import RecordHeading from '../common/RecordHeading';
 import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
@@ -27,6 +25,7 @@ const correctionFormSchema = z.object({
  * @param {object} props.entry Supplies the heading, the timezone and the default date.
  * @param {object} [props.editedEntry] The entry whose time is corrected. Without it, the time starts
  *   empty.
+ * @param {object} [props.shift] The shift whose resulting hours are shown.
  * @param {(correction: import('../../api/schema').TimeCorrection, expectedValues: object) =>
  *   Promise<unknown>} props.onSubmit
  */
@@ -36,6 +35,7 @@ export default function TimeCorrectionForm({
   timeLabel,
   entry,
   editedEntry,
+  shift,
   onSubmit,
 }) {
   const { timezone, getDate, formatTime, formatTimestamp } = useSiteTime(entry.siteId);
@@ -54,6 +54,7 @@ export default function TimeCorrectionForm({
       onSubmit({ at: edit.at ?? seenRecord.at, reason }, { at: seenRecord.at }),
     onSuccess: useSuccessHandler('Time saved'),
   });
+  const fieldProps = { shift, dateName: 'date', timeName: 'at', timeLabel, nextField: 'reason' };
 
   return (
     <FormScreen title={title} form={form} submitLabel={submitLabel}>
@@ -61,11 +62,12 @@ export default function TimeCorrectionForm({
         title={entry.userName}
         subtitle={`Clocked ${entry.kind} ${formatTimestamp(entry.at)}`}
       />
-      <FormDateTimeFields timeName="at" timeLabel={timeLabel} nextField="reason" />
-      <FormTextField name="reason" label="Reason" isRequired />
-      <AppText variant="secondary">
-        The audit log keeps this change, with your name and reason.
-      </AppText>
+      {editedEntry ? (
+        <CorrectedTimeFields entry={entry} {...fieldProps} />
+      ) : (
+        <ShiftEndFields {...fieldProps} />
+      )}
+      <ReasonField userId={entry.userId} />
     </FormScreen>
   );
 }

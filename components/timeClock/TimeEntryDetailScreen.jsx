@@ -2,6 +2,7 @@ import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import LongShiftPanel from './LongShiftPanel';
 import TimeEntryMenu from './TimeEntryMenu';
 import TimeEntrySummary from './TimeEntrySummary';
 import { getEntryBadges } from './timeClockText';
@@ -27,7 +28,8 @@ export default function TimeEntryDetailScreen({ route }) {
     useMemo(() => createTimeEntryQuery(site, timeEntryId), [site, timeEntryId])
   );
   const shiftQuery = useMemo(() => createEntryShiftQuery(site, timeEntryId), [site, timeEntryId]);
-  const [shift] = useQuery(shiftQuery).items;
+  const shiftResult = useQuery(shiftQuery);
+  const [shift] = shiftResult.items;
 
   return (
     <Screen title="Time entry">
@@ -46,6 +48,7 @@ export default function TimeEntryDetailScreen({ route }) {
                 ))}
               </View>
             </View>
+            {shift && <LongShiftPanel shift={shift} onRefresh={shiftResult.refreshQuery} />}
             <TimeEntrySummary entry={entry} shift={shift} />
             <TimeEntryMenu entry={entry} shift={shift} />
           </ScrollContent>

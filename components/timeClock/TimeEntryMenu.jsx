@@ -64,7 +64,7 @@ export default function TimeEntryMenu({ entry, shift }) {
           <MenuRow
             title="Correct time"
             icon="create-outline"
-            onPress={() => navigation.navigate('CorrectTimeEntry', { entry })}
+            onPress={() => navigation.navigate('CorrectTimeEntry', { entry, shift })}
           />
         )}
         {isSupervisor && (

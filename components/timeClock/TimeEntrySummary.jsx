@@ -1,8 +1,12 @@
-import { calculateShiftMinutes } from '@gatebook/domain/timeEntries';
+import { isShiftOverMaximum } from '@gatebook/domain/timeEntries';
 
-import { formatMetres, getShiftBadge, isAddedBySupervisor } from './timeClockText';
-import { useSiteTime } from '../../hooks/useSiteTime';
-import { formatDuration } from '../../utils/dates';
+import {
+  formatMetres,
+  formatShiftDuration,
+  getShiftBadge,
+  isAddedBySupervisor,
+} from './timeClockText';
+import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import DetailPanel from '../common/DetailPanel';
 
 const COORDINATE_DIGIT_COUNT = 5;
@@ -16,12 +20,14 @@ function getPositionRows({ lat, lng, accuracyM, distanceM }) {
   };
 }
 
-function describeShift(shift) {
-  return shift.endedAt ? formatDuration(calculateShiftMinutes(shift)) : getShiftBadge(shift).label;
+function describeShift(shift, now) {
+  const isCounted = shift.endedAt && !isShiftOverMaximum(shift);
+  return isCounted ? formatShiftDuration(shift) : getShiftBadge(shift, now).label;
 }
 
 export default function TimeEntrySummary({ entry, shift }) {
   const { formatTimestamp } = useSiteTime();
+  const now = useNow();
   const isAdded = isAddedBySupervisor(entry);
 
   /** Returns null when `timestamp` formats to the same text as the entry's time. */
@@ -35,7 +41,8 @@ export default function TimeEntrySummary({ entry, shift }) {
       <DetailPanel rows={{ ...getPositionRows(entry), 'Override reason': entry.overrideReason }} />
       <DetailPanel
         rows={{
-          Shift: shift && describeShift(shift),
+          Shift: shift && describeShift(shift, now),
+          'Says they left': shift?.leftAt && formatTimestamp(shift.leftAt),
           'Device time': formatOtherTime(entry.deviceAt),
           [isAdded ? 'Added' : 'Received']: formatOtherTime(entry.receivedAt),
           [isAdded ? 'Entered by' : 'Corrected by']: entry.correctedByName,

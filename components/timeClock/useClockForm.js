@@ -1,18 +1,17 @@
-import { createTextFields } from '@gatebook/domain/textFields';
 import { clampEndTime } from '@gatebook/domain/time';
+import { isShiftOverMaximum } from '@gatebook/domain/timeEntries';
 import { useEffect, useState } from 'react';
-import { z } from 'zod';
 
+import { clockFormSchema, createLateClockOutSchema } from './clockFormSchema';
 import { useStores } from '../../contexts/storesContext';
 import { useRecordId } from '../../hooks/useRecordId';
+import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
 import { getFirstName } from '../../utils/text';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
-const clockFormSchema = z.object({ overrideReason: createTextFields(z).optionalLine });
-
-/** Returns `{form, needsReason, selectKind}` for a time entry of `kind`. */
+/** Returns `{form, needsReason, needsLeftAt, selectKind}` for a time entry of `kind`. */
 export function useClockForm({
   kind,
   onKindChange,
@@ -28,6 +27,9 @@ export function useClockForm({
   // Set when the server requires `overrideReason`, because the cached geofence is stale.
   const [isReasonRequested, setIsReasonRequested] = useState(false);
   const needsReason = isPositionFlagged || isReasonRequested;
+  const { timezone, today } = useSiteTime(shift?.siteId);
+  const now = useNow();
+  const needsLeftAt = kind === 'out' && Boolean(shift?.isOpen) && isShiftOverMaximum(shift, now);
 
   async function confirmSwitchToClockOut() {
     const isConfirmed = await feedback.requestConfirmation({
@@ -64,12 +66,13 @@ export function useClockForm({
     return shift ? clampEndTime(shift.endedAt ?? shift.startedAt, now) : now;
   }
 
-  async function submitEntry({ overrideReason }) {
+  async function submitEntry({ overrideReason, leftAt }) {
     const body = {
       kind,
       at: getEntryTime(),
       ...position,
       overrideReason: needsReason ? overrideReason : null,
+      ...(leftAt && { leftAt }),
     };
     try {
       return await outbox.submitAction({
@@ -87,8 +90,10 @@ export function useClockForm({
   }
 
   const form = useValidatedForm({
-    schema: clockFormSchema,
-    defaultValues: { overrideReason: '' },
+    schema: needsLeftAt
+      ? createLateClockOutSchema({ startedAt: shift.startedAt, timezone, clock })
+      : clockFormSchema,
+    defaultValues: { overrideReason: '', leftDate: today, leftAt: '' },
     confirmSubmit: confirmEntryOrder,
     onSubmit: submitEntry,
     onSuccess: useSuccessHandler(
@@ -100,5 +105,5 @@ export function useClockForm({
   const { clearErrors } = form.methods;
   useEffect(() => clearErrors('root'), [clearErrors, kind]);
 
-  return { form, needsReason, selectKind };
+  return { form, needsReason, needsLeftAt, selectKind };
 }

@@ -9,16 +9,16 @@ import { useWorkingSet } from '../../hooks/useWorkingSet';
 
 /** The result of useQuery for the signed-in user's last shifts at any site, oldest first. */
 export function useRecentShifts() {
-  const { site } = useSession();
+  const { site, sites } = useSession();
   const result = useWorkingSet(useMemo(() => createLatestTimeEntriesQuery(site), [site]));
   const entries = result.items;
   const items = useMemo(() => {
     const pendingIds = entries.filter((entry) => entry.isPending).map((entry) => entry.id);
-    return buildShifts(entries).map((shift) => ({
+    return buildShifts(entries, sites).map((shift) => ({
       ...shift,
       isPending: pendingIds.includes(shift.id) || pendingIds.includes(shift.outEntryId),
     }));
-  }, [entries]);
+  }, [entries, sites]);
   return { ...result, items };
 }
 

@@ -10,6 +10,13 @@ const SAMPLE_ENTRIES = [
   ['supervisor', 'in', 0, 58],
 ];
 
+const SAMPLE_STAFFING_RULE = {
+  weekdays: [1, 2, 3, 4, 5, 6, 7],
+  startTime: '07:00',
+  endTime: '19:00',
+  guardCount: 2,
+};
+
 /** The head and shoulders of a person in a cap. */
 export function getSelfieColor(x, y) {
   const uniformColor = [30, 41, 89];
@@ -18,12 +25,21 @@ export function getSelfieColor(x, y) {
   return Math.hypot(x - 0.5, (y - 1.02) * 1.2) < 0.46 ? uniformColor : [205, 215, 230];
 }
 
+/** A forgotten clock-out, which waits for a supervisor's confirmation or correction. */
+async function seedLongShift({ site, guard }) {
+  const outFields = { at: addMinutesToNow(-3347), leftAt: addMinutesToNow(-4200) };
+  await guard.post('/time-entries', buildTimeEntry(site, 'in', { at: addMinutesToNow(-4680) }));
+  await guard.post('/time-entries', buildTimeEntry(site, 'out', outFields));
+}
+
 export async function seedTimeEntries(staffedSite) {
   const { site, supervisor } = staffedSite;
   // The samples would not alternate with entries that already exist.
   const { items } = await supervisor.get('/time-entries', { params: { siteId: site.id } });
   if (items.length > 0) return;
 
+  await supervisor.post('/staffing-rules', { siteId: site.id, ...SAMPLE_STAFFING_RULE });
+  await seedLongShift(staffedSite);
   const selfie = drawPng(300, 400, getSelfieColor);
   for (const [role, kind, minuteCount, distanceM, overrideReason] of SAMPLE_ENTRIES) {
     const user = staffedSite[role];

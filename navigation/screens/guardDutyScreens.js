@@ -26,6 +26,10 @@ import MissedPatrolReasonScreen from '../../components/scheduledPatrols/MissedPa
 import ScheduledPatrolDetailScreen from '../../components/scheduledPatrols/ScheduledPatrolDetailScreen';
 import ScheduledPatrolsScreen from '../../components/scheduledPatrols/ScheduledPatrolsScreen';
 import GeofenceScreen from '../../components/settings/GeofenceScreen';
+import MaxShiftScreen from '../../components/staffing/MaxShiftScreen';
+import StaffingRuleScreen from '../../components/staffing/StaffingRuleScreen';
+import StaffingScreen from '../../components/staffing/StaffingScreen';
+import AddShiftScreen from '../../components/timeClock/AddShiftScreen';
 import ClockScreen from '../../components/timeClock/ClockScreen';
 import CloseShiftScreen from '../../components/timeClock/CloseShiftScreen';
 import ColleagueClockScreen from '../../components/timeClock/ColleagueClockScreen';
@@ -70,6 +74,10 @@ export const guardDutyScreens = [
   { name: 'TimeClockReview', component: TimeClockReviewScreen, role: 'supervisor' },
   { name: 'CorrectTimeEntry', component: CorrectTimeEntryScreen, role: 'supervisor' },
   { name: 'CloseShift', component: CloseShiftScreen, role: 'supervisor' },
+  { name: 'AddShift', component: AddShiftScreen, role: 'supervisor' },
+  { name: 'Staffing', component: StaffingScreen, role: 'supervisor' },
+  { name: 'StaffingRule', component: StaffingRuleScreen, role: 'supervisor' },
+  { name: 'MaxShift', component: MaxShiftScreen, role: 'supervisor' },
   { name: 'Geofence', component: GeofenceScreen, role: 'supervisor' },
 
   { name: 'DailyReport', component: DailyReportScreen },

@@ -11,7 +11,7 @@ CREATE TABLE staffing_rules (
 );
 CREATE INDEX staffing_rules_site_index ON staffing_rules (site_id);
 
--- The values that a rule had until an edit or delete, which still apply to that interval.
+-- The values that a rule had until an edit, a delete or a change of the site's timezone.
 CREATE TABLE staffing_rule_history (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   site_id uuid NOT NULL REFERENCES sites ON DELETE CASCADE,
@@ -19,6 +19,7 @@ CREATE TABLE staffing_rule_history (
   start_time time NOT NULL,
   end_time time NOT NULL,
   guard_count integer NOT NULL,
+  timezone text NOT NULL,
   valid_from timestamptz(3) NOT NULL,
   valid_until timestamptz(3) NOT NULL CHECK (valid_until > valid_from)
 );

@@ -1,4 +1,4 @@
-import { getDefaultReportTimestamp } from '@gatebook/domain/dailyReports';
+import { getActivityTimestamp, getDefaultReportTimestamp } from '@gatebook/domain/dailyReports';
 
 const STARTED_AT = '2026-03-02T22:00:00.000Z';
 const NOW = '2026-03-03T10:00:00.000Z';
@@ -32,3 +32,12 @@ test.each([
     expect(getDefaultReportTimestamp(latestShift, NOW)).toBe(expectedTimestamp);
   }
 );
+
+test.each([
+  ['during an open shift', { isOpen: true }, STARTED_AT],
+  ["after an open shift's maximum", { isOpen: true, maxMinutes: 600 }, NOW],
+  ['during an ended shift', { endedAt: '2026-03-03T11:00:00.000Z' }, STARTED_AT],
+  ['after an ended shift', { endedAt: '2026-03-03T06:00:00.000Z' }, NOW],
+])('getActivityTimestamp returns the expected timestamp %s', (_name, shift, expectedTimestamp) => {
+  expect(getActivityTimestamp([{ startedAt: STARTED_AT, ...shift }], NOW)).toBe(expectedTimestamp);
+});

@@ -67,6 +67,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     SiteForm: { site },
     StaffDetail: { userId: account.id },
     StaffForm: { account },
+    StaffingRule: { rule: await findRecord('/staffing-rules') },
     TimeEntryDetail: { timeEntryId: timeEntry.id },
     VideoPlayer: { video },
     VisitDetail: { visitId: visit.id },

@@ -1,7 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
 import { buildDailyReport } from '../../dev/sampleData/dailyReports';
+import { reportIncident } from '../../dev/sampleData/incidents';
 import { addMinutesToNow, getMorningTimezone } from '../../dev/sampleData/time';
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
@@ -14,6 +15,7 @@ import {
   pressDialogButton,
   pressLabel,
   renderSignedIn,
+  restoreConnection,
 } from '../support/renderApp';
 
 // The form's default date is that of the open shift, which started yesterday evening.
@@ -21,6 +23,7 @@ const TIMEZONE = getMorningTimezone();
 const SHIFT_START = addMinutesToNow(-720);
 const SHIFT_DATE = getLocalDate(SHIFT_START, TIMEZONE);
 const TODAY = addDays(SHIFT_DATE, 1);
+const OFFLINE_NOTE = /^Counted from what this device has/;
 
 let server, site, guard;
 beforeEach(async () => {
@@ -39,6 +42,13 @@ async function openForm() {
   return services;
 }
 
+async function reportIncidentOffline() {
+  server.switches.isOffline = true;
+  await pressButton('Incident');
+  await fillFields({ Description: 'Fence cut' });
+  await pressButton('Report incident');
+}
+
 function findDateField(date) {
   return screen.findByLabelText(`Date: ${formatDate(date, TODAY)}`);
 }
@@ -48,6 +58,53 @@ describe('the form', () => {
     await openForm();
 
     expect(await findDateField(SHIFT_DATE)).toBeOnTheScreen();
+  });
+
+  test('offers no future date', async () => {
+    await renderSignedIn(server, guard);
+    await openMenuEntry('Daily reports');
+    await pressButton('New daily report');
+    fireEvent.press(await findDateField(TODAY));
+
+    fireEvent.press(await screen.findByLabelText('Next month', { includeHiddenElements: true }));
+
+    expect(await screen.findByLabelText(/^\w{3} 1 \w{3}$/)).toBeDisabled();
+  });
+
+  test('has the current date when it is opened by "New daily report"', async () => {
+    await openForm();
+    await pressLabel('Previous reports');
+
+    await pressButton('New daily report');
+
+    expect(await findDateField(TODAY)).toBeOnTheScreen();
+  });
+
+  test('counts an unsent incident', async () => {
+    await renderSignedIn(server, guard);
+    await screen.findByText('On shift');
+    await reportIncidentOffline();
+
+    await pressButton('Daily report');
+
+    expect(await screen.findByLabelText('Incidents: 1')).toBeOnTheScreen();
+  });
+
+  test('counts an incident once, before and after it is sent', async () => {
+    await reportIncident(guard);
+    const services = await openForm();
+    await screen.findByLabelText('Incidents: 1');
+    await pressButton('Back');
+    await reportIncidentOffline();
+    await pressButton('Daily report');
+    await screen.findByText(OFFLINE_NOTE);
+    expect(screen.getByLabelText('Incidents: 2')).toBeOnTheScreen();
+
+    await restoreConnection(server, services);
+
+    await waitFor(async () => expect(await listSiteItems(guard, '/incidents')).toHaveLength(2));
+    await waitFor(() => expect(screen.queryByText(OFFLINE_NOTE)).toBeNull());
+    expect(await screen.findByLabelText('Incidents: 2')).toBeOnTheScreen();
   });
 
   test('requires a summary', async () => {

@@ -150,6 +150,20 @@ describe('the view of a supervisor', () => {
     expect(await screen.findByText('8 h 30 min')).toBeOnTheScreen();
   });
 
+  test('closes a night shift on the next morning, and shows its hours', async () => {
+    const fixture = await createTestSite({ timezone: TIMEZONE });
+    await postEntry(fixture, 'in', 22);
+    await openReview(fixture);
+    await pressLabel(/^Amir Rahman, Clock in/);
+    await pressButton('Close shift');
+    await fillFields({ 'Clock-out time': '06:00', Reason: 'Forgot to clock out' });
+    await screen.findByText('That is a shift of 8 h');
+
+    await pressButton('Add clock-out');
+
+    expect(await screen.findByText('8 h')).toBeOnTheScreen();
+  });
+
   test('requires the time and the reason to close a shift', async () => {
     await openClockInDetail();
     await pressButton('Close shift');

@@ -53,3 +53,18 @@ test("the release's waiting job delivers its access-control event", async () => 
     { type: 'visit.checked_out', data: { id: manifest.unnotifiedVisitId } },
   ]);
 });
+
+test('a shift over 16 hours that ended before the upgrade keeps its hours', async () => {
+  const { admin, stopServer } = await startUpgradedServer({
+    // Extends the release's only ended shift, of 490 minutes, by a day.
+    setupSql: `SET search_path = public;
+               UPDATE time_entries SET at = at - interval '24 hours'
+               WHERE kind = 'in' AND NOT is_latest`,
+  });
+  addCleanup(stopServer);
+  const paths = Object.keys(readJsonFixture('responses.json'));
+
+  const { items } = await admin.get(paths.find((path) => path.startsWith('/shifts/totals')));
+
+  expect(items.map(({ workedMinutes }) => workedMinutes)).toEqual([0, 1930]);
+});

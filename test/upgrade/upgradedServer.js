@@ -26,7 +26,7 @@ async function startAccessSystem() {
  * Resets the age of the tokens and the job, which would otherwise have expired. Other timestamps
  * stay, since idempotency hashes include them. The statements use the release's schema.
  */
-async function restoreDatabase(databaseName, { accessControlUrl, jobDelay }) {
+async function restoreDatabase(databaseName, { accessControlUrl, jobDelay, setupSql }) {
   const client = new pg.Client(getDatabaseUrl(databaseName));
   await client.connect();
   try {
@@ -41,6 +41,7 @@ async function restoreDatabase(databaseName, { accessControlUrl, jobDelay }) {
       `UPDATE public.sites SET access_control_ref = $1 WHERE access_control_ref IS NOT NULL`,
       [accessControlUrl]
     );
+    if (setupSql) await client.query(setupSql);
   } finally {
     await client.end();
   }
@@ -51,8 +52,9 @@ async function restoreDatabase(databaseName, { accessControlUrl, jobDelay }) {
  * link points to the stub `accessSystem`.
  *
  * @param {boolean} [options.isJobDue] Whether the waiting job runs, which changes its visit.
+ * @param {string} [options.setupSql] Runs on the release's schema, before the migrations.
  */
-export async function startUpgradedServer({ isJobDue = false } = {}) {
+export async function startUpgradedServer({ isJobDue = false, setupSql } = {}) {
   const databaseName = `gatebook_test_${randomUUID().replaceAll('-', '')}`;
   const accessSystem = await startAccessSystem();
   await createDatabaseIfMissing(databaseName);
@@ -68,6 +70,7 @@ export async function startUpgradedServer({ isJobDue = false } = {}) {
     await restoreDatabase(databaseName, {
       accessControlUrl: accessSystem.baseUrl,
       jobDelay: isJobDue ? '0 seconds' : '1 day',
+      setupSql,
     });
     server = await startLocalServer(databaseName);
     const admin = await openApiSession(server.baseUrl, TEST_LOGINS.admin.email);

@@ -2,7 +2,8 @@ const SELECT_SHIFTS = `
   SELECT id, site_id AS "siteId", user_id AS "userId", started_at AS "startedAt",
     ended_at AS "endedAt", out_entry_id AS "outEntryId", is_open AS "isOpen",
     max_minutes AS "maxMinutes",
-    (SELECT site_id FROM time_entries WHERE time_entries.id = out_entry_id) AS "outSiteId"
+    (SELECT site_id FROM time_entries WHERE time_entries.id = out_entry_id) AS "outSiteId",
+    (SELECT left_at FROM time_entries WHERE time_entries.id = out_entry_id) AS "leftAt"
   FROM shifts`;
 
 export async function findShift(db, id) {

@@ -16,6 +16,7 @@ export const shiftSchema = z
     endedAt: z.iso.datetime().nullable(),
     outEntryId: z.guid().nullable(),
     outSiteId: z.guid().nullable(),
+    leftAt: z.iso.datetime().nullable().meta({ description: 'That of the clock-out.' }),
     isOpen: z
       .boolean()
       .meta({ description: 'A shift that is not open and has no end is missing its clock-out.' }),

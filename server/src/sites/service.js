@@ -9,6 +9,7 @@ import { requireRole } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { insertMemberships } from '../accounts/userQueries.js';
 import { archiveSiteSchedules } from '../patrolSchedules/service.js';
+import { archiveSiteStaffingRules } from '../staffingRules/queries.js';
 import {
   deleteSiteRow,
   deleteSystemAlerts,
@@ -85,6 +86,7 @@ export async function updateSite(db, user, id, edit) {
   if (updatedSite.timezone !== site.timezone) {
     await requireDatabaseTimezone(db, changes.timezone);
     await archiveSiteSchedules(db, id);
+    await archiveSiteStaffingRules(db, id);
     // The working set's interval depends on the timezone.
     logSiteWideChange(db, id);
   }

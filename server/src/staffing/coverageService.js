@@ -1,19 +1,21 @@
-import { listStaffingPeriods } from '@gatebook/domain/staffing';
-import { DateTime } from 'luxon';
+import { listRequirements, listStaffingPeriods } from '@gatebook/domain/staffing';
 
+import { getZonedTime } from '../sites/zonedTime.js';
+import { selectRuleVersions } from '../staffingRules/queries.js';
 import { selectCountedShifts, selectPresentCounts } from './coverageQueries.js';
-import { selectRuleVersions } from './ruleQueries.js';
 
 function listSitePeriods(siteId, { rules, shifts }, { startAt, endAt }) {
   const isAtSite = (row) => row.siteId === siteId;
-  const site = { rules: rules.filter(isAtSite), shifts: shifts.filter(isAtSite) };
-  // Only a rule's window depends on the timezone.
-  const zone = site.rules[0]?.timezone ?? 'UTC';
-  return listStaffingPeriods(
-    site,
-    DateTime.fromJSDate(startAt, { zone }),
-    DateTime.fromJSDate(endAt, { zone: 'UTC' })
-  );
+  const requirements = rules
+    .filter(isAtSite)
+    .flatMap((rule) =>
+      listRequirements(
+        rule,
+        getZonedTime(startAt, rule.timezone),
+        getZonedTime(endAt, rule.timezone)
+      )
+    );
+  return listStaffingPeriods(requirements, shifts.filter(isAtSite), { startAt, endAt });
 }
 
 /**

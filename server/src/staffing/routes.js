@@ -1,6 +1,6 @@
 import { buildPage } from '../http/pagination.js';
 import { idParamsSchema } from '../http/schemas.js';
-import { selectStaffingRules } from './ruleQueries.js';
+import { selectStaffingRules } from '../staffingRules/queries.js';
 import {
   createStaffingRule,
   deleteStaffingRule,

@@ -1,7 +1,7 @@
 import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
-import * as queries from './ruleQueries.js';
+import * as queries from '../staffingRules/queries.js';
 import { resolveAlertIfStaffed } from './understaffedAlert.js';
 
 const recordType = 'staffing_rule';
@@ -19,9 +19,8 @@ export async function createStaffingRule(db, user, id, { validFrom = new Date(),
 export async function updateStaffingRule(db, user, id, edit) {
   const rule = requireSiteRecord(user, await queries.lockStaffingRule(db, id));
   const changes = await checkEdit(db, rule, edit);
-  const changedAt = new Date();
-  await queries.archiveStaffingRule(db, id, changedAt);
-  await queries.updateStaffingRuleRow(db, { ...rule, ...changes, validFrom: changedAt });
+  await queries.archiveStaffingRules(db, [id]);
+  await queries.updateStaffingRuleRow(db, { ...rule, ...changes });
   await recordAudit(db, user, {
     recordType,
     action: 'update',
@@ -33,7 +32,7 @@ export async function updateStaffingRule(db, user, id, edit) {
 
 export async function deleteStaffingRule(db, user, id) {
   const rule = requireSiteRecord(user, await queries.lockStaffingRule(db, id));
-  await queries.archiveStaffingRule(db, id, new Date());
+  await queries.archiveStaffingRules(db, [id]);
   await queries.deleteStaffingRuleRow(db, id);
   await recordAudit(db, user, { recordType, action: 'delete', oldValues: rule });
   await resolveAlertIfStaffed(db, rule.siteId);

@@ -88,6 +88,14 @@ describe('loadStaffingPeriods for a past night', () => {
     expect(await listPeriods(site)).toMatchObject([{ hourCount: 12, requiredCount: 1 }]);
   });
 
+  test("is unchanged by a change of the site's timezone", async ({ site, admin }) => {
+    await createStaffingRule(admin, NIGHT_RULE);
+
+    await getSuccessBody(admin.patch(`/sites/${site.id}`, { timezone: 'Europe/Berlin' }));
+
+    expect(await listPeriods(site)).toMatchObject([{ hourCount: 12, requiredCount: 1 }]);
+  });
+
   test('is unchanged by the deletion of the rule', async ({ site, supervisor }) => {
     const { id } = await createStaffingRule(supervisor, NIGHT_RULE);
 

@@ -135,6 +135,17 @@ describe('an understaffed alert', () => {
     expect(await getStatus(supervisor, alert)).toBe('resolved');
   });
 
+  test('is resolved by the check once no rule applies', async ({ supervisor, rule, alert }) => {
+    await db.query(`UPDATE staffing_rules SET valid_from = $2 WHERE id = $1`, [
+      rule.id,
+      addMinutesToNow(60),
+    ]);
+
+    await runCheck();
+
+    expect(await getStatus(supervisor, alert)).toBe('resolved');
+  });
+
   test('stays open with 1 of 2 guards', async ({ guard, supervisor, rule, alert }) => {
     await supervisor.patch(`/staffing-rules/${rule.id}`, { guardCount: 2 });
 
