@@ -74,6 +74,6 @@ export default function ReviewItemRow({ item, itemSite, showsSite, onOpen, onMar
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   card: { flex: 1 },
-  markButton: { alignItems: 'center', gap: 2 },
+  markButton: { alignItems: 'center', gap: 2, minWidth: 56 },
   markLabel: { textAlign: 'center' },
 });
