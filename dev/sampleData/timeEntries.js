@@ -2,10 +2,13 @@ import { drawPng, uploadPhoto } from './photos.js';
 import { addMinutesToNow } from './time.js';
 import { buildPosition, buildTimeEntry } from './timeEntryBuilders.js';
 
-// Role, kind, minutes from now, metres from the site's centre, override reason.
+// Role, kind, minutes from now, metres from the site's centre, other fields.
 const SAMPLE_ENTRIES = [
+  // A forgotten clock-out, which makes the shift exceed its maximum.
+  ['guard', 'in', -4680, 18],
+  ['guard', 'out', -3347, 420, { overrideReason: 'On my way in', leftAt: addMinutesToNow(-4200) }],
   ['guard', 'in', -1805, 24],
-  ['guard', 'out', -1310, 640, 'Walked the cashier to the bank'],
+  ['guard', 'out', -1310, 640, { overrideReason: 'Walked the cashier to the bank' }],
   ['guard', 'in', -360, 31],
   ['supervisor', 'in', 0, 58],
 ];
@@ -25,13 +28,6 @@ export function getSelfieColor(x, y) {
   return Math.hypot(x - 0.5, (y - 1.02) * 1.2) < 0.46 ? uniformColor : [205, 215, 230];
 }
 
-/** A forgotten clock-out, which waits for a supervisor's confirmation or correction. */
-async function seedLongShift({ site, guard }) {
-  const outFields = { at: addMinutesToNow(-3347), leftAt: addMinutesToNow(-4200) };
-  await guard.post('/time-entries', buildTimeEntry(site, 'in', { at: addMinutesToNow(-4680) }));
-  await guard.post('/time-entries', buildTimeEntry(site, 'out', outFields));
-}
-
 export async function seedTimeEntries(staffedSite) {
   const { site, supervisor } = staffedSite;
   // The samples would not alternate with entries that already exist.
@@ -39,14 +35,13 @@ export async function seedTimeEntries(staffedSite) {
   if (items.length > 0) return;
 
   await supervisor.post('/staffing-rules', { siteId: site.id, ...SAMPLE_STAFFING_RULE });
-  await seedLongShift(staffedSite);
   const selfie = drawPng(300, 400, getSelfieColor);
-  for (const [role, kind, minuteCount, distanceM, overrideReason] of SAMPLE_ENTRIES) {
+  for (const [role, kind, minuteCount, distanceM, otherFields] of SAMPLE_ENTRIES) {
     const user = staffedSite[role];
     const fields = {
       at: addMinutesToNow(minuteCount),
       ...buildPosition(site, distanceM),
-      overrideReason,
+      ...otherFields,
     };
     const { id } = await user.post('/time-entries', buildTimeEntry(site, kind, fields));
     await uploadPhoto(user, { timeEntryId: id }, selfie);

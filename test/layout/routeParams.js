@@ -17,6 +17,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
   const patrolSession = await findRecord('/patrol-sessions', {}, ({ endedAt }) => !endedAt);
   const timeEntry = await findRecord('/time-entries', {}, ({ outsideZone }) => outsideZone);
   const clockInEntry = await findRecord('/time-entries', {}, ({ kind }) => kind === 'in');
+  const lateClockOut = await findRecord('/time-entries', {}, ({ leftAt }) => leftAt);
   const checkpoint = await findRecord('/checkpoints');
   const device = await findRecord('/devices', {}, ({ rejectedCount }) => rejectedCount > 0);
   const visitor = await findRecord('/visitors');
@@ -68,7 +69,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     StaffDetail: { userId: account.id },
     StaffForm: { account },
     StaffingRule: { rule: await findRecord('/staffing-rules') },
-    TimeEntryDetail: { timeEntryId: timeEntry.id },
+    TimeEntryDetail: { timeEntryId: lateClockOut.id },
     VideoPlayer: { video },
     VisitDetail: { visitId: visit.id },
     VisitorDetail: { visitorId: visitor.id },

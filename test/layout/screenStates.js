@@ -51,6 +51,10 @@ export const CONTENT_STATES = {
       await screen.findByLabelText('Not this person');
     },
   },
+  LongShiftPanel: {
+    screenName: 'TimeEntryDetail',
+    enterState: () => screen.findByLabelText('Confirm the whole shift'),
+  },
   RollCallChecklist: {
     screenName: 'RollCall',
     async enterState() {
