@@ -1,3 +1,5 @@
+import { sumItemCounts } from '@gatebook/domain/review';
+import { hasRole } from '@gatebook/domain/roles';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,15 +11,36 @@ import VisitorDeskScreen from '../components/home/VisitorDeskScreen';
 import MoreScreen from '../components/more/MoreScreen';
 import PatrolScreen from '../components/patrol/PatrolScreen';
 import { useReviewCounts } from '../components/review/useReviewCounts';
+import SiteStatusesScreen from '../components/siteStatuses/SiteStatusesScreen';
+import { useSession } from '../hooks/useSession';
 import { colors, fonts, sizes } from '../theme';
 
 const Tabs = createBottomTabNavigator();
 
-const TAB_ICONS = { Home: 'home', Visits: 'people', Patrol: 'shield-checkmark', More: 'menu' };
+const TAB_ICONS = {
+  Home: 'home',
+  Visits: 'people',
+  Patrol: 'shield-checkmark',
+  SiteStatuses: 'business',
+  More: 'menu',
+};
+const MAX_BADGE_COUNT = 99;
+
+function getSitesTabOptions(reviewItemCount) {
+  const options = { title: 'Sites', tabBarAccessibilityLabel: 'Sites' };
+  if (reviewItemCount === 0) return options;
+  return {
+    ...options,
+    tabBarAccessibilityLabel: `Sites, ${reviewItemCount} to review`,
+    tabBarBadge: reviewItemCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : reviewItemCount,
+    tabBarBadgeStyle: styles.badge,
+  };
+}
 
 export default function MainTabs() {
   const insets = useSafeAreaInsets();
-  useReviewCounts();
+  const { user } = useSession();
+  const { counts } = useReviewCounts();
   useTemporaryPasswordPrompt();
 
   function getScreenOptions({ route }) {
@@ -41,6 +64,13 @@ export default function MainTabs() {
       <Tabs.Screen name="Home" component={VisitorDeskScreen} />
       <Tabs.Screen name="Visits" component={VisitsTabs} />
       <Tabs.Screen name="Patrol" component={PatrolScreen} />
+      {hasRole(user, 'supervisor') && (
+        <Tabs.Screen
+          name="SiteStatuses"
+          component={SiteStatusesScreen}
+          options={getSitesTabOptions(sumItemCounts(counts))}
+        />
+      )}
       <Tabs.Screen name="More" component={MoreScreen} />
     </Tabs.Navigator>
   );
@@ -48,5 +78,6 @@ export default function MainTabs() {
 
 const styles = StyleSheet.create({
   tabBar: { paddingTop: 6, borderTopWidth: 0, elevation: 0, backgroundColor: colors.page },
+  badge: { fontFamily: fonts.semiBold, fontSize: 11, backgroundColor: colors.error },
   label: { fontFamily: fonts.regular, fontSize: 12 },
 });

@@ -15,6 +15,7 @@ const IMPORT_ORDER = [
   'staffingRules',
   'sites',
   'users',
+  'devices',
   'accessControl',
   'alerts',
   'parkingRules',

@@ -20,13 +20,14 @@ function renderFooter({ items, error, hasNextPage }) {
  * @param {(record: object) => React.ReactNode} props.renderRecord
  * @param {?object} props.emptyState The props of EmptyState. Null when `header` has results.
  * @param {React.ReactElement} [props.header]
+ * @param {boolean} [props.isTable] The rows have the full width, and no gap between them.
  */
-export default function RecordList({ result, renderRecord, emptyState, header }) {
+export default function RecordList({ result, renderRecord, emptyState, header, isTable = false }) {
   return (
     <FlatList
       data={result.items}
       renderItem={({ item }) => renderRecord(item)}
-      contentContainerStyle={contentStyles.column}
+      contentContainerStyle={[contentStyles.column, isTable && styles.table]}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       windowSize={5}
@@ -44,4 +45,5 @@ export default function RecordList({ result, renderRecord, emptyState, header })
 
 const styles = StyleSheet.create({
   header: { gap: spacing.gap },
+  table: { maxWidth: '100%', gap: 0 },
 });

@@ -4,7 +4,7 @@ import { formatDeviceUsers, getDeviceStateBadge, getQueueBadges } from './device
 import { createDeviceListQuery } from '../../caching/deviceQueries';
 import { useStores } from '../../contexts/storesContext';
 import { useQuery } from '../../hooks/useQuery';
-import { useSession } from '../../hooks/useSession';
+import { useSession, useViewedSite } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
 import RecordCard from '../common/RecordCard';
@@ -17,12 +17,17 @@ const EMPTY_STATE = {
   hint: 'A phone or tablet appears here soon after someone signs in on it.',
 };
 
+/** Lists the devices of all the user's sites, or of the site that it was opened for. */
 export default function DevicesScreen({ navigation }) {
   const currentDeviceId = useStores().deviceIdentity.getDeviceId();
   const { site, sites } = useSession();
   const { today, getDate, formatDate, formatTime } = useSiteTime();
   const query = useMemo(() => createDeviceListQuery(site), [site]);
   const result = useQuery(query, { isPolled: true });
+  const viewedSite = useViewedSite();
+  const items = result.items.filter(
+    ({ siteIds }) => !viewedSite || siteIds.includes(viewedSite.id)
+  );
 
   function renderDevice(device) {
     const contactDate = getDate(device.lastContactAt);
@@ -45,7 +50,11 @@ export default function DevicesScreen({ navigation }) {
 
   return (
     <Screen title="Devices">
-      <RecordList result={result} emptyState={EMPTY_STATE} renderRecord={renderDevice} />
+      <RecordList
+        result={{ ...result, items }}
+        emptyState={EMPTY_STATE}
+        renderRecord={renderDevice}
+      />
     </Screen>
   );
 }

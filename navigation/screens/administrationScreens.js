@@ -13,6 +13,7 @@ import SiteFormScreen from '../../components/sites/SiteFormScreen';
 import SitesScreen from '../../components/sites/SitesScreen';
 import TimezonePickerScreen from '../../components/sites/TimezonePickerScreen';
 import ColleaguesScreen from '../../components/staff/ColleaguesScreen';
+import OnShiftScreen from '../../components/staff/OnShiftScreen';
 import ResetPasswordScreen from '../../components/staff/ResetPasswordScreen';
 import StaffDetailScreen from '../../components/staff/StaffDetailScreen';
 import StaffFormScreen from '../../components/staff/StaffFormScreen';
@@ -36,6 +37,7 @@ export const administrationScreens = [
   { name: 'StaffForm', component: StaffFormScreen, role: 'admin' },
   { name: 'ResetPassword', component: ResetPasswordScreen, role: 'admin' },
   { name: 'Colleagues', component: ColleaguesScreen },
+  { name: 'OnShift', component: OnShiftScreen, role: 'supervisor' },
   { name: 'Devices', component: DevicesScreen, role: 'supervisor' },
   { name: 'DeviceDetail', component: DeviceDetailScreen, role: 'supervisor' },
   { name: 'DeviceName', component: DeviceNameScreen, role: 'supervisor' },

@@ -24,6 +24,7 @@ import VisitorFormScreen from '../../components/visitors/VisitorFormScreen';
 import VisitorsScreen from '../../components/visitors/VisitorsScreen';
 import BookingsScreen from '../../components/visits/BookingsScreen';
 import CorrectVisitScreen from '../../components/visits/CorrectVisitScreen';
+import OnSiteVisitsScreen from '../../components/visits/OnSiteVisitsScreen';
 import SearchScreen from '../../components/visits/SearchScreen';
 import VisitDetailScreen from '../../components/visits/VisitDetailScreen';
 import WatchlistEntryScreen from '../../components/watchlist/WatchlistEntryScreen';
@@ -37,6 +38,7 @@ export const visitorScreens = [
   { name: 'WalkIn', component: WalkInScreen },
   { name: 'NewBooking', component: NewBookingScreen },
   { name: 'Search', component: SearchScreen },
+  { name: 'OnSiteVisits', component: OnSiteVisitsScreen, role: 'supervisor' },
   { name: 'VisitDetail', component: VisitDetailScreen },
   { name: 'EditVisit', component: EditVisitScreen },
   { name: 'CorrectVisit', component: CorrectVisitScreen, role: 'supervisor' },

@@ -26,6 +26,7 @@ import { scheduledPatrolRoutes } from './scheduledPatrols/routes.js';
 import { shiftRoutes } from './shifts/routes.js';
 import { siteDirectoryRoutes } from './siteDirectory/routes.js';
 import { siteRoutes } from './sites/routes.js';
+import { siteStatusRoutes } from './siteStatuses/routes.js';
 import { staffingRuleRoutes } from './staffing/routes.js';
 import { syncRoutes } from './sync/routes.js';
 import { timeEntryRoutes } from './timeEntries/routes.js';
@@ -47,6 +48,7 @@ export const routes = [
   ...deviceRoutes,
   ...siteRoutes,
   ...siteDirectoryRoutes,
+  ...siteStatusRoutes,
   ...visitorRoutes,
   ...visitorMergeRoutes,
   ...erasureRoutes,

@@ -15,6 +15,13 @@ const SELECT_DEVICES = `
       GROUP BY users.id ORDER BY display_name, users.id) AS users
   FROM devices`;
 
+/** Orders `device_sites`. Guards' devices come first: a supervisor's can be far from the site. */
+export const DEVICE_CONTACT_ORDER = `
+  EXISTS (
+    SELECT FROM ${VALID_TOKENS}
+    WHERE auth_tokens.device_id = device_sites.device_id AND role = 'guard') DESC,
+  last_contact_at DESC`;
+
 export async function findDevice(db, id) {
   const { rows } = await db.query(`${SELECT_DEVICES} WHERE id = $1`, [id]);
   return rows[0];

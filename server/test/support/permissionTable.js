@@ -227,6 +227,7 @@ export const PERMISSION_TABLE = {
   // Review list and audit log
   listReviewItems:                [401, 403, 403, 200, 200, 403],
   'listReviewItems (no siteId)':  [401, 403, 403, 200, 200, 200],
+  listSiteStatuses:               [401, 403, 403, 200, 200, 200],
   listReviewCounts:               [401, 403, 403, 200, 200, 403],
   'listReviewCounts (no siteId)': [401, 403, 403, 200, 200, 200],
   markCauseReviewed:              [401, 403, 403, 204, 204, 204],

@@ -49,6 +49,7 @@ export const reportRequests = {
     query: { type: 'visit', format: 'csv', siteId: site.id, ...DATE_RANGE },
   }),
 
+  listSiteStatuses: buildEmptyRequest,
   listReviewItems: (staff) =>
     buildListRequest(staff, { order: 'priority', recordType: 'incident', cause: 'high' }),
   'listReviewItems (no siteId)': buildEmptyRequest,

@@ -1,0 +1,62 @@
+import {
+  getMaxShiftMinutes,
+  isShiftOverMaximum,
+  SHIFT_STATE_LABELS,
+} from '@gatebook/domain/timeEntries';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createStaffOnShiftQuery } from '../../caching/rollCallQueries';
+import { useSession } from '../../hooks/useSession';
+import { useNow, useSiteTime } from '../../hooks/useSiteTime';
+import { useWorkingSet } from '../../hooks/useWorkingSet';
+import { spacing } from '../../theme';
+import RecordCard from '../common/RecordCard';
+import RecordList from '../common/RecordList';
+import Screen from '../common/Screen';
+import CallButton from '../rollCall/CallButton';
+
+const OVER_MAXIMUM_BADGE = { label: SHIFT_STATE_LABELS.over_maximum, tone: 'red' };
+
+export default function OnShiftScreen({ navigation }) {
+  const { site } = useSession();
+  const { formatTimestamp } = useSiteTime();
+  const now = useNow();
+  const result = useWorkingSet(useMemo(() => createStaffOnShiftQuery(site), [site]));
+
+  function renderStaffMember({ id, displayName, phone, shiftStartedAt }) {
+    const shift = { startedAt: shiftStartedAt, isOpen: true, maxMinutes: getMaxShiftMinutes(site) };
+    return (
+      <View style={styles.row}>
+        <View style={styles.card}>
+          <RecordCard
+            title={displayName}
+            subtitle={`Since ${formatTimestamp(shiftStartedAt)}`}
+            badges={isShiftOverMaximum(shift, now) ? [OVER_MAXIMUM_BADGE] : []}
+            onPress={() => navigation.navigate('Shifts', { userId: id, userName: displayName })}
+          />
+        </View>
+        {Boolean(phone) && <CallButton fullName={displayName} phone={phone} />}
+      </View>
+    );
+  }
+
+  return (
+    <Screen title="On shift now">
+      <RecordList
+        result={result}
+        emptyState={{
+          title: 'Nobody is on shift',
+          hint: 'Staff appear here once their clock-in reaches the server.',
+          action: { label: 'Call a colleague', onPress: () => navigation.navigate('Colleagues') },
+        }}
+        renderRecord={renderStaffMember}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  card: { flex: 1 },
+});
