@@ -6,12 +6,14 @@ export const DEFAULT_REVIEW_PRIORITY = 'normal';
 
 export const PRIORITY_BY_CAUSE = {
   critical: 'critical',
-  admitted: 'critical',
   admitted_unchecked: 'critical',
+  matched_after_edit: 'critical',
+  listed_on_site: 'critical',
 
   high: 'high',
   overdue: 'high',
   turned_away: 'high',
+  admitted: 'high',
   long_shift: 'high',
   mock_location: 'high',
 

@@ -46,6 +46,26 @@ test("another site's item is resolved on its record, and Back returns to the lis
   await expect(app.getText('Nothing to review')).toBeVisible();
 });
 
+test("a restart on another site's records from Sites returns to the selected site", async ({
+  app,
+  page,
+  site,
+  admin,
+}) => {
+  await app.signIn(admin);
+  const depot = await createDepotSite(admin);
+  await createLongVisit(admin, depot);
+  await page.reload();
+  await app.openTab('Sites, 1 to review');
+  await app.pressButton(`${depot.name}, Visitors: 1`);
+  await app.getCard('Jonas Berg').click();
+  await expect(app.getButton('Check out')).toBeVisible();
+
+  await page.reload();
+
+  await expect(app.getText(new RegExp(`^${site.name} · `))).toBeVisible();
+});
+
 for (const recordType of ['incident', 'patrol_session', 'time_entry', 'watchlist_match']) {
   test(`an item of type ${recordType} opens its record`, async ({ app, staffedSite }) => {
     await seedSampleData(staffedSite);

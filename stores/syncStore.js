@@ -70,7 +70,8 @@ export function createSyncStore(stores) {
     if (!siteId || siteId === session.getState().siteId) return;
     viewedSiteScheduler.startScheduler();
     viewedSiteScheduler.pullNow();
-    // Otherwise each site that is viewed would stay in storage.
+    // A page in flight must not be applied to a working set that is pruned next.
+    otherSitesController?.abort();
     puller.pruneWorkingSets().catch(ignoreError);
   }
 

@@ -22,7 +22,7 @@ export default function TabHeader({ actions }) {
   const isCompact = Boolean(actions) && !isTablet;
   return (
     <View style={styles.header}>
-      <Wordmark size={isCompact && width < MIN_REGULAR_WIDTH ? SMALL_WORDMARK_SIZE : undefined} />
+      <Wordmark size={width < MIN_REGULAR_WIDTH ? SMALL_WORDMARK_SIZE : undefined} />
       <View style={styles.actions}>
         {actions}
         <EmergencyButton isNarrow={isCompact} />

@@ -26,10 +26,10 @@ export const rowStyles = StyleSheet.create({
 
 /** By the keys of SITE_FIGURES. */
 export const columnStyles = StyleSheet.create({
-  site: { flex: 6 },
-  guards: { flex: 2.5 },
-  visitors: { flex: 2 },
-  patrols: { flex: 12 },
-  reviewItems: { flex: 4 },
-  lastContact: { flex: 4 },
+  site: { flexBasis: 110, flexGrow: 5 },
+  guards: { flexBasis: 68, flexGrow: 1 },
+  visitors: { flexBasis: 56, flexGrow: 1 },
+  patrols: { flexBasis: 150, flexGrow: 13 },
+  reviewItems: { flexBasis: 116, flexGrow: 1 },
+  lastContact: { flexBasis: 96, flexGrow: 1 },
 });
