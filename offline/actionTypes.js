@@ -1,5 +1,7 @@
 import { alertActionTypes } from './alertActions';
 import { dailyReportActionTypes } from './dailyReportActions';
+import { feeCollectionActionTypes } from './feeCollectionActions';
+import { hostActionTypes } from './hostActions';
 import { incidentActionTypes } from './incidentActions';
 import { patrolActionTypes } from './patrolActions';
 import { recurringPassActionTypes } from './recurringPassActions';
@@ -38,6 +40,8 @@ const ACTION_TYPES = {
   ...alertActionTypes,
   ...visitActionTypes,
   ...recurringPassActionTypes,
+  ...hostActionTypes,
+  ...feeCollectionActionTypes,
   ...patrolActionTypes,
   ...incidentActionTypes,
   ...timeEntryActionTypes,

@@ -10,6 +10,8 @@ const EDITABLE_PATHS = [
   'visitor.email',
   'visitor.company',
   'hostName',
+  'hostId',
+  'gateNote',
   'purpose',
   'destination',
   'vehicle',

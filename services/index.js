@@ -13,6 +13,7 @@ import { haptics } from './haptics';
 import { hashSha256 } from './hashing';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
+import { mail } from './mail';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { photos } from './photos';
@@ -47,6 +48,7 @@ export function createDeviceServices() {
     hashSha256,
     keepAwake,
     location,
+    mail,
     notifications,
     permissions,
     photos,

@@ -32,6 +32,7 @@ export function createFeedbackStore() {
    *   cancelLabel?: string, isDestructive?: boolean, hasInputDelay?: boolean}} options With
    *   `hasInputDelay`, the second press of a double tap cannot confirm.
    * @param {{label: string, value: unknown}[]} [options.choices] Replace the confirm button.
+   * @param {React.ComponentType} [options.Dialog] Replaces the dialog. See ConfirmDialog.
    * @returns {Promise<unknown>} False on cancel, and otherwise true or the chosen `value`.
    */
   function requestConfirmation(options) {

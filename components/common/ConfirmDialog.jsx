@@ -19,6 +19,16 @@ export default function ConfirmDialog() {
   }, [confirmation]);
 
   if (!confirmation) return null;
+  if (confirmation.Dialog) {
+    return (
+      <confirmation.Dialog
+        confirmation={confirmation}
+        isInputDelayed={isInputDelayed}
+        onAnswer={feedback.answerConfirmation}
+      />
+    );
+  }
+
   const {
     choices,
     confirmLabel,

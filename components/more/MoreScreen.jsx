@@ -16,6 +16,7 @@ const SECTIONS = [
       { screen: 'Settings', title: 'Settings', icon: 'settings-outline', tone: 'indigo' },
       { screen: 'ReviewList', title: 'Review list', icon: 'flag-outline', tone: 'amber' },
       { screen: 'TimeClockReview', title: 'Time clock', icon: 'timer-outline', tone: 'green' },
+      { screen: 'CollectedFeeTotals', title: 'Takings', icon: 'cash-outline', tone: 'green' },
       { screen: 'Reports', title: 'Reports', icon: 'bar-chart-outline', tone: 'violet' },
       { screen: 'Watchlist', title: 'Watchlist', icon: 'hand-left-outline', tone: 'red' },
       { screen: 'Alerts', title: 'Alerts', icon: 'alert-circle-outline', tone: 'red' },
@@ -75,12 +76,13 @@ const SECTIONS = [
 
 export default function MoreScreen() {
   const { items: colleagues } = useCallableColleagues();
-  const { user } = useSession();
+  const { user, site } = useSession();
   const hasSchedules = usePatrolSchedules().items.length > 0;
   const reviewItemCount = useReviewItemCount();
   const { items: passes } = useRecurringPasses();
   const hiddenScreens = [
     colleagues.length === 0 && 'Colleagues',
+    !site.guardsCollectFees && 'CollectedFeeTotals',
     // A supervisor can still read the scheduled patrols of a deleted schedule.
     !hasSchedules && !hasRole(user, 'supervisor') && 'ScheduledPatrols',
     passes.length === 0 && !hasRole(user, 'supervisor') && 'RecurringPasses',

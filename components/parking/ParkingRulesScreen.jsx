@@ -10,6 +10,7 @@ import CreateFooter from '../common/CreateFooter';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
+import FeeCollectionSetting from '../feeCollections/FeeCollectionSetting';
 
 function describeRule({ graceMinutes, dailyCapMinor, currency }) {
   const cap =
@@ -28,6 +29,7 @@ export default function ParkingRulesScreen({ navigation }) {
     <Screen title="Parking rules">
       <RecordList
         result={result}
+        header={<FeeCollectionSetting />}
         emptyState={{ title: 'Parking is free', hint: 'Add a rule to charge for a vehicle type.' }}
         renderRecord={(rule) => (
           <RecordCard

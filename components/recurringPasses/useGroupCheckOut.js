@@ -17,7 +17,7 @@ export function useGroupCheckOut() {
   const { feedback } = useStores();
   const submitActions = useActionBatch();
   const { getRecords, buildQuote } = useCheckOutQuote();
-  const checkOutVisit = useCheckOut();
+  const checkOutVisit = useCheckOut({ hasInputDelay: true });
 
   /** A visit can end, get a new ID or start to cost a fee while a dialog is open. */
   function listQuotes(passes) {

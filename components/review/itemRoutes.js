@@ -2,6 +2,7 @@ import { getDailyReport } from '../../api/dailyReports';
 import { UserFacingError } from '../../utils/errors';
 
 const SCREENS_BY_RECORD_TYPE = {
+  fee_collection: { name: 'FeeCollectionDetail', idParameter: 'feeCollectionId' },
   incident: { name: 'IncidentDetail', idParameter: 'incidentId' },
   patrol_session: { name: 'PatrolSessionDetail', idParameter: 'patrolSessionId' },
   roll_call: { name: 'RollCallDetail', idParameter: 'rollCallId' },

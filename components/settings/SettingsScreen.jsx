@@ -9,6 +9,13 @@ const SECTIONS = [
     title: 'This site',
     entries: [
       {
+        screen: 'Hosts',
+        title: 'Hosts',
+        hint: 'Who visitors come to see',
+        icon: 'people-outline',
+        tone: 'violet',
+      },
+      {
         screen: 'ParkingRules',
         title: 'Parking rules',
         hint: 'Fees by vehicle type',

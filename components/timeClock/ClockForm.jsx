@@ -13,6 +13,7 @@ import { useSession } from '../../hooks/useSession';
 import { joinParts } from '../../utils/text';
 import FormScreen from '../common/FormScreen';
 import SegmentedControl from '../common/SegmentedControl';
+import ShiftFeeTotals from '../feeCollections/ShiftFeeTotals';
 
 const KIND_OPTIONS = { in: 'Start shift', out: 'End shift' };
 
@@ -48,6 +49,7 @@ export default function ClockForm({ kind, onKindChange, shift, colleague, onReje
       isSubmitDisabled={isLocating || !selfie.photoPath || (needsReason && !overrideReason.trim())}>
       <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={selectKind} />
       {needsLeftAt && <LeftAtFields shift={shift} />}
+      {kind === 'out' && <ShiftFeeTotals shift={shift} colleague={colleague} />}
       <ZoneStatus assessment={isLocating ? null : assessment} onRefresh={refreshPosition} />
       {needsReason && <OverrideReasonField />}
       <SelfiePreview selfie={selfie} />

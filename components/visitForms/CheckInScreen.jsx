@@ -15,6 +15,7 @@ import IconButton from '../common/IconButton';
 import RecordHeading from '../common/RecordHeading';
 import { useEditForm } from '../common/useEditForm';
 import { describeValidity } from '../recurringPasses/passText';
+import GateNote from '../visits/GateNote';
 import { getVisitBadge } from '../visits/visitBadge';
 import { useWatchlistScreening } from '../watchlist/useWatchlistScreening';
 
@@ -94,6 +95,7 @@ export default function CheckInScreen({ navigation, route }) {
         badge={getVisitBadge(visit)}
       />
       <WatchlistScreening form={form} screening={screening} getArrival={getArrival} />
+      <GateNote visit={visit} />
       <DetailPanel
         rows={{
           Host: visit.hostName,

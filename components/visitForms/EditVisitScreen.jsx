@@ -19,11 +19,12 @@ const FIELD_VIEWS = {
   'visitor.phone': { label: 'Phone' },
   'visitor.email': { label: 'Email' },
   'visitor.company': { label: 'Company' },
-  hostName: { label: 'Host' },
+  hostName: { label: 'Host', linkedPaths: ['hostId'] },
   purpose: { label: 'Purpose' },
   destination: { label: 'Destination' },
   vehicle: { label: 'Vehicle', format: formatVehicle },
   bookingCode: { label: 'Booking code' },
+  gateNote: { label: 'Note for the gate' },
 };
 
 export default function EditVisitScreen({ route }) {

@@ -12,6 +12,7 @@ export default function ScheduleFields() {
         placeholder="Generated if left empty"
         {...CODE_INPUT}
       />
+      <FormTextField name="gateNote" label="Note for the gate" />
     </>
   );
 }

@@ -1,8 +1,7 @@
 import { normalizeSearchText } from '@gatebook/domain/search';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { spacing } from '../../theme';
+import ChipScroller from '../common/ChipScroller';
 import ChoiceChips from '../common/ChoiceChips';
 
 const MAX_CHIP_COUNT = 8;
@@ -25,23 +24,13 @@ export default function SuggestionChips({ name, label, options, isAlwaysVisible 
   if (chips.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.content}>
+    <ChipScroller>
       <ChoiceChips
         label={label}
         options={chips}
         value={value}
         onChange={(option) => setValue(name, option, { shouldDirty: true, shouldValidate: true })}
       />
-    </ScrollView>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexGrow: 0, marginHorizontal: -spacing.gutter },
-  content: { paddingHorizontal: spacing.gutter },
-});

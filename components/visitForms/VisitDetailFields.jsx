@@ -3,6 +3,7 @@ import { useFrequentValues } from './useFrequentValues';
 import FormTextField from '../common/FormTextField';
 import SectionTitle from '../common/SectionTitle';
 import { NAME_INPUT } from '../common/inputPresets';
+import HostChips from '../hosts/HostChips';
 
 /** The host, purpose and destination of a visit or a multi-day pass. */
 export default function VisitDetailFields({ nextField }) {
@@ -11,7 +12,7 @@ export default function VisitDetailFields({ nextField }) {
     <>
       <SectionTitle title="Visit" />
       <FormTextField name="hostName" label="Host" isRequired nextField="purpose" {...NAME_INPUT} />
-      <SuggestionChips name="hostName" label="Frequent hosts" options={hostNames} />
+      <HostChips frequentNames={hostNames} />
       <FormTextField name="purpose" label="Purpose" isRequired nextField="destination" />
       <SuggestionChips
         name="purpose"

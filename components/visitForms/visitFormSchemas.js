@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 import { createSkippedTimeCheck, timeOfDaySchema } from '../common/FormDateTimeFields';
 
-const { visitorShape, visitShape, bookingCode } = createVisitFields(z);
+const { visitorShape, visitShape, bookingCode, gateNote } = createVisitFields(z);
 
 /** Returns null when `plate` and `colour` are blank. `type` always has a value. */
 function parseVehicleInputs(vehicle) {
@@ -30,15 +30,19 @@ export const visitFormSchema = z.object({
 
 export const checkInFormSchema = z.object({ destination: visitShape.destination, vehicle });
 
-export const walkInFormSchema = visitFormSchema.refine((values) => hasContact(values.visitor), {
+// `hostId` is set while a listed host is selected.
+const hostedVisitSchema = visitFormSchema.extend({ hostId: z.string().nullable() });
+
+export const walkInFormSchema = hostedVisitSchema.refine((values) => hasContact(values.visitor), {
   path: ['contact'],
   error: CONTACT_REQUIRED_MESSAGE,
   // Runs the refinement even when other fields are invalid, so that all errors are reported.
   when: () => true,
 });
 
-const bookingFormSchema = visitFormSchema.extend({
+const bookingFormSchema = hostedVisitSchema.extend({
   bookingCode,
+  gateNote,
   date: z.iso.date(),
   time: timeOfDaySchema,
 });

@@ -27,6 +27,7 @@ export function getVisitFormValues(visit) {
   return {
     ...getVisitorFormValues(visit?.visitor),
     hostName: visit?.hostName ?? '',
+    hostId: visit?.hostId ?? null,
     purpose: visit?.purpose ?? '',
     destination: visit?.destination ?? '',
     vehicle: getVehicleFormValues(visit?.vehicle),
@@ -41,6 +42,7 @@ export function getBookingFormValues(visit, siteTime) {
     date: scheduledAt ? siteTime.getDate(scheduledAt) : siteTime.today,
     time: scheduledAt ? siteTime.formatTime(scheduledAt) : '',
     bookingCode: visit?.bookingCode ?? '',
+    gateNote: visit?.gateNote ?? '',
   };
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import CheckOutButton from './CheckOutButton';
+import GateNote from './GateNote';
 import ParkingFeeCard from './ParkingFeeCard';
 import VisitMenu from './VisitMenu';
 import VisitObservations from './VisitObservations';
@@ -14,6 +15,8 @@ import RecordHeading from '../common/RecordHeading';
 import RecordLoader from '../common/RecordLoader';
 import ScreenFooter from '../common/ScreenFooter';
 import ScrollContent from '../common/ScrollContent';
+import VisitFeeCollections from '../feeCollections/VisitFeeCollections';
+import VisitHostCard from '../hosts/VisitHostCard';
 
 /** The content of VisitDetailScreen, and of the side pane on a tablet. */
 export default function VisitDetail({ visitId, onDeleted }) {
@@ -31,7 +34,10 @@ export default function VisitDetail({ visitId, onDeleted }) {
               badge={getVisitBadge(visit)}
             />
             <VisitObservations visit={visit} />
+            <GateNote visit={visit} />
             {hasParking(visit) && <ParkingFeeCard visit={visit} />}
+            {hasParking(visit) && <VisitFeeCollections visit={visit} />}
+            <VisitHostCard visit={visit} />
             <VisitSummary visit={visit} />
             <VisitMenu visit={visit} onDeleted={onDeleted} />
           </ScrollContent>

@@ -4,24 +4,43 @@ import { visitCollection } from '../../caching/visitQueries';
 import { useStores } from '../../contexts/storesContext';
 import { useIsSiteLoaded } from '../../hooks/useWorkingSet';
 import { buildCheckOutAction } from '../../offline/visitActions';
+import { useFeeCollector } from '../feeCollections/useFeeCollector';
 
-/** Returns `checkOutVisit(visit)`, which requests confirmation of the fee first. */
-export function useCheckOut() {
+/**
+ * Returns `checkOutVisit(visit)`, which requests confirmation or payment of the fee first.
+ *
+ * @param {boolean} [options.hasInputDelay] For dialogs that follow each other, so that a double tap
+ *   cannot record the next visitor's payment.
+ */
+export function useCheckOut({ hasInputDelay = false } = {}) {
   const { outbox, feedback } = useStores();
   const { getRecords, buildQuote } = useCheckOutQuote();
   const isSiteLoaded = useIsSiteLoaded();
+  const { getDueMinor, describeBalance, collectFee } = useFeeCollector();
 
   function describeMissingFee(visit) {
     return visit.vehicle && !isSiteLoaded ? FEES_NOT_LOADED_MESSAGE : 'There is no parking fee.';
   }
 
+  /** Resolves with a quote that has nothing due, or null on cancel. The fee can rise meanwhile. */
+  async function collectDueFee(getVisit, dialogOptions) {
+    const quote = buildQuote(getVisit());
+    if (getDueMinor(quote) === 0) return quote;
+    const isCollected = await collectFee(quote, getVisit, dialogOptions);
+    return isCollected ? collectDueFee(getVisit, dialogOptions) : null;
+  }
+
   /** Resolves with the confirmed quote, or null on cancel. Repeats if `amount` changed meanwhile. */
   async function confirmQuote(getVisit) {
-    const { visit, parkingRule, amount, breakdown } = buildQuote(getVisit());
+    const shownQuote = buildQuote(getVisit());
+    const { visit, parkingRule, amount } = shownQuote;
+    const title = `Check out ${visit.visitor.fullName}?`;
+    if (getDueMinor(shownQuote) > 0) return collectDueFee(getVisit, { title, hasInputDelay });
+
     const isConfirmed = await feedback.requestConfirmation({
-      title: `Check out ${visit.visitor.fullName}?`,
+      title,
       highlight: parkingRule && `Parking fee: ${amount}`,
-      message: parkingRule ? breakdown : describeMissingFee(visit),
+      message: parkingRule ? describeBalance(shownQuote) : describeMissingFee(visit),
       confirmLabel: 'Check out',
     });
     if (!isConfirmed) return null;

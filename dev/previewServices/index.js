@@ -7,6 +7,7 @@ import { documentPicker } from './documentPicker.js';
 import { downloads } from './downloads.js';
 import { haptics } from './haptics.js';
 import { location } from './location.js';
+import { mail } from './mail.js';
 import { notifications } from './notifications.js';
 import { permissions } from './permissions.js';
 import { photos } from './photos.js';
@@ -42,6 +43,7 @@ export function createPreviewServices() {
     hashSha256,
     keepAwake,
     location,
+    mail,
     notifications,
     permissions,
     photos,

@@ -1,5 +1,7 @@
 import { seedAlerts } from './alerts.js';
 import { seedDailyReports } from './dailyReports.js';
+import { seedFeeCollections } from './feeCollections.js';
+import { seedHosts } from './hosts.js';
 import { seedIncidents } from './incidents.js';
 import { seedPatrols } from './patrols.js';
 import { seedRecurringPasses } from './recurringPasses.js';
@@ -12,8 +14,10 @@ import { seedWatchlist } from './watchlist.js';
 /** Adds a day of records through the API. `staffedSite` is `{site, guard, supervisor, admin}`. */
 export async function seedSampleData(staffedSite) {
   await seedStaffDetails(staffedSite);
+  await seedHosts(staffedSite);
   await seedVisits(staffedSite);
   await seedRecurringPasses(staffedSite);
+  await seedFeeCollections(staffedSite);
   await seedPatrols(staffedSite);
   await seedTimeEntries(staffedSite);
   await seedIncidents(staffedSite);

@@ -1,4 +1,9 @@
 import BookingImportScreen from '../../components/bookingImport/BookingImportScreen';
+import CollectedFeeTotalsScreen from '../../components/feeCollections/CollectedFeeTotalsScreen';
+import FeeCollectionDetailScreen from '../../components/feeCollections/FeeCollectionDetailScreen';
+import FeeCollectionsScreen from '../../components/feeCollections/FeeCollectionsScreen';
+import HostFormScreen from '../../components/hosts/HostFormScreen';
+import HostsScreen from '../../components/hosts/HostsScreen';
 import ParkingRuleScreen from '../../components/parking/ParkingRuleScreen';
 import ParkingRulesScreen from '../../components/parking/ParkingRulesScreen';
 import PassScannerScreen from '../../components/passes/PassScannerScreen';
@@ -48,6 +53,12 @@ export const visitorScreens = [
   { name: 'MergeVisitors', component: MergeVisitorsScreen, role: 'supervisor' },
   { name: 'ParkingRules', component: ParkingRulesScreen, role: 'supervisor' },
   { name: 'ParkingRule', component: ParkingRuleScreen, role: 'supervisor' },
+  { name: 'CollectedFeeTotals', component: CollectedFeeTotalsScreen, role: 'supervisor' },
+  { name: 'FeeCollections', component: FeeCollectionsScreen, role: 'supervisor' },
+  { name: 'FeeCollectionDetail', component: FeeCollectionDetailScreen },
+
+  { name: 'Hosts', component: HostsScreen, role: 'supervisor' },
+  { name: 'HostForm', component: HostFormScreen, role: 'supervisor' },
 
   { name: 'PassScanner', component: PassScannerScreen },
   { name: 'RecurringPasses', component: RecurringPassesScreen },

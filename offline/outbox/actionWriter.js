@@ -5,6 +5,8 @@ import { isUrgentAction } from '../actionSelectors';
 import { getActionType } from '../actionTypes';
 import { addEarlierBodies } from '../correctedCreates';
 
+const RECORD_ID_FIELDS = ['recordId', 'parentRecordId'];
+
 function throwStorageError(cause) {
   throw new UserFacingError(
     'Not saved: this device could not store it. Free some space and try again.',
@@ -38,14 +40,13 @@ export function createActionWriter({ queue, session, clock, createId }) {
     return { action, uploads };
   }
 
-  /** Assigns `recordId` to the actions that follow `action` on `action.recordId`. */
+  /** Replaces `action.recordId` with `recordId` in the actions that follow `action`. */
   async function retargetLaterActions(action, recordId) {
     const { actions } = queue.getState();
-    const laterActions = actions.filter(
-      (other) => other.recordId === action.recordId && other.sequence > action.sequence
-    );
-    for (const laterAction of laterActions) {
-      await queue.updateAction(laterAction.id, resetAttemptState({ recordId }));
+    for (const laterAction of actions.filter((other) => other.sequence > action.sequence)) {
+      const idField = RECORD_ID_FIELDS.find((field) => laterAction[field] === action.recordId);
+      if (idField)
+        await queue.updateAction(laterAction.id, resetAttemptState({ [idField]: recordId }));
     }
   }
 

@@ -10,6 +10,7 @@ import { isUrgentAction } from '../actionSelectors';
  * @typedef {object} ActionInput
  * @property {string} type A key of the table in actionTypes.js.
  * @property {string} recordId
+ * @property {string} [parentRecordId] The record that it belongs to, whose ID can still change.
  * @property {object} payload
  * @property {string[]} [photoPaths] Results of `photoStore.stagePhoto`.
  * @property {{id: string, displayName: string}} [author] The default is the active user.

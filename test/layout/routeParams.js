@@ -20,6 +20,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
   const lateClockOut = await findRecord('/time-entries', {}, ({ leftAt }) => leftAt);
   const checkpoint = await findRecord('/checkpoints');
   const device = await findRecord('/devices', {}, ({ rejectedCount }) => rejectedCount > 0);
+  const feeCollection = await findRecord('/fee-collections');
   const visitor = await findRecord('/visitors');
   const pass = await findRecord('/recurring-passes', {}, ({ groupName }) => groupName);
   const account = await findRecord('/users', {}, ({ id }) => id === user.id);
@@ -50,6 +51,9 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     EditVideo: { video },
     EditVisit: { visit },
     GroupChecklist: { groupName: pass.groupName },
+    FeeCollectionDetail: { feeCollectionId: feeCollection.id },
+    FeeCollections: { ...feeCollection, range: { label: 'All dates' } },
+    HostForm: { host: await findRecord('/hosts') },
     IncidentDetail: { incidentId: incident.id },
     MissedPatrolReason: { scheduledPatrol, missedPatrolReason: scheduledPatrol.reasons[0] },
     OverrideReason: { actionId: rejectedAction.id },

@@ -19,12 +19,13 @@ async function pressFirst(label) {
 /** @type {Record<string, ScreenState>} By the name of the component that renders the modal. */
 export const MODAL_STATES = {
   ChoiceField: { screenName: 'AuditLog', enterState: () => pressFirst(/^Record type: /) },
-  ConfirmDialog: { screenName: 'VisitDetail', enterState: () => pressFirst('Check out') },
+  ConfirmDialog: { screenName: 'ReviewList', enterState: () => pressFirst(/^Mark reviewed: /) },
   DateRangeSheet: { screenName: 'Reports', enterState: () => pressFirst(/^Dates: /) },
   ExtendPassSheet: {
     screenName: 'RecurringPassDetail',
     enterState: () => pressFirst('Extend pass'),
   },
+  FeeCollectionDialog: { screenName: 'VisitDetail', enterState: () => pressFirst('Check out') },
   FormDateField: { screenName: 'CorrectTimeEntry', enterState: () => pressFirst(/^Date: /) },
   FormPickerField: {
     screenName: 'NewIncident',

@@ -106,6 +106,22 @@ describe('the checklist', () => {
 
     await expectValuesByName('/visits', 'parkingFeeMinor', { 'Ana Costa': 6000, 'Chen Wei': 0 });
   });
+
+  test("records a member's payment where guards collect fees", async () => {
+    await supervisor.patch(`/sites/${site.id}`, { guardsCollectFees: true });
+    await supervisor.post('/parking-rules', buildCarParkingRule(site));
+    await createOnSiteMember('Ana Costa', { vehicle: SAMPLE_CAR });
+    await createOnSiteMember('Chen Wei');
+    await openChecklist();
+    await pressButton('Tick all 2');
+    await pressButton('Check out 2 people');
+    await pressDialogButton('Check out 2 people?', 'Check out');
+
+    await pressDialogButton('Check out Ana Costa?', 'Cash');
+
+    await expectValuesByName('/visits', 'parkingFeeMinor', { 'Ana Costa': 6000, 'Chen Wei': 0 });
+    expect(await listSiteItems(guard, '/fee-collections')).toMatchObject([{ amountMinor: 6000 }]);
+  });
 });
 
 describe("a group's commands", () => {

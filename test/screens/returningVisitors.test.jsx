@@ -175,7 +175,7 @@ describe('Walk-in', () => {
   });
 
   test('the chips fill the frequent values offline', async () => {
-    await screen.findByLabelText('Frequent hosts');
+    await screen.findByLabelText('Suggested hosts');
     server.switches.isOffline = true;
 
     for (const label of ['Lena Fischer', 'Inspection', 'Level 4']) await pressLabel(label);

@@ -125,7 +125,8 @@ describe('Visit detail', () => {
     await screen.findByText('Visit saved');
     expect(server.listCommittedWrites()[0].body).toEqual({
       hostName: 'Omar Haddad',
-      expectedValues: { hostName: 'Priya Nair' },
+      hostId: null,
+      expectedValues: { hostName: 'Priya Nair', hostId: null },
     });
   });
 

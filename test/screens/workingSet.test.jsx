@@ -256,7 +256,7 @@ test('the host chips are ordered by frequency, over current and earlier visits',
 
   await pressButton('Walk-in');
 
-  expect(await screen.findByLabelText('Frequent hosts')).toHaveTextContent(
+  expect(await screen.findByLabelText('Suggested hosts')).toHaveTextContent(
     'Omar HaddadLena Fischer'
   );
 });

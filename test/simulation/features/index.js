@@ -1,6 +1,7 @@
 import { alertFeature } from './alerts';
 import { deviceFeature } from './devices';
 import { duplicateVisitorFeature } from './duplicateVisitors';
+import { feeCollectionFeature } from './feeCollections';
 import { handoverFeature } from './handovers';
 import { incidentFeature } from './incidents';
 import { parkingRuleFeature } from './parkingRules';
@@ -41,6 +42,7 @@ export const FEATURES = [
   recurringPassFeature,
   incidentFeature,
   parkingRuleFeature,
+  feeCollectionFeature,
   handoverFeature,
   alertFeature,
   rollCallFeature,
