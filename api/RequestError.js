@@ -7,12 +7,14 @@ export class RequestError extends UserFacingError {
     code = 'no_response',
     field,
     conflict,
+    mapping,
     message = 'No answer from the server',
   } = {}) {
     super(message, { field });
     this.status = status;
     this.code = code;
     this.conflict = conflict;
+    this.mapping = mapping;
   }
 
   get isServerUnavailable() {

@@ -1,10 +1,11 @@
 import { expect, test } from './support/fixtures.js';
 import { listVisits, searchVisits } from './support/visitSteps.js';
 
+const NEXT_YEAR = new Date().getFullYear() + 1;
 const HEADER = 'Name;Host;Purpose;Destination;Date;Time';
-const NOEMI_ROW = 'Noemí Díaz;Priya Nair;Audit;Level 4;2040-03-04;09:30';
+const NOEMI_ROW = `Noemí Díaz;Priya Nair;Audit;Level 4;${NEXT_YEAR}-03-04;09:30`;
 
-function chooseFile(app, content, buttonName = 'Choose a CSV file') {
+function chooseFile(app, content, buttonName = 'Choose a file') {
   const file = { name: 'visitors.csv', mimeType: 'text/csv', buffer: Buffer.from(content) };
   return app.chooseFiles(buttonName, [file]);
 }
@@ -31,13 +32,13 @@ test('a filled template becomes a booking that Search finds', async ({ app }) =>
   await expect(app.getCard('Noemí Díaz')).toContainText('Expected');
 });
 
-test('the preview shows the line and cause of an invalid row, and saves nothing', async ({
+test('the preview shows the number and cause of an invalid row, and saves nothing', async ({
   app,
   guard,
 }) => {
   await chooseFile(app, `March visitors\n\n${HEADER}\n${NOEMI_ROW}\nJonas Berg;;Audit;Lobby`);
 
-  await expect(app.getText('Line 5')).toBeVisible();
+  await expect(app.getText('Row 5')).toBeVisible();
   await expect(app.getText('Enter the host')).toBeVisible();
   expect(await listVisits(guard)).toEqual([]);
 });
@@ -49,12 +50,17 @@ test('an ambiguous date is read in the order that the guard chooses', async ({
   admin,
 }) => {
   await admin.patch(`/sites/${site.id}`, { timezone: 'Asia/Kuala_Lumpur' });
-  await chooseFile(app, `${HEADER}\n${NOEMI_ROW.replace('2040-03-04', '04/03/2040')}`);
+  await chooseFile(
+    app,
+    `${HEADER}\n${NOEMI_ROW.replace(`${NEXT_YEAR}-03-04`, `04/03/${NEXT_YEAR}`)}`
+  );
 
   await app.getControl('radio', 'Month first').click();
   await confirmOneBooking(app);
 
-  expect(await listVisits(guard)).toMatchObject([{ scheduledAt: '2040-04-03T01:30:00.000Z' }]);
+  expect(await listVisits(guard)).toMatchObject([
+    { scheduledAt: `${NEXT_YEAR}-04-03T01:30:00.000Z` },
+  ]);
 });
 
 test('a file that is chosen again has only duplicates', async ({ app }) => {

@@ -11,6 +11,7 @@ import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import SearchField from '../common/SearchField';
 import Toolbar from '../common/Toolbar';
+import ImportButton from '../imports/ImportButton';
 
 const NO_HOSTS_STATE = {
   title: 'No hosts yet',
@@ -25,7 +26,7 @@ export default function HostsScreen({ navigation }) {
   const hasHosts = result.items.length > 0;
 
   return (
-    <Screen title="Hosts">
+    <Screen title="Hosts" headerActions={<ImportButton kindName="hosts" />}>
       {hasHosts && (
         <Toolbar>
           <SearchField label="Name or destination" value={searchText} onChange={setSearchText} />

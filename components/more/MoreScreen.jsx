@@ -50,7 +50,7 @@ const SECTIONS = [
       },
       { screen: 'RollCalls', title: 'Roll calls', icon: 'megaphone-outline', tone: 'red' },
       {
-        screen: 'BookingImport',
+        screen: 'Import',
         title: 'Import bookings',
         icon: 'document-attach-outline',
         tone: 'green',

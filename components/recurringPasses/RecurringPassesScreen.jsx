@@ -10,6 +10,7 @@ import IconButton from '../common/IconButton';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
+import ImportButton from '../imports/ImportButton';
 
 const EMPTY_STATE = {
   title: 'No multi-day passes',
@@ -42,11 +43,14 @@ export default function RecurringPassesScreen({ navigation }) {
     <Screen
       title="Multi-day passes"
       headerActions={
-        <IconButton
-          icon="search-outline"
-          label="Search"
-          onPress={() => navigation.navigate('Search')}
-        />
+        <>
+          <ImportButton kindName="passes" />
+          <IconButton
+            icon="search-outline"
+            label="Search"
+            onPress={() => navigation.navigate('Search')}
+          />
+        </>
       }>
       <RecordList
         result={{ ...result, items }}

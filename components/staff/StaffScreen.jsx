@@ -12,6 +12,7 @@ import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import SearchField from '../common/SearchField';
 import Toolbar from '../common/Toolbar';
+import ImportButton from '../imports/ImportButton';
 import { useAdministeredSites } from '../sites/useAdministeredSites';
 
 export default function StaffScreen({ navigation }) {
@@ -31,7 +32,7 @@ export default function StaffScreen({ navigation }) {
   );
 
   return (
-    <Screen title="Staff">
+    <Screen title="Staff" headerActions={<ImportButton kindName="staff" />}>
       <Toolbar>
         <SearchField
           label="Name, email, number or site"

@@ -12,6 +12,7 @@ import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
 import SegmentedControl from '../common/SegmentedControl';
 import Toolbar from '../common/Toolbar';
+import ImportButton from '../imports/ImportButton';
 
 const NO_SHOWS_EMPTY_STATE = {
   title: 'No missed bookings',
@@ -36,11 +37,7 @@ export default function BookingsScreen({ navigation }) {
       title="Check in"
       headerActions={
         <>
-          <IconButton
-            icon="document-attach-outline"
-            label="Import bookings"
-            onPress={() => navigation.navigate('BookingImport')}
-          />
+          <ImportButton kindName="bookings" />
           <IconButton
             icon="search-outline"
             label="Search"

@@ -1,9 +1,10 @@
-import BookingImportScreen from '../../components/bookingImport/BookingImportScreen';
 import CollectedFeeTotalsScreen from '../../components/feeCollections/CollectedFeeTotalsScreen';
 import FeeCollectionDetailScreen from '../../components/feeCollections/FeeCollectionDetailScreen';
 import FeeCollectionsScreen from '../../components/feeCollections/FeeCollectionsScreen';
 import HostFormScreen from '../../components/hosts/HostFormScreen';
 import HostsScreen from '../../components/hosts/HostsScreen';
+import BookingImportsScreen from '../../components/imports/BookingImportsScreen';
+import ImportScreen from '../../components/imports/ImportScreen';
 import ParkingRuleScreen from '../../components/parking/ParkingRuleScreen';
 import ParkingRulesScreen from '../../components/parking/ParkingRulesScreen';
 import PassScannerScreen from '../../components/passes/PassScannerScreen';
@@ -69,7 +70,8 @@ export const visitorScreens = [
   { name: 'EditPassGroup', component: EditPassGroupScreen },
   { name: 'GroupChecklist', component: GroupChecklistScreen },
 
-  { name: 'BookingImport', component: BookingImportScreen },
+  { name: 'Import', component: ImportScreen },
+  { name: 'BookingImports', component: BookingImportsScreen },
 
   { name: 'Watchlist', component: WatchlistScreen, role: 'supervisor' },
   { name: 'WatchlistEntry', component: WatchlistEntryScreen, role: 'supervisor' },

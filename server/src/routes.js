@@ -2,7 +2,6 @@ import { accessControlRoutes } from './accessControl/routes.js';
 import { alertRoutes } from './alerts/routes.js';
 import { auditLogRoutes } from './auditLog/routes.js';
 import { authRoutes } from './auth/routes.js';
-import { bookingImportRoute } from './bookingImport/routes.js';
 import { checkpointRoutes } from './checkpoints/routes.js';
 import { dailyReportRoutes } from './dailyReports/routes.js';
 import { denialRoute } from './denials/routes.js';
@@ -12,6 +11,7 @@ import { evacuationRoutes } from './evacuations/routes.js';
 import { feeCollectionRoutes } from './feeCollections/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { hostRoutes } from './hosts/routes.js';
+import { importRoutes } from './imports/routes.js';
 import { incidentRoutes } from './incidents/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { parkingRuleRoutes } from './parkingRules/routes.js';
@@ -72,7 +72,7 @@ export const routes = [
   ...alertRoutes,
   ...watchlistRoutes,
   denialRoute,
-  bookingImportRoute,
+  ...importRoutes,
   ...visitSuggestionRoutes,
   ...rollCallRoutes,
   ...evacuationRoutes,

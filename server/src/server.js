@@ -3,9 +3,9 @@ import { promisify } from 'node:util';
 
 import { createApp } from './app.js';
 import { createSignInThrottle } from './auth/throttle.js';
-import { createImportThread } from './bookingImport/importThread.js';
 import { startChangeListener } from './changeLog/listener.js';
 import { createPool } from './db/pool.js';
+import { createImportThread } from './imports/importThread.js';
 import { startJobWorker } from './jobs/worker.js';
 import { jobTypes } from './jobTypes.js';
 import { createExportPool } from './reports/exportPool.js';

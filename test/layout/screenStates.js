@@ -16,10 +16,22 @@ async function pressFirst(label) {
   fireEvent.press(element);
 }
 
+async function openColumnForm() {
+  await pressFirst('Choose a file');
+  await pressFirst('Choose columns');
+}
+
 /** @type {Record<string, ScreenState>} By the name of the component that renders the modal. */
 export const MODAL_STATES = {
   ChoiceField: { screenName: 'AuditLog', enterState: () => pressFirst(/^Record type: /) },
   ConfirmDialog: { screenName: 'ReviewList', enterState: () => pressFirst(/^Mark reviewed: /) },
+  ColumnField: {
+    screenName: 'Import',
+    async enterState() {
+      await openColumnForm();
+      await pressFirst(/^Host: Host/);
+    },
+  },
   DateRangeSheet: { screenName: 'Reports', enterState: () => pressFirst(/^Dates: /) },
   ExtendPassSheet: {
     screenName: 'RecurringPassDetail',
@@ -44,7 +56,6 @@ export const MODAL_STATES = {
 
 /** @type {Record<string, ScreenState>} Content that a screen renders only after input. */
 export const CONTENT_STATES = {
-  ImportResult: { screenName: 'BookingImport', enterState: () => pressFirst(/^Choose a/) },
   PossibleMatch: {
     screenName: 'WalkIn',
     async enterState() {
@@ -56,6 +67,8 @@ export const CONTENT_STATES = {
     screenName: 'TimeEntryDetail',
     enterState: () => screen.findByLabelText('Confirm the whole shift'),
   },
+  ColumnForm: { screenName: 'Import', enterState: openColumnForm },
+  ImportResult: { screenName: 'Import', enterState: () => pressFirst(/^Choose a/) },
   RollCallChecklist: {
     screenName: 'RollCall',
     async enterState() {

@@ -89,3 +89,9 @@ export function recordCreationAudits(db, actor, recordType, records) {
   const buildRow = (newValues) => buildAuditRow(actor, { recordType, action: 'create', newValues });
   return insertAuditRows(db, records.map(buildRow));
 }
+
+export function recordDeletionAudits(db, actor, recordType, records, reason) {
+  const buildRow = (oldValues) =>
+    buildAuditRow(actor, { recordType, action: 'delete', oldValues, reason });
+  return insertAuditRows(db, records.map(buildRow));
+}

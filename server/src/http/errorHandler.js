@@ -21,9 +21,9 @@ export function convertToApiError(error) {
 }
 
 export function handleError(error, request, response, _next) {
-  const { status, headers, code, field, message, conflict } = convertToApiError(error);
+  const { status, headers, code, field, message, conflict, mapping } = convertToApiError(error);
   if (status >= 500) request.log.error({ err: error }, 'Request failed');
   // Destroying the socket keeps a partly sent body from looking complete.
   if (response.headersSent) response.destroy();
-  else response.status(status).set(headers).json({ code, field, message, conflict });
+  else response.status(status).set(headers).json({ code, field, message, conflict, mapping });
 }

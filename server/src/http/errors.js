@@ -1,9 +1,9 @@
 import { PHOTO_LIMIT_MESSAGE } from '@gatebook/domain/incidents';
 import {
   MAX_HOST_COUNT,
-  MAX_IMPORT_ROW_COUNT,
   MAX_PDF_ROW_COUNT,
   MAX_PHOTO_PIXELS,
+  MAX_WORKBOOK_UNZIPPED_BYTES,
 } from '@gatebook/domain/limits';
 import { NOT_ON_ROUTE_MESSAGE } from '@gatebook/domain/patrols';
 import { PASS_DATE_ORDER_MESSAGE } from '@gatebook/domain/recurringPasses';
@@ -290,18 +290,26 @@ export const ERROR_CATALOGUE = {
     constraint: 'watchlist_matches_visitor_key',
   },
 
-  // Booking import
+  // Imports
   import_not_utf8: {
     status: 400,
     field: 'file',
-    message: 'This is not a UTF-8 CSV file. In your spreadsheet, choose Save As, then CSV UTF-8.',
+    message:
+      'This is not an .xlsx or UTF-8 CSV file. In your spreadsheet, choose Save As, then CSV UTF-8, or .xlsx with no password.',
   },
   import_unreadable: { status: 400, field: 'file', message: 'This file could not be read' },
-  import_empty: { status: 400, field: 'file', message: 'This file has no bookings' },
-  import_too_many_rows: {
+  import_empty: { status: 400, field: 'file', message: 'This file has no rows' },
+  import_too_many_rows: { status: 413, field: 'file', message: 'This file has too many rows' },
+  import_workbook_too_large: {
     status: 413,
     field: 'file',
-    message: `A file can have at most ${MAX_IMPORT_ROW_COUNT.toLocaleString('en')} bookings. Split it into smaller files.`,
+    message: `A workbook can hold at most ${MAX_WORKBOOK_UNZIPPED_BYTES / 1024 ** 2} MB once unzipped. Copy the list into a new workbook, or save it as CSV UTF-8.`,
+  },
+  import_not_own: { status: 403, message: "Only a supervisor can undo a colleague's import" },
+  imports_busy: {
+    status: 429,
+    message: 'The server is busy with other imports. Try again in a minute.',
+    headers: { 'Retry-After': 60 },
   },
   date_order_required: {
     status: 400,
@@ -329,11 +337,11 @@ export const ERROR_CATALOGUE = {
 export class ApiError extends Error {
   /**
    * @param {keyof ERROR_CATALOGUE} code
-   * @param {{status?, field?, message?, headers?, conflict?}} [overrides]
+   * @param {{status?, field?, message?, headers?, conflict?, mapping?}} [overrides]
    */
   constructor(code, overrides) {
     if (!ERROR_CATALOGUE[code]) throw new Error(`Unknown error code: "${code}"`);
-    const { status, field, message, headers, conflict } = {
+    const { status, field, message, headers, conflict, mapping } = {
       ...ERROR_CATALOGUE[code],
       ...overrides,
     };
@@ -343,5 +351,6 @@ export class ApiError extends Error {
     this.field = field ?? null;
     this.headers = headers ?? {};
     this.conflict = conflict;
+    this.mapping = mapping;
   }
 }

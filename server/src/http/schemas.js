@@ -47,12 +47,27 @@ const conflictSchema = z
   })
   .meta({ id: 'EditConflict' });
 
+/** How an import read its file. An error has it when the user must choose columns. */
+export const importMappingSchema = z
+  .object({
+    sheetName: z.string().nullable(),
+    sheetNames: z.array(z.string()),
+    headers: z.array(z.object({ name: z.string(), samples: z.array(z.string()) })),
+    columns: z
+      .record(z.string(), z.string().nullable())
+      .meta({ description: 'Every field of the import, with the name of its column.' }),
+    missingFields: z.array(z.string()),
+    ambiguousFields: z.array(z.string()).meta({ description: 'Two columns match each of these.' }),
+  })
+  .meta({ id: 'ImportMapping' });
+
 export const errorSchema = z
   .object({
     code: z.string(),
     field: z.string().nullable(),
     message: z.string(),
     conflict: conflictSchema.optional(),
+    mapping: importMappingSchema.optional(),
   })
   .meta({ id: 'ApiError' });
 

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { ApiError } from './errors.js';
 
 const MAX_FIELD_COUNT = 10;
-const MAX_FIELD_BYTES = 1000;
+const MAX_FIELD_BYTES = 20_000;
 
 /**
  * Reads a multipart body into memory. Returns the content of its `file` part, and leaves the text

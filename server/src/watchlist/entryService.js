@@ -1,7 +1,8 @@
 import { hasWatchlistIdentity } from '@gatebook/domain/watchlistFields';
+import { randomUUID } from 'node:crypto';
 
 import { checkEdit } from '../audit/editConflicts.js';
-import { recordAudit } from '../audit/recordAudit.js';
+import { recordAudit, recordCreationAudits } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { lockSite } from '../sites/queries.js';
@@ -19,11 +20,18 @@ export async function getEntry(db, user, id) {
   return requireSiteRecord(user, await queries.findEntry(db, id));
 }
 
-export async function createEntry(db, user, id, fields) {
-  const entry = requireIdentity({ ...fields, id });
-  await queries.insertEntry(db, entry);
-  await recordAudit(db, user, { recordType, action: 'create', newValues: entry });
-  await screenPeopleOnSite(db, user, entry.siteId, [entry]);
+/** Screens the people on site once for all the new entries. */
+export async function createEntries(db, user, siteId, fieldSets) {
+  const entries = fieldSets.map((fields) =>
+    requireIdentity({ id: randomUUID(), ...fields, siteId })
+  );
+  for (const entry of entries) await queries.insertEntry(db, entry);
+  await recordCreationAudits(db, user, recordType, entries);
+  await screenPeopleOnSite(db, user, siteId, entries);
+}
+
+export function createEntry(db, user, id, fields) {
+  return createEntries(db, user, fields.siteId, [{ ...fields, id }]);
 }
 
 export async function updateEntry(db, user, id, edit) {

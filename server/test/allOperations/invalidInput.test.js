@@ -40,7 +40,9 @@ function assertSuccessOrClientError(request, response) {
   const failureMessage = `${fc.stringify(request)}\n${logLines.join('')}`;
   expect(response.status, failureMessage).toBeLessThan(500);
   if (response.ok) return;
-  expect(Object.keys(response.body), failureMessage).toEqual(['code', 'field', 'message']);
+  const { mapping, ...error } = response.body;
+  if (mapping) expect(error.code, failureMessage).toBe('import_unreadable');
+  expect(Object.keys(error), failureMessage).toEqual(['code', 'field', 'message']);
   expect(response.body.message, failureMessage).not.toMatch(ZOD_DEFAULT_MESSAGE_PATTERN);
 }
 

@@ -11,7 +11,14 @@ import {
 } from '../support/validRequests/index.js';
 
 // These ignore Idempotency-Key: an import skips existing rows, and each test event has a new ID.
-const UNKEYED_WRITES = ['importBookings', 'sendAccessControlTestEvent'];
+const UNKEYED_WRITES = [
+  'importBookings',
+  'importHosts',
+  'importRecurringPasses',
+  'importUsers',
+  'importWatchlistEntries',
+  'sendAccessControlTestEvent',
+];
 
 const KEYED_WRITES = REQUEST_NAMES.filter(
   (requestName) =>

@@ -26,6 +26,15 @@ export const PERMISSION_TABLE = {
   updateUser:                     [401, 403, 403, 403, 200, 404],
   deleteUser:                     [401, 403, 403, 403, 204, 404],
 
+  // Import
+  importBookings:                 [401, 200, 200, 200, 200, 403],
+  importHosts:                    [401, 403, 403, 200, 200, 403],
+  importRecurringPasses:          [401, 200, 200, 200, 200, 403],
+  importWatchlistEntries:         [401, 403, 403, 200, 200, 403],
+  importUsers:                    [401, 403, 403, 403, 200, 403],
+  listBookingImports:             [401, 200, 200, 200, 200, 403],
+  undoBookingImport:              [401, 200, 403, 200, 200, 404],
+
   // Device
   listDevices:                    [401, 403, 403, 200, 200, 403],
   'listDevices (no siteId)':      [401, 403, 403, 200, 200, 200],
@@ -73,7 +82,6 @@ export const PERMISSION_TABLE = {
   pullChanges:                    [401, 200, 200, 200, 200, 403],
   createVisit:                    [401, 201, 201, 201, 201, 403],
   'createVisit (booking)':        [401, 201, 201, 201, 201, 403],
-  importBookings:                 [401, 200, 200, 200, 200, 403],
   getVisit:                       [401, 200, 200, 200, 200, 404],
   updateVisit:                    [401, 200, 200, 200, 200, 404],
   'updateVisit (completed)':      [401, 403, 403, 200, 200, 404],

@@ -1,4 +1,5 @@
 import { getSuccessBody } from './fixtures.js';
+import { postImportFile } from './importFixtures.js';
 
 export function buildWalkIn(user, fields) {
   return {
@@ -84,10 +85,7 @@ export function eraseVisitor(admin, visitorId) {
 }
 
 export function postBookingFile(user, csvText, fields) {
-  return user
-    .post('/visits/import')
-    .field({ siteId: user.siteIds[0], ...fields })
-    .attach('file', Buffer.from(csvText), 'bookings.csv');
+  return postImportFile(user, 'bookings', Buffer.from(csvText), fields);
 }
 
 export function mergeVisitors(supervisor, visitorId, duplicateId) {

@@ -17,7 +17,7 @@ function PlayerView({ onStatusChange, style }) {
 }
 
 async function pickBookingFile() {
-  const validRow = `${padText('Jonas Berg')},Priya Nair,Audit,Lobby,2040-03-04,09:30`;
+  const validRow = `${padText('Jonas Berg')},Priya Nair,Audit,Lobby,${new Date().getFullYear()}-03-04,09:30`;
   const lines = ['Name,Host,Purpose,Destination,Date,Time', validRow, 'No host,,,,,'];
   const uploadPart = new Blob([lines.join('\n')]);
   return { name: 'visitors.csv', size: uploadPart.size, uploadPart, releaseFile: jest.fn() };

@@ -4,6 +4,7 @@ import { accountRequests } from './accountRequests.js';
 import { alertRequests } from './alertRequests.js';
 import { feeCollectionRequests } from './feeCollectionRequests.js';
 import { hostRequests } from './hostRequests.js';
+import { importRequests } from './importRequests.js';
 import { incidentRequests } from './incidentRequests.js';
 import { patrolRequests } from './patrolRequests.js';
 import { recurringPassRequests } from './recurringPassRequests.js';
@@ -28,6 +29,7 @@ const REQUEST_BUILDERS = {
   ...feeCollectionRequests,
   ...recurringPassRequests,
   ...watchlistRequests,
+  ...importRequests,
   ...patrolRequests,
   ...timeClockRequests,
   ...incidentRequests,

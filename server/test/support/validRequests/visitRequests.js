@@ -20,10 +20,6 @@ export const VISITOR_FIELDS = {
 
 const VEHICLE = { plate: 'WXY 4821', type: 'van', colour: 'White' };
 
-const IMPORT_FILE =
-  Buffer.from(`Name,Host,Purpose,Destination,Date,Time,Phone,Email,Company,Plate,Vehicle type,Booking code
-Jonas Berg,Priya Nair,Audit,Lobby,2026-03-04,09:30,555 0100,jb@example.com,Jurvik,JB 77,Car,CONF-7`);
-
 function createVisitor({ guard }) {
   return fixtures.createVisitor(guard, VISITOR_FIELDS);
 }
@@ -84,10 +80,6 @@ export const visitRequests = {
     const { visitor, ...fields } = fixtures.buildWalkIn(staff.guard, { status: 'expected' });
     return { body: { ...fields, visitorId, scheduledAt: TIMESTAMP, bookingCode: 'K7M2QD' } };
   },
-  importBookings: ({ site }) => ({
-    body: { siteId: site.id, dateOrder: 'dmy', dryRun: 'false' },
-    file: IMPORT_FILE,
-  }),
   getVisit: defineRecordRequest(createBooking),
   updateVisit: defineRecordRequest(createBooking, {
     body: {

@@ -1,0 +1,60 @@
+import { IMPORT_FIELD_LABELS } from '@gatebook/domain/imports';
+
+import { ApiError } from '../http/errors.js';
+import { parseMeridiem } from './cells/dateSpellings.js';
+import { normalizeHeader } from './headers.js';
+
+function findChosenColumn(columns, field, name) {
+  const column =
+    columns.find((candidate) => candidate.name === name) ??
+    columns.find((candidate) => normalizeHeader(candidate.name) === normalizeHeader(name));
+  if (column) return column;
+  throw new ApiError('invalid_input', {
+    field: 'columns',
+    message: `This file has no column "${name}" for ${IMPORT_FIELD_LABELS[field]}`,
+  });
+}
+
+/** An AM/PM column often has no header, or one that says nothing. */
+function matchSamples({ samples }) {
+  const isMeridiem = samples.length > 0 && samples.every(parseMeridiem);
+  return isMeridiem ? { field: 'meridiem', rank: Number.MAX_SAFE_INTEGER } : undefined;
+}
+
+/** A column with values precedes an empty one, and then the lower rank precedes. */
+function selectBestMatches(matches) {
+  const filledMatches = matches.filter(({ column }) => column.samples.length > 0);
+  if (filledMatches.length === 0) return matches.slice(0, 1);
+  const bestRank = Math.min(...filledMatches.map(({ rank }) => rank));
+  return filledMatches.filter(({ rank }) => rank === bestRank);
+}
+
+/**
+ * Gives each of `fields` the column that the user chose, or else the one that its header matches.
+ * `ambiguities` has each field that two columns match equally well, which gets neither.
+ *
+ * @param {import('./files/table.js').Column[]} columns
+ * @param {Record<string, ?string>} options.chosenNames Null leaves a field without a column.
+ * @returns {{columnsByField: Map, ambiguities: {field: string, names: string[]}[]}}
+ */
+export function resolveColumns(columns, { fields, chosenNames, matchHeader }) {
+  const columnsByField = new Map(
+    Object.entries(chosenNames)
+      .filter(([, name]) => name)
+      .map(([field, name]) => [field, findChosenColumn(columns, field, name)])
+  );
+  const chosenColumns = new Set(columnsByField.values());
+  const matches = columns
+    .filter((column) => !chosenColumns.has(column))
+    .map((column) => ({ column, ...(matchHeader(column.header) ?? matchSamples(column)) }));
+
+  const ambiguities = [];
+  for (const field of fields.filter((name) => !(name in chosenNames))) {
+    const bestMatches = selectBestMatches(matches.filter((match) => match.field === field));
+    if (bestMatches.length === 1) columnsByField.set(field, bestMatches[0].column);
+    if (bestMatches.length > 1) {
+      ambiguities.push({ field, names: bestMatches.map(({ column }) => column.name) });
+    }
+  }
+  return { columnsByField, ambiguities };
+}

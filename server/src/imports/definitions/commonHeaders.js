@@ -1,0 +1,65 @@
+// `normalizeHeader` also accepts "Guest" for "Visitor", "No." for "Number", and any punctuation.
+
+/** Splits a list of headers that commas separate. */
+export function listHeaders(text) {
+  return text.split(/,\s+/);
+}
+
+/** Puts "Visitor name" before "Name", which beside it can be whoever filled in a form. */
+function addHeaderPrefixes(prefixes, headersByField) {
+  const addPrefixes = (headers) =>
+    [...prefixes, ''].flatMap((prefix) => headers.map((header) => `${prefix} ${header}`));
+  return Object.fromEntries(
+    Object.entries(headersByField).map(([field, headers]) => [field, addPrefixes(headers)])
+  );
+}
+
+/** @param {string[]} nouns What the file can call a person, as in "Employee" and "Employee email". */
+export function buildPersonHeaders(nouns) {
+  const headers = addHeaderPrefixes(nouns, {
+    fullName: listHeaders('Full name, Name, Names, Display name, Name and surname'),
+    firstName: listHeaders('First name, Given name, Given names, Forename, First'),
+    middleName: ['Middle name'],
+    lastName: listHeaders('Last name, Surname, Family name, Last'),
+    phone: listHeaders(`Phone, Phone number, Mobile, Mobile number, Mobile phone, Cell, Cell phone,
+      Work phone, Business phone, Office phone, Telephone, Telephone number, Tel, Tel number,
+      Contact number`),
+    email: listHeaders('Email, Email address, Work email, Business email, Mail'),
+  });
+  return { ...headers, fullName: [...headers.fullName, ...nouns] };
+}
+
+export const STATUS_HEADERS = {
+  ...addHeaderPrefixes(listHeaders('Booking, Visit, Invite, Approval, Pass, Account, Employment'), {
+    status: ['Status'],
+  }),
+  isCancelled: listHeaders('Cancelled, Canceled, Is cancelled, Is canceled'),
+  isActive: listHeaders('Active, Is active, Enabled, Account enabled'),
+};
+
+export const PLATE_HEADERS = listHeaders(`Plate, Plate number, Number plate, Licence plate,
+  Licence plate number, Vehicle plate, Car plate, Vehicle registration, Car registration,
+  Vehicle reg, Car reg, Vehicle number`);
+
+export const DESTINATION_HEADERS = listHeaders(`Destination, Meeting room, Room, Room number,
+  Work area, Office, Office location, Unit, Unit number, Location, Floor`);
+
+export const LAST_DATE_HEADERS = listHeaders(`Last day, Last date, End date, Valid until, Valid to,
+  Valid through, Date to, To date, Expiry date, Expiration date, Expiry, Expires, Expires on,
+  Expires at, Until, To, End`);
+
+export const VISIT_HEADERS = {
+  ...buildPersonHeaders(listHeaders('Visitor, Visitors, Required attendees, Contractor, Worker')),
+  ...addHeaderPrefixes(['Visitor'], {
+    company: listHeaders('Company, Company name, Organisation, Organisation name, Employer'),
+  }),
+  hostName: listHeaders(`Host, Host name, Host full name, Meeting organiser, Organiser, Visiting,
+    Person to visit, Person to meet, Person visited, Meeting with, Site contact, Sponsor`),
+  hostEmail: listHeaders('Host email, Host email address, Organiser email'),
+  purpose: listHeaders(`Purpose, Purpose of visit, Visit purpose, Reason, Reason for visit,
+    Visit reason, Subject, Meeting title, Visit type`),
+  destination: DESTINATION_HEADERS,
+  plate: PLATE_HEADERS,
+  vehicleType: listHeaders('Vehicle type, Type of vehicle'),
+  gateNote: listHeaders('Note for the gate, Gate note'),
+};

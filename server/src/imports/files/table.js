@@ -1,0 +1,164 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { ApiError } from '../../http/errors.js';
+import { readCsvSheets } from './csvSheets.js';
+import { isWorkbook, readWorkbookSheets } from './workbookSheets.js';
+
+/**
+ * @typedef {{name: ?string, leadingRows: string[][], readRows: () => string[][]}} Sheet
+ *
+ * @typedef {object} Column
+ * @property {number} index
+ * @property {string} header Empty when the column has none.
+ * @property {string} name The header, made unique with the column's letter where necessary.
+ * @property {string[]} samples
+ */
+
+const HEADER_SEARCH_ROW_COUNT = 50;
+const MAX_COLUMN_COUNT = 200;
+const MAX_NAME_LENGTH = 200;
+const SAMPLE_COUNT = 3;
+const MAX_SAMPLE_LENGTH = 40;
+
+// A question mark counts, since it replaces a letter that the file's encoding did not have.
+const CONTENT_PATTERN = /[\p{L}\p{N}?]/u;
+// An email, a time, a date or a long number, none of which a header row has.
+const DATA_VALUE_PATTERN = /\S@\S|\d[:/.-]\d|\d{5}/;
+const TOTAL_ROW_PATTERN = /^((sub|grand) ?)?totals?( \p{L}+)?:?[\d\s.,]*(\d \p{L}+)?$/iu;
+// Zero-width spaces, and the direction marks of a number copied from a contact list.
+const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+/**
+ * Keeps line breaks, which can separate names. Also unwraps `="0123"` and `'0123`, with which a
+ * spreadsheet keeps a number as text.
+ */
+export function cleanCell(cell) {
+  return cell
+    .replace(INVISIBLE_PATTERN, '')
+    .replace(/\s+/g, (whitespace) => (whitespace.includes('\n') ? '\n' : ' '))
+    .trim()
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/^'(?=[\d=+@-])/, '')
+    .normalize('NFC');
+}
+
+function countFilledCells(cells) {
+  return cells.filter((cell) => CONTENT_PATTERN.test(cell)).length;
+}
+
+/**
+ * The header is the row with the most known headers, or else the first that is wider than a title.
+ * `rowIndex` is -1 when the sheet starts with data.
+ */
+function findHeaderRow(rows, countKnownHeaders) {
+  const width = Math.max(0, ...rows.map(countFilledCells));
+  const matchCounts = rows.map((cells) => countKnownHeaders(cells.slice(0, MAX_COLUMN_COUNT)));
+  const matchCount = Math.max(0, ...matchCounts);
+  // In a wide table, a single match can be a value such as "Visitor", or a title's "Date:".
+  if (matchCount >= (width > 2 ? 2 : 1)) {
+    return { rowIndex: matchCounts.indexOf(matchCount), matchCount };
+  }
+  const rowIndex = rows.findIndex((cells) => countFilledCells(cells) > width / 2);
+  if (matchCounts[rowIndex] > 0) return { rowIndex, matchCount };
+  const isData = rows[rowIndex]?.some((cell) => DATA_VALUE_PATTERN.test(cell));
+  return { rowIndex: isData ? -1 : rowIndex, matchCount: 0 };
+}
+
+function selectSheet(sheets, { sheetName, countKnownHeaders }) {
+  const candidates = sheets
+    .filter((sheet) => !sheetName || sheet.name === sheetName)
+    .map((sheet) => ({ sheet, ...findHeaderRow(sheet.leadingRows, countKnownHeaders) }))
+    .sort((first, second) => second.matchCount - first.matchCount);
+  if (sheetName && candidates.length === 0) {
+    const message = `This file has no sheet "${sheetName}"`;
+    throw new ApiError('invalid_input', { field: 'sheetName', message });
+  }
+  return candidates[0];
+}
+
+function isTotalRow(cells) {
+  const [firstCell, ...otherCells] = cells.filter(Boolean);
+  return TOTAL_ROW_PATTERN.test(firstCell) && !otherCells.some((cell) => /\p{L}/u.test(cell));
+}
+
+/** Returns at most `maxRowCount + 1` rows. `line` is the row number that a spreadsheet shows. */
+function readDataRows(allRows, headerRowIndex, headers, maxRowCount) {
+  const rows = [];
+  for (let index = headerRowIndex + 1; index < allRows.length; index++) {
+    if (countFilledCells(allRows[index]) === 0) continue;
+    const cells = allRows[index].map(cleanCell);
+    if (isDeepStrictEqual(cells, headers) || isTotalRow(cells)) continue;
+    rows.push({ line: index + 1, cells });
+    if (rows.length > maxRowCount) break;
+  }
+  return rows;
+}
+
+/**
+ * Empty surplus cells on every row are trailing delimiters. On only some rows, they show that an
+ * unquoted delimiter has shifted the values.
+ */
+function markSurplusCells(rows, columnCount) {
+  const maxCellCount = Math.max(columnCount, Math.min(...rows.map((row) => row.cells.length)));
+  return rows.map((row) => ({
+    ...row,
+    hasSurplusCells: row.cells.length > maxCellCount || row.cells.slice(columnCount).some(Boolean),
+  }));
+}
+
+function formatColumnLetters(index) {
+  const prefix = index >= 26 ? formatColumnLetters(Math.floor(index / 26) - 1) : '';
+  return prefix + String.fromCharCode('A'.charCodeAt(0) + (index % 26));
+}
+
+function listSamples(rows, index) {
+  const samples = new Set();
+  for (const { cells } of rows) {
+    if (cells[index]) samples.add(cells[index].slice(0, MAX_SAMPLE_LENGTH).replaceAll('\n', ' '));
+    if (samples.size === SAMPLE_COUNT) break;
+  }
+  return [...samples];
+}
+
+/** @returns {Column[]} */
+function listColumns(headerCells, rows) {
+  const headers = headerCells
+    .slice(0, MAX_COLUMN_COUNT)
+    .map((cell) => cell.slice(0, MAX_NAME_LENGTH).replaceAll('\n', ' '));
+  const columns = headers.map((header, index) => {
+    const letters = formatColumnLetters(index);
+    const uniqueHeader = headers.indexOf(header) < index ? `${header} (column ${letters})` : header;
+    const name = header ? uniqueHeader : `Column ${letters}`;
+    return { index, header, name, samples: listSamples(rows, index) };
+  });
+  return columns.filter(({ header, samples }) => header || samples.length > 0);
+}
+
+/**
+ * Reads a CSV file or a workbook into rows of text. Returns null when it has no data row.
+ *
+ * @param {Uint8Array} file
+ * @param {(cells: string[]) => number} options.countKnownHeaders
+ * @param {number} options.maxRowCount
+ * @param {string} [options.sheetName] By default, the first sheet with the most known headers.
+ * @returns {Promise<?{sheetName: ?string, sheetNames: string[], columns: Column[],
+ *   rows: {line: number, cells: string[], hasSurplusCells: boolean}[]}>}
+ */
+export async function readTable(file, options) {
+  const readSheets = isWorkbook(file) ? readWorkbookSheets : readCsvSheets;
+  const sheets = await readSheets(file, HEADER_SEARCH_ROW_COUNT);
+  if (sheets.length === 0) return null;
+
+  const { sheet, rowIndex } = selectSheet(sheets, options);
+  const allRows = sheet.readRows();
+  const width = Math.max(0, ...sheet.leadingRows.map((cells) => cells.length));
+  const headers = allRows[rowIndex]?.map(cleanCell) ?? Array(width).fill('');
+  const rows = readDataRows(allRows, rowIndex, headers, options.maxRowCount);
+  if (rows.length === 0) return null;
+  return {
+    sheetName: sheet.name,
+    sheetNames: sheets.map(({ name }) => name).filter(Boolean),
+    columns: listColumns(headers, rows),
+    rows: markSurplusCells(rows, headers.length),
+  };
+}

@@ -1,0 +1,81 @@
+import { normalizeSearchText } from '@gatebook/domain/search';
+import { hasContact } from '@gatebook/domain/visitFields';
+import { randomUUID } from 'node:crypto';
+
+import { recordCreationAudits } from '../audit/recordAudit.js';
+import { logRecordChanges } from '../changeLog/writeTransaction.js';
+import { isSamePhoneNumber } from '../phoneNumbers.js';
+import { normalizePhone } from './cells/contacts.js';
+import { normalizeName } from './cells/names.js';
+import * as queries from './queries.js';
+
+export function buildVisitorKey({ fullName, phone, email, company }) {
+  return JSON.stringify([
+    normalizeName(fullName),
+    phone && normalizePhone(phone),
+    email?.toLowerCase(),
+    company && normalizeSearchText(company),
+  ]);
+}
+
+export function buildNameAndHostKey({ visitor, hostName }) {
+  return `${normalizeName(visitor.fullName)} ${normalizeName(hostName)}`;
+}
+
+/** Two people can share a name. A detail that both records have, and that differs, shows it. */
+export function isPossiblySameVisitor({ visitor }, { visitor: otherVisitor }) {
+  const isSameText = (first, second) => normalizeSearchText(first) === normalizeSearchText(second);
+  const isCompatible = (first, second, isEqual) => !first || !second || isEqual(first, second);
+  return (
+    isCompatible(visitor.phone, otherVisitor.phone, isSamePhoneNumber) &&
+    isCompatible(visitor.email, otherVisitor.email, isSameText) &&
+    isCompatible(visitor.company, otherVisitor.company, isSameText)
+  );
+}
+
+/** Gives each booking or pass its values, and those of its visitor, before any edit as `original`. */
+export async function addOriginalValues(db, records) {
+  const recordIds = records.flatMap((record) => [record.id, record.visitorId]);
+  const originalValues = await queries.selectOriginalValues(db, recordIds);
+  return records.map((record) => ({
+    ...record,
+    original: {
+      ...(originalValues.get(record.id) ?? record),
+      visitor: originalValues.get(record.visitorId) ?? record.visitor,
+    },
+  }));
+}
+
+/**
+ * Returns the saved visitor for each of `fileVisitors`. A visitor is reused only when they have a
+ * contact and their name, phone, email and company all match.
+ */
+export async function saveVisitors(db, user, siteId, fileVisitors) {
+  const similarVisitors = await queries.lockSimilarVisitors(
+    db,
+    siteId,
+    fileVisitors.filter(hasContact)
+  );
+  const visitorsByKey = new Map(
+    similarVisitors.map((visitor) => [buildVisitorKey(visitor), visitor])
+  );
+  const newVisitors = [];
+  const reusedIds = [];
+
+  const visitors = fileVisitors.map((fields) => {
+    const key = buildVisitorKey(fields);
+    if (hasContact(fields) && visitorsByKey.has(key)) {
+      reusedIds.push(visitorsByKey.get(key).id);
+    } else {
+      visitorsByKey.set(key, { ...fields, id: randomUUID(), siteId });
+      newVisitors.push(visitorsByKey.get(key));
+    }
+    return visitorsByKey.get(key);
+  });
+
+  await queries.updateVisitorsLastUsedAt(db, reusedIds);
+  logRecordChanges(db, siteId, 'visitors', reusedIds);
+  await queries.insertVisitors(db, newVisitors);
+  await recordCreationAudits(db, user, 'visitor', newVisitors);
+  return visitors;
+}

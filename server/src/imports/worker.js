@@ -1,0 +1,42 @@
+import { parentPort, workerData as config } from 'node:worker_threads';
+import pLimit from 'p-limit';
+
+import { createPool } from '../db/pool.js';
+import { ApiError } from '../http/errors.js';
+import { runWrite } from '../http/writePath.js';
+import { createLogger } from '../logger.js';
+import { importRoutes } from './routes.js';
+
+// One import can parse while another waits for the database.
+const MAX_RUNNING_COUNT = 2;
+const MAX_WAITING_COUNT = 30;
+// The other import can block this thread for seconds while a connection is being opened.
+const CONNECTION_TIMEOUT_MS = 30_000;
+
+const limitConcurrency = pLimit(MAX_RUNNING_COUNT);
+const pool = createPool(config.databaseUrl, createLogger(config.logLevel), {
+  max: MAX_RUNNING_COUNT,
+  connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  application_name: 'gatebook_import',
+});
+
+/** A message to another thread would lose an error's class and fields. */
+function serializeError(error) {
+  const { name, message, stack } = error;
+  return { ...error, name, message, stack, isApiError: error instanceof ApiError };
+}
+
+function enqueueImport(context) {
+  if (limitConcurrency.pendingCount >= MAX_WAITING_COUNT) throw new ApiError('imports_busy');
+  const route = importRoutes.find(({ operationId }) => operationId === context.operationId);
+  return limitConcurrency(() => runWrite(route, { ...context, db: pool }));
+}
+
+parentPort.on('message', async ({ context, replyPort }) => {
+  try {
+    replyPort.postMessage({ result: await enqueueImport(context) });
+  } catch (error) {
+    replyPort.postMessage({ error: serializeError(error) });
+  }
+  replyPort.close();
+});
