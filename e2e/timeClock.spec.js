@@ -140,7 +140,11 @@ test.describe('a shift that started at 07:00 and was never ended', () => {
     await expect(app.getButton('Amir Rahman, 1 shift, 8 h 30 min')).toBeVisible();
   });
 
-  test('cannot be closed before its start', async ({ app }) => {
+  test('cannot be closed before its start on a chosen date', async ({ app }) => {
+    const dateLabel = await app.getButton(/^Date: /).getAttribute('aria-label');
+    await app.pressButton(dateLabel);
+    // A calendar day's label has no year.
+    await app.pressButton(dateLabel.match(/\w{3} \d+ \w{3}/)[0]);
     await app.fillFields({ 'Clock-out time': '06:00', Reason: 'Forgot to clock out' });
 
     await app.pressButton('Add clock-out');

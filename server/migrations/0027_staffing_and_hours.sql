@@ -43,6 +43,12 @@ ALTER TABLE time_entries
   ADD COLUMN has_long_gap boolean NOT NULL DEFAULT false,
   -- When the user says that they left, on a clock-out that ends a shift over its maximum.
   ADD COLUMN left_at timestamptz(3),
+  -- delayed_sync alone, within a day, is normal offline work. The result is stored because the
+  -- planner cannot estimate the expression, and would scan the table for the review list.
+  ADD COLUMN has_unreviewed_flag boolean NOT NULL GENERATED ALWAYS AS (
+    NOT CASE WHEN received_at - device_at > interval '24 hours' THEN flags
+      ELSE array_remove(flags, 'delayed_sync') END <@ reviewed_causes
+  ) STORED,
   DROP CONSTRAINT time_entries_flags_check,
   ADD CONSTRAINT time_entries_flags_check CHECK (flags <@ ARRAY[
     'outside_zone', 'low_accuracy', 'mock_location', 'no_position',
@@ -113,15 +119,11 @@ CREATE TRIGGER time_entries_long_gap_trigger
 AFTER INSERT OR DELETE OR UPDATE OF at, max_shift_minutes ON time_entries
 FOR EACH ROW EXECUTE FUNCTION mark_long_gaps();
 
--- delayed_sync alone, within a day, is normal offline work. long_shift ignores reviewed_causes: only
--- a confirmation or a correction removes it.
 DROP INDEX time_entries_review_index;
 CREATE INDEX time_entries_review_index ON time_entries (site_id, at DESC, id DESC)
-WHERE NOT array_remove(flags, 'delayed_sync') <@ reviewed_causes
-  OR (NOT flags <@ reviewed_causes AND received_at - device_at > interval '24 hours')
-  OR has_long_gap
-  OR (is_latest AND kind = 'in');
+WHERE has_unreviewed_flag OR has_long_gap OR (is_latest AND kind = 'in');
 
+-- long_shift ignores reviewed_causes: only a confirmation or a correction removes it.
 CREATE OR REPLACE VIEW unreviewed_time_entries AS
 SELECT id, site_id, at AS occurred_at,
   (SELECT display_name FROM users WHERE id = user_id) AS title, NULL::uuid AS staff_id,
@@ -132,6 +134,6 @@ FROM time_entries,
     SELECT has_long_gap
       OR (is_latest AND kind = 'in' AND count_shift_minutes(at, now()) > max_shift_minutes) AS is_long
   ) AS shift
-WHERE NOT array_remove(flags, 'delayed_sync') <@ reviewed_causes
-  OR (NOT flags <@ reviewed_causes AND received_at - device_at > interval '24 hours')
-  OR is_long;
+WHERE has_unreviewed_flag OR is_long;
+
+ANALYZE time_entries;
