@@ -30,7 +30,7 @@ export default function ExpectedToday() {
   const result = useTodaysBookings();
   const groups = useTodaysGroups();
   const bookings = selectNextBookings(result.items, useNow(REFRESH_INTERVAL_MS));
-  const seeAllLabel = result.itemCount ? `See all ${result.itemCount}` : 'See all';
+  const seeAllLabel = result.itemCount ? `See all ${result.itemCount + groups.length}` : 'See all';
   const emptyState = {
     title: 'Nobody else is expected today',
     hint: 'Bookings for today appear here.',

@@ -1,4 +1,4 @@
-import { buildEdit, getChanges, hasChanges } from '@gatebook/domain/edits';
+import { buildEdit, hasChanges, listChangedPaths, pickFields } from '@gatebook/domain/edits';
 import { hasOrderedDates, PASS_DATE_ORDER_MESSAGE } from '@gatebook/domain/recurringPasses';
 
 import ValidityFields from './ValidityFields';
@@ -13,15 +13,18 @@ import Notice from '../common/Notice';
 import { useValidatedForm } from '../common/useValidatedForm';
 import VisitDetailFields from '../visitForms/VisitDetailFields';
 
+const HOST_PATHS = ['hostName', 'hostId'];
+
 /** Shows the first of `route.params.passes`, and saves each changed field on all of them. */
 export default function EditPassGroupScreen({ navigation, route }) {
   const { passes } = route.params;
   const { feedback } = useStores();
   const submitActions = useActionBatch();
+  const defaultValues = getPassFormValues(passes[0]);
 
   const form = useValidatedForm({
     schema: editPassFormSchema,
-    defaultValues: getPassFormValues({ ...passes[0], vehicle: null }),
+    defaultValues,
     onSubmit: savePasses,
     onSuccess(actionResult, { groupName }) {
       feedback.showSuccessMessage('Group saved', actionResult);
@@ -30,8 +33,10 @@ export default function EditPassGroupScreen({ navigation, route }) {
     },
   });
 
-  function savePasses({ vehicle, ...sharedFields }) {
-    const changes = getChanges(buildEdit(passes[0], sharedFields));
+  function savePasses(fields) {
+    const paths = listChangedPaths(editPassFormSchema.parse(defaultValues), fields);
+    const hasNewHost = paths.some((path) => HOST_PATHS.includes(path));
+    const changes = pickFields(fields, hasNewHost ? [...paths, ...HOST_PATHS] : paths);
     const invalidPass = passes.find((pass) => !hasOrderedDates({ ...pass, ...changes }));
     if (invalidPass) {
       const message = `${invalidPass.visitor.fullName}: ${PASS_DATE_ORDER_MESSAGE}`;

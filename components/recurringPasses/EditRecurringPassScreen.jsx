@@ -16,7 +16,7 @@ import VehicleFields from '../visitForms/VehicleFields';
 import VisitDetailFields from '../visitForms/VisitDetailFields';
 
 const FIELD_VIEWS = {
-  hostName: { label: 'Host' },
+  hostName: { label: 'Host', linkedPaths: ['hostId'] },
   purpose: { label: 'Purpose' },
   destination: { label: 'Destination' },
   vehicle: { label: 'Vehicle', format: formatVehicle },

@@ -9,18 +9,19 @@ import { useGroupCheckOut } from './useGroupCheckOut';
 import { useOnSiteVisitsByVisitorId } from './useRecurringPasses';
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
+import { useInputDelay } from '../../hooks/useInputDelay';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { spacing } from '../../theme';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import CheckboxRow from '../common/CheckboxRow';
-import Notice from '../common/Notice';
 import Panel from '../common/Panel';
 import RecordHeading from '../common/RecordHeading';
 import ScreenFooter from '../common/ScreenFooter';
 import SectionTitle from '../common/SectionTitle';
 import { contentStyles } from '../common/contentStyles';
 import { useRefreshControl } from '../common/useRefreshControl';
+import GateNote from '../visits/GateNote';
 import WatchlistDecisionDialog from '../watchlist/WatchlistDecisionDialog';
 import { useWatchlistScreening } from '../watchlist/useWatchlistScreening';
 
@@ -38,6 +39,8 @@ export default function GroupChecklist({ group }) {
   const { today, formatTimestamp } = useSiteTime();
   const onSiteVisits = useOnSiteVisitsByVisitorId();
   const screening = useWatchlistScreening();
+  // Dialogs follow each other, so a double tap could otherwise decide for the next person.
+  const isDialogDelayed = useInputDelay(screening.decisionRequest);
   const checkInHolders = useGroupCheckIn(screening);
   const checkOutHolders = useGroupCheckOut();
   const [{ sectionKey, passIds }, setSelection] = useState(EMPTY_SELECTION);
@@ -97,7 +100,7 @@ export default function GroupChecklist({ group }) {
   const header = (
     <>
       <RecordHeading title={group.name} subtitle={joinParts(`Host: ${hostName}`, destination)} />
-      {Boolean(gateNote) && <Notice text={gateNote} />}
+      <GateNote visit={{ gateNote }} />
     </>
   );
 
@@ -126,12 +129,8 @@ export default function GroupChecklist({ group }) {
           onPress={submitSelection}
         />
       </ScreenFooter>
-      {screening.decisionRequest && (
-        <WatchlistDecisionDialog
-          key={screening.decisionRequest.arrival.visitor.id}
-          request={screening.decisionRequest}
-          entries={screening.entries}
-        />
+      {screening.decisionRequest && !isDialogDelayed && (
+        <WatchlistDecisionDialog request={screening.decisionRequest} entries={screening.entries} />
       )}
     </>
   );

@@ -9,7 +9,7 @@ import ActionButton from '../common/ActionButton';
 import FormScreen from '../common/FormScreen';
 import { useValidatedForm } from '../common/useValidatedForm';
 import VisitFields from '../visitForms/VisitFields';
-import { isSameName } from '../visitForms/returningVisitor';
+import { addSelectedVisitor } from '../visitForms/returningVisitor';
 import { useNewVisit } from '../visitForms/useNewVisit';
 
 /** `route.params.template` is a pass whose fields prefill the form. */
@@ -21,26 +21,22 @@ export default function NewRecurringPassScreen({ navigation, route }) {
     visitId: passId,
     createVisit: createPass,
   } = useNewVisit(buildCreatePassAction);
+  const template = route.params?.template;
+  const formValues = getNewPassFormValues(correctedPass ?? template, today);
   const hasNextPersonRef = useRef(false);
 
   const form = useValidatedForm({
     schema: createNewPassFormSchema(today),
-    defaultValues: getNewPassFormValues(correctedPass ?? route.params?.template, today),
+    defaultValues: template?.visitor.id
+      ? addSelectedVisitor(formValues, template.visitor)
+      : formValues,
     onSubmit: savePass,
     onSuccess: openNextScreen,
   });
 
-  /** The replacement of a revoked pass belongs to the same visitor, unless the name is changed. */
-  function addTemplateVisitor(values) {
-    const selectedVisitor = route.params?.template?.visitor;
-    if (values.visitor.id || !selectedVisitor?.id || !isSameName(selectedVisitor, values.visitor))
-      return values;
-    return { ...values, selectedVisitor, visitor: { ...values.visitor, id: selectedVisitor.id } };
-  }
-
   async function savePass(values) {
     const hasNextPerson = hasNextPersonRef.current;
-    const actionResult = await createPass(addTemplateVisitor(values));
+    const actionResult = await createPass(values);
     feedback.showSuccessMessage(`Pass saved for ${values.visitor.fullName}`, actionResult);
     return { hasNextPerson };
   }

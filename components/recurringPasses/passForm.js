@@ -16,6 +16,7 @@ const passShape = { ...createRecurringPassShape(z), ...visitFormSchema.shape };
 
 const passFormSchema = z.object({
   ...passShape,
+  hostId: z.string().nullish(),
   weekdays: passShape.weekdays.transform((weekdays) =>
     weekdays.length === ALL_WEEKDAYS.length ? null : weekdays
   ),

@@ -1,5 +1,7 @@
+import { findPassProblem } from '@gatebook/domain/recurringPasses';
 import { getVisitTimestamp } from '@gatebook/domain/visits';
 
+import PassSuggestion from './PassSuggestion';
 import SuggestionCard from './SuggestionCard';
 import { useVisitorSuggestions } from './useVisitorSuggestions';
 import { useSiteTime } from '../../hooks/useSiteTime';
@@ -13,20 +15,29 @@ const ON_SITE_BADGE = { label: 'Already on site', tone: 'amber' };
 const DENIED_BADGE = { label: 'Turned away', tone: 'red' };
 
 /**
- * Today's bookings first, then the people on site, then earlier visitors.
+ * Today's bookings first, then multi-day passes, then the people on site, then earlier visitors.
  *
  * @param {{text: string, isPlate: boolean}} props.search
  * @param {(visitor: object) => void} props.onSelect
  * @param {(visit: object) => void} [props.onOpenVisit] Without it, only visitors are suggested.
  */
 export default function VisitorSuggestions({ search, onSelect, onOpenVisit }) {
-  const { bookings, onSiteVisits, visitors } = useVisitorSuggestions(search);
-  const { getDate, formatDate, formatTimestamp } = useSiteTime();
-  const openVisits = onOpenVisit ? [...bookings, ...onSiteVisits] : [];
+  const { bookings, passes, onSiteVisits, visitors } = useVisitorSuggestions(search);
+  const { today, getDate, formatDate, formatTimestamp } = useSiteTime();
+  const offSitePasses = passes.filter((pass) =>
+    onSiteVisits.every((visit) => visit.visitorId !== pass.visitorId)
+  );
+  const openRecords = onOpenVisit ? [...bookings, ...offSitePasses, ...onSiteVisits] : [];
+  const invalidPasses = passes.filter((pass) => findPassProblem(pass, today));
 
-  /** A booked visitor who has been here before can also come for another reason. */
+  /** An expected visitor who has been here before can also come for another reason. */
   function isSelectable({ id, lastVisit }) {
-    return !openVisits.some((visit) => visit.visitorId === id && (visit.checkInAt || !lastVisit));
+    return !openRecords.some(
+      (record) =>
+        record.visitorId === id &&
+        !invalidPasses.includes(record) &&
+        (record.checkInAt || !lastVisit)
+    );
   }
 
   function describeVisit(timeText, { hostName, vehicle }) {
@@ -58,6 +69,11 @@ export default function VisitorSuggestions({ search, onSelect, onOpenVisit }) {
     );
   }
 
+  function renderOpenRecord(record) {
+    if (!passes.includes(record)) return renderVisit(record);
+    return <PassSuggestion key={record.id} pass={record} onOpenVisit={onOpenVisit} />;
+  }
+
   function renderVisitor(visitor) {
     return (
       <SuggestionCard
@@ -71,11 +87,11 @@ export default function VisitorSuggestions({ search, onSelect, onOpenVisit }) {
     );
   }
 
-  const visitorCount = Math.max(MAX_SUGGESTION_COUNT - openVisits.length, MIN_VISITOR_COUNT);
+  const visitorCount = Math.max(MAX_SUGGESTION_COUNT - openRecords.length, MIN_VISITOR_COUNT);
   const shownVisitors = visitors.filter(isSelectable).slice(0, visitorCount);
   return (
     <>
-      {openVisits.slice(0, MAX_SUGGESTION_COUNT - shownVisitors.length).map(renderVisit)}
+      {openRecords.slice(0, MAX_SUGGESTION_COUNT - shownVisitors.length).map(renderOpenRecord)}
       {shownVisitors.map(renderVisitor)}
     </>
   );

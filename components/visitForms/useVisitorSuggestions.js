@@ -10,10 +10,12 @@ import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { listUnsentDenials } from '../../offline/watchlistActions';
 import { removeDuplicates } from '../../utils/duplicates';
+import { useMatchingPasses } from '../recurringPasses/useMatchingPasses';
 
 /**
- * Returns the matches of a name, phone number or plate: today's `bookings`, the `onSiteVisits`, and
- * the `visitors`. A visitor has `lastVisit` if they have one, and `deniedAt` for an unsent denial.
+ * Returns the matches of a name, phone number or plate: today's `bookings`, the multi-day `passes`,
+ * the `onSiteVisits`, and the `visitors`.
+ * A visitor has `lastVisit` if they have one, and `deniedAt` for an unsent denial.
  */
 export function useVisitorSuggestions({ text, isPlate }) {
   const { queue } = useStores();
@@ -26,6 +28,7 @@ export function useVisitorSuggestions({ text, isPlate }) {
   // Loads the server's matches into the cache. Only a search of visits finds a plate.
   useSearchQuery(isPlate ? visitQuery : visitorQuery);
   const visits = useCachedRecords(visitQuery);
+  const passes = useMatchingPasses(visitQuery.matchesRecord);
   const profiles = useCachedRecords(visitorQuery);
   const actions = useStore(queue, (state) => state.actions);
 
@@ -42,6 +45,7 @@ export function useVisitorSuggestions({ text, isPlate }) {
 
   return {
     bookings: visits.filter(bookingQuery.matchesRecord).sort(bookingQuery.compareRecords),
+    passes,
     onSiteVisits: visits.filter((visit) => visit.status === 'on_site'),
     visitors: removeDuplicates(
       [...arrivedVisitors, ...deniedVisitors, ...profiles],

@@ -13,6 +13,8 @@ import ScreenFooter from '../common/ScreenFooter';
 import SegmentedControl from '../common/SegmentedControl';
 import Toolbar from '../common/Toolbar';
 import ImportButton from '../imports/ImportButton';
+import TodaysGroups from '../recurringPasses/TodaysGroups';
+import { useTodaysGroups } from '../recurringPasses/useRecurringPasses';
 
 const NO_SHOWS_EMPTY_STATE = {
   title: 'No missed bookings',
@@ -23,6 +25,11 @@ export default function BookingsScreen({ navigation }) {
   const [scope, setScope] = useState('today');
   const { today } = useSiteTime();
   const todaysBookings = useTodaysBookings();
+  const groups = useTodaysGroups();
+  const groupProps = groups.length > 0 && {
+    header: <TodaysGroups groups={groups} />,
+    emptyState: null,
+  };
   const listProps = {
     onSelectVisit: (visit) => navigation.navigate('CheckIn', { visit }),
     emptyState: {
@@ -48,7 +55,7 @@ export default function BookingsScreen({ navigation }) {
       <Toolbar>
         <SegmentedControl
           options={{
-            today: `Today (${todaysBookings.items.length})`,
+            today: `Today (${todaysBookings.items.length + groups.length})`,
             all: 'All dates',
             noShows: 'No-shows',
           }}
@@ -56,7 +63,7 @@ export default function BookingsScreen({ navigation }) {
           onChange={setScope}
         />
       </Toolbar>
-      {scope === 'today' && <VisitList result={todaysBookings} {...listProps} />}
+      {scope === 'today' && <VisitList result={todaysBookings} {...listProps} {...groupProps} />}
       {scope === 'all' && <BookingList filter={{ from: today }} {...listProps} />}
       {scope === 'noShows' && (
         <BookingList

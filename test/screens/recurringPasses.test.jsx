@@ -124,6 +124,35 @@ test('a holder who is found by name is checked in on the pass', async () => {
   );
 });
 
+describe('Walk-in', () => {
+  async function typeName() {
+    await renderSignedIn(server, guard);
+    await pressButton('Walk-in');
+    await fillFields({ Name: 'costa' });
+  }
+
+  test('checks a holder in on their pass', async () => {
+    const pass = await createPass();
+    await typeName();
+    await pressLabel(/^Ana Costa .*Multi-day pass.*Check in$/);
+    await screen.findByLabelText('Pass details');
+
+    await pressButton('Check in');
+
+    await waitFor(async () =>
+      expect(await listServerVisits(guard)).toMatchObject([{ recurringPassId: pass.id }])
+    );
+  });
+
+  test("shows that a holder's pass was revoked", async () => {
+    await createRevokedPass();
+
+    await typeName();
+
+    expect(await screen.findByLabelText(/^Ana Costa .*Revoked · Open$/)).toBeOnTheScreen();
+  });
+});
+
 test('More has no passes for a guard of a site without any', async () => {
   await renderSignedIn(server, guard);
 
@@ -171,6 +200,19 @@ test('an edit that selects every weekday clears weekdays', async () => {
   await pressButton('Save pass');
 
   await expectPasses([{ weekdays: null }]);
+});
+
+test('an edit saves the ID of a listed host', async () => {
+  const host = await supervisor.post('/hosts', { siteId: site.id, fullName: 'Lena Fischer' });
+  await createPass();
+  await openPass();
+  await pressButton('Edit pass');
+  await fillFields({ Host: 'Lena' });
+
+  await pressLabel('Lena Fischer');
+  await pressButton('Save pass');
+
+  await expectPasses([{ hostId: host.id, hostName: 'Lena Fischer' }]);
 });
 
 test('a pass that is revoked offline can no longer be checked in', async () => {

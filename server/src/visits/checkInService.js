@@ -23,6 +23,13 @@ import {
   saveVisitChanges,
 } from './writeSteps.js';
 
+/** Another gate can have registered the visitor of a booking or a pass as a walk-in. */
+export async function mergeDuplicateWalkIns(db, user, onSiteVisit) {
+  const { stay, flags } = await linkDuplicateStay(db, user, onSiteVisit);
+  if (stay) await mergeOnSiteWalkIns(db, user, stay.visitorId);
+  await flagRecord(db, user, 'visit', onSiteVisit.id, { flags });
+}
+
 export async function checkInVisit(db, user, id, checkIn) {
   const { checkInAt, watchlistAdmission, mergesDuplicates, expectedValues, ...fields } = checkIn;
   const visit = await lockSiteVisit(db, user, id);
@@ -39,12 +46,7 @@ export async function checkInVisit(db, user, id, checkIn) {
     ],
   });
   await recordAdmission(db, user, onSiteVisit, watchlistAdmission);
-  if (!mergesDuplicates) return;
-
-  // Another gate can have registered the booked visitor as a walk-in.
-  const { stay, flags } = await linkDuplicateStay(db, user, onSiteVisit);
-  if (stay) await mergeOnSiteWalkIns(db, user, stay.visitorId);
-  await flagRecord(db, user, 'visit', id, { flags });
+  if (mergesDuplicates) await mergeDuplicateWalkIns(db, user, onSiteVisit);
 }
 
 function selectCheckInVisits(db, booking, visitor, checkInAt) {
@@ -78,11 +80,11 @@ function pickTypedFields(booking, checkIn) {
 
 /** Another gate has recorded the stay. Its values stay, and the audit log gets those that differ. */
 export async function mergeCheckIn(db, user, visit, checkIn, fields, otherFlags = []) {
-  const { checkInAt, watchlistAdmission, walkIn } = checkIn;
+  const { checkInAt, watchlistAdmission, walkIn, recurringPassId } = checkIn;
   const { at, flags: clockFlags } = assessDeviceTime(checkInAt);
   const flags = [...clockFlags, ...otherFlags];
   // A check-out can still show that this check-in began a separate stay.
-  if (visit.status === 'on_site' || (walkIn && at < visit.checkInAt)) {
+  if (visit.status === 'on_site' || ((walkIn || recurringPassId) && at < visit.checkInAt)) {
     await insertMergedCheckIn(db, visit.id, { checkInAt: at, checkInBy: user.id, walkIn });
   }
   const vehicle = visit.vehicle ?? fields.vehicle;

@@ -7,14 +7,10 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '../http/errors.js';
 import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
-import { mergeCheckIn } from './checkInService.js';
+import { mergeCheckIn, mergeDuplicateWalkIns } from './checkInService.js';
 import { applyReceivedCheckOut } from './checkOutService.js';
-import {
-  findEntryPass,
-  findStayEndingAfter,
-  insertMergedCheckIn,
-  selectRelatedVisits,
-} from './stayQueries.js';
+import { addVisitAliases } from './duplicateQueries.js';
+import { findEntryPass, findStayEndingAfter, selectRelatedVisits } from './stayQueries.js';
 import { requireTransition, saveNewVisit } from './writeSteps.js';
 
 /** An entry never edits the holder. The request names them in case the pass has been deleted. */
@@ -45,14 +41,12 @@ function findEntryProblem(pass, checkInAt) {
   return findPassProblem(pass, DateTime.fromJSDate(checkInAt, { zone: pass.timezone }).toISODate());
 }
 
-async function mergeEntry(db, user, stay, { entry, checkInAt, passFlags }) {
+async function mergeEntry(db, user, stay, entry, passFlags) {
   const { destination, vehicle } = entry;
   const fields = redactErasedPlate(stay.visitor, { destination, ...(vehicle && { vehicle }) });
+  // A badge that was printed offline has the entry's own ID.
+  if (entry.id && entry.id !== stay.id) await addVisitAliases(db, stay.id, [entry.id]);
   await mergeCheckIn(db, user, stay, entry, fields, passFlags);
-  // The device can still send a check-out that makes this entry a separate, earlier stay.
-  if (stay.status === 'completed' && checkInAt < stay.checkInAt) {
-    await insertMergedCheckIn(db, stay.id, { checkInAt, checkInBy: user.id });
-  }
 }
 
 /**
@@ -68,7 +62,7 @@ export async function recordPassEntry(db, user, id, entry) {
   if (stay && !entry.isDelayed) requireTransition(stay, 'on_site');
 
   const passFlags = problem ? [problem] : [];
-  if (stay) return mergeEntry(db, user, stay, { entry, checkInAt, passFlags });
+  if (stay) return mergeEntry(db, user, stay, entry, passFlags);
 
   const visitorId = visitor.id;
   const earlierVisits = await selectRelatedVisits(db, {
@@ -85,5 +79,6 @@ export async function recordPassEntry(db, user, id, entry) {
     [...checkInTime.flags, ...passFlags]
   );
   await recordAdmission(db, user, visit, entry.watchlistAdmission);
+  await mergeDuplicateWalkIns(db, user, visit);
   return applyReceivedCheckOut(db, visit, earlierVisits);
 }

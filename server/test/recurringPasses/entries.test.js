@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
 import { getSuccessBody } from '../support/fixtures.js';
@@ -9,7 +10,7 @@ import {
 } from '../support/recurringPassFixtures.js';
 import { sendRequestsDuringRowLock } from '../support/rowLocks.js';
 import { test } from '../support/siteTest.js';
-import { createWalkIn, listReviewCauses } from '../support/visitFixtures.js';
+import { createWalkIn, listReviewCauses, listVisitorNames } from '../support/visitFixtures.js';
 import { createWatchlistEntry } from '../support/watchlistFixtures.js';
 
 // Wednesday 4 March, 00:30, in the site's timezone. In UTC it is still Tuesday.
@@ -103,6 +104,30 @@ describe('an entry', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'already_on_site' } });
   });
 
+  test("replaces another gate's walk-in with the holder's name and phone number", async ({
+    guard,
+  }) => {
+    const visitor = { fullName: 'Kofi Mensah', phone: '+60 12-555 0142' };
+    const pass = await createPass(guard, { visitor });
+    await createWalkIn(guard, { visitor });
+
+    await createPassEntry(guard, pass);
+
+    expect(await listVisitorNames(guard, { status: 'on_site' })).toEqual(['Kofi Mensah']);
+  });
+
+  test('stays apart from that of another holder with the same name and phone number', async ({
+    guard,
+  }) => {
+    const visitor = { fullName: 'Kofi Mensah', phone: '+60 12-555 0142' };
+    await createPassEntry(guard, await createPass(guard, { visitor }));
+    const pass = await createPass(guard, { visitor });
+
+    const visit = await createPassEntry(guard, pass);
+
+    expect(visit).toMatchObject({ visitorId: pass.visitorId, flags: [] });
+  });
+
   test('returns 409 to one of two concurrent gates', async ({ guard, otherGuard }) => {
     const pass = await createPass(guard);
 
@@ -175,6 +200,16 @@ describe('a delayed entry', () => {
       expect(await listStays(guard, pass)).toEqual([['04T08:00', null]]);
     }
   );
+
+  test('leaves its ID as an alias of the visit with which it is merged', async ({ guard }) => {
+    const id = randomUUID();
+    const pass = await createPass(guard);
+    await createPassEntry(guard, pass);
+
+    const visit = await createPassEntry(guard, pass, { id, isDelayed: true });
+
+    expect(visit.aliasIds).toEqual([id]);
+  });
 
   test('flags the visit with which it is merged', async ({ guard, otherGuard }) => {
     const pass = await createPass(guard);
