@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
 import { buildFeeCollection, createFeeCollection } from '../support/feeCollectionFixtures.js';
@@ -154,6 +155,16 @@ test('a payment on a cancelled booking belongs to the arrival', async ({ guard }
   );
 
   expect((await createFeeCollection(guard, booking)).visitId).toBe(arrival.id);
+});
+
+test('a payment on a merged walk-in belongs to the visit that remains', async ({
+  guard,
+  visit,
+}) => {
+  const id = randomUUID();
+  await createWalkIn(guard, { id, mergesDuplicates: true });
+
+  expect((await createFeeCollection(guard, { ...visit, id })).visitId).toBe(visit.id);
 });
 
 describe('a difference leaves the review list', () => {

@@ -101,6 +101,16 @@ describe('contact attempts', () => {
     expect(visit.hostContactAttempts).toHaveLength(1);
   });
 
+  test('on a merged walk-in are added to the visit that remains', async ({ guard }) => {
+    const { id } = await createWalkIn(guard);
+    const duplicate = { id: randomUUID(), mergesDuplicates: true };
+    await createWalkIn(guard, duplicate);
+
+    const visit = await postAttempt(guard, duplicate, { outcome: 'told' });
+
+    expect(visit).toMatchObject({ id, hostContactAttempts: [{ outcome: 'told' }] });
+  });
+
   test('flag the visit when dated in the future', async ({ guard, supervisor }) => {
     const visit = await createWalkIn(guard);
 
