@@ -83,8 +83,7 @@ export default function MoreScreen() {
   const hiddenScreens = [
     colleagues.length === 0 && 'Colleagues',
     !site.guardsCollectFees && 'CollectedFeeTotals',
-    // A supervisor can still read the scheduled patrols of a deleted schedule.
-    !hasSchedules && !hasRole(user, 'supervisor') && 'ScheduledPatrols',
+    !hasSchedules && 'ScheduledPatrols',
     passes.length === 0 && !hasRole(user, 'supervisor') && 'RecurringPasses',
   ].filter(Boolean);
   return (

@@ -3,6 +3,7 @@ import { formatWeeklyWindow } from '@gatebook/domain/weeklyWindows';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { formatDuration } from '../../utils/dates';
 import CreateFooter from '../common/CreateFooter';
+import IconButton from '../common/IconButton';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
@@ -40,7 +41,15 @@ export default function PatrolSchedulesScreen({ navigation }) {
   }
 
   return (
-    <Screen title="Patrol schedules">
+    <Screen
+      title="Patrol schedules"
+      headerActions={
+        <IconButton
+          icon="list-outline"
+          label="Past rounds"
+          onPress={() => navigation.navigate('ScheduledPatrols')}
+        />
+      }>
       <RecordList
         result={result}
         emptyState={{ title: 'No schedules yet', ...nextStep }}

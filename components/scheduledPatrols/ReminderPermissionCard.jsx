@@ -21,7 +21,7 @@ export default function ReminderPermissionCard() {
   return (
     <RecordCard
       title="Round reminders are off"
-      subtitle="Open Settings to allow notifications"
+      subtitle="Tap to allow notifications"
       leading={<IconCircle icon="notifications-off-outline" tone="amber" />}
       onPress={permissions.openSettings}
     />

@@ -12,6 +12,7 @@ import { createTemporaryDatabase } from '../support/databases.js';
 import { getSuccessBody, PASSWORD, SITE_FIELDS } from '../support/fixtures.js';
 import { addIncidentPhoto, createIncident } from '../support/incidentFixtures.js';
 import { createOwnedDatabase } from '../support/ownedDatabase.js';
+import { createRecentPatrolRecords } from '../support/patrolFixtures.js';
 import { runCommand, spawnServer } from '../support/serverProcess.js';
 import { createStaffingRule } from '../support/staffingFixtures.js';
 import { createClient, database, db } from '../support/testServer.js';
@@ -94,6 +95,7 @@ describe('a restored backup', () => {
     await populateSite(staff.site);
     await repeatObservations(admin, staff.site.id);
     await createStaffingShortfall(admin);
+    await createRecentPatrolRecords(admin);
     await getSuccessBody(admin.post('/visits', buildWalkIn(admin)).set('Idempotency-Key', 'key-1'));
     // No worker may add or run a job between the dump and the comparison.
     await db.query(`DELETE FROM pgboss.schedule`);

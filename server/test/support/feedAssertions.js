@@ -6,7 +6,7 @@ import { createUser } from './fixtures.js';
 import { db } from './testServer.js';
 
 // No GET returns a record of these collections as the feed has it.
-const COLLECTIONS_WITHOUT_ROUTE = [
+export const COLLECTIONS_WITHOUT_ROUTE = [
   'past-patrol-schedules',
   'patrol-sessions',
   'roll-calls',

@@ -1,5 +1,9 @@
+import { DateTime } from 'luxon';
+
+import { checkOverduePatrols } from '../../src/overduePatrols/overdueCheck.js';
 import { getSuccessBody } from './fixtures.js';
 import { test as siteTest } from './siteTest.js';
+import { db } from './testServer.js';
 
 /** Returns the ISO timestamp of `time` (HH:mm or HH:mm:ss, in UTC) on 2026-03-01. */
 export function getPatrolTime(time) {
@@ -67,6 +71,18 @@ export function buildSchedule(route, fields) {
 
 export function createSchedule(supervisor, route, fields) {
   return getSuccessBody(supervisor.post('/patrol-schedules', buildSchedule(route, fields)));
+}
+
+/** A reason, an overdue alert, a patrol and a past schedule, all from the last 3 hours. */
+export async function createRecentPatrolRecords(supervisor) {
+  const route = await createRoute(supervisor, [await createCheckpoint(supervisor)]);
+  const dueAt = DateTime.utc().startOf('hour').minus({ hours: 2 }).toISO();
+  const { id, siteId, routeId } = await createSchedule(supervisor, route, { validFrom: dueAt });
+  const reasonBody = { siteId, routeId, dueAt, reason: 'Fire drill' };
+  await getSuccessBody(supervisor.post('/missed-patrol-reasons', reasonBody));
+  await checkOverduePatrols(db);
+  await getSuccessBody(supervisor.post('/patrol-sessions', { routeId }));
+  await getSuccessBody(supervisor.patch(`/patrol-schedules/${id}`, { graceMin: 5 }));
 }
 
 /** Adds the checkpoints A, B and C, their 30-minute route, and the guard's session from 10:00. */

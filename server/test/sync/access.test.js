@@ -1,9 +1,11 @@
 import { beforeAll, describe, expect } from 'vitest';
 
 import { FEED_COLLECTIONS } from '../../src/sync/collections.js';
+import { COLLECTIONS_WITHOUT_ROUTE } from '../support/feedAssertions.js';
 import { createFeedClient } from '../support/feedClient.js';
 import { createSite, createUser, getSuccessBody, PASSWORD } from '../support/fixtures.js';
 import { startLongPoll } from '../support/longPolls.js';
+import { createRecentPatrolRecords } from '../support/patrolFixtures.js';
 import { buildPerson, createRollCall } from '../support/rollCallFixtures.js';
 import { test } from '../support/siteTest.js';
 import { db } from '../support/testServer.js';
@@ -20,6 +22,7 @@ describe('a site with every record type', () => {
     admin = await createUser('admin', [site]);
     cursorsByPageType.changes = (await createFeedClient(guard, site)).cursor;
     await populateSite(site);
+    await createRecentPatrolRecords(admin);
     await createRollCall(admin, { people: [buildPerson()] });
   });
 
@@ -49,7 +52,7 @@ describe('a site with every record type', () => {
       const { changes } = await pullPage(admin, pageType);
 
       for (const { collection, id, record } of changes) {
-        if (collection === 'staff' || collection.startsWith('roll-call')) continue;
+        if (collection === 'staff' || COLLECTIONS_WITHOUT_ROUTE.includes(collection)) continue;
         expect(record).toEqual(await getSuccessBody(guard.get(`/${collection}/${id}`)));
       }
     });

@@ -5,9 +5,10 @@ import { parseConfig } from '../../src/config.js';
 import { runInTransaction } from '../../src/db/pool.js';
 import { createLogger } from '../../src/logger.js';
 import { startServer } from '../../src/server.js';
+import { submitReport } from '../support/dailyReportFixtures.js';
 import { createFeedClient } from '../support/feedClient.js';
 import { startLongPoll, terminateListeners } from '../support/longPolls.js';
-import { startPatrol, test } from '../support/patrolFixtures.js';
+import { test } from '../support/siteTest.js';
 import {
   countBlockedQueries,
   createClient,
@@ -51,10 +52,10 @@ test.for([
   expect(response.body).toMatchObject({ cursor, userVersion });
 });
 
-test('a personal change ends the wait with no records', async ({ site, guard, route }) => {
+test('a personal change ends the wait with no records', async ({ site, guard }) => {
   const { responsePromise } = await startLongPoll(guard, site);
 
-  await startPatrol(guard, route, '10:00');
+  await submitReport(guard);
 
   expect((await responsePromise).body).toMatchObject({ userVersion: 1, changes: [] });
 });
