@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { computeLayout } from './computeLayout';
 import { DEVICES } from './devices';
@@ -8,12 +8,13 @@ import { createLayoutServices } from './layoutServices';
 import { getRenderTree, waitUntilLoaded } from './renderTree';
 import { navigationRef } from '../../../components/common/navigationRef';
 import { startFaultProxy } from '../../support/faultProxy';
-import { renderSignedIn } from '../../support/renderApp';
+import { pressDialogButton, renderSignedIn } from '../../support/renderApp';
 import { sharedServer } from '../../support/testServers';
 
 // The titles of QueryPlaceholder and RecordLoader for a record that did not load.
 const LOAD_FAILURE_PATTERN =
   /^(Could not load this|Not available offline|This .+ no longer exists)$/;
+const DISCARD_TITLE = 'Discard what you entered?';
 const ROUTE_PARAMS_HINT = 'If it reads route.params, list them in test/layout/routeParams.js.';
 
 const crashReporter = { reportRenderError: jest.fn() };
@@ -29,6 +30,8 @@ export async function renderLayoutSite(layoutSite) {
 /** Makes `name` the only route of the root stack, and waits until its records are loaded. */
 export async function openScreen(name, params) {
   act(() => navigationRef.resetRoot({ routes: [{ name, params }] }));
+  // The previous screen can be a form with unsaved input.
+  if (screen.queryByText(DISCARD_TITLE)) await pressDialogButton(DISCARD_TITLE, 'Discard');
   await waitUntilLoaded(name);
 
   const [renderError] = crashReporter.reportRenderError.mock.lastCall ?? [];
