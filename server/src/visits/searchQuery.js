@@ -26,8 +26,8 @@ function buildSortKey(isPrimary, status, timestamp, id) {
 // A subquery hides its value from the planner, so that PostgreSQL reuses one plan instead of
 // planning each search, which takes as long as running it.
 const SITE_ID = '(SELECT $1::uuid)';
-const WORD_PATTERNS = `ARRAY(SELECT '%' || unnest((SELECT $2::text[])) || '%')`;
-const PHONE_PATTERN = `(SELECT '%#%' || $13::text || '%')`;
+const WORD_PATTERNS = '(SELECT $13::text[])::text[]';
+const PHONE_PATTERN = '(SELECT $14::text)';
 
 const IS_PRIMARY_MATCH = `split_part(visits.search_text, '${DETAILS_SEPARATOR}', 1) LIKE ALL(${WORD_PATTERNS})`;
 
@@ -37,7 +37,7 @@ const VISIT_SORT_KEY = buildSortKey(
   'visits.sort_timestamp',
   'visits.id'
 );
-const CURSOR_SORT_KEY = buildSortKey('$14::boolean', '$8::text', '$9::timestamptz', '$10::uuid');
+const CURSOR_SORT_KEY = buildSortKey('$15::boolean', '$8::text', '$9::timestamptz', '$10::uuid');
 
 const FILTER_CONDITION = `
   site_id = $1 AND (search_text LIKE ALL(${WORD_PATTERNS}) OR search_text LIKE ${PHONE_PATTERN})
@@ -129,7 +129,8 @@ export async function searchVisits(db, filter) {
       cursor?.id,
       limit + 1,
       getHistoryEnd(cursor),
-      phoneDigits,
+      words.map((word) => `%${word}%`),
+      phoneDigits && `%#%${phoneDigits}%`,
       !cursor?.isDetailMatch,
     ],
   });
