@@ -1,3 +1,4 @@
+import { convertDigitsToAscii } from '@gatebook/domain/characters';
 import { openURL } from 'expo-linking';
 
 const EXTENSION_SEPARATOR_PATTERN = /ext\.?|x|#/i;
@@ -6,7 +7,7 @@ const TRUNK_PREFIX_PATTERN = /^(\+\d+\s*)\(0\)/;
 
 /** A comma makes the phone pause before it dials the extension. */
 export function getDialString(phone) {
-  return phone
+  return convertDigitsToAscii(phone)
     .replace(TRUNK_PREFIX_PATTERN, '$1')
     .replace(EXTENSION_SEPARATOR_PATTERN, ',')
     .replace(/[^\p{Nd}+,]/gu, '');

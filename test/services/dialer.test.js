@@ -10,6 +10,7 @@ test.each([
   ['+44 (0)20 7946 0000', 'tel:+442079460000'],
   ['555 0100 ext. 12', 'tel:5550100,12'],
   ['555 0100 #12', 'tel:5550100,12'],
+  ['٠١٢ ５５５', 'tel:012555'],
 ])('dials %s as %s', async (phone, expectedUrl) => {
   await dialer.dialNumber(phone);
 
