@@ -53,19 +53,25 @@ export function buildWatchlistKeys(identity) {
   });
 }
 
-/** Returns `findCandidates(identity)`, which returns those of `entries` that share a key with it. */
-export function indexWatchlistEntries(entries) {
+/** `findCandidates(identity)` of the result returns the entries that share a key with `identity`. */
+export function createWatchlistIndex(initialEntries) {
   const entriesByKey = new Map();
-  for (const entry of entries) {
-    for (const key of buildWatchlistKeys(entry)) {
-      if (!entriesByKey.has(key)) entriesByKey.set(key, []);
-      entriesByKey.get(key).push(entry);
+
+  function addEntries(entries) {
+    for (const entry of entries) {
+      for (const key of buildWatchlistKeys(entry)) {
+        if (!entriesByKey.has(key)) entriesByKey.set(key, []);
+        entriesByKey.get(key).push(entry);
+      }
     }
   }
-  return function findCandidates(identity) {
-    const candidates = buildWatchlistKeys(identity).flatMap((key) => entriesByKey.get(key) ?? []);
-    return [...new Set(candidates)];
-  };
+
+  function findCandidates(identity) {
+    return [...new Set(buildWatchlistKeys(identity).flatMap((key) => entriesByKey.get(key) ?? []))];
+  }
+
+  addEntries(initialEntries);
+  return { addEntries, findCandidates };
 }
 
 /** @returns {Identity} */

@@ -18,7 +18,7 @@ import ReminderPermissionCard, {
   useNeedsReminders,
 } from '../scheduledPatrols/ReminderPermissionCard';
 import SetupChecklist from '../sites/SetupChecklist';
-import { useWatchlistPreload } from '../watchlist/useWatchlistMatcher';
+import { useWatchlistIndex } from '../watchlist/useWatchlistIndex';
 
 export default function VisitorDeskScreen() {
   const { sync } = useStores();
@@ -26,7 +26,8 @@ export default function VisitorDeskScreen() {
   const isTablet = useIsTablet();
   const needsReminders = useNeedsReminders();
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
-  useWatchlistPreload();
+  // Builds the index before the first check-in needs it.
+  useWatchlistIndex();
 
   return (
     <Screen isTabRoot>

@@ -25,14 +25,14 @@ const identitySchema = visitFormSchema.pick({ visitor: true, vehicle: true }).pa
  * @param {(values: object) => object} props.getArrival Converts the form's values to an Arrival.
  */
 export default function WatchlistScreening({ form, screening, getArrival }) {
-  const { entries, findHits, decisionRequest, denyEntry, dismissHits, isDismissed } = screening;
+  const { entries, previewHits, decisionRequest, denyEntry, dismissHits, isDismissed } = screening;
   const navigation = useNavigation();
   const { feedback } = useStores();
   const isSiteLoaded = useIsSiteLoaded();
   const { isSubmitting } = useFormState();
   const [visitor, vehicle] = useWatch({ name: IDENTITY_FIELDS });
   const typedArrival = getArrival({ visitor, vehicle });
-  const hits = findHits(typedArrival);
+  const hits = previewHits(typedArrival);
   const hasDismissedHits = hits.length > 0 && isDismissed(typedArrival, hits);
 
   // A denial validates only IDENTITY_FIELDS, so the other fields can be empty.

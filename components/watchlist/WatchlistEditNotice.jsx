@@ -10,12 +10,12 @@ import { useWatchlistMatcher } from './useWatchlistMatcher';
  * @param {{visitor: object, vehicle?: ?object}} props.visit The values before the edit.
  */
 export default function WatchlistEditNotice({ visit }) {
-  const { entries, findHits } = useWatchlistMatcher();
+  const { entries, previewHits } = useWatchlistMatcher();
   // The Correct visit form has no `visitor` field.
   const [visitor = visit.visitor, vehicle] = useWatch({ name: ['visitor', 'vehicle'] });
   const editedVisit = { visitor, vehicle };
   const hits = filterEditedHits(
-    findHits(editedVisit),
+    previewHits(editedVisit),
     getVisitIdentity(visit),
     getVisitIdentity(editedVisit)
   );

@@ -24,7 +24,7 @@ import { buildDenyEntryAction } from '../../offline/watchlistActions';
 /** Screens an Arrival against the watchlist. Pass the result to WatchlistScreening. */
 export function useWatchlistScreening() {
   const { outbox, clock, feedback } = useStores();
-  const { entries, findHits } = useWatchlistMatcher();
+  const { entries, findHits, previewHits } = useWatchlistMatcher();
   const { createId } = useServices();
   const [decisionRequest, setDecisionRequest] = useState(null);
   const [dismissal, setDismissal] = useState(null);
@@ -70,6 +70,7 @@ export function useWatchlistScreening() {
   return {
     entries,
     findHits,
+    previewHits,
     decisionRequest,
     requestDecision,
     denyEntry,

@@ -1,6 +1,6 @@
 import {
   createWatchlistMatcher,
-  indexWatchlistEntries,
+  createWatchlistIndex,
   isPossibleMatch,
   summarizeWatchlistHits,
 } from '@gatebook/domain/watchlist';
@@ -13,7 +13,11 @@ const findWatchlistHits = createWatchlistMatcher(isSamePhoneNumber);
 
 /** Selects the entry by its keys first, as the server and the app do. */
 function findHit(entry, identity) {
-  return findWatchlistHits(indexWatchlistEntries([entry])(identity), identity, NOW)[0];
+  return findWatchlistHits(
+    createWatchlistIndex([entry]).findCandidates(identity),
+    identity,
+    NOW
+  )[0];
 }
 
 function isMatch(entry, identity) {

@@ -96,6 +96,17 @@ describe('Walk-in', () => {
     expect(await screen.findByText('Same phone')).toBeOnTheScreen();
   });
 
+  test('the warning covers a watchlist that is indexed in several batches', async () => {
+    const { server, site, guard, supervisor } = await createTestSite();
+    const entries = Array(30).fill(buildWatchlistEntry(site, { reason: 'Theft' }));
+    await Promise.all(entries.map((entry) => supervisor.post('/watchlist-entries', entry)));
+    await renderSignedIn(server, guard);
+
+    await fillWalkIn({ Name: 'noemi diaz' });
+
+    expect(await screen.findByText(/^On the watchlist: Theft( · Theft){29}$/)).toBeOnTheScreen();
+  });
+
   test('an expired entry does not interrupt the check-in', async () => {
     await renderWithEntry({ expiresAt: addMinutesToNow(-1) });
 

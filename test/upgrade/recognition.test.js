@@ -44,7 +44,10 @@ test.each([
   ['phone', { visitor: { fullName: 'Jonas Berg', phone: '017-555 0199' } }],
   ['plate', { vehicle: { plate: 'BKT 7730', type: 'van' } }],
 ])('matches a stored watchlist entry on %s', async (field, fields) => {
-  const visit = await server.admin.post('/visits', buildWalkIn({ id: siteId }, 'Jonas Berg', fields));
+  const visit = await server.admin.post(
+    '/visits',
+    buildWalkIn({ id: siteId }, 'Jonas Berg', fields)
+  );
 
   expect(visit.watchlistMatch.matchedFields).toEqual([field]);
 });

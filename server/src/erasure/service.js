@@ -1,5 +1,5 @@
 import { ERASED_NAME, ERASED_PLATE } from '@gatebook/domain/erasure';
-import { indexWatchlistEntries, isPossibleMatch } from '@gatebook/domain/watchlist';
+import { createWatchlistIndex, isPossibleMatch } from '@gatebook/domain/watchlist';
 
 import { recordAudit } from '../audit/recordAudit.js';
 import { eraseWaiverReasons } from '../feeCollections/service.js';
@@ -75,7 +75,7 @@ async function loadVisitorHistory(db, visitor) {
  * its entry can be about someone else.
  */
 function findMatchingEntryIds(entries, identities) {
-  const findCandidates = indexWatchlistEntries(entries);
+  const { findCandidates } = createWatchlistIndex(entries);
   const hits = identities
     .flatMap((identity) => findWatchlistHits(findCandidates(identity), identity))
     .filter((hit) => !isPossibleMatch(hit));

@@ -1,7 +1,7 @@
 import {
   filterEditedHits,
   getVisitIdentity,
-  indexWatchlistEntries,
+  createWatchlistIndex,
   isPossibleMatch,
   summarizeWatchlistHits,
 } from '@gatebook/domain/watchlist';
@@ -63,7 +63,7 @@ export async function screenEditedVisit(db, user, oldVisit) {
 
 /** Screens everyone on site against `entries`, which are new or edited, and can be thousands. */
 export async function screenPeopleOnSite(db, user, siteId, entries) {
-  const findCandidates = indexWatchlistEntries(entries);
+  const { findCandidates } = createWatchlistIndex(entries);
   function findHits(visit) {
     const identity = getVisitIdentity(visit);
     return findWatchlistHits(findCandidates(identity), identity, new Date());
