@@ -24,7 +24,7 @@ export function buildVisitCorrectionEdit({ body, earlierBodies }) {
   return buildCorrectionEdit(pickFields(body, paths), earlierBodies);
 }
 
-/** An edit cannot replace a visit's visitor. It renames them, and with them their other visits. */
+/** The correction's edit renames the saved visitor, and with them their other visits. */
 async function requireRenamableVisitor(client, { id, siteId, visitor }) {
   const { visitor: savedVisitor } = await getVisit(client, id);
   if (savedVisitor.id === visitor.id) return;
