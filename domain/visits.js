@@ -21,7 +21,7 @@ export const VISIT_FLAG_LABELS = {
   fee_mismatch: 'Fee differs from the one shown',
   fee_not_collected: 'Fee not collected',
   check_in_mismatch: 'Checked in twice, with different details',
-  possible_duplicate: 'May be on site twice',
+  possible_duplicate: 'May be recorded twice',
   visitor_renamed: 'Visitor given a different name',
   visitor_replaced: 'Gate saw another name on the booking',
   check_out_mismatch: 'Checked out twice, at different times',

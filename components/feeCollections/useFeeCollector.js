@@ -4,17 +4,17 @@ import { calculateCheckOut } from '@gatebook/domain/visits';
 import FeeCollectionDialog from './FeeCollectionDialog';
 import { collectedFeeCollection } from '../../caching/feeCollectionQueries';
 import { useServices, useStores } from '../../contexts/storesContext';
+import { useRecordReader } from '../../hooks/useRecordReader';
 import { useSession } from '../../hooks/useSession';
 import { buildCollectFeeAction } from '../../offline/feeCollectionActions';
 import { formatMoney } from '../../utils/money';
-import { useCheckOutQuote } from '../visits/useCheckOutQuote';
 
 /** The payment step of a check-out. A `quote` is `{visit, parkingRule, checkOutAt, breakdown}`. */
 export function useFeeCollector() {
   const { clock, feedback, outbox } = useStores();
   const { createId } = useServices();
   const { site } = useSession();
-  const { getRecords } = useCheckOutQuote();
+  const getRecords = useRecordReader();
 
   /** What has been paid or waived for this stay, also by unsent actions. */
   function getSettledMinor({ visit, parkingRule }) {

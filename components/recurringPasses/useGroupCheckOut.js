@@ -4,6 +4,7 @@ import { formatPersonCount } from './passText';
 import { visitCollection } from '../../caching/visitQueries';
 import { useStores } from '../../contexts/storesContext';
 import { useActionBatch } from '../../hooks/useActionBatch';
+import { useRecordReader } from '../../hooks/useRecordReader';
 import { buildCheckOutAction } from '../../offline/visitActions';
 import { useCheckOut } from '../visits/useCheckOut';
 import { useCheckOutQuote } from '../visits/useCheckOutQuote';
@@ -16,7 +17,8 @@ function hasFee({ visit, checkOutAt, parkingRule }) {
 export function useGroupCheckOut() {
   const { feedback } = useStores();
   const submitActions = useActionBatch();
-  const { getRecords, buildQuote } = useCheckOutQuote();
+  const getRecords = useRecordReader();
+  const buildQuote = useCheckOutQuote();
   const checkOutVisit = useCheckOut({ hasInputDelay: true });
 
   /** A visit can end, get a new ID or start to cost a fee while a dialog is open. */

@@ -2,6 +2,8 @@ import { FEES_NOT_LOADED_MESSAGE } from './parkingFee';
 import { useCheckOutQuote } from './useCheckOutQuote';
 import { visitCollection } from '../../caching/visitQueries';
 import { useStores } from '../../contexts/storesContext';
+import { useRecordReader } from '../../hooks/useRecordReader';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { useIsSiteLoaded } from '../../hooks/useWorkingSet';
 import { buildCheckOutAction } from '../../offline/visitActions';
 import { useFeeCollector } from '../feeCollections/useFeeCollector';
@@ -14,12 +16,16 @@ import { useFeeCollector } from '../feeCollections/useFeeCollector';
  */
 export function useCheckOut({ hasInputDelay = false } = {}) {
   const { outbox, feedback } = useStores();
-  const { getRecords, buildQuote } = useCheckOutQuote();
+  const getRecords = useRecordReader();
+  const buildQuote = useCheckOutQuote();
+  const { formatTimestamp } = useSiteTime();
   const isSiteLoaded = useIsSiteLoaded();
   const { getDueMinor, describeBalance, collectFee } = useFeeCollector();
 
-  function describeMissingFee(visit) {
-    return visit.vehicle && !isSiteLoaded ? FEES_NOT_LOADED_MESSAGE : 'There is no parking fee.';
+  function describeStayWithoutFee(visit) {
+    const feeText =
+      visit.vehicle && !isSiteLoaded ? FEES_NOT_LOADED_MESSAGE : 'There is no parking fee.';
+    return `On site since ${formatTimestamp(visit.checkInAt)}. ${feeText}`;
   }
 
   /** Resolves with a quote that has nothing due, or null on cancel. The fee can rise meanwhile. */
@@ -40,7 +46,7 @@ export function useCheckOut({ hasInputDelay = false } = {}) {
     const isConfirmed = await feedback.requestConfirmation({
       title,
       highlight: parkingRule && `Parking fee: ${amount}`,
-      message: parkingRule ? describeBalance(shownQuote) : describeMissingFee(visit),
+      message: parkingRule ? describeBalance(shownQuote) : describeStayWithoutFee(visit),
       confirmLabel: 'Check out',
     });
     if (!isConfirmed) return null;

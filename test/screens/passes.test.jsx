@@ -93,6 +93,18 @@ describe('the scanner', () => {
     ).toBeOnTheScreen();
   });
 
+  test("finds the visit of a merged walk-in's badge offline", async () => {
+    const badge = { id: randomUUID(), siteId: site.id };
+    await createWalkIn({ checkInAt: addMinutesToNow(-10) });
+    await createWalkIn({ id: badge.id, mergesDuplicates: true });
+    await openScanner();
+    server.switches.isOffline = true;
+
+    await scanPass(badge);
+
+    expect(await screen.findByText('Check out Noemí Díaz?')).toBeOnTheScreen();
+  });
+
   test('opens no check-out dialog for a pass within the rescan timeout', async () => {
     const booking = await createBooking({ scheduledAt: addMinutesToNow(WEEK_MINUTES) });
     await openScanner();

@@ -4,13 +4,16 @@ import { assessDeviceTime } from '@gatebook/domain/time';
 import { isSameStay } from '@gatebook/domain/visits';
 
 import { ApiError } from '../http/errors.js';
-import { flagRecord } from '../review/service.js';
 import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
 import { screenEditedVisit } from '../watchlist/rescreening.js';
 import { applyReceivedCheckOut } from './checkOutService.js';
 import { addVisitAliases } from './duplicateQueries.js';
-import { describeMergedWalkIn, linkDuplicateStay, mergeOnSiteWalkIns } from './duplicateService.js';
+import {
+  describeMergedWalkIn,
+  linkDuplicateStay,
+  mergeDuplicateWalkIns,
+} from './duplicateService.js';
 import { findCurrentVisitId } from './queries.js';
 import { insertMergedCheckIn, selectRelatedVisits } from './stayQueries.js';
 import { flagReplacedVisitor } from './visitorReplacement.js';
@@ -22,13 +25,6 @@ import {
   saveNewVisit,
   saveVisitChanges,
 } from './writeSteps.js';
-
-/** Another gate can have registered the visitor of a booking or a pass as a walk-in. */
-export async function mergeDuplicateWalkIns(db, user, onSiteVisit) {
-  const { stay, flags } = await linkDuplicateStay(db, user, onSiteVisit);
-  if (stay) await mergeOnSiteWalkIns(db, user, stay.visitorId);
-  await flagRecord(db, user, 'visit', onSiteVisit.id, { flags });
-}
 
 export async function checkInVisit(db, user, id, checkIn) {
   const { checkInAt, watchlistAdmission, mergesDuplicates, expectedValues, ...fields } = checkIn;
@@ -153,5 +149,6 @@ export async function recordDelayedCheckIn(db, user, id, { siteId, booking, chec
   const flags = [...checkInTime.flags, ...flagMissingBooking(storedBooking)];
   const visit = await saveNewVisit(db, user, arrival, flags);
   await recordAdmission(db, user, visit, checkIn.watchlistAdmission);
+  if (checkIn.mergesDuplicates) await mergeDuplicateWalkIns(db, user, visit);
   return applyReceivedCheckOut(db, visit, visits);
 }

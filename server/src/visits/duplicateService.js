@@ -4,9 +4,10 @@ import { isWalkIn } from '@gatebook/domain/visits';
 
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { isSamePhoneNumber } from '../phoneNumbers.js';
+import { flagRecord } from '../review/service.js';
 import { lockVisitors, mergeVisitorRecords } from '../visitors/mergeService.js';
 import * as queries from './duplicateQueries.js';
-import { deleteVisitRow, findVisit } from './queries.js';
+import { deleteVisitRow, findVisit, lockVisit } from './queries.js';
 import { insertMergedCheckIn, selectOnSiteVisits } from './stayQueries.js';
 import { recordVisitAudit, saveNewVisit, saveVisitChanges } from './writeSteps.js';
 
@@ -33,10 +34,12 @@ async function mergeVisitorPair(db, user, visitorIds) {
  * two then have one visitor. `flags` are for an arrival that only resembles someone on site.
  */
 export async function linkDuplicateStay(db, user, arrival) {
-  const candidates = await queries.selectCandidateStays(db, arrival);
+  const stays = await queries.selectCandidateStays(db, arrival);
+  // Namesakes who each have a booking or a pass are two people, even with their crew's one phone.
+  const candidates = stays.filter((other) => isWalkIn(arrival) || isWalkIn(other));
   const match = candidates.find((other) => compareArrivals(arrival, other) === 'same');
   if (match && (await mergeVisitorPair(db, user, [match.visitor.id, arrival.visitor.id]))) {
-    return { stay: await findVisit(db, match.id), flags: [] };
+    return { stay: await lockVisit(db, match.id), flags: [] };
   }
   const hasSimilarStay = candidates.some(
     (other) => other.status === 'on_site' && compareArrivals(arrival, other) === 'similar'
@@ -92,6 +95,19 @@ export async function mergeOnSiteWalkIns(db, user, visitorId) {
     if (stay) await mergeStoredWalkIn(db, user, stay.id, walkIn);
     else keptVisits.push(walkIn);
   }
+}
+
+/**
+ * For the new check-in of a booking or a pass, whose visitor another gate can have registered as a
+ * walk-in. A walk-in that has ended keeps its times and fee, so a supervisor decides about that one.
+ */
+export async function mergeDuplicateWalkIns(db, user, visit) {
+  const { stay, flags } = await linkDuplicateStay(db, user, visit);
+  if (stay) await mergeOnSiteWalkIns(db, user, stay.visitorId);
+  const hasEnded = stay?.status === 'completed';
+  await flagRecord(db, user, 'visit', visit.id, {
+    flags: hasEnded ? ['possible_duplicate'] : flags,
+  });
 }
 
 /** Undoes the merge of `walkIn` into the visit `stayId`, and returns its own on-site visit. */

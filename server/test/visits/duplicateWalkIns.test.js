@@ -7,7 +7,9 @@ import { buildPerson, createRollCall, getEvacuation } from '../support/rollCallF
 import { test } from '../support/siteTest.js';
 import { addMinutesToNow } from '../support/time.js';
 import {
+  buildDelayedCheckIn,
   buildWalkIn,
+  cancelBooking,
   createBooking,
   createWalkIn,
   listReviewCauses,
@@ -175,6 +177,46 @@ test("a booking's check-in takes over that person's walk-in", async ({
   );
 
   expect(await listVisits(guard)).toMatchObject([{ id: booking.id, aliasIds: [walkIn.id] }]);
+});
+
+test("a cancelled booking's delayed check-in takes over that person's walk-in", async ({
+  guard,
+  otherGuard,
+}) => {
+  const booking = await cancelBooking(guard, await createBooking(guard));
+  const walkIn = await createWalkIn(otherGuard, buildGateFields(-5));
+
+  await guard.post(
+    '/visits/delayed-check-ins',
+    buildDelayedCheckIn(booking, { mergesDuplicates: true })
+  );
+
+  expect(await listVisits(guard, { status: 'on_site' })).toMatchObject([{ aliasIds: [walkIn.id] }]);
+});
+
+test("a booking's check-in during that person's completed walk-in is flagged", async ({
+  guard,
+  otherGuard,
+}) => {
+  const booking = await createBooking(guard);
+  await checkOutVisit(otherGuard, await createWalkIn(otherGuard, buildGateFields(-20)), -5);
+
+  const response = await guard.post(`/visits/${booking.id}/check-in`, {
+    checkInAt: addMinutesToNow(-18),
+    mergesDuplicates: true,
+  });
+
+  expect(response.body.flags).toEqual(['possible_duplicate']);
+});
+
+test('two booked namesakes with one phone stay two visitors', async ({ guard }) => {
+  const bookings = [await createBooking(guard), await createBooking(guard)];
+
+  for (const { id } of bookings)
+    await guard.post(`/visits/${id}/check-in`, { mergesDuplicates: true });
+
+  const visits = await listVisits(guard, { status: 'on_site' });
+  expect(new Set(visits.map((visit) => visit.visitorId)).size).toBe(2);
 });
 
 describe('the same name with another phone', () => {
