@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import ColumnField from './ColumnField';
 import SheetField from './SheetField';
 import { columnFormSchema, getColumnFormValues } from './columnFormValues';
+import { UserFacingError } from '../../utils/errors';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
@@ -25,7 +26,7 @@ export default function ColumnForm({ fileImport }) {
   const form = useValidatedForm({
     schema: columnFormSchema,
     defaultValues,
-    onSubmit: fileImport.applyColumnChoice,
+    onSubmit: submitChoice,
   });
   const usedSources = Object.values(useWatch({ control: form.methods.control, name: 'sources' }));
   const [showsAllFields, setShowsAllFields] = useState(false);
@@ -40,6 +41,18 @@ export default function ColumnForm({ fileImport }) {
   const unusedSamples = headers
     .filter(({ name, samples }) => !usedSources.includes(name) && samples.length > 0)
     .map(({ name, samples }) => [name, joinParts(...samples)]);
+
+  async function submitChoice(choice) {
+    try {
+      await fileImport.applyColumnChoice(choice);
+    } catch (choiceError) {
+      const [field] = choiceError.mapping?.missingFields ?? [];
+      if (!field) throw choiceError;
+      throw new UserFacingError('Choose a column, or one value for all rows', {
+        field: `sources.${field}`,
+      });
+    }
+  }
 
   function renderField(name) {
     return (

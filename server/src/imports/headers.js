@@ -2,6 +2,8 @@ import { normalizeSearchText } from '@gatebook/domain/search';
 
 const MAX_HEADER_LENGTH = 200;
 const BRACKETED_HINT_PATTERN = /[([]([^)\]]*)[)\]]/g;
+// Such a hint changes the meaning: "Phone (host)" is not the visitor's phone.
+const QUALIFIER_PATTERN = /\b(host|manager|emergency|birth|created|end|out|departure)\b/i;
 // Also "tt.mm.jjjj" and "jj/mm/aaaa", as German and French spreadsheets write it.
 const DAY_FIRST_PATTERN = /\b(dd?|tt|jj)\W?mm?\W?(y+|j+|a+)\b/i;
 const MONTH_FIRST_PATTERN = /\bmm?\W?dd?\W?y+\b/i;
@@ -39,7 +41,11 @@ function listHeaderKeys(header) {
     MONTH_FIRST_PATTERN,
     OTHER_FORMAT_PATTERN,
   ].reduce((rest, pattern) => rest.replace(pattern, ' '), text);
-  return [text, `${hints.join(' ')} ${baseText}`, baseText].map(normalizeHeader);
+  const qualifiedText = `${hints.join(' ')} ${baseText}`;
+  const isQualified = hints.some((hint) => QUALIFIER_PATTERN.test(hint));
+  return (isQualified ? [text, qualifiedText] : [text, qualifiedText, baseText]).map(
+    normalizeHeader
+  );
 }
 
 /**

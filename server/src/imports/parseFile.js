@@ -135,7 +135,7 @@ export async function parseImportFile(definition, file, context) {
     dateOrder: context.dateOrder ?? findHeaderHint(table, parseDateOrderHint),
     isWorkbook: table.sheetName !== null,
   });
-  const rowContext = { ...context, readDate };
+  const rowContext = { ...context, readDate, occurrenceCache: new Map() };
   const parsedRows = rows.map((row) => parseRow(definition, row, rowContext));
 
   const usedNames = Object.values(mapping.columns);

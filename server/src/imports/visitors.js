@@ -36,14 +36,18 @@ export function isPossiblySameVisitor({ visitor }, { visitor: otherVisitor }) {
 /** Gives each booking or pass its values, and those of its visitor, before any edit as `original`. */
 export async function addOriginalValues(db, records) {
   const recordIds = records.flatMap((record) => [record.id, record.visitorId]);
-  const originalValues = await queries.selectOriginalValues(db, recordIds);
-  return records.map((record) => ({
-    ...record,
-    original: {
-      ...(originalValues.get(record.id) ?? record),
-      visitor: originalValues.get(record.visitorId) ?? record.visitor,
-    },
-  }));
+  const editedIds = await queries.selectEditedIds(db, recordIds);
+  const valuesById = await queries.selectOriginalValues(db, editedIds);
+  // An edit can have given a booking to a different visitor.
+  const firstVisitorIds = [...valuesById.values()]
+    .map(({ visitorId }) => visitorId)
+    .filter(Boolean);
+  const firstVisitorsById = await queries.selectOriginalValues(db, firstVisitorIds);
+  return records.map((record) => {
+    const values = valuesById.get(record.id) ?? record;
+    const visitor = firstVisitorsById.get(values.visitorId) ?? valuesById.get(values.visitorId);
+    return { ...record, original: { ...values, visitor: visitor ?? record.visitor } };
+  });
 }
 
 /**

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
 import { countSiteRows, getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
@@ -166,6 +167,15 @@ describe('duplicate detection', () => {
     }
 
     expect(await importRows(guard, lines)).toMatchObject({ newCount: 0, duplicateCount: 2 });
+  });
+
+  test('skips the row of a booking whose visitor was replaced', async ({ guard }) => {
+    await importRows(guard, [NOEMI_ROW]);
+    const [visit] = await listVisits(guard);
+    const changes = { visitorId: randomUUID(), visitor: { fullName: 'Sandra Weiss' } };
+    await getSuccessBody(guard.patch(`/visits/${visit.id}`, changes));
+
+    expect(await importRows(guard, [NOEMI_ROW])).toMatchObject({ newCount: 0, duplicateCount: 1 });
   });
 
   test('reports the first row number of a row that the file repeats', async ({ guard }) => {

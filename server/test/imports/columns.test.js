@@ -57,6 +57,14 @@ describe('header recognition', () => {
     expect(rows).toMatchObject([{ record: EXPECTED_BOOKING }]);
   });
 
+  test('ignores a header whose hint names another person', async () => {
+    const content = INVITATION_FILE.replace('Mobile', 'Mobile (host)');
+
+    const { ignoredColumns } = await parseBookingFile(content, { defaults: DEFAULTS });
+
+    expect(ignoredColumns).toContain('Mobile (host)');
+  });
+
   test('throws with the headers and their samples when a required field has no column', async () => {
     await expect(parseBookingFile(UNKNOWN_FILE)).rejects.toMatchObject({
       code: 'import_unreadable',

@@ -103,6 +103,12 @@ test.for([
   await expect(parseBookingFile(file)).rejects.toThrow('at most 20 MB once unzipped');
 });
 
+test('rejects a small workbook whose cells repeat one long text', async () => {
+  const file = await buildWorkbook(Array(700).fill(['x'.repeat(32_000)]));
+
+  await expect(parseBookingFile(file)).rejects.toThrow('at most 20 MB once unzipped');
+});
+
 test('rejects a small workbook with a value in the last cell of a sheet', async () => {
   const file = buildArchive('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>');
 

@@ -75,8 +75,15 @@ function readTimezone(reader, siteTimezone) {
   return reader.rejectValue('timezone', 'Write it like Europe/Berlin or UTC+8, or remove it');
 }
 
+/** A timezone's offset is slow to compute, and the rows of a file share few times. */
+function listOccurrences({ date, time, zone }, cache) {
+  const key = `${date} ${time} ${zone}`;
+  if (!cache.has(key)) cache.set(key, listTimeOccurrences(DateTime.fromISO(date, { zone }), time));
+  return cache.get(key);
+}
+
 /** Returns the Date of a booking, or null after adding the errors of its date and time. */
-export function readScheduledAt(reader, { site, readDate, meridiem }) {
+export function readScheduledAt(reader, { site, readDate, meridiem, occurrenceCache }) {
   const { dateText, timeText, secondTimeText, offsetZone } = getScheduleTexts(reader);
   const date = dateText
     ? readDate(reader, 'date', dateText)
@@ -91,7 +98,7 @@ export function readScheduledAt(reader, { site, readDate, meridiem }) {
   }
   if (!date || !time || !zone) return null;
 
-  const occurrences = listTimeOccurrences(DateTime.fromISO(date, { zone }), time);
+  const occurrences = listOccurrences({ date, time, zone }, occurrenceCache);
   if (occurrences.length === 1) return occurrences[0].toJSDate();
   reader.addError(
     'time',

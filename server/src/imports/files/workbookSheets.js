@@ -1,3 +1,4 @@
+import { MAX_WORKBOOK_UNZIPPED_BYTES } from '@gatebook/domain/limits';
 import readWorkbook from 'read-excel-file/node';
 
 import { ApiError } from '../../http/errors.js';
@@ -40,6 +41,14 @@ function formatRows(rows) {
   return rows.map((cells) => cells.map(formatCell));
 }
 
+function countCharacters(sheets) {
+  let characterCount = 0;
+  for (const cells of sheets.flatMap(({ data }) => data)) {
+    for (const cell of cells) characterCount += cell?.length ?? 0;
+  }
+  return characterCount;
+}
+
 async function parseWorkbook(file) {
   try {
     return await readWorkbook(sanitizeWorkbook(file));
@@ -54,6 +63,10 @@ async function parseWorkbook(file) {
 /** @returns {Promise<import('./table.js').Sheet[]>} */
 export async function readWorkbookSheets(file, leadingRowCount) {
   const sheets = await parseWorkbook(file);
+  // A workbook stores a text once, however many cells show it.
+  if (countCharacters(sheets) > MAX_WORKBOOK_UNZIPPED_BYTES) {
+    throw new ApiError('import_workbook_too_large');
+  }
   return sheets
     .filter(({ data }) => data.length > 0)
     .map(({ sheet: name, data }) => ({
