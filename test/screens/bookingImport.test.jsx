@@ -127,6 +127,16 @@ describe('a file with unknown headers', () => {
 
   const lines = ['Wer,Host,Purpose,When', `Tomas Ek,Priya Nair,Audit,${PAST_YEAR}-03-04 09:30`];
 
+  test('renders an error for a required field without a column', async () => {
+    file.uploadPart = new Blob([lines.join('\n')]);
+    await pressButton('Choose a file');
+
+    await pressButton('Preview');
+
+    const message = 'Choose a column, or one value for all rows';
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
   test('is saved with the chosen column and the typed value', async () => {
     await previewWithDefault(lines, 'Destination', 'Lobby');
 
