@@ -17,6 +17,7 @@ export const MAX_AMOUNT_MINOR = 100_000_000;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 export const MAX_INCIDENT_PHOTO_COUNT = 5;
+export const RECENT_NOTE_COUNT = 100;
 export const MAX_REPORT_DAY_COUNT = 366;
 export const MAX_PDF_ROW_COUNT = 20_000;
 export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;

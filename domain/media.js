@@ -25,11 +25,9 @@ export function calculateScaledSize({ width, height }, maxSidePx) {
 }
 
 /**
- * For a closed `incident`, true when `queuedAt` is not after `closedAt`. Without `queuedAt`, true
- * when `user` is the reporter.
+ * A photo with `queuedAt` comes from a device's queue, where it already looks saved, so a closed
+ * `incident` accepts it. Without `queuedAt`, it accepts only the reporter's.
  */
 export function canAttachPhoto(user, incident, queuedAt) {
-  if (incident.status === 'open') return true;
-  if (!queuedAt) return incident.reporterId === user.id;
-  return new Date(queuedAt) <= new Date(incident.closedAt);
+  return incident.status === 'open' || Boolean(queuedAt) || incident.reporterId === user.id;
 }

@@ -31,6 +31,7 @@ const IMPORT_ORDER = [
   'scheduledPatrols',
   'overduePatrols',
   'timeEntries',
+  'siteLog',
   'incidents',
   'evacuations',
   'rollCalls',

@@ -25,6 +25,7 @@ import { rollCallRoutes } from './rollCalls/routes.js';
 import { scheduledPatrolRoutes } from './scheduledPatrols/routes.js';
 import { shiftRoutes } from './shifts/routes.js';
 import { siteDirectoryRoutes } from './siteDirectory/routes.js';
+import { siteLogRoutes } from './siteLog/routes.js';
 import { siteRoutes } from './sites/routes.js';
 import { siteStatusRoutes } from './siteStatuses/routes.js';
 import { staffingRuleRoutes } from './staffing/routes.js';
@@ -67,6 +68,7 @@ export const routes = [
   ...staffingRuleRoutes,
   ...incidentRoutes,
   ...mediaRoutes,
+  ...siteLogRoutes,
   ...dailyReportRoutes,
   ...accessControlRoutes,
   ...alertRoutes,

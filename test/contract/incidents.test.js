@@ -92,13 +92,13 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
     await expect(uploadPhoto()).rejects.toMatchObject({ status: 409, code: 'photo_limit_reached' });
   });
 
-  test('rejects a photo that was queued after the incident was closed', async () => {
+  test('adds a photo that was queued after the incident was closed', async () => {
     const { closedAt } = await closeIncident();
     const queuedAt = new Date(Date.parse(closedAt) + 1000).toISOString();
 
-    await expect(uploadPhoto({ queuedAt })).rejects.toMatchObject({
-      code: 'incident_closed',
-    });
+    const { path } = await uploadPhoto({ queuedAt });
+
+    expect(await getPhotoPaths()).toEqual([path]);
   });
 
   test.each(['', '/thumbnail'])('serves /media/:id%s', async (suffix) => {

@@ -1,6 +1,4 @@
-export function formatJsonTimestamp(expression) {
-  return `to_char(${expression} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-}
+import { formatJsonTimestamp } from '../db/jsonTimestamp.js';
 
 const UNFINISHED_PATROLS = `ARRAY(
   SELECT json_build_object(

@@ -1,4 +1,5 @@
-import { formatJsonTimestamp, OVERDUE_COLUMNS } from './overdueColumns.js';
+import { formatJsonTimestamp } from '../db/jsonTimestamp.js';
+import { OVERDUE_COLUMNS } from './overdueColumns.js';
 
 function buildSecondsSinceRaised(column) {
   return `CASE WHEN ${column} < raised_at THEN 0

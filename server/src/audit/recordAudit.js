@@ -13,6 +13,7 @@ const COLLECTIONS_BY_RECORD_TYPE = {
   recurring_pass: 'recurring-passes',
   patrol_schedule: 'patrol-schedules',
   roll_call: 'roll-calls',
+  site_note: 'site-notes',
   user: 'staff',
   visit: 'visits',
   visitor: 'visitors',

@@ -38,6 +38,7 @@ const CURRENT_RECORD_NAME = `
       SELECT display_name FROM time_entries JOIN users ON users.id = user_id
       WHERE time_entries.id = record_id)
     WHEN 'incident' THEN (SELECT left(description, 200) FROM incidents WHERE id = record_id)
+    WHEN 'site_note' THEN (SELECT left(text, 200) FROM site_notes WHERE id = record_id)
     WHEN 'alert' THEN (SELECT ${ALERT_TYPES_JSON}->type->>'label' FROM alerts WHERE id = record_id)
     WHEN 'daily_report' THEN (
       SELECT display_name FROM daily_reports JOIN users ON users.id = guard_id
@@ -56,13 +57,13 @@ const CURRENT_RECORD_NAME = `
 const DELETED_RECORD_NAME = `(
   SELECT coalesce(
     name, "fullName", "displayName", "routeName", title, plate, phone, email,
-    initcap("vehicleType"), left(description, 200),
+    initcap("vehicleType"), left(coalesce(description, "text"), 200),
     (SELECT full_name FROM visitors WHERE visitors.id = "visitorId"),
     (SELECT display_name FROM users WHERE users.id = coalesce("userId", "guardId")))
   FROM audit_entries AS deletions, jsonb_to_record(deletions.old_values) AS deleted(
     name text, "fullName" text, "displayName" text, "routeName" text, title text, plate text,
     phone text, email text, "vehicleType" text, description text, "visitorId" uuid, "userId" uuid,
-    "guardId" uuid)
+    "guardId" uuid, "text" text)
   WHERE deletions.record_id = entries.record_id AND deletions.action = 'delete'
     AND deletions.record_type = entries.record_type
     AND deletions.site_id IS NOT DISTINCT FROM entries.site_id

@@ -1,3 +1,5 @@
+import { formatJsonTimestamp } from '../db/jsonTimestamp.js';
+
 const SELECT_REPORTS = `
   SELECT id, site_id AS "siteId", guard_id AS "guardId", date, summary, notes,
     submitted_at AS "submittedAt", flags,
@@ -6,7 +8,7 @@ const SELECT_REPORTS = `
     (SELECT display_name FROM users WHERE id = guard_id) AS "guardName",
     (SELECT coalesce(json_agg(json_build_object(
         'id', texts.id, 'summary', texts.summary, 'notes', texts.notes,
-        'submittedAt', to_char(texts.submitted_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+        'submittedAt', ${formatJsonTimestamp('texts.submitted_at')}
       ) ORDER BY texts.submitted_at, texts.id), '[]')
      FROM replaced_report_texts AS texts WHERE report_id = daily_reports.id) AS "replacedTexts"
   FROM daily_reports`;

@@ -1,4 +1,4 @@
-import { PHOTO_LIMIT_MESSAGE } from '@gatebook/domain/incidents';
+import { LATE_OCCURRENCE_MESSAGE, PHOTO_LIMIT_MESSAGE } from '@gatebook/domain/incidents';
 import {
   MAX_HOST_COUNT,
   MAX_PDF_ROW_COUNT,
@@ -243,6 +243,13 @@ export const ERROR_CATALOGUE = {
 
   // Incidents and photos
   incident_closed: { status: 409, message: 'This incident is closed and can no longer be changed' },
+  occurrence_after_report: { status: 400, field: 'occurredAt', message: LATE_OCCURRENCE_MESSAGE },
+  deletion_reason_required: {
+    status: 400,
+    field: 'reason',
+    message:
+      'This incident has been critical, or someone else has added to it. Give a reason to delete it.',
+  },
   photo_unreadable: {
     status: 400,
     field: 'file',
@@ -259,6 +266,18 @@ export const ERROR_CATALOGUE = {
     status: 413,
     field: 'file',
     message: `A photo can have at most ${MAX_PHOTO_PIXELS / 1_000_000} megapixels`,
+  },
+
+  // Site log
+  site_note_not_own: { status: 403, message: "Only a supervisor can change a colleague's note" },
+  standing_order_not_allowed: {
+    status: 403,
+    message: 'Only a supervisor can pin or change a standing order',
+  },
+  site_note_revision_unknown: {
+    status: 400,
+    field: 'revision',
+    message: 'This standing order never had that wording',
   },
 
   // Daily reports

@@ -1,4 +1,14 @@
+import { formatJsonTimestamp } from '../db/jsonTimestamp.js';
+
 const MAX_OPEN_INCIDENT_COUNT = 200;
+
+const COMMENTS = `ARRAY(
+  SELECT json_build_object(
+    'id', id, 'authorId', author_id,
+    'authorName', (SELECT display_name FROM users WHERE id = author_id),
+    'text', text, 'createdAt', ${formatJsonTimestamp('created_at')})
+  FROM incident_comments WHERE incident_id = incidents.id
+  ORDER BY created_at, id)`;
 
 const SELECT_INCIDENTS = `
   SELECT id, site_id AS "siteId", reporter_id AS "reporterId",
@@ -8,7 +18,9 @@ const SELECT_INCIDENTS = `
       AS "photoPaths",
     status, flags, created_at AS "createdAt", updated_at AS "updatedAt",
     closed_at AS "closedAt", closed_by AS "closedBy",
-    (SELECT display_name FROM users WHERE id = closed_by) AS "closedByName"
+    (SELECT display_name FROM users WHERE id = closed_by) AS "closedByName",
+    reference_number AS "referenceNumber", occurred_at AS "occurredAt",
+    closing_note AS "closingNote", is_protected AS "isProtected", ${COMMENTS} AS comments
   FROM incidents`;
 
 export async function findIncident(db, id) {
@@ -61,27 +73,59 @@ export async function selectIncidentsByIds(db, siteId, ids) {
   return rows;
 }
 
+/** Returns the reference number, which a trigger assigns. */
 export async function insertIncident(db, incident) {
-  const { id, siteId, reporterId, category, severity, locationText, description, createdAt } =
-    incident;
-  await db.query({
+  const { rows } = await db.query({
     name: 'insert_incident',
     text: `INSERT INTO incidents
-             (id, site_id, reporter_id, category, severity, location_text, description, created_at)
-           VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
-    values: [id, siteId, reporterId, category, severity, locationText, description, createdAt],
+             (id, site_id, reporter_id, category, severity, location_text, description, created_at,
+              occurred_at, is_protected)
+           VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+           RETURNING reference_number AS "referenceNumber"`,
+    values: [
+      incident.id,
+      incident.siteId,
+      incident.reporterId,
+      incident.category,
+      incident.severity,
+      incident.locationText,
+      incident.description,
+      incident.createdAt,
+      incident.occurredAt,
+      incident.isProtected,
+    ],
   });
+  return rows[0].referenceNumber;
 }
 
 export async function updateIncidentRow(db, incident) {
-  const { id, category, severity, locationText, description, status, closedAt, closedBy } =
-    incident;
   await db.query(
     `UPDATE incidents
      SET category = $2, severity = $3, location_text = $4, description = $5, status = $6,
-       closed_at = $7, closed_by = $8, updated_at = now()
+       closed_at = $7, closed_by = $8, closing_note = $9, occurred_at = $10, is_protected = $11,
+       updated_at = now()
      WHERE id = $1`,
-    [id, category, severity, locationText, description, status, closedAt, closedBy]
+    [
+      incident.id,
+      incident.category,
+      incident.severity,
+      incident.locationText,
+      incident.description,
+      incident.status,
+      incident.closedAt,
+      incident.closedBy,
+      incident.closingNote,
+      incident.occurredAt,
+      incident.isProtected,
+    ]
+  );
+}
+
+export async function insertComment(db, incident, { id, authorId, text, createdAt }) {
+  await db.query(
+    `INSERT INTO incident_comments (id, site_id, incident_id, author_id, text, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [id, incident.siteId, incident.id, authorId, text, createdAt]
   );
 }
 

@@ -1,4 +1,5 @@
 import { idParamsSchema } from '../http/schemas.js';
+import { addComment, getIncidentUnlessDeleted } from './commentService.js';
 import * as schemas from './schemas.js';
 import {
   createIncident,
@@ -56,8 +57,23 @@ export const incidentRoutes = [
     readRecord: getIncident,
   },
   {
+    operationId: 'addIncidentComment',
+    summary: 'Comment on an incident; for a deleted one, add a site note and respond with a 204',
+    method: 'post',
+    path: '/incidents/:id/comments',
+    role: 'guard',
+    isFieldWork: true,
+    params: idParamsSchema,
+    body: schemas.createCommentSchema,
+    response: schemas.incidentSchema,
+    status: 201,
+    writeRecord: addComment,
+    readRecord: getIncidentUnlessDeleted,
+  },
+  {
     operationId: 'deleteIncident',
-    summary: 'Delete an incident and its photos, as its reporter while it is open or a supervisor',
+    summary:
+      'Delete an incident, as a supervisor, or its reporter while it is open and unprotected',
     method: 'delete',
     path: '/incidents/:id',
     role: 'guard',

@@ -1,8 +1,11 @@
 import {
+  applyIncidentChanges,
   buildIncidentClosure,
   canCloseIncident,
   canDeleteIncident,
   canEditIncident,
+  isIncidentProtected,
+  isOccurrenceAfterReport,
   isReporterOrSupervisor,
 } from '@gatebook/domain/incidents';
 import { assessDeviceTime } from '@gatebook/domain/time';
@@ -13,7 +16,8 @@ import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
-import { flagRecord } from '../review/service.js';
+import { lockReviewedRecord } from '../review/queries.js';
+import { flagRecord, unflagRecord } from '../review/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
 import * as queries from './queries.js';
 
@@ -32,6 +36,12 @@ function raiseIncidentAlert(db, user, incident, raisedAt) {
   return raiseAlert(db, user, { ...getAlertCause(incident), siteId: incident.siteId, raisedAt });
 }
 
+function checkOccurrenceTime(occurredAt, createdAt) {
+  if (occurredAt && isOccurrenceAfterReport(occurredAt, createdAt)) {
+    throw new ApiError('occurrence_after_report');
+  }
+}
+
 /** Locks an incident, open or closed, for its reporter or a supervisor. */
 export async function lockIncidentForWrite(db, user, id) {
   const incident = requireSiteRecord(user, await queries.lockIncident(db, id));
@@ -48,8 +58,16 @@ export async function lockIncidentForEdit(db, user, id) {
 }
 
 export async function saveIncidentChanges(db, user, { action, incident, changes }) {
-  await queries.updateIncidentRow(db, { ...incident, ...changes });
+  await queries.updateIncidentRow(db, applyIncidentChanges(incident, changes, user.id));
   await recordAudit(db, user, { recordType, action, oldValues: incident, newValues: changes });
+}
+
+/** Puts a closed incident on the review list, also when an earlier addition has been reviewed. */
+export async function flagLateAddition(db, user, id) {
+  const flag = 'added_after_closure';
+  const { reviewedCauses } = await lockReviewedRecord(db, recordType, id);
+  if (reviewedCauses.includes(flag)) await unflagRecord(db, user, recordType, id, [flag]);
+  await flagRecord(db, user, recordType, id, { flags: [flag] });
 }
 
 export async function getIncident(db, user, id) {
@@ -64,9 +82,15 @@ export async function listIncidents(db, query) {
 
 export async function createIncident(db, user, id, fields) {
   const creationTime = assessDeviceTime(fields.createdAt);
-  const incident = { ...fields, id, reporterId: user.id, createdAt: creationTime.at };
-  await queries.insertIncident(db, incident);
-  await recordAudit(db, user, { recordType, action: 'create', newValues: incident });
+  const createdAt = creationTime.at;
+  // Both times come from the device's clock, which can be ahead of `createdAt`.
+  checkOccurrenceTime(fields.occurredAt, fields.createdAt ?? createdAt);
+  const occurredAt = fields.occurredAt < createdAt ? fields.occurredAt : createdAt;
+  const incident = { ...fields, id, reporterId: user.id, createdAt, occurredAt };
+  const isProtected = isIncidentProtected(incident);
+  const referenceNumber = await queries.insertIncident(db, { ...incident, isProtected });
+  const newValues = { ...incident, referenceNumber };
+  await recordAudit(db, user, { recordType, action: 'create', newValues });
   await flagRecord(db, user, recordType, id, creationTime);
   if (fields.severity === 'critical') await raiseIncidentAlert(db, user, incident, creationTime.at);
 }
@@ -74,6 +98,7 @@ export async function createIncident(db, user, id, fields) {
 export async function updateIncident(db, user, id, { status, closedAt, ...edit }) {
   const incident = await lockIncidentForEdit(db, user, id);
   const fields = await checkEdit(db, incident, edit);
+  checkOccurrenceTime(fields.occurredAt, incident.createdAt);
   if (status !== 'closed') {
     await saveIncidentChanges(db, user, { action: 'update', incident, changes: fields });
     if (fields.severity === 'critical' && incident.severity !== 'critical') {
@@ -92,13 +117,19 @@ export async function updateIncident(db, user, id, { status, closedAt, ...edit }
 }
 
 export async function deleteIncident(db, user, id, query) {
-  const incident = await lockIncidentForWrite(db, user, id);
+  // Each comment has its own audit row.
+  const { comments, ...incident } = await lockIncidentForWrite(db, user, id);
   await checkDeletion(db, incident, query, EVENTS_BY_STATUS);
   if (!canDeleteIncident(user, incident)) {
     throw new ApiError('role_not_allowed', {
-      message: 'Only a supervisor can delete a closed incident',
+      message:
+        incident.status === 'closed'
+          ? 'Only a supervisor can delete a closed incident'
+          : 'Only a supervisor can delete an incident that has been critical or that someone else has added to',
     });
   }
+  const { reason } = query;
+  if (isIncidentProtected(incident) && !reason) throw new ApiError('deletion_reason_required');
   await queries.deleteIncidentRow(db, id);
-  await recordAudit(db, user, { recordType, action: 'delete', oldValues: incident });
+  await recordAudit(db, user, { recordType, action: 'delete', oldValues: incident, reason });
 }

@@ -13,7 +13,7 @@ export const createMediaSchema = z
     timeEntryId: idSchema.optional(),
     queuedAt: timestampSchema.optional().meta({
       description:
-        'When the user added the photo. A closed incident accepts those from before it was closed. ' +
+        'When the user added the photo. A time after the closure puts the incident on the review list. ' +
         "Without it, a photo from the incident's reporter counts as part of the original report.",
     }),
   })

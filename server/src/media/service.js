@@ -8,6 +8,7 @@ import { logUserChange } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
 import {
+  flagLateAddition,
   lockIncidentForEdit,
   lockIncidentForWrite,
   saveIncidentChanges,
@@ -32,9 +33,7 @@ export async function getJpeg(db, user, id, { isThumbnail }) {
 async function addIncidentPhoto(db, user, media) {
   const incident = await lockIncidentForWrite(db, user, media.incidentId);
   const queueTime = assessDeviceTime(media.queuedAt);
-  // A time from a wrong clock cannot show that the photo was added after the closure.
-  const queuedAt = queueTime.flags.length > 0 ? undefined : media.queuedAt;
-  if (!canAttachPhoto(user, incident, queuedAt)) throw new ApiError('incident_closed');
+  if (!canAttachPhoto(user, incident, media.queuedAt)) throw new ApiError('incident_closed');
   if (incident.photoPaths.length >= MAX_INCIDENT_PHOTO_COUNT) {
     throw new ApiError('photo_limit_reached');
   }
@@ -42,6 +41,9 @@ async function addIncidentPhoto(db, user, media) {
   const changes = { photoPaths: [...incident.photoPaths, buildPhotoPath(media.id)] };
   await saveIncidentChanges(db, user, { action: 'add_photo', incident, changes });
   await flagRecord(db, user, 'incident', incident.id, queueTime);
+  if (incident.closedAt && media.queuedAt > incident.closedAt) {
+    await flagLateAddition(db, user, incident.id);
+  }
 }
 
 async function addSelfie(db, user, media) {

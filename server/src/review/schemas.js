@@ -1,4 +1,5 @@
 import { FEE_DIFFERENCES } from '@gatebook/domain/feeCollections';
+import { INCIDENT_FLAGS } from '@gatebook/domain/incidents';
 import { MAX_PAGE_SIZE } from '@gatebook/domain/limits';
 import { PATROL_FLAGS } from '@gatebook/domain/patrols';
 import { canMarkInBulk, REVIEW_PRIORITIES } from '@gatebook/domain/review';
@@ -14,7 +15,7 @@ import { RECORD_TYPES } from './queries.js';
 const CAUSES_BY_RECORD_TYPE = {
   daily_report: CLOCK_FLAGS,
   fee_collection: [...FEE_DIFFERENCES, ...CLOCK_FLAGS],
-  incident: ['high', 'critical', ...CLOCK_FLAGS],
+  incident: ['high', 'critical', ...INCIDENT_FLAGS, ...CLOCK_FLAGS],
   patrol_session: ['overdue', 'completed_late', 'incomplete', ...PATROL_FLAGS],
   roll_call: CLOCK_FLAGS,
   time_entry: [...TIME_ENTRY_FLAGS, 'long_shift'],

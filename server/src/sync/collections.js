@@ -21,6 +21,12 @@ import {
   selectSitePatrolSummaries,
 } from '../scheduledPatrols/patrolQueries.js';
 import { selectReasonsByIds, selectSiteReasons } from '../scheduledPatrols/reasonQueries.js';
+import {
+  selectMarkersByIds,
+  selectNotesByIds,
+  selectRecentAndPinnedNotes,
+  selectSiteMarkers,
+} from '../siteLog/queries.js';
 import { selectSiteStaff, selectStaffByIds } from '../users/staffQueries.js';
 import { selectRecentVisitors, selectVisitorsByIds } from '../visitors/queries.js';
 import { selectOpenVisits, selectVisitsByIds } from '../visits/queries.js';
@@ -65,6 +71,8 @@ export const FEED_COLLECTIONS = {
   'missed-patrol-reasons': { selectWorkingSet: selectSiteReasons, selectByIds: selectReasonsByIds },
   'watchlist-entries': { selectWorkingSet: selectSiteEntries, selectByIds: selectEntriesByIds },
   incidents: { selectWorkingSet: selectOpenIncidents, selectByIds: selectIncidentsByIds },
+  'site-notes': { selectWorkingSet: selectRecentAndPinnedNotes, selectByIds: selectNotesByIds },
+  'site-log-markers': { selectWorkingSet: selectSiteMarkers, selectByIds: selectMarkersByIds },
   'roll-calls': { selectWorkingSet: selectRollCallsInPeriod, selectByIds: selectRollCallsByIds },
   'roll-call-entries': {
     selectWorkingSet: loadEntriesInPeriod,

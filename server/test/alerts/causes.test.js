@@ -46,10 +46,10 @@ test('resolves the alert when a supervisor closes its incident', async ({ guard,
   ]);
 });
 
-test('keeps the alert open when a guard deletes its incident', async ({ guard, supervisor }) => {
+test('keeps the alert open when its incident is deleted', async ({ guard, supervisor }) => {
   const incident = await createIncident(guard, { severity: 'critical' });
 
-  await getSuccessBody(guard.delete(`/incidents/${incident.id}`));
+  await getSuccessBody(supervisor.delete(`/incidents/${incident.id}`, { reason: 'Duplicate' }));
 
   expect(await listAlerts(supervisor)).toHaveLength(1);
 });

@@ -144,6 +144,8 @@ test.for([
   'addShift',
   'createStaffingRule',
   'createIncident',
+  'addIncidentComment',
+  'createSiteNote',
   'uploadMedia',
   'createRollCall',
   'submitDailyReport',

@@ -11,6 +11,7 @@ export const COLLECTIONS_WITHOUT_ROUTE = [
   'patrol-sessions',
   'roll-calls',
   'roll-call-entries',
+  'site-log-markers',
 ];
 
 /** Returns undefined for a deleted record and for an alias. */

@@ -25,6 +25,12 @@ export function closeIncident(supervisor, { id }, closedAt) {
   return getSuccessBody(supervisor.patch(`/incidents/${id}`, { status: 'closed', closedAt }));
 }
 
+export function addComment(user, { id }, fields) {
+  return getSuccessBody(
+    user.post(`/incidents/${id}/comments`, { text: 'Police called', ...fields })
+  );
+}
+
 export function createImage(width = 40, height = 30) {
   return sharp({ create: { width, height, channels: 3, background: 'teal' } });
 }

@@ -194,6 +194,17 @@ export const PERMISSION_TABLE = {
   acknowledgeAlert:               [401, 200, 200, 200, 200, 404],
   resolveAlert:                   [401, 403, 403, 200, 200, 404],
 
+  // Site log
+  listSiteNotes:                  [401, 200, 200, 200, 200, 403],
+  createSiteNote:                 [401, 201, 201, 201, 201, 403],
+  'createSiteNote (pinned)':      [401, 403, 403, 201, 201, 403],
+  markSiteNotesRead:              [401, 204, 204, 204, 204, 403],
+  getSiteNote:                    [401, 200, 200, 200, 200, 404],
+  updateSiteNote:                 [401, 200, 403, 200, 200, 404],
+  'updateSiteNote (pin)':         [401, 403, 403, 200, 200, 404],
+  deleteSiteNote:                 [401, 204, 403, 204, 204, 404],
+  acknowledgeSiteNote:            [401, 200, 200, 200, 200, 404],
+
   // Incident and its photos
   listIncidents:                  [401, 200, 200, 200, 200, 403],
   createIncident:                 [401, 201, 201, 201, 201, 403],
@@ -202,6 +213,8 @@ export const PERMISSION_TABLE = {
   'updateIncident (close)':       [401, 403, 403, 200, 200, 404],
   deleteIncident:                 [401, 204, 403, 204, 204, 404],
   'deleteIncident (closed)':      [401, 403, 403, 204, 204, 404],
+  'deleteIncident (critical)':    [401, 403, 403, 204, 204, 404],
+  addIncidentComment:             [401, 201, 201, 201, 201, 404],
   uploadMedia:                    [401, 201, 403, 201, 201, 404],
   getMedia:                       [401, 200, 200, 200, 200, 404],
   getMediaThumbnail:              [401, 200, 200, 200, 200, 404],

@@ -6,6 +6,7 @@ import {
   buildDatedListRequest,
   defineRecordRequest,
   LATER_TIMESTAMP,
+  REASON,
   TIMESTAMP,
 } from './commonValues.js';
 import { createClockIn } from './timeClockRequests.js';
@@ -37,17 +38,32 @@ async function createSelfie(staff) {
 export const incidentRequests = {
   listIncidents: (staff) => buildDatedListRequest(staff, { status: 'open', severity: 'high' }),
   createIncident: ({ guard }) => ({
-    body: fixtures.buildIncident(guard, { id: randomUUID(), createdAt: TIMESTAMP }),
+    body: fixtures.buildIncident(guard, {
+      id: randomUUID(),
+      createdAt: TIMESTAMP,
+      occurredAt: TIMESTAMP,
+    }),
   }),
   getIncident: defineRecordRequest(createIncident),
   updateIncident: defineRecordRequest(createIncident, {
     body: { category: 'safety', severity: 'low', locationText: 'Stair B', description: 'Spill' },
   }),
   'updateIncident (close)': defineRecordRequest(createIncident, {
-    body: { status: 'closed', closedAt: LATER_TIMESTAMP },
+    body: { status: 'closed', closedAt: LATER_TIMESTAMP, closingNote: 'Padlock replaced' },
   }),
   deleteIncident: defineRecordRequest(createIncident),
   'deleteIncident (closed)': defineRecordRequest(createClosedIncident),
+  'deleteIncident (critical)': defineRecordRequest(
+    ({ guard }) => fixtures.createIncident(guard, { severity: 'critical' }),
+    { query: { reason: REASON } }
+  ),
+  async addIncidentComment(staff) {
+    const { id } = await createIncident(staff);
+    return {
+      params: { id },
+      body: { id: randomUUID(), text: 'Police called', createdAt: TIMESTAMP },
+    };
+  },
 
   async uploadMedia(staff) {
     const { id: incidentId } = await createIncident(staff);

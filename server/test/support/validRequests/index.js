@@ -10,6 +10,7 @@ import { patrolRequests } from './patrolRequests.js';
 import { recurringPassRequests } from './recurringPassRequests.js';
 import { reportRequests } from './reportRequests.js';
 import { rollCallRequests } from './rollCallRequests.js';
+import { siteLogRequests } from './siteLogRequests.js';
 import { siteRequests } from './siteRequests.js';
 import { timeClockRequests } from './timeClockRequests.js';
 import { videoRequests } from './videoRequests.js';
@@ -33,6 +34,7 @@ const REQUEST_BUILDERS = {
   ...patrolRequests,
   ...timeClockRequests,
   ...incidentRequests,
+  ...siteLogRequests,
   ...alertRequests,
   ...rollCallRequests,
   ...reportRequests,
