@@ -109,7 +109,8 @@ test("in airplane mode, another route's checkpoint shows the warning", async ({
 });
 
 test("a supervisor ends a guard's overdue patrol", async ({ app, guard, supervisor, route }) => {
-  await recordPatrol(guard, route, { startedMinutesAgo: 90, scanMinutes: [4] });
+  // Past the route's maximum but within the grace, so that no alert covers the screen.
+  await recordPatrol(guard, route, { startedMinutesAgo: 35, scanMinutes: [4] });
   await app.signIn(supervisor);
   await app.openTab('Patrol');
   await app.getCard('Overdue').click();

@@ -89,8 +89,16 @@ CREATE TABLE overdue_patrol_checks (
   version integer NOT NULL DEFAULT 1
 );
 
--- Set once every checkpoint is scanned, so it precedes the status that End gives.
-ALTER TABLE patrol_sessions ADD COLUMN completion_status text;
+ALTER TABLE patrol_sessions
+  -- Set once every checkpoint is scanned, so it precedes the status that End gives.
+  ADD COLUMN completion_status text,
+  -- Such a patrol raises no alert. Only this migration sets it.
+  ADD COLUMN was_overdue_at_upgrade boolean NOT NULL DEFAULT false;
+
+UPDATE patrol_sessions SET was_overdue_at_upgrade = true
+FROM patrol_route_versions AS versions
+WHERE versions.id = route_version_id AND status = 'in_progress'
+  AND started_at + max_duration_min * interval '1 minute' < now();
 
 UPDATE patrol_sessions AS sessions
 SET completion_status = (

@@ -26,7 +26,8 @@ async function openHistory(user) {
 
 /** Records a patrol of the guard, opens it as the supervisor, and returns it. */
 async function openGuardPatrol(times) {
-  const session = await recordPatrol(fixture.guard, route, { startedMinutesAgo: 60, ...times });
+  // Past the route's maximum but within the grace, so that no alert covers the screen.
+  const session = await recordPatrol(fixture.guard, route, { startedMinutesAgo: 35, ...times });
   await openHistory(fixture.supervisor);
   await pressLabel(/^Night perimeter, Amir Rahman/);
   return session;

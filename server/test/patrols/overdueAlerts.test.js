@@ -76,6 +76,13 @@ describe('an unstarted scheduled patrol', () => {
     expect(await listAlertsAfterCheck(supervisor, '10:16')).toEqual([]);
   });
 
+  test('does not prevent the deletion of its site with its alert', async ({ admin }) => {
+    const [alert] = await listAlertsAfterCheck(admin, '10:16');
+    await postAlertStep(admin, alert, 'acknowledge');
+
+    expect((await admin.delete(`/sites/${alert.siteId}`)).status).toBe(204);
+  });
+
   test('is not reported again when another schedule resets the check', async ({
     supervisor,
     route,
@@ -181,14 +188,23 @@ describe('an unfinished patrol', () => {
     expect(await listAlertsAfterCheck(supervisor, '10:46')).toEqual([]);
   });
 
-  test('raises no alert on a route without a schedule', async ({
+  test('has the default grace on a route without a schedule', async ({
     guard,
     supervisor,
     checkpoints,
   }) => {
     await startPatrol(guard, await createRoute(supervisor, checkpoints), '08:00');
 
-    expect(await listAlertsAfterCheck(supervisor, '10:00')).toEqual([]);
+    expect(await listAlertsAfterCheck(supervisor, '08:45')).toEqual([]);
+    expect(await listAlertsAfterCheck(supervisor, '08:46')).toHaveLength(1);
+  });
+
+  test('raises no alert when it was overdue at the upgrade', async ({ supervisor, session }) => {
+    await db.query(`UPDATE patrol_sessions SET was_overdue_at_upgrade = true WHERE id = $1`, [
+      session.id,
+    ]);
+
+    expect(await listAlertsAfterCheck(supervisor, '10:46')).toEqual([]);
   });
 
   test.for([
