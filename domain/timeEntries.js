@@ -32,6 +32,11 @@ export function canReadTimeEntries(user, userId) {
   return userId === user.id || hasRole(user, 'supervisor');
 }
 
+/** Whether `user` may approve the hours of `userId`. An admin may have nobody else to ask. */
+export function canReviewHours(user, userId) {
+  return hasRole(user, userId === user.id ? 'admin' : 'supervisor');
+}
+
 function listTrueKeys(conditions) {
   return Object.keys(conditions).filter((key) => conditions[key]);
 }

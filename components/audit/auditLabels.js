@@ -9,6 +9,7 @@ export const RECORD_TYPE_LABELS = {
   alert: 'Alert',
   patrol_session: 'Patrol',
   time_entry: 'Time entry',
+  deleted_time_entry: 'Own time entry deleted',
   daily_report: 'Daily report',
   roll_call: 'Roll call',
   watchlist_entry: 'Watchlist entry',

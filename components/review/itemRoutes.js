@@ -1,3 +1,4 @@
+import { listAuditEntries } from '../../api/auditEntries';
 import { getDailyReport } from '../../api/dailyReports';
 import { UserFacingError } from '../../utils/errors';
 
@@ -11,12 +12,20 @@ const SCREENS_BY_RECORD_TYPE = {
   watchlist_match: { name: 'WatchlistMatchDetail', idParameter: 'matchId' },
 };
 
+async function resolveDailyReportRoute(client, id) {
+  const { siteId, guardId, date } = await getDailyReport(client, id);
+  return { name: 'DailyReportDetail', params: { siteId, guardId, date } };
+}
+
+async function resolveDeletionRoute(client, siteId, recordId) {
+  const { items } = await listAuditEntries(client, { siteId, recordId });
+  return { name: 'AuditEntry', params: { entry: items.find(({ action }) => action === 'delete') } };
+}
+
 /** Resolves with the `{name, params}` of the screen that shows a review item's record. */
-export async function resolveItemRoute(client, { recordType, id }) {
-  if (recordType === 'daily_report') {
-    const { siteId, guardId, date } = await getDailyReport(client, id);
-    return { name: 'DailyReportDetail', params: { siteId, guardId, date } };
-  }
+export async function resolveItemRoute(client, { recordType, id, siteId }) {
+  if (recordType === 'daily_report') return resolveDailyReportRoute(client, id);
+  if (recordType === 'deleted_time_entry') return resolveDeletionRoute(client, siteId, id);
   const screen = SCREENS_BY_RECORD_TYPE[recordType];
   if (!screen) throw new UserFacingError('Update Gatebook to open this kind of record');
   return { name: screen.name, params: { [screen.idParameter]: id } };

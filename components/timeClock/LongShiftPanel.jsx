@@ -1,5 +1,5 @@
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
-import { calculateShiftMinutes, isShiftOverMaximum } from '@gatebook/domain/timeEntries';
+import { calculateShiftMinutes, canReviewHours, isShiftOverMaximum } from '@gatebook/domain/timeEntries';
 
 import { formatShiftDuration } from './timeClockText';
 import { confirmShift } from '../../api/shifts';
@@ -36,7 +36,7 @@ export default function LongShiftPanel({ shift, onRefresh }) {
   const { saveRecord } = useServerWrite();
   const now = useNow();
   const isSupervisor = hasRole(user, 'supervisor');
-  const canDecide = isSupervisor && shift.userId !== user.id;
+  const canDecide = canReviewHours(user, shift.userId);
   const statedShift = { ...shift, endedAt: shift.leftAt };
   const canApplyLeftAt =
     Boolean(shift.leftAt) &&

@@ -10,7 +10,7 @@ export default function ReasonField({ userId }) {
       <FormTextField name="reason" label="Reason" isRequired />
       <AppText variant="secondary">
         {userId === user.id
-          ? 'These are your own hours, so the change goes to the review list for another supervisor.'
+          ? 'These are your own hours, so the change goes to the review list.'
           : 'The audit log keeps this change, with your name and reason.'}
       </AppText>
     </>

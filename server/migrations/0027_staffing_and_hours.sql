@@ -136,4 +136,23 @@ FROM time_entries,
   ) AS shift
 WHERE has_unreviewed_flag OR is_long;
 
+-- The review item of an entry that its own user deleted. The audit log has the entry's values.
+CREATE TABLE deleted_time_entries (
+  id uuid PRIMARY KEY,
+  site_id uuid NOT NULL REFERENCES sites ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users,
+  at timestamptz(3) NOT NULL,
+  flags text[] NOT NULL DEFAULT '{own_change}',
+  reviewed_causes text[] NOT NULL DEFAULT '{}'
+);
+CREATE INDEX deleted_time_entries_site_index ON deleted_time_entries (site_id, at DESC, id DESC);
+CREATE INDEX deleted_time_entries_user_index ON deleted_time_entries (user_id);
+
+CREATE VIEW unreviewed_deleted_time_entries AS
+SELECT id, site_id, at AS occurred_at,
+  (SELECT display_name FROM users WHERE id = user_id) AS title, NULL::uuid AS staff_id,
+  flags AS causes
+FROM deleted_time_entries
+WHERE reviewed_causes = '{}';
+
 ANALYZE time_entries;

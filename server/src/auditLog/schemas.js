@@ -37,6 +37,7 @@ export const auditEntryPageSchema = createPageSchema(auditEntrySchema);
 export const listAuditEntriesSchema = z.object({
   siteId: idSchema,
   recordType: textFields.optionalLine,
+  recordId: idSchema.optional(),
   ...dateRangeShape,
   ...timestampPageShape,
 });

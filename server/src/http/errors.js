@@ -215,7 +215,7 @@ export const ERROR_CATALOGUE = {
   shift_not_confirmed: { status: 409, message: 'Open this shift to confirm or correct its hours' },
   own_hours_not_reviewable: {
     status: 403,
-    message: 'Another supervisor must review your own hours',
+    message: 'Another supervisor or an administrator must review your own hours',
   },
   shift_user_unknown: { status: 400, field: 'userId', message: 'Choose someone from this site' },
   shift_overlaps: { status: 409, message: 'This person already has a shift at that time' },

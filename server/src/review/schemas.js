@@ -14,6 +14,7 @@ import { RECORD_TYPES } from './queries.js';
 
 const CAUSES_BY_RECORD_TYPE = {
   daily_report: CLOCK_FLAGS,
+  deleted_time_entry: ['own_change'],
   fee_collection: [...FEE_DIFFERENCES, ...CLOCK_FLAGS],
   incident: ['high', 'critical', ...INCIDENT_FLAGS, ...CLOCK_FLAGS],
   patrol_session: ['overdue', 'completed_late', 'incomplete', ...PATROL_FLAGS],

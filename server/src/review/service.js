@@ -1,3 +1,5 @@
+import { canReviewHours } from '@gatebook/domain/timeEntries';
+
 import { recordAudit, recordAudits } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
@@ -43,9 +45,10 @@ export async function flagRecord(db, user, recordType, id, { flags: addedFlags, 
 }
 
 /** Omits `long_shift`, which only a confirmation or a correction removes. */
-async function requireMarkableCauses(db, user, id, causes) {
-  if (causes.includes('own_change') && (await queries.isOwnTimeEntry(db, id, user.id))) {
-    throw new ApiError('own_hours_not_reviewable');
+async function requireMarkableCauses(db, user, { recordType, id }, causes) {
+  if (causes.includes('own_change')) {
+    const userId = await queries.findEntryUserId(db, recordType, id);
+    if (!canReviewHours(user, userId)) throw new ApiError('own_hours_not_reviewable');
   }
   const markableCauses = causes.filter((cause) => cause !== 'long_shift');
   if (markableCauses.length === 0) throw new ApiError('shift_not_confirmed');
@@ -80,7 +83,7 @@ export async function markReviewed(db, user, id, { recordType, causes }) {
   const unreviewedCauses = await queries.selectUnreviewedCauses(db, recordType, id);
   const seenCauses = unreviewedCauses.filter((cause) => causes.includes(cause));
   if (seenCauses.length === 0) return;
-  const markedCauses = await requireMarkableCauses(db, user, id, seenCauses);
+  const markedCauses = await requireMarkableCauses(db, user, { recordType, id }, seenCauses);
 
   const reviewedCauses = [...record.reviewedCauses, ...markedCauses];
   await queries.updateReviewedCauses(db, recordType, id, reviewedCauses);

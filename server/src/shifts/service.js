@@ -1,5 +1,5 @@
 import { isSiteMember } from '@gatebook/domain/roles';
-import { calculateShiftMinutes, isShiftOverMaximum } from '@gatebook/domain/timeEntries';
+import { calculateShiftMinutes, canReviewHours, isShiftOverMaximum } from '@gatebook/domain/timeEntries';
 import { randomUUID } from 'node:crypto';
 
 import { findUser, lockUser } from '../accounts/userQueries.js';
@@ -94,7 +94,7 @@ export async function addShift(db, user, id, fields) {
 /** Makes a shift over its maximum count. `durationMinutes` is the duration that `user` saw. */
 export async function confirmShift(db, user, id, { durationMinutes }) {
   const { inEntry, shift } = await lockShift(db, user, id);
-  if (shift.userId === user.id) throw new ApiError('own_hours_not_reviewable');
+  if (!canReviewHours(user, shift.userId)) throw new ApiError('own_hours_not_reviewable');
   if (!shift.endedAt) throw new ApiError('shift_not_ended');
   if (calculateShiftMinutes(shift) !== durationMinutes) throw new ApiError('shift_changed');
   if (!isShiftOverMaximum(shift)) return;

@@ -131,3 +131,12 @@ export async function addOwnChangeFlag(db, id) {
 export async function deleteTimeEntryRow(db, id) {
   await db.query(`DELETE FROM time_entries WHERE id = $1`, [id]);
 }
+
+/** A client chooses an entry's ID, so the same ID can be created and deleted again. */
+export async function upsertDeletedTimeEntry(db, { id, siteId, userId, at }) {
+  await db.query(
+    `INSERT INTO deleted_time_entries (id, site_id, user_id, at) VALUES ($1, $2, $3, $4)
+     ON CONFLICT (id) DO UPDATE SET site_id = $2, user_id = $3, at = $4, reviewed_causes = '{}'`,
+    [id, siteId, userId, at]
+  );
+}

@@ -135,10 +135,7 @@ export async function correctTimeEntry(db, user, id, { reason, ...edit }) {
 
 export async function deleteTimeEntry(db, user, id, { reason }) {
   const entry = requireSiteRecord(user, await queries.lockTimeEntry(db, id));
-  const { previous, next } = await queries.findAdjacentEntries(db, entry);
   await queries.deleteTimeEntryRow(db, id);
-  // A deleted entry cannot be listed, so the rest of its shift or an adjacent shift takes the flag.
-  const adjacentEntry = entry.kind === 'in' ? (next ?? previous) : (previous ?? next);
-  if (adjacentEntry) await flagOwnChange(db, user, { ...adjacentEntry, userId: entry.userId });
+  if (entry.userId === user.id) await queries.upsertDeletedTimeEntry(db, entry);
   await recordTimeEntryChange(db, user, { action: 'delete', oldValues: entry, reason });
 }

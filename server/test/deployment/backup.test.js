@@ -86,6 +86,11 @@ async function createStaffingShortfall(supervisor) {
   await staffingCheckJob.runJob({ db });
 }
 
+async function deleteOwnTimeEntry(supervisor) {
+  const { id } = await createTimeEntry(supervisor, 'in');
+  await getSuccessBody(supervisor.delete(`/time-entries/${id}`, { reason: 'Day off' }));
+}
+
 describe('a restored backup', () => {
   let admin;
 
@@ -96,6 +101,7 @@ describe('a restored backup', () => {
     await repeatObservations(admin, staff.site.id);
     await createStaffingShortfall(admin);
     await createRecentPatrolRecords(admin);
+    await deleteOwnTimeEntry(admin);
     await getSuccessBody(admin.post('/visits', buildWalkIn(admin)).set('Idempotency-Key', 'key-1'));
     // No worker may add or run a job between the dump and the comparison.
     await db.query(`DELETE FROM pgboss.schedule`);

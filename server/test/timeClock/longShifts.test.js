@@ -161,6 +161,14 @@ describe('POST /shifts/:id/confirm', () => {
     expect(response).toMatchObject({ status: 403, body: { code: 'own_hours_not_reviewable' } });
   });
 
+  test("accepts an admin's own shift", async ({ admin }) => {
+    const { inEntry } = await createShift(admin, START_AT, RETURN_AT);
+
+    await postConfirmation(admin, inEntry);
+
+    expect(await listReviewIds(admin, 'long_shift')).toEqual([]);
+  });
+
   test('returns 409 for an open shift', async ({ guard, supervisor }) => {
     const inEntry = await createTimeEntry(guard, 'in', { at: START_AT });
 

@@ -119,12 +119,12 @@ describe('the own_change review item', () => {
     expect(await listOwnChangeIds(supervisor)).toEqual([body.outEntryId]);
   });
 
-  test('is created for the rest of the shift by a deleted entry', async ({ supervisor }) => {
-    const { inEntry, outEntry } = await createShift(supervisor, startedAt, endedAt);
+  test("is removed by an admin's review of their own change", async ({ admin }) => {
+    const shift = await getSuccessBody(postMissedShift(admin, admin, { startedAt, endedAt }));
 
-    await supervisor.delete(`/time-entries/${outEntry.id}`, { reason: 'Still working' });
+    await postEntryReview(admin, shift, ['own_change']);
 
-    expect(await listOwnChangeIds(supervisor)).toEqual([inEntry.id]);
+    expect(await listOwnChangeIds(admin)).toEqual([]);
   });
 
   correctionTest('is created by a correction', async ({ supervisor, entry }) => {
@@ -149,5 +149,56 @@ describe('the own_change review item', () => {
     await correctEntry(supervisor, entry, '2026-03-02T18:00:00Z');
 
     expect(await listOwnChangeIds(admin)).toEqual([entry.id]);
+  });
+});
+
+describe('a deleted time entry', () => {
+  async function createDeletedEntry(owner, supervisor) {
+    const entry = await createTimeEntry(owner, 'in', { at: startedAt });
+    await getSuccessBody(supervisor.delete(`/time-entries/${entry.id}`, { reason: 'Day off' }));
+    return entry;
+  }
+
+  function postDeletionReview(user, { id }) {
+    const body = { recordType: 'deleted_time_entry', causes: ['own_change'] };
+    return user.post(`/review-items/${id}/review`, body);
+  }
+
+  const deletionTest = test.extend('entry', ({ supervisor }) =>
+    createDeletedEntry(supervisor, supervisor)
+  );
+
+  test('is no review item when another user deleted it', async ({ guard, supervisor }) => {
+    await createDeletedEntry(guard, supervisor);
+
+    expect(await listReviewIds(supervisor, 'own_change')).toEqual([]);
+  });
+
+  deletionTest('is a review item when its own user deleted it', async ({ admin, entry }) => {
+    const { body } = await admin.get('/review-items');
+
+    expect(body.items).toMatchObject([
+      { id: entry.id, recordType: 'deleted_time_entry', causes: ['own_change'] },
+    ]);
+  });
+
+  deletionTest('has audit entries under its recordId', async ({ admin, entry }) => {
+    const { body } = await admin.get('/audit-entries', { siteId: entry.siteId, recordId: entry.id });
+
+    expect(body.items.map(({ action }) => action)).toEqual(['delete', 'create']);
+  });
+
+  deletionTest('returns 403 when its user marks it reviewed', async ({ supervisor, entry }) => {
+    expect((await postDeletionReview(supervisor, entry)).status).toBe(403);
+  });
+
+  deletionTest('is removed from the list by the review of another user', async ({ admin, entry }) => {
+    await postDeletionReview(admin, entry);
+
+    expect(await listReviewIds(admin, 'own_change')).toEqual([]);
+  });
+
+  deletionTest('does not prevent the deletion of its site', async ({ admin, entry }) => {
+    expect((await admin.delete(`/sites/${entry.siteId}`)).status).toBe(204);
   });
 });
