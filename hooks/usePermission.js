@@ -5,7 +5,7 @@ import { useServices } from '../contexts/storesContext';
 /**
  * Requests the permission `name` on mount, and checks it again on each foreground event.
  *
- * @param {'camera' | 'location'} name
+ * @param {'camera' | 'location' | 'notifications'} name
  * @returns {'unknown' | 'granted' | 'denied'}
  */
 export function usePermission(name) {

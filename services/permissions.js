@@ -2,8 +2,11 @@ import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
 
 import { requestNotificationPermission } from './notifications';
+
+const ANDROID_14_API_LEVEL = 34;
 
 const PERMISSION_APIS = {
   camera: {
@@ -32,4 +35,16 @@ export const permissions = {
   },
 
   openSettings,
+
+  /** Without the permission, a notification can be an hour late. Expo cannot read its state. */
+  isExactAlarmDeniedByDefault() {
+    return Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL;
+  },
+
+  /** Falls back to the app's settings on a device that has no such screen. */
+  openExactAlarmSettings() {
+    return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
+      openSettings()
+    );
+  },
 };

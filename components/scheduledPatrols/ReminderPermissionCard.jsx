@@ -1,3 +1,4 @@
+import ExactAlarmCard from './ExactAlarmCard';
 import { usePatrolSchedules } from './useScheduledPatrols';
 import { useServices } from '../../contexts/storesContext';
 import { usePermission } from '../../hooks/usePermission';
@@ -14,10 +15,12 @@ export function useNeedsReminders() {
   return hasSchedules && Boolean(shift?.isOpen) && shift.siteId === site.id;
 }
 
-/** Requests the notification permission on mount, and renders only after a denial. */
+/** Requests the notification permission on mount, and names a permission that reminders still lack. */
 export default function ReminderPermissionCard() {
   const { permissions } = useServices();
-  if (usePermission('notifications') !== 'denied') return null;
+  const status = usePermission('notifications');
+  if (status === 'granted' && permissions.isExactAlarmDeniedByDefault()) return <ExactAlarmCard />;
+  if (status !== 'denied') return null;
   return (
     <RecordCard
       title="Round reminders are off"

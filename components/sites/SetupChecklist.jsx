@@ -1,35 +1,23 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import SetupSteps from './SetupSteps';
 import { createParkingRulesQuery } from '../../caching/parkingRuleQueries';
 import { createPatrolRoutesQuery } from '../../caching/patrolQueries';
 import { createColleaguesQuery } from '../../caching/staffQueries';
-import { useStores } from '../../contexts/storesContext';
 import { useCachedRecords } from '../../hooks/useCachedRecords';
+import { useDismissal } from '../../hooks/useDismissal';
 import { useSession } from '../../hooks/useSession';
 import { useIsSiteLoaded } from '../../hooks/useWorkingSet';
-import { ignoreError } from '../../utils/async';
 import SectionTitle from '../common/SectionTitle';
 
 /** The selected site's SetupSteps, until all are done or they are hidden on this device. */
 export default function SetupChecklist() {
-  const { storage } = useStores();
   const { user, site } = useSession();
   const isSiteLoaded = useIsSiteLoaded();
   const staff = useCachedRecords(useMemo(() => createColleaguesQuery(site, user.id), [site, user]));
   const routes = useCachedRecords(useMemo(() => createPatrolRoutesQuery(site), [site]));
   const parkingRules = useCachedRecords(useMemo(() => createParkingRulesQuery(site), [site]));
-  const storageKey = `setupChecklistHidden/${site.id}`;
-  const [isHidden, setIsHidden] = useState(true);
-
-  useEffect(() => {
-    storage.getItem(storageKey).then((value) => setIsHidden(value === 'true'), ignoreError);
-  }, [storage, storageKey]);
-
-  function hideChecklist() {
-    setIsHidden(true);
-    storage.setItem(storageKey, 'true').catch(ignoreError);
-  }
+  const [isHidden, hideChecklist] = useDismissal(`setupChecklistHidden/${site.id}`);
 
   const isDoneByStep = {
     site: true,

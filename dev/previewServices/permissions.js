@@ -28,6 +28,7 @@ async function requestPermission(name) {
 export const permissions = {
   isPermissionGranted,
   requestPermission,
+  isExactAlarmDeniedByDefault: () => false,
   async openSettings() {
     window.alert("Change the permission in the browser's site settings, then return to this tab.");
   },

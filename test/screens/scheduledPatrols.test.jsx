@@ -71,6 +71,22 @@ describe('Home', () => {
 
     expect(await screen.findByText('Round reminders are off')).toBeOnTheScreen();
   });
+
+  test('shows the exact alarm hint until it has opened the setting', async () => {
+    await scheduleRoute(fixture, route, 40);
+    await clockInGuard();
+    const permissions = {
+      requestPermission: async () => true,
+      isExactAlarmDeniedByDefault: () => true,
+      openExactAlarmSettings: jest.fn(),
+    };
+    await renderSignedIn(fixture.server, fixture.guard, { permissions });
+
+    await pressLabel(/^Round reminders can come late/);
+
+    await waitFor(() => expect(screen.queryByText('Round reminders can come late')).toBeNull());
+    expect(permissions.openExactAlarmSettings).toHaveBeenCalledTimes(1);
+  });
 });
 
 test('a reason that is given offline is sent after the reconnection', async () => {

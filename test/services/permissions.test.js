@@ -1,5 +1,6 @@
 import { Camera } from 'expo-camera';
 import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
 
 import { permissions } from '../../services/permissions';
 
@@ -23,4 +24,21 @@ test('reads the camera permission without a prompt', async () => {
 
   expect(await permissions.isPermissionGranted('camera')).toBe(false);
   expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  [33, false],
+  [34, Platform.OS === 'android'],
+])('at version %i, isExactAlarmDeniedByDefault returns %s', (version, expected) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+
+  expect(permissions.isExactAlarmDeniedByDefault()).toBe(expected);
+});
+
+test('opens the exact alarm setting with its intent', async () => {
+  const sendIntent = jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+
+  await permissions.openExactAlarmSettings();
+
+  expect(sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
 });

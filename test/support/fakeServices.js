@@ -43,6 +43,7 @@ function createFakePermissions() {
     isPermissionGranted,
     requestPermission: isPermissionGranted,
     openSettings: jest.fn(),
+    isExactAlarmDeniedByDefault: () => false,
   };
 }
 
