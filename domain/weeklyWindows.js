@@ -33,10 +33,10 @@ export function createWeeklyWindowShape(z) {
   return { weekdays: createWeekdaysSchema(z), startTime: time, endTime: time };
 }
 
-function getTimeMs(day, time) {
+/** Starting from `dayStart` selects the first occurrence of a time that a clock change repeats. */
+function getTimeMs(dayStart, time) {
   const [hour, minute] = time.split(':').map(Number);
-  // Starting from midnight selects the first occurrence of a time that a clock change repeats.
-  return day.startOf('day').set({ hour, minute }).toMillis();
+  return dayStart.set({ hour, minute }).toMillis();
 }
 
 /**

@@ -19,8 +19,9 @@ const HIDDEN_ERROR_CODES = ['not_signed_in', 'site_not_allowed'];
 
 /** @param {?import('../../offline/outbox/waitReasons').WaitReason} props.waitReason */
 export default function PendingActionCard({ action, waitReason }) {
-  const { user } = useSession();
-  const { formatTimestamp } = useSiteTime();
+  const { user, sites } = useSession();
+  const { formatTimestamp } = useSiteTime(action.siteId);
+  const siteName = sites.length > 1 && sites.find(({ id }) => id === action.siteId)?.name;
   const isAuthor = action.userId === user.id;
   const isSiteSupervisor = hasRole(user, 'supervisor') && isSiteMember(user, action.siteId);
   const isRejected = action.status === 'rejected';
@@ -43,6 +44,7 @@ export default function PendingActionCard({ action, waitReason }) {
         <AppText variant="secondary">
           {joinParts(
             `${formatTimestamp(action.createdAt)} by ${action.userName}`,
+            siteName,
             formatCount(action.attempts, 'attempt')
           )}
         </AppText>

@@ -23,7 +23,7 @@ function describeGuards(status) {
 
 function describePatrols(status) {
   const patrolStatuses = status.recentPatrolStatuses;
-  if (patrolStatuses.length === 0) return { text: 'None scheduled' };
+  if (patrolStatuses.length === 0) return { text: 'None due' };
   const { onTimeCount, lateCount, failedCount } = countPatrolResults(status);
   const resultCount = onTimeCount + lateCount + failedCount;
   const text = resultCount > 0 ? `${onTimeCount} of ${resultCount} on time` : 'None finished yet';

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '../../components/common/navigationRef';
 import { createDepotSite } from '../../dev/localServer/apiSession';
+import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import {
   createTestSite,
@@ -13,16 +14,15 @@ import {
 } from '../support/renderApp';
 import { waitUntil } from '../support/waitUntil';
 
-let admin, site, depot, visit, services;
+let admin, server, site, depot, visit, services;
 beforeEach(async () => {
-  const fixture = await createTestSite();
-  ({ admin, site } = fixture);
+  ({ admin, server, site } = await createTestSite());
   depot = await createDepotSite(admin, { timezone: 'Europe/Berlin' });
   visit = await admin.post(
     '/visits',
     buildWalkIn(depot, 'Jonas Berg', { checkInAt: '2026-03-02T14:00:00.000Z' })
   );
-  services = await renderSignedIn(fixture.server, admin);
+  services = await renderSignedIn(server, admin);
 });
 
 function openDepotScreen(name) {
@@ -91,6 +91,16 @@ describe('a form that is opened for another site', () => {
     expect(JSON.parse(findDraft()[1]).siteId).toBe(depot.id);
   });
 
+  test('names that site in Pending changes', async () => {
+    server.switches.isOffline = true;
+    await pressButton('Submit report');
+    await screen.findByLabelText(/^\d+ on site$/);
+
+    act(() => navigationRef.navigate('PendingChanges'));
+
+    expect(await screen.findByText(new RegExp(`· ${depot.name} ·`))).toBeOnTheScreen();
+  });
+
   test('creates its record at that site', async () => {
     await pressButton('Submit report');
     await screen.findByLabelText(/^\d+ on site$/);
@@ -123,4 +133,27 @@ test("another site's alert opens its incident", async () => {
 
   expect(await screen.findByLabelText('Close incident')).toBeOnTheScreen();
   expect(screen.getByText(depot.name)).toBeOnTheScreen();
+});
+
+test("Close shift reads the time in the timezone of the shift's site", async () => {
+  await admin.post('/time-entries', buildTimeEntry(depot, 'in', { at: '2026-03-02T21:00:00Z' }));
+  await openMenuEntry(/^Review list/);
+  await pressLabel(`Check hours: ${admin.displayName}`);
+  await pressButton('Close shift');
+  await fillFields({ 'Clock-out time': '06:00', Reason: 'Forgot' });
+
+  await pressButton('Add clock-out');
+
+  await screen.findByText('8 h');
+  expect(await listDepotItems('/shifts')).toMatchObject([{ endedAt: '2026-03-03T05:00:00.000Z' }]);
+});
+
+test("the review item of another site's deleted time entry opens its audit entry", async () => {
+  const { id } = await admin.post('/time-entries', buildTimeEntry(depot, 'in'));
+  await admin.delete(`/time-entries/${id}`, { params: { reason: 'Day off' } });
+  await openMenuEntry(/^Review list/);
+
+  await pressLabel(/Own time entry deleted/);
+
+  expect(await screen.findByText('Day off')).toBeOnTheScreen();
 });
