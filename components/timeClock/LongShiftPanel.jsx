@@ -1,5 +1,9 @@
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
-import { calculateShiftMinutes, canReviewHours, isShiftOverMaximum } from '@gatebook/domain/timeEntries';
+import {
+  calculateShiftMinutes,
+  canReviewHours,
+  isShiftOverMaximum,
+} from '@gatebook/domain/timeEntries';
 
 import { formatShiftDuration } from './timeClockText';
 import { confirmShift } from '../../api/shifts';

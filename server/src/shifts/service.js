@@ -1,5 +1,9 @@
 import { isSiteMember } from '@gatebook/domain/roles';
-import { calculateShiftMinutes, canReviewHours, isShiftOverMaximum } from '@gatebook/domain/timeEntries';
+import {
+  calculateShiftMinutes,
+  canReviewHours,
+  isShiftOverMaximum,
+} from '@gatebook/domain/timeEntries';
 import { randomUUID } from 'node:crypto';
 
 import { findUser, lockUser } from '../accounts/userQueries.js';

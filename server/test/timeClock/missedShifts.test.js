@@ -183,7 +183,10 @@ describe('a deleted time entry', () => {
   });
 
   deletionTest('has audit entries under its recordId', async ({ admin, entry }) => {
-    const { body } = await admin.get('/audit-entries', { siteId: entry.siteId, recordId: entry.id });
+    const { body } = await admin.get('/audit-entries', {
+      siteId: entry.siteId,
+      recordId: entry.id,
+    });
 
     expect(body.items.map(({ action }) => action)).toEqual(['delete', 'create']);
   });
@@ -192,11 +195,14 @@ describe('a deleted time entry', () => {
     expect((await postDeletionReview(supervisor, entry)).status).toBe(403);
   });
 
-  deletionTest('is removed from the list by the review of another user', async ({ admin, entry }) => {
-    await postDeletionReview(admin, entry);
+  deletionTest(
+    'is removed from the list by the review of another user',
+    async ({ admin, entry }) => {
+      await postDeletionReview(admin, entry);
 
-    expect(await listReviewIds(admin, 'own_change')).toEqual([]);
-  });
+      expect(await listReviewIds(admin, 'own_change')).toEqual([]);
+    }
+  );
 
   deletionTest('does not prevent the deletion of its site', async ({ admin, entry }) => {
     expect((await admin.delete(`/sites/${entry.siteId}`)).status).toBe(204);
