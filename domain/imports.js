@@ -10,9 +10,12 @@ export const IMPORT_FIELD_LABELS = {
   middleName: 'Middle name',
   lastName: 'Last name',
   phone: 'Phone',
+  otherPhone: 'Other phone',
   email: 'Email',
   company: 'Company',
   hostName: 'Host',
+  hostFirstName: 'Host first name',
+  hostLastName: 'Host last name',
   hostEmail: 'Host email',
   purpose: 'Purpose',
   destination: 'Destination',
@@ -23,6 +26,7 @@ export const IMPORT_FIELD_LABELS = {
   dateTime: 'Date and time',
   meridiem: 'AM/PM',
   timezone: 'Time zone',
+  isAllDay: 'All day',
   bookingCode: 'Booking code',
   gateNote: 'Note for the gate',
   groupName: 'Group',
@@ -36,6 +40,8 @@ export const IMPORT_FIELD_LABELS = {
   status: 'Status',
   isCancelled: 'Cancelled',
   isActive: 'Active',
+  isBlocked: 'Blocked',
+  leavingDate: 'Leaving date',
 };
 
 /**

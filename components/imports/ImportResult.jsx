@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import ImportRowCard from './ImportRowCard';
 import PasswordNotice from './PasswordNotice';
+import PasswordResetOffer from './PasswordResetOffer';
 import PreviewOptions from './PreviewOptions';
 import UndoImportButton from './UndoImportButton';
 import { formatRecordCount } from './importKinds';
@@ -49,6 +50,7 @@ export default function ImportResult({ kind, fileImport }) {
       />
       {isSaved && <Notice tone="green" text={`${formatRecordCount(kind, newCount)} imported`} />}
       {isSaved && kind.hasPasswords && newCount > 0 && <PasswordNotice accounts={newRecords} />}
+      {kind.hasPasswords && <PasswordResetOffer fileImport={fileImport} />}
       {importId && <UndoImportButton importId={importId} onUndone={fileImport.clearFile} />}
       {!isSaved && <PreviewOptions fileImport={fileImport} />}
       {!isSaved && warning && <Notice text={warning} />}

@@ -17,7 +17,7 @@ import ScrollContent from '../common/ScrollContent';
 
 const PASSWORD_CONFIRMATION = {
   title: 'Have you noted the passwords?',
-  message: 'They cannot be shown again. You can reset each one under Staff.',
+  message: 'They cannot be shown again. To get new ones, import the file again.',
   confirmLabel: 'Close list',
   cancelLabel: 'Stay',
 };
@@ -61,7 +61,7 @@ export default function ImportScreen({ navigation, route }) {
           )}
           {result?.newCount > 0 && !isSaved && (
             <ActionButton
-              label={kind.getSaveLabel(result.newCount)}
+              label={kind.getSaveLabel(result.newCount, fileImport.options)}
               isBusy={isBusy}
               onPress={fileImport.saveRecords}
             />

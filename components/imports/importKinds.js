@@ -20,7 +20,7 @@ import { formatCount, joinParts } from '../../utils/text';
  * @property {(siteTime) => string} getHint
  * @property {(record, siteTime) => {highlight?, summary?, details: string[]}} describeRecord
  * @property {(newRecords, siteTime) => string | false} [getWarning]
- * @property {(newCount: number) => string} getSaveLabel
+ * @property {(newCount: number, options) => string} getSaveLabel
  * @property {string} savedLabel
  * @property {boolean} [canUndo]
  * @property {boolean} [hasPasswords]
@@ -115,6 +115,10 @@ const VIEWS_BY_KIND = {
       summary: email,
       details: [employeeNumber, phone],
     }),
+    getSaveLabel: (newCount, { resetPasswords }) =>
+      resetPasswords
+        ? `Get ${formatCount(newCount, 'password')}`
+        : `Add ${formatRecordCount(IMPORT_KINDS.staff, newCount)}`,
     hasPasswords: true,
   },
 };

@@ -3,7 +3,8 @@ import { MAX_LINE_LENGTH } from '@gatebook/domain/limits';
 
 import { describeCorruption } from './cells/corruption.js';
 
-const PLACEHOLDER_PATTERN = /^(\p{Pd}+|\?|#?n\/a|n\.?a\.?|nan|nil|none|null|unknown|tb[acd])$/iu;
+const PLACEHOLDER_PATTERN =
+  /^(\p{Pd}+|\?|#?n\/a|n\.?a\.?|nan|nil|none|null|unknown( (fe)?male| (wo)?man| person)?|tb[acd])$/iu;
 const FORMATTED_NUMBER_PATTERN = /^(\d+|\d{1,3}(,\d{3})+)(\.00?)?$/;
 
 export function isPlaceholder(text) {

@@ -4,6 +4,14 @@ import { ApiError } from '../http/errors.js';
 import { parseMeridiem } from './cells/dateSpellings.js';
 import { normalizeHeader } from './headers.js';
 
+// Microsoft Forms records when a form was filled in, and by whom, who need not be the visitor.
+const RESPONSE_HEADERS = ['Start time', 'Completion time', 'Email', 'Name'];
+
+function omitResponseColumns(columns) {
+  const isFormExport = columns.some(({ name }) => name === 'Completion time');
+  return isFormExport ? columns.filter(({ name }) => !RESPONSE_HEADERS.includes(name)) : columns;
+}
+
 function findChosenColumn(columns, field, name) {
   const column =
     columns.find((candidate) => candidate.name === name) ??
@@ -29,6 +37,15 @@ function selectBestMatches(matches) {
   return filledMatches.filter(({ rank }) => rank === bestRank);
 }
 
+/** A directory has several phone columns, of which `otherPhone` takes the second best. */
+function selectFieldMatches(field, matches, phoneColumn) {
+  if (field !== 'otherPhone')
+    return selectBestMatches(matches.filter((match) => match.field === field));
+  if (!phoneColumn) return [];
+  const isOtherPhone = (match) => match.field === 'phone' && match.column !== phoneColumn;
+  return selectBestMatches(matches.filter(isOtherPhone)).slice(0, 1);
+}
+
 /**
  * Gives each of `fields` the column that the user chose, or else the one that its header matches.
  * `ambiguities` has each field that two columns match equally well, which gets neither.
@@ -44,13 +61,13 @@ export function resolveColumns(columns, { fields, chosenNames, matchHeader }) {
       .map(([field, name]) => [field, findChosenColumn(columns, field, name)])
   );
   const chosenColumns = new Set(columnsByField.values());
-  const matches = columns
+  const matches = omitResponseColumns(columns)
     .filter((column) => !chosenColumns.has(column))
     .map((column) => ({ column, ...(matchHeader(column.header) ?? matchSamples(column)) }));
 
   const ambiguities = [];
   for (const field of fields.filter((name) => !(name in chosenNames))) {
-    const bestMatches = selectBestMatches(matches.filter((match) => match.field === field));
+    const bestMatches = selectFieldMatches(field, matches, columnsByField.get('phone'));
     if (bestMatches.length === 1) columnsByField.set(field, bestMatches[0].column);
     if (bestMatches.length > 1) {
       ambiguities.push({ field, names: bestMatches.map(({ column }) => column.name) });

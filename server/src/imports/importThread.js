@@ -3,6 +3,8 @@ import { Worker } from 'node:worker_threads';
 import { ApiError } from '../http/errors.js';
 
 const WORKER_URL = new URL('./worker.js', import.meta.url);
+// Leaves an import time to run within a proxy's read timeout of 60 s.
+const QUEUE_TIMEOUT_MS = 30_000;
 
 /** Reverses `serializeError` of the worker. */
 function deserializeError({ isApiError, ...fields }) {
@@ -13,11 +15,11 @@ function deserializeError({ isApiError, ...fields }) {
  * Runs imports in a worker thread, since parsing and comparing the rows of a large file would block
  * every other request for over a second. The thread starts with the first import.
  */
-export function createImportThread(config, logger) {
+export function createImportThread(config, logger, queueTimeoutMs = QUEUE_TIMEOUT_MS) {
   let worker = null;
 
   function startWorker() {
-    return new Worker(WORKER_URL, { workerData: config })
+    return new Worker(WORKER_URL, { workerData: { config, queueTimeoutMs } })
       .on('error', (error) => logger.error({ err: error }, 'Import thread failed'))
       .on('exit', () => (worker = null));
   }

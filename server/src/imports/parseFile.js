@@ -4,8 +4,9 @@ import { MAX_IMPORT_ROW_COUNT } from '@gatebook/domain/limits';
 import { ApiError } from '../http/errors.js';
 import { createDateReader } from './cells/dates.js';
 import { getNameText } from './cells/names.js';
-import { checkStatus } from './cells/status.js';
+import { checkCancellationNotes, checkStatus } from './cells/status.js';
 import { resolveColumns } from './columns.js';
+import { addTranslatedHeaders } from './definitions/translatedHeaders.js';
 import { cleanCell, readTable } from './files/table.js';
 import {
   createHeaderMatcher,
@@ -17,8 +18,6 @@ import { RowReader } from './RowReader.js';
 
 const HINTED_FIELDS = ['date', 'dateTime', 'time', 'firstDate', 'lastDate'];
 const MAX_ROW_NAME_LENGTH = 200;
-const SURPLUS_CELLS_MESSAGE =
-  'This row has more values than the header. Put quotes around a value that contains the separator.';
 
 function requireRowCount({ pluralName, maxRowCount = MAX_IMPORT_ROW_COUNT }, rowCount) {
   if (rowCount <= maxRowCount) return;
@@ -29,7 +28,7 @@ function requireRowCount({ pluralName, maxRowCount = MAX_IMPORT_ROW_COUNT }, row
 
 /** Returns the result of `readTable` with that of `resolveColumns`. */
 async function readMappedTable(definition, file, { columns: chosenNames = {}, sheetName }) {
-  const matchHeader = createHeaderMatcher(definition.headers);
+  const matchHeader = createHeaderMatcher(addTranslatedHeaders(definition.headers));
   const chosenKeys = new Set(Object.values(chosenNames).filter(Boolean).map(normalizeHeader));
   const isKnownHeader = (cell) => matchHeader(cell) || chosenKeys.has(normalizeHeader(cell));
   const table = await readTable(file, {
@@ -50,19 +49,25 @@ function findHeaderHint({ columnsByField }, parseHint) {
   return headers.map(parseHint).find(Boolean);
 }
 
-/** Returns `{line, reader}` for each record. A default replaces an empty cell. */
+/** A template's unused row has at most its number, and the 0 of formulas that read empty cells. */
+function isUnusedRow({ cells }, { columnsByField }) {
+  const hasValue = ({ index }) => cells[index] && cells[index] !== '0';
+  return ![...columnsByField.values()].some(hasValue) && !/\p{L}/u.test(cells.join(''));
+}
+
+/** Returns `{line, cells, reader}` for each record. A default replaces an empty cell. */
 function createRowReaders(definition, table, defaults, context) {
   const defaultValues = { timezone: findHeaderHint(table, parseTimezoneHint), ...defaults };
   const rows = [];
-  for (const { line, cells, hasSurplusCells } of table.rows) {
+  for (const { line, cells, error } of table.rows.filter((row) => !isUnusedRow(row, table))) {
     const values = { ...defaultValues };
     for (const [field, { index }] of table.columnsByField) {
       if (cells[index]) values[field] = cells[index];
     }
     for (const recordValues of definition.splitValues?.(values, context) ?? [values]) {
       const reader = new RowReader(recordValues);
-      if (hasSurplusCells) reader.addError('row', SURPLUS_CELLS_MESSAGE);
-      rows.push({ line, reader });
+      if (error) reader.addError('row', error);
+      rows.push({ line, cells, reader });
       requireRowCount(definition, rows.length);
     }
   }
@@ -95,8 +100,9 @@ function requireCompleteMapping(mapping, [ambiguity]) {
 }
 
 /** @returns {import('./rows.js').ImportRow} */
-function parseRow(definition, { line, reader }, context) {
+function parseRow(definition, { line, cells, reader }, context) {
   checkStatus(reader, definition.currentStatuses);
+  if (definition.isCancellable) checkCancellationNotes(reader, cells);
   const record = definition.readRecord(reader, context);
   const name = getNameText(reader).slice(0, MAX_ROW_NAME_LENGTH) || null;
   return reader.errors.length > 0

@@ -42,7 +42,7 @@ export function groupByKey(items, buildKey) {
  *
  * @param {(record) => string} options.buildKey Equal for records that can be the same.
  * @param {(first, second) => boolean} [options.isSameRecord] Decides between those.
- * @param {(record) => string} options.describeStoredRecord
+ * @param {(record) => string} [options.describeStoredRecord]
  * @param {(row) => string} [options.describeRow]
  */
 export function markRepeatedRecords(rows, storedRecords, options) {

@@ -28,7 +28,7 @@ function createJsonPartSchema(fields, valueSchema, description) {
     .meta({ description: `${description} Keys: ${fields.join(', ')}.` });
 }
 
-export function createImportRequestSchema({ schemaName, headers }) {
+export function createImportRequestSchema({ schemaName, headers, optionShape }) {
   const fields = Object.keys(headers);
   return z
     .object({
@@ -53,6 +53,7 @@ export function createImportRequestSchema({ schemaName, headers }) {
         .stringbool('Use true or false')
         .optional()
         .meta({ description: '`true` returns the result and saves nothing.' }),
+      ...optionShape,
     })
     .meta({ id: `${schemaName}Options` });
 }

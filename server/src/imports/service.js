@@ -9,7 +9,8 @@ import { filterRows, listNewRecords, mapNewRows } from './rows.js';
 export async function prepareImport(definition, { db, user, file, body }) {
   const site = await getSite(db, user, body.siteId);
   const today = DateTime.now().setZone(site.timezone).toISODate();
-  const context = { ...body, site, today, ...(await definition.loadLookups?.(db, user, site.id)) };
+  const lookups = await definition.loadLookups?.(db, user, site.id);
+  const context = { ...body, user, site, today, ...lookups };
   const { rows, ...summary } = await parseImportFile(definition, file, context);
   const preparation = !body.dryRun && (await definition.prepareSave?.(listNewRecords(rows)));
   return { context: { ...context, ...preparation }, summary, rows };

@@ -1,4 +1,4 @@
-import { parentPort, workerData as config } from 'node:worker_threads';
+import { parentPort, workerData } from 'node:worker_threads';
 import pLimit from 'p-limit';
 
 import { createPool } from '../db/pool.js';
@@ -13,6 +13,7 @@ const MAX_WAITING_COUNT = 30;
 // The other import can block this thread for seconds while a connection is being opened.
 const CONNECTION_TIMEOUT_MS = 30_000;
 
+const { config, queueTimeoutMs } = workerData;
 const limitConcurrency = pLimit(MAX_RUNNING_COUNT);
 const pool = createPool(config.databaseUrl, createLogger(config.logLevel), {
   max: MAX_RUNNING_COUNT,
@@ -29,7 +30,11 @@ function serializeError(error) {
 function enqueueImport(context) {
   if (limitConcurrency.pendingCount >= MAX_WAITING_COUNT) throw new ApiError('imports_busy');
   const route = importRoutes.find(({ operationId }) => operationId === context.operationId);
-  return limitConcurrency(() => runWrite(route, { ...context, db: pool }));
+  const enqueueTime = performance.now();
+  return limitConcurrency(() => {
+    if (performance.now() - enqueueTime >= queueTimeoutMs) throw new ApiError('imports_busy');
+    return runWrite(route, { ...context, db: pool });
+  });
 }
 
 parentPort.on('message', async ({ context, replyPort }) => {

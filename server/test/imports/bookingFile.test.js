@@ -54,6 +54,8 @@ describe('file parsing', () => {
       'a first name in Name, beside Surname': `${HEADER},Surname\n${ROW.replace(' Díaz', '')},Díaz`,
       'a whole name in Name, beside Surname': `${HEADER},Surname\n${ROW},Díaz`,
       'a delimiter line': `sep=,\n${VALID_FILE}`,
+      'a German total row': `${VALID_FILE}Summe,1`,
+      'an unused numbered row': `No.,${HEADER}\n1,${ROW}\n2,,0,,,,`,
       'a total row': `${VALID_FILE}Total,1`,
       'one column for date and time': VALID_FILE.replace('Date,', 'Date & ').replace(',09', ' 09'),
     })
@@ -109,6 +111,8 @@ describe('cell parsing', () => {
     ['="0125550142"', '0125550142'],
     ['125550142.0', '125550142'],
     ['"125,550,142"', '125550142'],
+    ['012-555 0142 / 012-555 0143', '012-555 0142'],
+    ['+49 171/5550142', '+49 171/5550142'],
     ['N/A', null],
   ])('parses the phone %s as %s', async ([cell, phone]) => {
     const { record } = await parseExtraCells('Phone', cell);
@@ -122,6 +126,12 @@ describe('cell parsing', () => {
     expect(record.vehicle).toEqual({ plate: 'WXY 4821', type: 'van', colour: null });
   });
 
+  test('parses the plate "No car" as no vehicle', async () => {
+    const { record } = await parseExtraCells('Plate', 'No car');
+
+    expect(record.vehicle).toBeNull();
+  });
+
   test('compacts a plate', async () => {
     const { record } = await parseExtraCells('Plate', 'MH 12 AB 4821');
 
@@ -132,6 +142,8 @@ describe('cell parsing', () => {
     ['Status', 'Confirmed', []],
     ['Status', 'Tentative', ['The file gives its status as "Tentative"']],
     ['Canceled', 'false', []],
+    ['Statut', 'Confirmé', []],
+    ['Notes', 'Replaces the cancelled audit', []],
   ])('accepts a row whose %s is %s', async ([header, cell, messages]) => {
     expect(await parseExtraCells(header, cell)).toMatchObject({ status: 'new', messages });
   });
@@ -156,6 +168,13 @@ describe('cell parsing', () => {
     ['Status', 'Cancelled', 'Status "Cancelled": This row is left out'],
     ['Status', 'Storniert', 'clear the status or skip that column'],
     ['Canceled', 'TRUE', 'Cancelled "TRUE": This row is left out'],
+    ['Attendee Status', 'Not Attending', 'This row is left out'],
+    ['Remarks', 'CANCELLED', '"CANCELLED": This row is left out'],
+    ['Subject', 'Canceled: Audit', 'This row is left out'],
+    ['Company', 'Jurvik (cancelled)', 'This row is left out'],
+    ['Booking code', '12-Mar', 'The spreadsheet turned this into a date'],
+    ['Phone', '2027-03-12', 'The spreadsheet turned this into a date'],
+    ['Email', 'nd_example.com#EXT#@example.org', "This is a guest's Microsoft account"],
     ['Time zone', 'IST', 'Write it like Europe/Berlin'],
     ['Email', 'noemi@', 'Email "noemi@": Enter a valid email'],
     ['Company', '#REF!', 'Replace this spreadsheet error'],

@@ -8,7 +8,7 @@ const CALENDAR_HEADER =
 const INVITATION_FILE = `First Name,Last Name,Email,Company,From,To,Host Email,Mobile
 Dorian,Vasko,dv@example.com,Jurvik,25/03/2027 14:30,25/03/2027 16:00,lena@example.com,555 0100`;
 const UNKNOWN_FILE = `Besucherliste
-Wer;Bei wem;Tag;Uhrzeit
+Wer;Bei wem;Tag;Wann
 Dorian Vasko;Lena Fischer;25.03.2027;14:30`;
 const DEFAULTS = { purpose: 'Audit', destination: 'Lobby' };
 const HOST = {
@@ -37,6 +37,9 @@ describe('header recognition', () => {
     'visitor_name,host_name,visit_purpose,meeting_room,visit_date,arrival_time',
     "Guest's Name*,Name (host),Reason for visit,Room No.,Date (yyyy-mm-dd),Time (24h)",
     'visitorFullName,hostName,purpose,location,expectedDate,expectedTime',
+    'Besucher,Gastgeber,Besuchsgrund,Raum,Datum,Uhrzeit',
+    'Nom,Personne visitée,Motif,Lieu,Date,Heure',
+    'Visitante,Anfitrión,Motivo,Sala,Fecha,Hora',
   ])('recognises %s', async (header) => {
     const rows = await parseBookingRows(
       `${header}\nDorian Vasko,Lena Fischer,Audit,Lobby,2027-03-25,14:30`
@@ -55,6 +58,27 @@ describe('header recognition', () => {
       2027-01-04 08:12,Omar Haddad,Dorian Vasko,Lena Fischer,Audit,Lobby,2027-03-25,14:30`);
 
     expect(rows).toMatchObject([{ record: EXPECTED_BOOKING }]);
+  });
+
+  test.for([
+    ['Vorname,Name,Gastgeber', 'Dorian,Vasko,Lena Fischer'],
+    ['Name,Name of visitor,Host', 'Omar Haddad,Dorian Vasko,Lena Fischer'],
+    ['Visitor,Host first name,Host last name', 'Dorian Vasko,Lena,Fischer'],
+  ])('reads both names from %s', async ([headers, cells]) => {
+    const content = `${headers},Date,Time\n${cells},2027-03-25,14:30`;
+
+    const rows = await parseBookingRows(content, { defaults: DEFAULTS });
+
+    expect(rows).toMatchObject([{ record: EXPECTED_BOOKING }]);
+  });
+
+  test('ignores the columns that Microsoft Forms adds to a response', async () => {
+    const content = `Start time,Completion time,Email,Visitor name,Host,Visit date,When do you come?
+      1/5/27 9:12:44,1/5/27 9:14:02,omar@example.com,Dorian Vasko,Lena Fischer,3/25/2027,14:30`;
+
+    await expect(parseBookingFile(content, { defaults: DEFAULTS })).rejects.toMatchObject({
+      mapping: { columns: { email: null, time: null }, missingFields: ['time'] },
+    });
   });
 
   test('ignores a header whose hint names another person', async () => {
@@ -78,7 +102,7 @@ describe('header recognition', () => {
 
 describe('columns and defaults', () => {
   test('supply the fields of a file with unknown headers', async () => {
-    const columns = { fullName: 'Wer', hostName: 'Bei wem', date: 'Tag', time: 'Uhrzeit' };
+    const columns = { fullName: 'Wer', hostName: 'Bei wem', date: 'Tag', time: 'Wann' };
 
     const rows = await parseBookingRows(UNKNOWN_FILE, { columns, defaults: DEFAULTS });
 

@@ -23,8 +23,12 @@ function buildContext({ id, role, siteIds, token }, site) {
   };
 }
 
-function createThread(databaseUrl) {
-  const thread = createImportThread({ databaseUrl, logLevel: 'silent' }, createLogger('silent'));
+function createThread(databaseUrl, queueTimeoutMs) {
+  const thread = createImportThread(
+    { databaseUrl, logLevel: 'silent' },
+    createLogger('silent'),
+    queueTimeoutMs
+  );
   onTestFinished(thread.stopThread);
   return thread;
 }
@@ -57,6 +61,14 @@ test('runs 30 concurrent previews', async ({ guard, site }) => {
   const results = await Promise.all(Array(30).fill(buildContext(guard, site)).map(runImport));
 
   expect(results.map(({ body }) => body.newCount)).toEqual(Array(30).fill(1));
+});
+
+test('rejects an import with a 429 after queueTimeoutMs', async ({ guard, site }) => {
+  const { runImport } = createThread(database.url, 0);
+
+  const error = await runImport(buildContext(guard, site)).catch(convertToApiError);
+
+  expect(error).toMatchObject({ status: 429, code: 'imports_busy' });
 });
 
 test('rejects an import with a 429 while 2 run and 30 wait', async ({ guard, site }) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 
 import { createUser, getSuccessBody, postSignIn } from '../support/fixtures.js';
 import { importFile, postImportFile } from '../support/importFixtures.js';
@@ -45,6 +45,56 @@ test('returns no password for a request that is repeated with its Idempotency-Ke
 
   expect(rows[0].status).toBe('duplicate');
   expect(rows[0].account).not.toHaveProperty('temporaryPassword');
+});
+
+describe('resetPasswords', () => {
+  const RESET_FIELDS = { resetPasswords: 'true' };
+
+  async function importAccount(admin) {
+    const lines = buildLines();
+    const { rows } = await importFile(admin, 'staff', lines);
+    return { lines, ...rows[0].account };
+  }
+
+  test('is offered for an account that has not signed in', async ({ admin }) => {
+    const { lines } = await importAccount(admin);
+
+    const { rows } = await importFile(admin, 'staff', lines);
+
+    expect(rows).toMatchObject([{ status: 'duplicate', account: { canResetPassword: true } }]);
+  });
+
+  test('replaces the temporary password', async ({ admin }) => {
+    const { lines, email, temporaryPassword } = await importAccount(admin);
+
+    const { rows } = await importFile(admin, 'staff', lines, RESET_FIELDS);
+
+    expect((await postSignIn(email, temporaryPassword)).status).toBe(401);
+    expect((await postSignIn(email, rows[0].account.temporaryPassword)).ok).toBe(true);
+  });
+
+  test('does not apply the role in the file', async ({ admin }) => {
+    const { email } = await importAccount(admin);
+    const lines = [HEADER, `Joko,Susilo,${email},,Admin,`];
+
+    const { rows } = await importFile(admin, 'staff', lines, RESET_FIELDS);
+
+    const { user } = await getSuccessBody(postSignIn(email, rows[0].account.temporaryPassword));
+    expect(user.role).toBe('guard');
+  });
+
+  test('skips an account that has signed in', async ({ admin }) => {
+    const { lines, email, temporaryPassword } = await importAccount(admin);
+    await getSuccessBody(postSignIn(email, temporaryPassword));
+
+    expect(await importFile(admin, 'staff', lines, RESET_FIELDS)).toMatchObject({ newCount: 0 });
+  });
+
+  test('skips an account that another admin has created', async ({ admin, site }) => {
+    const { lines } = await importAccount(await createUser('admin', [site]));
+
+    expect(await importFile(admin, 'staff', lines, RESET_FIELDS)).toMatchObject({ newCount: 0 });
+  });
 });
 
 test('writes the password to neither the database nor the log', async ({ admin }) => {

@@ -25,6 +25,21 @@ function buildWorkbook(rows) {
   return writeWorkbook([HEADERS, ...rows]).toBuffer();
 }
 
+function replaceXml(file, path, pattern, replacement) {
+  const entries = unzipSync(file);
+  const xml = String(Buffer.from(entries[path]));
+  expect(xml).toMatch(pattern);
+  return zipSync({ ...entries, [path]: Buffer.from(xml.replace(pattern, replacement)) });
+}
+
+function buildWeeklyWorkbook() {
+  return writeWorkbook([
+    { sheet: 'Notes', data: [['Fill in one sheet a week']] },
+    { sheet: 'Week 1', data: [HEADERS, buildRow('2027-03-18', '14:30')] },
+    { sheet: 'Week 2', data: [HEADERS, buildRow('2027-03-25', '14:30', 'Petra Lindqvist')] },
+  ]).toBuffer();
+}
+
 /** An archive whose entry header and directory both state `declaredSize` as the unzipped size. */
 function buildArchive(xml, declaredSize = xml.length) {
   const archive = Buffer.from(zipSync({ [SHEET_PATH]: Buffer.from(xml) }, { level: 1 }));
@@ -50,10 +65,14 @@ test('parses a date and time cell as site-local time', async () => {
 });
 
 test('rejects a row with an error cell in an optional column', async () => {
-  const entries = unzipSync(readSample('bookings.xlsx'));
-  const xml = String(Buffer.from(entries[SHEET_PATH])).replace('t="n"><v>480215', 't="e"><v>#REF!');
+  const file = replaceXml(
+    readSample('bookings.xlsx'),
+    SHEET_PATH,
+    't="n"><v>480215',
+    't="e"><v>#REF!'
+  );
 
-  const rows = await parseBookingRows(zipSync({ ...entries, [SHEET_PATH]: Buffer.from(xml) }));
+  const rows = await parseBookingRows(file);
 
   expect(rows[1].messages).toEqual([
     'Booking code "#REF!": Replace this spreadsheet error with the value',
@@ -85,13 +104,76 @@ test.for([
   [undefined, 'Jonas Berg'],
   ['Week 2', 'Petra Lindqvist'],
 ])('reads one sheet for the sheetName %s', async ([sheetName, name]) => {
-  const file = await writeWorkbook([
-    { sheet: 'Notes', data: [['Fill in one sheet a week']] },
-    { sheet: 'Week 1', data: [HEADERS, buildRow('2027-03-18', '14:30')] },
-    { sheet: 'Week 2', data: [HEADERS, buildRow('2027-03-25', '14:30', 'Petra Lindqvist')] },
-  ]).toBuffer();
+  const file = await buildWeeklyWorkbook();
 
   expect(await parseBookingRows(file, { sheetName })).toMatchObject([{ name }]);
+});
+
+test('does not select a hidden sheet', async () => {
+  const file = replaceXml(
+    await buildWeeklyWorkbook(),
+    'xl/workbook.xml',
+    'name="Week 1"',
+    '$& state="hidden"'
+  );
+
+  expect(await parseBookingRows(file)).toMatchObject([{ name: 'Petra Lindqvist' }]);
+});
+
+test('skips a chart sheet', async () => {
+  const file = replaceXml(
+    await buildWeeklyWorkbook(),
+    'xl/_rels/workbook.xml.rels',
+    'relationships/worksheet',
+    'relationships/chartsheet'
+  );
+
+  const { mapping } = await parseBookingFile(file);
+
+  expect(mapping.sheetNames).toEqual(['Week 1', 'Week 2']);
+});
+
+test('parses a workbook that LibreOffice saved with the 1904 date system', async () => {
+  const [{ record }] = await parseBookingRows(readSample('bookings1904.xlsx'));
+
+  expect(record.scheduledAt).toEqual(new Date('2027-03-25T06:30:00Z'));
+});
+
+test('applies a merged cell to each of its rows', async () => {
+  const file = await buildWorkbook([
+    buildRow({ value: '2027-03-25', rowSpan: 2 }, '14:30'),
+    buildRow(null, '15:30'),
+    buildRow(null, '16:30'),
+  ]);
+
+  const rows = await parseBookingRows(file);
+
+  expect(rows.map((row) => row.messages)).toEqual([[], [], ['Enter the date']]);
+});
+
+test('rejects a hidden row', async () => {
+  const file = replaceXml(
+    await buildWorkbook([buildRow('2027-03-25', '14:30')]),
+    SHEET_PATH,
+    '<row r="2"',
+    '$& hidden="1"'
+  );
+
+  const [row] = await parseBookingRows(file);
+
+  expect(row).toMatchObject({ status: 'invalid', messages: [expect.stringContaining('hidden')] });
+});
+
+test('rejects a row with strikethrough text', async () => {
+  const file = await buildWorkbook([
+    buildRow('2027-03-25', '14:30', { value: 'Jonas Berg', fontWeight: 'bold' }),
+    buildRow('2027-03-25', '14:30', { value: 'Li Na', textDecoration: { strikethrough: true } }),
+  ]);
+
+  expect(await parseBookingRows(file)).toMatchObject([
+    { status: 'new' },
+    { status: 'invalid', messages: [expect.stringContaining('crossed-out')] },
+  ]);
 });
 
 test.for([

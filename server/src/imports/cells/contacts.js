@@ -8,27 +8,39 @@ const COMPUTED_NUMBER_PATTERN = /^([-−] ?[\d.,]+|0[.,]\d+|[1-9]\d*[.,]\d{9,})$
 const COMPUTED_NUMBER_MESSAGE =
   'The spreadsheet calculated this number. Format the column as text and type it again.';
 const MIN_FULL_NUMBER_DIGIT_COUNT = 6;
+// Google Contacts separates values with ":::". Fewer than 7 characters can be an extension.
+const NUMBER_SEPARATOR_PATTERN = / ?(?:[/,;]|:::| or ) ?(?=[+(\d][\d ().-]{6})/;
+// Fewer digits before a slash can be a country code and an area code.
+const MIN_LISTED_NUMBER_DIGIT_COUNT = 8;
+
+function countDigits(text) {
+  return text.match(/\p{Nd}/gu)?.length ?? 0;
+}
 
 /** A spreadsheet drops the leading zeros and the plus sign of a phone number. */
 export function normalizePhone(phone) {
   return normalizeSearchText(phone).replace(/^0+/, '');
 }
 
+function parsePhone(reader, field) {
+  const text = reader.getIdentifierText(field);
+  if (COMPUTED_NUMBER_PATTERN.test(text)) return reader.rejectValue(field, COMPUTED_NUMBER_MESSAGE);
+  const [firstNumber, ...otherNumbers] = text.split(NUMBER_SEPARATOR_PATTERN);
+  const isList =
+    otherNumbers.length > 0 && countDigits(firstNumber) >= MIN_LISTED_NUMBER_DIGIT_COUNT;
+  if (isList) reader.addWarning('Only the first phone number is saved');
+  const number = (isList ? firstNumber : text).replace(/^(x|ext\.?) ?(?=\d)/i, '');
+  return reader.parseField(field, textFields.optionalPhone, number);
+}
+
 /** Also accepts a short number, which for someone who works at the site is an extension. */
 export function readWorkPhone(reader) {
-  const text = reader.getIdentifierText('phone');
-  if (COMPUTED_NUMBER_PATTERN.test(text))
-    return reader.rejectValue('phone', COMPUTED_NUMBER_MESSAGE);
-  return reader.parseField(
-    'phone',
-    textFields.optionalPhone,
-    text.replace(/^(x|ext\.?) ?(?=\d)/i, '')
-  );
+  return parsePhone(reader, reader.getOptionalText('phone') ? 'phone' : 'otherPhone');
 }
 
 export function readPhone(reader) {
-  const phone = readWorkPhone(reader);
-  if (!phone || phone.match(/\p{Nd}/gu).length >= MIN_FULL_NUMBER_DIGIT_COUNT) return phone;
+  const phone = parsePhone(reader, 'phone');
+  if (!phone || countDigits(phone) >= MIN_FULL_NUMBER_DIGIT_COUNT) return phone;
   return reader.rejectValue('phone', 'This is too short. A spreadsheet may have calculated it.');
 }
 
@@ -36,5 +48,11 @@ export function readPhone(reader) {
 export function readEmail(reader, schema = textFields.optionalEmail) {
   const text = reader.getOptionalText('email') || parseMailbox(getNameText(reader)).email;
   const { name, email } = parseMailbox(text);
+  if (email.includes('#EXT#@')) {
+    return reader.rejectValue(
+      'email',
+      "This is a guest's Microsoft account. Enter their own email."
+    );
+  }
   return reader.parseField('email', schema, email && !name.includes('@') ? email : text);
 }

@@ -4,6 +4,7 @@ export const LOST_LETTERS_MESSAGE =
 // UTF-8 that a program read as Windows-1252 and saved again, such as "MÃ¼ller".
 const CONTINUATION_BYTE = '[\u00a1-\u00bf€‚ƒ„…†‡ˆ‰Š‹ŒŽ‘’“”•–—˜™š›œžŸ]';
 const MOJIBAKE_PATTERN = new RegExp(`[ÃÄÅÎÐÑ×ØÙ]${CONTINUATION_BYTE}|[à-í]${CONTINUATION_BYTE}{2}`);
+const MONTH = '(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 
 const MESSAGES_BY_PATTERN = [
   [
@@ -13,6 +14,11 @@ const MESSAGES_BY_PATTERN = [
   [
     /^\d([.,]\d+)?E\+\d+$/i,
     'The spreadsheet shortened this number. Format the column as text and type it again.',
+  ],
+  // A spreadsheet reads the unit 12-03 as a date, which a CSV file then has as 12-Mar.
+  [
+    new RegExp(`^((19|20)\\d\\d-[01]\\d-[0-3]\\d|\\d\\d?-${MONTH}|${MONTH}-\\d\\d)$`),
+    'The spreadsheet turned this into a date. Format the column as text and type it again.',
   ],
   [/[\ufffd\p{Cc}]/u, 'A character is unreadable. Type it again.'],
   [

@@ -1,6 +1,8 @@
 import { parseTimeOfDay } from '@gatebook/domain/timeOfDay';
 import { DateTime } from 'luxon';
 
+import { normalizeDateWords } from './dateWords.js';
+
 const PARSE_OPTIONS = { locale: 'en-US', zone: 'utc' };
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2999;
@@ -10,7 +12,8 @@ const SERIAL_DATE_EPOCH = DateTime.utc(1899, 12, 30);
 
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]* /;
 const TIME_ONLY_PATTERN = /^\d\d?([:h]\d\d(:\d\d)?( ?[ap]\.?m\.?)?| ?[ap]\.?m\.?)$/i;
-const TRAILING_TIME_PATTERN = /^(.*?\d),?(?: at | - | |T)(\d{1,2}(?:[:.h]\d\d.*| ?[ap]\.?m\.?))$/i;
+const TRAILING_TIME_PATTERN = /^(.*?\d),?(?: at | - | |T)(\d{1,2}(?:[:.h]\d\d.*| ?[ap]\.?m\b.*))$/i;
+const TIME_RANGE_PATTERN = /^(.+?)(?: ?[\p{Pd}~] ?| (?:to|till|until|bis|à|a) )(.+)$/iu;
 // An offset needs a "T" or seconds before it, since "09:00-10:00" is a time range.
 const OFFSET_PATTERN =
   /(?<=T\d\d:\d\d|\d:\d\d:\d\d(?:\.\d+)?) ?(?:Z|([+-](?:0\d|1[0-4])):?([0-5]\d)?)$| ?(?:UTC|GMT)$/;
@@ -51,8 +54,27 @@ function expandSerialDate(text) {
   return dateTime.toFormat(minutes > 0 ? 'yyyy-MM-dd HH:mm' : 'yyyy-MM-dd');
 }
 
+/** "14:30 -0500" and "10:00-03:30" can be a time with its offset from UTC. */
+function isPossiblyOffset(text, startTime, endTime) {
+  const [suffix] = text.match(/ ?-(0\d|1[0-2]):?[03]0$/) ?? [];
+  return Boolean(suffix) && (suffix.startsWith(' ') || endTime <= startTime);
+}
+
+/** Returns the start of a range such as "2-3 pm", with the am or pm that its end implies, or null. */
+function parseRangeStart(text) {
+  const [, startText = '', endText = ''] = text.match(TIME_RANGE_PATTERN) ?? [];
+  const [startTime, endTime] = [startText, endText].map((part) => parseTimeCell(part)?.time);
+  if (!endTime || isPossiblyOffset(text, startTime, endTime)) return null;
+
+  const candidates = [`${startText} pm`, `${startText} am`].filter(parseTimeOfDay);
+  const sharesMeridiem = candidates.length > 0 && /m\.?$/i.test(endText);
+  if (!sharesMeridiem) return startTime ? startText : null;
+  return candidates.find((candidate) => parseTimeOfDay(candidate).time < endTime) ?? null;
+}
+
 /**
- * Splits "4 Mar 2027, 9:30" into its date and time, either of which can be empty.
+ * Splits "4 Mar 2027, 9:30" into its date and time, either of which can be empty. A time range
+ * gives its start.
  *
  * @returns {{dateText: string, timeText: string, offsetZone: ?string}}
  */
@@ -62,8 +84,11 @@ export function splitDateAndTime(cell) {
   const offsetZone = offsetText ? `UTC${offsetHours}:${offsetMinutes}` : null;
   const localText = text.replace(OFFSET_PATTERN, '');
   if (TIME_ONLY_PATTERN.test(localText)) return { dateText: '', timeText: localText, offsetZone };
+  const rangeStart = parseRangeStart(localText);
+  if (rangeStart) return { dateText: '', timeText: rangeStart, offsetZone };
+
   const [, dateText = localText, timeText = ''] = localText.match(TRAILING_TIME_PATTERN) ?? [];
-  return { dateText, timeText, offsetZone };
+  return { dateText, timeText: parseRangeStart(timeText) ?? timeText, offsetZone };
 }
 
 /**
@@ -73,12 +98,7 @@ export function splitDateAndTime(cell) {
  * @returns {{dmy: ?DateTime, mdy: ?DateTime}}
  */
 export function parseDateCandidates(text) {
-  const words = text
-    .toLowerCase()
-    .replace(/(?<=\d)(st|nd|rd|th)\b( of)?/, '')
-    .replace(/\bsept\b/, 'sep')
-    .replace(/[\s,./\p{Pd}]+/gu, ' ')
-    .trim();
+  const words = normalizeDateWords(text);
   const weekday = words.match(WEEKDAY_PATTERN)?.[1];
   const dateText = words.replace(WEEKDAY_PATTERN, '');
   const checkWeekday = (date) =>
@@ -108,5 +128,6 @@ function parseSerialTime(text) {
 export function parseTimeCell(text) {
   // In a file, a bare number can also be a duration or the number of a slot.
   if (/^\d\d?$/.test(text)) return null;
-  return /^0[.,]/.test(text) ? parseSerialTime(text) : parseTimeOfDay(text);
+  if (/^0[.,]/.test(text)) return parseSerialTime(text);
+  return parseTimeOfDay(text.replace(/^(12 ?)?(noon|midday)$/i, '12:00').replace(/uhr$/i, 'h'));
 }

@@ -3,7 +3,8 @@ import { normalizeSearchText } from '@gatebook/domain/search';
 
 import { LOST_LETTERS_MESSAGE } from './corruption.js';
 
-const PLACEHOLDER_NAME_PATTERN = /^(n\/a|none|unknown|tb[acd]|vacant|\P{L}+)$/iu;
+const PLACEHOLDER_NAME_PATTERN =
+  /^(n\/a|none|unknown( \w+)?|anonymous|(info requested ?)+|ditto|(same )?as above|tb[acd]|vacant|\P{L}+)$/iu;
 // The slash of "a/l" and "s/o", and the comma of "Díaz, Noemí", are part of one name.
 const SEVERAL_PEOPLE_PATTERN =
   /[;；、&+|]| and |\p{L}{2} ?\/ ?\p{L}{2}|\S [^,]+, ?[^ ,]+ [^ ,]+|,.+,(?! ?[js]r\b)/iu;

@@ -1,12 +1,20 @@
 import { listTimeOccurrences, parseTimeOfDay } from '@gatebook/domain/timeOfDay';
 import { DateTime, Info } from 'luxon';
 
-import { parseMeridiem, parseTimeCell, splitDateAndTime } from './dateSpellings.js';
+import {
+  parseDateCandidates,
+  parseMeridiem,
+  parseTimeCell,
+  splitDateAndTime,
+} from './dateSpellings.js';
+import { isFlagSet } from './status.js';
 
 const MIDNIGHT = '00:00';
 const NOON = '12:00';
 // An abbreviation is not accepted: IST and CST each name several zones.
 const TIMEZONE_PATTERN = /^(UTC([+-]\d\d?(:\d\d)?)?|\w+\/[\w/-]+)$/i;
+// Programs export a plain time with the first date of their calendar.
+const EPOCH_YEAR_PATTERN = /\b(1899|1900|1904|1970)\b/;
 
 function splitTimeCell(cell) {
   const parts = splitDateAndTime(cell);
@@ -15,7 +23,8 @@ function splitTimeCell(cell) {
 
 /**
  * Collects the date and time of a row, which can be in one, two or three columns.
- * `secondTimeText` is the time in the date's cell, when another cell has one too.
+ * `secondTimeText` is the time in the date's cell, when another cell has one too, and
+ * `secondDateText` is the date in the time's cell.
  */
 export function getScheduleTexts(reader) {
   const [date, time, dateTime] = ['date', 'time', 'dateTime'].map((field) => reader.getText(field));
@@ -31,6 +40,7 @@ export function getScheduleTexts(reader) {
   return {
     ...timeParts,
     dateText: dateCells[0].dateText || dateCells[1].dateText,
+    secondDateText: time && dateParts.dateText ? timeParts.dateText : '',
     secondTimeText: time && !isPlainDate ? dateParts.timeText : '',
   };
 }
@@ -82,20 +92,38 @@ function listOccurrences({ date, time, zone }, cache) {
   return cache.get(key);
 }
 
-/** Returns the Date of a booking, or null after adding the errors of its date and time. */
-export function readScheduledAt(reader, { site, readDate, meridiem, occurrenceCache }) {
-  const { dateText, timeText, secondTimeText, offsetZone } = getScheduleTexts(reader);
-  const date = dateText
-    ? readDate(reader, 'date', dateText)
-    : reader.rejectValue('date', 'Enter the date', '');
-  const time = readTime(reader, timeText, meridiem);
-  const zone = offsetZone ?? readTimezone(reader, site.timezone);
-  if (time && secondTimeText && parseTimeCell(secondTimeText)?.time !== time) {
+function isSameDate(text, date) {
+  const candidates = Object.values(parseDateCandidates(text));
+  return candidates.some((candidate) => candidate?.toISODate() === date);
+}
+
+/** Adds an error when another cell of the row contradicts `date` or `time`. */
+function checkConsistency(reader, { timeText, secondDateText, secondTimeText }, { date, time }) {
+  if (secondTimeText && parseTimeCell(secondTimeText)?.time !== time) {
     reader.addError(
       'time',
       `This row has two times, ${secondTimeText} and ${timeText}. Remove one.`
     );
   }
+  const hasSecondDate = secondDateText && !EPOCH_YEAR_PATTERN.test(secondDateText);
+  if (date && hasSecondDate && !isSameDate(secondDateText, date)) {
+    reader.rejectValue('time', `Write one time on ${date}, such as 14:30`);
+  }
+  if (time === MIDNIGHT && isFlagSet(reader, 'isAllDay')) {
+    reader.addError('time', 'This is an all-day event. Enter the time of arrival.');
+  }
+}
+
+/** Returns the Date of a booking, or null after adding the errors of its date and time. */
+export function readScheduledAt(reader, { site, readDate, meridiem, occurrenceCache }) {
+  const texts = getScheduleTexts(reader);
+  const { dateText, timeText, offsetZone } = texts;
+  const date = dateText
+    ? readDate(reader, 'date', dateText)
+    : reader.rejectValue('date', 'Enter the date', '');
+  const time = readTime(reader, timeText, meridiem);
+  const zone = offsetZone ?? readTimezone(reader, site.timezone);
+  if (time) checkConsistency(reader, texts, { date, time });
   if (!date || !time || !zone) return null;
 
   const occurrences = listOccurrences({ date, time, zone }, occurrenceCache);

@@ -25,6 +25,9 @@ const VEHICLE_TYPE_SYNONYMS = new Map([
   ['suv', 'car'],
 ]);
 
+// What people answer when a form asks for their plate.
+const NO_PLATE_PATTERN = /^(yes|no( car| vehicle)?|not (driving|sure|applicable)|on foot|taxi)$/i;
+
 const PERSONAL_FIELDS = ['firstName', 'lastName', 'phone', 'email', 'plate', 'bookingCode'];
 
 const { visitorShape, visitShape, gateNote: gateNoteSchema } = createVisitFields(z);
@@ -49,7 +52,7 @@ function readVehicle(reader) {
     reader.getOptionalText('plate'),
     reader.getOptionalText('vehicleType'),
   ];
-  if (!plate) {
+  if (!plate || NO_PLATE_PATTERN.test(plate)) {
     if (typeText) reader.addWarning('No plate, so the vehicle is left out');
     return null;
   }
@@ -68,7 +71,8 @@ function readVehicle(reader) {
 
 /** Returns the host's `name` and `email` as the row gives them, and the site's `host` if found. */
 function lookUpHost(reader, hostDirectory) {
-  const { name, email: mailboxEmail } = parseMailbox(reader.getText('hostName'));
+  const joinedName = `${reader.getText('hostFirstName')} ${reader.getText('hostLastName')}`.trim();
+  const { name, email: mailboxEmail } = parseMailbox(reader.getText('hostName') || joinedName);
   const email = mailboxEmail || reader.getOptionalText('hostEmail');
   return { name, email, host: hostDirectory.findHost({ name, email }) };
 }
@@ -123,7 +127,7 @@ export function checkVisitFields(fields, rows, { hostDirectory }) {
   const hasHostDestination = (reader) => lookUpHost(reader, hostDirectory).host?.destination;
   return {
     fullName: hasNameFields(fields),
-    hostName: fields.has('hostName') || fields.has('hostEmail'),
+    hostName: ['hostName', 'hostLastName', 'hostEmail'].some((field) => fields.has(field)),
     purpose: fields.has('purpose'),
     destination: fields.has('destination') || rows.every(hasHostDestination),
   };

@@ -17,32 +17,60 @@ function addHeaderPrefixes(prefixes, headersByField) {
 /** @param {string[]} nouns What the file can call a person, as in "Employee" and "Employee email". */
 export function buildPersonHeaders(nouns) {
   const headers = addHeaderPrefixes(nouns, {
-    fullName: listHeaders('Full name, Name, Names, Display name, Name and surname'),
+    fullName:
+      listHeaders(`Full name, Name, Names, Display name, Name and surname, First and last name,
+      Last name first name`),
     firstName: listHeaders('First name, Given name, Given names, Forename, First'),
     middleName: ['Middle name'],
     lastName: listHeaders('Last name, Surname, Family name, Last'),
     phone: listHeaders(`Phone, Phone number, Mobile, Mobile number, Mobile phone, Cell, Cell phone,
       Work phone, Business phone, Office phone, Telephone, Telephone number, Tel, Tel number,
-      Contact number`),
-    email: listHeaders('Email, Email address, Work email, Business email, Mail'),
+      Contact number, Phone 1 value`),
+    email: listHeaders(`Email, Email address, Work email, Business email, Primary email, Mail,
+      Email 1 value, User principal name`),
   });
-  return { ...headers, fullName: [...headers.fullName, ...nouns] };
+  const qualifiedNames = nouns.map((noun) => `Name of ${noun}`);
+  return { ...headers, fullName: [...qualifiedNames, ...headers.fullName, ...nouns] };
 }
 
+const STATUS_PREFIXES =
+  listHeaders(`Booking, Visit, Visitor, Invite, Invitation, Appointment, Meeting,
+  Event, Registration, Response, RSVP, Approval, Pass, Account, User, Employee, Staff, Employment`);
+
 export const STATUS_HEADERS = {
-  ...addHeaderPrefixes(listHeaders('Booking, Visit, Invite, Approval, Pass, Account, Employment'), {
-    status: ['Status'],
-  }),
+  ...addHeaderPrefixes(STATUS_PREFIXES, { status: ['Status', 'RSVP'] }),
   isCancelled: listHeaders('Cancelled, Canceled, Is cancelled, Is canceled'),
   isActive: listHeaders('Active, Is active, Enabled, Account enabled'),
 };
+
+/** The further fields of a staff directory or an HR list. */
+export const DIRECTORY_HEADERS = {
+  // `resolveColumns` matches it by the headers of `phone`.
+  otherPhone: [],
+  ...STATUS_HEADERS,
+  isBlocked: listHeaders('Blocked, Block credential, Suspended, Disabled, Inactive, Terminated'),
+  leavingDate: listHeaders('Leaving date, Termination date, Date of leaving, Date left, Exit date'),
+};
+
+export const EMPLOYED_STATUSES = [
+  'employed',
+  'fulltime',
+  'parttime',
+  'permanent',
+  'temporary',
+  'casual',
+  'contract',
+  'contractor',
+  'intern',
+  'probation',
+];
 
 export const PLATE_HEADERS = listHeaders(`Plate, Plate number, Number plate, Licence plate,
   Licence plate number, Vehicle plate, Car plate, Vehicle registration, Car registration,
   Vehicle reg, Car reg, Vehicle number`);
 
 export const DESTINATION_HEADERS = listHeaders(`Destination, Meeting room, Room, Room number,
-  Work area, Office, Office location, Unit, Unit number, Location, Floor`);
+  Work area, Office, Office location, Unit, Unit number, Location, Location name, Floor`);
 
 export const LAST_DATE_HEADERS = listHeaders(`Last day, Last date, End date, Valid until, Valid to,
   Valid through, Date to, To date, Expiry date, Expiration date, Expiry, Expires, Expires on,
@@ -54,10 +82,14 @@ export const VISIT_HEADERS = {
     company: listHeaders('Company, Company name, Organisation, Organisation name, Employer'),
   }),
   hostName: listHeaders(`Host, Host name, Host full name, Meeting organiser, Organiser, Visiting,
-    Person to visit, Person to meet, Person visited, Meeting with, Site contact, Sponsor`),
+    Person to visit, Person to meet, Person visited, Meeting with, Site contact, Sponsor,
+    Who are you visiting`),
+  hostFirstName: ['Host first name'],
+  hostLastName: listHeaders('Host last name, Host surname'),
   hostEmail: listHeaders('Host email, Host email address, Organiser email'),
   purpose: listHeaders(`Purpose, Purpose of visit, Visit purpose, Reason, Reason for visit,
-    Visit reason, Subject, Meeting title, Visit type`),
+    Visit reason, Subject, Meeting title, Event name, Event type name, Scope of work, Visit type,
+    Visitor type`),
   destination: DESTINATION_HEADERS,
   plate: PLATE_HEADERS,
   vehicleType: listHeaders('Vehicle type, Type of vehicle'),

@@ -14,8 +14,9 @@ import { filterRows, markRepeatedRecords } from '../rows.js';
 import {
   buildPersonHeaders,
   DESTINATION_HEADERS,
+  DIRECTORY_HEADERS,
+  EMPLOYED_STATUSES,
   listHeaders,
-  STATUS_HEADERS,
 } from './commonHeaders.js';
 
 // A host can be a tenant or a team, such as "Berg & Lund".
@@ -41,10 +42,11 @@ export const hostDefinition = {
   recordSchema: hostSchema.pick({ fullName: true, destination: true, phone: true, email: true }),
   headers: {
     ...personHeaders,
-    phone: [...personHeaders.phone, 'Extension', 'Ext'],
-    destination: [...DESTINATION_HEADERS, 'Department'],
-    ...STATUS_HEADERS,
+    phone: [...personHeaders.phone, 'Extension', 'Ext', 'Durchwahl'],
+    destination: [...DESTINATION_HEADERS, 'Department', 'Abteilung', 'Service', 'Departamento'],
+    ...DIRECTORY_HEADERS,
   },
+  currentStatuses: EMPLOYED_STATUSES,
   checkRequiredFields: (fields) => ({ fullName: hasNameFields(fields) }),
   readRecord: (reader) => ({
     fullName: readFullName(reader, hostShape.fullName, SEVERAL_HOSTS_PATTERN),

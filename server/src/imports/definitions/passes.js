@@ -84,6 +84,7 @@ export const passDefinition = {
     ),
     ...STATUS_HEADERS,
   },
+  isCancellable: true,
   loadLookups: loadHostLookups,
   splitValues: splitVisitors,
   checkRequiredFields: (fields, readers, context) => ({

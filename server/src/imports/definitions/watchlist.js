@@ -65,9 +65,9 @@ export const watchlistDefinition = {
   headers: {
     ...buildPersonHeaders(listHeaders('Person, Visitor, Individual')),
     plate: [...PLATE_HEADERS, 'Registration'],
-    reason: listHeaders(
-      'Reason, Reason for ban, Ban reason, Description, Notes, Comments, Remarks'
-    ),
+    reason:
+      listHeaders(`Reason, Reason for ban, Ban reason, Reason for blocking, Description, Notes,
+      Comments, Remarks`),
     lastDate: ['Banned until', ...LAST_DATE_HEADERS],
     ...STATUS_HEADERS,
   },

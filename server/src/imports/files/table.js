@@ -5,7 +5,12 @@ import { readCsvSheets } from './csvSheets.js';
 import { isWorkbook, readWorkbookSheets } from './workbookSheets.js';
 
 /**
- * @typedef {{name: ?string, leadingRows: string[][], readRows: () => string[][]}} Sheet
+ * @typedef {object} Sheet
+ * @property {?string} name
+ * @property {string[][]} leadingRows
+ * @property {() => string[][]} readRows
+ * @property {boolean} [isHidden]
+ * @property {() => import('./workbookLayout.js').SheetLayout} [readLayout]
  *
  * @typedef {object} Column
  * @property {number} index
@@ -19,12 +24,15 @@ const MAX_COLUMN_COUNT = 200;
 const MAX_NAME_LENGTH = 200;
 const SAMPLE_COUNT = 3;
 const MAX_SAMPLE_LENGTH = 40;
+const MAX_MERGED_CELL_LENGTH = 500;
+const EMPTY_LAYOUT = { hiddenLines: new Set(), strikethroughLines: new Set(), mergedRanges: [] };
 
 // A question mark counts, since it replaces a letter that the file's encoding did not have.
 const CONTENT_PATTERN = /[\p{L}\p{N}?]/u;
 // An email, a time, a date or a long number, none of which a header row has.
 const DATA_VALUE_PATTERN = /\S@\S|\d[:/.-]\d|\d{5}/;
-const TOTAL_ROW_PATTERN = /^((sub|grand) ?)?totals?( \p{L}+)?:?[\d\s.,]*(\d \p{L}+)?$/iu;
+const TOTAL_ROW_PATTERN =
+  /^(((sub|grand) ?)?totals?|head ?count|summe|gesamt(ergebnis|summe)?|anzahl)( \p{L}+)? ?:?[\d\s.,]*(\d \p{L}+)?$/iu;
 // Zero-width spaces, and the direction marks of a number copied from a contact list.
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
@@ -66,7 +74,7 @@ function findHeaderRow(rows, countKnownHeaders) {
 
 function selectSheet(sheets, { sheetName, countKnownHeaders }) {
   const candidates = sheets
-    .filter((sheet) => !sheetName || sheet.name === sheetName)
+    .filter((sheet) => (sheetName ? sheet.name === sheetName : !sheet.isHidden))
     .map((sheet) => ({ sheet, ...findHeaderRow(sheet.leadingRows, countKnownHeaders) }))
     .sort((first, second) => second.matchCount - first.matchCount);
   if (sheetName && candidates.length === 0) {
@@ -94,16 +102,40 @@ function readDataRows(allRows, headerRowIndex, headers, maxRowCount) {
   return rows;
 }
 
-/**
- * Empty surplus cells on every row are trailing delimiters. On only some rows, they show that an
- * unquoted delimiter has shifted the values.
- */
-function markSurplusCells(rows, columnCount) {
+/** A workbook stores the value of a merged cell only in its first row. */
+function fillMergedCells(rows, mergedRanges) {
+  const indexesByLine = new Map(rows.map(({ line }, index) => [line, index]));
+  for (const { columnIndex, firstLine, lastLine } of mergedRanges) {
+    const firstIndex = indexesByLine.get(firstLine);
+    const value = rows[firstIndex]?.cells[columnIndex];
+    if (!value || value.length > MAX_MERGED_CELL_LENGTH) continue;
+    const isCovered = (row) => row?.line <= lastLine && !row.cells[columnIndex];
+    for (let index = firstIndex + 1; isCovered(rows[index]); index++) {
+      rows[index].cells[columnIndex] = value;
+    }
+  }
+}
+
+/** Adds the `error` of each row that is doubtful whatever its values are. */
+function addLayoutErrors(rows, columnCount, { hiddenLines, strikethroughLines }) {
+  // Empty surplus cells on every row are trailing delimiters. On only some rows, they show that an
+  // unquoted delimiter has shifted the values.
   const maxCellCount = Math.max(columnCount, Math.min(...rows.map((row) => row.cells.length)));
-  return rows.map((row) => ({
-    ...row,
-    hasSurplusCells: row.cells.length > maxCellCount || row.cells.slice(columnCount).some(Boolean),
-  }));
+
+  function describeError({ line, cells }) {
+    if (cells.length > maxCellCount || cells.slice(columnCount).some(Boolean)) {
+      return 'This row has more values than the header. Put quotes around a value that contains the separator.';
+    }
+    if (hiddenLines.has(line)) {
+      return 'This row is hidden or filtered out. To import it, show it and save the file again.';
+    }
+    if (strikethroughLines.has(line)) {
+      return 'This row has crossed-out text. To import it, remove the strikethrough.';
+    }
+    return null;
+  }
+
+  return rows.map((row) => ({ ...row, error: describeError(row) }));
 }
 
 function formatColumnLetters(index) {
@@ -140,25 +172,28 @@ function listColumns(headerCells, rows) {
  * @param {Uint8Array} file
  * @param {(cells: string[]) => number} options.countKnownHeaders
  * @param {number} options.maxRowCount
- * @param {string} [options.sheetName] By default, the first sheet with the most known headers.
+ * @param {string} [options.sheetName] By default, the first visible one with the most known headers.
  * @returns {Promise<?{sheetName: ?string, sheetNames: string[], columns: Column[],
- *   rows: {line: number, cells: string[], hasSurplusCells: boolean}[]}>}
+ *   rows: {line: number, cells: string[], error: ?string}[]}>}
  */
 export async function readTable(file, options) {
   const readSheets = isWorkbook(file) ? readWorkbookSheets : readCsvSheets;
   const sheets = await readSheets(file, HEADER_SEARCH_ROW_COUNT);
-  if (sheets.length === 0) return null;
+  const { sheet, rowIndex } = selectSheet(sheets, options) ?? {};
+  if (!sheet) return null;
 
-  const { sheet, rowIndex } = selectSheet(sheets, options);
   const allRows = sheet.readRows();
   const width = Math.max(0, ...sheet.leadingRows.map((cells) => cells.length));
   const headers = allRows[rowIndex]?.map(cleanCell) ?? Array(width).fill('');
   const rows = readDataRows(allRows, rowIndex, headers, options.maxRowCount);
   if (rows.length === 0) return null;
+
+  const layout = sheet.readLayout?.() ?? EMPTY_LAYOUT;
+  fillMergedCells(rows, layout.mergedRanges);
   return {
     sheetName: sheet.name,
     sheetNames: sheets.map(({ name }) => name).filter(Boolean),
     columns: listColumns(headers, rows),
-    rows: markSurplusCells(rows, headers.length),
+    rows: addLayoutErrors(rows, headers.length, layout),
   };
 }

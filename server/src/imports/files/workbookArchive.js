@@ -2,6 +2,7 @@ import { MAX_WORKBOOK_CELL_COUNT, MAX_WORKBOOK_UNZIPPED_BYTES } from '@gatebook/
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 
 import { ApiError } from '../../http/errors.js';
+import { parseColumnNumber } from './workbookLayout.js';
 
 // Deflate expands at most 1,032 times, so one chunk exceeds the limit by at most 8 MB.
 const CHUNK_BYTES = 8192;
@@ -12,10 +13,6 @@ const ROW_NUMBER_PATTERN = /[<:]row\s[^<>]{0,200}?\br="(\d+)"/g;
 const FILLED_CELL_PATTERN = /[<:]c\s[^<>]{0,200}?\br="([A-Z]+)(\d+)"[^<>/]{0,200}>/g;
 // The memory of an empty row, in cells.
 const ROW_OVERHEAD = 3;
-
-function parseColumnNumber(letters) {
-  return [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
-}
 
 /** The reader allocates every row, and every cell from A1 to the last filled row and column. */
 function countAllocatedCells(xml) {
@@ -59,10 +56,10 @@ function inflateXmlEntries(file) {
 }
 
 /**
- * Returns an archive of the workbook's checked XML, or throws when read-excel-file, which has no
- * limits, could not hold it in memory.
+ * Returns the workbook's XML by path, or throws when read-excel-file, which has no limits, could not
+ * hold it in memory.
  */
-export function sanitizeWorkbook(file) {
+export function unzipWorkbook(file) {
   const entries = inflateXmlEntries(file);
   const cellCount = entries.reduce((count, [, xml]) => count + countAllocatedCells(xml), 0);
   if (cellCount > MAX_WORKBOOK_CELL_COUNT) {
@@ -70,8 +67,19 @@ export function sanitizeWorkbook(file) {
       message: 'This workbook has cells far outside its list. Copy the list into a new workbook.',
     });
   }
-  // The reader returns an error cell such as #REF! as empty. As text, it makes its row invalid.
-  const encodeXml = (xml) => Buffer.from(xml.replace(ERROR_CELL_PATTERN, '$1"str"'), 'latin1');
-  const contentsByPath = Object.fromEntries(entries.map(([path, xml]) => [path, encodeXml(xml)]));
-  return Buffer.from(zipSync(contentsByPath, { level: 0 }));
+  return new Map(entries);
+}
+
+/**
+ * read-excel-file returns an error cell such as #REF! as empty; as text, it makes its row invalid.
+ * It also ignores `date1904="true"`, which LibreOffice writes, and returns dates 4 years early.
+ */
+function normalizeXml(xml) {
+  return xml.replace(ERROR_CELL_PATTERN, '$1"str"').replace(' date1904="true"', ' date1904="1"');
+}
+
+/** Returns an archive for read-excel-file that holds only the result of `unzipWorkbook`. */
+export function zipWorkbook(xmlByPath) {
+  const encodeEntry = ([path, xml]) => [path, Buffer.from(normalizeXml(xml), 'latin1')];
+  return Buffer.from(zipSync(Object.fromEntries([...xmlByPath].map(encodeEntry)), { level: 0 }));
 }

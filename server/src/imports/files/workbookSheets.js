@@ -2,7 +2,8 @@ import { MAX_WORKBOOK_UNZIPPED_BYTES } from '@gatebook/domain/limits';
 import readWorkbook from 'read-excel-file/node';
 
 import { ApiError } from '../../http/errors.js';
-import { sanitizeWorkbook } from './workbookArchive.js';
+import { unzipWorkbook, zipWorkbook } from './workbookArchive.js';
+import { listSheetProperties } from './workbookLayout.js';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04', 'latin1');
 // A cell that holds only a time has the first date of the 1900 or the 1904 date system.
@@ -51,7 +52,15 @@ function countCharacters(sheets) {
 
 async function parseWorkbook(file) {
   try {
-    return await readWorkbook(sanitizeWorkbook(file));
+    const xmlByPath = unzipWorkbook(file);
+    const properties = listSheetProperties(xmlByPath);
+    const sheets = await readWorkbook(zipWorkbook(xmlByPath));
+    // A sheet that holds only a chart has no `data`.
+    return sheets.map(({ sheet, data = [] }, index) => ({
+      ...properties[index],
+      name: sheet,
+      data,
+    }));
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw new ApiError('import_unreadable', {
@@ -69,8 +78,8 @@ export async function readWorkbookSheets(file, leadingRowCount) {
   }
   return sheets
     .filter(({ data }) => data.length > 0)
-    .map(({ sheet: name, data }) => ({
-      name,
+    .map(({ data, ...sheet }) => ({
+      ...sheet,
       leadingRows: formatRows(data.slice(0, leadingRowCount)),
       readRows: () => formatRows(data),
     }));
