@@ -8,6 +8,7 @@ export class RequestError extends UserFacingError {
     field,
     conflict,
     mapping,
+    retryAfterSeconds,
     message = 'No answer from the server',
   } = {}) {
     super(message, { field });
@@ -15,6 +16,7 @@ export class RequestError extends UserFacingError {
     this.code = code;
     this.conflict = conflict;
     this.mapping = mapping;
+    this.retryAfterSeconds = retryAfterSeconds;
   }
 
   get isServerUnavailable() {
@@ -23,6 +25,10 @@ export class RequestError extends UserFacingError {
 
   get isAccountDeactivated() {
     return this.code === 'account_deactivated';
+  }
+
+  get isWriteLimitReached() {
+    return this.code === 'write_limit_reached';
   }
 
   /** True when the server rejected the request's content, so that a retry would fail too. */

@@ -49,7 +49,10 @@ export function createApiClient({
     const { config, status, headers, data } = response;
     if (!isApiResponse(response)) failRequest(config, new RequestError());
     if (headers.date) onServerDate?.(headers.date, Date.now() - config.startTime);
-    if (status >= 400) failRequest(config, new RequestError({ ...data, status }));
+    if (status >= 400) {
+      const retryAfterSeconds = Number(headers['retry-after']) || undefined;
+      failRequest(config, new RequestError({ ...data, status, retryAfterSeconds }));
+    }
     config.reportReachability?.(true);
     if (headers['site-version']) config.onSiteVersion?.(Number(headers['site-version']));
     return response;

@@ -16,6 +16,7 @@ export const PRIORITY_BY_CAUSE = {
   admitted: 'high',
   long_shift: 'high',
   mock_location: 'high',
+  link_down: 'high',
 
   clock_skew: 'low',
   delayed_sync: 'low',

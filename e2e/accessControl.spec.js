@@ -76,7 +76,7 @@ for (const mode of ['reset', 'hang', 'redirect', 'error']) {
 
     await registerWalkIn(app);
 
-    await expect(app.getText('Access system not notified')).toBeVisible();
+    await expect(app.getText('Jonas Berg checked in. Access system not notified')).toBeVisible();
     await app.openTab('Visits');
     await expect(app.getCard('Jonas Berg').getByText('On site', { exact: true })).toBeVisible();
   });

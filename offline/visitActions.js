@@ -50,8 +50,11 @@ function getCheckInAuthor(action) {
   return { checkInBy: action.userId, checkInByName: action.userName };
 }
 
-function getAccessControlWarning(visit) {
-  return visit.accessControlStatus === 'failed' ? NOT_NOTIFIED_MESSAGE : null;
+/** A warning replaces the screen's confirmation, so this one includes it. */
+function getAccessControlWarning({ accessControlStatus, status, visitor }) {
+  if (accessControlStatus !== 'failed') return null;
+  const direction = status === 'completed' ? 'out' : 'in';
+  return `${visitor.fullName} checked ${direction}. ${NOT_NOTIFIED_MESSAGE}`;
 }
 
 function getWatchlistWarning({ watchlistMatch, visitor }) {

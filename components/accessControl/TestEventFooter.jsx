@@ -8,6 +8,11 @@ import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';
 import ScreenFooter from '../common/ScreenFooter';
 
+function getResultTone({ isDelivered, isSlow }) {
+  if (!isDelivered) return 'red';
+  return isSlow ? 'amber' : 'green';
+}
+
 export default function TestEventFooter() {
   const { site } = useSession();
   const { sendRequest } = useServerWrite();
@@ -20,7 +25,7 @@ export default function TestEventFooter() {
 
   return (
     <ScreenFooter>
-      {result && <Notice text={result.message} tone={result.isDelivered ? 'green' : 'red'} />}
+      {result && <Notice text={result.message} tone={getResultTone(result)} />}
       <ActionButton label="Send test event" isBusy={isSending} onPress={sendTestEvent} />
     </ScreenFooter>
   );

@@ -25,6 +25,7 @@ export const RECORD_TYPE_LABELS = {
   user: 'Staff account',
   device: 'Device',
   site: 'Site',
+  access_link: 'Access-control link',
   video: 'Help video',
 };
 

@@ -20,6 +20,7 @@ const CAUSE_BADGES = {
   long_visit: { label: 'On site over 12 h', tone: 'amber' },
   on_site_not_notified: { label: 'Access system not notified', tone: 'amber' },
   completed_not_notified: { label: 'Access system not notified of check-out', tone: 'amber' },
+  link_down: { label: 'Link down', tone: 'red' },
   turned_away: getMatchBadge({ outcome: 'turned_away' }),
   admitted: getMatchBadge({ outcome: 'admitted' }),
   admitted_unchecked: getMatchBadge({ outcome: 'admitted', isFlagged: true }),

@@ -1,3 +1,4 @@
+import { createAuthorPauses } from './authorPauses';
 import { createQueueProcessor } from './queueProcessor';
 import { createResultWaiter } from './resultWaiter';
 import { isUploadAction, isUrgentAction, selectNextAction } from '../actionSelectors';
@@ -32,12 +33,16 @@ export function createDispatcher({
   onActionResult,
 }) {
   const resultWaiter = createResultWaiter();
+  const { pauseAuthor, isAuthorPaused, clearPauses } = createAuthorPauses({
+    onResume: processQueue,
+  });
   const recordProcessor = createQueueProcessor({
     queue,
     getNextAction: () => getNextAction(isRecordAction),
     sendRequest: actionSender.sendAction,
     cacheResponse: responseHandler.cacheRecordResponse,
     onResult: handleRecordResult,
+    onWriteLimit: pauseAuthor,
   });
   const uploadProcessor = createQueueProcessor({
     queue,
@@ -45,6 +50,7 @@ export function createDispatcher({
     sendRequest: actionSender.sendUpload,
     cacheResponse: responseHandler.cacheUploadResponse,
     onResult: handleUnawaitedResult,
+    onWriteLimit: pauseAuthor,
   });
   const urgentProcessor = createQueueProcessor({
     queue,
@@ -57,10 +63,16 @@ export function createDispatcher({
   });
   const processors = [urgentProcessor, recordProcessor, uploadProcessor];
 
+  function canSendAction(action) {
+    return (
+      actionSender.canSendAction(action) && (isUrgentAction(action) || !isAuthorPaused(action))
+    );
+  }
+
   function getNextAction(isOwnAction) {
     return selectNextAction(
       queue.getState().actions,
-      (action) => isOwnAction(action) && actionSender.canSendAction(action)
+      (action) => isOwnAction(action) && canSendAction(action)
     );
   }
 
@@ -93,17 +105,18 @@ export function createDispatcher({
     if (result.status !== 'queued') recordProcessor.processQueue();
   }
 
+  /** Resolves when no more records can be sent now. It does not wait for uploads. */
+  async function processQueue() {
+    const urgentRun = urgentProcessor.processQueue();
+    uploadProcessor.processQueue();
+    await Promise.all([urgentRun, recordProcessor.processQueue()]);
+  }
+
   return {
     processRecords: recordProcessor.processQueue,
     processUploads: uploadProcessor.processQueue,
     processUrgentActions: urgentProcessor.processQueue,
-
-    /** Resolves when no more records can be sent now. It does not wait for uploads. */
-    async processQueue() {
-      const urgentRun = urgentProcessor.processQueue();
-      uploadProcessor.processQueue();
-      await Promise.all([urgentRun, recordProcessor.processQueue()]);
-    },
+    processQueue,
 
     /** Processes the records, and resolves with the ActionResult of the queued `actionId`. */
     async dispatchAction(actionId) {
@@ -113,6 +126,9 @@ export function createDispatcher({
     },
 
     startProcessors: () => processors.forEach((processor) => processor.startProcessor()),
-    stopProcessors: () => processors.forEach((processor) => processor.stopProcessor()),
+    stopProcessors() {
+      processors.forEach((processor) => processor.stopProcessor());
+      clearPauses();
+    },
   };
 }

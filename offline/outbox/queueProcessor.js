@@ -20,6 +20,8 @@ const MAX_BACKOFF_MS = 30_000;
  * @param {(action, response: {record, siteVersion}) => Promise<void>} options.cacheResponse
  * @param {(action, result: ActionResult) => unknown} options.onResult Called after each attempt.
  *   After a failure, the next action waits for it.
+ * @param {(action, error) => void} [options.onWriteLimit] Replaces the backoff after the author has
+ *   reached the write limit. `getNextAction` must then skip their actions.
  * @param {number} [options.maxBackoffMs]
  */
 export function createQueueProcessor({
@@ -28,6 +30,7 @@ export function createQueueProcessor({
   sendRequest,
   cacheResponse,
   onResult,
+  onWriteLimit,
   maxBackoffMs = MAX_BACKOFF_MS,
 }) {
   let activeRun = null;
@@ -68,6 +71,10 @@ export function createQueueProcessor({
       onResult(action, { status: 'sent', record });
     } catch (error) {
       await recordFailure(action, error);
+      if (error.isWriteLimitReached && onWriteLimit) {
+        onWriteLimit(action, error);
+        return;
+      }
       // A 401 has removed the author's token, which pauses only that user's actions.
       if (!error.isRejection && error.status !== 401) throw error;
     }

@@ -35,7 +35,7 @@ export function createApp(dependencies) {
   app.use(
     cors({
       origin: config.corsOrigins,
-      exposedHeaders: ['Content-Disposition', 'Date', 'ETag', 'Site-Version'],
+      exposedHeaders: ['Content-Disposition', 'Date', 'ETag', 'Retry-After', 'Site-Version'],
       maxAge: 600,
     })
   );

@@ -15,6 +15,8 @@ function parseTrustProxy(text) {
   return /^\d+$/.test(text) ? Number(text) : splitList(text);
 }
 
+const positiveIntegerSchema = z.coerce.number().pipe(z.int32().positive());
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string('is required, for example postgres://user:password@localhost:5432/gatebook')
@@ -29,6 +31,12 @@ const environmentSchema = z.object({
     .transform(parseTrustProxy),
   LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug', 'trace']).default('info'),
   ACCESS_CONTROL_ALLOW_LOOPBACK: z.stringbool().default(false),
+  USER_WRITE_LIMIT: positiveIntegerSchema.default(10_000),
+  // With these defaults, a request fails within the app's timeout of 10 s.
+  LOCK_TIMEOUT_MS: positiveIntegerSchema.default(3000),
+  STATEMENT_TIMEOUT_MS: positiveIntegerSchema.default(6000),
+  IDLE_TRANSACTION_TIMEOUT_MS: positiveIntegerSchema.default(5000),
+  SHUTDOWN_TIMEOUT_MS: positiveIntegerSchema.default(15_000),
 });
 
 /** Variables that are already set take precedence over the file's. */
@@ -50,5 +58,12 @@ export function parseConfig(environment) {
     trustProxy: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
     accessControlAllowLoopback: data.ACCESS_CONTROL_ALLOW_LOOPBACK,
+    userWriteLimit: data.USER_WRITE_LIMIT,
+    databaseTimeouts: {
+      lockMs: data.LOCK_TIMEOUT_MS,
+      statementMs: data.STATEMENT_TIMEOUT_MS,
+      idleTransactionMs: data.IDLE_TRANSACTION_TIMEOUT_MS,
+    },
+    shutdownTimeoutMs: data.SHUTDOWN_TIMEOUT_MS,
   };
 }

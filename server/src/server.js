@@ -5,23 +5,27 @@ import { createApp } from './app.js';
 import { createSignInThrottle } from './auth/throttle.js';
 import { startChangeListener } from './changeLog/listener.js';
 import { createPool } from './db/pool.js';
+import { startDatabaseMonitor } from './health/databaseMonitor.js';
+import { createWriteLimit } from './http/writeLimit.js';
 import { createImportThread } from './imports/importThread.js';
-import { startJobWorker } from './jobs/worker.js';
+import { createJobPool, startJobWorker } from './jobs/worker.js';
 import { jobTypes } from './jobTypes.js';
 import { createExportPool } from './reports/exportPool.js';
 import { createFeedReader } from './sync/feedReader.js';
 
-const SHUTDOWN_TIMEOUT_MS = 15_000;
-
 /** Starts listening. `stopServer` lets requests and jobs in progress finish, then closes the pools. */
 export async function startServer(config, logger) {
-  const db = createPool(config.databaseUrl, logger);
+  const db = createPool(config.databaseUrl, logger, { timeouts: config.databaseTimeouts });
+  const databaseMonitor = await startDatabaseMonitor(db, logger);
+  const jobPool = createJobPool(config, logger);
   const exportPool = createExportPool(config.databaseUrl, logger);
   const { runImport, stopThread } = createImportThread(config, logger);
   const changeListener = startChangeListener(config.databaseUrl, logger);
   const app = createApp({
     changeListener,
     config,
+    countWrite: createWriteLimit(db, config.userWriteLimit),
+    databaseMonitor,
     db,
     exportPool,
     feedReader: createFeedReader(db),
@@ -31,19 +35,19 @@ export async function startServer(config, logger) {
   });
   const httpServer = app.listen(config.port, config.host);
   await once(httpServer, 'listening');
-  const { stopWorker } = startJobWorker(jobTypes, { config, db, logger });
+  const { stopWorker } = startJobWorker(jobTypes, { config, db: jobPool, logger });
 
   async function stopServer() {
-    const timer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    const timer = setTimeout(() => httpServer.closeAllConnections(), config.shutdownTimeoutMs);
     await Promise.all([
       promisify(httpServer.close).call(httpServer),
       changeListener.stopListener(),
+      databaseMonitor.stopMonitor(),
       stopWorker(),
     ]);
     clearTimeout(timer);
     await stopThread();
-    await exportPool.end();
-    await db.end();
+    await Promise.all([exportPool.end(), jobPool.end(), db.end()]);
   }
 
   return { port: httpServer.address().port, stopServer };

@@ -118,7 +118,9 @@ test('a check-in warns that the access system was not notified', async () => {
 
   await registerWalkIn();
 
-  expect(await screen.findByText('Access system not notified')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Jonas Berg checked in. Access system not notified')
+  ).toBeOnTheScreen();
 });
 
 test('Visit detail shows that the access system was not notified', async () => {

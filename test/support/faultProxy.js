@@ -38,6 +38,14 @@ export const FAULTS = {
   }),
 };
 
+export function createWriteLimitFault(retryAfterSeconds) {
+  const response = createErrorResponse(429, 'write_limit_reached', 'Too many changes');
+  return () => ({
+    ...response,
+    headers: { ...response.headers, 'retry-after': retryAfterSeconds },
+  });
+}
+
 /** A fault that lets the server process a request, and withholds the response until released. */
 export function createResponseDelay() {
   const delay = { responseCount: 0 };

@@ -1,9 +1,15 @@
-import { findLink } from './queries.js';
+import { SYSTEM_ACTOR } from '../audit/recordAudit.js';
+import { createKeyedLimit, QueueTimeoutError } from '../keyedLimit.js';
+import { flagRecord } from '../review/service.js';
+import { appendLinkFailure, clearLinkFailures, findLink, markLinkDown } from './queries.js';
 import { postEvent } from './webhook.js';
 
 const JOB_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_SECONDS = 30;
+const LINK_DOWN_FAILURE_COUNT = 3;
 
+// Below the 2 s for which the app's forms wait for a result.
+export const FIRST_ATTEMPT_TIMEOUT_MS = 1500;
 export const RETRY_PERIOD_SECONDS = 60 * 60;
 
 /** The pg-boss options of a job that delivers an event. */
@@ -13,6 +19,9 @@ export const DELIVERY_JOB_OPTIONS = {
   expireInSeconds: 30,
 };
 
+// The time in this queue plus JOB_TIMEOUT_MS stays below `expireInSeconds`.
+const runLinkTask = createKeyedLimit({ concurrency: 25, queueTimeoutMs: 5000 });
+
 /** Returns null unless the site has a link whose events include `eventType`. */
 export async function findSubscribedLink(db, siteId, eventType) {
   const link = await findLink(db, siteId);
@@ -20,7 +29,7 @@ export async function findSubscribedLink(db, siteId, eventType) {
 }
 
 /** Makes one attempt and logs its failure. Resolves with true when `event` was delivered. */
-export async function deliverEvent({ config, logger }, link, event, timeoutMs = JOB_TIMEOUT_MS) {
+export async function deliverEvent({ config, db, logger }, link, event, timeoutMs) {
   const { isDelivered, ...failure } = await postEvent(link, event, {
     timeoutMs,
     allowLoopback: config.accessControlAllowLoopback,
@@ -31,5 +40,35 @@ export async function deliverEvent({ config, logger }, link, event, timeoutMs = 
       'Access-control delivery failed'
     );
   }
+  if (isDelivered && link.hasFailures) await clearLinkFailures(db, link.siteId);
   return isDelivered;
+}
+
+/**
+ * `deliverEvent` for a job. Each site and event type has its own queue, so a backlog of check-ins
+ * delays neither another site nor an alert.
+ */
+export async function deliverJobEvent(dependencies, link, event) {
+  try {
+    return await runLinkTask(`${link.siteId} ${event.type}`, () =>
+      deliverEvent(dependencies, link, event, JOB_TIMEOUT_MS)
+    );
+  } catch (error) {
+    if (error instanceof QueueTimeoutError) return false;
+    throw error;
+  }
+}
+
+/**
+ * Counts the failed first attempt of `visit`. After LINK_DOWN_FAILURE_COUNT in a row, the link is
+ * down and has a review item. Returns the IDs of the visits whose failures that item covers.
+ */
+export async function recordLinkFailure(db, visit) {
+  const { id, failedVisitIds, isDown } = await appendLinkFailure(db, visit.siteId, visit.id);
+  if (failedVisitIds.length < LINK_DOWN_FAILURE_COUNT) return [];
+  if (!isDown) {
+    await markLinkDown(db, visit.siteId);
+    await flagRecord(db, SYSTEM_ACTOR, 'access_link', id, { flags: ['link_down'] });
+  }
+  return failedVisitIds;
 }

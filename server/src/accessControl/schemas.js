@@ -5,5 +5,12 @@ export const secretSchema = z
   .meta({ id: 'AccessControlSecret' });
 
 export const testResultSchema = z
-  .object({ isDelivered: z.boolean(), message: z.string() })
+  .object({
+    isDelivered: z.boolean(),
+    isSlow: z
+      .literal(true)
+      .optional()
+      .meta({ description: "Delivered after a check-in's timeout." }),
+    message: z.string(),
+  })
   .meta({ id: 'AccessControlTestResult' });

@@ -1,9 +1,11 @@
+import { NOT_NOTIFIED_MESSAGE } from '@gatebook/domain/accessControlFields';
 import { randomUUID } from 'node:crypto';
 
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
-import { findLink, regenerateSecret } from './queries.js';
+import { FIRST_ATTEMPT_TIMEOUT_MS } from './delivery.js';
+import { clearLinkFailures, findLink, regenerateSecret } from './queries.js';
 import { ADDRESS_ERROR_CODE, postEvent, TIMEOUT_ERROR_CODE } from './webhook.js';
 
 // Below the app's request timeout of 10 s.
@@ -22,6 +24,14 @@ function describeTestResult({ isDelivered, responseStatus, errorCode }) {
     return "The server does not trust the access system's certificate";
   }
   return 'The server could not connect to the access system';
+}
+
+function describeSlowDelivery(durationMs) {
+  const seconds = Math.ceil(durationMs / 100) / 10;
+  return (
+    `The access system received the test event, but took ${seconds} seconds to answer. Check-ins ` +
+    `wait only ${FIRST_ATTEMPT_TIMEOUT_MS / 1000} seconds, so guards will see "${NOT_NOTIFIED_MESSAGE}"`
+  );
 }
 
 async function getLink(db, user, siteId) {
@@ -57,9 +67,15 @@ export async function recordTestEvent(db, user, siteId) {
 export async function sendTestEvent({ db, config, user, params: { id: siteId } }) {
   const link = await getConfiguredLink(db, user, siteId);
   const event = { id: randomUUID(), type: 'link.test', timestamp: new Date(), data: { siteId } };
+  const startTime = performance.now();
   const result = await postEvent(link, event, {
     timeoutMs: TEST_TIMEOUT_SECONDS * 1000,
     allowLoopback: config.accessControlAllowLoopback,
   });
+  const durationMs = performance.now() - startTime;
+  if (result.isDelivered && durationMs > FIRST_ATTEMPT_TIMEOUT_MS) {
+    return { isDelivered: true, isSlow: true, message: describeSlowDelivery(durationMs) };
+  }
+  if (result.isDelivered) await clearLinkFailures(db, siteId);
   return { isDelivered: result.isDelivered, message: describeTestResult(result) };
 }

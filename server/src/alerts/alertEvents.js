@@ -1,5 +1,5 @@
 import {
-  deliverEvent,
+  deliverJobEvent,
   DELIVERY_JOB_OPTIONS,
   findSubscribedLink,
 } from '../accessControl/delivery.js';
@@ -23,7 +23,7 @@ async function deliverAlertEvent(dependencies, { data: { alertId, eventName } })
   const event = buildAlertEvent(alert, eventName);
   const link = await findSubscribedLink(dependencies.db, alert.siteId, event.type);
   if (!link) return { isRetryNeeded: false };
-  return { isRetryNeeded: !(await deliverEvent(dependencies, link, event)) };
+  return { isRetryNeeded: !(await deliverJobEvent(dependencies, link, event)) };
 }
 
 /** @type {import('../jobs/queue.js').JobType} */

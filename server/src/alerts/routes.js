@@ -13,6 +13,7 @@ import {
 const alertWrite = {
   method: 'post',
   isFieldWork: true,
+  isUrgent: true,
   response: schemas.alertSchema,
   readRecord: getAlert,
 };

@@ -7,6 +7,9 @@ const ALERT_TYPES_JSON = `${escapeLiteral(JSON.stringify(ALERT_TYPES))}::jsonb`;
 const CURRENT_RECORD_NAME = `
   CASE record_type
     WHEN 'site' THEN (SELECT name FROM sites WHERE id = record_id)
+    WHEN 'access_link' THEN (
+      SELECT name FROM access_links JOIN sites ON sites.id = access_links.site_id
+      WHERE access_links.id = record_id)
     WHEN 'user' THEN (SELECT display_name FROM users WHERE id = record_id)
     WHEN 'device' THEN (SELECT name FROM devices WHERE id = record_id)
     WHEN 'visitor' THEN (SELECT full_name FROM visitors WHERE id = record_id)

@@ -32,6 +32,7 @@ export const authRoutes = [
     path: '/auth/logout',
     role: 'guard',
     ignoresIdempotencyKey: true,
+    ignoresWriteLimit: true,
     prepareInput: ({ tokenHash }) => ({ tokenHash }),
     writeRecord: deleteSession,
   },

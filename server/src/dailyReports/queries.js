@@ -77,9 +77,14 @@ export async function insertDailyReport(db, report) {
   );
 }
 
+/** A column that is assigned to itself keeps its TOAST value. An equal parameter is stored again. */
 export async function updateDailyReportRow(db, id, { summary, notes, submittedAt }) {
   await db.query(
-    `UPDATE daily_reports SET summary = $2, notes = $3, submitted_at = $4 WHERE id = $1`,
+    `UPDATE daily_reports
+     SET summary = CASE WHEN summary = $2 THEN summary ELSE $2 END,
+       notes = CASE WHEN notes = $3 THEN notes ELSE $3 END,
+       submitted_at = $4
+     WHERE id = $1`,
     [id, summary, notes, submittedAt]
   );
 }

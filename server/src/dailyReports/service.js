@@ -81,7 +81,7 @@ async function replaceReport(db, user, report, content) {
   await recordReportAudit(db, user, {
     action: isOutdated ? 'submit_outdated' : 'update',
     oldValues: report,
-    newValues: content,
+    newValues: isOutdated && isKept ? { submittedAt: content.submittedAt } : content,
   });
 }
 

@@ -1,5 +1,7 @@
 import pg from 'pg';
 
+import { isResponseTimeout } from './errors.js';
+
 // Counts and fees are bigint in SQL, and stay far below Number.MAX_SAFE_INTEGER.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // A date has no timezone, so it stays YYYY-MM-DD text.
@@ -9,12 +11,33 @@ pg.types.setTypeParser(pg.types.builtins.DATE, String);
 // hard disk, and makes a list scan all of `users` for each name on its page.
 const SET_PLANNER_OPTIONS = 'SET jit = off; SET random_page_cost = 1.1';
 
-export function createPool(databaseUrl, logger, poolOptions) {
+// A frozen database enforces no timeout, so the client's own expires this much later.
+const RESPONSE_TIMEOUT_MARGIN_MS = 1000;
+
+export const CONNECTION_TIMEOUT_MS = 5000;
+
+async function configureSession(client, timeouts) {
+  await client.query(SET_PLANNER_OPTIONS);
+  if (!timeouts) return;
+  // A connection pooler can reject these as startup parameters.
+  await client.query(
+    `SELECT set_config('lock_timeout', $1, false), set_config('statement_timeout', $2, false),
+       set_config('idle_in_transaction_session_timeout', $3, false)`,
+    [timeouts.lockMs, timeouts.statementMs, timeouts.idleTransactionMs]
+  );
+}
+
+/**
+ * @param {object} [options] Those of `pg.Pool`, and `timeouts`.
+ * @param {{lockMs: number, statementMs: number, idleTransactionMs: number}} [options.timeouts]
+ */
+export function createPool(databaseUrl, logger, { timeouts, ...poolOptions } = {}) {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: 5000,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: timeouts && timeouts.statementMs + RESPONSE_TIMEOUT_MARGIN_MS,
     keepAlive: true,
-    onConnect: (client) => client.query(SET_PLANNER_OPTIONS),
+    onConnect: (client) => configureSession(client, timeouts),
     ...poolOptions,
   });
   // Without listeners, a dropped connection is an uncaught exception. The pool emits the errors of
@@ -35,7 +58,8 @@ export async function runInTransaction(pool, callback, beginStatement = 'BEGIN')
     return result;
   } catch (error) {
     // release(error) destroys the connection instead of reusing it.
-    await client.query('ROLLBACK').then(() => client.release(), client.release);
+    if (isResponseTimeout(error)) client.release(error);
+    else await client.query('ROLLBACK').then(() => client.release(), client.release);
     throw error;
   }
 }

@@ -52,6 +52,7 @@ export const deviceRoutes = [
     params: idParamsSchema,
     body: schemas.deviceReportSchema,
     ignoresIdempotencyKey: true,
+    ignoresWriteLimit: true,
     prepareInput: ({ tokenHash, body }) => ({ tokenHash, report: body }),
     writeRecord: saveDeviceReport,
   },

@@ -1,6 +1,7 @@
 import { raiseAlert, resolveAlertByCause } from '../alerts/service.js';
 import { SYSTEM_ACTOR } from '../audit/recordAudit.js';
 import { runWriteTransaction } from '../changeLog/writeTransaction.js';
+import { processEach } from '../jobs/processEach.js';
 import { logRecordsIfEnded } from './feedChanges.js';
 import { lockSiteEvacuations, selectEvacuationsWithOpenAlert } from './queries.js';
 import { loadEvacuations } from './resultService.js';
@@ -22,13 +23,13 @@ export async function resolveAlertIfEnded(db, actor, evacuationId) {
 }
 
 async function resolveIdleEvacuationAlerts({ db: pool }) {
-  for (const { id, siteId } of await selectEvacuationsWithOpenAlert(pool)) {
+  await processEach(await selectEvacuationsWithOpenAlert(pool), async ({ id, siteId }) => {
     await runWriteTransaction(pool, async (db) => {
       await lockSiteEvacuations(db, siteId);
       await logRecordsIfEnded(db, id);
       await resolveAlertIfEnded(db, SYSTEM_ACTOR, id);
     });
-  }
+  });
 }
 
 /**

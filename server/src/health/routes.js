@@ -1,15 +1,18 @@
 import { z } from 'zod';
 
+import { ApiError } from '../http/errors.js';
+
 export const healthRoutes = [
   {
     operationId: 'getHealth',
-    summary: 'Check that the server reaches its database',
+    summary: "Check that the database is reachable and writable, and has this release's schema",
     method: 'get',
     path: '/health',
     role: 'anonymous',
     response: z.object({ status: z.literal('ok') }).meta({ id: 'Health' }),
-    async handleRequest({ db }) {
-      await db.query('SELECT 1');
+    checksDatabase: true,
+    async handleRequest({ databaseMonitor }) {
+      if (!(await databaseMonitor.checkDatabase())) throw new ApiError('database_unavailable');
       return { status: 'ok' };
     },
   },

@@ -33,6 +33,15 @@ export const ERROR_CATALOGUE = {
     status: 422,
     message: 'This change was already sent with other details',
   },
+  write_limit_reached: {
+    status: 429,
+    message: 'You have made too many changes in the last hour. Try again later.',
+  },
+  uploads_busy: {
+    status: 429,
+    message: 'The server is busy with other uploads. Try again shortly.',
+    headers: { 'Retry-After': 10 },
+  },
   internal_error: { status: 500, message: 'Something went wrong on the server' },
   database_unavailable: { status: 503, message: 'The server is unavailable, try again shortly' },
 

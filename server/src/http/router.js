@@ -7,7 +7,7 @@ import { authorizeSites, authorizeUser } from './authorization.js';
 import { parseDelegation } from './delegation.js';
 import { ApiError } from './errors.js';
 import { textFields } from './schemas.js';
-import { readUpload } from './uploads.js';
+import { readUpload, runWithUploadMemory } from './uploads.js';
 import { parseInput } from './validation.js';
 import { runWrite } from './writePath.js';
 
@@ -22,6 +22,9 @@ import { runWrite } from './writePath.js';
  * @property {string} path
  * @property {'anonymous' | 'guard' | 'supervisor' | 'admin'} role The minimum role.
  * @property {boolean} [isFieldWork] Devices queue this write, so it accepts a delegation.
+ * @property {boolean} [isUrgent] Neither USER_WRITE_LIMIT nor its site's other writes delay it.
+ * @property {boolean} [ignoresWriteLimit] USER_WRITE_LIMIT does not apply.
+ * @property {boolean} [checksDatabase] It runs even when the last database check found a problem.
  * @property {z.ZodType} [params]
  * @property {z.ZodType} [query] A `siteId` here or in `body` must be one of the user's sites.
  * @property {boolean} [readsAllSites] Lets a supervisor name any site.
@@ -88,28 +91,30 @@ function sendJson(route, response, responseBody) {
   else response.setHeader('Content-Type', JSON_CONTENT_TYPE).end(JSON.stringify(responseBody));
 }
 
-async function handleRoute(route, dependencies, request, response) {
-  const { operationId, role } = route;
-  const tokenHash = role === 'anonymous' ? undefined : getTokenHash(request);
-  const delegation = parseDelegation(route, request);
-  const user = await authorizeUser(dependencies.db, route, tokenHash, delegation, request.headers);
-  const input = await parseRequest(route, request, response);
-
-  const context = {
-    ...dependencies,
-    ...input,
-    operationId,
-    tokenHash,
-    delegation,
-    user,
-    request,
-    response,
-  };
+async function handleAuthorizedRequest(route, requestContext) {
+  const { request, response } = requestContext;
+  const context = { ...requestContext, ...(await parseRequest(route, request, response)) };
   const { body, siteVersion } = await runOperation(route, context);
   if (route.fileTypes || response.headersSent) return;
   if (siteVersion) response.setHeader('Site-Version', siteVersion);
   if (route.response && body) sendJson(route, response, body);
   else response.status(204).end();
+}
+
+async function handleRoute(route, dependencies, request, response) {
+  const { operationId, role, upload } = route;
+  const { countWrite, databaseMonitor, db } = dependencies;
+  if (!route.checksDatabase && !databaseMonitor.canServeRoute(route)) {
+    throw new ApiError('database_unavailable');
+  }
+  const tokenHash = role === 'anonymous' ? undefined : getTokenHash(request);
+  const delegation = parseDelegation(route, request);
+  const user = await authorizeUser(db, route, tokenHash, delegation, request.headers);
+  await countWrite(route, user);
+
+  const context = { ...dependencies, operationId, tokenHash, delegation, user, request, response };
+  const handleRequest = () => handleAuthorizedRequest(route, context);
+  await (upload ? runWithUploadMemory(upload, user, request, handleRequest) : handleRequest());
 }
 
 export function createRouter(routes, dependencies) {

@@ -10,14 +10,16 @@ import { importRoutes } from './routes.js';
 // One import can parse while another waits for the database.
 const MAX_RUNNING_COUNT = 2;
 const MAX_WAITING_COUNT = 30;
-// The other import can block this thread for seconds while a connection is being opened.
+// The other import can block this thread, or hold the site's lock, for seconds.
 const CONNECTION_TIMEOUT_MS = 30_000;
+const TIMEOUTS = { lockMs: 30_000, statementMs: 45_000, idleTransactionMs: 30_000 };
 
 const { config, queueTimeoutMs } = workerData;
 const limitConcurrency = pLimit(MAX_RUNNING_COUNT);
 const pool = createPool(config.databaseUrl, createLogger(config.logLevel), {
   max: MAX_RUNNING_COUNT,
   connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  timeouts: TIMEOUTS,
   application_name: 'gatebook_import',
 });
 

@@ -15,9 +15,13 @@ import PgBoss from 'pg-boss';
 /** The fields of a JobType that raises alerts as time passes. */
 export const PER_MINUTE_SCHEDULE = { cron: '* * * * *', pollIntervalMs: 30_000 };
 
+function createBossDatabase(db) {
+  return { executeSql: (text, values) => db.query(text, values) };
+}
+
 /** Installs or upgrades pg-boss's schema, and creates the queues and schedules of `jobTypes`. */
-export async function installJobTypes(databaseUrl, jobTypes) {
-  const boss = new PgBoss({ connectionString: databaseUrl, schedule: false, supervise: false });
+export async function installJobTypes(db, jobTypes) {
+  const boss = new PgBoss({ db: createBossDatabase(db), schedule: false, supervise: false });
   await boss.start();
   for (const { name, cron, options } of jobTypes) {
     await boss.createQueue(name);
@@ -27,7 +31,7 @@ export async function installJobTypes(databaseUrl, jobTypes) {
 }
 
 /** Call it in the transaction of the change that needs the job, so that a crash loses neither. */
-export async function enqueueJob(db, { name, options }, data) {
-  const boss = new PgBoss({ db: { executeSql: (text, values) => db.query(text, values) } });
-  await boss.send(name, data, options);
+export async function enqueueJob(db, { name, options }, data, optionOverrides) {
+  const boss = new PgBoss({ db: createBossDatabase(db) });
+  await boss.send(name, data, { ...options, ...optionOverrides });
 }

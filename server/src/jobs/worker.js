@@ -1,11 +1,24 @@
 import PgBoss from 'pg-boss';
 
+import { createPool } from '../db/pool.js';
 import { sleep } from '../sleep.js';
 
 const POLL_INTERVAL_MS = 2000;
 const BATCH_SIZE = 100;
+// Per job type. It is high because one site's jobs can all be waiting for its access system.
+const MAX_RUNNING_JOB_COUNT = 5000;
 // Maintenance releases expired jobs, which recovers those of a killed process.
 const MAINTENANCE_INTERVAL_SECONDS = 30;
+
+/** Jobs have their own connections, so that a backlog cannot take those that requests need. */
+export function createJobPool({ databaseUrl, databaseTimeouts }, logger) {
+  return createPool(databaseUrl, logger, {
+    max: 3,
+    connectionTimeoutMillis: 15_000,
+    timeouts: { lockMs: databaseTimeouts.lockMs, statementMs: 60_000, idleTransactionMs: 15_000 },
+    application_name: 'gatebook_jobs',
+  });
+}
 
 /**
  * Runs jobs and schedules until `stopWorker`, which waits for the jobs in progress.
@@ -41,13 +54,21 @@ export function startJobWorker(jobTypes, dependencies) {
     else await boss.deleteJob(name, job.id);
   }
 
-  /** pg-boss's `work` would give all jobs of a batch the same result. */
+  /** pg-boss's `work` would wait for the slowest job of a batch, and give all the same result. */
   async function pollQueue(boss, jobType) {
+    const jobPromises = new Set();
     while (!signal.aborted) {
-      const jobs = await boss.fetch(jobType.name, { batchSize: BATCH_SIZE, includeMetadata: true });
-      await Promise.all(jobs.map((job) => processJob(boss, jobType, job)));
+      const jobs =
+        jobPromises.size < MAX_RUNNING_JOB_COUNT
+          ? await boss.fetch(jobType.name, { batchSize: BATCH_SIZE, includeMetadata: true })
+          : [];
+      for (const job of jobs) {
+        const promise = processJob(boss, jobType, job).finally(() => jobPromises.delete(promise));
+        jobPromises.add(promise);
+      }
       if (jobs.length < BATCH_SIZE) await sleep(jobType.pollIntervalMs ?? POLL_INTERVAL_MS, signal);
     }
+    await Promise.all(jobPromises);
   }
 
   async function runWorker() {

@@ -1,9 +1,20 @@
 import { MAX_PHOTO_PIXELS } from '@gatebook/domain/limits';
+import { MAX_PHOTO_SIDE_PX } from '@gatebook/domain/media';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { ApiError } from '../http/errors.js';
 
 const THUMBNAIL_SIDE_PX = 320;
+
+// A progressive JPEG or an interlaced PNG is decoded whole, at up to 8 bytes per pixel. The app
+// scales its photos, so they have their own queue and never wait for a large one.
+const MAX_SCALED_PIXEL_COUNT = MAX_PHOTO_SIDE_PX ** 2;
+const limitScaledPhotos = pLimit(2);
+const limitLargePhotos = pLimit(1);
+
+// The operation cache would keep the decoders of finished photos in memory.
+sharp.cache(false);
 
 // libvips chooses a decoder by content. Blocking the others keeps uploads out of its SVG, TIFF and
 // HEIF parsers.
@@ -35,6 +46,10 @@ function encodeJpeg(file, sidePx, fit) {
 export async function encodePhoto(file, maxSidePx) {
   const pixelCount = await readPixelCount(file).catch(throwUnreadableError);
   if (pixelCount > MAX_PHOTO_PIXELS) throw new ApiError('photo_resolution_too_high');
-  const content = await encodeJpeg(file, maxSidePx, 'inside').catch(throwUnreadableError);
-  return { content, thumbnail: await encodeJpeg(content, THUMBNAIL_SIDE_PX, 'cover') };
+  const limitConcurrency =
+    pixelCount > MAX_SCALED_PIXEL_COUNT ? limitLargePhotos : limitScaledPhotos;
+  return limitConcurrency(async () => {
+    const content = await encodeJpeg(file, maxSidePx, 'inside').catch(throwUnreadableError);
+    return { content, thumbnail: await encodeJpeg(content, THUMBNAIL_SIDE_PX, 'cover') };
+  });
 }

@@ -7,6 +7,7 @@ import {
 import { addMinutes } from '@gatebook/domain/time';
 
 import { runWriteTransaction } from '../changeLog/writeTransaction.js';
+import { processEach } from '../jobs/processEach.js';
 import { PER_MINUTE_SCHEDULE } from '../jobs/queue.js';
 import { loadScheduledPatrols } from '../scheduledPatrols/service.js';
 import { reportOverduePatrols } from './overdueAlert.js';
@@ -75,10 +76,10 @@ export async function checkOverduePatrols(pool, now = new Date()) {
     ...scheduledPatrols.filter((scheduledPatrol) => isScheduledPatrolOverdue(scheduledPatrol, now)),
     ...(await loadUnfinishedPatrols(pool, now)),
   ];
-  for (const [routeId, candidates] of groupByRouteId(overduePatrols)) {
+  await processEach(groupByRouteId(overduePatrols), async ([routeId, candidates]) => {
     const route = { siteId: candidates[0].siteId, routeId };
     await runWriteTransaction(pool, (db) => reportOverduePatrols(db, route, candidates));
-  }
+  });
   await deferChecks(pool, checks, scheduledPatrols, now);
 }
 

@@ -4,7 +4,7 @@ import { ApiError } from '../http/errors.js';
 export const MAX_CONCURRENT_EXPORT_COUNT = 3;
 const QUEUE_TIMEOUT_MS = 10_000;
 // Phones abandon a download after 60 s without data.
-const STATEMENT_TIMEOUT_MS = 45_000;
+const TIMEOUTS = { lockMs: 10_000, statementMs: 45_000, idleTransactionMs: 90_000 };
 // pg gives this error no code.
 const QUEUE_TIMEOUT_MESSAGE = 'timeout exceeded when trying to connect';
 
@@ -13,7 +13,7 @@ export function createExportPool(databaseUrl, logger) {
   return createPool(databaseUrl, logger, {
     max: MAX_CONCURRENT_EXPORT_COUNT,
     connectionTimeoutMillis: QUEUE_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
+    timeouts: TIMEOUTS,
     application_name: 'gatebook_export',
   });
 }

@@ -6,6 +6,7 @@ import {
 
 /** Each table has `flags` and `reviewed_causes`, and a view named `unreviewed_<table>`. */
 const TABLE_NAMES = {
+  access_link: 'access_links',
   daily_report: 'daily_reports',
   deleted_time_entry: 'deleted_time_entries',
   fee_collection: 'fee_collections',

@@ -13,6 +13,7 @@ import { idSchema } from '../http/schemas.js';
 import { RECORD_TYPES } from './queries.js';
 
 const CAUSES_BY_RECORD_TYPE = {
+  access_link: ['link_down'],
   daily_report: CLOCK_FLAGS,
   deleted_time_entry: ['own_change'],
   fee_collection: [...FEE_DIFFERENCES, ...CLOCK_FLAGS],

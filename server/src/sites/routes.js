@@ -1,6 +1,7 @@
 import { buildPage } from '../http/pagination.js';
 import { idParamsSchema } from '../http/schemas.js';
 import { findUser, lockAccounts } from '../accounts/userQueries.js';
+import { retryOnLockTimeout } from '../db/lockRetry.js';
 import { selectSites } from './queries.js';
 import * as schemas from './schemas.js';
 import { createSite, deleteSite, getSite, redactSite, updateSite } from './service.js';
@@ -69,6 +70,7 @@ export const siteRoutes = [
     role: 'admin',
     params: idParamsSchema,
     acquireLock: lockAccounts,
-    writeRecord: deleteSite,
+    // The cascade locks the site before its records, and other writes lock in the reverse order.
+    writeRecord: (db, user, id) => retryOnLockTimeout(db, () => deleteSite(db, user, id)),
   },
 ];

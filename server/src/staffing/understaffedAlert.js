@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { raiseAlert, resolveAlertByCause } from '../alerts/service.js';
 import { SYSTEM_ACTOR } from '../audit/recordAudit.js';
 import { runWriteTransaction } from '../changeLog/writeTransaction.js';
+import { processEach } from '../jobs/processEach.js';
 import { PER_MINUTE_SCHEDULE } from '../jobs/queue.js';
 import { getCurrentStaffing, loadStaffingPeriods } from './coverageService.js';
 import * as queries from './shortfallQueries.js';
@@ -52,15 +53,15 @@ async function checkStaffing({ db: pool }) {
     { startAt: new Date(nowMs - LOOKBACK_MS), endAt: new Date(nowMs) }
   );
 
-  for (const { siteId, shortfallId, detectedAt } of sites) {
+  await processEach(sites, async ({ siteId, shortfallId, detectedAt }) => {
     const startMs = getShortfallStartMs(periodsBySiteId.get(siteId));
     const isSameShortfall = shortfallId && startMs <= detectedAt.getTime();
-    if (isSameShortfall) continue;
+    if (isSameShortfall) return;
     if (shortfallId) await runWriteTransaction(pool, (db) => endShortfall(db, shortfallId));
     if (nowMs - startMs >= GRACE_MS) {
       await runWriteTransaction(pool, (db) => startShortfall(db, siteId));
     }
-  }
+  });
 }
 
 /** @type {import('../jobs/queue.js').JobType} */

@@ -1,15 +1,17 @@
 import {
   deliverEvent,
+  deliverJobEvent,
   DELIVERY_JOB_OPTIONS,
   findSubscribedLink,
+  FIRST_ATTEMPT_TIMEOUT_MS,
+  recordLinkFailure,
   RETRY_PERIOD_SECONDS,
 } from '../accessControl/delivery.js';
 import { logRecordChanges, runWriteTransaction } from '../changeLog/writeTransaction.js';
 import { enqueueJob } from '../jobs/queue.js';
-import { findVisit, updateDeliveryStatus } from './queries.js';
+import { markDeliveryFailuresReviewed, updateDeliveryStatus } from './deliveryQueries.js';
+import { findVisit } from './queries.js';
 
-// Below the 2 s for which the app's forms wait for a result.
-const FIRST_ATTEMPT_TIMEOUT_MS = 1500;
 const MAX_CHECK_IN_AGE_MS = 60 * 60 * 1000;
 
 const EVENT_NAMES_BY_STATUS = { on_site: 'checked_in', completed: 'checked_out' };
@@ -37,43 +39,35 @@ function isExpiredCheckIn(visit) {
   return visit.status === 'on_site' && Date.now() - visit.checkInAt >= MAX_CHECK_IN_AGE_MS;
 }
 
-function saveDeliveryStatus(pool, visit, status) {
+/** The review item of a `link` that is down replaces that of the visit. */
+function saveDeliveryStatus(pool, link, visit, status) {
   return runWriteTransaction(pool, async (db) => {
-    const isUpdated = await updateDeliveryStatus(db, visit, status);
-    if (isUpdated) logRecordChanges(db, visit.siteId, 'visits', [visit.id]);
+    if (!(await updateDeliveryStatus(db, visit, status))) return;
+    if (link?.isDown) await markDeliveryFailuresReviewed(db, [visit.id]);
+    logRecordChanges(db, visit.siteId, 'visits', [visit.id]);
   });
 }
 
-async function attemptDelivery(dependencies, visit, timeoutMs) {
-  const link = await findSubscribedLink(dependencies.db, visit.siteId, getVisitEventType(visit));
-  if (!link || isExpiredCheckIn(visit)) return { status: 'failed', isRetryNeeded: false };
-
-  const isDelivered = await deliverEvent(dependencies, link, buildVisitEvent(visit), timeoutMs);
-  return { status: isDelivered ? 'notified' : 'failed', isRetryNeeded: !isDelivered };
-}
-
-/**
- * Attempts the visit's latest event once, and stores the result as its `accessControlStatus`.
- *
- * @param dependencies `db` must be the pool, so that no connection is held during the attempt.
- * @returns {Promise<{status: 'notified' | 'failed', isRetryNeeded: boolean}>}
- */
-async function deliverVisitEvent(dependencies, visit, timeoutMs) {
-  const result = await attemptDelivery(dependencies, visit, timeoutMs);
-  await saveDeliveryStatus(dependencies.db, visit, result.status);
-  return result;
+function saveLinkFailure(pool, visit) {
+  return runWriteTransaction(pool, async (db) => {
+    await markDeliveryFailuresReviewed(db, await recordLinkFailure(db, visit));
+  });
 }
 
 async function retryVisitEvent(dependencies, { data: { visitId, eventId }, createdOn }) {
-  const visit = await findVisit(dependencies.db, visitId);
+  const { db } = dependencies;
+  const visit = await findVisit(db, visitId);
   const isLatestEvent = visit && getVisitEventId(visit) === eventId;
   if (!isLatestEvent || visit.accessControlStatus === 'notified') return { isRetryNeeded: false };
 
-  if (Date.now() - createdOn >= RETRY_PERIOD_SECONDS * 1000) {
-    await saveDeliveryStatus(dependencies.db, visit, 'failed');
-    return { isRetryNeeded: false };
-  }
-  return deliverVisitEvent(dependencies, visit);
+  const link = await findSubscribedLink(db, visit.siteId, getVisitEventType(visit));
+  const isInRetryPeriod = Date.now() - createdOn < RETRY_PERIOD_SECONDS * 1000;
+  const canAttempt = link !== null && isInRetryPeriod && !isExpiredCheckIn(visit);
+  const isDelivered =
+    canAttempt && (await deliverJobEvent(dependencies, link, buildVisitEvent(visit)));
+  const status = isDelivered ? 'notified' : 'failed';
+  if (status !== visit.accessControlStatus) await saveDeliveryStatus(db, link, visit, status);
+  return { isRetryNeeded: canAttempt && !isDelivered };
 }
 
 /** @type {import('../jobs/queue.js').JobType} */
@@ -90,13 +84,27 @@ export const accessEventRetryJob = {
 export async function enqueueAccessEvent(db, visit) {
   const link = await findSubscribedLink(db, visit.siteId, getVisitEventType(visit));
   if (!link) return 'not_configured';
-  await enqueueJob(db, accessEventRetryJob, { visitId: visit.id, eventId: getVisitEventId(visit) });
+  const data = { visitId: visit.id, eventId: getVisitEventId(visit) };
+  await enqueueJob(db, accessEventRetryJob, data, link.isDown ? { startAfter: 0 } : {});
   return 'pending';
 }
 
-/** Makes the first attempt to deliver an enqueued event. Returns the visit with the result. */
+/**
+ * Makes the first attempt to deliver an enqueued event, or leaves it to the job while the link is
+ * down. Returns the visit with the result.
+ *
+ * @param dependencies `db` must be the pool, so that no connection is held during the attempt.
+ */
 export async function notifyAccessSystem(dependencies, visit) {
   if (visit.accessControlStatus !== 'pending') return visit;
-  const { status } = await deliverVisitEvent(dependencies, visit, FIRST_ATTEMPT_TIMEOUT_MS);
+  const { db } = dependencies;
+  const link = await findSubscribedLink(db, visit.siteId, getVisitEventType(visit));
+  const canAttempt = link !== null && !link.isDown && !isExpiredCheckIn(visit);
+  const isDelivered =
+    canAttempt &&
+    (await deliverEvent(dependencies, link, buildVisitEvent(visit), FIRST_ATTEMPT_TIMEOUT_MS));
+  const status = isDelivered ? 'notified' : 'failed';
+  await saveDeliveryStatus(db, link, visit, status);
+  if (canAttempt && !isDelivered) await saveLinkFailure(db, visit);
   return { ...visit, accessControlStatus: status };
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Webhook } from 'standardwebhooks';
 import { describe, expect } from 'vitest';
 
@@ -166,6 +167,21 @@ describe('a test event', () => {
       expect(response.body).toEqual({ isDelivered, message });
     }
   );
+
+  test("warns when the response takes longer than a check-in's timeout", async ({
+    supervisor,
+    receiver,
+  }) => {
+    receiver.beforeResponse = () => sleep(1600);
+
+    const response = await sendTestEvent(supervisor);
+
+    expect(response.body).toEqual({
+      isDelivered: true,
+      isSlow: true,
+      message: expect.stringContaining('Check-ins wait only 1.5 seconds'),
+    });
+  });
 
   test('returns 409 for a site without accessControlRef', async ({ supervisor }) => {
     const response = await sendTestEvent(supervisor);

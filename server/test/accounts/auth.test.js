@@ -15,6 +15,14 @@ async function sendFailedSignIns(attemptCount, getEmail, ipAddress) {
   }
 }
 
+function setNewestNetworkCounter(failureCount) {
+  return db.query(
+    `UPDATE rate_limits SET points = $1 WHERE key = (
+       SELECT key FROM rate_limits WHERE key LIKE 'address:%' ORDER BY expire DESC LIMIT 1)`,
+    [failureCount]
+  );
+}
+
 function addTokenIdleTime(user, interval) {
   return db.query(
     `UPDATE auth_tokens SET last_used_at = last_used_at - $2::interval WHERE user_id = $1`,
@@ -84,6 +92,35 @@ describe('POST /auth/login', () => {
       body: { message: 'Too many failed sign-ins, try again in 15 minutes' },
     });
   });
+
+  test('returns 200 to concurrent sign-ins after 99 failures', async ({ guard, otherGuard }) => {
+    await sendFailedSignIns(1, () => 'unknown@example.com', '127.0.1.6');
+    await setNewestNetworkCounter(99);
+    const emails = Array(12).fill([guard.email, otherGuard.email]).flat();
+
+    const responses = await Promise.all(
+      emails.map((email) => postSignInFromIp(email, PASSWORD, '127.0.1.6'))
+    );
+
+    expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([200]));
+  });
+
+  test.for([
+    ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', 429],
+    ['2001:db8:0:2::1', '2001:db8:0:3::1', 200],
+    ['::ffff:127.0.2.1', '127.0.2.1', 429],
+    ['::ffff:127.0.2.2', '::ffff:127.0.2.3', 200],
+  ])(
+    'after 100 failures from %s, a sign-in from %s returns %i',
+    async ([failedAddress, address, expectedStatus], { guard }) => {
+      await sendFailedSignIns(1, () => 'unknown@example.com', failedAddress);
+      await setNewestNetworkCounter(100);
+
+      const response = await postSignInFromIp(guard.email, PASSWORD, address);
+
+      expect(response.status).toBe(expectedStatus);
+    }
+  );
 
   test('does not count successful sign-ins towards the rate limit', async ({ guard }) => {
     for (let index = 0; index < 10; index += 1) await postSignInFromIp(guard.email, PASSWORD);

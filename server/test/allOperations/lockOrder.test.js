@@ -6,6 +6,7 @@ import { test } from '../support/siteTest.js';
 import { db } from '../support/testServer.js';
 import {
   buildVisitor,
+  buildWalkIn,
   createVisitor,
   createWalkIn,
   postBookingFile,
@@ -71,4 +72,15 @@ test('a member update and a site deletion do not deadlock', async ({ admin, guar
   ]);
 
   expect(statuses).toEqual([200, 204]);
+});
+
+test('a walk-in and a site deletion do not deadlock', async ({ admin, guard, site }) => {
+  const { id, fullName, phone } = await createVisitor(guard, buildVisitor('Jonas Berg'));
+
+  const statuses = await sendRequestsDuringRowLock('visitors', id, [
+    guard.post('/visits', buildWalkIn(guard, { visitor: { id, fullName, phone } })),
+    admin.delete(`/sites/${site.id}`),
+  ]);
+
+  expect(statuses).toEqual([201, 409]);
 });

@@ -7,9 +7,10 @@ import { promisify } from 'node:util';
 import pg from 'pg';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
+import { recordLinkFailure } from '../../src/accessControl/delivery.js';
 import { staffingCheckJob } from '../../src/staffing/understaffedAlert.js';
 import { createTemporaryDatabase } from '../support/databases.js';
-import { getSuccessBody, PASSWORD, SITE_FIELDS } from '../support/fixtures.js';
+import { getSuccessBody, PASSWORD, postSignIn, SITE_FIELDS } from '../support/fixtures.js';
 import { addIncidentPhoto, createIncident } from '../support/incidentFixtures.js';
 import { createOwnedDatabase } from '../support/ownedDatabase.js';
 import { createRecentPatrolRecords } from '../support/patrolFixtures.js';
@@ -91,6 +92,12 @@ async function deleteOwnTimeEntry(supervisor) {
   await getSuccessBody(supervisor.delete(`/time-entries/${id}`, { reason: 'Day off' }));
 }
 
+/** Fills the tables that only a failed sign-in and a failed delivery reach. */
+async function recordFailures(user) {
+  await postSignIn(user.email, 'incorrect').expect(401);
+  await recordLinkFailure(db, await createWalkIn(user));
+}
+
 describe('a restored backup', () => {
   let admin;
 
@@ -102,6 +109,7 @@ describe('a restored backup', () => {
     await createStaffingShortfall(admin);
     await createRecentPatrolRecords(admin);
     await deleteOwnTimeEntry(admin);
+    await recordFailures(admin);
     await getSuccessBody(admin.post('/visits', buildWalkIn(admin)).set('Idempotency-Key', 'key-1'));
     // No worker may add or run a job between the dump and the comparison.
     await db.query(`DELETE FROM pgboss.schedule`);

@@ -98,3 +98,14 @@ describe('create-admin --reset-password', () => {
     });
   });
 });
+
+test('revoke-tokens invalidates the token of every user', async ({
+  supervisor,
+  otherSiteAdmin,
+}) => {
+  const result = runCommand('revokeTokens', []);
+
+  expect(result.stdout).toMatch(/^Tokens revoked: \d+\./);
+  expect((await supervisor.get('/auth/me')).status).toBe(401);
+  expect((await otherSiteAdmin.get('/auth/me')).status).toBe(401);
+});

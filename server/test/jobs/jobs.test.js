@@ -8,12 +8,12 @@ import { startJobWorker } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
 import { getSuccessBody } from '../support/fixtures.js';
 import { test } from '../support/siteTest.js';
-import { database, db } from '../support/testServer.js';
+import { db } from '../support/testServer.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 async function createJobType(fields) {
   const jobType = { name: `test_${randomUUID()}`, ...fields };
-  await installJobTypes(database.url, [jobType]);
+  await installJobTypes(db, [jobType]);
   return jobType;
 }
 
@@ -76,6 +76,25 @@ test('a job that throws is retried', async () => {
   await waitUntilQueueIsEmpty(jobType);
 
   expect(attemptCount).toBe(2);
+});
+
+test('a job in progress does not delay the jobs of a later poll', async () => {
+  const startedNames = [];
+  const jobType = await createJobType({
+    pollIntervalMs: 50,
+    async runJob(_dependencies, job) {
+      startedNames.push(job.data.name);
+      await waitUntil(() => startedNames.includes('second'));
+    },
+  });
+  await enqueueJob(db, jobType, { name: 'first' });
+  onTestFinished(startJobWorker([jobType], { db, logger: createLogger('silent') }).stopWorker);
+  await waitUntil(() => startedNames.length === 1);
+
+  await enqueueJob(db, jobType, { name: 'second' });
+  await waitUntilQueueIsEmpty(jobType);
+
+  expect(startedNames).toEqual(['first', 'second']);
 });
 
 test('a rollback discards the job of its transaction', async () => {

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { createServer as createTlsServer } from 'node:https';
 import { text as readText } from 'node:stream/consumers';
 
 const RESPONDERS = {
@@ -13,10 +14,13 @@ const RESPONDERS = {
 /**
  * Starts a stub access system on loopback. It records each request in `requests`, awaits the
  * optional `beforeResponse()`, and responds with `RESPONDERS[mode]`.
+ *
+ * @param {{key: Buffer, cert: Buffer}} [tlsOptions] Serves HTTPS.
  */
-export async function startEventReceiver() {
+export async function startEventReceiver(tlsOptions) {
   const receiver = { mode: 'ok', requests: [] };
-  const server = createServer(async (request, response) => {
+  const server = tlsOptions ? createTlsServer(tlsOptions) : createServer();
+  server.on('request', async (request, response) => {
     const body = await readText(request);
     const { url: path, headers } = request;
     receiver.requests.push({ path, headers, body, event: JSON.parse(body) });
@@ -33,7 +37,7 @@ export async function startEventReceiver() {
   }
 
   return Object.assign(receiver, {
-    url: `http://127.0.0.1:${server.address().port}/events`,
+    url: `${tlsOptions ? 'https' : 'http'}://127.0.0.1:${server.address().port}/events`,
     stopReceiver,
   });
 }

@@ -3,7 +3,7 @@ import { createInterface } from 'node:readline';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 
-import { database } from './testServer.js';
+import { database, TEST_LIMITS } from './testServer.js';
 
 function buildEnvironment(variables) {
   return {
@@ -12,6 +12,7 @@ function buildEnvironment(variables) {
     HOST: '127.0.0.1',
     PORT: '0',
     LOG_LEVEL: 'info',
+    ...TEST_LIMITS,
     ...variables,
   };
 }

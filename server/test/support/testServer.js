@@ -1,5 +1,5 @@
 import supertest from 'supertest';
-import { afterAll, inject } from 'vitest';
+import { afterAll, inject, onTestFinished } from 'vitest';
 
 import { parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/db/pool.js';
@@ -10,17 +10,26 @@ import { assertMatchesOpenApi } from './openApiAssertions.js';
 
 // Vitest loads this module once per test file, so each file has its own server and database.
 
+/** On a slow machine, a test can hold a lock for longer than the default timeouts. */
+export const TEST_LIMITS = {
+  LOCK_TIMEOUT_MS: '30000',
+  STATEMENT_TIMEOUT_MS: '30000',
+  IDLE_TRANSACTION_TIMEOUT_MS: '30000',
+  USER_WRITE_LIMIT: '1000000',
+};
+
 export const database = await createTemporaryDatabase(inject('templateDatabaseName'));
 export const logLines = [];
 
 const logger = createLogger('info', { write: (line) => logLines.push(line) });
-const config = parseConfig({
+const environment = {
   DATABASE_URL: database.url,
   PORT: '0',
   TRUST_PROXY: 'loopback',
   ACCESS_CONTROL_ALLOW_LOOPBACK: 'true',
-});
-const { port, stopServer } = await startServer(config, logger);
+  ...TEST_LIMITS,
+};
+const { port, stopServer } = await startServer(parseConfig(environment), logger);
 
 export const baseUrl = `http://127.0.0.1:${port}`;
 export const db = createPool(database.url, logger, { max: 2 });
@@ -30,6 +39,22 @@ afterAll(async () => {
   await db.end();
   await database.dropDatabase();
 });
+
+/** Starts another server in this process, with `variables` overridden, until the test ends. */
+export async function startExtraServer(variables) {
+  const messages = [];
+  const extraLogger = createLogger('info', {
+    write: (line) => messages.push(JSON.parse(line).msg),
+  });
+  const server = await startServer(parseConfig({ ...environment, ...variables }), extraLogger);
+  onTestFinished(server.stopServer);
+  const serverUrl = `http://127.0.0.1:${server.port}`;
+  return {
+    logMessages: messages,
+    /** Returns `user` with the request methods of this server. */
+    connectUser: (user) => ({ ...user, ...createClient(user?.token, serverUrl) }),
+  };
+}
 
 export async function countBlockedQueries() {
   const { rowCount } = await db.query(
