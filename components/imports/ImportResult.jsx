@@ -13,6 +13,7 @@ import RecordHeading from '../common/RecordHeading';
 import RecordList from '../common/RecordList';
 
 const GROUP_ORDER = ['invalid', 'warning', 'new', 'duplicate'];
+const PASSWORD_GROUP_ORDER = ['warning', 'new', 'invalid', 'duplicate'];
 
 function getRowGroup({ status, message }) {
   return status === 'new' && message ? 'warning' : status;
@@ -20,7 +21,9 @@ function getRowGroup({ status, message }) {
 
 function listItems(rows, recordKey) {
   const items = rows.map((row, index) => ({ ...row, id: index, record: row[recordKey] }));
-  return GROUP_ORDER.flatMap((group) => items.filter((item) => getRowGroup(item) === group));
+  const hasPasswords = items.some((item) => item.record?.temporaryPassword);
+  const groups = hasPasswords ? PASSWORD_GROUP_ORDER : GROUP_ORDER;
+  return groups.flatMap((group) => items.filter((item) => getRowGroup(item) === group));
 }
 
 /**

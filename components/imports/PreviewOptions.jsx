@@ -9,12 +9,20 @@ import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
 
 const MERIDIEM_LABELS = { am: 'Early morning (am)', pm: 'Afternoon (pm)' };
+const MAX_LISTED_COLUMN_COUNT = 5;
+
+function formatColumnNames(names) {
+  const listedNames = names.slice(0, MAX_LISTED_COLUMN_COUNT).join(', ');
+  const otherCount = names.length - MAX_LISTED_COLUMN_COUNT;
+  return otherCount > 0 ? `${listedNames} and ${otherCount} more` : listedNames;
+}
 
 function describeColumns(ignoredColumns, defaults = {}) {
   const lines = Object.entries(defaults).map(
     ([field, text]) => `${IMPORT_FIELD_LABELS[field]} for all rows: ${text}`
   );
-  if (ignoredColumns.length > 0) lines.push(`Columns left out: ${ignoredColumns.join(', ')}`);
+  if (ignoredColumns.length > 0)
+    lines.push(`Columns left out: ${formatColumnNames(ignoredColumns)}`);
   return lines.join('\n') || 'Every column is used';
 }
 

@@ -56,6 +56,7 @@ describe('file parsing', () => {
       'a delimiter line': `sep=,\n${VALID_FILE}`,
       'a German total row': `${VALID_FILE}Summe,1`,
       'an unused numbered row': `No.,${HEADER}\n1,${ROW}\n2,,0,,,,`,
+      'a footer': `${VALID_FILE}Page 1 of 2\nGenerated on 08/01/2027 by HR`,
       'a total row': `${VALID_FILE}Total,1`,
       'one column for date and time': VALID_FILE.replace('Date,', 'Date & ').replace(',09', ' 09'),
     })

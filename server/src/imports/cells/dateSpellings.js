@@ -129,5 +129,6 @@ export function parseTimeCell(text) {
   // In a file, a bare number can also be a duration or the number of a slot.
   if (/^\d\d?$/.test(text)) return null;
   if (/^0[.,]/.test(text)) return parseSerialTime(text);
-  return parseTimeOfDay(text.replace(/^(12 ?)?(noon|midday)$/i, '12:00').replace(/uhr$/i, 'h'));
+  if (/^(12 ?)?(noon|midday)$/i.test(text)) return parseTimeOfDay('12:00');
+  return parseTimeOfDay(text.replace(/uhr$/i, ''));
 }

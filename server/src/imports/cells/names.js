@@ -7,7 +7,7 @@ const PLACEHOLDER_NAME_PATTERN =
   /^(n\/a|none|unknown( \w+)?|anonymous|(info requested ?)+|ditto|(same )?as above|tb[acd]|vacant|\P{L}+)$/iu;
 // The slash of "a/l" and "s/o", and the comma of "Díaz, Noemí", are part of one name.
 const SEVERAL_PEOPLE_PATTERN =
-  /[;；、&+|]| and |\p{L}{2} ?\/ ?\p{L}{2}|\S [^,]+, ?[^ ,]+ [^ ,]+|,.+,(?! ?[js]r\b)/iu;
+  /[;；、&+|]| (and|und|et|with) |\S \S+ or \S+ \S| [x×] ?\d$|\d ?(pax|people|persons)\b|\p{L}{2} ?\/ ?\p{L}{2}|\S [^,]+, ?[^ ,]+ [^ ,]+|,.+,(?! ?[js]r\b)/iu;
 const MAILBOX_PATTERN = /^(?:(.*?) ?[<(]|mailto:)?([^\s<>()@]+@[^\s<>()@]+)[>)]?$/;
 
 /** Ignores case, accents, punctuation and word order. */

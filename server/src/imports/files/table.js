@@ -33,6 +33,7 @@ const CONTENT_PATTERN = /[\p{L}\p{N}?]/u;
 const DATA_VALUE_PATTERN = /\S@\S|\d[:/.-]\d|\d{5}/;
 const TOTAL_ROW_PATTERN =
   /^(((sub|grand) ?)?totals?|head ?count|summe|gesamt(ergebnis|summe)?|anzahl)( \p{L}+)? ?:?[\d\s.,]*(\d \p{L}+)?$/iu;
+const FOOTER_PATTERN = /^(page \d+|(report )?(generated|exported|printed)( on| at| by|:))/i;
 // Zero-width spaces, and the direction marks of a number copied from a contact list.
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
@@ -84,8 +85,9 @@ function selectSheet(sheets, { sheetName, countKnownHeaders }) {
   return candidates[0];
 }
 
-function isTotalRow(cells) {
+function isFooterRow(cells) {
   const [firstCell, ...otherCells] = cells.filter(Boolean);
+  if (FOOTER_PATTERN.test(firstCell)) return true;
   return TOTAL_ROW_PATTERN.test(firstCell) && !otherCells.some((cell) => /\p{L}/u.test(cell));
 }
 
@@ -95,7 +97,7 @@ function readDataRows(allRows, headerRowIndex, headers, maxRowCount) {
   for (let index = headerRowIndex + 1; index < allRows.length; index++) {
     if (countFilledCells(allRows[index]) === 0) continue;
     const cells = allRows[index].map(cleanCell);
-    if (isDeepStrictEqual(cells, headers) || isTotalRow(cells)) continue;
+    if (isDeepStrictEqual(cells, headers) || isFooterRow(cells)) continue;
     rows.push({ line: index + 1, cells });
     if (rows.length > maxRowCount) break;
   }
