@@ -42,13 +42,26 @@ export async function mergeVisitors(client, id, duplicateId) {
 }
 
 /** @returns {Promise<import('./schema').ErasurePreview>} */
-export async function previewVisitorErasure(client, id) {
-  const { data } = await client.get(`/visitors/${id}/erasure-preview`);
+export async function previewVisitorErasure(client, id, otherVisitorIds) {
+  const params = { otherVisitorIds: otherVisitorIds.join() || undefined };
+  const { data } = await client.get(`/visitors/${id}/erasure-preview`, { params });
   return data;
 }
 
-/** @returns {Promise<import('./schema').VisitorProfile>} */
-export async function eraseVisitor(client, id) {
-  const { data } = await client.post(`/visitors/${id}/erase`, {});
+/**
+ * @param {import('./schema').VisitorRecordSelection} selection
+ * @returns {Promise<import('./schema').VisitorProfile>}
+ */
+export async function eraseVisitor(client, id, selection) {
+  const { data } = await client.post(`/visitors/${id}/erase`, selection);
+  return data;
+}
+
+/**
+ * @param {import('./schema').VisitorRecordSelection} selection
+ * @returns {Promise<import('./schema').VisitorExport>}
+ */
+export async function exportVisitor(client, id, selection) {
+  const { data } = await client.post(`/visitors/${id}/export`, selection);
   return data;
 }

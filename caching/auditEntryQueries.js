@@ -4,14 +4,15 @@ import { createDateRangeFilter } from '../utils/dates';
 
 // A persisted entry would keep a name after its erasure on the server.
 const auditEntryCollection = { name: 'auditEntries', isMemoryOnly: true };
+const sitelessEntryCollection = { name: 'sitelessAuditEntries', isMemoryOnly: true };
 
-/** @param {{from: string, to: string, recordType?: string}} filter */
+/** @param {{from: string, to: string, recordType?: string, isSiteless?: true}} filter */
 export function createAuditEntriesQuery(site, filter) {
   const isInDateRange = createDateRangeFilter(filter, site.timezone);
   return {
     key: JSON.stringify(filter),
     siteId: site.id,
-    collection: auditEntryCollection,
+    collection: filter.isSiteless ? sitelessEntryCollection : auditEntryCollection,
     fetchPage: (client, page) => listAuditEntries(client, { siteId: site.id, ...filter, ...page }),
     matchesRecord: (entry) =>
       (!filter.recordType || entry.recordType === filter.recordType) &&

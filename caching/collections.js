@@ -7,6 +7,8 @@
  * @property {boolean} [isSharedWithSite] Every member of the site may read every record, so one
  *   user's pending actions show to the next user of the device.
  * @property {boolean} [spansSites] Every site shows the same records.
+ * @property {string} [ownerField] The field with the ID of a record's author, for records outside
+ *   the feed that the server can redact. Other users' copies are evicted with any site's history.
  * @property {boolean} [isMemoryOnly] Its records are never persisted.
  */
 

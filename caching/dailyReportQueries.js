@@ -5,7 +5,7 @@ import { getDailyActivity, listDailyReports } from '../api/dailyReports';
 import { compareDescending } from '../utils/comparators';
 
 /** A supervisor's list also caches other sites' reports here, so a query must filter by site. */
-export const dailyReportCollection = { name: 'dailyReports' };
+export const dailyReportCollection = { name: 'dailyReports', ownerField: 'guardId' };
 
 const dailyActivityCollection = { name: 'dailyActivity' };
 

@@ -13,6 +13,10 @@ function dependsOnFeed(collection) {
   return Boolean(collection.isSharedWithSite || collection.isMemoryOnly);
 }
 
+function belongsToOtherUser({ collection: { ownerField }, record }, userId) {
+  return Boolean(ownerField) && record[ownerField] !== userId;
+}
+
 function getStorageKey(userId) {
   return `${getUserPrefix(userId)}history`;
 }
@@ -176,13 +180,18 @@ export function createHistory(store, cacheStorage) {
      * `userIds`. Open screens reload them.
      */
     evictSiteHistory(siteId, userIds) {
-      const isKept = ({ collectionKey, collection }) =>
-        !collectionKey.startsWith(siteId) || !dependsOnFeed(collection);
+      // A daily report is cached under the selected site, which can differ from its own.
+      const isKept = (entry, userId) =>
+        !belongsToOtherUser(entry, userId) &&
+        !(entry.collectionKey.startsWith(siteId) && dependsOnFeed(entry.collection));
       const storedUpdates = userIds
         .filter((userId) => !isLoaded(userId))
-        .map((userId) => updateStoredEntries(userId, (stored) => stored.filter(isKept)));
+        .map((userId) =>
+          updateStoredEntries(userId, (stored) => stored.filter((entry) => isKept(entry, userId)))
+        );
+      const loadedUserId = userIds.find(isLoaded);
       for (const [key, entry] of entries) {
-        if (!isKept(entry)) entries.delete(key);
+        if (!isKept(entry, loadedUserId)) entries.delete(key);
       }
       store.setState(({ evictionCount }) => ({ evictionCount: evictionCount + 1 }));
       publishEntries();

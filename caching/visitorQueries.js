@@ -8,7 +8,7 @@ import {
 import { defineFeedCollection } from './collections';
 import { createRecordQuery } from './recordQuery';
 import { createVisitListQuery } from './visitQueries';
-import { getVisitor, listVisitors } from '../api/visitors';
+import { getVisitor, listVisitors, previewVisitorErasure } from '../api/visitors';
 import { compareDescending } from '../utils/comparators';
 import { memoizeByIdentity } from '../utils/memoize';
 
@@ -18,6 +18,8 @@ const SUGGESTION_PAGE_SIZE = 10;
 const getSearchText = memoizeByIdentity(buildVisitorSearchText);
 
 export const visitorCollection = defineFeedCollection('visitors');
+
+const erasurePreviewCollection = { name: 'erasurePreviews', isMemoryOnly: true };
 
 /** @param {{q?: string, limit?: number}} filter */
 export function createVisitorListQuery(site, filter) {
@@ -34,6 +36,14 @@ export function createVisitorListQuery(site, filter) {
 
 export function createVisitorQuery(site, visitorId) {
   return createRecordQuery(site, visitorCollection, visitorId, getVisitor);
+}
+
+export function createErasurePreviewQuery(site, visitorId, otherVisitorIds) {
+  const previewId = [visitorId, ...otherVisitorIds].join();
+  return createRecordQuery(site, erasurePreviewCollection, previewId, async (client, id) => ({
+    id,
+    ...(await previewVisitorErasure(client, visitorId, otherVisitorIds)),
+  }));
 }
 
 /**

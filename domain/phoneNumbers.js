@@ -21,7 +21,7 @@ export function isValidPhoneNumber(cleanedPhone) {
 }
 
 /** Returns the ASCII digits and the plus sign of `phone`, without its extension. */
-function getDialString(phone) {
+export function getDialString(phone) {
   return convertDigitsToAscii(cleanPhoneNumber(phone))
     .replace(EXTENSION_PATTERN, '')
     .replace(/[^\d+]/g, '');

@@ -1,6 +1,7 @@
 import {
   MAX_EMERGENCY_NUMBER_COUNT,
   MAX_GEOFENCE_RADIUS_M,
+  MAX_RETENTION_DAYS,
   MAX_SHIFT_HOURS,
   MIN_GEOFENCE_RADIUS_M,
 } from './limits.js';
@@ -58,4 +59,10 @@ export function createEmergencyNumbersSchema(z) {
     acceptsTextMessages: z.boolean('Choose yes or no'),
   });
   return z.array(numberSchema, message).max(MAX_EMERGENCY_NUMBER_COUNT, message);
+}
+
+/** @param z The caller's zod module. */
+export function createRetentionDaysSchema(z) {
+  const message = `Enter whole days from 1 to ${MAX_RETENTION_DAYS}`;
+  return createNumberRange(z.int, 1, MAX_RETENTION_DAYS, message);
 }

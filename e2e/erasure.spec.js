@@ -23,16 +23,32 @@ async function startErasure(app) {
   await app.pressButton('Erase visitor');
 }
 
+async function confirmErasure(app) {
+  await app.pressButton('Erase their details');
+  await app.pressDialogButton('Erase');
+}
+
 test('an admin erases a visitor, and the device keeps none of their details', async ({
   app,
   staffedSite,
+  site,
+  guard,
   admin,
 }) => {
   await createCompletedVisit(staffedSite);
+  const text = 'Noemí Díaz left her badge';
+  await guard.post('/site-notes', { siteId: site.id, text });
+  await guard.post('/incidents', {
+    siteId: site.id,
+    category: 'other',
+    severity: 'low',
+    description: text,
+  });
   await app.signIn(admin);
   await startErasure(app);
 
-  await app.pressDialogButton('Erase');
+  await app.pressButton('Tick all');
+  await confirmErasure(app);
 
   await app.getCard('Erased visitor').click();
   await expect(app.getText('ERASED · Car · White')).toBeVisible();
@@ -41,7 +57,7 @@ test('an admin erases a visitor, and the device keeps none of their details', as
     .not.toMatch(/Noemí|555 0142|WXY 4821/);
 });
 
-test('the confirmation counts the watchlist entries that the erasure deletes', async ({
+test('the confirmation names the watchlist entries that the erasure deletes', async ({
   app,
   staffedSite,
   site,
@@ -52,8 +68,10 @@ test('the confirmation counts the watchlist entries that the erasure deletes', a
   await app.signIn(admin);
 
   await startErasure(app);
+  await app.page.getByRole('checkbox', { name: 'WXY4821' }).click();
+  await app.pressButton('Erase their details');
 
-  await expect(app.getText(/This also deletes 1 watchlist entry/)).toBeVisible();
+  await expect(app.getText(/no longer be warned about WXY4821/)).toBeVisible();
 });
 
 test('a queued walk-in of an erased visitor is corrected into a new visitor', async ({
@@ -109,7 +127,7 @@ test('a deleted visitor is erased from the audit log', async ({ app, site, admin
   await app.pressButton(/^Noemí Díaz, Visitor .* Deleted/);
 
   await app.pressButton('Erase visitor');
-  await app.pressDialogButton('Erase');
+  await confirmErasure(app);
 
   await expect(app.getButton(/^Erased visitor, Visitor .* Deleted/)).toBeVisible();
   await expect(app.getText('Noemí Díaz')).toHaveCount(0);

@@ -35,6 +35,7 @@ const IMPORT_ORDER = [
   'incidents',
   'evacuations',
   'rollCalls',
+  'erasure',
 ];
 
 function listSourceDirectories() {

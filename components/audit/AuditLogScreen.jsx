@@ -17,22 +17,27 @@ import FieldRow from '../common/FieldRow';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
+import SegmentedControl from '../common/SegmentedControl';
+import Toolbar from '../common/Toolbar';
 import { getTimeFigureProps } from '../common/timeFigure';
 import { useDateRange } from '../common/useDateRange';
 
 const FILTER_OPTIONS = { all: 'All records', ...RECORD_TYPE_LABELS };
+const SCOPE_OPTIONS = { site: 'This site', siteless: 'No site' };
 
 export default function AuditLogScreen({ navigation }) {
-  const { site } = useSession();
+  const { site, user } = useSession();
   const siteTime = useSiteTime();
   const [range, setRange] = useDateRange();
   const [selectedType, setSelectedType] = useState('all');
   const recordType = selectedType === 'all' ? undefined : selectedType;
+  const [scope, setScope] = useState('site');
+  const isSiteless = (scope === 'siteless' && user.isOrganisationAdmin) || undefined;
   const { from, to } = range;
   const result = useQuery(
     useMemo(
-      () => createAuditEntriesQuery(site, { from, to, recordType }),
-      [site, from, to, recordType]
+      () => createAuditEntriesQuery(site, { from, to, recordType, isSiteless }),
+      [site, from, to, recordType, isSiteless]
     )
   );
 
@@ -55,6 +60,11 @@ export default function AuditLogScreen({ navigation }) {
 
   return (
     <Screen title="Audit log">
+      {user.isOrganisationAdmin && (
+        <Toolbar>
+          <SegmentedControl options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
+        </Toolbar>
+      )}
       <RecordList
         result={result}
         header={

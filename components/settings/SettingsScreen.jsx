@@ -92,6 +92,13 @@ const SECTIONS = [
         tone: 'indigo',
       },
       {
+        screen: 'Retention',
+        title: 'Retention',
+        hint: 'When this site erases old details',
+        icon: 'hourglass-outline',
+        tone: 'amber',
+      },
+      {
         screen: 'ManageVideos',
         title: 'Help videos',
         hint: 'Add, edit and reorder',

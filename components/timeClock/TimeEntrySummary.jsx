@@ -11,7 +11,8 @@ import DetailPanel from '../common/DetailPanel';
 
 const COORDINATE_DIGIT_COUNT = 5;
 
-function getPositionRows({ lat, lng, accuracyM, distanceM }) {
+function getPositionRows({ lat, lng, accuracyM, distanceM, erasedAt }) {
+  if (erasedAt) return { 'Selfie and position': 'Erased after the retention period' };
   if (distanceM === null) return {};
   return {
     'From site centre': formatMetres(distanceM),

@@ -43,7 +43,7 @@ export function getEntryBadges(entry) {
     isInsideZone && { label: 'Inside zone', tone: 'green' },
     ...entry.flags.map(getFlagBadge),
     entry.correctionReason && { label: 'Corrected', tone: 'violet' },
-    !entry.photoPath && { label: 'Photo pending', tone: 'grey' },
+    !entry.photoPath && !entry.erasedAt && { label: 'Photo pending', tone: 'grey' },
   ].filter(Boolean);
 }
 

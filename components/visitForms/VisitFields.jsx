@@ -33,7 +33,10 @@ export default function VisitFields({
       )}
       {visitorState === 'existing' && <VisitorFields nextField="hostName" />}
       {visitorState === 'erased' && (
-        <Notice tone="grey" text="This visitor was erased. No name, contact or plate is saved." />
+        <Notice
+          tone="grey"
+          text="This visitor was erased. No name, contact, plate or note is saved."
+        />
       )}
       <VisitDetailFields nextField={isBooking ? 'time' : undefined} />
       {isBooking && <ScheduleFields />}

@@ -2,8 +2,6 @@ import { ERASED_NAME } from '@gatebook/domain/erasure';
 import { hasRole } from '@gatebook/domain/roles';
 import { useNavigation } from '@react-navigation/native';
 
-import { useVisitorErasure } from './useVisitorErasure';
-import { useCommand } from '../../hooks/useCommand';
 import { useSession } from '../../hooks/useSession';
 import ActionButton from '../common/ActionButton';
 
@@ -11,9 +9,12 @@ import ActionButton from '../common/ActionButton';
 export default function EraseDeletedVisitorButton({ auditEntry }) {
   const navigation = useNavigation();
   const { user } = useSession();
-  const visitor = { id: auditEntry.recordId, fullName: auditEntry.oldValues.fullName };
-  const [eraseVisitor] = useCommand(useVisitorErasure(visitor, navigation.goBack));
+  if (!hasRole(user, 'admin')) return null;
+  // The entry of a deleted site has no values.
+  const { fullName = ERASED_NAME } = auditEntry.oldValues;
+  if (fullName === ERASED_NAME) return null;
 
-  if (!hasRole(user, 'admin') || visitor.fullName === ERASED_NAME) return null;
-  return <ActionButton label="Erase visitor" variant="destructive" onPress={eraseVisitor} />;
+  // The audit entry's screen is replaced, because its parameters hold the values to erase.
+  const openErasure = () => navigation.replace('EraseVisitor', { visitorId: auditEntry.recordId });
+  return <ActionButton label="Erase visitor" variant="destructive" onPress={openErasure} />;
 }

@@ -1,10 +1,8 @@
 import { hasRole } from '@gatebook/domain/roles';
 import { useNavigation } from '@react-navigation/native';
 
-import { useVisitorErasure } from './useVisitorErasure';
 import * as visitorsApi from '../../api/visitors';
 import { visitorCollection } from '../../caching/visitorQueries';
-import { useCommand } from '../../hooks/useCommand';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
 import DeleteRow from '../common/DeleteRow';
@@ -15,7 +13,6 @@ export default function VisitorMenu({ visitor, hasVisits }) {
   const navigation = useNavigation();
   const { user } = useSession();
   const { deleteRecord } = useServerWrite();
-  const [eraseVisitor] = useCommand(useVisitorErasure(visitor));
 
   async function deleteVisitor() {
     await deleteRecord(visitorCollection, visitor.id, (client) =>
@@ -42,12 +39,20 @@ export default function VisitorMenu({ visitor, hasVisits }) {
       )}
       {hasRole(user, 'admin') && (
         <MenuRow
+          title="Export their data"
+          hint="For a request to see what is kept"
+          icon="download-outline"
+          tone="green"
+          onPress={() => navigation.navigate('ExportVisitor', { visitorId: visitor.id })}
+        />
+      )}
+      {hasRole(user, 'admin') && (
+        <MenuRow
           title="Erase visitor"
           hint="Removes their personal details"
           icon="eye-off-outline"
           tone="red"
-          isCommand
-          onPress={eraseVisitor}
+          onPress={() => navigation.navigate('EraseVisitor', { visitorId: visitor.id })}
         />
       )}
       {!hasVisits && <DeleteRow recordName="visitor" onDelete={deleteVisitor} />}

@@ -8,6 +8,9 @@ import DeviceNameScreen from '../../components/devices/DeviceNameScreen';
 import DevicesScreen from '../../components/devices/DevicesScreen';
 import EmergencyNumbersScreen from '../../components/emergency/EmergencyNumbersScreen';
 import EmergencySettingsScreen from '../../components/emergency/EmergencySettingsScreen';
+import EraseVisitorScreen from '../../components/privacy/EraseVisitorScreen';
+import ExportVisitorScreen from '../../components/privacy/ExportVisitorScreen';
+import RetentionScreen from '../../components/privacy/RetentionScreen';
 import SettingsScreen from '../../components/settings/SettingsScreen';
 import SiteFormScreen from '../../components/sites/SiteFormScreen';
 import SitesScreen from '../../components/sites/SitesScreen';
@@ -19,11 +22,14 @@ import StaffDetailScreen from '../../components/staff/StaffDetailScreen';
 import StaffFormScreen from '../../components/staff/StaffFormScreen';
 import StaffScreen from '../../components/staff/StaffScreen';
 
-/** Settings, sites, staff, devices, the audit log and access control. */
+/** Settings, sites, staff, devices, the audit log, privacy and access control. */
 export const administrationScreens = [
   { name: 'Settings', component: SettingsScreen, role: 'supervisor' },
   { name: 'AuditLog', component: AuditLogScreen, role: 'supervisor' },
   { name: 'AuditEntry', component: AuditEntryScreen, role: 'supervisor' },
+  { name: 'EraseVisitor', component: EraseVisitorScreen, role: 'admin' },
+  { name: 'ExportVisitor', component: ExportVisitorScreen, role: 'admin' },
+  { name: 'Retention', component: RetentionScreen, role: 'admin' },
   { name: 'Sites', component: SitesScreen, role: 'admin' },
   { name: 'SiteForm', component: SiteFormScreen, role: 'admin', worksWithoutSite: true },
   {

@@ -3,6 +3,7 @@ import { changeLogPruneJob } from './changeLog/pruneJob.js';
 import { idleEvacuationJob } from './evacuations/evacuationAlert.js';
 import { staffingCheckJob } from './staffing/understaffedAlert.js';
 import { overduePatrolJob } from './overduePatrols/overdueCheck.js';
+import { retentionJob } from './retention/retentionJob.js';
 import { accessEventRetryJob } from './visits/accessEvents.js';
 
 /** @type {import('./jobs/queue.js').JobType[]} */
@@ -13,4 +14,5 @@ export const jobTypes = [
   idleEvacuationJob,
   staffingCheckJob,
   overduePatrolJob,
+  retentionJob,
 ];

@@ -20,6 +20,7 @@ import { patrolScheduleRoutes } from './patrolSchedules/routes.js';
 import { patrolSessionRoutes } from './patrolSessions/routes.js';
 import { recurringPassRoutes } from './recurringPasses/routes.js';
 import { reportRoutes } from './reports/routes.js';
+import { retentionRoutes } from './retention/routes.js';
 import { reviewRoutes } from './review/routes.js';
 import { rollCallRoutes } from './rollCalls/routes.js';
 import { scheduledPatrolRoutes } from './scheduledPatrols/routes.js';
@@ -33,6 +34,7 @@ import { syncRoutes } from './sync/routes.js';
 import { timeEntryRoutes } from './timeEntries/routes.js';
 import { userRoutes } from './users/routes.js';
 import { videoRoutes } from './videos/routes.js';
+import { visitorExportRoutes } from './visitorExport/routes.js';
 import { visitorMergeRoutes } from './visitorMerge/routes.js';
 import { visitorRoutes } from './visitors/routes.js';
 import { visitRoutes } from './visits/routes.js';
@@ -53,6 +55,8 @@ export const routes = [
   ...visitorRoutes,
   ...visitorMergeRoutes,
   ...erasureRoutes,
+  ...visitorExportRoutes,
+  ...retentionRoutes,
   ...visitRoutes,
   ...hostRoutes,
   ...recurringPassRoutes,

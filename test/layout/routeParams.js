@@ -50,6 +50,8 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     EditRecurringPass: { pass },
     EditVideo: { video },
     EditVisit: { visit },
+    EraseVisitor: { visitorId: visit.visitorId },
+    ExportVisitor: { visitorId: visit.visitorId },
     GroupChecklist: { groupName: pass.groupName },
     FeeCollectionDetail: { feeCollectionId: feeCollection.id },
     FeeCollections: { ...feeCollection, range: { label: 'All dates' } },

@@ -1,4 +1,5 @@
 import { createCacheStore, selectRecords } from '../../caching/cacheStore';
+import { createDailyReportListQuery } from '../../caching/dailyReportQueries';
 import { createVisitListQuery, visitCollection } from '../../caching/visitQueries';
 import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { TestDevice } from '../support/TestDevice';
@@ -84,6 +85,21 @@ describe('with a server', () => {
     await finishRead();
 
     expect(device.getStoredText()).not.toContain('Jonas Berg');
+  });
+
+  test("an erasure removes a redacted daily report from a supervisor's storage", async () => {
+    const { admin, guard, server, site, supervisor } = fixture;
+    const fields = { siteId: site.id, date: '2026-03-02', summary: 'Jonas Berg lost a key' };
+    const report = await guard.post('/daily-reports', fields);
+    const reader = await TestDevice.startDevice(server, supervisor);
+    const { loadQuery, session } = reader.stores;
+    await loadQuery(session.getClient(), createDailyReportListQuery(site, {}));
+    expect(reader.getStoredText()).toContain('Jonas Berg lost a key');
+    await admin.post(`/visitors/${completedVisit.visitorId}/erase`, { mentionIds: [report.id] });
+
+    await reader.syncWithServer();
+
+    expect(reader.getStoredText()).not.toContain('Jonas Berg');
   });
 
   test('a change of role clears the history', async () => {

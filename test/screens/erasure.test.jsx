@@ -1,10 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { createDepotSite, openApiSession } from '../../dev/localServer/apiSession';
 import { buildWalkIn, SAMPLE_CAR } from '../../dev/sampleData/visitBuilders';
+import { TEST_LOGINS } from '../../dev/testLogins';
 import {
   createTestSite,
   fillFields,
   openMenuEntry,
+  openSetting,
   pressButton,
   pressDialogButton,
   pressLabel,
@@ -21,11 +24,16 @@ beforeEach(async () => {
   );
 });
 
-async function openVisitor(user) {
-  await renderSignedIn(fixture.server, user);
+async function openVisitor(user, extraServices) {
+  await renderSignedIn(fixture.server, user, extraServices);
   await openMenuEntry('Visitors');
   await pressLabel(/^Noemí Díaz/);
   await screen.findByText('Edit visitor');
+}
+
+async function pressEnabledButton(name) {
+  await screen.findByRole('button', { name, disabled: false });
+  await pressButton(name);
 }
 
 test('a supervisor has no Erase button', async () => {
@@ -38,6 +46,7 @@ test('an erased visitor shows no name and cannot be edited', async () => {
   await openVisitor(fixture.admin);
 
   await pressButton('Erase visitor');
+  await pressEnabledButton('Erase their details');
   await pressDialogButton('Erase Noemí Díaz?', 'Erase');
 
   await screen.findByText('Visitor erased');
@@ -51,7 +60,7 @@ test('Erase shows a connection error while offline', async () => {
 
   await pressButton('Erase visitor');
 
-  expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+  expect(await screen.findByText('Not available offline')).toBeOnTheScreen();
 });
 
 test("an erased visitor's walk-in is edited without a contact", async () => {
@@ -65,4 +74,73 @@ test("an erased visitor's walk-in is edited without a contact", async () => {
   await pressButton('Save visit');
 
   expect(await screen.findByText('Visit saved')).toBeOnTheScreen();
+});
+
+test('an erasure deletes only the selected watchlist entry', async () => {
+  const { admin, site } = fixture;
+  const entry = { siteId: site.id, reason: 'Trespass' };
+  await admin.post('/watchlist-entries', { ...entry, fullName: 'Diaz, Noemi' });
+  await admin.post('/watchlist-entries', {
+    ...entry,
+    fullName: 'Victor Crane',
+    plate: SAMPLE_CAR.plate,
+  });
+  await openVisitor(admin);
+  await pressButton('Erase visitor');
+
+  await pressLabel('Diaz, Noemi');
+  await pressEnabledButton('Erase their details');
+  await pressDialogButton('Erase Noemí Díaz?', 'Erase');
+
+  await screen.findByText('Visitor erased');
+  const { items } = await admin.get(`/watchlist-entries?siteId=${site.id}`);
+  expect(items).toMatchObject([{ fullName: 'Victor Crane' }]);
+});
+
+test('the exported PDF has the visits, with escaped text', async () => {
+  const printing = { sharePdf: jest.fn() };
+  await fixture.guard.patch(`/visits/${visit.id}`, { purpose: '<b>Audit</b>' });
+  await openVisitor(fixture.admin, { printing });
+  await pressButton('Export their data');
+
+  await pressEnabledButton('Share PDF');
+
+  await waitFor(() => expect(printing.sharePdf).toHaveBeenCalled());
+  expect(printing.sharePdf.mock.calls[0][0].html).toContain(
+    '<th>Purpose</th><td>&lt;b&gt;Audit&lt;/b&gt;</td>'
+  );
+});
+
+test('a retention policy is saved after its preview', async () => {
+  const { admin, site } = fixture;
+  const checkInAt = '2026-03-02T08:00:00.000Z';
+  const { id } = await admin.post('/visits', buildWalkIn(site, 'Jonas Berg', { checkInAt }));
+  await admin.post(`/visits/${id}/check-out`, { checkOutAt: '2026-03-02T09:00:00.000Z' });
+  await renderSignedIn(fixture.server, admin);
+  await openSetting('Retention');
+  await fillFields({ 'Days after their last visit': '30' });
+
+  await pressButton('Save retention');
+  await screen.findByText(/erases the details of 1 visitor\./);
+  await pressDialogButton('Erase old details?', 'Save');
+
+  await screen.findByText('Retention saved');
+  expect(await admin.get(`/sites/${site.id}/retention`)).toMatchObject({
+    visitorRetentionDays: 30,
+    selfieRetentionDays: null,
+  });
+});
+
+test("an organisation admin's audit log lists a deleted site", async () => {
+  const { admin, server } = fixture;
+  const rootAdmin = await openApiSession(server.baseUrl, TEST_LOGINS.admin.email);
+  await rootAdmin.patch(`/users/${admin.id}`, { isOrganisationAdmin: true });
+  const { id, name } = await createDepotSite(admin);
+  await admin.delete(`/sites/${id}`);
+  await renderSignedIn(server, admin);
+  await openMenuEntry('Audit log');
+
+  await pressLabel('No site');
+
+  expect(await screen.findByLabelText(new RegExp(`^${name}, .*Deleted`))).toBeOnTheScreen();
 });

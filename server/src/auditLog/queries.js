@@ -100,7 +100,7 @@ function buildPageQuery(siteCondition) {
     LIMIT $7)`;
 }
 
-/** Tutorial videos belong to no site, so their changes are in every site's log. */
+/** Without `siteId`, selects the rows that have no site. Those of tutorial videos are in every log. */
 export async function selectAuditEntries(
   db,
   { siteId, startAt, endAt, recordType, recordId, cursor, limit }
@@ -117,7 +117,7 @@ export async function selectAuditEntries(
      FROM (
        ${buildPageQuery('site_id = $1')}
        UNION ALL
-       ${buildPageQuery("site_id IS NULL AND record_type = 'video'")}
+       ${buildPageQuery("site_id IS NULL AND (record_type = 'video' OR $1 IS NULL)")}
      ) AS entries
      ORDER BY received_at DESC, id DESC
      LIMIT $7`,

@@ -10,6 +10,6 @@ export const auditLogRoutes = [
     role: 'supervisor',
     query: listAuditEntriesSchema,
     response: auditEntryPageSchema,
-    handleRequest: ({ db, query }) => listAuditEntries(db, query),
+    handleRequest: ({ db, user, query }) => listAuditEntries(db, user, query),
   },
 ];

@@ -36,6 +36,10 @@ export const auditEntryPageSchema = createPageSchema(auditEntrySchema);
 
 export const listAuditEntriesSchema = z.object({
   siteId: idSchema,
+  isSiteless: z.literal('true', 'Use true, or leave this out').optional().meta({
+    description:
+      "Lists the entries of no site, such as a deleted site's, for an organisation admin. `siteId` then only gives the dates their timezone.",
+  }),
   recordType: textFields.optionalLine,
   recordId: idSchema.optional(),
   ...dateRangeShape,

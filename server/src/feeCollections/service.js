@@ -5,6 +5,7 @@ import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
+import { clearRequestHashes } from '../http/idempotency.js';
 import { buildPage } from '../http/pagination.js';
 import { flagRecord } from '../review/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
@@ -55,8 +56,10 @@ export async function createFeeCollection(db, user, id, fields) {
   const visitId = await resolvePaidVisitId(db, user, fields, collectedAt);
   const feeCollection = { ...fields, id, visitId, collectedAt, guardId: user.id };
   const visit = await lockPaidVisit(db, feeCollection);
-  if (isWaived(feeCollection) && visit?.visitor.erasedAt)
+  if (isWaived(feeCollection) && visit?.visitor.erasedAt) {
     feeCollection.waiverReason = ERASED_REASON;
+    await clearRequestHashes(db, [id]);
+  }
 
   await queries.insertFeeCollection(db, feeCollection);
   await recordAudit(db, user, {

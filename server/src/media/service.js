@@ -53,6 +53,8 @@ async function addSelfie(db, user, media) {
       message: 'Only the person who clocked in or out can add this photo',
     });
   }
+  // The upload was queued for longer than the site retains selfies.
+  if (entry.erasedAt) return;
   await queries.insertMedia(db, { ...media, siteId: entry.siteId });
   logUserChange(db, entry.userId);
   await recordAudit(db, user, {

@@ -2,10 +2,11 @@ import { ERASED_NAME } from '@gatebook/domain/erasure';
 import { normalizeSearchText } from '@gatebook/domain/search';
 
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
+import { clearRequestHashes } from '../http/idempotency.js';
 import * as queries from './queries.js';
 
 /** Keeps a device that was offline during an erasure from storing the values again. */
-export async function redactErasedPeople(db, siteId, people) {
+export async function redactErasedPeople(db, { id: rollCallId, siteId }, people) {
   const personIds = people.map(({ id }) => id);
   const visitors = await queries.lockVisitors(db, siteId, personIds);
   const hasUnlistedPerson = people.some(({ kind }) => kind === 'unlisted');
@@ -14,6 +15,7 @@ export async function redactErasedPeople(db, siteId, people) {
     ...visitors.filter(({ erasedAt }) => erasedAt),
     ...unlistedPeople.filter(({ fullName }) => fullName === ERASED_NAME),
   ].map(({ id }) => id);
+  if (personIds.some((id) => erasedIds.includes(id))) await clearRequestHashes(db, [rollCallId]);
   return people.map((person) =>
     erasedIds.includes(person.id) ? { ...person, fullName: ERASED_NAME, company: null } : person
   );
@@ -22,15 +24,23 @@ export async function redactErasedPeople(db, siteId, people) {
 /**
  * A person whom a guard added to a roll call has no visitor ID, and so is matched by name.
  *
- * @param {{fullName?: string}[]} identities The visitor's current and earlier names.
+ * @param {import('../erasure/visitorHistory.js').VisitorHistory} history
  */
-export async function eraseRollCallPeople(db, { id, siteId }, identities) {
+export async function listRollCallEntries(db, { visitor: { siteId }, visitorIds, identities }) {
   const names = identities
     .map(({ fullName }) => normalizeSearchText(fullName ?? ''))
     .filter(Boolean);
   const unlistedIds = (await queries.selectUnlistedPeople(db, siteId))
     .filter(({ fullName }) => names.includes(normalizeSearchText(fullName)))
     .map((person) => person.id);
-  const entryIds = await queries.eraseEntries(db, { id, siteId }, unlistedIds);
-  logRecordChanges(db, siteId, 'roll-call-entries', entryIds);
+  return queries.selectVisitorEntries(db, { siteId, visitorIds, unlistedIds });
+}
+
+export async function eraseRollCallEntries(db, history) {
+  const entries = await listRollCallEntries(db, history);
+  const entryIds = entries.map(({ id }) => id);
+  const rollCallIds = entries.map(({ rollCallId }) => rollCallId);
+  await queries.eraseEntries(db, entryIds);
+  await clearRequestHashes(db, rollCallIds);
+  logRecordChanges(db, history.visitor.siteId, 'roll-call-entries', entryIds);
 }

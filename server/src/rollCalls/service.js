@@ -99,7 +99,7 @@ async function withdrawOtherMarks(db, user, rollCall, people) {
 export async function addRollCallPeople(db, user, id, { people }) {
   const rollCall = await lockRollCallForEdit(db, user, id);
   const acceptedPeople = [];
-  for (const person of await redactErasedPeople(db, rollCall.siteId, people)) {
+  for (const person of await redactErasedPeople(db, rollCall, people)) {
     const safeAt = await acceptMarkTime(db, user, rollCall, person.safeAt);
     const withdrawnAt = await acceptOptionalTime(db, user, id, person.withdrawnAt);
     acceptedPeople.push({ ...person, safeAt, withdrawnAt });

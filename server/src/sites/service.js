@@ -1,6 +1,7 @@
 import { isNameTaken } from '@gatebook/domain/names';
 import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 
+import { detachSiteAuditRows } from '../audit/deletedSiteRows.js';
 import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logSiteWideChange, logUserChange } from '../changeLog/writeTransaction.js';
@@ -122,4 +123,5 @@ export async function deleteSite(db, user, id) {
     action: 'delete',
     oldValues: getAuditValues(site),
   });
+  await detachSiteAuditRows(db, id);
 }

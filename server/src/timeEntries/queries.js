@@ -8,7 +8,7 @@ const SELECT_TIME_ENTRIES = `
   SELECT ${SUMMARY_COLUMNS}, device_at AS "deviceAt", received_at AS "receivedAt", lat, lng,
     accuracy_m AS "accuracyM", distance_m AS "distanceM", outside_zone AS "outsideZone", flags,
     override_reason AS "overrideReason", correction_reason AS "correctionReason",
-    left_at AS "leftAt",
+    left_at AS "leftAt", erased_at AS "erasedAt",
     (SELECT display_name FROM users WHERE users.id = user_id) AS "userName",
     (SELECT display_name FROM users WHERE users.id = corrected_by) AS "correctedByName",
     (SELECT path FROM media WHERE time_entry_id = time_entries.id) AS "photoPath"

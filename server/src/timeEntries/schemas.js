@@ -37,6 +37,10 @@ export const timeEntrySchema = z
     flags: z.array(z.enum(TIME_ENTRY_FLAGS)),
     overrideReason: z.string().nullable(),
     photoPath: z.string().nullable(),
+    erasedAt: z.iso
+      .datetime()
+      .nullish()
+      .meta({ description: 'When retention erased the selfie and the position.' }),
     correctedByName: z.string().nullable(),
     correctionReason: z.string().nullable(),
     leftAt: z.iso.datetime().nullable(),

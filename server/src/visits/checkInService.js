@@ -1,5 +1,5 @@
 import { listChangedPaths, pickFields } from '@gatebook/domain/edits';
-import { redactErasedPlate } from '@gatebook/domain/erasure';
+import { redactErasedFields } from '@gatebook/domain/erasure';
 import { assessDeviceTime } from '@gatebook/domain/time';
 import { isSameStay } from '@gatebook/domain/visits';
 
@@ -136,7 +136,7 @@ export async function recordDelayedCheckIn(db, user, id, { siteId, booking, chec
   const visitor = await lockSiteVisitor(db, siteId, booking.visitor.id);
   const checkInTime = assessDeviceTime(checkIn.checkInAt);
   const visits = await selectCheckInVisits(db, booking, visitor, checkInTime.at);
-  const fields = redactErasedPlate(visitor, pickTypedFields(booking, checkIn));
+  const fields = redactErasedFields(visitor, pickTypedFields(booking, checkIn));
   const existingVisit = visits.find((visit) => visit.id === id);
   if (existingVisit?.status === 'expected') return checkInVisit(db, user, id, checkIn);
   if (existingVisit) return mergeCheckIn(db, user, existingVisit, checkIn, fields);

@@ -1,4 +1,4 @@
-import { redactErasedPlate } from '@gatebook/domain/erasure';
+import { redactErasedFields } from '@gatebook/domain/erasure';
 import { findPassProblem } from '@gatebook/domain/recurringPasses';
 import { assessDeviceTime } from '@gatebook/domain/time';
 import { DateTime } from 'luxon';
@@ -44,7 +44,7 @@ function findEntryProblem(pass, checkInAt) {
 
 async function mergeEntry(db, user, stay, entry, passFlags) {
   const { destination, vehicle } = entry;
-  const fields = redactErasedPlate(stay.visitor, { destination, ...(vehicle && { vehicle }) });
+  const fields = redactErasedFields(stay.visitor, { destination, ...(vehicle && { vehicle }) });
   // A badge that was printed offline has the entry's own ID.
   if (entry.id && entry.id !== stay.id) await addVisitAliases(db, stay.id, [entry.id]);
   await mergeCheckIn(db, user, stay, entry, fields, passFlags);

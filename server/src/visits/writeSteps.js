@@ -1,11 +1,12 @@
 import { listConflictPaths } from '@gatebook/domain/edits';
-import { redactErasedPlate } from '@gatebook/domain/erasure';
+import { redactErasedFields } from '@gatebook/domain/erasure';
 import { canTransitionVisit } from '@gatebook/domain/visits';
 
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
+import { clearRequestHashes } from '../http/idempotency.js';
 import { enqueueAccessEvent } from './accessEvents.js';
 import { insertVisit, lockVisit, updateVisitRow } from './queries.js';
 
@@ -43,10 +44,11 @@ export async function recordVisitAudit(db, user, change) {
 
 /** Returns the saved visit. */
 export async function saveNewVisit(db, user, { visitor, ...fields }, flags = []) {
-  const newValues = { ...redactErasedPlate(visitor, fields), ...(flags.length > 0 && { flags }) };
+  const newValues = { ...redactErasedFields(visitor, fields), ...(flags.length > 0 && { flags }) };
   const visit = { ...newValues, visitor, accessControlStatus: 'not_configured' };
   if (visit.status === 'on_site') visit.accessControlStatus = await enqueueAccessEvent(db, visit);
   await insertVisit(db, visit);
+  if (visitor.erasedAt) await clearRequestHashes(db, [visit.id]);
   await recordVisitAudit(db, user, { action: 'create', newValues });
   return visit;
 }
@@ -54,7 +56,7 @@ export async function saveNewVisit(db, user, { visitor, ...fields }, flags = [])
 /** Returns the saved visit. `flags` are added to `changes.flags`, or else to those that it has. */
 export async function saveVisitChanges(db, user, { action, visit, changes, flags = [], reason }) {
   const newValues = {
-    ...redactErasedPlate(visit.visitor, changes),
+    ...redactErasedFields(visit.visitor, changes),
     flags: [...new Set([...(changes.flags ?? visit.flags), ...flags])],
   };
   const updatedVisit = { ...visit, ...newValues };
@@ -62,6 +64,7 @@ export async function saveVisitChanges(db, user, { action, visit, changes, flags
     updatedVisit.accessControlStatus = await enqueueAccessEvent(db, updatedVisit);
   }
   await updateVisitRow(db, updatedVisit);
+  if (visit.visitor.erasedAt) await clearRequestHashes(db, [visit.id, ...(visit.aliasIds ?? [])]);
   await recordVisitAudit(db, user, { action, oldValues: visit, newValues, reason });
   return updatedVisit;
 }

@@ -25,6 +25,13 @@ export async function selectMatches(db, { siteId, cursor, limit }) {
   return rows;
 }
 
+export async function selectVisitorMatches(db, visitorId) {
+  const { rows } = await db.query(`${SELECT_MATCHES} WHERE visitor_id = $1 ORDER BY occurred_at`, [
+    visitorId,
+  ]);
+  return rows;
+}
+
 export async function isVisitOfVisitor(db, visitId, visitorId) {
   const { rowCount } = await db.query(`SELECT FROM visits WHERE id = $1 AND visitor_id = $2`, [
     visitId,

@@ -10,6 +10,7 @@ import { raiseAlert } from '../alerts/service.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
+import { clearRequestHashes } from '../http/idempotency.js';
 import { isSamePhoneNumber } from '../phoneNumbers.js';
 import { selectCandidateEntries } from './entryQueries.js';
 import { findMatch, insertMatch } from './matchQueries.js';
@@ -40,6 +41,7 @@ export async function saveMatch(db, user, visitor, fields) {
   const match = { ...fields, siteId: visitor.siteId, visitorId: visitor.id, guardId: user.id };
   const { plate, entryReasons, admissionReason, ...redactedMatch } = match;
   await insertMatch(db, visitor.erasedAt ? redactedMatch : match);
+  if (visitor.erasedAt) await clearRequestHashes(db, [match.id]);
   if (match.visitId) logRecordChanges(db, match.siteId, 'visits', [match.visitId]);
   await recordAudit(db, user, {
     recordType: 'watchlist_match',

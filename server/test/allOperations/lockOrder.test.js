@@ -59,7 +59,9 @@ test('two erasures that match one watchlist entry do not deadlock', async ({ adm
   const statuses = await sendRequestsDuringRowLock(
     'watchlist_entries',
     entry.id,
-    matches.map(({ visitorId }) => admin.post(`/visitors/${visitorId}/erase`))
+    matches.map(({ visitorId }) =>
+      admin.post(`/visitors/${visitorId}/erase`, { watchlistEntryIds: [entry.id] })
+    )
   );
 
   expect(statuses).toEqual([200, 200]);

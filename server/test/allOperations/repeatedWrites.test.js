@@ -10,8 +10,10 @@ import {
   sendRequest,
 } from '../support/validRequests/index.js';
 
-// These ignore Idempotency-Key: an import skips existing rows, and each test event has a new ID.
+// These ignore Idempotency-Key: an import skips existing rows, each export is audited, and each
+// test event has a new ID.
 const UNKEYED_WRITES = [
+  'exportVisitor',
   'importBookings',
   'importHosts',
   'importRecurringPasses',

@@ -65,6 +65,10 @@ export const PERMISSION_TABLE = {
   mergeVisitors:                  [401, 403, 403, 200, 200, 404],
   previewVisitorErasure:          [401, 403, 403, 403, 200, 404],
   eraseVisitor:                   [401, 403, 403, 403, 200, 404],
+  exportVisitor:                  [401, 403, 403, 403, 200, 404],
+  getRetentionPolicy:             [401, 403, 403, 403, 200, 404],
+  previewRetentionPolicy:         [401, 403, 403, 403, 200, 404],
+  updateRetentionPolicy:          [401, 403, 403, 403, 200, 404],
 
   // Multi-day pass
   listRecurringPasses:            [401, 200, 200, 200, 200, 403],

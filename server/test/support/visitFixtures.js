@@ -80,8 +80,16 @@ export function createVisitor(user, fields) {
   return getSuccessBody(user.post('/visitors', { siteId: user.siteIds[0], ...fields }));
 }
 
-export function eraseVisitor(admin, visitorId) {
-  return getSuccessBody(admin.post(`/visitors/${visitorId}/erase`));
+export function eraseVisitor(admin, visitorId, selection) {
+  return getSuccessBody(admin.post(`/visitors/${visitorId}/erase`, selection));
+}
+
+export function previewErasure(admin, visitorId, query) {
+  return getSuccessBody(admin.get(`/visitors/${visitorId}/erasure-preview`, query));
+}
+
+export function exportVisitor(admin, visitorId, selection) {
+  return getSuccessBody(admin.post(`/visitors/${visitorId}/export`, selection));
 }
 
 export function postBookingFile(user, csvText, fields) {

@@ -57,12 +57,15 @@ describe('visitors and visits', () => {
   test('an erasure updates visits, roll calls and watchlist entries', async ({ site, admin }) => {
     const { visitorId } = await createCompletedVisit(admin);
     await createBooking(admin, { visitorId, visitor: undefined });
-    await createWatchlistEntry(admin, { fullName: 'Jonas Berg' });
+    const entry = await createWatchlistEntry(admin, { fullName: 'Jonas Berg' });
     const people = [{ id: visitorId, kind: 'visitor', fullName: 'Jonas Berg' }];
     await createRollCall(admin, { people });
     await createRollCall(admin, { people, startedAt: '2024-03-01T10:00:00Z' });
 
-    const records = await followRequest(site, admin.post(`/visitors/${visitorId}/erase`));
+    const records = await followRequest(
+      site,
+      admin.post(`/visitors/${visitorId}/erase`, { watchlistEntryIds: [entry.id] })
+    );
 
     expect(JSON.stringify(records)).not.toContain('Jonas');
   });

@@ -94,7 +94,7 @@ describe('an edit with a new visitorId', () => {
 
     const response = await admin.get(`/visitors/${visitorId}/erasure-preview`);
 
-    expect(response.body.watchlistEntryCount).toBe(0);
+    expect(response.body.watchlistEntries).toEqual([]);
   });
 });
 

@@ -16,6 +16,7 @@ afterAll(async () => {
 
 const LINK = { accessControlRef: receiver.url };
 const GEOFENCE = { geofenceLat: 3.15, geofenceLng: 101.7, geofenceRadiusM: 300 };
+const RETENTION_POLICY = { visitorRetentionDays: 365, selfieRetentionDays: 90 };
 
 function getSite({ site }) {
   return site;
@@ -44,6 +45,10 @@ export const siteRequests = {
     },
   }),
   deleteSite: defineRecordRequest(getSite),
+
+  getRetentionPolicy: defineRecordRequest(getSite),
+  previewRetentionPolicy: defineRecordRequest(getSite, { query: RETENTION_POLICY }),
+  updateRetentionPolicy: defineRecordRequest(getSite, { body: RETENTION_POLICY }),
 
   getAccessControlSecret: defineRecordRequest(getSite),
   replaceAccessControlSecret: defineRecordRequest(getSite),

@@ -46,6 +46,16 @@ async function buildArrival({ supervisor }) {
   };
 }
 
+async function buildSelectionRequest(staff) {
+  const [{ id }, otherVisitor] = [await createVisitor(staff), await createVisitor(staff)];
+  const body = {
+    otherVisitorIds: [otherVisitor.id],
+    watchlistEntryIds: [randomUUID()],
+    mentionIds: [randomUUID()],
+  };
+  return { params: { id }, body };
+}
+
 export const visitRequests = {
   listVisitors: buildListRequest,
   'listVisitors (search)': (staff) => buildListRequest(staff, { q: 'diaz' }),
@@ -63,8 +73,12 @@ export const visitRequests = {
     });
     return { params: { id }, body: { duplicateId: duplicate.visitorId } };
   },
-  previewVisitorErasure: defineRecordRequest(createVisitor),
-  eraseVisitor: defineRecordRequest(createVisitor),
+  async previewVisitorErasure(staff) {
+    const { params, body } = await buildSelectionRequest(staff);
+    return { params, query: { otherVisitorIds: body.otherVisitorIds.join() } };
+  },
+  eraseVisitor: buildSelectionRequest,
+  exportVisitor: buildSelectionRequest,
 
   listVisits: buildDatedListRequest,
   'listVisits (search)': (staff) => buildDatedListRequest(staff, { q: 'diaz', status: 'on_site' }),
