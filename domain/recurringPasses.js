@@ -1,6 +1,6 @@
 import { createTextFields } from './textFields.js';
 import { createVisitFields } from './visitFields.js';
-import { createWeekdaysSchema } from './weeklyWindows.js';
+import { createTimeSchema, createWeekdaysSchema } from './weeklyWindows.js';
 
 /** Devices keep an expired pass for this long, so that they can give the reason offline. */
 export const EXPIRED_PASS_FEED_DAY_COUNT = 30;
@@ -32,6 +32,7 @@ export function createRecurringPassShape(z) {
     firstDate: createDate('Choose the first day'),
     lastDate: createDate('Choose the last day'),
     weekdays: createWeekdaysSchema(z).nullish(),
+    arrivalTime: createTimeSchema(z).nullish(),
     groupName: createTextFields(z).optionalLine,
   };
 }

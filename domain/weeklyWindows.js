@@ -28,8 +28,13 @@ export function createWeekdaysSchema(z) {
 }
 
 /** @param z The caller's zod module. */
+export function createTimeSchema(z) {
+  return z.string(TIME_MESSAGE).regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE);
+}
+
+/** @param z The caller's zod module. */
 export function createWeeklyWindowShape(z) {
-  const time = z.string(TIME_MESSAGE).regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE);
+  const time = createTimeSchema(z);
   return { weekdays: createWeekdaysSchema(z), startTime: time, endTime: time };
 }
 

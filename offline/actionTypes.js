@@ -18,6 +18,8 @@ import { watchlistActionTypes } from './watchlistActions';
  * @property {import('../caching/collections').Collection} collection
  * @property {boolean} [createsRecord] When rejected, it blocks the record's later actions.
  * @property {boolean} [isCorrectedByEdit] See correctedCreates.js.
+ * @property {boolean} [isObsoleteAfterDeletion] It counts as sent when its record has been deleted,
+ *   because the result is the same as if it had arrived before the deletion.
  * @property {boolean} [isUrgent] It is sent apart from all other actions, even if it cannot be stored.
  * @property {string} [uploadType] The type of the actions that upload its `photoPaths`.
  * @property {boolean} [isUpload] Set by createUploadType. `requestOptions` then has the `file`.

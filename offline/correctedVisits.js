@@ -4,7 +4,7 @@ import { buildCorrectionEdit } from './correctedCreates';
 import { RequestError } from '../api/RequestError';
 import { createVisit, getVisit, listVisits } from '../api/visits';
 
-const EDITABLE_PATHS = [
+export const EDITABLE_VISIT_PATHS = [
   'visitor.fullName',
   'visitor.phone',
   'visitor.email',
@@ -20,7 +20,7 @@ const EDITABLE_PATHS = [
 const BOOKING_PATHS = ['scheduledAt', 'bookingCode'];
 
 export function buildVisitCorrectionEdit({ body, earlierBodies }) {
-  const paths = [...EDITABLE_PATHS, ...BOOKING_PATHS.filter((path) => body[path])];
+  const paths = [...EDITABLE_VISIT_PATHS, ...BOOKING_PATHS.filter((path) => body[path])];
   return buildCorrectionEdit(pickFields(body, paths), earlierBodies);
 }
 

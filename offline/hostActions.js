@@ -6,6 +6,7 @@ import { visitCollection } from '../caching/visitQueries';
 export const hostActionTypes = {
   'visit.contactHost': {
     collection: visitCollection,
+    isObsoleteAfterDeletion: true,
     sendAction: (client, { recordId, payload }, options) =>
       recordHostContactAttempt(client, recordId, payload.body, options),
     applyAction(visit, { payload: { body }, userId, userName }) {

@@ -1,5 +1,6 @@
 import { applyFields, getChanges, hasChanges } from '@gatebook/domain/edits';
 
+import { buildPassCorrectionEdit, sendNewPass } from './correctedPasses';
 import * as passesApi from '../api/recurringPasses';
 import { recurringPassCollection } from '../caching/recurringPassQueries';
 import { joinParts } from '../utils/text';
@@ -10,14 +11,21 @@ function describePassFields({ groupName, hostName, purpose, destination }) {
   return joinParts(groupName, hostName && `Host: ${hostName}`, purpose, destination);
 }
 
+function buildNewPass({ recordId: id, siteId, createdAt, payload: { body } }) {
+  return { ...getChanges(body), id, siteId, createdAt, visitorId: body.visitor.id };
+}
+
 export const recurringPassActionTypes = {
   'recurringPass.create': {
     collection: recurringPassCollection,
     createsRecord: true,
-    sendAction: (client, { recordId: id, siteId, payload }, options) =>
-      passesApi.createRecurringPass(client, { ...payload.body, id, siteId }, options),
-    applyAction: (pass, { recordId: id, siteId, createdAt, payload: { body } }) =>
-      pass ?? { ...getChanges(body), id, siteId, createdAt, visitorId: body.visitor.id },
+    isCorrectedByEdit: true,
+    sendAction: sendNewPass,
+    applyAction: (pass, action) => pass ?? buildNewPass(action),
+    getFollowUp: (action, errorCode) =>
+      errorCode === 'duplicate_id'
+        ? buildUpdatePassAction(buildNewPass(action), buildPassCorrectionEdit(action.payload))
+        : null,
     describeAction: ({ payload: { body } }) => ({
       title: `Multi-day pass: ${body.visitor.fullName}`,
       details: describePassFields(body),
@@ -34,7 +42,7 @@ export const recurringPassActionTypes = {
     applyAction: (pass, { payload }) => pass && applyFields(pass, getChanges(payload.body)),
     describeAction: ({ payload: { pass, body } }) => ({
       title: `Edit pass: ${pass.visitor.fullName}`,
-      details: describePassFields(body),
+      details: joinParts(body.visitor?.fullName, describePassFields(body)),
     }),
     getCorrection: ({ lastError }) => ({
       label: lastError?.conflict ? 'Choose' : 'Correct',
@@ -44,6 +52,7 @@ export const recurringPassActionTypes = {
 
   'recurringPass.revoke': {
     collection: recurringPassCollection,
+    isObsoleteAfterDeletion: true,
     sendAction: (client, { recordId }, options) =>
       passesApi.revokeRecurringPass(client, recordId, options),
     applyAction: (pass, { createdAt }) =>
@@ -53,6 +62,7 @@ export const recurringPassActionTypes = {
 
   'recurringPass.delete': {
     collection: recurringPassCollection,
+    isObsoleteAfterDeletion: true,
     sendAction: (client, { recordId }, options) =>
       passesApi.deleteRecurringPass(client, recordId, options),
     applyAction: () => undefined,

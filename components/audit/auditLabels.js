@@ -88,6 +88,7 @@ const FIELD_LABELS = {
   accessControlStatus: 'Access system',
   accessControlUrlChanged: 'Access system URL changed',
   accuracyM: 'Location accuracy',
+  arrivalTime: 'Arrival time',
   at: 'Time',
   bookingCount: 'Bookings',
   checkInAt: 'Checked in',

@@ -15,6 +15,8 @@ import { useRecurringPasses } from '../recurringPasses/useRecurringPasses';
 
 // The camera often detects a pass again, so a scan this soon after its last use does not reverse it.
 export const RESCAN_TIMEOUT_MS = 20_000;
+// A holder whose stay is longer has usually left without a check-out.
+const MAX_WORKDAY_MS = 15 * 3_600_000;
 
 const NOT_CACHED_MESSAGE =
   'This pass is not saved on this device. Scan it again with a connection, or register a walk-in.';
@@ -63,12 +65,11 @@ export function usePassLookup() {
     return (sourceId && findOnSiteArrival(sourceId)) ?? visit;
   }
 
-  /** False for an earlier day's visit: its forgotten check-out is followed by today's check-in. */
+  /** False for a forgotten check-out, which is followed by the next day's check-in. */
   function hasJustEnded({ checkInAt, checkOutAt }) {
     const elapsedMs = Date.parse(clock.getTimestamp()) - Date.parse(checkOutAt);
-    return (
-      Math.abs(elapsedMs) < RESCAN_TIMEOUT_MS && siteTime.getDate(checkInAt) === siteTime.today
-    );
+    const stayMs = Date.parse(checkOutAt) - Date.parse(checkInAt);
+    return Math.abs(elapsedMs) < RESCAN_TIMEOUT_MS && stayMs <= MAX_WORKDAY_MS;
   }
 
   /** A holder who is on site can leave, whatever has happened to the pass. */

@@ -2,7 +2,7 @@ import { buildEdit, hasChanges, listChangedPaths, pickFields } from '@gatebook/d
 import { hasOrderedDates, PASS_DATE_ORDER_MESSAGE } from '@gatebook/domain/recurringPasses';
 
 import ValidityFields from './ValidityFields';
-import { editPassFormSchema, getPassFormValues } from './passForm';
+import { editGroupFormSchema, getPassFormValues } from './passForm';
 import { formatPassCount } from './passText';
 import { useStores } from '../../contexts/storesContext';
 import { useActionBatch } from '../../hooks/useActionBatch';
@@ -23,7 +23,7 @@ export default function EditPassGroupScreen({ navigation, route }) {
   const defaultValues = getPassFormValues(passes[0]);
 
   const form = useValidatedForm({
-    schema: editPassFormSchema,
+    schema: editGroupFormSchema,
     defaultValues,
     onSubmit: savePasses,
     onSuccess(actionResult, { groupName }) {
@@ -34,7 +34,7 @@ export default function EditPassGroupScreen({ navigation, route }) {
   });
 
   function savePasses(fields) {
-    const paths = listChangedPaths(editPassFormSchema.parse(defaultValues), fields);
+    const paths = listChangedPaths(editGroupFormSchema.parse(defaultValues), fields);
     const hasNewHost = paths.some((path) => HOST_PATHS.includes(path));
     const changes = pickFields(fields, hasNewHost ? [...paths, ...HOST_PATHS] : paths);
     const invalidPass = passes.find((pass) => !hasOrderedDates({ ...pass, ...changes }));

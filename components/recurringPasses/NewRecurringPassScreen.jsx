@@ -1,11 +1,12 @@
-import { useRef } from 'react';
-
 import ValidityFields from './ValidityFields';
+import { findNameListError } from './nameList';
 import { buildGroupTemplate, createNewPassFormSchema, getNewPassFormValues } from './passForm';
-import { useStores } from '../../contexts/storesContext';
+import { listMemberNames } from './passGroups';
+import { usePassGroups } from './useRecurringPasses';
+import { useServices, useStores } from '../../contexts/storesContext';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildCreatePassAction } from '../../offline/recurringPassActions';
-import ActionButton from '../common/ActionButton';
+import { UserFacingError } from '../../utils/errors';
 import FormScreen from '../common/FormScreen';
 import { useValidatedForm } from '../common/useValidatedForm';
 import VisitFields from '../visitForms/VisitFields';
@@ -14,8 +15,10 @@ import { useNewVisit } from '../visitForms/useNewVisit';
 
 /** `route.params.template` is a pass whose fields prefill the form. */
 export default function NewRecurringPassScreen({ navigation, route }) {
-  const { feedback } = useStores();
+  const { feedback, outbox } = useStores();
+  const { createId } = useServices();
   const { today } = useSiteTime();
+  const { items: groups } = usePassGroups();
   const {
     initialVisit: correctedPass,
     visitId: passId,
@@ -23,52 +26,49 @@ export default function NewRecurringPassScreen({ navigation, route }) {
   } = useNewVisit(buildCreatePassAction);
   const template = route.params?.template;
   const formValues = getNewPassFormValues(correctedPass ?? template, today);
-  const hasNextPersonRef = useRef(false);
 
   const form = useValidatedForm({
     schema: createNewPassFormSchema(today),
     defaultValues: template?.visitor.id
       ? addSelectedVisitor(formValues, template.visitor)
       : formValues,
-    onSubmit: savePass,
-    onSuccess: openNextScreen,
+    onSubmit: savePasses,
+    onSuccess(_result, { groupName }) {
+      if (groupName) navigation.popTo('PassGroup', { groupName });
+      else navigation.popTo('RecurringPassDetail', { passId });
+    },
   });
 
-  async function savePass(values) {
-    const hasNextPerson = hasNextPersonRef.current;
-    const actionResult = await createPass(values);
-    feedback.showSuccessMessage(`Pass saved for ${values.visitor.fullName}`, actionResult);
-    return { hasNextPerson };
+  function validateOtherNames(pass, otherNames) {
+    if (!pass.groupName) {
+      throw new UserFacingError('Enter a name for the group', { field: 'groupName' });
+    }
+    const memberNames = [pass.visitor.fullName, ...listMemberNames(groups, pass)];
+    const message = findNameListError(otherNames, memberNames);
+    if (message) throw new UserFacingError(message, { field: 'otherNames' });
   }
 
-  function openNextScreen({ hasNextPerson }, pass) {
-    if (hasNextPerson)
-      navigation.replace('NewRecurringPass', { template: buildGroupTemplate(pass) });
-    else if (pass.groupName) navigation.popTo('PassGroup', { groupName: pass.groupName });
-    else navigation.popTo('RecurringPassDetail', { passId });
+  function enqueueMemberPass(pass, fullName) {
+    const { selectedVisitor, visitor, ...fields } = buildGroupTemplate(pass);
+    const body = { ...fields, visitor: { ...visitor, id: createId(), fullName } };
+    return outbox.enqueueAction(buildCreatePassAction(createId(), body));
   }
 
-  async function submitAndAddPerson() {
-    hasNextPersonRef.current = true;
-    await form.submitForm();
-    hasNextPersonRef.current = false;
+  async function savePasses({ otherNames, ...pass }) {
+    const hasOtherNames = otherNames.length > 0;
+    if (hasOtherNames) validateOtherNames(pass, otherNames);
+    const actionResult = await createPass(pass);
+    for (const fullName of otherNames) await enqueueMemberPass(pass, fullName);
+    const message = hasOtherNames
+      ? `${otherNames.length + 1} passes saved`
+      : `Pass saved for ${pass.visitor.fullName}`;
+    feedback.showSuccessMessage(message, actionResult);
   }
 
   return (
-    <FormScreen
-      title="New multi-day pass"
-      form={form}
-      submitLabel="Save pass"
-      footerAction={
-        <ActionButton
-          label="Save, add next"
-          variant="secondary"
-          disabled={form.isSubmitting}
-          onPress={submitAndAddPerson}
-        />
-      }>
+    <FormScreen title="New multi-day pass" form={form} submitLabel="Save pass">
       <VisitFields />
-      <ValidityFields />
+      <ValidityFields hasOtherNames />
     </FormScreen>
   );
 }

@@ -55,6 +55,7 @@ export default function RecurringPassDetailScreen({ navigation, route }) {
             rows={{
               'On site since': visit && siteTime.formatTimestamp(visit.checkInAt),
               Valid: describeValidity(pass, siteTime),
+              'Arrival time': pass.arrivalTime,
               Group: groupName,
               Host: pass.hostName,
               Purpose: pass.purpose,

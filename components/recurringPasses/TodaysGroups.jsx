@@ -7,14 +7,13 @@ import RecordCard from '../common/RecordCard';
 /** @param props.groups The result of useTodaysGroups. */
 export default function TodaysGroups({ groups }) {
   const navigation = useNavigation();
-  return groups.map(({ id, name, hostName, onSiteCount, memberCount }) => (
+  return groups.map(({ id, name, hostName, arrivalTime, onSiteCount, memberCount }) => (
     <RecordCard
       key={id}
       title={name}
       subtitle={joinParts(`Host: ${hostName}`, `${onSiteCount} of ${memberCount} in`)}
       badges={[GROUP_BADGE]}
-      figure={String(memberCount)}
-      figureCaption={memberCount === 1 ? 'person' : 'people'}
+      figure={arrivalTime}
       onPress={() => navigation.navigate('GroupChecklist', { groupName: name })}
     />
   ));

@@ -3,8 +3,10 @@ import FormDateField from '../common/FormDateField';
 import FormTextField from '../common/FormTextField';
 import FormWeekdaysField from '../common/FormWeekdaysField';
 import SectionTitle from '../common/SectionTitle';
+import { NAME_INPUT, TIME_INPUT } from '../common/inputPresets';
 
-export default function ValidityFields() {
+/** @param {boolean} [props.hasOtherNames] Adds the list of people who get the same pass. */
+export default function ValidityFields({ hasOtherNames = false }) {
   return (
     <>
       <SectionTitle title="Pass" />
@@ -14,12 +16,28 @@ export default function ValidityFields() {
       </FieldRow>
       <FormWeekdaysField />
       <FormTextField
+        name="arrivalTime"
+        label="Arrival time"
+        placeholder="hh:mm"
+        nextField="gateNote"
+        {...TIME_INPUT}
+      />
+      <FormTextField name="gateNote" label="Note for the gate" nextField="groupName" />
+      <FormTextField
         name="groupName"
         label="Group"
         placeholder="For a crew that comes together"
-        nextField="gateNote"
+        nextField={hasOtherNames ? 'otherNames' : undefined}
       />
-      <FormTextField name="gateNote" label="Note for the gate" />
+      {hasOtherNames && (
+        <FormTextField
+          name="otherNames"
+          label="Others in the group"
+          placeholder="One name on each line. Everyone gets their own pass."
+          multiline
+          {...NAME_INPUT}
+        />
+      )}
     </>
   );
 }

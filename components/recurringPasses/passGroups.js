@@ -29,6 +29,19 @@ export function listPassGroups(passes) {
   return [...groupsById.values()].sort(compareAscending((group) => group.id));
 }
 
+export function filterGroupsByName(groups, groupName) {
+  return groups.filter(({ id }) => id === normalizeName(groupName));
+}
+
+/** The people of the group of `newPass` whose unrevoked pass overlaps its dates. */
+export function listMemberNames(groups, newPass) {
+  return filterGroupsByName(groups, newPass.groupName)
+    .flatMap((group) => group.passes)
+    .filter((pass) => !pass.revokedAt)
+    .filter((pass) => pass.firstDate <= newPass.lastDate && pass.lastDate >= newPass.firstDate)
+    .map((pass) => pass.visitor.fullName);
+}
+
 /**
  * The passes that a command on the whole group changes: the unexpired ones, or else those that
  * expired last. An extension therefore does not readmit someone whose pass ended earlier.
@@ -64,4 +77,27 @@ export function classifyMembers(group, onSiteVisits, today) {
     expected: offSitePasses.filter(isValid),
     invalid: offSitePasses.filter((pass) => !isValid(pass)),
   };
+}
+
+/**
+ * Summarizes, by `arrivalTime`, the groups with a pass that is valid `today` or on which someone is
+ * still on site.
+ */
+export function listTodaysGroups(groups, onSiteVisits, today) {
+  function isInUse(pass) {
+    const visit = onSiteVisits.get(pass.visitorId);
+    return visit?.recurringPassId === pass.id || !findPassProblem(pass, today);
+  }
+
+  function summarizeGroup(group) {
+    const { onSite, expected } = classifyMembers(group, onSiteVisits, today);
+    const { hostName, arrivalTime } = getLeadingPass(group, today);
+    const counts = { onSiteCount: onSite.length, memberCount: onSite.length + expected.length };
+    return { ...group, ...counts, hostName, arrivalTime };
+  }
+
+  return groups
+    .filter((group) => group.passes.some(isInUse))
+    .map(summarizeGroup)
+    .sort(compareAscending((group) => group.arrivalTime ?? ''));
 }

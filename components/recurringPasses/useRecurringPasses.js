@@ -1,7 +1,6 @@
-import { normalizeName } from '@gatebook/domain/names';
 import { useMemo } from 'react';
 
-import { classifyMembers, getLeadingPass, listPassGroups } from './passGroups';
+import { filterGroupsByName, listPassGroups, listTodaysGroups } from './passGroups';
 import { createRecurringPassListQuery } from '../../caching/recurringPassQueries';
 import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
@@ -25,7 +24,7 @@ export function usePassGroups() {
 /** A result for RecordLoader. */
 export function usePassGroup(groupName) {
   const result = usePassGroups();
-  return { ...result, items: result.items.filter(({ id }) => id === normalizeName(groupName)) };
+  return { ...result, items: filterGroupsByName(result.items, groupName) };
 }
 
 /** Returns a Map. */
@@ -34,19 +33,12 @@ export function useOnSiteVisitsByVisitorId() {
   return useMemo(() => new Map(visits.map((visit) => [visit.visitorId, visit])), [visits]);
 }
 
-/** The groups of which someone is on site, or has a pass that is valid today. */
 export function useTodaysGroups() {
   const { today } = useSiteTime();
   const { items: groups } = usePassGroups();
   const onSiteVisits = useOnSiteVisitsByVisitorId();
-
-  return useMemo(() => {
-    function summarizeGroup(group) {
-      const { onSite, expected } = classifyMembers(group, onSiteVisits, today);
-      const { hostName } = getLeadingPass(group, today);
-      const onSiteCount = onSite.length;
-      return { ...group, hostName, onSiteCount, memberCount: onSiteCount + expected.length };
-    }
-    return groups.map(summarizeGroup).filter(({ memberCount }) => memberCount > 0);
-  }, [groups, onSiteVisits, today]);
+  return useMemo(
+    () => listTodaysGroups(groups, onSiteVisits, today),
+    [groups, onSiteVisits, today]
+  );
 }

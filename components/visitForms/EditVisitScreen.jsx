@@ -1,6 +1,7 @@
 import VisitFields from './VisitFields';
 import { useScheduleConfirmation } from './useScheduleConfirmation';
 import { useVisitorChoice } from './useVisitorChoice';
+import { VISIT_FIELD_VIEWS } from './visitFieldViews';
 import { createBookingFormSchema, visitFormSchema, walkInFormSchema } from './visitFormSchemas';
 import { getBookingFields, getBookingFormValues } from './visitFormValues';
 import { visitCollection } from '../../caching/visitQueries';
@@ -8,24 +9,10 @@ import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildUpdateVisitAction } from '../../offline/visitActions';
-import { formatVehicle } from '../../utils/labels';
 import FormScreen from '../common/FormScreen';
 import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import WatchlistEditNotice from '../watchlist/WatchlistEditNotice';
-
-const FIELD_VIEWS = {
-  'visitor.fullName': { label: 'Name' },
-  'visitor.phone': { label: 'Phone' },
-  'visitor.email': { label: 'Email' },
-  'visitor.company': { label: 'Company' },
-  hostName: { label: 'Host', linkedPaths: ['hostId'] },
-  purpose: { label: 'Purpose' },
-  destination: { label: 'Destination' },
-  vehicle: { label: 'Vehicle', format: formatVehicle },
-  bookingCode: { label: 'Booking code' },
-  gateNote: { label: 'Note for the gate' },
-};
 
 export default function EditVisitScreen({ route }) {
   const siteTime = useSiteTime();
@@ -44,7 +31,7 @@ export default function EditVisitScreen({ route }) {
     correctedAction,
     schema: isBooking ? createBookingFormSchema(siteTime.timezone) : walkInSchema,
     fieldViews: {
-      ...FIELD_VIEWS,
+      ...VISIT_FIELD_VIEWS,
       scheduledAt: { label: 'Date and time', format: siteTime.formatTimestamp },
     },
     getFormValues: (record) => getBookingFormValues(record, siteTime),

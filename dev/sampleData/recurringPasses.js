@@ -27,7 +27,8 @@ export function buildPassEntry(pass, fields) {
 export async function seedRecurringPasses({ site, supervisor }) {
   const createPass = (fullName, fields) =>
     supervisor.post('/recurring-passes', buildRecurringPass(site, fullName, fields));
-  for (const fullName of CREW_NAMES) await createPass(fullName, { groupName: SAMPLE_GROUP_NAME });
+  const crewFields = { groupName: SAMPLE_GROUP_NAME, arrivalTime: '22:30' };
+  for (const fullName of CREW_NAMES) await createPass(fullName, crewFields);
   await createPass(null, {
     visitor: { fullName: 'Ingrid Solheim', phone: '+60 12-555 0177', company: 'Fernleaf Gardens' },
     hostName: 'Lena Fischer',

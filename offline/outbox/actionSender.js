@@ -21,7 +21,7 @@ export function createActionSender({ credentials, photoStore, clock }) {
     return credentials.hasToken(delegateId) || credentials.hasToken(userId);
   }
 
-  async function sendAction(action, requestOptions) {
+  async function sendWithToken(action, requestOptions) {
     const { type, userId, siteId, delegateId } = action;
     const headers = { ...requestOptions.headers, 'Sent-At': clock.getTimestamp() };
     const sendRequest = (client) =>
@@ -36,6 +36,16 @@ export function createActionSender({ credentials, photoStore, clock }) {
       return await sendRequest(authorClient);
     } catch (error) {
       if (error.status === 404) await requireSiteMember(authorClient, siteId);
+      throw error;
+    }
+  }
+
+  async function sendAction(action, requestOptions) {
+    try {
+      return await sendWithToken(action, requestOptions);
+    } catch (error) {
+      const { isObsoleteAfterDeletion } = getActionType(action.type);
+      if (isObsoleteAfterDeletion && error.code === 'not_found') return null;
       throw error;
     }
   }

@@ -16,6 +16,7 @@ CREATE TABLE recurring_passes (
   last_date date NOT NULL,
   -- ISO weekday numbers. Null means every day.
   weekdays smallint[] CHECK (weekdays <> '{}' AND weekdays <@ '{1,2,3,4,5,6,7}'),
+  arrival_time time,
   group_name text,
   revoked_at timestamptz(3),
   created_at timestamptz(3) NOT NULL DEFAULT now(),

@@ -1,8 +1,11 @@
 import { applyFields } from '@gatebook/domain/edits';
 import { randomUUID } from 'node:crypto';
 
+import { listSiteItems } from '../../dev/localServer/apiSession';
+import { buildRecurringPass } from '../../dev/sampleData/recurringPasses';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { buildLateCorrection } from '../../offline/correctedCreates';
+import { buildCreatePassAction } from '../../offline/recurringPassActions';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { listServerIncidents, stagePhotos, submitIncident } from '../support/incidentActionSteps';
@@ -117,6 +120,35 @@ test('a correction to another person does not rename a visitor who has other vis
   expect(device.getActions()).toMatchObject([{ lastError: { code: 'saved_for_other_visitor' } }]);
   expect(await fixture.guard.get(`/visitors/${visitor.id}`)).toMatchObject({
     fullName: 'Helen Okafor',
+  });
+});
+
+describe('the correction of a committed multi-day pass', () => {
+  function commitPass(visitor) {
+    const body = buildRecurringPass(fixture.site, null, { visitor });
+    return loseResponse(() => device.submitAction(buildCreatePassAction(randomUUID(), body)));
+  }
+
+  test('edits the pass and its holder', async () => {
+    await commitPass({ id: randomUUID(), fullName: 'Ana Cotsa' });
+    const visitor = { id: randomUUID(), fullName: 'Ana Costa' };
+    await correctFirstAction({ visitor, lastDate: '2099-03-10' });
+
+    await device.goOnline();
+
+    expect(await listSiteItems(fixture.guard, '/recurring-passes')).toMatchObject([
+      { visitor: { fullName: 'Ana Costa' }, lastDate: '2099-03-10' },
+    ]);
+  });
+
+  test('does not rename a holder who has other visits', async () => {
+    const { visitor } = await fixture.guard.post('/visits', buildWalkIn(fixture.site, 'Ana Costa'));
+    await commitPass(visitor);
+    await correctFirstAction({ visitor: { id: randomUUID(), fullName: 'Chen Wei' } });
+
+    await device.goOnline();
+
+    expect(device.getActions()).toMatchObject([{ lastError: { code: 'saved_for_other_visitor' } }]);
   });
 });
 

@@ -108,6 +108,17 @@ describe('check-out', () => {
     expect(html).toContain('Kofi &lt;Mensah&gt;');
     expect(html).toContain('<span>Paid</span><bdi>MYR 60.00</bdi>');
   });
+
+  test('shares the receipt as a PDF', async () => {
+    const { printing } = await openCheckOutDialog();
+    await pressButton('Card');
+
+    await pressButton('Share receipt');
+
+    expect(printing.sharePdf.mock.calls).toMatchObject([
+      [{ fileName: 'parking-receipt.pdf', html: expect.stringContaining('<bdi>Card</bdi>') }],
+    ]);
+  });
 });
 
 test("Clock out totals this shift's payments, including an unsent one", async () => {

@@ -51,6 +51,78 @@ test('Home has one row for a group, whatever the case of its name', async () => 
   expect(await screen.findByText('Host: Omar Haddad · 1 of 2 in')).toBeOnTheScreen();
 });
 
+test('Home orders groups by arrival time', async () => {
+  await createMember('Ana Costa', { arrivalTime: '22:30' });
+  await createMember('Chen Wei', { groupName: 'Roofers', arrivalTime: '07:00' });
+
+  await renderSignedIn(server, guard);
+
+  const rows = await screen.findAllByLabelText(/, Group, /);
+  expect(rows[0]).toHaveTextContent(/^Roofers.*07:00$/);
+  expect(rows[1]).toHaveTextContent(/^Painters.*22:30$/);
+});
+
+test("Home omits an expired group whose member is on site on another group's pass", async () => {
+  const { visitorId } = await createMember('Ana Costa', { lastDate: getSiteDate(site, -1) });
+  await createOnSiteMember(null, { groupName: 'Roofers', visitor: undefined, visitorId });
+
+  await renderSignedIn(server, guard);
+
+  await screen.findByText('Roofers');
+  expect(screen.queryByText('Painters')).toBeNull();
+});
+
+describe('a new pass with other names', () => {
+  async function saveGroup(otherNames) {
+    await renderSignedIn(server, supervisor);
+    await openMenuEntry('Multi-day passes');
+    await pressButton('New pass');
+    await pressButton('Add a vehicle');
+    await fillFields({
+      Name: 'Ana Costa',
+      Company: 'Apex Lifts',
+      Host: 'Omar Haddad',
+      Purpose: 'Painting',
+      Destination: 'Roof',
+      Plate: 'WXY 4821',
+      'Arrival time': '10.30 pm',
+      Group: 'Painters',
+      'Others in the group': otherNames,
+    });
+    await pressLabel('Sunday');
+    await pressButton('Save pass');
+  }
+
+  test('creates the same pass for each, without the vehicle', async () => {
+    await saveGroup('Chen Wei\nDmytro Koval');
+
+    await screen.findByText('Print 3 passes');
+    await expectValuesByName('/recurring-passes', 'vehicle', {
+      'Ana Costa': expect.objectContaining({ plate: 'WXY 4821' }),
+      'Chen Wei': null,
+      'Dmytro Koval': null,
+    });
+    expect(await listSiteItems(guard, '/recurring-passes')).toMatchObject(
+      Array(3).fill({
+        visitor: { company: 'Apex Lifts' },
+        groupName: 'Painters',
+        destination: 'Roof',
+        weekdays: [1, 2, 3, 4, 5, 6],
+        arrivalTime: '22:30',
+      })
+    );
+  });
+
+  test('saves nothing when one of them is already a member', async () => {
+    await createMember('Dmytro Koval');
+
+    await saveGroup('Chen Wei\nDmytro Koval');
+
+    await screen.findByText('Dmytro Koval is already in this group');
+    expect(await listSiteItems(guard, '/recurring-passes')).toHaveLength(1);
+  });
+});
+
 describe('the checklist', () => {
   async function openChecklist() {
     await renderSignedIn(server, guard);
@@ -90,6 +162,19 @@ describe('the checklist', () => {
     await waitFor(async () =>
       expect(await listSiteItems(supervisor, '/watchlist-matches')).toHaveLength(2)
     );
+  });
+
+  test('checks out a holder whose pass expired during the stay', async () => {
+    const dates = { firstDate: getSiteDate(site, -3), lastDate: getSiteDate(site, -1) };
+    const pass = await createMember('Ana Costa', dates);
+    await guard.post('/visits', buildPassEntry(pass, { checkInAt: addMinutesToNow(-25 * 60) }));
+    await openChecklist();
+
+    await pressButton('Tick all 1');
+    await pressButton('Check out 1 person');
+    await pressDialogButton('Check out 1 person?', 'Check out');
+
+    await expectValuesByName('/visits', 'status', { 'Ana Costa': 'completed' });
   });
 
   test("shows a member's fee before their check-out", async () => {

@@ -10,6 +10,7 @@ const SELECT_PASSES = `
       json_build_object('plate', vehicle_plate, 'type', vehicle_type, 'colour', vehicle_colour)
     END AS vehicle,
     first_date AS "firstDate", last_date AS "lastDate", weekdays, group_name AS "groupName",
+    to_char(arrival_time, 'HH24:MI') AS "arrivalTime",
     revoked_at AS "revokedAt", passes.created_at AS "createdAt",
     full_name AS "fullName", phone, email, company, visitors.created_at AS "visitorCreatedAt",
     erased_at AS "erasedAt"
@@ -61,14 +62,15 @@ export async function insertPasses(db, passes) {
   await db.query(
     `INSERT INTO recurring_passes
        (id, site_id, visitor_id, host_name, purpose, destination, vehicle_plate, vehicle_type,
-        vehicle_colour, first_date, last_date, weekdays, group_name, host_id, gate_note)
+        vehicle_colour, first_date, last_date, weekdays, group_name, host_id, gate_note,
+        arrival_time)
      SELECT id, "siteId", "visitorId", "hostName", purpose, destination, vehicle->>'plate',
        vehicle->>'type', vehicle->>'colour', "firstDate", "lastDate", weekdays, "groupName",
-       "hostId", "gateNote"
+       "hostId", "gateNote", "arrivalTime"
      FROM json_to_recordset($1) AS pass(
        id uuid, "siteId" uuid, "visitorId" uuid, "hostName" text, purpose text, destination text,
        vehicle json, "firstDate" date, "lastDate" date, weekdays smallint[], "groupName" text,
-       "hostId" uuid, "gateNote" text)`,
+       "hostId" uuid, "gateNote" text, "arrivalTime" time)`,
     [JSON.stringify(passes)]
   );
 }
@@ -78,7 +80,7 @@ export async function updatePassRow(db, pass) {
     `UPDATE recurring_passes
      SET host_name = $2, purpose = $3, destination = $4, vehicle_plate = $5, vehicle_type = $6,
        vehicle_colour = $7, first_date = $8, last_date = $9, weekdays = $10, group_name = $11,
-       revoked_at = $12, host_id = $13, gate_note = $14
+       revoked_at = $12, host_id = $13, gate_note = $14, arrival_time = $15
      WHERE id = $1`,
     [
       pass.id,
@@ -95,6 +97,7 @@ export async function updatePassRow(db, pass) {
       pass.revokedAt,
       pass.hostId,
       pass.gateNote,
+      pass.arrivalTime,
     ]
   );
 }

@@ -45,7 +45,7 @@ export const recurringPassRoutes = [
   },
   {
     operationId: 'updateRecurringPass',
-    summary: 'Edit or extend a multi-day pass. Its QR code and earlier visits stay the same',
+    summary: 'Edit or extend a multi-day pass, or correct its holder. Its QR code stays the same',
     method: 'patch',
     path: '/recurring-passes/:id',
     role: 'guard',

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { createPageSchema, createPageShape } from '../http/pagination.js';
 import { createPatchSchema, dateSchema, idSchema } from '../http/schemas.js';
-import { createVisitSchema, visitorChoiceCheck, visitSchema } from '../visits/schemas.js';
+import { createVisitSchema, updateVisitSchema, visitorChoiceCheck, visitSchema } from '../visits/schemas.js';
 
 const { id, siteId, visitor, visitorId, hostId, expectedValues } = createVisitSchema.shape;
 const passShape = { ...createRecurringPassShape(z), hostId };
@@ -29,6 +29,10 @@ export const passSchema = visitSchema
       .array(z.int())
       .nullable()
       .meta({ description: '1 (Monday) to 7 (Sunday). Null means every day.' }),
+    arrivalTime: z
+      .string()
+      .nullable()
+      .meta({ description: "HH:mm in the site's timezone. It does not limit entry." }),
     groupName: z.string().nullable(),
     revokedAt: z.iso.datetime().nullable(),
   })
@@ -47,4 +51,4 @@ export const createPassSchema = z
   .check(visitorChoiceCheck)
   .meta({ id: 'NewRecurringPass' });
 
-export const updatePassSchema = createPatchSchema(passShape).meta({ id: 'RecurringPassChanges' });
+export const updatePassSchema = createPatchSchema({ ...passShape, visitor: updateVisitSchema.shape.visitor }).meta({ id: 'RecurringPassChanges' });

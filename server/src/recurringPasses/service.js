@@ -6,7 +6,9 @@ import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { buildPage } from '../http/pagination.js';
 import { selectPassIds } from '../visitors/queries.js';
+import { applyVisitorChanges } from '../visitors/service.js';
 import { saveVisitor } from '../visits/service.js';
+import { screenEditedVisit } from '../watchlist/rescreening.js';
 import * as queries from './queries.js';
 
 const recordType = 'recurring_pass';
@@ -51,7 +53,11 @@ export async function createRecurringPass(db, user, id, body) {
 
 export async function updateRecurringPass(db, user, id, edit) {
   const pass = await lockSitePass(db, user, id);
-  const changes = await checkEdit(db, pass, edit);
+  const { visitor: visitorChanges, ...changes } = await checkEdit(db, pass, edit);
+  if (visitorChanges) {
+    await applyVisitorChanges(db, user, pass.visitor, visitorChanges);
+    await screenEditedVisit(db, user, { visitor: pass.visitor });
+  }
   if (changes.hostName && changes.hostName !== pass.hostName) changes.hostId ??= null;
   await savePassChanges(db, user, { action: 'update', pass, changes });
 }

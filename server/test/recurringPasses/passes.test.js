@@ -12,6 +12,7 @@ import {
 import { test } from '../support/siteTest.js';
 import { addMinutesToNow } from '../support/time.js';
 import { createVisitor, eraseVisitor } from '../support/visitFixtures.js';
+import { createWatchlistEntry } from '../support/watchlistFixtures.js';
 
 const VAN = { plate: 'KM 4821', type: 'van', colour: null };
 
@@ -63,6 +64,28 @@ test('an edit leaves earlier visits unchanged', async ({ guard }) => {
   await getSuccessBody(guard.patch(`/recurring-passes/${pass.id}`, { destination: 'Roof' }));
 
   expect(await getSuccessBody(guard.get(`/visits/${visit.id}`))).toEqual(visit);
+});
+
+test('an edit of another field keeps arrivalTime', async ({ guard }) => {
+  const pass = await createPass(guard, { arrivalTime: '22:30' });
+
+  const response = await guard.patch(`/recurring-passes/${pass.id}`, { destination: 'Roof' });
+
+  expect(response.body.arrivalTime).toBe('22:30');
+});
+
+test("an edit of the holder's name screens their visit on site", async ({ guard, supervisor }) => {
+  await createWatchlistEntry(supervisor, { fullName: 'Kofi Boateng' });
+  const pass = await createPass(guard);
+  const visit = await createPassEntry(guard, pass);
+
+  const edit = { visitor: { fullName: 'Kofi Boateng' } };
+  await getSuccessBody(guard.patch(`/recurring-passes/${pass.id}`, edit));
+
+  expect(await getSuccessBody(guard.get(`/visits/${visit.id}`))).toMatchObject({
+    visitor: { fullName: 'Kofi Boateng' },
+    watchlistMatch: { isFlagged: true },
+  });
 });
 
 test('a second revocation keeps the first revokedAt', async ({ guard }) => {
