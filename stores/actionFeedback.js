@@ -7,7 +7,7 @@ export function showActionResult({ session, feedback }, action, result) {
   const { describeAction, getResponseWarning } = getActionType(action.type);
 
   const responseWarning = result.record && getResponseWarning?.(result.record);
-  if (responseWarning) feedback.showWarning(responseWarning);
+  if (responseWarning) feedback.appendWarning(responseWarning);
 
   // When `isAwaited` is true, the caller shows the error itself.
   if (result.status === 'rejected' && !result.isAwaited) {

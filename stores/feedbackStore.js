@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+const MAX_SHOWN_WARNING_COUNT = 3;
+
 /** The app-wide snackbar and confirmation dialog. */
 export function createFeedbackStore() {
   const store = createStore(() => ({ message: null, confirmation: null }));
@@ -16,6 +18,15 @@ export function createFeedbackStore() {
 
   function showWarning(text) {
     store.setState({ message: { text, isWarning: true } });
+  }
+
+  /** Shows `text` below the appended warnings that are still open, such as those of one group. */
+  function appendWarning(text) {
+    const warnings = [...new Set([...(store.getState().message?.warnings ?? []), text])];
+    const lines = warnings.slice(-MAX_SHOWN_WARNING_COUNT);
+    const hiddenCount = warnings.length - lines.length;
+    if (hiddenCount > 0) lines.push(`And ${hiddenCount} more`);
+    store.setState({ message: { text: lines.join('\n'), isWarning: true, warnings } });
   }
 
   function dismissMessage() {
@@ -61,6 +72,7 @@ export function createFeedbackStore() {
     showMessage,
     showSuccessMessage,
     showWarning,
+    appendWarning,
     dismissMessage,
     answerConfirmation,
     requestConfirmation,

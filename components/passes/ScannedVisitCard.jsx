@@ -11,7 +11,7 @@ export default function ScannedVisitCard({ scannedVisit }) {
   const visit = useLiveRecord(visitCollection, scannedVisit);
   const { formatTimestamp } = useSiteTime();
   const { printBadge } = usePassDocuments(visit);
-  if (visit.status !== 'on_site') return <ReceiptButtons visit={visit} />;
+  if (visit.status !== 'on_site') return <ReceiptButtons visit={visit} showsVisitor />;
 
   return (
     <Panel>

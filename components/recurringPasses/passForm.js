@@ -44,10 +44,13 @@ export const editGroupFormSchema = passFormSchema
   .check(dateOrderCheck);
 
 export function createNewPassFormSchema(today) {
-  return passFormSchema.extend({ otherNames: z.string().transform(parseNameList) }).check(dateOrderCheck).refine(({ lastDate }) => lastDate >= today, {
-    path: ['lastDate'],
-    error: 'This day has passed',
-  });
+  return passFormSchema
+    .extend({ otherNames: z.string().transform(parseNameList) })
+    .check(dateOrderCheck)
+    .refine(({ lastDate }) => lastDate >= today, {
+      path: ['lastDate'],
+      error: 'This day has passed',
+    });
 }
 
 export function getPassFormValues(pass) {

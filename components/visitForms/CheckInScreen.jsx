@@ -14,6 +14,7 @@ import FormTextField from '../common/FormTextField';
 import IconButton from '../common/IconButton';
 import RecordHeading from '../common/RecordHeading';
 import { useEditForm } from '../common/useEditForm';
+import VisitHostCard from '../hosts/VisitHostCard';
 import { describeValidity } from '../recurringPasses/passText';
 import GateNote from '../visits/GateNote';
 import { getVisitBadge } from '../visits/visitBadge';
@@ -106,6 +107,7 @@ export default function CheckInScreen({ navigation, route }) {
       />
       <FormTextField name="destination" label="Destination" isRequired />
       <VehicleFields />
+      {!passId && <VisitHostCard visit={visit} />}
     </FormScreen>
   );
 }

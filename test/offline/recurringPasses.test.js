@@ -71,6 +71,20 @@ test('the guard is warned when an offline entry was on a revoked pass', async ()
   );
 });
 
+test('the warning names each holder whose offline entry was invalid', async () => {
+  const body = buildRecurringPass(fixture.site, 'Chen Wei');
+  const otherPass = await fixture.supervisor.post('/recurring-passes', body);
+  device.goOffline();
+  await revokePass();
+  await fixture.supervisor.delete(`/recurring-passes/${otherPass.id}`);
+  await submitEntry(pass);
+  await submitEntry(otherPass);
+
+  await device.goOnline();
+
+  expect(device.stores.feedback.getState().message.text).toMatch(/Ana Costa.*\n.*Chen Wei/);
+});
+
 test("an offline entry is merged with another gate's", async () => {
   device.goOffline();
   const { id } = await postEntryAtOtherGate();

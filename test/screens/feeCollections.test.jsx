@@ -1,3 +1,4 @@
+import { buildPassValue } from '@gatebook/domain/passes';
 import { screen } from '@testing-library/react-native';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
@@ -15,7 +16,7 @@ import {
   pressLabel,
   renderSignedIn,
 } from '../support/renderApp';
-import { createScannerServices } from '../support/scannerServices';
+import { createScannerServices, scanQrCode } from '../support/scannerServices';
 import { renderAtSite } from '../support/timeClockSteps';
 import { searchVisits } from '../support/visitSteps';
 import { waitUntil } from '../support/waitUntil';
@@ -119,6 +120,17 @@ describe('check-out', () => {
       [{ fileName: 'parking-receipt.pdf', html: expect.stringContaining('<bdi>Card</bdi>') }],
     ]);
   });
+});
+
+test('the scanner offers the receipt of the visitor who has just paid', async () => {
+  await renderSignedIn(fixture.server, guard, createScannerServices());
+  await pressButton('Check in');
+  await pressButton('Scan');
+  await scanQrCode(buildPassValue(visit));
+
+  await pressButton('Cash');
+
+  expect(await screen.findByText('Parking receipt: Kofi <Mensah>')).toBeOnTheScreen();
 });
 
 test("Clock out totals this shift's payments, including an unsent one", async () => {

@@ -171,6 +171,18 @@ test("a booking's gate note is saved by Edit visit and shown by Check in", async
   expect(screen.getByText('Note for the gate: Issue a hard hat')).toBeOnTheScreen();
 });
 
+test("a booking's Check in calls the host", async () => {
+  const { dialer } = await openVisit(
+    buildBooking(site, 'Kofi Mensah', { hostName: 'Omar Haddad' })
+  );
+  await pressButton('Check in');
+  await screen.findByLabelText('Booking details');
+
+  await pressLabel('Call Omar Haddad');
+
+  expect(dialer.dialNumber).toHaveBeenCalledTimes(1);
+});
+
 describe('the Hosts setting', () => {
   beforeEach(async () => {
     await renderSignedIn(server, supervisor);

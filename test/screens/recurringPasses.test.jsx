@@ -9,7 +9,6 @@ import { addMinutesToNow } from '../../dev/sampleData/time';
 import {
   createTestSite,
   fillFields,
-  openMenuEntry,
   pressButton,
   pressDialogButton,
   pressLabel,

@@ -3,7 +3,12 @@ import { z } from 'zod';
 
 import { createPageSchema, createPageShape } from '../http/pagination.js';
 import { createPatchSchema, dateSchema, idSchema } from '../http/schemas.js';
-import { createVisitSchema, updateVisitSchema, visitorChoiceCheck, visitSchema } from '../visits/schemas.js';
+import {
+  createVisitSchema,
+  updateVisitSchema,
+  visitorChoiceCheck,
+  visitSchema,
+} from '../visits/schemas.js';
 
 const { id, siteId, visitor, visitorId, hostId, expectedValues } = createVisitSchema.shape;
 const passShape = { ...createRecurringPassShape(z), hostId };
@@ -51,4 +56,7 @@ export const createPassSchema = z
   .check(visitorChoiceCheck)
   .meta({ id: 'NewRecurringPass' });
 
-export const updatePassSchema = createPatchSchema({ ...passShape, visitor: updateVisitSchema.shape.visitor }).meta({ id: 'RecurringPassChanges' });
+export const updatePassSchema = createPatchSchema({
+  ...passShape,
+  visitor: updateVisitSchema.shape.visitor,
+}).meta({ id: 'RecurringPassChanges' });
