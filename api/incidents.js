@@ -31,6 +31,15 @@ export async function updateIncident(client, id, changes, requestOptions) {
   return data;
 }
 
+/**
+ * @param {import('./schema').NewIncidentComment} comment
+ * @returns {Promise<import('./schema').Incident | ''>} Empty when the incident has been deleted.
+ */
+export async function addComment(client, id, comment, requestOptions) {
+  const { data } = await client.post(`/incidents/${id}/comments`, comment, requestOptions);
+  return data;
+}
+
 export async function deleteIncident(client, id, requestOptions) {
   await client.delete(`/incidents/${id}`, requestOptions);
 }

@@ -35,6 +35,10 @@ export function formatIncidentReference({ referenceNumber }) {
   return referenceNumber ? `Incident ${formatReferenceNumber(referenceNumber)}` : 'Incident';
 }
 
+export function hasEarlierOccurrence({ occurredAt, createdAt }) {
+  return Boolean(occurredAt) && getEpochMs(occurredAt) !== getEpochMs(createdAt);
+}
+
 export function isOccurrenceAfterReport(occurredAt, createdAt) {
   return getEpochMs(occurredAt) - getEpochMs(createdAt) > MAX_CLOCK_DIFFERENCE_MS;
 }

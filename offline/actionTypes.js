@@ -6,6 +6,7 @@ import { incidentActionTypes } from './incidentActions';
 import { patrolActionTypes } from './patrolActions';
 import { recurringPassActionTypes } from './recurringPassActions';
 import { rollCallActionTypes } from './rollCallActions';
+import { siteLogActionTypes } from './siteLogActions';
 import { timeEntryActionTypes } from './timeEntryActions';
 import { visitActionTypes } from './visitActions';
 import { watchlistActionTypes } from './watchlistActions';
@@ -46,6 +47,7 @@ const ACTION_TYPES = {
   ...feeCollectionActionTypes,
   ...patrolActionTypes,
   ...incidentActionTypes,
+  ...siteLogActionTypes,
   ...timeEntryActionTypes,
   ...dailyReportActionTypes,
   ...watchlistActionTypes,

@@ -1,10 +1,12 @@
 import { getChanges, hasChanges } from '@gatebook/domain/edits';
 import {
+  applyIncidentChanges,
   buildIncidentClosure,
   INCIDENT_CATEGORY_LABELS,
   INCIDENT_SEVERITY_LABELS,
 } from '@gatebook/domain/incidents';
 import { parsePhotoId } from '@gatebook/domain/media';
+import { clampEndTime } from '@gatebook/domain/time';
 
 import { buildCorrectionEdit } from './correctedCreates';
 import { createUploadType } from './uploadType';
@@ -32,6 +34,7 @@ export function mergeIncidentChanges(incident, { body, removedPhotoPaths }) {
 
 function buildNewIncident({ recordId, siteId, createdAt, userId, userName, payload }) {
   return {
+    occurredAt: createdAt,
     ...payload.body,
     id: recordId,
     siteId,
@@ -41,6 +44,19 @@ function buildNewIncident({ recordId, siteId, createdAt, userId, userName, paylo
     photoPaths: [],
     createdAt,
   };
+}
+
+function addComment(incident, { userId, userName, createdAt, payload: { body } }) {
+  const { comments = [] } = incident;
+  if (comments.some(({ id }) => id === body.id)) return incident;
+  const comment = {
+    ...body,
+    authorId: userId,
+    authorName: userName,
+    createdAt: clampEndTime(incident.createdAt, createdAt),
+    isPending: true,
+  };
+  return applyIncidentChanges(incident, { comments: [...comments, comment] }, userId);
 }
 
 /** The fields are sent first, so that a conflict deletes no photo. */
@@ -105,24 +121,42 @@ export const incidentActionTypes = {
     }),
   }),
 
+  'incident.addComment': {
+    collection: incidentCollection,
+    sendAction: (client, { recordId, createdAt, payload }, options) =>
+      incidentsApi.addComment(client, recordId, { ...payload.body, createdAt }, options),
+    applyAction: (incident, action) => incident && addComment(incident, action),
+    describeAction: ({ payload: { incident, body } }) => ({
+      title: `Comment on incident: ${formatIncidentName(incident)}`,
+      details: body.text,
+    }),
+  },
+
   'incident.close': {
     collection: incidentCollection,
-    sendAction: (client, { recordId, createdAt: closedAt }, options) =>
-      incidentsApi.updateIncident(client, recordId, { status: 'closed', closedAt }, options),
-    applyAction(incident, { userId, userName, createdAt }) {
+    sendAction(client, { recordId, createdAt: closedAt, payload: { closingNote } }, options) {
+      const changes = { status: 'closed', closedAt, closingNote };
+      return incidentsApi.updateIncident(client, recordId, changes, options);
+    },
+    applyAction(incident, { userId, userName, createdAt, payload: { closingNote } }) {
       if (incident?.status !== 'open') return incident;
       const closure = buildIncidentClosure(incident, userId, createdAt);
-      return { ...incident, ...closure, closedByName: userName };
+      return { ...incident, ...closure, closedByName: userName, closingNote };
+    },
+    getFollowUp({ id, payload: { incident, closingNote } }, errorCode) {
+      if (!closingNote || !UNCORRECTABLE_ERROR_CODES.includes(errorCode)) return null;
+      return { type: 'incident.addComment', payload: { incident, body: { id, text: closingNote } } };
     },
     describeAction: ({ payload }) => ({
       title: `Close incident: ${formatIncidentName(payload.incident)}`,
+      details: payload.closingNote,
     }),
   },
 
   'incident.delete': {
     collection: incidentCollection,
-    sendAction: (client, { recordId, payload: { expectedStatus } }, options) =>
-      incidentsApi.deleteIncident(client, recordId, { ...options, params: { expectedStatus } }),
+    sendAction: (client, { recordId, payload: { expectedStatus, reason } }, options) =>
+      incidentsApi.deleteIncident(client, recordId, { ...options, params: { expectedStatus, reason } }),
     applyAction: (incident, { payload: { expectedStatus = incident?.status } }) =>
       incident?.status === expectedStatus ? undefined : incident,
     describeAction: ({ payload }) => ({
@@ -147,11 +181,16 @@ export function buildUpdateIncidentAction(
   };
 }
 
-export function buildCloseIncidentAction(incident) {
-  return { type: 'incident.close', recordId: incident.id, payload: { incident } };
+/** @param {{id: string, text: string}} body */
+export function buildAddCommentAction(incident, body) {
+  return { type: 'incident.addComment', recordId: incident.id, payload: { incident, body } };
 }
 
-export function buildDeleteIncidentAction(incident) {
-  const payload = { incident, expectedStatus: incident.status };
+export function buildCloseIncidentAction(incident, closingNote) {
+  return { type: 'incident.close', recordId: incident.id, payload: { incident, closingNote } };
+}
+
+export function buildDeleteIncidentAction(incident, reason) {
+  const payload = { incident, expectedStatus: incident.status, reason };
   return { type: 'incident.delete', recordId: incident.id, payload };
 }

@@ -9,7 +9,7 @@ import FormTextField from './FormTextField';
 import Notice from './Notice';
 import { useValidatedForm } from './useValidatedForm';
 
-const reasonSchema = z.object({ reason: createTextFields(z).reason });
+const REASON_FIELD = { schema: createTextFields(z).reason, label: 'Reason', isRequired: true, autoFocus: true };
 
 /**
  * A dialog with a required `reason` field, visible while mounted. It renders an error that
@@ -19,6 +19,7 @@ const reasonSchema = z.object({ reason: createTextFields(z).reason });
  * @param {string} [props.message]
  * @param {string} props.confirmLabel
  * @param {boolean} [props.isDestructive]
+ * @param {object} [props.field] Replaces the reason: a `schema` and the props of FormTextField.
  * @param {(reason: string) => Promise<unknown>} props.onSubmit
  * @param {() => void} props.onClose Called on Cancel, and after `onSubmit` succeeds.
  */
@@ -27,11 +28,12 @@ export default function ReasonDialog({
   message,
   confirmLabel,
   isDestructive,
+  field: { schema, ...fieldProps } = REASON_FIELD,
   onSubmit,
   onClose,
 }) {
   const form = useValidatedForm({
-    schema: reasonSchema,
+    schema: z.object({ reason: schema }),
     defaultValues: { reason: '' },
     onSubmit: ({ reason }) => onSubmit(reason),
     onSuccess: () => onClose(),
@@ -40,7 +42,7 @@ export default function ReasonDialog({
   return (
     <DialogFrame title={title} message={message} hasInput onClose={onClose}>
       <FormProvider {...form.methods}>
-        <FormTextField name="reason" label="Reason" isRequired autoFocus />
+        <FormTextField name="reason" {...fieldProps} />
       </FormProvider>
       {form.errorMessage && <Notice tone="red" text={form.errorMessage} />}
       <ButtonRow>

@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import ColleagueClockRow from './ColleagueClockRow';
+import { useSession } from '../../hooks/useSession';
 import { colors, spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Panel from '../common/Panel';
 import TouchTarget from '../common/TouchTarget';
 import CurrentPatrolRow from '../scheduledPatrols/CurrentPatrolRow';
 import { usePatrolSchedules } from '../scheduledPatrols/useScheduledPatrols';
+import SiteLogRow from '../siteLog/SiteLogRow';
+import { useSiteLogCounts } from '../siteLog/useSiteLog';
 import ShiftStatus from '../timeClock/ShiftStatus';
 import { useColleagues } from '../timeClock/useColleagues';
 import { useOnSiteVisits } from '../visits/useVisits';
@@ -17,6 +20,7 @@ export default function DeskSummary() {
   const { itemCount } = useOnSiteVisits();
   const hasSchedules = usePatrolSchedules().items.length > 0;
   const hasColleagues = useColleagues().length > 0;
+  const siteLogCounts = useSiteLogCounts(useSession().user.id);
 
   return (
     <Panel>
@@ -33,6 +37,7 @@ export default function DeskSummary() {
         <ShiftStatus />
       </View>
       {hasSchedules && <CurrentPatrolRow />}
+      {siteLogCounts.totalCount > 0 && <SiteLogRow counts={siteLogCounts} />}
       {hasColleagues && <ColleagueClockRow />}
     </Panel>
   );

@@ -1,21 +1,39 @@
+import { createTextFields } from '@gatebook/domain/textFields';
+import { useState } from 'react';
+import { z } from 'zod';
+
 import { useStores } from '../../contexts/storesContext';
-import { useCommand } from '../../hooks/useCommand';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { buildCloseIncidentAction } from '../../offline/incidentActions';
 import ActionButton from '../common/ActionButton';
+import ReasonDialog from '../common/ReasonDialog';
+
+const NOTE_FIELD = { schema: createTextFields(z).optionalText, label: 'Closing note', multiline: true };
 
 export default function CloseIncidentButton({ incident }) {
   const { outbox, feedback } = useStores();
+  const isOnline = useIsOnline();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
-  const [closeIncident] = useCommand(async () => {
-    const isConfirmed = await feedback.requestConfirmation({
-      title: 'Close this incident?',
-      message: 'It can no longer be edited or reopened.',
-      confirmLabel: 'Close incident',
-    });
-    if (!isConfirmed) return;
-    const actionResult = await outbox.submitAction(buildCloseIncidentAction(incident));
-    feedback.showSuccessMessage('Incident closed', actionResult);
-  });
+  // The dialog unmounts once the action is stored, so only the queue can keep a rejected note.
+  async function closeIncident(closingNote) {
+    await outbox.enqueueAction(buildCloseIncidentAction(incident, closingNote));
+    feedback.showSuccessMessage('Incident closed', isOnline ? {} : { status: 'queued' });
+  }
 
-  return <ActionButton label="Close incident" onPress={closeIncident} />;
+  return (
+    <>
+      <ActionButton label="Close incident" onPress={() => setIsDialogOpen(true)} />
+      {isDialogOpen && (
+        <ReasonDialog
+          title="Close this incident?"
+          message="It can no longer be edited or reopened."
+          confirmLabel="Close incident"
+          field={NOTE_FIELD}
+          onSubmit={closeIncident}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
 }

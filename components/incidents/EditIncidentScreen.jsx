@@ -1,10 +1,11 @@
 import { INCIDENT_CATEGORY_LABELS, INCIDENT_SEVERITY_LABELS } from '@gatebook/domain/incidents';
 
 import IncidentForm from './IncidentForm';
-import { getIncidentFormValues, incidentFormSchema } from './incidentFormValues';
+import { createIncidentFormSchema, getIncidentFormValues } from './incidentFormValues';
 import { incidentCollection } from '../../caching/incidentQueries';
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildUpdateIncidentAction, mergeIncidentChanges } from '../../offline/incidentActions';
 import { useDraftForm } from '../common/useDraftForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
@@ -30,25 +31,28 @@ function diffPhotoPaths(photoPaths, seenPaths, queuedPaths) {
   };
 }
 
-function getInitialValues({ payload, photoPaths: queuedPaths }) {
+function buildEditedIncident({ payload, photoPaths: queuedPaths }) {
   const photoPaths = [...new Set([...payload.incident.photoPaths, ...queuedPaths])];
-  return getIncidentFormValues(mergeIncidentChanges({ ...payload.incident, photoPaths }, payload));
+  return mergeIncidentChanges({ ...payload.incident, photoPaths }, payload);
 }
 
 export default function EditIncidentScreen({ route }) {
   const { correctedAction } = useActionSubmitter();
   const initialEdit = correctedAction ?? buildUpdateIncidentAction(route.params.incident, {});
   const initialIncident = initialEdit.payload.incident;
+  const { createdAt } = initialIncident;
+  const { timezone, formatTimestamp } = useSiteTime();
+  const getFormValues = (incident) => getIncidentFormValues(incident, timezone);
 
   const form = useDraftForm({
     formKey: `incident/${initialIncident.id}`,
     label: 'incident edit',
-    schema: incidentFormSchema,
+    schema: createIncidentFormSchema(timezone, () => createdAt),
     record: useLiveRecord(incidentCollection, initialIncident),
     initialRecord: initialIncident,
-    defaultValues: getInitialValues(initialEdit),
-    fieldViews: FIELD_VIEWS,
-    getFormValues: getIncidentFormValues,
+    defaultValues: getFormValues(buildEditedIncident(initialEdit)),
+    fieldViews: { ...FIELD_VIEWS, occurredAt: { label: 'When it happened', format: formatTimestamp } },
+    getFormValues,
     getFields: ({ photoPaths, ...fields }) => fields,
     buildAction: ({ edit, values, seenRecord }) =>
       buildUpdateIncidentAction(seenRecord, {
@@ -58,5 +62,5 @@ export default function EditIncidentScreen({ route }) {
     onSuccess: useSuccessHandler('Incident saved'),
   });
 
-  return <IncidentForm title="Edit incident" form={form} submitLabel="Save incident" />;
+  return <IncidentForm title="Edit incident" form={form} submitLabel="Save incident" reportedAt={createdAt} />;
 }

@@ -1,4 +1,4 @@
-import { INCIDENT_CATEGORY_LABELS } from '@gatebook/domain/incidents';
+import { formatReferenceNumber, INCIDENT_CATEGORY_LABELS } from '@gatebook/domain/incidents';
 import { MAX_LINE_LENGTH } from '@gatebook/domain/limits';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,7 @@ const CATEGORY_ICONS = {
 
 export default function IncidentCard({ incident, onPress }) {
   const { formatTimestamp } = useSiteTime();
-  const { category, description, locationText, createdAt, photoPaths } = incident;
+  const { referenceNumber, category, description, locationText, createdAt, photoPaths } = incident;
   const severityBadge = getSeverityBadge(incident);
 
   return (
@@ -27,6 +27,7 @@ export default function IncidentCard({ incident, onPress }) {
       // A screen reader reads the whole title, and a description can have 10,000 characters.
       title={description.slice(0, MAX_LINE_LENGTH).replace(/\s+/g, ' ')}
       subtitle={joinParts(
+        referenceNumber && `No. ${formatReferenceNumber(referenceNumber)}`,
         formatTimestamp(createdAt),
         INCIDENT_CATEGORY_LABELS[category],
         locationText

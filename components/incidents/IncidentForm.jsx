@@ -2,6 +2,8 @@ import { INCIDENT_CATEGORY_LABELS, INCIDENT_SEVERITY_LABELS } from '@gatebook/do
 import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
 import { useWatch } from 'react-hook-form';
 
+import IncidentPresets from './IncidentPresets';
+import OccurrenceFields from './OccurrenceFields';
 import { useIncidentPhotos } from './useIncidentPhotos';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
@@ -18,8 +20,9 @@ import SectionTitle from '../common/SectionTitle';
  * The FormScreen of a new or an edited incident.
  *
  * @param {{label: string, onPress: () => void}} [props.link] Shown beside the first section's title.
+ * @param {string} [props.reportedAt] Absent for a new incident.
  */
-export default function IncidentForm({ title, form, submitLabel, link }) {
+export default function IncidentForm({ title, form, submitLabel, link, reportedAt }) {
   const photoPaths = useWatch({ control: form.methods.control, name: 'photoPaths' });
   const { takePhoto, pickPhotos, removePhoto, isAddingPhotos } = useIncidentPhotos(form);
   const canAddPhotos = !isAddingPhotos && photoPaths.length < MAX_INCIDENT_PHOTO_COUNT;
@@ -33,12 +36,14 @@ export default function IncidentForm({ title, form, submitLabel, link }) {
       isSubmitDisabled={isAddingPhotos}>
       <DraftNotice form={form} />
       <SectionTitle title="What happened" action={link} />
+      {!reportedAt && <IncidentPresets />}
       <FormTextField name="locationText" label="Location" nextField="description" />
       <FormTextField name="description" label="Description" isRequired multiline />
       <FieldRow>
         <FormPickerField name="category" label="Category" options={INCIDENT_CATEGORY_LABELS} />
         <FormPickerField name="severity" label="Severity" options={INCIDENT_SEVERITY_LABELS} />
       </FieldRow>
+      <OccurrenceFields reportedAt={reportedAt} />
 
       <SectionTitle title={`Photos (${photoPaths.length} of ${MAX_INCIDENT_PHOTO_COUNT})`} />
       {photoPaths.length > 0 && (

@@ -1,35 +1,28 @@
 import { canDeleteIncident, canEditIncident } from '@gatebook/domain/incidents';
 import { useNavigation } from '@react-navigation/native';
 
-import { useStores } from '../../contexts/storesContext';
+import DeleteIncidentRow from './DeleteIncidentRow';
 import { useSession } from '../../hooks/useSession';
-import { buildDeleteIncidentAction } from '../../offline/incidentActions';
-import DeleteRow from '../common/DeleteRow';
 import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
 
 export default function IncidentMenu({ incident }) {
   const navigation = useNavigation();
-  const { outbox } = useStores();
   const { user } = useSession();
+  const canEdit = canEditIncident(user, incident);
+  const canDelete = canDeleteIncident(user, incident);
 
-  function deleteIncident() {
-    navigation.goBack();
-    return outbox.submitAction(buildDeleteIncidentAction(incident));
-  }
-
-  // canEditIncident implies canDeleteIncident, so this check covers both rows.
-  if (!canDeleteIncident(user, incident)) return null;
+  if (!canEdit && !canDelete) return null;
   return (
     <Panel>
-      {canEditIncident(user, incident) && (
+      {canEdit && (
         <MenuRow
           title="Edit incident"
           icon="create-outline"
           onPress={() => navigation.navigate('EditIncident', { incident })}
         />
       )}
-      <DeleteRow recordName="incident" onDelete={deleteIncident} />
+      {canDelete && <DeleteIncidentRow incident={incident} />}
     </Panel>
   );
 }

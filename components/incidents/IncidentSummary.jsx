@@ -2,18 +2,15 @@ import { INCIDENT_CATEGORY_LABELS } from '@gatebook/domain/incidents';
 import { StyleSheet } from 'react-native';
 
 import { getSeverityBadge, getStatusBadge } from './incidentBadges';
-import { useSiteTime } from '../../hooks/useSiteTime';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import DetailPanel from '../common/DetailPanel';
 import PhotoGallery from '../common/PhotoGallery';
 import RecordHeading from '../common/RecordHeading';
 import StatusBadge from '../common/StatusBadge';
 import FlagNotices from '../review/FlagNotices';
 
 export default function IncidentSummary({ incident }) {
-  const { formatTimestamp } = useSiteTime();
-  const { createdAt, reporterName, closedAt, closedByName, photoPaths } = incident;
+  const { photoPaths } = incident;
   const severityBadge = getSeverityBadge(incident);
 
   return (
@@ -31,12 +28,6 @@ export default function IncidentSummary({ incident }) {
         </AppText>
       </Card>
       {photoPaths.length > 0 && <PhotoGallery paths={photoPaths} />}
-      <DetailPanel
-        rows={{
-          Reported: `${formatTimestamp(createdAt)} by ${reporterName}`,
-          Closed: closedAt && `${formatTimestamp(closedAt)} by ${closedByName}`,
-        }}
-      />
     </>
   );
 }

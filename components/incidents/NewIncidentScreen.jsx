@@ -1,7 +1,9 @@
 import IncidentForm from './IncidentForm';
-import { getIncidentFormValues, incidentFormSchema } from './incidentFormValues';
+import { createIncidentFormSchema, getIncidentFormValues } from './incidentFormValues';
+import { useStores } from '../../contexts/storesContext';
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 import { useRecordId } from '../../hooks/useRecordId';
+import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildCreateIncidentAction } from '../../offline/incidentActions';
 import { useDraftForm } from '../common/useDraftForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
@@ -11,19 +13,22 @@ export default function NewIncidentScreen({ navigation, route }) {
   const checkpoint = route.params?.checkpoint;
   const { correctedAction } = useActionSubmitter();
   const incidentId = useRecordId(correctedAction?.recordId);
+  const { clock } = useStores();
+  const { timezone } = useSiteTime();
+  const getFormValues = (incident) => getIncidentFormValues(incident, timezone);
 
   const form = useDraftForm({
     // The draft of another incident would replace the checkpoint's location.
     formKey: checkpoint ? `checkpointIncident/${checkpoint.id}` : 'incident',
     label: 'incident',
     context: { incidentId },
-    schema: incidentFormSchema,
-    defaultValues: getIncidentFormValues({
+    schema: createIncidentFormSchema(timezone, clock.getTimestamp),
+    defaultValues: getFormValues({
       locationText: checkpoint?.name,
       ...correctedAction?.payload.body,
       photoPaths: correctedAction?.photoPaths,
     }),
-    getFormValues: getIncidentFormValues,
+    getFormValues,
     buildAction: ({ values, context }) => buildCreateIncidentAction(context.incidentId, values),
     onSuccess: useSuccessHandler('Incident reported'),
   });

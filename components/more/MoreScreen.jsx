@@ -6,6 +6,7 @@ import SectionedMenu from '../common/SectionedMenu';
 import { useRecurringPasses } from '../recurringPasses/useRecurringPasses';
 import { useReviewItemCount } from '../review/useReviewCounts';
 import { usePatrolSchedules } from '../scheduledPatrols/useScheduledPatrols';
+import { useSiteLogCounts } from '../siteLog/useSiteLog';
 import { useCallableColleagues } from '../staff/useCallableColleagues';
 
 const SECTIONS = [
@@ -27,6 +28,7 @@ const SECTIONS = [
   {
     title: 'Records',
     entries: [
+      { screen: 'SiteLog', title: 'Site log', icon: 'reader-outline', tone: 'amber' },
       { screen: 'Visitors', title: 'Visitors', icon: 'people-outline', tone: 'violet' },
       {
         screen: 'RecurringPasses',
@@ -79,6 +81,7 @@ export default function MoreScreen() {
   const { user, site } = useSession();
   const hasSchedules = usePatrolSchedules().items.length > 0;
   const reviewItemCount = useReviewItemCount();
+  const siteLogCount = useSiteLogCounts(user.id).totalCount;
   const { items: passes } = useRecurringPasses();
   const hiddenScreens = [
     colleagues.length === 0 && 'Colleagues',
@@ -90,7 +93,7 @@ export default function MoreScreen() {
     <Screen isTabRoot>
       <SectionedMenu
         sections={SECTIONS}
-        countsByScreen={{ ReviewList: reviewItemCount }}
+        countsByScreen={{ ReviewList: reviewItemCount, SiteLog: siteLogCount }}
         hiddenScreens={hiddenScreens}
       />
     </Screen>

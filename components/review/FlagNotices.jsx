@@ -3,6 +3,7 @@ import Notice from '../common/Notice';
 
 const FLAG_EXPLANATIONS = {
   clock_skew: 'The time it reached the server was recorded instead.',
+  added_after_closure: 'A photo or comment came in later.',
   replaced_edit: 'The audit log has both values.',
   check_in_mismatch: 'The audit log has both.',
   possible_duplicate: 'If it is one person, a supervisor merges the two visitors.',

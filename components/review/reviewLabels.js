@@ -1,4 +1,5 @@
 import { FEE_DIFFERENCE_LABELS } from '@gatebook/domain/feeCollections';
+import { INCIDENT_FLAG_LABELS } from '@gatebook/domain/incidents';
 import { PATROL_FLAG_LABELS } from '@gatebook/domain/patrols';
 import { TIME_ENTRY_FLAGS } from '@gatebook/domain/timeEntries';
 import { VISIT_FLAG_LABELS } from '@gatebook/domain/visits';
@@ -8,7 +9,7 @@ import { getSeverityBadge } from '../incidents/incidentBadges';
 import { getFlagBadge, OVER_MAXIMUM_BADGE } from '../timeClock/timeClockText';
 import { getMatchBadge } from '../watchlist/watchlistLabels';
 
-const FLAG_LABELS = { ...VISIT_FLAG_LABELS, ...FEE_DIFFERENCE_LABELS, ...PATROL_FLAG_LABELS };
+const FLAG_LABELS = { ...VISIT_FLAG_LABELS, ...FEE_DIFFERENCE_LABELS, ...PATROL_FLAG_LABELS, ...INCIDENT_FLAG_LABELS };
 
 const CAUSE_BADGES = {
   high: { ...getSeverityBadge({ severity: 'high' }), label: 'High severity' },

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import ClockSteps from './ClockSteps';
-import { useColleagues } from './useColleagues';
+import { useColleagues, VERIFICATION_TIMEOUT_MS } from './useColleagues';
 import { useStores } from '../../contexts/storesContext';
 import { useSession } from '../../hooks/useSession';
 import { loadColleagueShift } from '../../offline/colleagueShift';
@@ -9,9 +9,6 @@ import { getFirstName } from '../../utils/text';
 import UserPinForm from '../auth/UserPinForm';
 import AppText from '../common/AppText';
 import Screen from '../common/Screen';
-
-// An abandoned form asks for the PIN again, so that nobody else can submit it.
-const VERIFICATION_TIMEOUT_MS = 3 * 60 * 1000;
 
 /** A locked user clocks in or out with their PIN, and the active user stays active. */
 export default function ColleagueClockScreen() {

@@ -3,12 +3,11 @@ import { isShiftOverMaximum } from '@gatebook/domain/timeEntries';
 import { useEffect, useState } from 'react';
 
 import { clockFormSchema, createLateClockOutSchema } from './clockFormSchema';
+import { useClockSuccessHandler } from './useClockSuccessHandler';
 import { useStores } from '../../contexts/storesContext';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { buildCreateTimeEntryAction } from '../../offline/timeEntryActions';
-import { getFirstName } from '../../utils/text';
-import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 /** Returns `{form, needsReason, needsLeftAt, selectKind}` for a time entry of `kind`. */
@@ -96,9 +95,7 @@ export function useClockForm({
     defaultValues: { overrideReason: '', leftDate: today, leftAt: '' },
     confirmSubmit: confirmEntryOrder,
     onSubmit: submitEntry,
-    onSuccess: useSuccessHandler(
-      colleague ? `${getFirstName(colleague.displayName)} clocked ${kind}` : `Clocked ${kind}`
-    ),
+    onSuccess: useClockSuccessHandler(kind, colleague),
   });
 
   // Clears the root error when `kind` changes, since it applies to the previous `kind`.

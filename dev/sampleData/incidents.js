@@ -17,12 +17,16 @@ export async function reportIncident(user, { pngs = [], ...fields } = {}) {
 }
 
 export async function seedIncidents({ site, guard, supervisor }) {
-  await reportIncident(guard, {
+  const fenceIncident = await reportIncident(guard, {
     siteId: site.id,
     description:
       'Hole cut in the fence behind the generator room, about 60 cm wide. Nobody in sight. Taped it off and told maintenance.',
     createdAt: addMinutesToNow(-45),
     pngs: [drawPng(800, 600, getFenceColor)],
+  });
+  await supervisor.post(`/incidents/${fenceIncident.id}/comments`, {
+    text: 'Police informed, reference 4471. The repair is booked for tomorrow.',
+    createdAt: addMinutesToNow(-25),
   });
   await reportIncident(guard, {
     siteId: site.id,
@@ -44,5 +48,6 @@ export async function seedIncidents({ site, guard, supervisor }) {
   await supervisor.patch(`/incidents/${id}`, {
     status: 'closed',
     closedAt: addMinutesToNow(-1380),
+    closingNote: 'The signed receipt is in the desk file.',
   });
 }

@@ -6,6 +6,7 @@ import { seedIncidents } from './incidents.js';
 import { seedPatrols } from './patrols.js';
 import { seedRecurringPasses } from './recurringPasses.js';
 import { seedRollCalls } from './rollCalls.js';
+import { seedSiteLog } from './siteLog.js';
 import { seedStaffDetails } from './staff.js';
 import { seedTimeEntries } from './timeEntries.js';
 import { seedVisits } from './visits.js';
@@ -21,6 +22,7 @@ export async function seedSampleData(staffedSite) {
   await seedPatrols(staffedSite);
   await seedTimeEntries(staffedSite);
   await seedIncidents(staffedSite);
+  await seedSiteLog(staffedSite);
   await seedDailyReports(staffedSite);
   await seedWatchlist(staffedSite);
   await seedRollCalls(staffedSite);

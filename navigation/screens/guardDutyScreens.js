@@ -5,6 +5,7 @@ import DailyReportScreen from '../../components/dailyReports/DailyReportScreen';
 import DailyReportsScreen from '../../components/dailyReports/DailyReportsScreen';
 import EmergencyScreen from '../../components/emergency/EmergencyScreen';
 import EditIncidentScreen from '../../components/incidents/EditIncidentScreen';
+import IncidentCommentScreen from '../../components/incidents/IncidentCommentScreen';
 import IncidentDetailScreen from '../../components/incidents/IncidentDetailScreen';
 import IncidentsScreen from '../../components/incidents/IncidentsScreen';
 import NewIncidentScreen from '../../components/incidents/NewIncidentScreen';
@@ -26,6 +27,11 @@ import MissedPatrolReasonScreen from '../../components/scheduledPatrols/MissedPa
 import ScheduledPatrolDetailScreen from '../../components/scheduledPatrols/ScheduledPatrolDetailScreen';
 import ScheduledPatrolsScreen from '../../components/scheduledPatrols/ScheduledPatrolsScreen';
 import GeofenceScreen from '../../components/settings/GeofenceScreen';
+import ColleagueSiteLogScreen from '../../components/siteLog/ColleagueSiteLogScreen';
+import EditSiteNoteScreen from '../../components/siteLog/EditSiteNoteScreen';
+import NewSiteNoteScreen from '../../components/siteLog/NewSiteNoteScreen';
+import OrderAcknowledgementsScreen from '../../components/siteLog/OrderAcknowledgementsScreen';
+import SiteLogScreen from '../../components/siteLog/SiteLogScreen';
 import MaxShiftScreen from '../../components/staffing/MaxShiftScreen';
 import StaffingRuleScreen from '../../components/staffing/StaffingRuleScreen';
 import StaffingScreen from '../../components/staffing/StaffingScreen';
@@ -65,6 +71,13 @@ export const guardDutyScreens = [
   { name: 'NewIncident', component: NewIncidentScreen },
   { name: 'IncidentDetail', component: IncidentDetailScreen },
   { name: 'EditIncident', component: EditIncidentScreen },
+  { name: 'IncidentComment', component: IncidentCommentScreen },
+
+  { name: 'SiteLog', component: SiteLogScreen },
+  { name: 'ColleagueSiteLog', component: ColleagueSiteLogScreen },
+  { name: 'NewSiteNote', component: NewSiteNoteScreen },
+  { name: 'EditSiteNote', component: EditSiteNoteScreen },
+  { name: 'OrderAcknowledgements', component: OrderAcknowledgementsScreen, role: 'supervisor' },
 
   { name: 'Clock', component: ClockScreen },
   { name: 'ColleagueClock', component: ColleagueClockScreen },

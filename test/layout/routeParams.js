@@ -14,6 +14,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
   const booking = await findRecord('/visits', { q: WATCHLISTED_NAME });
   const visit = await findRecord('/visits', { status: 'on_site' }, ({ vehicle }) => vehicle);
   const incident = await findRecord('/incidents', {}, ({ photoPaths }) => photoPaths.length > 0);
+  const order = await findRecord('/site-notes', { isPinned: true });
   const patrolSession = await findRecord('/patrol-sessions', {}, ({ endedAt }) => !endedAt);
   const timeEntry = await findRecord('/time-entries', {}, ({ outsideZone }) => outsideZone);
   const clockInEntry = await findRecord('/time-entries', {}, ({ kind }) => kind === 'in');
@@ -40,6 +41,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     CheckpointForm: { checkpoint },
     Clock: { kind: 'out' },
     CloseShift: { entry: clockInEntry },
+    ColleagueSiteLog: { colleague: await findRecord('/users', {}, ({ role }) => role === 'guard') },
     CorrectTimeEntry: { entry: timeEntry },
     CorrectVisit: { visit: await findRecord('/visits', { status: 'completed' }) },
     DailyReportDetail: { siteId: site.id, guardId, date },
@@ -48,6 +50,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     EditIncident: { incident },
     EditPassGroup: { passes: [pass] },
     EditRecurringPass: { pass },
+    EditSiteNote: { note: order },
     EditVideo: { video },
     EditVisit: { visit },
     EraseVisitor: { visitorId: visit.visitorId },
@@ -56,8 +59,10 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     FeeCollectionDetail: { feeCollectionId: feeCollection.id },
     FeeCollections: { ...feeCollection, range: { label: 'All dates' } },
     HostForm: { host: await findRecord('/hosts') },
+    IncidentComment: { incident },
     IncidentDetail: { incidentId: incident.id },
     MissedPatrolReason: { scheduledPatrol, missedPatrolReason: scheduledPatrol.reasons[0] },
+    OrderAcknowledgements: { order },
     OverrideReason: { actionId: rejectedAction.id },
     ParkingRule: { rule: await findRecord('/parking-rules') },
     PassGroup: { groupName: pass.groupName },

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { incidentCollection } from '../../../caching/incidentQueries';
 import { INCIDENT_FIELDS } from '../../../dev/sampleData/incidents';
 import {
+  buildAddCommentAction,
   buildCloseIncidentAction,
   buildCreateIncidentAction,
   buildUpdateIncidentAction,
@@ -13,6 +14,7 @@ import { getUser } from '../simulatedSite';
 
 async function createRecords(sequence) {
   sequence.incidentId = randomUUID();
+  sequence.comments = [];
   const actionInput = buildCreateIncidentAction(sequence.incidentId, INCIDENT_FIELDS);
   await sequence.devices[0].submitAction(actionInput);
 }
@@ -38,6 +40,20 @@ async function closeIncident(sequence, { device }) {
   if (incident) await isConfirmed(device.submitAction(buildCloseIncidentAction(incident)));
 }
 
+async function addComment(sequence, { device }) {
+  const incident = findIncident(sequence, device, () => true);
+  if (!incident) return;
+  const comment = { id: randomUUID(), text: `Update ${sequence.getNextNumber()}` };
+  await device.submitAction(buildAddCommentAction(incident, comment));
+  sequence.comments.push({ ...comment, authorId: getUser(device).id });
+}
+
+function expectCommentsToBeKept({ incidentId, comments }, { records }) {
+  const storedComments = records.incidents.find(({ id }) => id === incidentId).comments;
+  const findStoredComment = ({ id }) => storedComments.find((comment) => comment.id === id);
+  expect(comments.map(findStoredComment)).toMatchObject(comments);
+}
+
 export const incidentFeature = {
   collections: [
     { collection: incidentCollection, isInWorkingSet: (incident) => incident.status === 'open' },
@@ -47,5 +63,7 @@ export const incidentFeature = {
   steps: {
     editIncident: { weight: 6, runStep: editIncident },
     closeIncident: { weight: 1, runStep: closeIncident },
+    addComment: { weight: 4, runStep: addComment },
   },
+  invariants: [expectCommentsToBeKept],
 };

@@ -1,0 +1,149 @@
+import { screen } from '@testing-library/react-native';
+
+import { reportIncident } from '../../dev/sampleData/incidents';
+import { listServerIncidents } from '../support/incidentActionSteps';
+import { createTestSite, fillFields, openMenuEntry, pressButton, pressDialogButton, pressLabel, renderSignedIn, restoreConnection } from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
+
+let fixture;
+beforeEach(async () => {
+  fixture = await createTestSite({ timezone: 'Asia/Kuala_Lumpur' });
+});
+
+async function openIncidentDetail(user) {
+  const services = await renderSignedIn(fixture.server, user);
+  await openMenuEntry('Incidents');
+  await pressLabel(/^Hole cut in the fence/);
+  await screen.findByText('Timeline');
+  return services;
+}
+
+async function fillComment() {
+  await pressButton('Add comment');
+  await fillFields({ Comment: 'Police called' });
+}
+
+async function closeWithNote() {
+  await pressButton('Close incident');
+  await fillFields({ 'Closing note': 'Fence repaired' });
+  await pressDialogButton('Close this incident?', 'Close incident');
+  await screen.findByText(/^Incident closed/);
+}
+
+function waitUntilIncidentsMatch(expectedIncidents) {
+  return waitUntil(async () =>
+    expect(await listServerIncidents(fixture.guard)).toMatchObject(expectedIncidents)
+  );
+}
+
+test('a second preset replaces the first and keeps the typed text', async () => {
+  await renderSignedIn(fixture.server, fixture.guard);
+  await pressButton('Incident');
+  await fillFields({ Description: 'Plant room' });
+
+  await pressLabel('Door left open');
+  await pressLabel('Leak');
+  await pressButton('Report incident');
+
+  await waitUntilIncidentsMatch([{ description: 'Leak. Plant room', category: 'property' }]);
+});
+
+test('an incident from an offline device gets its number and comment once sent', async () => {
+  const services = await renderSignedIn(fixture.server, fixture.guard);
+  fixture.server.switches.isOffline = true;
+  await pressButton('Incident');
+  await pressLabel('Leak');
+  await pressButton('Report incident');
+  await screen.findByText('Incident reported · waiting to send');
+  await openMenuEntry('Incidents');
+  await pressLabel(/^Leak/);
+  await fillComment();
+  await pressButton('Save comment');
+  await screen.findByText('Police called');
+
+  await restoreConnection(fixture.server, services);
+
+  expect(await screen.findByText('Incident 0001')).toBeOnTheScreen();
+  await waitUntilIncidentsMatch([{ comments: [{ text: 'Police called' }] }]);
+});
+
+test('a comment on an incident that has just been deleted names the site log', async () => {
+  const { id } = await reportIncident(fixture.guard);
+  await openIncidentDetail(fixture.supervisor);
+  await fillComment();
+  await fixture.guard.delete(`/incidents/${id}`);
+
+  await pressButton('Save comment');
+
+  expect(await screen.findByText(/Your comment is in the site log/)).toBeOnTheScreen();
+});
+
+describe('the time of occurrence', () => {
+  beforeEach(async () => {
+    await reportIncident(fixture.guard, { createdAt: '2026-03-02T10:00:00+08:00' });
+    await openIncidentDetail(fixture.guard);
+    await pressButton('Edit incident');
+    await pressLabel(/^When it happened/);
+  });
+
+  test("is saved in the site's timezone", async () => {
+    await fillFields({ Time: '07:30' });
+    await pressButton('Save incident');
+
+    await waitUntilIncidentsMatch([{ occurredAt: '2026-03-01T23:30:00.000Z' }]);
+  });
+
+  test('cannot follow the report', async () => {
+    await fillFields({ Time: '11:00' });
+    await pressButton('Save incident');
+
+    expect(await screen.findByText(/^Choose a time before the incident/)).toBeOnTheScreen();
+  });
+});
+
+describe('a closing note', () => {
+  test('is saved with the closure', async () => {
+    await reportIncident(fixture.guard);
+    await openIncidentDetail(fixture.supervisor);
+
+    await closeWithNote();
+
+    await waitUntilIncidentsMatch([{ status: 'closed', closingNote: 'Fence repaired' }]);
+  });
+
+  test('becomes a comment when someone else has closed the incident', async () => {
+    const { id } = await reportIncident(fixture.guard);
+    const services = await openIncidentDetail(fixture.supervisor);
+    fixture.server.switches.isOffline = true;
+    await closeWithNote();
+    await fixture.admin.patch(`/incidents/${id}`, { status: 'closed' });
+
+    await restoreConnection(fixture.server, services);
+
+    await waitUntilIncidentsMatch([{ comments: [{ text: 'Fence repaired' }] }]);
+  });
+});
+
+describe('an incident with a comment by someone else', () => {
+  beforeEach(async () => {
+    const { id } = await reportIncident(fixture.guard);
+    await fixture.admin.post(`/incidents/${id}/comments`, { text: 'Police called' });
+  });
+
+  test('has no delete row for its reporter', async () => {
+    await openIncidentDetail(fixture.guard);
+
+    expect(screen.getByText('Edit incident')).toBeOnTheScreen();
+    expect(screen.queryByText('Delete incident')).toBeNull();
+  });
+
+  test('is deleted by a supervisor with a reason', async () => {
+    await openIncidentDetail(fixture.supervisor);
+
+    await pressButton('Delete incident');
+    await fillFields({ Reason: 'Duplicate' });
+    await pressDialogButton('Delete this incident?', 'Delete');
+
+    await waitUntilIncidentsMatch([]);
+  });
+});
