@@ -145,7 +145,10 @@ export const incidentActionTypes = {
     },
     getFollowUp({ id, payload: { incident, closingNote } }, errorCode) {
       if (!closingNote || !UNCORRECTABLE_ERROR_CODES.includes(errorCode)) return null;
-      return { type: 'incident.addComment', payload: { incident, body: { id, text: closingNote } } };
+      return {
+        type: 'incident.addComment',
+        payload: { incident, body: { id, text: closingNote } },
+      };
     },
     describeAction: ({ payload }) => ({
       title: `Close incident: ${formatIncidentName(payload.incident)}`,
@@ -156,7 +159,10 @@ export const incidentActionTypes = {
   'incident.delete': {
     collection: incidentCollection,
     sendAction: (client, { recordId, payload: { expectedStatus, reason } }, options) =>
-      incidentsApi.deleteIncident(client, recordId, { ...options, params: { expectedStatus, reason } }),
+      incidentsApi.deleteIncident(client, recordId, {
+        ...options,
+        params: { expectedStatus, reason },
+      }),
     applyAction: (incident, { payload: { expectedStatus = incident?.status } }) =>
       incident?.status === expectedStatus ? undefined : incident,
     describeAction: ({ payload }) => ({

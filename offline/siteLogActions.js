@@ -36,7 +36,10 @@ export const siteLogActionTypes = {
     sendAction: (client, { recordId, createdAt: acknowledgedAt, payload: { revision } }, options) =>
       acknowledgeNote(client, recordId, { revision, acknowledgedAt }, options),
     applyAction: (note, action) => note && addAcknowledgement(note, action),
-    describeAction: ({ payload }) => ({ title: 'Acknowledge standing order', details: payload.text }),
+    describeAction: ({ payload }) => ({
+      title: 'Acknowledge standing order',
+      details: payload.text,
+    }),
   },
 
   'siteLogMarker.markRead': {
@@ -61,10 +64,22 @@ export function buildCreateNoteAction(noteId, body) {
 }
 
 export function buildAcknowledgeOrderAction(reader, { id, revision, text }) {
-  return { type: 'siteNote.acknowledge', recordId: id, payload: { revision, text }, author: reader };
+  return {
+    type: 'siteNote.acknowledge',
+    recordId: id,
+    payload: { revision, text },
+    author: reader,
+  };
 }
 
 export function buildMarkNotesReadAction(reader, readNotes) {
-  const notes = readNotes.slice(0, MAX_READ_NOTE_COUNT).map(({ id, revision }) => ({ id, revision }));
-  return { type: 'siteLogMarker.markRead', recordId: reader.id, payload: { notes }, author: reader };
+  const notes = readNotes
+    .slice(0, MAX_READ_NOTE_COUNT)
+    .map(({ id, revision }) => ({ id, revision }));
+  return {
+    type: 'siteLogMarker.markRead',
+    recordId: reader.id,
+    payload: { notes },
+    author: reader,
+  };
 }

@@ -9,7 +9,12 @@ import FormTextField from './FormTextField';
 import Notice from './Notice';
 import { useValidatedForm } from './useValidatedForm';
 
-const REASON_FIELD = { schema: createTextFields(z).reason, label: 'Reason', isRequired: true, autoFocus: true };
+const REASON_FIELD = {
+  schema: createTextFields(z).reason,
+  label: 'Reason',
+  isRequired: true,
+  autoFocus: true,
+};
 
 /**
  * A dialog with a required `reason` field, visible while mounted. It renders an error that

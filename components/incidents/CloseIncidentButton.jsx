@@ -8,7 +8,11 @@ import { buildCloseIncidentAction } from '../../offline/incidentActions';
 import ActionButton from '../common/ActionButton';
 import ReasonDialog from '../common/ReasonDialog';
 
-const NOTE_FIELD = { schema: createTextFields(z).optionalText, label: 'Closing note', multiline: true };
+const NOTE_FIELD = {
+  schema: createTextFields(z).optionalText,
+  label: 'Closing note',
+  multiline: true,
+};
 
 export default function CloseIncidentButton({ incident }) {
   const { outbox, feedback } = useStores();

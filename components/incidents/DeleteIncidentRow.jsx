@@ -31,7 +31,13 @@ export default function DeleteIncidentRow({ incident }) {
   if (!needsReason) return <DeleteRow recordName="incident" onDelete={deleteIncident} />;
   return (
     <>
-      <MenuRow title="Delete incident" icon="trash-outline" tone="red" isCommand onPress={() => setIsDialogOpen(true)} />
+      <MenuRow
+        title="Delete incident"
+        icon="trash-outline"
+        tone="red"
+        isCommand
+        onPress={() => setIsDialogOpen(true)}
+      />
       {isDialogOpen && (
         <ReasonDialog
           title="Delete this incident?"

@@ -51,7 +51,10 @@ export default function EditIncidentScreen({ route }) {
     record: useLiveRecord(incidentCollection, initialIncident),
     initialRecord: initialIncident,
     defaultValues: getFormValues(buildEditedIncident(initialEdit)),
-    fieldViews: { ...FIELD_VIEWS, occurredAt: { label: 'When it happened', format: formatTimestamp } },
+    fieldViews: {
+      ...FIELD_VIEWS,
+      occurredAt: { label: 'When it happened', format: formatTimestamp },
+    },
     getFormValues,
     getFields: ({ photoPaths, ...fields }) => fields,
     buildAction: ({ edit, values, seenRecord }) =>
@@ -62,5 +65,12 @@ export default function EditIncidentScreen({ route }) {
     onSuccess: useSuccessHandler('Incident saved'),
   });
 
-  return <IncidentForm title="Edit incident" form={form} submitLabel="Save incident" reportedAt={createdAt} />;
+  return (
+    <IncidentForm
+      title="Edit incident"
+      form={form}
+      submitLabel="Save incident"
+      reportedAt={createdAt}
+    />
+  );
 }

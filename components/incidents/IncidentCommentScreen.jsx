@@ -20,7 +20,9 @@ function getCommentFormValues({ text = '' }) {
 export default function IncidentCommentScreen({ route }) {
   const { incident } = route.params;
   const handleCommentAdded = useSuccessHandler('Comment added');
-  const handleNoteAdded = useSuccessHandler('The incident was deleted. Your comment is in the site log.');
+  const handleNoteAdded = useSuccessHandler(
+    'The incident was deleted. Your comment is in the site log.'
+  );
 
   const form = useDraftForm({
     formKey: `incidentComment/${incident.id}`,
@@ -32,7 +34,9 @@ export default function IncidentCommentScreen({ route }) {
     buildAction: ({ values, context }) =>
       buildAddCommentAction(incident, { ...values, id: context.commentId }),
     onSuccess: (result) =>
-      result.status === 'sent' && !result.record ? handleNoteAdded(result) : handleCommentAdded(result),
+      result.status === 'sent' && !result.record
+        ? handleNoteAdded(result)
+        : handleCommentAdded(result),
   });
 
   return (

@@ -30,10 +30,16 @@ export default function IncidentDetailScreen({ navigation, route }) {
               <IncidentTimeline incident={incident} />
               <IncidentMenu incident={incident} />
             </ScrollContent>
-            <ScreenFooter><ButtonRow>
-<ActionButton label="Add comment" variant={canCloseIncident(user, incident) ? 'secondary' : 'primary'} onPress={() => navigation.navigate('IncidentComment', { incident })} />
-{canCloseIncident(user, incident) && <CloseIncidentButton incident={incident} />}
-</ButtonRow></ScreenFooter>
+            <ScreenFooter>
+              <ButtonRow>
+                <ActionButton
+                  label="Add comment"
+                  variant={canCloseIncident(user, incident) ? 'secondary' : 'primary'}
+                  onPress={() => navigation.navigate('IncidentComment', { incident })}
+                />
+                {canCloseIncident(user, incident) && <CloseIncidentButton incident={incident} />}
+              </ButtonRow>
+            </ScreenFooter>
           </>
         )}
       </RecordLoader>

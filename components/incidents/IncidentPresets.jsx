@@ -34,7 +34,12 @@ export default function IncidentPresets() {
 
   return (
     <ChipScroller>
-      <ChoiceChips label="Common incidents" options={PRESETS} value={currentPreset} onChange={selectPreset} />
+      <ChoiceChips
+        label="Common incidents"
+        options={PRESETS}
+        value={currentPreset}
+        onChange={selectPreset}
+      />
     </ChipScroller>
   );
 }

@@ -27,7 +27,12 @@ function listEvents(incident) {
     hasEarlierOccurrence(incident) && { kind: 'occurrence', at: occurredAt, title: 'Happened' },
     { kind: 'report', at: createdAt, title: `Reported by ${reporterName}` },
     ...comments.map(buildCommentEvent),
-    closedAt && { kind: 'closure', at: closedAt, title: `Closed by ${closedByName}`, text: incident.closingNote },
+    closedAt && {
+      kind: 'closure',
+      at: closedAt,
+      title: `Closed by ${closedByName}`,
+      text: incident.closingNote,
+    },
   ];
   return events.filter(Boolean).sort((first, second) => first.at.localeCompare(second.at));
 }

@@ -9,7 +9,12 @@ import { getSeverityBadge } from '../incidents/incidentBadges';
 import { getFlagBadge, OVER_MAXIMUM_BADGE } from '../timeClock/timeClockText';
 import { getMatchBadge } from '../watchlist/watchlistLabels';
 
-const FLAG_LABELS = { ...VISIT_FLAG_LABELS, ...FEE_DIFFERENCE_LABELS, ...PATROL_FLAG_LABELS, ...INCIDENT_FLAG_LABELS };
+const FLAG_LABELS = {
+  ...VISIT_FLAG_LABELS,
+  ...FEE_DIFFERENCE_LABELS,
+  ...PATROL_FLAG_LABELS,
+  ...INCIDENT_FLAG_LABELS,
+};
 
 const CAUSE_BADGES = {
   high: { ...getSeverityBadge({ severity: 'high' }), label: 'High severity' },

@@ -1,21 +1,25 @@
 import { findAcknowledgement, needsAcknowledgement } from '@gatebook/domain/siteLog';
+import { StyleSheet } from 'react-native';
 
 import { useOrderRecipients } from './useSiteLog';
 import { siteNoteCollection } from '../../caching/siteLogQueries';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useSiteTime } from '../../hooks/useSiteTime';
+import { spacing } from '../../theme';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
-import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import SectionTitle from '../common/SectionTitle';
+import StatusBadge from '../common/StatusBadge';
 
-function getAcknowledgementBadge(order, acknowledgement) {
+function getAcknowledgementBadge(order, userId, formatTimestamp) {
+  const acknowledgement = findAcknowledgement(order, userId);
   if (!acknowledgement) return { label: 'Not yet acknowledged', tone: 'amber' };
+  const timeText = formatTimestamp(acknowledgement.acknowledgedAt);
   return acknowledgement.revision === order.revision
-    ? { label: 'Acknowledged', tone: 'green' }
-    : { label: 'Acknowledged an earlier wording', tone: 'amber' };
+    ? { label: `Acknowledged ${timeText}`, tone: 'green' }
+    : { label: `Earlier wording acknowledged ${timeText}`, tone: 'amber' };
 }
 
 export default function OrderAcknowledgementsScreen({ route }) {
@@ -28,13 +32,11 @@ export default function OrderAcknowledgementsScreen({ route }) {
   ];
 
   function renderRecipient({ id, displayName }) {
-    const acknowledgement = findAcknowledgement(order, id);
     return (
-      <RecordCard
-        title={displayName}
-        subtitle={acknowledgement && formatTimestamp(acknowledgement.acknowledgedAt)}
-        badges={[getAcknowledgementBadge(order, acknowledgement)]}
-      />
+      <Card accessible style={styles.recipient}>
+        <AppText variant="title">{displayName}</AppText>
+        <StatusBadge {...getAcknowledgementBadge(order, id, formatTimestamp)} />
+      </Card>
     );
   }
 
@@ -56,3 +58,7 @@ export default function OrderAcknowledgementsScreen({ route }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  recipient: { alignItems: 'flex-start', gap: spacing.tiny },
+});

@@ -1,4 +1,9 @@
-import { EMPTY_MARKER, getWriterId, isNoteUnread, needsAcknowledgement } from '@gatebook/domain/siteLog';
+import {
+  EMPTY_MARKER,
+  getWriterId,
+  isNoteUnread,
+  needsAcknowledgement,
+} from '@gatebook/domain/siteLog';
 import { useMemo } from 'react';
 
 import { createSiteLogMarkerQuery, createSiteNotesQuery } from '../../caching/siteLogQueries';

@@ -13,7 +13,9 @@ export function useClockSuccessHandler(kind, colleague) {
   const { totalCount } = useSiteLogCounts((colleague ?? user).id);
 
   return function handleSuccess(actionResult) {
-    const message = colleague ? `${getFirstName(colleague.displayName)} clocked ${kind}` : `Clocked ${kind}`;
+    const message = colleague
+      ? `${getFirstName(colleague.displayName)} clocked ${kind}`
+      : `Clocked ${kind}`;
     feedback.showSuccessMessage(message, actionResult);
     if (kind === 'out' || totalCount === 0) navigation.goBack();
     else if (colleague) navigation.replace('ColleagueSiteLog', { colleague });

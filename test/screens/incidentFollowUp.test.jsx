@@ -1,9 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { reportIncident } from '../../dev/sampleData/incidents';
 import { listServerIncidents } from '../support/incidentActionSteps';
-import { createTestSite, fillFields, openMenuEntry, pressButton, pressDialogButton, pressLabel, renderSignedIn, restoreConnection } from '../support/renderApp';
-import { waitUntil } from '../support/waitUntil';
+import {
+  createTestSite,
+  fillFields,
+  openMenuEntry,
+  pressButton,
+  pressDialogButton,
+  pressLabel,
+  renderSignedIn,
+  restoreConnection,
+} from '../support/renderApp';
 
 let fixture;
 beforeEach(async () => {
@@ -31,7 +39,7 @@ async function closeWithNote() {
 }
 
 function waitUntilIncidentsMatch(expectedIncidents) {
-  return waitUntil(async () =>
+  return waitFor(async () =>
     expect(await listServerIncidents(fixture.guard)).toMatchObject(expectedIncidents)
   );
 }
@@ -61,7 +69,7 @@ test('an incident from an offline device gets its number and comment once sent',
   await pressButton('Save comment');
   await screen.findByText('Police called');
 
-  await restoreConnection(fixture.server, services);
+  restoreConnection(fixture.server, services);
 
   expect(await screen.findByText('Incident 0001')).toBeOnTheScreen();
   await waitUntilIncidentsMatch([{ comments: [{ text: 'Police called' }] }]);
@@ -118,7 +126,7 @@ describe('a closing note', () => {
     await closeWithNote();
     await fixture.admin.patch(`/incidents/${id}`, { status: 'closed' });
 
-    await restoreConnection(fixture.server, services);
+    restoreConnection(fixture.server, services);
 
     await waitUntilIncidentsMatch([{ comments: [{ text: 'Fence repaired' }] }]);
   });

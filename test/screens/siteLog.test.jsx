@@ -1,11 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
 import { addSiteNote } from '../../dev/sampleData/siteLog';
-import { addDeviceUser, enterPin } from '../support/pinSteps';
-import { createTestSite, fillFields, openMenuEntry, pressButton, pressLabel, restoreConnection } from '../support/renderApp';
+import { addDeviceUser, enterPin, setPinAndLock } from '../support/pinSteps';
+import {
+  createTestSite,
+  fillFields,
+  openMenuEntry,
+  pressButton,
+  pressLabel,
+  restoreConnection,
+} from '../support/renderApp';
 import { renderAtSite, submitClockForm } from '../support/timeClockSteps';
-import { waitUntil } from '../support/waitUntil';
 
 const NOTE_TEXT = 'Key 14 is with the cleaner';
 const ORDER_TEXT = 'Lock gate B at 22:00';
@@ -21,7 +27,7 @@ function addOrder() {
 }
 
 function waitUntilNotesMatch(expectedNotes) {
-  return waitUntil(async () =>
+  return waitFor(async () =>
     expect(await listSiteItems(fixture.admin, '/site-notes')).toMatchObject(expectedNotes)
   );
 }
@@ -51,7 +57,7 @@ test('a note that is written offline is sent after the reconnection', async () =
   fixture.server.switches.isOffline = true;
   await writeNote();
 
-  await restoreConnection(fixture.server, services);
+  restoreConnection(fixture.server, services);
 
   await waitUntilNotesMatch([{ text: NOTE_TEXT, authorId: fixture.guard.id }]);
 });
@@ -63,7 +69,9 @@ test('an unsent note is unread for the next user of the device', async () => {
   await writeNote();
   await pressButton('Back');
 
-  await switchToGuard();
+  await setPinAndLock();
+  await pressLabel('Amir');
+  await enterPin('Amir Rahman, enter your PIN');
 
   expect(await screen.findByText(UNREAD_LABEL)).toBeOnTheScreen();
 });
@@ -81,7 +89,10 @@ test("a colleague who clocks in by PIN acknowledges under the colleague's name",
   await addOrder();
   await renderAtSite(fixture, fixture.guard);
   await addDeviceUser(fixture.supervisor);
-  await clockInColleague();
+  await pressButton('Colleague clocking in or out');
+  await enterPin('Amir Rahman, enter your PIN');
+  await pressButton('Take selfie');
+  await pressButton('Clock in');
 
   await pressButton('Acknowledge');
 
@@ -97,7 +108,7 @@ test('an order that is reworded during an offline acknowledgement asks again', a
   await screen.findByText(/^Acknowledged .* waiting to send$/);
   await fixture.supervisor.patch(`/site-notes/${id}`, { text: 'Lock gate B at 21:00' });
 
-  await restoreConnection(fixture.server, services);
+  restoreConnection(fixture.server, services);
 
   await waitUntilNotesMatch([{ revision: 2, acknowledgements: [{ revision: 1 }] }]);
   expect(await screen.findByText(/^This order has changed/)).toBeOnTheScreen();
@@ -122,6 +133,6 @@ test('a supervisor sees who has acknowledged an order', async () => {
 
   await pressButton('1 of 2 acknowledged');
 
-  expect(await screen.findByText('Acknowledged')).toBeOnTheScreen();
+  expect(await screen.findByText(/^Acknowledged /)).toBeOnTheScreen();
   expect(screen.getByText('Not yet acknowledged')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { readJsonFixture } from './releaseFixtures';
 import { startUpgradedServer } from './upgradedServer';
+import { reportIncident } from '../../dev/sampleData/incidents';
 import { addCleanup } from '../support/cleanup';
 import { setUpDedicatedServer } from '../support/testServers';
 import { waitUntil } from '../support/waitUntil';
@@ -67,4 +68,18 @@ test('a shift over 16 hours that ended before the upgrade keeps its hours', asyn
   const { items } = await admin.get(paths.find((path) => path.startsWith('/shifts/totals')));
 
   expect(items.map(({ workedMinutes }) => workedMinutes)).toEqual([0, 1930]);
+});
+
+test("numbers the release's incidents by age, and continues from the last", async () => {
+  const { admin, stopServer } = await startUpgradedServer();
+  addCleanup(stopServer);
+  const paths = Object.keys(readJsonFixture('responses.json'));
+  const listPath = paths.find((path) => path.startsWith('/incidents?'));
+  const [{ siteId }] = (await admin.get(listPath)).items;
+
+  await reportIncident(admin, { siteId });
+
+  const { items } = await admin.get(listPath);
+  const referenceNumbers = items.map((incident) => incident.referenceNumber).reverse();
+  expect(referenceNumbers).toEqual(items.map((_incident, index) => index + 1));
 });

@@ -57,6 +57,9 @@ const CURRENT_RECORD_NAME = `
     WHEN 'watchlist_match' THEN (
       SELECT full_name FROM watchlist_matches JOIN visitors ON visitors.id = visitor_id
       WHERE watchlist_matches.id = record_id)
+    WHEN 'staffing_rule' THEN (
+      SELECT to_char(start_time, 'HH24:MI') || ' to ' || to_char(end_time, 'HH24:MI')
+      FROM staffing_rules WHERE id = record_id)
     WHEN 'video' THEN (SELECT title FROM videos WHERE id = record_id)
   END`;
 
