@@ -26,7 +26,7 @@ export default function NoteFields({ hint }) {
         <Panel>
           <CheckboxRow
             label="Pin as a standing order"
-            hint="It stays above the notes, and everyone is asked to acknowledge it."
+            hint="Everyone is asked to acknowledge it."
             isChecked={field.value}
             onChange={field.onChange}
           />

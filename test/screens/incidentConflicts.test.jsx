@@ -77,7 +77,7 @@ test('a followed change needs no confirmation on Back', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByRole('button', { name: 'Delete incident' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Add comment' })).toBeOnTheScreen();
 });
 
 test('an edit of another field merges with an unseen change', async () => {

@@ -56,6 +56,17 @@ test('a second preset replaces the first and keeps the typed text', async () => 
   await waitUntilIncidentsMatch([{ description: 'Leak. Plant room', category: 'property' }]);
 });
 
+test('a new incident can have an earlier time of occurrence', async () => {
+  await renderSignedIn(fixture.server, fixture.guard);
+  await pressButton('Incident');
+  await pressLabel(/^When it happened/);
+
+  await fillFields({ Description: 'Plant room', Time: '00:00' });
+  await pressButton('Report incident');
+
+  await waitUntilIncidentsMatch([{ occurredAt: expect.stringMatching(/T16:00:00.000Z$/) }]);
+});
+
 test('an incident from an offline device gets its number and comment once sent', async () => {
   const services = await renderSignedIn(fixture.server, fixture.guard);
   fixture.server.switches.isOffline = true;

@@ -123,7 +123,7 @@ test("a supervisor pins a guard's note", async () => {
   await pressLabel('Pin as a standing order');
   await pressButton('Save note');
 
-  expect(await screen.findByText('0 of 2 acknowledged')).toBeOnTheScreen();
+  expect(await screen.findByText('0 of 3 acknowledged')).toBeOnTheScreen();
 });
 
 test('a supervisor sees who has acknowledged an order', async () => {
@@ -131,7 +131,7 @@ test('a supervisor sees who has acknowledged an order', async () => {
   await renderAtSite(fixture, fixture.supervisor);
   await openMenuEntry('Site log');
 
-  await pressButton('1 of 2 acknowledged');
+  await pressButton('1 of 3 acknowledged');
 
   expect(await screen.findByText(/^Acknowledged /)).toBeOnTheScreen();
   expect(screen.getByText('Not yet acknowledged')).toBeOnTheScreen();
