@@ -41,7 +41,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     CheckpointForm: { checkpoint },
     Clock: { kind: 'out' },
     CloseShift: { entry: clockInEntry },
-    ColleagueSiteLog: { colleague: await findRecord('/users', {}, ({ role }) => role === 'guard') },
+    ColleagueSiteLog: { colleague: await findRecord('/users', {}, ({ id }) => id !== user.id) },
     CorrectTimeEntry: { entry: timeEntry },
     CorrectVisit: { visit: await findRecord('/visits', { status: 'completed' }) },
     DailyReportDetail: { siteId: site.id, guardId, date },

@@ -134,5 +134,5 @@ test('a supervisor sees who has acknowledged an order', async () => {
   await pressButton('1 of 3 acknowledged');
 
   expect(await screen.findByText(/^Acknowledged /)).toBeOnTheScreen();
-  expect(screen.getByText('Not yet acknowledged')).toBeOnTheScreen();
+  expect(screen.getAllByText('Not yet acknowledged')).toHaveLength(2);
 });
