@@ -11,7 +11,6 @@ import ReasonDialog from '../common/ReasonDialog';
 const NOTE_FIELD = {
   schema: createTextFields(z).optionalText,
   label: 'Closing note',
-  multiline: true,
 };
 
 export default function CloseIncidentButton({ incident }) {
