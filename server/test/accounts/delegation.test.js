@@ -1,5 +1,6 @@
 import { describe, expect } from 'vitest';
 
+import { selectSiteMarkers } from '../../src/siteLog/queries.js';
 import {
   countSiteRows,
   createUser,
@@ -8,6 +9,7 @@ import {
   postSignIn,
 } from '../support/fixtures.js';
 import { createIncident } from '../support/incidentFixtures.js';
+import { createNote } from '../support/siteLogFixtures.js';
 import { test } from '../support/siteTest.js';
 import { createClient, db } from '../support/testServer.js';
 import { buildValidRequest, OPERATIONS, sendRequest } from '../support/validRequests/index.js';
@@ -18,6 +20,10 @@ const REJECTION = { status: 403, body: { code: 'delegation_not_allowed' } };
 const WRITES = OPERATIONS.filter(({ method, security }) => method !== 'get' && security.length > 0);
 const FIELD_WORK = WRITES.filter(({ parameters }) =>
   parameters?.some(({ name }) => name === 'author-id')
+);
+// Reading a note changes no record, so it has no audit entry.
+const AUDITED_FIELD_WORK = FIELD_WORK.filter(
+  ({ operationId }) => operationId !== 'markSiteNotesRead'
 );
 
 function getAuthorHeaders(author, siteId = author.siteIds[0]) {
@@ -178,7 +184,24 @@ test('a write that the author had committed is not repeated', async ({
   expect(await countSiteRows('visits', site)).toBe(1);
 });
 
-test.for(FIELD_WORK)(
+test("markSiteNotesRead advances only the author's marker", async ({
+  site,
+  guard,
+  supervisor,
+  admin,
+}) => {
+  const { id, revision } = await createNote(admin);
+  await deactivateAccount(admin, guard);
+
+  const body = { siteId: site.id, notes: [{ id, revision }] };
+  await getSuccessBody(supervisor.post('/site-notes/mark-read', body).set(getAuthorHeaders(guard)));
+
+  expect(await selectSiteMarkers(db, { siteId: site.id })).toMatchObject([
+    { id: guard.id, readSequence: 1 },
+  ]);
+});
+
+test.for(AUDITED_FIELD_WORK)(
   'the audit entry of $operationId names the author and the delegate',
   async ({ operationId }, { site, supervisor, admin }) => {
     const role = operationId === 'resolveAlert' ? 'supervisor' : 'guard';
