@@ -21,9 +21,16 @@ const CAUSES_BY_TYPE = {
   evacuation: { name: 'roll call', screen: 'RollCall', isOnlyWhileOpen: true },
 };
 
+/** An unfinished patrol takes precedence, and its route may have no scheduled patrols. */
+function getCause({ type, overduePatrols }) {
+  const patrolSessionId = overduePatrols?.unfinishedPatrols.at(-1)?.patrolSessionId;
+  if (!patrolSessionId) return CAUSES_BY_TYPE[type];
+  return { name: 'patrol', screen: 'PatrolSessionDetail', getParams: () => ({ patrolSessionId }) };
+}
+
 export default function AlertCauseButton({ alert }) {
   const navigation = useNavigation();
-  const cause = CAUSES_BY_TYPE[alert.type];
+  const cause = getCause(alert);
 
   if (!cause || (cause.isOnlyWhileOpen && alert.status !== 'open')) return null;
   const params = { ...cause.getParams?.(alert.causeId), viewedSiteId: alert.siteId };
