@@ -119,6 +119,17 @@ CREATE TRIGGER time_entries_long_gap_trigger
 AFTER INSERT OR DELETE OR UPDATE OF at, max_shift_minutes ON time_entries
 FOR EACH ROW EXECUTE FUNCTION mark_long_gaps();
 
+-- A count calls this for every review item, and nearly all of them have no reviewed cause.
+CREATE OR REPLACE FUNCTION get_unreviewed_causes(causes text[], reviewed_causes text[]) RETURNS text[]
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+BEGIN
+  IF reviewed_causes = '{}' THEN
+    RETURN array_remove(causes, NULL);
+  END IF;
+  RETURN ARRAY(SELECT cause FROM unnest(causes) AS cause WHERE cause <> ALL (reviewed_causes));
+END;
+$$;
+
 DROP INDEX time_entries_review_index;
 CREATE INDEX time_entries_review_index ON time_entries (site_id, at DESC, id DESC)
 WHERE has_unreviewed_flag OR has_long_gap OR (is_latest AND kind = 'in');
