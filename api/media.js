@@ -1,5 +1,5 @@
 // 400 kB takes about a minute on a 2G connection.
-const UPLOAD_TIMEOUT_MS = 120_000;
+export const UPLOAD_TIMEOUT_MS = 120_000;
 
 /**
  * @param {{id?: string, incidentId?: string, timeEntryId?: string, queuedAt?: string, file: object}} parts

@@ -1,8 +1,10 @@
 import { getDailyReportKey } from '@gatebook/domain/dailyReports';
+import { getPresetRange } from '@gatebook/domain/dateRanges';
 
 import { createRecordQuery } from './recordQuery';
 import { getDailyActivity, listDailyReports } from '../api/dailyReports';
 import { compareDescending } from '../utils/comparators';
+import { getLocalDate } from '../utils/dates';
 
 /** A supervisor's list also caches other sites' reports here, so a query must filter by site. */
 export const dailyReportCollection = { name: 'dailyReports', ownerField: 'guardId' };
@@ -13,10 +15,20 @@ export function hasReplacedTexts(report) {
   return report.replacedTexts?.length > 0;
 }
 
-/** @param {import('../api/schema').operations['listDailyReports']['parameters']['query']} filter */
-export function createDailyReportListQuery(selectedSite, filter) {
-  const { siteId, guardId, from, to, includesReplaced } = filter;
-  const isInDateRange = ({ date }) => (!from || date >= from) && (!to || date <= to);
+/**
+ * @param {import('../api/schema').operations['listDailyReports']['parameters']['query']} filter
+ * @param {{getTimestamp: () => string}} [clock] Required with `filter.preset`.
+ */
+export function createDailyReportListQuery(selectedSite, filter, clock) {
+  const { siteId, guardId, preset, includesReplaced } = filter;
+
+  function isInDateRange({ date, siteTimezone = selectedSite.timezone }) {
+    const { from, to } = preset
+      ? getPresetRange(preset, getLocalDate(clock.getTimestamp(), siteTimezone))
+      : filter;
+    return (!from || date >= from) && (!to || date <= to);
+  }
+
   return {
     key: JSON.stringify(filter),
     siteId: selectedSite.id,

@@ -20,6 +20,12 @@ export const MAX_INCIDENT_PHOTO_COUNT = 5;
 export const RECENT_NOTE_COUNT = 100;
 export const MAX_REPORT_DAY_COUNT = 366;
 export const MAX_PDF_ROW_COUNT = 20_000;
+export const MAX_XLSX_ROW_COUNT = 25_000;
+export const MAX_REPORT_TEXT_BYTES = 8_000_000;
+export const MAX_SUMMARY_INCIDENT_COUNT = 1000;
+export const MAX_SUMMARY_PHOTO_COUNT = 300;
+// The comment is part of a URL, which many proxies limit to 8 kB. A character takes up to 9 bytes.
+export const MAX_SUMMARY_COMMENT_LENGTH = 800;
 export const MAX_IMPORT_BYTES = 2 * 1024 * 1024;
 export const MAX_IMPORT_ROW_COUNT = 5000;
 export const MAX_STAFF_IMPORT_ROW_COUNT = 500;

@@ -32,6 +32,8 @@ export const SCHEDULED_PATROL_STATUS_LABELS = {
   missed: 'Missed',
 };
 export const SCHEDULED_PATROL_STATUSES = Object.keys(SCHEDULED_PATROL_STATUS_LABELS);
+/** The statuses of one that is over. Reports count only these as due. */
+export const RESULT_STATUSES = ['completed_on_time', 'completed_late', 'incomplete', 'missed'];
 
 // Best first. A patrol in progress can still be completed.
 const STATUS_RANKING = ['completed_on_time', 'completed_late', 'in_progress', 'incomplete'];

@@ -57,6 +57,7 @@ export function createTextFields(z) {
   const passwordMessage = `Use ${MIN_PASSWORD_LENGTH} to ${MAX_PASSWORD_LENGTH} characters`;
 
   return {
+    createText,
     makeOptional,
     requireLine,
     requireText,

@@ -11,9 +11,14 @@ const WORD_BOUNDARY_PATTERN = /[\s\p{P}]+|(?=[\u3400-\u9fff\uac00-\ud7a3])/u;
 const MAX_WORD_LENGTH = 20;
 const TRIGRAM_LENGTH = 3;
 
+/** The form in which a search text has a normalized name, or a suffix of one. */
+export function buildNameTerm(normalizedText) {
+  return [...normalizedText].slice(0, MAX_WORD_LENGTH).join('');
+}
+
 /** The leading space marks the start of a word. */
 function buildWordTerm(normalizedText) {
-  return ` ${[...normalizedText].slice(0, MAX_WORD_LENGTH).join('')}`;
+  return ` ${buildNameTerm(normalizedText)}`;
 }
 
 /**

@@ -33,6 +33,8 @@ const IMPORT_ORDER = [
   'timeEntries',
   'siteLog',
   'incidents',
+  'media',
+  'organisation',
   'evacuations',
   'rollCalls',
   'erasure',

@@ -1,29 +1,17 @@
-import { addDays, formatDate } from './dates';
+import { DATE_PRESET_LABELS, getPresetRange } from '@gatebook/domain/dateRanges';
 
-function getMonthStart(date) {
-  return `${date.slice(0, 7)}-01`;
-}
-
-/** Inclusive date ranges by label. */
-export function getDateRangePresets(today) {
-  const lastMonthEnd = addDays(getMonthStart(today), -1);
-  return {
-    Today: { from: today, to: today },
-    'Last 7 days': { from: addDays(today, -6), to: today },
-    'This month': { from: getMonthStart(today), to: today },
-    'Last month': { from: getMonthStart(lastMonthEnd), to: lastMonthEnd },
-  };
-}
+import { formatDate } from './dates';
 
 /**
- * Returns `{from, to, label}`.
+ * Returns `{from, to, label}`, and the `preset` of a selection that has one.
  *
  * @param {{preset: string} | {from: string, to: string}} selection A `preset` is relative to
  *   `today`.
  */
 export function resolveDateRange(selection, today) {
   const { preset, from, to } = selection;
-  if (preset) return { ...getDateRangePresets(today)[preset], label: preset };
+  if (preset)
+    return { ...getPresetRange(preset, today), preset, label: DATE_PRESET_LABELS[preset] };
   const dates = from === to ? [from] : [from, to];
   return { from, to, label: dates.map((date) => formatDate(date, today)).join(' – ') };
 }

@@ -1,3 +1,4 @@
+import { REPORT_FORMAT_LABELS } from '@gatebook/domain/reports';
 import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 import { VISIT_STATUS_LABELS } from '@gatebook/domain/visits';
 import { formatWeekdays } from '@gatebook/domain/weeklyWindows';
@@ -18,6 +19,7 @@ const SNAKE_CASE_PATTERN = /^[a-z]+(_[a-z]+)+$/;
 
 const ENUM_LABELS = {
   sos: 'SOS',
+  ...REPORT_FORMAT_LABELS,
   ...ROLE_LABELS,
   ...VISIT_STATUS_LABELS,
   ...TIME_ENTRY_KIND_LABELS,
@@ -43,18 +45,18 @@ function formatSiteTimestamp(timestamp, { timezone }) {
 const FORMATTERS_BY_FIELD_PATTERN = [
   // Free-text fields are never reformatted, even when a value resembles an enum or a timestamp.
   [
-    /(names?|text|note|reason|code|number)$|^(purpose|destination|company|description|summary|notes|title)$/i,
+    /(names?|text|note|reason|code|number)$|^(purpose|destination|company|description|summary|notes|title|sites)$/i,
     String,
   ],
   [/^at$|At$/, formatSiteTimestamp],
-  [/^date$|Date$/, (date, { today }) => formatDate(date, today)],
+  [/^(date|from|to)$|Date$/, (date, { today }) => formatDate(date, today)],
   [/^quotedFeeMinor$/, formatQuotedFee],
   [/Minor$/, formatMinorUnits],
   [/Min(utes)?$/, formatDuration],
   [/^(lat|lng)$|(Lat|Lng)$/, (degrees) => `${Number(degrees.toFixed(6))}°`],
   [/Sec$/, (seconds) => `${seconds} s`],
   [/M$/, (metres) => `${Math.round(metres)} m`],
-  [/(status|type|role|kind|category|severity|method|outcome)$/i, formatEnum],
+  [/(status|type|role|kind|category|severity|method|outcome|format)$/i, formatEnum],
   [/^(flags|reviewedCauses)$/, (cause) => getCauseBadge(cause).label],
   [/Fields$/, getFieldLabel],
   [/^vehicle$/, formatVehicle],

@@ -28,6 +28,8 @@ export const RECORD_TYPE_LABELS = {
   site: 'Site',
   access_link: 'Access-control link',
   video: 'Help video',
+  organisation: 'Organisation',
+  report: 'Export',
 };
 
 const ACTION_BADGES = {
@@ -80,6 +82,8 @@ const ACTION_BADGES = {
   change_password: { label: 'Password changed', tone: 'violet' },
   sign_out: { label: 'Signed out', tone: 'red' },
   replace_signing_secret: { label: 'Signing secret replaced', tone: 'violet' },
+  replace_logo: { label: 'Logo changed', tone: 'amber' },
+  remove_logo: { label: 'Logo removed', tone: 'red' },
   send_test_event: { label: 'Test event sent', tone: 'grey' },
 };
 

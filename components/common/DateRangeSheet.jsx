@@ -1,3 +1,4 @@
+import { DATE_PRESET_LABELS } from '@gatebook/domain/dateRanges';
 import { useState } from 'react';
 
 import ActionButton from './ActionButton';
@@ -5,10 +6,10 @@ import BottomSheet from './BottomSheet';
 import ChoiceChips from './ChoiceChips';
 import MonthCalendar from './MonthCalendar';
 import { useSiteTime } from '../../hooks/useSiteTime';
-import { getDateRangePresets, resolveDateRange } from '../../utils/dateRanges';
+import { resolveDateRange } from '../../utils/dateRanges';
 
 /**
- * @param {{from: string, to: string, label: string}} props.range
+ * @param {{from: string, to: string, preset?: string}} props.range
  * @param {(selection: object) => void} props.onSelect
  * @param {() => void} props.onClose
  */
@@ -35,8 +36,8 @@ export default function DateRangeSheet({ range, onSelect, onClose }) {
       }>
       <ChoiceChips
         label="Presets"
-        options={Object.keys(getDateRangePresets(today))}
-        value={tappedDates.length === 0 ? range.label : undefined}
+        options={DATE_PRESET_LABELS}
+        value={tappedDates.length === 0 ? range.preset : undefined}
         onChange={(preset) => onSelect({ preset })}
       />
       <MonthCalendar from={from} to={to} onSelectDate={selectDate} />

@@ -26,6 +26,7 @@ const KEYBOARD_CLEARANCE = 130;
  * @param {string} props.submitLabel
  * @param {boolean} [props.isSubmitDisabled]
  * @param {React.ReactNode} [props.footerAction] A button that precedes the submit button.
+ * @param {React.ReactNode} [props.footerContent] Rendered above the buttons.
  * @param {boolean} [props.isFullHeight] Lets a child with `flexGrow` take the remaining height.
  * @param {React.ReactNode} [props.headerActions]
  * @param {import('./useDeleteCommand').Deletion} [props.deletion] Adds a delete button.
@@ -36,6 +37,7 @@ export default function FormScreen({
   submitLabel,
   isSubmitDisabled,
   footerAction,
+  footerContent,
   isFullHeight = false,
   headerActions,
   deletion,
@@ -97,6 +99,7 @@ export default function FormScreen({
         </KeyboardAwareScrollView>
         <ScreenFooter>
           {form.errorMessage && <Notice tone="red" text={form.errorMessage} />}
+          {footerContent}
           <ButtonRow>
             {footerAction}
             <ActionButton

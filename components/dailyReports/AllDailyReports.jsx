@@ -13,7 +13,7 @@ export default function AllDailyReports() {
   const [range, setRange] = useDateRange();
   return (
     <DailyReportList
-      filter={{ siteId: site?.id, from: range.from, to: range.to }}
+      filter={{ siteId: site?.id, from: range.from, to: range.to, preset: range.preset }}
       emptyState={EMPTY_STATE}
       header={
         <FieldRow>

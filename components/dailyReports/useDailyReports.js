@@ -2,6 +2,7 @@ import { canEditDailyReport, getDailyReportKey } from '@gatebook/domain/dailyRep
 import { useMemo } from 'react';
 
 import { createDailyReportListQuery } from '../../caching/dailyReportQueries';
+import { useStores } from '../../contexts/storesContext';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
 
@@ -13,12 +14,13 @@ function omitReplacedReports(reports) {
   );
 }
 
-export function useDailyReportList({ siteId, guardId, from, to }) {
+export function useDailyReportList({ siteId, guardId, from, to, preset }) {
+  const { clock } = useStores();
   const { site } = useSession();
   const result = useQuery(
     useMemo(
-      () => createDailyReportListQuery(site, { siteId, guardId, from, to }),
-      [site, siteId, guardId, from, to]
+      () => createDailyReportListQuery(site, { siteId, guardId, from, to, preset }, clock),
+      [site, siteId, guardId, from, to, preset, clock]
     )
   );
   const items = useMemo(() => omitReplacedReports(result.items), [result.items]);

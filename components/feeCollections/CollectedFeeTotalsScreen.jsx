@@ -28,7 +28,7 @@ function renderSection(title, amounts, action) {
 
 export default function CollectedFeeTotalsScreen({ navigation }) {
   const { site } = useSession();
-  const [range, setRange] = useDateRange('Today');
+  const [range, setRange] = useDateRange('today');
   const totalsQuery = useMemo(() => createGuardTotalsQuery(site, range), [site, range]);
   const result = useQuery(totalsQuery, { isPolled: true });
   const listQuery = useMemo(() => createFeeCollectionListQuery(site, range), [site, range]);

@@ -35,6 +35,9 @@ export default function ExportStatus({ state, onCancel }) {
         <AppText variant="title" aria-live="polite">
           {title}
         </AppText>
+        <AppText variant="caption" numberOfLines={4}>
+          {state.fileName}
+        </AppText>
         <AppText variant="secondary">{detail}</AppText>
       </View>
       <ActionButton

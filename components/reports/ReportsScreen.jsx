@@ -8,19 +8,16 @@ import ScrollContent from '../common/ScrollContent';
 
 export default function ReportsScreen({ navigation }) {
   const { user } = useSession();
+  if (hasRole(user, 'supervisor')) return <ReportForm />;
   return (
     <Screen title="Reports">
-      {hasRole(user, 'supervisor') ? (
-        <ReportForm />
-      ) : (
-        <ScrollContent>
-          <EmptyState
-            title="Reports are for supervisors"
-            hint="Ask your supervisor if you need one."
-            action={{ label: 'Back to Home', onPress: navigation.goBack }}
-          />
-        </ScrollContent>
-      )}
+      <ScrollContent>
+        <EmptyState
+          title="Reports are for supervisors"
+          hint="Ask your supervisor if you need one."
+          action={{ label: 'Back to Home', onPress: navigation.goBack }}
+        />
+      </ScrollContent>
     </Screen>
   );
 }

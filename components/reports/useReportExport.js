@@ -10,42 +10,45 @@ import { getErrorMessage } from '../../utils/errors';
 const IDLE_STATE = { status: 'idle' };
 
 /**
- * Downloads the report of `query` and opens the share sheet. Unmounting aborts the download.
+ * Downloads the report of `request` and opens the share sheet. Unmounting aborts the download.
  *
  * `state.status` is idle, downloading (with `byteCount`), ready (with `byteCount` and `shareFile`)
- * or failed (with `message`).
+ * or failed (with `message`). `state.fileName` names the file, since `request` can change during a
+ * download.
+ *
+ * @param {import('../../api/reports').ReportRequest} request
  */
-export function useReportExport(query, fileName) {
+export function useReportExport(request) {
   const { downloads } = useServices();
   const { credentials, session } = useStores();
   const { user } = useSession();
   const abortControllerRef = useRef(null);
   const [state, setState] = useState(IDLE_STATE);
-  const [previousFileName, setPreviousFileName] = useState(fileName);
+  const requestKey = JSON.stringify(request);
+  const [previousRequestKey, setPreviousRequestKey] = useState(requestKey);
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
   // Releases a report when its state is replaced, and on unmount.
   useEffect(() => state.releaseFile, [state.releaseFile]);
 
-  // A different `fileName` means a different report, so the previous result is reset.
-  if (fileName !== previousFileName) {
-    setPreviousFileName(fileName);
+  if (requestKey !== previousRequestKey) {
+    setPreviousRequestKey(requestKey);
     if (state.status !== 'downloading') setState(IDLE_STATE);
   }
 
   const [exportReport] = useCommand(async () => {
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
-    setState({ status: 'downloading', byteCount: 0 });
+    const { fileName } = request;
+    setState({ status: 'downloading', fileName, byteCount: 0 });
     try {
-      const report = await downloadReport(session.getClient(), query, {
+      const report = await downloadReport(session.getClient(), request, {
         downloads,
         token: credentials.getToken(user.id),
-        fileName,
         signal,
         onProgress: (byteCount) => setState((current) => ({ ...current, byteCount })),
       });
-      setState(signal.aborted ? IDLE_STATE : { ...report, status: 'ready' });
+      setState(signal.aborted ? IDLE_STATE : { ...report, fileName, status: 'ready' });
       if (signal.aborted) report.releaseFile();
       else await report.shareFile();
     } catch (error) {

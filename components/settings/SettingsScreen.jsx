@@ -99,6 +99,13 @@ const SECTIONS = [
         tone: 'amber',
       },
       {
+        screen: 'Organisation',
+        title: 'Organisation',
+        hint: 'Name and logo on reports',
+        icon: 'ribbon-outline',
+        tone: 'amber',
+      },
+      {
         screen: 'ManageVideos',
         title: 'Help videos',
         hint: 'Add, edit and reorder',

@@ -8,6 +8,8 @@ import DeviceNameScreen from '../../components/devices/DeviceNameScreen';
 import DevicesScreen from '../../components/devices/DevicesScreen';
 import EmergencyNumbersScreen from '../../components/emergency/EmergencyNumbersScreen';
 import EmergencySettingsScreen from '../../components/emergency/EmergencySettingsScreen';
+import OrganisationNameScreen from '../../components/organisation/OrganisationNameScreen';
+import OrganisationScreen from '../../components/organisation/OrganisationScreen';
 import EraseVisitorScreen from '../../components/privacy/EraseVisitorScreen';
 import ExportVisitorScreen from '../../components/privacy/ExportVisitorScreen';
 import RetentionScreen from '../../components/privacy/RetentionScreen';
@@ -30,6 +32,8 @@ export const administrationScreens = [
   { name: 'EraseVisitor', component: EraseVisitorScreen, role: 'admin' },
   { name: 'ExportVisitor', component: ExportVisitorScreen, role: 'admin' },
   { name: 'Retention', component: RetentionScreen, role: 'admin' },
+  { name: 'Organisation', component: OrganisationScreen, role: 'admin' },
+  { name: 'OrganisationName', component: OrganisationNameScreen, role: 'admin' },
   { name: 'Sites', component: SitesScreen, role: 'admin' },
   { name: 'SiteForm', component: SiteFormScreen, role: 'admin', worksWithoutSite: true },
   {

@@ -14,6 +14,7 @@ import { hostRoutes } from './hosts/routes.js';
 import { importRoutes } from './imports/routes.js';
 import { incidentRoutes } from './incidents/routes.js';
 import { mediaRoutes } from './media/routes.js';
+import { organisationRoutes } from './organisation/routes.js';
 import { parkingRuleRoutes } from './parkingRules/routes.js';
 import { patrolRouteRoutes } from './patrolRoutes/routes.js';
 import { patrolScheduleRoutes } from './patrolSchedules/routes.js';
@@ -84,6 +85,7 @@ export const routes = [
   ...evacuationRoutes,
   ...reviewRoutes,
   ...reportRoutes,
+  ...organisationRoutes,
   ...auditLogRoutes,
   ...videoRoutes,
 ];

@@ -1,6 +1,6 @@
 import { CONTRACT_SERVERS } from './servers';
 import { createApiClient } from '../../api/client';
-import { downloadReport } from '../../api/reports';
+import { buildReportRequest, downloadReport } from '../../api/reports';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { createFakeDownloads } from '../support/fakeDownloads';
 
@@ -12,7 +12,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
     const query = { type: 'visit', format: 'csv', from: '2026-03-01', to: '2026-03-31', ...fields };
     const report = await downloadReport(
       createApiClient({ baseUrl: fixture.server.baseUrl }),
-      { ...query, siteId: fixture.site.id },
+      buildReportRequest({ ...query, siteId: fixture.site.id }, fixture.site.name),
       { downloads, token }
     );
     await report.shareFile();

@@ -36,6 +36,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
       alertId: (await findRecord('/alerts', { status: 'resolved' }, ({ lat }) => lat)).id,
     },
     AuditEntry: { entry: await findRecord('/audit-entries') },
+    OrganisationName: { organisation: await user.get('/organisation') },
     CheckIn: { visit: booking },
     CheckpointDetail: { checkpointId: checkpoint.id },
     CheckpointForm: { checkpoint },

@@ -33,6 +33,7 @@ export const MODAL_STATES = {
     },
   },
   DateRangeSheet: { screenName: 'Reports', enterState: () => pressFirst(/^Dates: /) },
+  SiteSummaryForm: { screenName: 'Reports', enterState: () => pressFirst('Site summary') },
   ExtendPassSheet: {
     screenName: 'RecurringPassDetail',
     enterState: () => pressFirst('Extend pass'),

@@ -20,7 +20,7 @@ beforeAll(async () => {
     timezone: 'Europe/Berlin',
   });
   const report = buildDailyReport(depot.site, {
-    date: getSiteDate(site),
+    date: getSiteDate(depot.site),
     summary: 'Depot shift',
     submittedAt: '2026-03-02T14:00:00.000Z',
   });

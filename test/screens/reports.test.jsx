@@ -5,7 +5,13 @@ import { addMinutesToNow } from '../../dev/sampleData/time';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { addDays } from '../../utils/dates';
 import { createFakeDownloads } from '../support/fakeDownloads';
-import { createTestSite, pressButton, pressLabel, renderSignedIn } from '../support/renderApp';
+import {
+  createTestSite,
+  fillFields,
+  pressButton,
+  pressLabel,
+  renderSignedIn,
+} from '../support/renderApp';
 import { createUserClient } from '../support/userClient';
 import { waitUntil } from '../support/waitUntil';
 
@@ -79,7 +85,40 @@ test('requests the chosen type, sites, dates and format', async () => {
 
   await screen.findByText('Report ready');
   const { from, ...query } = getRequestedQuery(downloads);
-  expect(query).toEqual({ type: 'time_clock', format: 'pdf', to: from });
+  expect(query).toEqual({ type: 'time_clock', format: 'pdf', to: from, preset: 'today' });
+});
+
+test("requests last month's site summary with the comment", async () => {
+  const { site, downloads } = await openReports();
+
+  await pressLabel('Site summary');
+  await fillFields({ 'Your comment for the client': 'Gate 2 & lift repaired' });
+  await pressButton('Export PDF');
+
+  await screen.findByText('Report ready');
+  const query = getRequestedQuery(downloads);
+  expect(query).toMatchObject({
+    type: 'site_summary',
+    siteId: site.id,
+    comment: 'Gate 2 & lift repaired',
+  });
+  expect(screen.getByLabelText('Dates: Last month')).toBeOnTheScreen();
+});
+
+test('names the downloaded file when the form changes during the download', async () => {
+  const { downloads } = await openReports();
+  const downloadFile = downloads.downloadFile.getMockImplementation();
+  downloads.downloadFile.mockImplementationOnce(async (options) => {
+    await waitUntil(() => screen.queryByRole('button', { name: 'Export PDF' }));
+    return downloadFile(options);
+  });
+  await pressButton('Export CSV');
+
+  await pressLabel('Patrol');
+  await pressLabel('PDF');
+
+  await screen.findByText('Report ready');
+  expect(screen.getByText(/^gatebook-visit-report-.+\.csv$/)).toBeOnTheScreen();
 });
 
 test('shares a finished report again without downloading it', async () => {

@@ -1,7 +1,9 @@
 import { ALERT_TYPES } from '@gatebook/domain/alerts';
+import { REPORT_TITLES } from '@gatebook/domain/reports';
 import { escapeLiteral } from 'pg';
 
 const ALERT_TYPES_JSON = `${escapeLiteral(JSON.stringify(ALERT_TYPES))}::jsonb`;
+const REPORT_TITLES_JSON = `${escapeLiteral(JSON.stringify(REPORT_TITLES))}::jsonb`;
 
 // Names are looked up rather than stored with each row, so that an erasure also reaches them.
 const CURRENT_RECORD_NAME = `
@@ -60,6 +62,8 @@ const CURRENT_RECORD_NAME = `
     WHEN 'staffing_rule' THEN (
       SELECT to_char(start_time, 'HH24:MI') || ' to ' || to_char(end_time, 'HH24:MI')
       FROM staffing_rules WHERE id = record_id)
+    WHEN 'report' THEN ${REPORT_TITLES_JSON}->>(new_values->>'type')
+    WHEN 'organisation' THEN (SELECT name FROM organisation)
     WHEN 'video' THEN (SELECT title FROM videos WHERE id = record_id)
   END`;
 
@@ -103,7 +107,10 @@ function buildPageQuery(siteCondition) {
     LIMIT $7)`;
 }
 
-/** Without `siteId`, selects the rows that have no site. Those of tutorial videos are in every log. */
+/**
+ * Without `siteId`, selects the rows that have no site. Those of videos and of the organisation are
+ * in every log.
+ */
 export async function selectAuditEntries(
   db,
   { siteId, startAt, endAt, recordType, recordId, cursor, limit }
@@ -120,7 +127,7 @@ export async function selectAuditEntries(
      FROM (
        ${buildPageQuery('site_id = $1')}
        UNION ALL
-       ${buildPageQuery("site_id IS NULL AND (record_type = 'video' OR $1 IS NULL)")}
+       ${buildPageQuery("site_id IS NULL AND (record_type IN ('video', 'organisation') OR $1 IS NULL)")}
      ) AS entries
      ORDER BY received_at DESC, id DESC
      LIMIT $7`,

@@ -1,4 +1,5 @@
 import { createDailyReportShape } from '@gatebook/domain/dailyReports';
+import { createPresetSchema } from '@gatebook/domain/dateRanges';
 import { CLOCK_FLAGS } from '@gatebook/domain/time';
 import { z } from 'zod';
 
@@ -42,6 +43,7 @@ export const listDailyReportsSchema = z.object({
   siteId: idSchema.optional(),
   guardId: idSchema.optional(),
   ...dateRangeShape,
+  preset: createPresetSchema(z),
   includesReplaced: z.stringbool('Use true or false').optional().meta({
     description: 'Adds the reports of other dates that have `replacedTexts`.',
   }),

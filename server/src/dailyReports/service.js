@@ -16,7 +16,12 @@ import { logUserChange } from '../changeLog/writeTransaction.js';
 import { ApiError } from '../http/errors.js';
 import { buildPage } from '../http/pagination.js';
 import { flagRecord } from '../review/service.js';
-import { requireOrderedDates, resolveDateRange } from '../sites/dateRange.js';
+import {
+  getOverallRange,
+  loadSiteRanges,
+  requireOrderedDates,
+  resolveDateRange,
+} from '../sites/dateRange.js';
 import { countDailyActivity } from './activityQuery.js';
 import * as queries from './queries.js';
 
@@ -40,9 +45,19 @@ export async function getDailyReport(db, user, id) {
   return requireReadableReport(user, await queries.findDailyReport(db, id));
 }
 
+/** The overall range bounds the index scan, and `rangesBySiteId` then selects each site's dates. */
+async function resolvePreset(db, query) {
+  const sites = await loadSiteRanges(db, query);
+  const rangesBySiteId = Object.fromEntries(
+    sites.map(({ id, from, to }) => [id, `[${from},${to}]`])
+  );
+  return { ...query, ...getOverallRange(sites), rangesBySiteId };
+}
+
 export async function listDailyReports(db, user, query) {
   requireOrderedDates(query);
-  const rows = await queries.selectDailyReports(db, restrictToReadableReports(user, query));
+  const filter = query.preset ? await resolvePreset(db, query) : query;
+  const rows = await queries.selectDailyReports(db, restrictToReadableReports(user, filter));
   return buildPage(rows, query.limit, ({ date, id }) => ({ date, id }));
 }
 

@@ -45,6 +45,18 @@ export async function listEvacuations(db, query) {
   return { ...page, items };
 }
 
+/** Returns the times and counts of the evacuations that started in `[startAt, endAt)`. */
+export async function loadEvacuationsInPeriod(db, scope) {
+  const rollCalls = await queries.selectRollCallsInPeriod(db, scope);
+  const results = [];
+  for (const evacuation of groupIntoEvacuations(rollCalls, new Date())) {
+    if (evacuation.startedAt < scope.startAt || evacuation.startedAt >= scope.endAt) continue;
+    const { startedAt, endedAt, personCount, safeCount } = await loadPeople(db, evacuation);
+    results.push({ startedAt, endedAt, personCount, safeCount });
+  }
+  return results;
+}
+
 async function loadEntries(db, evacuations, entryIds) {
   const entryLists = [];
   for (const evacuation of evacuations) {

@@ -2,6 +2,9 @@ import { LATE_OCCURRENCE_MESSAGE, PHOTO_LIMIT_MESSAGE } from '@gatebook/domain/i
 import {
   MAX_HOST_COUNT,
   MAX_PDF_ROW_COUNT,
+  MAX_REPORT_TEXT_BYTES,
+  MAX_SUMMARY_INCIDENT_COUNT,
+  MAX_XLSX_ROW_COUNT,
   MAX_PHOTO_PIXELS,
   MAX_WORKBOOK_UNZIPPED_BYTES,
 } from '@gatebook/domain/limits';
@@ -10,6 +13,11 @@ import { PASS_DATE_ORDER_MESSAGE } from '@gatebook/domain/recurringPasses';
 import { NOT_SITE_MEMBER_MESSAGE } from '@gatebook/domain/roles';
 import { CONTACT_REQUIRED_MESSAGE } from '@gatebook/domain/visitFields';
 import { IDENTITY_REQUIRED_MESSAGE } from '@gatebook/domain/watchlistFields';
+
+function describeReportLimits(fileLabel, maxRowCount) {
+  const limits = `${maxRowCount.toLocaleString('en')} rows and ${MAX_REPORT_TEXT_BYTES / 1e6} MB of text`;
+  return `${fileLabel} holds at most ${limits}. Choose fewer days or CSV.`;
+}
 
 /**
  * Every error of the API, by code. `message` is shown to the user. A violation of the database
@@ -353,7 +361,17 @@ export const ERROR_CATALOGUE = {
   pdf_too_large: {
     status: 422,
     field: 'format',
-    message: `A PDF holds at most ${MAX_PDF_ROW_COUNT.toLocaleString('en')} rows. Choose fewer days or CSV.`,
+    message: describeReportLimits('A PDF', MAX_PDF_ROW_COUNT),
+  },
+  xlsx_too_large: {
+    status: 422,
+    field: 'format',
+    message: describeReportLimits('An Excel file', MAX_XLSX_ROW_COUNT),
+  },
+  summary_too_large: {
+    status: 422,
+    field: 'to',
+    message: `A site summary holds at most ${MAX_SUMMARY_INCIDENT_COUNT.toLocaleString('en')} incidents. Choose fewer days.`,
   },
   exports_busy: {
     status: 429,

@@ -1,6 +1,7 @@
-import { MAX_PHOTO_PIXELS } from '@gatebook/domain/limits';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS } from '@gatebook/domain/limits';
 import { MAX_PHOTO_SIDE_PX } from '@gatebook/domain/media';
 import pLimit from 'p-limit';
+
 import sharp from 'sharp';
 
 import { ApiError } from '../http/errors.js';
@@ -15,6 +16,12 @@ const limitLargePhotos = pLimit(1);
 
 // The operation cache would keep the decoders of finished photos in memory.
 sharp.cache(false);
+
+/** The `upload` of a route that calls `encodePhoto`. */
+export const PHOTO_UPLOAD = {
+  maxBytes: MAX_PHOTO_BYTES,
+  sizeMessage: `A photo can be at most ${MAX_PHOTO_BYTES / 1024 / 1024} MB`,
+};
 
 // libvips chooses a decoder by content. Blocking the others keeps uploads out of its SVG, TIFF and
 // HEIF parsers.
@@ -33,7 +40,7 @@ async function readPixelCount(file) {
 }
 
 /** sharp writes no metadata unless asked to, so the output has no EXIF position or device name. */
-function encodeJpeg(file, sidePx, fit) {
+export function encodeJpeg(file, sidePx, fit) {
   // Some phone cameras write JPEGs that decode with a warning, which sharp rejects by default.
   return sharp(file, { autoOrient: true, failOn: 'error' })
     .resize(sidePx, sidePx, { fit, withoutEnlargement: true })

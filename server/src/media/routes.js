@@ -1,8 +1,7 @@
-import { MAX_PHOTO_BYTES } from '@gatebook/domain/limits';
 import { buildPhotoPath, MAX_PHOTO_SIDE_PX, MAX_SELFIE_SIDE_PX } from '@gatebook/domain/media';
 
 import { idParamsSchema } from '../http/schemas.js';
-import { encodePhoto } from './photoEncoding.js';
+import { encodePhoto, PHOTO_UPLOAD } from './photoEncoding.js';
 import { createMediaSchema, mediaSchema } from './schemas.js';
 import { addPhoto, getJpeg, removeIncidentPhoto } from './service.js';
 
@@ -33,10 +32,7 @@ export const mediaRoutes = [
     path: '/media',
     role: 'guard',
     isFieldWork: true,
-    upload: {
-      maxBytes: MAX_PHOTO_BYTES,
-      sizeMessage: `A photo can be at most ${MAX_PHOTO_BYTES / 1024 / 1024} MB`,
-    },
+    upload: PHOTO_UPLOAD,
     body: createMediaSchema,
     response: mediaSchema,
     status: 201,

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
-import { getReportFields, REPORT_DEFINITIONS } from './definitions/index.js';
-import { buildSelect, fetchRowBatches } from './queries.js';
+import { getSpreadsheetFields } from './definitions/index.js';
+import { fetchReportBatches } from './queries.js';
 
 // Excel reads a CSV file as UTF-8 only when it starts with this.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -16,28 +16,13 @@ function formatRows(rows) {
   return Papa.unparse(rows, { newline: LINE_END, escapeFormulae: ESCAPED_TEXT_PATTERN }) + LINE_END;
 }
 
-function getCsvFields(type) {
-  return {
-    Site: '(SELECT name FROM sites WHERE id = $1)',
-    ...getReportFields(type, (column) => !column.isLastInCsv),
-    Timezone: '(SELECT timezone FROM sites WHERE id = $1)',
-    ...getReportFields(type, (column) => column.isLastInCsv),
-  };
-}
-
-export function buildCsvSelect(type) {
-  return buildSelect(getCsvFields(type), REPORT_DEFINITIONS[type].source);
-}
-
 /** @param {import('./service.js').Report} report */
-export async function* generateCsv(db, { type, sites, from, to }) {
+export async function* generateCsv(db, report) {
+  const fields = getSpreadsheetFields(report.type);
   // The header waits for the first batch, so that a failed query gets an error response.
-  let unsentHeader = BYTE_ORDER_MARK + formatRows([Object.keys(getCsvFields(type))]);
-  const sql = buildCsvSelect(type);
-  for (const site of sites) {
-    for await (const rows of fetchRowBatches(db, sql, { site, from, to, rowMode: 'array' })) {
-      yield unsentHeader + formatRows(rows);
-      unsentHeader = '';
-    }
+  let unsentHeader = BYTE_ORDER_MARK + formatRows([Object.keys(fields)]);
+  for await (const { rows } of fetchReportBatches(db, report, fields, 'array')) {
+    yield unsentHeader + formatRows(rows);
+    unsentHeader = '';
   }
 }

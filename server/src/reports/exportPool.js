@@ -3,6 +3,9 @@ import { ApiError } from '../http/errors.js';
 
 export const MAX_CONCURRENT_EXPORT_COUNT = 3;
 const QUEUE_TIMEOUT_MS = 10_000;
+const STALL_TIMEOUT_MS = 30_000;
+// Shorter than QUEUE_TIMEOUT_MS, so that a stalled download never causes a 429.
+const CONTENDED_STALL_TIMEOUT_MS = 5000;
 // Phones abandon a download after 60 s without data.
 const TIMEOUTS = { lockMs: 10_000, statementMs: 45_000, idleTransactionMs: 90_000 };
 // pg gives this error no code.
@@ -16,6 +19,10 @@ export function createExportPool(databaseUrl, logger) {
     timeouts: TIMEOUTS,
     application_name: 'gatebook_export',
   });
+}
+
+export function getStallTimeoutMs(exportPool) {
+  return exportPool.waitingCount > 0 ? CONTENDED_STALL_TIMEOUT_MS : STALL_TIMEOUT_MS;
 }
 
 /** Runs `callback(db)` on one snapshot of the database, once a connection is free. */

@@ -1,8 +1,8 @@
 import { createReportQuerySchema, REPORT_MEDIA_TYPES } from '@gatebook/domain/reports';
 import { z } from 'zod';
 
-import { dateSchema, idSchema } from '../http/schemas.js';
-import { exportReport } from './service.js';
+import { dateSchema, idParamsSchema, idSchema } from '../http/schemas.js';
+import { exportIncident, exportReport } from './service.js';
 
 export const reportRoutes = [
   {
@@ -15,5 +15,15 @@ export const reportRoutes = [
     query: createReportQuerySchema(z, { dateSchema, idSchema }),
     fileTypes: Object.values(REPORT_MEDIA_TYPES),
     handleRequest: exportReport,
+  },
+  {
+    operationId: 'getIncidentReport',
+    summary: 'Download an incident as a PDF, with its photos and timeline',
+    method: 'get',
+    path: '/incidents/:id/report',
+    role: 'guard',
+    params: idParamsSchema,
+    fileTypes: [REPORT_MEDIA_TYPES.pdf],
+    handleRequest: exportIncident,
   },
 ];

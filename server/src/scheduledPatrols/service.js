@@ -4,6 +4,7 @@ import {
   buildScheduledPatrols,
   EARLY_START_MS,
   getMaxIntervalMs,
+  RESULT_STATUSES,
 } from '@gatebook/domain/scheduledPatrols';
 import { addMinutes } from '@gatebook/domain/time';
 import { DateTime } from 'luxon';
@@ -61,6 +62,20 @@ export async function loadScheduledPatrolsByDate(db, { siteId, ...dates }) {
     endAt: lastDay.plus({ days: 2 }).toJSDate(),
   });
   return scheduledPatrols.filter(({ date }) => date >= from && date <= to);
+}
+
+/** Returns the `date` and `status` of each scheduled patrol of a SiteRange that is over. */
+export async function loadPatrolResults(db, { id: siteId, from, to }) {
+  const scheduledPatrols = await loadScheduledPatrolsByDate(db, { siteId, from, to });
+  return scheduledPatrols
+    .filter(({ status }) => RESULT_STATUSES.includes(status))
+    .map(({ date, status }) => ({ date, status }));
+}
+
+/** @param {import('../sites/dateRange.js').SiteRange} site */
+export async function hasPatrolSchedule(db, { id, startAt, endAt }) {
+  const schedules = await selectScheduleVersions(db, { siteIds: [id], startAt });
+  return schedules.some(({ validFrom }) => validFrom < endAt);
 }
 
 export async function listScheduledPatrols(db, { cursor, limit, ...filter }) {

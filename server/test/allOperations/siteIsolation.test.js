@@ -14,7 +14,12 @@ import {
 import { buildVisitor, buildWalkIn, createBooking } from '../support/visitFixtures.js';
 import { buildDenial, createDenial, createWatchlistEntry } from '../support/watchlistFixtures.js';
 
-const ORGANISATION_WIDE_LISTS = ['listSiteDirectory', 'listDailyReports (no siteId)', 'listVideos'];
+const ORGANISATION_WIDE_LISTS = [
+  'listSiteDirectory',
+  'listDailyReports (no siteId)',
+  'listVideos',
+  'getOrganisation',
+];
 
 const SITE_LISTS = REQUEST_NAMES.filter((requestName) => {
   const { method, path } = getOperation(requestName);

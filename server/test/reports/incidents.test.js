@@ -1,8 +1,22 @@
 import { expect } from 'vitest';
 
+import { getSuccessBody } from '../support/fixtures.js';
 import { addIncidentPhoto, closeIncident, createIncident } from '../support/incidentFixtures.js';
-import { MARCH_TIMESTAMP, readCsvRows, readPdfText } from '../support/reportFiles.js';
+import {
+  countImages,
+  extractPageTexts,
+  insertIncidents,
+  MARCH_TIMESTAMP,
+  readCsvRows,
+  readPdfText,
+  requestReport,
+} from '../support/reportFiles.js';
 import { test } from '../support/siteTest.js';
+
+async function downloadIncidentPdf(user, { id }) {
+  const { body } = await user.get(`/incidents/${id}/report`).buffer().expect(200);
+  return body;
+}
 
 test('the incident CSV has labels and names instead of enum values and IDs', async ({
   guard,
@@ -26,6 +40,10 @@ test('the incident CSV has labels and names instead of enum values and IDs', asy
       'Closed by': 'Test supervisor',
       Photos: '1',
       Timezone: 'Asia/Kuala_Lumpur',
+      Reference: '1',
+      Happened: '2026-03-02 09:00',
+      'Closing note': '',
+      Comments: '',
     },
   ]);
 });
@@ -46,4 +64,55 @@ test('the incident PDF has a row for each incident', async ({ guard, supervisor 
   expect(text).toContain(
     '2026-03-02 09:00 Amir Rahman High Security Loading dock Padlock cut Open'
   );
+});
+
+test.for(['pdf', 'xlsx'])(
+  'returns 422 for a %s with over 8 MB of text',
+  async (format, { supervisor }) => {
+    await insertIncidents(supervisor, 801, 'Gate open '.repeat(1000));
+
+    const response = await requestReport(supervisor, { type: 'incident', format });
+
+    expect(response).toMatchObject({ status: 422, body: { code: `${format}_too_large` } });
+  }
+);
+
+test("one incident's PDF has its timeline in time order", async ({ guard, supervisor }) => {
+  const { id } = await createIncident(guard, { createdAt: MARCH_TIMESTAMP });
+  const comment = { text: 'Police called', createdAt: '2026-03-02T09:30:00+08:00' };
+  await getSuccessBody(guard.post(`/incidents/${id}/comments`, comment));
+  const closure = {
+    status: 'closed',
+    closedAt: '2026-03-03T10:15:00+08:00',
+    closingNote: 'New lock',
+  };
+  await getSuccessBody(supervisor.patch(`/incidents/${id}`, closure));
+
+  const [text] = await extractPageTexts(await downloadIncidentPdf(guard, { id }));
+
+  expect(text).toMatch(/^Incident 0001 Harbour Tower .+ Padlock cut/);
+  expect(text).toContain(
+    '09:00 Amir Rahman Reported 2 Mar 2026, 09:30 Amir Rahman Police called ' +
+      '3 Mar 2026, 10:15 Test supervisor Closed: New lock'
+  );
+});
+
+test("one incident's PDF has its photos", async ({ guard }) => {
+  const incident = await createIncident(guard);
+  await addIncidentPhoto(guard, incident);
+  await addIncidentPhoto(guard, incident);
+
+  expect(countImages(await downloadIncidentPdf(guard, incident))).toBe(2);
+});
+
+test("audits the export of one incident's PDF", async ({ site, guard, supervisor }) => {
+  await downloadIncidentPdf(guard, await createIncident(guard));
+
+  const { items } = await getSuccessBody(supervisor.get('/audit-entries', { siteId: site.id }));
+
+  expect(items[0]).toMatchObject({
+    actorId: guard.id,
+    action: 'export',
+    newValues: { type: 'incident', referenceNumber: 1 },
+  });
 });

@@ -1,8 +1,18 @@
 import { expect } from 'vitest';
 
 import { getSuccessBody } from '../support/fixtures.js';
-import { postPatrolEnd, scanCheckpoints, startPatrol, test } from '../support/patrolFixtures.js';
+import {
+  createSchedule,
+  postPatrolEnd,
+  scanCheckpoints,
+  startPatrol,
+  test,
+} from '../support/patrolFixtures.js';
 import { readCsvRows, readPdfText } from '../support/reportFiles.js';
+
+// Two patrols a day, at 18:00 and 19:00.
+const SCHEDULE = { startTime: '18:00', endTime: '19:30', validFrom: '2026-01-01T00:00:00Z' };
+const FIRST_DAY_QUERY = { type: 'patrol', to: '2026-03-01' };
 
 async function endPatrolAfterScans(guard, session, checkpoints, scanTime, endTime) {
   await scanCheckpoints(guard, session, checkpoints, scanTime);
@@ -33,6 +43,9 @@ test('the patrol CSV lists the missed checkpoints', async ({
       Checkpoints: '3',
       'Scans added by supervisor': '0',
       Timezone: 'Asia/Kuala_Lumpur',
+      Due: '',
+      Round: 'No schedule',
+      Reason: '',
     },
   ]);
 });
@@ -89,4 +102,41 @@ test('the patrol PDF lists the missed checkpoints', async ({
   const text = await readPdfText(supervisor, { type: 'patrol' });
 
   expect(text).toContain('2026-03-01 18:10 Incomplete B, C');
+});
+
+test('the patrol CSV has a row for a missed scheduled patrol', async ({
+  guard,
+  supervisor,
+  route,
+  session,
+  checkpoints,
+}) => {
+  await createSchedule(supervisor, route, SCHEDULE);
+  await endPatrolAfterScans(guard, session, checkpoints, '10:20', '10:21');
+
+  expect(await readCsvRows(supervisor, FIRST_DAY_QUERY)).toMatchObject([
+    { Guard: 'Amir Rahman', Due: '2026-03-01 18:00', Round: 'Completed on time' },
+    { Route: 'Night perimeter', Guard: '', Status: 'Missed', Scanned: '', Due: '2026-03-01 19:00' },
+  ]);
+});
+
+test('the patrol PDF counts a missed scheduled patrol', async ({
+  guard,
+  supervisor,
+  route,
+  session,
+  checkpoints,
+}) => {
+  await createSchedule(supervisor, route, SCHEDULE);
+  await endPatrolAfterScans(guard, session, checkpoints, '10:20', '10:21');
+
+  expect(await readPdfText(supervisor, FIRST_DAY_QUERY)).toContain(
+    '1 Patrols 50% On-time rate 0 Late 0 Incomplete 2 Rounds due 1 Rounds missed'
+  );
+});
+
+test('the patrol PDF names a site without a schedule', async ({ supervisor }) => {
+  expect(await readPdfText(supervisor, FIRST_DAY_QUERY)).toContain(
+    'No patrol schedule on these dates, so no round counts as missed: Harbour Tower.'
+  );
 });

@@ -29,6 +29,7 @@ test.for([
   ['patrol', 'No patrols on these dates.'],
   ['incident', 'No incidents on these dates.'],
   ['time_clock', 'No shifts on these dates.'],
+  ['daily_report', 'No daily reports on these dates.'],
 ])(
   'renders an empty %s report as one page with the empty state',
   async ([type, notice], { supervisor }) => {
@@ -117,7 +118,19 @@ test('draws the words of an Arabic name from right to left', async ({ supervisor
 });
 
 test('writes a character without a glyph as ActualText', async ({ supervisor }) => {
-  await createNamedVisit(supervisor, 'முருகன்');
+  await createNamedVisit(supervisor, 'ᏣᎳᎩ');
 
-  expect(await readPdfActualTexts(supervisor)).toEqual(['முருகன்']);
+  expect(await readPdfActualTexts(supervisor)).toEqual(['ᏣᎳᎩ']);
+});
+
+test('refers to the CSV on a page that has a character without a glyph', async ({ supervisor }) => {
+  await createNamedVisit(supervisor, 'ᏣᎳᎩ');
+
+  expect(await readPdfText(supervisor)).toContain('The CSV of this report has it.');
+});
+
+test('does not refer to the CSV for Tamil, Hebrew and Bengali', async ({ supervisor }) => {
+  await createNamedVisit(supervisor, 'முருகன் செல்வம் דוד כהן রহিম উদ্দিন');
+
+  expect(await readPdfText(supervisor)).not.toContain('CSV');
 });

@@ -7,7 +7,7 @@ import { splitIntoRuns } from '../../src/reports/pdf/textRuns.js';
 import { TEXT_STYLES } from '../../src/reports/pdf/theme.js';
 import { wrapText } from '../../src/reports/pdf/wrapText.js';
 import { FUZZ_SEED } from '../support/fuzzSeed.js';
-import { SHAPED_NAMES, UNSHAPED_NAMES } from '../support/scriptSamples.js';
+import { OTHER_SCRIPT_NAMES, SHAPED_NAMES, UNSHAPED_NAMES } from '../support/scriptSamples.js';
 
 function wrapLines(text, maxWidth) {
   return wrapText(text, TEXT_STYLES.body, maxWidth).map((line) => line.text);
@@ -36,7 +36,9 @@ test('breaks Thai text between words, although it has no spaces', () => {
 test.for(['body', 'heading'])(
   'the %s style has a glyph for every supported script',
   (styleName) => {
-    const text = Object.values({ ...UNSHAPED_NAMES, ...SHAPED_NAMES }).join(' ');
+    const text = Object.values({ ...UNSHAPED_NAMES, ...SHAPED_NAMES, ...OTHER_SCRIPT_NAMES }).join(
+      ' '
+    );
 
     const runs = getRuns(text, TEXT_STYLES[styleName]);
 
@@ -52,6 +54,19 @@ test('joins Arabic letters', () => {
   expect(glyphNames).toEqual(['uni062F.fina', 'uni0645.medi', 'uni062D.medi', 'uni0645.init']);
 });
 
+test('places a Tamil vowel sign before its consonant', () => {
+  const [{ font, text }] = getRuns('செ');
+
+  expect(font.layout(text).glyphs.map((glyph) => glyph.name)).toEqual([
+    'evowelsigntamil',
+    'catamil',
+  ]);
+});
+
+test('orders the runs of a Hebrew line from right to left', () => {
+  expect(getRuns('דוד B2 כהן').map((run) => run.text.trim())).toEqual(['כהן', '', 'B2', 'דוד']);
+});
+
 test('orders the runs of a right-to-left line, and mirrors its brackets', () => {
   const runs = getRuns('علي (B2) حسن');
 
@@ -61,10 +76,11 @@ test('orders the runs of a right-to-left line, and mirrors its brackets', () => 
 test('draws any mixture of scripts, marks and control characters', () => {
   const codePointRanges = [
     [0x1, 0x52f],
-    [0x600, 0x6ff],
-    [0x900, 0x97f],
-    [0xe00, 0xe7f],
-    [0x1100, 0x11ff],
+    [0x530, 0x7bf],
+    [0x900, 0xdff],
+    [0xe00, 0x10ff],
+    [0x1100, 0x137f],
+    [0x1780, 0x17ff],
     [0x2000, 0x206f],
     [0x3000, 0x30ff],
     [0x1f300, 0x1f64f],

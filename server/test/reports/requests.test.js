@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect } from 'vitest';
 
-import { createSite, createUser } from '../support/fixtures.js';
+import { createSite, createUser, getSuccessBody } from '../support/fixtures.js';
 import {
   buildReportQuery,
   insertNumberedVisits,
@@ -66,7 +66,14 @@ test("returns only the rows of a siteId outside the supervisor's siteIds", async
 
 test.for([
   [{ type: 'payroll' }, 'type', 'Choose a report type'],
-  [{ format: 'xlsx' }, 'format', 'Choose CSV or PDF'],
+  [{ format: 'docx' }, 'format', 'Choose CSV, Excel or PDF'],
+  [{ type: 'site_summary' }, 'format', 'A site summary is a PDF'],
+  [
+    { type: 'site_summary', format: 'pdf', siteId: undefined },
+    'siteId',
+    'Choose one site for a site summary',
+  ],
+  [{ preset: 'yesterday' }, 'preset', 'Choose a preset'],
   [{ from: undefined }, 'from', 'Enter a date as YYYY-MM-DD'],
   [{ to: '2026-02-30' }, 'to', 'Enter a date as YYYY-MM-DD'],
   [{ to: '2026-02-28' }, 'to', 'The end date is before the start date'],
@@ -76,6 +83,40 @@ test.for([
   const response = await requestReport(supervisor, fields);
 
   expect(response).toMatchObject({ status: 400, body: { field, message } });
+});
+
+test('audits an export with its type, site and range', async ({ site, supervisor }) => {
+  await requestReport(supervisor);
+
+  const { items } = await getSuccessBody(supervisor.get('/audit-entries', { siteId: site.id }));
+
+  expect(items[0]).toMatchObject({
+    actorId: supervisor.id,
+    recordType: 'report',
+    recordName: 'Visit report',
+    action: 'export',
+    newValues: {
+      type: 'visit',
+      format: 'csv',
+      sites: 'Harbour Tower',
+      from: '2026-03-01',
+      to: '2026-03-31',
+    },
+  });
+});
+
+test('audits an export of all sites at each site', async ({
+  supervisor,
+  otherSite,
+  otherSiteAdmin,
+}) => {
+  await requestReport(supervisor, { siteId: undefined, from: '2020-01-01', to: '2020-01-01' });
+
+  const { items } = await getSuccessBody(
+    otherSiteAdmin.get('/audit-entries', { siteId: otherSite.id })
+  );
+
+  expect(items[0]).toMatchObject({ actorId: supervisor.id, newValues: { sites: 'All sites' } });
 });
 
 test('accepts a range of 366 days', async ({ supervisor }) => {
@@ -91,7 +132,9 @@ test('returns 422 with the row limit for a PDF of 20,001 rows', async ({ supervi
 
   expect(response).toMatchObject({
     status: 422,
-    body: { message: 'A PDF holds at most 20,000 rows. Choose fewer days or CSV.' },
+    body: {
+      message: 'A PDF holds at most 20,000 rows and 8 MB of text. Choose fewer days or CSV.',
+    },
   });
   expect(response.headers['content-disposition']).toBeUndefined();
 });

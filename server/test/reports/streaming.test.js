@@ -7,7 +7,7 @@ import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { MAX_CONCURRENT_EXPORT_COUNT } from '../../src/reports/exportPool.js';
 import { sendFile } from '../../src/reports/sendFile.js';
 import { createSite, createUser } from '../support/fixtures.js';
-import { buildReportQuery, MARCH_TIMESTAMP, requestReport } from '../support/reportFiles.js';
+import { buildReportQuery, insertIncidents, requestReport } from '../support/reportFiles.js';
 import { baseUrl, db, logLines } from '../support/testServer.js';
 import { buildWalkIn } from '../support/visitFixtures.js';
 import { POLL_OPTIONS } from '../support/waitUntil.js';
@@ -19,15 +19,10 @@ const BUSY_EXPORT_CONNECTIONS = `
 // The 50 MB incident CSV exceeds the socket buffers, so an unread download stays in progress.
 const site = await createSite();
 const supervisor = await createUser('supervisor', [site]);
-await db.query(
-  `INSERT INTO incidents (id, site_id, reporter_id, category, severity, description, created_at)
-   SELECT gen_random_uuid(), $1, $2, 'other', 'low', repeat('Gate open ', 1000),
-     $3::timestamptz + number * interval '5 minutes'
-   FROM generate_series(1, 5000) AS number`,
-  [site.id, supervisor.id, MARCH_TIMESTAMP]
-);
+await insertIncidents(supervisor, 5000, 'Gate open '.repeat(1000));
 
 const openDownloads = [];
+const lockingClients = [];
 
 async function openDownload(url) {
   const request = get(url, { headers: { Authorization: `Bearer ${supervisor.token}` } });
@@ -46,12 +41,28 @@ function fillExportPool() {
   return Promise.all(Array.from({ length: MAX_CONCURRENT_EXPORT_COUNT }, () => startExport()));
 }
 
+/** Returns the promises of the responses. */
+function requestExports(requestCount) {
+  const responses = Array.from({ length: requestCount }, () =>
+    requestReport(supervisor, { type: 'incident', to: '2026-03-01' }).then()
+  );
+  onTestFinished(() => Promise.all(responses));
+  return responses;
+}
+
+async function lockIncidentTable() {
+  const client = await db.connect();
+  lockingClients.push(client);
+  await client.query('BEGIN; LOCK TABLE incidents');
+}
+
 async function countBusyConnections() {
   const { rows } = await db.query(`SELECT count(*) FROM ${BUSY_EXPORT_CONNECTIONS}`);
   return rows[0].count;
 }
 
 afterEach(async () => {
+  for (const client of lockingClients.splice(0)) client.release(true);
   for (const response of openDownloads.splice(0)) response.destroy();
   await expect.poll(countBusyConnections, POLL_OPTIONS).toBe(0);
 });
@@ -78,10 +89,21 @@ test('a check-in succeeds while every export connection is in use', async () => 
   expect(response.status).toBe(201);
 });
 
-test('returns 429 when waiting for an export connection times out', async () => {
+test('ends a stalled download when another export waits for its connection', async () => {
   await fillExportPool();
 
   const response = await requestReport(supervisor);
+
+  expect(response.status).toBe(200);
+});
+
+test('returns 429 when waiting for an export connection times out', async () => {
+  await lockIncidentTable();
+  requestExports(MAX_CONCURRENT_EXPORT_COUNT);
+  await expect.poll(countBusyConnections, POLL_OPTIONS).toBe(MAX_CONCURRENT_EXPORT_COUNT);
+
+  // All but one of these replace the exports whose lock timeout expires.
+  const response = await Promise.race(requestExports(MAX_CONCURRENT_EXPORT_COUNT + 1));
 
   expect(response).toMatchObject({
     status: 429,
@@ -105,9 +127,7 @@ test('aborts the response when the database connection fails during streaming', 
 });
 
 test('returns 503 when the database connection fails before the first row', async () => {
-  const lockingClient = await db.connect();
-  onTestFinished(() => lockingClient.release(true));
-  await lockingClient.query('BEGIN; LOCK TABLE incidents');
+  await lockIncidentTable();
   const responsePromise = requestReport(supervisor, { type: 'incident' }).then();
   const terminateBlockedExport = () =>
     db.query(
@@ -122,7 +142,7 @@ test('returns 503 when the database connection fails before the first row', asyn
   });
 });
 
-test('sendFile closes the generator when the client reads nothing for stallTimeoutMs', async () => {
+test('sendFile closes the generator when the client reads nothing for the stall timeout', async () => {
   let isGeneratorStopped = false;
   async function* generateInfiniteChunks() {
     try {
@@ -132,7 +152,9 @@ test('sendFile closes the generator when the client reads nothing for stallTimeo
     }
   }
   const server = express()
-    .use((_request, response) => sendFile(response, 'report.csv', generateInfiniteChunks(), 500))
+    .use((_request, response) =>
+      sendFile(response, 'report.csv', generateInfiniteChunks(), () => 500)
+    )
     .listen(0, '127.0.0.1');
   onTestFinished(() => server.close());
   await once(server, 'listening');

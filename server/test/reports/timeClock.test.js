@@ -25,6 +25,14 @@ test("a shift from 28 February 23:30 to 01:00 is in February's report only", asy
   expect(await readCsvRows(supervisor, MARCH_QUERY)).toEqual([]);
 });
 
+test('the last column of the time clock CSV has exact minutes', async ({ guard, supervisor }) => {
+  await createShift(guard, MARCH_TIMESTAMP, '2026-03-02T17:20:00+08:00');
+
+  const [row] = await readCsvRows(supervisor, MARCH_QUERY);
+
+  expect(Object.entries(row).at(-1)).toEqual(['Minutes', '500']);
+});
+
 test('a shift without a clock-out has no end and no hours', async ({ guard, supervisor }) => {
   await createTimeEntry(guard, 'in', { at: MARCH_TIMESTAMP });
   await createTimeEntry(guard, 'in', { at: '2026-03-03T09:00:00+08:00' });
@@ -75,7 +83,7 @@ test('the time clock PDF totals three shifts of 20 minutes as one hour', async (
 
   const text = await readPdfText(supervisor, MARCH_QUERY);
 
-  expect(text).toContain('Guard Shifts Not clocked out Hours Amir Rahman 3 0 1.00');
+  expect(text).toContain('Guard Shifts Not clocked out Hours Minutes Amir Rahman 3 0 1.00 60');
 });
 
 test('the time clock PDF has a row for each shift', async ({ guard, supervisor }) => {
@@ -96,6 +104,6 @@ test('the time clock PDF totals two guards with the same displayName separately'
   await createShift(otherGuard, '2026-03-03T09:00:00+08:00', '2026-03-03T13:00:00+08:00');
 
   expect(await readPdfText(supervisor, MARCH_QUERY)).toContain(
-    'Amir Rahman 1 0 8.00 Amir Rahman 1 0 4.00'
+    'Amir Rahman 1 0 8.00 480 Amir Rahman 1 0 4.00 240'
   );
 });

@@ -248,6 +248,13 @@ export const PERMISSION_TABLE = {
   deleteDailyReport:              [401, 204, 404, 204, 204, 403],
   getDailyActivity:               [401, 200, 403, 200, 200, 200],
   getReport:                      [401, 403, 403, 200, 200, 200],
+  getIncidentReport:              [401, 200, 200, 200, 200, 404],
+
+  // Organisation
+  getOrganisation:                [401, 403, 403, 403, 200, 200],
+  updateOrganisation:             [401, 403, 403, 403, 200, 200],
+  uploadOrganisationLogo:         [401, 403, 403, 403, 200, 200],
+  deleteOrganisationLogo:         [401, 403, 403, 403, 204, 204],
 
   // Review list and audit log
   listReviewItems:                [401, 403, 403, 200, 200, 403],

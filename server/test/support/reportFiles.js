@@ -1,6 +1,7 @@
 import { inflateSync } from 'node:zlib';
 import Papa from 'papaparse';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { readSheet } from 'read-excel-file/node';
 
 import { db } from './testServer.js';
 import { createWalkIn } from './visitFixtures.js';
@@ -25,7 +26,23 @@ export async function readCsvRows(user, fields) {
   return data;
 }
 
-async function downloadPdf(user, fields) {
+/** Returns the cells of each row, starting with the header. */
+export async function readWorksheet(user, fields) {
+  const { body } = await requestReport(user, { ...fields, format: 'xlsx' })
+    .responseType('blob')
+    .expect(200);
+  return readSheet(body);
+}
+
+/** Returns the rows as objects keyed by header. */
+export async function readWorkbookRows(user, fields) {
+  const [headers, ...rows] = await readWorksheet(user, fields);
+  return rows.map((row) =>
+    Object.fromEntries(headers.map((header, index) => [header, row[index]]))
+  );
+}
+
+export async function downloadPdf(user, fields) {
   const { body } = await requestReport(user, { ...fields, format: 'pdf' })
     .buffer()
     .expect(200);
@@ -33,8 +50,8 @@ async function downloadPdf(user, fields) {
 }
 
 /** Returns each page's text in drawing order, with one space between lines and cells. */
-export async function readPdfPages(user, fields) {
-  const document = await getDocument(new Uint8Array(await downloadPdf(user, fields))).promise;
+export async function extractPageTexts(file) {
+  const document = await getDocument(new Uint8Array(file)).promise;
   const pageTexts = [];
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
     const { items } = await (await document.getPage(pageNumber)).getTextContent();
@@ -47,6 +64,14 @@ export async function readPdfPages(user, fields) {
   }
   await document.destroy();
   return pageTexts;
+}
+
+export function countImages(file) {
+  return file.toString('latin1').split('/Subtype /Image').length - 1;
+}
+
+export async function readPdfPages(user, fields) {
+  return extractPageTexts(await downloadPdf(user, fields));
 }
 
 export async function readPdfText(user, fields) {
@@ -77,5 +102,16 @@ export async function insertNumberedVisits(guard, visitCount) {
        check_in_at + number * interval '1 second', check_in_by, search_text
      FROM visits, generate_series(2, $2) AS number WHERE id = $1`,
     [visit.id, visitCount]
+  );
+}
+
+/** Adds `incidentCount` incidents in March, five minutes apart. */
+export async function insertIncidents(user, incidentCount, description) {
+  await db.query(
+    `INSERT INTO incidents (id, site_id, reporter_id, category, severity, description, created_at)
+     SELECT gen_random_uuid(), $1, $2, 'other', 'low', $3,
+       $4::timestamptz + number * interval '5 minutes'
+     FROM generate_series(1, $5) AS number`,
+    [user.siteIds[0], user.id, description, MARCH_TIMESTAMP, incidentCount]
   );
 }

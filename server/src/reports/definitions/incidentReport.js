@@ -4,7 +4,7 @@ import {
   INCIDENT_STATUS_LABELS,
 } from '@gatebook/domain/incidents';
 
-import { formatDateSql, formatTimestampSql, getLabelSql } from './sqlExpressions.js';
+import { formatDateSql, getLocalTimeSql, getLabelSql } from './sqlExpressions.js';
 import { calculateDailyTotals, formatRowCount } from './totals.js';
 
 /** @type {import('./index.js').ReportDefinition} */
@@ -12,9 +12,14 @@ export const incidentReport = {
   recordName: 'Incidents',
   columns: [
     {
-      width: 13,
+      width: 14,
+      isLastInCsv: true,
+      fields: { Reference: 'reference_number', Happened: getLocalTimeSql('occurred_at') },
+    },
+    {
+      width: 14,
       fields: {
-        Reported: formatTimestampSql('incidents.created_at'),
+        Reported: getLocalTimeSql('incidents.created_at'),
         'Reported by': 'reporters.display_name',
       },
     },
@@ -25,13 +30,24 @@ export const incidentReport = {
         Category: getLabelSql('category', INCIDENT_CATEGORY_LABELS),
       },
     },
-    { width: 15, fields: { Location: 'location_text' } },
-    { width: 50, fields: { Description: 'description' } },
+    { width: 12, fields: { Location: 'location_text' } },
+    { width: 28, fields: { Description: 'description' } },
     {
-      width: 13,
+      width: 21,
+      isLastInCsv: true,
+      fields: {
+        'Closing note': 'closing_note',
+        Comments: `(
+          SELECT string_agg(display_name || ': ' || text, E'\\n' ORDER BY comments.created_at)
+          FROM incident_comments AS comments JOIN users ON users.id = author_id
+          WHERE incident_id = incidents.id)`,
+      },
+    },
+    {
+      width: 14,
       fields: {
         Status: getLabelSql('status', INCIDENT_STATUS_LABELS),
-        Closed: formatTimestampSql('closed_at'),
+        Closed: getLocalTimeSql('closed_at'),
         'Closed by': 'supervisors.display_name',
       },
     },

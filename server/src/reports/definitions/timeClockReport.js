@@ -1,6 +1,11 @@
 import { SHIFT_STATE_LABELS, TIME_ENTRY_FLAG_LABELS } from '@gatebook/domain/timeEntries';
 
-import { formatDateSql, formatTimestampSql, getLabelSql } from './sqlExpressions.js';
+import {
+  calculateHoursSql,
+  formatDateSql,
+  getLocalTimeSql,
+  getLabelSql,
+} from './sqlExpressions.js';
 import {
   calculateDailyTotals,
   formatNumber,
@@ -8,9 +13,9 @@ import {
   groupRows,
   sortByFirstCell,
   sumField,
+  sumHours,
 } from './totals.js';
 
-const HOURS_SQL = 'worked_minutes / 60.0';
 const STATE_SQL = `
   CASE WHEN is_open THEN 'open' WHEN ended_at IS NULL THEN 'missing_out'
     WHEN is_over_maximum THEN 'over_maximum' ELSE 'ended' END`;
@@ -28,17 +33,13 @@ function buildEntryFields(entry, headerPrefix) {
   };
 }
 
-/** Adding the two-decimal Hours column instead would accumulate rounding errors. */
-function sumHours(rows) {
-  return sumField(rows, 'exactHours');
-}
-
 function summarizeGuard(rows) {
   return [
     rows[0].Guard,
     formatRowCount(rows),
     formatRowCount(rows, (row) => !row['Clocked out']),
     formatNumber(sumHours(rows), 2),
+    formatNumber(sumField(rows, 'Minutes')),
   ];
 }
 
@@ -47,12 +48,13 @@ export const timeClockReport = {
   recordName: 'Shifts',
   columns: [
     { width: 15, fields: { Guard: 'guards.display_name' } },
-    { width: 12, fields: { 'Clocked in': formatTimestampSql('started_at') } },
-    { width: 12, fields: { 'Clocked out': formatTimestampSql('ended_at') } },
+    { width: 12, fields: { 'Clocked in': getLocalTimeSql('started_at') } },
+    { width: 12, fields: { 'Clocked out': getLocalTimeSql('ended_at') } },
     { width: 12, fields: { Status: getLabelSql(STATE_SQL, SHIFT_STATE_LABELS) } },
-    { width: 22, fields: buildEntryFields('in_entry', 'Clock-in') },
-    { width: 22, fields: buildEntryFields('out_entry', 'Clock-out') },
-    { width: 7, align: 'right', fields: { Hours: `round(${HOURS_SQL}, 2)` } },
+    { width: 19, fields: buildEntryFields('in_entry', 'Clock-in') },
+    { width: 19, fields: buildEntryFields('out_entry', 'Clock-out') },
+    { width: 7, align: 'right', fields: { Hours: calculateHoursSql('worked_minutes') } },
+    { width: 7, align: 'right', isLastInCsv: true, fields: { Minutes: 'worked_minutes' } },
   ],
   source: `
     FROM shifts
@@ -64,7 +66,6 @@ export const timeClockReport = {
   summaryFields: {
     date: formatDateSql('started_at'),
     guardId: 'shifts.user_id',
-    exactHours: HOURS_SQL,
     isFlagged: `is_over_maximum OR in_entry.flags || out_entry.flags <> '{}'`,
   },
 
@@ -79,7 +80,7 @@ export const timeClockReport = {
       chart: { title: 'Hours by day', totals: calculateDailyTotals(rows, sumHours) },
       breakdown: {
         title: 'Hours per guard',
-        headers: ['Guard', 'Shifts', 'Not clocked out', 'Hours'],
+        headers: ['Guard', 'Shifts', 'Not clocked out', 'Hours', 'Minutes'],
         rows: sortByFirstCell(groupRows(rows, 'guardId').map(summarizeGuard)),
       },
     };

@@ -5,6 +5,16 @@ export function formatNumber(value, decimalCount = 0) {
   });
 }
 
+export function formatMinorUnits(amountMinor, digitCount) {
+  return formatNumber(amountMinor / 10 ** digitCount, digitCount);
+}
+
+/** Rounds down, so that 100% means all of `total`. */
+export function formatPercentage(part, total) {
+  if (total === 0) return '–';
+  return `${part === total ? 100 : Math.floor((100 * part) / total)}%`;
+}
+
 export function formatRowCount(rows, isCounted = () => true) {
   return formatNumber(rows.filter(isCounted).length);
 }
@@ -12,6 +22,11 @@ export function formatRowCount(rows, isCounted = () => true) {
 /** A null counts as 0. */
 export function sumField(rows, field) {
   return rows.reduce((total, row) => total + Number(row[field]), 0);
+}
+
+/** Adding the two-decimal Hours column instead would accumulate rounding errors. */
+export function sumHours(rows) {
+  return sumField(rows, 'Minutes') / 60;
 }
 
 /** Returns the rows of each value of `field`, as an array of arrays. */

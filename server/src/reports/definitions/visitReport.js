@@ -1,30 +1,21 @@
 import { VEHICLE_TYPE_LABELS } from '@gatebook/domain/vehicles';
 import { VISIT_STATUS_LABELS } from '@gatebook/domain/visits';
-import currencyCodes from 'currency-codes';
 
 import {
+  countDigitsSql,
   countMinutesSql,
   formatDateSql,
-  formatTimestampSql,
+  getLocalTimeSql,
   getLabelSql,
 } from './sqlExpressions.js';
 import {
   calculateDailyTotals,
-  formatNumber,
+  formatMinorUnits,
   formatRowCount,
   groupRows,
   sortByFirstCell,
   sumField,
 } from './totals.js';
-
-const DIGIT_COUNTS_JSON = JSON.stringify(
-  Object.fromEntries(currencyCodes.data.map(({ code, digits }) => [code, digits]))
-);
-
-function countDigitsSql(currency) {
-  // ISO 4217 drops a withdrawn currency, while its completed visits remain.
-  return `coalesce(('${DIGIT_COUNTS_JSON}'::jsonb -> ${currency})::int, 2)`;
-}
 
 function formatAmountSql(amountMinor, currency) {
   const digitCount = countDigitsSql(currency);
@@ -41,7 +32,7 @@ function summarizeCurrency(rows) {
   return [
     currency,
     formatRowCount(rows, (row) => row.feeMinor > 0),
-    formatNumber(sumField(rows, 'feeMinor') / 10 ** digitCount, digitCount),
+    formatMinorUnits(sumField(rows, 'feeMinor'), digitCount),
   ];
 }
 
@@ -59,20 +50,20 @@ export const visitReport = {
       fields: {
         Status: getLabelSql('status', VISIT_STATUS_LABELS),
         'Booking code': 'booking_code',
-        Scheduled: formatTimestampSql('scheduled_at'),
+        Scheduled: getLocalTimeSql('scheduled_at'),
       },
     },
     {
       width: 12,
       fields: {
-        'Checked in': formatTimestampSql('check_in_at'),
+        'Checked in': getLocalTimeSql('check_in_at'),
         'Checked in by': 'check_in_guard.display_name',
       },
     },
     {
       width: 12,
       fields: {
-        'Checked out': formatTimestampSql('check_out_at'),
+        'Checked out': getLocalTimeSql('check_out_at'),
         'Checked out by': 'check_out_guard.display_name',
       },
     },

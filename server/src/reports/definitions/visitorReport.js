@@ -1,4 +1,4 @@
-import { formatDateSql, formatTimestampSql } from './sqlExpressions.js';
+import { formatDateSql, getLocalTimeSql } from './sqlExpressions.js';
 import { calculateDailyTotals, formatNumber, formatRowCount, sumField } from './totals.js';
 
 /**
@@ -13,8 +13,8 @@ export const visitorReport = {
     { width: 20, fields: { Visitor: 'full_name' } },
     { width: 18, fields: { Company: 'company' } },
     { width: 20, fields: { Phone: 'phone', Email: 'email' } },
-    { width: 12, fields: { 'First visit': formatTimestampSql('first_check_in_at') } },
-    { width: 12, fields: { 'Last visit': formatTimestampSql('last_check_in_at') } },
+    { width: 12, fields: { 'First visit': getLocalTimeSql('first_check_in_at') } },
+    { width: 12, fields: { 'Last visit': getLocalTimeSql('last_check_in_at') } },
     { width: 6, align: 'right', fields: { Visits: 'visit_count' } },
     { width: 9, align: 'right', fields: { 'Unused bookings': 'unused_booking_count' } },
   ],

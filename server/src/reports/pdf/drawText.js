@@ -1,12 +1,19 @@
 import { needsShaping } from './fonts.js';
-import { containsArabic, reverseText, splitIntoRuns } from './textRuns.js';
+import { containsRtlScript, reverseText, splitIntoRuns } from './textRuns.js';
 import { LINE_SPACING } from './theme.js';
 import { wrapText } from './wrapText.js';
 
 const ALIGNMENT_FACTORS = { left: 0, center: 0.5, right: 1 };
 
+const pagesWithMissingGlyph = new WeakSet();
+
+/** Whether a character that no font has was drawn on the pdfkit `page`. */
+export function hasMissingGlyph(page) {
+  return pagesWithMissingGlyph.has(page);
+}
+
 function getTextOptions(run) {
-  // `features` bypasses pdfkit's layout cache, which would keep every code and phone number.
+  // With `features`, pdfkit lays out the whole text at once instead of word by word.
   const features = needsShaping(run.text) ? undefined : [];
   return { features, lineBreak: false, baseline: 'alphabetic' };
 }
@@ -18,7 +25,9 @@ function getTextOptions(run) {
  */
 function drawWithActualText(doc, text, drawContent) {
   const flipVertically = () => doc.save().transform(1, 0, 0, -1, 0, doc.page.height);
-  flipVertically().markContent('Span', { actual: containsArabic(text) ? reverseText(text) : text });
+  flipVertically().markContent('Span', {
+    actual: containsRtlScript(text) ? reverseText(text) : text,
+  });
   flipVertically();
   drawContent();
   doc.restore().endMarkedContent().restore();
@@ -26,11 +35,11 @@ function drawWithActualText(doc, text, drawContent) {
 
 /**
  * pdfkit shapes each word together with the space after it, and sets the words from left to right.
- * So Arabic words are passed in reverse, and the space added to the last one starts left of `x`.
+ * So right-to-left words are passed in reverse, and the last one's space starts left of `x`.
  */
 function drawGlyphs(doc, run, x, baselineY) {
   doc.font(run.font);
-  if (containsArabic(run.text)) {
+  if (containsRtlScript(run.text)) {
     const text = `${run.text.split(' ').reverse().join(' ')} `;
     doc.text(text, x - doc.widthOfString(' '), baselineY, getTextOptions(run));
   } else {
@@ -40,6 +49,7 @@ function drawGlyphs(doc, run, x, baselineY) {
 
 function drawRun(doc, run, x, baselineY) {
   const drawContent = () => drawGlyphs(doc, run, x, baselineY);
+  if (run.hasMissingGlyph) pagesWithMissingGlyph.add(doc.page);
   if (run.hasMissingGlyph || needsShaping(run.text)) drawWithActualText(doc, run.text, drawContent);
   else drawContent();
 }

@@ -4,26 +4,50 @@ import { createRequire } from 'node:module';
 const require = createRequire(import.meta.url);
 
 const WEIGHT_NAMES = { regular: '400Regular', semiBold: '600SemiBold' };
+const MAX_CACHED_WORD_COUNT = 2000;
 
-const NOTO_SANS_FAMILY = { packageName: 'noto-sans', filePrefix: 'NotoSans' };
-// In fallback order. Inter has Latin, Greek and Cyrillic, Noto Sans adds Devanagari, and Noto Sans
-// SC has Japanese as well as Chinese.
+// The scripts that have their own Noto Sans font, by whether their glyphs join, reorder or stack.
+const UNSHAPED_SCRIPTS = ['Armenian', 'Ethiopic', 'Georgian'];
+const SHAPED_SCRIPTS = `Arabic Bengali Gujarati Gurmukhi Hebrew Kannada Khmer Lao Malayalam Myanmar
+  Oriya Sinhala Tamil Telugu Thaana Thai`.split(/\s+/);
+
+const SHAPED_TEXT_PATTERN = new RegExp(
+  `[\\p{M}${[...SHAPED_SCRIPTS, 'Devanagari', 'Tibetan'].map((name) => `\\p{sc=${name}}`).join('')}]`,
+  'u'
+);
+
+/** A family with a `script` is tried only for that script's characters. */
+function defineFamily(name, script) {
+  return {
+    packageName: name.toLowerCase().replaceAll(' ', '-'),
+    filePrefix: name.replaceAll(' ', ''),
+    characterPattern: new RegExp(script ? `\\p{Script_Extensions=${script}}` : '', 'u'),
+  };
+}
+
+const NOTO_SANS_FAMILY = defineFamily('Noto Sans');
+// In fallback order. They cover the "recommended scripts" of Unicode's UAX #31. Inter has Latin,
+// Greek and Cyrillic, Noto Sans adds Devanagari, and Noto Sans SC has Japanese as well as Chinese.
 const FAMILIES = [
-  { packageName: 'inter', filePrefix: 'Inter' },
+  defineFamily('Inter'),
   NOTO_SANS_FAMILY,
-  { packageName: 'noto-sans-arabic', filePrefix: 'NotoSansArabic' },
-  { packageName: 'noto-sans-thai', filePrefix: 'NotoSansThai' },
-  { packageName: 'noto-sans-sc', filePrefix: 'NotoSansSC' },
-  { packageName: 'noto-sans-kr', filePrefix: 'NotoSansKR' },
+  ...[...SHAPED_SCRIPTS, ...UNSHAPED_SCRIPTS].map((name) =>
+    defineFamily(`Noto Sans ${name}`, name)
+  ),
+  defineFamily('Noto Serif Tibetan', 'Tibetan'),
+  defineFamily('Noto Sans KR', 'Hangul'),
+  defineFamily('Noto Sans SC'),
+  defineFamily('Noto Sans KR'),
 ];
-const WORDMARK_FAMILY = { packageName: 'kaushan-script', filePrefix: 'KaushanScript' };
+const WORDMARK_FAMILY = defineFamily('Kaushan Script');
 
-const SHAPED_TEXT_PATTERN = /[\p{Script=Arabic}\p{Script=Devanagari}\p{Script=Thai}\p{M}]/u;
-
-function memoizeByKey(computeValue) {
+/** The cache is cleared when it reaches `maxSize`. */
+function memoizeByKey(computeValue, maxSize = Infinity) {
   const values = new Map();
   return function getValue(key) {
-    if (!values.has(key)) values.set(key, computeValue(key));
+    if (values.has(key)) return values.get(key);
+    if (values.size >= maxSize) values.clear();
+    values.set(key, computeValue(key));
     return values.get(key);
   };
 }
@@ -33,11 +57,11 @@ export function needsShaping(text) {
   return SHAPED_TEXT_PATTERN.test(text);
 }
 
-/** `glyphs` side by side, with the members of fontkit's GlyphRun that pdfkit reads. */
-class UnshapedRun {
-  constructor(glyphs) {
+/** The members of fontkit's GlyphRun that pdfkit reads. It scales `positions` in place. */
+class GlyphRun {
+  constructor(glyphs, positions) {
     this.glyphs = glyphs;
-    this.positions = glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth }));
+    this.positions = positions;
   }
 
   get advanceWidth() {
@@ -48,12 +72,24 @@ class UnshapedRun {
 /** Shapes only the text that needs it: shaping is slow, and makes Inter print "4x4" as "4×4". */
 function openTextFont(path) {
   const font = openSync(path);
-  const shapeText = font.layout.bind(font);
+  const shapeWord = memoizeByKey(font.layout.bind(font), MAX_CACHED_WORD_COUNT);
   const getFontGlyph = memoizeByKey((character) =>
     font.glyphForCodePoint(character.codePointAt(0))
   );
-  font.layout = (text) =>
-    needsShaping(text) ? shapeText(text) : new UnshapedRun([...text].map(getFontGlyph));
+
+  function layOutShapedText(text) {
+    const { glyphs, positions } = shapeWord(text);
+    const positionCopies = positions.map((position) => ({ ...position }));
+    return new GlyphRun(glyphs, positionCopies);
+  }
+
+  function layOutPlainText(text) {
+    const glyphs = [...text].map(getFontGlyph);
+    const positions = glyphs.map((glyph) => ({ xAdvance: glyph.advanceWidth }));
+    return new GlyphRun(glyphs, positions);
+  }
+
+  font.layout = (text) => (needsShaping(text) ? layOutShapedText(text) : layOutPlainText(text));
   return font;
 }
 
@@ -64,7 +100,7 @@ function getFontPath({ packageName, filePrefix }, weight) {
   );
 }
 
-// A font is read on first use, since the Chinese and Korean files are large.
+// A font is read on first use, since there are many and some are large.
 const loadFontFile = memoizeByKey(openTextFont);
 
 function loadFont(family, weight) {
@@ -75,7 +111,11 @@ export const wordmarkFont = openSync(getFontPath(WORDMARK_FAMILY, 'regular'));
 
 function findGlyph(character, weight) {
   const codePoint = character.codePointAt(0);
-  const family = FAMILIES.find((each) => loadFont(each, weight).hasGlyphForCodePoint(codePoint));
+  const family = FAMILIES.find(
+    (each) =>
+      each.characterPattern.test(character) &&
+      loadFont(each, weight).hasGlyphForCodePoint(codePoint)
+  );
   const font = loadFont(family ?? NOTO_SANS_FAMILY, weight);
   const widthEm = font.glyphForCodePoint(codePoint).advanceWidth / font.unitsPerEm;
   return { font, widthEm, isMissing: !family };

@@ -2,15 +2,15 @@ import createBidi from 'bidi-js';
 
 import { getGlyph } from './fonts.js';
 
-const ARABIC_PATTERN = /\p{Script=Arabic}/u;
+const RTL_SCRIPT_PATTERN = /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Thaana}]/u;
 // Spaces, joiners and marks are shaped together with the letter before them.
 const ATTACHED_CHARACTER_PATTERN = /[ \p{Join_Control}\p{M}]/u;
 
 const bidi = createBidi();
 
-/** Arabic is the only right-to-left script that the fonts cover. */
-export function containsArabic(text) {
-  return ARABIC_PATTERN.test(text);
+/** Tests for the right-to-left scripts that the fonts cover. */
+export function containsRtlScript(text) {
+  return RTL_SCRIPT_PATTERN.test(text);
 }
 
 export function reverseText(text) {
@@ -18,7 +18,7 @@ export function reverseText(text) {
 }
 
 export function getParagraphDirection(text) {
-  const isRtl = containsArabic(text) && bidi.getEmbeddingLevels(text).paragraphs[0].level === 1;
+  const isRtl = containsRtlScript(text) && bidi.getEmbeddingLevels(text).paragraphs[0].level === 1;
   return isRtl ? 'rtl' : 'ltr';
 }
 
@@ -44,12 +44,12 @@ function splitLogicalRuns(text, weight, levels) {
 }
 
 /**
- * fontkit lays out a run from right to left exactly when it has Arabic script. So Arabic digits,
+ * fontkit lays out a run from right to left exactly when it has such a script. So Arabic digits,
  * and punctuation in right-to-left text, must be reversed beforehand.
  */
 function orientRun(run) {
   const isRtl = run.level % 2 === 1;
-  if (isRtl === containsArabic(run.text)) return run;
+  if (isRtl === containsRtlScript(run.text)) return run;
   const characters = [...reverseText(run.text)].map(
     (character) => bidi.getMirroredCharacter(character) ?? character
   );
@@ -62,7 +62,8 @@ function orientRun(run) {
  * @returns {{text: string, font: object, hasMissingGlyph: boolean}[]}
  */
 export function splitIntoRuns({ text, style, direction }) {
-  if (direction === 'ltr' && !containsArabic(text)) return splitLogicalRuns(text, style.weight, []);
+  if (direction === 'ltr' && !containsRtlScript(text))
+    return splitLogicalRuns(text, style.weight, []);
 
   const embedding = bidi.getEmbeddingLevels(text, direction);
   const visualOrder = bidi.getReorderedIndices(text, embedding);

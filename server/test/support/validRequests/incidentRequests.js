@@ -11,7 +11,7 @@ import {
 } from './commonValues.js';
 import { createClockIn } from './timeClockRequests.js';
 
-const PHOTO = await fixtures.createImage().jpeg().toBuffer();
+export const PHOTO = await fixtures.createImage().jpeg().toBuffer();
 
 export function createIncident({ guard }) {
   return fixtures.createIncident(guard);

@@ -10,7 +10,7 @@ import {
   defineRecordRequest,
   TIMESTAMP,
 } from './commonValues.js';
-import { createIncident } from './incidentRequests.js';
+import { createIncident, PHOTO } from './incidentRequests.js';
 
 function buildDailyReport({ site }) {
   return {
@@ -48,6 +48,12 @@ export const reportRequests = {
   getReport: ({ site }) => ({
     query: { type: 'visit', format: 'csv', siteId: site.id, ...DATE_RANGE },
   }),
+  getIncidentReport: defineRecordRequest(createIncident),
+
+  getOrganisation: buildEmptyRequest,
+  updateOrganisation: () => ({ body: { name: `Security ${randomUUID()}` } }),
+  uploadOrganisationLogo: () => ({ body: {}, file: PHOTO }),
+  deleteOrganisationLogo: buildEmptyRequest,
 
   listSiteStatuses: buildEmptyRequest,
   listReviewItems: (staff) =>
