@@ -14,7 +14,7 @@ const SOURCE_LABELS = { [DEFAULT_SOURCE]: 'One value for all rows', [NO_SOURCE]:
 
 function getExample(name, today) {
   if (/date$/i.test(name)) return today;
-  return { time: '14:30', weekdays: 'Mon-Fri' }[name];
+  return { time: '14:30', arrivalTime: '07:30', weekdays: 'Mon-Fri' }[name];
 }
 
 /**

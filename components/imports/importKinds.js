@@ -85,7 +85,8 @@ const VIEWS_BY_KIND = {
       highlight: joinParts(
         pass.groupName,
         `${formatDate(pass.firstDate, today)} to ${formatDate(pass.lastDate, today)}`,
-        formatWeekdays(pass.weekdays ?? ALL_WEEKDAYS)
+        formatWeekdays(pass.weekdays ?? ALL_WEEKDAYS),
+        pass.arrivalTime
       ),
     }),
     getWarning: (passes) =>

@@ -7,6 +7,10 @@ import { normalizeHeader } from './headers.js';
 // Microsoft Forms records when a form was filled in, and by whom, who need not be the visitor.
 const RESPONSE_HEADERS = ['Start time', 'Completion time', 'Email', 'Name'];
 
+const NAME_FIELDS = ['fullName', 'firstName', 'lastName'];
+const ONE_WORD_NAME_PATTERN = /^\p{Lu}[\p{L}'’-]+$/u;
+const NAME_PART_PATTERN = /^\p{L}[\p{L} .'’-]*$/u;
+
 function omitResponseColumns(columns) {
   const isFormExport = columns.some(({ name }) => name === 'Completion time');
   return isFormExport ? columns.filter(({ name }) => !RESPONSE_HEADERS.includes(name)) : columns;
@@ -46,13 +50,38 @@ function selectFieldMatches(field, matches, phoneColumn) {
   return selectBestMatches(matches.filter(isOtherPhone)).slice(0, 1);
 }
 
+function describeEqualMatches(field, matches) {
+  const names = matches.map(({ column }) => column.name).join('" and "');
+  const message = `The columns "${names}" mean the same. Choose one for ${IMPORT_FIELD_LABELS[field]}.`;
+  return { fields: [field], message };
+}
+
+/** "Name" can hold only surnames, with the first names beside it under an unknown header. */
+function findPartialNameAmbiguity(columnsByField, matches) {
+  const nameColumn = columnsByField.get('fullName');
+  if (!nameColumn || columnsByField.has('firstName') || columnsByField.has('lastName')) return null;
+  const oneWordNames = nameColumn.samples.filter((name) => ONE_WORD_NAME_PATTERN.test(name));
+  if (oneWordNames.length <= nameColumn.samples.length / 2) return null;
+
+  const isNamePart = ({ index, samples }) =>
+    Math.abs(index - nameColumn.index) === 1 &&
+    samples.length > 0 &&
+    samples.every((sample) => NAME_PART_PATTERN.test(sample));
+  const match = matches.find(({ field, column }) => !field && isNamePart(column));
+  if (!match) return null;
+  return {
+    fields: ['firstName', 'lastName'],
+    message: `"${nameColumn.name}" may hold only part of each name. If "${match.column.name}" is the rest, choose it for First name or Last name.`,
+  };
+}
+
 /**
  * Gives each of `fields` the column that the user chose, or else the one that its header matches.
- * `ambiguities` has each field that two columns match equally well, which gets neither.
+ * `ambiguities` has the choices left to the user, as when two columns match a field equally well.
  *
  * @param {import('./files/table.js').Column[]} columns
  * @param {Record<string, ?string>} options.chosenNames Null leaves a field without a column.
- * @returns {{columnsByField: Map, ambiguities: {field: string, names: string[]}[]}}
+ * @returns {{columnsByField: Map, ambiguities: {fields: string[], message: string}[]}}
  */
 export function resolveColumns(columns, { fields, chosenNames, matchHeader }) {
   const columnsByField = new Map(
@@ -69,9 +98,10 @@ export function resolveColumns(columns, { fields, chosenNames, matchHeader }) {
   for (const field of fields.filter((name) => !(name in chosenNames))) {
     const bestMatches = selectFieldMatches(field, matches, columnsByField.get('phone'));
     if (bestMatches.length === 1) columnsByField.set(field, bestMatches[0].column);
-    if (bestMatches.length > 1) {
-      ambiguities.push({ field, names: bestMatches.map(({ column }) => column.name) });
-    }
+    if (bestMatches.length > 1) ambiguities.push(describeEqualMatches(field, bestMatches));
   }
+  const isNameChosen = NAME_FIELDS.some((field) => field in chosenNames);
+  const nameAmbiguity = !isNameChosen && findPartialNameAmbiguity(columnsByField, matches);
+  if (nameAmbiguity) ambiguities.push(nameAmbiguity);
   return { columnsByField, ambiguities };
 }

@@ -1,4 +1,4 @@
-import { IMPORT_FIELD_LABELS, listFieldLabels } from '@gatebook/domain/imports';
+import { listFieldLabels } from '@gatebook/domain/imports';
 import { MAX_IMPORT_ROW_COUNT } from '@gatebook/domain/limits';
 
 import { ApiError } from '../http/errors.js';
@@ -15,6 +15,7 @@ import {
   parseTimezoneHint,
 } from './headers.js';
 import { RowReader } from './RowReader.js';
+import { checkSectionHeadings } from './sectionHeadings.js';
 
 const HINTED_FIELDS = ['date', 'dateTime', 'time', 'firstDate', 'lastDate'];
 const MAX_ROW_NAME_LENGTH = 200;
@@ -87,15 +88,15 @@ function describeMapping(definition, table, missingFields) {
       ])
     ),
     missingFields,
-    ambiguousFields: ambiguities.map(({ field }) => field),
+    ambiguousFields: ambiguities.flatMap(({ fields }) => fields),
   };
 }
 
 function requireCompleteMapping(mapping, [ambiguity]) {
   if (!ambiguity && mapping.missingFields.length === 0) return;
-  const message = ambiguity
-    ? `The columns "${ambiguity.names.join('" and "')}" mean the same. Choose one for ${IMPORT_FIELD_LABELS[ambiguity.field]}.`
-    : `The header row has no column for: ${listFieldLabels(mapping.missingFields).join(', ')}`;
+  const message =
+    ambiguity?.message ??
+    `The header row has no column for: ${listFieldLabels(mapping.missingFields).join(', ')}`;
   throw new ApiError('import_unreadable', { message, mapping });
 }
 
@@ -141,6 +142,7 @@ export async function parseImportFile(definition, file, context) {
     dateOrder: context.dateOrder ?? findHeaderHint(table, parseDateOrderHint),
     isWorkbook: table.sheetName !== null,
   });
+  checkSectionHeadings(rows);
   const rowContext = { ...context, readDate, occurrenceCache: new Map() };
   const parsedRows = rows.map((row) => parseRow(definition, row, rowContext));
 

@@ -118,6 +118,19 @@ describe('POST /recurring-passes/import', () => {
   });
 
   test.for([
+    ['7:30 am', {}, '07:30'],
+    ['08:00-17:00', {}, '08:00'],
+    ['2:30', { meridiem: 'pm' }, '14:30'],
+    ['TBC', {}, null],
+  ])('saves the arrival time %s with %j as %s', async ([cell, fields, arrivalTime], { guard }) => {
+    const lines = [`${PASS_HEADER},Arrival time`, `${PASS_ROW},,${cell}`];
+
+    await importFile(guard, 'passes', lines, fields);
+
+    expect(await listItems(guard, '/recurring-passes')).toMatchObject([{ arrivalTime }]);
+  });
+
+  test.for([
     ['Monday to Friday', [1, 2, 3, 4, 5]],
     ['Tues/Thurs', [2, 4]],
     ['Sat – Mon', [1, 6, 7]],

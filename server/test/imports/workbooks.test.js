@@ -79,6 +79,24 @@ test('rejects a row with an error cell in an optional column', async () => {
   ]);
 });
 
+test.for([
+  [42, '0000', '0042'],
+  [480215, '0000', '480215'],
+  [42, '000\\-000', '000-042'],
+  [42, '"BK-"0000', 'BK-0042'],
+  [42, '####', '42'],
+  [1042, '#,##0.00', '1042'],
+])('reads the number %i with the format %s as the code %s', async ([value, format, code]) => {
+  const file = await writeWorkbook([
+    [...HEADERS, 'Booking code'],
+    [...buildRow('2027-03-25', '14:30'), { value, format }],
+  ]).toBuffer();
+
+  const [{ record }] = await parseBookingRows(file);
+
+  expect(record.bookingCode).toBe(code);
+});
+
 test('reports a time cell of 2:30 as ambiguous', async () => {
   const file = await buildWorkbook([buildRow('2027-03-25', { value: 2.5 / 24, format: 'hh:mm' })]);
 

@@ -3,8 +3,13 @@ import { normalizeSearchText } from '@gatebook/domain/search';
 
 import { LOST_LETTERS_MESSAGE } from './corruption.js';
 
-const PLACEHOLDER_NAME_PATTERN =
-  /^(n\/a|none|unknown( \w+)?|anonymous|(info requested ?)+|ditto|(same )?as above|tb[acd]|vacant|\P{L}+)$/iu;
+const PLACEHOLDER_NAME_PATTERNS = [
+  /^(n\/a|none|unknown( \w+)?|anonymous|(info requested ?)+|ditto|(same )?as above|vacant|x{3,}|\P{L}+)$/iu,
+  /(^|[ (])(tb[acd]|to be (advised|announced|confirmed|decided))\)?$/i,
+  // "Guest 1", "Visitor #2", "Worker B" and "Driver".
+  /^(guest|visitor|attendee|invitee|participant|delegate|candidate|person|pax|worker|contractor|driver|employee|guard|user|(full |no )?name)s?([ #_-]*(no\.? ?)?\d+| [a-z]| one| two| three| name)?$/i,
+  /^(plus (one|1)|guests? of .+|.+['’]s guests?)$/i,
+];
 // The slash of "a/l" and "s/o", and the comma of "Díaz, Noemí", are part of one name.
 const SEVERAL_PEOPLE_PATTERN =
   /[;；、&+|]| (and|und|et|with) |\S \S+ or \S+ \S| [x×] ?\d$|\d ?(pax|people|persons)\b|\p{L}{2} ?\/ ?\p{L}{2}|\S [^,]+, ?[^ ,]+ [^ ,]+|,.+,(?! ?[js]r\b)/iu;
@@ -68,8 +73,8 @@ export function getNameText(reader) {
 export function parseName(reader, field, schema, name) {
   const parsedName = reader.parseField(field, schema, name);
   if (name.includes('?')) return reader.rejectValue(field, LOST_LETTERS_MESSAGE, name);
-  if (PLACEHOLDER_NAME_PATTERN.test(name)) return reader.rejectValue(field, 'Enter a name', name);
-  return parsedName;
+  const isPlaceholder = PLACEHOLDER_NAME_PATTERNS.some((pattern) => pattern.test(name));
+  return isPlaceholder ? reader.rejectValue(field, 'Enter a name', name) : parsedName;
 }
 
 /** Reads exactly one name. `listPattern` matches text that can be several. */

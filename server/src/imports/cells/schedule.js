@@ -58,23 +58,29 @@ function readTimeWithMeridiem(reader, text) {
 }
 
 /** Returns HH:mm, or null. `meridiem` is the user's answer for the times that have two readings. */
-function readTime(reader, text, meridiem) {
-  if (!text) return reader.rejectValue('time', 'Enter the time', '');
+function readTime(reader, field, text, meridiem) {
+  if (!text) return reader.rejectValue(field, 'Enter the time', '');
   const timeOfDay = parseTimeCell(text);
   const isBareHour = /^(0?[1-9]|1[0-2])$/.test(text);
   if (reader.getOptionalText('meridiem') && (timeOfDay || isBareHour)) {
     return readTimeWithMeridiem(reader, text);
   }
   if (!timeOfDay) {
-    reader.addError('time', `"${text}" is not a time. Write it as 14:30 or 2:30 pm.`);
+    reader.addError(field, `"${text}" is not a time. Write it as 14:30 or 2:30 pm.`);
     return null;
   }
   const { time, pmTime, isAmbiguous } = timeOfDay;
   if (!isAmbiguous) return time;
   reader.ambiguousTime = text;
   if (meridiem) return meridiem === 'am' ? time : pmTime;
-  reader.addError('time', `"${text}" can be ${time} or ${pmTime}. Choose am or pm.`);
+  reader.addError(field, `"${text}" can be ${time} or ${pmTime}. Choose am or pm.`);
   return null;
+}
+
+/** Returns HH:mm, or null for an empty cell and after adding an error. */
+export function readOptionalTime(reader, field, { meridiem }) {
+  const { timeText } = splitTimeCell(reader.getOptionalText(field));
+  return timeText ? readTime(reader, field, timeText, meridiem) : null;
 }
 
 function readTimezone(reader, siteTimezone) {
@@ -121,7 +127,7 @@ export function readScheduledAt(reader, { site, readDate, meridiem, occurrenceCa
   const date = dateText
     ? readDate(reader, 'date', dateText)
     : reader.rejectValue('date', 'Enter the date', '');
-  const time = readTime(reader, timeText, meridiem);
+  const time = readTime(reader, 'time', timeText, meridiem);
   const zone = offsetZone ?? readTimezone(reader, site.timezone);
   if (time) checkConsistency(reader, texts, { date, time });
   if (!date || !time || !zone) return null;

@@ -12,7 +12,7 @@ import {
   visitDetailsSchema,
 } from '../cells/visitDetails.js';
 import { loadHostLookups } from '../hostDirectory.js';
-import { listHeaders, STATUS_HEADERS, VISIT_HEADERS } from './commonHeaders.js';
+import { listHeaders, MERIDIEM_HEADERS, STATUS_HEADERS, VISIT_HEADERS } from './commonHeaders.js';
 
 const visitFields = createVisitFields(z);
 const { scheduledAt, bookingCode } = visitSchema.shape;
@@ -34,7 +34,7 @@ export const bookingDefinition = {
     dateTime:
       listHeaders(`Date and time, Date time, Start date time, Start date and time, Scheduled,
       Scheduled at, Expected arrival, Expected at, Arrival, When, Start, Starts, Starts at, From`),
-    meridiem: listHeaders('AM/PM, AM or PM, Meridiem'),
+    meridiem: MERIDIEM_HEADERS,
     timezone: listHeaders('Time zone, Event time zone'),
     isAllDay: listHeaders('All day, All day event'),
     bookingCode: listHeaders('Booking code, Booking reference, Confirmation code, Code'),

@@ -20,9 +20,10 @@ export function buildPersonHeaders(nouns) {
     fullName:
       listHeaders(`Full name, Name, Names, Display name, Name and surname, First and last name,
       Last name first name`),
-    firstName: listHeaders('First name, Given name, Given names, Forename, First'),
+    firstName: listHeaders(`First name, First names, Given name, Given names, Forename, Forenames,
+      Christian name, Fname, First`),
     middleName: ['Middle name'],
-    lastName: listHeaders('Last name, Surname, Family name, Last'),
+    lastName: listHeaders('Last name, Surname, Family name, Lname, Last'),
     phone: listHeaders(`Phone, Phone number, Mobile, Mobile number, Mobile phone, Cell, Cell phone,
       Work phone, Business phone, Office phone, Telephone, Telephone number, Tel, Tel number,
       Contact number, Phone 1 value`),
@@ -75,6 +76,8 @@ export const DESTINATION_HEADERS = listHeaders(`Destination, Meeting room, Room,
 export const LAST_DATE_HEADERS = listHeaders(`Last day, Last date, End date, Valid until, Valid to,
   Valid through, Date to, To date, Expiry date, Expiration date, Expiry, Expires, Expires on,
   Expires at, Until, To, End`);
+
+export const MERIDIEM_HEADERS = listHeaders('AM/PM, AM or PM, Meridiem');
 
 export const VISIT_HEADERS = {
   ...buildPersonHeaders(listHeaders('Visitor, Visitors, Required attendees, Contractor, Worker')),

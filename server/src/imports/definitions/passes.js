@@ -6,6 +6,7 @@ import { selectRecentPasses } from '../../recurringPasses/queries.js';
 import { passSchema } from '../../recurringPasses/schemas.js';
 import { createRecurringPasses } from '../../recurringPasses/service.js';
 import { getDateText, readLastDate } from '../cells/dates.js';
+import { readOptionalTime } from '../cells/schedule.js';
 import {
   checkVisitFields,
   readVisitDetails,
@@ -21,7 +22,13 @@ import {
   isPossiblySameVisitor,
   saveVisitors,
 } from '../visitors.js';
-import { LAST_DATE_HEADERS, listHeaders, STATUS_HEADERS, VISIT_HEADERS } from './commonHeaders.js';
+import {
+  LAST_DATE_HEADERS,
+  listHeaders,
+  MERIDIEM_HEADERS,
+  STATUS_HEADERS,
+  VISIT_HEADERS,
+} from './commonHeaders.js';
 
 const DATE_FIELDS = ['firstDate', 'lastDate'];
 
@@ -71,7 +78,7 @@ export const passDefinition = {
   operationId: 'importRecurringPasses',
   schemaName: 'RecurringPassImport',
   recordSchema: passSchema
-    .pick({ firstDate: true, lastDate: true, weekdays: true, groupName: true })
+    .pick({ firstDate: true, lastDate: true, weekdays: true, arrivalTime: true, groupName: true })
     .extend(visitDetailsSchema.shape),
   headers: {
     ...VISIT_HEADERS,
@@ -82,6 +89,9 @@ export const passDefinition = {
     weekdays: listHeaders(
       'Weekdays, Days of the week, Days of week, Working days, Work days, Days'
     ),
+    arrivalTime: listHeaders(`Arrival time, Time of arrival, Expected time, Expected arrival time,
+      Start time, Time in, ETA, Time`),
+    meridiem: MERIDIEM_HEADERS,
     ...STATUS_HEADERS,
   },
   isCancellable: true,
@@ -96,6 +106,7 @@ export const passDefinition = {
   readRecord: (reader, context) => ({
     ...readVisitDetails(reader, context),
     ...readValidity(reader, context),
+    arrivalTime: readOptionalTime(reader, 'arrivalTime', context),
     groupName: reader.parseOptionalField('groupName', textFields.optionalLine),
   }),
   classifyRows: classifyPassRows,

@@ -25,6 +25,7 @@ const HEADERS_BY_FIELD = {
   lastDate: `Gültig bis, Ablaufdatum, Bis, Ende, Date de fin, Fin, Jusqu'au, Au, Fecha de fin,
     Hasta`,
   weekdays: 'Wochentage, Tage, Jours, Días',
+  arrivalTime: "Ankunftszeit, Uhrzeit, Heure d'arrivée, Hora de llegada",
   reason: 'Grund, Motif, Raison, Motivo',
   role: 'Rolle, Rol',
   employeeNumber: 'Personalnummer, Matricule, Número de empleado',

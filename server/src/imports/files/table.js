@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { ApiError } from '../../http/errors.js';
 import { readCsvSheets } from './csvSheets.js';
+import { formatDigits } from './digitFormats.js';
 import { isWorkbook, readWorkbookSheets } from './workbookSheets.js';
 
 /**
@@ -25,7 +26,12 @@ const MAX_NAME_LENGTH = 200;
 const SAMPLE_COUNT = 3;
 const MAX_SAMPLE_LENGTH = 40;
 const MAX_MERGED_CELL_LENGTH = 500;
-const EMPTY_LAYOUT = { hiddenLines: new Set(), strikethroughLines: new Set(), mergedRanges: [] };
+const EMPTY_LAYOUT = {
+  hiddenLines: new Set(),
+  strikethroughLines: new Set(),
+  mergedRanges: [],
+  digitFormatCells: [],
+};
 
 // A question mark counts, since it replaces a letter that the file's encoding did not have.
 const CONTENT_PATTERN = /[\p{L}\p{N}?]/u;
@@ -102,6 +108,16 @@ function readDataRows(allRows, headerRowIndex, headers, maxRowCount) {
     if (rows.length > maxRowCount) break;
   }
   return rows;
+}
+
+/** Leaves a 0 as it is, since a formula that reads an empty cell has that value. */
+function applyDigitFormats(rows, digitFormatCells) {
+  const cellsByLine = new Map(rows.map(({ line, cells }) => [line, cells]));
+  for (const { line, columnIndex, tokens } of digitFormatCells) {
+    const cells = cellsByLine.get(line);
+    const value = cells?.[columnIndex] ?? '';
+    if (/^[1-9]\d*$/.test(value)) cells[columnIndex] = formatDigits(value, tokens).trim();
+  }
 }
 
 /** A workbook stores the value of a merged cell only in its first row. */
@@ -191,6 +207,7 @@ export async function readTable(file, options) {
   if (rows.length === 0) return null;
 
   const layout = sheet.readLayout?.() ?? EMPTY_LAYOUT;
+  applyDigitFormats(rows, layout.digitFormatCells);
   fillMergedCells(rows, layout.mergedRanges);
   return {
     sheetName: sheet.name,

@@ -1,5 +1,7 @@
 // read-excel-file returns only values. This module reads the formatting that changes their meaning.
 
+import { parseDigitFormat } from './digitFormats.js';
+
 /**
  * A `line` is the row number that a spreadsheet shows.
  *
@@ -7,6 +9,7 @@
  * @property {Set<number>} hiddenLines
  * @property {Set<number>} strikethroughLines
  * @property {{columnIndex: number, firstLine: number, lastLine: number}[]} mergedRanges
+ * @property {Iterable<{columnIndex: number, line: number, tokens: string[]}>} digitFormatCells
  */
 
 const ATTRIBUTE_PATTERN = /\s(?:\w+:)?(\w+)="([^"]*)"/g;
@@ -61,6 +64,24 @@ function findStrikethroughLines(sheetXml, styleIndexes) {
   return lines;
 }
 
+/** Returns the result of `parseDigitFormat` for each cell style. */
+function listDigitFormats(stylesXml) {
+  const formats = iterateElements(getElementContent(stylesXml, 'numFmts'), 'numFmt');
+  const codesById = new Map(Array.from(formats, (format) => [format.numFmtId, format.formatCode]));
+  const styles = iterateElements(getElementContent(stylesXml, 'cellXfs'), 'xf');
+  return Array.from(styles, ({ numFmtId }) =>
+    parseDigitFormat(codesById.get(numFmtId)?.replaceAll('&quot;', '"') ?? '')
+  );
+}
+
+function* iterateDigitFormatCells(sheetXml, digitFormats) {
+  if (!digitFormats.some(Boolean)) return;
+  for (const { r: reference, s: styleIndex, t: type = 'n' } of iterateElements(sheetXml, 'c')) {
+    const tokens = digitFormats[Number(styleIndex)];
+    if (tokens && type === 'n') yield { ...parseCellReference(reference), tokens };
+  }
+}
+
 function findHiddenLines(sheetXml) {
   const lines = new Set();
   for (const row of iterateElements(sheetXml, 'row')) {
@@ -90,11 +111,13 @@ export function listSheetProperties(xmlByPath) {
   /** @returns {SheetLayout} */
   function readLayout(relationshipId) {
     const sheetXml = getXml(pathsById.get(relationshipId));
-    const styleIndexes = findStrikethroughStyleIndexes(getXml('styles.xml'));
+    const stylesXml = getXml('styles.xml');
+    const styleIndexes = findStrikethroughStyleIndexes(stylesXml);
     return {
       hiddenLines: findHiddenLines(sheetXml),
       strikethroughLines: findStrikethroughLines(sheetXml, styleIndexes),
       mergedRanges: listMergedRanges(sheetXml),
+      digitFormatCells: iterateDigitFormatCells(sheetXml, listDigitFormats(stylesXml)),
     };
   }
 
