@@ -100,9 +100,9 @@ export function createCacheStore(storage) {
       ]);
     },
 
-    evictSiteHistory(siteId) {
+    evictSiteHistory(siteId, timestamp) {
       const userIds = signedInUsers.map((user) => user.id);
-      return history.evictSiteHistory(siteId, userIds);
+      return history.evictSiteHistory(siteId, userIds, timestamp);
     },
 
     /** Writes whatever is not stored yet. */

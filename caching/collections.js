@@ -8,7 +8,8 @@
  *   user's pending actions show to the next user of the device.
  * @property {boolean} [spansSites] Every site shows the same records.
  * @property {string} [ownerField] The field with the ID of a record's author, for records outside
- *   the feed that the server can redact. Other users' copies are evicted with any site's history.
+ *   the feed that the server can redact. Evicting a site's history keeps only a user's recent ones.
+ * @property {string} [dateField] With `ownerField`, the field with a record's date or timestamp.
  * @property {boolean} [isMemoryOnly] Its records are never persisted.
  */
 

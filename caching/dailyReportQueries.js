@@ -7,7 +7,11 @@ import { compareDescending } from '../utils/comparators';
 import { getLocalDate } from '../utils/dates';
 
 /** A supervisor's list also caches other sites' reports here, so a query must filter by site. */
-export const dailyReportCollection = { name: 'dailyReports', ownerField: 'guardId' };
+export const dailyReportCollection = {
+  name: 'dailyReports',
+  ownerField: 'guardId',
+  dateField: 'date',
+};
 
 const dailyActivityCollection = { name: 'dailyActivity' };
 

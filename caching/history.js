@@ -1,5 +1,6 @@
 import { getUserPrefix } from './cacheStorage';
 import { getCollectionKey } from './collections';
+import { addDays, getLocalDate } from '../utils/dates';
 import { memoizeByIdentity } from '../utils/memoize';
 
 const MAX_RECORD_COUNT = 20_000;
@@ -13,8 +14,13 @@ function dependsOnFeed(collection) {
   return Boolean(collection.isSharedWithSite || collection.isMemoryOnly);
 }
 
-function belongsToOtherUser({ collection: { ownerField }, record }, userId) {
-  return Boolean(ownerField) && record[ownerField] !== userId;
+/** A user's own records since `earliestDate` are needed offline, and are reloaded when they change. */
+function canHoldErasedValues(
+  { collection: { ownerField, dateField }, record },
+  userId,
+  earliestDate
+) {
+  return Boolean(ownerField) && (record[ownerField] !== userId || record[dateField] < earliestDate);
 }
 
 function getStorageKey(userId) {
@@ -179,10 +185,13 @@ export function createHistory(store, cacheStorage) {
      * Evicts the site's records that the change feed cannot update, from the history of each of
      * `userIds`. Open screens reload them.
      */
-    evictSiteHistory(siteId, userIds) {
+    evictSiteHistory(siteId, userIds, timestamp) {
+      // Includes yesterday in every timezone.
+      const earliestDate = addDays(getLocalDate(timestamp, 'UTC'), -2);
       // A daily report is cached under the selected site, which can differ from its own.
       const isKept = (entry, userId) =>
-        !belongsToOtherUser(entry, userId) &&
+        (!canHoldErasedValues(entry, userId, earliestDate) ||
+          (isLoaded(userId) && isPinned(entry))) &&
         !(entry.collectionKey.startsWith(siteId) && dependsOnFeed(entry.collection));
       const storedUpdates = userIds
         .filter((userId) => !isLoaded(userId))

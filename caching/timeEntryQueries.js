@@ -8,7 +8,7 @@ import { createDateRangeFilter } from '../utils/dates';
 /** The signed-in user's last entries, which give their shift state. */
 export const latestTimeEntryCollection = { name: 'latestTimeEntries', spansSites: true };
 
-export const timeEntryCollection = { name: 'timeEntries', ownerField: 'userId' };
+export const timeEntryCollection = { name: 'timeEntries', ownerField: 'userId', dateField: 'at' };
 
 export function createLatestTimeEntriesQuery(site) {
   return {

@@ -47,7 +47,7 @@ test('an admin erases a visitor, and the device keeps none of their details', as
   await app.signIn(admin);
   await startErasure(app);
 
-  await app.pressButton('Tick all');
+  await app.pressButton('Tick all 2');
   await confirmErasure(app);
 
   await app.getCard('Erased visitor').click();

@@ -21,7 +21,7 @@ import { describeVisitor } from '../visitors/describeVisitor';
 const HINTS = {
   entries:
     'A ticked entry is deleted with its history. Leave any about someone else, such as another driver of the same vehicle.',
-  mentions: `In a ticked record and its history, their name, contacts and plates become ${REDACTED_TEXT}.`,
+  mentions: `In a ticked record and its history, the words in brackets become ${REDACTED_TEXT}.`,
 };
 
 const ON_SITE_WARNING =
@@ -32,19 +32,19 @@ export default function EraseVisitorScreen({ navigation, route }) {
   const { feedback } = useStores();
   const { saveRecord } = useServerWrite();
   const recordSelection = useRecordSelection(visitorId);
-  const { result, isPreviewCurrent, getSelection } = recordSelection;
+  const { result, isPreviewCurrent, getSelection, buildRequestBody } = recordSelection;
 
   const [confirmErasure, isErasing] = useCommand(async (preview) => {
-    const selection = getSelection(preview);
     const isConfirmed = await feedback.requestConfirmation({
       title: `Erase ${preview.visitor.fullName}?`,
-      message: describeErasure(preview, selection),
+      message: describeErasure(preview, getSelection(preview)),
       confirmLabel: 'Erase',
       isDestructive: true,
     });
     if (!isConfirmed) return;
 
-    await saveRecord(visitorCollection, (client) => eraseVisitor(client, visitorId, selection));
+    const body = buildRequestBody(preview);
+    await saveRecord(visitorCollection, (client) => eraseVisitor(client, visitorId, body));
     feedback.showMessage('Visitor erased');
     if (navigation.isFocused()) navigation.goBack();
   });

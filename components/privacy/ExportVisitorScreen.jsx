@@ -25,10 +25,10 @@ export default function ExportVisitorScreen({ route }) {
   const { printing, sharing } = useServices();
   const { sendReadRequest } = useServerWrite();
   const recordSelection = useRecordSelection(visitorId);
-  const { result, isPreviewCurrent, getSelection } = recordSelection;
+  const { result, isPreviewCurrent, buildRequestBody } = recordSelection;
 
   const fetchExport = (preview) =>
-    sendReadRequest((client) => exportVisitor(client, visitorId, getSelection(preview)));
+    sendReadRequest((client) => exportVisitor(client, visitorId, buildRequestBody(preview)));
 
   const [sharePdf, isSharingPdf] = useCommand(async (preview) => {
     const document = buildExportDocument(await fetchExport(preview));

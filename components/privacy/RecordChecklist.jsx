@@ -1,7 +1,12 @@
+import { useState } from 'react';
+
+import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import CheckboxRow from '../common/CheckboxRow';
 import Panel from '../common/Panel';
 import SectionTitle from '../common/SectionTitle';
+
+const PAGE_SIZE = 25;
 
 /**
  * A section of records to select. Renders nothing without `records`.
@@ -20,11 +25,15 @@ export default function RecordChecklist({
   onChange,
   canSelectAll = false,
 }) {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (records.length === 0) return null;
   const selectAllAction =
     selectedIds.length === records.length
       ? { label: 'Untick all', onPress: () => onChange([]) }
-      : { label: 'Tick all', onPress: () => onChange(records.map(({ id }) => id)) };
+      : {
+          label: `Tick all ${records.length}`,
+          onPress: () => onChange(records.map(({ id }) => id)),
+        };
 
   function toggleRecord(recordId, isChecked) {
     onChange(isChecked ? [...selectedIds, recordId] : selectedIds.filter((id) => id !== recordId));
@@ -38,7 +47,7 @@ export default function RecordChecklist({
       />
       <AppText variant="secondary">{hint}</AppText>
       <Panel>
-        {records.map((record) => (
+        {records.slice(0, visibleCount).map((record) => (
           <CheckboxRow
             key={record.id}
             {...describeRecord(record)}
@@ -47,6 +56,13 @@ export default function RecordChecklist({
           />
         ))}
       </Panel>
+      {records.length > visibleCount && (
+        <ActionButton
+          label={`Show more (${records.length - visibleCount} left)`}
+          variant="secondary"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
     </>
   );
 }

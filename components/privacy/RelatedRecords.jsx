@@ -1,5 +1,6 @@
 import RecordChecklist from './RecordChecklist';
 import { getEntryName, getMentionLabel } from './privacyText';
+import { groupPreviewRecords } from './useRecordSelection';
 import { useSession } from '../../hooks/useSession';
 import { formatFullTimestamp } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
@@ -29,12 +30,13 @@ function describeEntry(entry) {
 export default function RelatedRecords({ preview, recordSelection, hints }) {
   const { site, sites } = useSession();
   const { result, getSelection, selectIds } = recordSelection;
-  const { otherVisitors, watchlistEntries, mentions, mentionCount } = preview;
+  const recordsByField = groupPreviewRecords(preview);
   const selection = getSelection(preview);
 
   const findSite = ({ siteId }) => sites.find(({ id }) => id === siteId) ?? site;
   const getSiteName = (record) => sites.length > 1 && findSite(record).name;
   const bindSelection = (field) => ({
+    records: recordsByField[field],
     selectedIds: selection[field],
     onChange: (ids) => selectIds(field, ids),
   });
@@ -51,12 +53,12 @@ export default function RelatedRecords({ preview, recordSelection, hints }) {
     const time = formatFullTimestamp(mention.writtenAt, findSite(mention).timezone);
     return {
       label: joinParts(getMentionLabel(mention), time, getSiteName(mention)),
-      hint: joinParts(mention.isPartial && 'Part of the name', `“${mention.excerpts[0]}”`),
+      hint: mention.excerpts.map((excerpt) => `“${excerpt}”`).join('\n'),
     };
   }
 
   if (result.error) return <QueryPlaceholder result={result} />;
-  if (otherVisitors.length + watchlistEntries.length + mentionCount === 0) {
+  if (Object.values(recordsByField).flat().length === 0) {
     const text = 'No other visitor record, watchlist entry, incident or note was found for them.';
     return <Notice tone="grey" text={text} />;
   }
@@ -65,28 +67,29 @@ export default function RelatedRecords({ preview, recordSelection, hints }) {
       <RecordChecklist
         title="Other visitor records"
         hint="These have the same phone or email. Tick those of the same person."
-        records={otherVisitors}
         describeRecord={describeOtherVisitor}
         {...bindSelection('otherVisitorIds')}
       />
       <RecordChecklist
         title="Watchlist entries"
         hint={hints.entries}
-        records={watchlistEntries}
         describeRecord={describeEntry}
         {...bindSelection('watchlistEntryIds')}
       />
       <RecordChecklist
         title="Mentions"
         hint={hints.mentions}
-        records={mentions}
         describeRecord={describeMention}
         canSelectAll
         {...bindSelection('mentionIds')}
       />
-      {mentionCount > mentions.length && (
-        <Notice text={`Only the closest ${mentions.length} of ${mentionCount} are listed.`} />
-      )}
+      <RecordChecklist
+        title="Possible mentions"
+        hint={`Part of a name, or a plate, can mean someone else. ${hints.mentions}`}
+        describeRecord={describeMention}
+        canSelectAll
+        {...bindSelection('possibleMentionIds')}
+      />
     </>
   );
 }

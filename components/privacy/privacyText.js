@@ -2,11 +2,10 @@ import { formatCount } from '../../utils/text';
 import { getRecordTypeLabel } from '../audit/auditLabels';
 import { getEntryValues } from '../watchlist/watchlistLabels';
 
-const GATE_NOTE_RECORD_TYPES = ['visit', 'recurring_pass'];
+const MENTION_LABELS = { visit: 'Someone else’s visit', recurring_pass: 'Someone else’s pass' };
 
 export function getMentionLabel({ recordType }) {
-  const isGateNote = GATE_NOTE_RECORD_TYPES.includes(recordType);
-  return isGateNote ? 'Note for the gate' : getRecordTypeLabel(recordType);
+  return MENTION_LABELS[recordType] ?? getRecordTypeLabel(recordType);
 }
 
 export function getEntryName(entry) {
@@ -33,16 +32,17 @@ export function describeOpenRecords(visitors) {
 
 /** The message of the erasure's confirmation. */
 export function describeErasure(preview, selection) {
-  const { otherVisitors, watchlistEntries, mentionCount } = preview;
+  const { otherVisitors, watchlistEntries, mentions } = preview;
   const selectedCount = Object.values(selection).flat().length;
-  const keptCount = otherVisitors.length + watchlistEntries.length + mentionCount - selectedCount;
+  const keptCount =
+    otherVisitors.length + watchlistEntries.length + mentions.length - selectedCount;
   const deletedNames = watchlistEntries
     .filter(({ id, status }) => status === 'listed' && selection.watchlistEntryIds.includes(id))
     .map(getEntryName);
   return [
-    selectedCount > 0 && `This includes ${formatCount(selectedCount, 'ticked record')}.`,
+    selectedCount > 0 && `This includes ${formatCount(selectedCount, 'ticked item')}.`,
     deletedNames.length > 0 && `Guards will no longer be warned about ${deletedNames.join('; ')}.`,
-    keptCount > 0 && `${formatCount(keptCount, 'unticked record')} will not change.`,
+    keptCount > 0 && `${formatCount(keptCount, 'unticked item')} will not change.`,
     'It cannot be undone.',
   ]
     .filter(Boolean)

@@ -35,7 +35,7 @@ export default function VisitFields({
       {visitorState === 'erased' && (
         <Notice
           tone="grey"
-          text="This visitor was erased. No name, contact, plate or note is saved."
+          text="This visitor was erased. No name, contact, plate, note or new purpose is saved."
         />
       )}
       <VisitDetailFields nextField={isBooking ? 'time' : undefined} />

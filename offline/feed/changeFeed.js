@@ -21,7 +21,9 @@ export function createChangeFeed({ cache, acknowledged, clock }) {
       (earlierActions.has(action) || action.siteVersion <= page.siteVersion);
 
     // Its write to storage precedes that of the cursor.
-    if (page.isSnapshot || page.changes.some(isErasure)) cache.evictSiteHistory(siteId);
+    if (page.isSnapshot || page.changes.some(isErasure)) {
+      cache.evictSiteHistory(siteId, clock.getTimestamp());
+    }
     cache.applyChangePage(siteId, page, clock.getTimestamp());
     acknowledged.stopReplay(isIncluded);
     if (await cache.saveWorkingSet(siteId)) await acknowledged.removeActions(isIncluded);

@@ -11,7 +11,20 @@ CREATE INDEX time_entries_retention_index ON time_entries (site_id, at) WHERE er
 CREATE INDEX audit_entries_erasable_deletion_index ON audit_entries (site_id, record_type)
 WHERE action = 'delete' AND record_type IN ('visitor', 'time_entry', 'fee_collection');
 
-CREATE INDEX visits_gate_note_index ON visits (site_id) WHERE gate_note IS NOT NULL;
+CREATE INDEX visits_retention_index ON visits (visitor_id, check_out_at) WHERE status = 'completed';
+
+-- The few rows of each large table that an erasure searches for mentions.
+CREATE INDEX visits_free_text_index ON visits (site_id)
+WHERE gate_note IS NOT NULL OR correction_reason IS NOT NULL;
+CREATE INDEX time_entries_free_text_index ON time_entries (site_id)
+WHERE override_reason IS NOT NULL OR correction_reason IS NOT NULL;
+CREATE INDEX fee_collections_free_text_index ON fee_collections (site_id)
+WHERE waiver_reason IS NOT NULL;
+CREATE INDEX audit_entries_free_text_index ON audit_entries (site_id)
+WHERE coalesce(reason, old_values ->> 'gateNote', old_values ->> 'overrideReason') IS NOT NULL;
+-- Without it, the planner expects nearly every row to match, and ignores the index.
+CREATE STATISTICS audit_entries_free_text_statistics
+ON (coalesce(reason, old_values ->> 'gateNote', old_values ->> 'overrideReason')) FROM audit_entries;
 
 -- buildPhoneKey of domain/phoneNumbers.js. It is empty for a number that is not ASCII.
 CREATE FUNCTION get_phone_key(phone text) RETURNS text
@@ -82,3 +95,6 @@ WHERE deletions.record_type = 'site' AND deletions.action = 'delete'
   AND (entries.received_at <= deletions.received_at
     OR NOT EXISTS (SELECT FROM sites WHERE id = entries.site_id))
 GROUP BY entries.site_id;
+
+-- The planner has no statistics for the new columns and expressions yet.
+ANALYZE audit_entries, time_entries, visitors, visits;

@@ -87,11 +87,11 @@ describe('with a server', () => {
     expect(device.getStoredText()).not.toContain('Jonas Berg');
   });
 
-  test("an erasure removes a redacted daily report from a supervisor's storage", async () => {
-    const { admin, guard, server, site, supervisor } = fixture;
+  test.each(['supervisor', 'guard'])("an erasure evicts a %s's redacted report", async (role) => {
+    const { admin, guard, server, site } = fixture;
     const fields = { siteId: site.id, date: '2026-03-02', summary: 'Jonas Berg lost a key' };
     const report = await guard.post('/daily-reports', fields);
-    const reader = await TestDevice.startDevice(server, supervisor);
+    const reader = await TestDevice.startDevice(server, fixture[role]);
     const { loadQuery, session } = reader.stores;
     await loadQuery(session.getClient(), createDailyReportListQuery(site, {}));
     expect(reader.getStoredText()).toContain('Jonas Berg lost a key');

@@ -97,6 +97,22 @@ test('an erasure deletes only the selected watchlist entry', async () => {
   expect(items).toMatchObject([{ fullName: 'Victor Crane' }]);
 });
 
+test('selecting all mentions leaves the possible mentions unchanged', async () => {
+  const { admin, site } = fixture;
+  await admin.post('/site-notes', { siteId: site.id, text: 'Noemí Díaz left her badge' });
+  const text = 'Carlos Díaz collected Noemí Díaz';
+  const { id } = await admin.post('/site-notes', { siteId: site.id, text });
+  await openVisitor(admin);
+  await pressButton('Erase visitor');
+
+  await pressButton('Tick all 2');
+  await pressEnabledButton('Erase their details');
+  await pressDialogButton('Erase Noemí Díaz?', 'Erase');
+
+  await screen.findByText('Visitor erased');
+  expect((await admin.get(`/site-notes/${id}`)).text).toBe('Carlos Díaz collected [erased]');
+});
+
 test('the exported PDF has the visits, with escaped text', async () => {
   const printing = { sharePdf: jest.fn() };
   await fixture.guard.patch(`/visits/${visit.id}`, { purpose: '<b>Audit</b>' });

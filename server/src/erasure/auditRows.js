@@ -24,11 +24,13 @@ export const AUDIT_PLACEHOLDERS = new Map([
  * Replaces each string of `auditRows`, at any depth, and clears the hashes of the requests that
  * wrote their records.
  *
- * @param {(field: string, text: string) => string} replaceText
+ * @param {(field: string, text: string, auditRow: object) => string} replaceText
  */
 export async function redactAuditRows(db, auditRows, replaceText) {
-  const replaceValue = (field, value) =>
-    typeof value === 'string' ? replaceText(field, value) : value;
+  const serializeRow = (row) =>
+    JSON.stringify(row, (field, value) =>
+      typeof value === 'string' ? replaceText(field, value, row) : value
+    );
   await db.query(
     `UPDATE audit_entries
      SET old_values = "oldValues", new_values = "newValues", reason = "changeReason"
@@ -36,7 +38,7 @@ export async function redactAuditRows(db, auditRows, replaceText) {
        AS changes(id uuid, "oldValues" jsonb, "newValues" jsonb, "changeReason" text)
      WHERE audit_entries.id = changes.id AND (old_values, new_values, reason)
        IS DISTINCT FROM ("oldValues", "newValues", "changeReason")`,
-    [JSON.stringify(auditRows, replaceValue)]
+    [`[${auditRows.map(serializeRow).join()}]`]
   );
   const recordIds = auditRows.map((row) => row.recordId);
   await clearRequestHashes(db, recordIds);

@@ -16,7 +16,16 @@ const TOKEN_PATTERN = new RegExp(
 );
 const PHONE_PATTERN = /[+(]*\p{Nd}[\p{Nd} ().\p{Pd}]*\p{Nd}/gu;
 const WORD_SEPARATOR_PATTERN = /^[\s,\p{Pd}]*$/u;
-const LOWER_CASE_START_PATTERN = /^\p{Ll}/u;
+const FOLLOWING_NAME_PATTERN = /^[ -]\p{Lu}\p{Ll}/u;
+
+/** English words and name particles. In lower case, one of these alone is not a mention. */
+const COMMON_WORDS = new Set(
+  `and are bell bill bin binti black brown can case cook day del den der don fan for green grey guy
+  had hall has her hill him his hope lane law light lock long low man mark may men min not page park
+  post put said see short small son soon sun the ten too van von wall white will wood young`.split(
+    /\s+/
+  )
+);
 
 const MIN_NAME_WORD_LENGTH = 3;
 const MIN_PLATE_LENGTH = 4;
@@ -26,7 +35,8 @@ const MIN_PHONE_DIGIT_COUNT = 6;
  * @typedef {object} Mention
  * @property {number} start The index in the text.
  * @property {number} end
- * @property {boolean} isPartial It is one word of a longer name, and so can mean someone else.
+ * @property {boolean} isPossible It can refer to someone else: a part of the name, the start of a
+ *   longer name, or a plate.
  */
 
 function listDistinctValues(identities, field, normalizeValue) {
@@ -62,24 +72,68 @@ function findPhoneRanges(text, digits) {
     .map(({ 0: phone, index }) => ({ start: index, end: index + phone.length }));
 }
 
-/** Two adjacent words of a name, in any order, are no longer partial. */
-function mergeAdjacentMentions(text, mentions) {
-  const mergedMentions = [];
-  for (const mention of mentions.toSorted((first, second) => first.start - second.start)) {
-    const previous = mergedMentions.at(-1);
-    if (previous && WORD_SEPARATOR_PATTERN.test(text.slice(previous.end, mention.start))) {
-      previous.end = Math.max(previous.end, mention.end);
-      previous.isPartial = false;
-    } else {
-      mergedMentions.push({ ...mention });
-    }
+/** Of two ranges that overlap, it keeps the one with the lower index in `ranges`. */
+function omitOverlaps(ranges) {
+  const keptRanges = [];
+  for (const range of ranges) {
+    const hasOverlap = keptRanges.some(({ start, end }) => range.start < end && start < range.end);
+    if (!hasOverlap) keptRanges.push(range);
   }
-  return mergedMentions;
+  return keptRanges.sort((first, second) => first.start - second.start);
 }
 
-/** Excludes "will" and "van" in a sentence, and initials. */
-function isWrittenAsName(word) {
-  return word.length >= MIN_NAME_WORD_LENGTH && !LOWER_CASE_START_PATTERN.test(word);
+/** Merges the sorted ranges that have `words` and are adjacent in `text`. */
+function mergeAdjacentWords(text, ranges) {
+  const mergedRanges = [];
+  for (const range of ranges) {
+    const previous = mergedRanges.at(-1);
+    const areWords = previous?.words && range.words;
+    if (areWords && WORD_SEPARATOR_PATTERN.test(text.slice(previous.end, range.start))) {
+      previous.end = range.end;
+      previous.words = [...previous.words, ...range.words];
+    } else {
+      mergedRanges.push({ ...range });
+    }
+  }
+  return mergedRanges;
+}
+
+/** A word contains no space, so "am at" does not match "Amat". */
+function findWordRanges(text, tokens, word) {
+  return findTermRanges(tokens, word)
+    .filter(({ start, end }) => !/\s/.test(text.slice(start, end)))
+    .map((range) => ({ ...range, words: [word] }));
+}
+
+function canBeName(text) {
+  return text.length >= MIN_NAME_WORD_LENGTH && !COMMON_WORDS.has(text);
+}
+
+/** The normalized values of `identities`. A name of one word is only in `wordLists`. */
+function buildSearchValues(identities) {
+  const names = listDistinctValues(identities, 'fullName', (fullName) => fullName);
+  return {
+    wordLists: names.map((name) => splitSearchWords(name.replaceAll('-', ' '))),
+    fullNames: names
+      .filter((name) => splitTokens(name).length > 1)
+      .map(normalizeSearchText)
+      .sort((first, second) => second.length - first.length),
+    emails: listDistinctValues(identities, 'email', normalizeSearchText),
+    plates: listDistinctValues(identities, 'plate', normalizeSearchText).filter(
+      (plate) => plate.length >= MIN_PLATE_LENGTH
+    ),
+    phones: listDistinctValues(identities, 'phone', (phone) =>
+      getPhoneSearchDigits(getDialString(phone))
+    ).filter((digits) => digits.length >= MIN_PHONE_DIGIT_COUNT),
+  };
+}
+
+/** `mentions` are in the order of `text`. */
+export function replaceMentions(text, mentions) {
+  return mentions.reduceRight(
+    (result, { start, end }) => result.slice(0, start) + REDACTED_TEXT + result.slice(end),
+    text
+  );
 }
 
 /**
@@ -87,20 +141,11 @@ function isWrittenAsName(word) {
  * and punctuation. The normalized form of a text with a mention contains one of `terms`.
  */
 export function createMentionFinder(identities) {
-  const nameWords = listDistinctValues(identities, 'fullName', (fullName) =>
-    splitSearchWords(fullName.replaceAll('-', ' '))
-  );
-  const wholeValues = [
-    ...listDistinctValues(identities, 'fullName', normalizeSearchText),
-    ...listDistinctValues(identities, 'email', normalizeSearchText),
-    ...listDistinctValues(identities, 'plate', normalizeSearchText).filter(
-      (plate) => plate.length >= MIN_PLATE_LENGTH
-    ),
-  ];
-  const phoneDigits = listDistinctValues(identities, 'phone', (phone) =>
-    getPhoneSearchDigits(getDialString(phone))
-  ).filter((digits) => digits.length >= MIN_PHONE_DIGIT_COUNT);
-  const terms = [...nameWords, ...wholeValues, ...phoneDigits];
+  const { wordLists, fullNames, emails, plates, phones } = buildSearchValues(identities);
+  const nameWords = [...new Set(wordLists.flat())];
+  const terms = [...nameWords, ...fullNames, ...emails, ...plates, ...phones];
+  const isFullName = (words) =>
+    wordLists.some((list) => list.length > 1 && list.every((word) => words.includes(word)));
 
   /** @returns {Mention[]} In the order of `text`. */
   function findMentions(text) {
@@ -108,23 +153,26 @@ export function createMentionFinder(identities) {
     if (!terms.some((term) => normalizedText.includes(term))) return [];
 
     const tokens = splitTokens(text);
-    const wholeRanges = [
-      ...wholeValues.flatMap((value) => findTermRanges(tokens, value)),
-      ...phoneDigits.flatMap((digits) => findPhoneRanges(text, digits)),
-    ];
-    const wordRanges = nameWords.flatMap((word) => findTermRanges(tokens, word));
-    return mergeAdjacentMentions(text, [
-      ...wholeRanges.map((range) => ({ ...range, isPartial: false })),
-      ...wordRanges.map((range) => ({ ...range, isPartial: true })),
-    ]).filter(({ start, end, isPartial }) => !isPartial || isWrittenAsName(text.slice(start, end)));
+    const findRanges = (values, fields) =>
+      values
+        .flatMap((value) => findTermRanges(tokens, value))
+        .map((range) => ({ ...range, ...fields }));
+    const ranges = omitOverlaps([
+      ...findRanges(emails, { isPossible: false }),
+      ...phones
+        .flatMap((digits) => findPhoneRanges(text, digits))
+        .map((range) => ({ ...range, isPossible: false })),
+      ...findRanges(plates, { isPossible: true }),
+      ...findRanges(fullNames),
+      ...nameWords.flatMap((word) => findWordRanges(text, tokens, word)),
+    ]);
+    return mergeAdjacentWords(text, ranges).flatMap(({ start, end, words, isPossible }) => {
+      if (words && !isFullName(words)) {
+        return canBeName(text.slice(start, end)) ? { start, end, isPossible: true } : [];
+      }
+      return { start, end, isPossible: isPossible ?? FOLLOWING_NAME_PATTERN.test(text.slice(end)) };
+    });
   }
 
-  function redactText(text) {
-    return findMentions(text).reduceRight(
-      (result, { start, end }) => result.slice(0, start) + REDACTED_TEXT + result.slice(end),
-      text
-    );
-  }
-
-  return { terms, findMentions, redactText };
+  return { terms, findMentions, redactText: (text) => replaceMentions(text, findMentions(text)) };
 }

@@ -47,17 +47,11 @@ export async function previewErasure(db, user, id, { otherVisitorIds = [] }) {
     histories[0].visitor,
     ...(await listOtherVisitors(db, user, histories[0])),
   ]);
-  const identities = histories.flatMap((history) => history.identities);
-  const ownRecordIds = new Set(histories.flatMap((history) => history.recordIds));
-  const mentions = (await listMentions(db, user, identities)).filter(
-    (mention) => !ownRecordIds.has(mention.id)
-  );
   return {
     visitor,
     otherVisitors,
     watchlistEntries: await listMatchingEntries(db, histories),
-    mentions: mentions.slice(0, MAX_SELECTED_RECORD_COUNT),
-    mentionCount: mentions.length,
+    mentions: await listMentions(db, user, histories),
     watchlistEntryCount: 0,
   };
 }

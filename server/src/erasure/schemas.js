@@ -12,6 +12,10 @@ const idListSchema = z
   .array(idSchema, ID_LIST_MESSAGE)
   .max(MAX_SELECTED_RECORD_COUNT, ID_LIST_MESSAGE);
 
+const mentionSelectionSchema = z
+  .union([idListSchema, z.object({ except: idListSchema })], ID_LIST_MESSAGE)
+  .meta({ description: 'The IDs of the selected records, or of those that are not selected.' });
+
 const visitorSummarySchema = visitorSchema
   .omit({ createdAt: true, erasedAt: true })
   .extend({ isOnSite: z.boolean(), openBookingCount: z.int(), passCount: z.int() })
@@ -32,11 +36,18 @@ export const matchingEntrySchema = entrySchema
 export const mentionSchema = z
   .object({
     id: z.guid().meta({ description: "The record's ID. A comment belongs to its incident." }),
-    recordType: z.enum(['incident', 'site_note', 'daily_report', 'visit', 'recurring_pass']),
+    recordType: z.string().meta({ description: 'As in the audit log.' }),
     siteId: z.guid(),
     writtenAt: z.iso.datetime(),
-    isPartial: z.boolean().meta({ description: 'The text has only single words of the name.' }),
-    excerpts: z.array(z.string()),
+    isPossible: z
+      .boolean()
+      .meta({
+        description:
+          'A part of the name, a longer name or a plate, which can refer to someone else. A record can be listed once with each value.',
+      }),
+    excerpts: z
+      .array(z.string())
+      .meta({ description: 'Each has one mention, in square brackets.' }),
   })
   .meta({ id: 'VisitorMention' });
 
@@ -48,7 +59,6 @@ export const erasurePreviewSchema = z
       .meta({ description: "Those with the same phone or email, at the user's sites." }),
     watchlistEntries: z.array(matchingEntrySchema),
     mentions: z.array(mentionSchema),
-    mentionCount: z.int().meta({ description: 'Includes those beyond the limit of `mentions`.' }),
     watchlistEntryCount: z.literal(0).meta({
       deprecated: true,
       description: 'The entries that an erasure without `watchlistEntryIds` deletes.',
@@ -70,7 +80,8 @@ export const recordSelectionSchema = z
   .object({
     otherVisitorIds: idListSchema.optional(),
     watchlistEntryIds: idListSchema.optional(),
-    mentionIds: idListSchema.optional(),
+    mentionIds: mentionSelectionSchema.optional(),
+    possibleMentionIds: mentionSelectionSchema.optional(),
   })
   .meta({ id: 'VisitorRecordSelection' });
 

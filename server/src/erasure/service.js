@@ -9,7 +9,8 @@ import { logVisitChanges } from '../visitors/service.js';
 import { cancelVisit } from '../visits/service.js';
 import { AUDIT_PLACEHOLDERS, redactAuditRows } from './auditRows.js';
 import { createMentionFinder } from './mentionFinder.js';
-import { redactMentions } from './mentions.js';
+import { redactMentions } from './mentionRedaction.js';
+import { listSelectedMentions } from './mentions.js';
 import * as queries from './queries.js';
 import { getStoredVisitors, loadVisitorHistory } from './visitorHistory.js';
 import { eraseEntry, listSelectedEntries } from './watchlistEntries.js';
@@ -28,22 +29,33 @@ export async function lockOrRestoreVisitor(db, id) {
   return lockVisitor(db, id);
 }
 
-async function redactOwnRecords(db, { visitor, identities, auditRows }) {
+/** A change of visitor names two people, each beside their `visitorId`. */
+function isOtherVisitorName(text, { action, oldValues, newValues }, visitorIds) {
+  const namesOtherVisitor = ({ fullName, visitorId }) =>
+    fullName === text && !visitorIds.includes(visitorId);
+  return action === 'replace_visitor' && [oldValues, newValues].some(namesOtherVisitor);
+}
+
+async function redactOwnRecords(db, { visitor, visitorIds, identities, auditRows }) {
   const { redactText } = createMentionFinder(identities);
   for (const text of await queries.selectVisitTexts(db, visitor.id)) {
     const redactedText = redactText(text);
     if (redactedText !== text) await queries.replaceVisitText(db, visitor.id, text, redactedText);
   }
-  await redactAuditRows(db, auditRows, (field, text) =>
-    REDACTED_FIELDS.includes(field) ? redactText(text) : (AUDIT_PLACEHOLDERS.get(field) ?? text)
-  );
+  await redactAuditRows(db, auditRows, (field, text, auditRow) => {
+    if (REDACTED_FIELDS.includes(field)) return redactText(text);
+    if (isOtherVisitorName(text, auditRow, visitorIds)) return text;
+    return AUDIT_PLACEHOLDERS.get(field) ?? text;
+  });
 }
 
 /**
  * Erases a visitor from their own records, and returns their VisitorHistory from before. The caller
  * has locked the site, which serializes erasures that share rows, and then `visitor`.
+ *
+ * @param {Date} [cutoffAt] That of the retention policy which causes the erasure.
  */
-export async function eraseVisitorRecords(db, actor, visitor) {
+export async function eraseVisitorRecords(db, actor, visitor, cutoffAt) {
   const { id, siteId } = visitor;
   const erasedAt = new Date();
   // These come first, so that the history includes their audit rows.
@@ -57,7 +69,7 @@ export async function eraseVisitorRecords(db, actor, visitor) {
   await queries.eraseVisitRows(db, id);
   await queries.eraseMergedWalkInPlates(db, id);
   await queries.eraseWatchlistMatchRows(db, id);
-  await eraseRollCallEntries(db, history);
+  await eraseRollCallEntries(db, history, cutoffAt);
   await eraseWaiverReasons(db, siteId, history.recordIds);
   await redactOwnRecords(db, history);
   await clearRequestHashes(db, history.recordIds);
@@ -72,7 +84,7 @@ export async function eraseVisitorRecords(db, actor, visitor) {
 
 /** Erases the visitor `id`, and the records of the preview that the admin has selected. */
 export async function eraseVisitor(db, user, id, selection = {}) {
-  const { otherVisitorIds = [], watchlistEntryIds = [], mentionIds = [] } = selection;
+  const { otherVisitorIds = [], watchlistEntryIds = [] } = selection;
   const visitors = await getStoredVisitors(db, user, [id, ...otherVisitorIds]);
   for (const siteId of visitors.map((visitor) => visitor.siteId).sort()) await lockSite(db, siteId);
 
@@ -88,6 +100,6 @@ export async function eraseVisitor(db, user, id, selection = {}) {
   for (const entry of await listSelectedEntries(db, histories, watchlistEntryIds)) {
     await eraseEntry(db, user, entry);
   }
-  const identities = histories.flatMap((history) => history.identities);
-  await redactMentions(db, user, identities, mentionIds);
+  const mentions = await listSelectedMentions(db, user, histories, selection);
+  await redactMentions(db, user, histories, mentions);
 }

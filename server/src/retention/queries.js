@@ -10,14 +10,13 @@ const SELECT_POLICIES = `
 export const EXPIRED_VISITORS = `
   SELECT id FROM visitors
   WHERE site_id = $1 AND erased_at IS NULL AND merged_into_id IS NULL
-    AND (last_used_at < $2
-      OR EXISTS (SELECT FROM visits WHERE visitor_id = visitors.id AND status = 'completed'))
+    AND coalesce(
+      (SELECT max(check_out_at) FROM visits WHERE visitor_id = visitors.id AND status = 'completed'),
+      last_used_at) < $2
     AND NOT EXISTS (
       SELECT FROM visits
-      WHERE site_id = $1 AND visitor_id = visitors.id AND CASE status
-        WHEN 'on_site' THEN true
-        WHEN 'expected' THEN scheduled_at IS NULL OR scheduled_at >= $2
-        WHEN 'completed' THEN check_out_at >= $2 END)
+      WHERE site_id = $1 AND visitor_id = visitors.id AND status IN ('on_site', 'expected')
+        AND (status = 'on_site' OR scheduled_at IS NULL OR scheduled_at >= $2))
     AND NOT EXISTS (
       SELECT FROM watchlist_matches
       WHERE site_id = $1 AND visitor_id = visitors.id AND occurred_at >= $2)

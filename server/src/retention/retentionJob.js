@@ -12,9 +12,11 @@ import { buildExpiryFilter } from './service.js';
 // A stopping server waits for the run in progress, so a backlog is split over several runs.
 const MAX_RECORDS_PER_RUN = 500;
 
-async function eraseVisitors(db, siteId, ids) {
+async function eraseVisitors(db, { siteId, cutoffAt }, ids) {
   const actor = { ...SYSTEM_ACTOR, siteIds: [siteId] };
-  for (const id of ids) await eraseVisitorRecords(db, actor, await lockOrRestoreVisitor(db, id));
+  for (const id of ids) {
+    await eraseVisitorRecords(db, actor, await lockOrRestoreVisitor(db, id), cutoffAt);
+  }
 }
 
 /** Every write of a time entry or a selfie locks its user. */
@@ -22,7 +24,7 @@ async function lockTimeEntries(db, ids) {
   for (const userId of await queries.selectTimeEntryUserIds(db, ids)) await lockUser(db, userId);
 }
 
-async function eraseTimeEntries(db, siteId, ids) {
+async function eraseTimeEntries(db, { siteId }, ids) {
   await queries.eraseSelfiesAndPositions(db, siteId, ids);
   await clearRequestHashes(db, ids);
   for (const userId of await queries.selectTimeEntryUserIds(db, ids)) logUserChange(db, userId);
@@ -50,23 +52,20 @@ const RETENTION_RULES = [
   },
 ];
 
-function selectExpiredIds(db, rule, policy, options) {
-  const filter = buildExpiryFilter(policy, policy[rule.policyField]);
-  return queries.selectExpiredIds(db, rule.expiredQuery, { ...filter, ...options });
-}
-
 /** Checks `ids` again under their locks: a visitor can have returned, or the policy have changed. */
 async function eraseBatch(db, rule, siteId, ids) {
   if (!(await lockSite(db, siteId))) return;
   await rule.lockRecords(db, ids);
   const policy = await queries.findPolicy(db, siteId);
-  const expiredIds = await selectExpiredIds(db, rule, policy, { ids });
-  if (expiredIds.length > 0) await rule.eraseRecords(db, siteId, expiredIds);
+  const filter = buildExpiryFilter(policy, policy[rule.policyField]);
+  const expiredIds = await queries.selectExpiredIds(db, rule.expiredQuery, { ...filter, ids });
+  if (expiredIds.length > 0) await rule.eraseRecords(db, filter, expiredIds);
 }
 
 /** Returns the number of records that it processed, which is at most `limit`. */
 async function applyRule(pool, rule, policy, limit) {
-  const ids = await selectExpiredIds(pool, rule, policy, { limit });
+  const filter = buildExpiryFilter(policy, policy[rule.policyField]);
+  const ids = await queries.selectExpiredIds(pool, rule.expiredQuery, { ...filter, limit });
   for (let index = 0; index < ids.length; index += rule.batchSize) {
     const batchIds = ids.slice(index, index + rule.batchSize);
     await runWriteTransaction(pool, (db) => eraseBatch(db, rule, policy.id, batchIds));

@@ -36,8 +36,10 @@ export async function listRollCallEntries(db, { visitor: { siteId }, visitorIds,
   return queries.selectVisitorEntries(db, { siteId, visitorIds, unlistedIds });
 }
 
-export async function eraseRollCallEntries(db, history) {
-  const entries = await listRollCallEntries(db, history);
+/** With `cutoffAt`, it keeps a person of the same name whom a guard has added since. */
+export async function eraseRollCallEntries(db, history, cutoffAt) {
+  const isKept = ({ kind, startedAt }) => cutoffAt && kind === 'unlisted' && startedAt >= cutoffAt;
+  const entries = (await listRollCallEntries(db, history)).filter((entry) => !isKept(entry));
   const entryIds = entries.map(({ id }) => id);
   const rollCallIds = entries.map(({ rollCallId }) => rollCallId);
   await queries.eraseEntries(db, entryIds);

@@ -13,6 +13,7 @@ const rollCallEntrySchema = z.object({
   id: z.guid(),
   rollCallId: z.guid(),
   startedAt: z.iso.datetime(),
+  kind: z.string().meta({ description: 'An `unlisted` person is matched only by name.' }),
   fullName: z.string(),
   company: z.string().nullable(),
   hostName: z.string().nullable(),

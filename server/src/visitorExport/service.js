@@ -1,7 +1,7 @@
 import { pickFields } from '@gatebook/domain/edits';
 
 import { recordAudit } from '../audit/recordAudit.js';
-import { listMentions } from '../erasure/mentions.js';
+import { listSelectedMentions } from '../erasure/mentions.js';
 import { loadVisitorHistories } from '../erasure/visitorHistory.js';
 import { listSelectedEntries } from '../erasure/watchlistEntries.js';
 import { selectFeeCollectionsByIds } from '../feeCollections/queries.js';
@@ -40,7 +40,7 @@ async function loadVisitorRecord(db, history) {
 
 /** Returns what `eraseVisitor` would change for the same `selection`. */
 export async function exportVisitor(db, user, id, selection) {
-  const { otherVisitorIds = [], watchlistEntryIds = [], mentionIds = [] } = selection;
+  const { otherVisitorIds = [], watchlistEntryIds = [] } = selection;
   const histories = await loadVisitorHistories(db, user, [id, ...otherVisitorIds]);
   const visitorRecords = [];
   for (const history of histories) {
@@ -48,11 +48,10 @@ export async function exportVisitor(db, user, id, selection) {
     const newValues = pickFields(history.visitor, ['id', 'siteId']);
     await recordAudit(db, user, { recordType: 'visitor', action: 'export', newValues });
   }
-  const identities = histories.flatMap((history) => history.identities);
   return {
     exportedAt: new Date(),
     visitorRecords,
     watchlistEntries: await listSelectedEntries(db, histories, watchlistEntryIds),
-    mentions: await listMentions(db, user, identities, mentionIds),
+    mentions: await listSelectedMentions(db, user, histories, selection),
   };
 }

@@ -1,5 +1,5 @@
 import { listChangedPaths, pickFields } from '@gatebook/domain/edits';
-import { redactErasedFields } from '@gatebook/domain/erasure';
+import { redactErasedFields, redactErasedPurpose } from '@gatebook/domain/erasure';
 import { assessDeviceTime } from '@gatebook/domain/time';
 import { isSameStay } from '@gatebook/domain/visits';
 
@@ -84,7 +84,10 @@ export async function mergeCheckIn(db, user, visit, checkIn, fields, otherFlags 
     await insertMergedCheckIn(db, visit.id, { checkInAt: at, checkInBy: user.id, walkIn });
   }
   const vehicle = visit.vehicle ?? fields.vehicle;
-  const observedDetails = pickChangedFields({ ...visit, vehicle }, fields);
+  const observedDetails = pickChangedFields(
+    { ...visit, vehicle },
+    redactErasedPurpose(visit.visitor, fields, visit)
+  );
   const isMismatch = Object.keys(observedDetails).length > 0;
   const mergedVisit = await saveVisitChanges(db, user, {
     action: 'repeat_check_in',
@@ -142,10 +145,12 @@ export async function recordDelayedCheckIn(db, user, id, { siteId, booking, chec
   if (existingVisit) return mergeCheckIn(db, user, existingVisit, checkIn, fields);
 
   const storedBooking = visits.find((visit) => visit.id === booking.id);
-  const arrival = buildBookingArrival(
-    { ...booking, ...storedBooking, ...fields, siteId, visitor },
-    { id, checkInAt: checkInTime.at, checkInBy: user.id }
-  );
+  const details = { ...booking, ...storedBooking, ...fields, siteId, visitor };
+  const arrival = buildBookingArrival(redactErasedPurpose(visitor, details, storedBooking), {
+    id,
+    checkInAt: checkInTime.at,
+    checkInBy: user.id,
+  });
   const flags = [...checkInTime.flags, ...flagMissingBooking(storedBooking)];
   const visit = await saveNewVisit(db, user, arrival, flags);
   await recordAdmission(db, user, visit, checkIn.watchlistAdmission);

@@ -1,4 +1,4 @@
-import { redactErasedFields } from '@gatebook/domain/erasure';
+import { redactErasedFields, redactErasedPurpose } from '@gatebook/domain/erasure';
 import { findPassProblem } from '@gatebook/domain/recurringPasses';
 import { assessDeviceTime } from '@gatebook/domain/time';
 import { DateTime } from 'luxon';
@@ -71,7 +71,8 @@ export async function recordPassEntry(db, user, id, entry) {
     recurringPassId,
     observedAt: checkInAt,
   });
-  const details = { siteId, recurringPassId, hostId, hostName, purpose, destination, vehicle };
+  const sentDetails = { siteId, recurringPassId, hostId, hostName, purpose, destination, vehicle };
+  const details = redactErasedPurpose(visitor, sentDetails);
   const arrival = { status: 'on_site', checkInAt, checkInBy: user.id };
   const visit = await saveNewVisit(
     db,

@@ -1,5 +1,5 @@
 import { listConflictPaths } from '@gatebook/domain/edits';
-import { redactErasedFields } from '@gatebook/domain/erasure';
+import { redactErasedFields, redactErasedPurpose } from '@gatebook/domain/erasure';
 import { canTransitionVisit } from '@gatebook/domain/visits';
 
 import { recordAudit } from '../audit/recordAudit.js';
@@ -56,7 +56,7 @@ export async function saveNewVisit(db, user, { visitor, ...fields }, flags = [])
 /** Returns the saved visit. `flags` are added to `changes.flags`, or else to those that it has. */
 export async function saveVisitChanges(db, user, { action, visit, changes, flags = [], reason }) {
   const newValues = {
-    ...redactErasedFields(visit.visitor, changes),
+    ...redactErasedFields(visit.visitor, redactErasedPurpose(visit.visitor, changes, visit)),
     flags: [...new Set([...(changes.flags ?? visit.flags), ...flags])],
   };
   const updatedVisit = { ...visit, ...newValues };

@@ -5,6 +5,7 @@ import { retentionJob } from '../../src/retention/retentionJob.js';
 import { countSiteRows, getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
 import { postMedia } from '../support/incidentFixtures.js';
 import { createPass, revokePass } from '../support/recurringPassFixtures.js';
+import { buildPerson, createRollCall } from '../support/rollCallFixtures.js';
 import { sendRequestsDuringRowLock } from '../support/rowLocks.js';
 import { test as siteTest } from '../support/siteTest.js';
 import { database, db } from '../support/testServer.js';
@@ -148,6 +149,18 @@ describe('visitorRetentionDays', () => {
     await applyPolicy(admin, POLICY);
 
     expect((await admin.get(`/watchlist-entries/${entry.id}`)).body).toEqual(entry);
+  });
+
+  test('keeps a person of the same name in a recent roll call', async ({ admin, visitor }) => {
+    const people = [buildPerson({ kind: 'unlisted', fullName: visitor.fullName })];
+    const { id } = await createRollCall(admin, { people });
+
+    await applyPolicy(admin, POLICY);
+
+    expect(await getVisitorName(admin, visitor.id)).toBe('Erased visitor');
+    expect((await admin.get(`/roll-calls/${id}`)).body.people).toMatchObject([
+      { fullName: 'Jonas Berg' },
+    ]);
   });
 
   test("keeps another site's visitors", async ({ admin, otherSiteAdmin, visitor }) => {

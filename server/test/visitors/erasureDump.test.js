@@ -13,6 +13,7 @@ import { createPass, createPassEntry } from '../support/recurringPassFixtures.js
 import { createRollCall } from '../support/rollCallFixtures.js';
 import { createNote } from '../support/siteLogFixtures.js';
 import { database, db } from '../support/testServer.js';
+import { createTimeEntry } from '../support/timeEntryFixtures.js';
 import {
   buildDelayedCheckIn,
   buildWalkIn,
@@ -91,8 +92,25 @@ async function createCorrectedVisit(supervisor, visitor) {
   );
 }
 
+/** Gives `reason` as the reason in each kind of record about someone else. */
+async function createReasons(guard, supervisor, reason) {
+  const visit = await createCompletedVisit(supervisor);
+  const correction = { vehicle: buildCar('OTH 1234'), reason };
+  await getSuccessBody(supervisor.post(`/visits/${visit.id}/correct`, correction));
+  await createFeeCollection(supervisor, visit, { method: 'waived', waiverReason: reason });
+  await createTimeEntry(guard, 'in', { lat: 1, overrideReason: reason });
+
+  const visitor = { fullName: 'Victor Crane', phone: '011-222 3344' };
+  const entry = await createWatchlistEntry(supervisor, { ...visitor, reason });
+  await createWalkIn(guard, {
+    visitor,
+    watchlistAdmission: { reason, hits: [buildNameHit(entry)] },
+  });
+}
+
 async function createMentions(guard, supervisor) {
-  const text = 'Spoke to Zaneta Oxenholm on 019 463 9052';
+  const text = 'Spoke to Zaneta Oxenholm on 019 463 9052, and zaneta left';
+  await createReasons(guard, supervisor, text);
   const incident = await createIncident(guard, { description: text, locationText: text });
   await addComment(guard, incident, { text });
   await getSuccessBody(
@@ -104,6 +122,8 @@ async function createMentions(guard, supervisor) {
   await submitReport(guard, { summary: text, notes: text });
   await submitReport(guard, { summary: 'Quiet shift', notes: text });
   await createBooking(guard, { gateNote: text });
+  const editedBooking = await createBooking(guard, { gateNote: text });
+  await getSuccessBody(guard.patch(`/visits/${editedBooking.id}`, { gateNote: 'Use gate 2' }));
   await createPass(guard, { gateNote: text });
 }
 
@@ -186,6 +206,7 @@ async function selectAllRecords(admin, visitor) {
     otherVisitorIds: listIds(preview.otherVisitors),
     watchlistEntryIds: listIds(preview.watchlistEntries),
     mentionIds: listIds(preview.mentions),
+    possibleMentionIds: listIds(preview.mentions),
   };
 }
 
@@ -223,14 +244,17 @@ test('writes received after the erasure store no erased value', async ({
   const { visitor, booking, pass, walkIn, entry, admission } = records;
   const sender = addIdempotencyKeys(guard);
   const vehicle = buildCar('NEW 7004');
+  const purpose = 'Training for Żaneta';
   await eraseVisitor(admin, visitor.id, selection);
 
-  const checkIn = buildDelayedCheckIn(booking, { vehicle, watchlistAdmission: admission });
+  const checkIn = buildDelayedCheckIn(booking, { vehicle, purpose, watchlistAdmission: admission });
   await getSuccessBody(sender.post('/visits/delayed-check-ins', checkIn));
-  await getSuccessBody(sender.patch(`/visits/${walkIn.id}`, { vehicle, gateNote: 'Wheelchair' }));
+  await getSuccessBody(
+    sender.patch(`/visits/${walkIn.id}`, { vehicle, purpose, gateNote: 'Wheelchair' })
+  );
   await sender.patch(`/visits/${walkIn.id}`, { visitor: EDITED_FIELDS }).expect(409);
   await sender.post('/visits', buildWalkIn(guard, { visitor, vehicle })).expect(409);
-  await createPassEntry(sender, pass, { isDelayed: true });
+  await createPassEntry(sender, pass, { purpose, isDelayed: true });
   await createFeeCollection(sender, walkIn, { method: 'waived', waiverReason: 'Hardship' });
   await createDenial(sender, entry, { visitor, plate: 'RFS 7005' });
   await createRollCallWithVisitor(sender, visitor);

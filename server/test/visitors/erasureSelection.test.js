@@ -42,6 +42,22 @@ test('the preview reports a stay on site and open bookings', async ({ admin, vis
   expect(visitor).toMatchObject({ isOnSite: true, openBookingCount: 1, passCount: 0 });
 });
 
+test("a reassigned booking's audit row keeps the other visitor's name", async ({
+  admin,
+  visitorId,
+}) => {
+  const booking = await createBooking(admin);
+  await getSuccessBody(admin.patch(`/visits/${booking.id}`, { visitorId }));
+
+  await eraseVisitor(admin, visitorId);
+
+  const auditEntries = await selectAuditEntries(booking.id);
+  expect(auditEntries.find(({ action }) => action === 'replace_visitor')).toMatchObject({
+    oldValues: { fullName: 'Jonas Berg' },
+    newValues: { fullName: 'Erased visitor' },
+  });
+});
+
 describe('watchlist entries', () => {
   test('are listed by name, also when expired', async ({ admin, visitorId }) => {
     await createWatchlistEntry(admin, { expiresAt: '2026-03-02T08:00:00.000Z' });
@@ -158,16 +174,56 @@ describe('other visitor records', () => {
 });
 
 describe('mentions', () => {
-  test('are listed with those of the whole name first', async ({ admin, visitorId }) => {
+  test('are listed with their excerpts, newest first', async ({ admin, visitorId }) => {
     await addComment(admin, await createIncident(admin), { text: 'Seen by noemi diaz' });
     await createIncident(admin, { description: 'Mr Diaz complained' });
 
     const { mentions } = await previewErasure(admin, visitorId);
 
     expect(mentions).toMatchObject([
-      { recordType: 'incident', isPartial: false, excerpts: ['Seen by noemi diaz'] },
-      { recordType: 'incident', isPartial: true, excerpts: ['Mr Diaz complained'] },
+      { recordType: 'incident', isPossible: true, excerpts: ['Mr [Diaz] complained'] },
+      { recordType: 'incident', isPossible: false, excerpts: ['Seen by [noemi diaz]'] },
     ]);
+  });
+
+  test.for([
+    ['mentionIds', 'Carlos Díaz’s van hit [erased]'],
+    ['possibleMentionIds', 'Carlos [erased]’s van hit Noemí Díaz'],
+  ])(
+    'of one record are selected separately by %s',
+    async ([field, expectedText], { admin, visitorId }) => {
+      const incident = await createIncident(admin, {
+        description: 'Carlos Díaz’s van hit Noemí Díaz',
+      });
+
+      await eraseVisitor(admin, visitorId, { [field]: [incident.id] });
+
+      expect((await getIncident(admin, incident)).description).toBe(expectedText);
+      expect(await getAuditText(incident.id)).toContain(expectedText);
+    }
+  );
+
+  test('can be selected by exclusion', async ({ admin, visitorId }) => {
+    const selected = await createIncident(admin, { description: 'Noemí Díaz fell' });
+    const excluded = await createIncident(admin, { description: 'Noemí Díaz stole copper' });
+
+    await eraseVisitor(admin, visitorId, { mentionIds: { except: [excluded.id] } });
+
+    expect((await getIncident(admin, selected)).description).toBe('[erased] fell');
+    expect((await getIncident(admin, excluded)).description).toBe('Noemí Díaz stole copper');
+  });
+
+  test('that follow the erasure are redacted through a new visitor', async ({
+    admin,
+    visitorId,
+  }) => {
+    await eraseVisitor(admin, visitorId);
+    const incident = await createIncident(admin, { description: 'Noemí Díaz fell' });
+    const { id } = await createVisitor(admin, VISITOR);
+
+    await eraseVisitor(admin, id, { mentionIds: [incident.id] });
+
+    expect((await getIncident(admin, incident)).description).toBe('[erased] fell');
   });
 
   test('are redacted only when selected', async ({ admin, visitorId }) => {

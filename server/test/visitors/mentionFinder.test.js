@@ -6,6 +6,8 @@ test.for([
   [{ fullName: 'Noemí Díaz' }, 'Asked DIAZ, noemi to wait', 'Asked [erased] to wait'],
   [{ fullName: 'Noemí Díaz' }, "Found Ms Diaz's bag", "Found Ms [erased]'s bag"],
   [{ fullName: 'Noemí Díaz' }, 'Diazepam found', 'Diazepam found'],
+  [{ fullName: 'Noemí Díaz' }, 'gave noemi a badge', 'gave [erased] a badge'],
+  [{ fullName: 'Amat' }, 'I am at the gate', 'I am at the gate'],
   [{ fullName: 'Will van Dyke' }, 'I will move the van', 'I will move the van'],
   [{ fullName: "Mary-Ann O'Brien" }, 'Mary Obrien called', '[erased] called'],
   [{ fullName: 'Suharto' }, 'suharto called', '[erased] called'],
@@ -17,4 +19,19 @@ test.for([
   [{ plate: 'WXY4821' }, 'Van wxy 4821 left', 'Van [erased] left'],
 ])('redacts %j in "%s"', ([identity, text, expectedText]) => {
   expect(createMentionFinder([identity]).redactText(text)).toBe(expectedText);
+});
+
+test.for([
+  [{ fullName: 'Noemí Díaz' }, 'Carlos Díaz, Noemí Díaz and Bo', ['Noemí Díaz']],
+  [{ fullName: 'Noemí Díaz' }, 'Asked DIAZ, noemi to wait', ['DIAZ, noemi']],
+  [{ fullName: 'Noemí Díaz' }, 'Carlos Díaz, Noemí Ruiz and Bo', []],
+  [{ fullName: 'Ahmad bin Ismail' }, 'Rashid bin Ismail called', []],
+  [{ fullName: 'Tan Wei' }, 'Tan Wei Ming called', []],
+  [{ fullName: 'Ali' }, 'Muhammad Ali called', []],
+  [{ plate: 'WXY4821' }, 'Victor drove WXY 4821', []],
+])('finds the certain mentions of %j in "%s"', ([identity, text, expectedTexts]) => {
+  const mentions = createMentionFinder([identity]).findMentions(text);
+
+  const certainMentions = mentions.filter(({ isPossible }) => !isPossible);
+  expect(certainMentions.map(({ start, end }) => text.slice(start, end))).toEqual(expectedTexts);
 });

@@ -52,6 +52,7 @@ async function buildSelectionRequest(staff) {
     otherVisitorIds: [otherVisitor.id],
     watchlistEntryIds: [randomUUID()],
     mentionIds: [randomUUID()],
+    possibleMentionIds: [randomUUID()],
   };
   return { params: { id }, body };
 }
