@@ -63,6 +63,8 @@ export const sizes = {
   maxContentWidth: 680,
   maxKeypadWidth: 400,
   tabletBreakpoint: 768,
+  // At `tabletBreakpoint`, this is the width of the smallest phone.
+  listWidth: '42%',
 };
 
 export const cardShadow = '0 4px 8px rgba(0, 0, 0, 0.05)';

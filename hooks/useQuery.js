@@ -1,8 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useCachedRecords } from './useCachedRecords';
+import { useVisibleEffect } from './useVisibleEffect';
 import { getQueryId } from '../caching/queryLoader';
 import { useServices, useStores } from '../contexts/storesContext';
 
@@ -66,7 +66,7 @@ export function useQuery(query, { debounceMs = 0, isPolled = false } = {}) {
     [loadQuery, session, query, stateKey]
   );
 
-  useFocusEffect(
+  useVisibleEffect(
     useCallback(() => {
       const timer = setTimeout(() => loadPage(), debounceMs);
       const unsubscribe = sync.subscribe((state, previousState) => {
@@ -79,7 +79,7 @@ export function useQuery(query, { debounceMs = 0, isPolled = false } = {}) {
     }, [sync, loadPage, debounceMs])
   );
 
-  useFocusEffect(
+  useVisibleEffect(
     useCallback(() => {
       if (!isPolled) return undefined;
       const timer = setInterval(

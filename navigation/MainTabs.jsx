@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import VisitsTabs from './VisitsTabs';
 import { useTemporaryPasswordPrompt } from '../components/auth/useTemporaryPasswordPrompt';
 import Icon from '../components/common/Icon';
+import { useIsTablet } from '../components/common/useIsTablet';
 import VisitorDeskScreen from '../components/home/VisitorDeskScreen';
 import MoreScreen from '../components/more/MoreScreen';
 import PatrolScreen from '../components/patrol/PatrolScreen';
@@ -39,6 +40,7 @@ function getSitesTabOptions(reviewItemCount) {
 
 export default function MainTabs() {
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   const { user } = useSession();
   const { counts } = useReviewCounts();
   useTemporaryPasswordPrompt();
@@ -62,7 +64,11 @@ export default function MainTabs() {
   return (
     <Tabs.Navigator screenOptions={getScreenOptions}>
       <Tabs.Screen name="Home" component={VisitorDeskScreen} />
-      <Tabs.Screen name="Visits" component={VisitsTabs} />
+      <Tabs.Screen
+        name="Visits"
+        component={VisitsTabs}
+        options={{ sceneStyle: isTablet && styles.list }}
+      />
       <Tabs.Screen name="Patrol" component={PatrolScreen} />
       {hasRole(user, 'supervisor') && (
         <Tabs.Screen
@@ -78,6 +84,7 @@ export default function MainTabs() {
 
 const styles = StyleSheet.create({
   tabBar: { paddingTop: 6, borderTopWidth: 0, elevation: 0, backgroundColor: colors.page },
+  list: { width: sizes.listWidth },
   badge: { fontFamily: fonts.semiBold, fontSize: 11, backgroundColor: colors.error },
   label: { fontFamily: fonts.regular, fontSize: 12 },
 });

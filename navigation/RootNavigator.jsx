@@ -1,9 +1,9 @@
 import { hasRole } from '@gatebook/domain/roles';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import MainTabs from './MainTabs';
 import ViewedSiteScope from './ViewedSiteScope';
+import { createListDetailStack } from './createListDetailStack';
 import { stackScreens } from './screens';
 import NoSiteScreen from '../components/auth/NoSiteScreen';
 import SignInScreen from '../components/auth/SignInScreen';
@@ -17,7 +17,7 @@ import { useLoadStatus, useStores } from '../contexts/storesContext';
 import { useLockedUsers, useSession } from '../hooks/useSession';
 import { colors } from '../theme';
 
-const Stack = createNativeStackNavigator();
+const Stack = createListDetailStack();
 
 const NAVIGATION_THEME = {
   ...DefaultTheme,

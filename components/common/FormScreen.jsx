@@ -28,6 +28,7 @@ const KEYBOARD_CLEARANCE = 130;
  * @param {React.ReactNode} [props.footerAction] A button that precedes the submit button.
  * @param {React.ReactNode} [props.footerContent] Rendered above the buttons.
  * @param {boolean} [props.isFullHeight] Lets a child with `flexGrow` take the remaining height.
+ * @param {boolean} [props.hasTwoColumns] Gives `children` the full width.
  * @param {React.ReactNode} [props.headerActions]
  * @param {import('./useDeleteCommand').Deletion} [props.deletion] Adds a delete button.
  */
@@ -39,6 +40,7 @@ export default function FormScreen({
   footerAction,
   footerContent,
   isFullHeight = false,
+  hasTwoColumns = false,
   headerActions,
   deletion,
   children,
@@ -93,11 +95,15 @@ export default function FormScreen({
           <View
             ref={contentRef}
             collapsable={false}
-            style={[contentStyles.column, isFullHeight && styles.fullHeight]}>
+            style={[
+              contentStyles.column,
+              hasTwoColumns && contentStyles.fullWidth,
+              isFullHeight && styles.fullHeight,
+            ]}>
             <ErrorViewsContext value={errorViews}>{children}</ErrorViewsContext>
           </View>
         </KeyboardAwareScrollView>
-        <ScreenFooter>
+        <ScreenFooter isInSecondColumn={hasTwoColumns}>
           {form.errorMessage && <Notice tone="red" text={form.errorMessage} />}
           {footerContent}
           <ButtonRow>

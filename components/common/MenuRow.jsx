@@ -1,9 +1,11 @@
+import { StyleSheet } from 'react-native';
+
 import AppText from './AppText';
 import Icon from './Icon';
 import IconCircle from './IconCircle';
 import PanelRow from './PanelRow';
 import StatusBadge from './StatusBadge';
-import { colors } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 
 /**
  * A row of a Panel that opens another screen or runs a command.
@@ -14,6 +16,7 @@ import { colors } from '../../theme';
  * @param {string} [props.tone]
  * @param {number} [props.count] Shown as a badge, unless it is 0.
  * @param {boolean} [props.isCommand] Omits the chevron, since no screen opens.
+ * @param {boolean} [props.isSelected] Its screen is open in the detail pane.
  * @param {() => void} props.onPress
  */
 export default function MenuRow({
@@ -23,6 +26,7 @@ export default function MenuRow({
   tone,
   count = 0,
   isCommand = false,
+  isSelected,
   onPress,
 }) {
   return (
@@ -30,6 +34,8 @@ export default function MenuRow({
       label={title}
       accessibilityHint={hint}
       aria-valuetext={count > 0 ? String(count) : undefined}
+      aria-selected={isSelected}
+      style={isSelected && styles.selected}
       leading={<IconCircle icon={icon} tone={tone} />}
       trailing={
         <>
@@ -43,3 +49,16 @@ export default function MenuRow({
     </PanelRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // The margins offset the padding and the border, so that a selection moves nothing.
+  selected: {
+    zIndex: 1,
+    marginHorizontal: -spacing.gap - 1,
+    marginVertical: -1,
+    paddingHorizontal: spacing.gap,
+    borderWidth: 1,
+    borderColor: colors.primary,
+    borderRadius: radii.control,
+  },
+});

@@ -10,9 +10,9 @@ import { spacing } from '../../theme';
  * @param {React.ReactNode} [props.leading]
  * @param {React.ReactNode} [props.trailing]
  */
-export default function PanelRow({ leading, trailing, children, ...targetProps }) {
+export default function PanelRow({ leading, trailing, style, children, ...targetProps }) {
   return (
-    <TouchTarget {...targetProps} style={styles.row}>
+    <TouchTarget {...targetProps} style={[styles.row, style]}>
       {leading}
       <View style={styles.text}>{children}</View>
       {trailing}

@@ -1,9 +1,11 @@
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import Card from './Card';
 import StatusBadge, { getBadgeText } from './StatusBadge';
 import TouchTarget from './TouchTarget';
+import { SelectedRowContext } from '../../contexts/listDetailContexts';
 import { colors, spacing } from '../../theme';
 
 /**
@@ -30,12 +32,13 @@ export default function RecordCard({
   isSelected = false,
   onPress,
 }) {
+  const isHighlighted = useContext(SelectedRowContext) || isSelected;
   const label = [title, subtitle, caption, ...badges.map(getBadgeText), figureCaption, figure]
     .filter(Boolean)
     .join(', ');
   return (
-    <TouchTarget label={label} aria-selected={isSelected} onPress={() => onPress()}>
-      <Card style={[styles.card, isSelected && styles.selected]}>
+    <TouchTarget label={label} aria-selected={isHighlighted} onPress={() => onPress()}>
+      <Card style={[styles.card, isHighlighted && styles.selected]}>
         {leading}
         <View style={styles.text}>
           <AppText variant="title" numberOfLines={2}>

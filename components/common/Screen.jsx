@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -5,6 +6,7 @@ import EmergencyButton from './EmergencyButton';
 import OfflineBanner from './OfflineBanner';
 import ScreenHeader from './ScreenHeader';
 import TabHeader from './TabHeader';
+import { PaneIndexContext } from '../../contexts/listDetailContexts';
 import { colors, spacing } from '../../theme';
 
 // The tab bar already covers the bottom inset.
@@ -29,6 +31,7 @@ export default function Screen({
   isHidden = false,
   children,
 }) {
+  const isBesideList = useContext(PaneIndexContext) !== null;
   return (
     <SafeAreaView
       edges={isTabRoot ? TAB_ROOT_EDGES : undefined}
@@ -44,7 +47,7 @@ export default function Screen({
       ) : (
         <TabHeader actions={headerActions} />
       )}
-      <OfflineBanner />
+      {!isBesideList && <OfflineBanner />}
       {children}
     </SafeAreaView>
   );

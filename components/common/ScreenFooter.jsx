@@ -5,16 +5,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentStyles } from './contentStyles';
 import { colors } from '../../theme';
 
-/** Fixes `children` at the bottom of a Screen, above the keyboard. */
-export default function ScreenFooter({ children }) {
+/**
+ * Fixes `children` at the bottom of a Screen, above the keyboard.
+ *
+ * @param {boolean} [props.isInSecondColumn] For a screen with two columns.
+ */
+export default function ScreenFooter({ isInSecondColumn = false, children }) {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
-      <View style={contentStyles.column}>{children}</View>
+      <View style={[contentStyles.column, isInSecondColumn && styles.secondColumn]}>
+        {children}
+      </View>
     </KeyboardStickyView>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { backgroundColor: colors.page },
+  secondColumn: { alignSelf: 'flex-end', maxWidth: '50%' },
 });

@@ -1,11 +1,13 @@
 import { hasRole } from '@gatebook/domain/roles';
 import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import MenuRow from './MenuRow';
 import Panel from './Panel';
 import ScrollContent from './ScrollContent';
 import SectionTitle from './SectionTitle';
+import { ListContext } from '../../contexts/listDetailContexts';
 import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 
@@ -20,6 +22,7 @@ import { spacing } from '../../theme';
 export default function SectionedMenu({ sections, hiddenScreens = [], countsByScreen = {} }) {
   const navigation = useNavigation();
   const { user } = useSession();
+  const { selectedRoute } = useContext(ListContext);
   const allowedSections = sections.filter(({ role = 'guard' }) => hasRole(user, role));
 
   return (
@@ -36,6 +39,7 @@ export default function SectionedMenu({ sections, hiddenScreens = [], countsBySc
                     key={screen}
                     {...rowProps}
                     count={countsByScreen[screen]}
+                    isSelected={screen === selectedRoute?.name}
                     onPress={() => navigation.navigate(screen)}
                   />
                 ))}
@@ -49,5 +53,5 @@ export default function SectionedMenu({ sections, hiddenScreens = [], countsBySc
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.section, rowGap: spacing.gap },
-  section: { flexGrow: 1, flexBasis: 280, gap: spacing.gap, maxWidth: '100%' },
+  section: { flexGrow: 1, flexBasis: 260, gap: spacing.gap, maxWidth: '100%' },
 });

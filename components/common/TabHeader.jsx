@@ -6,8 +6,9 @@ import EmergencyButton from './EmergencyButton';
 import TouchTarget from './TouchTarget';
 import Wordmark from './Wordmark';
 import { useIsTablet } from './useIsTablet';
+import { useSiteCaption } from './useSiteCaption';
 import { useSession } from '../../hooks/useSession';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, sizes, spacing } from '../../theme';
 import { getInitials } from '../../utils/text';
 
 const MIN_REGULAR_WIDTH = 375;
@@ -17,27 +18,36 @@ const SMALL_WORDMARK_SIZE = 20;
 export default function TabHeader({ actions }) {
   const navigation = useNavigation();
   const { user } = useSession();
-  const isTablet = useIsTablet();
+  const siteCaption = useSiteCaption();
   const { width } = useWindowDimensions();
-  const isCompact = Boolean(actions) && !isTablet;
+  // The tab with `actions` shares a tablet's width with a detail pane.
+  const isBesidePane = useIsTablet() && Boolean(actions);
+  const headerWidth = isBesidePane ? (width * parseFloat(sizes.listWidth)) / 100 : width;
   return (
-    <View style={styles.header}>
-      <Wordmark size={width < MIN_REGULAR_WIDTH ? SMALL_WORDMARK_SIZE : undefined} />
-      <View style={styles.actions}>
-        {actions}
-        <EmergencyButton isNarrow={isCompact} />
+    <>
+      <View style={styles.header}>
+        <Wordmark size={headerWidth < MIN_REGULAR_WIDTH ? SMALL_WORDMARK_SIZE : undefined} />
+        <View style={styles.actions}>
+          {actions}
+          <EmergencyButton isNarrow={Boolean(actions)} />
+        </View>
+        {user && (
+          <TouchTarget
+            label="Account"
+            onPress={() => navigation.navigate('Account')}
+            style={styles.avatar}>
+            <AppText variant="button" color={colors.primary} allowFontScaling={false}>
+              {getInitials(user.displayName)}
+            </AppText>
+          </TouchTarget>
+        )}
       </View>
-      {user && (
-        <TouchTarget
-          label="Account"
-          onPress={() => navigation.navigate('Account')}
-          style={styles.avatar}>
-          <AppText variant="button" color={colors.primary} allowFontScaling={false}>
-            {getInitials(user.displayName)}
-          </AppText>
-        </TouchTarget>
+      {Boolean(siteCaption) && (
+        <AppText variant="caption" numberOfLines={1} style={styles.caption}>
+          {siteCaption}
+        </AppText>
       )}
-    </View>
+    </>
   );
 }
 
@@ -48,6 +58,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.small,
   },
+  caption: { marginTop: -spacing.small, paddingHorizontal: spacing.gutter },
   actions: {
     flex: 1,
     flexDirection: 'row',

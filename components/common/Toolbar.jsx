@@ -4,8 +4,12 @@ import { contentStyles } from './contentStyles';
 import { spacing } from '../../theme';
 
 /** A fixed container above a scrolling list, for search fields and segmented controls. */
-export default function Toolbar({ children }) {
-  return <View style={[contentStyles.column, styles.toolbar]}>{children}</View>;
+export default function Toolbar({ isFullWidth = false, children }) {
+  return (
+    <View style={[contentStyles.column, isFullWidth && contentStyles.fullWidth, styles.toolbar]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,10 @@ import { joinParts } from '../../utils/text';
 import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 
+function isReportSelected(report, params) {
+  return ['siteId', 'guardId', 'date'].every((name) => report[name] === params[name]);
+}
+
 /** A card omits the guard when `filter.guardId` is set, and the site when `filter.siteId` is. */
 export default function DailyReportList({ filter, header, emptyState }) {
   const navigation = useNavigation();
@@ -31,6 +35,7 @@ export default function DailyReportList({ filter, header, emptyState }) {
     <RecordList
       result={result}
       renderRecord={renderReport}
+      isRecordSelected={isReportSelected}
       header={header}
       emptyState={emptyState}
     />

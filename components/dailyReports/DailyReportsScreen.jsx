@@ -13,19 +13,22 @@ import Toolbar from '../common/Toolbar';
 const SCOPE_LABELS = { all: 'Everyone', own: 'Mine' };
 
 export default function DailyReportsScreen({ navigation }) {
-  const { user, site } = useSession();
+  const { user, site, sites } = useSession();
   const { today } = useSiteTime();
   const [scope, setScope] = useState('all');
   const canReadAll = canReadAllSites(user);
+  const showsAllSites = canReadAll && scope === 'all';
 
   return (
-    <Screen title="Daily reports">
+    <Screen
+      title="Daily reports"
+      subtitle={!showsAllSites && sites.length > 1 ? site.name : undefined}>
       {canReadAll && (
         <Toolbar>
           <SegmentedControl options={SCOPE_LABELS} value={scope} onChange={setScope} />
         </Toolbar>
       )}
-      {canReadAll && scope === 'all' ? (
+      {showsAllSites ? (
         <AllDailyReports />
       ) : (
         <DailyReportList

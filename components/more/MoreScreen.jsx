@@ -14,36 +14,28 @@ const SECTIONS = [
     title: 'Supervisor',
     role: 'supervisor',
     entries: [
-      { screen: 'Settings', title: 'Settings', icon: 'settings-outline', tone: 'indigo' },
       { screen: 'ReviewList', title: 'Review list', icon: 'flag-outline', tone: 'amber' },
+      { screen: 'Alerts', title: 'Alerts', icon: 'alert-circle-outline', tone: 'red' },
       { screen: 'TimeClockReview', title: 'Time clock', icon: 'timer-outline', tone: 'green' },
       { screen: 'CollectedFeeTotals', title: 'Takings', icon: 'cash-outline', tone: 'green' },
       { screen: 'Reports', title: 'Reports', icon: 'bar-chart-outline', tone: 'violet' },
-      { screen: 'Watchlist', title: 'Watchlist', icon: 'hand-left-outline', tone: 'red' },
-      { screen: 'Alerts', title: 'Alerts', icon: 'alert-circle-outline', tone: 'red' },
-      { screen: 'Devices', title: 'Devices', icon: 'phone-portrait-outline', tone: 'indigo' },
       { screen: 'AuditLog', title: 'Audit log', icon: 'reader-outline', tone: 'grey' },
+      { screen: 'Devices', title: 'Devices', icon: 'phone-portrait-outline', tone: 'indigo' },
+      { screen: 'Settings', title: 'Settings', icon: 'settings-outline', tone: 'indigo' },
     ],
   },
   {
-    title: 'Records',
+    title: 'Guard duty',
     entries: [
       { screen: 'SiteLog', title: 'Site log', icon: 'reader-outline', tone: 'amber' },
-      { screen: 'Visitors', title: 'Visitors', icon: 'people-outline', tone: 'violet' },
-      {
-        screen: 'RecurringPasses',
-        title: 'Multi-day passes',
-        icon: 'calendar-outline',
-        tone: 'indigo',
-      },
       { screen: 'Incidents', title: 'Incidents', icon: 'warning-outline', tone: 'red' },
+      { screen: 'ScheduledPatrols', title: 'Rounds', icon: 'alarm-outline', tone: 'amber' },
       {
         screen: 'PatrolHistory',
         title: 'Patrol history',
         icon: 'shield-checkmark-outline',
         tone: 'green',
       },
-      { screen: 'ScheduledPatrols', title: 'Rounds', icon: 'alarm-outline', tone: 'amber' },
       {
         screen: 'DailyReports',
         title: 'Daily reports',
@@ -51,12 +43,26 @@ const SECTIONS = [
         tone: 'indigo',
       },
       { screen: 'RollCalls', title: 'Roll calls', icon: 'megaphone-outline', tone: 'red' },
+      { screen: 'Colleagues', title: 'Call a colleague', icon: 'call-outline', tone: 'green' },
+    ],
+  },
+  {
+    title: 'Visitor desk',
+    entries: [
+      { screen: 'Visitors', title: 'Visitors', icon: 'people-outline', tone: 'violet' },
+      {
+        screen: 'RecurringPasses',
+        title: 'Multi-day passes',
+        icon: 'calendar-outline',
+        tone: 'indigo',
+      },
       {
         screen: 'Import',
         title: 'Import bookings',
         icon: 'document-attach-outline',
         tone: 'green',
       },
+      { screen: 'Watchlist', title: 'Watchlist', icon: 'hand-left-outline', tone: 'red' },
     ],
   },
   {
@@ -69,7 +75,6 @@ const SECTIONS = [
         icon: 'cloud-upload-outline',
         tone: 'amber',
       },
-      { screen: 'Colleagues', title: 'Call a colleague', icon: 'call-outline', tone: 'green' },
       { screen: 'Account', title: 'Your account', icon: 'person-circle-outline', tone: 'violet' },
       { screen: 'Help', title: 'Help', icon: 'play-circle-outline', tone: 'grey' },
     ],
@@ -88,6 +93,7 @@ export default function MoreScreen() {
     !site.guardsCollectFees && 'CollectedFeeTotals',
     !hasSchedules && 'ScheduledPatrols',
     passes.length === 0 && !hasRole(user, 'supervisor') && 'RecurringPasses',
+    !hasRole(user, 'supervisor') && 'Watchlist',
   ].filter(Boolean);
   return (
     <Screen isTabRoot>

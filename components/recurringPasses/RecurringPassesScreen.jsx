@@ -55,6 +55,9 @@ export default function RecurringPassesScreen({ navigation }) {
       <RecordList
         result={{ ...result, items }}
         emptyState={EMPTY_STATE}
+        isRecordSelected={(pass, { groupName }) =>
+          Boolean(groupName) && pass.groupName === groupName
+        }
         renderRecord={(pass) =>
           pass.groupName ? (
             renderGroup(groupsByPassId.get(pass.id))

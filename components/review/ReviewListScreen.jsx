@@ -40,7 +40,7 @@ export default function ReviewListScreen({ navigation, route }) {
 
   const [openItem] = useCommand(async (item) => {
     const { name, params } = await sendReadRequest((client) => resolveItemRoute(client, item));
-    navigation.navigate(name, { ...params, viewedSiteId: item.siteId });
+    navigation.navigate(name, { ...params, viewedSiteId: item.siteId, reviewItemId: item.id });
   });
 
   async function showRemainingItems() {
@@ -72,6 +72,7 @@ export default function ReviewListScreen({ navigation, route }) {
           </>
         }
         emptyState={isFiltered ? filteredEmptyState : EMPTY_STATE}
+        isRecordSelected={(item, { reviewItemId }) => item.id === reviewItemId}
         renderRecord={(item) => (
           <ReviewItemRow
             item={item}

@@ -13,6 +13,7 @@ import ActionButton from '../common/ActionButton';
 import IconButton from '../common/IconButton';
 import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
+import { useIsTablet } from '../common/useIsTablet';
 
 const DOUBLE_TAP_INTERVAL_MS = 700;
 
@@ -24,6 +25,7 @@ export default function OpenRollCall({ rollCall, evacuation }) {
   const navigation = useNavigation();
   const { keepAwake } = useServices();
   const { feedback, rollCalls } = useStores();
+  const isTablet = useIsTablet();
   const isTyping = useKeyboardState((state) => state.isVisible);
   const onSiteResult = usePeopleOnSite();
   const peopleOnSite = onSiteResult.items;
@@ -96,7 +98,7 @@ export default function OpenRollCall({ rollCall, evacuation }) {
         onPressPerson={handlePressPerson}
       />
       {!isTyping && (
-        <ScreenFooter>
+        <ScreenFooter isInSecondColumn={isTablet}>
           <ActionButton label="Finish roll call" isBusy={isFinishing} onPress={handleFinish} />
         </ScreenFooter>
       )}

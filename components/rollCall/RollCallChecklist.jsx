@@ -11,6 +11,7 @@ import RecordList from '../common/RecordList';
 import SearchField from '../common/SearchField';
 import SegmentedControl from '../common/SegmentedControl';
 import Toolbar from '../common/Toolbar';
+import { useIsTablet } from '../common/useIsTablet';
 
 const MIN_SEARCHABLE_COUNT = 10;
 
@@ -50,6 +51,7 @@ export default function RollCallChecklist({ evacuation, onSiteResult, isTyping, 
   const { people, personCount, safeCount } = evacuation;
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState(() => buildSelection('missing', people));
+  const isTablet = useIsTablet();
   const phonesById = usePhonesById();
   const isInputDelayed = useBannerInputDelay();
   const sortedPeople = useMemo(() => sortByName(people), [people]);
@@ -70,7 +72,7 @@ export default function RollCallChecklist({ evacuation, onSiteResult, isTyping, 
 
   return (
     <>
-      <Toolbar>
+      <Toolbar isFullWidth={isTablet}>
         {!isTyping && (
           <>
             <RollCallProgress evacuation={evacuation} />
@@ -90,6 +92,7 @@ export default function RollCallChecklist({ evacuation, onSiteResult, isTyping, 
       </Toolbar>
       <RecordList
         result={{ ...onSiteResult, items }}
+        hasTwoColumns={isTablet}
         emptyState={getEmptyState(personCount, isSearching, selection.scope)}
         renderRecord={(person) => (
           <PersonCard

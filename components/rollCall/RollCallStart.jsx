@@ -25,6 +25,7 @@ import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
 import SectionTitle from '../common/SectionTitle';
+import { useIsTablet } from '../common/useIsTablet';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 const startSchema = z.object({ assemblyPoint: createTextFields(z).optionalLine });
@@ -80,6 +81,7 @@ export default function RollCallStart({ evacuationState, onConfirm }) {
   const { ownRollCall, ownEvacuation, evacuationToJoin } = evacuationState;
   const { rollCalls } = useStores();
   const { formatTimestamp } = useSiteTime();
+  const isTablet = useIsTablet();
   const onSiteResult = usePeopleOnSite();
   const people = useMemo(() => sortByName(onSiteResult.items), [onSiteResult.items]);
   const evacuation = useEvacuationResult(evacuationToJoin ?? ownEvacuation);
@@ -111,6 +113,7 @@ export default function RollCallStart({ evacuationState, onConfirm }) {
     <Screen title="Roll call">
       <RecordList
         result={{ ...onSiteResult, items: people }}
+        hasTwoColumns={isTablet}
         emptyState={NO_PEOPLE_STATE}
         renderRecord={(person) => <PersonCard person={person} />}
         header={
@@ -134,7 +137,7 @@ export default function RollCallStart({ evacuationState, onConfirm }) {
           </>
         }
       />
-      <ScreenFooter>
+      <ScreenFooter isInSecondColumn={isTablet}>
         <ButtonRow>
           {choices.map((choice) => (
             <ActionButton

@@ -14,6 +14,9 @@ export default function RollCallsScreen({ navigation }) {
       <RecordList
         result={result}
         emptyState={EMPTY_STATE}
+        isRecordSelected={({ rollCalls }, { rollCallId }) =>
+          rollCalls.some(({ id }) => id === rollCallId)
+        }
         renderRecord={(evacuation) => (
           <EvacuationCard
             evacuation={evacuation}

@@ -6,7 +6,7 @@ import Toolbar from '../common/Toolbar';
 
 const SECTIONS = [
   {
-    title: 'This site',
+    title: 'Visitor desk',
     entries: [
       {
         screen: 'Hosts',
@@ -23,6 +23,25 @@ const SECTIONS = [
         tone: 'indigo',
       },
       {
+        screen: 'AccessControl',
+        title: 'Access control',
+        hint: 'Link your access system',
+        icon: 'key-outline',
+        tone: 'grey',
+      },
+    ],
+  },
+  {
+    title: 'Patrols',
+    entries: [
+      {
+        screen: 'Checkpoints',
+        title: 'Checkpoints',
+        hint: 'QR labels to print',
+        icon: 'qr-code-outline',
+        tone: 'violet',
+      },
+      {
         screen: 'PatrolRoutes',
         title: 'Patrol routes',
         hint: 'Order and time allowed',
@@ -36,13 +55,11 @@ const SECTIONS = [
         icon: 'alarm-outline',
         tone: 'indigo',
       },
-      {
-        screen: 'Checkpoints',
-        title: 'Checkpoints',
-        hint: 'QR labels to print',
-        icon: 'qr-code-outline',
-        tone: 'violet',
-      },
+    ],
+  },
+  {
+    title: 'Shifts and safety',
+    entries: [
       {
         screen: 'Staffing',
         title: 'Staffing',
@@ -63,13 +80,6 @@ const SECTIONS = [
         hint: 'Numbers, and who alerts reach',
         icon: 'call-outline',
         tone: 'red',
-      },
-      {
-        screen: 'AccessControl',
-        title: 'Access control',
-        hint: 'Link your access system',
-        icon: 'key-outline',
-        tone: 'grey',
       },
     ],
   },

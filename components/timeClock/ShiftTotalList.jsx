@@ -17,6 +17,7 @@ export default function ShiftTotalList({ range, header }) {
     <RecordList
       result={useQuery(useMemo(() => createShiftTotalsQuery(site, range), [site, range]))}
       header={header}
+      isRecordSelected={(total, { userId }) => total.userId === userId}
       renderRecord={({ userId, userName, ...total }) => (
         <RecordCard
           title={userName}

@@ -11,10 +11,12 @@ import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildUpdateVisitAction } from '../../offline/visitActions';
 import FormScreen from '../common/FormScreen';
 import { useEditForm } from '../common/useEditForm';
+import { useIsTablet } from '../common/useIsTablet';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import WatchlistEditNotice from '../watchlist/WatchlistEditNotice';
 
 export default function EditVisitScreen({ route }) {
+  const isTablet = useIsTablet();
   const siteTime = useSiteTime();
   const confirmSchedule = useScheduleConfirmation();
   const chooseVisitor = useVisitorChoice();
@@ -71,9 +73,13 @@ export default function EditVisitScreen({ route }) {
   }
 
   return (
-    <FormScreen title="Edit visit" form={form} submitLabel="Save visit">
+    <FormScreen title="Edit visit" form={form} hasTwoColumns={isTablet} submitLabel="Save visit">
       <WatchlistEditNotice visit={visit} />
-      <VisitFields isBooking={isBooking} visitorState={isErased ? 'erased' : 'existing'} />
+      <VisitFields
+        hasTwoColumns={isTablet}
+        isBooking={isBooking}
+        visitorState={isErased ? 'erased' : 'existing'}
+      />
     </FormScreen>
   );
 }

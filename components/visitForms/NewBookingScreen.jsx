@@ -7,6 +7,7 @@ import { getBookingFields, getBookingFormValues } from './visitFormValues';
 import { useStores } from '../../contexts/storesContext';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import FormScreen from '../common/FormScreen';
+import { useIsTablet } from '../common/useIsTablet';
 import { useValidatedForm } from '../common/useValidatedForm';
 
 /** The booking's code stays with the cancelled one, and its time is entered again. */
@@ -16,6 +17,7 @@ function getRebookingFormValues({ scheduledAt, bookingCode, ...visit }, siteTime
 
 /** `route.params.cancelledVisit` prefills the form. */
 export default function NewBookingScreen({ navigation, route }) {
+  const isTablet = useIsTablet();
   const cancelledVisit = route.params?.cancelledVisit;
   const { feedback } = useStores();
   const siteTime = useSiteTime();
@@ -40,8 +42,8 @@ export default function NewBookingScreen({ navigation, route }) {
   });
 
   return (
-    <FormScreen title="New booking" form={form} submitLabel="Save booking">
-      <VisitFields isBooking />
+    <FormScreen title="New booking" form={form} hasTwoColumns={isTablet} submitLabel="Save booking">
+      <VisitFields hasTwoColumns={isTablet} isBooking />
     </FormScreen>
   );
 }

@@ -5,23 +5,26 @@ import VisitDetailFields from './VisitDetailFields';
 import VisitorFields from './VisitorFields';
 import VisitorLookup from './VisitorLookup';
 import { PLATE_FIELD } from './returningVisitor';
+import Columns from '../common/Columns';
 import Notice from '../common/Notice';
 import SectionTitle from '../common/SectionTitle';
 
 /**
  * The fields of the walk-in, booking and edit forms.
  *
+ * @param {boolean} [props.hasTwoColumns] The schedule then follows the visitor, for equal heights.
  * @param {'new' | 'existing' | 'erased'} [props.visitorState]
  * @param {boolean} [props.isNamePrefilled] Suggests visitors before the first input.
  * @param {(visit: object) => void} [props.onOpenVisit] Also suggests bookings and visits on site.
  */
 export default function VisitFields({
   isBooking = false,
+  hasTwoColumns = false,
   visitorState = 'new',
   isNamePrefilled,
   onOpenVisit,
 }) {
-  return (
+  const visitorColumn = (
     <>
       <SectionTitle title="Visitor" />
       {visitorState === 'new' && (
@@ -38,8 +41,18 @@ export default function VisitFields({
           text="This visitor was erased. No name, contact, plate, note or new purpose is saved."
         />
       )}
+      {isBooking && hasTwoColumns && (
+        <>
+          <SectionTitle title="Booking" />
+          <ScheduleFields />
+        </>
+      )}
+    </>
+  );
+  const visitColumn = (
+    <>
       <VisitDetailFields nextField={isBooking ? 'time' : undefined} />
-      {isBooking && <ScheduleFields />}
+      {isBooking && !hasTwoColumns && <ScheduleFields />}
       <VehicleFields
         belowPlate={
           visitorState === 'new' && (
@@ -49,4 +62,6 @@ export default function VisitFields({
       />
     </>
   );
+
+  return <Columns first={visitorColumn} second={visitColumn} isSideBySide={hasTwoColumns} />;
 }

@@ -8,11 +8,13 @@ import { walkInFormSchema } from './visitFormSchemas';
 import { getVisitFormValues } from './visitFormValues';
 import { useStores } from '../../contexts/storesContext';
 import FormScreen from '../common/FormScreen';
+import { useIsTablet } from '../common/useIsTablet';
 import { useValidatedForm } from '../common/useValidatedForm';
 import { useWatchlistScreening } from '../watchlist/useWatchlistScreening';
 
 /** `route.params.visitor` prefills the form. */
 export default function WalkInScreen({ navigation, route }) {
+  const isTablet = useIsTablet();
   const { clock, feedback } = useStores();
   const { initialVisit, visitId, getVisitorId, createVisit } = useNewVisit();
   const screening = useWatchlistScreening();
@@ -70,9 +72,13 @@ export default function WalkInScreen({ navigation, route }) {
   }
 
   return (
-    <FormScreen title="Walk-in" form={form} submitLabel="Check in">
+    <FormScreen title="Walk-in" form={form} hasTwoColumns={isTablet} submitLabel="Check in">
       <WatchlistScreening form={form} screening={screening} getArrival={getArrival} />
-      <VisitFields isNamePrefilled={Boolean(route.params?.visitor)} onOpenVisit={openVisit} />
+      <VisitFields
+        hasTwoColumns={isTablet}
+        isNamePrefilled={Boolean(route.params?.visitor)}
+        onOpenVisit={openVisit}
+      />
     </FormScreen>
   );
 }

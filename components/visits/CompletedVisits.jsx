@@ -8,14 +8,13 @@ const EMPTY_STATE = {
   hint: 'Choose other dates to see earlier visits.',
 };
 
-export default function CompletedVisits({ selection }) {
+export default function CompletedVisits() {
   const [range, setRange] = useDateRange();
   return (
     <VisitList
       result={useVisitList({ status: 'completed', order: 'departure', ...range })}
       header={<DateRangeField range={range} onChange={setRange} />}
       emptyState={EMPTY_STATE}
-      {...selection}
     />
   );
 }

@@ -1,12 +1,11 @@
 import ActiveVisits from './ActiveVisits';
-import VisitSplitView from './VisitSplitView';
 import Screen from '../common/Screen';
 
 /** The Active list of the Visits tab, as a screen that can be opened for any site. */
 export default function OnSiteVisitsScreen() {
   return (
     <Screen title="Visitors on site">
-      <VisitSplitView>{(selection) => <ActiveVisits selection={selection} />}</VisitSplitView>
+      <ActiveVisits />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ function isFullName(searchText) {
   return /\s/.test(searchText) && !/\d/.test(searchText);
 }
 
-export default function SearchResults({ searchText, selection }) {
+export default function SearchResults({ searchText }) {
   const navigation = useNavigation();
   const { clock } = useStores();
   const { site } = useSession();
@@ -43,7 +43,6 @@ export default function SearchResults({ searchText, selection }) {
       showsSchedule
       header={passes.length > 0 ? <>{passCards}</> : null}
       emptyState={passes.length > 0 ? null : emptyState}
-      {...selection}
     />
   );
 }

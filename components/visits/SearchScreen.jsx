@@ -2,7 +2,6 @@ import { MIN_SEARCH_LENGTH } from '@gatebook/domain/limits';
 import { useState } from 'react';
 
 import SearchResults from './SearchResults';
-import VisitSplitView from './VisitSplitView';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import EmptyState from '../common/EmptyState';
 import Notice from '../common/Notice';
@@ -18,33 +17,25 @@ export default function SearchScreen() {
 
   return (
     <Screen title="Search">
-      <VisitSplitView>
-        {(selection) => (
-          <>
-            <Toolbar>
-              <SearchField
-                label="Name, booking code or plate"
-                value={text}
-                onChange={setText}
-                autoFocus
-              />
-              {!isOnline && (
-                <Notice tone="grey" text="Searching only the visits saved on this device" />
-              )}
-            </Toolbar>
-            {searchText.length >= MIN_SEARCH_LENGTH ? (
-              <SearchResults searchText={searchText} selection={selection} />
-            ) : (
-              <ScrollContent>
-                <EmptyState
-                  title="Find a visitor"
-                  hint={`Type at least ${MIN_SEARCH_LENGTH} characters.`}
-                />
-              </ScrollContent>
-            )}
-          </>
-        )}
-      </VisitSplitView>
+      <Toolbar>
+        <SearchField
+          label="Name, booking code or plate"
+          value={text}
+          onChange={setText}
+          autoFocus
+        />
+        {!isOnline && <Notice tone="grey" text="Searching only the visits saved on this device" />}
+      </Toolbar>
+      {searchText.length >= MIN_SEARCH_LENGTH ? (
+        <SearchResults searchText={searchText} />
+      ) : (
+        <ScrollContent>
+          <EmptyState
+            title="Find a visitor"
+            hint={`Type at least ${MIN_SEARCH_LENGTH} characters.`}
+          />
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

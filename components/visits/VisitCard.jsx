@@ -7,7 +7,7 @@ import RecordCard from '../common/RecordCard';
 import { getTimeFigureProps } from '../common/timeFigure';
 
 /** @param {boolean} [props.showsSchedule] Also shows the scheduled time of a checked-in visit. */
-export default function VisitCard({ visit, showsSchedule = false, isSelected, onPress }) {
+export default function VisitCard({ visit, showsSchedule = false, onPress }) {
   const siteTime = useSiteTime();
   const hasScheduleText = showsSchedule && visit.checkInAt && visit.scheduledAt;
   const purposeOrDestination = visit.checkInAt ? visit.destination : visit.purpose;
@@ -24,7 +24,6 @@ export default function VisitCard({ visit, showsSchedule = false, isSelected, on
       caption={visit.status === 'on_site' && joinParts(visit.visitor.company, visit.vehicle?.plate)}
       badges={[getVisitBadge(visit), ...arrivalBadges]}
       {...getTimeFigureProps(visit.checkOutAt ?? getVisitTimestamp(visit), siteTime)}
-      isSelected={isSelected}
       onPress={onPress}
     />
   );

@@ -18,7 +18,7 @@ import ScrollContent from '../common/ScrollContent';
 import VisitFeeCollections from '../feeCollections/VisitFeeCollections';
 import VisitHostCard from '../hosts/VisitHostCard';
 
-/** The content of VisitDetailScreen, and of the side pane on a tablet. */
+/** The content of VisitDetailScreen. */
 export default function VisitDetail({ visitId, onDeleted }) {
   const navigation = useNavigation();
   const result = useVisit(useCurrentRecordId(visitId));

@@ -1,4 +1,5 @@
-import { memo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useCallback } from 'react';
 
 import VisitCard from './VisitCard';
 import RecordList from '../common/RecordList';
@@ -8,16 +9,25 @@ const VisitRow = memo(function VisitRow({ visit, onSelectVisit, ...cardProps }) 
   return <VisitCard visit={visit} onPress={() => onSelectVisit(visit)} {...cardProps} />;
 });
 
-/** A RecordList of visits. Other props are passed to the RecordList. */
-export default function VisitList({ selectedVisitId, onSelectVisit, showsSchedule, ...listProps }) {
+/**
+ * A RecordList of visits. Other props are passed to the RecordList.
+ *
+ * @param {(visit: object) => void} [props.onSelectVisit] By default, a row opens VisitDetail.
+ */
+export default function VisitList({ onSelectVisit, showsSchedule, ...listProps }) {
+  const navigation = useNavigation();
+  const openVisit = useCallback(
+    (visit) => navigation.navigate('VisitDetail', { visitId: visit.id }),
+    [navigation]
+  );
+
   return (
     <RecordList
       renderRecord={(visit) => (
         <VisitRow
           visit={visit}
           showsSchedule={showsSchedule}
-          isSelected={visit.id === selectedVisitId}
-          onSelectVisit={onSelectVisit}
+          onSelectVisit={onSelectVisit ?? openVisit}
         />
       )}
       {...listProps}
