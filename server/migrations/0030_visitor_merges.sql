@@ -16,6 +16,10 @@ CREATE INDEX visits_alias_index ON visits USING gin (alias_ids) WITH (fastupdate
 -- A merged walk-in's own visit, in case a check-out shows that it was a separate stay.
 ALTER TABLE merged_check_ins ADD COLUMN walk_in jsonb;
 
+-- The first word of search_text is the visitor's whole name.
+CREATE INDEX visits_on_site_name_index ON visits (site_id, split_part(search_text, ' ', 1))
+  WHERE status = 'on_site';
+
 -- check_in_at lets a date filter skip later stays without reading their rows.
 CREATE INDEX visits_departure_index ON visits (site_id, check_out_at DESC, id DESC, check_in_at)
   WHERE check_out_at IS NOT NULL;

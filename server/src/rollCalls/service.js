@@ -73,9 +73,14 @@ export async function getRollCall(db, user, id) {
   return { ...rollCall, people: mergeEntries(await selectEntries(db, scope)) };
 }
 
-async function saveProgress(db, user, rollCall) {
+async function updateCounts(db, rollCall) {
   const counts = countRollCallPeople(await queries.selectEntryMarks(db, rollCall.id));
   await queries.updateRollCallProgress(db, { ...rollCall, ...counts });
+  return counts;
+}
+
+async function saveProgress(db, user, rollCall) {
+  const counts = await updateCounts(db, rollCall);
   await recordAudit(db, user, {
     recordType,
     action: 'update',
@@ -153,6 +158,8 @@ export async function finishRollCall(db, user, id, fields) {
   };
   if (addsOmittedPeople) await addOmittedPeople(db, user, rollCall, changes.finishedAt);
   await queries.updateRollCallFinish(db, id, changes);
+  // Two of its people can have been merged since the last mark.
+  await updateCounts(db, await queries.findRollCall(db, id));
   await recordAudit(db, user, {
     recordType,
     action: 'finish',

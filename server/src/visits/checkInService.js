@@ -42,7 +42,7 @@ export async function checkInVisit(db, user, id, checkIn) {
     ],
   });
   await recordAdmission(db, user, onSiteVisit, watchlistAdmission);
-  if (mergesDuplicates) await mergeDuplicateWalkIns(db, user, onSiteVisit);
+  await mergeDuplicateWalkIns(db, user, onSiteVisit, { mergesDuplicates });
 }
 
 function selectCheckInVisits(db, booking, visitor, checkInAt) {
@@ -111,16 +111,15 @@ async function mergeWalkIn(db, user, stay, { walkIn, watchlistAdmission, flags }
   await mergeCheckIn(db, user, stay, checkIn, fields, flags);
 }
 
-/** With `mergesDuplicates`, the walk-in's ID can become an alias of another gate's visit. */
+/** The walk-in's ID can become an alias of another gate's visit. */
 export async function saveWalkIn(
   db,
   user,
   walkIn,
   { watchlistAdmission, mergesDuplicates, flags }
 ) {
-  if (mergesDuplicates && (await findCurrentVisitId(db, walkIn.id)))
-    throw new ApiError('duplicate_id');
-  const duplicate = mergesDuplicates ? await linkDuplicateStay(db, user, walkIn) : { flags: [] };
+  if (await findCurrentVisitId(db, walkIn.id)) throw new ApiError('duplicate_id');
+  const duplicate = await linkDuplicateStay(db, user, walkIn, mergesDuplicates);
   if (duplicate.stay) {
     await mergeWalkIn(db, user, duplicate.stay, { walkIn, watchlistAdmission, flags });
     return;
@@ -154,6 +153,6 @@ export async function recordDelayedCheckIn(db, user, id, { siteId, booking, chec
   const flags = [...checkInTime.flags, ...flagMissingBooking(storedBooking)];
   const visit = await saveNewVisit(db, user, arrival, flags);
   await recordAdmission(db, user, visit, checkIn.watchlistAdmission);
-  if (checkIn.mergesDuplicates) await mergeDuplicateWalkIns(db, user, visit);
+  await mergeDuplicateWalkIns(db, user, visit, checkIn);
   return applyReceivedCheckOut(db, visit, visits);
 }

@@ -132,10 +132,10 @@ export async function applyReceivedCheckOut(db, visit, earlierVisits) {
   const checkOut = await findRepeatedCheckOut(db, visitIds, visit.checkInAt);
   if (!checkOut) return;
   const { checkOutBy, checkOutAt, quote } = checkOut;
-  await completeVisit(db, { id: checkOutBy }, await findVisit(db, visit.id), {
-    ...quote,
-    checkOutAt,
-  });
+  const storedVisit = await findVisit(db, visit.id);
+  // A merge with a walk-in can have completed it.
+  if (storedVisit.status !== 'on_site') return;
+  await completeVisit(db, { id: checkOutBy }, storedVisit, { ...quote, checkOutAt });
 }
 
 export async function checkOutVisit(db, user, id, checkOut) {

@@ -12,10 +12,32 @@ import { insertMergedCheckIn, selectOnSiteVisits } from './stayQueries.js';
 import { recordVisitAudit, saveNewVisit, saveVisitChanges } from './writeSteps.js';
 
 const DETAIL_FIELDS = ['hostName', 'hostId', 'purpose', 'destination', 'vehicle'];
+const COMPLETED_STAY_FIELDS = [
+  'status',
+  'checkInAt',
+  'checkInBy',
+  'checkOutAt',
+  'checkOutBy',
+  'parkingFeeMinor',
+  'parkingCurrency',
+  'parkingRuleVersionId',
+  'quotedFeeMinor',
+  'quotedCurrency',
+  'fixedFeeMinor',
+];
 // Two check-ins that are further apart are two stays, of which the first lacks its check-out.
 const MAX_CHECK_IN_INTERVAL_MS = 12 * 60 * 60_000;
 
 const compareArrivals = createArrivalComparator(isSamePhoneNumber);
+
+function hasCloseCheckIns(first, second) {
+  return Math.abs(first.checkInAt - second.checkInAt) <= MAX_CHECK_IN_INTERVAL_MS;
+}
+
+/** Namesakes who each have a booking or a pass are two people, even with their crew's one phone. */
+function filterMergeableStays(stays, arrival) {
+  return stays.filter((other) => isWalkIn(arrival) || isWalkIn(other));
+}
 
 /** Keeps the visitor who was created first. Returns false when either has been erased. */
 async function mergeVisitorPair(db, user, visitorIds) {
@@ -29,14 +51,19 @@ async function mergeVisitorPair(db, user, visitorIds) {
   return true;
 }
 
-/**
- * Returns `{stay, flags}`. `stay` is another visit that records the same stay as `arrival`, and the
- * two then have one visitor. `flags` are for an arrival that only resembles someone on site.
- */
-export async function linkDuplicateStay(db, user, arrival) {
-  const stays = await queries.selectCandidateStays(db, arrival);
-  // Namesakes who each have a booking or a pass are two people, even with their crew's one phone.
-  const candidates = stays.filter((other) => isWalkIn(arrival) || isWalkIn(other));
+/** Merges no visitors: that is irreversible, and the client has not asked its user who this is. */
+async function matchStayByVisitorId(db, arrival) {
+  const candidates = filterMergeableStays(await queries.selectOnSiteNamesakes(db, arrival), arrival);
+  const match = candidates.find(
+    (other) => other.visitor.id === arrival.visitor.id && hasCloseCheckIns(arrival, other)
+  );
+  if (match) return { stay: await lockVisit(db, match.id), flags: [] };
+  const isSamePerson = candidates.some((other) => compareArrivals(arrival, other) === 'same');
+  return { flags: isSamePerson ? ['possible_duplicate'] : [] };
+}
+
+async function matchStayByIdentity(db, user, arrival) {
+  const candidates = filterMergeableStays(await queries.selectCandidateStays(db, arrival), arrival);
   const match = candidates.find((other) => compareArrivals(arrival, other) === 'same');
   if (match && (await mergeVisitorPair(db, user, [match.visitor.id, arrival.visitor.id]))) {
     return { stay: await lockVisit(db, match.id), flags: [] };
@@ -47,24 +74,28 @@ export async function linkDuplicateStay(db, user, arrival) {
   return { flags: hasSimilarStay ? ['possible_duplicate'] : [] };
 }
 
+/**
+ * Returns `{stay, flags}`. `stay` is another visit that records the same stay as `arrival`, and the
+ * two then have one visitor. `flags` are for an arrival that only resembles someone on site.
+ *
+ * @param {boolean} [mergesDuplicates] The request's field.
+ */
+export async function linkDuplicateStay(db, user, arrival, mergesDuplicates) {
+  if (mergesDuplicates === undefined) return matchStayByVisitorId(db, arrival);
+  return mergesDuplicates ? matchStayByIdentity(db, user, arrival) : { flags: [] };
+}
+
 /** The `walkIn` of a merged check-in, from which `restoreWalkIn` makes a visit again. */
 export function describeMergedWalkIn(walkIn, stay) {
   const addsVehicle = Boolean(walkIn.vehicle) && !stay.vehicle;
   return { ...pickFields(walkIn, ['id', ...DETAIL_FIELDS]), addsVehicle };
 }
 
-/** Replaces the stored `walkIn` with an alias of the visit `stayId`. */
-async function mergeStoredWalkIn(db, user, stayId, { visitor, ...walkIn }) {
-  const { checkInAt, checkInBy } = walkIn;
-  const stay = await findVisit(db, stayId);
-  await insertMergedCheckIn(db, stayId, {
-    checkInAt,
-    checkInBy,
-    walkIn: describeMergedWalkIn(walkIn, stay),
-  });
+/** Deletes the stored `walkIn`, and gives its ID and its records to the visit `stayId`. */
+async function replaceWithAlias(db, user, stayId, { visitor, ...walkIn }) {
   await queries.moveVisitRecords(db, walkIn.id, stayId);
   const feeCollectionIds = await queries.moveFeeCollections(db, walkIn, stayId);
-  logRecordChanges(db, stay.siteId, 'fee-collections', feeCollectionIds);
+  logRecordChanges(db, walkIn.siteId, 'fee-collections', feeCollectionIds);
   await queries.addVisitAliases(db, stayId, [walkIn.id, ...walkIn.aliasIds]);
   await deleteVisitRow(db, walkIn.id);
   await recordVisitAudit(db, user, {
@@ -72,6 +103,17 @@ async function mergeStoredWalkIn(db, user, stayId, { visitor, ...walkIn }) {
     oldValues: walkIn,
     reason: 'Merged with another check-in of the same stay',
   });
+}
+
+async function mergeOnSiteWalkIn(db, user, stayId, walkIn) {
+  const { checkInAt, checkInBy } = walkIn;
+  const stay = await findVisit(db, stayId);
+  await insertMergedCheckIn(db, stayId, {
+    checkInAt,
+    checkInBy,
+    walkIn: describeMergedWalkIn(walkIn, stay),
+  });
+  await replaceWithAlias(db, user, stayId, walkIn);
   await saveVisitChanges(db, user, {
     action: 'merge',
     visit: stay,
@@ -84,30 +126,42 @@ async function mergeStoredWalkIn(db, user, stayId, { visitor, ...walkIn }) {
   });
 }
 
+/** Completes the visit `stayId` with the times and the fee of `walkIn`, which may have been paid. */
+async function mergeCompletedWalkIn(db, user, stayId, walkIn) {
+  const stay = await findVisit(db, stayId);
+  // A check-out can still show that the earlier check-in began a separate stay.
+  if (stay.checkInAt < walkIn.checkInAt) await insertMergedCheckIn(db, stayId, stay);
+  await saveVisitChanges(db, user, {
+    action: 'merge',
+    visit: stay,
+    changes: {
+      ...pickFields(walkIn, COMPLETED_STAY_FIELDS),
+      vehicle: walkIn.vehicle ?? stay.vehicle,
+      observedDetails: pickFields(walkIn, DETAIL_FIELDS),
+    },
+    flags: walkIn.flags,
+  });
+  await queries.copyLatestCorrection(db, walkIn.id, stayId);
+  await replaceWithAlias(db, user, stayId, walkIn);
+}
+
 /** Merges the locked visitor's on-site walk-ins into their booking or pass entry, or else the first. */
 export async function mergeOnSiteWalkIns(db, user, visitorId) {
   const visits = await selectOnSiteVisits(db, visitorId);
   const keptVisits = visits.filter((visit) => !isWalkIn(visit));
   for (const walkIn of visits.filter(isWalkIn)) {
-    const stay = keptVisits.find(
-      ({ checkInAt }) => Math.abs(checkInAt - walkIn.checkInAt) <= MAX_CHECK_IN_INTERVAL_MS
-    );
-    if (stay) await mergeStoredWalkIn(db, user, stay.id, walkIn);
+    const stay = keptVisits.find((other) => hasCloseCheckIns(walkIn, other));
+    if (stay) await mergeOnSiteWalkIn(db, user, stay.id, walkIn);
     else keptVisits.push(walkIn);
   }
 }
 
-/**
- * For the new check-in of a booking or a pass, whose visitor another gate can have registered as a
- * walk-in. A walk-in that has ended keeps its times and fee, so a supervisor decides about that one.
- */
-export async function mergeDuplicateWalkIns(db, user, visit) {
-  const { stay, flags } = await linkDuplicateStay(db, user, visit);
-  if (stay) await mergeOnSiteWalkIns(db, user, stay.visitorId);
-  const hasEnded = stay?.status === 'completed';
-  await flagRecord(db, user, 'visit', visit.id, {
-    flags: hasEnded ? ['possible_duplicate'] : flags,
-  });
+/** For the new check-in of a booking or a pass, whose visitor can also be registered as a walk-in. */
+export async function mergeDuplicateWalkIns(db, user, visit, { mergesDuplicates }) {
+  const { stay, flags } = await linkDuplicateStay(db, user, visit, mergesDuplicates);
+  if (!stay) await flagRecord(db, user, 'visit', visit.id, { flags });
+  else if (stay.status === 'completed') await mergeCompletedWalkIn(db, user, visit.id, stay);
+  else await mergeOnSiteWalkIns(db, user, stay.visitorId);
 }
 
 /** Undoes the merge of `walkIn` into the visit `stayId`, and returns its own on-site visit. */

@@ -81,6 +81,6 @@ export async function recordPassEntry(db, user, id, entry) {
     [...checkInTime.flags, ...passFlags]
   );
   await recordAdmission(db, user, visit, entry.watchlistAdmission);
-  await mergeDuplicateWalkIns(db, user, visit);
+  await mergeDuplicateWalkIns(db, user, visit, { mergesDuplicates: true });
   return applyReceivedCheckOut(db, visit, earlierVisits);
 }

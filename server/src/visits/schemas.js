@@ -123,7 +123,7 @@ export const visitorChoiceCheck = z.refine(
 
 const mergesDuplicates = z.boolean('Send true or false').optional().meta({
   description:
-    'Makes one visit of this arrival and a stay that another gate recorded for the same person: the same visitor, or the same name with the same phone, email or plate.',
+    'True makes one visit of this arrival and a stay that another gate recorded for the same person: the same visitor, or the same name with the same phone, email or plate. By default, only a visit on site of the same visitor is merged, and another record of the person is flagged `possible_duplicate`. False does neither.',
 });
 
 export const createVisitSchema = z

@@ -9,6 +9,8 @@ export function buildWalkIn(user, fields) {
     hostName: 'Priya Nair',
     purpose: 'Delivery',
     destination: 'Lobby',
+    // Most tests use the default visitor for several people.
+    mergesDuplicates: false,
     ...fields,
   };
 }

@@ -11,6 +11,7 @@ import {
   buildWalkIn,
   cancelBooking,
   createBooking,
+  createParkingRule,
   createWalkIn,
   listReviewCauses,
   listVisits,
@@ -88,6 +89,21 @@ describe('a walk-in that two gates register', () => {
     });
 
     expect(await getEvacuation(guard, rollCall)).toMatchObject({ personCount: 1, safeCount: 1 });
+  });
+
+  test('is one person in a roll call that has both IDs', async ({ guard, otherGuard }) => {
+    const { visitorId } = await createWalkIn(guard, buildGateFields(-20));
+    const fields = buildGateFields(-22);
+    await createWalkIn(otherGuard, fields);
+
+    const rollCall = await createRollCall(guard, {
+      people: [
+        buildPerson({ id: visitorId }),
+        buildPerson({ id: fields.visitor.id, safeAt: addMinutesToNow(0) }),
+      ],
+    });
+
+    expect(rollCall).toMatchObject({ personCount: 1, safeCount: 1 });
   });
 
   test("is checked out by the second gate's ID", async ({ guard, otherGuard }) => {
@@ -194,19 +210,79 @@ test("a cancelled booking's delayed check-in takes over that person's walk-in", 
   expect(await listVisits(guard, { status: 'on_site' })).toMatchObject([{ aliasIds: [walkIn.id] }]);
 });
 
-test("a booking's check-in during that person's completed walk-in is flagged", async ({
-  guard,
-  otherGuard,
-}) => {
-  const booking = await createBooking(guard);
-  await checkOutVisit(otherGuard, await createWalkIn(otherGuard, buildGateFields(-20)), -5);
+describe("a booking's check-in that arrives after that person's walk-in has ended", () => {
+  async function checkInAfterWalkIn({ guard, otherGuard, site }, minuteOffset) {
+    const booking = await createBooking(guard);
+    const fields = buildGateFields(-60, { vehicle: VEHICLE });
+    const walkIn = await checkOutVisit(otherGuard, await createWalkIn(otherGuard, fields), -5);
+    const checkIn = { checkInAt: addMinutesToNow(minuteOffset), mergesDuplicates: true };
+    await expectFeedToFollow(site, () =>
+      getSuccessBody(guard.post(`/visits/${booking.id}/check-in`, checkIn))
+    );
+    return { booking, walkIn, checkIn };
+  }
 
-  const response = await guard.post(`/visits/${booking.id}/check-in`, {
-    checkInAt: addMinutesToNow(-18),
-    mergesDuplicates: true,
+  test("takes over the walk-in's times and fee", async ({ guard, otherGuard, supervisor, site }) => {
+    await createParkingRule(supervisor, { vehicleType: 'van' });
+
+    const { booking, walkIn } = await checkInAfterWalkIn({ guard, otherGuard, site }, -58);
+
+    const { id, checkInAt, checkOutAt } = walkIn;
+    expect(await listVisits(guard)).toMatchObject([
+      { id: booking.id, aliasIds: [id], checkInAt, checkOutAt, parkingFeeMinor: 2000 },
+    ]);
   });
 
-  expect(response.body.flags).toEqual(['possible_duplicate']);
+  test('is a separate stay if it ended before the walk-in', async ({ guard, otherGuard, site }) => {
+    const { booking, walkIn, checkIn } = await checkInAfterWalkIn({ guard, otherGuard, site }, -180);
+
+    await checkOutVisit(guard, booking, -120);
+
+    expect(await listVisits(guard, { status: 'completed' })).toMatchObject([
+      { checkInAt: walkIn.checkInAt },
+      { checkInAt: checkIn.checkInAt, checkInBy: guard.id },
+    ]);
+  });
+});
+
+describe('without mergesDuplicates', () => {
+  function createDefaultWalkIn(user, fields) {
+    return createWalkIn(user, { mergesDuplicates: undefined, ...fields });
+  }
+
+  test('walk-ins of one visitor are one visit', async ({ guard }) => {
+    const { visitorId } = await createDefaultWalkIn(guard);
+    const id = randomUUID();
+
+    await createDefaultWalkIn(guard, { id, visitorId, visitor: undefined });
+
+    expect(await listVisits(guard)).toMatchObject([{ aliasIds: [id] }]);
+  });
+
+  test("a booking's check-in takes over its visitor's walk-in", async ({ guard }) => {
+    const { id, visitorId } = await createBooking(guard);
+    await createDefaultWalkIn(guard, { visitorId, visitor: undefined });
+
+    await getSuccessBody(guard.post(`/visits/${id}/check-in`));
+
+    expect(await listVisits(guard)).toMatchObject([{ id, status: 'on_site' }]);
+  });
+
+  test('a walk-in 13 hours after a visit without a check-out is flagged', async ({ guard }) => {
+    const { visitorId } = await createDefaultWalkIn(guard, { checkInAt: addMinutesToNow(-780) });
+
+    const visit = await createDefaultWalkIn(guard, { visitorId, visitor: undefined });
+
+    expect(visit).toMatchObject({ aliasIds: [], flags: ['possible_duplicate'] });
+  });
+
+  test('a new visitor with the same name and phone is flagged', async ({ guard }) => {
+    await createDefaultWalkIn(guard);
+
+    const visit = await createDefaultWalkIn(guard);
+
+    expect(visit).toMatchObject({ aliasIds: [], flags: ['possible_duplicate'] });
+  });
 });
 
 test('two booked namesakes with one phone stay two visitors', async ({ guard }) => {
@@ -232,6 +308,20 @@ describe('the same name with another phone', () => {
 
     expect(await listVisits(guard)).toHaveLength(2);
     expect(await listReviewCauses(supervisor, secondVisit)).toEqual(['possible_duplicate']);
+  });
+
+  test('is one person in a roll call that finishes after a merge', async ({ guard, supervisor }) => {
+    const visitorIds = (await createSimilarWalkIns(guard)).map((visit) => visit.visitorId);
+    const rollCall = await createRollCall(guard, {
+      people: visitorIds.map((id) => buildPerson({ id })),
+    });
+    await mergeVisitors(supervisor, ...visitorIds);
+
+    const response = await guard.post(`/roll-calls/${rollCall.id}/finish`, {
+      finishedAt: addMinutesToNow(0),
+    });
+
+    expect(response.body).toMatchObject({ personCount: 1 });
   });
 
   test('leaves the review list with a merge', async ({ guard, supervisor }) => {
