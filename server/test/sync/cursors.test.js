@@ -6,6 +6,7 @@ import { logRecordChanges, runWriteTransaction } from '../../src/changeLog/write
 import { createFeedClient } from '../support/feedClient.js';
 import { test as siteTest } from '../support/siteTest.js';
 import { db } from '../support/testServer.js';
+import { getStartOfToday } from '../support/time.js';
 import { createWalkIn } from '../support/visitFixtures.js';
 
 const test = siteTest.extend('client', ({ guard, site }) => createFeedClient(guard, site));
@@ -66,17 +67,21 @@ test('converges when a cursor is ahead of a restored log', async ({ client, guar
 });
 
 test.for([
-  ['2026-03-01T23:59:59+08:00', false],
-  ['2026-03-02T00:00:00+08:00', true],
-])('for a cursor of 1 March, isSnapshot at %s is %s', async ([now, isSnapshot], { client }) => {
-  onTestFinished(() => vi.useRealTimers());
-  vi.setSystemTime('2026-03-01T00:00:00+08:00');
-  await client.pullChanges();
+  [86_399, false],
+  [86_400, true],
+])(
+  '%i s after a cursor of midnight, isSnapshot is %s',
+  async ([seconds, isSnapshot], { client, site }) => {
+    const midnight = getStartOfToday(site);
+    onTestFinished(() => vi.useRealTimers());
+    vi.setSystemTime(midnight.toJSDate());
+    await client.pullChanges();
 
-  vi.setSystemTime(now);
+    vi.setSystemTime(midnight.plus({ seconds }).toJSDate());
 
-  expect(await client.pullChanges()).toMatchObject({ isSnapshot });
-});
+    expect(await client.pullChanges()).toMatchObject({ isSnapshot });
+  }
+);
 
 test.for([
   ['47 hours', false],

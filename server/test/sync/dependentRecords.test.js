@@ -8,7 +8,7 @@ import { createIncident } from '../support/incidentFixtures.js';
 import { test } from '../support/linkedSiteTest.js';
 import { createCheckpoint, createRoute } from '../support/patrolFixtures.js';
 import { createRollCall } from '../support/rollCallFixtures.js';
-import { addMinutesToNow } from '../support/time.js';
+import { addMinutesToNow, getStartOfToday } from '../support/time.js';
 import { createTimeEntry, postTimeEntry } from '../support/timeEntryFixtures.js';
 import {
   buildVisitor,
@@ -177,10 +177,12 @@ describe('settings', () => {
   });
 
   test('a timezone change adds the bookings of the new interval', async ({ site, admin }) => {
-    vi.setSystemTime('2026-03-01T12:00+08:00');
+    const midnight = getStartOfToday(site);
+    vi.setSystemTime(midnight.plus({ hours: 12 }).toJSDate());
     onTestFinished(() => vi.useRealTimers());
-    // 2 March in Bangkok, and 3 March in the site's old timezone.
-    const { id } = await createBooking(admin, { scheduledAt: '2026-03-02T23:30:00+07:00' });
+    // Tomorrow in Bangkok, and a day later in the site's old timezone.
+    const scheduledAt = midnight.plus({ days: 2, minutes: 30 }).toISO();
+    const { id } = await createBooking(admin, { scheduledAt });
 
     const request = admin.patch(`/sites/${site.id}`, { timezone: 'Asia/Bangkok' });
 
