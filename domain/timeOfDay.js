@@ -1,3 +1,5 @@
+import { convertDigitsToAscii } from './characters.js';
+
 export const END_OF_DAY = '24:00';
 
 // A visit at 1:00 to 6:59 is more often in the afternoon than at night.
@@ -24,7 +26,7 @@ function formatTime(hour, minuteText) {
  * @returns {?TimeOfDay} Null when `text` is not a time, such as 13am or 24:30.
  */
 export function parseTimeOfDay(text) {
-  const compactText = text
+  const compactText = convertDigitsToAscii(text)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/[\s\p{Cf}]/gu, '');
