@@ -57,8 +57,8 @@ export function createVisitListQuery(site, filter) {
 
 export function createVisitSearchQuery(site, text, now) {
   const visitQuery = parseVisitQuery(text);
-  const getMatchRank = memoizeByIdentity((visit) =>
-    Number(isPrimaryMatch(getSearchText(visit), visitQuery))
+  const isDetailMatch = memoizeByIdentity(
+    (visit) => !isPrimaryMatch(getSearchText(visit), visitQuery)
   );
   const nowMs = Date.parse(now);
   const compareNearestFirst = compareDescending(
@@ -67,11 +67,13 @@ export function createVisitSearchQuery(site, text, now) {
   return {
     ...createVisitListQuery(site, { q: text }),
     matchesRecord: (visit) => matchesVisitQuery(getSearchText(visit), visitQuery),
+    /** Whether a result matches only with its company, host or phone. */
+    isDetailMatch,
     compareRecords(first, second) {
       const compareWithinRank =
         first.status === 'expected' ? compareNearestFirst : compareNewestFirst;
       return (
-        getMatchRank(second) - getMatchRank(first) ||
+        Number(isDetailMatch(first)) - Number(isDetailMatch(second)) ||
         SEARCH_RANKS[second.status] - SEARCH_RANKS[first.status] ||
         compareWithinRank(first, second)
       );

@@ -1,4 +1,5 @@
 import { replaceLookAlikeLetters, simplifyText, unifyCharacterForms } from './characters.js';
+import { isOpenVisit } from './visits.js';
 
 const ASCII_PATTERN = /^[ -~]*$/;
 const QUERY_SEPARATOR_PATTERN = /[\s,;，、・\u060c]+/;
@@ -59,7 +60,7 @@ function buildCodeSearchText(code) {
 export function buildVisitSearchText({ visitor, bookingCode, vehicle, status, hostName }) {
   const codeTexts = [bookingCode, vehicle?.plate].map(buildCodeSearchText);
   const primaryText = [buildSearchText(visitor.fullName), ...codeTexts].join(' ');
-  if (status !== 'expected' && status !== 'on_site') return primaryText;
+  if (!isOpenVisit({ status })) return primaryText;
   const detailText = `${buildSearchText(hostName, visitor.company)} #${buildSearchText(visitor.phone)}`;
   return primaryText + DETAILS_SEPARATOR + detailText;
 }

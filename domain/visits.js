@@ -47,6 +47,10 @@ export function isSameStay(visit, checkInAt) {
   return visit.status === 'on_site';
 }
 
+export function isOpenVisit({ status }) {
+  return status === 'expected' || status === 'on_site';
+}
+
 export function isWalkIn({ status, bookingCode, bookingId, recurringPassId }) {
   return status !== 'expected' && !bookingCode && !bookingId && !recurringPassId;
 }
@@ -70,7 +74,7 @@ export function getVisitTimestamp(visit) {
 
 /** Without an `order`, open visits are listed oldest first, and any other selection newest first. */
 export function isListedOldestFirst({ status, order }) {
-  return !order && (status === 'on_site' || status === 'expected');
+  return !order && isOpenVisit({ status });
 }
 
 /** Returns the fields that a check-out sets. `parkingRule` is null when none applies. */

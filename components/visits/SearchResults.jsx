@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import VisitList from './VisitList';
+import { useVisitSearch } from './useVisitSearch';
 import { createVisitSearchQuery } from '../../caching/visitQueries';
 import { useStores } from '../../contexts/storesContext';
-import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { useSession } from '../../hooks/useSession';
 import RecurringPassCard from '../recurringPasses/RecurringPassCard';
 import { useMatchingPasses } from '../recurringPasses/useMatchingPasses';
@@ -24,7 +24,7 @@ export default function SearchResults({ searchText }) {
     () => createVisitSearchQuery(site, searchText, clock.getTimestamp()),
     [site, searchText, clock]
   );
-  const result = useSearchQuery(query);
+  const result = useVisitSearch(query);
   const passes = useMatchingPasses(query.matchesRecord).slice(0, MAX_PASS_COUNT);
   const walkInParams = isFullName(searchText) ? { visitor: { fullName: searchText } } : undefined;
   const emptyState = {

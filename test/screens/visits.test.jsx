@@ -9,6 +9,7 @@ import {
 } from '../../dev/sampleData/visitBuilders';
 import {
   createFakeSite,
+  createTestSite,
   fillFields,
   pressButton,
   pressDialogButton,
@@ -30,6 +31,28 @@ describe('Search', () => {
     await searchVisits('zz');
 
     expect(await screen.findByText('No matching visitors')).toBeOnTheScreen();
+  });
+
+  test("lists a host's booking after the first three earlier visits of that name", async () => {
+    const { server, site, guard } = await createTestSite();
+    for (const name of ['Ana', 'Ben', 'Cem', 'Dev']) {
+      const { id } = await guard.post('/visits', buildWalkIn(site, `${name} Nair`));
+      await guard.post(`/visits/${id}/check-out`);
+    }
+    await guard.post('/visits', buildBooking(site, 'Kofi Mensah', { hostName: 'Priya Nair' }));
+    await renderSignedIn(server, guard);
+
+    await searchVisits('nair');
+
+    await screen.findByText('Ana Nair');
+    const titles = screen.getAllByText(/^(\w+ Nair|Kofi Mensah)$/);
+    expect(titles.map((title) => title.props.children)).toEqual([
+      'Dev Nair',
+      'Cem Nair',
+      'Ben Nair',
+      'Kofi Mensah',
+      'Ana Nair',
+    ]);
   });
 
   test.each([

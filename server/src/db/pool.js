@@ -6,6 +6,11 @@ import { isResponseTimeout } from './errors.js';
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 // A date has no timezone, so it stays YYYY-MM-DD text.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
+// Date's own parser is several times faster than pg's, but misreads infinity and historical times.
+const parseAnyTimestamp = pg.types.getTypeParser(pg.types.builtins.TIMESTAMPTZ);
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) =>
+  text.startsWith('20') ? new Date(text) : parseAnyTimestamp(text)
+);
 
 // Compiling an overestimated plan takes far longer than running it. The default page cost assumes a
 // hard disk, and makes a list scan all of `users` for each name on its page.

@@ -1,9 +1,11 @@
+import { formatJsonTimestamp } from '../db/jsonTimestamp.js';
+
 /** A subquery for the select list of `visits`. Its JSON array has the earliest attempt first. */
 export const HOST_CONTACT_ATTEMPTS = `(
   SELECT coalesce(json_agg(json_build_object(
     'id', attempts.id, 'outcome', outcome, 'guardId', guard_id,
     'guardName', (SELECT display_name FROM users WHERE id = guard_id),
-    'attemptedAt', to_char(attempted_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    'attemptedAt', ${formatJsonTimestamp('attempted_at')}
   ) ORDER BY attempted_at, attempts.id), '[]')
   FROM host_contact_attempts AS attempts WHERE attempts.visit_id = visits.id)`;
 

@@ -48,10 +48,17 @@ export function mapVisitRow({
   ...visit
 }) {
   const { visitorId: id, siteId } = visit;
-  return {
-    ...visit,
-    visitor: { id, siteId, fullName, phone, email, company, createdAt: visitorCreatedAt, erasedAt },
+  visit.visitor = {
+    id,
+    siteId,
+    fullName,
+    phone,
+    email,
+    company,
+    createdAt: visitorCreatedAt,
+    erasedAt,
   };
+  return visit;
 }
 
 export async function findVisit(db, id) {

@@ -13,14 +13,15 @@ import { mapVisitRow, SELECT_VISITS } from './queries.js';
  * first). The arguments are SQL expressions.
  */
 function buildSortKey(isPrimary, status, timestamp, id) {
-  return `ROW(
-    ${isPrimary},
-    CASE ${status} WHEN 'on_site' THEN 2 WHEN 'expected' THEN 1 ELSE 0 END,
-    CASE ${status}
-      WHEN 'expected' THEN -abs(extract(epoch FROM ${timestamp} - $7::timestamptz))
-      ELSE extract(epoch FROM ${timestamp})
-    END,
-    ${id})`;
+  return [
+    isPrimary,
+    `CASE ${status} WHEN 'on_site' THEN 2 WHEN 'expected' THEN 1 ELSE 0 END`,
+    `CASE ${status}
+       WHEN 'expected' THEN -abs(date_part('epoch', ${timestamp} - $7::timestamptz))
+       ELSE date_part('epoch', ${timestamp})
+     END`,
+    id,
+  ];
 }
 
 // A subquery hides its value from the planner, so that PostgreSQL reuses one plan instead of
@@ -31,32 +32,31 @@ const PHONE_PATTERN = '(SELECT $14::text)';
 
 const IS_PRIMARY_MATCH = `split_part(visits.search_text, '${DETAILS_SEPARATOR}', 1) LIKE ALL(${WORD_PATTERNS})`;
 
-const VISIT_SORT_KEY = buildSortKey(
-  IS_PRIMARY_MATCH,
-  'visits.status',
-  'visits.sort_timestamp',
-  'visits.id'
-);
+const MATCH_SORT_KEY = buildSortKey('is_primary', 'status', 'sort_timestamp', 'id');
 const CURSOR_SORT_KEY = buildSortKey('$15::boolean', '$8::text', '$9::timestamptz', '$10::uuid');
 
 const FILTER_CONDITION = `
-  site_id = $1 AND (search_text LIKE ALL(${WORD_PATTERNS}) OR search_text LIKE ${PHONE_PATTERN})
-  AND sort_timestamp >= $3 AND sort_timestamp < $4
-  AND status = coalesce((SELECT $5::text), status)
-  AND visitor_id = coalesce((SELECT $6::uuid), visitor_id)`;
+  site_id = $1 AND sort_timestamp >= $3 AND sort_timestamp < $4
+  AND (status = (SELECT $5::text)) IS NOT FALSE AND (visitor_id = (SELECT $6::uuid)) IS NOT FALSE`;
 
 // Open visits are few, so all of them are read.
 const SELECT_OPEN_MATCHES = `
-  SELECT id, ${IS_PRIMARY_MATCH} AS is_primary FROM visits
+  SELECT ctid AS tuple_id, id, status, sort_timestamp, ${IS_PRIMARY_MATCH} AS is_primary FROM visits
   WHERE status IN ('expected', 'on_site') AND ${FILTER_CONDITION}
-    AND ($8::text IS NULL OR ${VISIT_SORT_KEY} < ${CURSOR_SORT_KEY})
-  ORDER BY ${VISIT_SORT_KEY} DESC
-  LIMIT $11`;
+    AND (search_text LIKE ALL(${WORD_PATTERNS}) OR search_text LIKE ${PHONE_PATTERN})`;
 
-// About four of a long query's trigrams are selective enough, and LIKE checks each candidate.
+function buildOpenIdQuery(condition) {
+  return `
+    SELECT tuple_id FROM open_matches
+    WHERE ${condition} AND ($8::text IS NULL OR (${MATCH_SORT_KEY.join()}) < (${CURSOR_SORT_KEY.join()}))
+    ORDER BY ${MATCH_SORT_KEY.map((expression) => `${expression} DESC`).join()}`;
+}
+
+// Each n-gram costs one index lookup per period. A long word's non-overlapping trigrams are
+// selective enough, and LIKE checks each candidate.
 const WORD_NGRAMS = `ARRAY(
   SELECT unnest(get_ngrams('', word, ARRAY[least(length(word), 3)],
-    greatest(length(array_to_string($2::text[], '')) / 4, 1)))
+    least(greatest(length(word) - 3, 1), 3)))
   FROM unnest((SELECT $2::text[])) AS word)`;
 
 const PERIOD_KEYS = `ARRAY(
@@ -65,20 +65,22 @@ const PERIOD_KEYS = `ARRAY(
 // OFFSET 0 keeps the other conditions out of the subquery, which leaves the planner only
 // visits_search_index: it cannot estimate how common a word is.
 const SELECT_PERIOD_IDS = `
-  SELECT id FROM (
-    SELECT * FROM visits
+  SELECT tuple_id FROM (
+    SELECT ctid AS tuple_id, id, site_id, visitor_id, status, sort_timestamp, search_text
+    FROM visits
     WHERE status IN ('completed', 'cancelled')
       AND get_ngrams(get_search_prefix(site_id, sort_timestamp), search_text COLLATE "C", '{1,2,3}', 1)
         @> ${PERIOD_KEYS}
     OFFSET 0) AS candidates
-  WHERE ${FILTER_CONDITION} AND (sort_timestamp, id) < ($12, $10)
+  WHERE ${FILTER_CONDITION} AND search_text LIKE ALL(${WORD_PATTERNS})
+    AND (sort_timestamp, id) < ($12, $10)
   ORDER BY sort_timestamp DESC, id DESC
   LIMIT $11`;
 
 // Searches each period that has visits, newest first, until the page is full.
 const SELECT_HISTORY_ID_ARRAY = `
   WITH RECURSIVE searched (start_at, ids) AS (
-    SELECT $4::timestamptz, '{}'::uuid[]
+    SELECT $4::timestamptz, '{}'::tid[]
     UNION ALL
     SELECT period.start_at, ids || ARRAY(${SELECT_PERIOD_IDS})
     FROM searched, LATERAL (
@@ -88,6 +90,17 @@ const SELECT_HISTORY_ID_ARRAY = `
       LIMIT 1) AS period
     WHERE cardinality(ids) < $11)
   SELECT ids FROM searched ORDER BY start_at LIMIT 1`;
+
+// PostgreSQL runs the branches in order, and skips those that a full page does not need. They return
+// tuple IDs, with which the same statement reads the page's rows again without an index lookup.
+const SELECT_PAGE_IDS = `
+  WITH open_matches AS (${SELECT_OPEN_MATCHES})
+  (${buildOpenIdQuery('is_primary')})
+  UNION ALL
+  SELECT unnest((${SELECT_HISTORY_ID_ARRAY}))
+  UNION ALL
+  (${buildOpenIdQuery('NOT is_primary')})
+  LIMIT $11`;
 
 /** The latest timestamp in history that can follow `cursor`. */
 function getHistoryEnd(cursor) {
@@ -109,13 +122,10 @@ export async function searchVisits(db, filter) {
 
   const { rows } = await db.query({
     name: 'search_visits',
-    text: `WITH open_matches AS (${SELECT_OPEN_MATCHES})
+    text: `WITH page AS MATERIALIZED (SELECT ARRAY(${SELECT_PAGE_IDS}) AS ids)
            ${SELECT_VISITS}
-           WHERE visits.id = ANY((
-             ARRAY(SELECT id FROM open_matches WHERE is_primary)
-             || (${SELECT_HISTORY_ID_ARRAY})
-             || ARRAY(SELECT id FROM open_matches WHERE NOT is_primary))[:$11])
-           ORDER BY ${VISIT_SORT_KEY} DESC`,
+           WHERE visits.ctid = ANY((SELECT ids FROM page)::tid[])
+           ORDER BY array_position((SELECT ids FROM page), visits.ctid)`,
     values: [
       siteId,
       words,
