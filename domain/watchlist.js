@@ -6,7 +6,12 @@ import { normalizeSearchText } from './search.js';
 /**
  * The fields on which a visitor is matched against a watchlist entry.
  *
- * @typedef {{fullName?: ?string, phone?: ?string, email?: ?string, plate?: ?string}} Identity
+ * @typedef {object} Identity
+ * @property {?string} [fullName]
+ * @property {?string} [phone]
+ * @property {?string} [email]
+ * @property {?string} [plate]
+ * @property {string} [visitorId]
  */
 
 /**
@@ -75,8 +80,8 @@ export function createWatchlistIndex(initialEntries) {
 }
 
 /** @returns {Identity} */
-export function getVisitIdentity({ visitor: { fullName, phone, email }, vehicle }) {
-  return { fullName, phone, email, plate: vehicle?.plate };
+export function getVisitIdentity({ visitor: { id, fullName, phone, email }, vehicle }) {
+  return { visitorId: id, fullName, phone, email, plate: vehicle?.plate };
 }
 
 export function isWatchlistEntryActive(entry, timestamp) {
@@ -89,7 +94,8 @@ function compareByKey(buildKey) {
 
 /**
  * Returns `findWatchlistHits(entries, identity, timestamp)`, which returns a Hit for each entry that
- * is active at `timestamp` and has any value of `identity`.
+ * is active at `timestamp` and has any value of `identity`. It omits a possible match that a guard
+ * has dismissed for this visitor.
  *
  * @param isSamePhoneNumber The result of createPhoneComparator.
  */
@@ -116,8 +122,12 @@ export function createWatchlistMatcher(isSamePhoneNumber) {
   return function findWatchlistHits(entries, identity, timestamp) {
     return entries
       .filter((entry) => isWatchlistEntryActive(entry, timestamp))
-      .map((entry) => buildHit(entry, identity))
-      .filter((hit) => hit.matchedFields.length > 0);
+      .flatMap((entry) => {
+        const hit = buildHit(entry, identity);
+        const isDismissed =
+          isPossibleMatch(hit) && entry.dismissedVisitorIds?.includes(identity.visitorId);
+        return hit.matchedFields.length === 0 || isDismissed ? [] : [hit];
+      });
   };
 }
 

@@ -5,6 +5,7 @@ import { staffingCheckJob } from './staffing/understaffedAlert.js';
 import { overduePatrolJob } from './overduePatrols/overdueCheck.js';
 import { retentionJob } from './retention/retentionJob.js';
 import { accessEventRetryJob } from './visits/accessEvents.js';
+import { repeatedScreeningJob } from './watchlist/rescreening.js';
 
 /** @type {import('./jobs/queue.js').JobType[]} */
 export const jobTypes = [
@@ -14,5 +15,6 @@ export const jobTypes = [
   idleEvacuationJob,
   staffingCheckJob,
   overduePatrolJob,
+  repeatedScreeningJob,
   retentionJob,
 ];

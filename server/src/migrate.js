@@ -3,6 +3,7 @@ import pg from 'pg';
 
 import { isLockTimeout } from './db/errors.js';
 import { MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from './db/migrations.js';
+import { rewriteStaleColumns } from './derivedColumns.js';
 import { installJobTypes } from './jobs/queue.js';
 import { jobTypes } from './jobTypes.js';
 
@@ -10,8 +11,9 @@ import { jobTypes } from './jobTypes.js';
 const LOCK_TIMEOUT_MS = 2000;
 
 /**
- * Applies the pending migrations in one transaction, then pg-boss's own. Returns the former. A
- * concurrent call waits for both steps, without a timeout.
+ * Applies the pending migrations in one transaction, and returns them. Then rewrites the columns that
+ * they left stale, and applies pg-boss's own migrations. A concurrent call waits for all three steps,
+ * without a timeout.
  */
 export async function migrateDatabase(databaseUrl, { lockTimeoutMs = LOCK_TIMEOUT_MS } = {}) {
   const client = new pg.Client(databaseUrl);
@@ -28,6 +30,7 @@ export async function migrateDatabase(databaseUrl, { lockTimeoutMs = LOCK_TIMEOU
       noLock: true,
       log: () => {},
     });
+    await rewriteStaleColumns(client);
     await installJobTypes(client, jobTypes);
     return migrations;
   } catch (error) {

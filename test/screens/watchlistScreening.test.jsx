@@ -1,9 +1,10 @@
+import { buildNotThisPersonAdmission } from '@gatebook/domain/watchlist';
 import { screen } from '@testing-library/react-native';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
 import { addMinutesToNow } from '../../dev/sampleData/time';
-import { buildBooking } from '../../dev/sampleData/visitBuilders';
-import { buildWatchlistEntry } from '../../dev/sampleData/watchlist';
+import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
+import { buildWatchlistEntry, buildWatchlistHit } from '../../dev/sampleData/watchlist';
 import {
   createTestSite,
   fillFields,
@@ -172,6 +173,25 @@ describe('a possible match', () => {
 
     await screen.findByText(/^Noemi Maria Diaz checked in/);
     expect(await listMatches(supervisor)).toMatchObject([{ kind: 'not_this_person' }]);
+  });
+
+  test('that was dismissed at an earlier visit does not stop a check-in', async () => {
+    const { server, site, guard, supervisor } = await createTestSite();
+    const entry = await supervisor.post('/watchlist-entries', buildWatchlistEntry(site));
+    const watchlistAdmission = buildNotThisPersonAdmission([buildWatchlistHit(entry)]);
+    const fullName = 'Noemi Maria Diaz';
+    const { id, visitor } = await guard.post(
+      '/visits',
+      buildWalkIn(site, fullName, { watchlistAdmission })
+    );
+    await guard.post(`/visits/${id}/check-out`);
+    await guard.post('/visits', buildBooking(site, fullName, { visitor }));
+    await renderSignedIn(server, guard);
+
+    await pressLabel(/^Noemi Maria Diaz/);
+    await pressButton('Check in');
+
+    expect(await screen.findByText(/^Noemi Maria Diaz checked in/)).toBeOnTheScreen();
   });
 
   test('cannot stay dismissed once the phone number matches too', async () => {

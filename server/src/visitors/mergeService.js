@@ -1,6 +1,7 @@
 import { pickFields } from '@gatebook/domain/edits';
 
 import { recordAudit } from '../audit/recordAudit.js';
+import { logDismissedEntries } from '../watchlist/matchService.js';
 import { convertToAlias, moveVisitorRecords } from './mergeQueries.js';
 import * as queries from './queries.js';
 import { logVisitChanges } from './service.js';
@@ -30,6 +31,7 @@ export async function mergeVisitorRecords(db, user, visitor, duplicate) {
   await queries.updateLastUsedAt(db, visitor.id);
   await queries.updateVisitSearchTexts(db, mergedVisitor);
   await logVisitChanges(db, mergedVisitor);
+  await logDismissedEntries(db, mergedVisitor);
 
   const change = { recordType: 'visitor', action: 'merge' };
   const mergedDetails = pickFields(duplicate, ['fullName', ...OPTIONAL_FIELDS]);

@@ -53,7 +53,10 @@ async function mergeVisitorPair(db, user, visitorIds) {
 
 /** Merges no visitors: that is irreversible, and the client has not asked its user who this is. */
 async function matchStayByVisitorId(db, arrival) {
-  const candidates = filterMergeableStays(await queries.selectOnSiteNamesakes(db, arrival), arrival);
+  const candidates = filterMergeableStays(
+    await queries.selectOnSiteNamesakes(db, arrival),
+    arrival
+  );
   const match = candidates.find(
     (other) => other.visitor.id === arrival.visitor.id && hasCloseCheckIns(arrival, other)
   );

@@ -13,7 +13,7 @@ import { requireSiteRecord } from '../http/authorization.js';
 import { clearRequestHashes } from '../http/idempotency.js';
 import { isSamePhoneNumber } from '../phoneNumbers.js';
 import { selectCandidateEntries } from './entryQueries.js';
-import { findMatch, insertMatch } from './matchQueries.js';
+import { findMatch, insertMatch, selectDismissedEntryIds } from './matchQueries.js';
 
 export const findWatchlistHits = createWatchlistMatcher(isSamePhoneNumber);
 
@@ -36,6 +36,12 @@ export async function reconcileHits(db, { visitor, identity, occurredAt, reporte
   };
 }
 
+/** An entry's `dismissedVisitorIds` derive from matches. Call this after the visitor gains one. */
+export async function logDismissedEntries(db, visitor) {
+  const entryIds = await selectDismissedEntryIds(db, visitor.id);
+  if (entryIds.length > 0) logRecordChanges(db, visitor.siteId, 'watchlist-entries', entryIds);
+}
+
 /** Neither an audit row nor an erased visitor's match holds the fields that can identify a person. */
 export async function saveMatch(db, user, visitor, fields) {
   const match = { ...fields, siteId: visitor.siteId, visitorId: visitor.id, guardId: user.id };
@@ -43,6 +49,7 @@ export async function saveMatch(db, user, visitor, fields) {
   await insertMatch(db, visitor.erasedAt ? redactedMatch : match);
   if (visitor.erasedAt) await clearRequestHashes(db, [match.id]);
   if (match.visitId) logRecordChanges(db, match.siteId, 'visits', [match.visitId]);
+  await logDismissedEntries(db, visitor);
   await recordAudit(db, user, {
     recordType: 'watchlist_match',
     action: 'create',

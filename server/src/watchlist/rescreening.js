@@ -8,7 +8,9 @@ import {
 import { randomUUID } from 'node:crypto';
 
 import { raiseAlert } from '../alerts/service.js';
-import { selectCandidateEntries } from './entryQueries.js';
+import { runWriteTransaction } from '../changeLog/writeTransaction.js';
+import { enqueueJob } from '../jobs/queue.js';
+import { selectCandidateEntries, selectEntriesByIds } from './entryQueries.js';
 import { findWatchlistHits, saveMatch } from './matchService.js';
 import * as queries from './rescreeningQueries.js';
 
@@ -61,8 +63,7 @@ export async function screenEditedVisit(db, user, oldVisit) {
   }
 }
 
-/** Screens everyone on site against `entries`, which are new or edited, and can be thousands. */
-export async function screenPeopleOnSite(db, user, siteId, entries) {
+async function recordOnSiteHits(db, user, siteId, entries) {
   const { findCandidates } = createWatchlistIndex(entries);
   function findHits(visit) {
     const identity = getVisitIdentity(visit);
@@ -80,4 +81,31 @@ export async function screenPeopleOnSite(db, user, siteId, entries) {
   for (const visit of await queries.selectOnSiteVisits(db, siteId, visitorIds)) {
     await recordNewHits(db, user, { visit, hits: findHits(visit), kind: 'listed_on_site' });
   }
+}
+
+async function repeatScreening({ db: pool }, { data: { siteId, userId, entryIds } }) {
+  await runWriteTransaction(pool, async (db) => {
+    const entries = await selectEntriesByIds(db, siteId, entryIds);
+    await recordOnSiteHits(db, { id: userId }, siteId, entries);
+  });
+}
+
+/**
+ * The transactions of an entry and of a check-in or edit can overlap, so that neither sees the
+ * other. This job screens again once both have committed, which costs a check-in no lock.
+ *
+ * @type {import('../jobs/queue.js').JobType}
+ */
+export const repeatedScreeningJob = {
+  name: 'watchlist_screening',
+  pollIntervalMs: 10_000,
+  options: { startAfter: 15, retryLimit: 10, retryDelay: 30 },
+  runJob: repeatScreening,
+};
+
+/** Screens everyone on site against `entries`, which are new or edited, and can be thousands. */
+export async function screenPeopleOnSite(db, user, siteId, entries) {
+  await recordOnSiteHits(db, user, siteId, entries);
+  const entryIds = entries.map(({ id }) => id);
+  await enqueueJob(db, repeatedScreeningJob, { siteId, userId: user.id, entryIds });
 }

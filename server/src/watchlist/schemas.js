@@ -56,6 +56,10 @@ export const entrySchema = z
     plate: z.string().nullable(),
     reason: z.string(),
     expiresAt: z.iso.datetime().nullable(),
+    dismissedVisitorIds: z.array(z.guid()).meta({
+      description:
+        'The visitors for whom a guard chose "Not this person" since the last edit. They get no further possible match.',
+    }),
     createdAt: z.iso.datetime(),
   })
   .meta({ id: 'WatchlistEntry' });

@@ -23,12 +23,12 @@ export function holdSiteVersionLock(site) {
  * Locks row `id`, sends each of `requests` once the previous one is blocked, and releases the lock.
  * Requests that acquire their locks in different orders then deadlock. Returns their statuses.
  */
-export async function sendRequestsDuringRowLock(tableName, id, requests) {
+export async function sendRequestsDuringRowLock(tableName, id, requests, keyColumn = 'id') {
   const lockHolder = await db.connect();
   const statusPromises = [];
   try {
     await lockHolder.query('BEGIN');
-    await lockHolder.query(`SELECT FROM ${tableName} WHERE id = $1 FOR UPDATE`, [id]);
+    await lockHolder.query(`SELECT FROM ${tableName} WHERE ${keyColumn} = $1 FOR UPDATE`, [id]);
     for (const request of requests) {
       statusPromises.push(request.then(({ status }) => status));
       await waitUntil(async () => (await countBlockedQueries()) >= statusPromises.length);

@@ -222,7 +222,12 @@ describe("a booking's check-in that arrives after that person's walk-in has ende
     return { booking, walkIn, checkIn };
   }
 
-  test("takes over the walk-in's times and fee", async ({ guard, otherGuard, supervisor, site }) => {
+  test("takes over the walk-in's times and fee", async ({
+    guard,
+    otherGuard,
+    supervisor,
+    site,
+  }) => {
     await createParkingRule(supervisor, { vehicleType: 'van' });
 
     const { booking, walkIn } = await checkInAfterWalkIn({ guard, otherGuard, site }, -58);
@@ -234,7 +239,10 @@ describe("a booking's check-in that arrives after that person's walk-in has ende
   });
 
   test('is a separate stay if it ended before the walk-in', async ({ guard, otherGuard, site }) => {
-    const { booking, walkIn, checkIn } = await checkInAfterWalkIn({ guard, otherGuard, site }, -180);
+    const { booking, walkIn, checkIn } = await checkInAfterWalkIn(
+      { guard, otherGuard, site },
+      -180
+    );
 
     await checkOutVisit(guard, booking, -120);
 
@@ -310,7 +318,10 @@ describe('the same name with another phone', () => {
     expect(await listReviewCauses(supervisor, secondVisit)).toEqual(['possible_duplicate']);
   });
 
-  test('is one person in a roll call that finishes after a merge', async ({ guard, supervisor }) => {
+  test('is one person in a roll call that finishes after a merge', async ({
+    guard,
+    supervisor,
+  }) => {
     const visitorIds = (await createSimilarWalkIns(guard)).map((visit) => visit.visitorId);
     const rollCall = await createRollCall(guard, {
       people: visitorIds.map((id) => buildPerson({ id })),

@@ -1,13 +1,16 @@
 import { buildNotThisPersonAdmission } from '@gatebook/domain/watchlist';
 import { describe, expect } from 'vitest';
 
+import { expectFeedToFollow } from '../support/feedAssertions.js';
 import { countSiteRows, getSuccessBody } from '../support/fixtures.js';
 import { test as siteTest } from '../support/siteTest.js';
 import {
   buildVisitor,
+  createVisitor,
   createWalkIn,
   eraseVisitor,
   listReviewCauses,
+  mergeVisitors,
 } from '../support/visitFixtures.js';
 import {
   buildPossibleHit,
@@ -63,6 +66,62 @@ describe('an admission with isNotThisPerson', () => {
 
     expect(watchlistMatch).toMatchObject({ kind: 'arrival', isFlagged: true });
   });
+});
+
+describe("a dismissed visitor's next visit", () => {
+  async function screenNextVisit(user, visitorId, fields) {
+    return (await createWalkIn(user, { visitorId, visitor: undefined, ...fields })).watchlistMatch;
+  }
+
+  test('has no match', async ({ guard, entry }) => {
+    const { visitorId } = await createDismissedWalkIn(guard, entry);
+
+    expect(await screenNextVisit(guard, visitorId)).toBeNull();
+  });
+
+  test('matches with the listed plate', async ({ supervisor }) => {
+    const entry = await createWatchlistEntry(supervisor, { plate: 'WXY 4821' });
+    const { visitorId } = await createDismissedWalkIn(supervisor, entry);
+    const vehicle = { plate: 'WXY 4821', type: 'car' };
+
+    expect(await screenNextVisit(supervisor, visitorId, { vehicle })).toMatchObject({
+      isFlagged: true,
+    });
+  });
+
+  test('matches after an edit of the entry', async ({ supervisor, entry }) => {
+    const { visitorId } = await createDismissedWalkIn(supervisor, entry);
+
+    await supervisor.patch(`/watchlist-entries/${entry.id}`, { fullName: 'Maria Diaz' });
+
+    expect(await screenNextVisit(supervisor, visitorId)).toMatchObject({ isFlagged: true });
+  });
+
+  test('matches after a denial', async ({ guard, site, entry }) => {
+    const { visitorId } = await createDismissedWalkIn(guard, entry);
+    const denial = { visitor: { ...visitor, id: visitorId }, hits: [buildPossibleHit(entry)] };
+
+    await expectFeedToFollow(site, () => createDenial(guard, entry, denial));
+
+    expect(await screenNextVisit(guard, visitorId)).toMatchObject({ isFlagged: true });
+  });
+
+  test('has no match after a merge', async ({ supervisor, site, entry }) => {
+    const { visitorId } = await createDismissedWalkIn(supervisor, entry);
+    const { id: keptId } = await createVisitor(supervisor, visitor);
+
+    await expectFeedToFollow(site, () => mergeVisitors(supervisor, keptId, visitorId));
+
+    expect(await screenNextVisit(supervisor, keptId)).toBeNull();
+  });
+});
+
+test('a dismissal does not cover another visitor of that name', async ({ guard, entry }) => {
+  await createDismissedWalkIn(guard, entry);
+
+  const { watchlistMatch } = await createWalkIn(guard, { visitor });
+
+  expect(watchlistMatch).toMatchObject({ isFlagged: true });
 });
 
 test('flags a possible match that the device did not report', async ({ supervisor }) => {

@@ -1,17 +1,24 @@
 import { buildNotThisPersonAdmission } from '@gatebook/domain/watchlist';
 import { describe, expect } from 'vitest';
 
+import { repeatedScreeningJob } from '../../src/watchlist/rescreening.js';
 import { getSuccessBody } from '../support/fixtures.js';
 import { sendRequestsDuringRowLock } from '../support/rowLocks.js';
 import { test } from '../support/siteTest.js';
+import { db } from '../support/testServer.js';
 import {
   buildVisitor,
+  buildWalkIn,
   createBooking,
   createCompletedVisit,
   createWalkIn,
   listReviewCauses,
 } from '../support/visitFixtures.js';
-import { buildPossibleHit, createWatchlistEntry } from '../support/watchlistFixtures.js';
+import {
+  buildPossibleHit,
+  buildWatchlistEntry,
+  createWatchlistEntry,
+} from '../support/watchlistFixtures.js';
 
 const LISTED_NAME = { fullName: 'Noemi Diaz' };
 const LISTED_VISITOR = buildVisitor('Noemi Diaz');
@@ -182,5 +189,42 @@ describe('an edited entry', () => {
     ]);
 
     expect(statuses).toEqual([200, 200]);
+  });
+});
+
+describe('the repeated screening', () => {
+  async function runScreeningJob(site) {
+    const { rows: jobs } = await db.query(
+      `DELETE FROM pgboss.job WHERE name = $1 AND data ->> 'siteId' = $2 RETURNING data`,
+      [repeatedScreeningJob.name, site.id]
+    );
+    for (const job of jobs) await repeatedScreeningJob.runJob({ db }, job);
+  }
+
+  test('finds a walk-in that overlapped the new entry', async ({ guard, supervisor, site }) => {
+    await createWalkIn(guard);
+    // Each write locks the site's version after its screening, and before its commit.
+    await sendRequestsDuringRowLock(
+      'site_versions',
+      site.id,
+      [
+        guard.post('/visits', buildWalkIn(guard, { visitor: LISTED_VISITOR })),
+        supervisor.post('/watchlist-entries', buildWatchlistEntry(supervisor)),
+      ],
+      'site_id'
+    );
+
+    await runScreeningJob(site);
+
+    expect(await listMatches(supervisor)).toMatchObject([{ kind: 'listed_on_site' }]);
+  });
+
+  test('does not record a match again', async ({ supervisor, site }) => {
+    await createWalkIn(supervisor, { visitor: LISTED_VISITOR });
+    await createWatchlistEntry(supervisor);
+
+    await runScreeningJob(site);
+
+    expect(await listMatches(supervisor)).toHaveLength(1);
   });
 });
