@@ -24,12 +24,12 @@ export function buildVisitCorrectionEdit({ body, earlierBodies }) {
   return buildCorrectionEdit(pickFields(body, paths), earlierBodies);
 }
 
-/** The correction's edit renames the saved visitor, and with them their other visits. */
+/** The correction's edit renames the saved visitor, also on their other and merged visits. */
 async function requireRenamableVisitor(client, { id, siteId, visitor }) {
-  const { visitor: savedVisitor } = await getVisit(client, id);
+  const { visitor: savedVisitor, aliasIds = [] } = await getVisit(client, id);
   if (savedVisitor.id === visitor.id) return;
   const { items } = await listVisits(client, { siteId, visitorId: savedVisitor.id, limit: 2 });
-  if (items.length === 1) return;
+  if (items.length === 1 && aliasIds.length === 0) return;
   throw new RequestError({
     status: 409,
     code: 'saved_for_other_visitor',

@@ -107,12 +107,15 @@ test('the correction of a committed booking keeps its generated code', async () 
   ]);
 });
 
-test('a correction to another person does not rename a visitor who has other visits', async () => {
+test.each([
+  ['has another visit', false],
+  ['has a merged visit', true],
+])('a correction to another person does not rename a visitor who %s', async (_name, mergesDuplicates) => {
   const { visitor } = await fixture.guard.post(
     '/visits',
     buildWalkIn(fixture.site, 'Helen Okafor')
   );
-  await loseResponse(() => submitWalkIn(device, 'Helen Okafor', { visitor }));
+  await loseResponse(() => submitWalkIn(device, 'Helen Okafor', { visitor, mergesDuplicates }));
   await correctFirstAction({ visitor: { id: randomUUID(), fullName: 'Helena Okada' } });
 
   await device.goOnline();
