@@ -23,3 +23,9 @@ export async function selectAppliedMigrationNames(pool) {
     throw error;
   }
 }
+
+/** True between the migrations and the end of `rewriteStaleColumns`. */
+export async function hasStaleColumns(pool) {
+  const { rowCount } = await pool.query('SELECT FROM stale_columns');
+  return rowCount > 0;
+}

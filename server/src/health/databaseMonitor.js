@@ -1,4 +1,4 @@
-import { listMigrationNames, selectAppliedMigrationNames } from '../db/migrations.js';
+import { hasStaleColumns, listMigrationNames, selectAppliedMigrationNames } from '../db/migrations.js';
 import { sleep } from '../sleep.js';
 
 const CHECK_INTERVAL_MS = 5000;
@@ -20,6 +20,7 @@ async function findProblem(pool, expectedNames) {
   const appliedNames = await selectAppliedMigrationNames(pool);
   if (appliedNames.some((name) => !expectedNames.includes(name))) return PROBLEMS.newerSchema;
   if (expectedNames.some((name) => !appliedNames.includes(name))) return PROBLEMS.olderSchema;
+  if (await hasStaleColumns(pool)) return PROBLEMS.olderSchema;
   const { rows } = await pool.query('SHOW transaction_read_only');
   return rows[0].transaction_read_only === 'on' ? PROBLEMS.readOnly : null;
 }

@@ -13,12 +13,20 @@ async function createDatabase(templateName) {
   return database;
 }
 
-async function createNewerDatabase() {
+async function createEditedDatabase(statement) {
   const database = await createDatabase(inject('templateDatabaseName'));
   const pool = createPool(database.url, createLogger('silent'));
-  await pool.query(`INSERT INTO schema_migrations (name, run_on) VALUES ('9999_later', now())`);
+  await pool.query(statement);
   await pool.end();
   return database;
+}
+
+function createNewerDatabase() {
+  return createEditedDatabase(`INSERT INTO schema_migrations (name, run_on) VALUES ('9999_later', now())`);
+}
+
+function createPartlyMigratedDatabase() {
+  return createEditedDatabase(`INSERT INTO stale_columns VALUES ('visits.search_text')`);
 }
 
 async function createReadOnlyDatabase() {
@@ -29,6 +37,7 @@ async function createReadOnlyDatabase() {
 
 test.for([
   ['an unmigrated', createDatabase, 'Run "npm run migrate"'],
+  ['a partly migrated', createPartlyMigratedDatabase, 'Run "npm run migrate"'],
   ['a newer', createNewerDatabase, 'Start the release that migrated it'],
   ['a read-only', createReadOnlyDatabase, 'Set DATABASE_URL to the primary'],
 ])('returns 503 and logs the remedy on %s database', async ([, createCaseDatabase, remedy]) => {
