@@ -70,12 +70,30 @@ async function retryVisitEvent(dependencies, { data: { visitId, eventId }, creat
   return { isRetryNeeded: canAttempt && !isDelivered };
 }
 
+async function deliverAliasCheckOut(dependencies, { data: { visitId, aliasId } }) {
+  const { db } = dependencies;
+  const visit = await findVisit(db, visitId);
+  const link = visit && (await findSubscribedLink(db, visit.siteId, getVisitEventType(visit)));
+  if (!link) return { isRetryNeeded: false };
+  const event = buildVisitEvent({ ...visit, id: aliasId });
+  return { isRetryNeeded: !(await deliverJobEvent(dependencies, link, event)) };
+}
+
+function runDeliveryJob(dependencies, job) {
+  return job.data.aliasId ? deliverAliasCheckOut(dependencies, job) : retryVisitEvent(dependencies, job);
+}
+
 /** @type {import('../jobs/queue.js').JobType} */
 export const accessEventRetryJob = {
   name: 'access_control',
   options: { ...DELIVERY_JOB_OPTIONS, startAfter: 15 },
-  runJob: retryVisitEvent,
+  runJob: runDeliveryJob,
 };
+
+/** Repeats the visit's check-out event for a merged walk-in, whose check-in event had `aliasId`. */
+export function enqueueAliasCheckOut(db, visitId, aliasId) {
+  return enqueueJob(db, accessEventRetryJob, { visitId, aliasId }, { startAfter: 0 });
+}
 
 /**
  * Call it in the transaction of a check-in or check-out, with the visit's new status. Returns the

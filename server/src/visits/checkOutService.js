@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { findParkingRuleVersion } from '../parkingRules/queries.js';
 import { resolveParkingRule } from '../parkingRules/service.js';
+import { enqueueAliasCheckOut } from './accessEvents.js';
 import { isMergedVisit } from './duplicateQueries.js';
 import { restoreWalkIn } from './duplicateService.js';
 import { flagUncollectedFee, reconcileFee } from './feeReconciliation.js';
@@ -101,13 +102,17 @@ async function separateCheckIns(db, visit, checkOutAt) {
   checkIns.sort(compareCheckIns);
   const stayEndAt = clampEndTime(checkIns[0].checkInAt, checkOutAt);
   const laterCheckIns = checkIns.filter(({ checkInAt }) => checkInAt > stayEndAt);
-  return { checkIn: laterCheckIns.includes(ownCheckIn) ? checkIns[0] : ownCheckIn, laterCheckIns };
+  return {
+    checkIn: laterCheckIns.includes(ownCheckIn) ? checkIns[0] : ownCheckIn,
+    endedCheckIns: checkIns.filter(({ checkInAt }) => checkInAt <= stayEndAt),
+    laterCheckIns,
+  };
 }
 
 async function completeVisit(db, user, visit, checkOut) {
   requireTransition(visit, 'completed');
   const { at, flags: clockFlags } = assessDeviceTime(checkOut.checkOutAt);
-  const { checkIn, laterCheckIns } = await separateCheckIns(db, visit, at);
+  const { checkIn, endedCheckIns, laterCheckIns } = await separateCheckIns(db, visit, at);
   const parkingRule = await resolveParkingRule(db, visit, checkOut.parkingRuleVersionId);
   const changes = {
     ...checkIn,
@@ -123,6 +128,9 @@ async function completeVisit(db, user, visit, checkOut) {
   ];
   await saveVisitChanges(db, user, { action: 'check_out', visit, changes, flags });
   await reconcileFee(db, user, visit.siteId, visit.id);
+  for (const { walkIn } of endedCheckIns) {
+    if (walkIn?.hasCheckInEvent) await enqueueAliasCheckOut(db, visit.id, walkIn.id);
+  }
   if (laterCheckIns.length > 0) await openSeparateStay(db, user, visit, laterCheckIns);
 }
 

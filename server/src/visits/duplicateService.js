@@ -111,10 +111,11 @@ async function replaceWithAlias(db, user, stayId, { visitor, ...walkIn }) {
 async function mergeOnSiteWalkIn(db, user, stayId, walkIn) {
   const { checkInAt, checkInBy } = walkIn;
   const stay = await findVisit(db, stayId);
+  const hasCheckInEvent = walkIn.accessControlStatus !== 'not_configured';
   await insertMergedCheckIn(db, stayId, {
     checkInAt,
     checkInBy,
-    walkIn: describeMergedWalkIn(walkIn, stay),
+    walkIn: { ...describeMergedWalkIn(walkIn, stay), hasCheckInEvent },
   });
   await replaceWithAlias(db, user, stayId, walkIn);
   await saveVisitChanges(db, user, {
@@ -169,7 +170,7 @@ export async function mergeDuplicateWalkIns(db, user, visit, { mergesDuplicates 
 
 /** Undoes the merge of `walkIn` into the visit `stayId`, and returns its own on-site visit. */
 export async function restoreWalkIn(db, user, stayId, { walkIn, ...checkIn }) {
-  const { addsVehicle, ...details } = walkIn;
+  const { addsVehicle, hasCheckInEvent, ...details } = walkIn;
   await queries.removeVisitAlias(db, stayId, walkIn.id);
   const stay = await findVisit(db, stayId);
   const { siteId, visitor, visitorId } = stay;

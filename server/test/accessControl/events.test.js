@@ -2,7 +2,7 @@ import { Webhook } from 'standardwebhooks';
 import { expect } from 'vitest';
 
 import { getSuccessBody } from '../support/fixtures.js';
-import { getDeliveryStatus, getEventTypes, selectJobs, test } from '../support/linkedSiteTest.js';
+import { finishJobs, getDeliveryStatus, getEventTypes, selectJobs, test } from '../support/linkedSiteTest.js';
 import { db } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
 import {
@@ -154,4 +154,20 @@ test('sends visit.checked_out when checkOutAt is over an hour old', async ({ gua
   await guard.post(`/visits/${visit.id}/check-out`, { checkOutAt: addMinutesToNow(-200) });
 
   expect(getEventTypes(receiver)).toEqual(['visit.checked_out']);
+});
+
+test('a walk-in that was merged after its check-in gets a check-out', async ({ guard, receiver }) => {
+  const booking = await createBooking(guard);
+  const walkIn = await createWalkIn(guard);
+  await getSuccessBody(guard.post(`/visits/${booking.id}/check-in`, { mergesDuplicates: true }));
+
+  await getSuccessBody(guard.post(`/visits/${booking.id}/check-out`));
+  await finishJobs(booking);
+
+  expect(receiver.requests.map(({ event }) => [event.type, event.data.id])).toEqual([
+    ['visit.checked_in', walkIn.id],
+    ['visit.checked_in', booking.id],
+    ['visit.checked_out', booking.id],
+    ['visit.checked_out', walkIn.id],
+  ]);
 });
