@@ -73,8 +73,12 @@ export default function EditVisitScreen({ route }) {
   }
 
   return (
-    <FormScreen title="Edit visit" form={form} hasTwoColumns={isTablet} submitLabel="Save visit">
-      <WatchlistEditNotice visit={visit} />
+    <FormScreen
+      title="Edit visit"
+      form={form}
+      footerContent={<WatchlistEditNotice visit={visit} />}
+      hasTwoColumns={isTablet}
+      submitLabel="Save visit">
       <VisitFields
         hasTwoColumns={isTablet}
         isBooking={isBooking}

@@ -17,9 +17,9 @@ export default function SelectedVisitorBar({ onClear }) {
           <AppText variant="caption" color={colors.text}>{`Vehicle ${plate}`}</AppText>
         )}
       </View>
-      <TouchTarget label="Not this person" onPress={onClear}>
+      <TouchTarget label="Someone else" onPress={onClear}>
         <AppText variant="label" color={colors.primary}>
-          Not this person
+          Someone else
         </AppText>
       </TouchTarget>
     </View>

@@ -44,8 +44,8 @@ export default function VisitorFormScreen({ route }) {
     <FormScreen
       title={visitor ? 'Edit visitor' : 'New visitor'}
       form={form}
+      footerContent={visitor && <WatchlistEditNotice visit={{ visitor }} />}
       submitLabel="Save visitor">
-      {visitor && <WatchlistEditNotice visit={{ visitor }} />}
       <VisitorFields autoFocus={!visitor} />
     </FormScreen>
   );

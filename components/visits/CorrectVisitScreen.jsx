@@ -63,7 +63,11 @@ export default function CorrectVisitScreen({ route }) {
   const fields = values && getCorrectedFields(visit, values, siteTime);
 
   return (
-    <FormScreen title="Correct visit" form={form} submitLabel="Save correction">
+    <FormScreen
+      title="Correct visit"
+      form={form}
+      footerContent={<WatchlistEditNotice visit={visit} />}
+      submitLabel="Save correction">
       <RecordHeading
         title={visit.visitor.fullName}
         subtitle="The visit will show your name and reason."
@@ -84,7 +88,6 @@ export default function CorrectVisitScreen({ route }) {
       />
       <FormTextField name="reason" label="Reason" isRequired />
       <VehicleFields />
-      <WatchlistEditNotice visit={visit} />
       <FormTextField
         name="fixedFeeMinor"
         label="Fee"

@@ -11,6 +11,8 @@ export default function VisitCard({ visit, showsSchedule = false, onPress }) {
   const siteTime = useSiteTime();
   const hasScheduleText = showsSchedule && visit.checkInAt && visit.scheduledAt;
   const purposeOrDestination = visit.checkInAt ? visit.destination : visit.purpose;
+  // A search can find a booking by its company or plate.
+  const hasCaption = visit.status === 'on_site' || (showsSchedule && visit.status === 'expected');
   const arrivalBadges = visit.arrivalVisitId ? [getArrivalBadge(visit)] : [];
   return (
     <RecordCard
@@ -21,7 +23,7 @@ export default function VisitCard({ visit, showsSchedule = false, onPress }) {
           ? `Booked for ${siteTime.formatTimestamp(visit.scheduledAt)}`
           : purposeOrDestination
       )}
-      caption={visit.status === 'on_site' && joinParts(visit.visitor.company, visit.vehicle?.plate)}
+      caption={hasCaption && joinParts(visit.visitor.company, visit.vehicle?.plate)}
       badges={[getVisitBadge(visit), ...arrivalBadges]}
       {...getTimeFigureProps(visit.checkOutAt ?? getVisitTimestamp(visit), siteTime)}
       onPress={onPress}

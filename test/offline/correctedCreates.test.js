@@ -110,21 +110,24 @@ test('the correction of a committed booking keeps its generated code', async () 
 test.each([
   ['has another visit', false],
   ['has a merged visit', true],
-])('a correction to another person does not rename a visitor who %s', async (_name, mergesDuplicates) => {
-  const { visitor } = await fixture.guard.post(
-    '/visits',
-    buildWalkIn(fixture.site, 'Helen Okafor')
-  );
-  await loseResponse(() => submitWalkIn(device, 'Helen Okafor', { visitor, mergesDuplicates }));
-  await correctFirstAction({ visitor: { id: randomUUID(), fullName: 'Helena Okada' } });
+])(
+  'a correction to another person does not rename a visitor who %s',
+  async (_name, mergesDuplicates) => {
+    const { visitor } = await fixture.guard.post(
+      '/visits',
+      buildWalkIn(fixture.site, 'Helen Okafor')
+    );
+    await loseResponse(() => submitWalkIn(device, 'Helen Okafor', { visitor, mergesDuplicates }));
+    await correctFirstAction({ visitor: { id: randomUUID(), fullName: 'Helena Okada' } });
 
-  await device.goOnline();
+    await device.goOnline();
 
-  expect(device.getActions()).toMatchObject([{ lastError: { code: 'saved_for_other_visitor' } }]);
-  expect(await fixture.guard.get(`/visitors/${visitor.id}`)).toMatchObject({
-    fullName: 'Helen Okafor',
-  });
-});
+    expect(device.getActions()).toMatchObject([{ lastError: { code: 'saved_for_other_visitor' } }]);
+    expect(await fixture.guard.get(`/visitors/${visitor.id}`)).toMatchObject({
+      fullName: 'Helen Okafor',
+    });
+  }
+);
 
 describe('the correction of a committed multi-day pass', () => {
   function commitPass(visitor) {

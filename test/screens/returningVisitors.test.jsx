@@ -164,11 +164,11 @@ describe('Walk-in', () => {
     ]);
   });
 
-  test('"Not this person" clears the filled values and keeps the edited ones', async () => {
+  test('"Someone else" clears the filled values and keeps the edited ones', async () => {
     await selectSuggestion({ Name: 'no' });
     await fillFields({ Host: 'Omar Haddad' });
 
-    await pressButton('Not this person');
+    await pressButton('Someone else');
 
     expect(getFieldValues('Phone', 'Company', 'Host')).toEqual(['', '', 'Omar Haddad']);
     expect(screen.queryByLabelText('Plate')).toBeNull();

@@ -1,4 +1,8 @@
-import { hasStaleColumns, listMigrationNames, selectAppliedMigrationNames } from '../db/migrations.js';
+import {
+  hasStaleColumns,
+  listMigrationNames,
+  selectAppliedMigrationNames,
+} from '../db/migrations.js';
 import { sleep } from '../sleep.js';
 
 const CHECK_INTERVAL_MS = 5000;

@@ -80,7 +80,9 @@ async function deliverAliasCheckOut(dependencies, { data: { visitId, aliasId } }
 }
 
 function runDeliveryJob(dependencies, job) {
-  return job.data.aliasId ? deliverAliasCheckOut(dependencies, job) : retryVisitEvent(dependencies, job);
+  return job.data.aliasId
+    ? deliverAliasCheckOut(dependencies, job)
+    : retryVisitEvent(dependencies, job);
 }
 
 /** @type {import('../jobs/queue.js').JobType} */

@@ -2,7 +2,13 @@ import { Webhook } from 'standardwebhooks';
 import { expect } from 'vitest';
 
 import { getSuccessBody } from '../support/fixtures.js';
-import { finishJobs, getDeliveryStatus, getEventTypes, selectJobs, test } from '../support/linkedSiteTest.js';
+import {
+  finishJobs,
+  getDeliveryStatus,
+  getEventTypes,
+  selectJobs,
+  test,
+} from '../support/linkedSiteTest.js';
 import { db } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
 import {
@@ -156,7 +162,10 @@ test('sends visit.checked_out when checkOutAt is over an hour old', async ({ gua
   expect(getEventTypes(receiver)).toEqual(['visit.checked_out']);
 });
 
-test('a walk-in that was merged after its check-in gets a check-out', async ({ guard, receiver }) => {
+test('a walk-in that was merged after its check-in gets a check-out', async ({
+  guard,
+  receiver,
+}) => {
   const booking = await createBooking(guard);
   const walkIn = await createWalkIn(guard);
   await getSuccessBody(guard.post(`/visits/${booking.id}/check-in`, { mergesDuplicates: true }));

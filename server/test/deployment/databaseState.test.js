@@ -22,7 +22,9 @@ async function createEditedDatabase(statement) {
 }
 
 function createNewerDatabase() {
-  return createEditedDatabase(`INSERT INTO schema_migrations (name, run_on) VALUES ('9999_later', now())`);
+  return createEditedDatabase(
+    `INSERT INTO schema_migrations (name, run_on) VALUES ('9999_later', now())`
+  );
 }
 
 function createPartlyMigratedDatabase() {
