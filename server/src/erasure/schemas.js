@@ -22,7 +22,7 @@ const visitorSummarySchema = visitorSchema
   .meta({ id: 'ErasableVisitor' });
 
 export const matchingEntrySchema = entrySchema
-  .omit({ expiresAt: true, createdAt: true })
+  .omit({ expiresAt: true, createdAt: true, dismissedVisitorIds: true })
   .extend({
     reason: z.string().nullable(),
     matchedFields: z.array(z.enum(WATCHLIST_FIELDS)),

@@ -61,7 +61,12 @@ export const watchlistDefinition = {
   ...IMPORT_KINDS.watchlist,
   operationId: 'importWatchlistEntries',
   schemaName: 'WatchlistImport',
-  recordSchema: entrySchema.omit({ id: true, siteId: true, createdAt: true }),
+  recordSchema: entrySchema.omit({
+    id: true,
+    siteId: true,
+    createdAt: true,
+    dismissedVisitorIds: true,
+  }),
   headers: {
     ...buildPersonHeaders(listHeaders('Person, Visitor, Individual')),
     plate: [...PLATE_HEADERS, 'Registration'],
