@@ -2,7 +2,7 @@ import { isShiftOverMaximum, TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/tim
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { useRecentShifts } from './useShifts';
+import { useLatestShift, useRecentShifts } from './useShifts';
 import { useSession } from '../../hooks/useSession';
 import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { joinParts } from '../../utils/text';
@@ -16,8 +16,8 @@ export default function ShiftStatus() {
   const { site, sites } = useSession();
   const { formatTimestamp } = useSiteTime();
   const now = useNow();
-  const { items, isLoading, error } = useRecentShifts();
-  const shift = items.at(-1);
+  const { isLoading, error } = useRecentShifts();
+  const shift = useLatestShift();
   const kind = shift?.isOpen ? 'out' : 'in';
 
   function getTitle() {

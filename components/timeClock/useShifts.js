@@ -1,13 +1,18 @@
 import { buildShifts } from '@gatebook/domain/timeEntries';
 import { useMemo } from 'react';
 
+import { createStaffOnShiftQuery } from '../../caching/rollCallQueries';
 import { createShiftListQuery } from '../../caching/shiftQueries';
 import { createLatestTimeEntriesQuery } from '../../caching/timeEntryQueries';
+import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
 import { useWorkingSet } from '../../hooks/useWorkingSet';
 
-/** The result of useQuery for the signed-in user's last shifts at any site, oldest first. */
+/**
+ * The result of useQuery for the signed-in user's last shifts at any site, oldest first, plus
+ * `hasEntries`.
+ */
 export function useRecentShifts() {
   const { site, sites } = useSession();
   const result = useWorkingSet(useMemo(() => createLatestTimeEntriesQuery(site), [site]));
@@ -19,7 +24,16 @@ export function useRecentShifts() {
       isPending: pendingIds.includes(shift.id) || pendingIds.includes(shift.outEntryId),
     }));
   }, [entries, sites]);
-  return { ...result, items };
+  return { ...result, items, hasEntries: entries.length > 0 };
+}
+
+/** The user's open shift according to the site's staff list, or null. It has no `id`. */
+function useStaffListShift() {
+  const { user, site } = useSession();
+  const staff = useCachedRecords(useMemo(() => createStaffOnShiftQuery(site), [site]));
+  const at = staff.find(({ id }) => id === user.id)?.shiftStartedAt;
+  if (!at) return null;
+  return buildShifts([{ siteId: site.id, userId: user.id, kind: 'in', at }], [site])[0];
 }
 
 /**
@@ -28,7 +42,11 @@ export function useRecentShifts() {
  * @returns {?(import('../../api/schema').Shift & {isPending: boolean})}
  */
 export function useLatestShift() {
-  return useRecentShifts().items.at(-1) ?? null;
+  const { items, hasEntries } = useRecentShifts();
+  const staffListShift = useStaffListShift();
+  // After a sign-in on a shared device, the site is cached before the user's own entries are.
+  if (!hasEntries) return staffListShift;
+  return items.at(-1) ?? null;
 }
 
 /** The result of useQuery for the shifts of `userId`, including those with pending entries. */

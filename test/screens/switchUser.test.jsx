@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
+import { FAULTS } from '../support/faultProxy';
 import { addDeviceUser, enterPin, setPinAndLock, submitNewPin } from '../support/pinSteps';
 import {
   createTestSite,
@@ -182,4 +183,16 @@ test('a colleague clocks out from Home while the guard stays active', async () =
     { kind: 'in', userId: colleague.id },
     { kind: 'out', userId: colleague.id },
   ]);
+});
+
+test("an added user's open shift shows when the request for their time entries fails", async () => {
+  const { server, site, guard, supervisor } = await createTestSite();
+  await guard.post('/time-entries', buildTimeEntry(site, 'in'));
+  await renderSignedIn(server, supervisor);
+  server.selectFault = ({ url }) =>
+    url === '/time-entries/latest' ? FAULTS.lostRequest : FAULTS.none;
+
+  await addDeviceUser(guard);
+
+  expect(await screen.findByText('On shift')).toBeOnTheScreen();
 });
