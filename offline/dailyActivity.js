@@ -32,13 +32,16 @@ function getUnsentRecords({ actions }, { user, siteId, collection }) {
   return replayActions(new Map(), ownActions);
 }
 
-function mergeHours(serverActivity, dateShifts) {
-  const addedShifts = dateShifts.filter((shift) => shift.isPending || !serverActivity);
-  if (serverActivity && addedShifts.length === 0) return serverActivity;
-  const openShift = addedShifts.find((shift) => shift.isOpen);
+function mergeHours(serverActivity, dateShifts, isStale) {
+  const unsentShifts = dateShifts.filter((shift) => shift.isPending);
+  const deviceShifts = isStale ? dateShifts : unsentShifts;
+  if (serverActivity && deviceShifts.length === 0) return serverActivity;
+  const openShift = deviceShifts.find((shift) => shift.isOpen);
   return {
-    workedMinutes:
-      (serverActivity?.workedMinutes ?? 0) + summarizeShifts(addedShifts).workedMinutes,
+    workedMinutes: Math.max(
+      (serverActivity?.workedMinutes ?? 0) + summarizeShifts(unsentShifts).workedMinutes,
+      summarizeShifts(deviceShifts).workedMinutes
+    ),
     openShiftStartedAt: openShift?.startedAt ?? null,
     openShiftMaxMinutes: openShift?.maxMinutes ?? null,
   };
@@ -61,7 +64,7 @@ export function addDeviceActivity(
   const isOnDate = (timestamp) =>
     getLocalDate(getActivityTimestamp(siteShifts, timestamp), site.timezone) === date;
   const dateShifts = siteShifts.filter((shift) => isOnDate(shift.startedAt));
-  const activity = { ...mergeHours(serverActivity, dateShifts) };
+  const activity = { ...mergeHours(serverActivity, dateShifts, isStale) };
 
   for (const [countName, source] of Object.entries(SOURCES_BY_COUNT_NAME)) {
     const scope = { user, siteId: site.id, collection: source.collection };

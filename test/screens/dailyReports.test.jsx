@@ -1,3 +1,4 @@
+import { addMinutes } from '@gatebook/domain/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
@@ -183,4 +184,18 @@ describe('a previous report', () => {
 
     expect(await screen.findByText('No daily reports yet')).toBeOnTheScreen();
   });
+});
+
+test('offline hours include a clock-out that was sent after the last count', async () => {
+  await openForm();
+  await screen.findByLabelText(/^Hours so far: /);
+  await pressButton('Back');
+  const at = addMinutes(SHIFT_START, 600).toISOString();
+  await guard.post('/time-entries', buildTimeEntry(site, 'out', { at }));
+  await screen.findByText('Off shift');
+  server.switches.isOffline = true;
+
+  await pressButton('Daily report');
+
+  expect(await screen.findByLabelText('Hours: 10 h')).toBeOnTheScreen();
 });
