@@ -1,11 +1,13 @@
 import { createTextFields } from '@gatebook/domain/textFields';
 import { getMaxShiftMinutes } from '@gatebook/domain/timeEntries';
+import { parseTimeOfDay } from '@gatebook/domain/timeOfDay';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import ReasonField from './ReasonField';
 import ShiftEndFields from './ShiftEndFields';
+import { useDerivedDate } from './useDerivedDate';
 import { useFormTimestamp } from './useFormTimestamp';
 import { addShift } from '../../api/shifts';
 import { shiftCollection } from '../../caching/shiftQueries';
@@ -14,8 +16,8 @@ import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useRecordId } from '../../hooks/useRecordId';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
-import { useSiteTime } from '../../hooks/useSiteTime';
-import { combineDateAndTime } from '../../utils/dates';
+import { useNow, useSiteTime } from '../../hooks/useSiteTime';
+import { addDays, combineDateAndTime } from '../../utils/dates';
 import FormDateTimeFields, { timeOfDaySchema } from '../common/FormDateTimeFields';
 import FormPickerField from '../common/FormPickerField';
 import FormScreen from '../common/FormScreen';
@@ -40,7 +42,8 @@ const shiftFormSchema = clockInFormSchema.extend({
 
 export default function AddShiftScreen() {
   const { site } = useSession();
-  const { timezone, today } = useSiteTime();
+  const { timezone, today, formatTime } = useSiteTime();
+  const now = useNow();
   const { saveRecord } = useServerWrite();
   const id = useRecordId();
   const staff = useCachedRecords(useMemo(() => createColleaguesQuery(site), [site]));
@@ -75,6 +78,11 @@ export default function AddShiftScreen() {
   const userId = useWatch({ control, name: 'userId' });
   const startedAt = useFormTimestamp({ ...START_FIELDS, timezone, control });
   const namesById = Object.fromEntries(staff.map((member) => [member.id, member.displayName]));
+
+  // A whole shift is in the past, so "22:00" in the morning means yesterday.
+  const startTime = parseTimeOfDay(useWatch({ control, name: 'startedAt' }))?.time;
+  const startsYesterday = hasEnd && startTime > formatTime(now);
+  useDerivedDate(form.methods, 'startDate', startsYesterday ? addDays(today, -1) : today);
 
   return (
     <FormScreen

@@ -1,8 +1,8 @@
 import { parseTimeOfDay } from '@gatebook/domain/timeOfDay';
-import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import ShiftDurationNotice from './ShiftDurationNotice';
+import { useDerivedDate } from './useDerivedDate';
 import { useFormTimestamp } from './useFormTimestamp';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { getLocalDate, getNextDateAtTime } from '../../utils/dates';
@@ -16,18 +16,16 @@ import FormDateTimeFields from '../common/FormDateTimeFields';
  */
 export default function ShiftEndFields({ shift, dateName, timeName, ...fieldProps }) {
   const { timezone, today } = useSiteTime(shift.siteId);
-  const { getFieldState, setValue } = useFormContext();
   const endedAt = useFormTimestamp({ dateName, timeName, timezone });
   const time = parseTimeOfDay(useWatch({ name: timeName }))?.time;
   const { startedAt } = shift;
 
-  useEffect(() => {
-    if (!startedAt || getFieldState(dateName).isTouched) return;
-    setValue(
-      dateName,
-      time ? getNextDateAtTime(startedAt, time, timezone) : getLocalDate(startedAt, timezone)
-    );
-  }, [startedAt, time, timezone, dateName, getFieldState, setValue]);
+  function getEndDate() {
+    if (!startedAt) return null;
+    return time ? getNextDateAtTime(startedAt, time, timezone) : getLocalDate(startedAt, timezone);
+  }
+
+  useDerivedDate(useFormContext(), dateName, getEndDate());
 
   return (
     <>

@@ -89,6 +89,17 @@ describe('the missed shift form', () => {
     expect(await screen.findByLabelText('Amir Rahman, 1 shift, 8 h')).toBeOnTheScreen();
   });
 
+  test('dates a whole shift yesterday when its start time is later than now', async () => {
+    await selectPickerOption('Person', guard.id, 1);
+    await fillFields({ 'Clock-in time': '22:00', 'Clock-out time': '06:00', Reason: 'No phone' });
+    await screen.findByText('That is a shift of 8 h');
+
+    await pressButton('Add shift');
+
+    await pressLabel('Hours');
+    expect(await screen.findByLabelText('Amir Rahman, 1 shift, 8 h')).toBeOnTheScreen();
+  });
+
   test('adds only a clock-in', async () => {
     await pressLabel('Clock-in only');
     await selectPickerOption('Person', guard.id, 1);
