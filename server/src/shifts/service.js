@@ -109,4 +109,5 @@ export async function confirmShift(db, user, id, { durationMinutes }) {
     oldValues: inEntry,
     newValues: { maxShiftMinutes: durationMinutes },
   });
+  await flagOwnChange(db, user, inEntry);
 }

@@ -169,6 +169,14 @@ describe('POST /shifts/:id/confirm', () => {
     expect(await listReviewIds(admin, 'long_shift')).toEqual([]);
   });
 
+  test("flags an admin's own shift as own_change", async ({ admin }) => {
+    const { inEntry } = await createShift(admin, START_AT, RETURN_AT);
+
+    await postConfirmation(admin, inEntry);
+
+    expect(await listReviewIds(admin, 'own_change')).toEqual([inEntry.id]);
+  });
+
   test('returns 409 for an open shift', async ({ guard, supervisor }) => {
     const inEntry = await createTimeEntry(guard, 'in', { at: START_AT });
 
