@@ -194,6 +194,12 @@ export function isAwaitingPatrol({ status }) {
   return status === 'upcoming' || status === 'due';
 }
 
+/** Whether it awaits a patrol, or a new one would replace its incomplete patrol. */
+export function needsPatrolStart(scheduledPatrol, now) {
+  if (scheduledPatrol.status === 'incomplete') return acceptsPatrolStart(scheduledPatrol, now);
+  return isAwaitingPatrol(scheduledPatrol);
+}
+
 /** With a short interval, the next scheduled patrol opens before the grace ends. */
 export function getOnTimeStartLimit({ graceEndsAt, closesAt }) {
   return graceEndsAt < closesAt ? graceEndsAt : closesAt;

@@ -1,5 +1,4 @@
 import { hasRole } from '@gatebook/domain/roles';
-import { isAwaitingPatrol } from '@gatebook/domain/scheduledPatrols';
 import { useMemo } from 'react';
 
 import PatrolHistoryList from './PatrolHistoryList';
@@ -35,10 +34,6 @@ export default function PatrolScreen({ navigation }) {
   const ownSession = useOwnOpenPatrol();
   const startPatrol = useStartPatrol();
 
-  function findNextScheduledPatrol({ id }) {
-    return scheduledPatrols.find((item) => item.routeId === id && isAwaitingPatrol(item));
-  }
-
   const nextStep = hasRole(user, 'supervisor')
     ? {
         hint: 'A route lists the checkpoints that a guard scans.',
@@ -69,10 +64,7 @@ export default function PatrolScreen({ navigation }) {
           header={header}
           emptyState={{ title: 'No patrol routes yet', ...nextStep }}
           renderRecord={(patrolRoute) => (
-            <PatrolRouteCard
-              patrolRoute={patrolRoute}
-              onPress={() => startPatrol(patrolRoute, findNextScheduledPatrol(patrolRoute))}
-            />
+            <PatrolRouteCard patrolRoute={patrolRoute} onPress={() => startPatrol(patrolRoute)} />
           )}
         />
         {ownSession && (

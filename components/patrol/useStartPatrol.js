@@ -1,4 +1,5 @@
 import { getCompletionStatus } from '@gatebook/domain/patrols';
+import { needsPatrolStart } from '@gatebook/domain/scheduledPatrols';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
@@ -11,6 +12,7 @@ import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildEndPatrolAction, buildStartPatrolAction } from '../../offline/patrolActions';
 import { formatDuration } from '../../utils/dates';
+import { useCurrentScheduledPatrols } from '../scheduledPatrols/useScheduledPatrols';
 
 /** The signed-in user's open patrol session at the site, if they have one. */
 export function useOwnOpenPatrol() {
@@ -19,16 +21,14 @@ export function useOwnOpenPatrol() {
   return sessions.find((session) => session.guardId === user.id);
 }
 
-/**
- * Returns the press handler `(patrolRoute, nextScheduledPatrol)`, which starts a patrol after a
- * confirmation. `nextScheduledPatrol` is undefined for a route that has none.
- */
+/** Returns the press handler `(patrolRoute)`, which starts a patrol after a confirmation. */
 export function useStartPatrol() {
   const navigation = useNavigation();
   const { createId } = useServices();
   const { outbox, feedback, clock } = useStores();
   const { formatTimestamp } = useSiteTime();
   const ownSession = useOwnOpenPatrol();
+  const { items: scheduledPatrols } = useCurrentScheduledPatrols();
 
   function showSession(patrolSessionId) {
     navigation.navigate('PatrolSessionDetail', { patrolSessionId });
@@ -43,9 +43,13 @@ export function useStartPatrol() {
     if (isConfirmed) showSession(ownSession.id);
   }
 
-  function confirmPatrolStart({ name, checkpoints, maxDurationMin }, nextScheduledPatrol) {
+  function confirmPatrolStart({ id, name, checkpoints, maxDurationMin }) {
+    const now = clock.getTimestamp();
+    const nextScheduledPatrol = scheduledPatrols.find(
+      (item) => item.routeId === id && needsPatrolStart(item, now)
+    );
     const earlyStartText =
-      clock.getTimestamp() < nextScheduledPatrol?.opensAt
+      now < nextScheduledPatrol?.opensAt
         ? ` This will be an extra patrol: the next round can start from ${formatTimestamp(nextScheduledPatrol.opensAt)}.`
         : '';
     return feedback.requestConfirmation({
@@ -55,16 +59,19 @@ export function useStartPatrol() {
     });
   }
 
-  const [startPatrol] = useCommand(async (patrolRoute, nextScheduledPatrol) => {
+  const [startPatrol] = useCommand(async (patrolRoute) => {
     if (ownSession && !getCompletionStatus(ownSession)) {
       await confirmPatrolResume();
       return;
     }
-    if (!(await confirmPatrolStart(patrolRoute, nextScheduledPatrol))) return;
+    if (!(await confirmPatrolStart(patrolRoute))) return;
+    if (ownSession) {
+      // Ending it now would add the time between the two patrols to its duration.
+      const { scannedAt } = ownSession.scans.at(-1);
+      await outbox.enqueueAction(buildEndPatrolAction(ownSession, scannedAt));
+    }
     const id = createId();
-    const now = clock.getTimestamp();
-    if (ownSession) await outbox.enqueueAction(buildEndPatrolAction(ownSession, now));
-    await outbox.enqueueAction(buildStartPatrolAction(id, patrolRoute, now));
+    await outbox.enqueueAction(buildStartPatrolAction(id, patrolRoute, clock.getTimestamp()));
     showSession(id);
   });
 

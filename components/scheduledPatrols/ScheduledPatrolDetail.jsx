@@ -1,7 +1,7 @@
 import {
   canChangeMissedPatrolReason,
   getOnTimeStartLimit,
-  isAwaitingPatrol,
+  needsPatrolStart,
 } from '@gatebook/domain/scheduledPatrols';
 import { useNavigation } from '@react-navigation/native';
 
@@ -29,7 +29,7 @@ export default function ScheduledPatrolDetail({ scheduledPatrol, now, onRefresh 
   const { formatDate, formatTime, getDate } = useSiteTime();
   const { routeName, dueAt, opensAt, status, patrolSessionId, startedAt, reasons } =
     scheduledPatrol;
-  const canStart = isAwaitingPatrol(scheduledPatrol);
+  const canStart = needsPatrolStart(scheduledPatrol, now);
   const canGiveReason =
     STATUSES_WITH_REASON.includes(status) && reasons.every(({ authorId }) => authorId !== user.id);
 

@@ -14,7 +14,7 @@ export default function StartPatrolButton({ scheduledPatrol, now, isCompact }) {
       label="Start"
       variant={acceptsPatrolStart(scheduledPatrol, now) ? 'primary' : 'secondary'}
       isCompact={isCompact}
-      onPress={() => startPatrol(patrolRoute, scheduledPatrol)}
+      onPress={() => startPatrol(patrolRoute)}
     />
   );
 }

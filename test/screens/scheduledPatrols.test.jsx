@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { listSiteItems } from '../../dev/localServer/apiSession';
 import {
   createRouteWithCheckpoints,
+  fetchPatrolSessions,
   fetchScheduledPatrols,
   recordPatrol,
   scheduleRoute,
@@ -59,6 +60,33 @@ describe('Home', () => {
     await pressButton('Start');
 
     expect(await screen.findByText(/This will be an extra patrol/)).toBeOnTheScreen();
+  });
+
+  test('does not warn of a start that replaces an incomplete patrol', async () => {
+    await scheduleRoute(fixture, route, -10);
+    await recordPatrol(fixture.guard, route, { startedMinutesAgo: 8, endMinute: 2 });
+    await renderSignedIn(fixture.server, fixture.guard);
+
+    await pressButton('Start');
+
+    expect(await screen.findByText('Scan 3 checkpoints within 30 min.')).toBeOnTheScreen();
+  });
+
+  test('ends a fully scanned patrol at its last scan when the next one starts', async () => {
+    const times = { startedMinutesAgo: 60, scanMinutes: [2, 4, 6] };
+    const { scans } = await recordPatrol(fixture.guard, route, times);
+    await scheduleRoute(fixture, route, -1);
+    await renderSignedIn(fixture.server, fixture.guard);
+
+    await pressButton('Start');
+    await pressDialogButton('Start Night perimeter?', 'Start patrol');
+
+    await waitFor(async () =>
+      expect(await fetchPatrolSessions(fixture.supervisor)).toMatchObject([
+        { status: 'in_progress' },
+        { endedAt: scans.at(-1).scannedAt, flags: [] },
+      ])
+    );
   });
 
   test('requests the notification permission only after the clock-in', async () => {
