@@ -1,4 +1,5 @@
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSession } from '../../hooks/useSession';
 import Notice from '../common/Notice';
 import Screen from '../common/Screen';
 import SectionedMenu from '../common/SectionedMenu';
@@ -128,6 +129,8 @@ const SECTIONS = [
 
 export default function SettingsScreen() {
   const isOnline = useIsOnline();
+  const { user } = useSession();
+  const hiddenScreens = user.isOrganisationAdmin ? [] : ['Organisation'];
 
   return (
     <Screen title="Settings">
@@ -136,7 +139,7 @@ export default function SettingsScreen() {
           <Notice tone="grey" text="Changing settings needs a connection" />
         </Toolbar>
       )}
-      <SectionedMenu sections={SECTIONS} />
+      <SectionedMenu sections={SECTIONS} hiddenScreens={hiddenScreens} />
     </Screen>
   );
 }

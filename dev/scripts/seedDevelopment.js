@@ -14,6 +14,7 @@ await runScript(async () => {
     );
     const site = await supervisor.get(`/sites/${guard.siteIds[0]}`);
     await seedSampleData({ site, guard, supervisor, admin });
+    await admin.patch('/organisation', { name: 'Northgate Security' });
     console.log(`Added a day of sample data to ${site.name}.`);
   } finally {
     await stopServer();

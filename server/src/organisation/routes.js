@@ -27,7 +27,7 @@ export const organisationRoutes = [
   },
   {
     operationId: 'updateOrganisation',
-    summary: "Change the organisation's name",
+    summary: "Change the organisation's name, as an organisation admin",
     method: 'patch',
     path: '/organisation',
     role: 'admin',
@@ -38,7 +38,7 @@ export const organisationRoutes = [
   },
   {
     operationId: 'uploadOrganisationLogo',
-    summary: "Replace the organisation's logo with a PNG, JPEG or WebP file",
+    summary: 'Replace the logo with a PNG, JPEG or WebP file, as an organisation admin',
     method: 'post',
     path: '/organisation/logo',
     role: 'admin',
@@ -51,7 +51,7 @@ export const organisationRoutes = [
   },
   {
     operationId: 'deleteOrganisationLogo',
-    summary: "Remove the organisation's logo",
+    summary: 'Remove the logo, as an organisation admin',
     method: 'delete',
     path: '/organisation/logo',
     role: 'admin',

@@ -1,5 +1,6 @@
 import { checkEdit } from '../audit/editConflicts.js';
 import { recordAudit } from '../audit/recordAudit.js';
+import { ApiError } from '../http/errors.js';
 import * as queries from './queries.js';
 
 const recordType = 'organisation';
@@ -9,15 +10,20 @@ export async function getOrganisation(db) {
   return { ...organisation, logoUrl: logo && `data:image/jpeg;base64,${logo.toString('base64')}` };
 }
 
+function lockOrganisationForEdit(db, user) {
+  if (!user.isOrganisationAdmin) throw new ApiError('organisation_admin_required');
+  return queries.lockOrganisation(db);
+}
+
 export async function updateOrganisation(db, user, _id, edit) {
-  const oldValues = await queries.lockOrganisation(db);
+  const oldValues = await lockOrganisationForEdit(db, user);
   const newValues = { ...oldValues, ...(await checkEdit(db, oldValues, edit)) };
   await queries.updateName(db, newValues.name);
   await recordAudit(db, user, { recordType, action: 'update', oldValues, newValues });
 }
 
 async function saveLogo(db, user, action, logo) {
-  const oldValues = await queries.lockOrganisation(db);
+  const oldValues = await lockOrganisationForEdit(db, user);
   await queries.updateLogo(db, logo);
   await recordAudit(db, user, { recordType, action, oldValues, newValues: {} });
 }

@@ -250,11 +250,11 @@ export const PERMISSION_TABLE = {
   getReport:                      [401, 403, 403, 200, 200, 200],
   getIncidentReport:              [401, 200, 200, 200, 200, 404],
 
-  // Organisation
+  // Organisation: only an organisation admin changes it
   getOrganisation:                [401, 403, 403, 403, 200, 200],
-  updateOrganisation:             [401, 403, 403, 403, 200, 200],
-  uploadOrganisationLogo:         [401, 403, 403, 403, 200, 200],
-  deleteOrganisationLogo:         [401, 403, 403, 403, 204, 204],
+  updateOrganisation:             [401, 403, 403, 403, 403, 403],
+  uploadOrganisationLogo:         [401, 403, 403, 403, 403, 403],
+  deleteOrganisationLogo:         [401, 403, 403, 403, 403, 403],
 
   // Review list and audit log
   listReviewItems:                [401, 403, 403, 200, 200, 403],

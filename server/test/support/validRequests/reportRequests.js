@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getSuccessBody } from '../fixtures.js';
+import { db } from '../testServer.js';
 import {
   buildDatedListRequest,
   buildEmptyRequest,
@@ -29,6 +30,14 @@ function createDailyReport(staff, fields) {
   );
 }
 
+/** Returns a builder that first makes `admin` an organisation admin. */
+function defineOrganisationRequest(buildRequest) {
+  return async ({ admin }) => {
+    await db.query('UPDATE users SET is_organisation_admin = true WHERE id = $1', [admin.id]);
+    return buildRequest();
+  };
+}
+
 export const reportRequests = {
   listDailyReports: buildDatedListRequest,
   'listDailyReports (no siteId)': buildEmptyRequest,
@@ -51,9 +60,9 @@ export const reportRequests = {
   getIncidentReport: defineRecordRequest(createIncident),
 
   getOrganisation: buildEmptyRequest,
-  updateOrganisation: () => ({ body: { name: `Security ${randomUUID()}` } }),
-  uploadOrganisationLogo: () => ({ body: {}, file: PHOTO }),
-  deleteOrganisationLogo: buildEmptyRequest,
+  updateOrganisation: defineOrganisationRequest(() => ({ body: { name: `Security ${randomUUID()}` } })),
+  uploadOrganisationLogo: defineOrganisationRequest(() => ({ body: {}, file: PHOTO })),
+  deleteOrganisationLogo: defineOrganisationRequest(buildEmptyRequest),
 
   listSiteStatuses: buildEmptyRequest,
   listReviewItems: (staff) =>
