@@ -14,7 +14,7 @@ import { buildPage } from '../http/pagination.js';
 import { selectScheduleVersions } from '../patrolSchedules/queries.js';
 import { getSiteTimezone, requireOrderedDates } from '../sites/dateRange.js';
 import { getZonedTime } from '../sites/zonedTime.js';
-import { selectPatrolSummaries } from './patrolQueries.js';
+import { selectPatrolSummaries, selectSessionIdsPastDeadline } from './patrolQueries.js';
 import { selectReasons } from './reasonQueries.js';
 
 /**
@@ -64,12 +64,22 @@ export async function loadScheduledPatrolsByDate(db, { siteId, ...dates }) {
   return scheduledPatrols.filter(({ date }) => date >= from && date <= to);
 }
 
-/** Returns the `date` and `status` of each scheduled patrol of a SiteRange that is over. */
+/**
+ * Returns the `date` and `status` of each scheduled patrol of a SiteRange that is over. One that is
+ * in progress after its deadline is incomplete, since its session may never be ended.
+ */
 export async function loadPatrolResults(db, { id: siteId, from, to }) {
   const scheduledPatrols = await loadScheduledPatrolsByDate(db, { siteId, from, to });
+  const openSessionIds = scheduledPatrols
+    .filter(({ status }) => status === 'in_progress')
+    .map(({ patrolSessionId }) => patrolSessionId);
+  const overdueSessionIds = await selectSessionIdsPastDeadline(db, openSessionIds);
   return scheduledPatrols
-    .filter(({ status }) => RESULT_STATUSES.includes(status))
-    .map(({ date, status }) => ({ date, status }));
+    .map(({ date, status, patrolSessionId }) => ({
+      date,
+      status: overdueSessionIds.has(patrolSessionId) ? 'incomplete' : status,
+    }))
+    .filter(({ status }) => RESULT_STATUSES.includes(status));
 }
 
 /** @param {import('../sites/dateRange.js').SiteRange} site */

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { renewAlert } from '../../src/alerts/service.js';
 import { runWriteTransaction } from '../../src/changeLog/writeTransaction.js';
 import { raiseSos } from '../support/alertFixtures.js';
-import { getSuccessBody } from '../support/fixtures.js';
+import { createSite, createUser, getSuccessBody } from '../support/fixtures.js';
 import { addIncidentPhoto, createIncident } from '../support/incidentFixtures.js';
 import { createSchedule, postPatrolEnd, scanCheckpoints, test } from '../support/patrolFixtures.js';
 import {
@@ -26,14 +26,17 @@ import { createShift } from '../support/timeEntryFixtures.js';
 import { buildVisitor, createWalkIn } from '../support/visitFixtures.js';
 
 const QUERY = { type: 'site_summary', format: 'pdf', to: '2026-03-02' };
+const FUTURE_RANGE = { from: '2999-01-01', to: '2999-01-02' };
+// Three patrols a day, from 18:00.
+const SCHEDULE = { startTime: '18:00', endTime: '20:30', validFrom: '2026-01-01T00:00:00Z' };
 
 function readSummary(supervisor, fields) {
   return readPdfText(supervisor, { ...QUERY, ...fields });
 }
 
-/** Requires one guard from 09:00 to 17:00. */
-async function createPastRule(supervisor) {
-  const { id } = await createStaffingRule(supervisor, { startTime: '09:00', endTime: '17:00' });
+/** Requires one guard during `window`. */
+async function createPastRule(supervisor, window = { startTime: '09:00', endTime: '17:00' }) {
+  const { id } = await createStaffingRule(supervisor, window);
   await db.query(`UPDATE staffing_rules SET valid_from = '2026-01-01' WHERE id = $1`, [id]);
 }
 
@@ -66,14 +69,57 @@ test('counts completed against due patrols by day', async ({
   session,
   checkpoints,
 }) => {
-  const window = { startTime: '18:00', endTime: '20:30', validFrom: '2026-01-01T00:00:00Z' };
-  await createSchedule(supervisor, route, window);
+  await createSchedule(supervisor, route, SCHEDULE);
   await scanCheckpoints(guard, session, checkpoints, '10:10');
   await getSuccessBody(postPatrolEnd(guard, session, '10:20'));
 
   const text = await readSummary(supervisor);
 
   expect(text).toContain('Sun 1 Mar 3 1 2 0.0 0 Mon 2 Mar 3 0 3 0.0 0 Total 6 1 5');
+});
+
+test('counts a fully scanned session without an end as completed', async ({ guard, supervisor, route, session, checkpoints }) => {
+  await createSchedule(supervisor, route, SCHEDULE);
+  await scanCheckpoints(guard, session, checkpoints, '10:10');
+
+  expect(await readSummary(supervisor)).toContain('Rounds done: 1 of 6 due');
+});
+
+test('counts a partly scanned session past its deadline as incomplete', async ({ guard, supervisor, route, session, checkpoints }) => {
+  await createSchedule(supervisor, route, SCHEDULE);
+  await scanCheckpoints(guard, session, [checkpoints[0]], '10:10');
+
+  expect(await readSummary(supervisor)).toContain('0 of 6 due, 0 of them late. Incomplete: 1.');
+});
+
+test('splits an overnight shift at midnight, across a clock change', async () => {
+  const site = await createSite({ timezone: 'Europe/Berlin' });
+  const supervisor = await createUser('supervisor', [site]);
+  await createPastRule(supervisor, { startTime: '22:00', endTime: '06:00' });
+  await createShift(supervisor, '2026-03-28T22:00:00+01:00', '2026-03-29T06:00:00+02:00');
+
+  const text = await readSummary(supervisor, { from: '2026-03-28', to: '2026-03-29' });
+
+  expect(text).toContain('Sat 28 Mar 8.0 2.0 2.0 0 Sun 29 Mar 7.0 5.0 5.0 0 Total 15.0 7.0 7.0');
+});
+
+test('states that a shift over its maximum is not counted', async ({ guard, supervisor }) => {
+  await createPastRule(supervisor);
+  await createShift(guard, MARCH_TIMESTAMP, '2026-03-03T07:13:00+08:00');
+
+  expect(await readSummary(supervisor)).toContain(
+    'Hours on duty in all: 0.0. Shifts left out until their hours are confirmed: 1.'
+  );
+});
+
+test('states that a period is not over', async ({ supervisor }) => {
+  expect(await readSummary(supervisor, FUTURE_RANGE)).toContain('This period is not over.');
+});
+
+test('has no row for a future date', async ({ supervisor, route }) => {
+  await createSchedule(supervisor, route, SCHEDULE);
+
+  expect(await readSummary(supervisor, FUTURE_RANGE)).toContain('Visits Total');
 });
 
 test('does not count surplus guards as covered hours', async ({
@@ -93,9 +139,7 @@ test('does not count surplus guards as covered hours', async ({
 test('requires no hours in the future', async ({ supervisor }) => {
   await createPastRule(supervisor);
 
-  const text = await readSummary(supervisor, { from: '2999-01-01', to: '2999-01-02' });
-
-  expect(text).toContain('no required hours');
+  expect(await readSummary(supervisor, FUTURE_RANGE)).toContain('no required hours');
 });
 
 test('has the median and longest response to alerts', async ({ guard, otherGuard, supervisor }) => {

@@ -28,17 +28,19 @@ async function loadNearbyResults(db, { id, startAt, endAt }) {
   });
 }
 
-/** A scheduled patrol that started late is late, although it was walked in the time allowed. */
-function getOutcome(row) {
-  return row.resultStatus ?? row.status;
+/**
+ * Returns the results of the scheduled patrols, and the rows of all other patrols. The rows alone
+ * would split an overnight schedule: its patrols by their start, and its misses by its first date.
+ */
+function listOutcomes(rows, sites) {
+  return [...sites.flatMap((site) => site.results), ...rows.filter((row) => !row.isScheduled)];
 }
 
-/** The share of the ended patrols and the missed ones. */
-function formatOnTimeRate(rows) {
-  const statuses = rows.map(getOutcome);
-  const onTimeCount = statuses.filter((status) => status === 'completed_on_time').length;
-  const endedCount = statuses.filter((status) => status !== 'in_progress').length;
-  return formatPercentage(onTimeCount, endedCount);
+/** The share of the finished patrols and the missed ones. */
+function formatOnTimeRate(outcomes) {
+  const onTimeCount = outcomes.filter(({ status }) => status === 'completed_on_time').length;
+  const finishedCount = outcomes.filter(({ status }) => status !== 'in_progress').length;
+  return formatPercentage(onTimeCount, finishedCount);
 }
 
 function formatStatusCount(results, expectedStatus) {
@@ -139,8 +141,8 @@ export const patrolReport = {
     ORDER BY coalesce(started_at, "dueAt"), sessions.id, "routeName"`,
   summaryFields: {
     date: formatDateSql('started_at'),
-    status: 'sessions.status',
-    resultStatus: 'results.status',
+    status: 'coalesce(completion_status, sessions.status)',
+    isScheduled: 'results.status IS NOT NULL',
   },
 
   async loadParameters(db, site) {
@@ -156,14 +158,15 @@ export const patrolReport = {
 
   summarizeRows(rows, sites) {
     const patrolRows = rows.filter((row) => row.status);
+    const outcomes = listOutcomes(rows, sites);
     const scheduleSummary = summarizeSchedules(sites);
     return {
       ...scheduleSummary,
       figures: {
         Patrols: formatRowCount(patrolRows),
-        'On-time rate': formatOnTimeRate(rows),
-        Late: formatRowCount(rows, (row) => getOutcome(row) === 'completed_late'),
-        Incomplete: formatRowCount(rows, (row) => getOutcome(row) === 'incomplete'),
+        'On-time rate': formatOnTimeRate(outcomes),
+        Late: formatStatusCount(outcomes, 'completed_late'),
+        Incomplete: formatStatusCount(outcomes, 'incomplete'),
         ...scheduleSummary.figures,
       },
       chart: { title: 'Patrols by day', totals: calculateDailyTotals(patrolRows) },

@@ -69,10 +69,17 @@ export function buildPatrolSection({ days, hasSchedule }) {
   return { title, paragraphs: [buildParagraph(text)], chart, keepsTogether: true };
 }
 
-export function buildCoverageSection({ days }) {
+function listUnconfirmedShiftNotes(shiftCount) {
+  if (shiftCount === 0) return [];
+  return [buildNote(`Shifts left out until their hours are confirmed: ${formatNumber(shiftCount)}.`)];
+}
+
+export function buildCoverageSection({ days, unconfirmedShiftCount }) {
   const title = 'Guard cover';
+  const shiftNotes = listUnconfirmedShiftNotes(unconfirmedShiftCount);
   if (!hasRequirement(days)) {
-    return { title, paragraphs: [buildNote('This site had no required hours on these dates.')] };
+    const note = 'This site had no required hours on these dates.';
+    return { title, paragraphs: [buildNote(note), ...shiftNotes] };
   }
   const text =
     `Hours covered: ${formatHours(days, 'coveredHours')} of ` +
@@ -84,7 +91,7 @@ export function buildCoverageSection({ days }) {
     getTotal: (day) => day.coveredHours,
     getTarget: (day) => day.requiredHours,
   });
-  return { title, paragraphs: [buildParagraph(text)], chart, keepsTogether: true };
+  return { title, paragraphs: [buildParagraph(text), ...shiftNotes], chart, keepsTogether: true };
 }
 
 // Each function formats the total of the days that it is given.

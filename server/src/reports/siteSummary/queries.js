@@ -61,6 +61,18 @@ export function selectParkingTotals(db, site) {
   );
 }
 
+/** Counts the shifts that start in the range and that `selectCountedShifts` omits. */
+export async function countUnconfirmedShifts(db, site) {
+  const [{ count }] = await selectInRange(
+    db,
+    site,
+    `SELECT count(*) FROM shifts
+     WHERE site_id = $1 AND started_at >= $2 AND started_at < $3
+       AND (is_over_maximum OR (ended_at IS NULL AND NOT is_open))`
+  );
+  return count;
+}
+
 export function selectArrivals(db, site) {
   return selectInRange(
     db,

@@ -1,13 +1,20 @@
 import { REPORT_TITLES } from '@gatebook/domain/reports';
 
 import { formatMinorUnits, formatNumber, formatRowCount } from '../definitions/totals.js';
-import { buildParagraph, buildTotalsTable, formatRange } from '../pdf/content.js';
+import { buildNote, buildParagraph, buildTotalsTable, formatRange, formatTimestamp } from '../pdf/content.js';
 import { renderDocument } from '../pdf/renderDocument.js';
 import * as daily from './dailySections.js';
 import * as events from './eventSections.js';
 
-function buildFigureSection(summary) {
+function listPeriodNotes({ countedUntil }, timezone) {
+  if (!countedUntil) return [];
+  const time = formatTimestamp(countedUntil, timezone);
+  return [buildNote(`This period is not over. The figures run up to ${time}.`)];
+}
+
+function buildFigureSection(summary, timezone) {
   return {
+    paragraphs: listPeriodNotes(summary, timezone),
     figures: {
       ...daily.buildPatrolFigure(summary),
       ...daily.buildCoverageFigure(summary),
@@ -54,7 +61,7 @@ export function renderSummaryPdf(report) {
   const [site] = report.sites;
   const { comment, visitTotals, parkingTotals } = summary;
   const sections = [
-    buildFigureSection(summary),
+    buildFigureSection(summary, site.timezone),
     comment && { title: "Supervisor's comment", paragraphs: [buildParagraph(comment)] },
     daily.buildPatrolSection(summary),
     daily.buildCoverageSection(summary),

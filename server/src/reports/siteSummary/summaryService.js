@@ -7,6 +7,7 @@ import { encodeJpeg } from '../../media/photoEncoding.js';
 import { selectSitePatrolSummaries } from '../../scheduledPatrols/patrolQueries.js';
 import { hasPatrolSchedule, loadPatrolResults } from '../../scheduledPatrols/service.js';
 import { getDateInterval } from '../../sites/dateRange.js';
+import { getZonedTime } from '../../sites/zonedTime.js';
 import { loadStaffingPeriods } from '../../staffing/coverageService.js';
 import { fetchRowBatches, selectIncidentPhotos, setTimezone } from '../queries.js';
 import { renderInThread } from '../renderThread.js';
@@ -67,11 +68,13 @@ async function loadDayHours(db, site, date, now) {
   };
 }
 
-async function loadDays(db, site, visitCounts) {
-  const now = Date.now();
+/** Omits the dates after `now`. */
+async function loadDays(db, site, visitCounts, now) {
+  const today = getZonedTime(now, site.timezone).toISODate();
+  const dates = listDates(site).filter((date) => date <= today);
   const patrolResults = await loadPatrolResults(db, site);
   const days = [];
-  for (const date of listDates(site)) {
+  for (const date of dates) {
     const isOnDate = (row) => row.date === date;
     days.push({
       date,
@@ -86,6 +89,7 @@ async function loadDays(db, site, visitCounts) {
 /** The result has no name of a visitor or a guard, and no flag. */
 async function loadSummary(db, site, comment) {
   await setTimezone(db, site.timezone);
+  const now = Date.now();
   const scope = { siteId: site.id, startAt: site.startAt, endAt: site.endAt };
   const checkSize = createSizeCheck('pdf');
   const { redactComment, redactIncident } = await createRedactor(db, site);
@@ -94,7 +98,9 @@ async function loadSummary(db, site, comment) {
   const patrols = await selectSitePatrolSummaries(db, scope);
   return {
     comment: comment && (await redactComment(comment)),
-    days: await loadDays(db, site, visitCounts),
+    countedUntil: now < site.endAt ? now : null,
+    days: await loadDays(db, site, visitCounts, now),
+    unconfirmedShiftCount: await queries.countUnconfirmedShifts(db, site),
     hasSchedule: await hasPatrolSchedule(db, site),
     patrolOutcomes: patrols.map(({ outcome }) => outcome),
     incidents,
