@@ -19,6 +19,11 @@ export async function finishRollCall(client, id, finish, requestOptions) {
   await client.post(`/roll-calls/${id}/finish`, finish, requestOptions);
 }
 
+/** @param {import('./schema').RollCallExport} rollCallExport */
+export async function recordRollCallExport(client, rollCallExport, requestOptions) {
+  await client.post('/roll-call-exports', rollCallExport, requestOptions);
+}
+
 export async function separateRollCall(client, id) {
   await client.post(`/roll-calls/${id}/separate`);
 }

@@ -6,7 +6,7 @@ import {
   pickPersonDetails,
 } from '@gatebook/domain/rollCalls';
 
-import { addRollCallPeople, createRollCall, finishRollCall } from '../api/rollCalls';
+import { addRollCallPeople, createRollCall, finishRollCall, recordRollCallExport } from '../api/rollCalls';
 import { rollCallCollection } from '../caching/rollCallQueries';
 import { formatCount } from '../utils/text';
 
@@ -102,6 +102,15 @@ export const rollCallActionTypes = {
     describeAction: () => ({ title: 'Finish roll call' }),
   },
 
+  // It has its own collection, so that it does not mark the roll call as pending.
+  'rollCallExport.create': {
+    collection: { name: 'roll-call-exports', isMemoryOnly: true },
+    sendAction: (client, { siteId, createdAt: exportedAt, payload: { startedAt } }, options) =>
+      recordRollCallExport(client, { siteId, startedAt, exportedAt }, options),
+    applyAction: (record) => record,
+    describeAction: () => ({ title: 'Roll call shared as a PDF' }),
+  },
+
   // A whole finished roll call, as release 1.0.0 queued it.
   'rollCall.save': {
     collection: rollCallCollection,
@@ -163,4 +172,8 @@ export function buildMarkAction(rollCallId, person, times) {
 /** @param {import('../api/schema').RollCallFinish} body */
 export function buildFinishRollCallAction(rollCallId, body) {
   return { type: 'rollCall.finish', recordId: rollCallId, payload: { body } };
+}
+
+export function buildRecordExportAction(exportId, { startedAt }) {
+  return { type: 'rollCallExport.create', recordId: exportId, payload: { startedAt } };
 }

@@ -7,10 +7,12 @@ import PersonCard from './PersonCard';
 import { sortPeopleMissingFirst } from './personOrder';
 import { buildRollCallDocument } from './rollCallDocument';
 import { formatSafeCount, formatStart, getEvacuationBadge } from './rollCallLabels';
-import { useServices } from '../../contexts/storesContext';
+import { useServices, useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
+import { buildRecordExportAction } from '../../offline/rollCallActions';
+import { ignoreError } from '../../utils/async';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import RecordHeading from '../common/RecordHeading';
@@ -25,15 +27,18 @@ const SECTION_LABELS = { people: 'People', rollCalls: 'Assembly points' };
 
 export default function RollCallDetail({ evacuation, onRefresh }) {
   const navigation = useNavigation();
-  const { printing } = useServices();
+  const { printing, createId } = useServices();
+  const { outbox } = useStores();
   const { user, site } = useSession();
   const { formatTimestamp } = useSiteTime();
   const [section, setSection] = useState('people');
   const people = useMemo(() => sortPeopleMissingFirst(evacuation.people), [evacuation.people]);
   const flags = new Set(evacuation.rollCalls.flatMap((rollCall) => rollCall.flags ?? []));
-  const [sharePdf, isSharing] = useCommand(() =>
-    printing.sharePdf(buildRollCallDocument(evacuation, site))
-  );
+  const [sharePdf, isSharing] = useCommand(async () => {
+    // A storage failure must not block the PDF during an evacuation.
+    outbox.enqueueAction(buildRecordExportAction(createId(), evacuation)).catch(ignoreError);
+    await printing.sharePdf(buildRollCallDocument(evacuation, site));
+  });
 
   const header = (
     <>

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
@@ -11,6 +11,7 @@ import {
   pressDialogButton,
   pressLabel,
   renderSignedIn,
+  restoreConnection,
 } from '../support/renderApp';
 import { openNewRollCall, startRollCall } from '../support/rollCallSteps';
 
@@ -199,6 +200,21 @@ test('the PDF lists missing people first, with their names as text', async () =>
     html: expect.stringMatching(/Zed &lt;b&gt;.*Missing.*Ana Diaz.*Safe at/),
     fileName: expect.stringMatching(/^roll-call-[\d-]+\.pdf$/),
     pageFormat: expect.objectContaining({ marginPt: 28 }),
+  });
+});
+
+test('a PDF that is shared offline is audited after reconnecting', async () => {
+  const { server, services, site, guard, supervisor } = await openRollCall([]);
+  server.switches.isOffline = true;
+  await pressButton('Finish roll call');
+  await pressButton('Share as PDF');
+
+  await act(async () => restoreConnection(server, services));
+
+  const params = { siteId: site.id, recordType: 'report' };
+  await waitFor(async () => {
+    const { items } = await supervisor.get('/audit-entries', { params });
+    expect(items).toMatchObject([{ actorId: guard.id, recordName: 'Roll call' }]);
   });
 });
 

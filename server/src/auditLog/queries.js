@@ -3,7 +3,8 @@ import { REPORT_TITLES } from '@gatebook/domain/reports';
 import { escapeLiteral } from 'pg';
 
 const ALERT_TYPES_JSON = `${escapeLiteral(JSON.stringify(ALERT_TYPES))}::jsonb`;
-const REPORT_TITLES_JSON = `${escapeLiteral(JSON.stringify(REPORT_TITLES))}::jsonb`;
+const EXPORT_TITLES = { ...REPORT_TITLES, roll_call: 'Roll call' };
+const EXPORT_TITLES_JSON = `${escapeLiteral(JSON.stringify(EXPORT_TITLES))}::jsonb`;
 
 // Names are looked up rather than stored with each row, so that an erasure also reaches them.
 const CURRENT_RECORD_NAME = `
@@ -62,7 +63,7 @@ const CURRENT_RECORD_NAME = `
     WHEN 'staffing_rule' THEN (
       SELECT to_char(start_time, 'HH24:MI') || ' to ' || to_char(end_time, 'HH24:MI')
       FROM staffing_rules WHERE id = record_id)
-    WHEN 'report' THEN ${REPORT_TITLES_JSON}->>(new_values->>'type')
+    WHEN 'report' THEN ${EXPORT_TITLES_JSON}->>(new_values->>'type')
     WHEN 'organisation' THEN (SELECT name FROM organisation)
     WHEN 'video' THEN (SELECT title FROM videos WHERE id = record_id)
   END`;

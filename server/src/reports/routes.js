@@ -1,8 +1,17 @@
 import { createReportQuerySchema, REPORT_MEDIA_TYPES } from '@gatebook/domain/reports';
 import { z } from 'zod';
 
-import { dateSchema, idParamsSchema, idSchema } from '../http/schemas.js';
+import { dateSchema, idParamsSchema, idSchema, timestampSchema } from '../http/schemas.js';
+import { recordRollCallExport } from './exportAudit.js';
 import { exportIncident, exportReport } from './service.js';
+
+const rollCallExportSchema = z
+  .object({
+    siteId: idSchema,
+    startedAt: timestampSchema.meta({ description: 'The start of the evacuation.' }),
+    exportedAt: timestampSchema.optional(),
+  })
+  .meta({ id: 'RollCallExport' });
 
 export const reportRoutes = [
   {
@@ -25,5 +34,15 @@ export const reportRoutes = [
     params: idParamsSchema,
     fileTypes: [REPORT_MEDIA_TYPES.pdf],
     handleRequest: exportIncident,
+  },
+  {
+    operationId: 'recordRollCallExport',
+    summary: 'Audit a roll call PDF that a device has generated',
+    method: 'post',
+    path: '/roll-call-exports',
+    role: 'guard',
+    isFieldWork: true,
+    body: rollCallExportSchema,
+    writeRecord: recordRollCallExport,
   },
 ];

@@ -5,10 +5,8 @@ import {
   SITE_SUMMARY_TYPE,
 } from '@gatebook/domain/reports';
 import { canReadAllSites } from '@gatebook/domain/roles';
-import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { recordAudits } from '../audit/recordAudit.js';
 import { runWriteTransaction } from '../changeLog/writeTransaction.js';
 import { ApiError } from '../http/errors.js';
 import { getIncident } from '../incidents/service.js';
@@ -16,6 +14,7 @@ import { findOrganisation } from '../organisation/queries.js';
 import { loadSiteRanges } from '../sites/dateRange.js';
 import { selectSiteTimezones } from '../sites/queries.js';
 import { generateCsv } from './csv.js';
+import { recordExport } from './exportAudit.js';
 import { getStallTimeoutMs, runInExportTransaction } from './exportPool.js';
 import { selectIncidentPhotos } from './queries.js';
 import { renderInThread } from './renderThread.js';
@@ -47,25 +46,17 @@ async function* throttleChunks(chunks, pool) {
   }
 }
 
-/** The audit log of each exported site gets a row. */
-function recordExport({ db: pool, user }, { sites, siteLabel }, auditValues) {
-  const id = randomUUID();
-  const changes = sites.map(({ id: siteId, from, to }) => ({
-    recordType: 'report',
-    action: 'export',
-    newValues: { id, siteId, sites: siteLabel, from, to, ...auditValues },
-  }));
-  return runWriteTransaction(pool, (db) => recordAudits(db, user, changes));
-}
-
 /** The audit rows commit before the first chunk is sent. A rejected export has none. */
 async function* generateAuditedFile(context, exportDb, { report, generateFile, auditValues }) {
+  const { db: pool, user } = context;
   const organisation = await findOrganisation(exportDb);
-  const authorName = context.user.displayName;
+  const authorName = user.displayName;
   let isAudited = false;
   for await (const chunk of generateFile(exportDb, { ...report, organisation, authorName })) {
-    if (!isAudited) await recordExport(context, report, auditValues);
-    isAudited = true;
+    if (!isAudited) {
+      await runWriteTransaction(pool, (db) => recordExport(db, user, report, auditValues));
+      isAudited = true;
+    }
     yield chunk;
   }
 }

@@ -119,6 +119,20 @@ test('audits an export of all sites at each site', async ({
   expect(items[0]).toMatchObject({ actorId: supervisor.id, newValues: { sites: 'All sites' } });
 });
 
+test("audits a device's export of a roll call", async ({ site, guard, supervisor }) => {
+  const times = { startedAt: '2026-03-02T01:00:00.000Z', exportedAt: '2026-03-02T01:20:00.000Z' };
+  await guard.post('/roll-call-exports', { siteId: site.id, ...times }).expect(204);
+
+  const { items } = await getSuccessBody(supervisor.get('/audit-entries', { siteId: site.id }));
+
+  expect(items[0]).toMatchObject({
+    actorId: guard.id,
+    recordName: 'Roll call',
+    action: 'export',
+    newValues: times,
+  });
+});
+
 test('accepts a range of 366 days', async ({ supervisor }) => {
   const response = await requestReport(supervisor, { to: '2027-03-01' });
 

@@ -248,6 +248,7 @@ export const PERMISSION_TABLE = {
   deleteDailyReport:              [401, 204, 404, 204, 204, 403],
   getDailyActivity:               [401, 200, 403, 200, 200, 200],
   getReport:                      [401, 403, 403, 200, 200, 200],
+  recordRollCallExport:           [401, 204, 204, 204, 204, 403],
   getIncidentReport:              [401, 200, 200, 200, 200, 404],
 
   // Organisation: only an organisation admin changes it

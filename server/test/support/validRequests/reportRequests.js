@@ -57,6 +57,8 @@ export const reportRequests = {
   getReport: ({ site }) => ({
     query: { type: 'visit', format: 'csv', siteId: site.id, ...DATE_RANGE },
   }),
+  recordRollCallExport: ({ site }) => ({
+ body: { siteId: site.id, startedAt: TIMESTAMP, exportedAt: TIMESTAMP } }),
   getIncidentReport: defineRecordRequest(createIncident),
 
   getOrganisation: buildEmptyRequest,
