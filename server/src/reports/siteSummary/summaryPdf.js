@@ -68,7 +68,7 @@ export function renderSummaryPdf(report) {
     buildVisitorSection(visitTotals),
     parkingTotals.length > 0 && buildParkingSection(parkingTotals),
     events.buildAlertSection(summary),
-    events.buildAlertListSection(summary, site.timezone),
+    summary.alerts.length > 0 && events.buildAlertListSection(summary, site.timezone),
     events.buildEvacuationSection(summary, site.timezone),
     ...events.buildIncidentSections(summary, site.timezone),
     daily.buildDailySection(summary),
