@@ -6,7 +6,12 @@ import {
   pickPersonDetails,
 } from '@gatebook/domain/rollCalls';
 
-import { addRollCallPeople, createRollCall, finishRollCall, recordRollCallExport } from '../api/rollCalls';
+import {
+  addRollCallPeople,
+  createRollCall,
+  finishRollCall,
+  recordRollCallExport,
+} from '../api/rollCalls';
 import { rollCallCollection } from '../caching/rollCallQueries';
 import { formatCount } from '../utils/text';
 

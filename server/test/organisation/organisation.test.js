@@ -44,23 +44,35 @@ test('deletes the logo', async ({ organisationAdmin }) => {
 
   await organisationAdmin.delete('/organisation/logo').expect(204);
 
-  expect(await getSuccessBody(organisationAdmin.get('/organisation'))).toMatchObject({ logoUrl: null });
+  expect(await getSuccessBody(organisationAdmin.get('/organisation'))).toMatchObject({
+    logoUrl: null,
+  });
 });
 
 test('rejects a logo that is not a raster image', async ({ organisationAdmin }) => {
-  const { body } = await postLogo(organisationAdmin, Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>'));
+  const { body } = await postLogo(
+    organisationAdmin,
+    Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>')
+  );
 
   expect(body.code).toBe('photo_unreadable');
 });
 
-test("a change is in every site's audit log", async ({ organisationAdmin, otherSite, otherSiteAdmin }) => {
+test("a change is in every site's audit log", async ({
+  organisationAdmin,
+  otherSite,
+  otherSiteAdmin,
+}) => {
   await getSuccessBody(organisationAdmin.patch('/organisation', { name: 'Northgate Security' }));
 
   const { items } = await getSuccessBody(
     otherSiteAdmin.get('/audit-entries', { siteId: otherSite.id })
   );
 
-  expect(items[0]).toMatchObject({ actorId: organisationAdmin.id, newValues: { name: 'Northgate Security' } });
+  expect(items[0]).toMatchObject({
+    actorId: organisationAdmin.id,
+    newValues: { name: 'Northgate Security' },
+  });
 });
 
 test("rejects a change by a site's admin", async ({ admin }) => {

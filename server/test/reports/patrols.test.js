@@ -135,7 +135,12 @@ test('the patrol PDF counts a missed scheduled patrol', async ({
   );
 });
 
-test("the patrol PDF's on-time rate covers a whole overnight schedule", async ({ guard, supervisor, route, checkpoints }) => {
+test("the patrol PDF's on-time rate covers a whole overnight schedule", async ({
+  guard,
+  supervisor,
+  route,
+  checkpoints,
+}) => {
   await createSchedule(supervisor, route, { ...SCHEDULE, startTime: '23:00', endTime: '00:30' });
   const midnightSession = await startPatrol(guard, route, '16:00');
   await endPatrolAfterScans(guard, midnightSession, checkpoints, '16:20', '16:21');
@@ -143,7 +148,12 @@ test("the patrol PDF's on-time rate covers a whole overnight schedule", async ({
   expect(await readPdfText(supervisor, FIRST_DAY_QUERY)).toContain('50% On-time rate');
 });
 
-test('the patrol PDF counts a fully scanned session without an end', async ({ guard, supervisor, session, checkpoints }) => {
+test('the patrol PDF counts a fully scanned session without an end', async ({
+  guard,
+  supervisor,
+  session,
+  checkpoints,
+}) => {
   await scanCheckpoints(guard, session, checkpoints, '10:20');
 
   expect(await readPdfText(supervisor, FIRST_DAY_QUERY)).toContain('100% On-time rate');

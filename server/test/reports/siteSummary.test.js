@@ -78,14 +78,26 @@ test('counts completed against due patrols by day', async ({
   expect(text).toContain('Sun 1 Mar 3 1 2 0.0 0 Mon 2 Mar 3 0 3 0.0 0 Total 6 1 5');
 });
 
-test('counts a fully scanned session without an end as completed', async ({ guard, supervisor, route, session, checkpoints }) => {
+test('counts a fully scanned session without an end as completed', async ({
+  guard,
+  supervisor,
+  route,
+  session,
+  checkpoints,
+}) => {
   await createSchedule(supervisor, route, SCHEDULE);
   await scanCheckpoints(guard, session, checkpoints, '10:10');
 
   expect(await readSummary(supervisor)).toContain('Rounds done: 1 of 6 due');
 });
 
-test('counts a partly scanned session past its deadline as incomplete', async ({ guard, supervisor, route, session, checkpoints }) => {
+test('counts a partly scanned session past its deadline as incomplete', async ({
+  guard,
+  supervisor,
+  route,
+  session,
+  checkpoints,
+}) => {
   await createSchedule(supervisor, route, SCHEDULE);
   await scanCheckpoints(guard, session, [checkpoints[0]], '10:10');
 

@@ -71,7 +71,9 @@ export function buildPatrolSection({ days, hasSchedule }) {
 
 function listUnconfirmedShiftNotes(shiftCount) {
   if (shiftCount === 0) return [];
-  return [buildNote(`Shifts left out until their hours are confirmed: ${formatNumber(shiftCount)}.`)];
+  return [
+    buildNote(`Shifts left out until their hours are confirmed: ${formatNumber(shiftCount)}.`),
+  ];
 }
 
 export function buildCoverageSection({ days, unconfirmedShiftCount }) {

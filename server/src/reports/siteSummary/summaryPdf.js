@@ -1,7 +1,13 @@
 import { REPORT_TITLES } from '@gatebook/domain/reports';
 
 import { formatMinorUnits, formatNumber, formatRowCount } from '../definitions/totals.js';
-import { buildNote, buildParagraph, buildTotalsTable, formatRange, formatTimestamp } from '../pdf/content.js';
+import {
+  buildNote,
+  buildParagraph,
+  buildTotalsTable,
+  formatRange,
+  formatTimestamp,
+} from '../pdf/content.js';
 import { renderDocument } from '../pdf/renderDocument.js';
 import * as daily from './dailySections.js';
 import * as events from './eventSections.js';

@@ -58,11 +58,14 @@ export const reportRequests = {
     query: { type: 'visit', format: 'csv', siteId: site.id, ...DATE_RANGE },
   }),
   recordRollCallExport: ({ site }) => ({
- body: { siteId: site.id, startedAt: TIMESTAMP, exportedAt: TIMESTAMP } }),
+    body: { siteId: site.id, startedAt: TIMESTAMP, exportedAt: TIMESTAMP },
+  }),
   getIncidentReport: defineRecordRequest(createIncident),
 
   getOrganisation: buildEmptyRequest,
-  updateOrganisation: defineOrganisationRequest(() => ({ body: { name: `Security ${randomUUID()}` } })),
+  updateOrganisation: defineOrganisationRequest(() => ({
+    body: { name: `Security ${randomUUID()}` },
+  })),
   uploadOrganisationLogo: defineOrganisationRequest(() => ({ body: {}, file: PHOTO })),
   deleteOrganisationLogo: defineOrganisationRequest(buildEmptyRequest),
 
