@@ -16,14 +16,9 @@ export function canChangeNote(user, note) {
   return canPinNote(user) || (note.authorId === user.id && !note.isPinned);
 }
 
-/** The user who wrote the note's current text. */
-export function getWriterId(note) {
-  return note.editedBy ?? note.authorId;
-}
-
 /** No time is compared, so a note that reaches the server late is still unread. */
 export function isNoteUnread(note, userId, { readSequence, readNotes }) {
-  const isOwnText = getWriterId(note) === userId;
+  const isOwnText = (note.editedBy ?? note.authorId) === userId;
   const isListed = readNotes.some(
     ({ id, revision }) => id === note.id && revision >= note.revision
   );
@@ -38,7 +33,7 @@ export function findAcknowledgement(note, userId) {
 export function needsAcknowledgement(note, userId) {
   return (
     note.isPinned &&
-    getWriterId(note) !== userId &&
+    note.issuedBy !== userId &&
     findAcknowledgement(note, userId)?.revision !== note.revision
   );
 }

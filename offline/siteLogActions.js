@@ -11,7 +11,13 @@ function buildRequestBody({ recordId: id, siteId, createdAt, payload }) {
 function addAcknowledgement(note, { userId, userName, createdAt, payload: { revision } }) {
   if (findAcknowledgement(note, userId)?.revision >= revision) return note;
   const otherAcknowledgements = note.acknowledgements.filter((other) => other.userId !== userId);
-  const acknowledgement = { userId, userName, revision, acknowledgedAt: createdAt };
+  const acknowledgement = {
+    userId,
+    userName,
+    revision,
+    acknowledgedAt: createdAt,
+    isPending: true,
+  };
   return { ...note, acknowledgements: [...otherAcknowledgements, acknowledgement] };
 }
 
@@ -25,6 +31,7 @@ export const siteLogActionTypes = {
         ...buildRequestBody(action),
         authorId: action.userId,
         authorName: action.userName,
+        issuedBy: action.payload.body.isPinned ? action.userId : null,
         revision: 1,
         acknowledgements: [],
       },

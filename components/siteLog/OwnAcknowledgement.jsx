@@ -1,4 +1,4 @@
-import { findAcknowledgement, getWriterId, needsAcknowledgement } from '@gatebook/domain/siteLog';
+import { findAcknowledgement, needsAcknowledgement } from '@gatebook/domain/siteLog';
 import { StyleSheet, View } from 'react-native';
 
 import { useStores } from '../../contexts/storesContext';
@@ -17,7 +17,7 @@ export default function OwnAcknowledgement({ order, reader }) {
     outbox.enqueueAction(buildAcknowledgeOrderAction(reader, order))
   );
 
-  if (getWriterId(order) === reader.id) return null;
+  if (order.issuedBy === reader.id) return null;
   if (needsAcknowledgement(order, reader.id)) {
     return (
       <>
@@ -31,7 +31,7 @@ export default function OwnAcknowledgement({ order, reader }) {
       <StatusBadge
         label={`Acknowledged ${formatTimestamp(acknowledgement.acknowledgedAt)}`}
         tone="green"
-        isPending={order.isPending}
+        isPending={acknowledgement.isPending}
       />
     </View>
   );

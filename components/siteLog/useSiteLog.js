@@ -1,9 +1,4 @@
-import {
-  EMPTY_MARKER,
-  getWriterId,
-  isNoteUnread,
-  needsAcknowledgement,
-} from '@gatebook/domain/siteLog';
+import { EMPTY_MARKER, isNoteUnread, needsAcknowledgement } from '@gatebook/domain/siteLog';
 import { useMemo } from 'react';
 
 import { createSiteLogMarkerQuery, createSiteNotesQuery } from '../../caching/siteLogQueries';
@@ -40,6 +35,6 @@ export function useSiteLogCounts(userId) {
 /** The result of useWorkingSet for the staff who are asked to acknowledge `order`. */
 export function useOrderRecipients(order) {
   const { site } = useSession();
-  const writerId = getWriterId(order);
-  return useWorkingSet(useMemo(() => createColleaguesQuery(site, writerId), [site, writerId]));
+  const { issuedBy } = order;
+  return useWorkingSet(useMemo(() => createColleaguesQuery(site, issuedBy), [site, issuedBy]));
 }

@@ -7,6 +7,8 @@ CREATE TABLE site_notes (
   text text NOT NULL,
   -- A pinned note is a standing order.
   is_pinned boolean NOT NULL,
+  -- The supervisor who last pinned or reworded a standing order.
+  issued_by uuid REFERENCES users,
   -- The time at which its author wrote it, which precedes its receipt when the device is offline.
   created_at timestamptz(3) NOT NULL,
   -- Incremented by each change of `text`.
@@ -23,6 +25,7 @@ CREATE INDEX site_notes_list_index ON site_notes (site_id, created_at DESC, id D
 CREATE INDEX site_notes_pinned_index ON site_notes (site_id) WHERE is_pinned;
 CREATE INDEX site_notes_author_index ON site_notes (author_id);
 CREATE INDEX site_notes_edited_by_index ON site_notes (edited_by) WHERE edited_by IS NOT NULL;
+CREATE INDEX site_notes_issued_by_index ON site_notes (issued_by) WHERE issued_by IS NOT NULL;
 
 CREATE TABLE site_note_acknowledgements (
   site_id uuid NOT NULL,

@@ -12,8 +12,8 @@ const LATEST_ACKNOWLEDGEMENTS = `ARRAY(
 const SELECT_NOTES = `
   SELECT id, site_id AS "siteId", author_id AS "authorId",
     (SELECT display_name FROM users WHERE id = author_id) AS "authorName",
-    text, is_pinned AS "isPinned", created_at AS "createdAt", revision, sequence,
-    edited_at AS "editedAt", edited_by AS "editedBy",
+    text, is_pinned AS "isPinned", issued_by AS "issuedBy", created_at AS "createdAt",
+    revision, sequence, edited_at AS "editedAt", edited_by AS "editedBy",
     (SELECT display_name FROM users WHERE id = edited_by) AS "editedByName",
     ${LATEST_ACKNOWLEDGEMENTS} AS acknowledgements
   FROM site_notes`;
@@ -73,9 +73,10 @@ export async function selectNotesByIds(db, siteId, ids) {
 
 export async function insertNote(db, { id, siteId, authorId, text, isPinned, createdAt }) {
   await db.query(
-    `INSERT INTO site_notes (id, site_id, author_id, text, is_pinned, created_at, sequence)
-     VALUES ($1, $2, $3, $4, $5, $6, increment_site_counter($2, 'site_notes'))`,
-    [id, siteId, authorId, text, isPinned, createdAt]
+    `INSERT INTO site_notes
+       (id, site_id, author_id, text, is_pinned, issued_by, created_at, sequence)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, increment_site_counter($2, 'site_notes'))`,
+    [id, siteId, authorId, text, isPinned, isPinned ? authorId : null, createdAt]
   );
 }
 
@@ -89,8 +90,12 @@ export async function updateNoteText(db, id, text, editedBy) {
   );
 }
 
-export async function updateNotePin(db, id, isPinned) {
-  await db.query(`UPDATE site_notes SET is_pinned = $2 WHERE id = $1`, [id, isPinned]);
+export async function updateNotePin(db, id, isPinned, userId) {
+  await db.query(`UPDATE site_notes SET is_pinned = $2, issued_by = $3 WHERE id = $1`, [
+    id,
+    isPinned,
+    isPinned ? userId : null,
+  ]);
 }
 
 export async function deleteNoteRow(db, id) {

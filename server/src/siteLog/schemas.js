@@ -27,6 +27,7 @@ export const noteSchema = z
     authorName: z.string(),
     text: z.string(),
     isPinned: z.boolean().meta({ description: 'A pinned note is a standing order.' }),
+    issuedBy: z.guid().nullable().meta({ description: 'Who last pinned or reworded the order.' }),
     createdAt: z.iso.datetime(),
     revision: z.int().meta({ description: 'Starts at 1. Each change of `text` increments it.' }),
     sequence: z.int().meta({ description: 'The order in which the server received each text.' }),

@@ -60,7 +60,7 @@ export async function updateNote(db, user, id, edit) {
   if (!hasNewText && isPinned === note.isPinned) return;
 
   if (hasNewText) await queries.updateNoteText(db, id, text, user.id);
-  await queries.updateNotePin(db, id, isPinned);
+  await queries.updateNotePin(db, id, isPinned, user.id);
   const newValues = { text, isPinned, revision: hasNewText ? note.revision + 1 : note.revision };
   await recordAudit(db, user, { recordType, action: 'update', oldValues: note, newValues });
 }

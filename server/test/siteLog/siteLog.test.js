@@ -162,6 +162,26 @@ describe('unread notes', () => {
 });
 
 describe('an acknowledgement', () => {
+  test('of a pinned note is required of its author, and not of its issuer', async ({
+    guard,
+    supervisor,
+  }) => {
+    const order = await editNote(supervisor, await createNote(guard), { isPinned: true });
+
+    expect(needsAcknowledgement(order, guard.id)).toBe(true);
+    expect(needsAcknowledgement(order, supervisor.id)).toBe(false);
+  });
+
+  test("is required of the first issuer after another's rewording", async ({
+    supervisor,
+    admin,
+    order,
+  }) => {
+    const rewordedOrder = await editNote(admin, order, { text: 'Lock gate B at 21:00' });
+
+    expect(needsAcknowledgement(rewordedOrder, supervisor.id)).toBe(true);
+  });
+
   test("has its user and the device's time", async ({ guard, order }) => {
     const note = await acknowledgeOrder(guard, order, { acknowledgedAt: '2026-03-02T09:00:00Z' });
 
