@@ -1,7 +1,7 @@
 import { MAX_INCIDENT_PHOTO_COUNT } from './limits.js';
 import { hasRole } from './roles.js';
 import { createTextFields } from './textFields.js';
-import { clampEndTime, getEpochMs, MAX_CLOCK_DIFFERENCE_MS } from './time.js';
+import { addMinutes, clampEndTime, getEpochMs, MAX_CLOCK_DIFFERENCE_MS } from './time.js';
 
 export const INCIDENT_CATEGORY_LABELS = {
   security: 'Security',
@@ -35,8 +35,9 @@ export function formatIncidentReference({ referenceNumber }) {
   return referenceNumber ? `Incident ${formatReferenceNumber(referenceNumber)}` : 'Incident';
 }
 
+/** The form has no seconds, so a time in the report's own minute is not earlier. */
 export function hasEarlierOccurrence({ occurredAt, createdAt }) {
-  return Boolean(occurredAt) && getEpochMs(occurredAt) !== getEpochMs(createdAt);
+  return Boolean(occurredAt) && addMinutes(occurredAt, 1) <= new Date(createdAt);
 }
 
 export function isOccurrenceAfterReport(occurredAt, createdAt) {

@@ -165,7 +165,7 @@ test('a supervisor closes an incident, which ends its editing', async ({
   await openIncident(app);
 
   await app.pressButton('Close incident');
-  await app.pressDialogButton('Close incident');
+  await app.pressButton('Save and close');
 
   await expect.poll(() => guard.get(`/incidents/${id}`)).toMatchObject({ status: 'closed' });
   await expect(app.getButton('Edit incident')).toBeHidden();

@@ -19,6 +19,13 @@ import { joinParts } from '../utils/text';
 
 const UNCORRECTABLE_ERROR_CODES = ['not_found', 'incident_closed'];
 
+const PHOTO_HINTS_BY_ERROR_CODE = {
+  not_found:
+    'The incident was deleted. To keep the photo, ask a supervisor to share it from this device.',
+  photo_limit_reached:
+    'Retry once another photo is removed, or ask a supervisor to share it from this device.',
+};
+
 function formatIncidentName({ category, locationText }) {
   return joinParts(INCIDENT_CATEGORY_LABELS[category], locationText);
 }
@@ -59,6 +66,16 @@ function addComment(incident, { userId, userName, createdAt, payload: { body } }
   return applyIncidentChanges(incident, { comments: [...comments, comment] }, userId);
 }
 
+/** Resolves with null for a deleted incident. */
+async function findIncident(client, id) {
+  try {
+    return await incidentsApi.getIncident(client, id);
+  } catch (error) {
+    if (error.code === 'not_found') return null;
+    throw error;
+  }
+}
+
 /** The fields are sent first, so that a conflict deletes no photo. */
 async function sendIncidentEdit(client, { recordId, payload }, options) {
   const { body, removedPhotoPaths } = payload;
@@ -70,7 +87,7 @@ async function sendIncidentEdit(client, { recordId, payload }, options) {
   for (const photoPath of removedPhotoPaths) {
     await deleteMedia(client, parsePhotoId(photoPath), { onSiteVersion: options.onSiteVersion });
   }
-  return incidentsApi.getIncident(client, recordId);
+  return findIncident(client, recordId);
 }
 
 export const incidentActionTypes = {
@@ -100,8 +117,10 @@ export const incidentActionTypes = {
     collection: incidentCollection,
     uploadType: 'incident.addPhoto',
     sendAction: sendIncidentEdit,
-    applyAction: (incident, { payload }) =>
-      incident?.status === 'open' ? mergeIncidentChanges(incident, payload) : incident,
+    applyAction(incident, { userId, payload }) {
+      if (incident?.status !== 'open') return incident;
+      return applyIncidentChanges(incident, mergeIncidentChanges(incident, payload), userId);
+    },
     describeAction: ({ payload: { incident, body } }) => ({
       title: `Edit incident: ${formatIncidentName(incident)}`,
       details: joinParts(formatIncidentName(body), describeIncidentFields(body)),
@@ -115,6 +134,7 @@ export const incidentActionTypes = {
   'incident.addPhoto': createUploadType({
     collection: incidentCollection,
     ownerField: 'incidentId',
+    hintsByErrorCode: PHOTO_HINTS_BY_ERROR_CODE,
     addPhoto: (incident, photoPath) => ({
       ...incident,
       photoPaths: [...new Set([...incident.photoPaths, photoPath])],

@@ -9,9 +9,10 @@ import { uploadMedia } from '../api/media';
  * @param {'incidentId' | 'timeEntryId'} options.ownerField The part of `POST /media` that names the record.
  * @param {(record: object, photoPath: string) => object} options.addPhoto Returns the record with
  *   the photo, which it may already have.
+ * @param {Record<string, string>} [options.hintsByErrorCode] How the user recovers a rejected photo.
  * @returns {import('./actionTypes').ActionType}
  */
-export function createUploadType({ collection, ownerField, addPhoto }) {
+export function createUploadType({ collection, ownerField, addPhoto, hintsByErrorCode = {} }) {
   return {
     collection,
     isUpload: true,
@@ -21,6 +22,9 @@ export function createUploadType({ collection, ownerField, addPhoto }) {
       await uploadMedia(client, parts, requestOptions);
     },
     applyAction: (record, { payload }) => record && addPhoto(record, payload.photoPath),
-    describeAction: ({ payload }) => ({ title: `Photo · ${payload.actionTitle}` }),
+    describeAction: ({ payload, lastError }) => ({
+      title: `Photo · ${payload.actionTitle}`,
+      details: hintsByErrorCode[lastError?.code],
+    }),
   };
 }

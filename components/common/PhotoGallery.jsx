@@ -11,13 +11,18 @@ import { spacing } from '../../theme';
  * @param {string[]} props.paths
  * @param {string} [props.label] The label of a photo, numbered when there are several `paths`.
  * @param {(path: string) => void} [props.onRemove] Adds a remove button to each photo.
+ * @param {string[]} [props.readOnlyPaths] The photos that get no remove button.
  */
-export default function PhotoGallery({ paths, label = 'Photo', onRemove }) {
+export default function PhotoGallery({ paths, label = 'Photo', onRemove, readOnlyPaths = [] }) {
   const [openPath, setOpenPath] = useState(null);
   const photos = paths.map((path, index) => ({
     path,
     label: paths.length > 1 ? `${label} ${index + 1} of ${paths.length}` : label,
   }));
+
+  function canRemovePhoto(path) {
+    return Boolean(onRemove) && !readOnlyPaths.includes(path);
+  }
 
   function openPhoto(path) {
     Keyboard.dismiss();
@@ -31,7 +36,7 @@ export default function PhotoGallery({ paths, label = 'Photo', onRemove }) {
           key={photo.path}
           {...photo}
           onPress={() => openPhoto(photo.path)}
-          onRemove={onRemove && (() => onRemove(photo.path))}
+          onRemove={canRemovePhoto(photo.path) ? () => onRemove(photo.path) : undefined}
         />
       ))}
       {paths.includes(openPath) && (

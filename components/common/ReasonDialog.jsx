@@ -9,12 +9,7 @@ import FormTextField from './FormTextField';
 import Notice from './Notice';
 import { useValidatedForm } from './useValidatedForm';
 
-const REASON_FIELD = {
-  schema: createTextFields(z).reason,
-  label: 'Reason',
-  isRequired: true,
-  autoFocus: true,
-};
+const reasonSchema = z.object({ reason: createTextFields(z).reason });
 
 /**
  * A dialog with a required `reason` field, visible while mounted. It renders an error that
@@ -24,7 +19,6 @@ const REASON_FIELD = {
  * @param {string} [props.message]
  * @param {string} props.confirmLabel
  * @param {boolean} [props.isDestructive]
- * @param {object} [props.field] Replaces the reason: a `schema` and the props of FormTextField.
  * @param {(reason: string) => Promise<unknown>} props.onSubmit
  * @param {() => void} props.onClose Called on Cancel, and after `onSubmit` succeeds.
  */
@@ -33,12 +27,11 @@ export default function ReasonDialog({
   message,
   confirmLabel,
   isDestructive,
-  field: { schema, ...fieldProps } = REASON_FIELD,
   onSubmit,
   onClose,
 }) {
   const form = useValidatedForm({
-    schema: z.object({ reason: schema }),
+    schema: reasonSchema,
     defaultValues: { reason: '' },
     onSubmit: ({ reason }) => onSubmit(reason),
     onSuccess: () => onClose(),
@@ -47,7 +40,7 @@ export default function ReasonDialog({
   return (
     <DialogFrame title={title} message={message} hasInput onClose={onClose}>
       <FormProvider {...form.methods}>
-        <FormTextField name="reason" {...fieldProps} />
+        <FormTextField name="reason" label="Reason" isRequired autoFocus />
       </FormProvider>
       {form.errorMessage && <Notice tone="red" text={form.errorMessage} />}
       <ButtonRow>

@@ -16,10 +16,20 @@ import { useActionSubmitter } from '../../hooks/useActionSubmitter';
  * @param {object} [options.context] JSON that `buildAction` needs, such as a new record's ID.
  * @param {(submission: {edit, values, seenRecord, context}) => object} options.buildAction Replaces
  *   `onSave`.
+ * @param {(actionInput: object) => Promise<object>} [options.submitAction] Replaces that of
+ *   useActionSubmitter, which waits for the response.
  */
-export function useDraftForm({ formKey, label, context, defaultValues, buildAction, ...options }) {
+export function useDraftForm({
+  formKey,
+  label,
+  context,
+  defaultValues,
+  buildAction,
+  submitAction,
+  ...options
+}) {
   const { formDrafts } = useStores();
-  const { correctedAction, submitAction } = useActionSubmitter();
+  const { correctedAction, submitAction: submitAndWait } = useActionSubmitter();
   const { name, params } = useRoute();
   const draftFields = {
     formKey: correctedAction ? null : formKey,
@@ -38,7 +48,7 @@ export function useDraftForm({ formKey, label, context, defaultValues, buildActi
     initialRecord: draft.seenRecord ?? options.initialRecord,
     onSave(edit, values, { seenRecord }) {
       const actionInput = buildAction({ edit, values, seenRecord, context: draft.context });
-      return formDrafts.submitDraft(draft.id, actionInput, submitAction);
+      return formDrafts.submitDraft(draft.id, actionInput, submitAction ?? submitAndWait);
     },
   });
   const { reset, setValue, subscribe } = form.methods;

@@ -1,10 +1,15 @@
-import { INCIDENT_CATEGORY_LABELS, INCIDENT_SEVERITY_LABELS } from '@gatebook/domain/incidents';
+import {
+  canDeleteIncident,
+  INCIDENT_CATEGORY_LABELS,
+  INCIDENT_SEVERITY_LABELS,
+} from '@gatebook/domain/incidents';
 
 import IncidentForm from './IncidentForm';
 import { createIncidentFormSchema, getIncidentFormValues } from './incidentFormValues';
 import { incidentCollection } from '../../caching/incidentQueries';
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
+import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildUpdateIncidentAction, mergeIncidentChanges } from '../../offline/incidentActions';
 import { useDraftForm } from '../common/useDraftForm';
@@ -40,6 +45,8 @@ export default function EditIncidentScreen({ route }) {
   const { correctedAction } = useActionSubmitter();
   const initialEdit = correctedAction ?? buildUpdateIncidentAction(route.params.incident, {});
   const initialIncident = initialEdit.payload.incident;
+  const currentIncident = useLiveRecord(incidentCollection, initialIncident);
+  const { user } = useSession();
   const { createdAt } = initialIncident;
   const { timezone, formatTimestamp } = useSiteTime();
   const getFormValues = (incident) => getIncidentFormValues(incident, timezone);
@@ -48,7 +55,7 @@ export default function EditIncidentScreen({ route }) {
     formKey: `incident/${initialIncident.id}`,
     label: 'incident edit',
     schema: createIncidentFormSchema(timezone, () => createdAt),
-    record: useLiveRecord(incidentCollection, initialIncident),
+    record: currentIncident,
     initialRecord: initialIncident,
     defaultValues: getFormValues(buildEditedIncident(initialEdit)),
     fieldViews: {
@@ -71,6 +78,9 @@ export default function EditIncidentScreen({ route }) {
       form={form}
       submitLabel="Save incident"
       reportedAt={createdAt}
+      protectedPhotoPaths={
+        canDeleteIncident(user, currentIncident) ? [] : currentIncident.photoPaths
+      }
     />
   );
 }

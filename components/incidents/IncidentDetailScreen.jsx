@@ -1,7 +1,6 @@
 import { canCloseIncident, formatIncidentReference } from '@gatebook/domain/incidents';
 import { useMemo } from 'react';
 
-import CloseIncidentButton from './CloseIncidentButton';
 import IncidentMenu from './IncidentMenu';
 import IncidentSummary from './IncidentSummary';
 import IncidentTimeline from './IncidentTimeline';
@@ -37,7 +36,12 @@ export default function IncidentDetailScreen({ navigation, route }) {
                   variant={canCloseIncident(user, incident) ? 'secondary' : 'primary'}
                   onPress={() => navigation.navigate('IncidentComment', { incident })}
                 />
-                {canCloseIncident(user, incident) && <CloseIncidentButton incident={incident} />}
+                {canCloseIncident(user, incident) && (
+                  <ActionButton
+                    label="Close incident"
+                    onPress={() => navigation.navigate('CloseIncident', { incident })}
+                  />
+                )}
               </ButtonRow>
             </ScreenFooter>
           </>

@@ -6,6 +6,7 @@ import IncidentPresets from './IncidentPresets';
 import OccurrenceFields from './OccurrenceFields';
 import { useIncidentPhotos } from './useIncidentPhotos';
 import ActionButton from '../common/ActionButton';
+import AppText from '../common/AppText';
 import ButtonRow from '../common/ButtonRow';
 import DraftNotice from '../common/DraftNotice';
 import FieldRow from '../common/FieldRow';
@@ -21,8 +22,16 @@ import SectionTitle from '../common/SectionTitle';
  *
  * @param {{label: string, onPress: () => void}} [props.link] Shown beside the first section's title.
  * @param {string} [props.reportedAt] Absent for a new incident.
+ * @param {string[]} [props.protectedPhotoPaths] The photos that the user may not remove.
  */
-export default function IncidentForm({ title, form, submitLabel, link, reportedAt }) {
+export default function IncidentForm({
+  title,
+  form,
+  submitLabel,
+  link,
+  reportedAt,
+  protectedPhotoPaths = [],
+}) {
   const photoPaths = useWatch({ control: form.methods.control, name: 'photoPaths' });
   const { takePhoto, pickPhotos, removePhoto, isAddingPhotos } = useIncidentPhotos(form);
   const canAddPhotos = !isAddingPhotos && photoPaths.length < MAX_INCIDENT_PHOTO_COUNT;
@@ -47,7 +56,16 @@ export default function IncidentForm({ title, form, submitLabel, link, reportedA
 
       <SectionTitle title={`Photos (${photoPaths.length} of ${MAX_INCIDENT_PHOTO_COUNT})`} />
       {photoPaths.length > 0 && (
-        <PhotoGallery paths={photoPaths} onRemove={form.isSubmitting ? undefined : removePhoto} />
+        <PhotoGallery
+          paths={photoPaths}
+          readOnlyPaths={protectedPhotoPaths}
+          onRemove={form.isSubmitting ? undefined : removePhoto}
+        />
+      )}
+      {protectedPhotoPaths.length > 0 && (
+        <AppText variant="secondary">
+          Only a supervisor can remove a saved photo from this incident.
+        </AppText>
       )}
       {isAddingPhotos && <LoadingState />}
       {canAddPhotos && (

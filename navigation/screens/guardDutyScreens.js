@@ -4,6 +4,7 @@ import DailyReportDetailScreen from '../../components/dailyReports/DailyReportDe
 import DailyReportScreen from '../../components/dailyReports/DailyReportScreen';
 import DailyReportsScreen from '../../components/dailyReports/DailyReportsScreen';
 import EmergencyScreen from '../../components/emergency/EmergencyScreen';
+import CloseIncidentScreen from '../../components/incidents/CloseIncidentScreen';
 import EditIncidentScreen from '../../components/incidents/EditIncidentScreen';
 import IncidentCommentScreen from '../../components/incidents/IncidentCommentScreen';
 import IncidentDetailScreen from '../../components/incidents/IncidentDetailScreen';
@@ -72,6 +73,7 @@ export const guardDutyScreens = [
   { name: 'IncidentDetail', component: IncidentDetailScreen },
   { name: 'EditIncident', component: EditIncidentScreen },
   { name: 'IncidentComment', component: IncidentCommentScreen },
+  { name: 'CloseIncident', component: CloseIncidentScreen, role: 'supervisor' },
 
   { name: 'SiteLog', component: SiteLogScreen },
   { name: 'ColleagueSiteLog', component: ColleagueSiteLogScreen },

@@ -41,6 +41,7 @@ export async function loadRouteParams({ site, user, rejectedAction }) {
     CheckpointDetail: { checkpointId: checkpoint.id },
     CheckpointForm: { checkpoint },
     Clock: { kind: 'out' },
+    CloseIncident: { incident },
     CloseShift: { entry: clockInEntry },
     ColleagueSiteLog: { colleague: await findRecord('/users', {}, ({ id }) => id !== user.id) },
     CorrectTimeEntry: { entry: timeEntry },

@@ -1,11 +1,18 @@
 import { incidentCollection } from '../../caching/incidentQueries';
 import { reportIncident } from '../../dev/sampleData/incidents';
+import { uploadPhoto } from '../../dev/sampleData/photos';
 import { selectUnblockedActions } from '../../offline/actionSelectors';
+import { getActionType } from '../../offline/actionTypes';
 import { buildDeleteIncidentAction } from '../../offline/incidentActions';
 import { TestDevice } from '../support/TestDevice';
 import { SAMPLE_PNG } from '../support/fakePhotos';
-import { listServerIncidents, submitIncidentEdit } from '../support/incidentActionSteps';
+import {
+  listServerIncidents,
+  submitIncident,
+  submitIncidentEdit,
+} from '../support/incidentActionSteps';
 import { setUpServer } from '../support/testServers';
+import { waitUntil } from '../support/waitUntil';
 
 const fixture = setUpServer();
 let device;
@@ -56,4 +63,57 @@ test('a queued delete keeps an incident that was closed meanwhile', async () => 
     'Not deleted: this incident has been closed (recorded by Sara Okoye)'
   );
   expect(device.getVisibleRecords(incidentCollection)).toMatchObject([{ status: 'closed' }]);
+});
+
+test('an unsent critical incident stays protected when its severity is lowered', async () => {
+  const { recordId } = await submitIncident(device, { severity: 'critical' });
+  const getIncident = () =>
+    device.getVisibleRecords(incidentCollection).find(({ id }) => id === recordId);
+
+  await submitIncidentEdit(device, getIncident(), { severity: 'low' });
+
+  expect(getIncident()).toMatchObject({ severity: 'low', isProtected: true });
+});
+
+describe('a queued photo', () => {
+  let photoPath;
+  beforeEach(async () => {
+    [photoPath] = (await submitIncidentEdit(device, incident, { photoCount: 1 })).photoPaths;
+  });
+
+  async function waitForRejectedUpload() {
+    await device.goOnline();
+    await waitUntil(() => device.getActions().some(({ status }) => status === 'rejected'));
+    return device.getActions()[0];
+  }
+
+  test('of a deleted incident is rejected with a recovery hint', async () => {
+    await fixture.guard.delete(`/incidents/${incident.id}`);
+
+    const upload = await waitForRejectedUpload();
+
+    expect(getActionType(upload.type).describeAction(upload).details).toMatch(
+      /^The incident was deleted/
+    );
+  });
+
+  test('of a deleted incident is the only action that its edit leaves', async () => {
+    await fixture.guard.delete(`/incidents/${incident.id}`);
+
+    await waitForRejectedUpload();
+
+    expect(device.getActions()).toMatchObject([{ type: 'incident.addPhoto' }]);
+  });
+
+  test('over the limit is attached by a retry after another is removed', async () => {
+    const addPhoto = () => uploadPhoto(fixture.guard, { incidentId: incident.id }, SAMPLE_PNG);
+    await Promise.all(Array.from({ length: 4 }, addPhoto));
+    const upload = await waitForRejectedUpload();
+    await fixture.guard.delete(incident.photoPaths[0]);
+
+    await device.stores.outbox.retryAction(upload);
+
+    await device.waitUntilQueueIsEmpty();
+    expect((await fixture.guard.get(`/incidents/${incident.id}`)).photoPaths).toContain(photoPath);
+  });
 });

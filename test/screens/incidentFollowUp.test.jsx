@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { reportIncident } from '../../dev/sampleData/incidents';
+import { SAMPLE_PNG } from '../support/fakePhotos';
 import { listServerIncidents } from '../support/incidentActionSteps';
 import {
   createTestSite,
@@ -34,7 +35,7 @@ async function fillComment() {
 async function closeWithNote() {
   await pressButton('Close incident');
   await fillFields({ 'Closing note': 'Fence repaired' });
-  await pressDialogButton('Close this incident?', 'Close incident');
+  await pressButton('Save and close');
   await screen.findByText(/^Incident closed/);
 }
 
@@ -141,6 +142,28 @@ describe('a closing note', () => {
 
     await waitUntilIncidentsMatch([{ comments: [{ text: 'Fence repaired' }] }]);
   });
+});
+
+test.each([
+  ['guard', 0],
+  ['supervisor', 1],
+])("a %s's edit of a critical incident has %i remove buttons", async (role, expectedCount) => {
+  await reportIncident(fixture[role], { severity: 'critical', pngs: [SAMPLE_PNG] });
+  await openIncidentDetail(fixture[role]);
+
+  await pressButton('Edit incident');
+
+  await screen.findByText('Photos (1 of 5)');
+  expect(screen.queryAllByLabelText(/^Remove photo/)).toHaveLength(expectedCount);
+});
+
+test("the timeline omits an occurrence in the report's own minute", async () => {
+  const times = { occurredAt: '2026-03-02T10:00:00Z', createdAt: '2026-03-02T10:00:40Z' };
+  await reportIncident(fixture.guard, times);
+
+  await openIncidentDetail(fixture.guard);
+
+  expect(screen.queryByText('Happened')).toBeNull();
 });
 
 describe('an incident with a comment by someone else', () => {

@@ -93,7 +93,7 @@ describe('the detail', () => {
     await openIncidentDetail(fixture.supervisor);
 
     await pressButton('Close incident');
-    await pressDialogButton('Close this incident?', 'Close incident');
+    await pressButton('Save and close');
 
     expect(await screen.findByText(/by Mei Lin Chong$/)).toBeOnTheScreen();
   });

@@ -99,6 +99,7 @@ export async function updateIncident(db, user, id, { status, closedAt, ...edit }
   const incident = await lockIncidentForEdit(db, user, id);
   const fields = await checkEdit(db, incident, edit);
   checkOccurrenceTime(fields.occurredAt, incident.createdAt);
+  if (fields.occurredAt > incident.createdAt) fields.occurredAt = incident.createdAt;
   if (status !== 'closed') {
     await saveIncidentChanges(db, user, { action: 'update', incident, changes: fields });
     if (fields.severity === 'critical' && incident.severity !== 'critical') {

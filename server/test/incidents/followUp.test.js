@@ -60,6 +60,14 @@ describe('occurredAt', () => {
     expect(await editIncident(guard, incident, { occurredAt })).toMatchObject({ occurredAt });
   });
 
+  test('is clamped when an edit is a minute after the report', async ({ guard, incident }) => {
+    const { occurredAt } = await editIncident(guard, incident, {
+      occurredAt: '2026-03-02T08:01:00Z',
+    });
+
+    expect(occurredAt).toBe(CREATED_AT);
+  });
+
   test('returns 400 when it follows the report', async ({ guard }) => {
     const fields = { createdAt: CREATED_AT, occurredAt: '2026-03-02T09:00:00Z' };
 
