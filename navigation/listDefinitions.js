@@ -1,6 +1,6 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 
-const INCIDENT_SCREENS = ['IncidentDetail', 'EditIncident', 'IncidentComment'];
+const INCIDENT_SCREENS = ['IncidentDetail', 'EditIncident', 'IncidentComment', 'CloseIncident'];
 const PASS_SCREENS = ['RecurringPassDetail', 'EditRecurringPass', 'PassGroup', 'EditPassGroup'];
 const PATROL_SCREENS = ['PatrolSessionDetail', 'AddPatrolScan'];
 const ROLL_CALL_SCREENS = ['RollCallDetail', 'MergeRollCalls'];
