@@ -1,6 +1,8 @@
 import { createCacheStore, selectRecords } from '../../caching/cacheStore';
 import { createDailyReportListQuery } from '../../caching/dailyReportQueries';
+import { createTimeEntryQuery } from '../../caching/timeEntryQueries';
 import { createVisitListQuery, visitCollection } from '../../caching/visitQueries';
+import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { TestDevice } from '../support/TestDevice';
 import { createResponseDelay, FAULTS } from '../support/faultProxy';
@@ -100,6 +102,20 @@ describe('with a server', () => {
     await reader.syncWithServer();
 
     expect(reader.getStoredText()).not.toContain('Jonas Berg');
+  });
+
+  test("a snapshot evicts a guard's own old time entries", async () => {
+    const { admin, guard, site } = fixture;
+    const fields = { at: '2026-03-02T08:00:00.000Z' };
+    const { id } = await guard.post('/time-entries', buildTimeEntry(site, 'in', fields));
+    const query = createTimeEntryQuery(site, id);
+    await device.stores.loadQuery(device.stores.session.getClient(), query);
+    expect(device.getVisibleRecords(query.collection)).toMatchObject([{ id }]);
+    await admin.patch(`/sites/${site.id}`, { timezone: 'Europe/Oslo' });
+
+    await device.syncWithServer();
+
+    expect(device.getVisibleRecords(query.collection)).toEqual([]);
   });
 
   test('a change of role clears the history', async () => {
