@@ -91,12 +91,21 @@ describe('a Name column beside an unknown header', () => {
   });
 });
 
-test.for(['Guest 1', 'Visitor #2', 'Worker B', 'Driver', 'Name TBC', 'Plus one', "Lena's guest"])(
-  'rejects the placeholder name %s',
+test.for(['Name TBC', 'To be confirmed'])('rejects the placeholder name %s', async (name) => {
+  const [row] = await parseHostRows(['Name,Office', `${name},Level 4`]);
+
+  expect(row.messages).toEqual([`Name "${name}": Enter a name`]);
+});
+
+test.for(['Guest 1', 'Visitor #2', 'Worker B', 'Driver', 'Plus one', "Lena's guest"])(
+  'accepts the generic name %s with a warning',
   async (name) => {
     const [row] = await parseHostRows(['Name,Office', `${name},Level 4`]);
 
-    expect(row.messages).toEqual([`Name "${name}": Enter a name`]);
+    expect(row).toMatchObject({
+      status: 'new',
+      messages: ["This does not look like a person's name"],
+    });
   }
 );
 

@@ -6,6 +6,9 @@ import { LOST_LETTERS_MESSAGE } from './corruption.js';
 const PLACEHOLDER_NAME_PATTERNS = [
   /^(n\/a|none|unknown( \w+)?|anonymous|(info requested ?)+|ditto|(same )?as above|vacant|x{3,}|\P{L}+)$/iu,
   /(^|[ (])(tb[acd]|to be (advised|announced|confirmed|decided))\)?$/i,
+];
+// A desk can book people whose names it learns only at the gate.
+const GENERIC_NAME_PATTERNS = [
   // "Guest 1", "Visitor #2", "Worker B" and "Driver".
   /^(guest|visitor|attendee|invitee|participant|delegate|candidate|person|pax|worker|contractor|driver|employee|guard|user|(full |no )?name)s?([ #_-]*(no\.? ?)?\d+| [a-z]| one| two| three| name)?$/i,
   /^(plus (one|1)|guests? of .+|.+['’]s guests?)$/i,
@@ -86,6 +89,8 @@ export function readFullName(reader, schema, listPattern = SEVERAL_PEOPLE_PATTER
     const cause = 'This may be several people. Give each their own row, or remove the separator.';
     return reader.rejectValue('fullName', cause, text);
   }
+  if (GENERIC_NAME_PATTERNS.some((pattern) => pattern.test(name)))
+    reader.addWarning("This does not look like a person's name");
   if (email && !name) reader.addWarning('No name, so the email is saved as the name');
   return fullName;
 }
