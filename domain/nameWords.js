@@ -14,6 +14,7 @@ const MAX_WORD_COUNT = 10;
 const INTRAWORD_PATTERN = /['’`\p{Cf}]/gu;
 // Malaysian and Indian "son of", "daughter of" and "wife of".
 const RELATION_PATTERN = /\b(a\/[lpk]|[sdw]\/o)\b/g;
+const TWO_WORD_TITLE_PATTERN = /^(tan|puan|dato|datuk|datin) se?ri /;
 const ARABIC_ARTICLE_PATTERN = /^\u0627\u0644(?=.{3})/;
 
 function createWordSet(text) {
@@ -27,10 +28,15 @@ const TITLES = createWordSet(
    encik puan cik datuk dato datin haji hajah hj hjh shri smt bapak ibu السيد السيدة الدكتور`
 );
 
-// "Van", "le" and "do" are not listed, because they tell Vietnamese names apart.
 const CONNECTORS = createWordSet(
   `bin binti binte bte bt bint ibn ben anak ap al el de del della da das dos di du la las los von zu
-   der den ter بن بنت ابن`
+   van le do der den ter بن بنت ابن`
+);
+
+// Beside one of these, "Van", "Le" and "Do" are names.
+const VIETNAMESE_FAMILY_NAMES = createWordSet(
+  `nguyen tran le pham hoang huynh phan vu vo dang bui do ho ngo duong ly dinh truong dao doan luong
+   mai trinh`
 );
 
 function listSpellings(word) {
@@ -44,25 +50,30 @@ function listSpellings(word) {
   return [...spellings].filter(Boolean).map((text) => text.normalize('NFC'));
 }
 
-/** At either end of a name, a connector's spelling is a name: "Li Bin", "Ben Smith". */
-function getWordType(spelling, isInterior) {
+function getWordType(spelling, canBeConnector) {
   if (spelling.length === 1 && spelling !== spelling.toUpperCase()) return 'initial';
-  return isInterior && CONNECTORS.has(spelling) ? 'connector' : 'name';
+  return canBeConnector && CONNECTORS.has(spelling) ? 'connector' : 'name';
 }
 
 /** @returns {NameWord[]} The words of `fullName`, without its titles. */
 export function parseNameWords(fullName) {
-  return fullName
+  const words = fullName
     .normalize('NFKC')
     .toLowerCase()
     .replace(INTRAWORD_PATTERN, '')
+    .replace(TWO_WORD_TITLE_PATTERN, '')
     .replace(RELATION_PATTERN, ' ')
     .split(WORD_SEPARATOR_PATTERN)
     .map(listSpellings)
     .filter(([spelling]) => spelling && !TITLES.has(spelling))
-    .slice(0, MAX_WORD_COUNT)
-    .map((spellings, index, words) => ({
-      type: getWordType(spellings[0], index > 0 && index < words.length - 1),
-      spellings,
-    }));
+    .slice(0, MAX_WORD_COUNT);
+  // At either end of a name, a connector's spelling is a name: "Li Bin", "Ben Smith".
+  const isInterior = (index) => index > 0 && index < words.length - 1;
+  const isVietnamese = words.some(
+    ([spelling], index) => !isInterior(index) && VIETNAMESE_FAMILY_NAMES.has(spelling)
+  );
+  return words.map((spellings, index) => ({
+    type: getWordType(spellings[0], isInterior(index) && !isVietnamese),
+    spellings,
+  }));
 }
