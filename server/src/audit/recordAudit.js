@@ -51,11 +51,16 @@ function buildAuditRow(actor, { recordType, action, oldValues, newValues, reason
   };
 }
 
+function isEmptyUpdate({ action, reason, new_values: newValues }) {
+  return action === 'update' && !reason && isDeepStrictEqual(newValues, {});
+}
+
 async function insertAuditRows(db, auditRows) {
   for (const row of auditRows) {
     const collection = COLLECTIONS_BY_RECORD_TYPE[row.record_type];
     if (collection && row.site_id) logRecordChanges(db, row.site_id, collection, [row.record_id]);
   }
+  const storedRows = auditRows.filter((row) => !isEmptyUpdate(row));
   await db.query({
     name: 'insert_audit_rows',
     text: `INSERT INTO audit_entries
@@ -64,7 +69,7 @@ async function insertAuditRows(db, auditRows) {
            SELECT site_id, actor_id, delegate_id, record_type, record_id, action, reason, old_values,
              new_values
            FROM jsonb_populate_recordset(NULL::audit_entries, $1)`,
-    values: [JSON.stringify(auditRows)],
+    values: [JSON.stringify(storedRows)],
   });
 }
 
@@ -72,7 +77,8 @@ async function insertAuditRows(db, auditRows) {
  * Writes a change to the audit log and the change feed. Call it in `runWriteTransaction`.
  *
  * A create passes `newValues`, a delete `oldValues`, and an update the record as `oldValues` and
- * the changes as `newValues`. The record's `id` and `siteId` are read from those values.
+ * the changes as `newValues`. The record's `id` and `siteId` are read from those values. An
+ * `update` with neither a changed value nor a `reason` gets no audit row.
  *
  * @param {{recordType, action, oldValues?, newValues?, reason?}} change
  */

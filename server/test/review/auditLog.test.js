@@ -14,6 +14,34 @@ async function listEntries(user, query) {
   return (await getPage(user, query)).items;
 }
 
+describe('an edit that changes no value', () => {
+  test('of a visit writes no audit entry', async ({ supervisor }) => {
+    const { id, destination, scheduledAt, visitor } = await createBooking(supervisor);
+    const entries = await listEntries(supervisor);
+    const edit = { destination, scheduledAt, visitor: { fullName: visitor.fullName } };
+
+    await getSuccessBody(supervisor.patch(`/visits/${id}`, edit));
+
+    expect(await listEntries(supervisor)).toEqual(entries);
+  });
+
+  test('of a site writes no audit entry', async ({ admin, site }) => {
+    const entries = await listEntries(admin);
+
+    await getSuccessBody(admin.patch(`/sites/${site.id}`, { name: site.name }));
+
+    expect(await listEntries(admin)).toEqual(entries);
+  });
+
+  test('of an account writes no audit entry', async ({ admin, guard, site }) => {
+    const entries = await listEntries(admin);
+
+    await getSuccessBody(admin.patch(`/users/${guard.id}`, { role: 'guard', siteIds: [site.id] }));
+
+    expect(await listEntries(admin)).toEqual(entries);
+  });
+});
+
 describe('GET /audit-entries', () => {
   test('returns the actor, the record and the changed values', async ({ guard, supervisor }) => {
     const visit = await createWalkIn(guard);
