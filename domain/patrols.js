@@ -66,8 +66,11 @@ export function canReadPatrolSession(user, session) {
   return session.guardId === user.id || hasRole(user, 'supervisor');
 }
 
-export function findCheckpointByHash(session, qrHash) {
-  return session.checkpoints.find((checkpoint) => checkpoint.qrHash === qrHash);
+/** @param {{id: string, qrHash: string}[]} [laterVersions] Of checkpoints, since the session began. */
+export function findCheckpointByHash(session, qrHash, laterVersions = []) {
+  const versions = [...session.checkpoints, ...laterVersions];
+  const checkpointId = versions.find((version) => version.qrHash === qrHash)?.id;
+  return session.checkpoints.find((checkpoint) => checkpoint.id === checkpointId);
 }
 
 export function findScan(session, checkpointId) {

@@ -4,12 +4,15 @@ import {
   getUnscannedCheckpoints,
   NOT_ON_ROUTE_MESSAGE,
 } from '@gatebook/domain/patrols';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import PatrolProgress from './PatrolProgress';
 import ReportProblemButton from './ReportProblemButton';
+import { createPatrolRoutesQuery } from '../../caching/patrolQueries';
 import { useServices, useStores } from '../../contexts/storesContext';
+import { useCachedRecords } from '../../hooks/useCachedRecords';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { buildScanAction } from '../../offline/patrolActions';
 import { getErrorMessage, UserFacingError } from '../../utils/errors';
 import Notice from '../common/Notice';
@@ -22,6 +25,9 @@ const RESULT_DURATION_MS = 8000;
 export default function CheckpointScanner({ session }) {
   const { qrScanner, haptics } = useServices();
   const { outbox, clock } = useStores();
+  const { siteId } = session;
+  const routes = useCachedRecords(useMemo(() => createPatrolRoutesQuery({ id: siteId }), [siteId]));
+  const isOnline = useIsOnline();
   const [resultNotice, setResultNotice] = useState(null);
   const [nextCheckpoint] = getUnscannedCheckpoints(session);
 
@@ -35,7 +41,9 @@ export default function CheckpointScanner({ session }) {
   /** Resolves with the props of a Notice. */
   async function recordScan(qrValue) {
     const scannedAt = clock.getTimestamp();
-    const checkpoint = findCheckpointByHash(session, await qrScanner.hashSha256(qrValue));
+    const qrHash = await qrScanner.hashSha256(qrValue);
+    const currentCheckpoints = routes.flatMap((route) => route.checkpoints);
+    const checkpoint = findCheckpointByHash(session, qrHash, currentCheckpoints);
     if (!checkpoint) throw new UserFacingError(NOT_ON_ROUTE_MESSAGE);
     if (findScan(session, checkpoint.id)) {
       return { tone: 'grey', icon: 'checkmark-done', text: `Already scanned: ${checkpoint.name}` };
@@ -54,6 +62,7 @@ export default function CheckpointScanner({ session }) {
     }
   }
 
+  const mayBeNewLabel = !isOnline && resultNotice?.text === NOT_ON_ROUTE_MESSAGE;
   const nextNotice = {
     tone: 'indigo',
     icon: 'navigate-outline',
@@ -62,6 +71,9 @@ export default function CheckpointScanner({ session }) {
   return (
     <QrScanner onScan={handleScan} permissionHint="Allow the camera to scan checkpoint labels.">
       <Notice {...(resultNotice ?? nextNotice)} numberOfLines={3} />
+      {mayBeNewLabel && (
+        <Notice tone="grey" text="A new label needs signal first" numberOfLines={2} />
+      )}
       <PatrolProgress session={session} />
       <ReportProblemButton session={session} />
     </QrScanner>

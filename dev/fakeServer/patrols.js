@@ -84,8 +84,16 @@ function startSession(tables, { body, user }) {
   return newSession;
 }
 
-function scanCheckpoint(session, { body: { qrValue, scannedAt = new Date().toISOString() } }) {
-  const checkpoint = findCheckpointByHash(session, hashQrValue(qrValue));
+function scanCheckpoint(
+  tables,
+  session,
+  { body: { qrValue, scannedAt = new Date().toISOString() } }
+) {
+  const checkpoint = findCheckpointByHash(
+    session,
+    hashQrValue(qrValue),
+    tables.checkpoints.values()
+  );
   if (!checkpoint) throwApiError(400, 'checkpoint_not_on_route', NOT_ON_ROUTE_MESSAGE, 'qrValue');
   if (!findScan(session, checkpoint.id) && isAfterPatrolEnd(session, scannedAt)) {
     throwApiError(409, 'patrol_ended', 'This patrol had already ended');
@@ -104,7 +112,7 @@ function addSessionRoutes(app, tables) {
     buildRecord: (request) => startSession(tables, request),
     checkDelete: (_session, { user }) => requireRole(user, 'supervisor'),
   });
-  addAction('scans', scanCheckpoint);
+  addAction('scans', (session, request) => scanCheckpoint(tables, session, request));
   addAction('end', (session, { body: { endedAt = new Date().toISOString() } = {}, user }) =>
     applyEnd(session, { endedAt, endedBy: user.id, endedByName: user.displayName })
   );

@@ -164,6 +164,29 @@ describe('the scanner', () => {
     expect(screen.getByText('0 of 3 scanned')).toBeOnTheScreen();
   });
 
+  test('accepts a label that was replaced during the patrol', async () => {
+    await recordPatrol(fixture.guard, route, { startedMinutesAgo: 12 });
+    await fixture.supervisor.patch(`/checkpoints/${route.checkpointIds[0]}`, { qrValue: 'NEW-1' });
+    await openPatrolTab();
+    await pressButton('Continue patrol');
+    await pressButton('Scan');
+    await screen.findByTestId(QR_CAMERA_TEST_ID);
+
+    await scanQrCode('NEW-1');
+
+    expect(await screen.findByText('1 of 3 scanned')).toBeOnTheScreen();
+  });
+
+  test('shows a hint for an unknown label without a connection', async () => {
+    await openScanner();
+    fixture.server.switches.isOffline = true;
+    services.connectivity.emitConnection(false);
+
+    await scanQrCode('NEW-1');
+
+    expect(await screen.findByText('A new label needs signal first')).toBeOnTheScreen();
+  });
+
   test('ignores a checkpoint that is already scanned', async () => {
     await openScanner({ scanMinutes: [3] });
 

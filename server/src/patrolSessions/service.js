@@ -57,6 +57,14 @@ function requireRouteCheckpoint(session, checkpointId) {
   return checkpoint;
 }
 
+async function requireScannedCheckpoint(db, session, qrHash) {
+  const checkpoint =
+    findCheckpointByHash(session, qrHash) ??
+    findCheckpointByHash(session, qrHash, await queries.selectCheckpointVersions(db, session));
+  if (!checkpoint) throw new ApiError('checkpoint_not_on_route');
+  return checkpoint;
+}
+
 /** Omits the checkpoints, which the immutable route version keeps. */
 function getSessionAuditValues({ checkpoints, ...session }) {
   return session;
@@ -157,8 +165,7 @@ export async function scanCheckpoint(db, user, id, { qrValue, scannedAt, isDelay
   if (session.guardId !== user.id) {
     throw new ApiError('role_not_allowed', { message: 'Only the guard on this patrol can scan' });
   }
-  const checkpoint = findCheckpointByHash(session, hashQrValue(qrValue));
-  if (!checkpoint) throw new ApiError('checkpoint_not_on_route');
+  const checkpoint = await requireScannedCheckpoint(db, session, hashQrValue(qrValue));
   const scanTime = assessDeviceTime(scannedAt);
   if (isRepeatedScan(session, { checkpointId: checkpoint.id, scannedAt: scanTime.at })) return;
   if (isAfterPatrolEnd(session, scanTime.at)) {

@@ -143,6 +143,20 @@ test('POST /patrol-sessions defaults to the current route version', async ({
   expect(session.maxDurationMin).toBe(45);
 });
 
+test.for([1, 2])(
+  'an open session accepts the first of %i replacements of a QR value',
+  async (replacementCount, { guard, supervisor, checkpoints, session }) => {
+    const [checkpoint] = checkpoints;
+    const path = `/checkpoints/${checkpoint.id}/regenerate-qr-value`;
+    const newCheckpoint = await getSuccessBody(supervisor.post(path));
+    if (replacementCount > 1) await getSuccessBody(supervisor.post(path));
+
+    const response = await postScan(guard, session, newCheckpoint, '10:05');
+
+    expect(response.body.scans).toMatchObject([{ checkpointId: checkpoint.id }]);
+  }
+);
+
 test('a new session accepts only the new QR value', async ({
   guard,
   supervisor,
