@@ -1,6 +1,7 @@
 import { createVideoShape } from '@gatebook/domain/videoFields';
 import { z } from 'zod';
 
+import DeletedBuiltInVideos from './DeletedBuiltInVideos';
 import { formatVideoDuration, parseVideoDuration } from './videoDuration';
 import { createVideo, deleteVideo, getVideo, updateVideo } from '../../api/videos';
 import { videoCollection } from '../../caching/videoQueries';
@@ -47,6 +48,10 @@ export default function EditVideoScreen({ route }) {
     onSuccess: useSuccessHandler('Video saved'),
   });
 
+  function fillForm(builtInVideo) {
+    form.methods.reset(getVideoFormValues(builtInVideo), { keepDefaultValues: true });
+  }
+
   const deletion = {
     recordName: 'video',
     confirmationMessage: 'It leaves Help at every site.',
@@ -71,6 +76,7 @@ export default function EditVideoScreen({ route }) {
       <AppText variant="secondary">
         Link to the video file itself, such as an MP4 that opens without signing in.
       </AppText>
+      {!video && <DeletedBuiltInVideos onSelect={fillForm} />}
     </FormScreen>
   );
 }

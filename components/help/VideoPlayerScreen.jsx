@@ -9,7 +9,7 @@ import LoadingState from '../common/LoadingState';
 import Screen from '../common/Screen';
 import ScrollContent from '../common/ScrollContent';
 
-const OFFLINE_STATE = { title: 'Videos need a connection', hint: 'Try again when you are online.' };
+const OFFLINE_STATE = { title: 'Videos need a connection', hint: 'It starts when you are online.' };
 const ERROR_STATE = {
   title: 'This video could not be played',
   hint: 'If it keeps failing, ask an admin to check its link.',
@@ -19,11 +19,14 @@ export default function VideoPlayerScreen({ route }) {
   const { title, videoPath } = route.params.video;
   const { apiUrl, videoPlayer } = useServices();
   const isOnline = useIsOnline();
-  const [status, setStatus] = useState(isOnline ? 'loading' : 'error');
+  const [status, setStatus] = useState(isOnline ? 'loading' : 'offline');
+  // The player can fail before the app detects that the connection is lost.
+  if (status === 'error' && !isOnline) setStatus('offline');
+  if (status === 'offline' && isOnline) setStatus('loading');
 
   return (
     <Screen title={title}>
-      {status === 'error' ? (
+      {status === 'error' || status === 'offline' ? (
         <ScrollContent>
           <EmptyState
             {...(isOnline ? ERROR_STATE : OFFLINE_STATE)}

@@ -10,6 +10,7 @@ import {
   pressButton,
   pressDialogButton,
   renderSignedIn,
+  restoreConnection,
 } from '../support/renderApp';
 import { setUpDedicatedServer } from '../support/testServers';
 
@@ -81,6 +82,18 @@ describe('Help', () => {
 
     expect(await screen.findByText('Videos need a connection')).toBeOnTheScreen();
   });
+
+  test('plays a video that was opened offline after a reconnection', async () => {
+    await screen.findByText('Fire doors');
+    fixture.server.switches.isOffline = true;
+    services.connectivity.emitConnection(false);
+    await pressButton('Fire doors, 1:05');
+    await screen.findByText('Videos need a connection');
+
+    await restoreConnection(fixture.server, services);
+
+    expect(await screen.findByTestId('player')).toBeOnTheScreen();
+  });
 });
 
 describe('Help videos', () => {
@@ -111,6 +124,16 @@ describe('Help videos', () => {
       durationSec: 135,
       videoPath: 'https://videos.example.com/barrier.mp4',
     });
+  });
+
+  test('restores a deleted built-in video', async () => {
+    await pressButton('New video');
+    await pressButton('Run a patrol');
+
+    await pressButton('Save video');
+
+    await screen.findByLabelText('Edit Run a patrol');
+    expect((await listVideos()).at(-1).videoPath).toBe('/tutorials/patrol.mp4');
   });
 
   test('rejects a length that is not minutes and seconds', async () => {
