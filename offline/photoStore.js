@@ -48,6 +48,7 @@ export function createPhotoStore({ services, queue, session, credentials }) {
       try {
         await photos.savePhoto(sourceUri, getFileName(photoPath), maxSidePx);
       } catch (cause) {
+        if (cause instanceof UserFacingError) throw cause;
         throw new UserFacingError('This photo could not be saved. Try again, or free some space.', {
           cause,
         });

@@ -6,6 +6,8 @@ import {
   launchImageLibraryAsync,
 } from 'expo-image-picker';
 
+import { UserFacingError } from '../utils/errors';
+
 const JPEG_OPTIONS = { format: SaveFormat.JPEG, compress: 0.8 };
 
 /** A cancelled or failed result has no `assets`. */
@@ -29,13 +31,17 @@ export async function getPendingPhotos() {
   return getAssetUris(await getPendingResultAsync());
 }
 
+function throwUnreadableImageError(cause) {
+  throw new UserFacingError('This image is damaged or is not a photo. Use another one.', { cause });
+}
+
 /** Writes an upright JPEG of at most `maxSidePx` to the cache directory, and returns its URI. */
 export async function encodeJpeg(sourceUri, maxSidePx) {
   const context = ImageManipulator.manipulate(sourceUri);
   let originalImage;
   let scaledImage;
   try {
-    originalImage = await context.renderAsync();
+    originalImage = await context.renderAsync().catch(throwUnreadableImageError);
     scaledImage = await context.resize(calculateScaledSize(originalImage, maxSidePx)).renderAsync();
     return (await scaledImage.saveAsync(JPEG_OPTIONS)).uri;
   } finally {

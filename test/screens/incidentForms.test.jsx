@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { reportIncident } from '../../dev/sampleData/incidents';
+import { UserFacingError } from '../../utils/errors';
 import { rejectFirstAction } from '../support/conflictSteps';
 import { SAMPLE_PNG } from '../support/fakePhotos';
 import { listServerIncidents } from '../support/incidentActionSteps';
@@ -83,11 +84,19 @@ describe('New incident', () => {
   });
 
   test('adds the other photos when one cannot be saved', async () => {
-    services.photos.savePhoto.mockRejectedValueOnce(new Error('Decoding failed'));
+    services.photos.savePhoto.mockRejectedValueOnce(new Error('No space left on device'));
 
     await pickPhotos(1);
 
     expect(screen.getByText(/^This photo could not be saved/)).toBeOnTheScreen();
+  });
+
+  test('shows the cause when a photo is damaged', async () => {
+    services.photos.savePhoto.mockRejectedValueOnce(new UserFacingError('This image is damaged'));
+
+    await pickPhotos(1);
+
+    expect(screen.getByText('This image is damaged')).toBeOnTheScreen();
   });
 
   test('cannot be submitted while a photo is being saved', async () => {

@@ -132,6 +132,16 @@ test('passes the selection limit to the library picker', async () => {
   });
 });
 
+test('savePhoto reports an image that cannot be decoded as damaged', async () => {
+  ImageManipulator.manipulate.mockReturnValueOnce({
+    renderAsync: () => Promise.reject(new Error('Decoding failed')),
+    release: jest.fn(),
+  });
+  const { uri } = writePickerFile('damaged.jpg', 'text');
+
+  await expect(photos.savePhoto(uri, 'damaged.jpg', 1600)).rejects.toThrow('This image is damaged');
+});
+
 test('savePhoto deletes the full-size source file', async () => {
   const sourceFile = await savePhoto('scaled.jpg');
 
