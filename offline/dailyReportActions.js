@@ -58,6 +58,7 @@ export const dailyReportActionTypes = {
 
   'dailyReport.delete': {
     collection: dailyReportCollection,
+    isObsoleteAfterDeletion: true,
     sendAction: (client, { recordId }, options) => deleteDailyReport(client, recordId, options),
     applyAction: () => undefined,
     describeAction: ({ payload: { date, guardName } }) => ({

@@ -9,6 +9,7 @@ import { parsePhotoId } from '@gatebook/domain/media';
 import { clampEndTime } from '@gatebook/domain/time';
 
 import { buildCorrectionEdit } from './correctedCreates';
+import { createEditCorrection } from './editCorrection';
 import { createUploadType } from './uploadType';
 import * as incidentsApi from '../api/incidents';
 import { deleteMedia } from '../api/media';
@@ -125,10 +126,7 @@ export const incidentActionTypes = {
       title: `Edit incident: ${formatIncidentName(incident)}`,
       details: joinParts(formatIncidentName(body), describeIncidentFields(body)),
     }),
-    getCorrection: ({ lastError }) =>
-      UNCORRECTABLE_ERROR_CODES.includes(lastError?.code)
-        ? null
-        : { label: lastError?.conflict ? 'Choose' : 'Correct', screen: 'EditIncident' },
+    getCorrection: createEditCorrection('EditIncident', UNCORRECTABLE_ERROR_CODES),
   },
 
   'incident.addPhoto': createUploadType({
@@ -178,6 +176,7 @@ export const incidentActionTypes = {
 
   'incident.delete': {
     collection: incidentCollection,
+    isObsoleteAfterDeletion: true,
     sendAction: (client, { recordId, payload: { expectedStatus, reason } }, options) =>
       incidentsApi.deleteIncident(client, recordId, {
         ...options,

@@ -1,6 +1,7 @@
 import { applyFields, getChanges, hasChanges } from '@gatebook/domain/edits';
 
 import { buildPassCorrectionEdit, sendNewPass } from './correctedPasses';
+import { createEditCorrection } from './editCorrection';
 import * as passesApi from '../api/recurringPasses';
 import { recurringPassCollection } from '../caching/recurringPassQueries';
 import { joinParts } from '../utils/text';
@@ -44,10 +45,7 @@ export const recurringPassActionTypes = {
       title: `Edit pass: ${pass.visitor.fullName}`,
       details: joinParts(body.visitor?.fullName, describePassFields(body)),
     }),
-    getCorrection: ({ lastError }) => ({
-      label: lastError?.conflict ? 'Choose' : 'Correct',
-      screen: 'EditRecurringPass',
-    }),
+    getCorrection: createEditCorrection('EditRecurringPass'),
   },
 
   'recurringPass.revoke': {

@@ -6,6 +6,7 @@ import { isPossibleMatch } from '@gatebook/domain/watchlist';
 
 import { buildVisitCorrectionEdit, sendNewVisit } from './correctedVisits';
 import { createDelayedFollowUp } from './delayedFollowUp';
+import { createEditCorrection } from './editCorrection';
 import * as visitsApi from '../api/visits';
 import { visitCollection } from '../caching/visitQueries';
 import { formatVehicle } from '../utils/labels';
@@ -142,10 +143,7 @@ export const visitActionTypes = {
       title: `Edit visit: ${visit.visitor.fullName}`,
       details: joinParts(body.visitor?.fullName, describeVisitFields(body)),
     }),
-    getCorrection: ({ lastError }) => ({
-      label: lastError?.conflict ? 'Choose' : 'Correct',
-      screen: 'EditVisit',
-    }),
+    getCorrection: createEditCorrection('EditVisit'),
   },
 
   'visit.checkIn': {
@@ -189,6 +187,7 @@ export const visitActionTypes = {
 
   'visit.cancel': {
     collection: visitCollection,
+    isObsoleteAfterDeletion: true,
     sendAction: (client, { recordId }, options) => visitsApi.cancelVisit(client, recordId, options),
     applyAction: (visit) =>
       canApplyTransition(visit, 'cancelled') ? { ...visit, status: 'cancelled' } : visit,
@@ -197,6 +196,7 @@ export const visitActionTypes = {
 
   'visit.delete': {
     collection: visitCollection,
+    isObsoleteAfterDeletion: true,
     sendAction: (client, { recordId, payload: { expectedStatus } }, options) =>
       visitsApi.deleteVisit(client, recordId, { ...options, params: { expectedStatus } }),
     applyAction(visit, { payload: { expectedStatus = visit?.status } }) {
