@@ -11,10 +11,19 @@ const MAX_DAYS_IN_MONTH = 31;
 const CALENDAR_THEME = {
   monthTextColor: colors.text,
   textMonthFontFamily: fonts.semiBold,
-  textSectionTitleColor: colors.muted,
-  textDayHeaderFontFamily: fonts.regular,
   weekVerticalMargin: 1,
   arrowStyle: { padding: 0 },
+  // The default `dayHeader` is 32 wide, which truncates a weekday in large text.
+  'stylesheet.calendar.header': {
+    dayHeader: {
+      flex: 1,
+      marginBottom: spacing.small,
+      textAlign: 'center',
+      fontSize: 13,
+      fontFamily: fonts.regular,
+      color: colors.muted,
+    },
+  },
 };
 
 function buildMarkedDates(month, from, to) {

@@ -61,6 +61,18 @@ describe('the form', () => {
     expect(await findDateField(SHIFT_DATE)).toBeOnTheScreen();
   });
 
+  test('gives each weekday of the calendar the width of its column', async () => {
+    await renderSignedIn(server, guard);
+    await openMenuEntry('Daily reports');
+    await pressButton('New daily report');
+
+    fireEvent.press(await findDateField(TODAY));
+
+    expect(await screen.findByText('Mon', { includeHiddenElements: true })).toHaveStyle({
+      flex: 1,
+    });
+  });
+
   test('offers no future date', async () => {
     await renderSignedIn(server, guard);
     await openMenuEntry('Daily reports');
