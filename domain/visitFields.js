@@ -3,6 +3,7 @@ import { isValidPlate, normalizePlate, VEHICLE_TYPES } from './vehicles.js';
 
 const BOOKING_CODE_PATTERN = /^[\p{L}\p{Nd}][\p{L}\p{Nd} ./_-]{0,38}[\p{L}\p{Nd}]$/u;
 
+export const BOOKING_CODE_REQUIRED_MESSAGE = 'Enter the booking code';
 export const CONTACT_REQUIRED_MESSAGE = 'Enter a phone number or an email';
 
 export function hasContact(visitor) {

@@ -12,7 +12,9 @@ import { URL_INPUT } from '../common/inputPresets';
 import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 
-const urlFormSchema = z.object({ accessControlRef: createAccessControlRefSchema(z) });
+const urlFormSchema = z.object({
+  accessControlRef: createAccessControlRefSchema(z).refine(Boolean, 'Enter the URL'),
+});
 
 export default function AccessControlUrlScreen() {
   const { site } = useSession();

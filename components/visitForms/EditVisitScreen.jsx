@@ -22,7 +22,8 @@ export default function EditVisitScreen({ route }) {
   const chooseVisitor = useVisitorChoice();
   const { correctedAction, submitAction } = useActionSubmitter();
   const visit = useLiveRecord(visitCollection, (correctedAction?.payload ?? route.params).visit);
-  const isBooking = Boolean(visit.scheduledAt || visit.bookingCode);
+  const hasBookingCode = Boolean(visit.bookingCode);
+  const isBooking = hasBookingCode || Boolean(visit.scheduledAt);
   const isErased = visit.visitor.erasedAt || correctedAction?.lastError?.code === 'visitor_erased';
   const walkInSchema =
     isErased || visit.bookingId || visit.recurringPassId ? visitFormSchema : walkInFormSchema;
@@ -31,7 +32,9 @@ export default function EditVisitScreen({ route }) {
     record: visit,
     initialRecord: correctedAction?.payload.visit,
     correctedAction,
-    schema: isBooking ? createBookingFormSchema(siteTime.timezone) : walkInSchema,
+    schema: isBooking
+      ? createBookingFormSchema(siteTime.timezone, { hasBookingCode })
+      : walkInSchema,
     fieldViews: {
       ...VISIT_FIELD_VIEWS,
       scheduledAt: { label: 'Date and time', format: siteTime.formatTimestamp },
@@ -82,6 +85,7 @@ export default function EditVisitScreen({ route }) {
       <VisitFields
         hasTwoColumns={isTablet}
         isBooking={isBooking}
+        hasBookingCode={hasBookingCode}
         visitorState={isErased ? 'erased' : 'existing'}
       />
     </FormScreen>

@@ -2,14 +2,15 @@ import FormDateTimeFields from '../common/FormDateTimeFields';
 import FormTextField from '../common/FormTextField';
 import { CODE_INPUT } from '../common/inputPresets';
 
-export default function ScheduleFields() {
+export default function ScheduleFields({ hasBookingCode }) {
   return (
     <>
       <FormDateTimeFields timeName="time" nextField="bookingCode" />
       <FormTextField
         name="bookingCode"
         label="Booking code"
-        placeholder="Generated if left empty"
+        isRequired={hasBookingCode}
+        placeholder={hasBookingCode ? undefined : 'Generated if left empty'}
         {...CODE_INPUT}
       />
       <FormTextField name="gateNote" label="Note for the gate" />

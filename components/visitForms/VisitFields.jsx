@@ -19,6 +19,7 @@ import SectionTitle from '../common/SectionTitle';
  */
 export default function VisitFields({
   isBooking = false,
+  hasBookingCode = false,
   hasTwoColumns = false,
   visitorState = 'new',
   isNamePrefilled,
@@ -44,7 +45,7 @@ export default function VisitFields({
       {isBooking && hasTwoColumns && (
         <>
           <SectionTitle title="Booking" />
-          <ScheduleFields />
+          <ScheduleFields hasBookingCode={hasBookingCode} />
         </>
       )}
     </>
@@ -52,7 +53,7 @@ export default function VisitFields({
   const visitColumn = (
     <>
       <VisitDetailFields nextField={isBooking ? 'time' : undefined} />
-      {isBooking && !hasTwoColumns && <ScheduleFields />}
+      {isBooking && !hasTwoColumns && <ScheduleFields hasBookingCode={hasBookingCode} />}
       <VehicleFields
         belowPlate={
           visitorState === 'new' && (

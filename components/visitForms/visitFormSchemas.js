@@ -1,5 +1,6 @@
 import { compactPlate } from '@gatebook/domain/vehicles';
 import {
+  BOOKING_CODE_REQUIRED_MESSAGE,
   CONTACT_REQUIRED_MESSAGE,
   createVisitFields,
   hasContact,
@@ -47,6 +48,12 @@ const bookingFormSchema = hostedVisitSchema.extend({
   time: timeOfDaySchema,
 });
 
-export function createBookingFormSchema(timezone) {
-  return bookingFormSchema.check(createSkippedTimeCheck(timezone, 'time'));
+const codedBookingFormSchema = bookingFormSchema.extend({
+  bookingCode: bookingCode.refine(Boolean, BOOKING_CODE_REQUIRED_MESSAGE),
+});
+
+/** A booking that has a code can get another, but cannot lose it. */
+export function createBookingFormSchema(timezone, { hasBookingCode = false } = {}) {
+  const schema = hasBookingCode ? codedBookingFormSchema : bookingFormSchema;
+  return schema.check(createSkippedTimeCheck(timezone, 'time'));
 }

@@ -65,6 +65,12 @@ test('a URL without a scheme shows an error beside its field', async () => {
   ).toHaveDisplayValue('gate.example');
 });
 
+test('a blank URL shows an error beside its field', async () => {
+  await addUrl(' ');
+
+  expect(await screen.findByHintText('Enter the URL')).toBeOnTheScreen();
+});
+
 test('the link can be deleted', async () => {
   await openSettings();
   await pressButton('Edit URL');

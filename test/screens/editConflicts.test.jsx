@@ -40,6 +40,17 @@ async function openEditForm() {
 }
 
 describe('Edit visit', () => {
+  test('requires the booking code, also while offline', async () => {
+    const { server } = await openEditForm();
+    server.switches.isOffline = true;
+    await fillFields({ 'Booking code': '' });
+
+    await pressButton('Save visit');
+
+    expect(await screen.findByText('Enter the booking code')).toBeOnTheScreen();
+    expect(screen.queryByPlaceholderText('Generated if left empty')).toBeNull();
+  });
+
   test("shows a colleague's change in an untouched field, and keeps the typed one", async () => {
     const { editAsColleague } = await openEditForm();
     await fillFields({ Purpose: 'Audit' });

@@ -1,6 +1,6 @@
 import { listChangedPaths, pickFields } from '@gatebook/domain/edits';
 import { assessDeviceTime } from '@gatebook/domain/time';
-import { hasContact } from '@gatebook/domain/visitFields';
+import { BOOKING_CODE_REQUIRED_MESSAGE, hasContact } from '@gatebook/domain/visitFields';
 import { canDeleteVisit, canEditVisit, getVisitTimestamp } from '@gatebook/domain/visits';
 import { randomUUID } from 'node:crypto';
 
@@ -129,7 +129,7 @@ export async function updateVisit(db, user, id, edit) {
   if (changes.bookingCode === null && visit.bookingCode) {
     throw new ApiError('invalid_input', {
       field: 'bookingCode',
-      message: 'Enter the booking code',
+      message: BOOKING_CODE_REQUIRED_MESSAGE,
     });
   }
   if (changes.hostName && changes.hostName !== visit.hostName) changes.hostId ??= null;
