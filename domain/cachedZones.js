@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from './time.js';
 
 /**
  * Luxon derives each offset from Intl.DateTimeFormat, which is too slow for every row of a list.

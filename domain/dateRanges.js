@@ -1,4 +1,4 @@
-const MS_PER_DAY = 86_400_000;
+import { DAY_MS } from './time.js';
 
 export const DATE_PRESET_LABELS = {
   today: 'Today',
@@ -8,7 +8,7 @@ export const DATE_PRESET_LABELS = {
 };
 
 function addDays(date, dayCount) {
-  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 
 function getMonthStart(date) {
@@ -17,7 +17,7 @@ function getMonthStart(date) {
 
 /** `from` and `to` are inclusive. */
 export function countDays({ from, to }) {
-  return (Date.parse(to) - Date.parse(from)) / MS_PER_DAY + 1;
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS + 1;
 }
 
 export function listDates(range) {

@@ -3,7 +3,7 @@ import { getPlateSearchText } from './search.js';
 
 /**
  * Returns `compareArrivals(first, second)`, for two visits or walk-in forms. Its result is `same`
- * for one person, `similar` when only a supervisor can tell, and otherwise `different`.
+ * for one person, `similar` when a supervisor must decide, and otherwise `different`.
  *
  * Neither a name nor a contact is enough on its own: colleagues share a phone and a van, and
  * counting two people as one would leave one of them off the roll call.

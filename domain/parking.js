@@ -1,9 +1,8 @@
-const MS_PER_MINUTE = 60_000;
-const MINUTES_PER_DAY = 1440;
+import { MINUTE_MS, MINUTES_PER_DAY } from './time.js';
 
 /** Rounds up to a whole minute. Returns 0 when `checkOutAt` precedes `checkInAt`. */
 export function calculateStayMinutes(checkInAt, checkOutAt) {
-  return Math.max(0, Math.ceil((new Date(checkOutAt) - new Date(checkInAt)) / MS_PER_MINUTE));
+  return Math.max(0, Math.ceil((new Date(checkOutAt) - new Date(checkInAt)) / MINUTE_MS));
 }
 
 /**

@@ -1,7 +1,6 @@
 import { createNumberRange } from './numberFields.js';
+import { MINUTE_MS } from './time.js';
 import { createWeeklyWindowShape, listWeeklyWindows } from './weeklyWindows.js';
-
-const MINUTE_MS = 60_000;
 
 export const DEFAULT_PATROL_GRACE_MIN = 15;
 export const MAX_PATROL_GRACE_MIN = 240;

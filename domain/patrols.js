@@ -1,9 +1,8 @@
 import { hasRole } from './roles.js';
-import { clampEndTime, CLOCK_FLAG_LABELS, getEpochMs } from './time.js';
+import { clampEndTime, CLOCK_FLAG_LABELS, getEpochMs, MINUTE_MS } from './time.js';
 
 // A time is a Date on the server and an ISO string in the app.
 
-const MINUTE_MS = 60_000;
 const MIN_MEAN_SCAN_INTERVAL_MS = 10_000;
 
 export const PATROL_STATUS_LABELS = {

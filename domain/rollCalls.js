@@ -1,3 +1,5 @@
+import { groupByKey } from './grouping.js';
+
 export const PERSON_KINDS = ['visitor', 'staff', 'unlisted'];
 
 export const MAX_ROLL_CALL_BATCH_SIZE = 50;
@@ -92,11 +94,8 @@ export function isRollCallOpen(rollCall, now) {
  * evacuation's roll calls is open.
  */
 export function groupIntoEvacuations(rollCalls, now) {
-  const groups = new Map();
   const compareStarts = (first, second) => new Date(first.startedAt) - new Date(second.startedAt);
-  for (const rollCall of [...rollCalls].sort(compareStarts)) {
-    groups.set(rollCall.evacuationId, [...(groups.get(rollCall.evacuationId) ?? []), rollCall]);
-  }
+  const groups = groupByKey([...rollCalls].sort(compareStarts), ({ evacuationId }) => evacuationId);
   return [...groups].map(([id, group]) => ({
     id,
     siteId: group[0].siteId,

@@ -1,7 +1,8 @@
+import { groupByKey } from './grouping.js';
 import { listDueTimes } from './patrolSchedules.js';
 import { PATROL_STATUS_LABELS } from './patrols.js';
 import { hasRole } from './roles.js';
-import { getEpochMs } from './time.js';
+import { getEpochMs, MINUTE_MS } from './time.js';
 
 /**
  * One due time of a route. It is derived and never stored, so a late patrol corrects it.
@@ -22,7 +23,6 @@ import { getEpochMs } from './time.js';
  * @property {object[]} reasons
  */
 
-const MINUTE_MS = 60_000;
 export const EARLY_START_MS = 10 * MINUTE_MS;
 
 export const SCHEDULED_PATROL_STATUS_LABELS = {
@@ -40,16 +40,6 @@ const STATUS_RANKING = ['completed_on_time', 'completed_late', 'in_progress', 'i
 
 function formatIso(time) {
   return new Date(time).toISOString();
-}
-
-function groupByKey(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
 }
 
 export function groupByRouteId(records) {

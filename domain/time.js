@@ -1,4 +1,9 @@
-export const MAX_CLOCK_DIFFERENCE_MS = 5 * 60_000;
+export const MINUTES_PER_DAY = 24 * 60;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const MAX_CLOCK_DIFFERENCE_MS = 5 * MINUTE_MS;
 
 /** The flags that any record with a device's time can have. */
 export const CLOCK_FLAG_LABELS = { clock_skew: 'Device clock ahead' };
@@ -9,7 +14,7 @@ export function getEpochMs(time) {
 }
 
 export function addMinutes(time, minuteCount) {
-  return new Date(getEpochMs(time) + minuteCount * 60_000);
+  return new Date(getEpochMs(time) + minuteCount * MINUTE_MS);
 }
 
 /** Returns `endTime`, or `startTime` when `endTime` is earlier, so clock skew rejects no event. */

@@ -1,9 +1,7 @@
 import { calculateDistanceM, isInsideGeofence, MAX_ACCURACY_M } from './geofence.js';
 import { DEFAULT_MAX_SHIFT_HOURS } from './limits.js';
 import { hasRole } from './roles.js';
-import { CLOCK_FLAG_LABELS, MAX_CLOCK_DIFFERENCE_MS } from './time.js';
-
-const MS_PER_MINUTE = 60_000;
+import { CLOCK_FLAG_LABELS, MAX_CLOCK_DIFFERENCE_MS, MINUTE_MS } from './time.js';
 
 export const TIME_ENTRY_KIND_LABELS = { in: 'Clock in', out: 'Clock out' };
 export const TIME_ENTRY_KINDS = Object.keys(TIME_ENTRY_KIND_LABELS);
@@ -111,7 +109,7 @@ export function buildShifts(entries, sites = []) {
 
 /** Truncates both times to the minute, as the `shifts` view does. Returns 0 without `endedAt`. */
 export function calculateShiftMinutes({ startedAt, endedAt }) {
-  const getEpochMinute = (timestamp) => Math.floor(new Date(timestamp) / MS_PER_MINUTE);
+  const getEpochMinute = (timestamp) => Math.floor(new Date(timestamp) / MINUTE_MS);
   return endedAt ? getEpochMinute(endedAt) - getEpochMinute(startedAt) : 0;
 }
 

@@ -16,7 +16,7 @@ const UNSEPARATED_PATTERN = /^(\d\d?)([0-5]\d)$/;
  * @property {boolean} isAmbiguous Whether `pmTime` is at least as likely as `time`.
  */
 
-function formatTime(hour, minuteText) {
+function joinTimeParts(hour, minuteText) {
   return `${String(hour).padStart(2, '0')}:${minuteText}`;
 }
 
@@ -39,16 +39,16 @@ export function parseTimeOfDay(text) {
 
   if (meridiem) {
     if (hour < 1 || hour > 12) return null;
-    const time = formatTime((hour % 12) + (meridiem === 'p' ? 12 : 0), minuteText);
+    const time = joinTimeParts((hour % 12) + (meridiem === 'p' ? 12 : 0), minuteText);
     return { time, pmTime: null, isAmbiguous: false };
   }
 
-  const time = formatTime(hour, minuteText);
+  const time = joinTimeParts(hour, minuteText);
   if (`${time}:${secondText}` > `${END_OF_DAY}:00`) return null;
   const is24HourClock = hour >= 12 || hourText.startsWith('0') || compactText.includes('h');
   return {
     time,
-    pmTime: is24HourClock ? null : formatTime(hour + 12, minuteText),
+    pmTime: is24HourClock ? null : joinTimeParts(hour + 12, minuteText),
     isAmbiguous: !is24HourClock && hour <= MAX_AMBIGUOUS_HOUR,
   };
 }

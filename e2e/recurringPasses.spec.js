@@ -3,14 +3,14 @@ import { openPassScanner, readPrintedQrCode } from './support/scannerSteps.js';
 import { listVisits } from './support/visitSteps.js';
 import { buildRecurringPass } from '../dev/sampleData/recurringPasses.js';
 
-const CREW_SIZE = 15;
+const GROUP_SIZE = 15;
 
-test('a crew of 15 is checked in with 3 taps and out with 4, offline', async ({
+test('a group of 15 is checked in with 3 taps and out with 4, offline', async ({
   app,
   site,
   guard,
 }) => {
-  for (let index = 0; index < CREW_SIZE; index += 1) {
+  for (let index = 0; index < GROUP_SIZE; index += 1) {
     const body = buildRecurringPass(site, `Painter ${index}`, { groupName: 'Painters' });
     await guard.post('/recurring-passes', body);
   }
@@ -31,7 +31,7 @@ test('a crew of 15 is checked in with 3 taps and out with 4, offline', async ({
 
   await expect
     .poll(async () => (await listVisits(guard)).map((visit) => visit.status))
-    .toEqual(Array(CREW_SIZE).fill('completed'));
+    .toEqual(Array(GROUP_SIZE).fill('completed'));
 });
 
 test('the code of a shared multi-day pass checks its holder in', async ({ app, site, guard }) => {

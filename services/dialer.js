@@ -6,7 +6,7 @@ const EXTENSION_SEPARATOR_PATTERN = /ext\.?|x|#/i;
 const TRUNK_PREFIX_PATTERN = /^(\+\d+\s*)\(0\)/;
 
 /** A comma makes the phone pause before it dials the extension. */
-export function getDialString(phone) {
+export function getDialStringWithExtension(phone) {
   return convertDigitsToAscii(phone)
     .replace(TRUNK_PREFIX_PATTERN, '$1')
     .replace(EXTENSION_SEPARATOR_PATTERN, ',')
@@ -15,5 +15,5 @@ export function getDialString(phone) {
 
 export const dialer = {
   /** Opens the phone app with the number. Rejects on a device that cannot make calls. */
-  dialNumber: (phone) => openURL(encodeURI(`tel:${getDialString(phone)}`)),
+  dialNumber: (phone) => openURL(encodeURI(`tel:${getDialStringWithExtension(phone)}`)),
 };

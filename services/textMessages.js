@@ -1,6 +1,6 @@
 import { sendSMSAsync } from 'expo-sms';
 
-import { getDialString } from './dialer';
+import { getDialStringWithExtension } from './dialer';
 
 export const textMessages = {
   /**
@@ -9,5 +9,5 @@ export const textMessages = {
    *
    * @param {string[]} phones When empty, the user chooses the recipient.
    */
-  composeMessage: (phones, text) => sendSMSAsync(phones.map(getDialString), text),
+  composeMessage: (phones, text) => sendSMSAsync(phones.map(getDialStringWithExtension), text),
 };

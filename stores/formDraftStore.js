@@ -2,6 +2,7 @@ import { isSameValue } from '@gatebook/domain/edits';
 import { PHOTO_LIMIT_MESSAGE } from '@gatebook/domain/incidents';
 import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
 import { MAX_PHOTO_SIDE_PX } from '@gatebook/domain/media';
+import { DAY_MS } from '@gatebook/domain/time';
 
 import { createMutex, ignoreError } from '../utils/async';
 import { getErrorMessage } from '../utils/errors';
@@ -24,7 +25,6 @@ import { getErrorMessage } from '../utils/errors';
  */
 
 const KEY_PREFIX = 'formDraft/';
-const DAY_MS = 24 * 60 * 60 * 1000;
 // Finite, since a draft outlives a deactivated author.
 const RETENTION_MS = 30 * DAY_MS;
 

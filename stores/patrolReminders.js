@@ -17,7 +17,7 @@ import { formatTime } from '../utils/dates';
 // iOS keeps no more scheduled notifications than this.
 const MAX_REMINDER_COUNT = 64;
 
-/** Null unless one of `userIds` is on shift at `site`. A forgotten shift ends at the maximum. */
+/** Null unless one of `userIds` is on shift at `site`. An unclosed shift ends at the maximum. */
 function getLatestShiftEnd({ cacheState, acknowledgedActions, actions }, site, userIds) {
   const staff = [...selectRecords(cacheState, site.id, siteStaffCollection).values()];
   const entries = listOpenShiftEntries({

@@ -29,12 +29,12 @@ function formatEnum(value) {
   return ENUM_LABELS[value] ?? humanizeIdentifier(String(value));
 }
 
-function formatMinorUnits(amountMinor, { currency }) {
+function formatAuditedAmount(amountMinor, { currency }) {
   return currency ? formatMoney(amountMinor, currency) : formatAmount(amountMinor, '');
 }
 
 function formatQuotedFee(amountMinor, { quotedCurrency, currency }) {
-  return formatMinorUnits(amountMinor, { currency: quotedCurrency ?? currency });
+  return formatAuditedAmount(amountMinor, { currency: quotedCurrency ?? currency });
 }
 
 function formatSiteTimestamp(timestamp, { timezone }) {
@@ -51,7 +51,7 @@ const FORMATTERS_BY_FIELD_PATTERN = [
   [/^at$|At$/, formatSiteTimestamp],
   [/^(date|from|to)$|Date$/, (date, { today }) => formatDate(date, today)],
   [/^quotedFeeMinor$/, formatQuotedFee],
-  [/Minor$/, formatMinorUnits],
+  [/Minor$/, formatAuditedAmount],
   [/Min(utes)?$/, formatDuration],
   [/^(lat|lng)$|(Lat|Lng)$/, (degrees) => `${Number(degrees.toFixed(6))}°`],
   [/Sec$/, (seconds) => `${seconds} s`],

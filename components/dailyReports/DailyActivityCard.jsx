@@ -8,7 +8,7 @@ import { formatDuration } from '../../utils/dates';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 
-function formatHours({ workedMinutes, openShiftStartedAt, openShiftMaxMinutes }, now) {
+function formatWorkedDuration({ workedMinutes, openShiftStartedAt, openShiftMaxMinutes }, now) {
   const openShift = {
     startedAt: openShiftStartedAt,
     endedAt: now,
@@ -28,7 +28,7 @@ export default function DailyActivityCard({ siteId, guardId, date }) {
     ['Incidents', activity?.incidentCount],
     [
       activity?.openShiftStartedAt ? 'Hours so far' : 'Hours',
-      activity && formatHours(activity, now),
+      activity && formatWorkedDuration(activity, now),
     ],
   ];
 

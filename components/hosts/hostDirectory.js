@@ -1,3 +1,4 @@
+import { groupByKey } from '@gatebook/domain/grouping';
 import {
   buildSearchText,
   matchesSearchWords,
@@ -26,14 +27,9 @@ const listSortedEntries = memoizeByIdentity((hosts) =>
   hosts.map(getSearchEntry).sort(compareAscending((entry) => entry.searchText))
 );
 
-const groupByNameKey = memoizeByIdentity((hosts) => {
-  const hostsByNameKey = new Map();
-  for (const { host, nameKey } of hosts.map(getSearchEntry)) {
-    if (!hostsByNameKey.has(nameKey)) hostsByNameKey.set(nameKey, []);
-    hostsByNameKey.get(nameKey).push(host);
-  }
-  return hostsByNameKey;
-});
+const groupByNameKey = memoizeByIdentity((hosts) =>
+  groupByKey(hosts, (host) => getSearchEntry(host).nameKey)
+);
 
 const listRecords = memoizeByIdentity((recordsById) => [...recordsById.values()]);
 

@@ -6,11 +6,11 @@ import { joinParts } from '../../utils/text';
 const MAX_OPTION_COUNT = 8;
 
 function buildOption(hosts, { id = null, fullName, destination, phone, email }) {
-  const namesakes = listHostsNamed(hosts, fullName).filter((other) => other.id !== id);
-  const sharesDestination = namesakes.some((other) => other.destination === destination);
+  const sameNameHosts = listHostsNamed(hosts, fullName).filter((other) => other.id !== id);
+  const sharesDestination = sameNameHosts.some((other) => other.destination === destination);
   const text = joinParts(
     fullName,
-    namesakes.length > 0 && destination,
+    sameNameHosts.length > 0 && destination,
     sharesDestination && (email ?? phone)
   );
   return { hostId: id, hostName: fullName, destination, text };

@@ -5,7 +5,7 @@ import { useSession } from '../../hooks/useSession';
 import MenuRow from '../common/MenuRow';
 import { useReportExport } from '../reports/useReportExport';
 
-function describeState(state, incident) {
+function describeShareState(state, incident) {
   if (state.status === 'downloading') return 'Preparing…';
   if (state.status === 'failed') return state.message;
   return incident.isPending ? 'Without what is waiting to be sent' : 'With photos and timeline';
@@ -21,7 +21,7 @@ export default function ShareIncidentRow({ incident }) {
   return (
     <MenuRow
       title="Share PDF"
-      hint={isOnline ? describeState(state, incident) : 'Needs a connection'}
+      hint={isOnline ? describeShareState(state, incident) : 'Needs a connection'}
       icon="share-outline"
       isCommand
       onPress={isOnline ? exportReport : () => feedback.showWarning('A PDF needs a connection')}

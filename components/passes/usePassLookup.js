@@ -65,7 +65,7 @@ export function usePassLookup() {
     return (sourceId && findOnSiteArrival(sourceId)) ?? visit;
   }
 
-  /** False for a forgotten check-out, which is followed by the next day's check-in. */
+  /** False for a missing check-out, which is followed by the next day's check-in. */
   function hasJustEnded({ checkInAt, checkOutAt }) {
     const elapsedMs = Date.parse(clock.getTimestamp()) - Date.parse(checkOutAt);
     const stayMs = Date.parse(checkOutAt) - Date.parse(checkInAt);

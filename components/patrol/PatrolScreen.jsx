@@ -42,7 +42,7 @@ export default function PatrolScreen({ navigation }) {
     : { hint: 'Ask your supervisor to add one.' };
 
   const historyLink = { label: 'History', onPress: () => navigation.navigate('PatrolHistory') };
-  const header = (
+  const listHeader = (
     <>
       <ScheduledPatrolSection scheduledPatrols={scheduledPatrols} now={now} />
       <SectionTitle
@@ -61,7 +61,7 @@ export default function PatrolScreen({ navigation }) {
       <SplitView sidePane={<PatrolHistoryList title="History" />}>
         <RecordList
           result={routesResult}
-          header={header}
+          header={listHeader}
           emptyState={{ title: 'No patrol routes yet', ...nextStep }}
           renderRecord={(patrolRoute) => (
             <PatrolRouteCard patrolRoute={patrolRoute} onPress={() => startPatrol(patrolRoute)} />

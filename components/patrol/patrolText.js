@@ -5,6 +5,7 @@ import {
   isPatrolOverdue,
   PATROL_STATUS_LABELS,
 } from '@gatebook/domain/patrols';
+import { MINUTE_MS } from '@gatebook/domain/time';
 
 import { formatDuration } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
@@ -18,7 +19,7 @@ export const PATROL_STATUS_TONES = {
 
 /** Rounds up to a minute, so that a late patrol's duration always exceeds `maxDurationMin`. */
 export function formatInterval(startAt, endAt) {
-  return formatDuration(Math.ceil((Date.parse(endAt) - Date.parse(startAt)) / 60_000));
+  return formatDuration(Math.ceil((Date.parse(endAt) - Date.parse(startAt)) / MINUTE_MS));
 }
 
 /** Returns the props of a StatusBadge. */

@@ -13,7 +13,7 @@ function formatFileSize(byteCount) {
   return kilobytes < 1000 ? `${kilobytes} kB` : `${(kilobytes / 1000).toFixed(1)} MB`;
 }
 
-function describeState({ status, byteCount }) {
+function describeExportState({ status, byteCount }) {
   if (status === 'ready') return ['Report ready', formatFileSize(byteCount)];
   if (byteCount === 0) return ['Preparing', 'Waiting for the server'];
   return ['Downloading', `${formatFileSize(byteCount)} so far`];
@@ -22,7 +22,7 @@ function describeState({ status, byteCount }) {
 /** @param {object} props.state A downloading or ready state of useReportExport. */
 export default function ExportStatus({ state, onCancel }) {
   const [shareFile] = useCommand(() => state.shareFile());
-  const [title, detail] = describeState(state);
+  const [title, detail] = describeExportState(state);
   const isReady = state.status === 'ready';
   return (
     <Card style={styles.card}>

@@ -4,6 +4,7 @@ import {
   RECENT_PATROL_HOUR_COUNT,
 } from '@gatebook/domain/siteStatuses';
 import { isUnderstaffed } from '@gatebook/domain/staffing';
+import { MINUTE_MS } from '@gatebook/domain/time';
 
 import { formatCount } from '../../utils/text';
 
@@ -39,7 +40,7 @@ function describeReviewItems({ reviewItemCount, criticalItemCount }) {
 }
 
 function formatAge(timestamp, now) {
-  const minuteCount = Math.floor((Date.parse(now) - Date.parse(timestamp)) / 60_000);
+  const minuteCount = Math.floor((Date.parse(now) - Date.parse(timestamp)) / MINUTE_MS);
   const hourCount = Math.floor(minuteCount / 60);
   if (minuteCount < 1) return 'Now';
   if (hourCount < 1) return `${minuteCount} min ago`;

@@ -16,7 +16,7 @@ import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import CallButton from '../rollCall/CallButton';
 
-const OVER_MAXIMUM_BADGE = { label: SHIFT_STATE_LABELS.over_maximum, tone: 'red' };
+const OPEN_OVER_MAXIMUM_BADGE = { label: SHIFT_STATE_LABELS.over_maximum, tone: 'red' };
 
 export default function OnShiftScreen({ navigation }) {
   const { site } = useSession();
@@ -32,7 +32,7 @@ export default function OnShiftScreen({ navigation }) {
           <RecordCard
             title={displayName}
             subtitle={`Since ${formatTimestamp(shiftStartedAt)}`}
-            badges={isShiftOverMaximum(shift, now) ? [OVER_MAXIMUM_BADGE] : []}
+            badges={isShiftOverMaximum(shift, now) ? [OPEN_OVER_MAXIMUM_BADGE] : []}
             onPress={() => navigation.navigate('Shifts', { userId: id, userName: displayName })}
           />
         </View>

@@ -9,7 +9,7 @@ import { joinParts } from '../../utils/text';
 import { getPassBadge } from '../recurringPasses/passText';
 import { describeVisitor } from '../visitors/describeVisitor';
 
-/** Starts the check-in of a holder who forgot their multi-day `pass`, or opens an invalid one. */
+/** Starts the check-in of the recurring `pass` without its code, or opens an invalid one. */
 export default function PassSuggestion({ pass, onOpenVisit }) {
   const navigation = useNavigation();
   const { createId } = useServices();

@@ -8,7 +8,7 @@ import StatusBadge from '../common/StatusBadge';
 import TouchTarget from '../common/TouchTarget';
 
 /**
- * A suggested visitor. The whole card is one button, and `actionLabel` says what it does.
+ * A suggested visitor. The whole card is one button, and `actionLabel` describes its action.
  *
  * @param {string[]} props.lines Empty ones are omitted.
  * @param {object} [props.badge] The props of StatusBadge.

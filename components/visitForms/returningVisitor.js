@@ -12,7 +12,7 @@ export const PLATE_FIELD = 'vehicle.plate';
 
 const MIN_PHONE_DIGIT_COUNT = 7;
 
-export function isSameName(firstVisitor, secondVisitor) {
+export function hasSameFullName(firstVisitor, secondVisitor) {
   return normalizeSearchText(firstVisitor.fullName) === normalizeSearchText(secondVisitor.fullName);
 }
 
@@ -97,7 +97,7 @@ export function useSelectedVisitor() {
     function handleValuesChange({ type, values }) {
       // setValue emits no `type`.
       if (type !== 'change' || !values.selectedVisitor) return;
-      if (!isSameName(values.selectedVisitor, values.visitor)) clearSelection();
+      if (!hasSameFullName(values.selectedVisitor, values.visitor)) clearSelection();
     }
     return subscribe({ formState: { values: true }, callback: handleValuesChange });
   }, [subscribe, clearSelection]);

@@ -1,6 +1,6 @@
 import { buildEdit } from '@gatebook/domain/edits';
 
-import { isSameName } from './returningVisitor';
+import { hasSameFullName } from './returningVisitor';
 import { useStores } from '../../contexts/storesContext';
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 import { useRecordId } from '../../hooks/useRecordId';
@@ -24,7 +24,7 @@ export function useNewVisit(buildAction = buildCreateVisitAction) {
     if (visitor.id) return visitor.id;
     const isInitialVisitor =
       initialVisit &&
-      isSameName(initialVisit.visitor, visitor) &&
+      hasSameFullName(initialVisit.visitor, visitor) &&
       correctedAction.lastError?.code !== 'visitor_erased';
     return isInitialVisitor ? initialVisit.visitor.id : newVisitorId;
   }

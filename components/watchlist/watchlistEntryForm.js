@@ -8,7 +8,7 @@ import { z } from 'zod';
 
 import { combineDateAndTime } from '../../utils/dates';
 
-const END_OF_DAY = '23:59:59.999';
+const LAST_TIME_OF_DAY = '23:59:59.999';
 
 /** `lastDate` is the last site-local date on which the entry matches, or '' for no expiry. */
 export function getEntryFormValues(entry, siteTime) {
@@ -43,6 +43,6 @@ export function createEntryFormSchema(initialLastDate, { today, timezone }) {
     })
     .transform(({ lastDate: date, ...fields }) => ({
       ...fields,
-      expiresAt: date ? combineDateAndTime(date, END_OF_DAY, timezone) : null,
+      expiresAt: date ? combineDateAndTime(date, LAST_TIME_OF_DAY, timezone) : null,
     }));
 }

@@ -1,8 +1,8 @@
 import { getSiteDate } from './dailyReports.js';
 
-export const SAMPLE_GROUP_NAME = 'Lift service crew';
+const SAMPLE_GROUP_NAME = 'Lift service crew';
 
-const CREW_NAMES = ['Ana Costa', 'Bilal Karim', 'Chen Wei', 'Dmytro Koval'];
+const GROUP_MEMBER_NAMES = ['Ana Costa', 'Bilal Karim', 'Chen Wei', 'Dmytro Koval'];
 
 /** A pass that is valid from yesterday for three weeks. */
 export function buildRecurringPass(site, fullName, fields) {
@@ -27,8 +27,8 @@ export function buildPassEntry(pass, fields) {
 export async function seedRecurringPasses({ site, supervisor }) {
   const createPass = (fullName, fields) =>
     supervisor.post('/recurring-passes', buildRecurringPass(site, fullName, fields));
-  const crewFields = { groupName: SAMPLE_GROUP_NAME, arrivalTime: '22:30' };
-  for (const fullName of CREW_NAMES) await createPass(fullName, crewFields);
+  const groupFields = { groupName: SAMPLE_GROUP_NAME, arrivalTime: '22:30' };
+  for (const fullName of GROUP_MEMBER_NAMES) await createPass(fullName, groupFields);
   await createPass(null, {
     visitor: { fullName: 'Ingrid Solheim', phone: '+60 12-555 0177', company: 'Fernleaf Gardens' },
     hostName: 'Lena Fischer',

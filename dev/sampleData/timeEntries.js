@@ -4,7 +4,7 @@ import { buildPosition, buildTimeEntry } from './timeEntryBuilders.js';
 
 // Role, kind, minutes from now, metres from the site's centre, other fields.
 const SAMPLE_ENTRIES = [
-  // A forgotten clock-out, which makes the shift exceed its maximum.
+  // A missing clock-out, which makes the shift exceed its maximum.
   ['admin', 'in', -4680, 18],
   ['admin', 'out', -3347, 420, { overrideReason: 'On my way in', leftAt: addMinutesToNow(-4200) }],
   ['guard', 'in', -1805, 24],

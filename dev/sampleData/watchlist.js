@@ -1,7 +1,7 @@
+import { MINUTES_PER_DAY } from '@gatebook/domain/time';
+
 import { addMinutesToNow } from './time.js';
 import { buildWalkIn } from './visitBuilders.js';
-
-const MINUTES_PER_DAY = 1440;
 
 export function buildWatchlistEntry(site, fields) {
   return { siteId: site.id, fullName: 'Díaz, Noemí', reason: 'Trespass notice', ...fields };

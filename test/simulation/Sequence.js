@@ -12,7 +12,7 @@ export class Sequence {
   typedValues = [];
   /** The first visitor ID of a person, by each of their other visitor IDs. */
   personIdByDuplicateId = {};
-  /** Tells this sequence's visitors from their namesakes of earlier sequences. */
+  /** Distinguishes this sequence's visitors from same-name visitors of earlier sequences. */
   nameSuffix = randomUUID().slice(0, 8);
   timeMs = 0;
   lastNumber = 0;

@@ -3,9 +3,7 @@ import { createGeofenceShape } from '@gatebook/domain/siteFields';
 import { z } from 'zod';
 
 import { createPageSchema, timestampPageShape } from '../http/pagination.js';
-import { idSchema, timestampSchema } from '../http/schemas.js';
-
-const ACCURACY_MESSAGE = 'Enter the accuracy in metres';
+import { accuracySchema, idSchema, timestampSchema } from '../http/schemas.js';
 
 const { geofenceLat: latitudeSchema, geofenceLng: longitudeSchema } = createGeofenceShape(z);
 
@@ -42,13 +40,10 @@ export const alertSchema = z
       description: `One of ${Object.keys(ALERT_TYPES).join(', ')}. A later release can add types.`,
     }),
     version: z.int().meta({ description: 'Increases with each change.' }),
-    causeId: z
-      .guid()
-      .nullable()
-      .meta({
-        description:
-          'The incident, watchlist match or evacuation. Null for an SOS and an overdue patrol.',
-      }),
+    causeId: z.guid().nullable().meta({
+      description:
+        'The incident, watchlist match or evacuation. Null for an SOS and an overdue patrol.',
+    }),
     status: z.enum(ALERT_STATUSES),
     raisedBy: z.guid().nullable(),
     raisedByName: z.string().nullable(),
@@ -116,7 +111,7 @@ export const sosLocationSchema = z
       .object({
         lat: latitudeSchema,
         lng: longitudeSchema,
-        accuracyM: z.number(ACCURACY_MESSAGE).min(0, ACCURACY_MESSAGE).nullable().default(null),
+        accuracyM: accuracySchema.nullable().default(null),
       })
       .optional(),
     lastScan: z.object({ checkpointId: idSchema, scannedAt: timestampSchema }).optional(),

@@ -1,6 +1,6 @@
 /**
  * SQL for the instant `midnight`, or the end of the guard's shift that spans it. A shift ends at
- * its maximum here, so a forgotten clock-out does not take the work of later dates.
+ * its maximum here, so a shift without a clock-out excludes the activity of later dates.
  */
 function buildBoundarySql(midnight) {
   return `greatest(${midnight}::timestamptz, (

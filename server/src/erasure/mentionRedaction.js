@@ -8,7 +8,7 @@ import { AUDITED_TEXT_FIELDS } from './mentions.js';
 import { selectRecordAuditRows } from './queries.js';
 
 /** Returns `(recordId, text) => string`, which replaces only the kinds of mention in `mentions`. */
-function createRedactor(histories, mentions) {
+function createMentionRedactor(histories, mentions) {
   const { findMentions } = createMentionFinder(histories.flatMap((history) => history.identities));
   const selectedKeys = new Set(mentions.map(({ id, isPossible }) => `${id}/${isPossible}`));
   return (recordId, text) => {
@@ -20,7 +20,7 @@ function createRedactor(histories, mentions) {
 /** Redacts `mentions`, which are items of `listMentions`, in their records and audit rows. */
 export async function redactMentions(db, user, histories, mentions) {
   if (mentions.length === 0) return;
-  const redactText = createRedactor(histories, mentions);
+  const redactText = createMentionRedactor(histories, mentions);
   const records = [...new Map(mentions.map((mention) => [mention.id, mention])).values()];
   const recordIds = records.map(({ id }) => id);
   const filterRecords = (type) => records.filter(({ recordType }) => recordType === type);

@@ -18,7 +18,7 @@ import * as queries from './queries.js';
  */
 
 /** A deleted visitor is found too, since the audit log still holds their values. */
-export async function findStoredVisitor(db, id) {
+async function findStoredVisitor(db, id) {
   return (await findVisitorProfile(db, id)) ?? queries.findDeletedVisitor(db, id);
 }
 

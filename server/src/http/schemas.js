@@ -89,3 +89,6 @@ export function createPatchSchema(shape) {
 export function createDeletionSchema(statuses) {
   return z.object({ expectedStatus: z.enum(statuses).optional() });
 }
+
+const ACCURACY_MESSAGE = 'Enter the accuracy in metres';
+export const accuracySchema = z.number(ACCURACY_MESSAGE).min(0, ACCURACY_MESSAGE);

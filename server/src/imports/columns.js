@@ -27,7 +27,7 @@ function findChosenColumn(columns, field, name) {
   });
 }
 
-/** An AM/PM column often has no header, or one that says nothing. */
+/** An AM/PM column often has no header, or one that matches no field. */
 function matchSamples({ samples }) {
   const isMeridiem = samples.length > 0 && samples.every(parseMeridiem);
   return isMeridiem ? { field: 'meridiem', rank: Number.MAX_SAFE_INTEGER } : undefined;

@@ -1,3 +1,5 @@
+import { groupByKey } from '@gatebook/domain/grouping';
+
 /**
  * @typedef {object} ImportRow
  * @property {number} line The row number that a spreadsheet shows.
@@ -25,16 +27,6 @@ export function markRow(row, status, message) {
 
 export function addRowWarning(row, message) {
   return { ...row, messages: [...row.messages, message] };
-}
-
-export function groupByKey(items, buildKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = buildKey(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }
 
 /**

@@ -6,12 +6,12 @@ import { recordCreationAudits } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { isSamePhoneNumber } from '../phoneNumbers.js';
 import { normalizePhone } from './cells/contacts.js';
-import { normalizeName } from './cells/names.js';
+import { buildNameMatchKey } from './cells/names.js';
 import * as queries from './queries.js';
 
 export function buildVisitorKey({ fullName, phone, email, company }) {
   return JSON.stringify([
-    normalizeName(fullName),
+    buildNameMatchKey(fullName),
     phone && normalizePhone(phone),
     email?.toLowerCase(),
     company && normalizeSearchText(company),
@@ -19,7 +19,7 @@ export function buildVisitorKey({ fullName, phone, email, company }) {
 }
 
 export function buildNameAndHostKey({ visitor, hostName }) {
-  return `${normalizeName(visitor.fullName)} ${normalizeName(hostName)}`;
+  return `${buildNameMatchKey(visitor.fullName)} ${buildNameMatchKey(hostName)}`;
 }
 
 /** Two people can share a name. A detail that both records have, and that differs, shows it. */

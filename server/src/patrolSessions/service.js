@@ -93,7 +93,7 @@ async function saveOutcome(db, session, changedSession) {
   await resolveOverdueAlerts(db, [session]);
 }
 
-/** After `clock_skew`, the scans have their times of receipt, which say nothing about the pace. */
+/** After `clock_skew`, the scans have their times of receipt, so their intervals are unknown. */
 async function flagIfTooFast(db, user, session) {
   if (session.flags.includes('clock_skew') || !isPatrolTooFast(session)) return;
   await flagRecord(db, user, recordType, session.id, { flags: ['too_fast'] });

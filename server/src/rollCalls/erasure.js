@@ -8,7 +8,7 @@ import * as queries from './queries.js';
 /** Keeps a device that was offline during an erasure from storing the values again. */
 export async function redactErasedPeople(db, { id: rollCallId, siteId }, people) {
   const personIds = people.map(({ id }) => id);
-  const visitors = await queries.lockVisitors(db, siteId, personIds);
+  const visitors = await queries.lockVisitorsForShare(db, siteId, personIds);
   const hasUnlistedPerson = people.some(({ kind }) => kind === 'unlisted');
   const unlistedPeople = hasUnlistedPerson ? await queries.selectUnlistedPeople(db, siteId) : [];
   const erasedIds = [

@@ -44,7 +44,7 @@ export async function loadScheduledPatrols(db, { siteIds, startAt, endAt, now = 
  * Returns the scheduled patrols whose windows start on the inclusive site dates `from` to `to`.
  * `to` defaults to today, or to a later `from`, and `from` defaults to `to`.
  */
-export async function loadScheduledPatrolsByDate(db, { siteId, ...dates }) {
+async function loadScheduledPatrolsByDate(db, { siteId, ...dates }) {
   const zone = await getSiteTimezone(db, siteId);
   const today = getZonedTime(Date.now(), zone).toISODate();
   const to = dates.to ?? (dates.from > today ? dates.from : today);

@@ -1,11 +1,10 @@
+import { countDays } from '@gatebook/domain/dateRanges';
 import { MAX_REPORT_DAY_COUNT } from '@gatebook/domain/limits';
 import { z } from 'zod';
 
 import { createPageSchema, namePageShape } from '../http/pagination.js';
 import { dateSchema, idSchema, textFields, timestampSchema } from '../http/schemas.js';
 import { listTimeEntriesSchema } from '../timeEntries/schemas.js';
-
-const MS_PER_DAY = 86_400_000;
 
 export const shiftSchema = z
   .object({
@@ -69,7 +68,7 @@ export const shiftTotalPageSchema = createPageSchema(
 
 export const listShiftTotalsSchema = z
   .object({ siteId: idSchema, from: dateSchema, to: dateSchema, ...namePageShape })
-  .refine(({ from, to }) => Date.parse(to) - Date.parse(from) < MAX_REPORT_DAY_COUNT * MS_PER_DAY, {
+  .refine((range) => countDays(range) <= MAX_REPORT_DAY_COUNT, {
     path: ['to'],
     error: `Choose at most ${MAX_REPORT_DAY_COUNT} days`,
   });

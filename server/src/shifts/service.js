@@ -42,7 +42,7 @@ async function addEntry(db, user, entry, { action, reason }) {
   await recordTimeEntryChange(db, user, { action, newValues: entry, reason });
 }
 
-/** Adds the clock-out that the shift's user forgot. */
+/** Adds the shift's missing clock-out. */
 export async function closeShift(db, user, id, { at, reason }) {
   const { inEntry, shift } = await lockShift(db, user, id);
   if (shift.endedAt) throw new ApiError('shift_already_ended');
@@ -55,7 +55,7 @@ export async function closeShift(db, user, id, { at, reason }) {
   await flagOwnChange(db, user, outEntry);
 }
 
-/** A shift over its maximum can hide a forgotten clock-out, so a later clock-in may split it. */
+/** A shift over its maximum can have a missing clock-out, so a later clock-in may split it. */
 function canStartAfter(previousShift, { endedAt }) {
   if (!previousShift.isOpen && !previousShift.endedAt) return true;
   const leavesUnpairedClockOut = Boolean(previousShift.endedAt && endedAt);

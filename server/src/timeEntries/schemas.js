@@ -4,14 +4,13 @@ import { z } from 'zod';
 
 import { createPageSchema, timestampPageShape } from '../http/pagination.js';
 import {
+  accuracySchema,
   dateRangeShape,
   expectedValuesSchema,
   idSchema,
   textFields,
   timestampSchema,
 } from '../http/schemas.js';
-
-const ACCURACY_MESSAGE = 'Enter the accuracy in metres';
 
 const { geofenceLat: latitudeSchema, geofenceLng: longitudeSchema } = createGeofenceShape(z);
 
@@ -91,7 +90,7 @@ export const createTimeEntrySchema = z
     at: timestampSchema.optional(),
     lat: latitudeSchema.nullable(),
     lng: longitudeSchema.nullable(),
-    accuracyM: z.number(ACCURACY_MESSAGE).min(0, ACCURACY_MESSAGE).nullable(),
+    accuracyM: accuracySchema.nullable(),
     isMockLocation: z.boolean('Use true or false').optional(),
     overrideReason: textFields.optionalLine,
     leftAt: timestampSchema.optional().meta({

@@ -7,9 +7,9 @@ const STAY_COLUMNS = `id, status, check_in_at AS "checkInAt", booking_code AS "b
    FROM visitors WHERE id = visitor_id) AS visitor`;
 
 /** The other visits on site whose visitor's name is spelled as that of `arrival`, earliest first. */
-export async function selectOnSiteNamesakes(db, { id, siteId, visitor }) {
+export async function selectOnSiteNameMatches(db, { id, siteId, visitor }) {
   const { rows } = await db.query({
-    name: 'select_on_site_namesakes',
+    name: 'select_on_site_name_matches',
     text: `SELECT ${STAY_COLUMNS} FROM visits
            WHERE site_id = $1 AND status = 'on_site' AND split_part(search_text, ' ', 1) = $2
              AND id <> $3

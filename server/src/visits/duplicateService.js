@@ -8,7 +8,7 @@ import { flagRecord } from '../review/service.js';
 import { lockVisitors, mergeVisitorRecords } from '../visitors/mergeService.js';
 import * as queries from './duplicateQueries.js';
 import { deleteVisitRow, findVisit, lockVisit } from './queries.js';
-import { insertMergedCheckIn, selectOnSiteVisits } from './stayQueries.js';
+import { insertMergedCheckIn, selectOnSiteVisitsByVisitor } from './stayQueries.js';
 import { recordVisitAudit, saveNewVisit, saveVisitChanges } from './writeSteps.js';
 
 const DETAIL_FIELDS = ['hostName', 'hostId', 'purpose', 'destination', 'vehicle'];
@@ -34,7 +34,7 @@ function hasCloseCheckIns(first, second) {
   return Math.abs(first.checkInAt - second.checkInAt) <= MAX_CHECK_IN_INTERVAL_MS;
 }
 
-/** Namesakes who each have a booking or a pass are two people, even with their crew's one phone. */
+/** Visitors who each have a booking or a pass are distinct, even with equal names and phones. */
 function filterMergeableStays(stays, arrival) {
   return stays.filter((other) => isWalkIn(arrival) || isWalkIn(other));
 }
@@ -54,7 +54,7 @@ async function mergeVisitorPair(db, user, visitorIds) {
 /** Merges no visitors: that is irreversible, and the client has not asked its user who this is. */
 async function matchStayByVisitorId(db, arrival) {
   const candidates = filterMergeableStays(
-    await queries.selectOnSiteNamesakes(db, arrival),
+    await queries.selectOnSiteNameMatches(db, arrival),
     arrival
   );
   const match = candidates.find(
@@ -151,7 +151,7 @@ async function mergeCompletedWalkIn(db, user, stayId, walkIn) {
 
 /** Merges the locked visitor's on-site walk-ins into their booking or pass entry, or else the first. */
 export async function mergeOnSiteWalkIns(db, user, visitorId) {
-  const visits = await selectOnSiteVisits(db, visitorId);
+  const visits = await selectOnSiteVisitsByVisitor(db, visitorId);
   const keptVisits = visits.filter((visit) => !isWalkIn(visit));
   for (const walkIn of visits.filter(isWalkIn)) {
     const stay = keptVisits.find((other) => hasCloseCheckIns(walkIn, other));

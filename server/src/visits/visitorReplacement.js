@@ -11,7 +11,7 @@ import { updateVisitorId } from './queries.js';
 import { saveVisitChanges } from './writeSteps.js';
 
 /** `fields` create the visitor, and never change one who exists. */
-async function lockOrCreateVisitor(db, user, siteId, fields) {
+async function reuseOrCreateVisitor(db, user, siteId, fields) {
   if (fields.fullName) await createVisitorIfAbsent(db, user, { ...fields, siteId });
   return reuseVisitor(db, siteId, fields.id);
 }
@@ -21,7 +21,7 @@ async function lockOrCreateVisitor(db, user, siteId, fields) {
  * values and their other visits.
  */
 export async function replaceVisitor(db, user, visit, { visitor: fields, ...changes }) {
-  const visitor = await lockOrCreateVisitor(db, user, visit.siteId, fields);
+  const visitor = await reuseOrCreateVisitor(db, user, visit.siteId, fields);
   if (isWalkIn(visit) && !hasContact(visitor)) throw new ApiError('contact_required');
 
   await updateVisitorId(db, visit.id, visitor.id);

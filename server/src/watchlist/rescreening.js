@@ -77,7 +77,7 @@ async function recordOnSiteHits(db, user, siteId, entries) {
   if (visitorIds.length === 0) return;
 
   // A visitor can be edited, erased or checked out before the lock is granted.
-  await queries.lockVisitors(db, visitorIds);
+  await queries.lockVisitorRows(db, visitorIds);
   for (const visit of await queries.selectOnSiteVisits(db, siteId, visitorIds)) {
     await recordNewHits(db, user, { visit, hits: findHits(visit), kind: 'listed_on_site' });
   }

@@ -27,7 +27,7 @@ export async function selectEditedVisits(db, visitorId, visitId) {
 }
 
 /** Imports and roll calls also lock in ID order, so none of them can deadlock with this. */
-export async function lockVisitors(db, ids) {
+export async function lockVisitorRows(db, ids) {
   await db.query(`SELECT FROM visitors WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE`, [ids]);
 }
 

@@ -293,7 +293,7 @@ describe('without mergesDuplicates', () => {
   });
 });
 
-test('two booked namesakes with one phone stay two visitors', async ({ guard }) => {
+test('does not merge two booked visitors with the same name and phone', async ({ guard }) => {
   const bookings = [await createBooking(guard), await createBooking(guard)];
 
   for (const { id } of bookings)

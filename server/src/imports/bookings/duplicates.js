@@ -1,6 +1,7 @@
+import { groupByKey } from '@gatebook/domain/grouping';
 import { normalizeSearchText } from '@gatebook/domain/search';
 
-import { groupByKey, mapNewRows, markRow } from '../rows.js';
+import { mapNewRows, markRow } from '../rows.js';
 import { buildNameAndHostKey, buildVisitorKey, isPossiblySameVisitor } from '../visitors.js';
 
 // Bounds the pairwise comparison when thousands of rows have one name, host and time.

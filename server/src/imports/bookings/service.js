@@ -1,9 +1,10 @@
+import { groupByKey } from '@gatebook/domain/grouping';
 import { DateTime } from 'luxon';
 import { randomUUID } from 'node:crypto';
 
 import { recordCreationAudits } from '../../audit/recordAudit.js';
 import { generateBookingCode } from '../../visits/bookingCodes.js';
-import { addRowWarning, groupByKey, listNewRecords, mapNewRows } from '../rows.js';
+import { addRowWarning, listNewRecords, mapNewRows } from '../rows.js';
 import { addOriginalValues, buildNameAndHostKey, saveVisitors } from '../visitors.js';
 import { markDuplicateRows } from './duplicates.js';
 import * as queries from './queries.js';

@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@gatebook/domain/time';
 import { parseTimeOfDay } from '@gatebook/domain/timeOfDay';
 import { DateTime } from 'luxon';
 
@@ -7,7 +8,6 @@ const PARSE_OPTIONS = { locale: 'en-US', zone: 'utc' };
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2999;
 const MAX_CELL_LENGTH = 60;
-const MINUTES_PER_DAY = 1440;
 const SERIAL_DATE_EPOCH = DateTime.utc(1899, 12, 30);
 
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]* /;

@@ -28,7 +28,7 @@ export function normalizeDateWords(text) {
     .replace(/(?<=\d)(st|nd|rd|th|er)\b( of)?/, '')
     .split(/ de |[\s,./\p{Pd}]+/u)
     .filter(Boolean);
-  // Only its position tells whether "mar" is a Tuesday or March.
+  // Only its position determines whether "mar" is a Tuesday or March.
   const weekdayIndex = words.length === 4 ? 0 : -1;
   const translateWord = (word, index) =>
     (index === weekdayIndex ? ENGLISH_WEEKDAYS : ENGLISH_MONTHS).get(normalizeSearchText(word));

@@ -19,7 +19,7 @@ const SEVERAL_PEOPLE_PATTERN =
 const MAILBOX_PATTERN = /^(?:(.*?) ?[<(]|mailto:)?([^\s<>()@]+@[^\s<>()@]+)[>)]?$/;
 
 /** Ignores case, accents, punctuation and word order. */
-export function normalizeName(name) {
+export function buildNameMatchKey(name) {
   return name
     .split(/[\s,-]+/)
     .map(normalizeSearchText)

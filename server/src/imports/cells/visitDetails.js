@@ -9,7 +9,7 @@ import { RowReader } from '../RowReader.js';
 import { readEmail, readPhone } from './contacts.js';
 import {
   hasNameFields,
-  normalizeName,
+  buildNameMatchKey,
   parseMailbox,
   parseName,
   readFullName,
@@ -88,10 +88,12 @@ export function splitVisitors(values, { hostDirectory }) {
     return [values];
   }
   const { name, email, host } = lookUpHost(reader, hostDirectory);
-  const hostKeys = [name, email, host?.fullName, host?.email].filter(Boolean).map(normalizeName);
+  const hostKeys = [name, email, host?.fullName, host?.email]
+    .filter(Boolean)
+    .map(buildNameMatchKey);
   const isHost = (text) =>
     Object.values(parseMailbox(text)).some(
-      (part) => part && hostKeys.includes(normalizeName(part))
+      (part) => part && hostKeys.includes(buildNameMatchKey(part))
     );
   const visitorNames = names.filter((text) => !isHost(text));
   return visitorNames.length > 0

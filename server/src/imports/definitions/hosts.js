@@ -9,7 +9,7 @@ import { hostSchema } from '../../hosts/schemas.js';
 import { createHosts } from '../../hosts/service.js';
 import { ApiError } from '../../http/errors.js';
 import { normalizePhone, readEmail, readWorkPhone } from '../cells/contacts.js';
-import { hasNameFields, normalizeName, readFullName } from '../cells/names.js';
+import { hasNameFields, buildNameMatchKey, readFullName } from '../cells/names.js';
 import { filterRows, markRepeatedRecords } from '../rows.js';
 import {
   buildPersonHeaders,
@@ -57,7 +57,7 @@ export const hostDefinition = {
   async classifyRows(db, parsedRows, { siteId }) {
     const storedHosts = await selectSiteHosts(db, { siteId });
     const rows = markRepeatedRecords(parsedRows, storedHosts, {
-      buildKey: (host) => normalizeName(host.fullName),
+      buildKey: (host) => buildNameMatchKey(host.fullName),
       isSameRecord: isSameHost,
       describeStoredRecord: () => 'Already a host',
     });

@@ -1,3 +1,4 @@
+import { groupByKey } from '@gatebook/domain/grouping';
 import { IMPORT_KINDS } from '@gatebook/domain/imports';
 import { hasOrderedDates, PASS_DATE_ORDER_MESSAGE } from '@gatebook/domain/recurringPasses';
 
@@ -15,7 +16,7 @@ import {
 } from '../cells/visitDetails.js';
 import { readWeekdays } from '../cells/weekdays.js';
 import { loadHostLookups } from '../hostDirectory.js';
-import { addRowWarning, groupByKey, mapNewRows, markRepeatedRecords } from '../rows.js';
+import { addRowWarning, mapNewRows, markRepeatedRecords } from '../rows.js';
 import {
   addOriginalValues,
   buildNameAndHostKey,

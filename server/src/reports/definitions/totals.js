@@ -1,3 +1,5 @@
+import { groupByKey } from '@gatebook/domain/grouping';
+
 export function formatNumber(value, decimalCount = 0) {
   return value.toLocaleString('en', {
     minimumFractionDigits: decimalCount,
@@ -31,12 +33,7 @@ export function sumHours(rows) {
 
 /** Returns the rows of each value of `field`, as an array of arrays. */
 export function groupRows(rows, field) {
-  const groups = new Map();
-  for (const row of rows) {
-    if (!groups.has(row[field])) groups.set(row[field], []);
-    groups.get(row[field]).push(row);
-  }
-  return [...groups.values()];
+  return [...groupByKey(rows, (row) => row[field]).values()];
 }
 
 export function sortByFirstCell(tableRows) {

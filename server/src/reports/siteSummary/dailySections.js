@@ -15,11 +15,11 @@ function listStatuses(days) {
   return days.flatMap((day) => day.patrolStatuses);
 }
 
-function formatStatusCount(days, expectedStatus) {
+function formatScheduledPatrolCount(days, expectedStatus) {
   return formatRowCount(listStatuses(days), (status) => status === expectedStatus);
 }
 
-function formatHours(days, field) {
+function formatHourTotal(days, field) {
   return formatNumber(sumField(days, field), HOUR_DECIMAL_COUNT);
 }
 
@@ -40,7 +40,7 @@ export function buildPatrolFigure({ days, hasSchedule, patrolOutcomes }) {
 }
 
 export function buildCoverageFigure({ days }) {
-  if (!hasRequirement(days)) return { 'Hours on duty': formatHours(days, 'onDutyHours') };
+  if (!hasRequirement(days)) return { 'Hours on duty': formatHourTotal(days, 'onDutyHours') };
   const percentage = formatPercentage(
     sumField(days, 'coveredHours'),
     sumField(days, 'requiredHours')
@@ -57,9 +57,9 @@ export function buildPatrolSection({ days, hasSchedule }) {
   const statuses = listStatuses(days);
   const text =
     `Rounds done: ${formatRowCount(statuses, isCompleted)} of ${formatRowCount(statuses)} due, ` +
-    `${formatStatusCount(days, 'completed_late')} of them late. ` +
-    `Incomplete: ${formatStatusCount(days, 'incomplete')}. ` +
-    `Missed: ${formatStatusCount(days, 'missed')}.`;
+    `${formatScheduledPatrolCount(days, 'completed_late')} of them late. ` +
+    `Incomplete: ${formatScheduledPatrolCount(days, 'incomplete')}. ` +
+    `Missed: ${formatScheduledPatrolCount(days, 'missed')}.`;
   const chart = buildChart(days, {
     title: 'Rounds by day',
     legend: ['Done', 'Due'],
@@ -84,9 +84,9 @@ export function buildCoverageSection({ days, unconfirmedShiftCount }) {
     return { title, paragraphs: [buildNote(note), ...shiftNotes] };
   }
   const text =
-    `Hours covered: ${formatHours(days, 'coveredHours')} of ` +
-    `${formatHours(days, 'requiredHours')} required. ` +
-    `Hours on duty in all: ${formatHours(days, 'onDutyHours')}.`;
+    `Hours covered: ${formatHourTotal(days, 'coveredHours')} of ` +
+    `${formatHourTotal(days, 'requiredHours')} required. ` +
+    `Hours on duty in all: ${formatHourTotal(days, 'onDutyHours')}.`;
   const chart = buildChart(days, {
     title: 'Hours by day',
     legend: ['Covered', 'Required'],
@@ -100,14 +100,14 @@ export function buildCoverageSection({ days, unconfirmedShiftCount }) {
 const PATROL_COLUMNS = {
   'Rounds due': (days) => formatRowCount(listStatuses(days)),
   'Rounds done': (days) => formatRowCount(listStatuses(days), isCompleted),
-  'Rounds missed': (days) => formatStatusCount(days, 'missed'),
+  'Rounds missed': (days) => formatScheduledPatrolCount(days, 'missed'),
 };
 const COVERAGE_COLUMNS = {
-  'Hours required': (days) => formatHours(days, 'requiredHours'),
-  'Hours covered': (days) => formatHours(days, 'coveredHours'),
+  'Hours required': (days) => formatHourTotal(days, 'requiredHours'),
+  'Hours covered': (days) => formatHourTotal(days, 'coveredHours'),
 };
 const COMMON_COLUMNS = {
-  'Hours on duty': (days) => formatHours(days, 'onDutyHours'),
+  'Hours on duty': (days) => formatHourTotal(days, 'onDutyHours'),
   Visits: (days) => formatNumber(sumField(days, 'visitCount')),
 };
 

@@ -13,7 +13,7 @@ function countSeconds(startAt, endAt) {
   return Math.max(0, (endAt - startAt) / 1000);
 }
 
-function formatSeconds(totalSeconds) {
+function formatPreciseDuration(totalSeconds) {
   const seconds = Math.round(totalSeconds);
   const minutes = Math.floor(seconds / 60);
   if (minutes === 0) return `${seconds} s`;
@@ -22,7 +22,7 @@ function formatSeconds(totalSeconds) {
 }
 
 function formatElapsedTime(startAt, endAt) {
-  return endAt && formatSeconds(countSeconds(startAt, endAt));
+  return endAt && formatPreciseDuration(countSeconds(startAt, endAt));
 }
 
 /** In ascending order. */
@@ -41,7 +41,9 @@ function calculateMedian(sortedValues) {
 function summarizeAlertType(alerts) {
   const seconds = listResponseSeconds(alerts);
   const responseTimes =
-    seconds.length > 0 ? [calculateMedian(seconds), seconds.at(-1)].map(formatSeconds) : ['–', '–'];
+    seconds.length > 0
+      ? [calculateMedian(seconds), seconds.at(-1)].map(formatPreciseDuration)
+      : ['–', '–'];
   const { label } = ALERT_TYPES[alerts[0].type];
   return [label, formatRowCount(alerts), formatRowCount(seconds), ...responseTimes];
 }

@@ -9,7 +9,7 @@ const MINUTES_BEFORE_INCIDENT = 24 * 60;
 const MINUTES_AFTER_INCIDENT = 60;
 
 /** Returns the functions that remove the visitors of `site` from the texts of its summary. */
-export async function createRedactor(db, site) {
+export async function createSummaryRedactor(db, site) {
   const watchlistIndex = indexIdentities(await selectWatchlistIdentities(db, site));
 
   /** Returns the visitors of any date, and the watchlist entries, whose full name is in `text`. */

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@gatebook/domain/time';
 import { listDates } from '@gatebook/domain/dateRanges';
 import { MAX_SUMMARY_INCIDENT_COUNT, MAX_SUMMARY_PHOTO_COUNT } from '@gatebook/domain/limits';
 
@@ -13,9 +14,8 @@ import { fetchRowBatches, selectIncidentPhotos, setTimezone } from '../queries.j
 import { renderInThread } from '../renderThread.js';
 import { createSizeCheck } from '../sizeLimits.js';
 import * as queries from './queries.js';
-import { createRedactor } from './redactionService.js';
+import { createSummaryRedactor } from './redactionService.js';
 
-const HOUR_MS = 3_600_000;
 const PHOTO_SIDE_PX = 600;
 
 async function loadRecords(db, site, sql, checkRecords) {
@@ -92,7 +92,7 @@ async function loadSummary(db, site, comment) {
   const now = Date.now();
   const scope = { siteId: site.id, startAt: site.startAt, endAt: site.endAt };
   const checkSize = createSizeCheck('pdf');
-  const { redactComment, redactIncident } = await createRedactor(db, site);
+  const { redactComment, redactIncident } = await createSummaryRedactor(db, site);
   const incidents = await loadIncidents(db, site, { checkSize, redactIncident });
   const visitCounts = await queries.selectVisitCounts(db, site);
   const patrols = await selectSitePatrolSummaries(db, scope);
