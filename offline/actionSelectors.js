@@ -34,6 +34,10 @@ export function isUrgentAction(action) {
   return Boolean(getActionType(action.type).isUrgent);
 }
 
+export function isWriteLimitedAction(action) {
+  return !isUrgentAction(action) && !getActionType(action.type).ignoresWriteLimit;
+}
+
 /**
  * The pending actions, except those that follow a blocking action on their record, and the uploads
  * of an edit whose conflict is unresolved.

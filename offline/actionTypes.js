@@ -22,6 +22,7 @@ import { watchlistActionTypes } from './watchlistActions';
  * @property {boolean} [isObsoleteAfterDeletion] It counts as sent when its record has been deleted,
  *   because the result is the same as if it had arrived before the deletion.
  * @property {boolean} [isUrgent] It is sent apart from all other actions, even if it cannot be stored.
+ * @property {boolean} [ignoresWriteLimit] Like an urgent action, it is sent while its author is paused.
  * @property {string} [uploadType] The type of the actions that upload its `photoPaths`.
  * @property {boolean} [isUpload] Set by createUploadType. `requestOptions` then has the `file`.
  * @property {(client, action, requestOptions) => Promise<object | void>} sendAction Resolves with

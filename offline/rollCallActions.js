@@ -65,7 +65,8 @@ function applyPeople(rollCall, people) {
 }
 
 // No action resolves with its response, whose people can exceed the size of one stored value.
-const observationType = { collection: rollCallCollection, isReplayedWhenRejected: () => true };
+const commonType = { collection: rollCallCollection, ignoresWriteLimit: true };
+const observationType = { ...commonType, isReplayedWhenRejected: () => true };
 
 const peopleActionType = {
   ...observationType,
@@ -118,7 +119,7 @@ export const rollCallActionTypes = {
 
   // A whole finished roll call, as release 1.0.0 queued it.
   'rollCall.save': {
-    collection: rollCallCollection,
+    ...commonType,
     createsRecord: true,
     sendAction: uploadRollCall,
     applyAction: (rollCall, action) => ({

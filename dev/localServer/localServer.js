@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from './databases.js';
 import { runServerCommand, spawnServer } from './serverProcess.js';
+import { TEST_LIMITS } from '../../server/test/support/testLimits.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins.js';
 
 async function createTestAdminIfMissing(variables) {
@@ -32,7 +33,7 @@ export async function startLocalServer(databaseName, serverVariables) {
 /** `startLocalServer` on a new database, which `stopServer` drops. */
 export async function startTemporaryServer(serverVariables) {
   const databaseName = `gatebook_test_${randomUUID().replaceAll('-', '')}`;
-  const server = await startLocalServer(databaseName, serverVariables);
+  const server = await startLocalServer(databaseName, { ...TEST_LIMITS, ...serverVariables });
   return {
     ...server,
     stopServer: () => server.stopServer().then(() => dropDatabase(databaseName)),

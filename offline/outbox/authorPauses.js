@@ -1,3 +1,5 @@
+import { isWriteLimitedAction } from '../actionSelectors';
+
 // A timer can stop while the device sleeps, and an operator can raise the limit, so a long pause
 // is interrupted by a retry.
 const MAX_PAUSE_SECONDS = 60;
@@ -18,7 +20,7 @@ export function createAuthorPauses({ onResume }) {
 
   return {
     pauseAuthor,
-    isAuthorPaused: ({ userId }) => timersByUserId.has(userId),
+    isActionPaused: (action) => timersByUserId.has(action.userId) && isWriteLimitedAction(action),
     clearPauses() {
       timersByUserId.forEach((timer) => clearTimeout(timer));
       timersByUserId.clear();

@@ -33,7 +33,7 @@ export function createDispatcher({
   onActionResult,
 }) {
   const resultWaiter = createResultWaiter();
-  const { pauseAuthor, isAuthorPaused, clearPauses } = createAuthorPauses({
+  const { pauseAuthor, isActionPaused, clearPauses } = createAuthorPauses({
     onResume: processQueue,
   });
   const recordProcessor = createQueueProcessor({
@@ -63,16 +63,10 @@ export function createDispatcher({
   });
   const processors = [urgentProcessor, recordProcessor, uploadProcessor];
 
-  function canSendAction(action) {
-    return (
-      actionSender.canSendAction(action) && (isUrgentAction(action) || !isAuthorPaused(action))
-    );
-  }
-
   function getNextAction(isOwnAction) {
     return selectNextAction(
       queue.getState().actions,
-      (action) => isOwnAction(action) && canSendAction(action)
+      (action) => isOwnAction(action) && actionSender.canSendAction(action) && !isActionPaused(action)
     );
   }
 
@@ -121,7 +115,9 @@ export function createDispatcher({
     /** Processes the records, and resolves with the ActionResult of the queued `actionId`. */
     async dispatchAction(actionId) {
       recordProcessor.processQueue();
-      if (recordProcessor.isInBackoff()) return { status: 'queued' };
+      const action = queue.getState().actions.find(({ id }) => id === actionId);
+      const isPaused = action && isActionPaused(action);
+      if (isPaused || recordProcessor.isInBackoff()) return { status: 'queued' };
       return resultWaiter.waitForResult(actionId);
     },
 

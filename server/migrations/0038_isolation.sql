@@ -12,8 +12,8 @@ CREATE UNLOGGED TABLE write_counts (
 CREATE TABLE access_links (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   site_id uuid NOT NULL UNIQUE REFERENCES sites ON DELETE CASCADE,
-  -- One element for each first attempt that has failed since the last delivered event.
-  failed_visit_ids uuid[] NOT NULL,
+  -- The ID of a visit or an alert for each counted failure since the last delivered event.
+  failed_record_ids uuid[] NOT NULL,
   is_down boolean NOT NULL DEFAULT false,
   last_down_at timestamptz(3),
   flags text[] NOT NULL DEFAULT '{}',

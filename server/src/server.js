@@ -7,6 +7,7 @@ import { startChangeListener } from './changeLog/listener.js';
 import { createPool } from './db/pool.js';
 import { startDatabaseMonitor } from './health/databaseMonitor.js';
 import { createWriteLimit } from './http/writeLimit.js';
+import { createWriteQueues } from './http/writeQueues.js';
 import { createImportThread } from './imports/importThread.js';
 import { createJobPool, startJobWorker } from './jobs/worker.js';
 import { jobTypes } from './jobTypes.js';
@@ -27,6 +28,7 @@ export async function startServer(config, logger) {
     countWrite: createWriteLimit(db, config.userWriteLimit),
     databaseMonitor,
     db,
+    enqueueWrite: createWriteQueues(config.databaseTimeouts),
     exportPool,
     feedReader: createFeedReader(db),
     logger,

@@ -40,6 +40,15 @@ test("sends a paused author's SOS", async () => {
   expect(await listSiteItems(fixture.supervisor, '/alerts')).toMatchObject([{ type: 'sos' }]);
 });
 
+test("sends a paused author's roll call", async () => {
+  const device = await startDeviceWithPausedGuard(3600);
+
+  await device.stores.rollCalls.startRollCall({}, []);
+  await device.syncWithServer();
+
+  expect(await listSiteItems(fixture.supervisor, '/roll-calls')).toHaveLength(1);
+});
+
 test('resumes after Retry-After', async () => {
   const device = await startDeviceWithPausedGuard(1);
 

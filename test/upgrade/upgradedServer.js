@@ -10,6 +10,7 @@ import {
   getDatabaseUrl,
 } from '../../dev/localServer/databases';
 import { startLocalServer } from '../../dev/localServer/localServer';
+import { TEST_LIMITS } from '../../server/test/support/testLimits';
 import { startLoopbackServer } from '../../dev/localServer/loopbackServer';
 import { TEST_LOGINS } from '../../dev/testLogins';
 
@@ -72,7 +73,7 @@ export async function startUpgradedServer({ isJobDue = false, setupSql } = {}) {
       jobDelay: isJobDue ? '0 seconds' : '1 day',
       setupSql,
     });
-    server = await startLocalServer(databaseName);
+    server = await startLocalServer(databaseName, TEST_LIMITS);
     const admin = await openApiSession(server.baseUrl, TEST_LOGINS.admin.email);
     return { baseUrl: server.baseUrl, admin, accessSystem, stopServer };
   } catch (error) {

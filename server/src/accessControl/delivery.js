@@ -1,13 +1,15 @@
 import { SYSTEM_ACTOR } from '../audit/recordAudit.js';
+import { runWriteTransaction } from '../changeLog/writeTransaction.js';
 import { createKeyedLimit, QueueTimeoutError } from '../keyedLimit.js';
 import { flagRecord } from '../review/service.js';
-import { appendLinkFailure, clearLinkFailures, findLink, markLinkDown } from './queries.js';
+import { clearLinkFailures } from '../sites/queries.js';
+import { appendLinkFailure, findLink, markDeliveryFailuresReviewed, markLinkDown } from './queries.js';
 import { postEvent } from './webhook.js';
 
 const JOB_TIMEOUT_MS = 10_000;
 const RETRY_DELAY_SECONDS = 30;
-const LINK_DOWN_FAILURE_COUNT = 3;
 
+export const LINK_DOWN_FAILURE_COUNT = 3;
 // Below the 2 s for which the app's forms wait for a result.
 export const FIRST_ATTEMPT_TIMEOUT_MS = 1500;
 export const RETRY_PERIOD_SECONDS = 60 * 60;
@@ -60,15 +62,17 @@ export async function deliverJobEvent(dependencies, link, event) {
 }
 
 /**
- * Counts the failed first attempt of `visit`. After LINK_DOWN_FAILURE_COUNT in a row, the link is
- * down and has a review item. Returns the IDs of the visits whose failures that item covers.
+ * Counts a failed attempt for a visit or an alert. After LINK_DOWN_FAILURE_COUNT in a row,
+ * the link is down and has a review item, which replaces those of the counted visits.
  */
-export async function recordLinkFailure(db, visit) {
-  const { id, failedVisitIds, isDown } = await appendLinkFailure(db, visit.siteId, visit.id);
-  if (failedVisitIds.length < LINK_DOWN_FAILURE_COUNT) return [];
-  if (!isDown) {
-    await markLinkDown(db, visit.siteId);
-    await flagRecord(db, SYSTEM_ACTOR, 'access_link', id, { flags: ['link_down'] });
-  }
-  return failedVisitIds;
+export async function recordLinkFailure(pool, { id: recordId, siteId }) {
+  await runWriteTransaction(pool, async (db) => {
+    const { id, failedRecordIds, isDown } = await appendLinkFailure(db, siteId, recordId);
+    if (failedRecordIds.length < LINK_DOWN_FAILURE_COUNT) return;
+    if (!isDown) {
+      await markLinkDown(db, siteId);
+      await flagRecord(db, SYSTEM_ACTOR, 'access_link', id, { flags: ['link_down'] });
+    }
+    await markDeliveryFailuresReviewed(db, failedRecordIds);
+  });
 }

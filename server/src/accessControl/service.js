@@ -4,8 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { recordAudit } from '../audit/recordAudit.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { ApiError } from '../http/errors.js';
+import { clearLinkFailures } from '../sites/queries.js';
 import { FIRST_ATTEMPT_TIMEOUT_MS } from './delivery.js';
-import { clearLinkFailures, findLink, regenerateSecret } from './queries.js';
+import { findLink, regenerateSecret } from './queries.js';
 import { ADDRESS_ERROR_CODE, postEvent, TIMEOUT_ERROR_CODE } from './webhook.js';
 
 // Below the app's request timeout of 10 s.

@@ -2,6 +2,8 @@ import {
   deliverJobEvent,
   DELIVERY_JOB_OPTIONS,
   findSubscribedLink,
+  LINK_DOWN_FAILURE_COUNT,
+  recordLinkFailure,
 } from '../accessControl/delivery.js';
 import { enqueueJob } from '../jobs/queue.js';
 import { findAlert } from './queries.js';
@@ -16,14 +18,19 @@ function buildAlertEvent(alert, eventName) {
   };
 }
 
-async function deliverAlertEvent(dependencies, { data: { alertId, eventName } }) {
+async function deliverAlertEvent(dependencies, { data: { alertId, eventName }, retryCount }) {
   const alert = await findAlert(dependencies.db, alertId);
   // The alert was deleted with its site.
   if (!alert) return { isRetryNeeded: false };
   const event = buildAlertEvent(alert, eventName);
   const link = await findSubscribedLink(dependencies.db, alert.siteId, event.type);
   if (!link) return { isRetryNeeded: false };
-  return { isRetryNeeded: !(await deliverJobEvent(dependencies, link, event)) };
+
+  const isDelivered = await deliverJobEvent(dependencies, link, event);
+  // Otherwise a receiver that rejects only this event would be marked down throughout its retries.
+  const isCounted = !link.isDown && retryCount < LINK_DOWN_FAILURE_COUNT;
+  if (!isDelivered && isCounted) await recordLinkFailure(dependencies.db, alert);
+  return { isRetryNeeded: !isDelivered };
 }
 
 /** @type {import('../jobs/queue.js').JobType} */

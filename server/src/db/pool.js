@@ -19,7 +19,7 @@ const SET_PLANNER_OPTIONS = 'SET jit = off; SET random_page_cost = 1.1';
 // A frozen database enforces no timeout, so the client's own expires this much later.
 const RESPONSE_TIMEOUT_MARGIN_MS = 1000;
 
-export const CONNECTION_TIMEOUT_MS = 5000;
+const CONNECTION_TIMEOUT_MS = 5000;
 
 async function configureSession(client, timeouts) {
   await client.query(SET_PLANNER_OPTIONS);

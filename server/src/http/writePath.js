@@ -1,8 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { runWriteTransaction } from '../changeLog/writeTransaction.js';
-import { CONNECTION_TIMEOUT_MS } from '../db/pool.js';
-import { createKeyedLimit } from '../keyedLimit.js';
 import { authenticateToken } from './authentication.js';
 import { authorizeSites, authorizeUser } from './authorization.js';
 import { ApiError } from './errors.js';
@@ -28,19 +26,6 @@ import { claimIdempotencyKey, findCommittedRecordId } from './idempotency.js';
  *   value that the request hash omits.
  */
 
-// The writes that wait for one site's lock can hold only this many of the pool's 10 connections.
-export const MAX_TRANSACTIONS_PER_SITE = 4;
-
-const runSiteTask = createKeyedLimit({
-  concurrency: MAX_TRANSACTIONS_PER_SITE,
-  queueTimeoutMs: CONNECTION_TIMEOUT_MS,
-});
-
-/** A request that names no site is for one of its user's sites, and most users have only one. */
-function getSiteKey({ body, query, user }) {
-  return body?.siteId ?? query?.siteId ?? user?.siteIds.join();
-}
-
 async function runTransactionSteps(db, route, context, input) {
   await route.acquireLock?.(db);
   // The user can lose access while the body is read or the input is prepared.
@@ -58,11 +43,9 @@ async function runTransactionSteps(db, route, context, input) {
 async function commitWrite(route, context) {
   authorizeSites(route, context.user, context);
   const input = (await route.prepareInput?.(context)) ?? context.body ?? context.query;
-  const runTransaction = () =>
-    runWriteTransaction(context.db, (db) => runTransactionSteps(db, route, context, input));
-  const { result, versionBySiteId } = route.isUrgent
-    ? await runTransaction()
-    : await runSiteTask(getSiteKey(context), runTransaction);
+  const { result, versionBySiteId } = await context.enqueueWrite(route, context, () =>
+    runWriteTransaction(context.db, (db) => runTransactionSteps(db, route, context, input))
+  );
   const siteVersions = Object.values(versionBySiteId);
   return {
     body: route.afterCommit ? await route.afterCommit(context, result) : result,

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { createPool } from '../db/pool.js';
 import { ApiError } from '../http/errors.js';
 import { runWrite } from '../http/writePath.js';
+import { createWriteQueues } from '../http/writeQueues.js';
 import { createLogger } from '../logger.js';
 import { importRoutes } from './routes.js';
 
@@ -16,6 +17,7 @@ const TIMEOUTS = { lockMs: 30_000, statementMs: 45_000, idleTransactionMs: 30_00
 
 const { config, queueTimeoutMs } = workerData;
 const limitConcurrency = pLimit(MAX_RUNNING_COUNT);
+const enqueueWrite = createWriteQueues(TIMEOUTS);
 const pool = createPool(config.databaseUrl, createLogger(config.logLevel), {
   max: MAX_RUNNING_COUNT,
   connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -35,7 +37,7 @@ function enqueueImport(context) {
   const enqueueTime = performance.now();
   return limitConcurrency(() => {
     if (performance.now() - enqueueTime >= queueTimeoutMs) throw new ApiError('imports_busy');
-    return runWrite(route, { ...context, db: pool });
+    return runWrite(route, { ...context, db: pool, enqueueWrite });
   });
 }
 

@@ -98,6 +98,14 @@ export async function updateSiteRow(db, site) {
   );
 }
 
+/** Resets the delivery state of the site's access-control link. */
+export async function clearLinkFailures(db, siteId) {
+  await db.query(
+    `UPDATE access_links SET is_down = false, failed_record_ids = '{}' WHERE site_id = $1`,
+    [siteId]
+  );
+}
+
 /** Deletes the alerts that a job raised from the site's settings alone. */
 export async function deleteSystemAlerts(db, siteId) {
   await db.query(

@@ -12,6 +12,7 @@ import { insertMemberships } from '../accounts/userQueries.js';
 import { archiveSiteSchedules } from '../patrolSchedules/service.js';
 import { archiveSiteStaffingRules } from '../staffingRules/queries.js';
 import {
+  clearLinkFailures,
   deleteSiteRow,
   deleteSystemAlerts,
   findSite,
@@ -93,6 +94,8 @@ export async function updateSite(db, user, id, edit) {
   }
   if (updatedSite.name !== site.name) await requireUniqueName(db, updatedSite);
   await updateSiteRow(db, updatedSite);
+  const isUrlChanged = updatedSite.accessControlRef !== site.accessControlRef;
+  if (isUrlChanged) await clearLinkFailures(db, id);
   await logMemberChanges(db, id);
   await recordAudit(db, user, {
     recordType: 'site',
@@ -101,9 +104,7 @@ export async function updateSite(db, user, id, edit) {
     newValues: {
       ...getAuditValues(updatedSite),
       // Shows a change of the URL that keeps its origin.
-      ...(updatedSite.accessControlRef !== site.accessControlRef && {
-        accessControlUrlChanged: true,
-      }),
+      ...(isUrlChanged && { accessControlUrlChanged: true }),
     },
   });
 }

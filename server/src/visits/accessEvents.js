@@ -7,9 +7,10 @@ import {
   recordLinkFailure,
   RETRY_PERIOD_SECONDS,
 } from '../accessControl/delivery.js';
+import { markDeliveryFailuresReviewed } from '../accessControl/queries.js';
 import { logRecordChanges, runWriteTransaction } from '../changeLog/writeTransaction.js';
 import { enqueueJob } from '../jobs/queue.js';
-import { markDeliveryFailuresReviewed, updateDeliveryStatus } from './deliveryQueries.js';
+import { updateDeliveryStatus } from './deliveryQueries.js';
 import { findVisit } from './queries.js';
 
 const MAX_CHECK_IN_AGE_MS = 60 * 60 * 1000;
@@ -45,12 +46,6 @@ function saveDeliveryStatus(pool, link, visit, status) {
     if (!(await updateDeliveryStatus(db, visit, status))) return;
     if (link?.isDown) await markDeliveryFailuresReviewed(db, [visit.id]);
     logRecordChanges(db, visit.siteId, 'visits', [visit.id]);
-  });
-}
-
-function saveLinkFailure(pool, visit) {
-  return runWriteTransaction(pool, async (db) => {
-    await markDeliveryFailuresReviewed(db, await recordLinkFailure(db, visit));
   });
 }
 
@@ -125,6 +120,6 @@ export async function notifyAccessSystem(dependencies, visit) {
     (await deliverEvent(dependencies, link, buildVisitEvent(visit), FIRST_ATTEMPT_TIMEOUT_MS));
   const status = isDelivered ? 'notified' : 'failed';
   await saveDeliveryStatus(db, link, visit, status);
-  if (canAttempt && !isDelivered) await saveLinkFailure(db, visit);
+  if (canAttempt && !isDelivered) await recordLinkFailure(db, visit);
   return { ...visit, accessControlStatus: status };
 }

@@ -8,13 +8,3 @@ export async function updateDeliveryStatus(db, visit, accessControlStatus) {
   });
   return rowCount === 1;
 }
-
-/** Keeps the failed delivery of each visit's latest event off the review list. */
-export async function markDeliveryFailuresReviewed(db, visitIds) {
-  await db.query(
-    `UPDATE visits SET reviewed_causes = reviewed_causes || (status || '_not_notified')
-     WHERE id = ANY ($1) AND access_control_status = 'failed'
-       AND status || '_not_notified' <> ALL (reviewed_causes)`,
-    [visitIds]
-  );
-}

@@ -57,6 +57,15 @@ test('a check-in awaits the link again after a delivered retry', async ({ guard,
   expect(await checkInVisitor(guard)).toMatchObject({ accessControlStatus: 'notified' });
 });
 
+test('a check-in awaits the link again after its URL is changed', async ({ site, supervisor, receiver }) => {
+  await failCheckIns(receiver, supervisor, 3);
+
+  const accessControlRef = `${receiver.url}?version=2`;
+  await getSuccessBody(supervisor.patch(`/sites/${site.id}`, { accessControlRef }));
+
+  expect(await checkInVisitor(supervisor)).toMatchObject({ accessControlStatus: 'notified' });
+});
+
 test('a link that is down is the only review item', async ({ supervisor, receiver }) => {
   receiver.mode = 'error';
 

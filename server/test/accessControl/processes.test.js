@@ -17,6 +17,7 @@ import {
 } from '../support/databases.js';
 import { startEventReceiver } from '../support/eventReceiver.js';
 import { getSuccessBody, SITE_FIELDS } from '../support/fixtures.js';
+import { TEST_LIMITS } from '../support/testLimits.js';
 import { buildWalkIn } from '../support/visitFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -42,6 +43,7 @@ async function addServer() {
     DATABASE_URL: database.url,
     PORT: '0',
     ACCESS_CONTROL_ALLOW_LOOPBACK: 'true',
+    ...TEST_LIMITS,
   });
   const server = await startServer(config, logger);
   runningServers.push(server);

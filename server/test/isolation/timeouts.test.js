@@ -2,13 +2,13 @@ import { once } from 'node:events';
 import { describe, expect, onTestFinished } from 'vitest';
 
 import { parseConfig } from '../../src/config.js';
-import { MAX_TRANSACTIONS_PER_SITE } from '../../src/http/writePath.js';
+import { CONCURRENCY_BY_QUEUE } from '../../src/http/writeQueues.js';
 import { createJobPool } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
 import { staffingCheckJob } from '../../src/staffing/understaffedAlert.js';
 import { raiseSos } from '../support/alertFixtures.js';
 import { startDatabaseProxy } from '../support/databaseProxy.js';
-import { countSiteRows } from '../support/fixtures.js';
+import { countSiteRows, createUser } from '../support/fixtures.js';
 import { buildIncident, createIncident } from '../support/incidentFixtures.js';
 import { holdLock, holdSiteVersionLock } from '../support/rowLocks.js';
 import { spawnServer } from '../support/serverProcess.js';
@@ -21,17 +21,17 @@ import {
   startExtraServer,
 } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
-import { buildWalkIn } from '../support/visitFixtures.js';
+import { buildWalkIn, createWalkIn } from '../support/visitFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
 /** Sends more requests than the pool has connections, while `releaseLock` has not been called. */
-async function sendBlockedWrites(releaseLock, sendWrite) {
+async function sendBlockedWrites(releaseLock, sendWrite, queueName = 'site') {
   const responsesPromise = Promise.all(Array.from({ length: 15 }, sendWrite));
   onTestFinished(async () => {
     await releaseLock();
     await responsesPromise;
   });
-  await waitUntil(async () => (await countBlockedQueries()) >= MAX_TRANSACTIONS_PER_SITE);
+  await waitUntil(async () => (await countBlockedQueries()) >= CONCURRENCY_BY_QUEUE[queueName]);
 }
 
 describe('a held lock', () => {
@@ -55,6 +55,30 @@ describe('a held lock', () => {
 
     expect(response.status).toBe(201);
     expect(await countBlockedQueries()).toBe(4);
+  });
+
+  test("does not block the same user's check-out at another site", async ({ site, otherSite, guard, otherSiteAdmin }) => {
+    const user = await createUser('guard', [site, otherSite]);
+    const blockedVisit = await createWalkIn(guard);
+    const otherSiteVisit = await createWalkIn(otherSiteAdmin);
+    const releaseLock = await holdSiteVersionLock(site);
+    await sendBlockedWrites(releaseLock, () => user.post(`/visits/${blockedVisit.id}/check-out`));
+
+    const response = await user.post(`/visits/${otherSiteVisit.id}/check-out`);
+
+    expect(response.status).toBe(200);
+    expect(await countBlockedQueries()).toBe(4);
+  });
+
+  test("that blocks alerts does not block another site's write", async ({ site, guard, otherSiteAdmin }) => {
+    const releaseLock = await holdSiteVersionLock(site);
+    const postSos = () => guard.post('/alerts', { siteId: site.id, type: 'sos' });
+    await sendBlockedWrites(releaseLock, postSos, 'urgent');
+
+    const response = await otherSiteAdmin.post('/visits', buildWalkIn(otherSiteAdmin));
+
+    expect(response.status).toBe(201);
+    expect(await countBlockedQueries()).toBe(2);
   });
 
   test("on a record does not block its site's SOS", async ({ guard }) => {

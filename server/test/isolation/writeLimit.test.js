@@ -1,6 +1,7 @@
 import { expect } from 'vitest';
 
 import { buildIncident, createIncident } from '../support/incidentFixtures.js';
+import { buildPerson, createRollCall, finishRollCall, postPeople } from '../support/rollCallFixtures.js';
 import { test } from '../support/siteTest.js';
 import { db, startExtraServer } from '../support/testServer.js';
 
@@ -32,6 +33,15 @@ test("does not limit another user's write", async ({ otherGuard }) => {
 
 test('does not limit an SOS', async ({ site }) => {
   expect((await limitedGuard.post('/alerts', { siteId: site.id, type: 'sos' })).status).toBe(201);
+});
+
+test('does not limit a roll call', async () => {
+  const person = buildPerson();
+
+  const rollCall = await createRollCall(limitedGuard);
+  await postPeople(limitedGuard, rollCall, [person]);
+
+  expect(await finishRollCall(limitedGuard, rollCall)).toMatchObject({ people: [person] });
 });
 
 test('does not limit a read', async () => {

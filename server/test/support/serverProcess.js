@@ -3,7 +3,8 @@ import { createInterface } from 'node:readline';
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 
-import { database, TEST_LIMITS } from './testServer.js';
+import { TEST_LIMITS } from './testLimits.js';
+import { database } from './testServer.js';
 
 function buildEnvironment(variables) {
   return {

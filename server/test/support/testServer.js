@@ -7,16 +7,9 @@ import { createLogger } from '../../src/logger.js';
 import { startServer } from '../../src/server.js';
 import { createTemporaryDatabase } from './databases.js';
 import { assertMatchesOpenApi } from './openApiAssertions.js';
+import { TEST_LIMITS } from './testLimits.js';
 
 // Vitest loads this module once per test file, so each file has its own server and database.
-
-/** On a slow machine, a test can hold a lock for longer than the default timeouts. */
-export const TEST_LIMITS = {
-  LOCK_TIMEOUT_MS: '30000',
-  STATEMENT_TIMEOUT_MS: '30000',
-  IDLE_TRANSACTION_TIMEOUT_MS: '30000',
-  USER_WRITE_LIMIT: '1000000',
-};
 
 export const database = await createTemporaryDatabase(inject('templateDatabaseName'));
 export const logLines = [];

@@ -9,6 +9,7 @@ import { submitReport } from '../support/dailyReportFixtures.js';
 import { createFeedClient } from '../support/feedClient.js';
 import { startLongPoll, terminateListeners } from '../support/longPolls.js';
 import { test } from '../support/siteTest.js';
+import { TEST_LIMITS } from '../support/testLimits.js';
 import {
   countBlockedQueries,
   createClient,
@@ -124,7 +125,7 @@ test('delivers a change that was committed while the listener was disconnected',
 
 // A shutdown that reached its timeout would reset the connection instead.
 test('a shutdown answers the wait and closes its connection', async ({ site, guard }) => {
-  const config = parseConfig({ DATABASE_URL: database.url, PORT: '0' });
+  const config = parseConfig({ DATABASE_URL: database.url, PORT: '0', ...TEST_LIMITS });
   const { port, stopServer } = await startServer(config, createLogger('silent'));
   const client = createClient(guard.token, `http://127.0.0.1:${port}`);
   const { responsePromise } = await startLongPoll(client, site, { Connection: 'keep-alive' });
