@@ -43,7 +43,7 @@ export const ERROR_CATALOGUE = {
   },
   write_limit_reached: {
     status: 429,
-    message: 'You have made too many changes in the last hour. Try again later.',
+    message: 'This account has made too many changes in the last hour. Try again later.',
   },
   uploads_busy: {
     status: 429,

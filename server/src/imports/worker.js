@@ -41,11 +41,16 @@ function enqueueImport(context) {
   });
 }
 
-parentPort.on('message', async ({ context, replyPort }) => {
+async function createReply(context) {
   try {
-    replyPort.postMessage({ result: await enqueueImport(context) });
+    return { result: await enqueueImport(context) };
   } catch (error) {
-    replyPort.postMessage({ error: serializeError(error) });
+    return { error: serializeError(error) };
   }
+}
+
+parentPort.on('message', async ({ context, replyPort }) => {
+  const reply = await createReply(context);
+  replyPort.postMessage({ ...reply, heapBytes: process.memoryUsage().heapTotal });
   replyPort.close();
 });

@@ -5,11 +5,13 @@ import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { ApiError } from '../http/errors.js';
+import { runWithMemory } from '../http/memoryBudget.js';
 
 const THUMBNAIL_SIDE_PX = 320;
 
-// A progressive JPEG or an interlaced PNG is decoded whole, at up to 8 bytes per pixel. The app
-// scales its photos, so they have their own queue and never wait for a large one.
+// A progressive JPEG or an interlaced PNG is decoded whole.
+const MAX_BYTES_PER_PIXEL = 8;
+// The app scales its photos, so they have their own queue and never wait for a large one.
 const MAX_SCALED_PIXEL_COUNT = MAX_PHOTO_SIDE_PX ** 2;
 const limitScaledPhotos = pLimit(2);
 const limitLargePhotos = pLimit(1);
@@ -49,14 +51,19 @@ export function encodeJpeg(file, sidePx, fit) {
     .toBuffer();
 }
 
+async function encodeImages(file, maxSidePx) {
+  const content = await encodeJpeg(file, maxSidePx, 'inside').catch(throwUnreadableError);
+  return { content, thumbnail: await encodeJpeg(content, THUMBNAIL_SIDE_PX, 'cover') };
+}
+
 /** Converts an uploaded file to an upright JPEG of at most `maxSidePx`, and its thumbnail. */
 export async function encodePhoto(file, maxSidePx) {
   const pixelCount = await readPixelCount(file).catch(throwUnreadableError);
   if (pixelCount > MAX_PHOTO_PIXELS) throw new ApiError('photo_resolution_too_high');
-  const limitConcurrency =
-    pixelCount > MAX_SCALED_PIXEL_COUNT ? limitLargePhotos : limitScaledPhotos;
-  return limitConcurrency(async () => {
-    const content = await encodeJpeg(file, maxSidePx, 'inside').catch(throwUnreadableError);
-    return { content, thumbnail: await encodeJpeg(content, THUMBNAIL_SIDE_PX, 'cover') };
-  });
+  const encodeFile = () => encodeImages(file, maxSidePx);
+  if (pixelCount <= MAX_SCALED_PIXEL_COUNT) return limitScaledPhotos(encodeFile);
+
+  const sizeMb = Math.ceil((pixelCount * MAX_BYTES_PER_PIXEL) / 1_000_000);
+  const reservation = { sizeMb, errorCode: 'uploads_busy', priority: -1 };
+  return limitLargePhotos(() => runWithMemory(reservation, encodeFile));
 }

@@ -1,34 +1,22 @@
 import { on } from 'node:events';
 import { Worker } from 'node:worker_threads';
-import pLimit from 'p-limit';
+
+import { reserveMemory } from '../http/memoryBudget.js';
 
 const WORKER_URL = new URL('./worker.js', import.meta.url);
 // Under its default limits, V8 lets the heap grow to several times the live data.
 const WORKER_RESOURCE_LIMITS = { maxOldGenerationSizeMb: 200, maxYoungGenerationSizeMb: 16 };
-// A third thread with a file of the maximum size would take the process over 1 GB.
-const MAX_THREAD_COUNT = 2;
+const WORKER_RESERVATION = { sizeMb: 250, errorCode: 'exports_busy' };
 
-const limitThreads = pLimit(MAX_THREAD_COUNT);
-
-/** Waits until a thread may start, and resolves with the function that releases the permit. */
-function acquireThreadPermit() {
-  return new Promise((resolve) => {
-    limitThreads(() => new Promise((releasePermit) => resolve(releasePermit)));
-  });
-}
-
-async function* runWorker(workerData, rowBatches) {
-  const worker = new Worker(WORKER_URL, {
-    resourceLimits: WORKER_RESOURCE_LIMITS,
-    workerData,
-  });
-  const messages = on(worker, 'message', { close: ['exit'] });
+/** The worker holds its memory until it exits, which can be long before a slow download ends. */
+async function startWorker(workerData) {
+  const releaseMemory = await reserveMemory(WORKER_RESERVATION);
   try {
-    for await (const batch of rowBatches) worker.postMessage(batch);
-    worker.postMessage(null);
-    for await (const [chunk] of messages) yield chunk;
-  } finally {
-    await worker.terminate();
+    const worker = new Worker(WORKER_URL, { resourceLimits: WORKER_RESOURCE_LIMITS, workerData });
+    return worker.once('exit', releaseMemory);
+  } catch (error) {
+    releaseMemory();
+    throw error;
   }
 }
 
@@ -41,10 +29,13 @@ async function* runWorker(workerData, rowBatches) {
  *   renderer gets them as each site's `rows` and the report's `fields`.
  */
 export async function* renderInThread(rendererName, report, rowBatches = []) {
-  const releasePermit = await acquireThreadPermit();
+  const worker = await startWorker({ rendererName, report });
+  const messages = on(worker, 'message', { close: ['exit'] });
   try {
-    yield* runWorker({ rendererName, report }, rowBatches);
+    for await (const batch of rowBatches) worker.postMessage(batch);
+    worker.postMessage(null);
+    for await (const [chunk] of messages) yield chunk;
   } finally {
-    releasePermit();
+    await worker.terminate();
   }
 }

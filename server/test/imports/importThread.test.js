@@ -1,3 +1,4 @@
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import { expect, onTestFinished } from 'vitest';
 
 import { hashSha256 } from '../../src/accounts/secrets.js';
@@ -48,7 +49,7 @@ test('runImport rejects when its thread exits, and the next call starts a new th
   const { runImport, stopThread } = createThread(database.url);
   const context = buildContext(guard, site);
 
-  const [firstImport] = await Promise.allSettled([runImport(context), stopThread()]);
+  const [firstImport] = await Promise.allSettled([runImport(context), waitForImmediate().then(stopThread)]);
   const secondImport = await runImport(context);
 
   expect(firstImport.reason.message).toBe('The import thread exited without a reply');

@@ -71,7 +71,7 @@ describe('a held lock', () => {
   });
 
   test("that blocks alerts does not block another site's write", async ({ site, guard, otherSiteAdmin }) => {
-    const releaseLock = await holdSiteVersionLock(site);
+    const releaseLock = await holdLock(`SELECT FROM sites WHERE id = $1 FOR UPDATE`, [site.id]);
     const postSos = () => guard.post('/alerts', { siteId: site.id, type: 'sos' });
     await sendBlockedWrites(releaseLock, postSos, 'urgent');
 
