@@ -66,7 +66,8 @@ export function createDispatcher({
   function getNextAction(isOwnAction) {
     return selectNextAction(
       queue.getState().actions,
-      (action) => isOwnAction(action) && actionSender.canSendAction(action) && !isActionPaused(action)
+      (action) =>
+        isOwnAction(action) && actionSender.canSendAction(action) && !isActionPaused(action)
     );
   }
 

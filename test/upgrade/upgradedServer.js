@@ -10,9 +10,9 @@ import {
   getDatabaseUrl,
 } from '../../dev/localServer/databases';
 import { startLocalServer } from '../../dev/localServer/localServer';
-import { TEST_LIMITS } from '../../server/test/support/testLimits';
 import { startLoopbackServer } from '../../dev/localServer/loopbackServer';
 import { TEST_LOGINS } from '../../dev/testLogins';
+import { TEST_LIMITS } from '../../server/test/support/testLimits';
 
 async function startAccessSystem() {
   const events = [];

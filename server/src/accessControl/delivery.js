@@ -3,7 +3,12 @@ import { runWriteTransaction } from '../changeLog/writeTransaction.js';
 import { createKeyedLimit, QueueTimeoutError } from '../keyedLimit.js';
 import { flagRecord } from '../review/service.js';
 import { clearLinkFailures } from '../sites/queries.js';
-import { appendLinkFailure, findLink, markDeliveryFailuresReviewed, markLinkDown } from './queries.js';
+import {
+  appendLinkFailure,
+  findLink,
+  markDeliveryFailuresReviewed,
+  markLinkDown,
+} from './queries.js';
 import { postEvent } from './webhook.js';
 
 const JOB_TIMEOUT_MS = 10_000;

@@ -29,7 +29,10 @@ export function createImportThread(config, logger, queueTimeoutMs = QUEUE_TIMEOU
 
   function startWorker() {
     const workerData = { config, queueTimeoutMs };
-    const newWorker = new Worker(WORKER_URL, { resourceLimits: WORKER_RESOURCE_LIMITS, workerData });
+    const newWorker = new Worker(WORKER_URL, {
+      resourceLimits: WORKER_RESOURCE_LIMITS,
+      workerData,
+    });
     return newWorker
       .on('error', (error) => logger.error({ err: error }, 'Import thread failed'))
       .on('exit', () => {

@@ -57,7 +57,11 @@ test('a check-in awaits the link again after a delivered retry', async ({ guard,
   expect(await checkInVisitor(guard)).toMatchObject({ accessControlStatus: 'notified' });
 });
 
-test('a check-in awaits the link again after its URL is changed', async ({ site, supervisor, receiver }) => {
+test('a check-in awaits the link again after its URL is changed', async ({
+  site,
+  supervisor,
+  receiver,
+}) => {
   await failCheckIns(receiver, supervisor, 3);
 
   const accessControlRef = `${receiver.url}?version=2`;

@@ -22,7 +22,10 @@ async function failAlertEvent(supervisor, receiver, retryCounts) {
   receiver.mode = 'error';
   const config = { accessControlAllowLoopback: true };
   for (const retryCount of retryCounts) {
-    await alertEventJob.runJob({ config, db, logger: createLogger('silent') }, { data, retryCount });
+    await alertEventJob.runJob(
+      { config, db, logger: createLogger('silent') },
+      { data, retryCount }
+    );
   }
   return (await getSuccessBody(supervisor.get('/review-items'))).items;
 }

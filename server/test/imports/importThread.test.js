@@ -49,7 +49,10 @@ test('runImport rejects when its thread exits, and the next call starts a new th
   const { runImport, stopThread } = createThread(database.url);
   const context = buildContext(guard, site);
 
-  const [firstImport] = await Promise.allSettled([runImport(context), waitForImmediate().then(stopThread)]);
+  const [firstImport] = await Promise.allSettled([
+    runImport(context),
+    waitForImmediate().then(stopThread),
+  ]);
   const secondImport = await runImport(context);
 
   expect(firstImport.reason.message).toBe('The import thread exited without a reply');

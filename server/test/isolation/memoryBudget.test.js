@@ -1,7 +1,11 @@
 import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { MEMORY_BUDGET_MB, RESERVATION_TIMEOUT_MS, reserveMemory } from '../../src/http/memoryBudget.js';
+import {
+  MEMORY_BUDGET_MB,
+  RESERVATION_TIMEOUT_MS,
+  reserveMemory,
+} from '../../src/http/memoryBudget.js';
 import { createImportThread } from '../../src/imports/importThread.js';
 import { encodePhoto } from '../../src/media/photoEncoding.js';
 import { renderInThread } from '../../src/reports/renderThread.js';

@@ -57,7 +57,12 @@ describe('a held lock', () => {
     expect(await countBlockedQueries()).toBe(4);
   });
 
-  test("does not block the same user's check-out at another site", async ({ site, otherSite, guard, otherSiteAdmin }) => {
+  test("does not block the same user's check-out at another site", async ({
+    site,
+    otherSite,
+    guard,
+    otherSiteAdmin,
+  }) => {
     const user = await createUser('guard', [site, otherSite]);
     const blockedVisit = await createWalkIn(guard);
     const otherSiteVisit = await createWalkIn(otherSiteAdmin);
@@ -70,7 +75,11 @@ describe('a held lock', () => {
     expect(await countBlockedQueries()).toBe(4);
   });
 
-  test("that blocks alerts does not block another site's write", async ({ site, guard, otherSiteAdmin }) => {
+  test("that blocks alerts does not block another site's write", async ({
+    site,
+    guard,
+    otherSiteAdmin,
+  }) => {
     const releaseLock = await holdLock(`SELECT FROM sites WHERE id = $1 FOR UPDATE`, [site.id]);
     const postSos = () => guard.post('/alerts', { siteId: site.id, type: 'sos' });
     await sendBlockedWrites(releaseLock, postSos, 'urgent');

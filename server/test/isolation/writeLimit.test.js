@@ -1,7 +1,12 @@
 import { expect } from 'vitest';
 
 import { buildIncident, createIncident } from '../support/incidentFixtures.js';
-import { buildPerson, createRollCall, finishRollCall, postPeople } from '../support/rollCallFixtures.js';
+import {
+  buildPerson,
+  createRollCall,
+  finishRollCall,
+  postPeople,
+} from '../support/rollCallFixtures.js';
 import { test } from '../support/siteTest.js';
 import { db, startExtraServer } from '../support/testServer.js';
 
