@@ -1,6 +1,8 @@
+import { addDays } from '@gatebook/domain/dateRanges';
+
 import { getUserPrefix } from './cacheStorage';
 import { getCollectionKey } from './collections';
-import { addDays, getLocalDate } from '../utils/dates';
+import { getLocalDate } from '../utils/dates';
 import { memoizeByIdentity } from '../utils/memoize';
 
 const MAX_RECORD_COUNT = 20_000;

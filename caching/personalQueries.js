@@ -1,7 +1,8 @@
+import { addDays } from '@gatebook/domain/dateRanges';
+
 import { createDailyReportListQuery } from './dailyReportQueries';
 import { createOpenPatrolSessionsQuery } from './patrolQueries';
 import { createLatestTimeEntriesQuery } from './timeEntryQueries';
-import { addDays } from '../utils/dates';
 
 /** The user's own records that field work needs offline. `userVersion` changes with each of them. */
 export function createPersonalQueries({ user, site, today }) {

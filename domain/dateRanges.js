@@ -7,7 +7,7 @@ export const DATE_PRESET_LABELS = {
   last_month: 'Last month',
 };
 
-function addDays(date, dayCount) {
+export function addDays(date, dayCount) {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }
 

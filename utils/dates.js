@@ -1,3 +1,4 @@
+import { addDays } from '@gatebook/domain/dateRanges';
 import { listTimeOccurrences } from '@gatebook/domain/timeOfDay';
 import { DateTime } from 'luxon';
 
@@ -23,10 +24,6 @@ export function getLocalDate(timestamp, timezone) {
 
 export function getLocalHour(timestamp, timezone) {
   return parseTimestamp(timestamp, timezone).hour;
-}
-
-export function addDays(date, dayCount) {
-  return parseDate(date).plus({ days: dayCount }).toISODate();
 }
 
 export function combineDateAndTime(date, time, timezone) {

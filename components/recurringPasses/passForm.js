@@ -1,3 +1,4 @@
+import { addDays } from '@gatebook/domain/dateRanges';
 import {
   createRecurringPassShape,
   hasOrderedDates,
@@ -8,7 +9,6 @@ import { ALL_WEEKDAYS } from '@gatebook/domain/weeklyWindows';
 import { z } from 'zod';
 
 import { parseNameList } from './nameList';
-import { addDays } from '../../utils/dates';
 import { visitFormSchema } from '../visitForms/visitFormSchemas';
 import { getVisitFormValues } from '../visitForms/visitFormValues';
 

@@ -1,3 +1,4 @@
+import { addDays } from '@gatebook/domain/dateRanges';
 import { createTextFields } from '@gatebook/domain/textFields';
 import { getMaxShiftMinutes } from '@gatebook/domain/timeEntries';
 import { parseTimeOfDay } from '@gatebook/domain/timeOfDay';
@@ -17,7 +18,7 @@ import { useRecordId } from '../../hooks/useRecordId';
 import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
 import { useNow, useSiteTime } from '../../hooks/useSiteTime';
-import { addDays, combineDateAndTime } from '../../utils/dates';
+import { combineDateAndTime } from '../../utils/dates';
 import FormDateTimeFields, { timeOfDaySchema } from '../common/FormDateTimeFields';
 import FormPickerField from '../common/FormPickerField';
 import FormScreen from '../common/FormScreen';

@@ -1,10 +1,10 @@
+import { addDays } from '@gatebook/domain/dateRanges';
 import { useState } from 'react';
 
 import BookingList from './BookingList';
 import VisitList from './VisitList';
 import { useTodaysBookings } from './useVisits';
 import { useSiteTime } from '../../hooks/useSiteTime';
-import { addDays } from '../../utils/dates';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
 import IconButton from '../common/IconButton';

@@ -1,3 +1,4 @@
+import { addDays } from '@gatebook/domain/dateRanges';
 import { useMemo } from 'react';
 
 import { createVisitListQuery, createVisitQuery } from '../../caching/visitQueries';
@@ -5,7 +6,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { useWorkingSet } from '../../hooks/useWorkingSet';
-import { addDays, combineDateAndTime } from '../../utils/dates';
+import { combineDateAndTime } from '../../utils/dates';
 
 export function useVisit(visitId) {
   const { site } = useSession();

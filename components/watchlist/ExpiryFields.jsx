@@ -1,7 +1,7 @@
+import { addDays } from '@gatebook/domain/dateRanges';
 import { useFormContext, useWatch } from 'react-hook-form';
 
 import { useSiteTime } from '../../hooks/useSiteTime';
-import { addDays } from '../../utils/dates';
 import ChoiceChips from '../common/ChoiceChips';
 import FormDateField from '../common/FormDateField';
 

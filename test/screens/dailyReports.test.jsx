@@ -1,3 +1,4 @@
+import { addDays } from '@gatebook/domain/dateRanges';
 import { addMinutes } from '@gatebook/domain/time';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
@@ -7,7 +8,7 @@ import { reportIncident } from '../../dev/sampleData/incidents';
 import { addMinutesToNow, getMorningTimezone } from '../../dev/sampleData/time';
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
-import { addDays, formatDate, getLocalDate } from '../../utils/dates';
+import { formatDate, getLocalDate } from '../../utils/dates';
 import {
   createTestSite,
   fillFields,

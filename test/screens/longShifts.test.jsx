@@ -1,8 +1,9 @@
+import { addDays } from '@gatebook/domain/dateRanges';
 import { screen } from '@testing-library/react-native';
 
 import { getMorningTimezone } from '../../dev/sampleData/time';
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
-import { addDays, combineDateAndTime, formatDate, getLocalDate } from '../../utils/dates';
+import { combineDateAndTime, formatDate, getLocalDate } from '../../utils/dates';
 import {
   createTestSite,
   fillFields,

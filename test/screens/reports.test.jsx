@@ -1,9 +1,9 @@
+import { addDays } from '@gatebook/domain/dateRanges';
 import { screen } from '@testing-library/react-native';
 
 import { signOut } from '../../api/auth';
 import { addMinutesToNow } from '../../dev/sampleData/time';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
-import { addDays } from '../../utils/dates';
 import { createFakeDownloads } from '../support/fakeDownloads';
 import {
   createTestSite,
