@@ -93,7 +93,7 @@ export function getCompletionStatus(session) {
   return isLate ? 'completed_late' : 'completed_on_time';
 }
 
-export function getPatrolStatus(session) {
+function getPatrolStatus(session) {
   if (!session.endedAt) return 'in_progress';
   return getCompletionStatus(session) ?? 'incomplete';
 }

@@ -33,7 +33,7 @@ export function getLatestTime(...times) {
 }
 
 /** Returns `safeAt` if the mark counts, and otherwise null. A tie means missing. */
-export function getValidSafeAt({ safeAt, withdrawnAt, checkedInAt }) {
+function getValidSafeAt({ safeAt, withdrawnAt, checkedInAt }) {
   const cancelledAt = getLatestTime(withdrawnAt, checkedInAt);
   return safeAt && (!cancelledAt || safeAt > cancelledAt) ? safeAt : null;
 }
