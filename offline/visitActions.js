@@ -159,7 +159,8 @@ export const visitActionTypes = {
   'visit.delayedCheckIn': {
     ...checkInType,
     sendAction(client, { siteId, payload: { visit, body: checkIn } }, options) {
-      const booking = pickFields(visit, BOOKING_FIELD_PATHS);
+      // A visit that 1.0.0 stored has no `hostId`, and a null would change its request's hash.
+      const booking = { ...pickFields(visit, BOOKING_FIELD_PATHS), hostId: visit.hostId };
       return visitsApi.recordDelayedCheckIn(client, { siteId, booking, checkIn }, options);
     },
   },

@@ -52,6 +52,21 @@ test('a live duplicate check-in is rejected with "Already on site"', async () =>
   expect(device.getActions()).toEqual([]);
 });
 
+test('a queued check-in of a deleted booking keeps its hostId', async () => {
+  const fullName = 'Lena Fischer';
+  const host = await fixture.supervisor.post('/hosts', { siteId: fixture.site.id, fullName });
+  booking = await fixture.guard.patch(`/visits/${booking.id}`, {
+    hostId: host.id,
+    hostName: fullName,
+  });
+  await queueCheckIn();
+  await deleteBooking();
+
+  await device.goOnline();
+
+  expect(await listVisits('on_site')).toMatchObject([{ hostId: host.id }]);
+});
+
 describe.each([
   ['cancelled', cancelBooking, 'booking_cancelled'],
   ['deleted', deleteBooking, 'booking_deleted'],

@@ -212,7 +212,12 @@ export const delayedCheckInSchema = z
     id: idSchema.optional().meta({ description: 'The ID of the new visit, if one is needed.' }),
     siteId: idSchema,
     booking: z
-      .object({ id: idSchema, visitor: z.object({ id: idSchema, ...visitorShape }), ...visitShape })
+      .object({
+        id: idSchema,
+        visitor: z.object({ id: idSchema, ...visitorShape }),
+        ...visitShape,
+        hostId: idSchema.nullish(),
+      })
       .meta({ description: 'As the device saw it. Its values are used only if it was deleted.' }),
     checkIn: checkInSchema,
   })
