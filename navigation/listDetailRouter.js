@@ -7,11 +7,15 @@ function findListIndex(routes) {
   return routes.findLastIndex((route) => !route.isInPane);
 }
 
+/** True for the `source` of an action from a tab, or from a screen that has been closed. */
+function isOutsideStack(routes, source) {
+  return Boolean(source) && routes.every(({ key }) => key !== source);
+}
+
 /** True when the list, and not its pane, opens a screen or goes back. */
 function isListNavigation({ routes }, { type, source }) {
   if (source === routes[findListIndex(routes)].key) return type !== 'SET_PARAMS';
-  const isFromTab = Boolean(source) && routes.every(({ key }) => key !== source);
-  return isFromTab && type === 'NAVIGATE';
+  return type === 'NAVIGATE' && isOutsideStack(routes, source);
 }
 
 function closePane(state) {
@@ -38,6 +42,9 @@ export function createListDetailRouter(options) {
   return {
     ...stackRouter,
     getStateForAction(state, action, config) {
+      // A screen that was closed during its request must not pop the screen that replaced it.
+      if (action.type === 'GO_BACK' && isOutsideStack(state.routes, action.source)) return state;
+
       const closesPane = state.routes.at(-1).isInPane && isListNavigation(state, action);
       const baseState = closesPane ? closePane(state) : state;
       const nextState = stackRouter.getStateForAction(baseState, action, config);

@@ -43,6 +43,13 @@ export default function ReviewListScreen({ navigation, route }) {
     navigation.navigate(name, { ...params, viewedSiteId: item.siteId, reviewItemId: item.id });
   });
 
+  function handleItemMarked(item) {
+    const { routes } = navigation.getState();
+    const isOpenInPane = routes.some(({ params }) => params?.reviewItemId === item.id);
+    if (isOpenInPane) navigation.popTo(route.name, route.params);
+    return reloadCounts();
+  }
+
   async function showRemainingItems() {
     // Reloading the filtered list removes its cached items of every page.
     await Promise.all([result.reloadQuery(), reloadCounts()]);
@@ -79,7 +86,7 @@ export default function ReviewListScreen({ navigation, route }) {
             itemSite={findItemSite(item)}
             showsSite={sites.length > 1}
             onOpen={openItem}
-            onMarked={reloadCounts}
+            onMarked={() => handleItemMarked(item)}
           />
         )}
       />

@@ -3,6 +3,8 @@ import { Dimensions } from 'react-native';
 
 import { createDepotSite } from '../../dev/localServer/apiSession';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
+import { failWrites } from '../support/conflictSteps';
+import { createResponseDelay } from '../support/faultProxy';
 import {
   createTestSite,
   fillFields,
@@ -100,6 +102,24 @@ describe("the Visits tab's pane", () => {
   });
 });
 
+test("a deletion's late response leaves the next record open in the pane", async () => {
+  await admin.post('/visitors', { siteId: site.id, fullName: 'Jonas Berg' });
+  await admin.post('/visitors', { siteId: site.id, fullName: 'Grace Okafor' });
+  await renderSignedIn(server, admin);
+  await openMenuEntry('Visitors');
+  await pressLabel(/^Jonas Berg/);
+  const delay = createResponseDelay();
+  failWrites(server, delay.fault);
+  await pressLabel('Delete visitor');
+  await pressDialogButton('Delete this visitor?', 'Delete');
+  await pressLabel(/^Grace Okafor/);
+
+  delay.releaseResponses();
+  await screen.findByText('Visitor deleted');
+
+  expect(screen.getByLabelText(/^Grace Okafor/)).toBeSelected();
+});
+
 describe('a user with two sites', () => {
   let depot;
   const createOverdueVisit = (visitSite, fullName) =>
@@ -124,6 +144,16 @@ describe('a user with two sites', () => {
     // The row's badge and the pane's caption.
     await waitFor(() => expect(screen.getAllByText(site.name)).toHaveLength(2));
     expect(screen.getAllByText(depot.name)).toHaveLength(1);
+  });
+
+  test('sees the pane close when its item is marked reviewed', async () => {
+    await openMenuEntry('Review list');
+    await pressLabel(/^Jonas Berg/);
+    await screen.findByText('Check out');
+    await pressLabel('Mark reviewed: Jonas Berg');
+    await pressDialogButton('Mark as reviewed?', 'Mark reviewed');
+
+    expect(await screen.findByText(/^Choose an item to check/)).toBeOnTheScreen();
   });
 
   test('sees the list reload while the pane has the focus', async () => {
