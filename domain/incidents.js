@@ -16,7 +16,10 @@ export const INCIDENT_SEVERITY_LABELS = {
   critical: 'Critical',
 };
 export const INCIDENT_STATUS_LABELS = { open: 'Open', closed: 'Closed' };
-export const INCIDENT_FLAG_LABELS = { added_after_closure: 'Added to after closing' };
+export const INCIDENT_FLAG_LABELS = {
+  added_after_closure: 'Added to after closing',
+  sent_after_erasure: 'May name an erased visitor',
+};
 
 export const INCIDENT_CATEGORIES = Object.keys(INCIDENT_CATEGORY_LABELS);
 export const INCIDENT_SEVERITIES = Object.keys(INCIDENT_SEVERITY_LABELS);

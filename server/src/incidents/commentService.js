@@ -7,7 +7,7 @@ import { findDeletedRecord } from '../audit/deletedRecords.js';
 import { requireSiteRecord } from '../http/authorization.js';
 import { flagRecord } from '../review/service.js';
 import { createNote } from '../siteLog/service.js';
-import { findIncident, insertComment, lockIncident } from './queries.js';
+import { findIncident, insertComment, isRedactedAfter, lockIncident } from './queries.js';
 import { flagLateAddition, saveIncidentChanges } from './service.js';
 
 async function saveCommentAsNote(db, user, incidentId, { id, text, createdAt }) {
@@ -32,6 +32,10 @@ export async function addComment(db, user, incidentId, { id = randomUUID(), text
   await flagRecord(db, user, 'incident', incidentId, commentTime);
   if (incident.status === 'closed' && !hasRole(user, 'supervisor')) {
     await flagLateAddition(db, user, incidentId);
+  }
+  // The erased name is no longer stored, so only a reviewer can find it in `text`.
+  if (await isRedactedAfter(db, incidentId, at)) {
+    await flagLateAddition(db, user, incidentId, 'sent_after_erasure');
   }
 }
 

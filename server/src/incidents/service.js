@@ -62,9 +62,8 @@ export async function saveIncidentChanges(db, user, { action, incident, changes 
   await recordAudit(db, user, { recordType, action, oldValues: incident, newValues: changes });
 }
 
-/** Puts a closed incident on the review list, also when an earlier addition has been reviewed. */
-export async function flagLateAddition(db, user, id) {
-  const flag = 'added_after_closure';
+/** Puts an incident on the review list, also when an earlier addition has been reviewed. */
+export async function flagLateAddition(db, user, id, flag = 'added_after_closure') {
   const { reviewedCauses } = await lockReviewedRecord(db, recordType, id);
   if (reviewedCauses.includes(flag)) await unflagRecord(db, user, recordType, id, [flag]);
   await flagRecord(db, user, recordType, id, { flags: [flag] });
