@@ -1,10 +1,11 @@
+import { MINUTES_PER_DAY } from '@gatebook/domain/time';
 import { expect } from 'vitest';
 
 import { parseConfig } from '../../src/config.js';
 import { jobTypes } from '../../src/jobTypes.js';
 import { createLogger } from '../../src/logger.js';
 import { expectFeedToFollow } from '../support/feedAssertions.js';
-import { countSiteRows, getSuccessBody } from '../support/fixtures.js';
+import { countSiteRows, createUser, getSuccessBody } from '../support/fixtures.js';
 import { getDeliveryStatus, getEventTypes, selectJobs, test } from '../support/linkedSiteTest.js';
 import { createCheckpoint, createRoute, createSchedule } from '../support/patrolFixtures.js';
 import { createIdleRollCall } from '../support/rollCallFixtures.js';
@@ -12,6 +13,7 @@ import { createStaffingRule } from '../support/staffingFixtures.js';
 import { database, db } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
 import { createWalkIn } from '../support/visitFixtures.js';
+import { createWatchlistEntry } from '../support/watchlistFixtures.js';
 
 const config = parseConfig({ DATABASE_URL: database.url, ACCESS_CONTROL_ALLOW_LOOPBACK: 'true' });
 const dependencies = { config, db, logger: createLogger('silent') };
@@ -63,6 +65,29 @@ const CASES_BY_JOB_NAME = {
         expect((await supervisor.get('/alerts')).body.items).toMatchObject([
           { type: 'patrol_overdue' },
         ]),
+    };
+  },
+
+  async watchlist_screening({ site, guard, supervisor }) {
+    const entry = await createWatchlistEntry(supervisor);
+    const { visitorId } = await createWalkIn(guard);
+    // The API would screen this edit itself.
+    await db.query(`UPDATE visitors SET full_name = $2 WHERE id = $1`, [visitorId, entry.fullName]);
+    return {
+      job: { data: { siteId: site.id, userId: supervisor.id, entryIds: [entry.id] } },
+      expectEffect: async () => expect(await countSiteRows('watchlist_matches', site)).toBe(1),
+    };
+  },
+
+  async apply_retention({ site, guard }) {
+    const checkOutAt = addMinutesToNow(-40 * MINUTES_PER_DAY);
+    const { id, visitorId } = await createWalkIn(guard, { checkInAt: checkOutAt });
+    await getSuccessBody(guard.post(`/visits/${id}/check-out`, { checkOutAt }));
+    const admin = await createUser('admin', [site]);
+    await getSuccessBody(admin.patch(`/sites/${site.id}/retention`, { visitorRetentionDays: 30 }));
+    return {
+      expectEffect: async () =>
+        expect((await guard.get(`/visitors/${visitorId}`)).body.fullName).toBe('Erased visitor'),
     };
   },
 
