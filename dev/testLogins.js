@@ -7,6 +7,23 @@ export const TEST_LOGINS = {
   admin: { displayName: 'Sara Okoye', email: 'admin@example.com' },
 };
 
+/** The staff of the second site, which `npm run seed` creates. */
+export const DEPOT_LOGINS = {
+  guard: {
+    displayName: 'Bishnu Thapa',
+    email: 'depot.guard@example.com',
+    phone: '+44 7700 900533',
+    employeeNumber: 'G-0533',
+  },
+  supervisor: {
+    displayName: 'Daniel Tan',
+    email: 'depot.supervisor@example.com',
+    phone: '+44 7700 900118',
+    employeeNumber: 'S-0118',
+  },
+  admin: { displayName: 'Farah Aziz', email: 'depot.admin@example.com' },
+};
+
 export const TEST_SITE = {
   name: 'Harbour Tower',
   timezone: 'Asia/Kuala_Lumpur',

@@ -7,7 +7,7 @@ import { seedPatrols } from './patrols.js';
 import { seedRecurringPasses } from './recurringPasses.js';
 import { seedRollCalls } from './rollCalls.js';
 import { seedSiteLog } from './siteLog.js';
-import { seedStaffDetails } from './staff.js';
+import { seedDevices, seedStaffDetails } from './staff.js';
 import { seedTimeEntries } from './timeEntries.js';
 import { seedVisits } from './visits.js';
 import { seedWatchlist } from './watchlist.js';
@@ -15,6 +15,12 @@ import { seedWatchlist } from './watchlist.js';
 /** Adds a day of records through the API. `staffedSite` is `{site, guard, supervisor, admin}`. */
 export async function seedSampleData(staffedSite) {
   await seedStaffDetails(staffedSite);
+  await seedSiteRecords(staffedSite);
+}
+
+/** `seedSampleData` without the phone and employee numbers of the staff. */
+export async function seedSiteRecords(staffedSite) {
+  await seedDevices(staffedSite);
   await seedHosts(staffedSite);
   await seedVisits(staffedSite);
   await seedRecurringPasses(staffedSite);

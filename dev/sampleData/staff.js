@@ -23,6 +23,9 @@ export async function seedStaffDetails({ guard, supervisor, admin }) {
     phone: '+44 7700 900102',
     employeeNumber: 'S-0102',
   });
+}
+
+export async function seedDevices({ guard, supervisor }) {
   await createSampleDevice(supervisor, { defaultName: 'Desk tablet' });
   await createSampleDevice(guard, { unsentCount: 3, rejectedCount: 1 });
 }

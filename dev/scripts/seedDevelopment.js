@@ -1,6 +1,7 @@
 import { runScript } from './runScript.js';
 import { openApiSession } from '../localServer/apiSession.js';
 import { startDevelopmentServer } from '../localServer/developmentServer.js';
+import { seedDepotSite } from '../sampleData/depotSite.js';
 import { seedSampleData } from '../sampleData/index.js';
 import { TEST_LOGINS } from '../testLogins.js';
 
@@ -16,6 +17,8 @@ await runScript(async () => {
     await seedSampleData({ site, guard, supervisor, admin });
     await admin.patch('/organisation', { name: 'Northgate Security' });
     console.log(`Added a day of sample data to ${site.name}.`);
+    const depotSite = await seedDepotSite({ site, supervisor, admin });
+    if (depotSite) console.log(`Created ${depotSite.name}, with a day of sample data.`);
   } finally {
     await stopServer();
   }
