@@ -9,4 +9,6 @@ export const BUILT_IN_VIDEOS = [
   { title: 'Run a patrol', durationSec: 30, videoPath: '/tutorials/patrol.mp4' },
   { title: 'Report an incident', durationSec: 30, videoPath: '/tutorials/incident.mp4' },
   { title: 'Clock in', durationSec: 30, videoPath: '/tutorials/clock-in.mp4' },
+  { title: 'Switch user', durationSec: 30, videoPath: '/tutorials/switch-user.mp4' },
+  { title: 'Get help in an emergency', durationSec: 30, videoPath: '/tutorials/emergency.mp4' },
 ];

@@ -6,24 +6,9 @@ import { TEST_PIN } from '../dev/testLogins.js';
 
 const SECOND_PIN = '730518';
 
-async function enterPin(app, pin) {
-  for (const digit of pin) await app.pressButton(digit);
-}
-
-async function openSwitchUser(app) {
-  await app.pressButton('Account');
-  await app.pressButton('Switch user');
-}
-
-async function setPinAndLock(app, pin) {
-  await openSwitchUser(app);
-  await enterPin(app, pin);
-  await enterPin(app, pin);
-}
-
 async function unlockSession(app, name, pin) {
   await app.getControl('radio', name).click();
-  await enterPin(app, pin);
+  await app.enterPin(pin);
   await expect(app.getText(new RegExp(`^Good \\w+, ${name}$`))).toBeVisible();
 }
 
@@ -43,16 +28,16 @@ test('an offline handover across a restart sends each record under its author', 
   await admin.patch(`/users/${secondGuard.id}`, { displayName: 'Bishnu Thapa' });
   await admin.post('/visits', buildWalkIn(site, 'Noemí Díaz'));
   await app.signIn(secondGuard);
-  await setPinAndLock(app, SECOND_PIN);
+  await app.setPinAndLock(SECOND_PIN);
   await app.pressButton('Sign in with a password');
   await app.submitSignIn(guard);
-  await setPinAndLock(app, TEST_PIN);
+  await app.setPinAndLock(TEST_PIN);
   await app.blockApi();
   await unlockSession(app, 'Amir', TEST_PIN);
   await registerWalkIn(app, { Name: 'Jonas Berg' });
 
   // The handover is 3 taps and the PIN.
-  await openSwitchUser(app);
+  await app.openSwitchUser();
   await page.reload();
   await unlockSession(app, 'Bishnu', SECOND_PIN);
 

@@ -110,6 +110,23 @@ export class AppPage {
     await this.pressDialogButton('Sign out');
   }
 
+  async enterPin(pin) {
+    for (const digit of pin) await this.pressButton(digit);
+  }
+
+  /** From a tab. */
+  async openSwitchUser() {
+    await this.pressButton('Account');
+    await this.pressButton('Switch user');
+  }
+
+  /** For a user who has no PIN on this device. */
+  async setPinAndLock(pin) {
+    await this.openSwitchUser();
+    await this.enterPin(pin);
+    await this.enterPin(pin);
+  }
+
   /** The preview replaces printing and sharing with a download. Returns `{fileName, text}`. */
   async downloadFile(buttonName) {
     const [download] = await Promise.all([
@@ -130,7 +147,6 @@ export class AppPage {
     await fileChooser.setFiles(files);
   }
 
-  /** Enters `value` in the preview's replacement for the camera. */
   async startRollCall({ buttonName = 'Start roll call', assemblyPoint = '' } = {}) {
     await this.openMenuEntry('Roll calls');
     await this.pressButton('New roll call');
@@ -139,6 +155,7 @@ export class AppPage {
     await this.getButton('Finish roll call').waitFor();
   }
 
+  /** Enters `value` in the preview's replacement for the camera. */
   async scanQrCode(value) {
     await this.fillFields({ 'Simulated QR code': value });
     await this.pressButton('Simulate scan');

@@ -1,5 +1,8 @@
+import { createAccount, listSiteItems } from '../localServer/apiSession.js';
+import { EMERGENCY_NUMBERS } from '../sampleData/alerts.js';
 import { createRouteWithCheckpoints } from '../sampleData/patrolBuilders.js';
 import { drawPng, getFenceColor } from '../sampleData/photos.js';
+import { TEST_PIN } from '../testLogins.js';
 
 async function recordCheckIn({ app, recorder }) {
   await recorder.showElement("Today's bookings are on Home.", app.getCard('Hannah Lindqvist'));
@@ -94,6 +97,57 @@ async function recordClockIn({ app, recorder }) {
   );
 }
 
+async function recordSwitchUser({ app, recorder, staffedSite }) {
+  const { site, guard, admin } = staffedSite;
+  const secondGuard = await createAccount(admin, 'guard', [site.id]);
+  await admin.patch(`/users/${secondGuard.id}`, { displayName: 'Bishnu Thapa' });
+  await recorder.pressButton('Handing this device over? Tap your initials.', 'Account');
+  await recorder.pressButton('Tap Switch user.', 'Switch user');
+  await recorder.showElement('The first time, choose a PIN and enter it twice.');
+  await app.enterPin(TEST_PIN);
+  await app.enterPin(TEST_PIN);
+  await recorder.pressButton(
+    'Anyone new to this device signs in with a password.',
+    'Sign in with a password'
+  );
+  await app.submitSignIn(secondGuard);
+  await app.setPinAndLock(TEST_PIN);
+  await recorder.pressElement(
+    'After that, just tap your name.',
+    app.getControl('radio', guard.displayName.split(' ')[0])
+  );
+  await recorder.showElement('Enter your PIN. This works without signal too.');
+  await app.enterPin(TEST_PIN);
+  await recorder.showElement(
+    'What you record is now saved under your name.',
+    app.getText(/^Good \w+, /)
+  );
+}
+
+async function recordEmergency({ app, recorder, staffedSite }) {
+  const { site, supervisor } = staffedSite;
+  await supervisor.patch(`/sites/${site.id}`, { emergencyNumbers: EMERGENCY_NUMBERS });
+  await app.page.reload();
+  await recorder.pressButton('In an emergency, tap here.', 'Emergency');
+  await recorder.showElement(
+    "Call your site's emergency numbers from here.",
+    app.getText(EMERGENCY_NUMBERS[0].name)
+  );
+  await recorder.showElement('To evacuate, start a roll call.', app.getButton('Roll call'));
+  await recorder.showElement(
+    'In danger? Hold for 2 seconds. This device stays silent.',
+    app.getButton('Hold for SOS')
+  );
+  const safeButton = app.getButton('I am safe now');
+  await app.holdButtonUntil('Hold for SOS', safeButton);
+  await app.getText(/^Reached the server/).waitFor();
+  await recorder.showElement('Your SOS is sent, with your location.');
+  const [sos] = await listSiteItems(supervisor, '/alerts');
+  await supervisor.post(`/alerts/${sos.id}/acknowledge`);
+  await recorder.showElement('You see who is responding.', app.getText(/^Seen by /));
+  await recorder.showElement('When it is over, tap I am safe now.', safeButton);
+}
+
 /** By the name of the file in server/tutorials/. Each starts on Home, signed in as a guard. */
 export const TUTORIALS = {
   'check-in.mp4': recordCheckIn,
@@ -101,4 +155,6 @@ export const TUTORIALS = {
   'patrol.mp4': recordPatrol,
   'incident.mp4': recordIncident,
   'clock-in.mp4': recordClockIn,
+  'switch-user.mp4': recordSwitchUser,
+  'emergency.mp4': recordEmergency,
 };

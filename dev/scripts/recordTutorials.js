@@ -33,18 +33,21 @@ async function recordTutorial(browser, server, fileName) {
   await app.signIn(staffedSite.guard);
   const recorder = new SceneRecorder(app);
   await TUTORIALS[fileName]({ app, recorder, staffedSite });
+  await app.page.close();
   const outputPath = join(OUTPUT_DIRECTORY, fileName);
   await encodeVideo(browser, recorder.scenes, outputPath);
   console.log(`Recorded ${outputPath}`);
 }
 
 await runScript(async () => {
+  // Arguments such as `patrol.mp4` select tutorials. The default is all of them.
+  const fileNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(TUTORIALS);
   const temporaryDirectory = mkdtempSync(join(tmpdir(), 'gatebook-'));
   const server = await startPreviewServer();
   let browser;
   try {
     browser = await launchBrowser(temporaryDirectory);
-    for (const fileName of Object.keys(TUTORIALS)) await recordTutorial(browser, server, fileName);
+    for (const fileName of fileNames) await recordTutorial(browser, server, fileName);
   } finally {
     await Promise.all([browser?.close(), server.stopServer()]);
     rmSync(temporaryDirectory, { recursive: true });

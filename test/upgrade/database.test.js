@@ -8,11 +8,12 @@ import { setUpDedicatedServer } from '../support/testServers';
 import { waitUntil } from '../support/waitUntil';
 
 const manifest = readJsonFixture('manifest.json');
+const { '/videos': releaseVideos, ...unchangedResponses } = readJsonFixture('responses.json');
 
 describe("the release's database", () => {
   const server = setUpDedicatedServer(startUpgradedServer);
 
-  test.each(Object.entries(readJsonFixture('responses.json')))(
+  test.each(Object.entries(unchangedResponses))(
     "returns the release's response for GET %s",
     async (path, expectedBody) => {
       expect(await server.admin.get(path)).toMatchObject(expectedBody);
@@ -27,6 +28,16 @@ describe("the release's database", () => {
       expect(createHash('sha256').update(jpeg).digest('hex')).toBe(expectedHash);
     }
   );
+
+  test("appends the new tutorials to the release's videos", async () => {
+    const { items } = await server.admin.get('/videos');
+
+    expect(items).toMatchObject([
+      ...releaseVideos.items,
+      { videoPath: '/tutorials/switch-user.mp4' },
+      { videoPath: '/tutorials/emergency.mp4' },
+    ]);
+  });
 
   test('makes only the account from create-admin an organisation admin', async () => {
     const { items: users } = await server.admin.get('/users');
