@@ -17,7 +17,7 @@ export async function openSamplePreview(browser, server, viewport) {
   const page = await browser.newPage({
     viewport,
     deviceScaleFactor: 2,
-    permissions: ['camera', 'geolocation'],
+    permissions: ['camera', 'geolocation', 'notifications'],
     geolocation: { latitude: TEST_SITE.geofenceLat, longitude: TEST_SITE.geofenceLng, accuracy: 8 },
   });
   return { app: new AppPage(page, server), staffedSite };

@@ -4,6 +4,9 @@ import { createRouteWithCheckpoints } from '../sampleData/patrolBuilders.js';
 import { drawPng, getFenceColor } from '../sampleData/photos.js';
 import { TEST_PIN } from '../testLogins.js';
 
+// Exceeds MIN_MEAN_SCAN_INTERVAL_MS, so that the patrol does not get the `too_fast` flag.
+const SCAN_INTERVAL_MS = 11_000;
+
 async function recordCheckIn({ app, recorder }) {
   await recorder.showElement("Today's bookings are on Home.", app.getCard('Hannah Lindqvist'));
   await recorder.showElement(
@@ -54,7 +57,10 @@ async function recordPatrol({ app, recorder, staffedSite }) {
   );
   await app.scanQrCode(route.qrValues[0]);
   await recorder.showElement('The phone vibrates. Go on to the next checkpoint.');
-  for (const qrValue of route.qrValues.slice(1)) await app.scanQrCode(qrValue);
+  for (const qrValue of route.qrValues.slice(1)) {
+    await app.page.waitForTimeout(SCAN_INTERVAL_MS);
+    await app.scanQrCode(qrValue);
+  }
   await recorder.pressButton('After the last one, tap End.', 'End');
   await recorder.showElement('The result shows whether you were on time.');
 }
@@ -131,7 +137,7 @@ async function recordEmergency({ app, recorder, staffedSite }) {
   await recorder.pressButton('In an emergency, tap here.', 'Emergency');
   await recorder.showElement(
     "Call your site's emergency numbers from here.",
-    app.getText(EMERGENCY_NUMBERS[0].name)
+    app.getButton(`Call ${EMERGENCY_NUMBERS[0].name}`)
   );
   await recorder.showElement('To evacuate, start a roll call.', app.getButton('Roll call'));
   await recorder.showElement(
