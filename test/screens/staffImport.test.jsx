@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { failWrites } from '../support/conflictSteps';
 import { FAULTS } from '../support/faultProxy';
 import { createMemoryStorage } from '../support/memoryStorage';
-import { createTestSite, openMenuEntry, pressButton, renderSignedIn } from '../support/renderApp';
+import {
+  createTestSite,
+  fillFields,
+  openMenuEntry,
+  pressButton,
+  renderSignedIn,
+} from '../support/renderApp';
 
 const PASSWORD_PATTERN = /^\w{4}-\w{4}-\w{4}$/;
 
@@ -66,6 +72,7 @@ test('stores no password on the device', async () => {
 
   await pressButton('Done');
   await pressButton('Close list');
+  await fillFields({ 'Name, email, number or site': 'joko-' });
 
   await screen.findByLabelText(/^Joko Susilo, /);
   expect([...storedValues.values()].join()).not.toContain(password);
