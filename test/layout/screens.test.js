@@ -29,6 +29,9 @@ const COMPONENTS_DIRECTORY = join(__dirname, '../../components');
 const MODAL_FRAME_NAMES = ['BottomSheet', 'DialogFrame'];
 const MODAL_ELEMENT_PATTERN = /<(BottomSheet|DialogFrame|Modal)\b/;
 
+// One test opens every screen, and with a cold cache it also transforms their modules.
+jest.setTimeout(360_000);
+
 function listModalComponentNames() {
   return readdirSync(COMPONENTS_DIRECTORY, { recursive: true })
     .filter((path) => path.endsWith('.jsx'))
