@@ -110,6 +110,18 @@ SET completion_status = (
 FROM patrol_route_versions AS versions
 WHERE versions.id = sessions.route_version_id AND status = 'in_progress';
 
+-- The result is stored because the planner cannot estimate the expression, and would read a site's
+-- whole history for its review list.
+ALTER TABLE patrol_sessions ADD COLUMN is_review_candidate boolean NOT NULL GENERATED ALWAYS AS (
+  NOT flags <@ reviewed_causes
+    OR (status <> 'completed_on_time'
+      AND replace(status, 'in_progress', 'overdue') <> ALL (reviewed_causes))
+) STORED;
+
+DROP INDEX patrol_sessions_review_index;
+CREATE INDEX patrol_sessions_review_index ON patrol_sessions (site_id, started_at DESC, id DESC)
+WHERE is_review_candidate;
+
 CREATE OR REPLACE VIEW unreviewed_patrol_sessions AS
 SELECT id, site_id, started_at AS occurred_at,
   (SELECT name FROM patrol_route_versions WHERE id = route_version_id) AS title,
@@ -121,7 +133,6 @@ FROM patrol_sessions,
     WHEN status = 'in_progress' AND now() > started_at + interval '1 minute' *
       (SELECT max_duration_min FROM patrol_route_versions WHERE id = route_version_id) THEN 'overdue'
   END || flags, reviewed_causes) AS causes
-WHERE causes <> '{}'
-  AND (NOT flags <@ reviewed_causes
-    OR (status <> 'completed_on_time'
-      AND replace(status, 'in_progress', 'overdue') <> ALL (reviewed_causes)));
+WHERE causes <> '{}' AND is_review_candidate;
+
+ANALYZE patrol_sessions;
