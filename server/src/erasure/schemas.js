@@ -39,12 +39,10 @@ export const mentionSchema = z
     recordType: z.string().meta({ description: 'As in the audit log.' }),
     siteId: z.guid(),
     writtenAt: z.iso.datetime(),
-    isPossible: z
-      .boolean()
-      .meta({
-        description:
-          'A part of the name, a longer name or a plate, which can refer to someone else. A record can be listed once with each value.',
-      }),
+    isPossible: z.boolean().meta({
+      description:
+        'A part of the name, a longer name or a plate, which can refer to someone else. A record can be listed once with each value.',
+    }),
     excerpts: z
       .array(z.string())
       .meta({ description: 'Each has one mention, in square brackets.' }),
