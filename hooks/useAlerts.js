@@ -1,20 +1,12 @@
 import { useStore } from 'zustand';
 
+import { useLastSession } from './useSession';
 import { useStores } from '../contexts/storesContext';
-import { selectLastSession, selectSite } from '../stores/sessionStore';
 import { formatTimestamp, getLocalDate } from '../utils/dates';
 
 /** Returns `{openAlerts, deviceSosIds, deviceAcknowledgements}`. */
 export function useAlerts() {
   return useStore(useStores().alerts);
-}
-
-/** Like useSession, but a locked device has the `user` and sites of its last user. */
-export function useLastSession() {
-  const state = useStore(useStores().session);
-  const lastSession = selectLastSession(state);
-  const { user, sites } = lastSession;
-  return { user, sites, site: selectSite(lastSession), isLocked: !state.user };
 }
 
 /** Returns the Viewer of components/alerts/alertRules.js. */

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '../contexts/storesContext';
-import { selectSite } from '../stores/sessionStore';
+import { selectLastSession, selectSite } from '../stores/sessionStore';
 
 /**
  * `user` is null while signed out or locked, and `site` is null until one is selected. On a screen
@@ -10,6 +10,14 @@ import { selectSite } from '../stores/sessionStore';
 export function useSession() {
   const state = useStore(useStores().session);
   return { user: state.user, sites: state.sites, site: selectSite(state), hasPin: state.hasPin };
+}
+
+/** Like useSession, but a locked device has the `user` and sites of its last user. */
+export function useLastSession() {
+  const state = useStore(useStores().session);
+  const lastSession = selectLastSession(state);
+  const { user, sites } = lastSession;
+  return { user, sites, site: selectSite(lastSession), isLocked: !state.user };
 }
 
 /** The site that the screen was opened for. Null when there is none, or the user has no other. */

@@ -1,8 +1,8 @@
 import { hasRole } from '@gatebook/domain/roles';
 
 import { useStores } from '../../contexts/storesContext';
-import { useLastSession } from '../../hooks/useAlerts';
 import { useCommand } from '../../hooks/useCommand';
+import { useLastSession } from '../../hooks/useSession';
 import { buildAcknowledgeAlertAction } from '../../offline/alertActions';
 import ActionButton from '../common/ActionButton';
 

@@ -4,9 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AcknowledgeButton from './AcknowledgeButton';
 import { getAlertContact, getAlertTitle, getAlertTypeLabel, summarizeAlert } from './alertText';
-import { useAlertTimeFormatter, useLastSession } from '../../hooks/useAlerts';
+import { useAlertTimeFormatter } from '../../hooks/useAlerts';
 import { useDialer } from '../../hooks/useDialer';
 import { useInputDelay } from '../../hooks/useInputDelay';
+import { useLastSession } from '../../hooks/useSession';
 import { colors, spacing, tones } from '../../theme';
 import { formatCount, joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';

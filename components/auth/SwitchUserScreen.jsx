@@ -1,11 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import UserPinForm from './UserPinForm';
 import { useStores } from '../../contexts/storesContext';
-import { useLockedUsers } from '../../hooks/useSession';
-import { selectLastSession, selectSite } from '../../stores/sessionStore';
+import { useLastSession, useLockedUsers } from '../../hooks/useSession';
 import { colors } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
@@ -14,7 +12,7 @@ import TabHeader from '../common/TabHeader';
 export default function SwitchUserScreen({ navigation }) {
   const { session } = useStores();
   const users = useLockedUsers();
-  const site = useStore(session, (state) => selectSite(selectLastSession(state)));
+  const { site } = useLastSession();
 
   return (
     <SafeAreaView style={styles.screen}>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import AppText from './AppText';
 import TouchTarget from './TouchTarget';
-import { useLastSession } from '../../hooks/useAlerts';
+import { useLastSession } from '../../hooks/useSession';
 import { radii, spacing, tones } from '../../theme';
 
 /** @param {boolean} [props.isNarrow] For a header that has no space for the full label. */

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon from './Icon';
 import PhotoThumbnail from './PhotoThumbnail';
-import { getBadgeText } from './StatusBadge';
 import TouchTarget from './TouchTarget';
+import { getBadgeText } from './badgeText';
 import { useUploadStatus } from '../../hooks/usePhotoSource';
 import { colors, radii, spacing } from '../../theme';
 

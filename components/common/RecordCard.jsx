@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
 import Card from './Card';
-import StatusBadge, { getBadgeText } from './StatusBadge';
+import StatusBadge from './StatusBadge';
 import TouchTarget from './TouchTarget';
+import { getBadgeText } from './badgeText';
 import { SelectedRowContext } from '../../contexts/listDetailContexts';
 import { colors, spacing } from '../../theme';
 

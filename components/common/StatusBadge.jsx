@@ -1,11 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';
+import { getBadgeText } from './badgeText';
 import { radii, spacing, tones } from '../../theme';
-
-export function getBadgeText({ label, isPending }) {
-  return isPending ? `${label} · waiting to send` : label;
-}
 
 /**
  * @param {string} props.label

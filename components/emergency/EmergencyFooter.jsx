@@ -1,7 +1,7 @@
 import SosButton from './SosButton';
 import { useStores } from '../../contexts/storesContext';
-import { useLastSession } from '../../hooks/useAlerts';
 import { useCommand } from '../../hooks/useCommand';
+import { useLastSession } from '../../hooks/useSession';
 import { buildReportSafeAction } from '../../offline/alertActions';
 import ActionButton from '../common/ActionButton';
 import ScreenFooter from '../common/ScreenFooter';

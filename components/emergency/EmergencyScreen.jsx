@@ -1,7 +1,8 @@
 import EmergencyFooter from './EmergencyFooter';
 import EmergencyNumberCard from './EmergencyNumberCard';
 import SosStatusCard from './SosStatusCard';
-import { useAlerts, useAlertTimeFormatter, useLastSession } from '../../hooks/useAlerts';
+import { useAlerts, useAlertTimeFormatter } from '../../hooks/useAlerts';
+import { useLastSession } from '../../hooks/useSession';
 import OpenAlertList from '../alerts/OpenAlertList';
 import { isOwnSos } from '../alerts/alertRules';
 import { buildSosMessage } from '../alerts/alertText';

@@ -9,7 +9,7 @@ import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
 import { z } from 'zod';
 
 import { combineDateAndTime, formatTime, getLocalDate } from '../../utils/dates';
-import { createSkippedTimeCheck, timeOfDaySchema } from '../common/FormDateTimeFields';
+import { createSkippedTimeCheck, timeOfDaySchema } from '../common/timeSchemas';
 
 function createOccurrenceSchema(timezone, getReportTime) {
   return z

@@ -7,12 +7,10 @@ import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { combineDateAndTime } from '../../utils/dates';
 import DetailPanel from '../common/DetailPanel';
-import FormDateTimeFields, {
-  createSkippedTimeCheck,
-  timeOfDaySchema,
-} from '../common/FormDateTimeFields';
+import FormDateTimeFields from '../common/FormDateTimeFields';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
+import { createSkippedTimeCheck, timeOfDaySchema } from '../common/timeSchemas';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 

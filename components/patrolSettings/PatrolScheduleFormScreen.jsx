@@ -20,9 +20,10 @@ import FormPickerField from '../common/FormPickerField';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
 import Notice from '../common/Notice';
-import WeeklyWindowFields, { WEEKLY_WINDOW_FIELD_VIEWS } from '../common/WeeklyWindowFields';
+import WeeklyWindowFields from '../common/WeeklyWindowFields';
 import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
+import { WEEKLY_WINDOW_FIELD_VIEWS } from '../common/weeklyWindowForm';
 import { usePatrolRoutesById } from '../scheduledPatrols/useScheduledPatrols';
 
 const INTERVAL_LABEL = 'Minutes between rounds';

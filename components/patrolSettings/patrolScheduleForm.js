@@ -9,7 +9,7 @@ import { z } from 'zod';
 
 import { formatTime } from '../../utils/dates';
 import { formatCount } from '../../utils/text';
-import { weeklyWindowFormShape } from '../common/WeeklyWindowFields';
+import { weeklyWindowFormShape } from '../common/weeklyWindowForm';
 
 const MAX_PREVIEW_TIME_COUNT = 6;
 

@@ -11,12 +11,10 @@ import { useSession } from '../../hooks/useSession';
 import AppText from '../common/AppText';
 import FormScreen from '../common/FormScreen';
 import FormTextField from '../common/FormTextField';
-import WeeklyWindowFields, {
-  WEEKLY_WINDOW_FIELD_VIEWS,
-  weeklyWindowFormShape,
-} from '../common/WeeklyWindowFields';
+import WeeklyWindowFields from '../common/WeeklyWindowFields';
 import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
+import { WEEKLY_WINDOW_FIELD_VIEWS, weeklyWindowFormShape } from '../common/weeklyWindowForm';
 
 const ruleFormSchema = z.object({
   ...weeklyWindowFormShape,

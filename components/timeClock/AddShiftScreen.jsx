@@ -19,10 +19,11 @@ import { useServerWrite } from '../../hooks/useServerWrite';
 import { useSession } from '../../hooks/useSession';
 import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import { combineDateAndTime } from '../../utils/dates';
-import FormDateTimeFields, { timeOfDaySchema } from '../common/FormDateTimeFields';
+import FormDateTimeFields from '../common/FormDateTimeFields';
 import FormPickerField from '../common/FormPickerField';
 import FormScreen from '../common/FormScreen';
 import SegmentedControl from '../common/SegmentedControl';
+import { timeOfDaySchema } from '../common/timeSchemas';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 

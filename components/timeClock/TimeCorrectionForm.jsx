@@ -6,9 +6,9 @@ import ReasonField from './ReasonField';
 import ShiftEndFields from './ShiftEndFields';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { combineDateAndTime } from '../../utils/dates';
-import { createSkippedTimeCheck, timeOfDaySchema } from '../common/FormDateTimeFields';
 import FormScreen from '../common/FormScreen';
 import RecordHeading from '../common/RecordHeading';
+import { createSkippedTimeCheck, timeOfDaySchema } from '../common/timeSchemas';
 import { useEditForm } from '../common/useEditForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 

@@ -2,7 +2,7 @@ import { createTextFields } from '@gatebook/domain/textFields';
 import { z } from 'zod';
 
 import { combineDateAndTime } from '../../utils/dates';
-import { timeOfDaySchema } from '../common/FormDateTimeFields';
+import { timeOfDaySchema } from '../common/timeSchemas';
 
 export const clockFormSchema = z.object({ overrideReason: createTextFields(z).optionalLine });
 

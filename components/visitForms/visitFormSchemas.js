@@ -7,7 +7,7 @@ import {
 } from '@gatebook/domain/visitFields';
 import { z } from 'zod';
 
-import { createSkippedTimeCheck, timeOfDaySchema } from '../common/FormDateTimeFields';
+import { createSkippedTimeCheck, timeOfDaySchema } from '../common/timeSchemas';
 
 const { visitorShape, visitShape, bookingCode, gateNote } = createVisitFields(z);
 

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { combineDateAndTime } from '../../utils/dates';
 import { formatAmount, parseAmount } from '../../utils/money';
-import { createSkippedTimeCheck, timeOfDaySchema } from '../common/FormDateTimeFields';
+import { createSkippedTimeCheck, timeOfDaySchema } from '../common/timeSchemas';
 import { checkInFormSchema } from '../visitForms/visitFormSchemas';
 import { getVehicleFormValues } from '../visitForms/visitFormValues';
 

@@ -8,7 +8,7 @@ import { useSession } from '../../hooks/useSession';
 import MenuRow from '../common/MenuRow';
 import Notice from '../common/Notice';
 import Panel from '../common/Panel';
-import { getBadgeText } from '../common/StatusBadge';
+import { getBadgeText } from '../common/badgeText';
 
 /** Renders the watchlist match of `visit`, if any, including a pending admission or denial. */
 export default function VisitWatchlistMatch({ visit }) {

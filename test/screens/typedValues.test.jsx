@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { weeklyWindowFormShape } from '../../components/common/WeeklyWindowFields';
+import { weeklyWindowFormShape } from '../../components/common/weeklyWindowForm';
 import { createBookingFormSchema } from '../../components/visitForms/visitFormSchemas';
 import { getVisitFormValues } from '../../components/visitForms/visitFormValues';
 import { WALK_IN_FIELDS } from '../../dev/sampleData/visitBuilders';
