@@ -9,7 +9,7 @@ const TERMINATION_TIMEOUT_MS = 10_000;
 loadEnvironmentFile();
 
 /** Returns DATABASE_URL with its database replaced by `databaseName`. */
-function getDatabaseUrl(databaseName) {
+export function getDatabaseUrl(databaseName) {
   const url = new URL(process.env.DATABASE_URL ?? DEFAULT_SERVER_URL);
   url.pathname = databaseName;
   return url.href;
