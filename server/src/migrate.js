@@ -15,7 +15,10 @@ const LOCK_TIMEOUT_MS = 2000;
  * they left stale, and applies pg-boss's own migrations. A concurrent call waits for all three steps,
  * without a timeout. `checksOrder` rejects a pending migration that precedes an applied one.
  */
-export async function migrateDatabase(databaseUrl, { lockTimeoutMs = LOCK_TIMEOUT_MS, checksOrder = true } = {}) {
+export async function migrateDatabase(
+  databaseUrl,
+  { lockTimeoutMs = LOCK_TIMEOUT_MS, checksOrder = true } = {}
+) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
