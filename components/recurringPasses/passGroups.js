@@ -79,10 +79,7 @@ export function classifyMembers(group, onSiteVisits, today) {
   };
 }
 
-/**
- * Summarizes, by `arrivalTime`, the groups with a pass that is valid `today` or on which someone is
- * still on site.
- */
+/** Summarizes the groups with a pass that is valid `today` or on which someone is still on site. */
 export function listTodaysGroups(groups, onSiteVisits, today) {
   function isInUse(pass) {
     const visit = onSiteVisits.get(pass.visitorId);
@@ -96,8 +93,5 @@ export function listTodaysGroups(groups, onSiteVisits, today) {
     return { ...group, ...counts, hostName, arrivalTime };
   }
 
-  return groups
-    .filter((group) => group.passes.some(isInUse))
-    .map(summarizeGroup)
-    .sort(compareAscending((group) => group.arrivalTime ?? ''));
+  return groups.filter((group) => group.passes.some(isInUse)).map(summarizeGroup);
 }

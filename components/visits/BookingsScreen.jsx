@@ -2,18 +2,19 @@ import { addDays } from '@gatebook/domain/dateRanges';
 import { useState } from 'react';
 
 import BookingList from './BookingList';
-import VisitList from './VisitList';
+import ExpectedArrivalCard from './ExpectedArrivalCard';
+import { listExpectedArrivals } from './expectedArrivals';
 import { useTodaysBookings } from './useVisits';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import ActionButton from '../common/ActionButton';
 import ButtonRow from '../common/ButtonRow';
 import IconButton from '../common/IconButton';
+import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
 import SegmentedControl from '../common/SegmentedControl';
 import Toolbar from '../common/Toolbar';
 import ImportButton from '../imports/ImportButton';
-import TodaysGroups from '../recurringPasses/TodaysGroups';
 import { useTodaysGroups } from '../recurringPasses/useRecurringPasses';
 
 const NO_SHOWS_EMPTY_STATE = {
@@ -23,20 +24,13 @@ const NO_SHOWS_EMPTY_STATE = {
 
 export default function BookingsScreen({ navigation }) {
   const [scope, setScope] = useState('today');
-  const { today } = useSiteTime();
+  const siteTime = useSiteTime();
   const todaysBookings = useTodaysBookings();
-  const groups = useTodaysGroups();
-  const groupProps = groups.length > 0 && {
-    header: <TodaysGroups groups={groups} />,
-    emptyState: null,
-  };
-  const listProps = {
-    onSelectVisit: (visit) => navigation.navigate('CheckIn', { visit }),
-    emptyState: {
-      title: 'No expected bookings',
-      hint: 'A visitor without a booking is a walk-in.',
-      action: { label: 'Register a walk-in', onPress: () => navigation.navigate('WalkIn') },
-    },
+  const todaysArrivals = listExpectedArrivals(todaysBookings.items, useTodaysGroups(), siteTime);
+  const emptyState = {
+    title: 'No expected bookings',
+    hint: 'A visitor without a booking is a walk-in.',
+    action: { label: 'Register a walk-in', onPress: () => navigation.navigate('WalkIn') },
   };
 
   return (
@@ -55,7 +49,7 @@ export default function BookingsScreen({ navigation }) {
       <Toolbar>
         <SegmentedControl
           options={{
-            today: `Today (${todaysBookings.items.length + groups.length})`,
+            today: `Today (${todaysArrivals.length})`,
             all: 'All dates',
             noShows: 'No-shows',
           }}
@@ -63,12 +57,17 @@ export default function BookingsScreen({ navigation }) {
           onChange={setScope}
         />
       </Toolbar>
-      {scope === 'today' && <VisitList result={todaysBookings} {...listProps} {...groupProps} />}
-      {scope === 'all' && <BookingList filter={{ from: today }} {...listProps} />}
+      {scope === 'today' && (
+        <RecordList
+          result={{ ...todaysBookings, items: todaysArrivals }}
+          renderRecord={(arrival) => <ExpectedArrivalCard {...arrival} />}
+          emptyState={emptyState}
+        />
+      )}
+      {scope === 'all' && <BookingList filter={{ from: siteTime.today }} emptyState={emptyState} />}
       {scope === 'noShows' && (
         <BookingList
-          filter={{ to: addDays(today, -1), order: 'newest' }}
-          {...listProps}
+          filter={{ to: addDays(siteTime.today, -1), order: 'newest' }}
           emptyState={NO_SHOWS_EMPTY_STATE}
         />
       )}

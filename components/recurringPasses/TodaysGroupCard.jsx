@@ -4,17 +4,17 @@ import { GROUP_BADGE } from './passText';
 import { joinParts } from '../../utils/text';
 import RecordCard from '../common/RecordCard';
 
-/** @param props.groups The result of useTodaysGroups. */
-export default function TodaysGroups({ groups }) {
+/** @param props.group An item of useTodaysGroups. */
+export default function TodaysGroupCard({ group }) {
   const navigation = useNavigation();
-  return groups.map(({ id, name, hostName, arrivalTime, onSiteCount, memberCount }) => (
+  const { name, hostName, arrivalTime, onSiteCount, memberCount } = group;
+  return (
     <RecordCard
-      key={id}
       title={name}
       subtitle={joinParts(`Host: ${hostName}`, `${onSiteCount} of ${memberCount} in`)}
       badges={[GROUP_BADGE]}
       figure={arrivalTime}
       onPress={() => navigation.navigate('GroupChecklist', { groupName: name })}
     />
-  ));
+  );
 }
