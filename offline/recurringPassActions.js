@@ -1,19 +1,38 @@
 import { applyFields, getChanges, hasChanges } from '@gatebook/domain/edits';
+import { formatWeekdays } from '@gatebook/domain/weeklyWindows';
 
 import { buildPassCorrectionEdit, sendNewPass } from './correctedPasses';
+import { createDeletionErrorHandler } from './deletionError';
 import { createEditCorrection } from './editCorrection';
+import { describeVisitFields } from './visitActions';
 import * as passesApi from '../api/recurringPasses';
 import { recurringPassCollection } from '../caching/recurringPassQueries';
+import { formatFullDate } from '../utils/dates';
 import { joinParts } from '../utils/text';
 
 // An entry on a pass has no action of its own: it is a `visit.create` with `recurringPassId`.
 
-function describePassFields({ groupName, hostName, purpose, destination }) {
-  return joinParts(groupName, hostName && `Host: ${hostName}`, purpose, destination);
+function describePassFields({ groupName, firstDate, lastDate, weekdays, arrivalTime, ...fields }) {
+  return joinParts(
+    groupName,
+    describeVisitFields(fields),
+    firstDate && `First day: ${formatFullDate(firstDate)}`,
+    lastDate && `Last day: ${formatFullDate(lastDate)}`,
+    weekdays && formatWeekdays(weekdays),
+    arrivalTime
+  );
 }
 
 function buildNewPass({ recordId: id, siteId, createdAt, payload: { body } }) {
   return { ...getChanges(body), id, siteId, createdAt, visitorId: body.visitor.id };
+}
+
+function sendPassEdit(client, { recordId, payload: { body } }, options) {
+  const request = hasChanges(body)
+    ? passesApi.updateRecurringPass(client, recordId, body, options)
+    : passesApi.getRecurringPass(client, recordId);
+  const message = 'This pass was deleted, so the edit could not be saved';
+  return request.catch(createDeletionErrorHandler(message));
 }
 
 export const recurringPassActionTypes = {
@@ -36,10 +55,7 @@ export const recurringPassActionTypes = {
 
   'recurringPass.update': {
     collection: recurringPassCollection,
-    sendAction: (client, { recordId, payload }, options) =>
-      hasChanges(payload.body)
-        ? passesApi.updateRecurringPass(client, recordId, payload.body, options)
-        : passesApi.getRecurringPass(client, recordId),
+    sendAction: sendPassEdit,
     applyAction: (pass, { payload }) => pass && applyFields(pass, getChanges(payload.body)),
     describeAction: ({ payload: { pass, body } }) => ({
       title: `Edit pass: ${pass.visitor.fullName}`,

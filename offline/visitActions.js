@@ -6,6 +6,7 @@ import { isPossibleMatch } from '@gatebook/domain/watchlist';
 
 import { buildVisitCorrectionEdit, sendNewVisit } from './correctedVisits';
 import { createDelayedFollowUp } from './delayedFollowUp';
+import { createDeletionErrorHandler } from './deletionError';
 import { createEditCorrection } from './editCorrection';
 import * as visitsApi from '../api/visits';
 import { visitCollection } from '../caching/visitQueries';
@@ -25,12 +26,16 @@ const getPassEntryFollowUp = createDelayedFollowUp([
   'visit_completed',
 ]);
 
+// `role_not_allowed` is the response to a guard's edit of a visit that was completed meanwhile.
+const getEditCorrection = createEditCorrection('EditVisit', ['not_found', 'role_not_allowed']);
+
 function describeVisitKind({ recurringPassId, status }) {
   if (recurringPassId) return 'Check-in';
   return status === 'on_site' ? 'Walk-in' : 'Booking';
 }
 
-function describeVisitFields({ visitor, hostName, purpose, destination, vehicle, bookingCode }) {
+export function describeVisitFields(fields) {
+  const { visitor, hostName, purpose, destination, vehicle, bookingCode, gateNote } = fields;
   return joinParts(
     visitor?.phone,
     visitor?.email,
@@ -39,7 +44,8 @@ function describeVisitFields({ visitor, hostName, purpose, destination, vehicle,
     purpose,
     destination,
     formatVehicle(vehicle),
-    bookingCode
+    bookingCode,
+    gateNote
   );
 }
 
@@ -82,6 +88,21 @@ function buildNewVisit(action) {
   const fields = getChanges(payload.body);
   const author = fields.status === 'on_site' ? getCheckInAuthor(action) : null;
   return { ...fields, ...author, id, siteId, createdAt, visitorId: fields.visitor.id };
+}
+
+function applyVisitEdit(visit, edit) {
+  const isSameVisitor = (edit.visitorId ?? visit.visitorId) === visit.visitorId;
+  const visitor = isSameVisitor ? visit.visitor : { id: edit.visitorId };
+  return applyFields({ ...visit, visitor }, getChanges(edit));
+}
+
+function sendVisitEdit(client, { recordId, payload: { visit, body } }, options) {
+  const request = hasChanges(body)
+    ? visitsApi.updateVisit(client, recordId, body, options)
+    : visitsApi.getVisit(client, recordId);
+  const recordName = visit.status === 'expected' ? 'booking' : 'visit';
+  const message = `This ${recordName} was deleted, so the edit could not be saved`;
+  return request.catch(createDeletionErrorHandler(message));
 }
 
 const checkInType = {
@@ -128,22 +149,17 @@ export const visitActionTypes = {
 
   'visit.update': {
     collection: visitCollection,
-    sendAction: (client, { recordId, payload }, options) =>
-      hasChanges(payload.body)
-        ? visitsApi.updateVisit(client, recordId, payload.body, options)
-        : visitsApi.getVisit(client, recordId),
-    applyAction(visit, { payload: { body } }) {
-      if (!visit) return visit;
-      const isSameVisitor = (body.visitorId ?? visit.visitorId) === visit.visitorId;
-      const visitor = isSameVisitor ? visit.visitor : { id: body.visitorId };
-      return applyFields({ ...visit, visitor }, getChanges(body));
-    },
+    sendAction: sendVisitEdit,
+    applyAction: (visit, { payload }) => visit && applyVisitEdit(visit, payload.body),
     getResponseWarning: (visit) => (visit.status === 'on_site' ? getWatchlistWarning(visit) : null),
     describeAction: ({ payload: { visit, body } }) => ({
       title: `Edit visit: ${visit.visitor.fullName}`,
       details: joinParts(body.visitor?.fullName, describeVisitFields(body)),
     }),
-    getCorrection: createEditCorrection('EditVisit'),
+    getCorrection: (action) =>
+      isDeletedBookingEdit(action)
+        ? { label: 'Book again', screen: 'NewBooking' }
+        : getEditCorrection(action),
   },
 
   'visit.checkIn': {
@@ -168,7 +184,9 @@ export const visitActionTypes = {
   'visit.checkOut': {
     collection: visitCollection,
     sendAction: (client, { recordId, payload }, options) =>
-      visitsApi.checkOutVisit(client, recordId, payload.body, options),
+      visitsApi
+        .checkOutVisit(client, recordId, payload.body, options)
+        .catch(createDeletionErrorHandler('This visit was deleted, so it needs no check-out')),
     applyAction(visit, { payload: { body, parkingRule }, userId, userName }) {
       if (!canApplyTransition(visit, 'completed')) return visit;
       return {
@@ -214,6 +232,20 @@ export function buildCreateVisitAction(visitId, body) {
 
 export function buildUpdateVisitAction(visit, body) {
   return { type: 'visit.update', recordId: visit.id, payload: { visit, body } };
+}
+
+export function isDeletedBookingEdit({ type, payload, lastError }) {
+  return (
+    type === 'visit.update' && payload.visit.status === 'expected' && lastError?.code === 'not_found'
+  );
+}
+
+/**
+ * Returns the booking of a `visit.update` action with that edit applied. Like the body of a
+ * `visit.create`, it has the visitor's unedited fields in `expectedValues`.
+ */
+export function buildEditedBooking({ payload: { visit, body } }) {
+  return { ...applyVisitEdit(visit, body), expectedValues: { visitor: visit.visitor } };
 }
 
 /** The next entry on a multi-day `pass`, as an expected visit that only its check-in saves. */

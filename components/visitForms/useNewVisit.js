@@ -4,19 +4,20 @@ import { hasSameFullName } from './returningVisitor';
 import { useStores } from '../../contexts/storesContext';
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 import { useRecordId } from '../../hooks/useRecordId';
-import { buildCreateVisitAction } from '../../offline/visitActions';
+import { buildCreateVisitAction, buildEditedBooking, isDeletedBookingEdit } from '../../offline/visitActions';
 
 /**
  * For the forms that create a visit. `initialVisit` is the content of the rejected action that the
- * form corrects, if any.
+ * form corrects, if any. The edit of a deleted booking is replaced by a booking with a new ID.
  *
  * @param [buildAction] For a record that names its visitor as a visit does, such as a multi-day pass.
  */
 export function useNewVisit(buildAction = buildCreateVisitAction) {
   const { feedback } = useStores();
   const { correctedAction, submitAction } = useActionSubmitter();
-  const initialVisit = correctedAction?.payload.body;
-  const visitId = useRecordId(correctedAction?.recordId);
+  const isRebooking = correctedAction && isDeletedBookingEdit(correctedAction);
+  const initialVisit = isRebooking ? buildEditedBooking(correctedAction) : correctedAction?.payload.body;
+  const visitId = useRecordId(isRebooking ? undefined : correctedAction?.recordId);
   const newVisitorId = useRecordId();
 
   /** @param visitor The form's `visitor`, which has an `id` when an existing one is selected. */

@@ -11,6 +11,7 @@ import {
   restoreConnection,
   submitSignIn,
 } from '../support/renderApp';
+import { listServerVisits } from '../support/visitActionSteps';
 import { registerWalkIn } from '../support/visitSteps';
 
 let fixture;
@@ -88,6 +89,31 @@ test('a rejected booking is corrected in its prefilled form', async () => {
   await screen.findByText(/^P4X9RT · /);
   expect(fixture.server.listCommittedWrites()).toMatchObject([
     { body: { bookingCode: 'P4X9RT', hostName: 'Priya Nair' } },
+  ]);
+});
+
+test('the edit of a deleted booking is saved as a new booking', async () => {
+  await pressLabel(/^Kofi Mensah/);
+  await pressButton('Booking details');
+  await pressButton('Edit visit');
+  await fillFields({ Phone: '555 0177', 'Note for the gate': 'Issue a hard hat' });
+  await pressButton('Save visit');
+  await screen.findByText('Visit saved · waiting to send');
+  await fixture.supervisor.delete(`/visits/${booking.id}`);
+  restoreConnection(fixture.server, services);
+  await pressButton('1 change not sent');
+
+  await pressButton('Book again');
+  await pressButton('Save booking');
+
+  await screen.findByText('Share pass');
+  expect(await listServerVisits(fixture.guard)).toMatchObject([
+    {
+      bookingCode: 'K7M2QD',
+      gateNote: 'Issue a hard hat',
+      visitor: { id: booking.visitorId, phone: '555 0177' },
+      flags: [],
+    },
   ]);
 });
 
