@@ -26,7 +26,6 @@ const arrivalTime = z
 const passFormSchema = z.object({
   ...passShape,
   arrivalTime,
-  hostId: z.string().nullish(),
   weekdays: passShape.weekdays.transform((weekdays) =>
     weekdays.length === ALL_WEEKDAYS.length ? null : weekdays
   ),

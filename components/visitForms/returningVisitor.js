@@ -90,6 +90,7 @@ export function useSelectedVisitor() {
     for (const [name, value] of textValues) {
       if (getValues(name) === value) setValue(name, '');
     }
+    if (getValues('hostName') === '') setValue('hostId', null);
     if (getValues(PLATE_FIELD) === plate) setValue('vehicle', getVehicleFormValues(null));
   }, [getValues, setValue]);
 

@@ -26,22 +26,21 @@ export const visitFormSchema = z.object({
   visitor: z.object({ id: z.string().optional(), ...visitorShape }),
   selectedVisitor: z.unknown().optional(),
   ...visitShape,
+  // `hostId` is set while a listed host is selected.
+  hostId: z.string().nullable(),
   vehicle,
 });
 
 export const checkInFormSchema = z.object({ destination: visitShape.destination, vehicle });
 
-// `hostId` is set while a listed host is selected.
-const hostedVisitSchema = visitFormSchema.extend({ hostId: z.string().nullable() });
-
-export const walkInFormSchema = hostedVisitSchema.refine((values) => hasContact(values.visitor), {
+export const walkInFormSchema = visitFormSchema.refine((values) => hasContact(values.visitor), {
   path: ['contact'],
   error: CONTACT_REQUIRED_MESSAGE,
   // Runs the refinement even when other fields are invalid, so that all errors are reported.
   when: () => true,
 });
 
-const bookingFormSchema = hostedVisitSchema.extend({
+const bookingFormSchema = visitFormSchema.extend({
   bookingCode,
   gateNote,
   date: z.iso.date(),

@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 
 import { listSiteItems } from '../../dev/localServer/apiSession';
 import { seedHosts } from '../../dev/sampleData/hosts';
+import { buildPassEntry, buildRecurringPass } from '../../dev/sampleData/recurringPasses';
 import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import {
   createTestSite,
@@ -36,12 +37,17 @@ async function openVisit(visit) {
     textMessages: { composeMessage: jest.fn(async () => {}) },
   });
   await searchVisits('kofi');
-  await pressLabel(/^Kofi Mensah/);
+  await pressLabel(/^Kofi Mensah.*(Expected|On site)/);
   return services;
 }
 
 function openWalkIn(fields) {
   return openVisit(buildWalkIn(site, 'Kofi Mensah', fields));
+}
+
+async function openPassEntry(fields) {
+  const pass = await guard.post('/recurring-passes', buildRecurringPass(site, 'Kofi Mensah'));
+  return openVisit(buildPassEntry(pass, fields));
 }
 
 describe('the Host field', () => {
@@ -85,10 +91,27 @@ describe('the Host field', () => {
 
     expect(await submitWalkIn()).toMatchObject({ hostId: null, hostName: 'Facilities' });
   });
+
+  test('"Someone else" clears hostId together with a prefilled host', async () => {
+    const { id } = await guard.post('/visits', buildWalkIn(site, 'Kofi Mensah'));
+    await guard.post(`/visits/${id}/check-out`);
+    await pressButton('Walk-in');
+    await fillFields({ Name: 'kofi' });
+    await pressLabel(/^Kofi Mensah.*Use$/);
+    await pressLabel('Priya Nair');
+
+    await pressButton('Someone else');
+
+    // The chips are hidden while `hostId` is set.
+    expect(screen.getByLabelText('Suggested hosts')).toBeOnTheScreen();
+  });
 });
 
-test('Edit visit replaces a host with another of the same name', async () => {
-  await openWalkIn({ hostName: 'John Smith', hostId: (await findHost('Level 2')).id });
+test.each([
+  ['walk-in', openWalkIn],
+  ['pass entry', openPassEntry],
+])("Edit visit replaces a %s's host with another of the same name", async (_name, openDetail) => {
+  await openDetail({ hostName: 'John Smith', hostId: (await findHost('Level 2')).id });
   await pressButton('Edit visit');
 
   await fillFields({ Host: 'John' });
