@@ -21,8 +21,9 @@ export function useVisitorChoice() {
   // After an error, the form is submitted again with the contact of the person who has this name.
   const differentNameRef = useRef(null);
 
-  /** A visitor's `lastUsedAt` leaves `createdAt` when they get a second visit. */
-  function mayHaveOtherVisits({ id, visitorId, visitor }) {
+  /** A second visit makes a visitor's `lastUsedAt` differ from `createdAt`. A pass entry does not. */
+  function mayHaveOtherVisits({ id, visitorId, visitor, recurringPassId }) {
+    if (recurringPassId) return true;
     const profile = getRecords(visitorCollection).get(visitorId);
     if (profile ? profile.lastUsedAt !== profile.createdAt : visitor.createdAt) return true;
     return [...getRecords(visitCollection).values()].some(

@@ -173,6 +173,19 @@ test("an edit of the holder's name is saved after a confirmation", async () => {
   await expectPasses([{ visitorId, visitor: { fullName: 'Ana Ribeiro' } }]);
 });
 
+test('Edit visit requires a choice before it gives a holder a similar name', async () => {
+  await createEntry(await createPass(), -10);
+  await renderSignedIn(server, guard);
+  await pressLabel('Visits');
+  await pressLabel(/^Ana Costa.*On site/);
+  await pressButton('Edit visit');
+  await fillFields({ Name: 'Rui Costa' });
+
+  await pressButton('Save visit');
+
+  expect(await screen.findByText('Is Rui Costa the same person?')).toBeOnTheScreen();
+});
+
 test.each([
   ['2:30', 'Add am or pm'],
   ['13am', 'Enter a time, such as 09:30'],
