@@ -12,7 +12,7 @@ import { useFeeCollector } from '../feeCollections/useFeeCollector';
  * Returns `checkOutVisit(visit)`, which requests confirmation or payment of the fee first.
  *
  * @param {boolean} [options.hasInputDelay] For dialogs that follow each other, so that a double tap
- *   cannot record the next visitor's payment.
+ *   cannot confirm the next visitor's fee.
  */
 export function useCheckOut({ hasInputDelay = false } = {}) {
   const { outbox, feedback } = useStores();
@@ -48,6 +48,7 @@ export function useCheckOut({ hasInputDelay = false } = {}) {
       highlight: parkingRule && `Parking fee: ${amount}`,
       message: parkingRule ? describeBalance(shownQuote) : describeStayWithoutFee(visit),
       confirmLabel: 'Check out',
+      hasInputDelay,
     });
     if (!isConfirmed) return null;
     const quote = buildQuote(getVisit());

@@ -189,6 +189,7 @@ describe('the checklist', () => {
     await pressButton('Tick all 2');
     await pressButton('Check out 2 people');
     await pressDialogButton('Check out 2 people?', 'Check out');
+    await screen.findByRole('button', { name: 'Check out', disabled: true });
     await screen.findByText(/^Parking fee: MYR 60.00/);
 
     await pressDialogButton('Check out Ana Costa?', 'Check out');
