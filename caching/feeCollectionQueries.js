@@ -1,3 +1,5 @@
+import { groupByKey } from '@gatebook/domain/grouping';
+
 import { defineFeedCollection } from './collections';
 import { createRecordQuery } from './recordQuery';
 import {
@@ -7,7 +9,6 @@ import {
 } from '../api/feeCollections';
 import { compareDescending } from '../utils/comparators';
 import { createDateRangeFilter } from '../utils/dates';
-import { removeDuplicates } from '../utils/duplicates';
 
 export const collectedFeeCollection = defineFeedCollection('fee-collections');
 
@@ -43,16 +44,15 @@ export function createGuardTotalsQuery(site, { from, to }) {
     siteId: site.id,
     collection: collectedFeeTotalCollection,
     async fetchPage(client) {
-      const { items: totals } = await listCollectedFeeTotals(client, { siteId: site.id, from, to });
-      const items = removeDuplicates(totals, (total) => total.guardId).map(
-        ({ guardId, guardName }) => ({
-          id: `${key}_${guardId}`,
-          rangeKey: key,
-          guardId,
-          guardName,
-          totals: totals.filter((total) => total.guardId === guardId),
-        })
-      );
+      const page = await listCollectedFeeTotals(client, { siteId: site.id, from, to });
+      const totalsByGuardId = groupByKey(page.items, (total) => total.guardId);
+      const items = [...totalsByGuardId].map(([guardId, totals]) => ({
+        id: `${key}_${guardId}`,
+        rangeKey: key,
+        guardId,
+        guardName: totals[0].guardName,
+        totals,
+      }));
       return { items, nextCursor: null };
     },
     matchesRecord: ({ rangeKey }) => rangeKey === key,

@@ -1,4 +1,5 @@
 import { CONTACT_OUTCOME_LABELS, CONTACT_OUTCOMES } from '@gatebook/domain/hosts';
+import { isOpenVisit } from '@gatebook/domain/visits';
 
 import HostContactRow from './HostContactRow';
 import { listVisitHosts, useHosts } from './hostDirectory';
@@ -20,8 +21,7 @@ export default function VisitHostCard({ visit }) {
   const { clock, outbox } = useStores();
   const { formatTimestamp } = useSiteTime();
   const siteHosts = useHosts();
-  const isOpen = visit.status === 'expected' || visit.status === 'on_site';
-  const hosts = isOpen ? listVisitHosts(siteHosts, visit) : [];
+  const hosts = isOpenVisit(visit) ? listVisitHosts(siteHosts, visit) : [];
   const { hostContactAttempts = [] } = visit;
 
   const [recordOutcome] = useCommand((outcome) => {

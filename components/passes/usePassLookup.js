@@ -1,4 +1,5 @@
 import { parsePassValue } from '@gatebook/domain/passes';
+import { HOUR_MS } from '@gatebook/domain/time';
 import { useMemo } from 'react';
 
 import { createRecurringPassQuery } from '../../caching/recurringPassQueries';
@@ -16,7 +17,7 @@ import { useRecurringPasses } from '../recurringPasses/useRecurringPasses';
 // The camera often detects a pass again, so a scan this soon after its last use does not reverse it.
 export const RESCAN_TIMEOUT_MS = 20_000;
 // A holder whose stay is longer has usually left without a check-out.
-const MAX_WORKDAY_MS = 15 * 3_600_000;
+const MAX_WORKDAY_MS = 15 * HOUR_MS;
 
 const NOT_CACHED_MESSAGE =
   'This pass is not saved on this device. Scan it again with a connection, or register a walk-in.';

@@ -100,7 +100,7 @@ export default function GroupChecklist({ group }) {
   const header = (
     <>
       <RecordHeading title={group.name} subtitle={joinParts(`Host: ${hostName}`, destination)} />
-      <GateNote visit={{ gateNote }} />
+      <GateNote text={gateNote} />
     </>
   );
 

@@ -1,3 +1,4 @@
+import { groupByKey } from '@gatebook/domain/grouping';
 import { normalizeName } from '@gatebook/domain/names';
 import { findPassProblem } from '@gatebook/domain/recurringPasses';
 
@@ -20,13 +21,13 @@ export const compareHolderNames = compareAscending((pass) => normalizeName(pass.
  * @returns {PassGroup[]}
  */
 export function listPassGroups(passes) {
-  const groupsById = new Map();
-  for (const pass of passes.filter(({ groupName }) => groupName)) {
-    const id = normalizeName(pass.groupName);
-    if (!groupsById.has(id)) groupsById.set(id, { id, name: pass.groupName, passes: [] });
-    groupsById.get(id).passes.push(pass);
-  }
-  return [...groupsById.values()].sort(compareAscending((group) => group.id));
+  const groupedPasses = passes.filter((pass) => pass.groupName);
+  const passesByGroupId = groupByKey(groupedPasses, (pass) => normalizeName(pass.groupName));
+  return [...passesByGroupId].map(([id, groupPasses]) => ({
+    id,
+    name: groupPasses[0].groupName,
+    passes: groupPasses,
+  }));
 }
 
 export function filterGroupsByName(groups, groupName) {

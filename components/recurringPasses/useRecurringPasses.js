@@ -27,7 +27,6 @@ export function usePassGroup(groupName) {
   return { ...result, items: filterGroupsByName(result.items, groupName) };
 }
 
-/** Returns a Map. */
 export function useOnSiteVisitsByVisitorId() {
   const { items: visits } = useOnSiteVisits();
   return useMemo(() => new Map(visits.map((visit) => [visit.visitorId, visit])), [visits]);

@@ -96,7 +96,7 @@ export default function CheckInScreen({ navigation, route }) {
         badge={getVisitBadge(visit)}
       />
       <WatchlistScreening form={form} screening={screening} getArrival={getArrival} />
-      <GateNote visit={visit} />
+      <GateNote text={visit.gateNote} />
       <DetailPanel
         rows={{
           Host: visit.hostName,

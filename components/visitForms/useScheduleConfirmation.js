@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@gatebook/domain/time';
 import { parseTimeOfDay } from '@gatebook/domain/timeOfDay';
 
 import { useStores } from '../../contexts/storesContext';
@@ -5,7 +6,7 @@ import { useSiteTime } from '../../hooks/useSiteTime';
 import { combineDateAndTime } from '../../utils/dates';
 
 // A booking for "now" is a few minutes old by the time that it is saved.
-const PAST_TOLERANCE_MS = 10 * 60_000;
+const PAST_TOLERANCE_MS = 10 * MINUTE_MS;
 
 /**
  * Returns `confirmSchedule({date, time})`, which takes a booking's valid inputs as they were typed,

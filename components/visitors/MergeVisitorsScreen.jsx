@@ -30,7 +30,7 @@ export default function MergeVisitorsScreen({ navigation, route }) {
   const [text, setText] = useState(
     () => visitor.fullName.split(/\s+/).findLast(isVisitorQuery) ?? ''
   );
-  const result = useVisitorList({ q: isVisitorQuery(text) ? text.trim() : undefined });
+  const result = useVisitorList(text);
   const candidates = result.items.filter(({ id, erasedAt }) => id !== visitor.id && !erasedAt);
 
   const [mergeDuplicate] = useCommand(async (duplicate) => {

@@ -19,8 +19,7 @@ const NO_MATCH_STATE = {
 export default function VisitorsScreen({ navigation }) {
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
-  const q = isVisitorQuery(text) ? text.trim() : undefined;
-  const result = useVisitorList({ q });
+  const result = useVisitorList(text);
   const noVisitorsState = {
     title: 'No visitors yet',
     hint: 'Each walk-in and booking adds its visitor here.',
@@ -35,7 +34,7 @@ export default function VisitorsScreen({ navigation }) {
       </Toolbar>
       <RecordList
         result={result}
-        emptyState={q ? NO_MATCH_STATE : noVisitorsState}
+        emptyState={isVisitorQuery(text) ? NO_MATCH_STATE : noVisitorsState}
         renderRecord={(visitor) => (
           <VisitorCard
             visitor={visitor}

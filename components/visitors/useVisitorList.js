@@ -1,12 +1,13 @@
+import { isVisitorQuery } from '@gatebook/domain/visitorSearch';
 import { useMemo } from 'react';
 
 import { createVisitorListQuery } from '../../caching/visitorQueries';
 import { useSearchQuery } from '../../hooks/useSearchQuery';
 import { useSession } from '../../hooks/useSession';
 
-export function useVisitorList({ q, limit }) {
+/** Lists every visitor while `searchText` is too short to be a query. */
+export function useVisitorList(searchText) {
   const { site } = useSession();
-  return useSearchQuery(
-    useMemo(() => createVisitorListQuery(site, { q, limit }), [site, q, limit])
-  );
+  const q = isVisitorQuery(searchText) ? searchText.trim() : undefined;
+  return useSearchQuery(useMemo(() => createVisitorListQuery(site, { q }), [site, q]));
 }

@@ -1,8 +1,8 @@
 import Notice from '../common/Notice';
 
-export default function GateNote({ visit }) {
-  if (!visit.gateNote) return null;
+export default function GateNote({ text }) {
+  if (!text) return null;
   return (
-    <Notice tone="indigo" icon="reader-outline" text={`Note for the gate: ${visit.gateNote}`} />
+    <Notice tone="indigo" icon="reader-outline" text={`Note for the gate: ${text}`} />
   );
 }

@@ -15,7 +15,7 @@ import MenuRow from '../common/MenuRow';
 import Panel from '../common/Panel';
 import { usePassDocuments } from '../passes/usePassDocuments';
 
-export default function VisitMenu({ visit, onDeleted }) {
+export default function VisitMenu({ visit }) {
   const navigation = useNavigation();
   const { outbox, feedback } = useStores();
   const { user } = useSession();
@@ -36,7 +36,7 @@ export default function VisitMenu({ visit, onDeleted }) {
   });
 
   function deleteVisit() {
-    onDeleted();
+    navigation.goBack();
     return outbox.submitAction(buildDeleteVisitAction(visit));
   }
 
