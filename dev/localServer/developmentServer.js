@@ -2,7 +2,7 @@ import { openApiSession } from './apiSession.js';
 import { startLocalServer } from './localServer.js';
 import { TEST_LOGINS, TEST_PASSWORD, TEST_SITE } from '../testLogins.js';
 
-const DATABASE_NAME = 'gatebook_dev';
+export const DATABASE_NAME = 'gatebook_dev';
 
 async function createSiteAndStaffIfMissing(baseUrl) {
   const admin = await openApiSession(baseUrl, TEST_LOGINS.admin.email);

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 
 import { runScript } from './runScript.js';
+import { startAccessReceiver } from '../localServer/accessReceiver.js';
 import { startDevelopmentServer } from '../localServer/developmentServer.js';
 import { TEST_LOGINS, TEST_PASSWORD } from '../testLogins.js';
 
@@ -47,7 +48,8 @@ function spawnExpo(apiUrl) {
   });
 }
 
-await runScript(async () => {
+/** Resolves after an interrupt, or when the server or Expo exits. */
+async function runServerAndExpo() {
   const server = await startDevelopmentServer({
     // All interfaces, so that a phone on the same network reaches it.
     HOST: process.env.HOST ?? '0.0.0.0',
@@ -66,4 +68,9 @@ await runScript(async () => {
   ]);
   expo.kill();
   await server.stopServer();
+}
+
+await runScript(async () => {
+  const accessReceiver = await startAccessReceiver();
+  await runServerAndExpo().finally(accessReceiver.stopServer);
 });
