@@ -236,7 +236,9 @@ export function buildUpdateVisitAction(visit, body) {
 
 export function isDeletedBookingEdit({ type, payload, lastError }) {
   return (
-    type === 'visit.update' && payload.visit.status === 'expected' && lastError?.code === 'not_found'
+    type === 'visit.update' &&
+    payload.visit.status === 'expected' &&
+    lastError?.code === 'not_found'
   );
 }
 

@@ -4,7 +4,11 @@ import { hasSameFullName } from './returningVisitor';
 import { useStores } from '../../contexts/storesContext';
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 import { useRecordId } from '../../hooks/useRecordId';
-import { buildCreateVisitAction, buildEditedBooking, isDeletedBookingEdit } from '../../offline/visitActions';
+import {
+  buildCreateVisitAction,
+  buildEditedBooking,
+  isDeletedBookingEdit,
+} from '../../offline/visitActions';
 
 /**
  * For the forms that create a visit. `initialVisit` is the content of the rejected action that the
@@ -16,7 +20,9 @@ export function useNewVisit(buildAction = buildCreateVisitAction) {
   const { feedback } = useStores();
   const { correctedAction, submitAction } = useActionSubmitter();
   const isRebooking = correctedAction && isDeletedBookingEdit(correctedAction);
-  const initialVisit = isRebooking ? buildEditedBooking(correctedAction) : correctedAction?.payload.body;
+  const initialVisit = isRebooking
+    ? buildEditedBooking(correctedAction)
+    : correctedAction?.payload.body;
   const visitId = useRecordId(isRebooking ? undefined : correctedAction?.recordId);
   const newVisitorId = useRecordId();
 

@@ -22,39 +22,39 @@ export default function VisitDetailScreen({ navigation, route }) {
 
   return (
     <Screen title="Visit">
-    <RecordLoader result={result} recordName="visit">
-      {(visit) => (
-        <>
-          <ScrollContent onRefresh={result.refreshQuery}>
-            <RecordHeading
-              title={visit.visitor.fullName}
-              subtitle={visit.visitor.company}
-              badge={getVisitBadge(visit)}
-            />
-            <VisitObservations visit={visit} />
-            <GateNote text={visit.gateNote} />
-            {hasParking(visit) && <ParkingFeeCard visit={visit} />}
-            {hasParking(visit) && <VisitFeeCollections visit={visit} />}
-            <VisitHostCard visit={visit} />
-            <VisitSummary visit={visit} />
-            <VisitMenu visit={visit} />
-          </ScrollContent>
-          {visit.status === 'expected' && (
-            <ScreenFooter>
-              <ActionButton
-                label="Check in"
-                onPress={() => navigation.navigate('CheckIn', { visit })}
+      <RecordLoader result={result} recordName="visit">
+        {(visit) => (
+          <>
+            <ScrollContent onRefresh={result.refreshQuery}>
+              <RecordHeading
+                title={visit.visitor.fullName}
+                subtitle={visit.visitor.company}
+                badge={getVisitBadge(visit)}
               />
-            </ScreenFooter>
-          )}
-          {visit.status === 'on_site' && (
-            <ScreenFooter>
-              <CheckOutButton visit={visit} />
-            </ScreenFooter>
-          )}
-        </>
-      )}
-    </RecordLoader>
-</Screen>
+              <VisitObservations visit={visit} />
+              <GateNote text={visit.gateNote} />
+              {hasParking(visit) && <ParkingFeeCard visit={visit} />}
+              {hasParking(visit) && <VisitFeeCollections visit={visit} />}
+              <VisitHostCard visit={visit} />
+              <VisitSummary visit={visit} />
+              <VisitMenu visit={visit} />
+            </ScrollContent>
+            {visit.status === 'expected' && (
+              <ScreenFooter>
+                <ActionButton
+                  label="Check in"
+                  onPress={() => navigation.navigate('CheckIn', { visit })}
+                />
+              </ScreenFooter>
+            )}
+            {visit.status === 'on_site' && (
+              <ScreenFooter>
+                <CheckOutButton visit={visit} />
+              </ScreenFooter>
+            )}
+          </>
+        )}
+      </RecordLoader>
+    </Screen>
   );
 }

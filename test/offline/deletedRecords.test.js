@@ -4,7 +4,11 @@ import { buildRecurringPass } from '../../dev/sampleData/recurringPasses';
 import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { getActionType } from '../../offline/actionTypes';
 import { buildContactHostAction } from '../../offline/hostActions';
-import { buildDeletePassAction, buildRevokePassAction, buildUpdatePassAction } from '../../offline/recurringPassActions';
+import {
+  buildDeletePassAction,
+  buildRevokePassAction,
+  buildUpdatePassAction,
+} from '../../offline/recurringPassActions';
 import {
   buildCancelVisitAction,
   buildCheckOutAction,

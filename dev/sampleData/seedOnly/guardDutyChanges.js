@@ -27,7 +27,10 @@ async function seedCorrectedPatrol(staffedSite) {
 /** Submits yesterday's report as a second device would, which keeps the first text as replaced. */
 function seedReplacedReport({ site, guard }) {
   const summary = 'Quiet afternoon. Handed the Dock 2 keys to the night shift.';
-  return guard.post('/daily-reports', buildDailyReport(site, { date: getSiteDate(site, -1), summary }));
+  return guard.post(
+    '/daily-reports',
+    buildDailyReport(site, { date: getSiteDate(site, -1), summary })
+  );
 }
 
 export async function seedGuardDutyChanges(staffedSite) {
