@@ -13,7 +13,7 @@ import ScreenFooter from '../common/ScreenFooter';
  * while the dialog is open is not among those that it counted, and stays listed.
  *
  * @param {import('../../caching/reviewQueries').ReviewFilter} props.filter
- * @param {() => Promise<void>} props.onMarked
+ * @param {(markedIds: string[]) => Promise<void>} props.onMarked
  */
 export default function BulkReviewFooter({ filter, onMarked }) {
   const { feedback } = useStores();
@@ -23,6 +23,7 @@ export default function BulkReviewFooter({ filter, onMarked }) {
     const { items } = await sendReadRequest((client) =>
       fetchAllPages((page) => listReviewItems(client, { ...filter, ...page }))
     );
+    const ids = items.map((item) => item.id);
     if (items.length > 0) {
       const countText = formatCount(items.length, 'item');
       const isConfirmed = await feedback.requestConfirmation({
@@ -31,11 +32,10 @@ export default function BulkReviewFooter({ filter, onMarked }) {
         confirmLabel: 'Mark reviewed',
       });
       if (!isConfirmed) return;
-      const ids = items.map((item) => item.id);
       await sendRequest((client) => markCauseReviewed(client, filter.cause, ids));
       feedback.showMessage(`${countText} marked reviewed`);
     }
-    await onMarked();
+    await onMarked(ids);
   });
 
   return (

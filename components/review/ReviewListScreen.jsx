@@ -43,14 +43,20 @@ export default function ReviewListScreen({ navigation, route }) {
     navigation.navigate(name, { ...params, viewedSiteId: item.siteId, reviewItemId: item.id });
   });
 
-  function handleItemMarked(item) {
+  function closeMarkedItem(markedIds) {
     const { routes } = navigation.getState();
-    const isOpenInPane = routes.some(({ params }) => params?.reviewItemId === item.id);
-    if (isOpenInPane) navigation.popTo(route.name, route.params);
+    const isOpen = routes.some(({ params }) => markedIds.includes(params?.reviewItemId));
+    // A screen that covers the pane, such as Emergency, can have opened during the request.
+    if (isOpen && routes.at(-1).isInPane) navigation.popTo(route.name, route.params);
+  }
+
+  function handleItemMarked(item) {
+    closeMarkedItem([item.id]);
     return reloadCounts();
   }
 
-  async function showRemainingItems() {
+  async function showRemainingItems(markedIds) {
+    closeMarkedItem(markedIds);
     // Reloading the filtered list removes its cached items of every page.
     await Promise.all([result.reloadQuery(), reloadCounts()]);
     setFilter({ siteId });

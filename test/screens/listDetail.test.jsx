@@ -156,6 +156,18 @@ describe('a user with two sites', () => {
     expect(await screen.findByText(/^Choose an item to check/)).toBeOnTheScreen();
   });
 
+  test('sees the pane close when "Mark all reviewed" includes its item', async () => {
+    await openMenuEntry('Review list');
+    await pressLabel(/^Reason: /);
+    await pressLabel('On site over 12 h (2)');
+    await pressLabel(/^Jonas Berg/);
+    await screen.findByText('Check out');
+    await pressButton('Mark all reviewed');
+    await pressDialogButton('Mark 2 items as reviewed?', 'Mark reviewed');
+
+    expect(await screen.findByText(/^Choose an item to check/)).toBeOnTheScreen();
+  });
+
   test('sees the list reload while the pane has the focus', async () => {
     await openMenuEntry('Review list');
     await pressLabel(/^Jonas Berg/);
