@@ -53,6 +53,11 @@ export function parseTimeOfDay(text) {
   };
 }
 
+/** The instants that have the local time of `dateTime`, in order. */
+function listInstants(dateTime) {
+  return dateTime.getPossibleOffsets().sort((first, second) => first - second);
+}
+
 /**
  * Returns the instants at which the clock shows `time` on the date of `day`, in order: none when a
  * clock change skips it, and two when one repeats it. END_OF_DAY is the start of the next date.
@@ -66,5 +71,10 @@ export function listTimeOccurrences(day, time) {
   const [hour, minute] = time.split(':').map(Number);
   const dateTime = day.startOf('day').set({ hour, minute });
   if (dateTime.hour !== hour || dateTime.minute !== minute) return [];
-  return dateTime.getPossibleOffsets().sort((first, second) => first - second);
+  return listInstants(dateTime);
+}
+
+/** Luxon parses a repeated time with the zone's current offset, so its result varies by season. */
+export function getFirstOccurrence(dateTime) {
+  return listInstants(dateTime)[0];
 }

@@ -1,5 +1,5 @@
 import { addDays } from '@gatebook/domain/dateRanges';
-import { listTimeOccurrences } from '@gatebook/domain/timeOfDay';
+import { getFirstOccurrence, listTimeOccurrences } from '@gatebook/domain/timeOfDay';
 import { DateTime } from 'luxon';
 
 import { getCachedZone } from './cachedZone';
@@ -27,7 +27,8 @@ export function getLocalHour(timestamp, timezone) {
 }
 
 export function combineDateAndTime(date, time, timezone) {
-  return parseDate(`${date}T${time}`, getCachedZone(timezone)).toUTC().toISO();
+  const dateTime = parseDate(`${date}T${time}`, getCachedZone(timezone));
+  return getFirstOccurrence(dateTime).toUTC().toISO();
 }
 
 /** The first date on which the HH:mm `time` is later than `timestamp`. */

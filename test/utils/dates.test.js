@@ -6,6 +6,14 @@ test('combineDateAndTime reads 24:00 as the end of the date', () => {
   );
 });
 
+// Luxon's result depends on the current season, so there is one case for each hemisphere.
+test.each([
+  ['Europe/Berlin', '2026-10-25', '2026-10-25T00:30:00.000Z'],
+  ['Australia/Sydney', '2026-04-05', '2026-04-04T15:30:00.000Z'],
+])('combineDateAndTime returns the first 02:30 in %s on %s', (timezone, date, expectedAt) => {
+  expect(combineDateAndTime(date, '02:30', timezone)).toBe(expectedAt);
+});
+
 test.each([
   ['2027-01-07T23:50:00.000Z', '07:50'],
   ['2027-01-07T15:59:00.000Z', 'Thu 7 Jan, 23:59'],

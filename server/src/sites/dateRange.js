@@ -1,4 +1,5 @@
 import { getPresetRange } from '@gatebook/domain/dateRanges';
+import { getFirstOccurrence } from '@gatebook/domain/timeOfDay';
 import { DateTime } from 'luxon';
 
 import { ApiError } from '../http/errors.js';
@@ -37,7 +38,7 @@ export function requireOrderedDates({ from, to }) {
  */
 export function getDateInterval({ from, to }, zone) {
   return {
-    startAt: from ? DateTime.fromISO(from, { zone }).toJSDate() : '-infinity',
+    startAt: from ? getFirstOccurrence(DateTime.fromISO(from, { zone })).toJSDate() : '-infinity',
     endAt: to
       ? DateTime.fromISO(to, { zone }).plus({ days: 1 }).startOf('day').toJSDate()
       : 'infinity',

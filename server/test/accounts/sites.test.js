@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 
+import { getDateInterval } from '../../src/sites/dateRange.js';
 import { createUser, SITE_FIELDS } from '../support/fixtures.js';
 import { test } from '../support/siteTest.js';
 import { createParkingRule, createWalkIn } from '../support/visitFixtures.js';
@@ -65,4 +66,13 @@ test('returns 409 for deleting a site that has a visit', async ({ admin, site })
   const response = await admin.delete(`/sites/${site.id}`);
 
   expect(response).toMatchObject({ status: 409, body: { code: 'site_has_records' } });
+});
+
+test('getDateInterval starts at the first midnight when a clock change repeats it', () => {
+  const interval = getDateInterval({ from: '2026-11-01', to: '2026-11-01' }, 'America/Havana');
+
+  expect(interval).toEqual({
+    startAt: new Date('2026-11-01T04:00:00Z'),
+    endAt: new Date('2026-11-02T05:00:00Z'),
+  });
 });
