@@ -59,12 +59,13 @@ export async function upsertDeviceSite(db, deviceId, siteId) {
   );
 }
 
-/** Removes the device from each site of which none of its users is a member. */
+/** Removes the device from each site of which none of its signed-in users is a member. */
 export async function deleteFormerDeviceSites(db, deviceId) {
   await db.query(
     `DELETE FROM device_sites
      WHERE device_id = $1 AND site_id NOT IN (
-       SELECT site_id FROM auth_tokens JOIN site_memberships USING (user_id) WHERE device_id = $1)`,
+       SELECT site_id FROM ${VALID_TOKENS} JOIN site_memberships USING (user_id)
+       WHERE device_id = $1)`,
     [deviceId]
   );
 }

@@ -32,8 +32,9 @@ export async function getDevice(db, user, id) {
 /** A report is neither audited nor in the change feed, since every device repeats it. */
 export async function saveDeviceReport(db, _user, id, { tokenHash, report }) {
   await bindTokenToDevice(db, tokenHash, id);
-  if ((await findTokenDeviceId(db, tokenHash)) !== id) throw new ApiError('device_mismatch');
   await queries.upsertDevice(db, id, report);
+  // After the upsert, which waits for a concurrent sign-out that deletes the token.
+  if ((await findTokenDeviceId(db, tokenHash)) !== id) throw new ApiError('device_mismatch');
   await queries.upsertDeviceSite(db, id, report.siteId);
   await queries.deleteFormerDeviceSites(db, id);
 }

@@ -10,6 +10,7 @@ import {
   selectAuditEntries,
 } from '../support/fixtures.js';
 import { startLongPoll } from '../support/longPolls.js';
+import { sendRequestsDuringRowLock } from '../support/rowLocks.js';
 import { test as siteTest } from '../support/siteTest.js';
 import { createClient } from '../support/testServer.js';
 
@@ -100,9 +101,31 @@ describe('a device report', () => {
 
     expect((await fetchDevice(otherSiteAdmin, device)).siteIds).toEqual(otherSiteAdmin.siteIds);
   });
+
+  test('removes the site of a deactivated user', async ({
+    device,
+    guard,
+    admin,
+    otherSiteAdmin,
+  }) => {
+    await admin.patch(`/users/${guard.id}`, { isActive: false });
+
+    await reportDevice(otherSiteAdmin, device);
+
+    expect((await fetchDevice(otherSiteAdmin, device)).siteIds).toEqual(otherSiteAdmin.siteIds);
+  });
 });
 
 describe('a device sign-out', () => {
+  test('is not overwritten by a concurrent report', async ({ device, guard, supervisor }) => {
+    await sendRequestsDuringRowLock('devices', device.id, [
+      supervisor.post(`/devices/${device.id}/sign-out`),
+      guard.post(`/devices/${device.id}/report`, buildDeviceReport(guard)),
+    ]);
+
+    expect((await fetchDevice(supervisor, device)).signedOutAt).toEqual(expect.any(String));
+  });
+
   test('revokes an unused token from a sign-in on the device', async ({
     device,
     admin,
