@@ -1,6 +1,6 @@
 import { sendSMSAsync } from 'expo-sms';
 
-import { getDialStringWithExtension } from './dialer';
+import { splitPhoneNumber } from './dialer';
 
 export const textMessages = {
   /**
@@ -9,5 +9,8 @@ export const textMessages = {
    *
    * @param {string[]} phones When empty, the user chooses the recipient.
    */
-  composeMessage: (phones, text) => sendSMSAsync(phones.map(getDialStringWithExtension), text),
+  composeMessage(phones, text) {
+    const numbers = phones.map(splitPhoneNumber).map(([number]) => number);
+    return sendSMSAsync(numbers, text);
+  },
 };

@@ -9,3 +9,9 @@ test('opens the composer with unformatted numbers and the text', async () => {
 
   expect(sendSMSAsync).toHaveBeenCalledWith(['+60125550142'], 'SOS at Tom & Co');
 });
+
+test("omits a number's extension", async () => {
+  await textMessages.composeMessage(['555 0100 ext. 12'], 'SOS');
+
+  expect(sendSMSAsync).toHaveBeenLastCalledWith(['5550100'], 'SOS');
+});
