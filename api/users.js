@@ -31,7 +31,7 @@ export async function updateUser(client, id, changes) {
   return data;
 }
 
-/** If other records refer to the account, the server deactivates it instead of deleting it. */
+/** The server only deactivates an account that has signed in, or that a record refers to. */
 export async function deleteUser(client, id) {
   await client.delete(`/users/${id}`);
 }

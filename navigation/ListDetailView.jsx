@@ -2,23 +2,11 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import EmptyPane from './EmptyPane';
 import { findListDefinition } from './listDefinitions';
-import AppText from '../components/common/AppText';
-import Icon from '../components/common/Icon';
 import { useIsTablet } from '../components/common/useIsTablet';
 import { ListContext, PaneIndexContext } from '../contexts/listDetailContexts';
-import { colors, sizes, spacing } from '../theme';
-
-function EmptyPane({ icon, hint }) {
-  return (
-    <View style={styles.emptyPane}>
-      <Icon name={icon} size={48} color={colors.muted} />
-      <AppText color={colors.muted} style={styles.hint}>
-        {hint}
-      </AppText>
-    </View>
-  );
-}
+import { colors, sizes } from '../theme';
 
 /**
  * Renders the screen of `route` and, if it is a list, its detail pane on a tablet. In a window that
@@ -81,13 +69,4 @@ const styles = StyleSheet.create({
     borderLeftWidth: 1,
     borderColor: colors.border,
   },
-  emptyPane: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.gap,
-    padding: spacing.section,
-    backgroundColor: colors.page,
-  },
-  hint: { textAlign: 'center' },
 });

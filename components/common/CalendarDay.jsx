@@ -5,7 +5,14 @@ import TouchTarget from './TouchTarget';
 import { colors, radii } from '../../theme';
 import { formatDate } from '../../utils/dates';
 
-/** The `dayComponent` of MonthCalendar. The default one is below the minimum touch target. */
+/**
+ * The `dayComponent` of MonthCalendar. The default one is below the minimum touch target.
+ *
+ * @param {{dateString: string, day: number}} props.date
+ * @param {{startingDay: boolean, endingDay: boolean}} [props.marking] Set within the range.
+ * @param {string} [props.state] `disabled` after the calendar's `maxDate`.
+ * @param {(date: object) => void} props.onPress
+ */
 export default function CalendarDay({ date, marking, state, onPress }) {
   const isRangeEnd = marking?.startingDay || marking?.endingDay;
   return (

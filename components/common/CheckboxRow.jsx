@@ -3,6 +3,14 @@ import Icon from './Icon';
 import PanelRow from './PanelRow';
 import { colors } from '../../theme';
 
+/**
+ * A row of a Panel with a checkbox.
+ *
+ * @param {string} props.label
+ * @param {string} [props.hint]
+ * @param {boolean} props.isChecked
+ * @param {(isChecked: boolean) => void} props.onChange
+ */
 export default function CheckboxRow({ label, hint, isChecked, onChange }) {
   return (
     <PanelRow

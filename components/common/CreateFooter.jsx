@@ -1,7 +1,12 @@
 import ActionButton from './ActionButton';
 import ScreenFooter from './ScreenFooter';
 
-/** The footer of a list screen, whose `onPress` opens the form for a new record. */
+/**
+ * The footer of a list screen.
+ *
+ * @param {string} props.label
+ * @param {() => void} props.onPress Opens the form for a new record.
+ */
 export default function CreateFooter({ label, onPress }) {
   return (
     <ScreenFooter>

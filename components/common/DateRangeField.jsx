@@ -3,7 +3,12 @@ import { useState } from 'react';
 import DateRangeSheet from './DateRangeSheet';
 import SelectField from './SelectField';
 
-/** `range` and `onChange` are the result of useDateRange. */
+/**
+ * A list filter whose props are the result of useDateRange.
+ *
+ * @param {{from: string, to: string, label: string}} props.range
+ * @param {(selection: object) => void} props.onChange
+ */
 export default function DateRangeField({ range, onChange }) {
   const [isOpen, setIsOpen] = useState(false);
 

@@ -5,6 +5,11 @@ import AppText from './AppText';
 import { ErrorViewsContext } from './useErrorScroll';
 import { colors, spacing } from '../../theme';
 
+/**
+ * The error below a field. FormScreen scrolls to the first one after a submission.
+ *
+ * @param {string} [props.message] Without it, nothing is rendered.
+ */
 export default function FieldError({ message }) {
   const errorViews = useContext(ErrorViewsContext);
   const viewRef = useRef(null);

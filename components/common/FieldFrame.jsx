@@ -7,6 +7,9 @@ import { colors, radii, sizes, spacing } from '../../theme';
  * The outlined box of a field, with its label above the value.
  *
  * @param {string} props.label
+ * @param {boolean} [props.isRequired] Adds an asterisk to `label`.
+ * @param {boolean} [props.isFocused]
+ * @param {boolean} [props.isInvalid]
  * @param {React.ReactNode} [props.trailing] An icon or button on the right.
  */
 export default function FieldFrame({

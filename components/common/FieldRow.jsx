@@ -3,7 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme';
 
-/** A row of fields that wraps below `minFieldWidth`, which is multiplied by the font scale. */
+/**
+ * A row of fields that wraps below `minFieldWidth`.
+ *
+ * @param {number} [props.minFieldWidth] It is multiplied by the font scale.
+ */
 export default function FieldRow({ minFieldWidth = 136, children }) {
   const { fontScale } = useWindowDimensions();
   const cellStyle = [styles.cell, { flexBasis: minFieldWidth * fontScale }];

@@ -9,6 +9,9 @@ import { useSiteTime } from '../../hooks/useSiteTime';
 /**
  * A YYYY-MM-DD form field, selected in a MonthCalendar. `defaultValues` must include `name`.
  *
+ * @param {string} props.name
+ * @param {string} props.label
+ * @param {boolean} [props.isRequired]
  * @param {string} [props.maxDate] The last date that can be selected.
  */
 export default function FormDateField({ name, label, isRequired, maxDate }) {

@@ -3,7 +3,16 @@ import FormDateField from './FormDateField';
 import FormTextField from './FormTextField';
 import { TIME_INPUT } from './inputPresets';
 
-/** The date field `dateName`, beside the time-of-day field `timeName`. */
+/**
+ * A date field beside a time-of-day field.
+ *
+ * @param {string} [props.dateName]
+ * @param {string} [props.dateLabel]
+ * @param {string} props.timeName The name of a field whose schema is `timeOfDaySchema`.
+ * @param {string} [props.timeLabel]
+ * @param {string} [props.maxDate] The last date that can be selected.
+ * @param {string} [props.nextField] The field that the return key focuses.
+ */
 export default function FormDateTimeFields({
   dateName = 'date',
   dateLabel = 'Date',

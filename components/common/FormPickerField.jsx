@@ -14,6 +14,7 @@ import { colors, fonts, sizes } from '../../theme';
  * @param {string} props.name
  * @param {string} props.label
  * @param {Record<string, string>} props.options Labels by value.
+ * @param {boolean} [props.isRequired]
  */
 export default function FormPickerField({ name, label, options, isRequired }) {
   const { field, fieldState } = useController({ name });

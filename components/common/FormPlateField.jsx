@@ -10,6 +10,8 @@ import { spacing } from '../../theme';
 /**
  * A FormTextField that shows the result of `compactPlate`, which the form's schema must apply too:
  * the submit button does not blur the input.
+ *
+ * @param {string} props.name
  */
 export default function FormPlateField({ name, ...fieldProps }) {
   const plate = useWatch({ name });

@@ -18,6 +18,7 @@ import { colors, typography } from '../../theme';
  * @param {string} [props.nextField] The field that the return key focuses.
  * @param {string} [props.valueOnBlur] Replaces the value when the input loses the focus.
  * @param {React.ReactNode} [props.trailing]
+ * @param {boolean} [props.multiline]
  */
 export default function FormTextField({
   name,

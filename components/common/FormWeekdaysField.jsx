@@ -7,7 +7,11 @@ import Chip from './Chip';
 import FieldError from './FieldError';
 import { spacing } from '../../theme';
 
-/** The form's `weekdays`, as sorted ISO weekday numbers. */
+/**
+ * The form's `weekdays`, as sorted ISO weekday numbers.
+ *
+ * @param {string} [props.label]
+ */
 export default function FormWeekdaysField({ label = 'Days' }) {
   const { field, fieldState } = useController({ name: 'weekdays' });
 

@@ -7,6 +7,8 @@ import TouchTarget from './TouchTarget';
  * @param {string} props.icon An Ionicons name.
  * @param {string} props.label The accessibility label.
  * @param {() => void} props.onPress
+ * @param {string} [props.color]
+ * @param {boolean} [props.disabled]
  */
 export default function IconButton({ icon, label, onPress, color, disabled }) {
   return (

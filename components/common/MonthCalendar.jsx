@@ -52,6 +52,8 @@ function renderArrow(direction) {
 /**
  * A calendar that marks the inclusive dates `from` to `to`.
  *
+ * @param {string} props.from
+ * @param {string} props.to Its month is shown first.
  * @param {string} [props.maxDate] Later dates are disabled.
  * @param {(date: string) => void} props.onSelectDate
  */

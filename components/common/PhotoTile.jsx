@@ -9,7 +9,14 @@ import { colors, radii, spacing } from '../../theme';
 
 const TILE_SIZE = 108;
 
-/** One photo of a PhotoGallery. It has a remove button when `onRemove` is given. */
+/**
+ * One photo of a PhotoGallery.
+ *
+ * @param {string} props.path
+ * @param {string} props.label The accessibility label.
+ * @param {() => void} props.onPress
+ * @param {() => void} [props.onRemove] Adds a remove button.
+ */
 export default function PhotoTile({ path, label, onPress, onRemove }) {
   const isPending = useUploadStatus(path) === 'pending';
   return (

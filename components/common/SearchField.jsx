@@ -9,6 +9,7 @@ import { colors, radii, sizes, spacing, typography } from '../../theme';
  * @param {string} props.label The placeholder and the accessibility label.
  * @param {string} props.value
  * @param {(text: string) => void} props.onChange
+ * @param {boolean} [props.autoFocus]
  */
 export default function SearchField({ label, value, onChange, autoFocus = false }) {
   return (

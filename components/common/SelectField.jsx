@@ -12,6 +12,8 @@ import { colors } from '../../theme';
  *
  * @param {string} props.label
  * @param {string} props.value The text to show.
+ * @param {string} [props.icon] An Ionicons name.
+ * @param {boolean} [props.isRequired]
  * @param {string} [props.errorMessage]
  * @param {() => void} props.onPress
  */

@@ -6,6 +6,8 @@ import { sizes } from '../../theme';
  * The base of every control: at least 48 points, and dimmed while pressed or disabled.
  *
  * @param {string} props.label The accessibility label.
+ * @param {string} [props.role] The accessibility role.
+ * @param {boolean} [props.disabled]
  */
 export default function TouchTarget({
   label,

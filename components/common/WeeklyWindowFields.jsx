@@ -5,7 +5,11 @@ import { TIME_INPUT } from './inputPresets';
 
 const TIME_FIELD = { isRequired: true, placeholder: 'hh:mm', ...TIME_INPUT };
 
-/** The fields of `weeklyWindowFormShape`. */
+/**
+ * The fields of `weeklyWindowFormShape`.
+ *
+ * @param {string} [props.nextField] The field that the return key of `endTime` focuses.
+ */
 export default function WeeklyWindowFields({ nextField }) {
   return (
     <>

@@ -2,6 +2,12 @@ import { StyleSheet, Text } from 'react-native';
 
 import { colors, fonts } from '../../theme';
 
+/**
+ * The app's name in its script font.
+ *
+ * @param {number} [props.size] The font size.
+ * @param {string} [props.color]
+ */
 export default function Wordmark({ size = 34, color = colors.primary }) {
   return (
     <Text allowFontScaling={false} style={[styles.wordmark, { fontSize: size, color }]}>

@@ -7,7 +7,7 @@ import { useEffect } from 'react';
  *
  * @param {(status: 'idle' | 'loading' | 'readyToPlay' | 'error') => void} props.onStatusChange
  */
-function PlayerView({ uri, onStatusChange, style }) {
+export default function VideoPlayerView({ uri, onStatusChange, style }) {
   const player = useVideoPlayer(uri);
   useEventListener(player, 'statusChange', ({ status }) => onStatusChange(status));
   useEffect(() => {
@@ -16,5 +16,3 @@ function PlayerView({ uri, onStatusChange, style }) {
 
   return <VideoView player={player} contentFit="contain" style={style} />;
 }
-
-export const videoPlayer = { PlayerView };

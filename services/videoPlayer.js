@@ -1,0 +1,3 @@
+import VideoPlayerView from './VideoPlayerView';
+
+export const videoPlayer = { PlayerView: VideoPlayerView };
