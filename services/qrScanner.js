@@ -1,4 +1,3 @@
 import QrCameraView from './QrCameraView';
-import { hashSha256 } from './hashing';
 
-export const qrScanner = { CameraView: QrCameraView, hashSha256 };
+export const qrScanner = { CameraView: QrCameraView };

@@ -23,7 +23,7 @@ const RESULT_DURATION_MS = 8000;
 
 /** Queues the scans of the open `session`. It does not await the server's response. */
 export default function CheckpointScanner({ session }) {
-  const { qrScanner, haptics } = useServices();
+  const { haptics, hashSha256 } = useServices();
   const { outbox, clock } = useStores();
   const { siteId } = session;
   const routes = useCachedRecords(useMemo(() => createPatrolRoutesQuery({ id: siteId }), [siteId]));
@@ -41,7 +41,7 @@ export default function CheckpointScanner({ session }) {
   /** Resolves with the props of a Notice. */
   async function recordScan(qrValue) {
     const scannedAt = clock.getTimestamp();
-    const qrHash = await qrScanner.hashSha256(qrValue);
+    const qrHash = await hashSha256(qrValue);
     const currentCheckpoints = routes.flatMap((route) => route.checkpoints);
     const checkpoint = findCheckpointByHash(session, qrHash, currentCheckpoints);
     if (!checkpoint) throw new UserFacingError(NOT_ON_ROUTE_MESSAGE);

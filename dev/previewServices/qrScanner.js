@@ -1,4 +1,3 @@
 import QrValueInput from './QrValueInput.jsx';
-import { hashSha256 } from '../../services/hashing';
 
-export const qrScanner = { CameraView: QrValueInput, hashSha256 };
+export const qrScanner = { CameraView: QrValueInput };

@@ -2,6 +2,7 @@ import { render } from '@testing-library/react-native';
 import { CameraView } from 'expo-camera';
 import { digestStringAsync } from 'expo-crypto';
 
+import { hashSha256 } from '../../services/hashing';
 import { qrScanner } from '../../services/qrScanner';
 
 jest.mock('expo-camera', () => ({ CameraView: jest.fn(() => null) }));
@@ -39,7 +40,7 @@ test.each([
 });
 
 test('hashSha256 requests a SHA-256 digest', async () => {
-  await qrScanner.hashSha256('abc');
+  await hashSha256('abc');
 
   expect(digestStringAsync).toHaveBeenCalledWith('SHA-256', 'abc');
 });

@@ -2,8 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { View } from 'react-native';
 
-import { hashSha256 } from './fakeServices';
-
 export const QR_CAMERA_TEST_ID = 'qrCamera';
 
 function FakeCameraView(props) {
@@ -15,10 +13,7 @@ export function createScannerServices() {
   return {
     haptics: { playSuccess: jest.fn(), playError: jest.fn() },
     printing: { printHtml: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
-    qrScanner: {
-      CameraView: FakeCameraView,
-      hashSha256,
-    },
+    qrScanner: { CameraView: FakeCameraView },
   };
 }
 
