@@ -22,14 +22,17 @@ export async function setTimezone(db, timezone) {
   await db.query(`SELECT set_config('TimeZone', $1, true)`, [timezone]);
 }
 
-function fetchBatch(db, rowMode) {
+async function fetchBatch(db, rowMode) {
   const text = `FETCH ${BATCH_ROW_COUNT} FROM report_rows`;
-  return db.query({ text, rowMode, types: REPORT_TYPE_PARSERS });
+  const { rows, fields } = await db.query({ text, rowMode, types: REPORT_TYPE_PARSERS });
+  // pg's result object stays in the heap until a major garbage collection. Moving the rows out of it
+  // lets a minor collection free them, instead of copying them while requests wait.
+  return { rows: rows.splice(0), fields };
 }
 
 /**
- * Yields pg's result for each batch of one site's rows, of which the last may be empty. `db` must
- * be in a transaction.
+ * Yields `{rows, fields}` for each batch of one site's rows, of which the last may be empty. `db`
+ * must be in a transaction.
  *
  * @param {string} sql Has the site's ID and interval as $1 to $3, and then `parameters`.
  */

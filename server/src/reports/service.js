@@ -5,7 +5,6 @@ import {
   SITE_SUMMARY_TYPE,
 } from '@gatebook/domain/reports';
 import { canReadAllSites } from '@gatebook/domain/roles';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { runWriteTransaction } from '../changeLog/writeTransaction.js';
 import { ApiError } from '../http/errors.js';
@@ -15,7 +14,7 @@ import { loadSiteRanges } from '../sites/dateRange.js';
 import { selectSiteTimezones } from '../sites/queries.js';
 import { generateCsv } from './csv.js';
 import { recordExport } from './exportAudit.js';
-import { getStallTimeoutMs, runInExportTransaction } from './exportPool.js';
+import { getStallTimeoutMs, runInExportTransaction, throttleQueries } from './exportPool.js';
 import { selectIncidentPhotos } from './queries.js';
 import { renderInThread } from './renderThread.js';
 import { sendFile } from './sendFile.js';
@@ -33,18 +32,6 @@ import { generateTablePdf, generateWorkbook } from './tableFiles.js';
  */
 
 const TABLE_GENERATORS = { csv: generateCsv, xlsx: generateWorkbook, pdf: generateTablePdf };
-const PAUSE_MS = 5;
-
-/**
- * Pauses after a chunk while another request is using `pool`. Otherwise each of that request's
- * statements would wait for the event loop to produce a whole chunk.
- */
-async function* throttleChunks(chunks, pool) {
-  for await (const chunk of chunks) {
-    yield chunk;
-    if (pool.idleCount < pool.totalCount) await sleep(PAUSE_MS);
-  }
-}
 
 /** The audit rows commit before the first chunk is sent. A rejected export has none. */
 async function* generateAuditedFile(context, exportDb, { report, generateFile, auditValues }) {
@@ -64,7 +51,7 @@ async function* generateAuditedFile(context, exportDb, { report, generateFile, a
 function sendExport(context, { fileName, ...file }) {
   const { db, exportPool, response } = context;
   return runInExportTransaction(exportPool, (exportDb) => {
-    const chunks = throttleChunks(generateAuditedFile(context, exportDb, file), db);
+    const chunks = generateAuditedFile(context, throttleQueries(exportDb, db), file);
     return sendFile(response, fileName, chunks, () => getStallTimeoutMs(exportPool));
   });
 }

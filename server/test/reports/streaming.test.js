@@ -2,9 +2,9 @@ import express from 'express';
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
-import { afterEach, expect, onTestFinished, test } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 
-import { MAX_CONCURRENT_EXPORT_COUNT } from '../../src/reports/exportPool.js';
+import { MAX_CONCURRENT_EXPORT_COUNT, throttleQueries } from '../../src/reports/exportPool.js';
 import { sendFile } from '../../src/reports/sendFile.js';
 import { createSite, createUser } from '../support/fixtures.js';
 import { buildReportQuery, insertIncidents, requestReport } from '../support/reportFiles.js';
@@ -140,6 +140,19 @@ test('returns 503 when the database connection fails before the first row', asyn
     status: 503,
     body: { code: 'database_unavailable' },
   });
+});
+
+test.for([
+  ['delays a statement while a request has a connection', { idleCount: 1, totalCount: 2 }, 0],
+  ['sends a statement immediately while the pool is idle', { idleCount: 2, totalCount: 2 }, 1],
+])('throttleQueries %s', async ([, requestPool, expectedCallCount]) => {
+  const query = vi.fn();
+
+  const resultPromise = throttleQueries({ query }, requestPool).query('SELECT $1', [1]);
+
+  expect(query).toHaveBeenCalledTimes(expectedCallCount);
+  await resultPromise;
+  expect(query).toHaveBeenCalledExactlyOnceWith('SELECT $1', [1]);
 });
 
 test('sendFile closes the generator when the client reads nothing for the stall timeout', async () => {
