@@ -1,3 +1,4 @@
+import { formatReferenceNumber } from '@gatebook/domain/incidents';
 import { REPORT_FORMAT_LABELS } from '@gatebook/domain/reports';
 import { TIME_ENTRY_KIND_LABELS } from '@gatebook/domain/timeEntries';
 import { VISIT_STATUS_LABELS } from '@gatebook/domain/visits';
@@ -43,6 +44,7 @@ function formatSiteTimestamp(timestamp, { timezone }) {
 
 /** An API field's name implies its type, so these patterns also match fields added later. */
 const FORMATTERS_BY_FIELD_PATTERN = [
+  [/^referenceNumber$/, formatReferenceNumber],
   // Free-text fields are never reformatted, even when a value resembles an enum or a timestamp.
   [
     /(names?|text|note|reason|code|number)$|^(purpose|destination|company|description|summary|notes|title|sites)$/i,

@@ -24,6 +24,7 @@ test.each([
   [{ quotedFeeMinor: 900, quotedCurrency: 'JPY' }, 'Fee shown at the gate: JPY 900'],
   [{ fixedFeeMinor: 500 }, 'Fee set by a supervisor: MYR 5.00'],
   [{ flags: ['booking_cancelled'] }, 'Flags: Came on a cancelled booking'],
+  [{ referenceNumber: 87 }, 'Reference number: 0087'],
   [{ graceMinutes: 0 }, 'Grace: 0 min'],
   [{ distanceM: 12.34 }, 'Distance from the site: 12 m'],
   [{ flags: ['outside_zone', 'delayed_sync'] }, 'Flags: Outside zone, Sent late'],

@@ -10,6 +10,9 @@ const HEADER_STYLE = { fontWeight: 'bold', backgroundColor: COLORS.tint };
 // Widths are in characters.
 const COLUMN_PADDING = 3;
 const MAX_COLUMN_WIDTH = 60;
+// Excel's limit, which the joined comments of an incident can exceed.
+const MAX_CELL_LENGTH = 32_767;
+const TRUNCATION_NOTE = '… The CSV of this report has the rest.';
 
 // A workbook has no timezone, and the library reads a Date's UTC fields.
 const CELL_BUILDERS_BY_TYPE = {
@@ -21,13 +24,18 @@ const CELL_BUILDERS_BY_TYPE = {
   [NUMERIC]: (text) => ({ value: Number(text), format: (0).toFixed(text.split('.')[1]?.length) }),
 };
 
+function truncateText(text) {
+  if (text.length <= MAX_CELL_LENGTH) return text;
+  return text.slice(0, MAX_CELL_LENGTH - TRUNCATION_NOTE.length).toWellFormed() + TRUNCATION_NOTE;
+}
+
 /** A string is stored as text, which a spreadsheet never converts or evaluates. */
 function buildCell(value, { dataTypeID }) {
   if (value === null) return null;
   if (CELL_BUILDERS_BY_TYPE[dataTypeID]) return CELL_BUILDERS_BY_TYPE[dataTypeID](value);
   const isMultiline =
     typeof value === 'string' && (value.length > MAX_COLUMN_WIDTH || value.includes('\n'));
-  return isMultiline ? { value, wrap: true } : value;
+  return isMultiline ? { value: truncateText(value), wrap: true } : value;
 }
 
 function calculateColumnWidth(header, values) {

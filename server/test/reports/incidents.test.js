@@ -9,9 +9,11 @@ import {
   MARCH_TIMESTAMP,
   readCsvRows,
   readPdfText,
+  readWorkbookRows,
   requestReport,
 } from '../support/reportFiles.js';
 import { test } from '../support/siteTest.js';
+import { db } from '../support/testServer.js';
 
 async function downloadIncidentPdf(user, { id }) {
   const { body } = await user.get(`/incidents/${id}/report`).buffer().expect(200);
@@ -40,7 +42,7 @@ test('the incident CSV has labels and names instead of enum values and IDs', asy
       'Closed by': 'Test supervisor',
       Photos: '1',
       Timezone: 'Asia/Kuala_Lumpur',
-      Reference: '1',
+      Reference: "'0001",
       Happened: '2026-03-02 09:00',
       'Closing note': '',
       Comments: '',
@@ -64,6 +66,44 @@ test('the incident PDF has a row for each incident', async ({ guard, supervisor 
   expect(text).toContain(
     '2026-03-02 09:00 Amir Rahman High Security Loading dock Padlock cut Open'
   );
+});
+
+test('the incident PDF pads the reference number', async ({ guard, supervisor }) => {
+  await createIncident(guard, { createdAt: MARCH_TIMESTAMP });
+
+  expect(await readPdfText(supervisor, { type: 'incident' })).toContain(' 0001 2026-03-02 09:00');
+});
+
+test.for([
+  [87, '0087'],
+  [12_345, '12345'],
+])(
+  'the incident workbook has the reference number %i as the text %s',
+  async ([referenceNumber, expectedText], { guard, supervisor }) => {
+    const { id } = await createIncident(guard, { createdAt: MARCH_TIMESTAMP });
+    await db.query('UPDATE incidents SET reference_number = $2 WHERE id = $1', [
+      id,
+      referenceNumber,
+    ]);
+
+    const [row] = await readWorkbookRows(supervisor, { type: 'incident' });
+
+    expect(row.Reference).toBe(expectedText);
+  }
+);
+
+test("the incident workbook truncates comments to Excel's cell limit, with a note", async ({
+  supervisor,
+}) => {
+  const { id } = await createIncident(supervisor, { createdAt: MARCH_TIMESTAMP });
+  for (const text of Array(4).fill('Gate open '.repeat(900))) {
+    await getSuccessBody(supervisor.post(`/incidents/${id}/comments`, { text }));
+  }
+
+  const [row] = await readWorkbookRows(supervisor, { type: 'incident' });
+
+  expect(row.Comments).toHaveLength(32_767);
+  expect(row.Comments).toMatch(/The CSV of this report has the rest\.$/);
 });
 
 test.for(['pdf', 'xlsx'])(

@@ -50,7 +50,9 @@ async function createAcknowledgedAlert(guard, supervisor, responseSeconds) {
   return id;
 }
 
-test('states what an empty site lacks', async ({ supervisor }) => {
+test('renders the empty state of each section for a site without records', async ({
+  supervisor,
+}) => {
   expect(await readSummary(supervisor)).toMatch(
     /^Site summary Harbour Tower .+ no patrol schedule .+ no required hours .+ No alerts .+ No evacuations .+ No incidents/
   );

@@ -7,6 +7,9 @@ import {
 import { formatDateSql, getLocalTimeSql, getLabelSql } from './sqlExpressions.js';
 import { calculateDailyTotals, formatRowCount } from './totals.js';
 
+// The text of `formatReferenceNumber`. As a number, it would lose its zeros in a spreadsheet.
+const REFERENCE_SQL = `to_char(reference_number, 'FM9999990000')`;
+
 /** @type {import('./index.js').ReportDefinition} */
 export const incidentReport = {
   recordName: 'Incidents',
@@ -14,7 +17,7 @@ export const incidentReport = {
     {
       width: 14,
       isLastInCsv: true,
-      fields: { Reference: 'reference_number', Happened: getLocalTimeSql('occurred_at') },
+      fields: { Reference: REFERENCE_SQL, Happened: getLocalTimeSql('occurred_at') },
     },
     {
       width: 14,
