@@ -1,4 +1,5 @@
 import { groupByKey } from '@gatebook/domain/grouping';
+
 import { selectSiteHosts } from '../hosts/queries.js';
 import { buildNameMatchKey } from './cells/names.js';
 

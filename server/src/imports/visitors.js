@@ -4,8 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import { recordCreationAudits } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
-import { isSamePhoneNumber } from '../phoneNumbers.js';
-import { normalizePhone } from './cells/contacts.js';
+import { isDuplicatePhone, normalizePhone } from './cells/contacts.js';
 import { buildNameMatchKey } from './cells/names.js';
 import * as queries from './queries.js';
 
@@ -27,7 +26,7 @@ export function isPossiblySameVisitor({ visitor }, { visitor: otherVisitor }) {
   const isSameText = (first, second) => normalizeSearchText(first) === normalizeSearchText(second);
   const isCompatible = (first, second, isEqual) => !first || !second || isEqual(first, second);
   return (
-    isCompatible(visitor.phone, otherVisitor.phone, isSamePhoneNumber) &&
+    isCompatible(visitor.phone, otherVisitor.phone, isDuplicatePhone) &&
     isCompatible(visitor.email, otherVisitor.email, isSameText) &&
     isCompatible(visitor.company, otherVisitor.company, isSameText)
   );

@@ -203,6 +203,13 @@ describe('names', () => {
   });
 });
 
+test('does not skip a booking whose first cell resembles a footer', async () => {
+  const rows = await parseBookingRows(`${CALENDAR_HEADER}
+    Page 1 redesign,2027-03-25,14:30,Lena Fischer,Dorian Vasko,Lobby`);
+
+  expect(rows).toMatchObject([{ status: 'new' }]);
+});
+
 test('an invalid row has its name and every error', async () => {
   const [row] = await parseBookingRows(`Name,Host,Purpose,Destination,Date,Time,Email
     Dorian Vasko,,Audit,,soon,25:00,dv@`);

@@ -33,6 +33,14 @@ test.for([
   ]);
 });
 
+test.for([
+  ['Total Security,204', 'invalid'],
+  ['Total Security,Level 2', 'new'],
+  ['Printed Attire,204', 'new'],
+])('does not skip the row %s as a footer', async ([line, status]) => {
+  expect(await parseHostRows(['Name,Office', line])).toMatchObject([{ status }]);
+});
+
 describe('a name that is alone in its row', () => {
   const lines = ['Name,Office', 'Lena Fischer,Level 4', 'Omar Haddad,Level 2'];
 

@@ -42,6 +42,24 @@ test.for([
   });
 });
 
+describe.for([
+  ['hosts', 'Name', 'Lena Fischer'],
+  ['passes', PASS_HEADER, `${PASS_ROW},`],
+  ['watchlist', 'Name,Reason', 'Dorian Vasko,Theft'],
+])('a second import of %s', ([kind, header, line]) => {
+  test.for([
+    ['+60 12-555 0142', '012-555 0142', 'duplicate'],
+    ['000 000 0000', '000 000 0000', 'duplicate'],
+    ['555 0142 x12', '555 0142 x13', 'new'],
+  ])('with the phone %s as %s is %s', async ([firstPhone, secondPhone, status], { supervisor }) => {
+    const importPhone = (phone) =>
+      importFile(supervisor, kind, [`${header},Phone`, `${line},${phone}`]);
+    await importPhone(firstPhone);
+
+    expect(await importPhone(secondPhone)).toMatchObject({ rows: [{ status }] });
+  });
+});
+
 test.for(['{', '[]', '{"colour":"Office"}', '{"fullName":7}'])(
   'returns 400 for the columns %s',
   async (columns, { supervisor }) => {

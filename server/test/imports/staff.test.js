@@ -117,6 +117,20 @@ test.for([
   expect(rows[0].account.role).toBe(role);
 });
 
+test.for(['1 042', '1.042'])(
+  'keeps the separator of the employee number %s, with a warning',
+  async (employeeNumber, { admin }) => {
+    const lines = [HEADER, `Joko,Susilo,${randomUUID()}@example.com,${employeeNumber},,`];
+
+    const { rows } = await importFile(admin, 'staff', lines, { dryRun: 'true' });
+
+    expect(rows[0]).toMatchObject({
+      account: { employeeNumber },
+      message: expect.stringContaining('did not add the separator'),
+    });
+  }
+);
+
 test('rejects an unknown role', async ({ admin }) => {
   const { rows } = await importFile(admin, 'staff', buildLines('Manager'));
 

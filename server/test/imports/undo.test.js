@@ -46,7 +46,7 @@ describe('POST /booking-imports/:id/undo', () => {
     expect(await listVisitorNames(supervisor)).toEqual(['Jonas Berg']);
   });
 
-  test('keeps the visitors, whom a delayed check-in needs', async ({ guard, site }) => {
+  test('does not delete the visitors', async ({ guard, site }) => {
     await undoImport(guard, await importBookings(guard, ['Jonas Berg']));
 
     expect(await countSiteRows('visitors', site)).toBe(1);
@@ -59,7 +59,7 @@ describe('POST /booking-imports/:id/undo', () => {
     expect(await undoImport(guard, result)).toMatchObject({ removedCount: 1 });
   });
 
-  test('lets the same file be imported again', async ({ guard }) => {
+  test('classifies the rows as new in a later import', async ({ guard }) => {
     await undoImport(guard, await importBookings(guard, ['Jonas Berg']));
 
     const { rows } = await importBookings(guard, ['Jonas Berg']);

@@ -33,7 +33,7 @@ export const undoRoutes = [
   },
   {
     operationId: 'undoBookingImport',
-    summary: "Delete an import's bookings that nobody has touched since",
+    summary: "Delete an import's bookings that have not been used or edited",
     method: 'post',
     path: '/booking-imports/:id/undo',
     role: 'guard',

@@ -22,7 +22,7 @@ export async function getBookingImport(db, user, id) {
   return requireSiteRecord(user, await queries.findImport(db, id));
 }
 
-async function selectUntouchedBookings(db, bookingImport) {
+async function selectDeletableBookings(db, bookingImport) {
   await queries.lockImportedVisitors(db, bookingImport.id);
   const visits = await queries.selectUneditedBookings(db, bookingImport);
   // A denial of entry and a separate arrival are audited as records of their own.
@@ -32,7 +32,7 @@ async function selectUntouchedBookings(db, bookingImport) {
 }
 
 /**
- * Deletes the untouched bookings of an import; a second undo changes nothing. Their visitors stay,
+ * Deletes the unmodified bookings of an import; a second undo changes nothing. Their visitors stay,
  * since a check-in that an offline device has made is recorded against its visitor.
  */
 export async function undoBookingImport(db, user, id) {
@@ -40,7 +40,7 @@ export async function undoBookingImport(db, user, id) {
   if (!canUndoImport(user, bookingImport)) throw new ApiError('import_not_own');
   if (bookingImport.removedCount !== null) return;
 
-  const visits = await selectUntouchedBookings(db, bookingImport);
+  const visits = await selectDeletableBookings(db, bookingImport);
   const visitIds = visits.map((visit) => visit.id);
   await queries.deleteVisitRows(db, visitIds);
   await recordDeletionAudits(db, user, 'visit', visits, 'Import undone');

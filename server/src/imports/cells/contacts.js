@@ -1,6 +1,7 @@
 import { normalizeSearchText } from '@gatebook/domain/search';
 
 import { textFields } from '../../http/schemas.js';
+import { isSamePhoneNumber } from '../../phoneNumbers.js';
 import { getNameText, parseMailbox } from './names.js';
 
 // A spreadsheet evaluates +1-555-344 as a subtraction, and 030/555014 as a division.
@@ -12,6 +13,7 @@ const MIN_FULL_NUMBER_DIGIT_COUNT = 6;
 const NUMBER_SEPARATOR_PATTERN = / ?(?:[/,;]|:::| or ) ?(?=[+(\d][\d ().-]{6})/;
 // Fewer digits before a slash can be a country code and an area code.
 const MIN_LISTED_NUMBER_DIGIT_COUNT = 8;
+const EXTENSION_PATTERN = /(?:x|ext\.?|#) ?(\p{Nd}+)$/iu;
 
 function countDigits(text) {
   return text.match(/\p{Nd}/gu)?.length ?? 0;
@@ -20,6 +22,19 @@ function countDigits(text) {
 /** A spreadsheet drops the leading zeros and the plus sign of a phone number. */
 export function normalizePhone(phone) {
   return normalizeSearchText(phone).replace(/^0+/, '');
+}
+
+/**
+ * Unlike `isSamePhoneNumber`, it distinguishes two extensions of one number, and matches a
+ * placeholder such as 000000 with itself.
+ */
+export function isDuplicatePhone(firstPhone, secondPhone) {
+  if (normalizePhone(firstPhone) === normalizePhone(secondPhone)) return true;
+  const [firstExtension, secondExtension] = [firstPhone, secondPhone].map(
+    (phone) => phone.match(EXTENSION_PATTERN)?.[1]
+  );
+  if (firstExtension && secondExtension && firstExtension !== secondExtension) return false;
+  return isSamePhoneNumber(firstPhone, secondPhone);
 }
 
 function parsePhone(reader, field) {

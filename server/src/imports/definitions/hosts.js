@@ -8,7 +8,7 @@ import { selectSiteHosts } from '../../hosts/queries.js';
 import { hostSchema } from '../../hosts/schemas.js';
 import { createHosts } from '../../hosts/service.js';
 import { ApiError } from '../../http/errors.js';
-import { normalizePhone, readEmail, readWorkPhone } from '../cells/contacts.js';
+import { isDuplicatePhone, readEmail, readWorkPhone } from '../cells/contacts.js';
 import { hasNameFields, buildNameMatchKey, readFullName } from '../cells/names.js';
 import { filterRows, markRepeatedRecords } from '../rows.js';
 import {
@@ -28,8 +28,7 @@ const personHeaders = buildPersonHeaders(listHeaders('Host, Employee, Staff, Res
 /** Two hosts can share a name. The first detail that both have decides. */
 function isSameHost(first, second) {
   if (first.email && second.email) return first.email.toLowerCase() === second.email.toLowerCase();
-  if (first.phone && second.phone)
-    return normalizePhone(first.phone) === normalizePhone(second.phone);
+  if (first.phone && second.phone) return isDuplicatePhone(first.phone, second.phone);
   if (!first.destination || !second.destination) return true;
   return normalizeSearchText(first.destination) === normalizeSearchText(second.destination);
 }

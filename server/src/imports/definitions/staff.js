@@ -27,6 +27,8 @@ const ROLES_BY_PATTERN = [
   [/^(security|shift|site)?supervisor$/, 'supervisor'],
   [/^(site)?admin(istrator)?$/, 'admin'],
 ];
+// An employee number can be typed as 1.042 or 1 042, which is also how some locales show 1042.
+const GROUPED_DIGITS_PATTERN = /^[1-9]\d{0,2}([ .'’]\d{3})+$/;
 
 const { userShape } = createUserFields(z);
 const accountSchema = userSchema.pick({
@@ -45,6 +47,14 @@ function readRole(reader) {
   if (role === 'admin')
     reader.addWarning('An administrator can change staff accounts and settings');
   return role ?? reader.rejectValue('role', 'Use Guard, Supervisor or Administrator');
+}
+
+function readEmployeeNumber(reader) {
+  const text = reader.getIdentifierText('employeeNumber');
+  if (GROUPED_DIGITS_PATTERN.test(text)) {
+    reader.addWarning(`Check that the spreadsheet did not add the separator in "${text}"`);
+  }
+  return reader.parseField('employeeNumber', userShape.employeeNumber, text);
 }
 
 function readSiteIds(reader, { siteId, assignableSites }) {
@@ -144,11 +154,7 @@ export const staffDefinition = {
     email: readEmail(reader, userShape.email),
     role: readRole(reader),
     phone: readWorkPhone(reader),
-    employeeNumber: reader.parseField(
-      'employeeNumber',
-      userShape.employeeNumber,
-      reader.getIdentifierText('employeeNumber')
-    ),
+    employeeNumber: readEmployeeNumber(reader),
     siteIds: readSiteIds(reader, context),
   }),
   // Hashing is slow, so it precedes the transaction.

@@ -1,4 +1,5 @@
 import { IMPORT_KINDS } from '@gatebook/domain/imports';
+import { buildPhoneKey } from '@gatebook/domain/phoneNumbers';
 import { normalizeSearchText } from '@gatebook/domain/search';
 import { compactPlate } from '@gatebook/domain/vehicles';
 import {
@@ -12,12 +13,11 @@ import { z } from 'zod';
 import { selectSiteEntries } from '../../watchlist/entryQueries.js';
 import { createEntries } from '../../watchlist/entryService.js';
 import { entrySchema } from '../../watchlist/schemas.js';
-import { readEmail, readPhone } from '../cells/contacts.js';
+import { isDuplicatePhone, readEmail, readPhone } from '../cells/contacts.js';
 import { getDateText, readLastDate } from '../cells/dates.js';
-import { getNameText, hasNameFields, readFullName } from '../cells/names.js';
+import { buildNameMatchKey, getNameText, hasNameFields, readFullName } from '../cells/names.js';
 import { isPlaceholder } from '../RowReader.js';
 import { markRepeatedRecords } from '../rows.js';
-import { buildVisitorKey } from '../visitors.js';
 import {
   buildPersonHeaders,
   LAST_DATE_HEADERS,
@@ -56,6 +56,15 @@ function readExpiresAt(reader, context) {
   return date && DateTime.fromISO(date, { zone: context.site.timezone }).endOf('day').toJSDate();
 }
 
+function buildEntryKey({ fullName, phone, email, plate }) {
+  return JSON.stringify([
+    fullName && buildNameMatchKey(fullName),
+    phone && buildPhoneKey(phone),
+    email?.toLowerCase(),
+    plate && normalizeSearchText(plate),
+  ]);
+}
+
 /** @type {import('./index.js').ImportDefinition} */
 export const watchlistDefinition = {
   ...IMPORT_KINDS.watchlist,
@@ -92,9 +101,8 @@ export const watchlistDefinition = {
     const entries = await selectSiteEntries(db, { siteId });
     const currentEntries = entries.filter(({ expiresAt }) => !expiresAt || expiresAt > new Date());
     return markRepeatedRecords(rows, currentEntries, {
-      buildKey: ({ fullName, phone, email, plate }) =>
-        buildVisitorKey({ fullName: fullName ?? '', phone, email }) +
-        normalizeSearchText(plate ?? ''),
+      buildKey: buildEntryKey,
+      isSameRecord: (first, second) => isDuplicatePhone(first.phone ?? '', second.phone ?? ''),
       describeStoredRecord: () => 'Already on the watchlist',
     });
   },

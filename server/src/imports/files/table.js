@@ -39,7 +39,11 @@ const CONTENT_PATTERN = /[\p{L}\p{N}?]/u;
 const DATA_VALUE_PATTERN = /\S@\S|\d[:/.-]\d|\d{5}/;
 const TOTAL_ROW_PATTERN =
   /^(((sub|grand) ?)?totals?|head ?count|summe|gesamt(ergebnis|summe)?|anzahl)( \p{L}+)? ?:?[\d\s.,]*(\d \p{L}+)?$/iu;
-const FOOTER_PATTERN = /^(page \d+|(report )?(generated|exported|printed)( on| at| by|:))/i;
+// "Total Security" can be a company as well as a subtotal.
+const AMBIGUOUS_TOTAL_PATTERN = /^(Total|TOTAL) \p{Lu}\p{L}+$/u;
+const FOOTER_PATTERN = /^(page \d+|(report )?(generated|exported|printed)( (on|at|by)\b|:))/i;
+// A page's footer has a left, a centre and a right section.
+const MAX_FOOTER_CELL_COUNT = 3;
 // Zero-width spaces, and the direction marks of a number copied from a contact list.
 const INVISIBLE_PATTERN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 
@@ -91,10 +95,15 @@ function selectSheet(sheets, { sheetName, countKnownHeaders }) {
   return candidates[0];
 }
 
-function isFooterRow(cells) {
+function isPossiblyTotalRow(cells) {
   const [firstCell, ...otherCells] = cells.filter(Boolean);
-  if (FOOTER_PATTERN.test(firstCell)) return true;
   return TOTAL_ROW_PATTERN.test(firstCell) && !otherCells.some((cell) => /\p{L}/u.test(cell));
+}
+
+function isFooterRow(cells) {
+  const firstCell = cells.find(Boolean);
+  if (FOOTER_PATTERN.test(firstCell)) return countFilledCells(cells) <= MAX_FOOTER_CELL_COUNT;
+  return isPossiblyTotalRow(cells) && !AMBIGUOUS_TOTAL_PATTERN.test(firstCell);
 }
 
 /** Returns at most `maxRowCount + 1` rows. `line` is the row number that a spreadsheet shows. */
@@ -149,6 +158,9 @@ function addLayoutErrors(rows, columnCount, { hiddenLines, strikethroughLines })
     }
     if (strikethroughLines.has(line)) {
       return 'This row has crossed-out text. To import it, remove the strikethrough.';
+    }
+    if (isPossiblyTotalRow(cells)) {
+      return 'This row may be a total. If it is not, add text, such as an email, to another of its cells.';
     }
     return null;
   }
