@@ -1,7 +1,9 @@
+import { MINUTE_MS } from '@gatebook/domain/time';
+
 import { sendDeviceReport } from '../api/devices';
 
 export const REPORT_DELAY_MS = 5000;
-export const HEARTBEAT_INTERVAL_MS = 5 * 60_000;
+export const HEARTBEAT_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** An unreadable entry counts as rejected, since it too needs a person's decision. */
 function countActions({ actions, unreadableEntries }) {

@@ -1,8 +1,9 @@
 import { hasRole } from '@gatebook/domain/roles';
+import { MINUTE_MS } from '@gatebook/domain/time';
 
 import { ignoreError } from '../utils/async';
 
-const IDLE_TIMEOUT_MS = 5 * 60 * 1000;
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 const CHECK_INTERVAL_MS = 1000;
 
 /** Locks the session of an idle supervisor or admin, on a device that has other users. */

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@gatebook/domain/time';
+
 import { createMutex, ignoreError } from '../utils/async';
 import { UserFacingError } from '../utils/errors';
 import { formatCount } from '../utils/text';
@@ -14,7 +16,7 @@ import { formatCount } from '../utils/text';
 export const PIN_LENGTH = 6;
 
 const MAX_ATTEMPT_COUNT = 5;
-const MAX_UNCONFIRMED_MS = 14 * 24 * 60 * 60 * 1000;
+const MAX_UNCONFIRMED_MS = 14 * DAY_MS;
 const PIN_PATTERN = new RegExp(`^\\d{${PIN_LENGTH}}$`);
 const REPETITION_PATTERN = /^(\d{1,3})\1+$/;
 const DIGIT_SEQUENCES = ['01234567890', '09876543210'];

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@gatebook/domain/time';
 import { createStore } from 'zustand/vanilla';
 
 import { hasSendableAction } from '../offline/actionSelectors';
@@ -6,7 +7,7 @@ import { createPullScheduler } from '../offline/feed/pullScheduler';
 import { createSitePuller } from '../offline/feed/sitePuller';
 import { ignoreError } from '../utils/async';
 
-const PIN_CONFIRMATION_INTERVAL_MS = 5 * 60 * 1000;
+const PIN_CONFIRMATION_INTERVAL_MS = 5 * MINUTE_MS;
 // While only some requests fail, each other response counts as a reconnection. Repeating the failed
 // ones each time would be a loop without a backoff.
 const MIN_RECONNECTION_INTERVAL_MS = 15_000;
@@ -137,7 +138,7 @@ export function createSyncStore(stores) {
 
   /** Returns the function that stops all background work. */
   function startSync() {
-    outbox.startProcessor();
+    outbox.startProcessors();
     scheduler.startScheduler();
     const confirmationTimer = setInterval(refreshPinUsers, PIN_CONFIRMATION_INTERVAL_MS);
     const unsubscribeFunctions = [
@@ -154,7 +155,7 @@ export function createSyncStore(stores) {
     handleSessionChange();
 
     return function stopSync() {
-      outbox.stopProcessor();
+      outbox.stopProcessors();
       scheduler.stopScheduler();
       setViewedSiteId(null);
       otherSitesController.abort();

@@ -115,8 +115,8 @@ export function createOutbox({
 
   return {
     processQueue: dispatcher.processQueue,
-    startProcessor: dispatcher.startProcessors,
-    stopProcessor: dispatcher.stopProcessors,
+    startProcessors: dispatcher.startProcessors,
+    stopProcessors: dispatcher.stopProcessors,
     enqueueAction,
     submitAction,
     correctAction,
