@@ -27,7 +27,7 @@ export class SceneRecorder {
   }
 
   async showElement(caption, locator) {
-    this.scenes.push({ caption, shots: [await this.captureScreenshot(locator)] });
+    this.scenes.push({ caption, screenshots: [await this.captureScreenshot(locator)] });
   }
 
   async pressElement(caption, locator) {
@@ -41,11 +41,11 @@ export class SceneRecorder {
   }
 
   async fillFields(caption, valuesByLabel) {
-    const shots = [await this.captureScreenshot()];
+    const screenshots = [await this.captureScreenshot()];
     for (const [label, value] of Object.entries(valuesByLabel)) {
       await this.app.getField(label).fill(value);
-      shots.push(await this.captureScreenshot());
+      screenshots.push(await this.captureScreenshot());
     }
-    this.scenes.push({ caption, shots });
+    this.scenes.push({ caption, screenshots });
   }
 }

@@ -33,7 +33,7 @@ async function showFrame({ caption, imageBase64, box }) {
   await Promise.all([image.decode(), document.fonts.load('20px Inter')]);
 }
 
-/** Each scene gets an equal part of the video, and each of its shots an equal part of that. */
+/** Each scene gets an equal part of the video, and each of its screenshots an equal part of that. */
 function buildTimeline(scenes) {
   const frameCount = DURATION_SEC * FRAME_RATE;
   return Array.from({ length: frameCount }, (_, frameIndex) => {
@@ -49,21 +49,22 @@ export function runFfmpeg(input, options, outputPath) {
   });
 }
 
-/** @param {{caption: string, shots: {image: Buffer, box?: object}[]}[]} scenes */
+/** @param {{caption: string, screenshots: {image: Buffer, box?: object}[]}[]} scenes */
 export async function encodeVideo(browser, scenes, outputPath) {
   const viewport = { ...SCREEN_SIZE, height: SCREEN_SIZE.height + CAPTION_HEIGHT };
   const page = await browser.newPage({ viewport, deviceScaleFactor: 2 });
   await page.setContent(FRAME_HTML);
 
   const sceneImages = [];
-  for (const { caption, shots } of scenes) {
+  for (const { caption, screenshots } of scenes) {
     const images = [];
-    for (const { image, box } of shots) {
+    for (const { image, box } of screenshots) {
       await page.evaluate(showFrame, { caption, imageBase64: image.toString('base64'), box });
       images.push(await page.screenshot());
     }
     sceneImages.push(images);
   }
+  await page.close();
 
   // Phones decode only yuv420p, and faststart lets playback begin before the download ends.
   runFfmpeg(

@@ -1,8 +1,5 @@
-import { chromium } from '@playwright/test';
-
 import { runScript } from './runScript.js';
-import { getChromiumLaunchOptions } from '../localServer/chromium.js';
-import { startPreviewServer } from '../localServer/previewServer.js';
+import { runWithPreviewBrowser } from '../automation/previewBrowser.js';
 import { openSamplePreview } from '../recording/samplePreview.js';
 import { seedSampleData } from '../sampleData/index.js';
 import { createRouteWithCheckpoints, recordPatrol } from '../sampleData/patrolBuilders.js';
@@ -45,21 +42,16 @@ const SCREEN_OPENERS = {
   },
 };
 
-await runScript(async () => {
-  const browser = await chromium.launch(getChromiumLaunchOptions());
-  let server;
-  try {
-    server = await startPreviewServer();
-    const { app, staffedSite } = await openSamplePreview(browser, server, VIEWPORT);
-    await seedSampleData(staffedSite);
-    await app.signIn(staffedSite.guard);
-    for (const [imageName, openScreen] of Object.entries(SCREEN_OPENERS)) {
-      await app.page.reload();
-      await openScreen(app, staffedSite);
-      await app.page.waitForTimeout(TRANSITION_DURATION_MS);
-      await app.page.screenshot({ path: `${OUTPUT_DIRECTORY}/${imageName}.png` });
-    }
-  } finally {
-    await Promise.all([browser.close(), server?.stopServer()]);
+async function captureScreenshots({ browser, server }) {
+  const { app, staffedSite } = await openSamplePreview(browser, server, VIEWPORT);
+  await seedSampleData(staffedSite);
+  await app.signIn(staffedSite.guard);
+  for (const [imageName, openScreen] of Object.entries(SCREEN_OPENERS)) {
+    await app.page.reload();
+    await openScreen(app, staffedSite);
+    await app.page.waitForTimeout(TRANSITION_DURATION_MS);
+    await app.page.screenshot({ path: `${OUTPUT_DIRECTORY}/${imageName}.png` });
   }
-});
+}
+
+await runScript(() => runWithPreviewBrowser(captureScreenshots));

@@ -1,11 +1,9 @@
-import { chromium } from '@playwright/test';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { runScript } from './runScript.js';
-import { getChromiumLaunchOptions } from '../localServer/chromium.js';
-import { startPreviewServer } from '../localServer/previewServer.js';
+import { runWithPreviewBrowser } from '../automation/previewBrowser.js';
 import { SceneRecorder } from '../recording/SceneRecorder.js';
 import { openSamplePreview } from '../recording/samplePreview.js';
 import { TUTORIALS } from '../recording/tutorials.js';
@@ -16,18 +14,17 @@ import { seedVisits } from '../sampleData/visits.js';
 
 const OUTPUT_DIRECTORY = 'server/tutorials';
 
-/** Launches Chromium with a drawn portrait as its camera's picture. */
-function launchBrowser(temporaryDirectory) {
-  const cameraPath = join(temporaryDirectory, 'camera.y4m');
-  runFfmpeg(drawPng(800, 800, getSelfieColor), '-i - -pix_fmt yuv420p', cameraPath);
-  const { args, ...options } = getChromiumLaunchOptions();
-  return chromium.launch({
-    ...options,
-    args: [...args, `--use-file-for-fake-video-capture=${cameraPath}`],
-  });
+/** Arguments such as `patrol.mp4` select tutorials. The default is all of them. */
+function parseFileNames() {
+  const allFileNames = Object.keys(TUTORIALS);
+  const fileNames = process.argv.slice(2);
+  const unknownFileName = fileNames.find((fileName) => !allFileNames.includes(fileName));
+  if (unknownFileName)
+    throw new Error(`A tutorial must be one of ${allFileNames.join(', ')}: "${unknownFileName}"`);
+  return fileNames.length > 0 ? fileNames : allFileNames;
 }
 
-async function recordTutorial(browser, server, fileName) {
+async function recordTutorial({ browser, server }, fileName) {
   const { app, staffedSite } = await openSamplePreview(browser, server, SCREEN_SIZE);
   await seedVisits(staffedSite);
   await app.signIn(staffedSite.guard);
@@ -40,16 +37,18 @@ async function recordTutorial(browser, server, fileName) {
 }
 
 await runScript(async () => {
-  // Arguments such as `patrol.mp4` select tutorials. The default is all of them.
-  const fileNames = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(TUTORIALS);
+  const fileNames = parseFileNames();
   const temporaryDirectory = mkdtempSync(join(tmpdir(), 'gatebook-'));
-  const server = await startPreviewServer();
-  let browser;
+  const cameraPath = join(temporaryDirectory, 'camera.y4m');
+
+  async function recordTutorials(environment) {
+    for (const fileName of fileNames) await recordTutorial(environment, fileName);
+  }
+
   try {
-    browser = await launchBrowser(temporaryDirectory);
-    for (const fileName of fileNames) await recordTutorial(browser, server, fileName);
+    runFfmpeg(drawPng(800, 800, getSelfieColor), '-i - -pix_fmt yuv420p', cameraPath);
+    await runWithPreviewBrowser(recordTutorials, [`--use-file-for-fake-video-capture=${cameraPath}`]);
   } finally {
-    await Promise.all([browser?.close(), server.stopServer()]);
     rmSync(temporaryDirectory, { recursive: true });
   }
 });
