@@ -10,8 +10,16 @@ export function throwApiError(status, code, message, field, conflict) {
   throw Object.assign(new Error(message), { status, code, field, conflict });
 }
 
+export function throwNotFoundError() {
+  throwApiError(404, 'not_found', 'This record no longer exists');
+}
+
+export function throwRoleError() {
+  throwApiError(403, 'role_not_allowed', 'Your role does not allow this');
+}
+
 export function requireRole(user, role) {
-  if (!hasRole(user, role)) throwApiError(403, 'role_not_allowed', 'Your role does not allow this');
+  if (!hasRole(user, role)) throwRoleError();
 }
 
 export function requireSiteMember(user, siteId) {

@@ -6,7 +6,7 @@ import { canReadTimeEntries } from '@gatebook/domain/timeEntries';
 import multer from 'multer';
 import { randomUUID } from 'node:crypto';
 
-import { throwApiError } from './errors.js';
+import { throwApiError, throwNotFoundError, throwRoleError } from './errors.js';
 import {
   requireEditableIncident,
   requireReporterOrSupervisor,
@@ -15,12 +15,8 @@ import {
 
 function getSiteRecord(table, id, user) {
   const record = table.get(id);
-  if (record && isSiteMember(user, record.siteId)) return record;
-  return throwApiError(404, 'not_found', 'This record no longer exists');
-}
-
-function throwRoleError() {
-  throwApiError(403, 'role_not_allowed', 'Your role does not allow this');
+  if (!record || !isSiteMember(user, record.siteId)) throwNotFoundError();
+  return record;
 }
 
 function addIncidentPhoto(incident, path, { user, body }) {

@@ -13,7 +13,7 @@ import { hasRole, isSiteMember } from '@gatebook/domain/roles';
 import { createHash, randomUUID } from 'node:crypto';
 
 import { addCollectionRoutes, isInDateRange } from './collection.js';
-import { requireRole, throwApiError } from './errors.js';
+import { requireRole, throwApiError, throwNotFoundError } from './errors.js';
 
 function hashQrValue(qrValue) {
   return createHash('sha256').update(qrValue).digest('hex');
@@ -71,7 +71,7 @@ function addSettingRoutes(app, tables) {
 function startSession(tables, { body, user }) {
   const { id, routeId, routeVersionId, startedAt = new Date().toISOString() } = body;
   const route = tables.patrolRouteVersions.get(routeVersionId) ?? tables.patrolRoutes.get(routeId);
-  if (!route) throwApiError(404, 'not_found', 'This record no longer exists');
+  if (!route) throwNotFoundError();
   const guard = { guardId: user.id, guardName: user.displayName };
   const session = buildPatrolSession(route, { id, ...guard, startedAt });
 
