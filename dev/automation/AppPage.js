@@ -78,9 +78,14 @@ export class AppPage {
   /** Launches the app with a stored session, and waits until the working set is loaded. */
   async signIn(user) {
     const { token, storageEntries } = await createStoredSession(this.server.baseUrl, user);
+    await this.launchWithStorage([...storageEntries, [getTokenKey(user.id), token]]);
+  }
+
+  /** @param {[string, string][]} storageEntries They must include a session and its token. */
+  async launchWithStorage(storageEntries) {
     const initScript = await this.page.addInitScript(
       (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
-      [...storageEntries, [getTokenKey(user.id), token]]
+      storageEntries
     );
     await this.page.goto(this.server.previewUrl);
     // A reload must start from what the app itself has stored.

@@ -3,7 +3,13 @@ import { isSiteMember } from '@gatebook/domain/roles';
 import { DateTime } from 'luxon';
 import { randomUUID } from 'node:crypto';
 
-import { checkEdit, requireRole, requireSiteMember, throwApiError, throwNotFoundError } from './errors.js';
+import {
+  checkEdit,
+  requireRole,
+  requireSiteMember,
+  throwApiError,
+  throwNotFoundError,
+} from './errors.js';
 
 const DEFAULT_OPTIONS = {
   writeRole: 'guard',
@@ -31,8 +37,7 @@ export function addCollectionRoutes(app, path, table, overrides) {
 
   function getRecord({ params, user }) {
     const record = table.get(params.id);
-    if (!record || !options.canRead(record, user))
-      throwNotFoundError();
+    if (!record || !options.canRead(record, user)) throwNotFoundError();
     return record;
   }
 

@@ -2,7 +2,7 @@ export function getTokenKey(userId) {
   return `previewToken/${userId}`;
 }
 
-function getPinKey(userId) {
+export function getPinKey(userId) {
   return `previewPin/${userId}`;
 }
 

@@ -47,7 +47,9 @@ await runScript(async () => {
 
   try {
     runFfmpeg(drawPng(800, 800, getSelfieColor), '-i - -pix_fmt yuv420p', cameraPath);
-    await runWithPreviewBrowser(recordTutorials, [`--use-file-for-fake-video-capture=${cameraPath}`]);
+    await runWithPreviewBrowser(recordTutorials, [
+      `--use-file-for-fake-video-capture=${cameraPath}`,
+    ]);
   } finally {
     rmSync(temporaryDirectory, { recursive: true });
   }
