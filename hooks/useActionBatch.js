@@ -11,7 +11,7 @@ export function useActionBatch() {
 
   return async function submitActions(actionInputs) {
     if (actionInputs.length === 1) return outbox.submitAction(actionInputs[0]);
-    for (const actionInput of actionInputs) await outbox.enqueueAction(actionInput);
+    await outbox.enqueueActions(actionInputs);
     return isOnline ? {} : { status: 'queued' };
   };
 }

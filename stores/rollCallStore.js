@@ -55,8 +55,8 @@ function createRollCallMethods(stores, store, runExclusively) {
     return rollCall;
   }
 
-  async function enqueueActions({ siteId }, actionInputs) {
-    for (const actionInput of actionInputs) await outbox.enqueueAction({ ...actionInput, siteId });
+  function enqueueActions({ siteId }, actionInputs) {
+    return outbox.enqueueActions(actionInputs.map((actionInput) => ({ ...actionInput, siteId })));
   }
 
   async function enqueueStart({ id, siteId, ...fields }, people) {
@@ -64,10 +64,9 @@ function createRollCallMethods(stores, store, runExclusively) {
     store.setState({ startedIds });
     // Without the stored ID, the device offers to join the evacuation after a restart.
     await storage.setItem(STARTED_IDS_KEY, JSON.stringify(startedIds)).catch(ignoreError);
-    await enqueueActions({ siteId }, [
-      buildStartRollCallAction(id, fields),
-      ...buildAddPeopleActions(id, people),
-    ]);
+    // The start has its own write, so that marks are possible when the list does not fit in storage.
+    await enqueueActions({ siteId }, [buildStartRollCallAction(id, fields)]);
+    await enqueueActions({ siteId }, buildAddPeopleActions(id, people));
   }
 
   function enqueueFinish(

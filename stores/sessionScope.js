@@ -50,6 +50,7 @@ export function bindStoresToSession(stores) {
     outbox: {
       ...outbox,
       enqueueAction: (actionInput) => outbox.enqueueAction(addAuthor(actionInput)),
+      enqueueActions: (actionInputs) => outbox.enqueueActions(actionInputs.map(addAuthor)),
       submitAction: (actionInput) =>
         outbox.submitAction(addAuthor(actionInput), { isFormOpen: isUserActive }),
     },

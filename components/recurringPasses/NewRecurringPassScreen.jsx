@@ -48,17 +48,17 @@ export default function NewRecurringPassScreen({ navigation, route }) {
     if (message) throw new UserFacingError(message, { field: 'otherNames' });
   }
 
-  function enqueueMemberPass(pass, fullName) {
+  function buildMemberPassAction(pass, fullName) {
     const { selectedVisitor, visitor, ...fields } = buildGroupTemplate(pass);
     const body = { ...fields, visitor: { ...visitor, id: createId(), fullName } };
-    return outbox.enqueueAction(buildCreatePassAction(createId(), body));
+    return buildCreatePassAction(createId(), body);
   }
 
   async function savePasses({ otherNames, ...pass }) {
     const hasOtherNames = otherNames.length > 0;
     if (hasOtherNames) validateOtherNames(pass, otherNames);
     const actionResult = await createPass(pass);
-    for (const fullName of otherNames) await enqueueMemberPass(pass, fullName);
+    await outbox.enqueueActions(otherNames.map((name) => buildMemberPassAction(pass, name)));
     const message = hasOtherNames
       ? `${otherNames.length + 1} passes saved`
       : `Pass saved for ${pass.visitor.fullName}`;

@@ -21,8 +21,8 @@ export function createActionWriter({ queue, session, clock, createId }) {
     return { ...fields, id: createId(), status: 'pending', attempts: 0, lastError: null };
   }
 
-  /** Resolves with the stored `action` and its `uploads`, one for each of `photoPaths`. */
-  async function appendAction({ author = session.getState().user, ...actionInput }) {
+  /** Returns the `action` and its `uploads`, one for each of `photoPaths`. */
+  function buildActionWithUploads({ author = session.getState().user, ...actionInput }) {
     const action = resetAttemptState({
       siteId: session.getState().siteId,
       ...actionInput,
@@ -30,7 +30,12 @@ export function createActionWriter({ queue, session, clock, createId }) {
       userName: author.displayName,
       createdAt: clock.getTimestamp(),
     });
-    const uploads = buildUploads(action).map(resetAttemptState);
+    return { action, uploads: buildUploads(action).map(resetAttemptState) };
+  }
+
+  /** Resolves with the stored `action` and its `uploads`. */
+  async function appendAction(actionInput) {
+    const { action, uploads } = buildActionWithUploads(actionInput);
     try {
       await queue.appendActions([action, ...uploads]);
     } catch (error) {
@@ -38,6 +43,13 @@ export function createActionWriter({ queue, session, clock, createId }) {
       await queue.appendActions([{ ...action, isMemoryOnly: true }]);
     }
     return { action, uploads };
+  }
+
+  function appendActions(actionInputs) {
+    const actions = actionInputs
+      .map(buildActionWithUploads)
+      .flatMap(({ action, uploads }) => [action, ...uploads]);
+    return queue.appendActions(actions).catch(throwStorageError);
   }
 
   /** Replaces `action.recordId` with `recordId` in the actions that follow `action`. */
@@ -99,6 +111,7 @@ export function createActionWriter({ queue, session, clock, createId }) {
 
   return {
     appendAction,
+    appendActions,
     replaceAction,
     replaceWithFollowUp,
     setDelegate,

@@ -59,6 +59,13 @@ export function createOutbox({
     else dispatcher.processRecords();
   }
 
+  /** Stores all of `actionInputs` or none, so screens render once. None of them may be urgent. */
+  async function enqueueActions(actionInputs) {
+    if (actionInputs.length === 0) return;
+    await actionWriter.appendActions(actionInputs);
+    dispatcher.processRecords();
+  }
+
   /** A rejected action stays in the queue when `isFormOpen` returns false by then. */
   async function submitAction(actionInput, { isFormOpen = () => true } = {}) {
     const { action, uploads } = await actionWriter.appendAction(actionInput);
@@ -118,6 +125,7 @@ export function createOutbox({
     startProcessors: dispatcher.startProcessors,
     stopProcessors: dispatcher.stopProcessors,
     enqueueAction,
+    enqueueActions,
     submitAction,
     correctAction,
     queueFollowUps,

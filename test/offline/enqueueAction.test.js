@@ -42,6 +42,38 @@ test('throws when the storage write fails', async () => {
   await expect(enqueueWalkIn()).rejects.toThrow('Not saved: this device could not store it.');
 });
 
+describe('enqueueActions', () => {
+  function enqueueTwoWalkIns() {
+    return device.stores.outbox.enqueueActions(
+      ['Jonas Berg', 'Kofi Mensah'].map((fullName) => buildWalkInAction(device, fullName))
+    );
+  }
+
+  test('adds every action in one change of the queue', async () => {
+    device.goOffline();
+    const listener = jest.fn();
+    device.stores.queue.subscribe(listener);
+
+    await enqueueTwoWalkIns();
+
+    expect(listener.mock.calls[0][0].actions).toHaveLength(2);
+  });
+
+  test('sends every action without any other trigger', async () => {
+    await enqueueTwoWalkIns();
+
+    await device.waitUntilQueueIsEmpty();
+
+    expect(await listServerVisits(fixture.guard)).toHaveLength(2);
+  });
+
+  test('throws when the storage write fails', async () => {
+    device.services.storage.isWritable = false;
+
+    await expect(enqueueTwoWalkIns()).rejects.toThrow('Not saved: this device could not store it.');
+  });
+});
+
 describe('an action that the server rejects', () => {
   beforeEach(async () => {
     await enqueueWalkIn({ hostName: '' });
