@@ -10,9 +10,10 @@ import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useCommand } from '../../hooks/useCommand';
 import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
+import { getOfflineState } from '../../offline/applyPendingActions';
 import { buildEndPatrolAction, buildStartPatrolAction } from '../../offline/patrolActions';
 import { formatDuration } from '../../utils/dates';
-import { useCurrentScheduledPatrols } from '../scheduledPatrols/useScheduledPatrols';
+import { selectCurrentScheduledPatrols } from '../scheduledPatrols/useScheduledPatrols';
 
 /** The signed-in user's open patrol session at the site, if they have one. */
 export function useOwnOpenPatrol() {
@@ -25,10 +26,11 @@ export function useOwnOpenPatrol() {
 export function useStartPatrol() {
   const navigation = useNavigation();
   const { createId } = useServices();
-  const { outbox, feedback, clock } = useStores();
+  const stores = useStores();
+  const { outbox, feedback, clock } = stores;
+  const { site } = useSession();
   const { formatTimestamp } = useSiteTime();
   const ownSession = useOwnOpenPatrol();
-  const { items: scheduledPatrols } = useCurrentScheduledPatrols();
 
   function showSession(patrolSessionId) {
     navigation.navigate('PatrolSessionDetail', { patrolSessionId });
@@ -45,7 +47,9 @@ export function useStartPatrol() {
 
   function confirmPatrolStart({ id, name, checkpoints, maxDurationMin }) {
     const now = clock.getTimestamp();
-    const nextScheduledPatrol = scheduledPatrols.find(
+    // Not derived in a render, because each route has a button that calls this hook.
+    const { items } = selectCurrentScheduledPatrols(getOfflineState(stores), site, now);
+    const nextScheduledPatrol = items.find(
       (item) => item.routeId === id && needsPatrolStart(item, now)
     );
     const earlyStartText =

@@ -33,8 +33,16 @@ export function usePatrolRoutesById() {
 /**
  * The scheduled patrols of about the last and the next day, earliest first. It needs no connection.
  *
+ * @param offlineState The result of `getOfflineState`.
  * @returns {{items: object[], now: string, startAt: string, endAt: string}}
  */
+export function selectCurrentScheduledPatrols(offlineState, site, now) {
+  const startAt = addMinutes(now, -LOOKBACK_MIN).toISOString();
+  const interval = { startAt, endAt: addMinutes(now, LOOKAHEAD_MIN).toISOString(), now };
+  return { ...interval, items: selectScheduledPatrols(offlineState, site, interval) };
+}
+
+/** The result of `selectCurrentScheduledPatrols` for the selected site. */
 export function useCurrentScheduledPatrols() {
   const { site } = useSession();
   const now = useNow();
@@ -42,12 +50,10 @@ export function useCurrentScheduledPatrols() {
   const acknowledgedActions = useOfflineState((state) => state.acknowledgedActions);
   const actions = useOfflineState((state) => state.actions);
 
-  return useMemo(() => {
-    const startAt = addMinutes(now, -LOOKBACK_MIN).toISOString();
-    const interval = { startAt, endAt: addMinutes(now, LOOKAHEAD_MIN).toISOString(), now };
-    const offlineState = { cacheState, acknowledgedActions, actions };
-    return { ...interval, items: selectScheduledPatrols(offlineState, site, interval) };
-  }, [cacheState, acknowledgedActions, actions, site, now]);
+  return useMemo(
+    () => selectCurrentScheduledPatrols({ cacheState, acknowledgedActions, actions }, site, now),
+    [cacheState, acknowledgedActions, actions, site, now]
+  );
 }
 
 /**
