@@ -27,9 +27,13 @@ const IDLE_TIMEOUT_MS = 4 * 60 * 60_000;
 
 const OBSERVED_TIMES = ['safeAt', 'withdrawnAt', 'checkedInAt', 'checkedOutAt'];
 
+function getLaterTime(latest, time) {
+  return time && (!latest || time > latest) ? time : latest;
+}
+
 /** Returns null when every time is absent. */
 export function getLatestTime(...times) {
-  return times.reduce((latest, time) => (time && (!latest || time > latest) ? time : latest), null);
+  return times.reduce(getLaterTime, null);
 }
 
 /** Returns `safeAt` if the mark counts, and otherwise null. A tie means missing. */
@@ -59,20 +63,18 @@ export function mergeEntries(entries) {
   for (const entry of entries) {
     const id = entry.personId;
     const person = peopleById.get(id) ?? { id, ...pickPersonDetails(entry) };
-    for (const field of OBSERVED_TIMES) person[field] = getLatestTime(person[field], entry[field]);
+    for (const field of OBSERVED_TIMES)
+      person[field] = getLaterTime(person[field] ?? null, entry[field]);
     if (entry.safeAt === person.safeAt) person.markRollCallId = entry.rollCallId;
     peopleById.set(id, person);
   }
-  return [...peopleById.values()].map((person) => {
-    const safeAt = getValidSafeAt(person);
+  for (const person of peopleById.values()) {
+    person.safeAt = getValidSafeAt(person);
+    if (!person.safeAt) person.markRollCallId = null;
     const hasReturned = person.checkedOutAt && person.checkedInAt > person.checkedOutAt;
-    return {
-      ...person,
-      safeAt,
-      markRollCallId: safeAt && person.markRollCallId,
-      checkedOutAt: hasReturned ? null : person.checkedOutAt,
-    };
-  });
+    if (hasReturned) person.checkedOutAt = null;
+  }
+  return [...peopleById.values()];
 }
 
 export function getLastActivityAt({ startedAt, lastMarkedAt, finishedAt }) {

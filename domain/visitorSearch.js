@@ -13,6 +13,7 @@ const TRIGRAM_LENGTH = 3;
 
 /** The form in which a search text has a normalized name, or a suffix of one. */
 export function buildNameTerm(normalizedText) {
+  if (normalizedText.length <= MAX_WORD_LENGTH) return normalizedText;
   return [...normalizedText].slice(0, MAX_WORD_LENGTH).join('');
 }
 

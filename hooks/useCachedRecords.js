@@ -1,8 +1,14 @@
-import { useMemo } from 'react';
-
 import { useOfflineState } from './useOfflineState';
 import { useSession } from './useSession';
 import { applyPendingActions } from '../offline/applyPendingActions';
+import { memoizeByIdentity, memoizeLastCall } from '../utils/memoize';
+
+// Components that pass the same query object share one evaluation.
+const getMemoizedEvaluation = memoizeByIdentity((query) =>
+  memoizeLastCall((records) =>
+    [...records.values()].filter(query.matchesRecord).sort(query.compareRecords)
+  )
+);
 
 /**
  * Evaluates `query` on the device: cached records plus pending actions. It sends no request.
@@ -15,9 +21,5 @@ export function useCachedRecords(query) {
   const records = useOfflineState((state) =>
     applyPendingActions(state, { user, siteId, collection })
   );
-
-  return useMemo(
-    () => [...records.values()].filter(query.matchesRecord).sort(query.compareRecords),
-    [records, query]
-  );
+  return getMemoizedEvaluation(query)(records);
 }

@@ -7,11 +7,13 @@ function buildStaffPerson({ userId, userName }) {
   return { id: userId, kind: 'staff', fullName: userName };
 }
 
+export function isTimeEntryAction(action) {
+  return action.type === 'timeEntry.create';
+}
+
 /** Returns `{userId, userName, siteId, kind, at}` of each time entry among `actions`. */
 export function listActionTimeEntries(actions) {
-  return actions
-    .filter((action) => action.type === 'timeEntry.create')
-    .map((action) => ({ ...action, ...action.payload.body }));
+  return actions.filter(isTimeEntryAction).map((action) => ({ ...action, ...action.payload.body }));
 }
 
 /** The clock-in, `{userId, userName, at}`, of everyone on shift. See `listPeopleOnSite`. */

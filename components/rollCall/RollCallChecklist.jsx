@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 
 import PersonCard from './PersonCard';
 import RollCallProgress from './RollCallProgress';
-import { getSearchName, sortByName } from './personOrder';
+import { createSearchNameCache, sortByName } from './personOrder';
 import { NO_PEOPLE_STATE } from './rollCallLabels';
 import { usePhonesById } from './useEvacuations';
 import { useBannerInputDelay } from '../alerts/useInterruptingAlerts';
@@ -54,7 +54,8 @@ export default function RollCallChecklist({ evacuation, onSiteResult, isTyping, 
   const isTablet = useIsTablet();
   const phonesById = usePhonesById();
   const isInputDelayed = useBannerInputDelay();
-  const sortedPeople = useMemo(() => sortByName(people), [people]);
+  const [getSearchName] = useState(createSearchNameCache);
+  const sortedPeople = useMemo(() => sortByName(people, getSearchName), [people, getSearchName]);
   const isListComplete = onSiteResult.itemCount !== null;
   const searchWords = splitSearchWords(searchText);
   const isSearching = searchWords.length > 0;

@@ -1,12 +1,27 @@
 import { normalizeSearchText } from '@gatebook/domain/search';
 
 import { compareAscending } from '../../utils/comparators';
-import { memoizeByIdentity } from '../../utils/memoize';
 
-export const getSearchName = memoizeByIdentity((person) => normalizeSearchText(person.fullName));
+function buildSearchName({ fullName }) {
+  return normalizeSearchText(fullName);
+}
 
-export function sortByName(people) {
-  return [...people].sort(compareAscending(getSearchName));
+/** Caches `buildSearchName` by ID, because each mark replaces every person of an evacuation. */
+export function createSearchNameCache() {
+  const entriesById = new Map();
+  return function getSearchName(person) {
+    const { id, fullName } = person;
+    if (entriesById.get(id)?.fullName !== fullName)
+      entriesById.set(id, { fullName, searchName: buildSearchName(person) });
+    return entriesById.get(id).searchName;
+  };
+}
+
+export function sortByName(people, getSearchName = buildSearchName) {
+  return people
+    .map((person) => ({ id: person.id, searchName: getSearchName(person), person }))
+    .sort(compareAscending(({ searchName }) => searchName))
+    .map(({ person }) => person);
 }
 
 export function sortPeopleMissingFirst(people) {

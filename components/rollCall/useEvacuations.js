@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { useDeviceActions, usePeopleOnSite } from './usePeopleOnSite';
+import { usePeopleOnSite, useTimeEntryActions } from './usePeopleOnSite';
 import {
   createEvacuationListQuery,
   createEvacuationQuery,
@@ -52,7 +52,7 @@ function useResultRecords() {
   const feedEntries = useRecordsById(rollCallEntryCollection);
   const visits = useRecordsById(visitCollection);
   const peopleOnSite = usePeopleOnSite().items;
-  const actions = useDeviceActions();
+  const actions = useTimeEntryActions();
   return useMemo(
     () => ({
       feedEntries,

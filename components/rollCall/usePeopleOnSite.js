@@ -1,19 +1,19 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { createStaffOnShiftQuery } from '../../caching/rollCallQueries';
 import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useOfflineState } from '../../hooks/useOfflineState';
 import { useSession } from '../../hooks/useSession';
-import { listPeopleOnSite } from '../../offline/peopleOnSite';
+import { isTimeEntryAction, listPeopleOnSite } from '../../offline/peopleOnSite';
 import { useOnSiteVisits } from '../visits/useVisits';
 
-/** The acknowledged and queued actions of all the device's users. */
-export function useDeviceActions() {
-  const acknowledgedActions = useOfflineState((state) => state.acknowledgedActions);
-  const queuedActions = useOfflineState((state) => state.actions);
-  return useMemo(
-    () => [...acknowledgedActions, ...queuedActions],
-    [acknowledgedActions, queuedActions]
+/** Those of all the device's users. Another action, such as a mark, leaves the array identical. */
+export function useTimeEntryActions() {
+  return useOfflineState(
+    useShallow(({ acknowledgedActions, actions }) =>
+      [...acknowledgedActions, ...actions].filter(isTimeEntryAction)
+    )
   );
 }
 
@@ -22,7 +22,7 @@ export function usePeopleOnSite() {
   const { site } = useSession();
   const { items: visits, ...result } = useOnSiteVisits();
   const staffOnShift = useCachedRecords(useMemo(() => createStaffOnShiftQuery(site), [site]));
-  const actions = useDeviceActions();
+  const actions = useTimeEntryActions();
   const items = useMemo(
     () => listPeopleOnSite({ siteId: site.id, visits, staffOnShift, actions }),
     [site.id, visits, staffOnShift, actions]

@@ -1,3 +1,4 @@
+import { groupByKey } from '@gatebook/domain/grouping';
 import { findPassProblem } from '@gatebook/domain/recurringPasses';
 import { getVisitTimestamp } from '@gatebook/domain/visits';
 
@@ -24,20 +25,17 @@ const DENIED_BADGE = { label: 'Turned away', tone: 'red' };
 export default function VisitorSuggestions({ search, onSelect, onOpenVisit }) {
   const { bookings, passes, onSiteVisits, visitors } = useVisitorSuggestions(search);
   const { today, getDate, formatDate, formatTimestamp } = useSiteTime();
-  const offSitePasses = passes.filter((pass) =>
-    onSiteVisits.every((visit) => visit.visitorId !== pass.visitorId)
-  );
+  const onSiteVisitorIds = new Set(onSiteVisits.map((visit) => visit.visitorId));
+  const offSitePasses = passes.filter((pass) => !onSiteVisitorIds.has(pass.visitorId));
   const openRecords = onOpenVisit ? [...bookings, ...offSitePasses, ...onSiteVisits] : [];
+  const openRecordsByVisitorId = groupByKey(openRecords, (record) => record.visitorId);
   const invalidPasses = passes.filter((pass) => findPassProblem(pass, today));
 
   /** An expected visitor who has been here before can also come for another reason. */
   function isSelectable({ id, lastVisit }) {
-    return !openRecords.some(
-      (record) =>
-        record.visitorId === id &&
-        !invalidPasses.includes(record) &&
-        (record.checkInAt || !lastVisit)
-    );
+    return !openRecordsByVisitorId
+      .get(id)
+      ?.some((record) => !invalidPasses.includes(record) && (record.checkInAt || !lastVisit));
   }
 
   function describeVisit(timeText, { hostName, vehicle }) {

@@ -7,6 +7,12 @@ import { useSession } from '../../hooks/useSession';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { useWorkingSet } from '../../hooks/useWorkingSet';
 import { combineDateAndTime } from '../../utils/dates';
+import { memoizeByIdentity } from '../../utils/memoize';
+
+// Several components that are mounted together read this list, and so share its evaluation.
+const getOnSiteQuery = memoizeByIdentity((site) =>
+  createVisitListQuery(site, { status: 'on_site' })
+);
 
 export function useVisit(visitId) {
   const { site } = useSession();
@@ -25,7 +31,7 @@ export function useVisitList({ status, visitorId, from, to, order }) {
 
 export function useOnSiteVisits() {
   const { site } = useSession();
-  return useWorkingSet(useMemo(() => createVisitListQuery(site, { status: 'on_site' }), [site]));
+  return useWorkingSet(getOnSiteQuery(site));
 }
 
 export function useTodaysBookings() {
