@@ -189,12 +189,25 @@ describe('the checklist', () => {
     await pressButton('Tick all 2');
     await pressButton('Check out 2 people');
     await pressDialogButton('Check out 2 people?', 'Check out');
-    await screen.findByRole('button', { name: 'Check out', disabled: true });
     await screen.findByText(/^Parking fee: MYR 60.00/);
 
     await pressDialogButton('Check out Ana Costa?', 'Check out');
 
     await expectValuesByName('/visits', 'parkingFeeMinor', { 'Ana Costa': 6000, 'Chen Wei': 0 });
+  });
+
+  test("disables the confirmation of a member's fee during the input delay", async () => {
+    await supervisor.post('/parking-rules', buildCarParkingRule(site));
+    await createOnSiteMember('Ana Costa', { vehicle: SAMPLE_CAR });
+    await openChecklist();
+    await pressButton('Tick all 1');
+    await pressButton('Check out 1 person');
+
+    await pressDialogButton('Check out 1 person?', 'Check out');
+
+    expect(
+      await screen.findByRole('button', { name: 'Check out', disabled: true })
+    ).toBeOnTheScreen();
   });
 
   test("records a member's payment where guards collect fees", async () => {
