@@ -16,6 +16,7 @@ export const PATROL_STATUSES = Object.keys(PATROL_STATUS_LABELS);
 
 export const PATROL_FLAG_LABELS = {
   ...CLOCK_FLAG_LABELS,
+  replaced_label: 'Old label scanned',
   scan_after_end: 'Scanned after the end',
   too_fast: 'Scanned too fast',
 };

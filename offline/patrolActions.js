@@ -9,6 +9,13 @@ import { missedPatrolReasonCollection } from '../caching/scheduledPatrolQueries'
 // Each payload has the request's `body`. A start also has the whole `route`, so that the queued
 // session keeps that version when the cached route is edited or deleted.
 
+const scanRequestFields = {
+  collection: patrolSessionCollection,
+  sendAction: (client, { recordId, payload }, options) =>
+    scanCheckpoint(client, recordId, payload.body, options),
+  getFollowUp: createDelayedFollowUp(['patrol_ended']),
+};
+
 export const patrolActionTypes = {
   'patrol.start': {
     collection: patrolSessionCollection,
@@ -27,13 +34,16 @@ export const patrolActionTypes = {
   },
 
   'patrol.scan': {
-    collection: patrolSessionCollection,
-    sendAction: (client, { recordId, payload }, options) =>
-      scanCheckpoint(client, recordId, payload.body, options),
+    ...scanRequestFields,
     applyAction: (session, { payload: { checkpointId, body } }) =>
       session && applyScan(session, { checkpointId, scannedAt: body.scannedAt }),
-    getFollowUp: createDelayedFollowUp(['patrol_ended']),
     describeAction: ({ payload }) => ({ title: `Scan: ${payload.checkpointName}` }),
+  },
+
+  'patrol.scanUnverified': {
+    ...scanRequestFields,
+    applyAction: (session) => session,
+    describeAction: ({ payload }) => ({ title: `Check a scanned code: ${payload.routeName}` }),
   },
 
   'patrol.end': {
@@ -71,6 +81,25 @@ export function buildScanAction(session, checkpoint, body) {
     recordId: session.id,
     payload: { checkpointId: checkpoint.id, checkpointName: checkpoint.name, body },
   };
+}
+
+/**
+ * For a `qrValue` that matches no cached hash, since its label may have been replaced after the last
+ * pull. The server adds the scan if `qrValue` is on the route, and otherwise ignores it.
+ */
+export function buildUnverifiedScanAction(session, { qrValue, scannedAt }) {
+  return {
+    type: 'patrol.scanUnverified',
+    recordId: session.id,
+    payload: { routeName: session.routeName, body: { qrValue, scannedAt, isUnverified: true } },
+  };
+}
+
+/** The QR values of the unverified scans of `session` among `actions`. */
+export function listUnverifiedQrValues(actions, session) {
+  return actions
+    .filter(({ type, recordId }) => type === 'patrol.scanUnverified' && recordId === session.id)
+    .map(({ payload }) => payload.body.qrValue);
 }
 
 export function buildEndPatrolAction(session, endedAt) {

@@ -1,3 +1,4 @@
+import { createPatrolFields } from '@gatebook/domain/patrolFields';
 import {
   findCheckpointByHash,
   findScan,
@@ -6,6 +7,7 @@ import {
 } from '@gatebook/domain/patrols';
 import { useEffect, useMemo, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { z } from 'zod';
 
 import PatrolProgress from './PatrolProgress';
 import ReportProblemButton from './ReportProblemButton';
@@ -13,7 +15,7 @@ import { createPatrolRoutesQuery } from '../../caching/patrolQueries';
 import { useServices, useStores } from '../../contexts/storesContext';
 import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { buildScanAction } from '../../offline/patrolActions';
+import { buildScanAction, buildUnverifiedScanAction, listUnverifiedQrValues } from '../../offline/patrolActions';
 import { getErrorMessage, UserFacingError } from '../../utils/errors';
 import Notice from '../common/Notice';
 import QrScanner from '../common/QrScanner';
@@ -21,10 +23,12 @@ import QrScanner from '../common/QrScanner';
 // A scan's Notice expires, so that it is not mistaken for the result of the next scan.
 const RESULT_DURATION_MS = 8000;
 
+const qrValueSchema = createPatrolFields(z).checkpointShape.qrValue;
+
 /** Queues the scans of the open `session`. It does not await the server's response. */
 export default function CheckpointScanner({ session }) {
   const { haptics, hashSha256 } = useServices();
-  const { outbox, clock } = useStores();
+  const { outbox, queue, clock } = useStores();
   const { siteId } = session;
   const routes = useCachedRecords(useMemo(() => createPatrolRoutesQuery({ id: siteId }), [siteId]));
   const isOnline = useIsOnline();
@@ -38,13 +42,23 @@ export default function CheckpointScanner({ session }) {
     return () => clearTimeout(timer);
   }, [resultNotice]);
 
+  /** Skips a `qrValue` that is already queued, or that no checkpoint can have. */
+  async function queueUnverifiedScan(scan) {
+    const isQueued = listUnverifiedQrValues(queue.getState().actions, session).includes(scan.qrValue);
+    if (isQueued || !qrValueSchema.safeParse(scan.qrValue).success) return;
+    await outbox.enqueueAction(buildUnverifiedScanAction(session, scan));
+  }
+
   /** Resolves with the props of a Notice. */
   async function recordScan(qrValue) {
     const scannedAt = clock.getTimestamp();
     const qrHash = await hashSha256(qrValue);
     const currentCheckpoints = routes.flatMap((route) => route.checkpoints);
     const checkpoint = findCheckpointByHash(session, qrHash, currentCheckpoints);
-    if (!checkpoint) throw new UserFacingError(NOT_ON_ROUTE_MESSAGE);
+    if (!checkpoint) {
+      await queueUnverifiedScan({ qrValue, scannedAt });
+      throw new UserFacingError(NOT_ON_ROUTE_MESSAGE);
+    }
     if (findScan(session, checkpoint.id)) {
       return { tone: 'grey', icon: 'checkmark-done', text: `Already scanned: ${checkpoint.name}` };
     }
@@ -72,7 +86,7 @@ export default function CheckpointScanner({ session }) {
     <QrScanner onScan={handleScan} permissionHint="Allow the camera to scan checkpoint labels.">
       <Notice {...(resultNotice ?? nextNotice)} numberOfLines={3} />
       {mayBeNewLabel && (
-        <Notice tone="grey" text="A new label needs signal first" numberOfLines={2} />
+        <Notice tone="grey" text="If this is a new label, it counts once you have signal" numberOfLines={3} />
       )}
       <PatrolProgress session={session} />
       <ReportProblemButton session={session} />

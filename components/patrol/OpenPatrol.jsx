@@ -8,7 +8,7 @@ import ReportProblemButton, { useProblemReporter } from './ReportProblemButton';
 import { formatCheckpointCount } from './patrolText';
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
-import { buildEndPatrolAction } from '../../offline/patrolActions';
+import { buildEndPatrolAction, listUnverifiedQrValues } from '../../offline/patrolActions';
 import { spacing } from '../../theme';
 import ActionButton from '../common/ActionButton';
 import Notice from '../common/Notice';
@@ -18,15 +18,18 @@ import ScrollContent from '../common/ScrollContent';
 /** The signed-in guard's own open patrol session. */
 export default function OpenPatrol({ session, onRefresh }) {
   const navigation = useNavigation();
-  const { outbox, feedback, clock } = useStores();
+  const { outbox, queue, feedback, clock } = useStores();
   const reportProblem = useProblemReporter();
   const unscannedCheckpoints = getUnscannedCheckpoints(session);
   const isFullyScanned = unscannedCheckpoints.length === 0;
 
   function confirmIncompleteEnd() {
+    const hasUnverifiedScan = listUnverifiedQrValues(queue.getState().actions, session).length > 0;
     return feedback.requestConfirmation({
       title: `End with ${formatCheckpointCount(unscannedCheckpoints)} not scanned?`,
-      message: 'The patrol will be recorded as incomplete.',
+      message: hasUnverifiedScan
+        ? 'The patrol will show as incomplete. A new label that you scanned counts once you have signal.'
+        : 'The patrol will be recorded as incomplete.',
       confirmLabel: 'End patrol',
       cancelLabel: 'Keep going',
       isDestructive: true,

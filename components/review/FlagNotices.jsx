@@ -6,6 +6,7 @@ const FLAG_EXPLANATIONS = {
   added_after_closure: 'A photo or comment came in later.',
   sent_after_erasure:
     'A comment arrived after the erasure. To remove the name, an admin adds a visitor with it and erases them.',
+  replaced_label: 'It had been replaced before the patrol started.',
   replaced_edit: 'The audit log has both values.',
   check_in_mismatch: 'The audit log has both.',
   possible_duplicate: 'If it is one person, a supervisor merges the two visitors.',

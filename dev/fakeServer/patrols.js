@@ -84,16 +84,14 @@ function startSession(tables, { body, user }) {
   return newSession;
 }
 
-function scanCheckpoint(
-  tables,
-  session,
-  { body: { qrValue, scannedAt = new Date().toISOString() } }
-) {
+function scanCheckpoint(tables, session, { body }) {
+  const { qrValue, scannedAt = new Date().toISOString(), isUnverified } = body;
   const checkpoint = findCheckpointByHash(
     session,
     hashQrValue(qrValue),
     tables.checkpoints.values()
   );
+  if (!checkpoint && isUnverified) return session;
   if (!checkpoint) throwApiError(400, 'checkpoint_not_on_route', NOT_ON_ROUTE_MESSAGE, 'qrValue');
   if (!findScan(session, checkpoint.id) && isAfterPatrolEnd(session, scannedAt)) {
     throwApiError(409, 'patrol_ended', 'This patrol had already ended');

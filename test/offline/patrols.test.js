@@ -10,6 +10,7 @@ import {
   buildEndPatrolAction,
   buildScanAction,
   buildStartPatrolAction,
+  buildUnverifiedScanAction,
 } from '../../offline/patrolActions';
 import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
@@ -118,6 +119,35 @@ test('a queued patrol is completed_on_time after its route is shortened and a QR
   await device.goOnline();
 
   expect(await fetchStatuses()).toEqual(['completed_on_time']);
+});
+
+describe('an offline patrol with an unverified scan of its first checkpoint', () => {
+  async function sendOfflinePatrol(qrValue) {
+    await startPatrol();
+    const scan = { qrValue, scannedAt: getPatrolTimestamp(5) };
+    await enqueueAction(buildUnverifiedScanAction(getVisibleSession(), scan));
+    for (const index of [1, 2]) await scanCheckpoint(index, 20);
+    await endPatrol(21);
+    await device.goOnline();
+  }
+
+  beforeEach(() => device.goOffline());
+
+  test('is completed_on_time when the QR value is that of a new label', async () => {
+    const path = `/checkpoints/${route.checkpointIds[0]}/regenerate-qr-value`;
+    const { qrValue } = await fixture.supervisor.post(path, {});
+
+    await sendOfflinePatrol(qrValue);
+
+    expect(await fetchStatuses()).toEqual(['completed_on_time']);
+  });
+
+  test('is incomplete, without a rejected action, when the QR value is unknown', async () => {
+    await sendOfflinePatrol('PARCEL-88213');
+
+    expect(await fetchStatuses()).toEqual(['incomplete']);
+    expect(device.getActions()).toEqual([]);
+  });
 });
 
 test("scans queued before a supervisor's end are accepted", async () => {

@@ -11,6 +11,7 @@ import {
   pressDialogButton,
   pressLabel,
   renderSignedIn,
+  restoreConnection,
 } from '../support/renderApp';
 import { createScannerServices, QR_CAMERA_TEST_ID, scanQrCode } from '../support/scannerServices';
 
@@ -177,14 +178,17 @@ describe('the scanner', () => {
     expect(await screen.findByText('1 of 3 scanned')).toBeOnTheScreen();
   });
 
-  test('shows a hint for an unknown label without a connection', async () => {
+  test('counts a label that was replaced while offline after the reconnection', async () => {
     await openScanner();
     fixture.server.switches.isOffline = true;
     services.connectivity.emitConnection(false);
-
+    await fixture.supervisor.patch(`/checkpoints/${route.checkpointIds[0]}`, { qrValue: 'NEW-1' });
     await scanQrCode('NEW-1');
+    await screen.findByText('If this is a new label, it counts once you have signal');
 
-    expect(await screen.findByText('A new label needs signal first')).toBeOnTheScreen();
+    restoreConnection(fixture.server, services);
+
+    expect(await screen.findByText('1 of 3 scanned')).toBeOnTheScreen();
   });
 
   test('ignores a checkpoint that is already scanned', async () => {

@@ -76,6 +76,9 @@ export const scanCheckpointSchema = z
       .boolean()
       .optional()
       .meta({ description: "Also accepts, and flags, a scan from after the patrol's end." }),
+    isUnverified: z.boolean().optional().meta({
+      description: 'Ignores a `qrValue` that is not on the route, instead of rejecting it.',
+    }),
   })
   .meta({ id: 'NewPatrolScan' });
 

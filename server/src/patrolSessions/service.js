@@ -57,12 +57,16 @@ function requireRouteCheckpoint(session, checkpointId) {
   return checkpoint;
 }
 
-async function requireScannedCheckpoint(db, session, qrHash) {
-  const checkpoint =
-    findCheckpointByHash(session, qrHash) ??
-    findCheckpointByHash(session, qrHash, await queries.selectCheckpointVersions(db, session));
-  if (!checkpoint) throw new ApiError('checkpoint_not_on_route');
-  return checkpoint;
+/**
+ * `checkpoint` is undefined unless `qrValue` is in the session's route version, or has been valid
+ * since `startedAt`. `isOutdated` is true when `qrValue` was replaced before `startedAt`.
+ */
+async function resolveQrValue(db, session, qrValue) {
+  const qrHash = hashQrValue(qrValue);
+  const version = await queries.findCheckpointVersion(db, session, qrHash);
+  const isOutdated = Boolean(version?.replacedAt) && version.replacedAt <= session.startedAt;
+  const laterVersions = version && !isOutdated ? [version] : [];
+  return { checkpoint: findCheckpointByHash(session, qrHash, laterVersions), isOutdated };
 }
 
 /** Omits the checkpoints, which the immutable route version keeps. */
@@ -160,12 +164,16 @@ export async function startPatrol(db, user, id, { routeId, routeVersionId, start
   await resolveOverdueAlerts(db, openSession ? [openSession, session] : [session]);
 }
 
-export async function scanCheckpoint(db, user, id, { qrValue, scannedAt, isDelayed }) {
+export async function scanCheckpoint(db, user, id, fields) {
+  const { qrValue, scannedAt, isDelayed, isUnverified } = fields;
   const session = await lockReadableSession(db, user, id);
   if (session.guardId !== user.id) {
     throw new ApiError('role_not_allowed', { message: 'Only the guard on this patrol can scan' });
   }
-  const checkpoint = await requireScannedCheckpoint(db, session, hashQrValue(qrValue));
+  const { checkpoint, isOutdated } = await resolveQrValue(db, session, qrValue);
+  if (!checkpoint && isUnverified) return;
+  if (!checkpoint) throw new ApiError('checkpoint_not_on_route');
+
   const scanTime = assessDeviceTime(scannedAt);
   if (isRepeatedScan(session, { checkpointId: checkpoint.id, scannedAt: scanTime.at })) return;
   if (isAfterPatrolEnd(session, scanTime.at)) {
@@ -174,6 +182,7 @@ export async function scanCheckpoint(db, user, id, { qrValue, scannedAt, isDelay
   }
   const scannedSession = await saveScan(db, user, session, { checkpoint, scannedAt: scanTime.at });
   await flagRecord(db, user, recordType, id, scanTime);
+  if (isOutdated) await flagRecord(db, user, recordType, id, { flags: ['replaced_label'] });
   if (getCompletionStatus(scannedSession)) await flagIfTooFast(db, user, scannedSession);
 }
 

@@ -1,7 +1,8 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 
 import { getSuccessBody } from '../support/fixtures.js';
 import { getPatrolTime, postPatrolEnd, scanCheckpoints, test } from '../support/patrolFixtures.js';
+import { addMinutesToNow } from '../support/time.js';
 
 async function listCauses(supervisor) {
   const { items } = await getSuccessBody(supervisor.get('/review-items'));
@@ -57,4 +58,34 @@ test("a supervisor's added scans do not set too_fast", async ({ guard, superviso
   const { body } = await postPatrolEnd(guard, session, '10:20');
 
   expect(body.flags).toEqual([]);
+});
+
+describe('with the route version from before a QR value was replaced', () => {
+  const replacementTest = test.extend('qrValues', async ({ supervisor, route }) => {
+    const path = `/checkpoints/${route.checkpointIds[0]}`;
+    const oldCheckpoint = await getSuccessBody(supervisor.get(path));
+    const newCheckpoint = await getSuccessBody(supervisor.post(`${path}/regenerate-qr-value`));
+    return { old: oldCheckpoint.qrValue, new: newCheckpoint.qrValue };
+  });
+
+  replacementTest.for([
+    ['old', 1, ['replaced_label']],
+    ['old', -1, []],
+    ['new', 1, []],
+  ])(
+    'the %s value in a patrol that starts %i minutes after the replacement has the causes %j',
+    async ([age, minuteCount, expectedCauses], { guard, supervisor, route, qrValues }) => {
+      const { id } = await getSuccessBody(
+        guard.post('/patrol-sessions', {
+          routeId: route.id,
+          routeVersionId: route.versionId,
+          startedAt: addMinutesToNow(minuteCount),
+        })
+      );
+
+      await getSuccessBody(guard.post(`/patrol-sessions/${id}/scans`, { qrValue: qrValues[age] }));
+
+      expect(await listCauses(supervisor)).toEqual(expectedCauses);
+    }
+  );
 });

@@ -157,6 +157,22 @@ test.for([1, 2])(
   }
 );
 
+test('a delayed session accepts a QR value that was replaced again before its start was sent', async ({
+  guard,
+  supervisor,
+  checkpoints,
+  route,
+}) => {
+  const path = `/checkpoints/${checkpoints[0].id}/regenerate-qr-value`;
+  const newCheckpoint = await getSuccessBody(supervisor.post(path));
+  await getSuccessBody(supervisor.post(path));
+  const session = await startPatrol(guard, route, '10:00', { routeVersionId: route.versionId });
+
+  const response = await postScan(guard, session, newCheckpoint, '10:05');
+
+  expect(response.body.scans).toMatchObject([{ checkpointId: newCheckpoint.id }]);
+});
+
 test('a new session accepts only the new QR value', async ({
   guard,
   supervisor,
@@ -167,7 +183,7 @@ test('a new session accepts only the new QR value', async ({
   const newCheckpoint = await getSuccessBody(
     supervisor.post(`/checkpoints/${oldCheckpoint.id}/regenerate-qr-value`)
   );
-  const session = await startPatrol(guard, route, '10:00');
+  const session = await getSuccessBody(guard.post('/patrol-sessions', { routeId: route.id }));
 
   const oldResponse = await postScan(guard, session, oldCheckpoint, '10:05');
   const newResponse = await postScan(guard, session, newCheckpoint, '10:05');

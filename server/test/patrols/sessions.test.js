@@ -24,6 +24,17 @@ describe('POST /patrol-sessions/:id/scans', () => {
     expect(await fetchSession(guard, session)).toEqual(session);
   });
 
+  test('returns the unchanged session for an unknown qrValue with isUnverified', async ({
+    guard,
+    session,
+  }) => {
+    const body = { qrValue: session.checkpoints[0].qrHash, isUnverified: true };
+
+    const response = await guard.post(`/patrol-sessions/${session.id}/scans`, body);
+
+    expect(response.body).toEqual(session);
+  });
+
   test('rejects a checkpoint that is not on the route', async ({ guard, supervisor, session }) => {
     const response = await postScan(guard, session, await createCheckpoint(supervisor), '10:05');
 
