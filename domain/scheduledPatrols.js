@@ -20,6 +20,7 @@ import { getEpochMs, MINUTE_MS } from './time.js';
  * @property {string} status
  * @property {?string} patrolSessionId Its best patrol.
  * @property {?string} startedAt
+ * @property {?string} deadlineAt When that patrol's `maxDurationMin` ends.
  * @property {object[]} reasons
  */
 
@@ -32,11 +33,12 @@ export const SCHEDULED_PATROL_STATUS_LABELS = {
   missed: 'Missed',
 };
 export const SCHEDULED_PATROL_STATUSES = Object.keys(SCHEDULED_PATROL_STATUS_LABELS);
+export const DISPLAY_STATUS_LABELS = { ...SCHEDULED_PATROL_STATUS_LABELS, overdue: 'Overdue' };
 /** The statuses of one that is over. Reports count only these as due. */
 export const RESULT_STATUSES = ['completed_on_time', 'completed_late', 'incomplete', 'missed'];
 
-// Best first. A patrol in progress can still be completed.
-const STATUS_RANKING = ['completed_on_time', 'completed_late', 'in_progress', 'incomplete'];
+// Best first. A patrol that has not ended can still be completed.
+const STATUS_RANKING = ['completed_on_time', 'completed_late', 'in_progress', 'overdue', 'incomplete'];
 
 function formatIso(time) {
   return new Date(time).toISOString();
@@ -129,8 +131,11 @@ function getStatusWithoutPatrol({ dueMs, closeMs }, nowMs) {
   return nowMs < closeMs ? 'due' : 'missed';
 }
 
-function selectBestPatrol(slot, patrols = []) {
-  const getRank = (patrol) => STATUS_RANKING.indexOf(getStatusWithPatrol(slot, patrol));
+function selectBestPatrol(slot, patrols, nowMs) {
+  function getRank(patrol) {
+    const status = getStatusWithPatrol(slot, patrol);
+    return STATUS_RANKING.indexOf(hasOverduePatrol({ ...patrol, status }, nowMs) ? 'overdue' : status);
+  }
   return [...patrols].sort((first, second) => getRank(first) - getRank(second))[0];
 }
 
@@ -150,6 +155,7 @@ function buildScheduledPatrol(slot, patrol, reasonsById, nowMs) {
     status: patrol ? getStatusWithPatrol(slot, patrol) : getStatusWithoutPatrol(slot, nowMs),
     patrolSessionId: patrol?.id ?? null,
     startedAt: patrol ? formatIso(patrol.startMs) : null,
+    deadlineAt: patrol?.deadlineAt ? formatIso(patrol.deadlineAt) : null,
     reasons: reasonsById.get(id) ?? [],
   };
 }
@@ -158,7 +164,7 @@ function buildScheduledPatrol(slot, patrol, reasonsById, nowMs) {
  * Returns the scheduled patrols that are due in `[startAt, endAt)`, earliest first.
  *
  * @param {object[]} records.schedules Each version, with `routeName`, `timezone` and `validTo`.
- * @param {{id, routeId, startedAt, outcome}[]} records.patrols See `getPatrolOutcome`.
+ * @param {{id, routeId, startedAt, deadlineAt, outcome}[]} records.patrols See `getPatrolOutcome`.
  * @param {{routeId, dueAt}[]} records.reasons
  * @param {(timeMs: number, timezone: string) => import('luxon').DateTime} getZonedTime
  * @returns {ScheduledPatrol[]}
@@ -172,7 +178,7 @@ export function buildScheduledPatrols(records, { startAt, endAt, now }, getZoned
       const slots = listRouteSlots(schedules, startMs, endMs, getZonedTime);
       const patrolsBySlot = groupPatrolsBySlot(patrolsByRouteId.get(routeId) ?? [], slots);
       return slots.map((slot) => {
-        const patrol = selectBestPatrol(slot, patrolsBySlot.get(slot));
+        const patrol = selectBestPatrol(slot, patrolsBySlot.get(slot) ?? [], nowMs);
         return buildScheduledPatrol(slot, patrol, reasonsById, nowMs);
       });
     })
@@ -198,6 +204,18 @@ export function getOnTimeStartLimit({ graceEndsAt, closesAt }) {
 /** Whether its grace has passed without a patrol. */
 export function isScheduledPatrolOverdue({ patrolSessionId, graceEndsAt }, now) {
   return !patrolSessionId && getEpochMs(now) > getEpochMs(graceEndsAt);
+}
+
+/** Whether its patrol is still unfinished after `deadlineAt`. */
+export function hasOverduePatrol({ status, deadlineAt }, now) {
+  return status === 'in_progress' && Boolean(deadlineAt) && getEpochMs(now) > getEpochMs(deadlineAt);
+}
+
+/** Returns `status`, or `overdue` when its patrol should have started or finished by `now`. */
+export function getDisplayStatus(scheduledPatrol, now) {
+  const { status } = scheduledPatrol;
+  const isStartOverdue = status === 'due' && isScheduledPatrolOverdue(scheduledPatrol, now);
+  return isStartOverdue || hasOverduePatrol(scheduledPatrol, now) ? 'overdue' : status;
 }
 
 /** Whether a patrol of its route that starts at `time` counts for it. */

@@ -1,4 +1,4 @@
-import { getPatrolOutcome } from '@gatebook/domain/patrols';
+import { getPatrolDeadline, getPatrolOutcome } from '@gatebook/domain/patrols';
 import { buildScheduledPatrols } from '@gatebook/domain/scheduledPatrols';
 import { DateTime } from 'luxon';
 
@@ -40,6 +40,10 @@ function listScheduleVersions({ cacheState }, { id: siteId, timezone }) {
   return [...currentVersions, ...listRecords(pastPatrolScheduleCollection)];
 }
 
+function buildPatrolSummary(session) {
+  return { ...session, deadlineAt: getPatrolDeadline(session), outcome: getPatrolOutcome(session) };
+}
+
 /** The feed's summaries, except where the device has actions that the feed does not include yet. */
 function listPatrols(offlineState, siteId) {
   const { cacheState } = offlineState;
@@ -51,7 +55,7 @@ function listPatrols(offlineState, siteId) {
   );
   for (const id of new Set(actions.map((action) => action.recordId))) {
     const session = sessions.get(id);
-    if (session) patrols.set(id, { ...session, outcome: getPatrolOutcome(session) });
+    if (session) patrols.set(id, buildPatrolSummary(session));
   }
   return [...patrols.values()];
 }

@@ -1,19 +1,17 @@
 import {
+  DISPLAY_STATUS_LABELS,
+  getDisplayStatus,
   isScheduledPatrolOverdue,
-  SCHEDULED_PATROL_STATUS_LABELS,
 } from '@gatebook/domain/scheduledPatrols';
 
 import { formatInterval, PATROL_STATUS_TONES } from '../patrol/patrolText';
 
-const STATUS_TONES = { ...PATROL_STATUS_TONES, upcoming: 'grey', due: 'amber', missed: 'red' };
+const STATUS_TONES = { ...PATROL_STATUS_TONES, upcoming: 'grey', due: 'amber', overdue: 'red', missed: 'red' };
 
 /** Returns the props of a StatusBadge. */
 export function getScheduledPatrolBadge(scheduledPatrol, now) {
-  const { status } = scheduledPatrol;
-  if (status === 'due' && isScheduledPatrolOverdue(scheduledPatrol, now)) {
-    return { label: 'Overdue', tone: 'red' };
-  }
-  return { label: SCHEDULED_PATROL_STATUS_LABELS[status], tone: STATUS_TONES[status] };
+  const status = getDisplayStatus(scheduledPatrol, now);
+  return { label: DISPLAY_STATUS_LABELS[status], tone: STATUS_TONES[status] };
 }
 
 /** Returns text such as "Due 22:00, in 6 min" for a scheduled patrol that can still start. */

@@ -1,4 +1,5 @@
-import { buildScheduledPatrols } from '@gatebook/domain/scheduledPatrols';
+import { buildScheduledPatrols, getDisplayStatus } from '@gatebook/domain/scheduledPatrols';
+import { addMinutes } from '@gatebook/domain/time';
 import { DateTime } from 'luxon';
 
 const SCHEDULE = {
@@ -18,7 +19,8 @@ function getTimestamp(time) {
 }
 
 function buildPatrol(time, outcome = 'completed_on_time', routeId = SCHEDULE.routeId) {
-  return { id: time, routeId, startedAt: getTimestamp(time), outcome };
+  const startedAt = getTimestamp(time);
+  return { id: time, routeId, startedAt, deadlineAt: addMinutes(startedAt, 30), outcome };
 }
 
 function listScheduledPatrols({ schedules = [{}], patrols = [], time = '23:00', range }) {
@@ -123,6 +125,26 @@ test.each([
     status: betterOutcome,
     patrolSessionId: '10:05',
   });
+});
+
+test('a patrol before its deadline is better than an overdue one', () => {
+  const patrols = [buildPatrol('10:00', 'in_progress'), buildPatrol('10:35', 'in_progress')];
+
+  expect(listScheduledPatrols({ patrols, time: '10:40' })[0].patrolSessionId).toBe('10:35');
+});
+
+test.each([
+  [[], '10:15', 'due'],
+  [[], '10:15:01', 'overdue'],
+  [[], '10:50', 'missed'],
+  [['in_progress'], '10:30', 'in_progress'],
+  [['in_progress'], '10:30:01', 'overdue'],
+  [['incomplete'], '10:30:01', 'incomplete'],
+])('the display status with the patrols %j at %s is %s', (outcomes, time, expectedStatus) => {
+  const patrols = outcomes.map((outcome) => buildPatrol('10:00', outcome));
+  const [scheduledPatrol] = listScheduledPatrols({ patrols, time });
+
+  expect(getDisplayStatus(scheduledPatrol, getTimestamp(time))).toBe(expectedStatus);
 });
 
 test('a patrol for a due time after the range does not count inside it', () => {

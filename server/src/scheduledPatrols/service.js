@@ -4,6 +4,7 @@ import {
   buildScheduledPatrols,
   EARLY_START_MS,
   getMaxIntervalMs,
+  hasOverduePatrol,
   RESULT_STATUSES,
 } from '@gatebook/domain/scheduledPatrols';
 import { addMinutes } from '@gatebook/domain/time';
@@ -14,7 +15,7 @@ import { buildPage } from '../http/pagination.js';
 import { selectScheduleVersions } from '../patrolSchedules/queries.js';
 import { getSiteTimezone, requireOrderedDates } from '../sites/dateRange.js';
 import { getZonedTime } from '../sites/zonedTime.js';
-import { selectPatrolSummaries, selectSessionIdsPastDeadline } from './patrolQueries.js';
+import { selectPatrolSummaries } from './patrolQueries.js';
 import { selectReasons } from './reasonQueries.js';
 
 /**
@@ -70,14 +71,11 @@ async function loadScheduledPatrolsByDate(db, { siteId, ...dates }) {
  */
 export async function loadPatrolResults(db, { id: siteId, from, to }) {
   const scheduledPatrols = await loadScheduledPatrolsByDate(db, { siteId, from, to });
-  const openSessionIds = scheduledPatrols
-    .filter(({ status }) => status === 'in_progress')
-    .map(({ patrolSessionId }) => patrolSessionId);
-  const overdueSessionIds = await selectSessionIdsPastDeadline(db, openSessionIds);
+  const now = new Date();
   return scheduledPatrols
-    .map(({ date, status, patrolSessionId }) => ({
-      date,
-      status: overdueSessionIds.has(patrolSessionId) ? 'incomplete' : status,
+    .map((scheduledPatrol) => ({
+      date: scheduledPatrol.date,
+      status: hasOverduePatrol(scheduledPatrol, now) ? 'incomplete' : scheduledPatrol.status,
     }))
     .filter(({ status }) => RESULT_STATUSES.includes(status));
 }

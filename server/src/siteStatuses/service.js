@@ -1,4 +1,4 @@
-import { isScheduledPatrolOverdue } from '@gatebook/domain/scheduledPatrols';
+import { getDisplayStatus } from '@gatebook/domain/scheduledPatrols';
 import { RECENT_PATROL_HOUR_COUNT, sortSiteStatuses } from '@gatebook/domain/siteStatuses';
 import { addMinutes } from '@gatebook/domain/time';
 
@@ -12,9 +12,7 @@ async function loadRecentPatrolStatuses(db, siteIds, now) {
   const scheduledPatrols = await loadScheduledPatrols(db, { siteIds, startAt, endAt: now, now });
   const statusesBySiteId = new Map(siteIds.map((siteId) => [siteId, []]));
   for (const scheduledPatrol of scheduledPatrols) {
-    const { siteId, status } = scheduledPatrol;
-    const isOverdue = status === 'due' && isScheduledPatrolOverdue(scheduledPatrol, now);
-    statusesBySiteId.get(siteId).push(isOverdue ? 'overdue' : status);
+    statusesBySiteId.get(scheduledPatrol.siteId).push(getDisplayStatus(scheduledPatrol, now));
   }
   return statusesBySiteId;
 }

@@ -1,3 +1,4 @@
+import { addMinutes } from '@gatebook/domain/time';
 import { describe, expect } from 'vitest';
 
 import { expectFeedToFollow } from '../support/feedAssertions.js';
@@ -187,6 +188,7 @@ test("the feed has a colleague's patrol without guard or scans", async ({
     routeId: route.id,
     startedAt,
     endedAt: null,
+    deadlineAt: addMinutes(startedAt, 30).toISOString(),
     status: 'in_progress',
     outcome: 'completed_on_time',
   });

@@ -9,6 +9,7 @@ import {
   test,
 } from '../support/patrolFixtures.js';
 import { readCsvRows, readPdfText } from '../support/reportFiles.js';
+import { addMinutesToNow } from '../support/time.js';
 
 // Two patrols a day, at 18:00 and 19:00.
 const SCHEDULE = { startTime: '18:00', endTime: '19:30', validFrom: '2026-01-01T00:00:00Z' };
@@ -70,8 +71,34 @@ test('the patrol CSV lists no missed checkpoints for an open session', async ({
   await startPatrol(guard, route, '10:00');
 
   expect(await readCsvRows(supervisor, { type: 'patrol' })).toMatchObject([
-    { Status: 'In progress', Ended: '', 'Missed checkpoints': '' },
+    { Status: 'Overdue', Ended: '', 'Missed checkpoints': '' },
   ]);
+});
+
+test('the patrol CSV lists an open session before its deadline as in progress', async ({
+  guard,
+  supervisor,
+  route,
+}) => {
+  await getSuccessBody(guard.post('/patrol-sessions', { routeId: route.id }));
+  const [from, to] = [-1440, 1440].map((minuteCount) => addMinutesToNow(minuteCount).slice(0, 10));
+
+  expect(await readCsvRows(supervisor, { type: 'patrol', from, to })).toMatchObject([
+    { Status: 'In progress' },
+  ]);
+});
+
+test('the patrol CSV lists the scheduled patrol of an overdue session as overdue', async ({
+  guard,
+  supervisor,
+  route,
+}) => {
+  await createSchedule(supervisor, route, SCHEDULE);
+  await startPatrol(guard, route, '10:00');
+
+  const [row] = await readCsvRows(supervisor, FIRST_DAY_QUERY);
+
+  expect(row.Round).toBe('Overdue');
 });
 
 test('the patrol PDF has the on-time rate of the ended patrols', async ({

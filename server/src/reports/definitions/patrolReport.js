@@ -1,6 +1,5 @@
-import { PATROL_STATUS_LABELS } from '@gatebook/domain/patrols';
 import { MAX_PATROL_INTERVAL_MIN } from '@gatebook/domain/patrolSchedules';
-import { RESULT_STATUSES, SCHEDULED_PATROL_STATUS_LABELS } from '@gatebook/domain/scheduledPatrols';
+import { DISPLAY_STATUS_LABELS, getDisplayStatus, RESULT_STATUSES } from '@gatebook/domain/scheduledPatrols';
 import { addMinutes } from '@gatebook/domain/time';
 
 import {
@@ -11,8 +10,13 @@ import {
 import { countMinutesSql, formatDateSql, getLocalTimeSql, getLabelSql } from './sqlExpressions.js';
 import { calculateDailyTotals, formatPercentage, formatRowCount } from './totals.js';
 
+const STATUS_SQL = `CASE
+  WHEN sessions.status = 'in_progress' AND completion_status IS NULL
+    AND started_at + max_duration_min * interval '1 minute' < now() THEN 'overdue'
+  ELSE coalesce(completion_status, sessions.status) END`;
+
 const RESULT_SQL = `coalesce(
-  ${getLabelSql('results.status', SCHEDULED_PATROL_STATUS_LABELS)},
+  ${getLabelSql('results.status', DISPLAY_STATUS_LABELS)},
   CASE WHEN $5 THEN 'Extra patrol' ELSE 'No schedule' END)`;
 
 /** A patrol near midnight can count for a scheduled patrol that is due outside the range. */
@@ -22,7 +26,10 @@ async function loadNearbyResults(db, { id, startAt, endAt }) {
     startAt: addMinutes(startAt, -MAX_PATROL_INTERVAL_MIN),
     endAt: addMinutes(endAt, MAX_PATROL_INTERVAL_MIN),
   });
-  return scheduledPatrols.map(({ patrolSessionId, routeName, date, dueAt, status, reasons }) => {
+  const now = new Date();
+  return scheduledPatrols.map((scheduledPatrol) => {
+    const { patrolSessionId, routeName, date, dueAt, reasons } = scheduledPatrol;
+    const status = getDisplayStatus(scheduledPatrol, now);
     const reason = reasons.map((record) => record.reason).join('; ') || null;
     return { patrolSessionId, routeName, date, dueAt, status, reason };
   });
@@ -52,7 +59,7 @@ function summarizeSchedules(sites) {
   const scheduledSites = sites.filter((site) => site.hasSchedule);
   const otherNames = sites.filter((site) => !site.hasSchedule).map((site) => site.name);
   const allResults = scheduledSites.flatMap((site) => site.results);
-  const statusLabels = RESULT_STATUSES.map((status) => SCHEDULED_PATROL_STATUS_LABELS[status]);
+  const statusLabels = RESULT_STATUSES.map((status) => DISPLAY_STATUS_LABELS[status]);
   return {
     figures: scheduledSites.length > 0 && {
       'Rounds due': formatRowCount(allResults),
@@ -96,7 +103,7 @@ export const patrolReport = {
     {
       width: 15,
       fields: {
-        Status: `coalesce(${getLabelSql('sessions.status', PATROL_STATUS_LABELS)}, ${RESULT_SQL})`,
+        Status: `coalesce(${getLabelSql(STATUS_SQL, DISPLAY_STATUS_LABELS)}, ${RESULT_SQL})`,
         'Missed checkpoints': `(
           SELECT string_agg(name, ', ' ORDER BY position)
           FROM patrol_route_checkpoints
