@@ -3,6 +3,7 @@ import { listDueTimes } from './patrolSchedules.js';
 import { PATROL_STATUS_LABELS } from './patrols.js';
 import { hasRole } from './roles.js';
 import { getEpochMs, MINUTE_MS } from './time.js';
+import { getValidityInterval } from './weeklyWindows.js';
 
 /**
  * One due time of a route. It is derived and never stored, so a late patrol corrects it.
@@ -63,8 +64,7 @@ export function getMaxIntervalMs(schedules) {
 
 /** A slot is a due time with the interval `[openMs, closeMs)` in which its patrol can start. */
 function listScheduleSlots(schedule, startMs, endMs, getZonedTime) {
-  const validFromMs = getEpochMs(schedule.validFrom);
-  const validToMs = schedule.validTo ? getEpochMs(schedule.validTo) : Infinity;
+  const { startMs: validFromMs, endMs: validToMs } = getValidityInterval(schedule);
   // A slot that had opened by `validTo` has closed the one before it, although it never became due.
   const dueTimes = listDueTimes(
     schedule,

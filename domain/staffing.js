@@ -1,6 +1,7 @@
 import { MAX_GUARD_COUNT } from './limits.js';
 import { createNumberRange } from './numberFields.js';
-import { createWeeklyWindowShape, listWeeklyWindows } from './weeklyWindows.js';
+import { getEpochMs } from './time.js';
+import { createWeeklyWindowShape, getValidityInterval, listWeeklyWindows } from './weeklyWindows.js';
 
 export const UNDERSTAFFED_GRACE_MIN = 15;
 
@@ -14,10 +15,7 @@ export function createStaffingRuleShape(z) {
 }
 
 function buildInterval(startAt, endAt) {
-  return {
-    startMs: new Date(startAt).getTime(),
-    endMs: endAt ? new Date(endAt).getTime() : Infinity,
-  };
+  return { startMs: getEpochMs(startAt), endMs: endAt ? getEpochMs(endAt) : Infinity };
 }
 
 /**
@@ -26,7 +24,7 @@ function buildInterval(startAt, endAt) {
  * @param {import('luxon').DateTime} rangeStart In the site's timezone.
  */
 export function listRequirements(rule, rangeStart, rangeEnd) {
-  const validity = buildInterval(rule.validFrom, rule.validUntil);
+  const validity = getValidityInterval(rule);
   return listWeeklyWindows(rule, rangeStart, rangeEnd).map(({ startMs, endMs }) => ({
     startMs: Math.max(startMs, validity.startMs),
     endMs: Math.min(endMs, validity.endMs),

@@ -1,4 +1,5 @@
 import { createNumberRange } from './numberFields.js';
+import { getEpochMs } from './time.js';
 
 /** By ISO weekday number. */
 export const WEEKDAY_NAMES = {
@@ -69,6 +70,14 @@ export function listWeeklyWindows({ weekdays, startTime, endTime }, rangeStart, 
     day = nextDay;
   }
   return windows.filter(({ startMs, endMs }) => endMs > rangeStart && startMs < rangeEnd);
+}
+
+/**
+ * Returns the interval `[startMs, endMs)` in which one version of a patrol schedule or a staffing
+ * rule applies. The current version has no `validTo`.
+ */
+export function getValidityInterval({ validFrom, validTo }) {
+  return { startMs: getEpochMs(validFrom), endMs: validTo ? getEpochMs(validTo) : Infinity };
 }
 
 /** Returns "Every day", "Mon to Fri" or a list such as "Mon, Wed". `weekdays` must be sorted. */

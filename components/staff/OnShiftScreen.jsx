@@ -1,7 +1,6 @@
 import {
   getMaxShiftMinutes,
   isShiftOverMaximum,
-  SHIFT_STATE_LABELS,
 } from '@gatebook/domain/timeEntries';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,8 +14,7 @@ import RecordCard from '../common/RecordCard';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import CallButton from '../rollCall/CallButton';
-
-const OPEN_OVER_MAXIMUM_BADGE = { label: SHIFT_STATE_LABELS.over_maximum, tone: 'red' };
+import { OVER_MAXIMUM_BADGE } from '../timeClock/timeClockText';
 
 export default function OnShiftScreen({ navigation }) {
   const { site } = useSession();
@@ -32,7 +30,7 @@ export default function OnShiftScreen({ navigation }) {
           <RecordCard
             title={displayName}
             subtitle={`Since ${formatTimestamp(shiftStartedAt)}`}
-            badges={isShiftOverMaximum(shift, now) ? [OPEN_OVER_MAXIMUM_BADGE] : []}
+            badges={isShiftOverMaximum(shift, now) ? [OVER_MAXIMUM_BADGE] : []}
             onPress={() => navigation.navigate('Shifts', { userId: id, userName: displayName })}
           />
         </View>
