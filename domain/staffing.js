@@ -63,3 +63,19 @@ export function listStaffingPeriods(requirements, shifts, { startAt, endAt }) {
 export function isUnderstaffed({ presentCount, requiredCount }) {
   return presentCount < requiredCount;
 }
+
+/**
+ * Merges the consecutive understaffed items of `periods` into `{startMs, endMs}` intervals. A bound
+ * is infinite when the interval reaches that end of `periods`.
+ */
+export function listShortfalls(periods) {
+  const shortfalls = [];
+  for (const [index, period] of periods.entries()) {
+    const isOpen = shortfalls.at(-1)?.endMs === Infinity;
+    if (isUnderstaffed(period) && !isOpen) {
+      shortfalls.push({ startMs: index === 0 ? -Infinity : period.startMs, endMs: Infinity });
+    }
+    if (!isUnderstaffed(period) && isOpen) shortfalls.at(-1).endMs = period.startMs;
+  }
+  return shortfalls;
+}

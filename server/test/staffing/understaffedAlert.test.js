@@ -1,3 +1,4 @@
+import { addMinutes } from '@gatebook/domain/time';
 import { describe, expect, vi } from 'vitest';
 
 import { staffingCheckJob } from '../../src/staffing/understaffedAlert.js';
@@ -77,6 +78,16 @@ describe('the staffing check', () => {
     expect(await listAlerts(supervisor)).toEqual([]);
   });
 
+  test('does not repeat the alert of a shortfall that has ended', async ({ guard, supervisor }) => {
+    await createStaffingRule(supervisor, { validFrom: addMinutesToNow(-60) });
+    await runCheck();
+    await createTimeEntry(guard, 'in', { at: addMinutesToNow(-10) });
+
+    await runCheck();
+
+    expect(await listAlerts(supervisor)).toEqual([]);
+  });
+
   test('replaces the alert when the requirement paused during a downtime', async ({
     site,
     supervisor,
@@ -109,6 +120,68 @@ describe('the staffing check', () => {
     await staffingCheckJob.runJob({ db: { query } });
 
     expect(query).toHaveBeenCalledTimes(3);
+  });
+});
+
+describe('a shortfall that ended before any check', () => {
+  /** Returns its start, which is 200 minutes ago. */
+  async function createPastShortfall({ guard, supervisor }, minuteCount = 60) {
+    const startAt = addMinutesToNow(-200);
+    await createShift(guard, addMinutesToNow(-400), startAt);
+    await createTimeEntry(guard, 'in', { at: addMinutes(startAt, minuteCount) });
+    await createStaffingRule(supervisor, { validFrom: addMinutesToNow(-300) });
+    return startAt;
+  }
+
+  test('raises one open alert, dated at the end of its grace', async ({ guard, supervisor }) => {
+    const startAt = await createPastShortfall({ guard, supervisor }, 15);
+
+    await Promise.all([runCheck(), runCheck()]);
+    await runCheck();
+
+    expect(await listAlerts(supervisor)).toMatchObject([
+      { type: 'understaffed', raisedAt: addMinutes(startAt, 15).toISOString() },
+    ]);
+  });
+
+  test('raises nothing when it lasted 14 minutes', async ({ guard, supervisor }) => {
+    await createPastShortfall({ guard, supervisor }, 14);
+
+    await runCheck();
+
+    expect(await listAlerts(supervisor)).toEqual([]);
+  });
+
+  test('raises no second alert after a supervisor resolved it', async ({ guard, supervisor }) => {
+    await createPastShortfall({ guard, supervisor });
+    await runCheck();
+    const [alert] = await listAlerts(supervisor);
+    await postAlertStep(supervisor, alert, 'resolve');
+
+    await runCheck();
+
+    expect(await listAlerts(supervisor)).toEqual([]);
+  });
+
+  test('has its alert resolved by a delayed shift that covers it', async ({ guard, supervisor }) => {
+    await createPastShortfall({ guard, supervisor });
+    await runCheck();
+    const [alert] = await listAlerts(supervisor);
+    await createShift(supervisor, addMinutesToNow(-210), addMinutesToNow(-100));
+
+    await runCheck();
+
+    expect(await getStatus(supervisor, alert)).toBe('resolved');
+  });
+
+  test('raises nothing when a shift over its maximum caused it', async ({ guard, supervisor }) => {
+    await createTimeEntry(guard, 'in', { at: addMinutesToNow(-1000) });
+    await createTimeEntry(supervisor, 'in', { at: addMinutesToNow(-500) });
+    await createStaffingRule(supervisor, { validFrom: addMinutesToNow(-990) });
+
+    await runCheck();
+
+    expect(await listAlerts(supervisor)).toEqual([]);
   });
 });
 
