@@ -27,7 +27,7 @@ import { getValidityInterval } from './weeklyWindows.js';
 
 export const EARLY_START_MS = 10 * MINUTE_MS;
 
-export const SCHEDULED_PATROL_STATUS_LABELS = {
+const SCHEDULED_PATROL_STATUS_LABELS = {
   ...PATROL_STATUS_LABELS,
   upcoming: 'Upcoming',
   due: 'Due',

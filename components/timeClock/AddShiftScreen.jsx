@@ -23,7 +23,7 @@ import FormDateTimeFields from '../common/FormDateTimeFields';
 import FormPickerField from '../common/FormPickerField';
 import FormScreen from '../common/FormScreen';
 import SegmentedControl from '../common/SegmentedControl';
-import { timeOfDaySchema } from '../common/timeSchemas';
+import { createSkippedTimeCheck, timeOfDaySchema } from '../common/timeSchemas';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 import { useValidatedForm } from '../common/useValidatedForm';
 
@@ -41,6 +41,12 @@ const shiftFormSchema = clockInFormSchema.extend({
   endDate: z.iso.date(),
   endedAt: timeOfDaySchema,
 });
+
+function createFormSchema(hasEnd, timezone) {
+  const startCheck = createSkippedTimeCheck(timezone, 'startedAt', 'startDate');
+  const endCheck = createSkippedTimeCheck(timezone, 'endedAt', 'endDate');
+  return hasEnd ? shiftFormSchema.check(startCheck, endCheck) : clockInFormSchema.check(startCheck);
+}
 
 export default function AddShiftScreen() {
   const { site } = useSession();
@@ -64,7 +70,7 @@ export default function AddShiftScreen() {
   }
 
   const form = useValidatedForm({
-    schema: hasEnd ? shiftFormSchema : clockInFormSchema,
+    schema: createFormSchema(hasEnd, timezone),
     defaultValues: {
       userId: '',
       startDate: today,

@@ -2,7 +2,7 @@ import { createTextFields } from '@gatebook/domain/textFields';
 import { z } from 'zod';
 
 import { combineDateAndTime } from '../../utils/dates';
-import { timeOfDaySchema } from '../common/timeSchemas';
+import { createSkippedTimeCheck, timeOfDaySchema } from '../common/timeSchemas';
 
 export const clockFormSchema = z.object({ overrideReason: createTextFields(z).optionalLine });
 
@@ -11,6 +11,7 @@ export function createLateClockOutSchema({ startedAt, timezone, clock }) {
   const path = ['leftAt'];
   return clockFormSchema
     .extend({ leftDate: z.iso.date(), leftAt: timeOfDaySchema })
+    .check(createSkippedTimeCheck(timezone, 'leftAt', 'leftDate'))
     .transform(({ leftDate, leftAt, ...values }) => ({
       ...values,
       leftAt: combineDateAndTime(leftDate, leftAt, timezone),

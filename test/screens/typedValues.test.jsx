@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { weeklyWindowFormShape } from '../../components/common/weeklyWindowForm';
+import { createLateClockOutSchema } from '../../components/timeClock/clockFormSchema';
 import { createBookingFormSchema } from '../../components/visitForms/visitFormSchemas';
 import { getVisitFormValues } from '../../components/visitForms/visitFormValues';
 import { WALK_IN_FIELDS } from '../../dev/sampleData/visitBuilders';
@@ -59,6 +60,20 @@ describe('the time of a new booking', () => {
 
     expect(await fetchSavedTime()).toBe('09:30');
   });
+});
+
+test('the late clock-out schema rejects a leftAt that a clock change skips', () => {
+  const schema = createLateClockOutSchema({
+    startedAt: '2027-03-27T18:00:00.000Z',
+    timezone: 'Europe/Berlin',
+    clock: { getTimestamp: () => '2027-03-28T18:00:00.000Z' },
+  });
+
+  const { error } = schema.safeParse({ leftDate: '2027-03-28', leftAt: '02:30' });
+
+  expect(error.issues).toMatchObject([
+    { path: ['leftAt'], message: 'The clocks go forward on this date and skip this time' },
+  ]);
 });
 
 test.each([

@@ -16,7 +16,7 @@ const siteStatusSchema = z
     recentPatrolStatuses: z.array(z.enum([...SCHEDULED_PATROL_STATUSES, 'overdue'])).meta({
       description:
         `The scheduled patrols of the last ${RECENT_PATROL_HOUR_COUNT} hours, earliest first. ` +
-        '`overdue` replaces `due` once the grace has passed.',
+        '`overdue` replaces `due` after the grace, and `in_progress` after the deadline.',
     }),
     reviewItemCount: z.int(),
     criticalItemCount: z.int().meta({ description: 'Included in `reviewItemCount`.' }),
