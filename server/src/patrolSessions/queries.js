@@ -42,22 +42,21 @@ export async function lockPatrolSession(db, id) {
 }
 
 /**
- * Returns `{id, qrHash, replacedAt}` for the checkpoint of `session` that has, or last had, `qrHash`.
- * `replacedAt` is null for a current QR value. The audit log keeps the hashes of replaced ones.
+ * Returns `{id, qrHash, replacedAt}` for each QR value that a checkpoint of the session has had,
+ * oldest first. `replacedAt` is null for a current one. The audit log keeps the replaced hashes.
  */
-export async function findCheckpointVersion(db, session, qrHash) {
+export async function selectCheckpointVersions(db, session) {
   const { rows } = await db.query({
-    name: 'find_checkpoint_version',
+    name: 'select_checkpoint_versions',
     text: `SELECT id, qr_hash AS "qrHash", NULL::timestamptz AS "replacedAt" FROM checkpoints
-           WHERE id = ANY($1) AND qr_hash = $2
+           WHERE id = ANY($1)
            UNION ALL
-           SELECT record_id, $2, received_at FROM audit_entries
-           WHERE record_id = ANY($1) AND action = 'replace_qr_value' AND old_values->>'qrHash' = $2
-           ORDER BY "replacedAt" DESC NULLS FIRST
-           LIMIT 1`,
-    values: [session.checkpoints.map(({ id }) => id), qrHash],
+           SELECT record_id, old_values->>'qrHash', received_at FROM audit_entries
+           WHERE record_id = ANY($1) AND action = 'replace_qr_value'
+           ORDER BY "replacedAt" NULLS LAST`,
+    values: [session.checkpoints.map(({ id }) => id)],
   });
-  return rows[0];
+  return rows;
 }
 
 /** Also locks the guard, so that concurrent starts run one after the other. */

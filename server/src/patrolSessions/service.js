@@ -58,15 +58,17 @@ function requireRouteCheckpoint(session, checkpointId) {
 }
 
 /**
- * `checkpoint` is undefined unless `qrValue` is in the session's route version, or has been valid
- * since `startedAt`. `isOutdated` is true when `qrValue` was replaced before `startedAt`.
+ * Returns `{checkpoint, replacedAt}` when `qrValue` is in the session's route version, or is a later
+ * value of one of its checkpoints. Otherwise returns null.
  */
-async function resolveQrValue(db, session, qrValue) {
+async function findScannedLabel(db, session, qrValue) {
   const qrHash = hashQrValue(qrValue);
-  const version = await queries.findCheckpointVersion(db, session, qrHash);
-  const isOutdated = Boolean(version?.replacedAt) && version.replacedAt <= session.startedAt;
-  const laterVersions = version && !isOutdated ? [version] : [];
-  return { checkpoint: findCheckpointByHash(session, qrHash, laterVersions), isOutdated };
+  const versions = await queries.selectCheckpointVersions(db, session);
+  const checkpoint = findCheckpointByHash(session, qrHash, versions);
+  const hashes = versions.map((version) => version.qrHash);
+  const index = hashes.lastIndexOf(qrHash);
+  if (!checkpoint || index < hashes.indexOf(checkpoint.qrHash)) return null;
+  return { checkpoint, replacedAt: versions[index]?.replacedAt };
 }
 
 /** Omits the checkpoints, which the immutable route version keeps. */
@@ -170,10 +172,11 @@ export async function scanCheckpoint(db, user, id, fields) {
   if (session.guardId !== user.id) {
     throw new ApiError('role_not_allowed', { message: 'Only the guard on this patrol can scan' });
   }
-  const { checkpoint, isOutdated } = await resolveQrValue(db, session, qrValue);
-  if (!checkpoint && isUnverified) return;
-  if (!checkpoint) throw new ApiError('checkpoint_not_on_route');
+  const label = await findScannedLabel(db, session, qrValue);
+  if (!label && isUnverified) return;
+  if (!label) throw new ApiError('checkpoint_not_on_route');
 
+  const { checkpoint, replacedAt } = label;
   const scanTime = assessDeviceTime(scannedAt);
   if (isRepeatedScan(session, { checkpointId: checkpoint.id, scannedAt: scanTime.at })) return;
   if (isAfterPatrolEnd(session, scanTime.at)) {
@@ -182,7 +185,9 @@ export async function scanCheckpoint(db, user, id, fields) {
   }
   const scannedSession = await saveScan(db, user, session, { checkpoint, scannedAt: scanTime.at });
   await flagRecord(db, user, recordType, id, scanTime);
-  if (isOutdated) await flagRecord(db, user, recordType, id, { flags: ['replaced_label'] });
+  if (replacedAt && replacedAt < session.startedAt) {
+    await flagRecord(db, user, recordType, id, { flags: ['replaced_label'] });
+  }
   if (getCompletionStatus(scannedSession)) await flagIfTooFast(db, user, scannedSession);
 }
 

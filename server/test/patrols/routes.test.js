@@ -183,7 +183,7 @@ test('a new session accepts only the new QR value', async ({
   const newCheckpoint = await getSuccessBody(
     supervisor.post(`/checkpoints/${oldCheckpoint.id}/regenerate-qr-value`)
   );
-  const session = await getSuccessBody(guard.post('/patrol-sessions', { routeId: route.id }));
+  const session = await startPatrol(guard, route, '10:00');
 
   const oldResponse = await postScan(guard, session, oldCheckpoint, '10:05');
   const newResponse = await postScan(guard, session, newCheckpoint, '10:05');
