@@ -2,6 +2,7 @@ import { alertFeature } from './alerts';
 import { deviceFeature } from './devices';
 import { duplicateVisitorFeature } from './duplicateVisitors';
 import { feeCollectionFeature } from './feeCollections';
+import { guardDutyFeature } from './guardDuty';
 import { handoverFeature } from './handovers';
 import { incidentFeature } from './incidents';
 import { parkingRuleFeature } from './parkingRules';
@@ -46,4 +47,5 @@ export const FEATURES = [
   handoverFeature,
   alertFeature,
   rollCallFeature,
+  guardDutyFeature,
 ];
