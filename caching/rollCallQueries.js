@@ -4,7 +4,10 @@ import { getEvacuation, listEvacuations } from '../api/evacuations';
 import { getRollCall } from '../api/rollCalls';
 import { compareAscending, compareDescending } from '../utils/comparators';
 
-/** `{id, displayName, phone, shiftStartedAt}` of the site's members and of anyone on shift there. */
+/**
+ * `{id, displayName, phone, shiftStartedAt, maxShiftMinutes}` of the site's members and of anyone on
+ * shift there.
+ */
 export const siteStaffCollection = defineFeedCollection('staff');
 
 /** `people` is set only by the device's actions, and holds what those send. */

@@ -19,12 +19,13 @@ export function listActionTimeEntries(actions) {
 /** The clock-in, `{userId, userName, at}`, of everyone on shift. See `listPeopleOnSite`. */
 export function listOpenShiftEntries({ siteId, staffOnShift, actions }) {
   const timeEntries = [
-    ...staffOnShift.map(({ id, displayName, shiftStartedAt }) => ({
+    ...staffOnShift.map(({ id, displayName, shiftStartedAt, maxShiftMinutes }) => ({
       userId: id,
       userName: displayName,
       siteId,
       kind: 'in',
       at: shiftStartedAt,
+      maxShiftMinutes,
     })),
     ...listActionTimeEntries(actions),
   ];

@@ -26,8 +26,11 @@ function getLatestShiftEnd({ cacheState, acknowledgedActions, actions }, site, u
     actions: [...acknowledgedActions, ...actions],
   }).filter((entry) => userIds.includes(entry.userId));
   if (entries.length === 0) return null;
-  const latestStartMs = Math.max(...entries.map((entry) => Date.parse(entry.at)));
-  return addMinutes(latestStartMs, getMaxShiftMinutes(site));
+  // A pending clock-in has no `maxShiftMinutes`.
+  const endTimes = entries.map(({ at, maxShiftMinutes = getMaxShiftMinutes(site) }) =>
+    addMinutes(at, maxShiftMinutes)
+  );
+  return new Date(Math.max(...endTimes));
 }
 
 /** The unstarted scheduled patrols in the shifts of the signed-in users, each with its `site`. */

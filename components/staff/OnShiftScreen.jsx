@@ -1,5 +1,4 @@
 import {
-  getMaxShiftMinutes,
   isShiftOverMaximum,
 } from '@gatebook/domain/timeEntries';
 import { useMemo } from 'react';
@@ -22,8 +21,8 @@ export default function OnShiftScreen({ navigation }) {
   const now = useNow();
   const result = useWorkingSet(useMemo(() => createStaffOnShiftQuery(site), [site]));
 
-  function renderStaffMember({ id, displayName, phone, shiftStartedAt }) {
-    const shift = { startedAt: shiftStartedAt, isOpen: true, maxMinutes: getMaxShiftMinutes(site) };
+  function renderStaffMember({ id, displayName, phone, shiftStartedAt, maxShiftMinutes }) {
+    const shift = { startedAt: shiftStartedAt, isOpen: true, maxMinutes: maxShiftMinutes };
     return (
       <View style={styles.row}>
         <View style={styles.card}>

@@ -31,9 +31,9 @@ export function useRecentShifts() {
 function useStaffListShift() {
   const { user, site } = useSession();
   const staff = useCachedRecords(useMemo(() => createStaffOnShiftQuery(site), [site]));
-  const at = staff.find(({ id }) => id === user.id)?.shiftStartedAt;
+  const { shiftStartedAt: at, maxShiftMinutes } = staff.find(({ id }) => id === user.id) ?? {};
   if (!at) return null;
-  return buildShifts([{ siteId: site.id, userId: user.id, kind: 'in', at }], [site])[0];
+  return buildShifts([{ siteId: site.id, userId: user.id, kind: 'in', at, maxShiftMinutes }])[0];
 }
 
 /**

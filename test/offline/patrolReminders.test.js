@@ -55,6 +55,16 @@ test('a clock-in schedules a due and an overdue reminder for each of 16 hours', 
   expect(getReminderMinutes()).toEqual(expect.arrayContaining([0, 15, 900, 915]));
 });
 
+test("a lower maxShiftHours keeps an open shift's reminders", async () => {
+  await fixture.supervisor.patch(`/sites/${fixture.site.id}`, { maxShiftHours: 8 });
+  await device.syncWithServer();
+
+  await waitForReminderChange(device.services.appLifecycle.emitForeground);
+
+  expect(device.stores.session.getSite().maxShiftHours).toBe(8);
+  expect(getReminders()).toHaveLength(32);
+});
+
 test('keeps the earliest 64 due reminders', async () => {
   const lobbyRoute = await createRouteWithCheckpoints(fixture, { name: 'Lobby' });
 

@@ -1,8 +1,10 @@
 /** The active members of the site `$1`, and anyone else who is on shift there. */
 const SELECT_STAFF = `
   WITH open_shifts AS (
-    SELECT user_id, at FROM time_entries WHERE site_id = $1 AND is_latest AND kind = 'in')
-  SELECT id, display_name AS "displayName", work_phone AS phone, open_shifts.at AS "shiftStartedAt"
+    SELECT user_id, at, max_shift_minutes FROM time_entries
+    WHERE site_id = $1 AND is_latest AND kind = 'in')
+  SELECT id, display_name AS "displayName", work_phone AS phone, open_shifts.at AS "shiftStartedAt",
+    max_shift_minutes AS "maxShiftMinutes"
   FROM users LEFT JOIN open_shifts ON open_shifts.user_id = id
   WHERE id IN (
     SELECT user_id FROM site_memberships WHERE site_id = $1
