@@ -39,7 +39,13 @@ export const DISPLAY_STATUS_LABELS = { ...SCHEDULED_PATROL_STATUS_LABELS, overdu
 export const RESULT_STATUSES = ['completed_on_time', 'completed_late', 'incomplete', 'missed'];
 
 // Best first. A patrol that has not ended can still be completed.
-const STATUS_RANKING = ['completed_on_time', 'completed_late', 'in_progress', 'overdue', 'incomplete'];
+const STATUS_RANKING = [
+  'completed_on_time',
+  'completed_late',
+  'in_progress',
+  'overdue',
+  'incomplete',
+];
 
 function formatIso(time) {
   return new Date(time).toISOString();
@@ -134,7 +140,9 @@ function getStatusWithoutPatrol({ dueMs, closeMs }, nowMs) {
 function selectBestPatrol(slot, patrols, nowMs) {
   function getRank(patrol) {
     const status = getStatusWithPatrol(slot, patrol);
-    return STATUS_RANKING.indexOf(hasOverduePatrol({ ...patrol, status }, nowMs) ? 'overdue' : status);
+    return STATUS_RANKING.indexOf(
+      hasOverduePatrol({ ...patrol, status }, nowMs) ? 'overdue' : status
+    );
   }
   return [...patrols].sort((first, second) => getRank(first) - getRank(second))[0];
 }
@@ -208,7 +216,9 @@ export function isScheduledPatrolOverdue({ patrolSessionId, graceEndsAt }, now) 
 
 /** Whether its patrol is still unfinished after `deadlineAt`. */
 export function hasOverduePatrol({ status, deadlineAt }, now) {
-  return status === 'in_progress' && Boolean(deadlineAt) && getEpochMs(now) > getEpochMs(deadlineAt);
+  return (
+    status === 'in_progress' && Boolean(deadlineAt) && getEpochMs(now) > getEpochMs(deadlineAt)
+  );
 }
 
 /** Returns `status`, or `overdue` when its patrol should have started or finished by `now`. */

@@ -1,7 +1,11 @@
 import { MAX_GUARD_COUNT } from './limits.js';
 import { createNumberRange } from './numberFields.js';
 import { getEpochMs } from './time.js';
-import { createWeeklyWindowShape, getValidityInterval, listWeeklyWindows } from './weeklyWindows.js';
+import {
+  createWeeklyWindowShape,
+  getValidityInterval,
+  listWeeklyWindows,
+} from './weeklyWindows.js';
 
 export const UNDERSTAFFED_GRACE_MIN = 15;
 

@@ -15,7 +15,11 @@ import { createPatrolRoutesQuery } from '../../caching/patrolQueries';
 import { useServices, useStores } from '../../contexts/storesContext';
 import { useCachedRecords } from '../../hooks/useCachedRecords';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { buildScanAction, buildUnverifiedScanAction, listUnverifiedQrValues } from '../../offline/patrolActions';
+import {
+  buildScanAction,
+  buildUnverifiedScanAction,
+  listUnverifiedQrValues,
+} from '../../offline/patrolActions';
 import { getErrorMessage, UserFacingError } from '../../utils/errors';
 import Notice from '../common/Notice';
 import QrScanner from '../common/QrScanner';
@@ -44,7 +48,9 @@ export default function CheckpointScanner({ session }) {
 
   /** Skips a `qrValue` that is already queued, or that no checkpoint can have. */
   async function queueUnverifiedScan(scan) {
-    const isQueued = listUnverifiedQrValues(queue.getState().actions, session).includes(scan.qrValue);
+    const isQueued = listUnverifiedQrValues(queue.getState().actions, session).includes(
+      scan.qrValue
+    );
     if (isQueued || !qrValueSchema.safeParse(scan.qrValue).success) return;
     await outbox.enqueueAction(buildUnverifiedScanAction(session, scan));
   }
@@ -86,7 +92,11 @@ export default function CheckpointScanner({ session }) {
     <QrScanner onScan={handleScan} permissionHint="Allow the camera to scan checkpoint labels.">
       <Notice {...(resultNotice ?? nextNotice)} numberOfLines={3} />
       {mayBeNewLabel && (
-        <Notice tone="grey" text="If this is a new label, it counts once you have signal" numberOfLines={3} />
+        <Notice
+          tone="grey"
+          text="If this is a new label, it counts once you have signal"
+          numberOfLines={3}
+        />
       )}
       <PatrolProgress session={session} />
       <ReportProblemButton session={session} />

@@ -6,7 +6,13 @@ import {
 
 import { formatInterval, PATROL_STATUS_TONES } from '../patrol/patrolText';
 
-const STATUS_TONES = { ...PATROL_STATUS_TONES, upcoming: 'grey', due: 'amber', overdue: 'red', missed: 'red' };
+const STATUS_TONES = {
+  ...PATROL_STATUS_TONES,
+  upcoming: 'grey',
+  due: 'amber',
+  overdue: 'red',
+  missed: 'red',
+};
 
 /** Returns the props of a StatusBadge. */
 export function getScheduledPatrolBadge(scheduledPatrol, now) {

@@ -1,6 +1,4 @@
-import {
-  isShiftOverMaximum,
-} from '@gatebook/domain/timeEntries';
+import { isShiftOverMaximum } from '@gatebook/domain/timeEntries';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 

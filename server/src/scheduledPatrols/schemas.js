@@ -40,7 +40,10 @@ const scheduledPatrolSchema = z
     status: z.enum(SCHEDULED_PATROL_STATUSES),
     patrolSessionId: z.guid().nullable().meta({ description: 'The best patrol that counts.' }),
     startedAt: z.iso.datetime().nullable(),
-    deadlineAt: z.iso.datetime().nullable().meta({ description: "When that patrol's `maxDurationMin` ends." }),
+    deadlineAt: z.iso
+      .datetime()
+      .nullable()
+      .meta({ description: "When that patrol's `maxDurationMin` ends." }),
     reasons: z.array(missedPatrolReasonSchema),
   })
   .meta({ id: 'ScheduledPatrol' });

@@ -57,7 +57,9 @@ export async function resolveAlertIfStaffed(db, siteId) {
  */
 function needsResolution({ shortfallId, detectedAt, hasEnded, isAlertOpen }, shortfalls, lookback) {
   if (!shortfallId) return false;
-  const match = shortfalls.find(({ startMs, endMs }) => startMs <= detectedAt && detectedAt <= endMs);
+  const match = shortfalls.find(
+    ({ startMs, endMs }) => startMs <= detectedAt && detectedAt <= endMs
+  );
   if (!hasEnded) return match?.endMs !== Infinity;
   return isAlertOpen && !match && detectedAt >= lookback.startAt;
 }

@@ -163,7 +163,10 @@ describe('a shortfall that ended before any check', () => {
     expect(await listAlerts(supervisor)).toEqual([]);
   });
 
-  test('has its alert resolved by a delayed shift that covers it', async ({ guard, supervisor }) => {
+  test('has its alert resolved by a delayed shift that covers it', async ({
+    guard,
+    supervisor,
+  }) => {
     await createPastShortfall({ guard, supervisor });
     await runCheck();
     const [alert] = await listAlerts(supervisor);

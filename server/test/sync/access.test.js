@@ -76,7 +76,9 @@ describe('a site with every record type', () => {
 
       const staffChanges = changes.filter((change) => change.collection === 'staff');
       const fields = new Set(staffChanges.flatMap(({ record }) => Object.keys(record)));
-      expect(fields).toEqual(new Set(['id', 'displayName', 'phone', 'shiftStartedAt', 'maxShiftMinutes']));
+      expect(fields).toEqual(
+        new Set(['id', 'displayName', 'phone', 'shiftStartedAt', 'maxShiftMinutes'])
+      );
     });
   });
 

@@ -1,5 +1,9 @@
 import { MAX_PATROL_INTERVAL_MIN } from '@gatebook/domain/patrolSchedules';
-import { DISPLAY_STATUS_LABELS, getDisplayStatus, RESULT_STATUSES } from '@gatebook/domain/scheduledPatrols';
+import {
+  DISPLAY_STATUS_LABELS,
+  getDisplayStatus,
+  RESULT_STATUSES,
+} from '@gatebook/domain/scheduledPatrols';
 import { addMinutes } from '@gatebook/domain/time';
 
 import {
