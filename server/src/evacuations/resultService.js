@@ -38,8 +38,7 @@ export async function listEvacuations(db, query) {
   const ids = page.items.map(({ id }) => id);
   const items = [];
   for (const evacuation of await loadEvacuations(db, ids)) {
-    const { people, ...summary } = await loadPeople(db, evacuation);
-    items.push(summary);
+    items.push({ ...evacuation, ...(await queries.countPeople(db, evacuation)) });
   }
   items.sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
   return { ...page, items };
@@ -51,8 +50,8 @@ export async function loadEvacuationsInPeriod(db, scope) {
   const results = [];
   for (const evacuation of groupIntoEvacuations(rollCalls, new Date())) {
     if (evacuation.startedAt < scope.startAt || evacuation.startedAt >= scope.endAt) continue;
-    const { startedAt, endedAt, personCount, safeCount } = await loadPeople(db, evacuation);
-    results.push({ startedAt, endedAt, personCount, safeCount });
+    const { startedAt, endedAt } = evacuation;
+    results.push({ startedAt, endedAt, ...(await queries.countPeople(db, evacuation)) });
   }
   return results;
 }

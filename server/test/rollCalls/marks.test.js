@@ -37,13 +37,31 @@ function checkInVisitor(guard, { id }, minutes) {
   });
 }
 
+/** The list of evacuations counts in SQL, and a single evacuation with the rules of domain/. */
+async function expectCounts(user, rollCall, expectedCounts) {
+  const { body: page } = await user.get('/evacuations', { siteId: rollCall.siteId });
+  expect(page.items).toMatchObject([expectedCounts]);
+  expect(await getEvacuation(user, rollCall)).toMatchObject(expectedCounts);
+}
+
 test('a person is safe when any roll call marks them', async ({ guard, supervisor }) => {
   const otherPerson = buildPerson();
   await createRollCallWith(supervisor, markPerson(-10), otherPerson);
 
   const rollCall = await createRollCallWith(guard, person, markPerson(-9, otherPerson));
 
-  expect(await getEvacuation(guard, rollCall)).toMatchObject({ personCount: 2, safeCount: 2 });
+  await expectCounts(guard, rollCall, { personCount: 2, safeCount: 2 });
+});
+
+test('merged visitors count as one person', async ({ guard, supervisor }) => {
+  const { id } = await createVisitor(guard, buildVisitor('Jonas Berg'));
+  const { id: duplicateId } = await createVisitor(guard, buildVisitor('Jonas Burg'));
+  const people = [buildPerson({ id }), markPerson(-10, { id: duplicateId })];
+  const rollCall = await createRollCallWith(guard, ...people);
+
+  await supervisor.post(`/visitors/${id}/merge`, { duplicateId });
+
+  await expectCounts(guard, rollCall, { personCount: 1, safeCount: 1 });
 });
 
 describe('finishing a roll call that omits someone on site', () => {
@@ -61,7 +79,7 @@ describe('finishing a roll call that omits someone on site', () => {
         addsOmittedPeople: true,
       });
 
-      expect(await getEvacuation(guard, rollCall)).toMatchObject({ personCount, safeCount: 0 });
+      await expectCounts(guard, rollCall, { personCount, safeCount: 0 });
     }
   );
 
@@ -113,7 +131,7 @@ describe('a withdrawal', () => {
     let rollCall;
     for (const observation of observations) rollCall = await createRollCallWith(guard, observation);
 
-    expect((await getEvacuation(guard, rollCall)).safeCount).toBe(expectedCount);
+    await expectCounts(guard, rollCall, { safeCount: expectedCount });
   });
 
   test('remains after its roll call is deleted', async ({ guard, supervisor }) => {
@@ -122,7 +140,7 @@ describe('a withdrawal', () => {
 
     await supervisor.delete(`/roll-calls/${id}`);
 
-    expect((await getEvacuation(guard, rollCall)).safeCount).toBe(0);
+    await expectCounts(guard, rollCall, { safeCount: 0 });
   });
 });
 
@@ -136,7 +154,7 @@ describe('a check-in', () => {
 
     await checkInVisitor(guard, visitor, minutes);
 
-    expect((await getEvacuation(guard, rollCall)).safeCount).toBe(expectedCount);
+    await expectCounts(guard, rollCall, { safeCount: expectedCount });
   });
 
   test('after the evacuation has ended keeps the mark', async ({ guard }) => {
@@ -146,7 +164,7 @@ describe('a check-in', () => {
 
     await checkInVisitor(guard, visitor, -1);
 
-    expect((await getEvacuation(guard, rollCall)).safeCount).toBe(1);
+    await expectCounts(guard, rollCall, { safeCount: 1 });
   });
 });
 
@@ -158,7 +176,7 @@ test('a clock-in cancels an earlier mark', async ({ guard }) => {
 
   await createTimeEntry(guard, 'in', { at: addMinutesToNow(-1) });
 
-  expect((await getEvacuation(guard, rollCall)).safeCount).toBe(0);
+  await expectCounts(guard, rollCall, { safeCount: 0 });
 });
 
 test('a check-out sets checkedOutAt and does not make the person safe', async ({ guard }) => {
