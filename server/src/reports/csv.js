@@ -1,3 +1,5 @@
+import Papa from 'papaparse';
+
 import { getSpreadsheetFields } from './definitions/index.js';
 import { fetchReportBatches } from './queries.js';
 
@@ -8,21 +10,10 @@ const LINE_END = '\r\n';
 // phone number +1-555-0142 (evaluated as -696), and digits that as a number would lose a leading
 // zero or show as 6.01E+11.
 const ESCAPED_TEXT_PATTERN = /^[=+\-@\t\r＝＋－＠]|^(0\d+|\d{12,})$/;
-const QUOTED_TEXT_PATTERN = /[",\r\n\uFEFF]|^ | $/;
 
-function quoteText(text) {
-  return `"${text.replaceAll('"', '""')}"`;
-}
-
-function formatValue(value) {
-  if (typeof value !== 'string') return value ?? '';
-  if (ESCAPED_TEXT_PATTERN.test(value)) return quoteText(`'${value}`);
-  return QUOTED_TEXT_PATTERN.test(value) ? quoteText(value) : value;
-}
-
-/** Papa Parse's `unparse` returns the same text, and takes almost twice as long. */
 function formatRows(rows) {
-  return rows.map((row) => row.map(formatValue).join(',') + LINE_END).join('');
+  if (rows.length === 0) return '';
+  return Papa.unparse(rows, { newline: LINE_END, escapeFormulae: ESCAPED_TEXT_PATTERN }) + LINE_END;
 }
 
 /** @param {import('./service.js').Report} report */
