@@ -6,7 +6,13 @@ import { Platform } from 'react-native';
 import { loadRouteParams } from './routeParams';
 import { CONTENT_STATES, MODAL_STATES } from './screenStates';
 import { createLayoutSite, padText } from './support/layoutSite';
-import { checkLayout, openEachTab, openScreen, renderLayoutSite } from './support/layoutSteps';
+import {
+  checkLayout,
+  openEachTab,
+  openPaneScreen,
+  openScreen,
+  renderLayoutSite,
+} from './support/layoutSteps';
 import {
   createAccount,
   createDepotSite,
@@ -15,6 +21,7 @@ import {
 } from '../../dev/localServer/apiSession';
 import { postSos } from '../../dev/sampleData/alerts';
 import { buildPosition } from '../../dev/sampleData/timeEntryBuilders';
+import { LIST_DEFINITIONS } from '../../navigation/listDefinitions';
 import { stackScreens } from '../../navigation/screens';
 import { setPinAndLock } from '../support/pinSteps';
 import {
@@ -28,6 +35,10 @@ import {
 const COMPONENTS_DIRECTORY = join(__dirname, '../../components');
 const MODAL_FRAME_NAMES = ['BottomSheet', 'DialogFrame'];
 const MODAL_ELEMENT_PATTERN = /<(BottomSheet|DialogFrame|Modal)\b/;
+const LIST_AND_PANE_NAMES = Object.entries(LIST_DEFINITIONS).flatMap(([name, { paneScreens }]) => [
+  name,
+  paneScreens[0],
+]);
 
 // One test opens every screen, and with a cold cache it also transforms their modules.
 jest.setTimeout(360_000);
@@ -55,10 +66,28 @@ describe('with a site', () => {
     ({ server, services } = await renderLayoutSite(layoutSite));
   });
 
-  test('every screen of the root stack has a valid layout', async () => {
+  test('every list has a valid layout, alone and with the first screen of its pane', async () => {
+    const violations = [];
+
+    for (const [listName, { paneScreens }] of Object.entries(LIST_DEFINITIONS)) {
+      const [paneName] = paneScreens;
+      if (listName === 'Visits') await openScreen('Main', { screen: listName });
+      else await openScreen(listName, routeParams[listName]);
+      violations.push(...(await checkLayout(listName)));
+      await openPaneScreen(paneName, routeParams[paneName]);
+      violations.push(
+        ...(await checkLayout(`${listName} with ${paneName}`, { hasOpenPane: true }))
+      );
+    }
+
+    expect(violations).toEqual([]);
+  });
+
+  test('every other screen of the root stack has a valid layout', async () => {
     const violations = [];
 
     for (const { name } of stackScreens) {
+      if (LIST_AND_PANE_NAMES.includes(name)) continue;
       await openScreen(name, routeParams[name]);
       violations.push(...(await checkLayout(name)));
     }

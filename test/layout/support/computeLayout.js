@@ -45,9 +45,7 @@ function createBox(view, node, parent) {
     width,
     height,
   };
-  box.children = view.children
-    .map((child, index) => createBox(child, node.getChild(index), box))
-    .filter((child) => child.style.display !== 'none');
+  box.children = view.children.map((child, index) => createBox(child, node.getChild(index), box));
   return box;
 }
 

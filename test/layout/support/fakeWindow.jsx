@@ -1,4 +1,5 @@
 import { act } from '@testing-library/react-native';
+import { isDeepStrictEqual } from 'node:util';
 import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
@@ -24,11 +25,24 @@ function useDeviceKeyboardState(selector = (state) => state) {
 safeAreaMock.SafeAreaProvider = DeviceSafeAreaProvider;
 useKeyboardState.mockImplementation(useDeviceKeyboardState);
 
+function setDimensions({ width, height }) {
+  const size = { width, height, scale: 2, fontScale: 1 };
+  Dimensions.set({ window: size, screen: size });
+}
+
+setDimensions(useDevice.getState());
+
+/** DEVICES with the current one first, since each change of device renders the app again. */
+export function listDevicesFromCurrent() {
+  const index = DEVICES.findIndex(({ width }) => width === useDevice.getState().width);
+  return [...DEVICES.slice(index), ...DEVICES.slice(0, index)];
+}
+
 /** Reports the window size, the insets and the keyboard height of `device` to the rendered app. */
 export function setDevice(device) {
-  const size = { width: device.width, height: device.height, scale: 2, fontScale: 1 };
+  if (isDeepStrictEqual(device, useDevice.getState())) return;
   act(() => {
-    Dimensions.set({ window: size, screen: size });
+    setDimensions(device);
     useDevice.setState(device);
   });
 }

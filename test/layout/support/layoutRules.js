@@ -15,7 +15,7 @@ function getRole({ props }) {
   return props.role ?? props.accessibilityRole;
 }
 
-function getLabel({ props, text }) {
+export function getLabel({ props, text }) {
   return props['aria-label'] ?? props.accessibilityLabel ?? text;
 }
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { StyleSheet } from 'react-native';
 
 import { waitUntil } from '../../support/waitUntil';
 
@@ -24,15 +25,13 @@ afterAll(() => {
 });
 
 /** react-native-screens detaches a screen whose `activityState` is 0, such as an unselected tab. */
-function omitInactiveScreens(element) {
-  if (!element.children) return element;
-  const activeChildren = element.children.filter(({ props }) => props?.activityState !== 0);
-  return { ...element, children: activeChildren.map(omitInactiveScreens) };
+function isVisible({ props }) {
+  return props?.activityState !== 0 && StyleSheet.flatten(props?.style)?.display !== 'none';
 }
 
-/** The result of `screen.toJSON()`, without inactive screens. */
-export function getRenderTree() {
-  return omitInactiveScreens(screen.toJSON());
+function omitHiddenElements(element) {
+  if (!element.children) return element;
+  return { ...element, children: element.children.filter(isVisible).map(omitHiddenElements) };
 }
 
 function hasLoadingIndicator({ props, children }) {
@@ -41,16 +40,23 @@ function hasLoadingIndicator({ props, children }) {
   return props['aria-label'] === 'Loading' || Boolean(children?.some(hasLoadingIndicator));
 }
 
-/** Waits until no request is open and the render tree has no loading indicator. */
-export function waitUntilLoaded(screenName) {
+/**
+ * Waits until no request is open and no loading indicator is visible. Resolves with the result of
+ * `screen.toJSON()`, without hidden elements.
+ */
+export async function waitUntilLoaded(screenName) {
   let idlePollCount = 0;
+  let renderTree;
 
   function isLoaded() {
     idlePollCount = openRequests.size === 0 ? idlePollCount + 1 : 0;
-    return idlePollCount >= IDLE_POLL_COUNT && !hasLoadingIndicator(getRenderTree());
+    if (idlePollCount < IDLE_POLL_COUNT) return false;
+    renderTree = omitHiddenElements(screen.toJSON());
+    return !hasLoadingIndicator(renderTree);
   }
 
-  return waitUntil(isLoaded).catch((error) => {
+  await waitUntil(isLoaded).catch((error) => {
     throw new Error(`Screen "${screenName}" did not finish loading`, { cause: error });
   });
+  return renderTree;
 }
