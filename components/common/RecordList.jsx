@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import ListCell from './ListCell';
 import LoadingState from './LoadingState';
 import Notice from './Notice';
 import QueryPlaceholder from './QueryPlaceholder';
@@ -61,10 +62,11 @@ export default function RecordList({
       columnWrapperStyle={hasTwoColumns ? styles.gridRow : undefined}
       data={result.items}
       renderItem={renderItem}
+      CellRendererComponent={isTable ? undefined : ListCell}
       contentContainerStyle={[
         contentStyles.column,
-        isTable && styles.table,
-        hasTwoColumns && contentStyles.fullWidth,
+        contentStyles.list,
+        (isTable || hasTwoColumns) && contentStyles.fullWidth,
       ]}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -72,7 +74,7 @@ export default function RecordList({
       refreshControl={useRefreshControl(result.refreshQuery)}
       onEndReached={result.hasNextPage ? result.loadNextPage : undefined}
       ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponentStyle={[contentStyles.listHeader, isTable && styles.tableHeader]}
       ListEmptyComponent={
         emptyState && <QueryPlaceholder result={result} emptyState={emptyState} />
       }
@@ -82,8 +84,7 @@ export default function RecordList({
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.gap },
   gridRow: { marginHorizontal: -spacing.gap / 2 },
   gridCell: { width: '50%', paddingHorizontal: spacing.gap / 2 },
-  table: { maxWidth: '100%', gap: 0 },
+  tableHeader: { paddingBottom: 0 },
 });

@@ -13,5 +13,8 @@ export const contentStyles = StyleSheet.create({
     paddingTop: spacing.small,
     paddingBottom: spacing.gutter,
   },
+  // ListCell has the space between the rows.
+  list: { gap: 0 },
+  listHeader: { gap: spacing.gap, paddingBottom: spacing.gap },
   fullWidth: { maxWidth: '100%' },
 });

@@ -12,6 +12,7 @@ import { selectWaitReasons } from '../../offline/outbox/waitReasons';
 import ActionButton from '../common/ActionButton';
 import EmptyState from '../common/EmptyState';
 import IconButton from '../common/IconButton';
+import ListCell from '../common/ListCell';
 import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
 import SectionTitle from '../common/SectionTitle';
@@ -76,7 +77,8 @@ export default function PendingChangesScreen() {
             hint="Changes made without a connection wait here."
           />
         }
-        contentContainerStyle={contentStyles.column}
+        CellRendererComponent={ListCell}
+        contentContainerStyle={[contentStyles.column, contentStyles.list]}
         stickySectionHeadersEnabled={false}
         refreshControl={useRefreshControl(sync.syncWithServer)}
       />

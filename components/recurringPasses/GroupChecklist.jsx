@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList } from 'react-native';
 
 import RecurringPassCard from './RecurringPassCard';
 import { classifyMembers, getLeadingPass } from './passGroups';
@@ -11,10 +11,10 @@ import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useInputDelay } from '../../hooks/useInputDelay';
 import { useSiteTime } from '../../hooks/useSiteTime';
-import { spacing } from '../../theme';
 import { joinParts } from '../../utils/text';
 import ActionButton from '../common/ActionButton';
 import CheckboxRow from '../common/CheckboxRow';
+import ListCell from '../common/ListCell';
 import Panel from '../common/Panel';
 import RecordHeading from '../common/RecordHeading';
 import ScreenFooter from '../common/ScreenFooter';
@@ -113,8 +113,9 @@ export default function GroupChecklist({ group }) {
         stickySectionHeadersEnabled={false}
         initialNumToRender={20}
         ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
-        contentContainerStyle={contentStyles.column}
+        ListHeaderComponentStyle={contentStyles.listHeader}
+        CellRendererComponent={ListCell}
+        contentContainerStyle={[contentStyles.column, contentStyles.list]}
         refreshControl={useRefreshControl(sync.syncWithServer)}
       />
       <ScreenFooter>
@@ -135,7 +136,3 @@ export default function GroupChecklist({ group }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.gap },
-});

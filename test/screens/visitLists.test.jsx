@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { addMinutesToNow } from '../../dev/sampleData/time';
 import { buildBooking, buildWalkIn, SAMPLE_CAR } from '../../dev/sampleData/visitBuilders';
@@ -20,6 +21,16 @@ test('an Active card has the company and the plate', async () => {
   await pressLabel('Visits');
 
   expect(await screen.findByText('Brightline · WXY 4821')).toBeOnTheScreen();
+});
+
+// With a gap, the end of the list's window can be in no cell, and it then renders every row.
+test('a list has no gap between its cells', async () => {
+  await renderSignedIn(server, guard);
+
+  await pressLabel('Visits');
+
+  const { contentContainerStyle } = screen.UNSAFE_getByType(FlatList).props;
+  expect(StyleSheet.flatten(contentContainerStyle).gap).toBe(0);
 });
 
 test('Completed lists a stay that began before the range, with its departure time', async () => {
