@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useNow, useSiteTime } from '../../hooks/useSiteTime';
 import QueryPlaceholder from '../common/QueryPlaceholder';
 import SectionTitle from '../common/SectionTitle';
+import { useDeferredRows } from '../common/useDeferredRows';
 import { useTodaysGroups } from '../recurringPasses/useRecurringPasses';
 import ExpectedArrivalCard from '../visits/ExpectedArrivalCard';
 import { listExpectedArrivals, selectNextBookings } from '../visits/expectedArrivals';
@@ -15,7 +16,7 @@ export default function ExpectedToday() {
   const result = useTodaysBookings();
   const groups = useTodaysGroups();
   const bookings = selectNextBookings(result.items, useNow(REFRESH_INTERVAL_MS));
-  const arrivals = listExpectedArrivals(bookings, groups, useSiteTime());
+  const arrivals = useDeferredRows(listExpectedArrivals(bookings, groups, useSiteTime()));
   const seeAllLabel = result.itemCount ? `See all ${result.itemCount + groups.length}` : 'See all';
   const emptyState = {
     title: 'Nobody else is expected today',

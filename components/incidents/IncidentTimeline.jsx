@@ -8,6 +8,7 @@ import AppText from '../common/AppText';
 import IconCircle from '../common/IconCircle';
 import Panel from '../common/Panel';
 import SectionTitle from '../common/SectionTitle';
+import { useDeferredRows } from '../common/useDeferredRows';
 
 const ICONS_BY_KIND = {
   occurrence: { icon: 'time-outline', tone: 'grey' },
@@ -39,12 +40,13 @@ function listEvents(incident) {
 
 export default function IncidentTimeline({ incident }) {
   const { formatTimestamp } = useSiteTime();
+  const events = useDeferredRows(listEvents(incident));
 
   return (
     <>
       <SectionTitle title="Timeline" />
       <Panel>
-        {listEvents(incident).map(({ id, kind, at, title, text, isPending }) => (
+        {events.map(({ id, kind, at, title, text, isPending }) => (
           <View key={id ?? kind} style={styles.event}>
             <IconCircle {...ICONS_BY_KIND[kind]} />
             <View style={styles.details}>

@@ -5,14 +5,16 @@ import MissedPatrolRow from './MissedPatrolRow';
 import NextPatrolRow from './NextPatrolRow';
 import Panel from '../common/Panel';
 import SectionTitle from '../common/SectionTitle';
+import { useDeferredRows } from '../common/useDeferredRows';
 import { useLatestShift } from '../timeClock/useShifts';
 
 /** Each route's next scheduled patrol, and the shift's last missed one that has no reason. */
 export default function ScheduledPatrolSection({ scheduledPatrols, now }) {
   const navigation = useNavigation();
   const shift = useLatestShift();
-  const nextPatrols = [...groupByRouteId(scheduledPatrols.filter(isAwaitingPatrol)).values()].map(
-    ([earliestPatrol]) => earliestPatrol
+  const patrolsByRouteId = groupByRouteId(scheduledPatrols.filter(isAwaitingPatrol));
+  const nextPatrols = useDeferredRows(
+    [...patrolsByRouteId.values()].map(([earliestPatrol]) => earliestPatrol)
   );
   const missedPatrol = scheduledPatrols
     .filter(({ status, reasons }) => status === 'missed' && reasons.length === 0)

@@ -68,6 +68,16 @@ test('a new incident can have an earlier time of occurrence', async () => {
   await waitUntilIncidentsMatch([{ occurredAt: expect.stringMatching(/T16:00:00.000Z$/) }]);
 });
 
+test('the timeline renders every one of 12 comments', async () => {
+  const { id } = await reportIncident(fixture.guard);
+  for (let index = 0; index < 12; index += 1)
+    await fixture.guard.post(`/incidents/${id}/comments`, { text: 'Police called' });
+
+  await openIncidentDetail(fixture.guard);
+
+  await waitFor(() => expect(screen.getAllByText('Police called')).toHaveLength(12));
+});
+
 test('an incident from an offline device gets its number and comment once sent', async () => {
   const services = await renderSignedIn(fixture.server, fixture.guard);
   fixture.server.switches.isOffline = true;
