@@ -19,7 +19,8 @@ const compareOldestFirst = compareAscending(getVisitTimestamp);
 const compareNewestFirst = compareDescending(getVisitTimestamp);
 const compareLatestDepartureFirst = compareDescending((visit) => visit.checkOutAt);
 const getVisitTimeMs = memoizeByIdentity((visit) => Date.parse(getVisitTimestamp(visit)));
-const getSearchText = memoizeByIdentity(buildVisitSearchText);
+
+export const getVisitSearchText = memoizeByIdentity(buildVisitSearchText);
 
 export const visitCollection = defineFeedCollection('visits');
 
@@ -58,7 +59,7 @@ export function createVisitListQuery(site, filter) {
 export function createVisitSearchQuery(site, text, now) {
   const visitQuery = parseVisitQuery(text);
   const isDetailMatch = memoizeByIdentity(
-    (visit) => !isPrimaryMatch(getSearchText(visit), visitQuery)
+    (visit) => !isPrimaryMatch(getVisitSearchText(visit), visitQuery)
   );
   const nowMs = Date.parse(now);
   const compareNearestFirst = compareDescending(
@@ -66,7 +67,7 @@ export function createVisitSearchQuery(site, text, now) {
   );
   return {
     ...createVisitListQuery(site, { q: text }),
-    matchesRecord: (visit) => matchesVisitQuery(getSearchText(visit), visitQuery),
+    matchesRecord: (visit) => matchesVisitQuery(getVisitSearchText(visit), visitQuery),
     /** Whether a result matches only with its company, host or phone. */
     isDetailMatch,
     compareRecords(first, second) {

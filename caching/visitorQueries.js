@@ -15,7 +15,7 @@ import { memoizeByIdentity } from '../utils/memoize';
 // More than are displayed, because those who are on site or booked are not offered as visitors.
 const SUGGESTION_PAGE_SIZE = 10;
 
-const getSearchText = memoizeByIdentity(buildVisitorSearchText);
+export const getVisitorSearchText = memoizeByIdentity(buildVisitorSearchText);
 
 export const visitorCollection = defineFeedCollection('visitors');
 
@@ -29,7 +29,8 @@ export function createVisitorListQuery(site, filter) {
     siteId: site.id,
     collection: visitorCollection,
     fetchPage: (client, page) => listVisitors(client, { siteId: site.id, ...filter, ...page }),
-    matchesRecord: (visitor) => !terms || matchesVisitorSearch(getSearchText(visitor), terms),
+    matchesRecord: (visitor) =>
+      !terms || matchesVisitorSearch(getVisitorSearchText(visitor), terms),
     compareRecords: compareDescending((visitor) => visitor.lastUsedAt),
   };
 }

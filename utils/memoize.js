@@ -2,8 +2,12 @@
 export function memoizeByIdentity(compute) {
   const results = new WeakMap();
   return function getResult(record) {
-    if (!results.has(record)) results.set(record, compute(record));
-    return results.get(record);
+    let result = results.get(record);
+    if (result === undefined) {
+      result = compute(record);
+      results.set(record, result);
+    }
+    return result;
   };
 }
 

@@ -2,7 +2,9 @@ import { MIN_SEARCH_LENGTH } from '@gatebook/domain/limits';
 import { useState } from 'react';
 
 import SearchResults from './SearchResults';
+import { getVisitSearchText, visitCollection } from '../../caching/visitQueries';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePrecomputation } from '../../hooks/usePrecomputation';
 import EmptyState from '../common/EmptyState';
 import Notice from '../common/Notice';
 import Screen from '../common/Screen';
@@ -14,6 +16,7 @@ export default function SearchScreen() {
   const isOnline = useIsOnline();
   const [text, setText] = useState('');
   const searchText = text.trim();
+  usePrecomputation(visitCollection, getVisitSearchText);
 
   return (
     <Screen title="Search">
