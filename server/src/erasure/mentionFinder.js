@@ -6,6 +6,8 @@ import {
   splitSearchWords,
 } from '@gatebook/domain/search';
 
+import { buildToken, findPatternRanges, omitOverlaps, replaceRanges } from '../textRanges.js';
+
 // These scripts put no space around a name, so each of their characters is a token.
 const UNSPACED_CHARACTER = `[${['Han', 'Hira', 'Kana', 'Hang', 'Thai', 'Laoo', 'Khmr', 'Mymr']
   .map((script) => `\\p{sc=${script}}`)
@@ -45,12 +47,8 @@ function listDistinctValues(identities, field, normalizeValue) {
 }
 
 function splitTokens(text) {
-  return [...text.matchAll(TOKEN_PATTERN)]
-    .map(({ 0: token, index }) => ({
-      term: normalizeSearchText(token),
-      start: index,
-      end: index + token.length,
-    }))
+  return findPatternRanges(text, TOKEN_PATTERN)
+    .map((range) => buildToken(text, range))
     .filter(({ term }) => term);
 }
 
@@ -67,19 +65,9 @@ function findTermRanges(tokens, term) {
 }
 
 function findPhoneRanges(text, digits) {
-  return [...text.matchAll(PHONE_PATTERN)]
-    .filter(([phone]) => normalizeSearchText(phone).includes(digits))
-    .map(({ 0: phone, index }) => ({ start: index, end: index + phone.length }));
-}
-
-/** Of two ranges that overlap, it keeps the one with the lower index in `ranges`. */
-function omitOverlaps(ranges) {
-  const keptRanges = [];
-  for (const range of ranges) {
-    const hasOverlap = keptRanges.some(({ start, end }) => range.start < end && start < range.end);
-    if (!hasOverlap) keptRanges.push(range);
-  }
-  return keptRanges.sort((first, second) => first.start - second.start);
+  return findPatternRanges(text, PHONE_PATTERN).filter((range) =>
+    buildToken(text, range).term.includes(digits)
+  );
 }
 
 /** Merges the sorted ranges that have `words` and are adjacent in `text`. */
@@ -130,10 +118,7 @@ function buildSearchValues(identities) {
 
 /** `mentions` are in the order of `text`. */
 export function replaceMentions(text, mentions) {
-  return mentions.reduceRight(
-    (result, { start, end }) => result.slice(0, start) + REDACTED_TEXT + result.slice(end),
-    text
-  );
+  return replaceRanges(text, mentions, () => REDACTED_TEXT);
 }
 
 /**

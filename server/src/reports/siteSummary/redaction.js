@@ -1,5 +1,7 @@
 import { normalizeSearchText } from '@gatebook/domain/search';
 
+import { buildToken, findPatternRanges, omitOverlaps, replaceRanges } from '../../textRanges.js';
+
 const NAME_PLACEHOLDER = '[visitor]';
 const PLATE_PLACEHOLDER = '[plate]';
 const MAX_PHRASE_WORD_COUNT = 6;
@@ -17,27 +19,26 @@ const wordSegmenter = new Intl.Segmenter('en', { granularity: 'word' });
 
 /** The segmenter finds the words of scripts that have no spaces. */
 function splitWords(text) {
-  return [...text.matchAll(WORD_PATTERN)].flatMap(({ 0: letters, index: offset }) => {
+  return findPatternRanges(text, WORD_PATTERN).flatMap(({ start, end }) => {
+    const letters = text.slice(start, end);
     const isAscii = /^\w+$/.test(letters);
     const segments = isAscii ? [{ segment: letters, index: 0 }] : wordSegmenter.segment(letters);
-    return Array.from(segments, ({ segment, index }) => ({
-      key: normalizeSearchText(segment),
-      startIndex: offset + index,
-      endIndex: offset + index + segment.length,
-    }));
+    return Array.from(segments, ({ segment, index }) =>
+      buildToken(text, { start: start + index, end: start + index + segment.length })
+    );
   });
 }
 
 /** Returns each run of consecutive words, by its start and then longest first. */
 export function listPhrases(text) {
   const words = splitWords(text);
-  return words.flatMap(({ startIndex }, firstIndex) => {
-    let key = '';
+  return words.flatMap(({ start }, firstIndex) => {
+    let term = '';
     return words
       .slice(firstIndex, firstIndex + MAX_PHRASE_WORD_COUNT)
       .map((word, index) => {
-        key += word.key;
-        return { key, startIndex, endIndex: word.endIndex, wordCount: index + 1 };
+        term += word.term;
+        return { term, start, end: word.end, wordCount: index + 1 };
       })
       .reverse();
   });
@@ -53,29 +54,27 @@ export function indexIdentities(identities) {
     [normalizeSearchText(fullName ?? ''), NAME_PLACEHOLDER],
     [normalizeSearchText(plate ?? ''), PLATE_PLACEHOLDER],
   ]);
-  return new Map(entries.filter(([key]) => key));
+  return new Map(entries.filter(([term]) => term));
 }
 
 /** `indexIdentities` for each word of the names, such as a surname. */
 export function indexNameParts(identities) {
   const words = identities.flatMap(({ fullName }) => splitWords(fullName ?? ''));
-  const keys = words.map(({ key }) => key).filter((key) => key.length >= MIN_NAME_PART_LENGTH);
-  return new Map(keys.map((key) => [key, NAME_PLACEHOLDER]));
+  const nameParts = words.filter(({ term }) => term.length >= MIN_NAME_PART_LENGTH);
+  return new Map(nameParts.map(({ term }) => [term, NAME_PLACEHOLDER]));
 }
 
 function replacePhrases(text, indexes) {
-  let result = '';
-  let nextIndex = 0;
-  for (const { key, startIndex, endIndex, wordCount } of listPhrases(text)) {
-    const placeholder = indexes.find((index) => index.has(key))?.get(key);
-    // Many names are also ordinary words, such as "park" and "will".
-    const isOrdinaryWord =
-      placeholder === NAME_PLACEHOLDER && wordCount === 1 && /[a-z\d]/.test(text[startIndex]);
-    if (!placeholder || isOrdinaryWord || startIndex < nextIndex) continue;
-    result += text.slice(nextIndex, startIndex) + placeholder;
-    nextIndex = endIndex;
-  }
-  return result + text.slice(nextIndex);
+  const findPlaceholder = ({ term }) => indexes.find((index) => index.has(term))?.get(term);
+  // Many names are also ordinary words, such as "park" and "will".
+  const isOrdinaryWord = (phrase) =>
+    findPlaceholder(phrase) === NAME_PLACEHOLDER &&
+    phrase.wordCount === 1 &&
+    /[a-z\d]/.test(text[phrase.start]);
+  const phrases = listPhrases(text).filter(
+    (phrase) => findPlaceholder(phrase) && !isOrdinaryWord(phrase)
+  );
+  return replaceRanges(text, omitOverlaps(phrases), findPlaceholder);
 }
 
 /**

@@ -15,10 +15,10 @@ export async function createSummaryRedactor(db, site) {
   /** Returns the visitors of any date, and the watchlist entries, whose full name is in `text`. */
   async function findNamedPeople(text) {
     const phrases = listPhrases(text);
-    const nameTerms = new Set(phrases.map(({ key }) => buildNameTerm(key)));
+    const nameTerms = new Set(phrases.map(({ term }) => buildNameTerm(term)));
     const listedPeople = phrases
-      .filter(({ key }) => watchlistIndex.has(key))
-      .map(({ startIndex, endIndex }) => ({ fullName: text.slice(startIndex, endIndex) }));
+      .filter(({ term }) => watchlistIndex.has(term))
+      .map(({ start, end }) => ({ fullName: text.slice(start, end) }));
     return [...listedPeople, ...(await selectVisitorsByNameTerms(db, site, [...nameTerms]))];
   }
 
