@@ -16,10 +16,7 @@ export const INCIDENT_SEVERITY_LABELS = {
   critical: 'Critical',
 };
 export const INCIDENT_STATUS_LABELS = { open: 'Open', closed: 'Closed' };
-export const INCIDENT_FLAG_LABELS = {
-  added_after_closure: 'Added to after closing',
-  sent_after_erasure: 'May name an erased visitor',
-};
+export const INCIDENT_FLAG_LABELS = { added_after_closure: 'Added to after closing' };
 
 export const INCIDENT_CATEGORIES = Object.keys(INCIDENT_CATEGORY_LABELS);
 export const INCIDENT_SEVERITIES = Object.keys(INCIDENT_SEVERITY_LABELS);
@@ -79,6 +76,11 @@ export function canCloseIncident(user, incident) {
 export function canDeleteIncident(user, incident) {
   if (hasRole(user, 'supervisor')) return true;
   return canEditIncident(user, incident) && !isIncidentProtected(incident);
+}
+
+/** The photos of a protected incident are evidence, like the incident itself. */
+export function canRemoveIncidentPhoto(user, incident) {
+  return canEditIncident(user, incident) && canDeleteIncident(user, incident);
 }
 
 /** Returns the fields that closing an incident sets. */

@@ -1,12 +1,16 @@
 import {
-  canDeleteIncident,
+  applyIncidentChanges,
+  canRemoveIncidentPhoto,
   INCIDENT_CATEGORY_LABELS,
   INCIDENT_SEVERITY_LABELS,
 } from '@gatebook/domain/incidents';
+import { useRef } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import IncidentForm from './IncidentForm';
 import { createIncidentFormSchema, getIncidentFormValues } from './incidentFormValues';
 import { incidentCollection } from '../../caching/incidentQueries';
+import { useStores } from '../../contexts/storesContext';
 import { useActionSubmitter } from '../../hooks/useActionSubmitter';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useSession } from '../../hooks/useSession';
@@ -14,6 +18,9 @@ import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildUpdateIncidentAction, mergeIncidentChanges } from '../../offline/incidentActions';
 import { useDraftForm } from '../common/useDraftForm';
 import { useSuccessHandler } from '../common/useSuccessHandler';
+
+const PHOTO_KEPT_WARNING =
+  'Incident saved. The photo stays, as only a supervisor can remove it now.';
 
 const FIELD_VIEWS = {
   category: { label: 'Category', format: (category) => INCIDENT_CATEGORY_LABELS[category] },
@@ -50,6 +57,34 @@ export default function EditIncidentScreen({ route }) {
   const { createdAt } = initialIncident;
   const { timezone, formatTimestamp } = useSiteTime();
   const getFormValues = (incident) => getIncidentFormValues(incident, timezone);
+  const { feedback } = useStores();
+  const handleSuccess = useSuccessHandler('Incident saved');
+  const hasOmittedRemoval = useRef(false);
+
+  function listProtectedPaths(severity) {
+    const incident = applyIncidentChanges(currentIncident, { severity }, user.id);
+    return canRemoveIncidentPhoto(user, incident) ? [] : incident.photoPaths;
+  }
+
+  /** The incident can become protected after the user has removed a photo from the form. */
+  function buildEditAction({ edit, values, seenRecord }) {
+    const changes = diffPhotoPaths(
+      values.photoPaths,
+      seenRecord.photoPaths,
+      initialEdit.photoPaths
+    );
+    const protectedPaths = listProtectedPaths(values.severity);
+    const removedPhotoPaths = changes.removedPhotoPaths.filter(
+      (path) => !protectedPaths.includes(path)
+    );
+    hasOmittedRemoval.current = removedPhotoPaths.length < changes.removedPhotoPaths.length;
+    return buildUpdateIncidentAction(seenRecord, { ...edit, ...changes, removedPhotoPaths });
+  }
+
+  function showSaveResult(result) {
+    handleSuccess(result);
+    if (hasOmittedRemoval.current) feedback.showWarning(PHOTO_KEPT_WARNING);
+  }
 
   const form = useDraftForm({
     formKey: `incident/${initialIncident.id}`,
@@ -64,13 +99,10 @@ export default function EditIncidentScreen({ route }) {
     },
     getFormValues,
     getFields: ({ photoPaths, ...fields }) => fields,
-    buildAction: ({ edit, values, seenRecord }) =>
-      buildUpdateIncidentAction(seenRecord, {
-        ...edit,
-        ...diffPhotoPaths(values.photoPaths, seenRecord.photoPaths, initialEdit.photoPaths),
-      }),
-    onSuccess: useSuccessHandler('Incident saved'),
+    buildAction: buildEditAction,
+    onSuccess: showSaveResult,
   });
+  const severity = useWatch({ control: form.methods.control, name: 'severity' });
 
   return (
     <IncidentForm
@@ -78,9 +110,7 @@ export default function EditIncidentScreen({ route }) {
       form={form}
       submitLabel="Save incident"
       reportedAt={createdAt}
-      protectedPhotoPaths={
-        canDeleteIncident(user, currentIncident) ? [] : currentIncident.photoPaths
-      }
+      protectedPhotoPaths={listProtectedPaths(severity)}
     />
   );
 }

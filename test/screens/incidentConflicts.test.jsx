@@ -110,10 +110,11 @@ describe.each([
     });
   });
 
-  test('keeps the photo changes', async () => {
+  test('adds photos to the newly protected incident, and removes none', async () => {
     const { photoPaths } = await saveAndFetchIncident();
 
-    expect(photoPaths).toHaveLength(2);
-    expect(photoPaths).not.toContain(incident.photoPaths[0]);
+    expect(photoPaths).toHaveLength(3);
+    expect(photoPaths).toContain(incident.photoPaths[0]);
+    expect(screen.getByText(/The photo stays/)).toBeOnTheScreen();
   });
 });

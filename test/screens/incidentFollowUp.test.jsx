@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { reportIncident } from '../../dev/sampleData/incidents';
+import { createFakeDownloads } from '../support/fakeDownloads';
 import { SAMPLE_PNG } from '../support/fakePhotos';
 import { listServerIncidents } from '../support/incidentActionSteps';
 import {
@@ -13,14 +14,15 @@ import {
   renderSignedIn,
   restoreConnection,
 } from '../support/renderApp';
+import { waitUntil } from '../support/waitUntil';
 
 let fixture;
 beforeEach(async () => {
   fixture = await createTestSite({ timezone: 'Asia/Kuala_Lumpur' });
 });
 
-async function openIncidentDetail(user) {
-  const services = await renderSignedIn(fixture.server, user);
+async function openIncidentDetail(user, extraServices) {
+  const services = await renderSignedIn(fixture.server, user, extraServices);
   await openMenuEntry('Incidents');
   await pressLabel(/^Hole cut in the fence/);
   await screen.findByText('Timeline');
@@ -197,5 +199,35 @@ describe('an incident with a comment by someone else', () => {
     await pressDialogButton('Delete this incident?', 'Delete');
 
     await waitUntilIncidentsMatch([]);
+  });
+});
+
+describe('Share PDF', () => {
+  let downloads;
+  beforeEach(async () => {
+    await reportIncident(fixture.supervisor);
+    downloads = createFakeDownloads();
+    await openIncidentDetail(fixture.guard, { downloads });
+  });
+
+  test("shares the PDF of a colleague's incident", async () => {
+    await pressButton('Share PDF');
+
+    await waitUntil(() => downloads.sharedFiles.length > 0);
+    expect(downloads.sharedFiles).toEqual([
+      {
+        fileName: expect.stringMatching(/^gatebook-incident-.+-0001\.pdf$/),
+        mimeType: 'application/pdf',
+        text: expect.stringMatching(/^%PDF-/),
+      },
+    ]);
+  });
+
+  test('shows the error of an interrupted download', async () => {
+    downloads.downloadFile.mockRejectedValueOnce(new Error('unexpected end of stream'));
+
+    await pressButton('Share PDF');
+
+    expect(await screen.findByText(/^The download did not finish/)).toBeOnTheScreen();
   });
 });

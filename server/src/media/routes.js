@@ -54,7 +54,8 @@ export const mediaRoutes = [
   }),
   {
     operationId: 'deleteMedia',
-    summary: 'Remove a photo from an open incident, as its reporter or a supervisor',
+    summary:
+      'Remove a photo from an open incident, as a supervisor, or its reporter while it is unprotected',
     method: 'delete',
     path: '/media/:id',
     role: 'guard',

@@ -1,3 +1,4 @@
+import { canRemoveIncidentPhoto } from '@gatebook/domain/incidents';
 import { MAX_INCIDENT_PHOTO_COUNT } from '@gatebook/domain/limits';
 import { buildPhotoPath, canAttachPhoto } from '@gatebook/domain/media';
 import { assessDeviceTime } from '@gatebook/domain/time';
@@ -78,6 +79,12 @@ export async function removeIncidentPhoto(db, user, id) {
     throw new ApiError('role_not_allowed', { message: 'A time clock photo cannot be removed' });
   }
   const incident = await lockIncidentForEdit(db, user, incidentId);
+  if (!canRemoveIncidentPhoto(user, incident)) {
+    throw new ApiError('role_not_allowed', {
+      message:
+        'Only a supervisor can remove a photo from an incident that has been critical or that someone else has added to',
+    });
+  }
   await queries.deleteMediaRow(db, id);
   const changes = { photoPaths: incident.photoPaths.filter((photoPath) => photoPath !== path) };
   await saveIncidentChanges(db, user, { action: 'remove_photo', incident, changes });

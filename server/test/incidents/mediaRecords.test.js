@@ -4,6 +4,7 @@ import { describe, expect } from 'vitest';
 
 import { countSiteRows, getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
 import {
+  addComment,
   addIncidentPhoto,
   closeIncident,
   createImage,
@@ -141,6 +142,27 @@ describe("removing an incident's photo", () => {
 
   test('returns 403 for another guard', async ({ otherGuard, photoPath }) => {
     expect((await otherGuard.delete(photoPath)).status).toBe(403);
+  });
+
+  test('returns 403 for the reporter once the incident is protected', async ({
+    guard,
+    otherGuard,
+    incident,
+    photoPath,
+  }) => {
+    await addComment(otherGuard, incident);
+
+    expect((await guard.delete(photoPath)).status).toBe(403);
+  });
+
+  test('returns 204 for a supervisor once the incident is protected', async ({
+    supervisor,
+    incident,
+    photoPath,
+  }) => {
+    await addComment(supervisor, incident);
+
+    expect((await supervisor.delete(photoPath)).status).toBe(204);
   });
 
   test('returns 409 once the incident is closed', async ({ supervisor, incident, photoPath }) => {
