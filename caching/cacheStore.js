@@ -100,9 +100,9 @@ export function createCacheStore(storage) {
       ]);
     },
 
-    evictSiteHistory(siteId, timestamp) {
+    evictSiteHistory(siteId, timestamp, redactedIds) {
       const userIds = signedInUsers.map((user) => user.id);
-      return history.evictSiteHistory(siteId, userIds, timestamp);
+      return history.evictSiteHistory(siteId, userIds, timestamp, redactedIds);
     },
 
     /** Writes whatever is not stored yet. */

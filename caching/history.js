@@ -16,12 +16,13 @@ function dependsOnFeed(collection) {
   return Boolean(collection.isSharedWithSite || collection.isMemoryOnly);
 }
 
-/** A user's own records since `earliestDate` are needed offline, and are reloaded when they change. */
+/** A user's own records since `earliestDate` are needed offline, so only a redaction evicts them. */
 function canHoldErasedValues(
   { collection: { ownerField, dateField }, record },
   userId,
-  earliestDate
+  { earliestDate, redactedIds }
 ) {
+  if (redactedIds.includes(record.id)) return true;
   return Boolean(ownerField) && (record[ownerField] !== userId || record[dateField] < earliestDate);
 }
 
@@ -187,12 +188,12 @@ export function createHistory(store, cacheStorage) {
      * Evicts the site's records that the change feed cannot update, from the history of each of
      * `userIds`. Open screens reload them.
      */
-    evictSiteHistory(siteId, userIds, timestamp) {
+    evictSiteHistory(siteId, userIds, timestamp, redactedIds) {
       // Includes yesterday in every timezone.
       const earliestDate = addDays(getLocalDate(timestamp, 'UTC'), -2);
       // A daily report is cached under the selected site, which can differ from its own.
       const isKept = (entry, userId) =>
-        (!canHoldErasedValues(entry, userId, earliestDate) ||
+        (!canHoldErasedValues(entry, userId, { earliestDate, redactedIds }) ||
           (isLoaded(userId) && isPinned(entry))) &&
         !(entry.collectionKey.startsWith(siteId) && dependsOnFeed(entry.collection));
       const storedUpdates = userIds

@@ -1,9 +1,10 @@
 import { isSameValue, pickFields } from './edits.js';
 import { canReadAllSites, hasRole, isSiteMember } from './roles.js';
 import { createTextFields } from './textFields.js';
+import { HOUR_MS } from './time.js';
 import { isShiftOverMaximum } from './timeEntries.js';
 
-const RECENT_SHIFT_MS = 4 * 60 * 60 * 1000;
+const RECENT_SHIFT_MS = 4 * HOUR_MS;
 const TEXT_FIELDS = ['summary', 'notes'];
 
 /** @param z The caller's zod module. */

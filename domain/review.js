@@ -25,8 +25,9 @@ export const PRIORITY_BY_CAUSE = {
   completed_not_notified: 'low',
 };
 
-// A long shift needs its hours confirmed, and a change of hours a check by someone else.
-const INDIVIDUALLY_REVIEWED_CAUSES = ['long_shift', 'own_change'];
+// A long shift needs its hours confirmed, a change of hours a check by someone else, and a text
+// that was sent after an erasure a check by an admin.
+const INDIVIDUALLY_REVIEWED_CAUSES = ['long_shift', 'own_change', 'sent_after_erasure'];
 
 export function canMarkInBulk(cause) {
   return !INDIVIDUALLY_REVIEWED_CAUSES.includes(cause);

@@ -27,6 +27,7 @@ export const RECORD_TYPE_LABELS = {
   device: 'Device',
   site: 'Site',
   access_link: 'Access-control link',
+  site_erasure: 'Erasure check',
   video: 'Help video',
   organisation: 'Organisation',
   report: 'Export',

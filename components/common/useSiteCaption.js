@@ -15,6 +15,7 @@ const SCREENS_WITHOUT_CAPTION = new Set([
   'Devices',
   'EditVideo',
   'Emergency',
+  'EraseName',
   'Help',
   'Home',
   'ManageVideos',

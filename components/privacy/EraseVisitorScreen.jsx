@@ -1,9 +1,12 @@
-import { REDACTED_TEXT } from '@gatebook/domain/erasure';
-
 import RelatedRecords from './RelatedRecords';
-import { describeErasure, describeOpenRecords, listSelectedVisitors } from './privacyText';
-import { useRecordSelection } from './useRecordSelection';
-import { eraseVisitor } from '../../api/visitors';
+import {
+  describeErasure,
+  describeOpenRecords,
+  listSelectedVisitors,
+  MENTION_ERASURE_HINT,
+} from './privacyText';
+import { useErasurePreview } from './useErasurePreview';
+import { eraseVisitor, previewVisitorErasure } from '../../api/visitors';
 import { visitorCollection } from '../../caching/visitorQueries';
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
@@ -21,18 +24,31 @@ import { describeVisitor } from '../visitors/describeVisitor';
 const HINTS = {
   entries:
     'A ticked entry is deleted with its history. Leave any about someone else, such as another driver of the same vehicle.',
-  mentions: `In a ticked record and its history, the words in brackets become ${REDACTED_TEXT}.`,
+  mentions: MENTION_ERASURE_HINT,
 };
 
 const ON_SITE_WARNING =
   'They are on site now. After this, guards and roll calls see only “Erased visitor”. Check them out first if you can.';
 
+function listExcerptKeys(mentions) {
+  return mentions.flatMap(({ id, excerpts }) => excerpts.map((excerpt) => `${id}/${excerpt}`));
+}
+
 export default function EraseVisitorScreen({ navigation, route }) {
   const { visitorId } = route.params;
   const { feedback } = useStores();
-  const { saveRecord } = useServerWrite();
-  const recordSelection = useRecordSelection(visitorId);
+  const { sendReadRequest, saveRecord } = useServerWrite();
+  const recordSelection = useErasurePreview(visitorId);
   const { result, isPreviewCurrent, getSelection, buildRequestBody } = recordSelection;
+
+  /** Once the name is erased, nothing would find a mention that has arrived since `preview`. */
+  async function hasNewMentions(preview) {
+    const { mentions } = await sendReadRequest((client) =>
+      previewVisitorErasure(client, visitorId, getSelection(preview).otherVisitorIds)
+    );
+    const seenKeys = new Set(listExcerptKeys(preview.mentions));
+    return listExcerptKeys(mentions).some((key) => !seenKeys.has(key));
+  }
 
   const [confirmErasure, isErasing] = useCommand(async (preview) => {
     const isConfirmed = await feedback.requestConfirmation({
@@ -42,6 +58,11 @@ export default function EraseVisitorScreen({ navigation, route }) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
+    if (await hasNewMentions(preview)) {
+      await result.reloadQuery();
+      feedback.showWarning('Not erased yet. A new mention has come in, so check the list again.');
+      return;
+    }
 
     const body = buildRequestBody(preview);
     await saveRecord(visitorCollection, (client) => eraseVisitor(client, visitorId, body));

@@ -1,5 +1,5 @@
 import RelatedRecords from './RelatedRecords';
-import { useRecordSelection } from './useRecordSelection';
+import { useErasurePreview } from './useErasurePreview';
 import { buildExportDocument } from './visitorExportDocument';
 import { exportVisitor } from '../../api/visitors';
 import { useServices } from '../../contexts/storesContext';
@@ -24,7 +24,7 @@ export default function ExportVisitorScreen({ route }) {
   const { visitorId } = route.params;
   const { printing, sharing } = useServices();
   const { sendReadRequest } = useServerWrite();
-  const recordSelection = useRecordSelection(visitorId);
+  const recordSelection = useErasurePreview(visitorId);
   const { result, isPreviewCurrent, buildRequestBody } = recordSelection;
 
   const fetchExport = (preview) =>

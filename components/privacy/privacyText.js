@@ -1,12 +1,9 @@
+import { REDACTED_TEXT } from '@gatebook/domain/erasure';
+
 import { formatCount } from '../../utils/text';
-import { getRecordTypeLabel } from '../audit/auditLabels';
 import { getEntryValues } from '../watchlist/watchlistLabels';
 
-const MENTION_LABELS = { visit: 'Someone else’s visit', recurring_pass: 'Someone else’s pass' };
-
-export function getMentionLabel({ recordType }) {
-  return MENTION_LABELS[recordType] ?? getRecordTypeLabel(recordType);
-}
+export const MENTION_ERASURE_HINT = `In a ticked record and its history, the words in brackets become ${REDACTED_TEXT}.`;
 
 export function getEntryName(entry) {
   return getEntryValues(entry)[0] ?? 'Watchlist entry';

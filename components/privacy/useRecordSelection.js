@@ -1,9 +1,5 @@
 import { MAX_SELECTED_RECORD_COUNT } from '@gatebook/domain/erasure';
-import { useMemo, useState } from 'react';
-
-import { createErasurePreviewQuery } from '../../caching/visitorQueries';
-import { useQuery } from '../../hooks/useQuery';
-import { useSession } from '../../hooks/useSession';
+import { useState } from 'react';
 
 const EMPTY_SELECTION = {
   otherVisitorIds: [],
@@ -13,7 +9,7 @@ const EMPTY_SELECTION = {
 };
 
 /** The records of `preview`, by the field of the selection that has their IDs. */
-export function groupPreviewRecords({ otherVisitors, watchlistEntries, mentions }) {
+export function groupPreviewRecords({ otherVisitors = [], watchlistEntries = [], mentions }) {
   return {
     otherVisitorIds: otherVisitors,
     watchlistEntryIds: watchlistEntries,
@@ -38,28 +34,22 @@ function buildRequestValue(checkedIds, uncheckedIds) {
   return checkedIds.length > MAX_SELECTED_RECORD_COUNT ? { except: uncheckedIds } : checkedIds;
 }
 
-/**
- * The records that an admin adds to the erasure or the export of `visitorId`. Selecting another
- * visitor record reloads the preview, which then also has that record's entries and mentions.
- */
-export function useRecordSelection(visitorId) {
-  const { site } = useSession();
+/** The records that an admin selects from a `preview`, which can also have only `mentions`. */
+export function useRecordSelection() {
   const [selectedIds, setSelectedIds] = useState(EMPTY_SELECTION);
-  const { otherVisitorIds } = selectedIds;
-  const result = useQuery(
-    useMemo(
-      () => createErasurePreviewQuery(site, visitorId, otherVisitorIds),
-      [site, visitorId, otherVisitorIds]
-    )
-  );
+  /** Omits the selected records that `preview` no longer lists. */
+  const getSelection = (preview) => mapSelection(preview, selectedIds, (checkedIds) => checkedIds);
 
   return {
-    // With one `queryId`, RecordLoader keeps the previous preview on screen during a reload.
-    result: { ...result, queryId: visitorId },
-    isPreviewCurrent: !result.isLoading && !result.error,
-    selectIds: (field, ids) => setSelectedIds((current) => ({ ...current, [field]: ids })),
-    /** Omits the selected records that `preview` no longer lists. */
-    getSelection: (preview) => mapSelection(preview, selectedIds, (checkedIds) => checkedIds),
+    selectedIds,
+    getSelection,
+    clearSelection: () => setSelectedIds(EMPTY_SELECTION),
+    /** The props of the RecordChecklist for one `field` of the selection. */
+    getChecklistProps: (preview, field) => ({
+      records: groupPreviewRecords(preview)[field],
+      selectedIds: getSelection(preview)[field],
+      onChange: (ids) => setSelectedIds((current) => ({ ...current, [field]: ids })),
+    }),
     buildRequestBody: (preview) => mapSelection(preview, selectedIds, buildRequestValue),
   };
 }

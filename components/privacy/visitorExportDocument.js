@@ -1,4 +1,3 @@
-import { getMentionLabel } from './privacyText';
 import { formatFullTimestamp } from '../../utils/dates';
 import { buildPrintDocument, escapeHtml } from '../../utils/html';
 import { getSheetFormat } from '../../utils/pageFormats';
@@ -57,7 +56,7 @@ function buildAuditTable(entry, timezone) {
 function buildMentionTable(mention, timezone) {
   const time = formatFullTimestamp(mention.writtenAt, timezone);
   const rows = mention.excerpts.map((excerpt) => ['Text', excerpt]);
-  return buildTable(rows, joinParts(time, getMentionLabel(mention)));
+  return buildTable(rows, joinParts(time, getRecordTypeLabel(mention.recordType)));
 }
 
 function buildVisitorRecordHtml({ site: { name, timezone }, ...record }) {

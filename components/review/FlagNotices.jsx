@@ -4,8 +4,6 @@ import Notice from '../common/Notice';
 const FLAG_EXPLANATIONS = {
   clock_skew: 'The time it reached the server was recorded instead.',
   added_after_closure: 'A photo or comment came in later.',
-  sent_after_erasure:
-    'A comment arrived after the erasure. To remove the name, an admin adds a visitor with it and erases them.',
   replaced_label: 'It had been replaced before the patrol started.',
   replaced_edit: 'The audit log has both values.',
   check_in_mismatch: 'The audit log has both.',

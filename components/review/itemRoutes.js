@@ -27,6 +27,7 @@ export async function resolveItemRoute(client, { recordType, id, siteId }) {
   if (recordType === 'daily_report') return resolveDailyReportRoute(client, id);
   if (recordType === 'deleted_time_entry') return resolveDeletionRoute(client, siteId, id);
   if (recordType === 'access_link') return { name: 'AccessControl', params: {} };
+  if (recordType === 'site_erasure') return { name: 'LateTexts', params: {} };
   const screen = SCREENS_BY_RECORD_TYPE[recordType];
   if (!screen) throw new UserFacingError('Update Gatebook to open this kind of record');
   return { name: screen.name, params: { [screen.idParameter]: id } };

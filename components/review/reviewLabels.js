@@ -27,6 +27,7 @@ const CAUSE_BADGES = {
   on_site_not_notified: { label: 'Access system not notified', tone: 'amber' },
   completed_not_notified: { label: 'Access system not notified of check-out', tone: 'amber' },
   link_down: { label: 'Link down', tone: 'red' },
+  sent_after_erasure: { label: 'May name an erased visitor', tone: 'amber' },
   turned_away: getMatchBadge({ outcome: 'turned_away' }),
   admitted: getMatchBadge({ outcome: 'admitted' }),
   admitted_unchecked: getMatchBadge({ outcome: 'admitted', isFlagged: true }),

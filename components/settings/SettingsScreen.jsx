@@ -110,6 +110,13 @@ const SECTIONS = [
         tone: 'amber',
       },
       {
+        screen: 'EraseName',
+        title: 'Erase a name',
+        hint: 'From incidents, notes and other texts',
+        icon: 'backspace-outline',
+        tone: 'red',
+      },
+      {
         screen: 'Organisation',
         title: 'Organisation',
         hint: 'Name and logo on reports',

@@ -10,8 +10,10 @@ import EmergencyNumbersScreen from '../../components/emergency/EmergencyNumbersS
 import EmergencySettingsScreen from '../../components/emergency/EmergencySettingsScreen';
 import OrganisationNameScreen from '../../components/organisation/OrganisationNameScreen';
 import OrganisationScreen from '../../components/organisation/OrganisationScreen';
+import EraseNameScreen from '../../components/privacy/EraseNameScreen';
 import EraseVisitorScreen from '../../components/privacy/EraseVisitorScreen';
 import ExportVisitorScreen from '../../components/privacy/ExportVisitorScreen';
+import LateTextsScreen from '../../components/privacy/LateTextsScreen';
 import RetentionScreen from '../../components/privacy/RetentionScreen';
 import SettingsScreen from '../../components/settings/SettingsScreen';
 import SiteFormScreen from '../../components/sites/SiteFormScreen';
@@ -30,6 +32,8 @@ export const administrationScreens = [
   { name: 'AuditLog', component: AuditLogScreen, role: 'supervisor' },
   { name: 'AuditEntry', component: AuditEntryScreen, role: 'supervisor' },
   { name: 'EraseVisitor', component: EraseVisitorScreen, role: 'admin' },
+  { name: 'EraseName', component: EraseNameScreen, role: 'admin' },
+  { name: 'LateTexts', component: LateTextsScreen, role: 'supervisor' },
   { name: 'ExportVisitor', component: ExportVisitorScreen, role: 'admin' },
   { name: 'Retention', component: RetentionScreen, role: 'admin' },
   { name: 'Organisation', component: OrganisationScreen, role: 'admin' },

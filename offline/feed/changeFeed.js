@@ -5,6 +5,10 @@ function isErasure({ collection, record }) {
   return collection === 'visitors' && Boolean(record?.erasedAt);
 }
 
+function listRedactedIds({ changes }) {
+  return changes.filter(({ collection }) => collection === 'redacted-records').map(({ id }) => id);
+}
+
 /** Keeps the working sets current, and ends the replay of the actions that they include. */
 export function createChangeFeed({ cache, acknowledged, clock }) {
   /** Resolves with the site's next ChangePage, for `applyPage`. */
@@ -22,7 +26,7 @@ export function createChangeFeed({ cache, acknowledged, clock }) {
 
     // Its write to storage precedes that of the cursor.
     if (page.isSnapshot || page.changes.some(isErasure)) {
-      cache.evictSiteHistory(siteId, clock.getTimestamp());
+      cache.evictSiteHistory(siteId, clock.getTimestamp(), listRedactedIds(page));
     }
     cache.applyChangePage(siteId, page, clock.getTimestamp());
     acknowledged.stopReplay(isIncluded);

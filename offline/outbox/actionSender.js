@@ -23,7 +23,11 @@ export function createActionSender({ credentials, photoStore, clock }) {
 
   async function sendWithToken(action, requestOptions) {
     const { type, userId, siteId, delegateId } = action;
-    const headers = { ...requestOptions.headers, 'Sent-At': clock.getTimestamp() };
+    const headers = {
+      ...requestOptions.headers,
+      'Queued-At': action.createdAt,
+      'Sent-At': clock.getTimestamp(),
+    };
     const sendRequest = (client) =>
       getActionType(type).sendAction(client, action, { ...requestOptions, headers });
 

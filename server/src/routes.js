@@ -6,6 +6,7 @@ import { checkpointRoutes } from './checkpoints/routes.js';
 import { dailyReportRoutes } from './dailyReports/routes.js';
 import { denialRoute } from './denials/routes.js';
 import { deviceRoutes } from './devices/routes.js';
+import { addLateTextCheck } from './erasure/lateTexts.js';
 import { erasureRoutes } from './erasure/routes.js';
 import { evacuationRoutes } from './evacuations/routes.js';
 import { feeCollectionRoutes } from './feeCollections/routes.js';
@@ -88,4 +89,4 @@ export const routes = [
   ...organisationRoutes,
   ...auditLogRoutes,
   ...videoRoutes,
-];
+].map(addLateTextCheck);

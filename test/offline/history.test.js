@@ -2,6 +2,7 @@ import { createCacheStore, selectRecords } from '../../caching/cacheStore';
 import { createDailyReportListQuery } from '../../caching/dailyReportQueries';
 import { createTimeEntryQuery } from '../../caching/timeEntryQueries';
 import { createVisitListQuery, visitCollection } from '../../caching/visitQueries';
+import { buildDailyReport } from '../../dev/sampleData/dailyReports';
 import { buildTimeEntry } from '../../dev/sampleData/timeEntryBuilders';
 import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { TestDevice } from '../support/TestDevice';
@@ -102,6 +103,37 @@ describe('with a server', () => {
     await reader.syncWithServer();
 
     expect(reader.getStoredText()).not.toContain('Jonas Berg');
+  });
+
+  test("an erasure evicts a guard's own recent time entry", async () => {
+    const { admin, guard, site } = fixture;
+    const fields = { lat: 1, overrideReason: 'Escorting Jonas Berg' };
+    const { id } = await guard.post('/time-entries', buildTimeEntry(site, 'in', fields));
+    await device.stores.loadQuery(
+      device.stores.session.getClient(),
+      createTimeEntryQuery(site, id)
+    );
+    expect(device.getStoredText()).toContain('Escorting Jonas Berg');
+    await admin.post(`/visitors/${completedVisit.visitorId}/erase`, { mentionIds: [id] });
+
+    await device.syncWithServer();
+
+    expect(device.getStoredText()).not.toContain('Jonas Berg');
+  });
+
+  test("an erasure evicts a locked user's report of today", async () => {
+    const { admin, guard, site, supervisor } = fixture;
+    const summary = 'Jonas Berg lost a key';
+    const { id } = await guard.post('/daily-reports', buildDailyReport(site, { summary }));
+    await device.syncWithServer();
+    await device.lockSession();
+    await device.signIn(supervisor);
+    expect(device.getStoredText()).toContain(summary);
+    await admin.post(`/visitors/${completedVisit.visitorId}/erase`, { mentionIds: [id] });
+
+    await device.syncWithServer();
+
+    expect(device.getStoredText()).not.toContain('Jonas Berg');
   });
 
   test("a snapshot evicts a guard's own old time entries", async () => {

@@ -65,6 +65,29 @@ test('a queued delete keeps an incident that was closed meanwhile', async () => 
   expect(device.getVisibleRecords(incidentCollection)).toMatchObject([{ status: 'closed' }]);
 });
 
+test("a reporter's queued photo removal is rejected once the incident is protected", async () => {
+  const reporterDevice = await TestDevice.startDevice(fixture.server, fixture.guard);
+  reporterDevice.goOffline();
+  await submitIncidentEdit(reporterDevice, incident, { removedPhotoPaths: incident.photoPaths });
+  await fixture.admin.post(`/incidents/${incident.id}/comments`, { text: 'Police called' });
+
+  await reporterDevice.goOnline();
+
+  expect(reporterDevice.getActions()).toMatchObject([
+    { status: 'rejected', lastError: { message: expect.stringMatching(/^Only a supervisor/) } },
+  ]);
+});
+
+test('a queued edit is sent with the time at which it was saved', async () => {
+  await submitIncidentEdit(device, incident, { description: 'Noemí Díaz cut the fence' });
+  const [{ createdAt }] = device.getActions();
+  const patchSpy = jest.spyOn(device.stores.credentials.getClient(fixture.supervisor.id), 'patch');
+
+  await device.goOnline();
+
+  expect(patchSpy.mock.lastCall[2].headers['Queued-At']).toBe(createdAt);
+});
+
 test('an unsent critical incident stays protected when its severity is lowered', async () => {
   const { recordId } = await submitIncident(device, { severity: 'critical' });
   const getIncident = () =>

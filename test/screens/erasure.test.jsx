@@ -113,6 +113,39 @@ test('selecting all mentions leaves the possible mentions unchanged', async () =
   expect((await admin.get(`/site-notes/${id}`)).text).toBe('Carlos Díaz collected [erased]');
 });
 
+test('a mention that arrives during the confirmation stops the erasure', async () => {
+  const { admin, site } = fixture;
+  await openVisitor(admin);
+  await pressButton('Erase visitor');
+  await pressEnabledButton('Erase their details');
+  await admin.post('/site-notes', { siteId: site.id, text: 'Noemí Díaz left her badge' });
+
+  await pressDialogButton('Erase Noemí Díaz?', 'Erase');
+
+  await screen.findByText(/^Not erased yet/);
+  expect(screen.getByText('“[Noemí Díaz] left her badge”')).toBeOnTheScreen();
+});
+
+test('an admin erases the name in a late text from the review list', async () => {
+  const { admin, guard, server, site } = fixture;
+  await admin.post(`/visitors/${visit.visitorId}/erase`);
+  const note = { siteId: site.id, text: 'Noemí Díaz left', createdAt: '2026-03-02T08:00:00Z' };
+  const { id } = await guard.post('/site-notes', note);
+  await renderSignedIn(server, admin);
+  await openMenuEntry('Review list');
+  await pressLabel(/^Texts sent after an erasure/);
+  await screen.findByText('Noemí Díaz left');
+
+  await pressButton('Erase a name');
+  await fillFields({ 'Name, phone or email': 'noemi diaz' });
+  await pressLabel(/^Site log note/);
+  await pressEnabledButton('Erase from ticked texts');
+  await pressDialogButton('Erase noemi diaz?', 'Erase');
+
+  await screen.findByText('Name erased');
+  expect((await admin.get(`/site-notes/${id}`)).text).toBe('[erased] left');
+});
+
 test('the exported PDF has the visits, with escaped text', async () => {
   const printing = { sharePdf: jest.fn() };
   await fixture.guard.patch(`/visits/${visit.id}`, { purpose: '<b>Audit</b>' });

@@ -3,7 +3,7 @@ import { isWhollyDifferentName } from '@gatebook/domain/personNames';
 import { buildPhoneKey } from '@gatebook/domain/phoneNumbers';
 
 import { isSamePhoneNumber } from '../phoneNumbers.js';
-import { listMentions } from './mentions.js';
+import { listMentions, loadVisitorSubject } from './mentions.js';
 import { selectOpenRecordCounts, selectVisitorsByContact } from './previewQueries.js';
 import { loadVisitorHistories } from './visitorHistory.js';
 import { listMatchingEntries } from './watchlistEntries.js';
@@ -51,7 +51,6 @@ export async function previewErasure(db, user, id, { otherVisitorIds = [] }) {
     visitor,
     otherVisitors,
     watchlistEntries: await listMatchingEntries(db, histories),
-    mentions: await listMentions(db, user, histories),
-    watchlistEntryCount: 0,
+    mentions: await listMentions(db, user, await loadVisitorSubject(db, histories)),
   };
 }

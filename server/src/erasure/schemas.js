@@ -2,7 +2,8 @@ import { MAX_SELECTED_RECORD_COUNT } from '@gatebook/domain/erasure';
 import { WATCHLIST_FIELDS } from '@gatebook/domain/watchlist';
 import { z } from 'zod';
 
-import { idSchema } from '../http/schemas.js';
+import { createPageSchema, timestampPageShape } from '../http/pagination.js';
+import { idSchema, textFields, timestampSchema } from '../http/schemas.js';
 import { visitorSchema } from '../visitors/schemas.js';
 import { entrySchema } from '../watchlist/schemas.js';
 
@@ -57,10 +58,6 @@ export const erasurePreviewSchema = z
       .meta({ description: "Those with the same phone or email, at the user's sites." }),
     watchlistEntries: z.array(matchingEntrySchema),
     mentions: z.array(mentionSchema),
-    watchlistEntryCount: z.literal(0).meta({
-      deprecated: true,
-      description: 'The entries that an erasure without `watchlistEntryIds` deletes.',
-    }),
   })
   .meta({ id: 'ErasurePreview' });
 
@@ -87,3 +84,38 @@ export const recordSelectionSchema = z
 export const eraseVisitorSchema = recordSelectionSchema.transform((selection) =>
   Object.keys(selection).length > 0 ? selection : undefined
 );
+
+export const listMentionsSchema = z.object({
+  q: textFields.requireLine('Enter a name, phone number or email'),
+});
+
+export const mentionListSchema = z
+  .object({ items: z.array(mentionSchema) })
+  .meta({ id: 'MentionList' });
+
+export const eraseMentionsSchema = listMentionsSchema
+  .extend({
+    mentionIds: mentionSelectionSchema.optional(),
+    possibleMentionIds: mentionSelectionSchema.optional(),
+  })
+  .meta({ id: 'MentionErasure' });
+
+export const queueHeadersSchema = z.object({
+  'queued-at': timestampSchema.optional().meta({
+    description:
+      "When the user saved the write. The default is the body's `createdAt` or `submittedAt`. A text from before an erasure goes on the review list.",
+  }),
+});
+
+export const listLateTextsSchema = z.object({ siteId: idSchema, ...timestampPageShape });
+
+const lateTextSchema = z
+  .object({
+    id: z.guid().meta({ description: "The record's ID." }),
+    recordType: z.string().meta({ description: 'As in the audit log.' }),
+    queuedAt: z.iso.datetime(),
+    texts: z.array(z.string()).meta({ description: "The record's current and earlier texts." }),
+  })
+  .meta({ id: 'LateText' });
+
+export const lateTextPageSchema = createPageSchema(lateTextSchema);

@@ -4,13 +4,14 @@ import { clearRequestHashes } from '../http/idempotency.js';
 import { deleteVisitorPasses } from '../recurringPasses/service.js';
 import { eraseRollCallEntries } from '../rollCalls/erasure.js';
 import { lockSite } from '../sites/queries.js';
-import { lockVisitor, updateLastUsedAt } from '../visitors/queries.js';
+import { lockVisitor } from '../visitors/queries.js';
 import { logVisitChanges } from '../visitors/service.js';
 import { cancelVisit } from '../visits/service.js';
 import { AUDIT_PLACEHOLDERS, redactAuditRows } from './auditRows.js';
+import { saveErasureTime } from './lateTextQueries.js';
 import { createMentionFinder } from './mentionFinder.js';
 import { redactMentions } from './mentionRedaction.js';
-import { listSelectedMentions } from './mentions.js';
+import { buildQuerySubject, loadVisitorSubject } from './mentions.js';
 import * as queries from './queries.js';
 import { getStoredVisitors, loadVisitorHistory } from './visitorHistory.js';
 import { eraseEntry, listSelectedEntries } from './watchlistEntries.js';
@@ -94,12 +95,16 @@ export async function eraseVisitor(db, user, id, selection = {}) {
     // The visitor is missing when their site has just been deleted.
     if (!visitor || visitor.erasedAt) continue;
     histories.push(await eraseVisitorRecords(db, user, visitor));
-    // Release 1.0.0 prefetches visitors by this time, so its devices replace their cached copies.
-    await updateLastUsedAt(db, visitor.id);
   }
   for (const entry of await listSelectedEntries(db, histories, watchlistEntryIds)) {
     await eraseEntry(db, user, entry);
   }
-  const mentions = await listSelectedMentions(db, user, histories, selection);
-  await redactMentions(db, user, histories, mentions);
+  const subject = await loadVisitorSubject(db, histories);
+  const redactedRecords = await redactMentions(db, user, subject, selection);
+  await saveErasureTime(db, [...histories.map(({ visitor }) => visitor), ...redactedRecords]);
+}
+
+/** Erases the selected mentions of the name, phone number or email `q`, which no visitor needs to have. */
+export async function eraseMentions(db, user, _id, { q, ...selection }) {
+  await saveErasureTime(db, await redactMentions(db, user, buildQuerySubject(q), selection));
 }

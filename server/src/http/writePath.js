@@ -14,6 +14,7 @@ import { claimIdempotencyKey, findCommittedRecordId } from './idempotency.js';
  *   the path's ID, the body's ID or a new one. `input` is the body, or the query of a delete.
  * @property {(db, user, id) => Promise<object>} [readRecord] Reads the response body, also for a
  *   repeated request. Without it, the body is the result of `writeRecord`.
+ * @property {(db, user, id, context) => Promise<void>} [afterWrite] Follows `writeRecord`.
  * @property {(context, body) => Promise<unknown>} [afterCommit] Returns the final response body. A
  *   repeated request skips it.
  * @property {(context) => Promise<object>} [prepareInput] Does slow work before the transaction,
@@ -37,6 +38,7 @@ async function runTransactionSteps(db, route, context, input) {
   if (context.idempotencyKey) await claimIdempotencyKey(db, context, id);
 
   const result = await route.writeRecord(db, user, id, input);
+  await route.afterWrite?.(db, user, id, context);
   return route.readRecord ? route.readRecord(db, user, id) : result;
 }
 

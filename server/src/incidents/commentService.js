@@ -5,15 +5,18 @@ import { randomUUID } from 'node:crypto';
 
 import { findDeletedRecord } from '../audit/deletedRecords.js';
 import { requireSiteRecord } from '../http/authorization.js';
+import { clearRequestHashes } from '../http/idempotency.js';
 import { flagRecord } from '../review/service.js';
 import { createNote } from '../siteLog/service.js';
-import { findIncident, insertComment, isRedactedAfter, lockIncident } from './queries.js';
+import { findIncident, insertComment, lockIncident } from './queries.js';
 import { flagLateAddition, saveIncidentChanges } from './service.js';
 
 async function saveCommentAsNote(db, user, incidentId, { id, text, createdAt }) {
   const incident = requireSiteRecord(user, await findDeletedRecord(db, 'incident', incidentId));
   const noteText = `${formatIncidentReference(incident)} (deleted): ${text}`;
   await createNote(db, user, id, { siteId: incident.siteId, text: noteText, createdAt });
+  // The request's hash is stored under `incidentId`, where a redaction of the note would miss it.
+  await clearRequestHashes(db, [incidentId]);
 }
 
 /** An observation: a closed incident accepts it, and that of a deleted one goes to the site log. */
@@ -32,10 +35,6 @@ export async function addComment(db, user, incidentId, { id = randomUUID(), text
   await flagRecord(db, user, 'incident', incidentId, commentTime);
   if (incident.status === 'closed' && !hasRole(user, 'supervisor')) {
     await flagLateAddition(db, user, incidentId);
-  }
-  // The erased name is no longer stored, so only a reviewer can find it in `text`.
-  if (await isRedactedAfter(db, incidentId, at)) {
-    await flagLateAddition(db, user, incidentId, 'sent_after_erasure');
   }
 }
 

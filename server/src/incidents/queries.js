@@ -129,14 +129,6 @@ export async function insertComment(db, incident, { id, authorId, text, createdA
   );
 }
 
-export async function isRedactedAfter(db, id, timestamp) {
-  const { rowCount } = await db.query(
-    `SELECT FROM audit_entries WHERE record_id = $1 AND action = 'redact' AND received_at > $2`,
-    [id, timestamp]
-  );
-  return rowCount > 0;
-}
-
 export async function deleteIncidentRow(db, id) {
   await db.query(`DELETE FROM incidents WHERE id = $1`, [id]);
 }

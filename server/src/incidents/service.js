@@ -63,7 +63,8 @@ export async function saveIncidentChanges(db, user, { action, incident, changes 
 }
 
 /** Puts an incident on the review list, also when an earlier addition has been reviewed. */
-export async function flagLateAddition(db, user, id, flag = 'added_after_closure') {
+export async function flagLateAddition(db, user, id) {
+  const flag = 'added_after_closure';
   const { reviewedCauses } = await lockReviewedRecord(db, recordType, id);
   if (reviewedCauses.includes(flag)) await unflagRecord(db, user, recordType, id, [flag]);
   await flagRecord(db, user, recordType, id, { flags: [flag] });

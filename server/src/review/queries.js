@@ -13,6 +13,7 @@ const TABLE_NAMES = {
   incident: 'incidents',
   patrol_session: 'patrol_sessions',
   roll_call: 'roll_calls',
+  site_erasure: 'site_erasures',
   time_entry: 'time_entries',
   visit: 'visits',
   watchlist_match: 'watchlist_matches',

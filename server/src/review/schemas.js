@@ -20,6 +20,7 @@ const CAUSES_BY_RECORD_TYPE = {
   incident: ['high', 'critical', ...INCIDENT_FLAGS, ...CLOCK_FLAGS],
   patrol_session: ['overdue', 'completed_late', 'incomplete', ...PATROL_FLAGS],
   roll_call: CLOCK_FLAGS,
+  site_erasure: ['sent_after_erasure'],
   time_entry: [...TIME_ENTRY_FLAGS, 'long_shift'],
   visit: [...VISIT_FLAGS, 'long_visit', 'on_site_not_notified', 'completed_not_notified'],
   watchlist_match: [

@@ -1,3 +1,4 @@
+import { hasRole } from '@gatebook/domain/roles';
 import { canReviewHours } from '@gatebook/domain/timeEntries';
 
 import { recordAudit, recordAudits } from '../audit/recordAudit.js';
@@ -49,6 +50,9 @@ async function requireMarkableCauses(db, user, { recordType, id }, causes) {
   if (causes.includes('own_change')) {
     const userId = await queries.findEntryUserId(db, recordType, id);
     if (!canReviewHours(user, userId)) throw new ApiError('own_hours_not_reviewable');
+  }
+  if (causes.includes('sent_after_erasure') && !hasRole(user, 'admin')) {
+    throw new ApiError('role_not_allowed', { message: 'Ask an admin to check these texts' });
   }
   const markableCauses = causes.filter((cause) => cause !== 'long_shift');
   if (markableCauses.length === 0) throw new ApiError('shift_not_confirmed');

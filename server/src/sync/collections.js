@@ -1,3 +1,4 @@
+import { selectRedactedRecords } from '../erasure/mentionQueries.js';
 import { selectRollCallsInPeriod } from '../evacuations/queries.js';
 import { loadEntriesByIds, loadEntriesInPeriod } from '../evacuations/resultService.js';
 import {
@@ -73,6 +74,8 @@ export const FEED_COLLECTIONS = {
   incidents: { selectWorkingSet: selectOpenIncidents, selectByIds: selectIncidentsByIds },
   'site-notes': { selectWorkingSet: selectRecentAndPinnedNotes, selectByIds: selectNotesByIds },
   'site-log-markers': { selectWorkingSet: selectSiteMarkers, selectByIds: selectMarkersByIds },
+  // A redaction causes a snapshot, so no change names one of these.
+  'redacted-records': { selectWorkingSet: selectRedactedRecords },
   'roll-calls': { selectWorkingSet: selectRollCallsInPeriod, selectByIds: selectRollCallsByIds },
   'roll-call-entries': {
     selectWorkingSet: loadEntriesInPeriod,

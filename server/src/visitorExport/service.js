@@ -1,7 +1,7 @@
 import { pickFields } from '@gatebook/domain/edits';
 
 import { recordAudit } from '../audit/recordAudit.js';
-import { listSelectedMentions } from '../erasure/mentions.js';
+import { loadVisitorSubject, searchSelectedMentions } from '../erasure/mentions.js';
 import { loadVisitorHistories } from '../erasure/visitorHistory.js';
 import { listSelectedEntries } from '../erasure/watchlistEntries.js';
 import { selectFeeCollectionsByIds } from '../feeCollections/queries.js';
@@ -48,10 +48,12 @@ export async function exportVisitor(db, user, id, selection) {
     const newValues = pickFields(history.visitor, ['id', 'siteId']);
     await recordAudit(db, user, { recordType: 'visitor', action: 'export', newValues });
   }
+  const subject = await loadVisitorSubject(db, histories);
+  const { mentions } = await searchSelectedMentions(db, user, subject, selection);
   return {
     exportedAt: new Date(),
     visitorRecords,
     watchlistEntries: await listSelectedEntries(db, histories, watchlistEntryIds),
-    mentions: await listSelectedMentions(db, user, histories, selection),
+    mentions,
   };
 }

@@ -10,9 +10,10 @@ import {
   sendRequest,
 } from '../support/validRequests/index.js';
 
-// These ignore Idempotency-Key: an import skips existing rows, each export is audited, and each
-// test event has a new ID.
+// These ignore Idempotency-Key: an import skips existing rows, each export is audited, each test
+// event has a new ID, and an erased name leaves no hash.
 const UNKEYED_WRITES = [
+  'eraseMentions',
   'exportVisitor',
   'importBookings',
   'importHosts',

@@ -109,6 +109,8 @@ describe('a restored backup', () => {
     await createStaffingShortfall(admin);
     await createRecentPatrolRecords(admin);
     await deleteOwnTimeEntry(admin);
+    // It precedes the erasure of `populateSite`, which fills late_texts.
+    await createIncident(admin, { createdAt: '2026-01-05T00:00:00Z' });
     await recordFailures(admin);
     await getSuccessBody(admin.post('/visits', buildWalkIn(admin)).set('Idempotency-Key', 'key-1'));
     // No worker may add or run a job between the dump and the comparison.

@@ -108,9 +108,26 @@ async function createReasons(guard, supervisor, reason) {
   });
 }
 
+/** Gives `text` as each detail of other people's visits, and of their copies. */
+async function createVisitMentions(guard, text) {
+  const details = { purpose: text, destination: text, hostName: 'Zaneta Oxenholm' };
+  const visitor = { id: randomUUID(), fullName: 'Ilse Varga', phone: '011-555 6677' };
+  await createWalkIn(guard, { visitor });
+  await createWalkIn(guard, { visitor, ...details, mergesDuplicates: true });
+  const editedBooking = await createBooking(guard, details);
+  await getSuccessBody(guard.patch(`/visits/${editedBooking.id}`, { purpose: 'Audit' }));
+  await createPass(guard, { ...details, groupName: text });
+  const people = [
+    { id: visitor.id, kind: 'visitor', fullName: visitor.fullName, ...details },
+    { id: randomUUID(), kind: 'unlisted', fullName: 'Ms Oxenholm' },
+  ];
+  await createRollCall(guard, { people });
+}
+
 async function createMentions(guard, supervisor) {
   const text = 'Spoke to Zaneta Oxenholm on 019 463 9052, and zaneta left';
   await createReasons(guard, supervisor, text);
+  await createVisitMentions(guard, text);
   const incident = await createIncident(guard, { description: text, locationText: text });
   await addComment(guard, incident, { text });
   await getSuccessBody(

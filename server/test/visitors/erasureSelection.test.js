@@ -9,6 +9,7 @@ import {
 import { addComment, createIncident, getIncident } from '../support/incidentFixtures.js';
 import { sendRequestsDuringRowLock } from '../support/rowLocks.js';
 import { test as siteTest } from '../support/siteTest.js';
+import { db } from '../support/testServer.js';
 import {
   createBooking,
   createVisitor,
@@ -213,17 +214,65 @@ describe('mentions', () => {
     expect((await getIncident(admin, excluded)).description).toBe('Noemí Díaz stole copper');
   });
 
-  test('that follow the erasure are redacted through a new visitor', async ({
-    admin,
-    visitorId,
-  }) => {
-    await eraseVisitor(admin, visitorId);
-    const incident = await createIncident(admin, { description: 'Noemí Díaz fell' });
-    const { id } = await createVisitor(admin, VISITOR);
+  test.for(['Noemi Diaz', '012 555 0177', 'noemi@example.com'])(
+    'of %s are redacted without a visitor',
+    async (q, { admin }) => {
+      const incident = await createIncident(admin, { description: `${q} fell` });
 
-    await eraseVisitor(admin, id, { mentionIds: [incident.id] });
+      await getSuccessBody(admin.post('/mentions/erase', { q, mentionIds: [incident.id] }));
 
-    expect((await getIncident(admin, incident)).description).toBe('[erased] fell');
+      expect((await getIncident(admin, incident)).description).toBe('[erased] fell');
+    }
+  );
+
+  test.for(['purpose', 'destination', 'hostName'])(
+    "in the %s of another person's visit are redacted",
+    async (field, { admin, visitorId }) => {
+      const { id } = await createBooking(admin, { [field]: 'For Noemí Díaz' });
+
+      await eraseVisitor(admin, visitorId, { mentionIds: [id] });
+
+      expect((await getSuccessBody(admin.get(`/visits/${id}`)))[field]).toBe('For [erased]');
+    }
+  );
+
+  test("include the destination of the visitor's own visit", async ({ admin, visitorId }) => {
+    const destination = 'Locker of Noemí Díaz';
+    const { id } = await createBooking(admin, { visitor: undefined, visitorId, destination });
+
+    expect((await previewErasure(admin, visitorId)).mentions).toMatchObject([{ id }]);
+  });
+
+  test('omit a host who has only a part of the name', async ({ admin, visitorId }) => {
+    await createBooking(admin, { hostName: 'Carlos Díaz' });
+
+    expect((await previewErasure(admin, visitorId)).mentions).toEqual([]);
+  });
+
+  test.for([
+    [50, 50],
+    [51, 0],
+  ])(
+    'of a part of the name in the destination of %i visits are listed %i times',
+    async ([visitCount, expectedCount], { admin, visitorId }) => {
+      await db.query(
+        `INSERT INTO visits (id, site_id, visitor_id, status, host_name, purpose, destination, search_text)
+         SELECT gen_random_uuid(), $1, $2, 'expected', 'Priya', 'Audit', 'Díaz Hall', ''
+         FROM generate_series(1, $3)`,
+        [admin.siteIds[0], visitorId, visitCount]
+      );
+
+      expect((await previewErasure(admin, visitorId)).mentions).toHaveLength(expectedCount);
+    }
+  );
+
+  test("include a deleted incident's comments", async ({ admin, visitorId }) => {
+    const { id } = await addComment(admin, await createIncident(admin), {
+      text: 'Noemí Díaz fell',
+    });
+    await getSuccessBody(admin.delete(`/incidents/${id}`));
+
+    expect((await previewErasure(admin, visitorId)).mentions).toMatchObject([{ id }]);
   });
 
   test('are redacted only when selected', async ({ admin, visitorId }) => {

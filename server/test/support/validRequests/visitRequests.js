@@ -80,6 +80,12 @@ export const visitRequests = {
   },
   eraseVisitor: buildSelectionRequest,
   exportVisitor: buildSelectionRequest,
+  listMentions: () => ({ query: { q: VISITOR_FIELDS.fullName } }),
+  async eraseMentions({ guard }) {
+    const { id } = await fixtures.createBooking(guard, { purpose: 'Meet Ilse Varga' });
+    return { body: { q: 'Ilse Varga', mentionIds: [id] } };
+  },
+  listLateTexts: buildListRequest,
 
   listVisits: buildDatedListRequest,
   'listVisits (search)': (staff) => buildDatedListRequest(staff, { q: 'diaz', status: 'on_site' }),
