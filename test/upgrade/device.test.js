@@ -13,6 +13,11 @@ const storedActions = Object.entries(readJsonFixture('asyncStorage.json'))
 const rejectedObservations = storedActions.filter(
   ({ type, status }) => status === 'rejected' && ['visit.checkIn', 'visit.checkOut'].includes(type)
 );
+// It makes its incident critical, so the server now rejects the photo removal that follows.
+const rejectedRemoval = storedActions.find(
+  ({ id, payload }) =>
+    payload.removedPhotoPaths?.length > 0 && !manifest.committedActionIds.includes(id)
+);
 
 const server = setUpDedicatedServer(startUpgradedServer);
 let device;
@@ -23,6 +28,13 @@ function getStoredActions(actionIds) {
 
 function findRejectedObservation(errorCode) {
   return rejectedObservations.find((action) => action.lastError.code === errorCode);
+}
+
+function buildExpectedResponses() {
+  const responses = readJsonFixture('responsesAfterSync.json');
+  const { recordId, payload } = rejectedRemoval;
+  responses[`/incidents/${recordId}`].photoPaths.unshift(...payload.removedPhotoPaths);
+  return responses;
 }
 
 function getSortedIds(records) {
@@ -98,13 +110,16 @@ describe("after the release's queue is sent", () => {
     const checkOut = findRejectedObservation('visit_completed');
     expectedEvents[checkIn.recordId].push('visit repeat_check_in by Amir Rahman');
     expectedEvents[checkOut.recordId].push('visit repeat_check_out by Amir Rahman');
+    expectedEvents[rejectedRemoval.recordId] = expectedEvents[rejectedRemoval.recordId].filter(
+      (event) => event !== 'incident remove_photo by Amir Rahman'
+    );
 
     const events = groupAuditEvents(await listServerItems('/audit-entries'));
 
     expect(events).toMatchObject(expectedEvents);
   });
 
-  test.each(Object.entries(readJsonFixture('responsesAfterSync.json')))(
+  test.each(Object.entries(buildExpectedResponses()))(
     'GET %s returns what it does after the release sends the queue',
     async (path, expectedBody) => {
       expect(await server.admin.get(path)).toMatchObject(expectedBody);
@@ -116,7 +131,10 @@ describe("after the release's queue is sent", () => {
       .filter((action) => !rejectedObservations.includes(action))
       .map(({ id, status, payload, lastError }) => ({ id, status, payload, lastError }));
 
-    expect(device.getActions()).toMatchObject(expectedActions);
+    expect(device.getActions()).toMatchObject([
+...expectedActions,
+{ id: rejectedRemoval.id, status: 'rejected', lastError: { code: 'role_not_allowed' } },
+]);
   });
 
   test.each([
