@@ -132,9 +132,9 @@ describe("after the release's queue is sent", () => {
       .map(({ id, status, payload, lastError }) => ({ id, status, payload, lastError }));
 
     expect(device.getActions()).toMatchObject([
-...expectedActions,
-{ id: rejectedRemoval.id, status: 'rejected', lastError: { code: 'role_not_allowed' } },
-]);
+      ...expectedActions,
+      { id: rejectedRemoval.id, status: 'rejected', lastError: { code: 'role_not_allowed' } },
+    ]);
   });
 
   test.each([

@@ -39,7 +39,8 @@ import { selectEntriesByIds, selectSiteEntries } from '../watchlist/entryQueries
  * @typedef {object} FeedCollection
  * @property {(db, scope: {siteId, startAt, endAt}) => Promise<object[]>} selectWorkingSet The
  *   interval covers the site dates from yesterday to tomorrow.
- * @property {(db, siteId, ids) => Promise<object[]>} selectByIds Omits deleted records.
+ * @property {(db, siteId, ids) => Promise<object[]>} [selectByIds] Omits deleted records. Absent when
+ *   only a snapshot has the collection.
  * @property {(db, siteId, idsByCollection) => Promise<string[]>} [selectDependentIds] The records
  *   that show values of other changed records, when the writer of those does not log them.
  */

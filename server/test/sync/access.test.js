@@ -12,6 +12,11 @@ import { db } from '../support/testServer.js';
 import { populateSite } from '../support/validRequests/index.js';
 import { createWalkIn } from '../support/visitFixtures.js';
 
+// A redaction would turn the page of changes into a snapshot.
+const COLLECTION_NAMES = Object.keys(FEED_COLLECTIONS).filter(
+  (name) => name !== 'redacted-records'
+);
+
 describe('a site with every record type', () => {
   let site, guard, admin;
   const cursorsByPageType = { snapshot: undefined };
@@ -37,7 +42,7 @@ describe('a site with every record type', () => {
 
       expect(isSnapshot).toBe(pageType === 'snapshot');
       const collections = new Set(changes.map((change) => change.collection));
-      expect(collections).toEqual(new Set(Object.keys(FEED_COLLECTIONS)));
+      expect(collections).toEqual(new Set(COLLECTION_NAMES));
     });
 
     test('is identical for a guard and an admin', async () => {
@@ -88,7 +93,7 @@ describe('a site with every record type', () => {
     expect(Object.keys(records)).toEqual([`staff/${otherSiteAdmin.id}`]);
   });
 
-  test.for(Object.keys(FEED_COLLECTIONS))(
+  test.for(COLLECTION_NAMES)(
     'selectByIds of %s returns none of its records for another site',
     async (collection, { otherSite }) => {
       const ids = (await pullPage(admin, 'snapshot')).changes.map((change) => change.id);

@@ -81,9 +81,9 @@ export const visitRequests = {
   eraseVisitor: buildSelectionRequest,
   exportVisitor: buildSelectionRequest,
   listMentions: () => ({ query: { q: VISITOR_FIELDS.fullName } }),
-  async eraseMentions({ guard }) {
-    const { id } = await fixtures.createBooking(guard, { purpose: 'Meet Ilse Varga' });
-    return { body: { q: 'Ilse Varga', mentionIds: [id] } };
+  async eraseMentions(staff) {
+    const { id } = await createBooking(staff);
+    return { body: { q: 'Ilse Varga', mentionIds: [id], possibleMentionIds: [id] } };
   },
   listLateTexts: buildListRequest,
 
