@@ -1,4 +1,9 @@
-import { groupAuditEvents, readJsonFixture } from './releaseFixtures';
+import {
+  findRejectedRemoval,
+  groupAuditEvents,
+  readExpectedAuditEvents,
+  readJsonFixture,
+} from './releaseFixtures';
 import { sendQueue, startUpgradedDevice } from './upgradedDevice';
 import { startUpgradedServer } from './upgradedServer';
 import { visitCollection } from '../../caching/visitQueries';
@@ -13,11 +18,7 @@ const storedActions = Object.entries(readJsonFixture('asyncStorage.json'))
 const rejectedObservations = storedActions.filter(
   ({ type, status }) => status === 'rejected' && ['visit.checkIn', 'visit.checkOut'].includes(type)
 );
-// It makes its incident critical, so the server now rejects the photo removal that follows.
-const rejectedRemoval = storedActions.find(
-  ({ id, payload }) =>
-    payload.removedPhotoPaths?.length > 0 && !manifest.committedActionIds.includes(id)
-);
+const rejectedRemoval = findRejectedRemoval();
 
 const server = setUpDedicatedServer(startUpgradedServer);
 let device;
@@ -105,14 +106,11 @@ describe("after the release's queue is sent", () => {
   );
 
   test("each action's record has the release's audit entries, those of follow-ups, and no more", async () => {
-    const expectedEvents = readJsonFixture('auditEventsAfterSync.json');
+    const expectedEvents = readExpectedAuditEvents();
     const checkIn = findRejectedObservation('already_on_site');
     const checkOut = findRejectedObservation('visit_completed');
     expectedEvents[checkIn.recordId].push('visit repeat_check_in by Amir Rahman');
     expectedEvents[checkOut.recordId].push('visit repeat_check_out by Amir Rahman');
-    expectedEvents[rejectedRemoval.recordId] = expectedEvents[rejectedRemoval.recordId].filter(
-      (event) => event !== 'incident remove_photo by Amir Rahman'
-    );
 
     const events = groupAuditEvents(await listServerItems('/audit-entries'));
 

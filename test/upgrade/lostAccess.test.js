@@ -1,4 +1,4 @@
-import { groupAuditEvents, readJsonFixture } from './releaseFixtures';
+import { groupAuditEvents, readExpectedAuditEvents, readJsonFixture } from './releaseFixtures';
 import { sendQueue, startUpgradedDevice } from './upgradedDevice';
 import { startUpgradedServer } from './upgradedServer';
 import { setUpDedicatedServer } from '../support/testServers';
@@ -18,7 +18,7 @@ test("a delegate sends each of the release's action types once, under the author
 
   const { items } = await server.admin.get('/audit-entries', { params: { siteId, limit: 500 } });
   const entries = items.filter(({ action }) => !action.startsWith('repeat_'));
-  expect(groupAuditEvents(entries)).toMatchObject(readJsonFixture('auditEventsAfterSync.json'));
+  expect(groupAuditEvents(entries)).toMatchObject(readExpectedAuditEvents());
 });
 
 test("the release's account without records is kept when it is deleted", async () => {

@@ -19,3 +19,21 @@ export function groupAuditEvents(auditEntries) {
   }
   return eventsByRecordId;
 }
+
+/** A queued edit that makes its incident critical, so the server rejects its photo removal. */
+export function findRejectedRemoval() {
+  const { committedActionIds } = readJsonFixture('manifest.json');
+  return Object.entries(readJsonFixture('asyncStorage.json'))
+    .filter(([key]) => key.startsWith('queue/'))
+    .map(([, action]) => action)
+    .filter(({ id }) => !committedActionIds.includes(id))
+    .find(({ payload }) => payload.removedPhotoPaths?.length > 0);
+}
+
+/** The release's audit events after its queue is sent, without that of `findRejectedRemoval`. */
+export function readExpectedAuditEvents() {
+  const events = readJsonFixture('auditEventsAfterSync.json');
+  const { recordId } = findRejectedRemoval();
+  events[recordId] = events[recordId].filter((event) => !event.includes('remove_photo'));
+  return events;
+}
