@@ -9,8 +9,8 @@ import { clearRequestHashes } from '../http/idempotency.js';
 import { buildPage } from '../http/pagination.js';
 import { flagRecord } from '../review/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
-import { resolveCheckOutVisitId } from '../visits/checkOutService.js';
-import { reconcileFee } from '../visits/feeReconciliation.js';
+import { resolveEndedStayId } from '../visits/checkOutService.js';
+import { reconcileFee, selectVisitFeeCollections } from '../visits/feeReconciliation.js';
 import { lockVisit } from '../visits/queries.js';
 import * as queries from './queries.js';
 
@@ -38,24 +38,26 @@ export async function listCollectedFeeTotals(db, query) {
 }
 
 /** Returns undefined when the site has no such visit. */
-async function lockPaidVisit(db, { siteId, visitId }) {
+async function lockNamedVisit(db, { siteId, visitId }) {
   const visit = await lockVisit(db, visitId);
   return visit?.siteId === siteId ? visit : undefined;
 }
 
 /** The visit that the device's check-out will complete, which can differ from the one it names. */
-async function resolvePaidVisitId(db, user, { siteId, visitId }, collectedAt) {
-  if (!(await lockPaidVisit(db, { siteId, visitId }))) return visitId;
-  return resolveCheckOutVisitId(db, user, visitId, { isDelayed: true, checkOutAt: collectedAt });
+async function lockPaidVisit(db, user, fields, collectedAt) {
+  const visit = await lockNamedVisit(db, fields);
+  if (!visit) return undefined;
+  const stayId = await resolveEndedStayId(db, user, visit, collectedAt);
+  return stayId === visit.id ? visit : lockVisit(db, stayId);
 }
 
 /** An observation: it is recorded whatever has happened to the visit or the site's setting. */
 export async function createFeeCollection(db, user, id, fields) {
   const collectionTime = assessDeviceTime(fields.collectedAt);
   const collectedAt = collectionTime.at;
-  const visitId = await resolvePaidVisitId(db, user, fields, collectedAt);
+  const visit = await lockPaidVisit(db, user, fields, collectedAt);
+  const visitId = visit?.id ?? fields.visitId;
   const feeCollection = { ...fields, id, visitId, collectedAt, guardId: user.id };
-  const visit = await lockPaidVisit(db, feeCollection);
   if (isWaived(feeCollection) && visit?.visitor.erasedAt) {
     feeCollection.waiverReason = ERASED_REASON;
     await clearRequestHashes(db, [id]);
@@ -68,7 +70,7 @@ export async function createFeeCollection(db, user, id, fields) {
     newValues: getAuditValues(feeCollection),
   });
   await flagRecord(db, user, recordType, id, collectionTime);
-  await reconcileFee(db, user, feeCollection.siteId, visitId);
+  await reconcileFee(db, user, visit, await selectVisitFeeCollections(db, fields.siteId, visitId));
 }
 
 export async function correctFeeCollection(db, user, id, { method, reason }) {
@@ -87,7 +89,7 @@ export async function correctFeeCollection(db, user, id, { method, reason }) {
 
 export async function deleteFeeCollection(db, user, id, { reason }) {
   // Every writer of both locks the visit first.
-  await lockPaidVisit(db, await getFeeCollection(db, user, id));
+  const visit = await lockNamedVisit(db, await getFeeCollection(db, user, id));
   const feeCollection = requireSiteRecord(user, await queries.lockFeeCollection(db, id));
   await queries.deleteFeeCollectionRow(db, id);
   await recordAudit(db, user, {
@@ -96,7 +98,8 @@ export async function deleteFeeCollection(db, user, id, { reason }) {
     oldValues: getAuditValues(feeCollection),
     reason,
   });
-  await reconcileFee(db, user, feeCollection.siteId, feeCollection.visitId);
+  const { siteId, visitId } = feeCollection;
+  await reconcileFee(db, user, visit, await selectVisitFeeCollections(db, siteId, visitId));
 }
 
 export async function eraseWaiverReasons(db, siteId, visitIds) {

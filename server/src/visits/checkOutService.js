@@ -7,7 +7,7 @@ import { resolveParkingRule } from '../parkingRules/service.js';
 import { enqueueAliasCheckOut } from './accessEvents.js';
 import { isMergedVisit } from './duplicateQueries.js';
 import { restoreWalkIn } from './duplicateService.js';
-import { flagUncollectedFee, reconcileFee } from './feeReconciliation.js';
+import { flagUncollectedFee, reconcileFee, selectVisitFeeCollections } from './feeReconciliation.js';
 import { findVisit } from './queries.js';
 import {
   deleteMergedCheckIns,
@@ -42,18 +42,17 @@ async function openSeparateStay(db, user, visit, checkIns) {
 }
 
 /**
- * A check-out that precedes the visit's own check-in can end an earlier stay that was merged with it.
- * Any other delayed one, of a visit that is not on site, belongs to the visitor's stay at that time.
+ * Returns the ID of the visit that a check-out of the locked `visit` at `checkOutAt` ends. One that
+ * precedes the visit's own check-in can end an earlier stay that was merged with it. Any other one,
+ * of a visit that is not on site, belongs to the visitor's stay at that time.
  */
-export async function resolveCheckOutVisitId(db, user, requestedId, { isDelayed, checkOutAt }) {
-  if (!isDelayed && !(await isMergedVisit(db, requestedId))) return requestedId;
-  const visit = await lockSiteVisit(db, user, requestedId);
+export async function resolveEndedStayId(db, user, visit, checkOutAt) {
   const { id, status, aliasIds } = visit;
   if (status === 'on_site' && aliasIds.length === 0) return id;
   const { at } = assessDeviceTime(checkOutAt);
   const earlierCheckIns = at < visit.checkInAt ? await deleteMergedCheckIns(db, id, at) : [];
   if (earlierCheckIns.length > 0) return openSeparateStay(db, user, visit, earlierCheckIns);
-  if (status === 'on_site' || !isDelayed) return id;
+  if (status === 'on_site') return id;
   const visits = await selectRelatedVisits(db, {
     visitorId: visit.visitorId,
     bookingId: visit.bookingId ?? id,
@@ -63,14 +62,23 @@ export async function resolveCheckOutVisitId(db, user, requestedId, { isDelayed,
   return visits.findLast((other) => other.checkInAt && other.checkInAt <= at)?.id ?? id;
 }
 
+export async function resolveCheckOutVisitId(db, user, id, { isDelayed, checkOutAt }) {
+  if (!isDelayed && !(await isMergedVisit(db, id))) return id;
+  return resolveEndedStayId(db, user, await lockSiteVisit(db, user, id), checkOutAt);
+}
+
 function flagFeeMismatch({ quotedFeeMinor }, parkingFeeMinor) {
   return (quotedFeeMinor ?? parkingFeeMinor) === parkingFeeMinor ? [] : ['fee_mismatch'];
 }
 
-async function buildQuote(db, visit, { quotedFeeMinor, parkingRuleVersionId }) {
+/** @param {?object} parkingRule The version that priced `visit`, which is usually the quoted one. */
+async function buildQuote(db, visit, { quotedFeeMinor, parkingRuleVersionId }, parkingRule) {
   if (quotedFeeMinor === undefined) return {};
+  if (!parkingRuleVersionId) return { quotedFeeMinor, quotedCurrency: null };
   const quotedRule =
-    parkingRuleVersionId && (await findParkingRuleVersion(db, visit.siteId, parkingRuleVersionId));
+    parkingRuleVersionId === parkingRule?.versionId
+      ? parkingRule
+      : await findParkingRuleVersion(db, visit.siteId, parkingRuleVersionId);
   return { quotedFeeMinor, quotedCurrency: quotedRule?.currency };
 }
 
@@ -86,7 +94,7 @@ async function mergeCheckOut(db, user, visit, checkOut) {
     changes: {
       observedAt: at,
       observedDetails: { quotedFeeMinor, parkingRuleVersionId },
-      ...(feeFlags.length > 0 && (await buildQuote(db, visit, checkOut))),
+      ...(feeFlags.length > 0 && (await buildQuote(db, visit, checkOut, visit.parkingRule))),
     },
     flags: [...clockFlags, ...feeFlags, ...(isSameTime ? [] : ['check_out_mismatch'])],
   });
@@ -117,17 +125,22 @@ async function completeVisit(db, user, visit, checkOut) {
   const changes = {
     ...checkIn,
     ...calculateCheckOut(checkIn, at, parkingRule),
-    ...(await buildQuote(db, visit, checkOut)),
+    ...(await buildQuote(db, visit, checkOut, parkingRule)),
     status: 'completed',
     checkOutBy: user.id,
   };
-  const flags = [
-    ...clockFlags,
-    ...flagFeeMismatch(checkOut, changes.parkingFeeMinor),
-    ...(await flagUncollectedFee(db, visit, changes.parkingFeeMinor)),
-  ];
-  await saveVisitChanges(db, user, { action: 'check_out', visit, changes, flags });
-  await reconcileFee(db, user, visit.siteId, visit.id);
+  const feeCollections = await selectVisitFeeCollections(db, visit.siteId, visit.id);
+  const completedVisit = await saveVisitChanges(db, user, {
+    action: 'check_out',
+    visit,
+    changes,
+    flags: [
+      ...clockFlags,
+      ...flagFeeMismatch(checkOut, changes.parkingFeeMinor),
+      ...(await flagUncollectedFee(db, { ...visit, ...changes }, feeCollections)),
+    ],
+  });
+  await reconcileFee(db, user, completedVisit, feeCollections);
   for (const { walkIn } of endedCheckIns) {
     if (walkIn?.hasCheckInEvent) await enqueueAliasCheckOut(db, visit.id, walkIn.id);
   }
@@ -148,7 +161,8 @@ export async function applyReceivedCheckOut(db, visit, earlierVisits) {
 
 export async function checkOutVisit(db, user, id, checkOut) {
   const visit = await lockSiteVisit(db, user, id);
-  if (checkOut.isDelayed && visit.status === 'completed')
-    await mergeCheckOut(db, user, visit, checkOut);
+  // Each gate of a merged visit checks out its own ID, and need not know of the merge.
+  const canRepeat = checkOut.isDelayed || visit.aliasIds.length > 0;
+  if (canRepeat && visit.status === 'completed') await mergeCheckOut(db, user, visit, checkOut);
   else await completeVisit(db, user, visit, checkOut);
 }

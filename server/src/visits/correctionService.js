@@ -5,7 +5,7 @@ import { checkEdit } from '../audit/editConflicts.js';
 import { ApiError } from '../http/errors.js';
 import { selectSiteParkingRules } from '../parkingRules/queries.js';
 import { screenEditedVisit } from '../watchlist/rescreening.js';
-import { reconcileFee } from './feeReconciliation.js';
+import { reconcileFee, selectVisitFeeCollections } from './feeReconciliation.js';
 import { updateLatestCorrection } from './queries.js';
 import { lockSiteVisit, saveVisitChanges } from './writeSteps.js';
 
@@ -38,7 +38,7 @@ export async function correctVisit(db, user, id, { reason, ...edit }) {
   const { parkingRule, ...fee } = calculateCorrectedFee(visit, changes, currentRules);
   if (fee.parkingFeeMinor > 0 && !fee.parkingCurrency) throw new ApiError('fee_currency_unknown');
 
-  await saveVisitChanges(db, user, {
+  const correctedVisit = await saveVisitChanges(db, user, {
     action: 'correct',
     visit,
     changes: { ...changes, ...fee, flags: listRemainingFlags(visit, fee) },
@@ -46,5 +46,6 @@ export async function correctVisit(db, user, id, { reason, ...edit }) {
   });
   await updateLatestCorrection(db, visit.id, { correctedBy: user.id, reason });
   await screenEditedVisit(db, user, visit);
-  await reconcileFee(db, user, visit.siteId, visit.id);
+  const feeCollections = await selectVisitFeeCollections(db, visit.siteId, visit.id);
+  await reconcileFee(db, user, correctedVisit, feeCollections);
 }

@@ -14,8 +14,8 @@ import { screenEditedVisit } from '../watchlist/rescreening.js';
 import { generateUnusedBookingCode } from './bookingCodes.js';
 import { saveWalkIn } from './checkInService.js';
 import { lockVisitorName } from './duplicateQueries.js';
+import { reconcileFee, selectVisitFeeCollections } from './feeReconciliation.js';
 import { recordPassEntry } from './passEntryService.js';
-import { reconcileFee } from './feeReconciliation.js';
 import * as queries from './queries.js';
 import { isDetailMatch, searchVisits } from './searchQuery.js';
 import { replaceVisitor } from './visitorReplacement.js';
@@ -159,5 +159,6 @@ export async function deleteVisit(db, user, id, query) {
   if (!canDeleteVisit(user, visit)) throw new ApiError('visit_on_site');
   await queries.deleteVisitRow(db, visit.id);
   await recordVisitAudit(db, user, { action: 'delete', oldValues: visit });
-  await reconcileFee(db, user, visit.siteId, visit.id);
+  const feeCollections = await selectVisitFeeCollections(db, visit.siteId, visit.id);
+  await reconcileFee(db, user, undefined, feeCollections);
 }

@@ -203,6 +203,18 @@ describe('fee_not_collected', () => {
     expect((await createCompletedVisit(guard)).flags).toEqual([]);
   });
 
+  test.for([
+    [0, []],
+    [500, ['fee_not_collected']],
+  ])(
+    'after a correction of the fee to %i leaves the flags %j',
+    async ([fixedFeeMinor, expectedFlags], { guard, supervisor, visit }) => {
+      await checkOutVisit(guard, visit);
+
+      expect((await correctFee(supervisor, visit, fixedFeeMinor)).flags).toEqual(expectedFlags);
+    }
+  );
+
   test('is removed by a delayed payment', async ({ guard, otherGuard, supervisor, visit }) => {
     await checkOutVisit(otherGuard, visit);
 

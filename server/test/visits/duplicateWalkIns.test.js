@@ -114,6 +114,15 @@ describe('a walk-in that two gates register', () => {
     expect(await checkOutVisit(otherGuard, fields, 0)).toMatchObject({ id, status: 'completed' });
   });
 
+  test('accepts the check-out of each gate', async ({ guard, otherGuard }) => {
+    const visit = await createWalkIn(guard, buildGateFields(-20));
+    const fields = buildGateFields(-22);
+    await createWalkIn(otherGuard, fields);
+    const { checkOutAt } = await checkOutVisit(guard, visit, -2);
+
+    expect(await checkOutVisit(otherGuard, fields, 0)).toMatchObject({ id: visit.id, checkOutAt });
+  });
+
   test('stays completed when the second arrives after the check-out', async ({
     guard,
     otherGuard,
