@@ -3,15 +3,9 @@ import { summarizeWatchlistHits } from '@gatebook/domain/watchlist';
 import { randomUUID } from 'node:crypto';
 
 import { flagRecord } from '../review/service.js';
-import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
+import { lockOrCreateVisitor } from '../visitors/service.js';
 import { isVisitOfVisitor } from '../watchlist/matchQueries.js';
 import { reconcileHits, saveMatch } from '../watchlist/matchService.js';
-
-/** A denial never changes a stored visitor, whose record may be newer than the device's copy. */
-async function lockOrCreateVisitor(db, user, visitor) {
-  await createVisitorIfAbsent(db, user, visitor);
-  return lockSiteVisitor(db, visitor.siteId, visitor.id);
-}
 
 export async function recordDenial(db, user, id, denial) {
   const { siteId, plate, hits: reportedHits } = denial;

@@ -65,6 +65,12 @@ export async function lockSiteVisitor(db, siteId, id) {
   return visitor;
 }
 
+/** Never changes a stored visitor, whose record can be newer than a device's copy in `visitor`. */
+export async function lockOrCreateVisitor(db, user, visitor) {
+  await createVisitorIfAbsent(db, user, visitor);
+  return lockSiteVisitor(db, visitor.siteId, visitor.id);
+}
+
 /** Locks and returns an existing visitor for a new visit. */
 export async function reuseVisitor(db, siteId, id) {
   const visitor = await lockSiteVisitor(db, siteId, id);
@@ -73,7 +79,7 @@ export async function reuseVisitor(db, siteId, id) {
       message: "This visitor's earlier record was erased. Register them as a new visitor.",
     });
   }
-  await queries.updateLastUsedAt(db, id);
+  await queries.updateLastUsedAt(db, visitor.id);
   return visitor;
 }
 

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@gatebook/domain/time';
+
 import {
   deliverEvent,
   deliverJobEvent,
@@ -13,7 +15,7 @@ import { enqueueJob } from '../jobs/queue.js';
 import { updateDeliveryStatus } from './deliveryQueries.js';
 import { findVisit } from './queries.js';
 
-const MAX_CHECK_IN_AGE_MS = 60 * 60 * 1000;
+const MAX_CHECK_IN_AGE_MS = HOUR_MS;
 
 const EVENT_NAMES_BY_STATUS = { on_site: 'checked_in', completed: 'checked_out' };
 

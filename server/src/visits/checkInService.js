@@ -4,7 +4,7 @@ import { assessDeviceTime } from '@gatebook/domain/time';
 import { isSameStay } from '@gatebook/domain/visits';
 
 import { ApiError } from '../http/errors.js';
-import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
+import { lockOrCreateVisitor, lockSiteVisitor } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
 import { screenEditedVisit } from '../watchlist/rescreening.js';
 import { applyReceivedCheckOut } from './checkOutService.js';
@@ -19,6 +19,7 @@ import { insertMergedCheckIn, selectRelatedVisits } from './stayQueries.js';
 import { flagReplacedVisitor } from './visitorReplacement.js';
 import {
   buildBookingArrival,
+  findDeletedGateNote,
   flagReplacedEdit,
   lockSiteVisit,
   requireTransition,
@@ -56,8 +57,7 @@ function selectCheckInVisits(db, booking, visitor, checkInAt) {
 /** Returns the ID of the visit that already records the stay, or can, and otherwise `newVisitId`. */
 export async function resolveDelayedVisitId(db, user, newVisitId, { siteId, booking, checkIn }) {
   // The visitor can be deleted together with the booking. An erased visitor's row always exists.
-  await createVisitorIfAbsent(db, user, { ...booking.visitor, siteId });
-  const visitor = await lockSiteVisitor(db, siteId, booking.visitor.id);
+  const visitor = await lockOrCreateVisitor(db, user, { ...booking.visitor, siteId });
   const { at: checkInAt } = assessDeviceTime(checkIn.checkInAt);
   const visits = await selectCheckInVisits(db, booking, visitor, checkInAt);
   const visit = visits.find((other) => other.status === 'expected' || isSameStay(other, checkInAt));
@@ -144,7 +144,10 @@ export async function recordDelayedCheckIn(db, user, id, { siteId, booking, chec
   if (existingVisit) return mergeCheckIn(db, user, existingVisit, checkIn, fields);
 
   const storedBooking = visits.find((visit) => visit.id === booking.id);
-  const details = { ...booking, ...storedBooking, ...fields, siteId, visitor };
+  const gateNote = storedBooking
+    ? storedBooking.gateNote
+    : await findDeletedGateNote(db, 'visit', booking.id, [visitor.id, booking.visitor.id]);
+  const details = { ...booking, ...storedBooking, ...fields, gateNote, siteId, visitor };
   const arrival = buildBookingArrival(redactErasedPurpose(visitor, details, storedBooking), {
     id,
     checkInAt: checkInTime.at,

@@ -9,10 +9,10 @@ import { createVisitorIfAbsent, lockSiteVisitor } from '../visitors/service.js';
 import { recordAdmission } from '../watchlist/matchService.js';
 import { mergeCheckIn } from './checkInService.js';
 import { applyReceivedCheckOut } from './checkOutService.js';
-import { mergeDuplicateWalkIns } from './duplicateService.js';
 import { addVisitAliases } from './duplicateQueries.js';
+import { mergeDuplicateWalkIns } from './duplicateService.js';
 import { findEntryPass, findStayEndingAfter, selectRelatedVisits } from './stayQueries.js';
-import { requireTransition, saveNewVisit } from './writeSteps.js';
+import { findDeletedGateNote, requireTransition, saveNewVisit } from './writeSteps.js';
 
 /** An entry never edits the holder. The request names them in case the pass has been deleted. */
 async function lockHolder(db, user, pass, { siteId, visitor, visitorId }) {
@@ -73,11 +73,15 @@ export async function recordPassEntry(db, user, id, entry) {
   });
   const sentDetails = { siteId, recurringPassId, hostId, hostName, purpose, destination, vehicle };
   const details = redactErasedPurpose(visitor, sentDetails);
+  const holderIds = [visitorId, entry.visitorId ?? entry.visitor.id];
+  const gateNote = pass
+    ? pass.gateNote
+    : await findDeletedGateNote(db, 'recurring_pass', recurringPassId, holderIds);
   const arrival = { status: 'on_site', checkInAt, checkInBy: user.id };
   const visit = await saveNewVisit(
     db,
     user,
-    { ...details, ...arrival, id, visitor, visitorId, gateNote: pass?.gateNote },
+    { ...details, ...arrival, id, visitor, visitorId, gateNote },
     [...checkInTime.flags, ...passFlags]
   );
   await recordAdmission(db, user, visit, entry.watchlistAdmission);

@@ -2,6 +2,7 @@ import { listConflictPaths } from '@gatebook/domain/edits';
 import { redactErasedFields, redactErasedPurpose } from '@gatebook/domain/erasure';
 import { canTransitionVisit } from '@gatebook/domain/visits';
 
+import { findDeletedRecord } from '../audit/deletedRecords.js';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { requireSiteRecord } from '../http/authorization.js';
@@ -67,6 +68,12 @@ export async function saveVisitChanges(db, user, { action, visit, changes, flags
   if (visit.visitor.erasedAt) await clearRequestHashes(db, [visit.id, ...(visit.aliasIds ?? [])]);
   await recordVisitAudit(db, user, { action, oldValues: visit, newValues, reason });
   return updatedVisit;
+}
+
+/** The `gateNote` of a deleted booking or multi-day pass, if it belonged to one of `visitorIds`. */
+export async function findDeletedGateNote(db, recordType, id, visitorIds) {
+  const record = await findDeletedRecord(db, recordType, id);
+  return record && visitorIds.includes(record.visitorId) ? record.gateNote : undefined;
 }
 
 /** A new on-site visit with the details of `booking`, which cannot itself record the stay. */

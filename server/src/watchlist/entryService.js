@@ -1,3 +1,4 @@
+import { listChangedPaths } from '@gatebook/domain/edits';
 import { hasWatchlistIdentity } from '@gatebook/domain/watchlistFields';
 import { randomUUID } from 'node:crypto';
 
@@ -40,6 +41,8 @@ export async function updateEntry(db, user, id, edit) {
   await lockSite(db, siteId);
   const entry = requireSiteRecord(user, await queries.lockEntry(db, id));
   const changes = await checkEdit(db, entry, edit);
+  // An update ends the entry's dismissals.
+  if (listChangedPaths(entry, changes).length === 0) return;
   const updatedEntry = requireIdentity({ ...entry, ...changes });
   await queries.updateEntryRow(db, updatedEntry);
   await recordAudit(db, user, {

@@ -3,6 +3,7 @@ import { describe, expect } from 'vitest';
 
 import { getSuccessBody } from '../support/fixtures.js';
 import { createHost } from '../support/hostFixtures.js';
+import { createPass, createPassEntry } from '../support/recurringPassFixtures.js';
 import { test } from '../support/siteTest.js';
 import {
   buildDelayedCheckIn,
@@ -58,12 +59,50 @@ describe('hostId', () => {
 describe('gateNote', () => {
   const gateNote = 'Mr Berg uses a wheelchair';
 
+  async function createDeletedBooking(user) {
+    const booking = await createBooking(user, { gateNote });
+    await getSuccessBody(user.delete(`/visits/${booking.id}`));
+    return booking;
+  }
+
   test('is copied to the arrival on a cancelled booking', async ({ guard }) => {
     const booking = await cancelBooking(guard, await createBooking(guard, { gateNote }));
 
     const arrival = await postDelayedCheckIn(guard, booking);
 
     expect(arrival.gateNote).toBe('Mr Berg uses a wheelchair');
+  });
+
+  test('is copied to the arrival on a deleted booking', async ({ guard }) => {
+    const arrival = await postDelayedCheckIn(guard, await createDeletedBooking(guard));
+
+    expect(arrival.gateNote).toBe('Mr Berg uses a wheelchair');
+  });
+
+  test('is copied to the entry on a deleted multi-day pass', async ({ guard }) => {
+    const pass = await createPass(guard, { gateNote });
+    await getSuccessBody(guard.delete(`/recurring-passes/${pass.id}`));
+
+    const visit = await createPassEntry(guard, pass, { isDelayed: true });
+
+    expect(visit.gateNote).toBe('Mr Berg uses a wheelchair');
+  });
+
+  test("is not copied from another site's deleted booking", async ({ guard, otherSiteAdmin }) => {
+    const { id } = await createDeletedBooking(otherSiteAdmin);
+
+    const arrival = await postDelayedCheckIn(guard, { ...(await createBooking(guard)), id });
+
+    expect(arrival.gateNote).toBeNull();
+  });
+
+  test("is not copied from an erased visitor's deleted booking", async ({ admin }) => {
+    const booking = await createDeletedBooking(admin);
+    await eraseVisitor(admin, booking.visitorId);
+
+    const arrival = await postDelayedCheckIn(admin, booking);
+
+    expect(arrival.gateNote).toBeNull();
   });
 
   test('is removed from the visit and the audit log by an erasure', async ({ admin, site }) => {

@@ -167,6 +167,18 @@ describe("a merged visitor's ID", () => {
     expect(visit.visitor).toMatchObject({ id: visitor.id, fullName: 'Helen Okafor' });
   });
 
+  test("in a walk-in updates the kept visitor's lastUsedAt", async ({
+    supervisor,
+    visitor,
+    duplicate,
+  }) => {
+    await mergeVisitors(supervisor, visitor.id, duplicate.id);
+
+    const { createdAt } = await createWalkIn(supervisor, { visitor: duplicate });
+
+    expect((await supervisor.get(`/visitors/${visitor.id}`)).body.lastUsedAt).toBe(createdAt);
+  });
+
   test('follows a second merge', async ({ supervisor, visitor, duplicate }) => {
     const { id } = await createVisitor(supervisor, { fullName: 'Helen Marie Okafor' });
     await mergeVisitors(supervisor, visitor.id, duplicate.id);

@@ -97,6 +97,14 @@ describe("a dismissed visitor's next visit", () => {
     expect(await screenNextVisit(supervisor, visitorId)).toMatchObject({ isFlagged: true });
   });
 
+  test('has no match after a save of the unchanged entry', async ({ supervisor, entry }) => {
+    const { visitorId } = await createDismissedWalkIn(supervisor, entry);
+
+    await supervisor.patch(`/watchlist-entries/${entry.id}`, { reason: entry.reason }).expect(200);
+
+    expect(await screenNextVisit(supervisor, visitorId)).toBeNull();
+  });
+
   test('matches after a denial', async ({ guard, site, entry }) => {
     const { visitorId } = await createDismissedWalkIn(guard, entry);
     const denial = { visitor: { ...visitor, id: visitorId }, hits: [buildPossibleHit(entry)] };
