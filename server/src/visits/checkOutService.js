@@ -7,7 +7,11 @@ import { resolveParkingRule } from '../parkingRules/service.js';
 import { enqueueAliasCheckOut } from './accessEvents.js';
 import { isMergedVisit } from './duplicateQueries.js';
 import { restoreWalkIn } from './duplicateService.js';
-import { flagUncollectedFee, reconcileFee, selectVisitFeeCollections } from './feeReconciliation.js';
+import {
+  flagUncollectedFee,
+  reconcileFee,
+  selectVisitFeeCollections,
+} from './feeReconciliation.js';
 import { findVisit } from './queries.js';
 import {
   deleteMergedCheckIns,

@@ -1,11 +1,13 @@
 import { createArrivalComparator } from '@gatebook/domain/duplicateVisitors';
 import { pickFields } from '@gatebook/domain/edits';
-import { isWalkIn } from '@gatebook/domain/visits';
+import { HOUR_MS } from '@gatebook/domain/time';
+import { isSameStay, isWalkIn } from '@gatebook/domain/visits';
 
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { isSamePhoneNumber } from '../phoneNumbers.js';
 import { flagRecord } from '../review/service.js';
 import { lockVisitors, mergeVisitorRecords } from '../visitors/mergeService.js';
+import { enqueueAliasCheckOut } from './accessEvents.js';
 import * as queries from './duplicateQueries.js';
 import { deleteVisitRow, findVisit, lockVisit } from './queries.js';
 import { insertMergedCheckIn, selectOnSiteVisitsByVisitor } from './stayQueries.js';
@@ -26,7 +28,7 @@ const COMPLETED_STAY_FIELDS = [
   'fixedFeeMinor',
 ];
 // Two check-ins that are further apart are two stays, of which the first lacks its check-out.
-const MAX_CHECK_IN_INTERVAL_MS = 12 * 60 * 60_000;
+const MAX_CHECK_IN_INTERVAL_MS = 12 * HOUR_MS;
 
 const compareArrivals = createArrivalComparator(isSamePhoneNumber);
 
@@ -51,30 +53,26 @@ async function mergeVisitorPair(db, user, visitorIds) {
   return true;
 }
 
-/** Merges no visitors: that is irreversible, and the client has not asked its user who this is. */
-async function matchStayByVisitorId(db, arrival) {
-  const candidates = filterMergeableStays(
-    await queries.selectOnSiteNameMatches(db, arrival),
-    arrival
-  );
-  const match = candidates.find(
-    (other) => other.visitor.id === arrival.visitor.id && hasCloseCheckIns(arrival, other)
-  );
-  if (match) return { stay: await lockVisit(db, match.id), flags: [] };
-  const isSamePerson = candidates.some((other) => compareArrivals(arrival, other) === 'same');
-  return { flags: isSamePerson ? ['possible_duplicate'] : [] };
+/** The stays that are, or with `mergesDuplicates` also resemble, that of `arrival`. */
+async function listDuplicateStays(db, arrival, mergesDuplicates) {
+  if (mergesDuplicates) {
+    const stays = await queries.selectStaysByNameWords(db, arrival);
+    return stays.filter((other) => compareArrivals(arrival, other) !== 'different');
+  }
+  const stays = await queries.selectStaysByName(db, arrival);
+  return stays.filter((other) => compareArrivals(arrival, other) === 'same');
 }
 
-async function matchStayByIdentity(db, user, arrival) {
-  const candidates = filterMergeableStays(await queries.selectCandidateStays(db, arrival), arrival);
-  const match = candidates.find((other) => compareArrivals(arrival, other) === 'same');
-  if (match && (await mergeVisitorPair(db, user, [match.visitor.id, arrival.visitor.id]))) {
-    return { stay: await lockVisit(db, match.id), flags: [] };
-  }
-  const hasSimilarStay = candidates.some(
-    (other) => other.status === 'on_site' && compareArrivals(arrival, other) === 'similar'
-  );
-  return { flags: hasSimilarStay ? ['possible_duplicate'] : [] };
+/**
+ * Without `mergesDuplicates`, the client has not asked its user about a visit that they can see. Two
+ * visitors whom one guard registered can then be two people, and a merge is irreversible.
+ */
+function canMergeStay(arrival, other, mergesDuplicates) {
+  if (compareArrivals(arrival, other) !== 'same') return false;
+  if (mergesDuplicates) return true;
+  const isSameVisitor = other.visitor.id === arrival.visitor.id;
+  const isSameGuard = other.checkInBy === arrival.checkInBy;
+  return hasCloseCheckIns(arrival, other) && (isSameVisitor || !isSameGuard);
 }
 
 /**
@@ -84,8 +82,17 @@ async function matchStayByIdentity(db, user, arrival) {
  * @param {boolean} [mergesDuplicates] The request's field.
  */
 export async function linkDuplicateStay(db, user, arrival, mergesDuplicates) {
-  if (mergesDuplicates === undefined) return matchStayByVisitorId(db, arrival);
-  return mergesDuplicates ? matchStayByIdentity(db, user, arrival) : { flags: [] };
+  if (mergesDuplicates === false) return { flags: [] };
+  const stays = await listDuplicateStays(db, arrival, mergesDuplicates);
+  const candidates = filterMergeableStays(stays, arrival);
+  const match = candidates.find((other) => canMergeStay(arrival, other, mergesDuplicates));
+  if (match && (await mergeVisitorPair(db, user, [match.visitor.id, arrival.visitor.id]))) {
+    const stay = await lockVisit(db, match.id);
+    // A check-out can end the stay before the lock is granted.
+    return stay && isSameStay(stay, arrival.checkInAt) ? { stay, flags: [] } : { flags: [] };
+  }
+  const isAnyOnSite = candidates.some((other) => other.status === 'on_site');
+  return { flags: isAnyOnSite ? ['possible_duplicate'] : [] };
 }
 
 /** The `walkIn` of a merged check-in, from which `restoreWalkIn` makes a visit again. */
@@ -147,6 +154,10 @@ async function mergeCompletedWalkIn(db, user, stayId, walkIn) {
   });
   await queries.copyLatestCorrection(db, walkIn.id, stayId);
   await replaceWithAlias(db, user, stayId, walkIn);
+  // The retries of the walk-in's own check-out event end with its deletion.
+  if (['pending', 'failed'].includes(walkIn.accessControlStatus)) {
+    await enqueueAliasCheckOut(db, stayId, walkIn.id);
+  }
 }
 
 /** Merges the locked visitor's on-site walk-ins into their booking or pass entry, or else the first. */
@@ -163,9 +174,12 @@ export async function mergeOnSiteWalkIns(db, user, visitorId) {
 /** For the new check-in of a booking or a pass, whose visitor can also be registered as a walk-in. */
 export async function mergeDuplicateWalkIns(db, user, visit, { mergesDuplicates }) {
   const { stay, flags } = await linkDuplicateStay(db, user, visit, mergesDuplicates);
-  if (!stay) await flagRecord(db, user, 'visit', visit.id, { flags });
-  else if (stay.status === 'completed') await mergeCompletedWalkIn(db, user, visit.id, stay);
-  else await mergeOnSiteWalkIns(db, user, stay.visitorId);
+  if (!stay) return flagRecord(db, user, 'visit', visit.id, { flags });
+  if (stay.status === 'completed') return mergeCompletedWalkIn(db, user, visit.id, stay);
+  if (!hasCloseCheckIns(visit, stay)) {
+    await flagRecord(db, user, 'visit', visit.id, { flags: ['possible_duplicate'] });
+  }
+  return mergeOnSiteWalkIns(db, user, stay.visitorId);
 }
 
 /** Undoes the merge of `walkIn` into the visit `stayId`, and returns its own on-site visit. */

@@ -123,7 +123,7 @@ export const visitorChoiceCheck = z.refine(
 
 const mergesDuplicates = z.boolean('Send true or false').optional().meta({
   description:
-    'True makes one visit of this arrival and a stay that another gate recorded for the same person: the same visitor, or the same name with the same phone, email or plate. By default, only a visit on site of the same visitor is merged, and another record of the person is flagged `possible_duplicate`. False does neither.',
+    'True makes one visit of this arrival and a stay that another gate recorded for the same person: the same visitor, or the same name with the same phone, email or plate. By default, the check-ins must also be within 12 hours, and two visitor records must have the name in the same word order and be checked in by different users. A visit on site that is not merged adds the flag `possible_duplicate`. False neither merges nor flags.',
 });
 
 export const createVisitSchema = z

@@ -180,3 +180,21 @@ test('a walk-in that was merged after its check-in gets a check-out', async ({
     ['visit.checked_out', walkIn.id],
   ]);
 });
+
+test('a walk-in that was merged after a failed check-out gets its retry', async ({
+  guard,
+  receiver,
+}) => {
+  const booking = await createBooking(guard);
+  const checkInAt = addMinutesToNow(-10);
+  const walkIn = await createWalkIn(guard, { checkInAt });
+  receiver.mode = 'error';
+  await getSuccessBody(guard.post(`/visits/${walkIn.id}/check-out`));
+  Object.assign(receiver, { mode: 'ok', requests: [] });
+
+  await guard.post(`/visits/${booking.id}/check-in`, { checkInAt, mergesDuplicates: true });
+  await finishJobs(booking);
+
+  const eventIds = receiver.requests.map(({ headers }) => headers['webhook-id']);
+  expect(eventIds).toContain(`${walkIn.id}_checked_out`);
+});

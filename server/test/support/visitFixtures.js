@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { getSuccessBody } from './fixtures.js';
 import { postImportFile } from './importFixtures.js';
+import { addMinutesToNow } from './time.js';
 
 export function buildWalkIn(user, fields) {
   return {
@@ -26,6 +29,22 @@ export function createBooking(user, fields) {
 export async function createCompletedVisit(user, fields) {
   const visit = await createWalkIn(user, fields);
   return getSuccessBody(user.post(`/visits/${visit.id}/check-out`));
+}
+
+/** A gate's walk-in of Jonas Berg, with IDs of its own. */
+export function buildGateFields(minuteOffset, { visitor, ...fields } = {}) {
+  return {
+    id: randomUUID(),
+    visitor: { id: randomUUID(), fullName: 'Jonas Berg', phone: '012 555 0142', ...visitor },
+    checkInAt: addMinutesToNow(minuteOffset),
+    mergesDuplicates: true,
+    ...fields,
+  };
+}
+
+export function checkOutVisit(user, { id }, minuteOffset, fields) {
+  const checkOut = { checkOutAt: addMinutesToNow(minuteOffset), ...fields };
+  return getSuccessBody(user.post(`/visits/${id}/check-out`, checkOut));
 }
 
 export function cancelBooking(user, booking) {

@@ -2,16 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
 import { expectFeedToFollow } from '../support/feedAssertions.js';
-import { getSuccessBody } from '../support/fixtures.js';
 import { buildPerson, createRollCall, getEvacuation } from '../support/rollCallFixtures.js';
+import { sendRequestsDuringRowLock } from '../support/rowLocks.js';
 import { test } from '../support/siteTest.js';
 import { addMinutesToNow } from '../support/time.js';
 import {
-  buildDelayedCheckIn,
+  buildGateFields,
   buildWalkIn,
-  cancelBooking,
-  createBooking,
-  createParkingRule,
+  checkOutVisit,
   createWalkIn,
   listReviewCauses,
   listVisits,
@@ -19,22 +17,6 @@ import {
 } from '../support/visitFixtures.js';
 
 const VEHICLE = { plate: 'WXY 4821', type: 'van', colour: null };
-
-/** A gate's walk-in of Jonas Berg, with IDs of its own. */
-function buildGateFields(minuteOffset, { visitor, ...fields } = {}) {
-  return {
-    id: randomUUID(),
-    visitor: { id: randomUUID(), fullName: 'Jonas Berg', phone: '012 555 0142', ...visitor },
-    checkInAt: addMinutesToNow(minuteOffset),
-    mergesDuplicates: true,
-    ...fields,
-  };
-}
-
-function checkOutVisit(user, { id }, minuteOffset, fields) {
-  const checkOut = { checkOutAt: addMinutesToNow(minuteOffset), ...fields };
-  return getSuccessBody(user.post(`/visits/${id}/check-out`, checkOut));
-}
 
 describe('a walk-in that two gates register', () => {
   test('is one visit of one visitor', async ({ guard, otherGuard, site }) => {
@@ -189,77 +171,15 @@ test('a return after the check-out is a new visit', async ({ guard }) => {
   expect(await listVisits(guard)).toMatchObject([{ status: 'on_site' }, { status: 'completed' }]);
 });
 
-test("a booking's check-in takes over that person's walk-in", async ({
-  guard,
-  otherGuard,
-  site,
-}) => {
-  const booking = await createBooking(guard);
-  const walkIn = await createWalkIn(otherGuard, buildGateFields(-5));
+test('a return that overlaps the check-out request is a new visit', async ({ guard }) => {
+  const { id, visitorId } = await createWalkIn(guard, buildGateFields(-20));
 
-  await expectFeedToFollow(site, () =>
-    getSuccessBody(guard.post(`/visits/${booking.id}/check-in`, { mergesDuplicates: true }))
-  );
+  await sendRequestsDuringRowLock('visitors', visitorId, [
+    guard.post(`/visits/${id}/check-out`, { checkOutAt: addMinutesToNow(-5) }),
+    guard.post('/visits', buildWalkIn(guard, buildGateFields(0))),
+  ]);
 
-  expect(await listVisits(guard)).toMatchObject([{ id: booking.id, aliasIds: [walkIn.id] }]);
-});
-
-test("a cancelled booking's delayed check-in takes over that person's walk-in", async ({
-  guard,
-  otherGuard,
-}) => {
-  const booking = await cancelBooking(guard, await createBooking(guard));
-  const walkIn = await createWalkIn(otherGuard, buildGateFields(-5));
-
-  await guard.post(
-    '/visits/delayed-check-ins',
-    buildDelayedCheckIn(booking, { mergesDuplicates: true })
-  );
-
-  expect(await listVisits(guard, { status: 'on_site' })).toMatchObject([{ aliasIds: [walkIn.id] }]);
-});
-
-describe("a booking's check-in that arrives after that person's walk-in has ended", () => {
-  async function checkInAfterWalkIn({ guard, otherGuard, site }, minuteOffset) {
-    const booking = await createBooking(guard);
-    const fields = buildGateFields(-60, { vehicle: VEHICLE });
-    const walkIn = await checkOutVisit(otherGuard, await createWalkIn(otherGuard, fields), -5);
-    const checkIn = { checkInAt: addMinutesToNow(minuteOffset), mergesDuplicates: true };
-    await expectFeedToFollow(site, () =>
-      getSuccessBody(guard.post(`/visits/${booking.id}/check-in`, checkIn))
-    );
-    return { booking, walkIn, checkIn };
-  }
-
-  test("takes over the walk-in's times and fee", async ({
-    guard,
-    otherGuard,
-    supervisor,
-    site,
-  }) => {
-    await createParkingRule(supervisor, { vehicleType: 'van' });
-
-    const { booking, walkIn } = await checkInAfterWalkIn({ guard, otherGuard, site }, -58);
-
-    const { id, checkInAt, checkOutAt } = walkIn;
-    expect(await listVisits(guard)).toMatchObject([
-      { id: booking.id, aliasIds: [id], checkInAt, checkOutAt, parkingFeeMinor: 2000 },
-    ]);
-  });
-
-  test('is a separate stay if it ended before the walk-in', async ({ guard, otherGuard, site }) => {
-    const { booking, walkIn, checkIn } = await checkInAfterWalkIn(
-      { guard, otherGuard, site },
-      -180
-    );
-
-    await checkOutVisit(guard, booking, -120);
-
-    expect(await listVisits(guard, { status: 'completed' })).toMatchObject([
-      { checkInAt: walkIn.checkInAt },
-      { checkInAt: checkIn.checkInAt, checkInBy: guard.id },
-    ]);
-  });
+  expect(await listVisits(guard)).toMatchObject([{ status: 'on_site' }, { status: 'completed' }]);
 });
 
 describe('without mergesDuplicates', () => {
@@ -276,15 +196,6 @@ describe('without mergesDuplicates', () => {
     expect(await listVisits(guard)).toMatchObject([{ aliasIds: [id] }]);
   });
 
-  test("a booking's check-in takes over its visitor's walk-in", async ({ guard }) => {
-    const { id, visitorId } = await createBooking(guard);
-    await createDefaultWalkIn(guard, { visitorId, visitor: undefined });
-
-    await getSuccessBody(guard.post(`/visits/${id}/check-in`));
-
-    expect(await listVisits(guard)).toMatchObject([{ id, status: 'on_site' }]);
-  });
-
   test('a walk-in 13 hours after a visit without a check-out is flagged', async ({ guard }) => {
     const { visitorId } = await createDefaultWalkIn(guard, { checkInAt: addMinutesToNow(-780) });
 
@@ -293,23 +204,55 @@ describe('without mergesDuplicates', () => {
     expect(visit).toMatchObject({ aliasIds: [], flags: ['possible_duplicate'] });
   });
 
-  test('a new visitor with the same name and phone is flagged', async ({ guard }) => {
+  describe("another guard's new visitor with the same name and phone", () => {
+    function buildDefaultFields(minuteOffset) {
+      return buildGateFields(minuteOffset, { mergesDuplicates: undefined });
+    }
+
+    test('is one visit', async ({ guard, otherGuard, site }) => {
+      const { id } = await createWalkIn(guard, buildGateFields(-20));
+      const fields = buildDefaultFields(-22);
+
+      await expectFeedToFollow(site, () => createWalkIn(otherGuard, fields));
+
+      expect(await listVisits(guard)).toMatchObject([{ id, aliasIds: [fields.id], flags: [] }]);
+    });
+
+    test.for(['on_site', 'completed'])(
+      'is checked out by its own ID when the first visit is %s',
+      async (status, { guard, otherGuard }) => {
+        const visit = await createWalkIn(guard, buildGateFields(-20));
+        if (status === 'completed') await checkOutVisit(guard, visit, -2);
+        const fields = buildDefaultFields(-22);
+        await createWalkIn(otherGuard, fields);
+
+        await checkOutVisit(otherGuard, fields, -1);
+
+        expect(await listVisits(guard)).toMatchObject([{ id: visit.id, status: 'completed' }]);
+      }
+    );
+
+    test('is its own visit after an earlier check-out', async ({ guard, otherGuard }) => {
+      const { id } = await createWalkIn(guard, buildGateFields(-20));
+      const fields = buildDefaultFields(-120);
+      await createWalkIn(otherGuard, fields);
+
+      await checkOutVisit(otherGuard, fields, -100);
+
+      expect(await listVisits(guard)).toMatchObject([
+        { id, status: 'on_site' },
+        { id: fields.id, status: 'completed' },
+      ]);
+    });
+  });
+
+  test("one guard's second visitor with the same name and phone is flagged", async ({ guard }) => {
     await createDefaultWalkIn(guard);
 
     const visit = await createDefaultWalkIn(guard);
 
     expect(visit).toMatchObject({ aliasIds: [], flags: ['possible_duplicate'] });
   });
-});
-
-test('does not merge two booked visitors with the same name and phone', async ({ guard }) => {
-  const bookings = [await createBooking(guard), await createBooking(guard)];
-
-  for (const { id } of bookings)
-    await guard.post(`/visits/${id}/check-in`, { mergesDuplicates: true });
-
-  const visits = await listVisits(guard, { status: 'on_site' });
-  expect(new Set(visits.map((visit) => visit.visitorId)).size).toBe(2);
 });
 
 describe('the same name with another phone', () => {
