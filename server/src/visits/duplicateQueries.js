@@ -1,47 +1,74 @@
-import { normalizeSearchText, splitSearchWords } from '@gatebook/domain/search';
+import { buildPhoneKey } from '@gatebook/domain/phoneNumbers';
+import { getPlateSearchText, normalizeSearchText, splitSearchWords } from '@gatebook/domain/search';
 
-// The other visits that can be the stay which an arrival starts: those on site, and those that ended
-// after its check-in. The arrival's site, ID and check-in time are parameters $1 to $3.
+// A subquery hides its value from the planner, so that PostgreSQL reuses one plan.
+const SITE_ID = '(SELECT $1::uuid)';
+const CHECK_IN_AT = '(SELECT $3::timestamptz)';
+
+const VISITOR_NAME = `split_part(search_text, ' ', 1)`;
+
+// The visits other than $2 that can be the stay which it starts: those on site, and those that ended
+// after its check-in. With no upper bound for check_out_at, the planner would expect a third of the
+// site's visits, and read the whole table.
 const SELECT_OTHER_STAYS = `
   SELECT id, status, check_in_at AS "checkInAt", check_in_by AS "checkInBy",
-    booking_code AS "bookingCode", booking_id AS "bookingId", recurring_pass_id AS "recurringPassId",
-    json_build_object('plate', vehicle_plate) AS vehicle,
+    check_out_at AS "checkOutAt", booking_code AS "bookingCode", booking_id AS "bookingId",
+    recurring_pass_id AS "recurringPassId", json_build_object('plate', vehicle_plate) AS vehicle,
     (SELECT json_build_object('id', id, 'fullName', full_name, 'phone', phone, 'email', email)
      FROM visitors WHERE id = visitor_id) AS visitor
   FROM (
-    SELECT * FROM visits WHERE site_id = $1 AND status = 'on_site'
+    SELECT * FROM visits WHERE site_id = ${SITE_ID} AND status = 'on_site'
     UNION ALL
     SELECT * FROM visits
-    WHERE site_id = $1 AND check_out_at > $3 AND check_in_at < $3 + interval '12 hours') AS stays
+    WHERE site_id = ${SITE_ID} AND check_out_at > ${CHECK_IN_AT} AND check_out_at < 'infinity'
+      AND check_in_at < ${CHECK_IN_AT} + interval '12 hours') AS stays
   WHERE id <> $2`;
 
 /** The stays whose visitor's name is spelled as that of `arrival`, earliest first. */
-export async function selectStaysByName(db, { id, siteId, visitor, checkInAt }) {
+export async function selectStaysByName(db, arrival) {
+  const { id, siteId, visitor, checkInAt } = arrival;
   const { rows } = await db.query({
     name: 'select_stays_by_name',
-    text: `${SELECT_OTHER_STAYS} AND split_part(search_text, ' ', 1) = $4 ORDER BY check_in_at`,
+    text: `${SELECT_OTHER_STAYS} AND ${VISITOR_NAME} = (SELECT $4::text) ORDER BY check_in_at`,
     values: [siteId, id, checkInAt, normalizeSearchText(visitor.fullName)],
   });
   return rows;
 }
 
+/** Null matches nothing. Normalization has removed LIKE's wildcards from `normalizedText`. */
+function buildContainsPattern(normalizedText) {
+  return normalizedText ? `%${normalizedText}%` : null;
+}
+
 /**
- * The stays that have the visitor of `arrival` or a word of their name, earliest first. The holders
- * of two multi-day passes are two people, also with one name and their employer's phone number.
+ * The stays that can be of the same or a similar person as `arrival`, earliest first. Each has its
+ * visitor, every word of their name, or one word and their plate, phone or email. The holders of two
+ * multi-day passes are two people, also with one name and their employer's phone number.
  */
-export async function selectStaysByNameWords(
-  db,
-  { id, siteId, visitor, checkInAt, recurringPassId }
-) {
-  // Normalization also removes LIKE's wildcards.
-  const patterns = splitSearchWords(visitor.fullName).map((word) => `%${word}%`);
+export async function selectCandidateStays(db, arrival) {
+  const { id, siteId, visitor, vehicle, checkInAt, recurringPassId } = arrival;
   const { rows } = await db.query({
-    name: 'select_stays_by_name_words',
-    text: `${SELECT_OTHER_STAYS}
-             AND (visitor_id = $4 OR split_part(search_text, ' ', 1) LIKE ANY($5))
-             AND ($6::uuid IS NULL OR recurring_pass_id IS NULL)
+    name: 'select_candidate_stays',
+    text: `${SELECT_OTHER_STAYS} AND ($4::uuid IS NULL OR recurring_pass_id IS NULL)
+             AND CASE
+               WHEN visitor_id = $5 THEN true
+               WHEN ${VISITOR_NAME} LIKE ANY($6) THEN ${VISITOR_NAME} LIKE ALL($6)
+                 OR search_text LIKE $7
+                 OR (SELECT visitors.search_text LIKE $8 OR lower(email) = lower($9)
+                     FROM visitors WHERE id = visitor_id)
+             END
            ORDER BY check_in_at`,
-    values: [siteId, id, checkInAt, visitor.id, patterns, recurringPassId],
+    values: [
+      siteId,
+      id,
+      checkInAt,
+      recurringPassId,
+      visitor.id,
+      splitSearchWords(visitor.fullName).map(buildContainsPattern),
+      buildContainsPattern(getPlateSearchText(vehicle)),
+      buildContainsPattern(buildPhoneKey(visitor.phone ?? '')),
+      visitor.email,
+    ],
   });
   return rows;
 }
@@ -59,7 +86,7 @@ export async function lockVisitorName(db, siteId, fullName) {
 export async function isMergedVisit(db, id) {
   const { rowCount } = await db.query({
     name: 'is_merged_visit',
-    text: `SELECT FROM visits WHERE alias_ids <> '{}' AND (id = $1 OR alias_ids @> ARRAY[$1::uuid])`,
+    text: `SELECT FROM visits WHERE alias_ids <> '{}' AND (id = $1 OR alias_ids @> ARRAY(SELECT $1::uuid))`,
     values: [id],
   });
   return rowCount > 0;

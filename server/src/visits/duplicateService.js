@@ -1,6 +1,6 @@
 import { createArrivalComparator } from '@gatebook/domain/duplicateVisitors';
 import { pickFields } from '@gatebook/domain/edits';
-import { HOUR_MS } from '@gatebook/domain/time';
+import { HOUR_MS, MAX_CLOCK_DIFFERENCE_MS } from '@gatebook/domain/time';
 import { isSameStay, isWalkIn } from '@gatebook/domain/visits';
 
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
@@ -56,7 +56,7 @@ async function mergeVisitorPair(db, user, visitorIds) {
 /** The stays that are, or with `mergesDuplicates` also resemble, that of `arrival`. */
 async function listDuplicateStays(db, arrival, mergesDuplicates) {
   if (mergesDuplicates) {
-    const stays = await queries.selectStaysByNameWords(db, arrival);
+    const stays = await queries.selectCandidateStays(db, arrival);
     return stays.filter((other) => compareArrivals(arrival, other) !== 'different');
   }
   const stays = await queries.selectStaysByName(db, arrival);
@@ -64,15 +64,17 @@ async function listDuplicateStays(db, arrival, mergesDuplicates) {
 }
 
 /**
- * Without `mergesDuplicates`, the client has not asked its user about a visit that they can see. Two
- * visitors whom one guard registered can then be two people, and a merge is irreversible.
+ * A client that omits `mergesDuplicates` has not asked its user about a visit that they can see, and
+ * has not corrected its clock. A wrong merge would leave someone off the roll call.
  */
 function canMergeStay(arrival, other, mergesDuplicates) {
   if (compareArrivals(arrival, other) !== 'same') return false;
   if (mergesDuplicates) return true;
-  const isSameVisitor = other.visitor.id === arrival.visitor.id;
-  const isSameGuard = other.checkInBy === arrival.checkInBy;
-  return hasCloseCheckIns(arrival, other) && (isSameVisitor || !isSameGuard);
+  const canBeOtherPerson =
+    other.visitor.id !== arrival.visitor.id && other.checkInBy === arrival.checkInBy;
+  const canBeLaterStay =
+    other.status === 'completed' && other.checkOutAt - arrival.checkInAt <= MAX_CLOCK_DIFFERENCE_MS;
+  return hasCloseCheckIns(arrival, other) && !canBeOtherPerson && !canBeLaterStay;
 }
 
 /**

@@ -72,9 +72,11 @@ export async function findVisit(db, id) {
 
 /** Returns the ID of the visit that has `id` as its own ID or as an alias. */
 export async function findCurrentVisitId(db, id) {
+  // The subquery hides its value from the planner, so that PostgreSQL reuses one plan.
   const { rows } = await db.query({
     name: 'find_current_visit_id',
-    text: `SELECT id FROM visits WHERE id = $1 OR (alias_ids <> '{}' AND alias_ids @> ARRAY[$1::uuid])
+    text: `SELECT id FROM visits
+           WHERE id = $1 OR (alias_ids <> '{}' AND alias_ids @> ARRAY(SELECT $1::uuid))
            ORDER BY id = $1 DESC`,
     values: [id],
   });

@@ -204,6 +204,18 @@ describe('without mergesDuplicates', () => {
     expect(visit).toMatchObject({ aliasIds: [], flags: ['possible_duplicate'] });
   });
 
+  test('a return dated 2 minutes before the check-out is a new visit', async ({ guard }) => {
+    const { visitor } = await checkOutVisit(
+      guard,
+      await createWalkIn(guard, buildGateFields(-60)),
+      0
+    );
+
+    const visit = await createDefaultWalkIn(guard, { visitor, checkInAt: addMinutesToNow(-2) });
+
+    expect(visit).toMatchObject({ status: 'on_site', flags: [] });
+  });
+
   describe("another guard's new visitor with the same name and phone", () => {
     function buildDefaultFields(minuteOffset) {
       return buildGateFields(minuteOffset, { mergesDuplicates: undefined });
@@ -253,6 +265,22 @@ describe('without mergesDuplicates', () => {
 
     expect(visit).toMatchObject({ aliasIds: [], flags: ['possible_duplicate'] });
   });
+});
+
+test.for([
+  ['phone', { visitor: { phone: '+60 12-555 0142' } }],
+  ['email', { visitor: { email: 'JB@example.com' } }],
+  ['plate', { vehicle: { ...VEHICLE, plate: 'WXY-4821' } }],
+])('a similar name with the same %s is flagged', async ([, { visitor, vehicle }], { guard }) => {
+  await createWalkIn(
+    guard,
+    buildGateFields(-20, { visitor: { email: 'jb@example.com' }, vehicle: VEHICLE })
+  );
+  const similarVisitor = { fullName: 'Jonas Erik Berg', phone: '019 777 3310', ...visitor };
+
+  const visit = await createWalkIn(guard, buildGateFields(0, { visitor: similarVisitor, vehicle }));
+
+  expect(visit.flags).toEqual(['possible_duplicate']);
 });
 
 describe('the same name with another phone', () => {
