@@ -15,11 +15,11 @@ const compareIds = compareAscending((record) => record.id);
 
 /** Each sequence starts without an evacuation, and with one visitor on site. */
 async function createRecords(sequence) {
-  const { site, supervisor, devices } = sequence;
+  const { site, supervisor, devices, nameSuffix } = sequence;
   for (const { id } of devices[0].getVisibleRecords(rollCallCollection)) {
     await supervisor.delete(`/roll-calls/${id}`);
   }
-  const visit = await supervisor.post('/visits', buildWalkIn(site, 'Amara Okafor'));
+  const visit = await supervisor.post('/visits', buildWalkIn(site, `Amara Okafor ${nameSuffix}`));
   sequence.onSiteVisitorId = visit.visitorId;
   sequence.startedRollCalls = [];
   sequence.marks = [];
