@@ -18,12 +18,24 @@ tr { break-inside: avoid; }
 th, td { min-width: 22mm; padding: 1.5mm; border-bottom: 0.2mm solid; text-align: left; }
 .missing { font-weight: bold; }`;
 
+const COLUMNS = [
+  { label: 'Name', getText: ({ fullName }) => fullName },
+  { label: 'Type', getText: ({ kind }) => PERSON_KIND_LABELS[kind] },
+  { label: 'Company', getText: ({ company }) => company },
+  { label: 'Host', getText: ({ hostName }) => hostName },
+  { label: 'Destination', getText: ({ destination }) => destination },
+  {
+    label: 'Status',
+    getText: (person, timezone) =>
+      getPersonBadge(person, (timestamp) => formatTime(timestamp, timezone)).label,
+  },
+];
+
 function buildPersonRow(person, timezone) {
-  const { fullName, kind, company, hostName, destination, safeAt } = person;
-  const status = getPersonBadge(person, (timestamp) => formatTime(timestamp, timezone)).label;
-  const cells = [fullName, PERSON_KIND_LABELS[kind], company, hostName, destination, status];
-  const cellsHtml = cells.map((text) => `<td>${escapeHtml(text ?? '')}</td>`).join('');
-  return `<tr class="${safeAt ? 'safe' : 'missing'}">${cellsHtml}</tr>`;
+  const cellsHtml = COLUMNS.map(
+    ({ getText }) => `<td>${escapeHtml(getText(person, timezone) ?? '')}</td>`
+  );
+  return `<tr class="${person.safeAt ? 'safe' : 'missing'}">${cellsHtml.join('')}</tr>`;
 }
 
 function buildDetailsSection(valuesByLabel) {
@@ -41,6 +53,7 @@ export function buildRollCallDocument(evacuation, { name: siteName, timezone }) 
   const sectionsHtml = evacuation.rollCalls.map((rollCall) =>
     buildDetailsSection(getRollCallDetailRows(evacuation, rollCall, formatDateTime))
   );
+  const headersHtml = COLUMNS.map(({ label }) => `<th>${label}</th>`);
   const rowsHtml = sortPeopleMissingFirst(evacuation.people).map((person) =>
     buildPersonRow(person, timezone)
   );
@@ -50,7 +63,7 @@ export function buildRollCallDocument(evacuation, { name: siteName, timezone }) 
 ${buildDetailsSection({ Result: getEvacuationBadge(evacuation).label, Timezone: timezone })}
 ${sectionsHtml.join('')}
 <table>
-<thead><tr><th>Name</th><th>Type</th><th>Destination</th><th>Status</th></tr></thead>
+<thead><tr>${headersHtml.join('')}</tr></thead>
 <tbody>${rowsHtml.join('')}</tbody>
 </table>`;
 
