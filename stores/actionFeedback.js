@@ -11,6 +11,16 @@ export function showActionResult({ session, feedback }, action, result) {
 
   // When `isAwaited` is true, the caller shows the error itself.
   if (result.status === 'rejected' && !result.isAwaited) {
-    feedback.showWarning(`Not sent. ${describeAction(action).title}. ${result.error.message}`);
+    feedback.showWarning(`Not sent. ${describeAction(action).title}. ${result.error.message}`, {
+      rejectedActionId: action.id,
+    });
   }
+}
+
+/** Dismisses a rejection's warning once its action is corrected, retried or discarded. */
+export function dismissOutdatedRejection(feedback, actions) {
+  const actionId = feedback.getState().message?.rejectedActionId;
+  if (!actionId) return;
+  const isRejected = actions.some(({ id, status }) => id === actionId && status === 'rejected');
+  if (!isRejected) feedback.dismissMessage();
 }

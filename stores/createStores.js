@@ -1,4 +1,4 @@
-import { showActionResult } from './actionFeedback';
+import { dismissOutdatedRejection, showActionResult } from './actionFeedback';
 import { createAlertStore } from './alertStore';
 import { createChangeNotifier } from './changeNotifier';
 import { createConnectionStore } from './connectionStore';
@@ -94,6 +94,7 @@ export function createStores(services) {
     createId,
     onActionResult: (action, result) => showActionResult(stores, action, result),
   });
+  queue.subscribe(({ actions }) => dismissOutdatedRejection(feedback, actions));
   const sync = createSyncStore({ ...stores, services, outbox });
   const raiseSos = createSosCommand({ ...stores, outbox }, services);
   const rollCalls = createRollCallStore({ ...stores, createId, outbox });

@@ -16,8 +16,9 @@ export function createFeedbackStore() {
     showMessage(actionResult.status === 'queued' ? `${text} · waiting to send` : text);
   }
 
-  function showWarning(text) {
-    store.setState({ message: { text, isWarning: true } });
+  /** @param {string} [options.rejectedActionId] The queued action that the warning describes. */
+  function showWarning(text, { rejectedActionId } = {}) {
+    store.setState({ message: { text, isWarning: true, rejectedActionId } });
   }
 
   /** Shows `text` below the appended warnings that are still open, such as those of one group. */

@@ -91,4 +91,27 @@ describe('an action that the server rejects', () => {
 
     expect(message.text).toMatch(/^Not sent\. Walk-in: Jonas Berg\./);
   });
+
+  test.each(['discardAction', 'retryAction'])('%s dismisses the warning', async (methodName) => {
+    device.goOffline();
+
+    await device.stores.outbox[methodName](device.getActions()[0]);
+
+    expect(device.stores.feedback.getState().message).toBeNull();
+  });
+
+  test('correctAction dismisses the warning', async () => {
+    const [action] = device.getActions();
+    const actionInput = { ...buildWalkInAction(device, 'Jonas Berg'), recordId: action.recordId };
+
+    await device.stores.outbox.correctAction(action, actionInput);
+
+    expect(device.stores.feedback.getState().message).toBeNull();
+  });
+
+  test('keeps the warning when another action is queued', async () => {
+    await enqueueWalkIn();
+
+    expect(device.stores.feedback.getState().message).toMatchObject({ isWarning: true });
+  });
 });
