@@ -1,14 +1,15 @@
 import { groupByKey } from './grouping.js';
+import { HOUR_MS, MINUTE_MS } from './time.js';
 
 export const PERSON_KINDS = ['visitor', 'staff', 'unlisted'];
 
 export const MAX_ROLL_CALL_BATCH_SIZE = 50;
 
 /** A roll call that names no evacuation joins one that began at most this long before or after it. */
-export const JOIN_WINDOW_MS = 5 * 60_000;
+export const JOIN_WINDOW_MS = 5 * MINUTE_MS;
 
 /** An unfinished roll call is no longer open this long after its last mark. */
-const IDLE_TIMEOUT_MS = 4 * 60 * 60_000;
+export const IDLE_TIMEOUT_MS = 4 * HOUR_MS;
 
 // The times of one call are all Dates, on the server, or all ISO strings in UTC, on a device.
 

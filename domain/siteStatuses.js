@@ -1,4 +1,5 @@
 import { ALERT_TYPES } from './alerts.js';
+import { MINUTE_MS } from './time.js';
 
 export const RECENT_PATROL_HOUR_COUNT = 12;
 
@@ -8,7 +9,7 @@ export const URGENT_ALERT_TYPES = Object.keys(ALERT_TYPES).filter(
 );
 
 // Six missed heartbeats.
-const MAX_CONTACT_AGE_MS = 30 * 60_000;
+const MAX_CONTACT_AGE_MS = 30 * MINUTE_MS;
 
 const FAILED_PATROL_STATUSES = ['overdue', 'missed', 'incomplete'];
 

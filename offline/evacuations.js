@@ -6,8 +6,9 @@ import {
   isWithinJoinWindow,
   mergeEntries,
 } from '@gatebook/domain/rollCalls';
+import { MINUTE_MS } from '@gatebook/domain/time';
 
-const STALE_TIMEOUT_MS = 30 * 60_000;
+const STALE_TIMEOUT_MS = 30 * MINUTE_MS;
 
 function getLastProgressAt({ startedAt, rollCalls }) {
   return getLatestTime(startedAt, ...rollCalls.map(({ lastMarkedAt }) => lastMarkedAt));

@@ -1,4 +1,5 @@
 import { isSiteMember } from '@gatebook/domain/roles';
+import { HOUR_MS } from '@gatebook/domain/time';
 
 import { selectSite } from './sessionStore';
 import { patrolSessionCollection } from '../caching/patrolQueries';
@@ -12,7 +13,7 @@ import { ignoreError } from '../utils/async';
 import { compareDescending } from '../utils/comparators';
 
 // Without a limit, an SOS that nobody resolves would mute a shared device for every later shift.
-const MAX_MUTE_DURATION_MS = 2 * 60 * 60 * 1000;
+const MAX_MUTE_DURATION_MS = 2 * HOUR_MS;
 
 // A dialog, because a snackbar could disappear unread.
 const UNDELIVERED_DIALOG = {

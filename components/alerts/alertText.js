@@ -1,9 +1,10 @@
 import { ALERT_TYPES } from '@gatebook/domain/alerts';
+import { MINUTE_MS } from '@gatebook/domain/time';
 
 import { formatDuration } from '../../utils/dates';
 import { humanizeIdentifier, joinParts } from '../../utils/text';
 
-const MIN_LATE_DELAY_MS = 60_000;
+const MIN_LATE_DELAY_MS = MINUTE_MS;
 
 export function getAlertTypeLabel({ type }) {
   return ALERT_TYPES[type]?.label ?? humanizeIdentifier(type);

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@gatebook/domain/time';
 import { useState } from 'react';
 
 import OpenRollCall from './OpenRollCall';
@@ -8,7 +9,7 @@ import { useNow } from '../../hooks/useSiteTime';
 import { isEvacuationStale } from '../../offline/evacuations';
 
 // The marks of an older roll call may belong to an earlier emergency.
-const MAX_UNCONFIRMED_AGE_MS = 15 * 60_000;
+const MAX_UNCONFIRMED_AGE_MS = 15 * MINUTE_MS;
 
 /** With the route parameter `isNew`, an open roll call of any age needs a confirmation. */
 export default function RollCallScreen({ route }) {

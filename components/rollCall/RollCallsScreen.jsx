@@ -1,5 +1,6 @@
 import EvacuationCard from './EvacuationCard';
 import { useEvacuationList } from './useEvacuations';
+import { hasRollCall } from '../../caching/rollCallQueries';
 import CreateFooter from '../common/CreateFooter';
 import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
@@ -14,9 +15,7 @@ export default function RollCallsScreen({ navigation }) {
       <RecordList
         result={result}
         emptyState={EMPTY_STATE}
-        isRecordSelected={({ rollCalls }, { rollCallId }) =>
-          rollCalls.some(({ id }) => id === rollCallId)
-        }
+        isRecordSelected={(evacuation, { rollCallId }) => hasRollCall(evacuation, rollCallId)}
         renderRecord={(evacuation) => (
           <EvacuationCard
             evacuation={evacuation}

@@ -1,9 +1,8 @@
-import { ALERT_TYPES } from '@gatebook/domain/alerts';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { humanizeIdentifier } from '../../utils/text';
+import { getAlertTypeLabel } from '../alerts/alertText';
 import AppText from '../common/AppText';
 import StatusBadge from '../common/StatusBadge';
 import TouchTarget from '../common/TouchTarget';
@@ -18,7 +17,7 @@ export default function SiteHeading({ status: { name, urgentAlert }, style }) {
   );
   if (!urgentAlert) return <View style={style}>{nameText}</View>;
 
-  const alertLabel = ALERT_TYPES[urgentAlert.type]?.label ?? humanizeIdentifier(urgentAlert.type);
+  const alertLabel = getAlertTypeLabel(urgentAlert);
   return (
     <TouchTarget
       label={`${name}, Alert: ${alertLabel}`}

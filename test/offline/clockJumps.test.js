@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@gatebook/domain/time';
 import { randomUUID } from 'node:crypto';
 
 import { buildCreateIncidentAction } from '../../offline/incidentActions';
@@ -5,8 +6,6 @@ import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
 import { waitUntil } from '../support/waitUntil';
-
-const HOUR_MS = 3_600_000;
 
 const fixture = setUpServer();
 let device;

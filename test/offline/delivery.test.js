@@ -1,3 +1,5 @@
+import { DAY_MS, MINUTE_MS } from '@gatebook/domain/time';
+
 import { parkingRuleCollection } from '../../caching/parkingRuleQueries';
 import { visitCollection } from '../../caching/visitQueries';
 import { buildCarParkingRule, SAMPLE_CAR } from '../../dev/sampleData/visitBuilders';
@@ -7,9 +9,6 @@ import { createResponseDelay, FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
 import { listServerVisits, submitWalkIn } from '../support/visitActionSteps';
 import { waitUntil } from '../support/waitUntil';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 1440 * MINUTE_MS;
 
 const fixture = setUpServer();
 let device;

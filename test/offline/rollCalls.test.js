@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@gatebook/domain/time';
 import { randomUUID } from 'node:crypto';
 
 import { rollCallCollection, rollCallEntryCollection } from '../../caching/rollCallQueries';
@@ -10,8 +11,6 @@ import { TestDevice } from '../support/TestDevice';
 import { FAULTS } from '../support/faultProxy';
 import { setUpServer } from '../support/testServers';
 import { submitCheckOut, submitWalkIn } from '../support/visitActionSteps';
-
-const MINUTE_MS = 60_000;
 
 const fixture = setUpServer();
 let device;

@@ -1,10 +1,9 @@
 import { getFieldValue, listFieldPaths, setFieldValue } from '@gatebook/domain/edits';
+import { DAY_MS, HOUR_MS } from '@gatebook/domain/time';
 
 import { FAULTS } from '../../support/faultProxy';
 import { isConfirmed } from '../Sequence';
 import { getUser } from '../simulatedSite';
-
-const HOUR_MS = 3_600_000;
 
 // Each fault lasts until another step ends it, so a retry timer that fires changes nothing.
 
@@ -37,7 +36,7 @@ async function restartApp(_sequence, { device }) {
 }
 
 function setClock(_sequence, { device, pickOption }) {
-  device.clock.offsetMs = pickOption([HOUR_MS, -HOUR_MS, 365 * 24 * HOUR_MS]);
+  device.clock.offsetMs = pickOption([HOUR_MS, -HOUR_MS, 365 * DAY_MS]);
 }
 
 /** The next guard signs in while the previous one's actions are still queued. */
