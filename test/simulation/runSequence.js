@@ -1,7 +1,7 @@
 import { Sequence } from './Sequence';
 import { FEATURES } from './features';
 import { expectDevicesToEqualServer, expectNoUnseenValueToBeLost } from './invariants';
-import { fetchServerState } from './serverState';
+import { fetchLastAuditEntryId, fetchServerState } from './serverState';
 
 const STEPS = Object.assign({}, ...FEATURES.map((feature) => feature.steps));
 const INVARIANTS = [
@@ -21,6 +21,15 @@ function runStep(sequence, { name, deviceIndex, recordIndex, optionIndex }) {
 
 function pullOnAllDevices({ devices }) {
   return Promise.all(devices.map((device) => device.stores.sync.pullChanges()));
+}
+
+/** Retries when a scheduled job has committed between the devices' pulls and the server's reads. */
+async function pullAndFetchServerState(simulatedSite) {
+  const auditEntryId = await fetchLastAuditEntryId(simulatedSite);
+  await pullOnAllDevices(simulatedSite);
+  const serverState = await fetchServerState(simulatedSite);
+  const isUnchanged = serverState.auditEntries[0].id === auditEntryId;
+  return isUnchanged ? serverState : pullAndFetchServerState(simulatedSite);
 }
 
 async function discardRejectedActions({ devices }) {
@@ -44,9 +53,9 @@ export async function runSequence(simulatedSite, { offlineIndexes, steps, reconn
     devices[index].clock.offsetMs = 0;
     await devices[index].goOnline();
   }
-  await pullOnAllDevices(sequence);
 
-  const serverState = await fetchServerState(simulatedSite);
+  const serverState = await pullAndFetchServerState(simulatedSite);
+  simulatedSite.lastAuditEntryId = serverState.auditEntries[0].id;
   for (const expectInvariant of INVARIANTS) expectInvariant(sequence, serverState);
   await discardRejectedActions(sequence);
 }

@@ -12,8 +12,12 @@ const AUDIT_PAGE_SIZE = 30;
  * @property {object[]} auditEntries Those of the current sequence.
  */
 
-async function fetchNewAuditEntries(simulatedSite) {
-  const { site, supervisor, lastAuditEntryId } = simulatedSite;
+export async function fetchLastAuditEntryId({ supervisor }) {
+  const [{ id }] = await listSiteItems(supervisor, '/audit-entries', { limit: 1 });
+  return id;
+}
+
+async function fetchNewAuditEntries({ site, supervisor, lastAuditEntryId }) {
   const entries = [];
   let cursor;
   let endIndex;
@@ -24,7 +28,6 @@ async function fetchNewAuditEntries(simulatedSite) {
     cursor = page.nextCursor;
     endIndex = entries.findIndex((entry) => entry.id === lastAuditEntryId);
   } while (cursor && endIndex < 0);
-  simulatedSite.lastAuditEntryId = entries[0].id;
   return endIndex < 0 ? entries : entries.slice(0, endIndex);
 }
 

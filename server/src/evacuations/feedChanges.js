@@ -1,18 +1,18 @@
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
-import { selectEntries } from './queries.js';
+import { selectEntryIds } from './queries.js';
 import { loadEvacuations } from './resultService.js';
 
 /** Sends devices all the roll calls and entries of `evacuation`. */
 export async function logEvacuationRecords(db, evacuation) {
-  const listIds = (records) => records.map(({ id }) => id);
-  const entries = await selectEntries(db, evacuation);
-  logRecordChanges(db, evacuation.siteId, 'roll-calls', listIds(evacuation.rollCalls));
-  logRecordChanges(db, evacuation.siteId, 'roll-call-entries', listIds(entries));
+  const rollCallIds = evacuation.rollCalls.map(({ id }) => id);
+  const entryIds = await selectEntryIds(db, rollCallIds);
+  logRecordChanges(db, evacuation.siteId, 'roll-calls', rollCallIds);
+  logRecordChanges(db, evacuation.siteId, 'roll-call-entries', entryIds);
 }
 
 /**
- * An entry shows the check-ins and check-outs up to `endedAt`. Call it after a write that can end
- * the evacuation, and before one that can reopen it.
+ * An entry shows the check-ins and check-outs up to `endedAt`. Call it before a write that can
+ * reopen the evacuation.
  */
 export async function logRecordsIfEnded(db, evacuationId) {
   const [evacuation] = await loadEvacuations(db, [evacuationId]);

@@ -8,7 +8,8 @@ import { randomUUID } from 'node:crypto';
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { ApiError } from '../http/errors.js';
-import { resolveAlertIfEnded } from './evacuationAlert.js';
+import { finalizeEvacuationIfEnded } from './endService.js';
+import { resolveEvacuationAlert } from './evacuationAlert.js';
 import { logEvacuationRecords, logRecordsIfEnded } from './feedChanges.js';
 import * as queries from './queries.js';
 import { requireEvacuation } from './resultService.js';
@@ -65,7 +66,6 @@ async function moveRollCall(db, user, { action, rollCall, evacuationId }) {
     oldValues: rollCall,
     newValues: { evacuationId },
   });
-  await resolveAlertIfEnded(db, user, rollCall.evacuationId);
 }
 
 /** Moves the roll calls of `evacuationId` into the evacuation `id`. */
@@ -83,6 +83,7 @@ export async function mergeEvacuations(db, user, id, { evacuationId }) {
   for (const rollCall of source.rollCalls) {
     await moveRollCall(db, user, { action: 'merge', rollCall, evacuationId: target.id });
   }
+  await resolveEvacuationAlert(db, user, source.id);
 }
 
 /** Gives `rollCall` its own evacuation, unless it has one. Call `lockSiteEvacuations` first. */
@@ -92,4 +93,5 @@ export async function moveToNewEvacuation(db, user, rollCall) {
   await logEvacuationRecords(db, evacuation);
   const evacuationId = await createEvacuation(db, rollCall);
   await moveRollCall(db, user, { action: 'separate', rollCall, evacuationId });
+  await finalizeEvacuationIfEnded(db, user, evacuation.id);
 }

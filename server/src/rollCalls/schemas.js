@@ -78,7 +78,7 @@ export const finishRollCallSchema = z
       .meta({ description: 'When the device last loaded the people on site.' }),
     addsOmittedPeople: z.boolean().optional().meta({
       description:
-        'Adds, as missing, anyone who arrived by `finishedAt`, is still on site and is in no roll call of the evacuation.',
+        'Adds, as missing, anyone who was on site at `finishedAt` and is in no roll call of the evacuation. The check is repeated for 3 days.',
     }),
   })
   .meta({ id: 'RollCallFinish' });

@@ -9,7 +9,8 @@ import { assessDeviceTime, clampEndTime } from '@gatebook/domain/time';
 
 import { recordAudit } from '../audit/recordAudit.js';
 import { logRecordChanges, logSiteWideChange } from '../changeLog/writeTransaction.js';
-import { raiseEvacuationAlert, resolveAlertIfEnded } from '../evacuations/evacuationAlert.js';
+import { finalizeEvacuationIfEnded } from '../evacuations/endService.js';
+import { raiseEvacuationAlert } from '../evacuations/evacuationAlert.js';
 import { logRecordsIfEnded } from '../evacuations/feedChanges.js';
 import { assignEvacuation, moveToNewEvacuation } from '../evacuations/membershipService.js';
 import { lockSiteEvacuations, selectEntries } from '../evacuations/queries.js';
@@ -101,8 +102,8 @@ async function withdrawOtherMarks(db, user, rollCall, people) {
   }
 }
 
-export async function addRollCallPeople(db, user, id, { people }) {
-  const rollCall = await lockRollCallForEdit(db, user, id);
+async function savePeople(db, user, rollCall, people) {
+  const { id } = rollCall;
   const acceptedPeople = [];
   for (const person of await redactErasedPeople(db, rollCall, people)) {
     const safeAt = await acceptMarkTime(db, user, rollCall, person.safeAt);
@@ -117,6 +118,10 @@ export async function addRollCallPeople(db, user, id, { people }) {
   }
   await saveProgress(db, user, { ...rollCall, lastMarkedAt });
   await withdrawOtherMarks(db, user, rollCall, acceptedPeople);
+}
+
+export async function addRollCallPeople(db, user, id, { people }) {
+  await savePeople(db, user, await lockRollCallForEdit(db, user, id), people);
 }
 
 async function startRollCall(db, user, id, fields) {
@@ -142,14 +147,17 @@ export async function createRollCall(db, user, id, { people, ...fields }) {
   if (people) await addRollCallPeople(db, user, id, { people });
 }
 
-/** An offline device does not list later arrivals, and its result must not be "All safe". */
-async function addOmittedPeople(db, user, rollCall, finishedAt) {
+/**
+ * An offline device does not list later arrivals, and its result must not be "All safe". The caller
+ * locks `rollCall`.
+ */
+export async function addOmittedPeople(db, actor, rollCall, finishedAt) {
   const people = await queries.selectOmittedPeople(db, rollCall, finishedAt);
-  if (people.length > 0) await addRollCallPeople(db, user, rollCall.id, { people });
+  if (people.length > 0) await savePeople(db, actor, rollCall, people);
 }
 
 export async function finishRollCall(db, user, id, fields) {
-  const { finishedAt, listUpdatedAt, addsOmittedPeople } = fields;
+  const { finishedAt, listUpdatedAt, addsOmittedPeople = false } = fields;
   const rollCall = await lockRollCallForEdit(db, user, id);
   const finishTime = assessDeviceTime(finishedAt);
   const changes = {
@@ -157,7 +165,7 @@ export async function finishRollCall(db, user, id, fields) {
     listUpdatedAt: await acceptOptionalTime(db, user, id, listUpdatedAt),
   };
   if (addsOmittedPeople) await addOmittedPeople(db, user, rollCall, changes.finishedAt);
-  await queries.updateRollCallFinish(db, id, changes);
+  await queries.updateRollCallFinish(db, id, { ...changes, addsOmittedPeople });
   // Two of its people can have been merged since the last mark.
   await updateCounts(db, await queries.findRollCall(db, id));
   await recordAudit(db, user, {
@@ -167,8 +175,7 @@ export async function finishRollCall(db, user, id, fields) {
     newValues: changes,
   });
   await flagRecord(db, user, recordType, id, finishTime);
-  await logRecordsIfEnded(db, rollCall.evacuationId);
-  await resolveAlertIfEnded(db, user, rollCall.evacuationId);
+  await finalizeEvacuationIfEnded(db, user, rollCall.evacuationId);
 }
 
 export async function separateRollCall(db, user, id) {
@@ -181,5 +188,5 @@ export async function deleteRollCall(db, user, id) {
   await recordAudit(db, user, { recordType, action: 'delete', oldValues: rollCall });
   // Removes its entries from the devices.
   logSiteWideChange(db, rollCall.siteId);
-  await resolveAlertIfEnded(db, user, rollCall.evacuationId);
+  await finalizeEvacuationIfEnded(db, user, rollCall.evacuationId);
 }

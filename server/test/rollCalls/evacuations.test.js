@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
-import { idleEvacuationJob } from '../../src/evacuations/evacuationAlert.js';
+import { idleEvacuationJob } from '../../src/evacuations/endService.js';
+import { listAlerts } from '../support/alertFixtures.js';
 import { getSuccessBody } from '../support/fixtures.js';
 import {
   buildPerson,
@@ -14,16 +15,12 @@ import { test } from '../support/siteTest.js';
 import { db } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
 
-function startAt(user, time, fields) {
+function createRollCallAt(user, time, fields) {
   return createRollCall(user, { startedAt: `2026-03-02T${time}Z`, ...fields });
 }
 
 function mergeEvacuations(user, target, { evacuationId }) {
   return user.post(`/evacuations/${target.evacuationId}/merge`, { evacuationId });
-}
-
-async function listOpenAlerts(user) {
-  return (await getSuccessBody(user.get('/alerts'))).items;
 }
 
 describe('a new roll call', () => {
@@ -33,39 +30,45 @@ describe('a new roll call', () => {
     ['02:05:01', 1],
     ['01:54:59', 1],
   ])('at %s leaves a 02:00 evacuation with %i roll calls', async ([time, count], { guard }) => {
-    const first = await startAt(guard, '02:00:00');
+    const first = await createRollCallAt(guard, '02:00:00');
 
-    await startAt(guard, time);
+    await createRollCallAt(guard, time);
 
     expect((await getEvacuation(guard, first)).rollCalls).toHaveLength(count);
   });
 
   test('is compared with the first roll call of an evacuation', async ({ guard }) => {
-    await startAt(guard, '02:00:00');
-    await startAt(guard, '02:04:00');
+    await createRollCallAt(guard, '02:00:00');
+    await createRollCallAt(guard, '02:04:00');
 
-    const { id, evacuationId } = await startAt(guard, '02:08:00');
+    const { id, evacuationId } = await createRollCallAt(guard, '02:08:00');
 
     expect(evacuationId).toBe(id);
   });
 
   test('joins evacuationId at any time', async ({ guard }) => {
-    const { evacuationId } = await startAt(guard, '02:00:00');
+    const { evacuationId } = await createRollCallAt(guard, '02:00:00');
 
-    expect(await startAt(guard, '02:40:00', { evacuationId })).toMatchObject({ evacuationId });
+    expect(await createRollCallAt(guard, '02:40:00', { evacuationId })).toMatchObject({
+      evacuationId,
+    });
   });
 
   test('joins the evacuation of the roll call whose ID is evacuationId', async ({ guard }) => {
-    const { evacuationId } = await startAt(guard, '02:00:00');
-    const { id } = await startAt(guard, '02:04:00');
+    const { evacuationId } = await createRollCallAt(guard, '02:00:00');
+    const { id } = await createRollCallAt(guard, '02:04:00');
 
-    expect(await startAt(guard, '02:10:00', { evacuationId: id })).toMatchObject({ evacuationId });
+    expect(await createRollCallAt(guard, '02:10:00', { evacuationId: id })).toMatchObject({
+      evacuationId,
+    });
   });
 
   test('does not join with isNewEvacuation', async ({ guard }) => {
-    await startAt(guard, '02:00:00');
+    await createRollCallAt(guard, '02:00:00');
 
-    const { id, evacuationId } = await startAt(guard, '02:01:00', { isNewEvacuation: true });
+    const { id, evacuationId } = await createRollCallAt(guard, '02:01:00', {
+      isNewEvacuation: true,
+    });
 
     expect(evacuationId).toBe(id);
   });
@@ -92,9 +95,9 @@ describe('a new roll call', () => {
 });
 
 test('lists each evacuation once across pages, newest first', async ({ guard, site }) => {
-  await startAt(guard, '02:00:00', { people: [buildPerson()] });
-  await startAt(guard, '02:01:00', { people: [buildPerson()] });
-  await startAt(guard, '03:00:00');
+  await createRollCallAt(guard, '02:00:00', { people: [buildPerson()] });
+  await createRollCallAt(guard, '02:01:00', { people: [buildPerson()] });
+  await createRollCallAt(guard, '03:00:00');
   const getPage = (query) =>
     getSuccessBody(guard.get('/evacuations', { siteId: site.id, ...query }));
 
@@ -112,8 +115,8 @@ describe('merging and separating', () => {
   const markedPerson = { ...person, safeAt: '2026-03-02T02:21:00Z' };
 
   test('a merge combines the marks', async ({ guard, supervisor }) => {
-    const first = await startAt(guard, '02:00:00', { people: [person] });
-    const second = await startAt(guard, '02:20:00', { people: [markedPerson] });
+    const first = await createRollCallAt(guard, '02:00:00', { people: [person] });
+    const second = await createRollCallAt(guard, '02:20:00', { people: [markedPerson] });
 
     const response = await mergeEvacuations(supervisor, first, second);
 
@@ -121,11 +124,13 @@ describe('merging and separating', () => {
   });
 
   test('a roll call that names a merged evacuation joins the target', async ({ supervisor }) => {
-    const first = await startAt(supervisor, '02:00:00');
-    const second = await startAt(supervisor, '02:20:00');
+    const first = await createRollCallAt(supervisor, '02:00:00');
+    const second = await createRollCallAt(supervisor, '02:20:00');
     await mergeEvacuations(supervisor, first, second);
 
-    const third = await startAt(supervisor, '02:30:00', { evacuationId: second.evacuationId });
+    const third = await createRollCallAt(supervisor, '02:30:00', {
+      evacuationId: second.evacuationId,
+    });
 
     expect(third.evacuationId).toBe(first.evacuationId);
   });
@@ -146,8 +151,8 @@ describe('merging and separating', () => {
   });
 
   test('the marks of a separated roll call no longer count', async ({ guard, supervisor }) => {
-    const first = await startAt(guard, '02:20:00', { people: [markedPerson] });
-    const second = await startAt(guard, '02:21:00', { people: [person] });
+    const first = await createRollCallAt(guard, '02:20:00', { people: [markedPerson] });
+    const second = await createRollCallAt(guard, '02:21:00', { people: [person] });
 
     await supervisor.post(`/roll-calls/${first.id}/separate`);
 
@@ -159,7 +164,7 @@ describe('the evacuation alert', () => {
   test('is raised once for concurrent roll calls', async ({ guard, supervisor, admin }) => {
     await Promise.all([guard, supervisor, admin].map((user) => createRollCall(user)));
 
-    expect(await listOpenAlerts(guard)).toMatchObject([{ type: 'evacuation' }]);
+    expect(await listAlerts(guard)).toMatchObject([{ type: 'evacuation' }]);
   });
 
   test.for([
@@ -168,7 +173,7 @@ describe('the evacuation alert', () => {
   ])('a roll call that is %i minutes late raises %i', async ([minutes, count], { guard }) => {
     await createRollCall(guard, { startedAt: addMinutesToNow(-minutes) });
 
-    expect(await listOpenAlerts(guard)).toHaveLength(count);
+    expect(await listAlerts(guard)).toHaveLength(count);
   });
 
   test('stays open while a roll call is open', async ({ guard, supervisor }) => {
@@ -176,13 +181,13 @@ describe('the evacuation alert', () => {
 
     await finishRollCall(guard, await createRollCall(guard));
 
-    expect(await listOpenAlerts(guard)).toHaveLength(1);
+    expect(await listAlerts(guard)).toHaveLength(1);
   });
 
   test('is resolved when the last roll call is finished', async ({ guard }) => {
     await finishRollCall(guard, await createRollCall(guard));
 
-    expect(await listOpenAlerts(guard)).toEqual([]);
+    expect(await listAlerts(guard)).toEqual([]);
   });
 
   test('is resolved when the only roll call is deleted', async ({ guard, supervisor }) => {
@@ -190,7 +195,16 @@ describe('the evacuation alert', () => {
 
     await supervisor.delete(`/roll-calls/${id}`);
 
-    expect(await listOpenAlerts(guard)).toEqual([]);
+    expect(await listAlerts(guard)).toEqual([]);
+  });
+
+  test('is resolved only for the source of a merge', async ({ supervisor }) => {
+    const target = await createRollCall(supervisor);
+    const source = await createRollCall(supervisor, { isNewEvacuation: true });
+
+    await mergeEvacuations(supervisor, target, source);
+
+    expect(await listAlerts(supervisor)).toMatchObject([{ causeId: target.evacuationId }]);
   });
 
   test('is resolved by the job after 4 hours without a mark', async ({ guard }) => {
@@ -198,6 +212,6 @@ describe('the evacuation alert', () => {
 
     await idleEvacuationJob.runJob({ db });
 
-    expect(await listOpenAlerts(guard)).toEqual([]);
+    expect(await listAlerts(guard)).toEqual([]);
   });
 });

@@ -1,6 +1,9 @@
 import { describe, expect } from 'vitest';
 
+import { idleEvacuationJob } from '../../src/evacuations/endService.js';
+import { omittedPeopleJob } from '../../src/rollCalls/omittedPeopleJob.js';
 import { createFeedClient } from '../support/feedClient.js';
+import { getSuccessBody } from '../support/fixtures.js';
 import {
   buildPerson,
   createRollCall,
@@ -9,8 +12,9 @@ import {
   postPeople,
 } from '../support/rollCallFixtures.js';
 import { test } from '../support/siteTest.js';
+import { db } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
-import { createTimeEntry } from '../support/timeEntryFixtures.js';
+import { createShift, createTimeEntry } from '../support/timeEntryFixtures.js';
 import {
   buildVisitor,
   createCompletedVisit,
@@ -25,7 +29,7 @@ function createRollCallWith(user, ...people) {
   return createRollCall(user, { startedAt: addMinutesToNow(-20), people });
 }
 
-function markPerson(minutes, fields) {
+function buildMark(minutes, fields) {
   return { ...person, safeAt: addMinutesToNow(minutes), ...fields };
 }
 
@@ -46,9 +50,9 @@ async function expectCounts(user, rollCall, expectedCounts) {
 
 test('a person is safe when any roll call marks them', async ({ guard, supervisor }) => {
   const otherPerson = buildPerson();
-  await createRollCallWith(supervisor, markPerson(-10), otherPerson);
+  await createRollCallWith(supervisor, buildMark(-10), otherPerson);
 
-  const rollCall = await createRollCallWith(guard, person, markPerson(-9, otherPerson));
+  const rollCall = await createRollCallWith(guard, person, buildMark(-9, otherPerson));
 
   await expectCounts(guard, rollCall, { personCount: 2, safeCount: 2 });
 });
@@ -95,6 +99,53 @@ describe('finishing a roll call that omits someone on site', () => {
   });
 });
 
+describe.for([
+  [-5, 1],
+  [-25, 0],
+])('a finish at minute -10 after a departure at minute %i', ([minutes, personCount]) => {
+  async function finishAndGetEvacuation(guard) {
+    const rollCall = await createRollCallWith(guard);
+    const finish = { finishedAt: addMinutesToNow(-10), addsOmittedPeople: true };
+    return getEvacuation(guard, await finishRollCall(guard, rollCall, finish));
+  }
+
+  test(`of a visitor gives personCount ${personCount}`, async ({ guard }) => {
+    const { id } = await createWalkIn(guard, { checkInAt: addMinutesToNow(-30) });
+    const checkOutAt = addMinutesToNow(minutes);
+    await getSuccessBody(guard.post(`/visits/${id}/check-out`, { checkOutAt }));
+
+    expect(await finishAndGetEvacuation(guard)).toMatchObject({ personCount, safeCount: 0 });
+  });
+
+  test(`of a staff member gives personCount ${personCount}`, async ({ guard }) => {
+    await createShift(guard, addMinutesToNow(-30), addMinutesToNow(minutes));
+
+    expect(await finishAndGetEvacuation(guard)).toMatchObject({ personCount, safeCount: 0 });
+  });
+});
+
+describe('omittedPeopleJob after a finish at minute -10', () => {
+  test.for([
+    [-15, true, 1],
+    [-5, true, 0],
+    [-15, false, 0],
+  ])(
+    'with a late check-in of minute %i and addsOmittedPeople %s gives personCount %i',
+    async ([minutes, addsOmittedPeople, personCount], { guard }) => {
+      const rollCall = await createRollCallWith(guard);
+      await finishRollCall(guard, rollCall, {
+        finishedAt: addMinutesToNow(-10),
+        addsOmittedPeople,
+      });
+      await createWalkIn(guard, { checkInAt: addMinutesToNow(minutes) });
+
+      await omittedPeopleJob.runJob({ db });
+
+      expect(await getEvacuation(guard, rollCall)).toMatchObject({ personCount, safeCount: 0 });
+    }
+  );
+});
+
 test('stores company and hostName', async ({ guard }) => {
   const details = { company: 'Northwind', hostName: 'Lena Fischer' };
 
@@ -114,10 +165,10 @@ test("a person's details are those of the earliest roll call", async ({ guard })
 });
 
 describe('a withdrawal', () => {
-  const mark = markPerson(-10);
+  const mark = buildMark(-10);
   const withdrawal = { ...person, withdrawnAt: addMinutesToNow(-8) };
-  const laterMark = markPerson(-6);
-  const futureMark = markPerson(60);
+  const laterMark = buildMark(-6);
+  const futureMark = buildMark(60);
 
   test.for([
     ['a mark, then its withdrawal', 0, [mark, withdrawal]],
@@ -150,7 +201,7 @@ describe('a check-in', () => {
     ['after', 0, -9],
   ])('%s the mark gives safeCount %i', async ([, expectedCount, minutes], { guard }) => {
     const visitor = await createVisitor(guard, buildVisitor('Jonas Berg'));
-    const rollCall = await createRollCallWith(guard, markPerson(-10, { id: visitor.id }));
+    const rollCall = await createRollCallWith(guard, buildMark(-10, { id: visitor.id }));
 
     await checkInVisitor(guard, visitor, minutes);
 
@@ -159,7 +210,7 @@ describe('a check-in', () => {
 
   test('after the evacuation has ended keeps the mark', async ({ guard }) => {
     const visitor = await createVisitor(guard, buildVisitor('Jonas Berg'));
-    const rollCall = await createRollCallWith(guard, markPerson(-10, { id: visitor.id }));
+    const rollCall = await createRollCallWith(guard, buildMark(-10, { id: visitor.id }));
     await finishRollCall(guard, rollCall, { finishedAt: addMinutesToNow(-5) });
 
     await checkInVisitor(guard, visitor, -1);
@@ -169,10 +220,7 @@ describe('a check-in', () => {
 });
 
 test('a clock-in cancels an earlier mark', async ({ guard }) => {
-  const rollCall = await createRollCallWith(
-    guard,
-    markPerson(-10, { id: guard.id, kind: 'staff' })
-  );
+  const rollCall = await createRollCallWith(guard, buildMark(-10, { id: guard.id, kind: 'staff' }));
 
   await createTimeEntry(guard, 'in', { at: addMinutesToNow(-1) });
 
@@ -202,7 +250,7 @@ describe('the change feed', () => {
   test('sends a mark as one entry and its roll call', async ({ guard, site }) => {
     const rollCall = await createRollCallWith(guard, person, buildPerson(), buildPerson());
     const feed = await createFeedClient(guard, site);
-    await postPeople(guard, rollCall, [markPerson(-1)]);
+    await postPeople(guard, rollCall, [buildMark(-1)]);
 
     const { changes } = await feed.pullChanges();
 
@@ -227,7 +275,7 @@ describe('the change feed', () => {
 describe('the change feed updates checkedInAt', () => {
   /** The guard is marked safe at the start, and has clocked in since. */
   async function markAndClockIn(guard, startMinutes) {
-    const people = [markPerson(startMinutes, { id: guard.id, kind: 'staff' })];
+    const people = [buildMark(startMinutes, { id: guard.id, kind: 'staff' })];
     const rollCall = await createRollCall(guard, { startedAt: people[0].safeAt, people });
     const { at } = await createTimeEntry(guard, 'in', { at: addMinutesToNow(-2) });
     return { rollCall, checkedInAt: at };
@@ -257,11 +305,24 @@ describe('the change feed updates checkedInAt', () => {
     expect(await pullGuardEntry(feed, guard)).toMatchObject({ checkedInAt });
   });
 
+  test('when a roll call without an open alert becomes idle', async ({ guard, site }) => {
+    const { rollCall } = await markAndClockIn(guard, -60);
+    const feed = await createFeedClient(guard, site);
+    await db.query(`UPDATE roll_calls SET started_at = $2, last_marked_at = $2 WHERE id = $1`, [
+      rollCall.id,
+      addMinutesToNow(-241),
+    ]);
+
+    await idleEvacuationJob.runJob({ db });
+
+    expect(await pullGuardEntry(feed, guard)).toMatchObject({ checkedInAt: null });
+  });
+
   test('when a mark reopens an idle roll call', async ({ guard, site }) => {
     const { rollCall, checkedInAt } = await markAndClockIn(guard, -241);
     const feed = await createFeedClient(guard, site);
 
-    await postPeople(guard, rollCall, [markPerson(-1)]);
+    await postPeople(guard, rollCall, [buildMark(-1)]);
 
     expect(await pullGuardEntry(feed, guard)).toMatchObject({ checkedInAt });
   });
@@ -288,7 +349,7 @@ describe.for(['visitor', 'unlisted'])('an erasure of a person of kind %s', (kind
   test('also applies to a mark that arrives later', async ({ guard, admin }) => {
     const { erasedPerson } = await listAndErasePerson(guard, admin);
 
-    const { people } = await createRollCallWith(guard, markPerson(0, erasedPerson));
+    const { people } = await createRollCallWith(guard, buildMark(0, erasedPerson));
 
     expect(people).toMatchObject(expectedPeople);
   });

@@ -4,11 +4,17 @@ import { expect } from 'vitest';
 import { parseConfig } from '../../src/config.js';
 import { jobTypes } from '../../src/jobTypes.js';
 import { createLogger } from '../../src/logger.js';
+import { listAlerts, raiseSos } from '../support/alertFixtures.js';
 import { expectFeedToFollow } from '../support/feedAssertions.js';
 import { countSiteRows, createUser, getSuccessBody } from '../support/fixtures.js';
 import { getDeliveryStatus, getEventTypes, selectJobs, test } from '../support/linkedSiteTest.js';
 import { createCheckpoint, createRoute, createSchedule } from '../support/patrolFixtures.js';
-import { createIdleRollCall } from '../support/rollCallFixtures.js';
+import {
+  createIdleRollCall,
+  createRollCall,
+  finishRollCall,
+  getEvacuation,
+} from '../support/rollCallFixtures.js';
 import { createStaffingRule } from '../support/staffingFixtures.js';
 import { database, db } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
@@ -35,7 +41,7 @@ const CASES_BY_JOB_NAME = {
   },
 
   async alert_event({ site, guard, supervisor, receiver }) {
-    const alert = await getSuccessBody(guard.post('/alerts', { siteId: site.id, type: 'sos' }));
+    const alert = await raiseSos(guard);
     await getSuccessBody(
       supervisor.patch(`/sites/${site.id}`, { accessControlEvents: ['alert.raised'] })
     );
@@ -53,7 +59,16 @@ const CASES_BY_JOB_NAME = {
   async resolve_idle_evacuations({ guard }) {
     await createIdleRollCall(guard);
     return {
-      expectEffect: async () => expect((await guard.get('/alerts')).body.items).toEqual([]),
+      expectEffect: async () => expect(await listAlerts(guard)).toEqual([]),
+    };
+  },
+
+  async add_omitted_people({ guard }) {
+    const rollCall = await createRollCall(guard);
+    await finishRollCall(guard, rollCall, { addsOmittedPeople: true });
+    await createWalkIn(guard, { checkInAt: addMinutesToNow(-5) });
+    return {
+      expectEffect: async () => expect((await getEvacuation(guard, rollCall)).personCount).toBe(1),
     };
   },
 
@@ -62,9 +77,7 @@ const CASES_BY_JOB_NAME = {
     await createSchedule(supervisor, route, { validFrom: addMinutesToNow(-120) });
     return {
       expectEffect: async () =>
-        expect((await supervisor.get('/alerts')).body.items).toMatchObject([
-          { type: 'patrol_overdue' },
-        ]),
+        expect(await listAlerts(supervisor)).toMatchObject([{ type: 'patrol_overdue' }]),
     };
   },
 
