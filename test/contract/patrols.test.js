@@ -93,7 +93,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
     await expect(request).rejects.toMatchObject({ status: 409, code: 'patrol_ended' });
   });
 
-  test("omits another's session from a guard's list", async () => {
+  test("omits another user's session from a guard's list", async () => {
     await sessionsApi.startPatrol(supervisorClient, { routeId: route.id });
 
     const { items } = await sessionsApi.listPatrolSessions(guardClient, { siteId: route.siteId });

@@ -35,7 +35,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
   });
 
   test('a visitor who has a visit cannot be deleted', async () => {
-    const visit = await fixture.guard.post('/visits', buildWalkIn(fixture.site, 'Kofi Mensah'));
+    const visit = await createWalkIn('Kofi Mensah');
 
     await expect(fixture.guard.delete(`/visitors/${visit.visitorId}`)).rejects.toMatchObject({
       status: 409,

@@ -113,7 +113,7 @@ describe.each(CONTRACT_SERVERS)('%s', (_name, setUpFixture) => {
   });
 
   test('includes a visit on site in the snapshot', async () => {
-    const { id } = await fixture.guard.post('/visits', buildWalkIn(fixture.site, 'Jonas Berg'));
+    const { id } = await createWalkIn();
 
     const { changes } = await pullChanges(client, { siteId: fixture.site.id });
 

@@ -22,7 +22,7 @@ describe('with a server', () => {
     return loadQuery(session.getClient(), createVisitListQuery(fixture.site, { status }));
   }
 
-  /** Resolves once the server has answered. The returned function delivers that response. */
+  /** Resolves once the server has responded. The returned function delivers that response. */
   async function startSlowRead(status) {
     const delay = createResponseDelay();
     device.network.selectFault = ({ url }) =>
@@ -160,7 +160,7 @@ describe('with a server', () => {
   });
 });
 
-describe('with room for two records in storage', () => {
+describe('with a storage capacity of two records', () => {
   const USER = { id: 'user', siteIds: [] };
   const collection = { name: 'notes' };
   let storage;

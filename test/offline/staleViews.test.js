@@ -91,7 +91,7 @@ describe('a delete of a booking whose visitor has come and left', () => {
     await device.goOnline();
   });
 
-  test('is rejected with what happened', () => {
+  test('is rejected with an edit_conflict that names the status and its author', () => {
     expect(device.getActions()).toMatchObject([
       {
         status: 'rejected',

@@ -43,7 +43,7 @@ describe('an item with an unknown record type and cause', () => {
     await openReviewList();
   });
 
-  test('is listed in words', async () => {
+  test('is listed with humanized identifiers', async () => {
     expect(
       await screen.findByLabelText(/^Amir Rahman, Key loan · .*, Not returned$/)
     ).toBeOnTheScreen();

@@ -36,7 +36,7 @@ async function pressPerson(name) {
   fireEvent.press(checkbox);
 }
 
-test('opening the list starts nothing', async () => {
+test('opening the start screen creates no roll call', async () => {
   const { server, guard } = await createTestSite();
   await renderSignedIn(server, guard);
 

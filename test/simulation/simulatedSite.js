@@ -5,7 +5,7 @@ import { sharedServer } from '../support/testServers';
 
 export const DEVICE_INDEXES = [0, 1, 2];
 
-/** A TestDevice whose `clock` stands still during a step, and which pulls only when told to. */
+/** A TestDevice whose `clock` is frozen during a step, and which starts no scheduled pull. */
 async function startSimulatedDevice(user) {
   const clock = { timeMs: Date.now(), offsetMs: 0 };
   const getDeviceTime = () => clock.timeMs + clock.offsetMs;

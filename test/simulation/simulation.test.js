@@ -22,7 +22,7 @@ const stepNameArbitrary = fc.oneof(
 const stepArbitrary = fc.record({
   name: stepNameArbitrary,
   deviceIndex: fc.constantFrom(...DEVICE_INDEXES),
-  // Most steps meet on one record. 60 values divide evenly among up to 6 items.
+  // Most steps select the same record. 60 values divide evenly among up to 6 items.
   recordIndex: fc.oneof(fc.constant(0), fc.nat(59)),
   optionIndex: fc.nat(59),
 });

@@ -10,6 +10,10 @@ import { waitUntil } from '../support/waitUntil';
 const manifest = readJsonFixture('manifest.json');
 const { '/videos': releaseVideos, ...unchangedResponses } = readJsonFixture('responses.json');
 
+function findRecordedPath(prefix) {
+  return Object.keys(unchangedResponses).find((path) => path.startsWith(prefix));
+}
+
 describe("the release's database", () => {
   const server = setUpDedicatedServer(startUpgradedServer);
 
@@ -74,9 +78,8 @@ test('a shift over 16 hours that ended before the upgrade keeps its hours', asyn
                WHERE kind = 'in' AND NOT is_latest`,
   });
   addCleanup(stopServer);
-  const paths = Object.keys(readJsonFixture('responses.json'));
 
-  const { items } = await admin.get(paths.find((path) => path.startsWith('/shifts/totals')));
+  const { items } = await admin.get(findRecordedPath('/shifts/totals'));
 
   expect(items.map(({ workedMinutes }) => workedMinutes)).toEqual([0, 1930]);
 });
@@ -84,8 +87,7 @@ test('a shift over 16 hours that ended before the upgrade keeps its hours', asyn
 test("numbers the release's incidents by age, and continues from the last", async () => {
   const { admin, stopServer } = await startUpgradedServer();
   addCleanup(stopServer);
-  const paths = Object.keys(readJsonFixture('responses.json'));
-  const listPath = paths.find((path) => path.startsWith('/incidents?'));
+  const listPath = findRecordedPath('/incidents?');
   const [{ siteId }] = (await admin.get(listPath)).items;
 
   await reportIncident(admin, { siteId });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { readJsonFixture } from './releaseFixtures';
 import { startUpgradedServer } from './upgradedServer';
+import { listSiteItems } from '../../dev/localServer/apiSession';
 import { setUpDedicatedServer } from '../support/testServers';
 
 const { siteId, signedInUserId } = readJsonFixture('manifest.json');
@@ -21,8 +22,8 @@ const SETUP_SQL = `
 
 const server = setUpDedicatedServer(() => startUpgradedServer({ setupSql: SETUP_SQL }));
 
-async function listItems(path, query) {
-  return (await server.admin.get(`${path}?${new URLSearchParams({ siteId, ...query })}`)).items;
+function listItems(path, query) {
+  return listSiteItems(server.admin, path, { siteId, ...query });
 }
 
 test("erases the visitors in a deleted site's audit rows", async () => {

@@ -1,5 +1,6 @@
 import { readJsonFixture } from './releaseFixtures';
 import { startUpgradedServer } from './upgradedServer';
+import { listSiteItems } from '../../dev/localServer/apiSession';
 import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { setUpDedicatedServer } from '../support/testServers';
 
@@ -17,24 +18,23 @@ const SETUP_SQL = `
 
 const server = setUpDedicatedServer(() => startUpgradedServer({ setupSql: SETUP_SQL }));
 
-async function searchItems(path, query) {
-  return (await server.admin.get(`${path}?${new URLSearchParams(query)}`)).items;
-}
-
 test.each(["O'Brien, Seán", 'haddad omar'])('finds a stored booking by %j', async (q) => {
-  const visits = await searchItems('/visits', { siteId, q });
+  const visits = await listSiteItems(server.admin, '/visits', { siteId, q });
 
   expect(visits.map((visit) => visit.bookingCode)).toContain('A36SV2');
 });
 
 test.each(['كريمي علي', 'A123BC77'])('finds a stored completed visit by %j', async (q) => {
-  const visits = await searchItems('/visits', { siteId: linkedSiteId, q });
+  const visits = await listSiteItems(server.admin, '/visits', { siteId: linkedSiteId, q });
 
   expect(visits).toMatchObject([{ id: unnotifiedVisitId, status: 'completed' }]);
 });
 
 test('finds a stored visitor by a name from another keyboard', async () => {
-  const visitors = await searchItems('/visitors', { siteId: linkedSiteId, q: 'كريمي' });
+  const visitors = await listSiteItems(server.admin, '/visitors', {
+    siteId: linkedSiteId,
+    q: 'كريمي',
+  });
 
   expect(visitors).toMatchObject([{ fullName: 'علی کریمی' }]);
 });

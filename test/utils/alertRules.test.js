@@ -82,8 +82,11 @@ test.each([
   }
 );
 
-test('an unknown type has a title and no sound', () => {
+test('an unknown type has its humanized identifier as title', () => {
   expect(getAlertTitle(UNKNOWN_ALERT)).toBe('Flood warning');
+});
+
+test('an unknown type is not audible', () => {
   expect(isAudibleAlert(UNKNOWN_ALERT, VIEWER)).toBe(false);
 });
 

@@ -5,11 +5,12 @@ import { createLogger } from '../../src/logger.js';
 import { postAlertStep, raiseSos } from '../support/alertFixtures.js';
 import { getSuccessBody } from '../support/fixtures.js';
 import { finishJobs, getEventTypes, selectJobs, test } from '../support/linkedSiteTest.js';
+import { listReviewItems } from '../support/reviewFixtures.js';
 import { db } from '../support/testServer.js';
 import { createWalkIn } from '../support/visitFixtures.js';
 import { waitUntil } from '../support/waitUntil.js';
 
-function chooseEvents(supervisor, accessControlEvents) {
+function subscribeToEvents(supervisor, accessControlEvents) {
   return getSuccessBody(
     supervisor.patch(`/sites/${supervisor.siteIds[0]}`, { accessControlEvents })
   );
@@ -18,7 +19,7 @@ function chooseEvents(supervisor, accessControlEvents) {
 /** Runs one failing attempt of an SOS's event for each of `retryCounts`. Returns the review items. */
 async function failAlertEvent(supervisor, receiver, retryCounts) {
   const data = { alertId: (await raiseSos(supervisor)).id, eventName: 'raised' };
-  await chooseEvents(supervisor, ['alert.raised']);
+  await subscribeToEvents(supervisor, ['alert.raised']);
   receiver.mode = 'error';
   const config = { accessControlAllowLoopback: true };
   for (const retryCount of retryCounts) {
@@ -27,7 +28,7 @@ async function failAlertEvent(supervisor, receiver, retryCounts) {
       { data, retryCount }
     );
   }
-  return (await getSuccessBody(supervisor.get('/review-items'))).items;
+  return listReviewItems(supervisor);
 }
 
 test('sends no alert event to a link with the default events', async ({ guard, receiver }) => {
@@ -36,8 +37,8 @@ test('sends no alert event to a link with the default events', async ({ guard, r
   expect(receiver.requests).toEqual([]);
 });
 
-test('sends the chosen alert events', async ({ guard, supervisor, receiver }) => {
-  await chooseEvents(supervisor, ['alert.raised', 'alert.resolved']);
+test('sends the subscribed alert events', async ({ guard, supervisor, receiver }) => {
+  await subscribeToEvents(supervisor, ['alert.raised', 'alert.resolved']);
 
   await finishJobs(await postAlertStep(supervisor, await raiseSos(guard), 'resolve'));
 
@@ -45,7 +46,7 @@ test('sends the chosen alert events', async ({ guard, supervisor, receiver }) =>
 });
 
 test('retries alert.raised with the same webhook-id', async ({ guard, supervisor, receiver }) => {
-  await chooseEvents(supervisor, ['alert.raised']);
+  await subscribeToEvents(supervisor, ['alert.raised']);
   receiver.mode = 'error';
   const sos = await raiseSos(guard);
   await waitUntil(async () => (await selectJobs(sos))[0].state === 'retry');
@@ -75,7 +76,7 @@ test('sends no visit event to a link with only alert events', async ({
   supervisor,
   receiver,
 }) => {
-  await chooseEvents(supervisor, ['alert.raised']);
+  await subscribeToEvents(supervisor, ['alert.raised']);
 
   const visit = await createWalkIn(guard);
 

@@ -103,6 +103,12 @@ test('leaves an SOS open and unacknowledged after a safe report', async ({ guard
   expect(alert).toMatchObject({ status: 'open', acknowledgedAt: null, safeAt: expect.any(String) });
 });
 
+test('omits a resolved alert from the open alerts', async ({ guard, supervisor }) => {
+  await postAlertStep(supervisor, await raiseSos(guard), 'resolve');
+
+  expect(await listAlerts(supervisor)).toEqual([]);
+});
+
 test('lists a resolved alert with its response times', async ({ guard, supervisor }) => {
   const sos = await raiseSos(guard);
   await postAlertStep(supervisor, sos, 'acknowledge', {
@@ -110,7 +116,6 @@ test('lists a resolved alert with its response times', async ({ guard, superviso
   });
   await postAlertStep(supervisor, sos, 'resolve', { resolvedAt: addSeconds(sos.raisedAt, 120) });
 
-  expect(await listAlerts(supervisor)).toEqual([]);
   expect(await listAlerts(supervisor, { status: 'resolved' })).toMatchObject([
     { secondsToAcknowledge: 45, secondsToResolve: 120 },
   ]);

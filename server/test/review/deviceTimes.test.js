@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 
 import { getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
@@ -9,7 +8,7 @@ import {
   postMedia,
 } from '../support/incidentFixtures.js';
 import { test } from '../support/patrolFixtures.js';
-import { createRollCall } from '../support/rollCallFixtures.js';
+import { buildPerson, createRollCall, finishRollCall } from '../support/rollCallFixtures.js';
 import { addMinutesToNow } from '../support/time.js';
 import { createTimeEntry } from '../support/timeEntryFixtures.js';
 import { listReviewCauses } from '../support/visitFixtures.js';
@@ -26,9 +25,8 @@ function submitDailyReport(user, submittedAt, summary = 'Quiet') {
   return postRecord(user, '/daily-reports', body);
 }
 
-async function finishRollCall(user, body, people) {
-  const { id } = await createRollCall(user, { people });
-  return postRecord(user, `/roll-calls/${id}/finish`, body);
+async function createFinishedRollCall(user, body, people) {
+  return finishRollCall(user, await createRollCall(user, { people }), body);
 }
 
 /** Each sends one device time, and returns the record and the time that it stores. */
@@ -59,16 +57,15 @@ const WRITES_BY_FIELD = {
     return [rollCall, rollCall.startedAt];
   },
   async "a roll call's safeAt"({ guard }, safeAt) {
-    const person = { id: randomUUID(), kind: 'visitor', fullName: 'Jonas Berg', safeAt };
-    const rollCall = await finishRollCall(guard, {}, [person]);
+    const rollCall = await createFinishedRollCall(guard, {}, [buildPerson({ safeAt })]);
     return [rollCall, rollCall.people[0].safeAt];
   },
   async "a roll call's finishedAt"({ guard }, finishedAt) {
-    const rollCall = await finishRollCall(guard, { finishedAt });
+    const rollCall = await createFinishedRollCall(guard, { finishedAt });
     return [rollCall, rollCall.finishedAt];
   },
   async "a roll call's listUpdatedAt"({ guard }, listUpdatedAt) {
-    const rollCall = await finishRollCall(guard, { listUpdatedAt });
+    const rollCall = await createFinishedRollCall(guard, { listUpdatedAt });
     return [rollCall, rollCall.listUpdatedAt];
   },
   async "a denial's occurredAt"({ guard, supervisor }, occurredAt) {

@@ -3,6 +3,7 @@ import { describe, expect } from 'vitest';
 
 import { createUser, getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
 import { createIncident } from '../support/incidentFixtures.js';
+import { listReviewItems } from '../support/reviewFixtures.js';
 import { test } from '../support/siteTest.js';
 import { db } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
@@ -11,11 +12,6 @@ import { buildVisitor, createWalkIn } from '../support/visitFixtures.js';
 
 const NOT_NOTIFIED = 'on_site_not_notified';
 const FUTURE_TIME = '2999-01-01T00:00:00Z';
-
-async function listItems(user, query) {
-  const { items } = await getSuccessBody(user.get('/review-items', query));
-  return items;
-}
 
 async function createUnnotifiedVisit(user, fields) {
   const visit = await createWalkIn(user, { visitor: buildVisitor(randomUUID()), ...fields });
@@ -35,7 +31,7 @@ describe('GET /review-items?order=priority', () => {
     const { id } = await createIncident(supervisor, { severity: 'critical', createdAt });
     await createUnnotifiedVisit(supervisor);
 
-    const items = await listItems(supervisor, { order: 'priority', limit: 1 });
+    const items = await listReviewItems(supervisor, { order: 'priority', limit: 1 });
 
     expect(items).toMatchObject([{ id, priority: 'critical' }]);
   });
@@ -64,7 +60,7 @@ describe('GET /review-items?order=priority', () => {
   test('ranks a cause without a listed priority above a low one', async ({ supervisor }) => {
     await createUnnotifiedVisit(supervisor, { checkInAt: addMinutesToNow(-730) });
 
-    expect(await listItems(supervisor, { order: 'priority' })).toMatchObject([
+    expect(await listReviewItems(supervisor, { order: 'priority' })).toMatchObject([
       { causes: [NOT_NOTIFIED, 'long_visit'], priority: 'normal' },
     ]);
   });
@@ -77,7 +73,7 @@ describe.for(['newest', 'priority'])('GET /review-items?order=%s', (order) => {
       await createIncident(supervisor);
       const { id } = await createUnnotifiedVisit(supervisor);
 
-      expect(await listItems(supervisor, { ...filter, order })).toMatchObject([{ id }]);
+      expect(await listReviewItems(supervisor, { ...filter, order })).toMatchObject([{ id }]);
     }
   );
 });
@@ -116,7 +112,7 @@ describe('POST /review-items/review', () => {
 
     await getSuccessBody(postCauseReview(supervisor, NOT_NOTIFIED, visits));
 
-    expect(await listItems(supervisor)).toMatchObject([{ id: laterVisit.id }]);
+    expect(await listReviewItems(supervisor)).toMatchObject([{ id: laterVisit.id }]);
   });
 
   test('marks records of several types and sites', async ({
@@ -128,12 +124,12 @@ describe('POST /review-items/review', () => {
     const supervisor = await createUser('supervisor', [site, otherSite]);
     await createIncident(guard, { severity: 'low', createdAt: FUTURE_TIME });
     await createWalkIn(otherSiteAdmin, { checkInAt: FUTURE_TIME });
-    const items = await listItems(supervisor);
+    const items = await listReviewItems(supervisor);
     expect(items).toHaveLength(2);
 
     await getSuccessBody(postCauseReview(supervisor, 'clock_skew', items));
 
-    expect(await listItems(supervisor)).toEqual([]);
+    expect(await listReviewItems(supervisor)).toEqual([]);
   });
 
   test("keeps a record's other causes", async ({ supervisor }) => {
@@ -141,7 +137,7 @@ describe('POST /review-items/review', () => {
 
     await getSuccessBody(postCauseReview(supervisor, NOT_NOTIFIED, [visit]));
 
-    expect(await listItems(supervisor)).toMatchObject([{ causes: ['long_visit'] }]);
+    expect(await listReviewItems(supervisor)).toMatchObject([{ causes: ['long_visit'] }]);
   });
 
   test('does not suppress a cause that arises later', async ({ supervisor }) => {
@@ -150,7 +146,7 @@ describe('POST /review-items/review', () => {
 
     await supervisor.patch(`/incidents/${incident.id}`, { severity: 'critical' });
 
-    expect(await listItems(supervisor)).toMatchObject([{ causes: ['critical'] }]);
+    expect(await listReviewItems(supervisor)).toMatchObject([{ causes: ['critical'] }]);
   });
 
   test('writes one audit row for two concurrent requests', async ({ supervisor }) => {
@@ -172,7 +168,7 @@ describe('POST /review-items/review', () => {
 
     await getSuccessBody(postCauseReview(otherSiteAdmin, 'high', [incident]));
 
-    expect(await listItems(supervisor)).toMatchObject([{ id: incident.id }]);
+    expect(await listReviewItems(supervisor)).toMatchObject([{ id: incident.id }]);
   });
 
   test.for(['long_shift', 'own_change'])('returns 400 for %s', async (cause, { supervisor }) => {

@@ -3,19 +3,15 @@ import { describe, expect } from 'vitest';
 import { createUser, getSuccessBody, selectAuditEntries } from '../support/fixtures.js';
 import { closeIncident, createIncident } from '../support/incidentFixtures.js';
 import { postPatrolEnd, scanCheckpoints, test } from '../support/patrolFixtures.js';
+import { listReviewItems } from '../support/reviewFixtures.js';
 import { db } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
 import { createShift, createTimeEntry } from '../support/timeEntryFixtures.js';
 import { buildVisitor, createWalkIn } from '../support/visitFixtures.js';
 import { createDenial, createWatchlistEntry } from '../support/watchlistFixtures.js';
 
-async function listItems(user, query) {
-  const { items } = await getSuccessBody(user.get('/review-items', query));
-  return items;
-}
-
 async function listCauses(user) {
-  return (await listItems(user)).flatMap((item) => item.causes);
+  return (await listReviewItems(user)).flatMap((item) => item.causes);
 }
 
 function postReview(user, { id, recordType, causes }) {
@@ -23,7 +19,7 @@ function postReview(user, { id, recordType, causes }) {
 }
 
 async function markAllReviewed(user) {
-  for (const item of await listItems(user)) await getSuccessBody(postReview(user, item));
+  for (const item of await listReviewItems(user)) await getSuccessBody(postReview(user, item));
 }
 
 function setAccessControlStatus({ id }, status) {
@@ -134,7 +130,7 @@ describe('review causes', () => {
   test('contain the outcome of a watchlist match', async ({ guard, supervisor }) => {
     const { id } = await createDenial(guard, await createWatchlistEntry(supervisor));
 
-    expect(await listItems(supervisor)).toMatchObject([
+    expect(await listReviewItems(supervisor)).toMatchObject([
       {
         id,
         recordType: 'watchlist_match',
@@ -168,7 +164,7 @@ describe('GET /review-items', () => {
 
     const { nextCursor } = await getSuccessBody(supervisor.get('/review-items', { limit: 1 }));
 
-    expect(await listItems(supervisor, { cursor: nextCursor })).toMatchObject([
+    expect(await listReviewItems(supervisor, { cursor: nextCursor })).toMatchObject([
       { id: visit.id },
       { id: oldestIncident.id },
     ]);
@@ -177,7 +173,7 @@ describe('GET /review-items', () => {
   test("omits a site outside the supervisor's siteIds", async ({ supervisor, otherSiteAdmin }) => {
     await createIncident(otherSiteAdmin);
 
-    expect(await listItems(supervisor)).toEqual([]);
+    expect(await listReviewItems(supervisor)).toEqual([]);
   });
 
   test('returns 403 for a guard', async ({ guard }) => {
@@ -194,16 +190,16 @@ describe('POST /review-items/:id/review', () => {
     await createTimeEntry(guard, 'in', { lat: 1, overrideReason: 'Escort duty' });
     await createWalkIn(guard, { checkInAt: addMinutesToNow(-721) });
     await createDenial(guard, await createWatchlistEntry(supervisor));
-    expect(await listItems(supervisor)).toHaveLength(5);
+    expect(await listReviewItems(supervisor)).toHaveLength(5);
 
     await markAllReviewed(supervisor);
 
-    expect(await listItems(supervisor)).toEqual([]);
+    expect(await listReviewItems(supervisor)).toEqual([]);
   });
 
   test('writes one audit row for two concurrent requests', async ({ guard, supervisor }) => {
     await createIncident(guard);
-    const [item] = await listItems(supervisor);
+    const [item] = await listReviewItems(supervisor);
 
     await Promise.all([postReview(supervisor, item), postReview(supervisor, item)]);
 
@@ -247,7 +243,7 @@ describe('POST /review-items/:id/review', () => {
 
   test('does not suppress a cause that the request omits', async ({ supervisor }) => {
     const { id } = await createIncident(supervisor);
-    const [item] = await listItems(supervisor);
+    const [item] = await listReviewItems(supervisor);
     await supervisor.patch(`/incidents/${id}`, { severity: 'critical' });
 
     await getSuccessBody(postReview(supervisor, item));
@@ -257,7 +253,7 @@ describe('POST /review-items/:id/review', () => {
 
   test("returns 404 for another site's record", async ({ supervisor, otherSiteAdmin }) => {
     await createIncident(supervisor);
-    const [item] = await listItems(supervisor);
+    const [item] = await listReviewItems(supervisor);
 
     const response = await postReview(otherSiteAdmin, item);
 

@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 
 import { countSiteRows, selectAuditEntries } from '../support/fixtures.js';
 import {
@@ -118,20 +118,24 @@ test('returns 403 when a guard deletes their roll call', async ({ guard }) => {
   expect(response.status).toBe(403);
 });
 
-test('writes an audit row without person names for each write', async ({ supervisor }) => {
-  const rollCall = await createRollCall(supervisor, { people: [buildPerson()] });
-  await finishRollCall(supervisor, rollCall);
-  await supervisor.delete(`/roll-calls/${rollCall.id}`);
+describe('the audit log', () => {
+  /** Creates, finishes and deletes a roll call. Returns its audit entries. */
+  async function runEveryWrite(supervisor) {
+    const rollCall = await createRollCall(supervisor, { people: [buildPerson()] });
+    await finishRollCall(supervisor, rollCall);
+    await supervisor.delete(`/roll-calls/${rollCall.id}`);
+    return selectAuditEntries(rollCall.id);
+  }
 
-  const entries = await selectAuditEntries(rollCall.id);
+  test('has a row for each write', async ({ supervisor }) => {
+    const actions = (await runEveryWrite(supervisor)).map(({ action }) => action);
 
-  expect(entries.map(({ action }) => action).sort()).toEqual([
-    'create',
-    'delete',
-    'finish',
-    'update',
-  ]);
-  expect(JSON.stringify(entries)).not.toContain('Jonas');
+    expect(actions.sort()).toEqual(['create', 'delete', 'finish', 'update']);
+  });
+
+  test("contains no person's name", async ({ supervisor }) => {
+    expect(JSON.stringify(await runEveryWrite(supervisor))).not.toContain('Jonas');
+  });
 });
 
 test("replaces an erased visitor's name with the placeholder", async ({ guard, admin }) => {

@@ -124,7 +124,7 @@ test('delivers a change that was committed while the listener was disconnected',
 });
 
 // A shutdown that reached its timeout would reset the connection instead.
-test('a shutdown answers the wait and closes its connection', async ({ site, guard }) => {
+test('a shutdown responds to a long poll and closes its connection', async ({ site, guard }) => {
   const config = parseConfig({ DATABASE_URL: database.url, PORT: '0', ...TEST_LIMITS });
   const { port, stopServer } = await startServer(config, createLogger('silent'));
   const client = createClient(guard.token, `http://127.0.0.1:${port}`);
