@@ -9,7 +9,7 @@ import { clearRequestHashes } from '../http/idempotency.js';
 import { buildPage } from '../http/pagination.js';
 import { flagRecord } from '../review/service.js';
 import { resolveDateRange } from '../sites/dateRange.js';
-import { resolveEndedStayId } from '../visits/checkOutService.js';
+import { findStayId } from '../visits/checkOutService.js';
 import { reconcileFee, selectVisitFeeCollections } from '../visits/feeReconciliation.js';
 import { lockVisit } from '../visits/queries.js';
 import * as queries from './queries.js';
@@ -43,11 +43,11 @@ async function lockNamedVisit(db, { siteId, visitId }) {
   return visit?.siteId === siteId ? visit : undefined;
 }
 
-/** The visit that the device's check-out will complete, which can differ from the one it names. */
-async function lockPaidVisit(db, user, fields, collectedAt) {
+/** The visit that records the stay at `collectedAt`, which can differ from the one that is named. */
+async function lockPaidVisit(db, fields, collectedAt) {
   const visit = await lockNamedVisit(db, fields);
   if (!visit) return undefined;
-  const stayId = await resolveEndedStayId(db, user, visit, collectedAt);
+  const stayId = await findStayId(db, visit, collectedAt);
   return stayId === visit.id ? visit : lockVisit(db, stayId);
 }
 
@@ -55,7 +55,7 @@ async function lockPaidVisit(db, user, fields, collectedAt) {
 export async function createFeeCollection(db, user, id, fields) {
   const collectionTime = assessDeviceTime(fields.collectedAt);
   const collectedAt = collectionTime.at;
-  const visit = await lockPaidVisit(db, user, fields, collectedAt);
+  const visit = await lockPaidVisit(db, fields, collectedAt);
   const visitId = visit?.id ?? fields.visitId;
   const feeCollection = { ...fields, id, visitId, collectedAt, guardId: user.id };
   if (isWaived(feeCollection) && visit?.visitor.erasedAt) {

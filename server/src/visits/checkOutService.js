@@ -8,6 +8,7 @@ import { enqueueAliasCheckOut } from './accessEvents.js';
 import { isMergedVisit } from './duplicateQueries.js';
 import { restoreWalkIn } from './duplicateService.js';
 import {
+  divideFeeCollections,
   flagUncollectedFee,
   reconcileFee,
   selectVisitFeeCollections,
@@ -16,6 +17,7 @@ import { findVisit } from './queries.js';
 import {
   deleteMergedCheckIns,
   findRepeatedCheckOut,
+  hasMergedCheckIn,
   insertMergedCheckIn,
   selectRelatedVisits,
 } from './stayQueries.js';
@@ -42,28 +44,35 @@ async function openSeparateStay(db, user, visit, checkIns) {
         buildBookingArrival(visit, { id: randomUUID(), ...firstCheckIn })
       );
   for (const checkIn of otherCheckIns) await insertMergedCheckIn(db, arrival.id, checkIn);
+  await divideFeeCollections(db, user, visit.id, arrival);
   return arrival.id;
+}
+
+/** Returns the ID of the visit that records the stay of `visit`'s visitor at `observedAt`. */
+export async function findStayId(db, visit, observedAt) {
+  const { id, status, checkInAt } = visit;
+  if (status === 'on_site') return id;
+  if (observedAt < checkInAt && (await hasMergedCheckIn(db, id, observedAt))) return id;
+  const visits = await selectRelatedVisits(db, {
+    visitorId: visit.visitorId,
+    bookingId: visit.bookingId ?? id,
+    recurringPassId: visit.recurringPassId,
+    observedAt,
+  });
+  return visits.findLast((other) => other.checkInAt && other.checkInAt <= observedAt)?.id ?? id;
 }
 
 /**
  * Returns the ID of the visit that a check-out of the locked `visit` at `checkOutAt` ends. One that
- * precedes the visit's own check-in can end an earlier stay that was merged with it. Any other one,
- * of a visit that is not on site, belongs to the visitor's stay at that time.
+ * precedes the visit's own check-in can end an earlier stay that was merged with it.
  */
-export async function resolveEndedStayId(db, user, visit, checkOutAt) {
+async function resolveEndedStayId(db, user, visit, checkOutAt) {
   const { id, status, aliasIds } = visit;
   if (status === 'on_site' && aliasIds.length === 0) return id;
   const { at } = assessDeviceTime(checkOutAt);
   const earlierCheckIns = at < visit.checkInAt ? await deleteMergedCheckIns(db, id, at) : [];
   if (earlierCheckIns.length > 0) return openSeparateStay(db, user, visit, earlierCheckIns);
-  if (status === 'on_site') return id;
-  const visits = await selectRelatedVisits(db, {
-    visitorId: visit.visitorId,
-    bookingId: visit.bookingId ?? id,
-    recurringPassId: visit.recurringPassId,
-    observedAt: at,
-  });
-  return visits.findLast((other) => other.checkInAt && other.checkInAt <= at)?.id ?? id;
+  return findStayId(db, visit, at);
 }
 
 export async function resolveCheckOutVisitId(db, user, id, { isDelayed, checkOutAt }) {

@@ -3,12 +3,12 @@ import { pickFields } from '@gatebook/domain/edits';
 import { HOUR_MS, MAX_CLOCK_DIFFERENCE_MS } from '@gatebook/domain/time';
 import { isSameStay, isWalkIn } from '@gatebook/domain/visits';
 
-import { logRecordChanges } from '../changeLog/writeTransaction.js';
 import { isSamePhoneNumber } from '../phoneNumbers.js';
 import { flagRecord } from '../review/service.js';
 import { lockVisitors, mergeVisitorRecords } from '../visitors/mergeService.js';
 import { enqueueAliasCheckOut } from './accessEvents.js';
 import * as queries from './duplicateQueries.js';
+import { moveFeeCollections } from './feeReconciliation.js';
 import { deleteVisitRow, findVisit, lockVisit } from './queries.js';
 import { insertMergedCheckIn, selectOnSiteVisitsByVisitor } from './stayQueries.js';
 import { recordVisitAudit, saveNewVisit, saveVisitChanges } from './writeSteps.js';
@@ -106,8 +106,7 @@ export function describeMergedWalkIn(walkIn, stay) {
 /** Deletes the stored `walkIn`, and gives its ID and its records to the visit `stayId`. */
 async function replaceWithAlias(db, user, stayId, { visitor, ...walkIn }) {
   await queries.moveVisitRecords(db, walkIn.id, stayId);
-  const feeCollectionIds = await queries.moveFeeCollections(db, walkIn, stayId);
-  logRecordChanges(db, walkIn.siteId, 'fee-collections', feeCollectionIds);
+  await moveFeeCollections(db, walkIn, stayId);
   await queries.addVisitAliases(db, stayId, [walkIn.id, ...walkIn.aliasIds]);
   await deleteVisitRow(db, walkIn.id);
   await recordVisitAudit(db, user, {

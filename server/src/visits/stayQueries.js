@@ -64,6 +64,14 @@ export async function insertMergedCheckIn(db, visitId, { checkInAt, checkInBy, w
   );
 }
 
+export async function hasMergedCheckIn(db, visitId, endAt) {
+  const { rowCount } = await db.query(
+    `SELECT FROM merged_check_ins WHERE visit_id = $1 AND check_in_at <= $2`,
+    [visitId, endAt]
+  );
+  return rowCount > 0;
+}
+
 /** Returns the deleted check-ins. The audit log keeps them. */
 export async function deleteMergedCheckIns(db, visitId, endAt = 'infinity') {
   const { rows } = await db.query({
