@@ -52,5 +52,6 @@ export async function previewErasure(db, user, id, { otherVisitorIds = [] }) {
     otherVisitors,
     watchlistEntries: await listMatchingEntries(db, histories),
     mentions: await listMentions(db, user, await loadVisitorSubject(db, histories)),
+    watchlistEntryCount: 0,
   };
 }

@@ -58,6 +58,10 @@ export const erasurePreviewSchema = z
       .meta({ description: "Those with the same phone or email, at the user's sites." }),
     watchlistEntries: z.array(matchingEntrySchema),
     mentions: z.array(mentionSchema),
+    watchlistEntryCount: z.literal(0).meta({
+      deprecated: true,
+      description: 'The entries that an erasure without `watchlistEntryIds` deletes.',
+    }),
   })
   .meta({ id: 'ErasurePreview' });
 

@@ -4,7 +4,7 @@ import { clearRequestHashes } from '../http/idempotency.js';
 import { deleteVisitorPasses } from '../recurringPasses/service.js';
 import { eraseRollCallEntries } from '../rollCalls/erasure.js';
 import { lockSite } from '../sites/queries.js';
-import { lockVisitor } from '../visitors/queries.js';
+import { lockVisitor, updateLastUsedAt } from '../visitors/queries.js';
 import { logVisitChanges } from '../visitors/service.js';
 import { cancelVisit } from '../visits/service.js';
 import { AUDIT_PLACEHOLDERS, redactAuditRows } from './auditRows.js';
@@ -95,6 +95,8 @@ export async function eraseVisitor(db, user, id, selection = {}) {
     // The visitor is missing when their site has just been deleted.
     if (!visitor || visitor.erasedAt) continue;
     histories.push(await eraseVisitorRecords(db, user, visitor));
+    // A client that copies visitors by this time then replaces its copy.
+    await updateLastUsedAt(db, visitor.id);
   }
   for (const entry of await listSelectedEntries(db, histories, watchlistEntryIds)) {
     await eraseEntry(db, user, entry);
