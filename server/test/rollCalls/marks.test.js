@@ -60,7 +60,7 @@ test('a person is safe when any roll call marks them', async ({ guard, superviso
 test('merged visitors count as one person', async ({ guard, supervisor }) => {
   const { id } = await createVisitor(guard, buildVisitor('Jonas Berg'));
   const { id: duplicateId } = await createVisitor(guard, buildVisitor('Jonas Burg'));
-  const people = [buildPerson({ id }), markPerson(-10, { id: duplicateId })];
+  const people = [buildPerson({ id }), buildMark(-10, { id: duplicateId })];
   const rollCall = await createRollCallWith(guard, ...people);
 
   await supervisor.post(`/visitors/${id}/merge`, { duplicateId });
