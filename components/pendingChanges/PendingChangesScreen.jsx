@@ -77,6 +77,7 @@ export default function PendingChangesScreen() {
             hint="Changes made without a connection wait here."
           />
         }
+        windowSize={5}
         CellRendererComponent={ListCell}
         contentContainerStyle={[contentStyles.column, contentStyles.list]}
         stickySectionHeadersEnabled={false}

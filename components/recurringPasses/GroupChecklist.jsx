@@ -114,6 +114,7 @@ export default function GroupChecklist({ group }) {
         initialNumToRender={20}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={contentStyles.listHeader}
+        windowSize={5}
         CellRendererComponent={ListCell}
         contentContainerStyle={[contentStyles.column, contentStyles.list]}
         refreshControl={useRefreshControl(sync.syncWithServer)}
