@@ -1,11 +1,11 @@
 import { idParamsSchema } from '../http/schemas.js';
 import * as schemas from './schemas.js';
 import {
-  createSchedule,
-  deleteSchedule,
-  getSchedule,
-  listSchedules,
-  updateSchedule,
+  createPatrolSchedule,
+  deletePatrolSchedule,
+  getPatrolSchedule,
+  listPatrolSchedules,
+  updatePatrolSchedule,
 } from './service.js';
 
 export const patrolScheduleRoutes = [
@@ -15,9 +15,9 @@ export const patrolScheduleRoutes = [
     method: 'get',
     path: '/patrol-schedules',
     role: 'guard',
-    query: schemas.listSchedulesSchema,
+    query: schemas.listPatrolSchedulesSchema,
     response: schemas.schedulePageSchema,
-    handleRequest: ({ db, query }) => listSchedules(db, query),
+    handleRequest: ({ db, query }) => listPatrolSchedules(db, query),
   },
   {
     operationId: 'createPatrolSchedule',
@@ -25,11 +25,11 @@ export const patrolScheduleRoutes = [
     method: 'post',
     path: '/patrol-schedules',
     role: 'supervisor',
-    body: schemas.createScheduleSchema,
+    body: schemas.createPatrolScheduleSchema,
     response: schemas.scheduleSchema,
     status: 201,
-    writeRecord: createSchedule,
-    readRecord: getSchedule,
+    writeRecord: createPatrolSchedule,
+    readRecord: getPatrolSchedule,
   },
   {
     operationId: 'getPatrolSchedule',
@@ -39,7 +39,7 @@ export const patrolScheduleRoutes = [
     role: 'guard',
     params: idParamsSchema,
     response: schemas.scheduleSchema,
-    handleRequest: ({ db, user, params }) => getSchedule(db, user, params.id),
+    handleRequest: ({ db, user, params }) => getPatrolSchedule(db, user, params.id),
   },
   {
     operationId: 'updatePatrolSchedule',
@@ -48,10 +48,10 @@ export const patrolScheduleRoutes = [
     path: '/patrol-schedules/:id',
     role: 'supervisor',
     params: idParamsSchema,
-    body: schemas.updateScheduleSchema,
+    body: schemas.updatePatrolScheduleSchema,
     response: schemas.scheduleSchema,
-    writeRecord: updateSchedule,
-    readRecord: getSchedule,
+    writeRecord: updatePatrolSchedule,
+    readRecord: getPatrolSchedule,
   },
   {
     operationId: 'deletePatrolSchedule',
@@ -60,6 +60,6 @@ export const patrolScheduleRoutes = [
     path: '/patrol-schedules/:id',
     role: 'supervisor',
     params: idParamsSchema,
-    writeRecord: deleteSchedule,
+    writeRecord: deletePatrolSchedule,
   },
 ];

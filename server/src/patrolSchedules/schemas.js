@@ -22,12 +22,12 @@ export const scheduleSchema = z
 
 export const schedulePageSchema = createPageSchema(scheduleSchema);
 
-export const listSchedulesSchema = z.object({
+export const listPatrolSchedulesSchema = z.object({
   siteId: idSchema,
   ...createPageShape({ id: idSchema }),
 });
 
-export const createScheduleSchema = z
+export const createPatrolScheduleSchema = z
   .object({
     id: idSchema.optional(),
     siteId: idSchema,
@@ -37,6 +37,6 @@ export const createScheduleSchema = z
   })
   .meta({ id: 'NewPatrolSchedule' });
 
-export const updateScheduleSchema = createPatchSchema(scheduleShape).meta({
+export const updatePatrolScheduleSchema = createPatchSchema(scheduleShape).meta({
   id: 'PatrolScheduleChanges',
 });

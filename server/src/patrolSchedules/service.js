@@ -20,7 +20,7 @@ async function requireSiteRoute(db, schedule) {
 }
 
 /** Keeps `schedule` as it is for the time until now. Returns the `validFrom` of its next version. */
-async function archiveSchedule(db, schedule) {
+async function archivePatrolSchedule(db, schedule) {
   const now = new Date();
   if (schedule.validFrom >= now) return schedule.validFrom;
   const pastScheduleId = await queries.insertPastSchedule(db, schedule.id, now);
@@ -29,30 +29,30 @@ async function archiveSchedule(db, schedule) {
 }
 
 async function saveNextVersion(db, schedule, changes) {
-  const nextSchedule = { ...schedule, ...changes, validFrom: await archiveSchedule(db, schedule) };
-  await queries.updateScheduleRow(db, nextSchedule);
+  const nextSchedule = { ...schedule, ...changes, validFrom: await archivePatrolSchedule(db, schedule) };
+  await queries.updatePatrolScheduleRow(db, nextSchedule);
   await queries.resetOverdueCheck(db, nextSchedule);
 }
 
-export async function getSchedule(db, user, id) {
-  return requireSiteRecord(user, await queries.findSchedule(db, id));
+export async function getPatrolSchedule(db, user, id) {
+  return requireSiteRecord(user, await queries.findPatrolSchedule(db, id));
 }
 
-export async function listSchedules(db, query) {
-  return buildPage(await queries.selectSchedules(db, query), query.limit, ({ id }) => ({ id }));
+export async function listPatrolSchedules(db, query) {
+  return buildPage(await queries.selectPatrolSchedules(db, query), query.limit, ({ id }) => ({ id }));
 }
 
-export async function createSchedule(db, user, id, { validFrom = new Date(), ...fields }) {
+export async function createPatrolSchedule(db, user, id, { validFrom = new Date(), ...fields }) {
   const schedule = { ...fields, id, validFrom };
   await requireSiteRoute(db, schedule);
-  await queries.insertSchedule(db, schedule);
+  await queries.insertPatrolSchedule(db, schedule);
   await queries.resetOverdueCheck(db, schedule);
   const newValues = await getAuditValues(db, schedule);
   await recordAudit(db, user, { recordType, action: 'create', newValues });
 }
 
-export async function updateSchedule(db, user, id, edit) {
-  const schedule = requireSiteRecord(user, await queries.lockSchedule(db, id));
+export async function updatePatrolSchedule(db, user, id, edit) {
+  const schedule = requireSiteRecord(user, await queries.lockPatrolSchedule(db, id));
   const changes = await checkEdit(db, schedule, edit);
   if (listChangedPaths(schedule, changes).length === 0) return;
   await requireSiteRoute(db, { ...schedule, ...changes });
@@ -65,11 +65,11 @@ export async function updateSchedule(db, user, id, edit) {
   });
 }
 
-export async function deleteSchedule(db, user, id) {
-  const schedule = requireSiteRecord(user, await queries.lockSchedule(db, id));
+export async function deletePatrolSchedule(db, user, id) {
+  const schedule = requireSiteRecord(user, await queries.lockPatrolSchedule(db, id));
   const oldValues = await getAuditValues(db, schedule);
-  await archiveSchedule(db, schedule);
-  await queries.deleteScheduleRow(db, id);
+  await archivePatrolSchedule(db, schedule);
+  await queries.deletePatrolScheduleRow(db, id);
   await recordAudit(db, user, { recordType, action: 'delete', oldValues });
 }
 

@@ -13,7 +13,7 @@ import { selectPassesByIds, selectRecentPasses } from '../recurringPasses/querie
 import {
   selectPastSchedulesByIds,
   selectRecentPastSchedules,
-  selectSchedulesByIds,
+  selectPatrolSchedulesByIds,
   selectSiteSchedules,
 } from '../patrolSchedules/queries.js';
 import { selectDependentEntryIds, selectRollCallsByIds } from '../rollCalls/queries.js';
@@ -61,7 +61,7 @@ export const FEED_COLLECTIONS = {
     selectByIds: selectFeeCollectionsByIds,
   },
   routes: { selectWorkingSet: selectSiteRoutes, selectByIds: selectRoutesByIds },
-  'patrol-schedules': { selectWorkingSet: selectSiteSchedules, selectByIds: selectSchedulesByIds },
+  'patrol-schedules': { selectWorkingSet: selectSiteSchedules, selectByIds: selectPatrolSchedulesByIds },
   'past-patrol-schedules': {
     selectWorkingSet: selectRecentPastSchedules,
     selectByIds: selectPastSchedulesByIds,

@@ -8,7 +8,7 @@ import { reportDevice } from '../support/deviceFixtures.js';
 import { getSuccessBody } from '../support/fixtures.js';
 import {
   createRoute,
-  createSchedule,
+  createPatrolSchedule,
   getPatrolTime,
   postPatrolEnd,
   scanCheckpoints,
@@ -24,7 +24,7 @@ beforeAll(() => db.query(`SELECT pgboss.delete_queue($1)`, [overduePatrolJob.nam
 const test = patrolTest.extend('schedule', { auto: true }, async ({ supervisor, route }) => {
   // A check covers all sites, so this excludes those of the earlier tests.
   await db.query(`TRUNCATE overdue_patrol_checks`);
-  return createSchedule(supervisor, route, { validFrom: getPatrolTime('10:00') });
+  return createPatrolSchedule(supervisor, route, { validFrom: getPatrolTime('10:00') });
 });
 
 function runCheck(time, pool = db) {
@@ -88,7 +88,7 @@ describe('an unstarted scheduled patrol', () => {
     route,
   }) => {
     await runCheck('10:16');
-    await createSchedule(supervisor, route, { validFrom: getPatrolTime('09:30') });
+    await createPatrolSchedule(supervisor, route, { validFrom: getPatrolTime('09:30') });
 
     expect(await listAlertsAfterCheck(supervisor, '10:17')).toMatchObject([{ renewalCount: 0 }]);
   });
@@ -168,7 +168,7 @@ describe('an unfinished patrol', () => {
 
   test('has the grace of its own schedule', async ({ guard, supervisor, route }) => {
     const morningFields = { startTime: '08:00', endTime: '09:00', graceMin: 0 };
-    await createSchedule(supervisor, route, {
+    await createPatrolSchedule(supervisor, route, {
       ...morningFields,
       validFrom: getPatrolTime('09:00'),
     });

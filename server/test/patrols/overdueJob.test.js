@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import { enqueueJob } from '../../src/jobs/queue.js';
 import { overduePatrolJob } from '../../src/overduePatrols/overdueCheck.js';
 import { listAlerts } from '../support/alertFixtures.js';
-import { createSchedule, test } from '../support/patrolFixtures.js';
+import { createPatrolSchedule, test } from '../support/patrolFixtures.js';
 import { spawnServer } from '../support/serverProcess.js';
 import { db } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
@@ -24,7 +24,7 @@ test('two processes that start after 8 unchecked hours raise one alert', async (
   supervisor,
   route,
 }) => {
-  await createSchedule(supervisor, route, { validFrom: addMinutesToNow(-480) });
+  await createPatrolSchedule(supervisor, route, { validFrom: addMinutesToNow(-480) });
 
   await runJobInNewProcess();
   await runJobInNewProcess();

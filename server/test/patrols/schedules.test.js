@@ -6,7 +6,7 @@ import { createFeedClient } from '../support/feedClient.js';
 import { getSuccessBody } from '../support/fixtures.js';
 import {
   buildSchedule,
-  createSchedule,
+  createPatrolSchedule,
   getPatrolTime,
   scanCheckpoints,
   startPatrol,
@@ -18,7 +18,7 @@ const NIGHT_FIELDS = { startTime: '19:00', endTime: '07:00', validFrom: '2026-01
 
 // It is due at 10:00 and 11:00 UTC.
 const test = patrolTest.extend('schedule', ({ supervisor, route }) =>
-  createSchedule(supervisor, route, { ...NIGHT_FIELDS, startTime: '18:00', endTime: '20:00' })
+  createPatrolSchedule(supervisor, route, { ...NIGHT_FIELDS, startTime: '18:00', endTime: '20:00' })
 );
 
 function requestScheduledPatrols(user, query) {
@@ -33,7 +33,7 @@ describe('a schedule', () => {
   test('defaults graceMin to 15 and validFrom to now', async ({ supervisor, route }) => {
     const startMs = Date.now();
 
-    const schedule = await createSchedule(supervisor, route, { validFrom: undefined });
+    const schedule = await createPatrolSchedule(supervisor, route, { validFrom: undefined });
 
     expect(schedule.graceMin).toBe(15);
     expect(Date.parse(schedule.validFrom)).toBeGreaterThanOrEqual(startMs);
@@ -55,7 +55,7 @@ describe('a schedule', () => {
   });
 
   test('is deleted with its site', async ({ admin, route }) => {
-    await createSchedule(admin, route);
+    await createPatrolSchedule(admin, route);
 
     await admin.delete(`/sites/${route.siteId}`).expect(204);
   });
@@ -104,7 +104,7 @@ describe('GET /scheduled-patrols', () => {
     ['2026-12-01', '2026-12-31', 372],
   ])('in Berlin from %s to %s has %i items', async ([from, to, count], { admin, route }) => {
     await getSuccessBody(admin.patch(`/sites/${route.siteId}`, { timezone: 'Europe/Berlin' }));
-    await createSchedule(admin, route, NIGHT_FIELDS);
+    await createPatrolSchedule(admin, route, NIGHT_FIELDS);
 
     expect(await listScheduledPatrols(admin, from, to)).toHaveLength(count);
   });

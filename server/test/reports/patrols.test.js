@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 
 import { getSuccessBody } from '../support/fixtures.js';
 import {
-  createSchedule,
+  createPatrolSchedule,
   postPatrolEnd,
   scanCheckpoints,
   startPatrol,
@@ -93,7 +93,7 @@ test('the patrol CSV lists the scheduled patrol of an overdue session as overdue
   supervisor,
   route,
 }) => {
-  await createSchedule(supervisor, route, SCHEDULE);
+  await createPatrolSchedule(supervisor, route, SCHEDULE);
   await startPatrol(guard, route, '10:00');
 
   const [row] = await readCsvRows(supervisor, FIRST_DAY_QUERY);
@@ -138,7 +138,7 @@ test('the patrol CSV has a row for a missed scheduled patrol', async ({
   session,
   checkpoints,
 }) => {
-  await createSchedule(supervisor, route, SCHEDULE);
+  await createPatrolSchedule(supervisor, route, SCHEDULE);
   await endPatrolAfterScans(guard, session, checkpoints, '10:20', '10:21');
 
   expect(await readCsvRows(supervisor, FIRST_DAY_QUERY)).toMatchObject([
@@ -154,7 +154,7 @@ test('the patrol PDF counts a missed scheduled patrol', async ({
   session,
   checkpoints,
 }) => {
-  await createSchedule(supervisor, route, SCHEDULE);
+  await createPatrolSchedule(supervisor, route, SCHEDULE);
   await endPatrolAfterScans(guard, session, checkpoints, '10:20', '10:21');
 
   expect(await readPdfText(supervisor, FIRST_DAY_QUERY)).toContain(
@@ -168,7 +168,7 @@ test("the patrol PDF's on-time rate covers a whole overnight schedule", async ({
   route,
   checkpoints,
 }) => {
-  await createSchedule(supervisor, route, { ...SCHEDULE, startTime: '23:00', endTime: '00:30' });
+  await createPatrolSchedule(supervisor, route, { ...SCHEDULE, startTime: '23:00', endTime: '00:30' });
   const midnightSession = await startPatrol(guard, route, '16:00');
   await endPatrolAfterScans(guard, midnightSession, checkpoints, '16:20', '16:21');
 

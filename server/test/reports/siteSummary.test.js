@@ -5,7 +5,7 @@ import { runWriteTransaction } from '../../src/changeLog/writeTransaction.js';
 import { raiseSos } from '../support/alertFixtures.js';
 import { createSite, createUser, getSuccessBody } from '../support/fixtures.js';
 import { addIncidentPhoto, createIncident } from '../support/incidentFixtures.js';
-import { createSchedule, postPatrolEnd, scanCheckpoints, test } from '../support/patrolFixtures.js';
+import { createPatrolSchedule, postPatrolEnd, scanCheckpoints, test } from '../support/patrolFixtures.js';
 import {
   countImages,
   downloadPdf,
@@ -71,7 +71,7 @@ test('counts completed against due patrols by day', async ({
   session,
   checkpoints,
 }) => {
-  await createSchedule(supervisor, route, SCHEDULE);
+  await createPatrolSchedule(supervisor, route, SCHEDULE);
   await scanCheckpoints(guard, session, checkpoints, '10:10');
   await getSuccessBody(postPatrolEnd(guard, session, '10:20'));
 
@@ -87,7 +87,7 @@ test('counts a fully scanned session without an end as completed', async ({
   session,
   checkpoints,
 }) => {
-  await createSchedule(supervisor, route, SCHEDULE);
+  await createPatrolSchedule(supervisor, route, SCHEDULE);
   await scanCheckpoints(guard, session, checkpoints, '10:10');
 
   expect(await readSummary(supervisor)).toContain('Rounds done: 1 of 6 due');
@@ -100,7 +100,7 @@ test('counts a partly scanned session past its deadline as incomplete', async ({
   session,
   checkpoints,
 }) => {
-  await createSchedule(supervisor, route, SCHEDULE);
+  await createPatrolSchedule(supervisor, route, SCHEDULE);
   await scanCheckpoints(guard, session, [checkpoints[0]], '10:10');
 
   expect(await readSummary(supervisor)).toContain('0 of 6 due, 0 of them late. Incomplete: 1.');
@@ -131,7 +131,7 @@ test('states that a period is not over', async ({ supervisor }) => {
 });
 
 test('has no row for a future date', async ({ supervisor, route }) => {
-  await createSchedule(supervisor, route, SCHEDULE);
+  await createPatrolSchedule(supervisor, route, SCHEDULE);
 
   expect(await readSummary(supervisor, FUTURE_RANGE)).toContain('Visits Total');
 });

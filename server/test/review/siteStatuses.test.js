@@ -5,7 +5,7 @@ import { postAlertStep, raiseSos } from '../support/alertFixtures.js';
 import { reportDevice } from '../support/deviceFixtures.js';
 import { createUser, getSuccessBody } from '../support/fixtures.js';
 import { createIncident } from '../support/incidentFixtures.js';
-import { createSchedule, test } from '../support/patrolFixtures.js';
+import { createPatrolSchedule, test } from '../support/patrolFixtures.js';
 import { createStaffingRule } from '../support/staffingFixtures.js';
 import { db } from '../support/testServer.js';
 import { addMinutesToNow } from '../support/time.js';
@@ -22,7 +22,7 @@ function createRunningSchedule({ site, supervisor, route }, minuteCount) {
   const lastDueAt = DateTime.now().setZone(site.timezone).minus({ minutes: minuteCount });
   const time = lastDueAt.toFormat('HH:mm');
   const fields = { startTime: time, endTime: time, validFrom: addMinutesToNow(-2000) };
-  return createSchedule(supervisor, route, fields);
+  return createPatrolSchedule(supervisor, route, fields);
 }
 
 test('returns zero counts for an empty site', async ({ site, supervisor }) => {

@@ -69,7 +69,7 @@ export function buildSchedule(route, fields) {
   };
 }
 
-export function createSchedule(supervisor, route, fields) {
+export function createPatrolSchedule(supervisor, route, fields) {
   return getSuccessBody(supervisor.post('/patrol-schedules', buildSchedule(route, fields)));
 }
 
@@ -77,7 +77,7 @@ export function createSchedule(supervisor, route, fields) {
 export async function createRecentPatrolRecords(supervisor) {
   const route = await createRoute(supervisor, [await createCheckpoint(supervisor)]);
   const dueAt = DateTime.utc().startOf('hour').minus({ hours: 2 }).toISO();
-  const { id, siteId, routeId } = await createSchedule(supervisor, route, { validFrom: dueAt });
+  const { id, siteId, routeId } = await createPatrolSchedule(supervisor, route, { validFrom: dueAt });
   const reasonBody = { siteId, routeId, dueAt, reason: 'Fire drill' };
   await getSuccessBody(supervisor.post('/missed-patrol-reasons', reasonBody));
   await checkOverduePatrols(db);

@@ -8,7 +8,7 @@ import { listAlerts, raiseSos } from '../support/alertFixtures.js';
 import { expectFeedToFollow } from '../support/feedAssertions.js';
 import { countSiteRows, createUser, getSuccessBody } from '../support/fixtures.js';
 import { getDeliveryStatus, getEventTypes, selectJobs, test } from '../support/linkedSiteTest.js';
-import { createCheckpoint, createRoute, createSchedule } from '../support/patrolFixtures.js';
+import { createCheckpoint, createRoute, createPatrolSchedule } from '../support/patrolFixtures.js';
 import {
   createIdleRollCall,
   createRollCall,
@@ -74,7 +74,7 @@ const CASES_BY_JOB_NAME = {
 
   async check_overdue_patrols({ supervisor }) {
     const route = await createRoute(supervisor, [await createCheckpoint(supervisor)]);
-    await createSchedule(supervisor, route, { validFrom: addMinutesToNow(-120) });
+    await createPatrolSchedule(supervisor, route, { validFrom: addMinutesToNow(-120) });
     return {
       expectEffect: async () =>
         expect(await listAlerts(supervisor)).toMatchObject([{ type: 'patrol_overdue' }]),

@@ -32,12 +32,12 @@ async function createSession(staff) {
   return { ...(await fixtures.startPatrol(staff.guard, route, '10:00')), checkpoint };
 }
 
-async function createSchedule(staff) {
-  return fixtures.createSchedule(staff.supervisor, await createRoute(staff));
+async function createRouteAndSchedule(staff) {
+  return fixtures.createPatrolSchedule(staff.supervisor, await createRoute(staff));
 }
 
 async function buildReason(staff) {
-  const { siteId, routeId, validFrom } = await createSchedule(staff);
+  const { siteId, routeId, validFrom } = await createRouteAndSchedule(staff);
   return { id: randomUUID(), siteId, routeId, dueAt: validFrom, reason: 'Attending an alarm' };
 }
 
@@ -99,11 +99,11 @@ export const patrolRequests = {
   createPatrolSchedule: async (staff) => ({
     body: fixtures.buildSchedule(await createRoute(staff), { id: randomUUID(), graceMin: 10 }),
   }),
-  getPatrolSchedule: defineRecordRequest(createSchedule),
-  updatePatrolSchedule: defineRecordRequest(createSchedule, {
+  getPatrolSchedule: defineRecordRequest(createRouteAndSchedule),
+  updatePatrolSchedule: defineRecordRequest(createRouteAndSchedule, {
     body: { weekdays: [6, 7], startTime: '20:00', endTime: '06:00', intervalMin: 90, graceMin: 5 },
   }),
-  deletePatrolSchedule: defineRecordRequest(createSchedule),
+  deletePatrolSchedule: defineRecordRequest(createRouteAndSchedule),
 
   listScheduledPatrols: (staff) => buildListRequest(staff, DATE_RANGE),
   createMissedPatrolReason: async (staff) => ({ body: await buildReason(staff) }),
