@@ -14,9 +14,8 @@ import ScrollContent from '../common/ScrollContent';
 import { useIsTablet } from '../common/useIsTablet';
 import ReplacedReportReminders from '../dailyReports/ReplacedReportReminders';
 import RollCallReminder from '../rollCall/RollCallReminder';
-import ReminderPermissionCard, {
-  useNeedsReminders,
-} from '../scheduledPatrols/ReminderPermissionCard';
+import ReminderPermissionCard from '../scheduledPatrols/ReminderPermissionCard';
+import { useNeedsReminders } from '../scheduledPatrols/useNeedsReminders';
 import SetupChecklist from '../sites/SetupChecklist';
 import { useWatchlistIndex } from '../watchlist/useWatchlistIndex';
 

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import CheckpointList from './CheckpointList';
 import PatrolProgress from './PatrolProgress';
-import ReportProblemButton, { useProblemReporter } from './ReportProblemButton';
+import ReportProblemButton from './ReportProblemButton';
 import { formatCheckpointCount } from './patrolText';
+import { useProblemReporter } from './useProblemReporter';
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { buildEndPatrolAction, listUnverifiedQrValues } from '../../offline/patrolActions';

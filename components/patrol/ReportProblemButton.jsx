@@ -1,12 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-
+import { useProblemReporter } from './useProblemReporter';
 import ActionButton from '../common/ActionButton';
-
-/** Returns a function that opens a new incident whose location is the given checkpoint. */
-export function useProblemReporter() {
-  const navigation = useNavigation();
-  return ({ id, name }) => navigation.navigate('NewIncident', { checkpoint: { id, name } });
-}
 
 /** Reports a problem at the last scanned checkpoint of `session`, or else at its first. */
 export default function ReportProblemButton({ session }) {

@@ -1,4 +1,5 @@
-import NoteFields, { getNoteFormValues, noteFormSchema } from './NoteFields';
+import NoteFields from './NoteFields';
+import { getNoteFormValues, noteFormSchema } from './noteForm';
 import { deleteNote, updateNote } from '../../api/siteLog';
 import { siteNoteCollection } from '../../caching/siteLogQueries';
 import { useLiveRecord } from '../../hooks/useLiveRecord';

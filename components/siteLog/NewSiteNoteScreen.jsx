@@ -1,4 +1,5 @@
-import NoteFields, { getNoteFormValues, noteFormSchema } from './NoteFields';
+import NoteFields from './NoteFields';
+import { getNoteFormValues, noteFormSchema } from './noteForm';
 import { useRecordId } from '../../hooks/useRecordId';
 import { buildCreateNoteAction } from '../../offline/siteLogActions';
 import DraftNotice from '../common/DraftNotice';

@@ -1,18 +1,11 @@
-import { canPinNote, createNoteShape } from '@gatebook/domain/siteLog';
+import { canPinNote } from '@gatebook/domain/siteLog';
 import { useController } from 'react-hook-form';
-import { z } from 'zod';
 
 import { useSession } from '../../hooks/useSession';
 import AppText from '../common/AppText';
 import CheckboxRow from '../common/CheckboxRow';
 import FormTextField from '../common/FormTextField';
 import Panel from '../common/Panel';
-
-export const noteFormSchema = z.object(createNoteShape(z));
-
-export function getNoteFormValues({ text = '', isPinned = false }) {
-  return { text, isPinned };
-}
 
 export default function NoteFields({ hint }) {
   const { user } = useSession();

@@ -1,13 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback } from 'react';
+import { useCallback } from 'react';
 
-import VisitCard from './VisitCard';
+import VisitRow from './VisitRow';
 import RecordList from '../common/RecordList';
-
-// Memoized, since the list renders again for each change to any visit and each batch of new rows.
-const VisitRow = memo(function VisitRow({ visit, onSelectVisit, ...cardProps }) {
-  return <VisitCard visit={visit} onPress={() => onSelectVisit(visit)} {...cardProps} />;
-});
 
 /**
  * A RecordList of visits. Other props are passed to the RecordList.
