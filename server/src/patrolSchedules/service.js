@@ -29,7 +29,11 @@ async function archivePatrolSchedule(db, schedule) {
 }
 
 async function saveNextVersion(db, schedule, changes) {
-  const nextSchedule = { ...schedule, ...changes, validFrom: await archivePatrolSchedule(db, schedule) };
+  const nextSchedule = {
+    ...schedule,
+    ...changes,
+    validFrom: await archivePatrolSchedule(db, schedule),
+  };
   await queries.updatePatrolScheduleRow(db, nextSchedule);
   await queries.resetOverdueCheck(db, nextSchedule);
 }
@@ -39,7 +43,9 @@ export async function getPatrolSchedule(db, user, id) {
 }
 
 export async function listPatrolSchedules(db, query) {
-  return buildPage(await queries.selectPatrolSchedules(db, query), query.limit, ({ id }) => ({ id }));
+  return buildPage(await queries.selectPatrolSchedules(db, query), query.limit, ({ id }) => ({
+    id,
+  }));
 }
 
 export async function createPatrolSchedule(db, user, id, { validFrom = new Date(), ...fields }) {

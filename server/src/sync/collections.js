@@ -61,7 +61,10 @@ export const FEED_COLLECTIONS = {
     selectByIds: selectFeeCollectionsByIds,
   },
   routes: { selectWorkingSet: selectSiteRoutes, selectByIds: selectRoutesByIds },
-  'patrol-schedules': { selectWorkingSet: selectSiteSchedules, selectByIds: selectPatrolSchedulesByIds },
+  'patrol-schedules': {
+    selectWorkingSet: selectSiteSchedules,
+    selectByIds: selectPatrolSchedulesByIds,
+  },
   'past-patrol-schedules': {
     selectWorkingSet: selectRecentPastSchedules,
     selectByIds: selectPastSchedulesByIds,

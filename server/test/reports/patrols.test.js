@@ -168,7 +168,11 @@ test("the patrol PDF's on-time rate covers a whole overnight schedule", async ({
   route,
   checkpoints,
 }) => {
-  await createPatrolSchedule(supervisor, route, { ...SCHEDULE, startTime: '23:00', endTime: '00:30' });
+  await createPatrolSchedule(supervisor, route, {
+    ...SCHEDULE,
+    startTime: '23:00',
+    endTime: '00:30',
+  });
   const midnightSession = await startPatrol(guard, route, '16:00');
   await endPatrolAfterScans(guard, midnightSession, checkpoints, '16:20', '16:21');
 

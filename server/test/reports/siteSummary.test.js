@@ -5,7 +5,12 @@ import { runWriteTransaction } from '../../src/changeLog/writeTransaction.js';
 import { raiseSos } from '../support/alertFixtures.js';
 import { createSite, createUser, getSuccessBody } from '../support/fixtures.js';
 import { addIncidentPhoto, createIncident } from '../support/incidentFixtures.js';
-import { createPatrolSchedule, postPatrolEnd, scanCheckpoints, test } from '../support/patrolFixtures.js';
+import {
+  createPatrolSchedule,
+  postPatrolEnd,
+  scanCheckpoints,
+  test,
+} from '../support/patrolFixtures.js';
 import {
   countImages,
   downloadPdf,

@@ -77,7 +77,9 @@ export function createPatrolSchedule(supervisor, route, fields) {
 export async function createRecentPatrolRecords(supervisor) {
   const route = await createRoute(supervisor, [await createCheckpoint(supervisor)]);
   const dueAt = DateTime.utc().startOf('hour').minus({ hours: 2 }).toISO();
-  const { id, siteId, routeId } = await createPatrolSchedule(supervisor, route, { validFrom: dueAt });
+  const { id, siteId, routeId } = await createPatrolSchedule(supervisor, route, {
+    validFrom: dueAt,
+  });
   const reasonBody = { siteId, routeId, dueAt, reason: 'Fire drill' };
   await getSuccessBody(supervisor.post('/missed-patrol-reasons', reasonBody));
   await checkOverduePatrols(db);
