@@ -21,6 +21,10 @@ export const LIST_DEFINITIONS = {
   Visits: VISIT_LIST,
   Search: VISIT_LIST,
   OnSiteVisits: VISIT_LIST,
+  Bookings: {
+    paneScreens: ['CheckIn', 'VisitDetail', 'GroupChecklist', ...PASS_SCREENS],
+    emptyState: { icon: 'log-in-outline', hint: 'Choose a booking to check it in.' },
+  },
   Visitors: {
     paneScreens: [
       'VisitorDetail',

@@ -8,6 +8,7 @@ import { useIncidentPhotos } from './useIncidentPhotos';
 import ActionButton from '../common/ActionButton';
 import AppText from '../common/AppText';
 import ButtonRow from '../common/ButtonRow';
+import Columns from '../common/Columns';
 import DraftNotice from '../common/DraftNotice';
 import FieldRow from '../common/FieldRow';
 import FormPickerField from '../common/FormPickerField';
@@ -23,6 +24,7 @@ import SectionTitle from '../common/SectionTitle';
  * @param {{label: string, onPress: () => void}} [props.link] Shown beside the first section's title.
  * @param {string} [props.reportedAt] Absent for a new incident.
  * @param {string[]} [props.protectedPhotoPaths] The photos that the user may not remove.
+ * @param {boolean} [props.hasTwoColumns] The photos are then beside the other fields.
  */
 export default function IncidentForm({
   title,
@@ -31,19 +33,15 @@ export default function IncidentForm({
   link,
   reportedAt,
   protectedPhotoPaths = [],
+  hasTwoColumns = false,
 }) {
   const photoPaths = useWatch({ control: form.methods.control, name: 'photoPaths' });
   const { takePhoto, pickPhotos, removePhoto, isAddingPhotos } = useIncidentPhotos(form);
   const canAddPhotos = !isAddingPhotos && photoPaths.length < MAX_INCIDENT_PHOTO_COUNT;
   const buttonProps = { variant: 'secondary', isCompact: true, disabled: form.isSubmitting };
 
-  return (
-    <FormScreen
-      title={title}
-      form={form}
-      submitLabel={submitLabel}
-      isSubmitDisabled={isAddingPhotos}>
-      <DraftNotice form={form} />
+  const detailsColumn = (
+    <>
       <SectionTitle title="What happened" action={link} />
       {!reportedAt && <IncidentPresets />}
       <FormTextField name="locationText" label="Location" nextField="description" />
@@ -53,7 +51,10 @@ export default function IncidentForm({
         <FormPickerField name="severity" label="Severity" options={INCIDENT_SEVERITY_LABELS} />
       </FieldRow>
       <OccurrenceFields reportedAt={reportedAt} />
-
+    </>
+  );
+  const photosColumn = (
+    <>
       <SectionTitle title={`Photos (${photoPaths.length} of ${MAX_INCIDENT_PHOTO_COUNT})`} />
       {photoPaths.length > 0 && (
         <PhotoGallery
@@ -84,6 +85,18 @@ export default function IncidentForm({
           />
         </ButtonRow>
       )}
+    </>
+  );
+
+  return (
+    <FormScreen
+      title={title}
+      form={form}
+      submitLabel={submitLabel}
+      hasTwoColumns={hasTwoColumns}
+      isSubmitDisabled={isAddingPhotos}>
+      <DraftNotice form={form} />
+      <Columns first={detailsColumn} second={photosColumn} isSideBySide={hasTwoColumns} />
     </FormScreen>
   );
 }

@@ -6,11 +6,13 @@ import { useRecordId } from '../../hooks/useRecordId';
 import { useSiteTime } from '../../hooks/useSiteTime';
 import { buildCreateIncidentAction } from '../../offline/incidentActions';
 import { useDraftForm } from '../common/useDraftForm';
+import { useIsTablet } from '../common/useIsTablet';
 import { useSuccessHandler } from '../common/useSuccessHandler';
 
 /** `route.params.checkpoint` is an optional `{id, name}` that gives the location. */
 export default function NewIncidentScreen({ navigation, route }) {
   const checkpoint = route.params?.checkpoint;
+  const isTablet = useIsTablet();
   const { correctedAction } = useActionSubmitter();
   const incidentId = useRecordId(correctedAction?.recordId);
   const { clock } = useStores();
@@ -38,6 +40,7 @@ export default function NewIncidentScreen({ navigation, route }) {
       title="New incident"
       form={form}
       submitLabel="Report incident"
+      hasTwoColumns={isTablet}
       link={{ label: 'All incidents', onPress: () => navigation.navigate('Incidents') }}
     />
   );

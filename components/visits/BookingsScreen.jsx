@@ -22,6 +22,10 @@ const NO_SHOWS_EMPTY_STATE = {
   hint: 'A booking appears here when its day ends without a check-in.',
 };
 
+function isArrivalSelected({ booking, group }, { visit, visitId, groupName }) {
+  return group ? group.name === groupName : booking.id === (visit?.id ?? visitId);
+}
+
 export default function BookingsScreen({ navigation }) {
   const [scope, setScope] = useState('today');
   const siteTime = useSiteTime();
@@ -60,6 +64,7 @@ export default function BookingsScreen({ navigation }) {
       {scope === 'today' && (
         <RecordList
           result={{ ...todaysBookings, items: todaysArrivals }}
+          isRecordSelected={isArrivalSelected}
           renderRecord={(arrival) => <ExpectedArrivalCard {...arrival} />}
           emptyState={emptyState}
         />

@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createDepotSite } from '../../dev/localServer/apiSession';
-import { buildWalkIn } from '../../dev/sampleData/visitBuilders';
+import { buildBooking, buildWalkIn } from '../../dev/sampleData/visitBuilders';
 import { failWrites } from '../support/conflictSteps';
 import { createResponseDelay } from '../support/faultProxy';
 import {
@@ -99,6 +99,31 @@ describe("the Visits tab's pane", () => {
 
     expect(await screen.findByText('Guard duty')).toBeOnTheScreen();
     expect(screen.queryByText('Check out')).toBeNull();
+  });
+});
+
+describe("the bookings' pane", () => {
+  beforeEach(async () => {
+    await admin.post('/visits', buildBooking(site, 'Kofi Mensah'));
+    await renderSignedIn(server, admin);
+    await pressButton('Check in');
+    await screen.findByText('All dates');
+    await pressLabel(/^Kofi Mensah/);
+    await screen.findByLabelText('Booking details');
+  });
+
+  test('closes after the check-in', async () => {
+    await pressButton('Check in');
+
+    await screen.findByText('Kofi Mensah checked in');
+    expect(await screen.findByText('Choose a booking to check it in.')).toBeOnTheScreen();
+  });
+
+  test("keeps the row selected while it shows the booking's details", async () => {
+    await pressButton('Booking details');
+
+    await screen.findByText('Share pass');
+    expect(screen.getByLabelText(/^Kofi Mensah/)).toBeSelected();
   });
 });
 
