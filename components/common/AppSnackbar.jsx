@@ -12,6 +12,13 @@ import { radii, sizes, spacing, tones } from '../../theme';
 const MESSAGE_DURATION_MS = 3000;
 const WARNING_DURATION_MS = 8000;
 
+const SCREENS_WITH_EMERGENCY_BUTTON = [
+  'Main',
+  'PatrolScanner',
+  'PatrolSessionDetail',
+  'SwitchUser',
+];
+
 const WARNING_THEME = {
   colors: { inverseSurface: tones.amber.background, inverseOnSurface: tones.amber.foreground },
 };
@@ -20,13 +27,20 @@ function subscribeToNavigation(listener) {
   return navigationRef.addListener('state', listener);
 }
 
+/** The name of the route that fills the window, which is the list while its pane is open. */
+function getScreenName() {
+  if (!navigationRef.isReady()) return undefined;
+  return navigationRef.getRootState().routes.findLast((route) => !route.isInPane).name;
+}
+
 function isInnerScreenOpen() {
   return navigationRef.isReady() && navigationRef.getRootState().index > 0;
 }
 
 /**
  * Renders the feedback store's `message` over the header, so that it overlaps neither the content
- * nor the keyboard. It ignores pointer events.
+ * nor the keyboard. If the header has the Emergency button, it is rendered above the tab bar or
+ * footer instead. It ignores pointer events.
  */
 export default function AppSnackbar() {
   const { feedback } = useStores();
@@ -34,6 +48,8 @@ export default function AppSnackbar() {
   const isTablet = useIsTablet();
   const message = useStore(feedback, (state) => state.message);
   const hasBackButton = useSyncExternalStore(subscribeToNavigation, isInnerScreenOpen);
+  const screenName = useSyncExternalStore(subscribeToNavigation, getScreenName);
+  const isAtBottom = SCREENS_WITH_EMERGENCY_BUTTON.includes(screenName);
 
   // The Snackbar is a live region, which iOS does not support.
   useEffect(() => {
@@ -44,11 +60,12 @@ export default function AppSnackbar() {
 
   return (
     <View
+      testID="snackbar-layer"
       pointerEvents="none"
       style={[
         StyleSheet.absoluteFill,
         { top: insets.top },
-        hasBackButton && !isTablet && styles.besideBackButton,
+        isAtBottom ? styles.atBottom : hasBackButton && !isTablet && styles.besideBackButton,
       ]}>
       <Snackbar
         key={message.text}
@@ -66,6 +83,7 @@ export default function AppSnackbar() {
 }
 
 const styles = StyleSheet.create({
+  atBottom: { bottom: sizes.tabBar, justifyContent: 'flex-end' },
   besideBackButton: { left: sizes.touchTarget - spacing.gutter },
   wrapper: { position: 'relative', alignSelf: 'center', maxWidth: sizes.maxContentWidth },
   snackbar: {

@@ -45,7 +45,7 @@ export default function PendingActionCard({ action, waitReason }) {
           {joinParts(
             `${formatTimestamp(action.createdAt)} by ${action.userName}`,
             siteName,
-            formatCount(action.attempts, 'attempt')
+            action.attempts > 0 && formatCount(action.attempts, 'attempt')
           )}
         </AppText>
       </View>

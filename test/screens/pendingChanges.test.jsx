@@ -117,6 +117,25 @@ test('the edit of a deleted booking is saved as a new booking', async () => {
   ]);
 });
 
+test('a message on Home is rendered at the bottom, not over the Emergency button', async () => {
+  await registerWalkIn();
+  await screen.findByRole('button', { name: 'Emergency' });
+
+  expect(screen.getByTestId('snackbar-layer')).toHaveStyle({ justifyContent: 'flex-end' });
+});
+
+test('an action that was never attempted shows no attempt count', async () => {
+  await registerWalkIn();
+  await pressLabel(/^Kofi Mensah/);
+  await screen.findByLabelText('Booking details');
+  await pressButton('Check in');
+  await screen.findByLabelText('2 on site');
+
+  await pressButton(/^Offline/);
+
+  expect(await screen.findByText(/by Amir Rahman$/)).toBeOnTheScreen();
+});
+
 describe('Pending changes', () => {
   beforeEach(async () => {
     await registerWalkIn();
