@@ -7,6 +7,54 @@ import Toolbar from '../common/Toolbar';
 
 const SECTIONS = [
   {
+    title: 'Administration',
+    role: 'admin',
+    entries: [
+      {
+        screen: 'Staff',
+        title: 'Staff',
+        hint: 'Accounts and roles',
+        icon: 'id-card-outline',
+        tone: 'violet',
+      },
+      {
+        screen: 'Sites',
+        title: 'Sites',
+        hint: 'Names and timezones',
+        icon: 'business-outline',
+        tone: 'indigo',
+      },
+      {
+        screen: 'Retention',
+        title: 'Retention',
+        hint: 'When this site erases old details',
+        icon: 'hourglass-outline',
+        tone: 'amber',
+      },
+      {
+        screen: 'EraseName',
+        title: 'Erase a name',
+        hint: 'From incidents, notes and other texts',
+        icon: 'backspace-outline',
+        tone: 'red',
+      },
+      {
+        screen: 'Organisation',
+        title: 'Organisation',
+        hint: 'Name and logo on reports',
+        icon: 'ribbon-outline',
+        tone: 'amber',
+      },
+      {
+        screen: 'ManageVideos',
+        title: 'Help videos',
+        hint: 'Add, edit and reorder',
+        icon: 'play-circle-outline',
+        tone: 'grey',
+      },
+    ],
+  },
+  {
     title: 'Visitor desk',
     entries: [
       {
@@ -81,54 +129,6 @@ const SECTIONS = [
         hint: 'Numbers, and who alerts reach',
         icon: 'call-outline',
         tone: 'red',
-      },
-    ],
-  },
-  {
-    title: 'Administration',
-    role: 'admin',
-    entries: [
-      {
-        screen: 'Staff',
-        title: 'Staff',
-        hint: 'Accounts and roles',
-        icon: 'id-card-outline',
-        tone: 'violet',
-      },
-      {
-        screen: 'Sites',
-        title: 'Sites',
-        hint: 'Names and timezones',
-        icon: 'business-outline',
-        tone: 'indigo',
-      },
-      {
-        screen: 'Retention',
-        title: 'Retention',
-        hint: 'When this site erases old details',
-        icon: 'hourglass-outline',
-        tone: 'amber',
-      },
-      {
-        screen: 'EraseName',
-        title: 'Erase a name',
-        hint: 'From incidents, notes and other texts',
-        icon: 'backspace-outline',
-        tone: 'red',
-      },
-      {
-        screen: 'Organisation',
-        title: 'Organisation',
-        hint: 'Name and logo on reports',
-        icon: 'ribbon-outline',
-        tone: 'amber',
-      },
-      {
-        screen: 'ManageVideos',
-        title: 'Help videos',
-        hint: 'Add, edit and reorder',
-        icon: 'play-circle-outline',
-        tone: 'grey',
       },
     ],
   },

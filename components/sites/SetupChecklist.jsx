@@ -24,6 +24,7 @@ export default function SetupChecklist() {
     // The site form requires the zone.
     zone: true,
     staff: staff.length > 0,
+    emergencyNumbers: site.emergencyNumbers?.length > 0,
     routes: routes.length > 0,
     parking: parkingRules.length > 0,
   };

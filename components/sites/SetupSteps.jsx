@@ -17,6 +17,12 @@ const STEPS = [
   },
   { name: 'staff', title: 'Add staff', hint: 'Guards and supervisors', screen: 'Staff' },
   {
+    name: 'emergencyNumbers',
+    title: 'Add emergency numbers',
+    hint: 'Who guards call for help',
+    screen: 'EmergencyNumbers',
+  },
+  {
     name: 'routes',
     title: 'Add a patrol route',
     hint: 'If guards patrol here',

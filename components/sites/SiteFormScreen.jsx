@@ -46,16 +46,23 @@ function getSiteFormValues(site) {
 /** Edits `route.params.site`, or creates a site when it is undefined. */
 export default function SiteFormScreen({ navigation, route }) {
   const initialSite = route.params?.site;
-  const site = useSession().sites.find(({ id }) => id === initialSite?.id) ?? initialSite;
+  const { sites } = useSession();
+  const site = sites.find(({ id }) => id === initialSite?.id) ?? initialSite;
   const siteId = useRecordId(site?.id);
   const { feedback } = useStores();
   const sendSiteRequest = useSiteWrite();
   const { sendReadRequest } = useServerWrite();
 
+  function getSuccessMessage() {
+    if (site) return 'Site saved';
+    // Only a user's first site is selected automatically.
+    return sites.length === 0 ? 'Site created' : 'Site created. Switch to it under Your account.';
+  }
+
   // A user's first site replaces the navigator, which unmounts this form before `onSuccess`.
   async function saveSite(request) {
     await sendSiteRequest(request);
-    feedback.showMessage(site ? 'Site saved' : 'Site created. Add its staff in More > Settings.');
+    feedback.showMessage(getSuccessMessage());
   }
 
   const form = useEditForm({

@@ -104,15 +104,29 @@ test('the temporary password prompt can be closed offline', async () => {
   expect(await screen.findByRole('button', { name: 'Walk-in' })).toBeOnTheScreen();
 });
 
-test("an organisation admin's checklist marks a step as done", async () => {
-  const rootAdmin = await openApiSession(server.baseUrl, TEST_LOGINS.admin.email);
-  const { id, email } = await createAccount(rootAdmin, 'admin', []);
-  await rootAdmin.patch(`/users/${id}`, { isOrganisationAdmin: true });
-  const depot = await createDepotSite(await openApiSession(server.baseUrl, email));
-  await renderSignedIn(server, { id, email, siteIds: [depot.id] });
-  await screen.findByLabelText('Add staff');
+describe("an organisation admin's checklist", () => {
+  let depot, rootAdmin;
+  beforeEach(async () => {
+    rootAdmin = await openApiSession(server.baseUrl, TEST_LOGINS.admin.email);
+    const { id, email } = await createAccount(rootAdmin, 'admin', []);
+    await rootAdmin.patch(`/users/${id}`, { isOrganisationAdmin: true });
+    depot = await createDepotSite(await openApiSession(server.baseUrl, email));
+    await renderSignedIn(server, { id, email, siteIds: [depot.id] });
+    await screen.findByLabelText('Add staff');
+  });
 
-  await createAccount(rootAdmin, 'guard', [depot.id]);
+  test('marks a step as done', async () => {
+    await createAccount(rootAdmin, 'guard', [depot.id]);
 
-  expect(await screen.findByLabelText('Add staff, done')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Add staff, done')).toBeOnTheScreen();
+  });
+
+  test('opens the form that completes the emergency numbers step', async () => {
+    await pressLabel('Add emergency numbers');
+    await pressButton('Add a number');
+    await fillFields({ 'Who answers': 'Control room', Phone: '555 0100' });
+    await pressButton('Save numbers');
+
+    expect(await screen.findByLabelText('Add emergency numbers, done')).toBeOnTheScreen();
+  });
 });

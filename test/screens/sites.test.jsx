@@ -34,6 +34,19 @@ test('Home opens after an admin without a site creates one', async () => {
   expect(await screen.findByText(/^North Depot \w+ · /)).toBeOnTheScreen();
 });
 
+test('the message for a second site says how to select it', async () => {
+  const { server, admin } = await createTestSite();
+  await renderSignedIn(server, admin);
+  await openSetting('Sites');
+  const siteName = createUniqueName('North Depot');
+
+  await pressButton('New site');
+  await fillFields({ 'Site name': siteName, Latitude: '52.52', Longitude: '13.40' });
+  await pressButton('Save site');
+
+  expect(await screen.findByText(/^Site created. Switch to it/)).toBeOnTheScreen();
+});
+
 test('a supervisor without a site cannot create one', async () => {
   await signInWithoutSite('supervisor');
 
