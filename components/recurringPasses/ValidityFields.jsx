@@ -22,7 +22,7 @@ export default function ValidityFields({ hasOtherNames = false }) {
         nextField="gateNote"
         {...TIME_INPUT}
       />
-      <FormTextField name="gateNote" label="Note for the gate" nextField="groupName" />
+      <FormTextField name="gateNote" label="Note for the gate" multiline />
       <FormTextField
         name="groupName"
         label="Group"

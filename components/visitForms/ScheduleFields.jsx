@@ -13,7 +13,7 @@ export default function ScheduleFields({ hasBookingCode }) {
         placeholder={hasBookingCode ? undefined : 'Generated if left empty'}
         {...CODE_INPUT}
       />
-      <FormTextField name="gateNote" label="Note for the gate" />
+      <FormTextField name="gateNote" label="Note for the gate" multiline />
     </>
   );
 }
