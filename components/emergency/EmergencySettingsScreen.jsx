@@ -49,12 +49,12 @@ export default function EmergencySettingsScreen({ navigation }) {
 
         <SectionTitle
           title="Control room"
-          action={{ label: 'Open link', onPress: () => navigation.navigate('AccessControl') }}
+          action={{ label: 'Access control', onPress: () => navigation.navigate('AccessControl') }}
         />
         {isControlRoomLinked ? (
-          <Notice tone="green" text="Each alert is also sent to this site's link." />
+          <Notice tone="green" text="Each alert is also sent to the URL under Access control." />
         ) : (
-          <Notice text="No control room gets alerts. To reach one at any hour, add them to the events of this site's link." />
+          <Notice text="No control room gets alerts. To reach one at any hour, add its URL under Access control and choose the alert events." />
         )}
       </ScrollContent>
     </Screen>

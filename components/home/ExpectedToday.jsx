@@ -19,8 +19,8 @@ export default function ExpectedToday() {
   const arrivals = useDeferredRows(listExpectedArrivals(bookings, groups, useSiteTime()));
   const seeAllLabel = result.itemCount ? `See all ${result.itemCount + groups.length}` : 'See all';
   const emptyState = {
-    title: 'Nobody else is expected today',
-    hint: 'Bookings for today appear here.',
+    title: 'Nobody to check in',
+    hint: "Today's bookings appear here until they arrive.",
     action: { label: 'New booking', onPress: () => navigation.navigate('NewBooking') },
   };
 

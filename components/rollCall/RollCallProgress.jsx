@@ -22,7 +22,7 @@ export default function RollCallProgress({ evacuation }) {
   const isOnline = useIsOnline();
   const { startedAt, rollCalls, safeCount, personCount } = evacuation;
   const countTexts = rollCalls.map(
-    (rollCall) => `${getRollCallName(rollCall)} ${countSafePeople(evacuation, rollCall)}`
+    (rollCall) => `${getRollCallName(rollCall)}: ${countSafePeople(evacuation, rollCall)} safe`
   );
 
   function getSyncBadge() {

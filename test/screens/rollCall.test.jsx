@@ -55,6 +55,14 @@ test('a double tap keeps the mark', async () => {
   expect(await screen.findByText('1 of 1 safe')).toBeOnTheScreen();
 });
 
+test("the progress has each roll call's count of safe people", async () => {
+  await openRollCall(['Jonas Berg']);
+
+  await pressPerson('Jonas Berg');
+
+  expect(await screen.findByText(/ · Amir Rahman: 1 safe$/)).toBeOnTheScreen();
+});
+
 test('a row is disabled when an alert banner has just shifted it', async () => {
   const { site, supervisor } = await openRollCall(['Jonas Berg']);
 
