@@ -19,6 +19,7 @@ import { getErrorMessage } from '../utils/errors';
  * @property {object} defaultValues
  * @property {object} values
  * @property {object} [seenRecord] The edited record as the user has seen it.
+ * @property {string} createdAt The `draftCreatedAt` of the action that submits it.
  * @property {string} updatedAt
  * @property {boolean} [isAwaitingPhotos] From opening the camera or picker until its photos are saved.
  * @property {boolean} [isQueued] From queueing its action until the form has the result.
@@ -84,7 +85,14 @@ export function createFormDraftStore({
       /** @param {Pick<FormDraft, 'formKey' | 'route' | 'label' | 'context' | 'defaultValues'>} fields */
       buildDraft(fields) {
         const { user, siteId } = siteSession.getState();
-        return { ...fields, id: createId(), userId: user.id, siteId, values: fields.defaultValues };
+        return {
+          ...fields,
+          id: createId(),
+          userId: user.id,
+          siteId,
+          values: fields.defaultValues,
+          createdAt: clock.getTimestamp(),
+        };
       },
     };
   }
@@ -210,11 +218,14 @@ export function createFormDraftStore({
      * `loadDrafts` can therefore recognise a submitted draft, whenever the app is killed.
      */
     async submitDraft(draftId, actionInput, submitAction) {
+      const draftFields = { draftId, draftCreatedAt: draftsById.get(draftId)?.createdAt };
       const unsubscribe = queue.subscribe(() => {
         if (isInQueue(draftId)) updateDraft(draftId, { isQueued: true });
       });
       try {
-        const actionResult = await submitAction({ ...actionInput, draftId }).finally(unsubscribe);
+        const actionResult = await submitAction({ ...actionInput, ...draftFields }).finally(
+          unsubscribe
+        );
         await deleteDraft(draftId);
         return actionResult;
       } catch (error) {

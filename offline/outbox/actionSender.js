@@ -25,7 +25,8 @@ export function createActionSender({ credentials, photoStore, clock }) {
     const { type, userId, siteId, delegateId } = action;
     const headers = {
       ...requestOptions.headers,
-      'Queued-At': action.createdAt,
+      // A draft's text can predate an erasure that its action follows.
+      'Queued-At': action.draftCreatedAt ?? action.createdAt,
       'Sent-At': clock.getTimestamp(),
     };
     const sendRequest = (client) =>

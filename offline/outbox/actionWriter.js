@@ -70,11 +70,11 @@ export function createActionWriter({ queue, session, clock, createId }) {
   }
 
   /**
-   * Keeps the author and `sequence` of `action`, and its uploads unless `actionInput` has
+   * Keeps the author, timestamps and `sequence` of `action`, and its uploads unless `actionInput` has
    * `photoPaths`. Resolves with the action's new ID.
    */
   async function replaceAction(action, actionInput) {
-    const changes = resetAttemptState(actionInput);
+    const changes = resetAttemptState({ ...actionInput, draftCreatedAt: action.draftCreatedAt });
     if (getActionType(action.type).isCorrectedByEdit)
       changes.payload = addEarlierBodies(action, changes);
     const uploadChanges = actionInput.photoPaths ? buildUploadChanges(action, actionInput) : {};

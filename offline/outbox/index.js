@@ -13,6 +13,7 @@ import { isUrgentAction } from '../actionSelectors';
  * @property {string} [parentRecordId] The record that it belongs to, whose ID can still change.
  * @property {object} payload
  * @property {string[]} [photoPaths] Results of `photoStore.stagePhoto`.
+ * @property {string} [draftCreatedAt] The `createdAt` of the form draft that it submits.
  * @property {{id: string, displayName: string}} [author] The default is the active user.
  */
 

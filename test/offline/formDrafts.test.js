@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { startFakeServer } from '../../dev/fakeServer';
 import { INCIDENT_FIELDS } from '../../dev/sampleData/incidents';
+import { addMinutesToNow } from '../../dev/sampleData/time';
 import { buildCreateIncidentAction } from '../../offline/incidentActions';
 import { TestDevice } from '../support/TestDevice';
 import { listServerIncidents } from '../support/incidentActionSteps';
@@ -141,6 +142,34 @@ describe('submitDraft', () => {
     await device.waitUntilQueueIsEmpty();
 
     expect(await listServerIncidents(fixture.supervisor)).toMatchObject([{ photoPaths }]);
+  });
+
+  test("sends a resumed draft's createdAt as Queued-At", async () => {
+    await device.restartApp();
+    ({ formDrafts } = device.stores);
+    const { createdAt } = findDraft();
+    const postSpy = jest.spyOn(device.stores.credentials.getClient(fixture.guard.id), 'post');
+
+    await submitDraft();
+
+    const [, , { headers }] = postSpy.mock.calls.find(([path]) => path === '/incidents');
+    expect(headers['Queued-At']).toBe(createdAt);
+  });
+
+  test('a correction keeps the draftCreatedAt of the rejected action', async () => {
+    device.goOffline();
+    await submitDraft({ description: '' });
+    await device.goOnline();
+    device.goOffline();
+    const [action] = device.getActions();
+    const correction = buildCreateIncidentAction(action.recordId, INCIDENT_FIELDS);
+
+    await device.stores.outbox.correctAction(action, {
+      ...correction,
+      draftCreatedAt: addMinutesToNow(5),
+    });
+
+    expect(device.getActions()[0].draftCreatedAt).toBe(action.draftCreatedAt);
   });
 
   test('leaves no draft when the app is killed right after the action is queued', async () => {
