@@ -14,7 +14,7 @@ import { createUploadType } from './uploadType';
 import * as incidentsApi from '../api/incidents';
 import { deleteMedia } from '../api/media';
 import { incidentCollection } from '../caching/incidentQueries';
-import { joinParts } from '../utils/text';
+import { formatCount, joinParts } from '../utils/text';
 
 // `payload.incident` is a snapshot of the incident from when the action was created.
 
@@ -33,6 +33,14 @@ function formatIncidentName({ category, locationText }) {
 
 function describeIncidentFields({ severity, description }) {
   return joinParts(INCIDENT_SEVERITY_LABELS[severity], description);
+}
+
+function describeIncidentEdit({ body, removedPhotoPaths }) {
+  return joinParts(
+    formatIncidentName(body),
+    describeIncidentFields(body),
+    removedPhotoPaths.length > 0 && `Remove ${formatCount(removedPhotoPaths.length, 'photo')}`
+  );
 }
 
 export function mergeIncidentChanges(incident, { body, removedPhotoPaths }) {
@@ -122,9 +130,9 @@ export const incidentActionTypes = {
       if (incident?.status !== 'open') return incident;
       return applyIncidentChanges(incident, mergeIncidentChanges(incident, payload), userId);
     },
-    describeAction: ({ payload: { incident, body } }) => ({
-      title: `Edit incident: ${formatIncidentName(incident)}`,
-      details: joinParts(formatIncidentName(body), describeIncidentFields(body)),
+    describeAction: ({ payload }) => ({
+      title: `Edit incident: ${formatIncidentName(payload.incident)}`,
+      details: describeIncidentEdit(payload),
     }),
     getCorrection: createEditCorrection('EditIncident', UNCORRECTABLE_ERROR_CODES),
   },

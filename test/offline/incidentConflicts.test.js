@@ -78,6 +78,14 @@ test("a reporter's queued photo removal is rejected once the incident is protect
   ]);
 });
 
+test("a queued edit's details include its photo removal", async () => {
+  await submitIncidentEdit(device, incident, { removedPhotoPaths: [incident.photoPaths[0]] });
+
+  const [action] = device.getActions();
+
+  expect(getActionType(action.type).describeAction(action).details).toBe('Remove 1 photo');
+});
+
 test('a queued edit is sent with the time at which it was saved', async () => {
   await submitIncidentEdit(device, incident, { description: 'Noemí Díaz cut the fence' });
   const [{ createdAt }] = device.getActions();
