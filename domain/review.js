@@ -1,3 +1,5 @@
+import { hasRole } from './roles.js';
+
 /** Most serious first. An item has the priority of its most serious cause. */
 export const REVIEW_PRIORITIES = ['critical', 'high', 'normal', 'low'];
 
@@ -31,6 +33,11 @@ const INDIVIDUALLY_REVIEWED_CAUSES = ['long_shift', 'own_change', 'sent_after_er
 
 export function canMarkInBulk(cause) {
   return !INDIVIDUALLY_REVIEWED_CAUSES.includes(cause);
+}
+
+/** `sent_after_erasure` requires an admin, since only that role can erase a name. */
+export function canRoleMarkCauses(user, causes) {
+  return !causes.includes('sent_after_erasure') || hasRole(user, 'admin');
 }
 
 /** @param {{itemCount: number}[]} counts */

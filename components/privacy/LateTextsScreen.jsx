@@ -15,8 +15,7 @@ import RecordList from '../common/RecordList';
 import Screen from '../common/Screen';
 import ScreenFooter from '../common/ScreenFooter';
 
-const EXPLANATION =
-  'These were written without signal before someone was erased, and may name them.';
+const EXPLANATION = 'These were waiting on a device when someone was erased, and may name them.';
 const ADMIN_INSTRUCTION = 'Erase any such name, then mark this as reviewed in the list.';
 const SUPERVISOR_INSTRUCTION = 'Ask an admin to check them.';
 const EMPTY_STATE = { title: 'No texts to check', hint: 'None has come in after an erasure.' };
@@ -24,7 +23,10 @@ const EMPTY_STATE = { title: 'No texts to check', hint: 'None has come in after 
 export default function LateTextsScreen({ navigation }) {
   const { user, site } = useSession();
   const { formatTimestamp } = useSiteTime();
-  const result = useQuery(useMemo(() => createLateTextListQuery(site), [site]));
+  const result = useQuery(
+    useMemo(() => createLateTextListQuery(site), [site]),
+    { isPolled: true }
+  );
   const isAdmin = hasRole(user, 'admin');
 
   function renderRecord({ recordType, queuedAt, texts }) {

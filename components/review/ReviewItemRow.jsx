@@ -1,3 +1,4 @@
+import { canRoleMarkCauses } from '@gatebook/domain/review';
 import { StyleSheet, View } from 'react-native';
 
 import { getCauseBadge } from './reviewLabels';
@@ -6,6 +7,7 @@ import { reviewItemCollection } from '../../caching/reviewQueries';
 import { useStores } from '../../contexts/storesContext';
 import { useCommand } from '../../hooks/useCommand';
 import { useServerWrite } from '../../hooks/useServerWrite';
+import { useSession } from '../../hooks/useSession';
 import { spacing } from '../../theme';
 import { formatTimestamp, getLocalDate } from '../../utils/dates';
 import { joinParts } from '../../utils/text';
@@ -22,6 +24,7 @@ import TouchTarget from '../common/TouchTarget';
  */
 export default function ReviewItemRow({ item, itemSite, showsSite, onOpen, onMarked }) {
   const { clock, feedback } = useStores();
+  const { user } = useSession();
   const { deleteRecord } = useServerWrite();
   const { name, timezone } = itemSite;
   const today = getLocalDate(clock.getTimestamp(), timezone);
@@ -38,10 +41,17 @@ export default function ReviewItemRow({ item, itemSite, showsSite, onOpen, onMar
     await onMarked();
   });
 
-  // Only a confirmation or a correction removes a long shift from the list.
-  const action = item.causes.includes('long_shift')
-    ? { label: 'Check hours', icon: 'time-outline', onPress: () => onOpen(item) }
-    : { label: 'Mark reviewed', icon: 'checkmark', onPress: () => markItemReviewed() };
+  function getAction() {
+    // Only a confirmation or a correction removes a long shift from the list.
+    if (item.causes.includes('long_shift')) {
+      return { label: 'Check hours', icon: 'time-outline', onPress: () => onOpen(item) };
+    }
+    if (!canRoleMarkCauses(user, item.causes)) {
+      return { label: 'Needs admin', icon: 'lock-closed-outline', onPress: () => onOpen(item) };
+    }
+    return { label: 'Mark reviewed', icon: 'checkmark', onPress: () => markItemReviewed() };
+  }
+  const action = getAction();
 
   return (
     <View style={styles.row}>

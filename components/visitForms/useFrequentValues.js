@@ -1,3 +1,4 @@
+import { REDACTED_TEXT } from '@gatebook/domain/erasure';
 import { useMemo } from 'react';
 
 import { createVisitListQuery } from '../../caching/visitQueries';
@@ -11,7 +12,9 @@ const DEFAULT_PURPOSES = ['Delivery', 'Meeting', 'Maintenance'];
 
 /** Values that differ only in case are listed once, in their most frequent spelling. */
 function listFrequentValues(visits, fieldName, defaultValues = []) {
-  const values = sortByFrequency(visits.map((visit) => visit[fieldName])).slice(0, MAX_VALUE_COUNT);
+  const values = sortByFrequency(visits.map((visit) => visit[fieldName]))
+    .filter((value) => !value.includes(REDACTED_TEXT))
+    .slice(0, MAX_VALUE_COUNT);
   return removeDuplicates([...values, ...defaultValues], (value) => value.toLowerCase());
 }
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createDepotSite, openApiSession } from '../../dev/localServer/apiSession';
 import { buildWalkIn, SAMPLE_CAR } from '../../dev/sampleData/visitBuilders';
@@ -13,6 +13,8 @@ import {
   pressLabel,
   renderSignedIn,
 } from '../support/renderApp';
+
+const POLL_INTERVAL_MS = 15_000;
 
 let fixture;
 let visit;
@@ -29,6 +31,14 @@ async function openVisitor(user, extraServices) {
   await openMenuEntry('Visitors');
   await pressLabel(/^Noemí Díaz/);
   await screen.findByText('Edit visitor');
+}
+
+/** Erases the visitor, then sends a note that names them and predates the erasure. */
+async function createLateNote() {
+  const { admin, guard, site } = fixture;
+  await admin.post(`/visitors/${visit.visitorId}/erase`);
+  const note = { siteId: site.id, text: 'Noemí Díaz left', createdAt: '2026-03-02T08:00:00Z' };
+  return guard.post('/site-notes', note);
 }
 
 async function pressEnabledButton(name) {
@@ -127,10 +137,8 @@ test('a mention that arrives during the confirmation stops the erasure', async (
 });
 
 test('an admin erases the name in a late text from the review list', async () => {
-  const { admin, guard, server, site } = fixture;
-  await admin.post(`/visitors/${visit.visitorId}/erase`);
-  const note = { siteId: site.id, text: 'Noemí Díaz left', createdAt: '2026-03-02T08:00:00Z' };
-  const { id } = await guard.post('/site-notes', note);
+  const { admin, server } = fixture;
+  const { id } = await createLateNote();
   await renderSignedIn(server, admin);
   await openMenuEntry('Review list');
   await pressLabel(/^Texts sent after an erasure/);
@@ -144,6 +152,42 @@ test('an admin erases the name in a late text from the review list', async () =>
 
   await screen.findByText('Name erased');
   expect((await admin.get(`/site-notes/${id}`)).text).toBe('[erased] left');
+});
+
+test('a supervisor has no Mark reviewed button for late texts', async () => {
+  await createLateNote();
+  await renderSignedIn(fixture.server, fixture.supervisor);
+
+  await openMenuEntry('Review list');
+
+  await screen.findByLabelText('Needs admin: Texts sent after an erasure');
+  expect(screen.queryByLabelText(/^Mark reviewed: Texts/)).toBeNull();
+});
+
+test('the open list of late texts polls for later arrivals', async () => {
+  const { siteId, createdAt } = await createLateNote();
+  await renderSignedIn(fixture.server, fixture.admin);
+  await openMenuEntry('Review list');
+  const intervalSpy = jest.spyOn(globalThis, 'setInterval');
+  await pressLabel(/^Texts sent after an erasure/);
+  await screen.findByText('Noemí Díaz left');
+  const pollCalls = intervalSpy.mock.calls.filter(([, delayMs]) => delayMs === POLL_INTERVAL_MS);
+  intervalSpy.mockRestore();
+  await fixture.guard.post('/site-notes', { siteId, createdAt, text: 'Noemí Díaz returned' });
+
+  await act(() => Promise.all(pollCalls.map(([callback]) => callback())));
+
+  expect(await screen.findByText('Noemí Díaz returned')).toBeOnTheScreen();
+});
+
+test('a redacted purpose is not suggested for a walk-in', async () => {
+  await fixture.guard.patch(`/visits/${visit.id}`, { purpose: 'Collect [erased]' });
+  await renderSignedIn(fixture.server, fixture.guard);
+
+  await pressButton('Walk-in');
+
+  await screen.findByRole('radio', { name: visit.destination });
+  expect(screen.queryByRole('radio', { name: 'Collect [erased]' })).toBeNull();
 });
 
 test('the exported PDF has the visits, with escaped text', async () => {

@@ -1,4 +1,4 @@
-import { hasRole } from '@gatebook/domain/roles';
+import { canRoleMarkCauses } from '@gatebook/domain/review';
 import { canReviewHours } from '@gatebook/domain/timeEntries';
 
 import { recordAudit, recordAudits } from '../audit/recordAudit.js';
@@ -51,7 +51,7 @@ async function requireMarkableCauses(db, user, { recordType, id }, causes) {
     const userId = await queries.findEntryUserId(db, recordType, id);
     if (!canReviewHours(user, userId)) throw new ApiError('own_hours_not_reviewable');
   }
-  if (causes.includes('sent_after_erasure') && !hasRole(user, 'admin')) {
+  if (!canRoleMarkCauses(user, causes)) {
     throw new ApiError('role_not_allowed', { message: 'Ask an admin to check these texts' });
   }
   const markableCauses = causes.filter((cause) => cause !== 'long_shift');
