@@ -43,7 +43,9 @@ export default function RollCallCard() {
           <AppText variant="secondary">{peopleText}</AppText>
           {evacuation && (
             <AppText variant="secondary" numberOfLines={2}>
-              {formatStart(evacuation, formatTimestamp)}
+              {evacuation.endedAt
+                ? `Finished ${formatTimestamp(evacuation.endedAt)}`
+                : formatStart(evacuation, formatTimestamp)}
             </AppText>
           )}
         </View>

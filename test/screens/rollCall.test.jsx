@@ -63,6 +63,18 @@ test("the progress has each roll call's count of safe people", async () => {
   expect(await screen.findByText(/ · Amir Rahman: 1 safe$/)).toBeOnTheScreen();
 });
 
+test('Emergency shows the end time of an evacuation that can still be joined', async () => {
+  await openRollCall([]);
+  await pressButton('Finish roll call');
+  await screen.findByText('Share as PDF');
+  await pressButton('Back');
+  await pressButton('Back');
+
+  await pressButton('Emergency');
+
+  expect(await screen.findByText(/^Finished \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
 test('a row is disabled when an alert banner has just shifted it', async () => {
   const { site, supervisor } = await openRollCall(['Jonas Berg']);
 
