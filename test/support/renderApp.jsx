@@ -76,7 +76,7 @@ export async function submitSignIn({ email, password = TEST_PASSWORD }) {
   await pressButton('Sign in');
 }
 
-export function waitUntilWorkingSetIsLoaded({ storage }) {
+function waitUntilWorkingSetIsLoaded({ storage }) {
   return waitUntil(() =>
     [...storage.values.keys()].some((key) => key.includes(WORKING_SET_KEY_PART))
   );

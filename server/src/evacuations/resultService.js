@@ -14,9 +14,11 @@ export async function loadEvacuations(db, ids) {
 }
 
 async function loadPeople(db, evacuation) {
-  const people = mergeEntries(await queries.selectEntries(db, evacuation));
-  people.sort((first, second) => first.fullName.localeCompare(second.fullName));
-  return { ...evacuation, ...countRollCallPeople(people), people };
+  return mergeEntries(await queries.selectEntries(db, evacuation));
+}
+
+async function countPeople(db, evacuation) {
+  return countRollCallPeople(await loadPeople(db, evacuation));
 }
 
 export async function requireEvacuation(db, user, requestedId) {
@@ -26,7 +28,10 @@ export async function requireEvacuation(db, user, requestedId) {
 }
 
 export async function getEvacuation(db, user, id) {
-  return loadPeople(db, await requireEvacuation(db, user, id));
+  const evacuation = await requireEvacuation(db, user, id);
+  const people = await loadPeople(db, evacuation);
+  people.sort((first, second) => first.fullName.localeCompare(second.fullName));
+  return { ...evacuation, ...countRollCallPeople(people), people };
 }
 
 export async function listEvacuations(db, query) {
@@ -38,7 +43,7 @@ export async function listEvacuations(db, query) {
   const ids = page.items.map(({ id }) => id);
   const items = [];
   for (const evacuation of await loadEvacuations(db, ids)) {
-    items.push({ ...evacuation, ...(await queries.countPeople(db, evacuation)) });
+    items.push({ ...evacuation, ...(await countPeople(db, evacuation)) });
   }
   items.sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
   return { ...page, items };
@@ -51,7 +56,7 @@ export async function loadEvacuationsInPeriod(db, scope) {
   for (const evacuation of groupIntoEvacuations(rollCalls, new Date())) {
     if (evacuation.startedAt < scope.startAt || evacuation.startedAt >= scope.endAt) continue;
     const { startedAt, endedAt } = evacuation;
-    results.push({ startedAt, endedAt, ...(await queries.countPeople(db, evacuation)) });
+    results.push({ startedAt, endedAt, ...(await countPeople(db, evacuation)) });
   }
   return results;
 }
