@@ -13,12 +13,9 @@ const LOCK_TIMEOUT_MS = 2000;
 /**
  * Applies the pending migrations in one transaction, and returns them. Then rewrites the columns that
  * they left stale, and applies pg-boss's own migrations. A concurrent call waits for all three steps,
- * without a timeout. `checksOrder` rejects a pending migration that precedes an applied one.
+ * without a timeout.
  */
-export async function migrateDatabase(
-  databaseUrl,
-  { lockTimeoutMs = LOCK_TIMEOUT_MS, checksOrder = true } = {}
-) {
+export async function migrateDatabase(databaseUrl, { lockTimeoutMs = LOCK_TIMEOUT_MS } = {}) {
   const client = new pg.Client(databaseUrl);
   await client.connect();
   try {
@@ -29,7 +26,6 @@ export async function migrateDatabase(
       dir: MIGRATIONS_DIRECTORY,
       direction: 'up',
       migrationsTable: MIGRATIONS_TABLE,
-      checkOrder: checksOrder,
       singleTransaction: true,
       noLock: true,
       log: () => {},
