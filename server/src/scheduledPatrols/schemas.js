@@ -2,7 +2,7 @@ import { MAX_PAGE_SIZE } from '@gatebook/domain/limits';
 import { SCHEDULED_PATROL_STATUSES } from '@gatebook/domain/scheduledPatrols';
 import { z } from 'zod';
 
-import { createPageSchema, createPageShape } from '../http/pagination.js';
+import { createPageSchema, createPageShape, cursorTimestampSchema } from '../http/pagination.js';
 import {
   createPatchSchema,
   dateRangeShape,
@@ -53,7 +53,7 @@ export const scheduledPatrolPageSchema = createPageSchema(scheduledPatrolSchema)
 export const listScheduledPatrolsSchema = z.object({
   siteId: idSchema,
   ...dateRangeShape,
-  ...createPageShape({ id: z.string() }, MAX_PAGE_SIZE),
+  ...createPageShape({ id: z.string(), dueAt: cursorTimestampSchema }, MAX_PAGE_SIZE),
 });
 
 export const createReasonSchema = z

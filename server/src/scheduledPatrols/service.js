@@ -7,7 +7,7 @@ import {
   hasOverduePatrol,
   RESULT_STATUSES,
 } from '@gatebook/domain/scheduledPatrols';
-import { addMinutes } from '@gatebook/domain/time';
+import { addMinutes, DAY_MS } from '@gatebook/domain/time';
 import { DateTime } from 'luxon';
 
 import { ApiError } from '../http/errors.js';
@@ -17,6 +17,9 @@ import { getSiteTimezone, requireOrderedDates } from '../sites/dateRange.js';
 import { getZonedTime } from '../sites/zonedTime.js';
 import { selectPatrolSummaries } from './patrolQueries.js';
 import { selectReasons } from './reasonQueries.js';
+
+// The scope of one date, which is the most common request.
+const FIRST_INTERVAL_MS = 2 * DAY_MS;
 
 /**
  * Returns the scheduled patrols of `siteIds` that are due in `[startAt, endAt)`, earliest first, in
@@ -42,10 +45,10 @@ export async function loadScheduledPatrols(db, { siteIds, startAt, endAt, now = 
 }
 
 /**
- * Returns the scheduled patrols whose windows start on the inclusive site dates `from` to `to`.
- * `to` defaults to today, or to a later `from`, and `from` defaults to `to`.
+ * Returns the scope of the scheduled patrols whose windows start on the inclusive site dates `from`
+ * to `to`. `to` defaults to today, or to a later `from`, and `from` defaults to `to`.
  */
-async function loadScheduledPatrolsByDate(db, { siteId, ...dates }) {
+async function resolveDateScope(db, { siteId, ...dates }) {
   const zone = await getSiteTimezone(db, siteId);
   const today = getZonedTime(Date.now(), zone).toISODate();
   const to = dates.to ?? (dates.from > today ? dates.from : today);
@@ -56,12 +59,13 @@ async function loadScheduledPatrolsByDate(db, { siteId, ...dates }) {
     const message = `Choose at most ${MAX_REPORT_DAY_COUNT} days`;
     throw new ApiError('invalid_input', { field: 'to', message });
   }
-  const scheduledPatrols = await loadScheduledPatrols(db, {
-    siteIds: [siteId],
-    startAt: firstDay.toJSDate(),
-    // The last window can end on the next date.
-    endAt: lastDay.plus({ days: 2 }).toJSDate(),
-  });
+  // The last window can end on the next date.
+  const endAt = lastDay.plus({ days: 2 }).toJSDate();
+  return { siteIds: [siteId], from, to, startAt: firstDay.toJSDate(), endAt };
+}
+
+async function loadScheduledPatrolsByDate(db, { from, to, ...scope }) {
+  const scheduledPatrols = await loadScheduledPatrols(db, scope);
   return scheduledPatrols.filter(({ date }) => date >= from && date <= to);
 }
 
@@ -70,7 +74,8 @@ async function loadScheduledPatrolsByDate(db, { siteId, ...dates }) {
  * in progress after its deadline is incomplete, since its session may never be ended.
  */
 export async function loadPatrolResults(db, { id: siteId, from, to }) {
-  const scheduledPatrols = await loadScheduledPatrolsByDate(db, { siteId, from, to });
+  const scope = await resolveDateScope(db, { siteId, from, to });
+  const scheduledPatrols = await loadScheduledPatrolsByDate(db, scope);
   const now = new Date();
   return scheduledPatrols
     .map((scheduledPatrol) => ({
@@ -86,8 +91,18 @@ export async function hasPatrolSchedule(db, { id, startAt, endAt }) {
   return schedules.some(({ validFrom }) => validFrom < endAt);
 }
 
+/** Derives consecutive intervals of doubling length until the page is full. */
 export async function listScheduledPatrols(db, { cursor, limit, ...filter }) {
-  const scheduledPatrols = await loadScheduledPatrolsByDate(db, filter);
-  const rows = scheduledPatrols.filter(({ id }) => !cursor || id > cursor.id);
-  return buildPage(rows, limit, ({ id }) => ({ id }));
+  const scope = await resolveDateScope(db, filter);
+  let rows = [];
+  let startAt = cursor?.dueAt > scope.startAt ? cursor.dueAt : scope.startAt;
+  let intervalMs = FIRST_INTERVAL_MS;
+  while (startAt < scope.endAt && rows.length <= limit) {
+    const endAt = new Date(Math.min(startAt.getTime() + intervalMs, scope.endAt));
+    const scheduledPatrols = await loadScheduledPatrolsByDate(db, { ...scope, startAt, endAt });
+    rows = rows.concat(scheduledPatrols.filter(({ id }) => !cursor || id > cursor.id));
+    startAt = endAt;
+    intervalMs *= 2;
+  }
+  return buildPage(rows, limit, ({ id, dueAt }) => ({ id, dueAt }));
 }

@@ -121,6 +121,19 @@ describe('GET /scheduled-patrols', () => {
     });
   });
 
+  test('returns each item of a month once across its pages', async ({ supervisor, route }) => {
+    await createPatrolSchedule(supervisor, route, NIGHT_FIELDS);
+    const query = { from: '2026-12-01', to: '2026-12-31', limit: 200 };
+    const firstPage = await getSuccessBody(requestScheduledPatrols(supervisor, query));
+
+    const secondPage = await getSuccessBody(
+      requestScheduledPatrols(supervisor, { ...query, cursor: firstPage.nextCursor })
+    );
+
+    const ids = [...firstPage.items, ...secondPage.items].map(({ id }) => id);
+    expect([ids.length, new Set(ids).size]).toEqual([372, 372]);
+  });
+
   test('returns 400 for more than 366 days', async ({ guard }) => {
     const response = await requestScheduledPatrols(guard, { from: DATE, to: '2027-03-02' });
 
