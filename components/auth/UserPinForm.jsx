@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import PinEntry from './PinEntry';
@@ -18,10 +18,10 @@ export default function UserPinForm({ users, onSubmit, children }) {
   const [selectedUserId, setSelectedUserId] = useState(users.length === 1 ? users[0].id : null);
   const user = users.find(({ id }) => id === selectedUserId);
 
-  function selectUser(userId) {
+  const selectUser = useCallback((userId) => {
     setSelectedUserId(userId);
     scrollViewRef.current.scrollToEnd();
-  }
+  }, []);
 
   if (users.length === 0) {
     return (
