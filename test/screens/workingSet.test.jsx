@@ -81,7 +81,7 @@ describe('when a part of the stored working set is missing', () => {
 
     await screen.findByRole('checkbox', { name: /^Noemí Díaz/ });
     expect(screen.getByText('The list has not loaded, so it may be incomplete')).toBeOnTheScreen();
-    expect(screen.getByText(/ safe$/)).toHaveTextContent('0 safe');
+    expect(screen.getByText('0 safe')).toBeOnTheScreen();
     expect(screen.queryByText(/^Missing \(/)).toBeNull();
   });
 
